@@ -1,0 +1,57 @@
+/** Imports run down this list and never back up. */
+const LAYERS = [
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'services',
+  'redux',
+  'device',
+  'themes|i18n|types|utils',
+];
+
+const TESTS = '\\.test\\.tsx?$|(^|/)test/|^e2e/';
+
+const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
+
+module.exports = {
+  forbidden: [
+    forbid('no-cycles', {}, { circular: true }),
+    forbid(
+      'not-own-index',
+      { path: '^(.+)/[^/]+$', pathNot: TESTS },
+      { path: '^$1/index\\.tsx?$' },
+    ),
+    forbid(
+      'nothing-shipped-from-dev',
+      { pathNot: `^(dev|bench)/|${TESTS}` },
+      { path: '^dev/' },
+    ),
+    forbid(
+      'contract-stands-alone',
+      { path: '^contract/' },
+      { path: '^(src|server)/' },
+    ),
+    forbid(
+      'app-apart-from-server',
+      { path: '^src/', pathNot: TESTS },
+      { path: '^server/' },
+    ),
+    forbid('server-apart-from-app', { path: '^server/' }, { path: '^src/' }),
+    ...LAYERS.slice(1).map((layer, index) =>
+      forbid(
+        'imports-run-down',
+        { path: `^src/(${layer})/`, pathNot: TESTS },
+        { path: `^src/(${LAYERS.slice(0, index + 1).join('|')})/` },
+      ),
+    ),
+  ],
+  options: {
+    exclude: '(^|/)(node_modules|build|\\.data)/|^(android|ios|test-results)/',
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['import', 'require', 'default'],
+    },
+  },
+};
