@@ -1,0 +1,66 @@
+import * as z from 'zod';
+import { id, mediaKey } from '../schemas/fields';
+
+export type Method = 'GET' | 'POST' | 'PATCH' | 'DELETE';
+/** No token, a talent's access token, or an agency's API key. */
+export type Access = 'public' | 'talent' | 'agency';
+
+interface Spec {
+  summary: string;
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  body?: z.ZodType;
+  /** The body is multipart, with one part named `file`. */
+  upload?: true;
+  /** The JSON answer. With neither this nor `produces`, the answer is 204. */
+  response?: z.ZodType;
+  /** The media type of an answer that is not JSON, or `redirect`. */
+  produces?: string;
+}
+
+export interface Endpoint extends Spec {
+  access: Access;
+  method: Method;
+  path: string;
+}
+
+type Part = 'params' | 'query' | 'body';
+
+/** What a caller sends. */
+export type RequestOf<E extends Endpoint> = {
+  [P in Part & keyof E]: z.input<E[P]>;
+};
+
+/** What the server sees once it is validated. */
+export type ParsedOf<E extends Endpoint> = {
+  [P in Part & keyof E]: z.output<E[P]>;
+};
+
+export type BodyOf<E extends { body: z.ZodType }> = z.output<E['body']>;
+export type QueryOf<E extends { query: z.ZodType }> = z.output<E['query']>;
+
+export type ReplyOf<E extends Endpoint> = E extends { response: z.ZodType }
+  ? z.output<E['response']>
+  : void;
+
+type Declare<A extends Access> = <S extends Spec>(
+  method: Method,
+  path: string,
+  spec: S,
+) => S & { access: A; method: Method; path: string };
+
+export function declarer<A extends Access>(access: A): Declare<A> {
+  return (method, path, spec) => ({ ...spec, access, method, path });
+}
+
+export const byId = z.object({ id });
+export const byKey = z.object({ key: mediaKey('required') });
+
+export function pathOf(
+  endpoint: Pick<Endpoint, 'path'>,
+  params: Record<string, unknown> = {},
+): string {
+  return endpoint.path.replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent(String(params[name])),
+  );
+}

@@ -1,0 +1,65 @@
+import * as z from 'zod';
+import {
+  codeRequestSchema,
+  credentialsSchema,
+  passwordByCodeSchema,
+  refreshTokenSchema,
+  sessionSchema,
+  signInResultSchema,
+  ssoAuthorizeSchema,
+  ssoTokenSchema,
+} from '../schemas/accounts';
+import { name } from '../schemas/fields';
+import { declarer } from './endpoint';
+
+const open = declarer('public');
+
+export const publicEndpoints = {
+  login: open('POST', '/auth/login', {
+    summary: 'Sign in with an email and password',
+    body: credentialsSchema,
+    response: signInResultSchema,
+  }),
+  refresh: open('POST', '/auth/refresh', {
+    summary: 'Swap a refresh token for new tokens',
+    body: refreshTokenSchema,
+    response: sessionSchema,
+  }),
+  logout: open('POST', '/auth/logout', {
+    summary: 'End a session',
+    body: refreshTokenSchema,
+  }),
+  requestPasswordCode: open('POST', '/auth/password-code', {
+    summary: 'Mail a single-use code, if the email has an account',
+    body: codeRequestSchema,
+  }),
+  setPassword: open('POST', '/auth/password', {
+    summary: 'Accept an invitation or reset a password',
+    body: passwordByCodeSchema,
+    response: signInResultSchema,
+  }),
+  ssoAuthorize: open('GET', '/auth/sso/authorize', {
+    summary: "Start signing in through an agency's provider",
+    query: ssoAuthorizeSchema,
+    produces: 'redirect',
+  }),
+  ssoCallback: open('GET', '/auth/sso/callback', {
+    summary: "Where an agency's provider sends the person back",
+    query: z.object({ state: name }),
+    produces: 'redirect',
+  }),
+  ssoToken: open('POST', '/auth/sso/token', {
+    summary: 'Swap a single sign-on code for a session',
+    body: ssoTokenSchema,
+    response: signInResultSchema,
+  }),
+  calendarFeed: open('GET', '/calendar/:secret', {
+    summary: "A person's booked shifts as iCalendar",
+    params: z.object({ secret: name }),
+    produces: 'text/calendar',
+  }),
+  health: open('GET', '/health', {
+    summary: 'Whether the server can reach its database',
+    response: z.object({ status: z.literal('ok') }),
+  }),
+};

@@ -1,0 +1,81 @@
+import * as z from 'zod';
+
+export const STATUS_BY_CODE = {
+  invalid: 400,
+  unknown_media: 400,
+  unauthenticated: 401,
+  bad_credentials: 401,
+  not_found: 404,
+  shift_not_open: 409,
+  already_applied: 409,
+  overlaps_booking: 409,
+  overlaps_time_off: 409,
+  not_booked: 409,
+  outside_window: 409,
+  not_checked_in: 409,
+  check_out_too_early: 409,
+  already_submitted: 409,
+  slot_overlap: 409,
+  email_taken: 409,
+  choose_agency: 409,
+  resync: 409,
+  wrong_state: 409,
+  too_large: 413,
+  wrong_type: 415,
+  too_many: 429,
+  internal: 500,
+  unavailable: 503,
+} as const;
+export type RefusalCode = keyof typeof STATUS_BY_CODE;
+
+/** Causes that share a code with others but have a sentence of their own. */
+const CODE_BY_DETAIL = {
+  bad_code: 'bad_credentials',
+  wrong_password: 'invalid',
+  sso_not_set_up: 'not_found',
+  sso_failed: 'bad_credentials',
+  unreadable_body: 'invalid',
+  bad_cursor: 'invalid',
+  body_too_large: 'too_large',
+  image_too_large: 'too_large',
+  shift_full: 'shift_not_open',
+  shift_cancelled: 'shift_not_open',
+  shift_ended: 'shift_not_open',
+  shift_begun: 'wrong_state',
+  shift_not_begun: 'wrong_state',
+  rate_fixed: 'wrong_state',
+  spots_below_filled: 'wrong_state',
+  application_decided: 'wrong_state',
+  too_early_to_confirm: 'wrong_state',
+  already_checked_in: 'wrong_state',
+  form_not_on_shift: 'wrong_state',
+  claim_reviewed: 'wrong_state',
+  already_on_payment: 'wrong_state',
+  payment_paid: 'wrong_state',
+  time_off_reviewed: 'wrong_state',
+  document_not_replaceable: 'wrong_state',
+  query_open: 'already_submitted',
+} as const satisfies Record<string, RefusalCode>;
+
+/** Why something is refused. Each has one code and one sentence a language. */
+export type Cause = RefusalCode | keyof typeof CODE_BY_DETAIL;
+
+function isCode(cause: Cause): cause is RefusalCode {
+  return cause in STATUS_BY_CODE;
+}
+
+export function codeOf(cause: Cause): RefusalCode {
+  return isCode(cause) ? cause : CODE_BY_DETAIL[cause];
+}
+
+export const refusalSchema = z.object({
+  code: z.enum(Object.keys(STATUS_BY_CODE) as RefusalCode[]),
+  reason: z.string(),
+  /** A sentence for each faulty field, keyed by its dotted path. */
+  fields: z.record(z.string(), z.string()).optional(),
+  /** With `choose_agency`: the accounts that the password opens. */
+  agencies: z
+    .array(z.object({ slug: z.string(), name: z.string() }))
+    .optional(),
+});
+export type RefusalBody = z.infer<typeof refusalSchema>;

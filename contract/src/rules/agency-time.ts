@@ -1,0 +1,119 @@
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { memoize } from './memoize';
+
+/** An ISO 8601 instant, or milliseconds since the epoch. */
+export type Moment = string | number;
+/** A date without a time, as `YYYY-MM-DD`. */
+export type Day = string;
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Renamed zones, which some phones know only by their earlier name. */
+const EARLIER_NAMES: Record<string, string> = {
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Ho_Chi_Minh': 'Asia/Saigon',
+  'Asia/Kathmandu': 'Asia/Katmandu',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Kyiv': 'Europe/Kiev',
+};
+
+function digitFormat(timeZone: string): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hourCycle: 'h23',
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+  });
+}
+
+export function isTimeZone(zone: string): boolean {
+  try {
+    digitFormat(zone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const knownName = memoize((zone: string) =>
+  isTimeZone(zone) ? zone : (EARLIER_NAMES[zone] ?? zone),
+);
+const digitsIn = memoize((zone: string) => digitFormat(knownName(zone)));
+
+export function toMs(moment: Moment): number {
+  return typeof moment === 'number' ? moment : Date.parse(moment);
+}
+
+export function toIso(moment: Moment): string {
+  return new Date(moment).toISOString();
+}
+
+/**
+ * `YYYY-MM-DDTHH:mm` on the zone's clocks. Read from Intl, since date-fns-tz
+ * is an hour out when the result falls in the phone's own spring gap.
+ */
+function wallClock(moment: Moment, zone: string): string {
+  const [month, day, year, hour, minute] =
+    digitsIn(zone).format(toMs(moment)).match(/\d+/g) ?? [];
+  return `${year}-${month}-${day}T${hour}:${minute}`;
+}
+
+export function dayOf(moment: Moment, zone: string): Day {
+  return wallClock(moment, zone).slice(0, 10);
+}
+
+export function clockOf(moment: Moment, zone: string): string {
+  return wallClock(moment, zone).slice(11);
+}
+
+export function addDays(day: Day, count: number): Day {
+  return toIso(toMs(day) + count * DAY_MS).slice(0, 10);
+}
+
+export function daysBetween(first: Day, last: Day): number {
+  return (toMs(last) - toMs(first)) / DAY_MS;
+}
+
+/** 0 is Sunday. */
+export function weekdayOf(day: Day): number {
+  return new Date(day).getUTCDay();
+}
+
+const CLOCK_CHANGES_MS = [-120, -60, -30, 0, 30, 60, 120].map(
+  minutes => minutes * MINUTE_MS,
+);
+
+/** The library's answer and its neighbours: near a clock change it may be any of them. */
+function candidates(wall: string, zone: string): number[] {
+  const near = fromZonedTime(`${wall}:00`, knownName(zone)).getTime();
+  return CLOCK_CHANGES_MS.map(change => near + change);
+}
+
+/** Every instant at which the zone's clocks show this: none when skipped, two when repeated. */
+export function instantsAt(day: Day, clock: string, zone: string): number[] {
+  const wall = `${day}T${clock}`;
+  return candidates(wall, zone).filter(ms => wallClock(ms, zone) === wall);
+}
+
+/** The first instant at which the zone's clocks have reached this. */
+export function instantAt(day: Day, clock: string, zone: string): number {
+  const wall = `${day}T${clock}`;
+  return Math.min(
+    ...candidates(wall, zone).filter(ms => wallClock(ms, zone) >= wall),
+  );
+}
+
+export function startOfDay(day: Day, zone: string): number {
+  return instantAt(day, '00:00', zone);
+}
+
+/** Whether two zones' clocks differ at a moment, so that the agency's must be named. */
+export function clocksDiffer(moment: Moment, a: string, b: string): boolean {
+  return a !== b && wallClock(moment, a) !== wallClock(moment, b);
+}

@@ -1,0 +1,93 @@
+import type { Cause } from '../refusals';
+import type { Agency } from '../schemas/agency';
+import type { FlagReason } from '../schemas/attendance';
+import { MINUTE_MS, type Moment, toMs } from './agency-time';
+import { distanceM, type Point } from './distance';
+import type { ShiftTimes } from './shifts';
+
+export const WORST_ACCURACY_M = 100;
+const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
+const EARLY_LEAVE_MS = 30 * MINUTE_MS;
+
+type WindowSetting = Pick<Agency, 'checkInWindowMin'>;
+
+export function checkInOpensAt(
+  shift: ShiftTimes,
+  agency: WindowSetting,
+): number {
+  return toMs(shift.callTime) - agency.checkInWindowMin * MINUTE_MS;
+}
+
+/** `at` is the phone's time of the act, so a late replay is judged as it happened. */
+export function whyNotCheckIn(
+  facts: { shift: ShiftTimes; agency: WindowSetting; booked: boolean },
+  at: Moment,
+): Cause | null {
+  if (!facts.booked) {
+    return 'not_booked';
+  }
+  const inWindow =
+    toMs(at) >= checkInOpensAt(facts.shift, facts.agency) &&
+    toMs(at) <= toMs(facts.shift.endTime);
+  return inWindow ? null : 'outside_window';
+}
+
+export function whyNotCheckOut(
+  checkInAt: Moment | null,
+  at: Moment,
+): Cause | null {
+  if (checkInAt === null) {
+    return 'not_checked_in';
+  }
+  return toMs(at) > toMs(checkInAt) ? null : 'check_out_too_early';
+}
+
+/** Well before the end, a check-out may be a slip of the thumb. */
+export function isEarlyCheckOut(shift: ShiftTimes, now: number): boolean {
+  return toMs(shift.endTime) - now > EARLY_LEAVE_MS;
+}
+
+export interface ReportedPosition {
+  lat: number | null;
+  lng: number | null;
+  accuracyM: number | null;
+  mocked: boolean;
+}
+
+export interface PositionVerdict {
+  distanceM: number | null;
+  flagReasons: FlagReason[];
+}
+
+export function judgePosition(
+  { lat, lng, accuracyM, mocked }: ReportedPosition,
+  venue: Point,
+  agency: Pick<Agency, 'checkInRadiusM'>,
+): PositionVerdict {
+  if (lat === null || lng === null) {
+    return { distanceM: null, flagReasons: ['no_position'] };
+  }
+  const distance = distanceM(venue, { lat, lng });
+  const flagReasons: FlagReason[] = [];
+  if (distance > agency.checkInRadiusM) {
+    flagReasons.push('distance');
+  }
+  if (accuracyM === null || accuracyM > WORST_ACCURACY_M) {
+    flagReasons.push('accuracy');
+  }
+  if (mocked) {
+    flagReasons.push('mock_location');
+  }
+  return { distanceM: distance, flagReasons };
+}
+
+/** Time spent in the outbox is no reason for doubt: only the clock at sending is compared. */
+export function isClockSuspect(
+  act: { at: Moment; sentAt: Moment },
+  serverNow: number,
+): boolean {
+  const sentAt = toMs(act.sentAt);
+  return (
+    Math.abs(sentAt - serverNow) > CLOCK_TOLERANCE_MS || sentAt < toMs(act.at)
+  );
+}

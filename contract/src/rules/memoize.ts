@@ -1,0 +1,11 @@
+/** For `Intl` formatters, which cost far more to make than to use. */
+export function memoize<Key, Value>(
+  make: (key: Key) => Value,
+): (key: Key) => Value {
+  const made = new Map<Key, Value>();
+  return key => {
+    const value = made.get(key) ?? make(key);
+    made.set(key, value);
+    return value;
+  };
+}

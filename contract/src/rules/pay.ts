@@ -1,0 +1,99 @@
+import type { Cause } from '../refusals';
+import type { Attendance } from '../schemas/attendance';
+import type { HoursQuery } from '../schemas/hours-query';
+import type { HoldReason } from '../schemas/payment';
+import type { Shift } from '../schemas/shift';
+import { MINUTE_MS, toMs } from './agency-time';
+import { hoursBetween, multiplyDecimals, toHundredths } from './decimals';
+import { hasBegun, type ShiftTimes } from './shifts';
+
+const OVERRUN_MS = 30 * MINUTE_MS;
+
+export type Rate = Pick<Shift, 'payRate' | 'payUnit'>;
+
+/** Hours × rate, or the flat rate. No hours earn nothing, flat rate or not. */
+export function payFor(rate: Rate, hours: string): string {
+  return rate.payUnit === 'shift' && toHundredths(hours) > 0
+    ? rate.payRate
+    : multiplyDecimals(hours, rate.payRate);
+}
+
+export function estimatedPay(shift: Rate & ShiftTimes): string {
+  return payFor(shift, hoursBetween(shift.callTime, shift.endTime));
+}
+
+/** All that is on record about one person's time on one shift. */
+export interface WorkRecord {
+  shift: Rate & ShiftTimes;
+  attendance: Pick<
+    Attendance,
+    | 'checkInAt'
+    | 'checkOutAt'
+    | 'hours'
+    | 'flagged'
+    | 'reviewedHours'
+    | 'reviewedAt'
+  > | null;
+  queries: readonly Pick<HoursQuery, 'status' | 'hours' | 'reviewedAt'>[];
+}
+
+/** The hours that the agency last set, by a review or by approving a query. */
+export function decidedHours({
+  attendance,
+  queries,
+}: WorkRecord): string | null {
+  let hours = attendance?.reviewedHours ?? null;
+  let decidedAt = toMs(attendance?.reviewedAt ?? 0);
+  for (const query of queries) {
+    const reviewedAt = toMs(query.reviewedAt ?? 0);
+    if (query.status === 'approved' && reviewedAt >= decidedAt) {
+      hours = query.hours;
+      decidedAt = reviewedAt;
+    }
+  }
+  return hours;
+}
+
+/** The latest decision, else the clocked hours. A missing check-out invents none. */
+export function payableHours(work: WorkRecord): string | null {
+  return decidedHours(work) ?? work.attendance?.hours ?? null;
+}
+
+export function earnedPay(work: WorkRecord): string | null {
+  const hours = payableHours(work);
+  return hours === null ? null : payFor(work.shift, hours);
+}
+
+/** Why a pay run leaves this work out until somebody acts. */
+export function whyHeld(work: WorkRecord): HoldReason | null {
+  const { shift, attendance, queries } = work;
+  if (queries.some(query => query.status === 'open')) {
+    return 'open_query';
+  }
+  if (attendance === null || decidedHours(work) !== null) {
+    return null;
+  }
+  if (attendance.checkOutAt === null) {
+    return 'missing_check_out';
+  }
+  if (attendance.flagged) {
+    return 'flagged';
+  }
+  const clockedMs = toMs(attendance.checkOutAt) - toMs(attendance.checkInAt);
+  const plannedMs = toMs(shift.endTime) - toMs(shift.callTime);
+  return clockedMs - plannedMs > OVERRUN_MS ? 'overrun' : null;
+}
+
+/** Hours can be queried once a shift has begun, by someone who is booked on it or has time on it. */
+export function whyNotQueryHours(
+  work: WorkRecord & { booked: boolean },
+  now: number,
+): Cause | null {
+  if (!work.booked && work.attendance === null && work.queries.length === 0) {
+    return 'not_booked';
+  }
+  if (!hasBegun(work.shift, now)) {
+    return 'shift_not_begun';
+  }
+  return whyHeld(work) === 'open_query' ? 'query_open' : null;
+}

@@ -1,0 +1,73 @@
+import type { Fault } from '../wording/en';
+import { fromHundredths, toHundredths } from './decimals';
+
+export type Reading<Value> =
+  { value: Value; fault?: undefined } | { value?: undefined; fault: Fault };
+
+const CURRENCY = String.raw`(?:[a-z]{0,2}[$£¥\u20a0-\u20bf]|[a-z]{3})`;
+const LEADING_CURRENCY = new RegExp(
+  String.raw`^([-+−]?)\s*${CURRENCY}\s*`,
+  'i',
+);
+const TRAILING_CURRENCY = new RegExp(`${CURRENCY}$`, 'i');
+
+/** `1,250`: a thousand and more to some, one and a quarter to others. */
+const AMBIGUOUS = /^[1-9]\d{0,2},\d{3}$/;
+const UNGROUPED = /^(\d*)(?:[.,](\d*))?$/;
+const GROUPED =
+  /^([1-9]\d{0,2}([.,'’\s])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/;
+
+const MOST_CHARACTERS = 40;
+const MOST_DIGITS = 15;
+const MOST_HUNDREDTHS = 999_999_999_99;
+
+/** Reads either decimal mark and any grouping, giving plain `-1234.5`. */
+function readDigits(typed: string): Reading<string> {
+  const text = typed.trim();
+  if (text === '') {
+    return { fault: 'required' };
+  }
+  if (text.length > MOST_CHARACTERS) {
+    return { fault: 'too_long' };
+  }
+  const unsigned = text.replace(/^[-+−]\s*/, '');
+  if (AMBIGUOUS.test(unsigned)) {
+    return { fault: 'ambiguous_number' };
+  }
+  const match = UNGROUPED.exec(unsigned) ?? GROUPED.exec(unsigned);
+  const whole = match?.[1]?.replace(/\D/g, '') ?? '';
+  const fraction = match?.[match.length - 1] ?? '';
+  if (whole + fraction === '') {
+    return { fault: 'not_a_number' };
+  }
+  if ((whole + fraction).length > MOST_DIGITS) {
+    return { fault: 'amount_too_large' };
+  }
+  return {
+    value: `${/^[-−]/.test(text) ? '-' : ''}${whole || '0'}.${fraction}`,
+  };
+}
+
+export function readNumber(typed: string): Reading<number> {
+  const digits = readDigits(typed);
+  return digits.fault ? digits : { value: Number(digits.value) };
+}
+
+/** Money or hours as people type them, to a string with two decimals. */
+export function readDecimal(typed: string): Reading<string> {
+  const text = typed.trim();
+  const bare = text
+    .replace(LEADING_CURRENCY, '$1')
+    .replace(TRAILING_CURRENCY, '');
+  const digits = readDigits(bare || text);
+  if (digits.fault) {
+    return digits;
+  }
+  if (/\.\d{3}/.test(digits.value)) {
+    return { fault: 'too_many_decimals' };
+  }
+  const hundredths = toHundredths(digits.value);
+  return Math.abs(hundredths) > MOST_HUNDREDTHS
+    ? { fault: 'amount_too_large' }
+    : { value: fromHundredths(hundredths) };
+}

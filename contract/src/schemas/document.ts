@@ -1,0 +1,37 @@
+import * as z from 'zod';
+import { FILE_TYPES } from '../limits';
+import * as field from './fields';
+import * as stored from './stored';
+
+export const DOCUMENT_TYPES = [
+  'id',
+  'right_to_work',
+  'certification',
+  'other',
+] as const;
+export const DOCUMENT_STATUSES = [
+  'pending',
+  'approved',
+  'rejected',
+  'expired',
+] as const;
+
+export const documentSchema = stored.reviewedRecord.extend({
+  type: z.enum(DOCUMENT_TYPES),
+  label: stored.text,
+  fileKey: stored.text,
+  mimeType: z.enum(FILE_TYPES),
+  expiresOn: stored.day.nullable(),
+  status: z.enum(DOCUMENT_STATUSES),
+  replacesId: stored.id.nullable(),
+});
+export type TalentDocument = z.infer<typeof documentSchema>;
+
+export const newDocumentSchema = z.object({
+  id: field.clientId,
+  type: z.enum(DOCUMENT_TYPES, field.fault('not_an_option')),
+  label: field.freeText.default(''),
+  fileKey: field.mediaKey('file_required'),
+  expiresOn: field.orNull(field.day),
+  replacesId: field.orNull(field.id),
+});

@@ -1,0 +1,53 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import * as field from './fields';
+import * as stored from './stored';
+
+export const EXPENSE_CATEGORIES = [
+  'travel',
+  'meals',
+  'parking',
+  'other',
+] as const;
+export const EXPENSE_STATUSES = [
+  'submitted',
+  'approved',
+  'rejected',
+  'paid',
+] as const;
+
+export const expenseSchema = stored.reviewedRecord.extend({
+  shiftId: stored.id.nullable(),
+  category: z.enum(EXPENSE_CATEGORIES),
+  amount: stored.decimal,
+  currency: stored.text,
+  date: stored.day,
+  note: stored.text,
+  receiptKey: stored.text,
+  status: z.enum(EXPENSE_STATUSES),
+});
+export type Expense = z.infer<typeof expenseSchema>;
+
+const editable = z.object({
+  shiftId: field.id.nullable(),
+  category: z.enum(EXPENSE_CATEGORIES, field.fault('not_an_option')),
+  amount: field.decimalWhere(cents => {
+    if (cents > LIMITS.claimCents) {
+      return 'claim_too_large';
+    }
+    return cents > 0 ? null : 'amount_not_positive';
+  }),
+  /** The agency's, when left out. */
+  currency: field.currency.optional(),
+  date: field.day,
+  note: field.freeText,
+  receiptKey: field.mediaKey('receipt_required'),
+});
+
+export const newExpenseSchema = editable.extend({
+  id: field.clientId,
+  shiftId: field.orNull(field.id),
+  note: field.freeText.default(''),
+});
+
+export const expenseChangesSchema = editable.partial();

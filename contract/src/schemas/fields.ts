@@ -1,0 +1,151 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { DAY_MS, type Moment, toIso, toMs } from '../rules/agency-time';
+import { toHundredths } from '../rules/decimals';
+import { readDecimal } from '../rules/typed-numbers';
+import type { Fault } from '../wording/en';
+
+// What callers send. These accept input as people type it, and normalise it.
+
+/** Names a fault as a zod message, so that it can be worded in any language. */
+export function fault(name: Fault): { error: Fault } {
+  return { error: name };
+}
+
+/** PostgreSQL can store neither NUL nor half of a surrogate pair. */
+const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
+
+function textUpTo(length: number): z.ZodString {
+  return z
+    .string(fault('required'))
+    .trim()
+    .max(length, fault('too_long'))
+    .refine(value => !UNSTORABLE.test(value), fault('bad_characters'));
+}
+
+export const line = textUpTo(LIMITS.nameLength);
+export const name = line.min(1, fault('required'));
+export const freeText = textUpTo(LIMITS.textLength);
+
+export const id = z.guid().toLowerCase();
+/** A creating call may bring its own id, which makes it safe to repeat. */
+export const clientId = id.optional();
+
+export const email = z
+  .string(fault('bad_email'))
+  .trim()
+  .toLowerCase()
+  .max(254, { ...fault('too_long'), abort: true })
+  .regex(z.regexes.email, fault('bad_email'));
+
+export const phone = line.regex(
+  /^$|^\(?\+?[\s().-]*(?:\d[\s()./-]*){5,20}$/,
+  fault('bad_phone'),
+);
+
+export const slug = z
+  .string(fault('required'))
+  .trim()
+  .toLowerCase()
+  .regex(/^[a-z0-9][a-z0-9-]{1,39}$/, fault('bad_slug'));
+
+export const currency = z
+  .string(fault('bad_currency'))
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{3}$/, fault('bad_currency'));
+
+function isYearInRange(value: string): boolean {
+  const year = Number(value.slice(0, 4));
+  return year >= LIMITS.earliestYear && year <= LIMITS.latestYear;
+}
+
+export const day = z.iso
+  .date({ error: ({ input }): Fault => (input ? 'bad_date' : 'required') })
+  .refine(isYearInRange, fault('date_out_of_range'));
+
+export const instant = z.iso
+  .datetime({ offset: true, ...fault('bad_instant') })
+  .refine(isYearInRange, fault('date_out_of_range'))
+  .transform(value => toIso(value));
+
+export const signedDecimal = z
+  .string({ error: ({ input }): Fault => (input ? 'not_text' : 'required') })
+  .transform((typed, context) => {
+    const reading = readDecimal(typed);
+    if (reading.fault) {
+      context.addIssue(reading.fault);
+      return z.NEVER;
+    }
+    return reading.value;
+  });
+
+/** A decimal whose value, in hundredths, must also pass `faultOf`. */
+export function decimalWhere(
+  faultOf: (hundredths: number) => Fault | null,
+): z.ZodType<string, string> {
+  return signedDecimal.pipe(
+    z.string().superRefine((value, context) => {
+      const found = faultOf(toHundredths(value));
+      if (found) {
+        context.addIssue(found);
+      }
+    }),
+  );
+}
+
+export const decimal = decimalWhere(hundredths =>
+  hundredths < 0 ? 'amount_negative' : null,
+);
+
+export const latitude = z.number().min(-90).max(90);
+export const longitude = z.number().min(-180).max(180);
+
+/** Whether the key names a file of the caller's is for the server to say. */
+export function mediaKey(whenMissing: Fault): z.ZodString {
+  return z
+    .string(fault(whenMissing))
+    .regex(/^[!-~]{1,200}$/, fault(whenMissing));
+}
+
+/** A nullable field, which may be left out. */
+export function orNull<Schema extends z.ZodType>(
+  schema: Schema,
+): z.ZodDefault<z.ZodNullable<Schema>> {
+  return schema.nullable().default(null);
+}
+
+const LONGEST_SPAN_MS = 14 * DAY_MS;
+
+export function spanFault(start: Moment, end: Moment): Fault | null {
+  const length = toMs(end) - toMs(start);
+  if (length > LONGEST_SPAN_MS) {
+    return 'span_too_long';
+  }
+  return length <= 0 ? 'end_before_start' : null;
+}
+
+export function daysFault(first: string, last: string): Fault | null {
+  return last < first ? 'end_date_before_start' : null;
+}
+
+/** A check across fields, whose fault is shown at one of them. */
+export function faultAt<Value>(
+  field: keyof Value & string,
+  faultOf: (value: Value) => Fault | null,
+): (value: Value, context: z.RefinementCtx) => void {
+  return (value, context) => {
+    const message = faultOf(value);
+    if (message) {
+      context.addIssue({ code: 'custom', message, path: [field] });
+    }
+  };
+}
+
+export const verdict = z.enum(['approved', 'rejected']);
+
+export const reviewSchema = z.object({
+  status: verdict,
+  reviewerNote: orNull(freeText),
+});
+export type Review = z.output<typeof reviewSchema>;

@@ -1,0 +1,85 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import * as field from './fields';
+import * as stored from './stored';
+
+export const PAYMENT_STATUSES = ['pending', 'paid'] as const;
+
+const paymentLineSchema = z.object({
+  shiftId: stored.id.nullable(),
+  expenseId: stored.id.nullable(),
+  description: stored.text,
+  amount: stored.decimal,
+  /** The payable hours that a pay run worked from. */
+  hours: stored.decimal.nullable(),
+  /** The difference from what earlier payments hold for this shift. */
+  correction: z.boolean(),
+});
+export type PaymentLine = z.infer<typeof paymentLineSchema>;
+
+export const paymentSchema = stored.talentRecord.extend({
+  periodStart: stored.day,
+  periodEnd: stored.day,
+  gross: stored.decimal,
+  currency: stored.text,
+  status: z.enum(PAYMENT_STATUSES),
+  payDate: stored.day.nullable(),
+  paidAt: stored.instant.nullable(),
+  lines: z.array(paymentLineSchema),
+});
+export type Payment = z.infer<typeof paymentSchema>;
+
+export const payPeriodSchema = z
+  .object({
+    periodStart: field.day,
+    periodEnd: field.day,
+    payDate: field.orNull(field.day),
+  })
+  .superRefine(
+    field.faultAt('periodEnd', period =>
+      field.daysFault(period.periodStart, period.periodEnd),
+    ),
+  );
+
+const newLineSchema = z
+  .object({
+    shiftId: field.orNull(field.id),
+    expenseId: field.orNull(field.id),
+    description: field.name,
+    amount: field.signedDecimal,
+  })
+  .refine(
+    line => line.shiftId === null || line.expenseId === null,
+    field.fault('line_needs_one_source'),
+  );
+
+export const newPaymentSchema = payPeriodSchema.safeExtend({
+  id: field.clientId,
+  talentId: field.id,
+  /** The agency's, when left out. */
+  currency: field.currency.optional(),
+  lines: z.array(newLineSchema).min(1).max(LIMITS.paymentLines),
+});
+
+const holdReasonSchema = z.enum([
+  'missing_check_out',
+  'open_query',
+  'flagged',
+  'overrun',
+  'other_currency',
+]);
+export type HoldReason = z.infer<typeof holdReasonSchema>;
+
+export const payRunSchema = z.object({
+  items: z.array(paymentSchema),
+  skipped: z.array(
+    z.object({
+      talentId: stored.id,
+      shiftId: stored.id.nullable(),
+      expenseId: stored.id.nullable(),
+      code: holdReasonSchema,
+      reason: stored.text,
+    }),
+  ),
+});
+export type PayRun = z.infer<typeof payRunSchema>;

@@ -1,0 +1,26 @@
+import * as z from 'zod';
+import * as field from './fields';
+import * as stored from './stored';
+
+export const TIME_OFF_STATUSES = ['requested', 'approved', 'rejected'] as const;
+
+export const timeOffSchema = stored.reviewedRecord.extend({
+  startDate: stored.day,
+  endDate: stored.day,
+  reason: stored.text,
+  status: z.enum(TIME_OFF_STATUSES),
+});
+export type TimeOff = z.infer<typeof timeOffSchema>;
+
+export const newTimeOffSchema = z
+  .object({
+    id: field.clientId,
+    startDate: field.day,
+    endDate: field.day,
+    reason: field.freeText.default(''),
+  })
+  .superRefine(
+    field.faultAt('endDate', days =>
+      field.daysFault(days.startDate, days.endDate),
+    ),
+  );

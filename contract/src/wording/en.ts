@@ -1,0 +1,162 @@
+import type { Cause } from '../refusals';
+
+const refusals: Record<Cause, string> = {
+  invalid: 'Some details need correcting.',
+  unknown_media: 'That file has not been uploaded. Add it again.',
+  unauthenticated: 'Your session has ended. Sign in again.',
+  bad_credentials: 'That email and password do not match.',
+  not_found: 'That could not be found.',
+  shift_not_open: 'This shift is no longer open.',
+  already_applied: 'You have already applied for this shift.',
+  overlaps_booking: 'This shift overlaps a shift that is already booked.',
+  overlaps_time_off: 'This shift overlaps approved time off.',
+  not_booked: 'You are not booked on this shift.',
+  outside_window: 'Check-in was not open for this shift at that time.',
+  not_checked_in: 'You have not checked in to this shift.',
+  check_out_too_early: 'Check-out must be after check-in.',
+  already_submitted: 'You have already submitted this form.',
+  slot_overlap: 'This overlaps another time on the same day.',
+  email_taken: 'Someone at this agency already has that email.',
+  choose_agency: 'Choose which agency to sign in to.',
+  resync: 'Everything must be fetched afresh.',
+  wrong_state: 'That can no longer be done.',
+  too_large: 'That file is too large. The limit is 10 MB.',
+  wrong_type: 'Only JPEG, PNG and PDF files are accepted.',
+  too_many: 'Too many attempts. Wait a few minutes and try again.',
+  internal: 'Something went wrong on our side. Try again.',
+  unavailable: 'The server cannot do that just now. Try again shortly.',
+  bad_code: 'That code is wrong or has expired.',
+  wrong_password: 'That is not your current password.',
+  sso_not_set_up: 'No agency with that short name uses single sign-on.',
+  sso_failed: 'Your agency could not confirm who you are. Try again.',
+  unreadable_body: 'The request could not be read.',
+  bad_cursor: 'That cursor did not come from this list.',
+  body_too_large: 'The request is too large.',
+  image_too_large: 'That picture has too many pixels.',
+  shift_full: 'This shift is full.',
+  shift_cancelled: 'This shift has been cancelled.',
+  shift_ended: 'This shift has ended.',
+  shift_begun: 'This shift has already begun.',
+  shift_not_begun: 'This shift has not begun yet.',
+  rate_fixed: 'The rate cannot change once someone has checked in.',
+  spots_below_filled: 'Spots cannot go below the number already booked.',
+  application_decided: 'This application is no longer waiting for an answer.',
+  too_early_to_confirm: 'You can confirm in the last 48 hours before a shift.',
+  already_checked_in: 'There is already a check-in for this booking.',
+  form_not_on_shift: 'This form is no longer part of the shift.',
+  claim_reviewed: 'This claim has been reviewed and can no longer change.',
+  already_on_payment: 'That is already on a payment.',
+  payment_paid: 'This payment has already been paid.',
+  time_off_reviewed:
+    'This time off has been reviewed and can no longer change.',
+  document_not_replaceable:
+    'Only a rejected, expired or expiring document can be replaced.',
+  query_open: 'You already have an open query about this shift.',
+};
+
+/** What can be wrong with one field. Schemas and rules name these keys. */
+const faults = {
+  required: 'This is required.',
+  too_long: 'This is too long.',
+  bad_characters: 'This contains characters that cannot be saved.',
+  bad_email: 'Enter an email address.',
+  bad_phone: 'Enter a phone number, using digits.',
+  bad_date: 'Enter a date as YYYY-MM-DD.',
+  bad_instant: 'Enter an ISO 8601 date and time with its offset.',
+  bad_time: 'Enter a time as HH:mm.',
+  bad_currency: 'Enter a three-letter currency code, such as GBP.',
+  bad_timezone: 'Enter an IANA time zone, such as Europe/London.',
+  bad_slug: 'Use 2 to 40 letters, digits or hyphens.',
+  bad_whatsapp_link: 'Enter an https link to WhatsApp.',
+  bad_bank_digits: 'Enter exactly four digits.',
+  date_out_of_range: 'Enter a date between 1900 and 2200.',
+  date_in_future: 'The date cannot be in the future.',
+  time_in_future: 'The time cannot be in the future.',
+  end_before_start: 'The end must be after the start.',
+  end_date_before_start: 'The end date cannot be before the start date.',
+  span_too_long: 'This cannot last longer than 14 days.',
+  break_too_long: 'The break must be shorter than the time worked.',
+  password_too_short: 'Use at least 10 characters.',
+  not_a_number: 'Enter a number using digits, such as 12.50.',
+  ambiguous_number:
+    'That mark could mean thousands or decimals. Leave it out, as in 1250, or write 1.25.',
+  too_many_decimals: 'Use at most two decimal places.',
+  amount_not_positive: 'Enter an amount above 0.',
+  amount_negative: 'This cannot be below 0.',
+  amount_too_large: 'That number is too large.',
+  claim_too_large: 'A claim can be at most 10,000.',
+  receipt_required: 'Add a photo of the receipt.',
+  photo_required: 'Add a photo.',
+  file_required: 'Add a photo or a PDF.',
+  not_an_option: 'Choose one of the options.',
+  not_yes_or_no: 'Choose yes or no.',
+  not_text: 'Enter text.',
+  options_required: 'A choice needs at least one option.',
+  bad_key: 'Start with a letter, then use letters, digits, - or _.',
+  duplicate_key: 'Each field needs its own key.',
+  unknown_record: 'No such record belongs here.',
+  line_needs_one_source: 'A line can name a shift or a claim, not both.',
+  other_currency: 'A payment holds one currency.',
+};
+
+const notifications = {
+  booked: { title: "You're booked", body: '{shift} at {venue}, {when}.' },
+  declined: {
+    title: 'Not this time',
+    body: 'You were not booked for {shift}, {when}.',
+  },
+  shift_changed: { title: 'Shift changed', body: '{shift}: {changes}' },
+  shift_cancelled: {
+    title: 'Shift cancelled',
+    body: '{shift}, {when}, is not going ahead.',
+  },
+  booking_cancelled: {
+    title: 'Booking cancelled',
+    body: 'You are no longer booked for {shift}, {when}.',
+  },
+  expense_approved: {
+    title: 'Claim approved',
+    body: 'Your claim for {amount} was approved.',
+  },
+  expense_rejected: {
+    title: 'Claim rejected',
+    body: 'Your claim for {amount} was rejected.',
+  },
+  document_approved: {
+    title: 'Document approved',
+    body: '{label} was approved.',
+  },
+  document_rejected: {
+    title: 'Document rejected',
+    body: '{label} was rejected.',
+  },
+  time_off_approved: { title: 'Time off approved', body: '{days}.' },
+  time_off_rejected: { title: 'Time off rejected', body: '{days}.' },
+  hours_approved: {
+    title: 'Hours updated',
+    body: 'You will be paid for {hours} h on {shift}, {when}.',
+  },
+  hours_rejected: {
+    title: 'Hours query rejected',
+    body: 'Your hours on {shift}, {when}, stay as they were.',
+  },
+  payment_paid: {
+    title: "You've been paid",
+    body: '{amount} before tax, for {days}.',
+  },
+};
+
+const phrases = {
+  time: 'Now {to} (was {from}).',
+  venue: 'The venue is now {to} (was {from}).',
+  pin: 'The map pin for {to} has moved.',
+  rate: 'The rate is now {to} (was {from}).',
+  hour: '{amount} an hour',
+  shift: '{amount} for the shift',
+  document: 'Your document',
+};
+
+export const en = { locale: 'en-GB', refusals, faults, notifications, phrases };
+
+export type Wording = typeof en;
+export type Fault = keyof typeof faults;

@@ -1,0 +1,88 @@
+import {
+  clockOf,
+  type Day,
+  dayOf,
+  daysBetween,
+  type Moment,
+} from '../rules/agency-time';
+import { memoize } from '../rules/memoize';
+import { type Language, WORDING } from './languages';
+
+const DAY_STYLES = {
+  /** Mon 14 Jun */
+  short: { weekday: 'short', day: 'numeric', month: 'short' },
+  /** Monday 14 June */
+  long: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** 14 Jun */
+  bare: { day: 'numeric', month: 'short' },
+  /** 14 Jun 2027 */
+  dated: { day: 'numeric', month: 'short', year: 'numeric' },
+  /** June 2027 */
+  month: { month: 'long', year: 'numeric' },
+  /** Jun */
+  monthShort: { month: 'short' },
+  /** Monday */
+  weekday: { weekday: 'long' },
+  /** Mon */
+  weekdayShort: { weekday: 'short' },
+} as const satisfies Record<string, Intl.DateTimeFormatOptions>;
+export type DayStyle = keyof typeof DAY_STYLES;
+
+/** Dates, times and numbers in one language and the agency's zone. */
+export interface Format {
+  language: Language;
+  zone: string;
+  /** A date without a time. */
+  day: (day: Day, style?: DayStyle) => string;
+  /** 1 Mar – 7 Mar */
+  days: (first: Day, last: Day) => string;
+  /** The agency's day on which a moment falls. */
+  date: (moment: Moment, style?: DayStyle) => string;
+  /** 18:00 */
+  time: (moment: Moment) => string;
+  /** 18:00–23:00, or 18:00–07:00 (+1) when it ends on a later day. */
+  times: (start: Moment, end: Moment) => string;
+  money: (amount: string, currency: string) => string;
+  /** Two decimals, with the language's mark. */
+  decimal: (value: string) => string;
+}
+
+export function createFormat(language: Language, zone: string): Format {
+  const { locale } = WORDING[language];
+  const dayFormat = memoize(
+    (style: DayStyle) =>
+      new Intl.DateTimeFormat(locale, {
+        ...DAY_STYLES[style],
+        timeZone: 'UTC',
+      }),
+  );
+  const digits = { minimumFractionDigits: 2, maximumFractionDigits: 2 };
+  const decimalFormat = new Intl.NumberFormat(locale, digits);
+  const moneyFormat = memoize(
+    (currency: string) =>
+      new Intl.NumberFormat(locale, { ...digits, style: 'currency', currency }),
+  );
+
+  // ICU versions disagree on the comma after a weekday.
+  const day: Format['day'] = (value, style = 'short') =>
+    dayFormat(style)
+      .format(new Date(`${value}T12:00:00Z`))
+      .replace(',', '');
+
+  return {
+    language,
+    zone,
+    day,
+    days: (first, last) =>
+      [...new Set([first, last])].map(each => day(each, 'bare')).join(' – '),
+    date: (moment, style) => day(dayOf(moment, zone), style),
+    time: moment => clockOf(moment, zone),
+    times(start, end) {
+      const later = daysBetween(dayOf(start, zone), dayOf(end, zone));
+      const mark = later > 0 ? ` (+${later})` : '';
+      return `${clockOf(start, zone)}–${clockOf(end, zone)}${mark}`;
+    },
+    money: (amount, currency) => moneyFormat(currency).format(Number(amount)),
+    decimal: value => decimalFormat.format(Number(value)),
+  };
+}

@@ -1,0 +1,120 @@
+import { changesBetween, type ShiftChange } from '../rules/shifts';
+import type { NotificationDetails } from '../schemas/notification';
+import type { ShiftTerms } from '../schemas/shift';
+import type { Wording } from './en';
+import type { Format } from './format';
+import { WORDING } from './languages';
+
+type Values = Record<string, string>;
+
+export interface NotificationText {
+  title: string;
+  body: string;
+}
+
+/** One pass, so that braces in a shift's title stay text. */
+function fill(template: string, values: Values): string {
+  return template.replace(
+    /\{(\w+)\}/g,
+    (_, name: string) => values[name] ?? '',
+  );
+}
+
+function when(shift: ShiftTerms, format: Format): string {
+  return `${format.date(shift.callTime)}, ${format.times(shift.callTime, shift.endTime)}`;
+}
+
+function shiftValues(shift: ShiftTerms, format: Format): Values {
+  return {
+    shift: shift.title,
+    venue: shift.venueName,
+    when: when(shift, format),
+  };
+}
+
+function describeChanges(
+  details: Extract<NotificationDetails, { kind: 'shift_changed' }>,
+  format: Format,
+): string {
+  const { phrases } = WORDING[format.language];
+  const value: Record<ShiftChange, (shift: ShiftTerms) => string> = {
+    time: shift => when(shift, format),
+    venue: shift => `${shift.venueName}, ${shift.venueAddress}`,
+    pin: shift => shift.venueName,
+    rate: shift =>
+      fill(phrases[shift.payUnit], {
+        amount: format.money(shift.payRate, details.currency),
+      }),
+  };
+  return changesBetween(details.before, details.shift)
+    .map(change =>
+      fill(phrases[change], {
+        from: value[change](details.before),
+        to: value[change](details.shift),
+      }),
+    )
+    .join(' ');
+}
+
+function choose(
+  details: NotificationDetails,
+  format: Format,
+): [keyof Wording['notifications'], Values] {
+  switch (details.kind) {
+    case 'booked':
+    case 'declined':
+      return [details.kind, shiftValues(details.shift, format)];
+    case 'shift_changed':
+      return [
+        details.kind,
+        {
+          shift: details.shift.title,
+          changes: describeChanges(details, format),
+        },
+      ];
+    case 'shift_cancelled':
+      return [`${details.scope}_cancelled`, shiftValues(details.shift, format)];
+    case 'expense_reviewed':
+      return [
+        `expense_${details.verdict}`,
+        { amount: format.money(details.amount, details.currency) },
+      ];
+    case 'document_reviewed':
+      return [
+        `document_${details.verdict}`,
+        { label: details.label || WORDING[format.language].phrases.document },
+      ];
+    case 'time_off_reviewed':
+      return [
+        `time_off_${details.verdict}`,
+        { days: format.days(details.startDate, details.endDate) },
+      ];
+    case 'hours_reviewed':
+      return [
+        `hours_${details.verdict}`,
+        {
+          ...shiftValues(details.shift, format),
+          hours: format.decimal(details.hours),
+        },
+      ];
+    case 'payment_paid':
+      return [
+        details.kind,
+        {
+          amount: format.money(details.amount, details.currency),
+          days: format.days(details.periodStart, details.periodEnd),
+        },
+      ];
+  }
+}
+
+/** The server stores this text and mails it; the app words it afresh in its own language. */
+export function wordNotification(
+  details: NotificationDetails,
+  format: Format,
+): NotificationText {
+  const [name, values] = choose(details, format);
+  const { title, body } = WORDING[format.language].notifications[name];
+  const note = 'note' in details && details.note ? ` “${details.note}”` : '';
+  return { title, body: fill(body, values) + note };
+}
