@@ -1,0 +1,27 @@
+import type { AxiosAdapter } from 'axios';
+import type { Subscribe } from './subscription';
+
+export interface SocketListener {
+  onOpen: () => void;
+  onMessage: (text: string) => void;
+  /** Also after a failure to connect. */
+  onClose: (code: number) => void;
+}
+
+export interface Socket {
+  send: (text: string) => void;
+  close: () => void;
+}
+
+export interface Network {
+  /** Carries every HTTP request. */
+  adapter: AxiosAdapter;
+  openSocket: (url: string, listener: SocketListener) => Socket;
+  /** The system's belief, at once and on each change. Only an answer from the server proves it. */
+  onConnectivity: Subscribe<boolean>;
+}
+
+export interface Lifecycle {
+  /** A system prompt over the app is not `background`. */
+  onChange: Subscribe<'foreground' | 'background'>;
+}

@@ -1,0 +1,32 @@
+import type { TextStyle } from 'react-native';
+
+/** A 4-point grid. */
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const radius = { card: 12, sheet: 24, pill: 999 } as const;
+
+/** The least that a thumb can be asked to hit. */
+export const TARGET = 44;
+
+export const typography = {
+  display: {
+    fontSize: 30,
+    lineHeight: 36,
+    fontWeight: '700',
+    letterSpacing: -0.5,
+  },
+  title: {
+    fontSize: 22,
+    lineHeight: 28,
+    fontWeight: '700',
+    letterSpacing: -0.3,
+  },
+  heading: { fontSize: 17, lineHeight: 24, fontWeight: '600' },
+  body: { fontSize: 16, lineHeight: 22, fontWeight: '400' },
+  strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
+  detail: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
+  label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
+  caption: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typography;
