@@ -1,0 +1,99 @@
+import type { Session } from '@callmark/contract';
+import { and, eq, gt, inArray, ne, type SQL, sql } from 'drizzle-orm';
+import { agencyJson } from '../agencies/records';
+import { agencies } from '../agencies/tables';
+import { NOW } from '../db/columns';
+import type { Database } from '../db/database';
+import { found, Refusal } from '../http/refusal';
+import { profileJson } from '../talent/records';
+import { talent } from '../talent/tables';
+import { hashSecret, newSecret } from './secrets';
+import { sessions, tokenPairs } from './tables';
+
+const ACCESS_EXPIRY = sql`now() + interval '15 minutes'`;
+const IDLE_EXPIRY = sql`now() + interval '90 days'`;
+
+async function issueTokens(
+  tx: Database,
+  session: { id: string; talentId: string },
+  parentHash: string | null,
+): Promise<Session> {
+  const accessToken = newSecret('cma');
+  const refreshToken = newSecret('cmr');
+  await tx.insert(tokenPairs).values({
+    sessionId: session.id,
+    parentHash,
+    accessHash: hashSecret(accessToken),
+    refreshHash: hashSecret(refreshToken),
+    accessExpiresAt: ACCESS_EXPIRY,
+  });
+  const person = await tx
+    .select({ agency: agencyJson, profile: profileJson })
+    .from(talent)
+    .innerJoin(agencies, eq(agencies.id, talent.agencyId))
+    .where(eq(talent.id, session.talentId));
+  return { accessToken, refreshToken, ...found(person) };
+}
+
+function holds(db: Database, refreshHash: string): SQL {
+  return inArray(
+    sessions.id,
+    db
+      .select({ id: tokenPairs.sessionId })
+      .from(tokenPairs)
+      .where(eq(tokenPairs.refreshHash, refreshHash)),
+  );
+}
+
+export async function startSession(
+  tx: Database,
+  talentId: string,
+): Promise<Session> {
+  const started = await tx
+    .insert(sessions)
+    .values({ talentId, expiresAt: IDLE_EXPIRY })
+    .returning();
+  return issueTokens(tx, found(started), null);
+}
+
+/**
+ * A refresh token works again if its reply was lost. Using one ends its parent
+ * and its siblings, so only it and its own successors remain.
+ */
+export function refreshSession(
+  db: Database,
+  refreshToken: string,
+): Promise<Session> {
+  const hash = hashSecret(refreshToken);
+  return db.transaction(async tx => {
+    const [session] = await tx
+      .update(sessions)
+      .set({ expiresAt: IDLE_EXPIRY })
+      .where(and(holds(tx, hash), gt(sessions.expiresAt, NOW)))
+      .returning();
+    // A sibling may have been used while this call waited for the session's row.
+    if (
+      !session ||
+      !(await tx.$count(tokenPairs, eq(tokenPairs.refreshHash, hash)))
+    ) {
+      throw new Refusal('unauthenticated');
+    }
+    await tx
+      .delete(tokenPairs)
+      .where(
+        and(
+          eq(tokenPairs.sessionId, session.id),
+          ne(tokenPairs.refreshHash, hash),
+          sql`${tokenPairs.parentHash} is distinct from ${hash}`,
+        ),
+      );
+    return issueTokens(tx, session, hash);
+  });
+}
+
+export async function endSession(
+  db: Database,
+  refreshToken: string,
+): Promise<void> {
+  await db.delete(sessions).where(holds(db, hashSecret(refreshToken)));
+}

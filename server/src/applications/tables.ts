@@ -1,0 +1,33 @@
+import { APPLICATION_STATUSES } from '@callmark/contract';
+import {
+  check,
+  index,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant, isOneOf } from '../db/columns';
+import { shiftReference } from '../shifts/tables';
+import { ownedColumns, ownedConstraints } from '../talent/ownership';
+
+export const applications = pgTable(
+  'applications',
+  {
+    ...ownedColumns,
+    shiftId: uuid().notNull(),
+    status: text({ enum: APPLICATION_STATUSES }).notNull().default('applied'),
+    confirmedAt: instant(),
+    releaseRequestedAt: instant(),
+    releaseReason: text(),
+  },
+  table => [
+    ...ownedConstraints('applications', table),
+    shiftReference('applications', table),
+    uniqueIndex('applications_one_active')
+      .on(table.talentId, table.shiftId)
+      .where(isOneOf(table.status, ['applied', 'booked'])),
+    index('applications_by_shift').on(table.shiftId, table.talentId),
+    check('applications_status', isOneOf(table.status, APPLICATION_STATUSES)),
+  ],
+);

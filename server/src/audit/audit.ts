@@ -1,0 +1,47 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { AuditEntry } from '@callmark/contract';
+import { batchesOf } from '../db/batches';
+import type { Database } from '../db/database';
+import { auditEntries } from './tables';
+
+export interface Change {
+  /** Such as `shift.edited`. */
+  action: `${string}.${string}`;
+  recordId: string;
+  shiftId?: string | null;
+  talentId?: string;
+  before?: object;
+  /** Only these fields are compared. Give none that says who a person is or where they were. */
+  after: object;
+}
+
+function differences(before: object, after: object): AuditEntry['changes'] {
+  const earlier = new Map<string, unknown>(Object.entries(before));
+  return Object.fromEntries(
+    Object.entries(after)
+      .map(
+        ([field, to]) =>
+          [field, { from: earlier.get(field) ?? null, to }] as const,
+      )
+      .filter(
+        ([, { from, to }]) => to !== undefined && !isDeepStrictEqual(from, to),
+      ),
+  );
+}
+
+/** Call it in the transaction that makes the changes. */
+export async function audit(
+  tx: Database,
+  by: { agencyId: string; actor: AuditEntry['actor'] },
+  changes: readonly Change[],
+): Promise<void> {
+  for (const batch of batchesOf(changes)) {
+    await tx.insert(auditEntries).values(
+      batch.map(({ before = {}, after, ...subject }) => ({
+        ...by,
+        ...subject,
+        changes: differences(before, after),
+      })),
+    );
+  }
+}

@@ -1,0 +1,14 @@
+import type { Logger } from 'pino';
+import type { Connection } from './db/database';
+import type { Authenticators } from './http/caller';
+import type { Mailer } from './mail/mailer';
+import type { Settings } from './settings';
+
+/** What one running server shares among its features. */
+export interface Context extends Connection {
+  settings: Settings;
+  log: Logger;
+  authenticate: Authenticators;
+  /** Null when no mail is set up. */
+  mailer: Mailer | null;
+}

@@ -1,0 +1,24 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import pg from 'pg';
+
+/** Drizzle's wrapper quotes the query's parameters, so only what it wraps may be logged. */
+export function unwrapped(error: unknown): unknown {
+  return error instanceof DrizzleQueryError ? error.cause : error;
+}
+
+/** The name of the constraint that a failed query broke. */
+export function brokenConstraint(error: unknown): string | undefined {
+  const cause = unwrapped(error);
+  return cause instanceof pg.DatabaseError ? cause.constraint : undefined;
+}
+
+/** SQLSTATE classes: connection, rollback, resources, operator intervention. */
+const PASSING = /^(08|40|53|57)/;
+
+/** Whether the same query may well succeed in a moment. */
+export function isOutage(error: unknown): boolean {
+  const cause = unwrapped(error);
+  return cause instanceof pg.DatabaseError
+    ? PASSING.test(cause.code ?? '')
+    : error instanceof DrizzleQueryError;
+}

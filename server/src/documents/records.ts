@@ -1,0 +1,31 @@
+import {
+  type Day,
+  dayOf,
+  documentSchema,
+  type TalentDocument,
+} from '@callmark/contract';
+import { type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { jsonOf } from '../db/json';
+import { type ListSpec, matching } from '../lists/spec';
+import { documents } from './tables';
+
+/** The contract's `documentStatusOn`, in SQL so that a list can filter by it. */
+function statusOn(today: Day | Placeholder): SQL {
+  return sql`case when ${documents.expiresOn} < ${today} then 'expired' else ${documents.status} end`;
+}
+
+export function documentJson(today: Day | Placeholder): SQL<TalentDocument> {
+  return jsonOf(documents, documentSchema, { status: statusOn(today) });
+}
+
+const TODAY = sql.placeholder('today');
+
+export const documentList: ListSpec<TalentDocument> = {
+  table: documents,
+  json: documentJson(TODAY),
+  filters: {
+    ...matching(documents, 'talentId'),
+    status: sql`${statusOn(TODAY)} = ${sql.placeholder('status')}`,
+  },
+  values: agency => ({ today: dayOf(Date.now(), agency.timezone) }),
+};

@@ -1,0 +1,42 @@
+import type { Answers, FormField } from '@callmark/contract';
+import { index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { agencyRecordColumns } from '../agencies/tables';
+import { instant, NOW } from '../db/columns';
+import { shiftReference } from '../shifts/tables';
+import { ownedColumns, ownedConstraints } from '../talent/ownership';
+
+export const forms = pgTable(
+  'forms',
+  {
+    ...agencyRecordColumns,
+    name: text().notNull(),
+    fields: jsonb().$type<FormField[]>().notNull(),
+  },
+  table => [
+    index('forms_by_agency').on(table.agencyId, table.createdAt, table.id),
+  ],
+);
+
+export const formResponses = pgTable(
+  'form_responses',
+  {
+    ...ownedColumns,
+    formId: uuid()
+      .notNull()
+      .references(() => forms.id),
+    shiftId: uuid().notNull(),
+    formName: text().notNull(),
+    fields: jsonb().$type<FormField[]>().notNull(),
+    answers: jsonb().$type<Answers>().notNull(),
+    submittedAt: instant().notNull().default(NOW),
+  },
+  table => [
+    ...ownedConstraints('form_responses', table),
+    shiftReference('form_responses', table),
+    unique('form_responses_once').on(
+      table.shiftId,
+      table.talentId,
+      table.formId,
+    ),
+  ],
+);

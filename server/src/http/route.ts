@@ -1,0 +1,93 @@
+import { promisify } from 'node:util';
+import {
+  type Endpoint,
+  faultsOf,
+  type Method,
+  type ParsedOf,
+  type ReplyOf,
+} from '@callmark/contract';
+import express, { type Request, type Response, type Router } from 'express';
+import type * as z from 'zod';
+import type { AgencyCaller, Authenticators, TalentCaller } from './caller';
+import { type JsonText, toJson } from './json-text';
+import { Refusal } from './refusal';
+
+interface CallerByAccess {
+  public: undefined;
+  talent: TalentCaller;
+  agency: AgencyCaller;
+}
+
+type Call<E extends Endpoint> = ParsedOf<E> & {
+  caller: CallerByAccess[E['access']];
+  /** For an upload, and for an endpoint that `produces` its own answer. */
+  request: Request;
+  response: Response;
+};
+
+export type Route = <E extends Endpoint>(
+  endpoint: E,
+  handle: (call: Call<E>) => Promise<ReplyOf<E> | JsonText<ReplyOf<E>>>,
+) => void;
+
+const BODY_LIMIT = '2mb';
+
+const readJson = promisify(
+  express.json({ limit: BODY_LIMIT, type: () => true }),
+);
+
+function parse(schema: z.ZodType | undefined, read: () => unknown): unknown {
+  const result = schema?.safeParse(read());
+  if (result?.error) {
+    throw new Refusal('invalid', { faults: faultsOf(result.error) });
+  }
+  return result?.data;
+}
+
+/** The one wrapper: checks the token, then validates, then sends what the handler returns. */
+export function createRoute(
+  router: Router,
+  authenticate: Authenticators,
+): Route {
+  async function identify(
+    { access }: Endpoint,
+    request: Request,
+  ): Promise<AgencyCaller | undefined> {
+    if (access === 'public') {
+      return undefined;
+    }
+    const token = /^Bearer +(\S+)$/i.exec(
+      request.headers.authorization ?? '',
+    )?.[1];
+    const caller = token && (await authenticate[access](token));
+    if (!caller) {
+      throw new Refusal('unauthenticated');
+    }
+    return caller;
+  }
+
+  return (endpoint, handle) => {
+    const method = endpoint.method.toLowerCase() as Lowercase<Method>;
+    router[method](endpoint.path, async (request, response) => {
+      const caller = await identify(endpoint, request);
+      if (endpoint.body) {
+        await readJson(request, response);
+      }
+      const reply = await handle({
+        caller,
+        request,
+        response,
+        params: parse(endpoint.params, () => request.params),
+        query: parse(endpoint.query, () => request.query),
+        body: parse(endpoint.body, () => request.body ?? {}),
+      } as Call<typeof endpoint>);
+
+      if (endpoint.response) {
+        response.setHeader('Content-Type', 'application/json; charset=utf-8');
+        response.end(toJson(reply));
+      } else if (!endpoint.produces) {
+        response.status(204).end();
+      }
+    });
+  };
+}

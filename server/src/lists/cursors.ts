@@ -1,0 +1,23 @@
+import { toIso } from '@callmark/contract';
+import { type SQL, sql } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import { Refusal } from '../http/refusal';
+
+// A cursor is the last row's place in the order: its instant and its id.
+
+const CURSOR = /^(-?\d{1,13})\.([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})$/;
+
+export function cursorOf(instant: AnyPgColumn, id: AnyPgColumn): SQL {
+  return sql`(extract(epoch from ${instant}) * 1000)::bigint || '.' || ${id}`;
+}
+
+export function readCursor(text: string): {
+  afterInstant: string;
+  afterId: string;
+} {
+  const [, ms, afterId] = CURSOR.exec(text) ?? [];
+  if (!afterId) {
+    throw new Refusal('bad_cursor');
+  }
+  return { afterInstant: toIso(Number(ms)), afterId };
+}

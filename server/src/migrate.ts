@@ -1,0 +1,20 @@
+import { fileURLToPath } from 'node:url';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate as applyMigrations } from 'drizzle-orm/node-postgres/migrator';
+import type pg from 'pg';
+
+const migrationsFolder = fileURLToPath(
+  new URL('../migrations', import.meta.url),
+);
+
+/** Processes that start together take turns, and the later ones find nothing to do. */
+export async function migrate(pool: pg.Pool): Promise<void> {
+  const client = await pool.connect();
+  try {
+    await client.query("select pg_advisory_lock(hashtext('callmark.migrate'))");
+    await applyMigrations(drizzle(client), { migrationsFolder });
+  } finally {
+    // Ending the connection releases the lock.
+    client.release(true);
+  }
+}

@@ -1,0 +1,29 @@
+import type { NotificationDetails, NotificationKind } from '@callmark/contract';
+import { boolean, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sessions } from '../accounts/tables';
+import { instant, NOW } from '../db/columns';
+import { ownedColumns, ownedConstraints } from '../talent/ownership';
+
+export const notifications = pgTable(
+  'notifications',
+  {
+    ...ownedColumns,
+    kind: text().$type<NotificationKind>().notNull(),
+    shiftId: uuid(),
+    recordId: uuid(),
+    title: text().notNull(),
+    body: text().notNull(),
+    details: jsonb().$type<NotificationDetails>().notNull(),
+    read: boolean().notNull().default(false),
+  },
+  table => ownedConstraints('notifications', table),
+);
+
+export const deviceTokens = pgTable('device_tokens', {
+  sessionId: uuid()
+    .primaryKey()
+    .references(() => sessions.id, { onDelete: 'cascade' }),
+  token: text().notNull(),
+  platform: text().notNull(),
+  updatedAt: instant().notNull().default(NOW),
+});

@@ -1,0 +1,59 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { DestinationStream } from 'pino';
+import { createAuthenticators } from './accounts/authenticate';
+import { createApp } from './app';
+import type { Context } from './context';
+import { connect } from './db/database';
+import { createLogger } from './http/logging';
+import type { Mailer } from './mail/mailer';
+import { migrate } from './migrate';
+import type { Settings } from './settings';
+
+/** What an entry point may hand in, in place of what the settings describe. */
+export interface HandIns {
+  mailer?: Mailer;
+  logDestination?: DestinationStream;
+}
+
+export interface RunningServer {
+  port: number;
+  context: Context;
+  close: () => Promise<void>;
+}
+
+export async function startServer(
+  settings: Settings,
+  handIns: HandIns = {},
+): Promise<RunningServer> {
+  const log = createLogger(settings.LOG_LEVEL, handIns.logDestination);
+  const { db, pool } = connect(settings.DATABASE_URL, err =>
+    log.warn({ err }, 'a database connection dropped'),
+  );
+  const context: Context = {
+    db,
+    pool,
+    settings,
+    log,
+    authenticate: createAuthenticators(db),
+    mailer: handIns.mailer ?? null,
+  };
+  const http = createServer(createApp(context));
+  try {
+    await migrate(pool);
+    await once(http.listen(settings.PORT, settings.HOST), 'listening');
+  } catch (error) {
+    await pool.end();
+    throw error;
+  }
+
+  return {
+    port: (http.address() as AddressInfo).port,
+    context,
+    async close() {
+      await once(http.close(), 'close');
+      await pool.end();
+    },
+  };
+}

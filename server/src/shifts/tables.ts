@@ -1,0 +1,69 @@
+import { PAY_UNITS } from '@callmark/contract';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  doublePrecision,
+  type ExtraConfigColumn,
+  foreignKey,
+  type ForeignKeyBuilder,
+  index,
+  integer,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { agencyRecordColumns } from '../agencies/tables';
+import { decimal, instant, isOneOf } from '../db/columns';
+
+export const shifts = pgTable(
+  'shifts',
+  {
+    ...agencyRecordColumns,
+    callTime: instant().notNull(),
+    endTime: instant().notNull(),
+    spots: integer().notNull(),
+    filled: integer().notNull().default(0),
+    cancelled: boolean().notNull().default(false),
+    title: text().notNull(),
+    role: text().notNull(),
+    venueName: text().notNull(),
+    venueAddress: text().notNull(),
+    venueLat: doublePrecision().notNull(),
+    venueLng: doublePrecision().notNull(),
+    payRate: decimal().notNull(),
+    payUnit: text({ enum: PAY_UNITS }).notNull(),
+    brief: text().notNull().default(''),
+    formIds: uuid().array().notNull().default([]),
+    whatsappLink: text(),
+    contactName: text(),
+    contactPhone: text(),
+  },
+  table => [
+    unique('shifts_in_agency').on(table.id, table.agencyId),
+    index('shifts_by_call_time').on(
+      table.agencyId,
+      table.callTime,
+      table.id,
+      table.endTime,
+    ),
+    index('shifts_by_change').on(table.agencyId, table.xid),
+    check('shifts_span', sql`${table.endTime} > ${table.callTime}`),
+    check('shifts_filled', sql`${table.filled} between 0 and ${table.spots}`),
+    check('shifts_rate', sql`${table.payRate} >= 0`),
+    check('shifts_unit', isOneOf(table.payUnit, PAY_UNITS)),
+  ],
+);
+
+/** A row's shift must be of the row's agency. */
+export function shiftReference(
+  name: string,
+  table: Record<'shiftId' | 'agencyId', ExtraConfigColumn>,
+): ForeignKeyBuilder {
+  return foreignKey({
+    name: `${name}_shift`,
+    columns: [table.shiftId, table.agencyId],
+    foreignColumns: [shifts.id, shifts.agencyId],
+  });
+}

@@ -1,0 +1,18 @@
+import { type Profile, profileSchema } from '@callmark/contract';
+import { sql } from 'drizzle-orm';
+import { jsonOf } from '../db/json';
+import { type ListSpec, matching } from '../lists/spec';
+import { talent } from './tables';
+
+export const profileJson = jsonOf(talent, profileSchema, {
+  authUserId: sql`${talent.id}`,
+});
+
+export const talentList: ListSpec<Profile> = {
+  table: talent,
+  json: profileJson,
+  filters: {
+    ...matching(talent, 'status'),
+    deletionRequested: sql`(${talent.deletionRequestedAt} is not null) = ${sql.placeholder('deletionRequested')}`,
+  },
+};

@@ -1,0 +1,27 @@
+import { randomUUID } from 'node:crypto';
+import { connect } from '../src/db/database';
+
+function urlOf(database: string) {
+  const url = new URL(process.env.DATABASE_URL ?? 'postgres://localhost');
+  url.pathname = database;
+  return url.href;
+}
+
+async function administer(statement: string) {
+  const { pool } = connect(urlOf('postgres'));
+  try {
+    await pool.query(statement);
+  } finally {
+    await pool.end();
+  }
+}
+
+export async function createThrowawayDatabase() {
+  const name = `callmark_test_${randomUUID().slice(0, 8)}`;
+  await administer(`create database ${name}`);
+  return {
+    name,
+    url: urlOf(name),
+    drop: () => administer(`drop database if exists ${name} with (force)`),
+  };
+}
