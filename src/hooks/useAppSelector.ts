@@ -1,0 +1,4 @@
+import { useSelector } from 'react-redux';
+import type { RootState } from '../redux/store/store';
+
+export const useAppSelector = useSelector.withTypes<RootState>();

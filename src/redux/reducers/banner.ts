@@ -1,0 +1,18 @@
+import type { InboxNotification } from '@callmark/contract';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { sessionEnded, sessionLocked } from './session';
+
+type Banner = InboxNotification | null;
+
+const slice = createSlice({
+  name: 'banner',
+  initialState: null as Banner,
+  reducers: {
+    bannerSet: (_, { payload }: PayloadAction<Banner>) => payload,
+  },
+  extraReducers: builder =>
+    builder.addMatcher(isAnyOf(sessionEnded, sessionLocked), () => null),
+});
+
+export const bannerReducer = slice.reducer;
+export const { bannerSet } = slice.actions;

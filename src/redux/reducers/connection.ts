@@ -1,0 +1,29 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { sessionEnded } from './session';
+
+const initialState = { online: true, syncing: false, syncFailed: false };
+
+const slice = createSlice({
+  name: 'connection',
+  initialState,
+  reducers: {
+    onlineChanged(state, { payload }: PayloadAction<boolean>) {
+      state.online = payload;
+    },
+    syncBegan(state) {
+      state.syncing = true;
+    },
+    syncEnded(state, { payload }: PayloadAction<{ failed: boolean }>) {
+      state.syncing = false;
+      state.syncFailed = payload.failed;
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(sessionEnded, ({ online }) => ({
+      ...initialState,
+      online,
+    })),
+});
+
+export const connectionReducer = slice.reducer;
+export const { onlineChanged, syncBegan, syncEnded } = slice.actions;

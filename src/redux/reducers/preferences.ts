@@ -1,0 +1,38 @@
+import type { Language } from '@callmark/contract';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { ThemeChoice } from '../../themes/theme';
+
+export type LanguageChoice = 'system' | Language;
+
+/** These belong to the phone, so they outlive signing out. */
+export interface Preferences {
+  theme: ThemeChoice;
+  language: LanguageChoice;
+  /** The short name last used for single sign-on. */
+  agencySlug: string;
+  /** The person has answered the app's question about notifications, either way. */
+  notificationsAsked: boolean;
+}
+
+const initialState: Preferences = {
+  theme: 'system',
+  language: 'system',
+  agencySlug: '',
+  notificationsAsked: false,
+};
+
+const slice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    preferencesChanged(
+      state,
+      { payload }: PayloadAction<Partial<Preferences>>,
+    ) {
+      Object.assign(state, payload);
+    },
+  },
+});
+
+export const preferencesReducer = slice.reducer;
+export const { preferencesChanged } = slice.actions;

@@ -1,0 +1,15 @@
+import type { InboxNotification } from '@callmark/contract';
+import type { PermissionState } from '../../device/permissions';
+import type { RootState } from '../store/store';
+
+/** The notification that has just arrived, until it is dismissed. */
+export const selectBanner = (state: RootState): InboxNotification | null =>
+  state.banner;
+
+export const selectNotificationPermission = (
+  state: RootState,
+): PermissionState | null => state.phone.notificationPermission;
+
+export const selectShouldAskForNotifications = (state: RootState): boolean =>
+  state.phone.notificationPermission === 'askable' &&
+  !state.preferences.notificationsAsked;

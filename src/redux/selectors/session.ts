@@ -1,0 +1,30 @@
+import type { Agency, Profile } from '@callmark/contract';
+import type { Biometry } from '../../device/vault';
+import type { SessionStatus } from '../reducers/session';
+import type { RootState } from '../store/store';
+
+export const selectSessionStatus = (state: RootState): SessionStatus =>
+  state.session.status;
+
+/** Like the profile, never null while signed in or locked. */
+export const selectAgency = (state: RootState): Agency | null =>
+  state.cache.agency;
+
+export const selectProfile = (state: RootState): Profile | null =>
+  state.cache.profile;
+
+export const selectSessionExpired = (state: RootState): boolean =>
+  state.session.expired;
+
+/** Null without a usable enrolment. */
+export const selectBiometry = (state: RootState): Biometry | null =>
+  state.session.biometry;
+
+export const selectUnlockEnabled = (state: RootState): boolean =>
+  state.session.unlockEnabled;
+
+export const selectUnlockOffered = (state: RootState): boolean =>
+  state.session.unlockOffered;
+
+export const selectUnlockNeedsPassword = (state: RootState): boolean =>
+  state.session.needsPassword;

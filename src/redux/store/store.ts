@@ -1,0 +1,93 @@
+import {
+  configureStore,
+  type Reducer,
+  type StateFromReducersMapObject,
+  type Store,
+} from '@reduxjs/toolkit';
+import { persistReducer, persistStore, type Storage } from 'redux-persist';
+import type { KeyValueStorage } from '../../device/storage';
+import { bannerReducer } from '../reducers/banner';
+import { cacheReducer } from '../reducers/cache';
+import { connectionReducer } from '../reducers/connection';
+import { draftsReducer } from '../reducers/drafts';
+import { outboxReducer } from '../reducers/outbox';
+import { phoneReducer } from '../reducers/phone';
+import { preferencesReducer } from '../reducers/preferences';
+import { sessionReducer } from '../reducers/session';
+import { createCacheStorage } from './cache-storage';
+import { createPreferenceStorage } from './preference-storage';
+
+const reducers = {
+  session: sessionReducer,
+  preferences: preferencesReducer,
+  phone: phoneReducer,
+  connection: connectionReducer,
+  cache: cacheReducer,
+  outbox: outboxReducer,
+  drafts: draftsReducer,
+  banner: bannerReducer,
+};
+
+export type RootState = StateFromReducersMapObject<typeof reducers>;
+export type AppStore = Store<RootState>;
+
+export interface PersistedStore {
+  store: AppStore;
+  /** Settles once the cache and preferences have been read. */
+  rehydrated: Promise<void>;
+  /** Writes now. True once storage has confirmed the cache as it stands. */
+  flush: () => Promise<boolean>;
+}
+
+function persisted<State>(
+  reducer: Reducer<State>,
+  options: { key: string; storage: Storage; blacklist?: string[] },
+): Reducer<State> {
+  const config = {
+    ...options,
+    version: 1,
+    keyPrefix: '',
+    // By default a slow read counts as an empty one, and is then overwritten.
+    timeout: 0,
+    serialize: false,
+    deserialize: false,
+  };
+  return persistReducer(config, reducer) as unknown as Reducer<State>;
+}
+
+export function createAppStore(storage: KeyValueStorage): PersistedStore {
+  const cacheStorage = createCacheStorage(storage);
+  const store = configureStore({
+    reducer: {
+      ...reducers,
+      preferences: persisted<RootState['preferences']>(preferencesReducer, {
+        key: 'preferences',
+        storage: createPreferenceStorage(storage),
+      }),
+      cache: persisted<RootState['cache']>(cacheReducer, {
+        key: 'cache',
+        storage: cacheStorage,
+        blacklist: ['answered', 'deleted'],
+      }),
+    },
+    // Both checks walk every cached record on every action.
+    middleware: defaults =>
+      defaults({ immutableCheck: false, serializableCheck: false }),
+  });
+
+  const persistor = persistStore(store);
+  return {
+    store,
+    rehydrated: new Promise(resolve => {
+      persistor.subscribe(() => {
+        if (persistor.getState().bootstrapped) {
+          resolve();
+        }
+      });
+    }),
+    async flush() {
+      await persistor.flush();
+      return cacheStorage.catchUp();
+    },
+  };
+}

@@ -1,0 +1,125 @@
+import {
+  DOCUMENT_TYPES,
+  EXPENSE_CATEGORIES,
+  refusalSchema,
+  type ReportedPosition,
+} from '@callmark/contract';
+import * as z from 'zod';
+import type { KeptFile } from '../../device/files';
+
+// These shapes are on people's phones. Change one only with a new stored version.
+
+const keptFile = z.object({
+  name: z.string(),
+  mimeType: z.string(),
+  size: z.number(),
+});
+
+export const draftSchema = z.object({
+  formId: z.string(),
+  shiftId: z.string(),
+  answers: z.record(
+    z.string(),
+    z.union([z.string(), z.number(), z.boolean(), keptFile]).nullish(),
+  ),
+});
+export type Draft = z.infer<typeof draftSchema>;
+/** By field key, as typed. A photo is a `KeptFile`. */
+export type DraftAnswers = Draft['answers'];
+
+const entry = z.object({
+  /** Also the id of the record that it makes, so sending it twice makes one. */
+  id: z.string(),
+  /** The phone's time of the act. */
+  createdAt: z.string(),
+  /** What the server calls each file that it has taken, by the file's name. */
+  mediaKeys: z.record(z.string(), z.string()),
+  refusal: refusalSchema.nullable(),
+});
+
+const clocking = entry.extend({
+  shiftId: z.string(),
+  fix: z
+    .object({
+      lat: z.number(),
+      lng: z.number(),
+      accuracyM: z.number(),
+      mocked: z.boolean(),
+    })
+    .nullable(),
+  note: z.string(),
+});
+
+export const outboxEntrySchema = z.discriminatedUnion('kind', [
+  clocking.extend({ kind: z.literal('check_in'), photo: keptFile }),
+  clocking.extend({ kind: z.literal('check_out'), photo: keptFile.nullable() }),
+  entry.extend({ kind: z.literal('form'), ...draftSchema.shape }),
+  entry.extend({
+    kind: z.literal('expense'),
+    shiftId: z.string().nullable(),
+    category: z.enum(EXPENSE_CATEGORIES),
+    amount: z.string(),
+    currency: z.string(),
+    date: z.string(),
+    note: z.string(),
+    receipt: keptFile,
+  }),
+  entry.extend({
+    kind: z.literal('document'),
+    type: z.enum(DOCUMENT_TYPES),
+    label: z.string(),
+    expiresOn: z.string().nullable(),
+    replacesId: z.string().nullable(),
+    file: keptFile,
+  }),
+]);
+
+export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
+export type OutboxKind = OutboxEntry['kind'];
+export type EntryOf<Kind extends OutboxKind> = Extract<
+  OutboxEntry,
+  { kind: Kind }
+>;
+
+/** `failed` has used its retries. `refused` needs the person to mend or dismiss it. */
+export type OutboxStatus =
+  'waiting' | 'sending' | 'retrying' | 'failed' | 'refused';
+
+export function isClocking(
+  each: OutboxEntry,
+): each is EntryOf<'check_in' | 'check_out'> {
+  return each.kind === 'check_in' || each.kind === 'check_out';
+}
+
+export function isKeptFile(answer: DraftAnswers[string]): answer is KeptFile {
+  return typeof answer === 'object' && answer !== null;
+}
+
+export function photosOf({ answers }: Draft): KeptFile[] {
+  return Object.values(answers).filter(isKeptFile);
+}
+
+export function filesOf(each: OutboxEntry): KeptFile[] {
+  switch (each.kind) {
+    case 'check_in':
+    case 'check_out':
+      return each.photo ? [each.photo] : [];
+    case 'form':
+      return photosOf(each);
+    case 'expense':
+      return [each.receipt];
+    case 'document':
+      return [each.file];
+  }
+}
+
+/** A person answers each form once a shift. */
+export function formKey(of: { formId: string; shiftId: string }): string {
+  return `${of.shiftId}/${of.formId}`;
+}
+
+export function positionOf({
+  fix,
+}: EntryOf<'check_in' | 'check_out'>): ReportedPosition {
+  return fix ?? { lat: null, lng: null, accuracyM: null, mocked: false };
+}

@@ -1,0 +1,43 @@
+import {
+  type RefusalBody,
+  type RefusalCode,
+  STATUS_BY_CODE,
+} from '@callmark/contract';
+
+/** A no, with a sentence for the person in `refusal.reason`. */
+export class RefusalError extends Error {
+  override readonly name = 'RefusalError';
+  readonly refusal: RefusalBody;
+  readonly status: number;
+
+  constructor(
+    refusal: RefusalBody,
+    status: number = STATUS_BY_CODE[refusal.code],
+  ) {
+    super(refusal.reason);
+    this.refusal = refusal;
+    this.status = status;
+  }
+}
+
+/** No answer came from the server. The request may still have reached it. */
+export class UnreachableError extends Error {
+  override readonly name = 'UnreachableError';
+
+  constructor() {
+    super('The server could not be reached.');
+  }
+}
+
+export function isRefusal(error: unknown, code: RefusalCode): boolean {
+  return error instanceof RefusalError && error.refusal.code === code;
+}
+
+/** The same request would only be refused again. */
+export function isFinalRefusal(error: unknown): error is RefusalError {
+  return (
+    error instanceof RefusalError &&
+    error.status < STATUS_BY_CODE.internal &&
+    error.status !== STATUS_BY_CODE.too_many
+  );
+}

@@ -1,0 +1,56 @@
+import { dayOf, endpoints, type Profile } from '@callmark/contract';
+import { profileAnswered } from '../../redux/reducers/cache';
+import { selectLanguage } from '../../redux/selectors/preferences';
+import { selectProfile } from '../../redux/selectors/session';
+import { coalesce } from '../../utils/turns';
+import type { Context } from '../context';
+import type { Typed } from './typed';
+
+export interface AccountCommands {
+  editProfile: (changes: Typed<'editProfile'>) => Promise<Profile>;
+  changePassword: (passwords: Typed<'changePassword'>) => Promise<void>;
+  requestDeletion: () => Promise<Profile>;
+  /** False when the person cancels saving. */
+  exportData: () => Promise<boolean>;
+  /** The address of a new feed. Any earlier one stops working. */
+  createCalendarFeed: () => Promise<string>;
+}
+
+interface AccountKeeper extends AccountCommands {
+  /** Has the person's mail written in the language that they use the app in. */
+  sendLanguage: () => Promise<void>;
+}
+
+export function createAccount({ api, store, device }: Context): AccountKeeper {
+  function record(profile: Profile): Profile {
+    store.dispatch(profileAnswered(profile));
+    return profile;
+  }
+
+  const editProfile: AccountCommands['editProfile'] = body =>
+    api.call(endpoints.editProfile, { body }).then(record);
+
+  return {
+    editProfile,
+    changePassword: body => api.call(endpoints.changePassword, { body }),
+    requestDeletion: () => api.call(endpoints.requestDeletion, {}).then(record),
+
+    async exportData() {
+      const data = await api.call(endpoints.exportData, {});
+      const day = dayOf(data.exportedAt, data.agency.timezone);
+      const json = JSON.stringify(data, null, 2);
+      return device.files.saveJson(`callmark-${day}.json`, json);
+    },
+
+    createCalendarFeed: async () =>
+      (await api.call(endpoints.createCalendarFeed, {})).url,
+
+    sendLanguage: coalesce(async () => {
+      const language = selectLanguage(store.getState());
+      const profile = selectProfile(store.getState());
+      if (profile && profile.language !== language) {
+        await editProfile({ language });
+      }
+    }),
+  };
+}

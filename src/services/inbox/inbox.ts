@@ -1,0 +1,71 @@
+import { endpoints, LIMITS, type RealtimeEvent } from '@callmark/contract';
+import { bannerSet } from '../../redux/reducers/banner';
+import {
+  notificationsRead,
+  readsSent,
+  recordAnswered,
+} from '../../redux/reducers/cache';
+import { selectIsOnline } from '../../redux/selectors/connection';
+import { selectNotificationsById } from '../../redux/selectors/records';
+import { selectSessionStatus } from '../../redux/selectors/session';
+import { coalesce } from '../../utils/turns';
+import type { Context } from '../context';
+import { isCurrentUser } from '../session/signed-in';
+import type { Sync } from '../sync/sync';
+
+export interface Inbox {
+  /** Takes effect at once. The server hears when it can. */
+  markRead: (ids: string[]) => void;
+  dismissBanner: () => void;
+}
+
+interface InboxKeeper extends Inbox {
+  /** The socket and the push gateway both end here. */
+  receive: (event: RealtimeEvent) => void;
+  sendReads: () => Promise<void>;
+}
+
+export function createInbox(
+  { store, api, report }: Context,
+  sync: Sync,
+): InboxKeeper {
+  const received = new Set<string>();
+
+  const sendReads = coalesce(async () => {
+    while (selectIsOnline(store.getState())) {
+      const ids = store.getState().cache.unsentReads.slice(0, LIMITS.pageSize);
+      if (ids.length === 0) {
+        return;
+      }
+      await api.call(endpoints.readNotifications, { body: { ids } });
+      store.dispatch(readsSent(ids));
+    }
+  });
+
+  return {
+    sendReads,
+
+    markRead(ids) {
+      store.dispatch(notificationsRead(ids));
+      sendReads().catch(report);
+    },
+
+    dismissBanner() {
+      store.dispatch(bannerSet(null));
+    },
+
+    receive({ notification: record }) {
+      if (received.has(record.id) || !isCurrentUser(store, record.talentId)) {
+        return;
+      }
+      received.add(record.id);
+      store.dispatch(recordAnswered({ list: 'notifications', record }));
+      const state = store.getState();
+      const read = selectNotificationsById(state)[record.id]?.read;
+      if (!read && selectSessionStatus(state) === 'signed_in') {
+        store.dispatch(bannerSet(record));
+      }
+      void sync.refresh();
+    },
+  };
+}

@@ -1,0 +1,95 @@
+import { endpoints, wordRefusal } from '@callmark/contract';
+import { recordAnswered } from '../../redux/reducers/cache';
+import { deliveryChanged } from '../../redux/reducers/outbox';
+import { selectOutboxEntry } from '../../redux/selectors/outbox';
+import { selectLanguage } from '../../redux/selectors/preferences';
+import { filesOf, type OutboxEntry } from '../../redux/types/outbox';
+import { isFinalRefusal, isRefusal, UnreachableError } from '../api/errors';
+import type { Context } from '../context';
+import { requireAccount } from '../session/signed-in';
+import type { Ledger } from './ledger';
+import { submitEntry } from './submit-entry';
+
+/** `interrupted` uses no try: the signal, the session or the entry went away. */
+export type Outcome = 'accepted' | 'refused' | 'failed' | 'interrupted';
+
+/** One try at getting an entry and its files to the server. */
+export async function deliver(
+  context: Context,
+  ledger: Ledger,
+  entry: OutboxEntry,
+): Promise<Outcome> {
+  const { api, device, store, report } = context;
+  const { id } = entry;
+  const userId = requireAccount(store).profile.id;
+
+  /** Gone once it is dismissed, or its owner has signed out. */
+  const latest = (): OutboxEntry | undefined =>
+    selectOutboxEntry(store.getState(), id);
+
+  async function send(): Promise<Outcome> {
+    const files = filesOf(entry);
+    let { mediaKeys } = entry;
+    for (const [index, file] of files.entries()) {
+      if (mediaKeys[file.name]) {
+        continue;
+      }
+      const exists = await device.files.exists(file.name);
+      if (!latest()) {
+        return 'interrupted';
+      }
+      if (exists) {
+        const { key } = await api.upload(file, {
+          inconclusive: true,
+          onProgress(fraction) {
+            const progress = (index + fraction) / files.length;
+            store.dispatch(deliveryChanged({ id, progress }));
+          },
+        });
+        mediaKeys = { ...mediaKeys, [file.name]: key };
+        await ledger.note(userId, id, { mediaKeys });
+      } else if (entry.kind !== 'check_out') {
+        const language = selectLanguage(store.getState());
+        const refusal = wordRefusal('unknown_media', language);
+        await ledger.note(userId, id, { refusal });
+        return 'refused';
+      }
+    }
+
+    if (!latest()) {
+      return 'interrupted';
+    }
+    const answer = await submitEntry(context, { ...entry, mediaKeys });
+    if (answer.record.talentId !== userId) {
+      // JSON from something that is not the server must not cost the only copy.
+      throw new UnreachableError();
+    }
+    store.dispatch(recordAnswered(answer));
+    await ledger.settle(userId, id);
+    return 'accepted';
+  }
+
+  async function judge(error: unknown): Promise<Outcome> {
+    if (!latest()) {
+      return 'interrupted';
+    }
+    if (error instanceof UnreachableError) {
+      // A small call tells a failed upload from no signal. It also renews a
+      // token whose refusal was lost when the server cut the upload short.
+      return api.call(endpoints.getProfile, {}).then(
+        () => 'failed',
+        cause => (cause instanceof UnreachableError ? 'interrupted' : 'failed'),
+      );
+    }
+    if (isRefusal(error, 'unknown_media')) {
+      await ledger.note(userId, id, { mediaKeys: {} });
+    } else if (isFinalRefusal(error) && error.status !== 401) {
+      await ledger.note(userId, id, { refusal: error.refusal });
+      return 'refused';
+    }
+    report(error);
+    return 'failed';
+  }
+
+  return send().catch(judge);
+}

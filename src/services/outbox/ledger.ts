@@ -1,0 +1,100 @@
+import { entriesPut, entryRemoved } from '../../redux/reducers/outbox';
+import { selectOutboxEntry } from '../../redux/selectors/outbox';
+import { filesOf, type OutboxEntry } from '../../redux/types/outbox';
+import { createTurns } from '../../utils/turns';
+import type { Context } from '../context';
+import { isCurrentUser } from '../session/signed-in';
+import { releaseFiles } from '../storage/kept-files';
+import { outboxShelf } from '../storage/shelf';
+
+type Progress = Partial<Pick<OutboxEntry, 'mediaKeys' | 'refusal'>>;
+
+/** Keeps the outbox on disk and in the store in step, one change at a time. */
+export interface Ledger {
+  load: (userId: string) => Promise<void>;
+  /** False while storage may hold entries that it failed to give. */
+  isWhole: () => boolean;
+  /** The store hears only once storage has confirmed. */
+  put: (userId: string, entry: OutboxEntry) => Promise<void>;
+  remove: (userId: string, id: string) => Promise<void>;
+  /** For what sending again would find out again, so a failed write is no loss. */
+  note: (userId: string, id: string, progress: Progress) => Promise<void>;
+  /** Lets go of an entry whose record is in the cache. */
+  settle: (userId: string, id: string) => Promise<void>;
+}
+
+export function createLedger(context: Context): Ledger {
+  const { device, store, flush, report } = context;
+  const shelf = outboxShelf(device.storage);
+  const inTurn = createTurns();
+  let whole = true;
+
+  const held = (id: string): OutboxEntry | undefined =>
+    selectOutboxEntry(store.getState(), id);
+
+  async function release(userId: string, entry?: OutboxEntry): Promise<void> {
+    if (entry && isCurrentUser(store, userId)) {
+      await releaseFiles(context, filesOf(entry));
+    }
+  }
+
+  function show(userId: string, entries: OutboxEntry[]): void {
+    if (isCurrentUser(store, userId)) {
+      store.dispatch(entriesPut(entries));
+    }
+  }
+
+  return {
+    isWhole: () => whole,
+
+    load: userId =>
+      inTurn(async () => {
+        const { items, failed, unintelligible } = await shelf.read(userId);
+        whole = !failed;
+        show(
+          userId,
+          items.filter(entry => !held(entry.id)),
+        );
+        if (unintelligible) {
+          report(new Error('An outbox entry could not be understood.'));
+        }
+      }),
+
+    put: (userId, entry) =>
+      inTurn(async () => {
+        const replaced = held(entry.id);
+        await shelf.put(userId, entry.id, entry);
+        show(userId, [entry]);
+        await release(userId, replaced);
+      }),
+
+    remove: (userId, id) =>
+      inTurn(async () => {
+        const entry = held(id);
+        await shelf.remove(userId, id);
+        store.dispatch(entryRemoved(id));
+        await release(userId, entry);
+      }),
+
+    note: (userId, id, progress) =>
+      inTurn(async () => {
+        const before = held(id);
+        if (before) {
+          const entry = { ...before, ...progress };
+          await shelf.put(userId, id, entry).catch(report);
+          show(userId, [entry]);
+        }
+      }),
+
+    settle: (userId, id) =>
+      inTurn(async () => {
+        const entry = held(id);
+        store.dispatch(entryRemoved(id));
+        // Until the record is on disk, a relaunch with no signal needs the entry.
+        if (await flush()) {
+          await shelf.remove(userId, id);
+          await release(userId, entry);
+        }
+      }).catch(report),
+  };
+}

@@ -1,0 +1,177 @@
+import {
+  checkOutSchema,
+  faultsOf,
+  newDocumentSchema,
+  newExpenseSchema,
+  toIso,
+  wordRefusal,
+} from '@callmark/contract';
+import type * as z from 'zod';
+import type { KeptFile } from '../../device/files';
+import type { Fix } from '../../device/location';
+import { selectOutbox } from '../../redux/selectors/outbox';
+import { selectLanguage } from '../../redux/selectors/preferences';
+import {
+  type Draft,
+  type EntryOf,
+  formKey,
+  type OutboxEntry,
+  outboxEntrySchema,
+  type OutboxKind,
+} from '../../redux/types/outbox';
+import { createTurns } from '../../utils/turns';
+import { RefusalError } from '../api/errors';
+import type { Context } from '../context';
+import type { Drafts } from '../drafts/drafts';
+import { requireAccount } from '../session/signed-in';
+import type { Courier } from './courier';
+import type { Ledger } from './ledger';
+
+const noteSchema = checkOutSchema.pick({ note: true });
+const claimSchema = newExpenseSchema.omit({ id: true, receiptKey: true });
+const documentSchema = newDocumentSchema.omit({ id: true, fileKey: true });
+
+interface Clocking<Photo> {
+  shiftId: string;
+  /** Null when the phone could get no position. */
+  fix: Fix | null;
+  photo: Photo;
+  note?: string;
+}
+
+type Contents = {
+  [Kind in OutboxKind]: Omit<
+    EntryOf<Kind>,
+    'id' | 'createdAt' | 'mediaKeys' | 'refusal'
+  >;
+}[OutboxKind];
+
+/**
+ * Each way in resolves with the entry's id once it is on disk, and rejects
+ * when it is not. `mends` is the id of a refused entry that this replaces.
+ */
+export interface Outbox {
+  checkIn: (act: Clocking<KeptFile>) => Promise<string>;
+  checkOut: (act: Clocking<KeptFile | null>) => Promise<string>;
+  /** Replaces a refused submission of the same form, and discards the draft. */
+  submitForm: (form: Draft) => Promise<string>;
+  claim: (
+    claim: z.input<typeof claimSchema> & { receipt: KeptFile },
+    mends?: string,
+  ) => Promise<string>;
+  addDocument: (
+    document: z.input<typeof documentSchema> & { file: KeptFile },
+    mends?: string,
+  ) => Promise<string>;
+  retry: (id: string) => void;
+  retryAll: () => void;
+  /** Deletes an entry and its files. */
+  dismiss: (id: string) => Promise<void>;
+}
+
+/** Two entries with the same subject are one act, done twice. */
+function subjectOf(entry: Contents): string {
+  switch (entry.kind) {
+    case 'check_in':
+    case 'check_out':
+      return `${entry.kind}/${entry.shiftId}`;
+    case 'form':
+      return formKey(entry);
+    case 'expense':
+      return entry.receipt.name;
+    case 'document':
+      return entry.file.name;
+  }
+}
+
+export function createOutbox(
+  { device, store, clock, report }: Context,
+  {
+    ledger,
+    courier,
+    drafts,
+  }: { ledger: Ledger; courier: Courier; drafts: Drafts },
+): Outbox {
+  const inTurn = createTurns();
+
+  function read<Value>(schema: z.ZodType<Value>, typed: unknown): Value {
+    const result = schema.safeParse(typed);
+    if (result.error) {
+      const language = selectLanguage(store.getState());
+      throw new RefusalError(
+        wordRefusal('invalid', language, faultsOf(result.error)),
+      );
+    }
+    return result.data;
+  }
+
+  function enqueue(
+    contents: Contents,
+    isMended: (refused: OutboxEntry) => boolean = () => false,
+  ): Promise<string> {
+    const userId = requireAccount(store).profile.id;
+    const createdAt = toIso(clock.now());
+    return inTurn(async () => {
+      const entries = selectOutbox(store.getState());
+      const twin = entries.find(
+        each => !each.refusal && subjectOf(each) === subjectOf(contents),
+      );
+      if (twin) {
+        return twin.id;
+      }
+      // Taking the refused entry's id makes replacing it a single write.
+      const mended = entries.find(each => each.refusal && isMended(each));
+      const id = mended?.id ?? device.newId();
+      const entry = {
+        ...contents,
+        id,
+        createdAt,
+        mediaKeys: {},
+        refusal: null,
+      };
+      await ledger.put(userId, outboxEntrySchema.parse(entry));
+      courier.dispatch();
+      return id;
+    });
+  }
+
+  return {
+    checkIn: async act =>
+      enqueue({ ...act, ...read(noteSchema, act), kind: 'check_in' }),
+
+    checkOut: async act =>
+      enqueue({ ...act, ...read(noteSchema, act), kind: 'check_out' }),
+
+    async submitForm(form) {
+      const id = await enqueue(
+        { ...form, kind: 'form' },
+        refused => subjectOf(refused) === formKey(form),
+      );
+      await drafts.discard(form).catch(report);
+      return id;
+    },
+
+    async claim({ receipt, ...typed }, mends) {
+      const claim = read(claimSchema, typed);
+      const currency = claim.currency ?? requireAccount(store).agency.currency;
+      return enqueue(
+        { ...claim, currency, receipt, kind: 'expense' },
+        refused => refused.id === mends,
+      );
+    },
+
+    addDocument: async ({ file, ...typed }, mends) =>
+      enqueue(
+        { ...read(documentSchema, typed), file, kind: 'document' },
+        refused => refused.id === mends,
+      ),
+
+    retry: courier.retry,
+    retryAll: courier.retryAll,
+
+    async dismiss(id) {
+      await ledger.remove(requireAccount(store).profile.id, id);
+      courier.dispatch();
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import { endpoints, toIso } from '@callmark/contract';
+import type { KeptFile } from '../../device/files';
+import type { OwnRecord } from '../../redux/types/cache';
+import {
+  isKeptFile,
+  type OutboxEntry,
+  positionOf,
+} from '../../redux/types/outbox';
+import type { Context } from '../context';
+
+const OPTIONS = { inconclusive: true };
+
+/** Asks the server to make an entry's record, once its files are uploaded. */
+export async function submitEntry(
+  { api, clock }: Context,
+  entry: OutboxEntry,
+): Promise<OwnRecord> {
+  const { id } = entry;
+  const keyOf = (file: KeptFile): string => entry.mediaKeys[file.name] ?? '';
+
+  switch (entry.kind) {
+    case 'check_in':
+    case 'check_out': {
+      const act = {
+        id,
+        shiftId: entry.shiftId,
+        at: entry.createdAt,
+        sentAt: toIso(clock.now()),
+        note: entry.note,
+        ...positionOf(entry),
+      };
+      const photoKey = entry.photo ? keyOf(entry.photo) : '';
+      const record = await (entry.kind === 'check_in'
+        ? api.call(endpoints.checkIn, { body: { ...act, photoKey } }, OPTIONS)
+        : api.call(
+            endpoints.checkOut,
+            { body: { ...act, photoKey: photoKey || null } },
+            OPTIONS,
+          ));
+      return { list: 'attendance', record };
+    }
+
+    case 'form': {
+      const answers = Object.fromEntries(
+        Object.entries(entry.answers).map(([key, answer]) => [
+          key,
+          isKeptFile(answer) ? keyOf(answer) : (answer ?? null),
+        ]),
+      );
+      const body = {
+        id,
+        formId: entry.formId,
+        shiftId: entry.shiftId,
+        answers,
+      };
+      const record = await api.call(endpoints.submitForm, { body }, OPTIONS);
+      return { list: 'formResponses', record };
+    }
+
+    case 'expense': {
+      const { shiftId, category, amount, currency, date, note } = entry;
+      const claim = { shiftId, category, amount, currency, date, note };
+      const body = { ...claim, id, receiptKey: keyOf(entry.receipt) };
+      const record = await api.call(endpoints.createExpense, { body }, OPTIONS);
+      return { list: 'expenses', record };
+    }
+
+    case 'document': {
+      const { type, label, expiresOn, replacesId } = entry;
+      const fileKey = keyOf(entry.file);
+      const body = { id, type, label, expiresOn, replacesId, fileKey };
+      const record = await api.call(
+        endpoints.createDocument,
+        { body },
+        OPTIONS,
+      );
+      return { list: 'documents', record };
+    }
+  }
+}

@@ -1,0 +1,57 @@
+import type { Device } from '../device/device';
+import { type AppStore, createAppStore } from '../redux/store/store';
+import { createApi } from './api/api';
+import { RefusalError, UnreachableError } from './api/errors';
+import { type Clock, systemClock } from './clock';
+import { type Availability, createAvailability } from './commands/availability';
+import { type Bookings, createBookings } from './commands/bookings';
+import { type Claims, createClaims } from './commands/claims';
+import type { Context } from './context';
+import { createEngine, type Engine } from './engine';
+import {
+  createPreferences,
+  type PreferenceSetters,
+  readPhoneLanguage,
+} from './preferences/preferences';
+
+/** All that a screen can do. What it shows, it reads from the store. */
+export interface Services extends Engine {
+  store: AppStore;
+  device: Device;
+  clock: Clock;
+  bookings: Bookings;
+  claims: Claims;
+  availability: Availability;
+  preferences: PreferenceSetters;
+}
+
+export function createServices(device: Device, clock = systemClock): Services {
+  const { store, rehydrated, flush } = createAppStore(device.storage);
+  const context: Context = {
+    device,
+    clock,
+    store,
+    flush,
+    api: createApi({ device, store, clock }),
+    report(error) {
+      if (!(
+        error instanceof RefusalError || error instanceof UnreachableError
+      )) {
+        device.crashReports.report(error);
+      }
+    },
+  };
+  readPhoneLanguage(context);
+
+  const engine = createEngine(context, rehydrated);
+  return {
+    ...engine,
+    store,
+    device,
+    clock,
+    bookings: createBookings(context, engine.sync),
+    claims: createClaims(context, engine.sync, engine.outbox),
+    availability: createAvailability(context, engine.sync),
+    preferences: createPreferences(context),
+  };
+}

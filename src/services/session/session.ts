@@ -1,0 +1,67 @@
+import { endpoints, type SignInResult, wordRefusal } from '@callmark/contract';
+import { preferencesChanged } from '../../redux/reducers/preferences';
+import { foundNotInvited } from '../../redux/reducers/session';
+import { selectLanguage } from '../../redux/selectors/preferences';
+import { createTurns } from '../../utils/turns';
+import { RefusalError } from '../api/errors';
+import type { Typed } from '../commands/typed';
+import type { Context } from '../context';
+import type { SessionKeeper } from './keeper';
+
+/** Each way in ends with the status `signed_in` or `not_invited`, or rejects. */
+export interface SessionCommands {
+  /** The refusal `choose_agency` lists `agencies`: call again with one's slug. */
+  signIn: (credentials: Typed<'login'>) => Promise<void>;
+  /** Changes nothing when the person closes the sheet. */
+  signInWithSso: (agencySlug: string) => Promise<void>;
+  requestCode: (email: string) => Promise<void>;
+  /** Accepts an invitation or resets a password, and signs in. */
+  setPassword: (details: Typed<'setPassword'>) => Promise<void>;
+  /** Works offline, and never rejects. Unsent work waits for its owner's return. */
+  signOut: () => Promise<void>;
+}
+
+const SSO_CAUSES = {
+  unknown_agency: 'sso_not_set_up',
+  failed: 'sso_failed',
+} as const;
+
+export function createSession(
+  { api, device, store }: Context,
+  keeper: SessionKeeper,
+): SessionCommands {
+  const inTurn = createTurns();
+
+  const enter = (result: SignInResult): Promise<void> =>
+    inTurn(async () => {
+      if (result.profile) {
+        await keeper.begin(result);
+      } else {
+        await keeper.end({ expired: false });
+        store.dispatch(foundNotInvited());
+      }
+    });
+
+  return {
+    signIn: body => api.call(endpoints.login, { body }).then(enter),
+    setPassword: body => api.call(endpoints.setPassword, { body }).then(enter),
+    requestCode: email =>
+      api.call(endpoints.requestPasswordCode, { body: { email } }),
+    signOut: () => inTurn(() => keeper.end({ expired: false })),
+
+    async signInWithSso(typed) {
+      const agencySlug = typed.trim().toLowerCase();
+      const answer = await device.browserSignIn.authorize(agencySlug);
+      if (answer.outcome === 'authorized') {
+        store.dispatch(preferencesChanged({ agencySlug }));
+        const body = { code: answer.code, code_verifier: answer.codeVerifier };
+        await api.call(endpoints.ssoToken, { body }).then(enter);
+      } else if (answer.outcome !== 'cancelled') {
+        const language = selectLanguage(store.getState());
+        throw new RefusalError(
+          wordRefusal(SSO_CAUSES[answer.outcome], language),
+        );
+      }
+    },
+  };
+}

@@ -1,0 +1,283 @@
+import type { RealtimeEvent } from '@callmark/contract';
+import type { Device } from '../src/device/device';
+import type { Files, TemporaryFile } from '../src/device/files';
+import type { Reminder } from '../src/device/local-notifications';
+import type { Located } from '../src/device/location';
+import type { Network } from '../src/device/network';
+import type {
+  PermissionName,
+  PermissionState,
+} from '../src/device/permissions';
+import type { Picked } from '../src/device/pickers';
+import type { Biometry, Tokens, Vault } from '../src/device/vault';
+
+/** A small grey JPEG, which the server accepts. */
+export const JPEG = Uint8Array.from(
+  atob(
+    '/9j/2wBDAAYEBQYFBAYGBQYHBwYIChAKCgkJChQODwwQFxQYGBcUFhYaHSUfGhsjHBYWICwgIyYnKSopGR8tMC0oMCUoKSj/wAALCAAIAAgBAREA/8QAFAABAAAAAAAAAAAAAAAAAAAABP/EABQQAQAAAAAAAAAAAAAAAAAAAAD/2gAIAQEAAD8AW//Z',
+  ),
+  character => character.charCodeAt(0),
+);
+
+export type Wire = Pick<Network, 'adapter' | 'openSocket'>;
+
+const DEAD_WIRE: Wire = {
+  adapter: () => Promise.reject(new Error('No network')),
+  openSocket: () => ({ send() {}, close() {} }),
+};
+
+function channel<Value>() {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    emit: (value: Value) => [...listeners].forEach(each => each(value)),
+    subscribe(listener: (value: Value) => void) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+  };
+}
+
+function newId() {
+  return 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () =>
+    Math.floor(Math.random() * 16).toString(16),
+  );
+}
+
+/** What the phone holds and how it will answer. Tests read and set these freely. */
+function createState() {
+  return {
+    storage: new Map<string, string>(),
+    temporaryFiles: new Map<string, Uint8Array>(),
+    keptFiles: new Map<string, Uint8Array>(),
+    savedJson: new Map<string, string>(),
+    vault: null as { tokens: Tokens; gated: boolean } | null,
+    biometry: null as Biometry | null,
+    promptAnswer: 'pass' as 'pass' | 'cancelled' | 'failed' | 'locked_out',
+    prompts: 0,
+    online: true,
+    languages: ['en-GB'],
+    timeZone: 'America/Los_Angeles',
+    permissions: {
+      location: 'granted',
+      camera: 'granted',
+      notifications: 'granted',
+    } as Record<PermissionName, PermissionState>,
+    /** What an `askable` permission becomes when it is requested. */
+    permissionAnswer: 'granted' as PermissionState,
+    settingsOpened: 0,
+    located: {
+      outcome: 'fixed',
+      fix: { lat: 51.5, lng: -0.12, accuracyM: 10, mocked: false },
+    } as Located,
+    /** The pickers' next answers. With none, they pick a small file. */
+    picks: [] as Picked[],
+    sso: { outcome: 'cancelled' } as Awaited<
+      ReturnType<Device['browserSignIn']['authorize']>
+    >,
+    /** Links, `directions:LAT,LNG` and `share:TEXT`. */
+    opened: [] as string[],
+    reminders: [] as Reminder[],
+    crashUser: null as string | null,
+    crashes: [] as unknown[],
+  };
+}
+type State = ReturnType<typeof createState>;
+
+function memoryFiles({ temporaryFiles, keptFiles, savedJson }: State): Files {
+  return {
+    async keep({ uri, mimeType, size }) {
+      const bytes = temporaryFiles.get(uri);
+      if (!bytes) {
+        throw new Error(`No file at ${uri}`);
+      }
+      const name = newId();
+      temporaryFiles.delete(uri);
+      keptFiles.set(name, bytes);
+      return { name, mimeType, size };
+    },
+    async discard({ uri }) {
+      temporaryFiles.delete(uri);
+    },
+    list: async () => [...keptFiles.keys()],
+    exists: async name => keptFiles.has(name),
+    async remove(name) {
+      keptFiles.delete(name);
+    },
+    uri: async name => `file:///kept/${name}`,
+    async multipart({ name, mimeType }) {
+      const body = new FormData();
+      body.append(
+        'file',
+        new Blob([keptFiles.get(name)!], { type: mimeType }),
+        name,
+      );
+      return body;
+    },
+    async saveJson(fileName, json) {
+      savedJson.set(fileName, json);
+      return true;
+    },
+  };
+}
+
+function memoryVault(state: State): Vault {
+  return {
+    biometry: async () => state.biometry,
+    async save(tokens, { gated }) {
+      state.vault = { tokens, gated };
+    },
+    async open() {
+      if (!state.vault) {
+        return { outcome: 'empty' };
+      }
+      const { tokens, gated } = state.vault;
+      state.prompts += Number(gated);
+      return gated && state.promptAnswer !== 'pass'
+        ? { outcome: state.promptAnswer }
+        : { outcome: 'opened', tokens };
+    },
+    async clear() {
+      state.vault = null;
+    },
+  };
+}
+
+interface Options {
+  apiUrl?: string;
+  /** Carries requests while the phone is online. By default nothing answers. */
+  wire?: Wire;
+  /** Hands in a `PushGateway`, which a release build lacks. */
+  push?: boolean;
+}
+
+/** A phone in memory. New services on the same device are the app relaunched. */
+export function createMemoryDevice({
+  apiUrl = 'https://callmark.invalid',
+  wire = DEAD_WIRE,
+  push = false,
+}: Options = {}) {
+  const state = createState();
+  const connectivity = channel<boolean>();
+  const lifecycle = channel<'foreground' | 'background'>();
+  const reminderTaps = channel<string>();
+  const pushes = channel<RealtimeEvent>();
+  const pushToken = newId();
+
+  function temporaryFile(
+    bytes: Uint8Array = JPEG,
+    mimeType = 'image/jpeg',
+  ): TemporaryFile {
+    const uri = `file:///temporary/${newId()}`;
+    state.temporaryFiles.set(uri, bytes);
+    return { uri, mimeType, size: bytes.length };
+  }
+
+  const pick = async (bytes?: Uint8Array, mimeType?: string): Promise<Picked> =>
+    state.picks.shift() ?? {
+      outcome: 'picked',
+      file: temporaryFile(bytes, mimeType),
+    };
+
+  const open = async (link: string) => state.opened.push(link) > 0;
+  const liveWire = () => (state.online ? wire : DEAD_WIRE);
+
+  const device: Device = {
+    settings: { apiUrl, version: '1.0.0', platform: 'test' },
+    locale: {
+      languages: () => state.languages,
+      timeZone: () => state.timeZone,
+    },
+    network: {
+      adapter: config => liveWire().adapter(config),
+      openSocket: (url, listener) =>
+        liveWire().openSocket(url, {
+          ...listener,
+          onMessage: text => state.online && listener.onMessage(text),
+        }),
+      onConnectivity(listener) {
+        listener(state.online);
+        return connectivity.subscribe(listener);
+      },
+    },
+    lifecycle: { onChange: lifecycle.subscribe },
+    storage: {
+      getItem: async key => state.storage.get(key) ?? null,
+      async setItem(key, value) {
+        state.storage.set(key, value);
+      },
+      async removeItem(key) {
+        state.storage.delete(key);
+      },
+      getAllKeys: async () => [...state.storage.keys()],
+    },
+    vault: memoryVault(state),
+    files: memoryFiles(state),
+    pickers: {
+      photo: () => pick(),
+      pdf: () =>
+        pick(new TextEncoder().encode('%PDF-1.4\n%%EOF\n'), 'application/pdf'),
+    },
+    permissions: {
+      check: async name => state.permissions[name],
+      async request(name) {
+        if (state.permissions[name] === 'askable') {
+          state.permissions[name] = state.permissionAnswer;
+        }
+        return state.permissions[name];
+      },
+      async openSettings() {
+        state.settingsOpened += 1;
+      },
+    },
+    location: { locate: async () => state.located },
+    links: {
+      open,
+      directions: ({ lat, lng }) => open(`directions:${lat},${lng}`),
+      share: text => open(`share:${text}`),
+    },
+    browserSignIn: { authorize: async () => state.sso },
+    notifications: {
+      async schedule(reminders) {
+        state.reminders = reminders;
+      },
+      async clear() {
+        state.reminders = [];
+      },
+      onOpen: reminderTaps.subscribe,
+    },
+    crashReports: {
+      identify(userId) {
+        state.crashUser = userId;
+      },
+      report: error => state.crashes.push(error),
+    },
+    Camera: () => null,
+    DatePicker: () => null,
+    VenueMap: null,
+    newId,
+    hideSplash() {},
+    push: push
+      ? {
+          requestPermission: async () => true,
+          getToken: async () => pushToken,
+          onMessage: pushes.subscribe,
+        }
+      : undefined,
+  };
+
+  const phone = Object.assign(state, {
+    temporaryFile,
+    setOnline(online: boolean) {
+      state.online = online;
+      connectivity.emit(online);
+    },
+    moveTo: lifecycle.emit,
+    tapReminder: reminderTaps.emit,
+    receivePush: pushes.emit,
+  });
+  return { device, phone };
+}
+
+export type MemoryPhone = ReturnType<typeof createMemoryDevice>['phone'];
