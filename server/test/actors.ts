@@ -107,6 +107,7 @@ export function actAsTalent(url: string, session: Session) {
 export function actAsAgency(
   url: string,
   { agency, apiKey }: { agency: Agency; apiKey: string },
+  mailedCode = async (_email: string) => '',
 ) {
   const client = createClient(url, apiKey);
   const { call } = client;
@@ -121,12 +122,12 @@ export function actAsAgency(
     book,
     addShift,
 
-    /** Invited and signed in. Needs a server with no mail, which hands back the code. */
+    /** Invited and signed in. On a server with mail, it needs `mailedCode`. */
     async addTalent(
       fields: Partial<NewTalent> = {},
       password: string = randomUUID(),
     ) {
-      const { email, inviteCode = '' } = await call(agencyEndpoints.addTalent, {
+      const { email, inviteCode } = await call(agencyEndpoints.addTalent, {
         body: {
           firstName: 'Maya',
           lastName: 'Okafor',
@@ -135,7 +136,11 @@ export function actAsAgency(
         },
       });
       const session = await createClient(url).call(endpoints.setPassword, {
-        body: { email, password, code: inviteCode },
+        body: {
+          email,
+          password,
+          code: inviteCode ?? (await mailedCode(email)),
+        },
       });
       return {
         ...actAsTalent(url, session as Session),

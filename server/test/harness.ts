@@ -22,10 +22,16 @@ export async function freePort() {
 interface Options extends HandIns {
   /** Give another server's `shared` to run a second one on its database and files. */
   env?: Record<string, string>;
+  /** Reads an invitation's code from the mail, where the server has any. */
+  mailedCode?: (email: string) => Promise<string>;
 }
 
 /** The real server, on a database and a media folder that `close` removes. */
-export async function startTestServer({ env = {}, ...handIns }: Options = {}) {
+export async function startTestServer({
+  env = {},
+  mailedCode,
+  ...handIns
+}: Options = {}) {
   const database = env.DATABASE_URL ? null : await createThrowawayDatabase();
   const mediaDir = await mkdtemp(join(tmpdir(), 'callmark-media-'));
   const port = env.PORT ?? String(await freePort());
@@ -56,7 +62,7 @@ export async function startTestServer({ env = {}, ...handIns }: Options = {}) {
         currency: 'GBP',
         ...fields,
       });
-      return actAsAgency(url, made);
+      return actAsAgency(url, made, mailedCode);
     },
     async close() {
       await close();
