@@ -54,6 +54,8 @@ const CODE_BY_DETAIL = {
   payment_paid: 'wrong_state',
   time_off_reviewed: 'wrong_state',
   document_not_replaceable: 'wrong_state',
+  image_unreadable: 'wrong_type',
+  not_a_photo: 'wrong_type',
   query_open: 'already_submitted',
 } as const satisfies Record<string, RefusalCode>;
 

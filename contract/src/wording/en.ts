@@ -51,6 +51,8 @@ const refusals: Record<Cause, string> = {
     'This time off has been reviewed and can no longer change.',
   document_not_replaceable:
     'Only a rejected, expired or expiring document can be replaced.',
+  image_unreadable: 'That picture is damaged. Take or choose it again.',
+  not_a_photo: 'This needs a photo, not a PDF.',
   query_open: 'You already have an open query about this shift.',
 };
 

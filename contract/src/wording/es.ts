@@ -53,6 +53,8 @@ export const es: Wording = {
     time_off_reviewed: 'Estos días ya se han revisado y no pueden cambiar.',
     document_not_replaceable:
       'Solo se puede sustituir un documento rechazado, caducado o a punto de caducar.',
+    image_unreadable: 'Esa imagen está dañada. Hazla o elígela de nuevo.',
+    not_a_photo: 'Aquí hace falta una foto, no un PDF.',
     query_open: 'Ya tienes una reclamación abierta sobre este turno.',
   },
   faults: {

@@ -1,7 +1,16 @@
 import type { Answers, FormField } from '@callmark/contract';
-import { index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { agencyRecordColumns } from '../agencies/tables';
 import { instant, NOW } from '../db/columns';
+import { mediaReference } from '../media/tables';
 import { shiftReference } from '../shifts/tables';
 import { ownedColumns, ownedConstraints } from '../talent/ownership';
 
@@ -38,5 +47,22 @@ export const formResponses = pgTable(
       table.talentId,
       table.formId,
     ),
+  ],
+);
+
+/** The files that a response's answers name, where a foreign key can hold them. */
+export const formPhotos = pgTable(
+  'form_photos',
+  {
+    responseId: uuid()
+      .notNull()
+      .references(() => formResponses.id, { onDelete: 'cascade' }),
+    talentId: uuid().notNull(),
+    key: text().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.responseId, table.key] }),
+    index('form_photos_by_file').on(table.talentId, table.key),
+    mediaReference('form_photos', table.talentId, table.key),
   ],
 );

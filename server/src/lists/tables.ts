@@ -12,6 +12,7 @@ export const tombstones = pgTable(
     xid: transactionId().notNull().default(CURRENT_TRANSACTION),
   },
   table => [
+    index('tombstones_by_record').on(table.recordId),
     index('tombstones_by_change').on(
       table.agencyId,
       table.tableName,

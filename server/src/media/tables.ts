@@ -23,6 +23,8 @@ export const media = pgTable(
     mimeType: text({ enum: FILE_TYPES }).notNull(),
     size: integer().notNull(),
     createdAt: instant().notNull().default(NOW),
+    /** When a record last stopped naming it. */
+    releasedAt: instant(),
   },
   table => [unique('media_of_talent').on(table.talentId, table.key)],
 );

@@ -1,0 +1,49 @@
+import { mkdir, open, rename } from 'node:fs/promises';
+import { join } from 'node:path';
+
+export interface StoredFile {
+  talentId: string;
+  key: string;
+}
+
+/** Uploads arrive here, on the same volume, so that a rename can put them in place. */
+export function incomingFolder(mediaDir: string): string {
+  return join(mediaDir, 'incoming');
+}
+
+export function folderOf(mediaDir: string, talentId: string): string {
+  return join(mediaDir, talentId);
+}
+
+export function pathOfFile(mediaDir: string, file: StoredFile): string {
+  return join(folderOf(mediaDir, file.talentId), file.key);
+}
+
+async function flush(path: string): Promise<void> {
+  const handle = await open(path);
+  try {
+    await handle.sync();
+  } finally {
+    await handle.close();
+  }
+}
+
+/** Once this resolves, the file and its name outlive a power cut. */
+export async function moveIntoPlace(
+  mediaDir: string,
+  incomingPath: string,
+  file: StoredFile,
+): Promise<void> {
+  const folder = folderOf(mediaDir, file.talentId);
+  if (await mkdir(folder, { recursive: true, mode: 0o700 })) {
+    await flush(mediaDir);
+  }
+  await flush(incomingPath);
+  await rename(incomingPath, pathOfFile(mediaDir, file));
+  await flush(folder);
+}
+
+/** A full, read-only or missing volume: the operating system's refusal, not the caller's fault. */
+export function isDiskFault(error: unknown): boolean {
+  return error instanceof Error && 'syscall' in error;
+}

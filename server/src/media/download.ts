@@ -1,0 +1,40 @@
+import { open } from 'node:fs/promises';
+import { and, eq } from 'drizzle-orm';
+import type { Response } from 'express';
+import type { Context } from '../context';
+import type { AgencyCaller, TalentCaller } from '../http/caller';
+import { found } from '../http/refusal';
+import { sendStream } from '../http/send-stream';
+import { pathOfFile } from './disk';
+import { media } from './tables';
+
+/** Talent get their own files, and an agency those of its people. */
+export async function sendFile(
+  { db, settings }: Context,
+  caller: AgencyCaller | TalentCaller,
+  key: string,
+  response: Response,
+): Promise<void> {
+  const file = found(
+    await db
+      .select()
+      .from(media)
+      .where(
+        and(
+          eq(media.key, key),
+          eq(media.agencyId, caller.agency.id),
+          'talentId' in caller
+            ? eq(media.talentId, caller.talentId)
+            : undefined,
+        ),
+      ),
+  );
+  const handle = await open(pathOfFile(settings.MEDIA_DIR, file));
+  // A PDF can hold scripts, which must never run as this origin.
+  response.attachment(file.key).set({
+    'Content-Type': file.mimeType,
+    'Content-Length': file.size,
+    'Content-Security-Policy': "default-src 'none'; sandbox",
+  });
+  await sendStream(handle.createReadStream(), response);
+}

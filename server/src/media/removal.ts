@@ -1,0 +1,76 @@
+import { readdir, rm, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import { DAY_MS, toIso } from '@callmark/contract';
+import { and, eq, lt, type SQL, sql } from 'drizzle-orm';
+import { attendance, refusedAttendance } from '../attendance/tables';
+import type { Database } from '../db/database';
+import { documents } from '../documents/tables';
+import { expenses } from '../expenses/tables';
+import { formPhotos } from '../forms/tables';
+import { folderOf, incomingFolder, pathOfFile } from './disk';
+import { media } from './tables';
+
+const UNNAMED_MS = 30 * DAY_MS;
+
+/** Each is a foreign key too, so one that is missing here fails the sweep and loses no file. */
+const NAMES = [
+  [attendance.talentId, attendance.checkInPhotoKey],
+  [attendance.talentId, attendance.checkOutPhotoKey],
+  [refusedAttendance.talentId, refusedAttendance.photoKey],
+  [expenses.talentId, expenses.receiptKey],
+  [documents.talentId, documents.fileKey],
+  [formPhotos.talentId, formPhotos.key],
+] as const;
+
+const isUnnamed: SQL[] = NAMES.map(
+  ([talentId, key]) => sql`not exists (
+    select from ${key.table}
+    where ${talentId} = ${media.talentId} and ${key} = ${media.key})`,
+);
+
+/** What a process left behind when it died during an upload. */
+async function sweepIncoming(mediaDir: string, now: number): Promise<void> {
+  const folder = incomingFolder(mediaDir);
+  for (const name of await readdir(folder)) {
+    const path = join(folder, name);
+    // An upload under way may have moved on since the folder was read.
+    const written = await stat(path).catch(() => null);
+    if (written && written.mtimeMs < now - DAY_MS) {
+      await rm(path, { force: true });
+    }
+  }
+}
+
+/** Removes the uploads that no record has named for 30 days, and counts them. */
+export async function sweepUploads(
+  db: Database,
+  mediaDir: string,
+  now: number = Date.now(),
+): Promise<number> {
+  const lastWanted = sql`coalesce(${media.releasedAt}, ${media.createdAt})`;
+  const count = await db.transaction(async tx => {
+    const swept = await tx
+      .delete(media)
+      .where(and(lt(lastWanted, toIso(now - UNNAMED_MS)), ...isUnnamed))
+      .returning({ talentId: media.talentId, key: media.key });
+    for (const file of swept) {
+      await rm(pathOfFile(mediaDir, file), { force: true });
+    }
+    return swept.length;
+  });
+  await sweepIncoming(mediaDir, now);
+  return count;
+}
+
+/**
+ * Call it last in the erasing transaction, once no record names the files. If
+ * the disk refuses, the erasure fails as a whole and can be asked for again.
+ */
+export async function removeFilesOf(
+  tx: Database,
+  mediaDir: string,
+  talentId: string,
+): Promise<void> {
+  await tx.delete(media).where(eq(media.talentId, talentId));
+  await rm(folderOf(mediaDir, talentId), { recursive: true, force: true });
+}
