@@ -1,0 +1,29 @@
+import { attendance } from './en/attendance';
+import { auth } from './en/auth';
+import { availability } from './en/availability';
+import { common } from './en/common';
+import { documents } from './en/documents';
+import { expenses } from './en/expenses';
+import { forms } from './en/forms';
+import { inbox } from './en/inbox';
+import { outbox } from './en/outbox';
+import { pay } from './en/pay';
+import { profile } from './en/profile';
+import { reminders } from './en/reminders';
+import { shifts } from './en/shifts';
+
+export const en = {
+  attendance,
+  auth,
+  availability,
+  common,
+  documents,
+  expenses,
+  forms,
+  inbox,
+  outbox,
+  pay,
+  profile,
+  reminders,
+  shifts,
+};

@@ -1,0 +1,30 @@
+import type { en } from './en';
+import { attendance } from './es/attendance';
+import { auth } from './es/auth';
+import { availability } from './es/availability';
+import { common } from './es/common';
+import { documents } from './es/documents';
+import { expenses } from './es/expenses';
+import { forms } from './es/forms';
+import { inbox } from './es/inbox';
+import { outbox } from './es/outbox';
+import { pay } from './es/pay';
+import { profile } from './es/profile';
+import { reminders } from './es/reminders';
+import { shifts } from './es/shifts';
+
+export const es: typeof en = {
+  attendance,
+  auth,
+  availability,
+  common,
+  documents,
+  expenses,
+  forms,
+  inbox,
+  outbox,
+  pay,
+  profile,
+  reminders,
+  shifts,
+};

@@ -1,0 +1,65 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Shifts: undefined;
+  Open: undefined;
+  Pay: undefined;
+  Profile: undefined;
+};
+
+/** A record that is still in the outbox goes by the id that it will have. */
+export type Routes = {
+  Home: NavigatorScreenParams<TabRoutes> | undefined;
+
+  Shift: { id: string };
+  Applications: undefined;
+  Clock: { shiftId: string; direction: 'in' | 'out' };
+  Inbox: undefined;
+  Outbox: undefined;
+
+  Form: { shiftId: string; formId: string };
+
+  ExpenseList: undefined;
+  Expense: { id: string };
+  /** `id` edits or mends a claim; `copyOf` and `shiftId` prefill a new one. */
+  ExpenseForm: { id?: string; copyOf?: string; shiftId?: string } | undefined;
+
+  DocumentList: undefined;
+  Document: { id: string };
+  /** `id` mends a refused upload. */
+  DocumentForm: { id?: string; replacesId?: string } | undefined;
+
+  PaymentList: undefined;
+  Payment: { id: string };
+  WorkedShifts: undefined;
+  HoursQuery: { shiftId: string };
+
+  Availability: undefined;
+  TimeOffList: undefined;
+  TimeOffForm: undefined;
+
+  PersonalDetails: undefined;
+  NewPassword: undefined;
+  Privacy: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
+  Routes,
+  Name
+>;
+
+export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  ScreenProps<'Home'>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}
