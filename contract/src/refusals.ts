@@ -46,6 +46,8 @@ const CODE_BY_DETAIL = {
   rate_fixed: 'wrong_state',
   spots_below_filled: 'wrong_state',
   application_decided: 'wrong_state',
+  not_a_booking: 'wrong_state',
+  talent_inactive: 'wrong_state',
   too_early_to_confirm: 'wrong_state',
   already_checked_in: 'wrong_state',
   form_not_on_shift: 'wrong_state',

@@ -9,6 +9,7 @@ import { connect } from './db/database';
 import { createLogger } from './http/logging';
 import type { Mailer } from './mail/mailer';
 import { migrate } from './migrate';
+import { type Realtime, startRealtime } from './realtime/realtime';
 import type { Settings } from './settings';
 
 /** What an entry point may hand in, in place of what the settings describe. */
@@ -40,10 +41,13 @@ export async function startServer(
     mailer: handIns.mailer ?? null,
   };
   const http = createServer(createApp(context));
+  let realtime: Realtime | undefined;
   try {
     await migrate(pool);
+    realtime = await startRealtime(http, context);
     await once(http.listen(settings.PORT, settings.HOST), 'listening');
   } catch (error) {
+    await realtime?.close();
     await pool.end();
     throw error;
   }
@@ -52,7 +56,7 @@ export async function startServer(
     port: (http.address() as AddressInfo).port,
     context,
     async close() {
-      await once(http.close(), 'close');
+      await Promise.all([once(http.close(), 'close'), realtime.close()]);
       await pool.end();
     },
   };

@@ -44,6 +44,8 @@ export const es: Wording = {
     rate_fixed: 'La tarifa no puede cambiar cuando alguien ya ha fichado.',
     spots_below_filled: 'No puede haber menos plazas que personas asignadas.',
     application_decided: 'Esta solicitud ya no está pendiente de respuesta.',
+    not_a_booking: 'Solo se puede cancelar un turno asignado.',
+    talent_inactive: 'Esta persona está dada de baja.',
     too_early_to_confirm: 'Podrás confirmar en las 48 horas previas al turno.',
     already_checked_in: 'Ya se ha fichado la entrada de este turno.',
     form_not_on_shift: 'Este formulario ya no forma parte del turno.',

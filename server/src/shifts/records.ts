@@ -1,6 +1,7 @@
 import { type Shift, shiftSchema } from '@callmark/contract';
-import { type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import { IS_BOOKED } from '../applications/records';
 import { applications } from '../applications/tables';
 import { jsonOf } from '../db/json';
 import type { ListSpec } from '../lists/spec';
@@ -13,25 +14,29 @@ export const shiftStatus = sql<Shift['status']>`case
   when ${shifts.filled} >= ${shifts.spots} then 'full'
   else 'open' end`;
 
-function hasApplication(
+/** In a prepared statement: the shift `shiftId`, if it is of `agencyId`. */
+export const NAMED_SHIFT = and(
+  eq(shifts.id, sql.placeholder('shiftId')),
+  eq(shifts.agencyId, sql.placeholder('agencyId')),
+);
+
+export function hasApplication(
   talentId: string | Placeholder,
-  condition: SQL = sql`true`,
-): SQL {
-  return sql`exists (
-    select from ${applications}
-    where ${applications.shiftId} = ${shifts.id}
-      and ${applications.talentId} = ${talentId}
-      and ${condition})`;
+  condition?: SQL,
+): SQL<boolean> {
+  const theirs = and(
+    eq(applications.shiftId, shifts.id),
+    eq(applications.talentId, talentId),
+    condition,
+  );
+  return sql`exists (select from ${applications} where ${theirs})`;
 }
 
 export const shiftJson = jsonOf(shifts, shiftSchema, { status: shiftStatus });
 
 /** A WhatsApp group shows its members' numbers, so it and the contact are for booked talent only. */
 export function talentShiftJson(talentId: string | Placeholder): SQL<Shift> {
-  const booked = hasApplication(
-    talentId,
-    sql`${applications.status} = 'booked'`,
-  );
+  const booked = hasApplication(talentId, IS_BOOKED);
   const ifBooked = (column: AnyPgColumn): SQL =>
     sql`case when ${column} is not null and ${booked} then ${column} end`;
   return jsonOf(shifts, shiftSchema, {

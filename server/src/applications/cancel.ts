@@ -1,0 +1,88 @@
+import { and, eq, gt, inArray, not, or, type SQL } from 'drizzle-orm';
+import { audit } from '../audit/audit';
+import { batchesOf } from '../db/batches';
+import { NOW } from '../db/columns';
+import type { Database } from '../db/database';
+import type { Notice } from '../notifications/notify';
+import { shifts } from '../shifts/tables';
+import { IS_CHECKED_IN, lockPerson } from './held';
+import { IS_ACTIVE, IS_BOOKED } from './records';
+import { applications } from './tables';
+
+/** Cancels the active applications among `which`, and frees their spots. Lock their shifts first. */
+export async function cancelApplications(
+  tx: Database,
+  agency: { id: string },
+  which: SQL | undefined,
+): Promise<Omit<Notice, 'details'>[]> {
+  const active = await tx
+    .select({
+      status: applications.status,
+      subject: {
+        recordId: applications.id,
+        shiftId: applications.shiftId,
+        talentId: applications.talentId,
+      },
+    })
+    .from(applications)
+    .where(and(which, IS_ACTIVE))
+    .for('update');
+  const subjects = active.map(({ subject }) => subject);
+  const after = { status: 'cancelled' } as const;
+  const stillBooked = and(eq(applications.shiftId, shifts.id), IS_BOOKED);
+
+  for (const batch of batchesOf(subjects)) {
+    const ids = batch.map(({ recordId }) => recordId);
+    await tx
+      .update(applications)
+      .set(after)
+      .where(inArray(applications.id, ids));
+  }
+  await tx
+    .update(shifts)
+    .set({ filled: tx.$count(applications, stillBooked) })
+    .where(
+      inArray(shifts.id, [...new Set(subjects.map(each => each.shiftId))]),
+    );
+  await audit(
+    tx,
+    { agencyId: agency.id, actor: 'agency' },
+    active.map(({ status, subject }) => ({
+      ...subject,
+      action: 'application.cancelled',
+      before: { status },
+      after,
+    })),
+  );
+  return subjects;
+}
+
+/** Frees the spots of someone who is leaving. A booking that has begun stays, since it may be owed pay. */
+export async function cancelUpcomingApplications(
+  tx: Database,
+  agency: { id: string },
+  talentId: string,
+): Promise<void> {
+  await lockPerson(tx, talentId);
+  const upcoming = await tx
+    .select({ id: applications.id })
+    .from(shifts)
+    .innerJoin(applications, eq(applications.shiftId, shifts.id))
+    .where(
+      and(
+        eq(applications.talentId, talentId),
+        IS_ACTIVE,
+        gt(shifts.endTime, NOW),
+        or(gt(shifts.callTime, NOW), not(IS_BOOKED)),
+      ),
+    )
+    .orderBy(shifts.id)
+    .for('no key update', { of: shifts });
+  const theirs = inArray(
+    applications.id,
+    upcoming.map(({ id }) => id),
+  );
+  // Waits for any check-in under way, so that the next statement sees it.
+  await tx.select().from(applications).where(theirs).for('update');
+  await cancelApplications(tx, agency, and(theirs, not(IS_CHECKED_IN)));
+}

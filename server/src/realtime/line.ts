@@ -1,0 +1,91 @@
+import {
+  type AppMessage,
+  appMessageSchema,
+  REALTIME,
+  type ServerMessage,
+} from '@callmark/contract';
+import type { RawData, WebSocket } from 'ws';
+
+export const SOCKET_LIMITS = {
+  authMs: 10_000,
+  heartbeatMs: REALTIME.heartbeatMs as number,
+  frameBytes: 1024,
+  framesPerHeartbeat: 100,
+  /** Beyond what the operating system holds for a phone that is not reading. */
+  unsentBytes: 256 * 1024,
+};
+export type SocketLimits = typeof SOCKET_LIMITS;
+
+export const CLOSE = {
+  goingAway: 1001,
+  brokeProtocol: 1008,
+  tryAgain: 1013,
+  unauthenticated: REALTIME.unauthenticated,
+} as const;
+
+/** One phone's socket. */
+export interface Line {
+  send: (message: ServerMessage) => void;
+  close: (code: (typeof CLOSE)[keyof typeof CLOSE]) => void;
+}
+
+function read(frame: RawData): AppMessage | undefined {
+  try {
+    return appMessageSchema.parse(JSON.parse(String(frame)));
+  } catch {
+    return undefined;
+  }
+}
+
+/** Keeps a socket within its limits, and passes on the first token that it sends. */
+export function openLine(
+  socket: WebSocket,
+  limits: SocketLimits,
+  onToken: (token: string) => void,
+): Line {
+  let frames = 0;
+  let hasToken = false;
+
+  const line: Line = {
+    close: code => socket.close(code),
+    send(message) {
+      if (socket.bufferedAmount > limits.unsentBytes) {
+        socket.terminate();
+      } else {
+        socket.send(JSON.stringify(message));
+      }
+    },
+  };
+  const deadline = setTimeout(line.close, limits.authMs, CLOSE.brokeProtocol);
+  const silence = setTimeout(() => socket.terminate(), 2 * limits.heartbeatMs);
+  const heartbeat = setInterval(() => {
+    frames = 0;
+    line.send({ type: 'ping' });
+  }, limits.heartbeatMs);
+
+  function heard(): void {
+    silence.refresh();
+    if (++frames > limits.framesPerHeartbeat) {
+      socket.terminate();
+    }
+  }
+
+  socket.on('ping', heard);
+  socket.on('message', frame => {
+    heard();
+    const message = read(frame);
+    if (!message) {
+      line.close(CLOSE.brokeProtocol);
+    } else if (message.type === 'auth' && !hasToken) {
+      hasToken = true;
+      clearTimeout(deadline);
+      onToken(message.token);
+    }
+  });
+  // After a bad or oversized frame, ws itself closes with the fitting code.
+  socket.on('error', () => {});
+  socket.on('close', () =>
+    [deadline, silence, heartbeat].forEach(clearTimeout),
+  );
+  return line;
+}
