@@ -1,0 +1,76 @@
+import { LIMITS } from '@callmark/contract';
+import { useImperativeHandle, useRef, useSyncExternalStore } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Camera,
+  type CameraPhotoOutput,
+  CommonResolutions,
+  usePhotoOutput,
+} from 'react-native-vision-camera';
+import type { CameraProps } from '../camera';
+import type { TemporaryFile } from '../files';
+import { adopt } from './files';
+import { isInBackground, lifecycle } from './lifecycle';
+import { photoSize } from './logic/photo-size';
+
+const QUALITY_PERCENT = Math.round(LIMITS.photoQuality * 100);
+
+async function capture(output: CameraPhotoOutput): Promise<TemporaryFile> {
+  const photo = await output.capturePhoto({}, {});
+  // Unlike the photo, its image is upright.
+  const image = await photo.toImageAsync().finally(() => photo.dispose());
+  try {
+    const { width, height } = photoSize(image);
+    const resized = await image.resizeAsync(width, height);
+    const path = await resized
+      .saveToTemporaryFileAsync('jpg', QUALITY_PERCENT)
+      .finally(() => resized.dispose());
+    return await adopt(path, 'image/jpeg');
+  } finally {
+    image.dispose();
+  }
+}
+
+export function LiveCamera({
+  ref,
+  facing,
+  onReady,
+  onError,
+}: CameraProps): React.JSX.Element {
+  const output = usePhotoOutput({
+    containerFormat: 'jpeg',
+    targetResolution: CommonResolutions.FHD_4_3,
+  });
+  const inBackground = useSyncExternalStore(lifecycle.onChange, isInBackground);
+  const running = useRef(false);
+
+  useImperativeHandle(ref, () => ({ capture: () => capture(output) }), [
+    output,
+  ]);
+
+  return (
+    <Camera
+      style={StyleSheet.absoluteFill}
+      device={facing}
+      outputs={[output]}
+      isActive={!inBackground}
+      mirrorMode="off"
+      // Android's default surface cannot be layered or clipped to a shape.
+      implementationMode="compatible"
+      onStarted={() => {
+        running.current = true;
+        onReady();
+      }}
+      onStopped={() => {
+        running.current = false;
+      }}
+      // Turning the camera round reconfigures a running session without starting it again.
+      onConfigured={() => {
+        if (running.current) {
+          onReady();
+        }
+      }}
+      onError={() => onError()}
+    />
+  );
+}

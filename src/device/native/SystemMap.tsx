@@ -1,0 +1,61 @@
+import type { Point } from '@callmark/contract';
+import { StyleSheet, View } from 'react-native';
+import MapView, { Circle, type LatLng, Marker } from 'react-native-maps';
+import { PALETTES } from '../../themes/palettes';
+import type { VenueMapProps } from '../map';
+import { dotRadiusM, mapRegion } from './logic/map-region';
+
+const FAINT = '2E';
+
+function coordinate({ lat, lng }: Point): LatLng {
+  return { latitude: lat, longitude: lng };
+}
+
+export function SystemMap({
+  venue,
+  radiusM,
+  you,
+  dark,
+  covered = { top: 0, bottom: 0 },
+}: VenueMapProps): React.JSX.Element {
+  const scheme = dark ? 'dark' : 'light';
+  const colors = PALETTES[scheme];
+  const region = mapRegion(venue, radiusM, you);
+
+  return (
+    <View style={StyleSheet.absoluteFill} pointerEvents="none" aria-hidden>
+      <MapView
+        // Google's map takes its colours once, when it is made.
+        key={scheme}
+        style={StyleSheet.absoluteFill}
+        userInterfaceStyle={scheme}
+        region={region}
+        mapPadding={{ ...covered, left: 0, right: 0 }}
+        scrollEnabled={false}
+        zoomEnabled={false}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+      >
+        <Circle
+          center={coordinate(venue)}
+          radius={radiusM}
+          strokeWidth={2}
+          strokeColor={colors.accent}
+          fillColor={colors.accentFill + FAINT}
+        />
+        <Marker coordinate={coordinate(venue)} pinColor={colors.accentFill} />
+        {you && (
+          <Circle
+            center={coordinate(you)}
+            radius={dotRadiusM(region)}
+            strokeWidth={3}
+            strokeColor={PALETTES.light.page}
+            fillColor={colors.info}
+            zIndex={1}
+          />
+        )}
+      </MapView>
+    </View>
+  );
+}

@@ -1,0 +1,6 @@
+import 'react-native-get-random-values';
+import { v4 } from 'uuid';
+
+export function newId(): string {
+  return v4();
+}

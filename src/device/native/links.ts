@@ -1,0 +1,27 @@
+import { Linking, Platform, Share } from 'react-native';
+import type { Links } from '../links';
+import { directionsLinks } from './logic/addresses';
+
+function succeeds(attempt: Promise<unknown>): Promise<boolean> {
+  return attempt.then(
+    () => true,
+    () => false,
+  );
+}
+
+function open(url: string): Promise<boolean> {
+  return succeeds(Linking.openURL(url));
+}
+
+export const links: Links = {
+  open,
+  async directions(place) {
+    for (const url of directionsLinks(place, Platform.OS)) {
+      if (await open(url)) {
+        return true;
+      }
+    }
+    return false;
+  },
+  share: message => succeeds(Share.share({ message })),
+};

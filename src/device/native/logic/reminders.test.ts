@@ -1,0 +1,20 @@
+import { expect, it } from 'vitest';
+import { literalText, schedulable } from './reminders';
+
+it('keeps the fifty soonest reminders that are still to come', () => {
+  const minutes = Array.from({ length: 80 }, (_, index) => 70 - index);
+  const kept = schedulable(
+    minutes.map(minute => ({ minute, at: minute * 60_000 })),
+    0,
+  );
+  expect(kept.map(({ minute }) => minute)).toEqual(
+    Array.from({ length: 50 }, (_, index) => index + 1),
+  );
+});
+
+it("keeps a shift's title from being read as markup on Android", () => {
+  expect(literalText('R&B night <VIP>', 'android')).toBe(
+    'R&amp;B night &lt;VIP>',
+  );
+  expect(literalText('R&B night <VIP>', 'ios')).toBe('R&B night <VIP>');
+});

@@ -1,0 +1,114 @@
+import { expect, it } from 'vitest';
+import { twoSlotVault } from './two-slot-vault';
+
+const PROMPT = { title: 'Unlock', cancel: 'Use password' };
+const tokens = letter => ({
+  accessToken: letter.repeat(100),
+  refreshToken: letter.toUpperCase().repeat(100),
+});
+
+/** A keychain that deletes before it adds, on a phone that dies after `stepsLeft` writes. */
+function createPhone() {
+  const phone = {
+    items: new Map(),
+    index: new Map(),
+    stepsLeft: Infinity,
+    prompts: 0,
+    refusal: null,
+  };
+  const step = async act => {
+    if (phone.stepsLeft-- <= 0) {
+      throw new Error('Killed');
+    }
+    act();
+  };
+  const secrets = {
+    async write(slot, secret, gated) {
+      await step(() => phone.items.delete(slot));
+      await step(() => phone.items.set(slot, { secret, gated }));
+    },
+    async read(slot) {
+      const item = phone.items.get(slot);
+      phone.prompts += item?.gated ? 1 : 0;
+      return phone.refusal
+        ? Promise.reject(phone.refusal)
+        : (item?.secret ?? null);
+    },
+    erase: slot => step(() => phone.items.delete(slot)),
+  };
+  const vault = twoSlotVault(secrets, {
+    getItem: async key => phone.index.get(key) ?? null,
+    setItem: (key, value) => step(() => phone.index.set(key, value)),
+    removeItem: key => step(() => phone.index.delete(key)),
+  });
+  return { phone, vault };
+}
+
+it('prompts to open gated tokens, never to save them, and leaves no ungated copy', async () => {
+  const { phone, vault } = createPhone();
+  await vault.save(tokens('a'), { gated: false });
+  await vault.save(tokens('a'), { gated: true });
+  expect([...phone.items.values()]).toMatchObject([{ gated: true }]);
+  await vault.save(tokens('b'), { gated: true });
+  expect(phone.prompts).toBe(0);
+
+  expect(await vault.open(PROMPT)).toEqual({
+    outcome: 'opened',
+    tokens: tokens('b'),
+  });
+  expect(phone.prompts).toBe(1);
+});
+
+it.each([
+  [0, 'a'],
+  [1, 'a'],
+  [2, 'a'],
+  [3, 'a'],
+  [4, 'b'],
+])(
+  'still holds a session when killed %i steps into a save',
+  async (steps, survivor) => {
+    const { phone, vault } = createPhone();
+    await vault.save(tokens('a'), { gated: false });
+    phone.stepsLeft = steps;
+    await expect(vault.save(tokens('b'), { gated: false })).rejects.toThrow(
+      'Killed',
+    );
+    phone.stepsLeft = Infinity;
+    expect(await vault.open(PROMPT)).toMatchObject({
+      tokens: tokens(survivor),
+    });
+  },
+);
+
+it('ends empty when a sign-out overtakes a save', async () => {
+  const { phone, vault } = createPhone();
+  await Promise.all([vault.save(tokens('a'), { gated: false }), vault.clear()]);
+  expect(phone.items.size).toBe(0);
+});
+
+it('erases, without a prompt, what an earlier install left', async () => {
+  const { phone, vault } = createPhone();
+  await vault.save(tokens('a'), { gated: true });
+  phone.index.clear();
+  expect(await vault.open(PROMPT)).toEqual({ outcome: 'empty' });
+  expect([phone.items.size, phone.prompts]).toEqual([0, 0]);
+});
+
+it('keeps the tokens through a cancelled prompt', async () => {
+  const { phone, vault } = createPhone();
+  await vault.save(tokens('a'), { gated: true });
+  phone.refusal = { code: 'E_AUTH_CANCELED' };
+  expect(await vault.open(PROMPT)).toEqual({ outcome: 'cancelled' });
+  phone.refusal = null;
+  expect(await vault.open(PROMPT)).toMatchObject({ tokens: tokens('a') });
+});
+
+it('refuses tokens that overflow an RSA block, and keeps the old ones', async () => {
+  const { vault } = createPhone();
+  await vault.save(tokens('a'), { gated: true });
+  await expect(vault.save(tokens('bb'), { gated: true })).rejects.toThrow(
+    'too long',
+  );
+  expect(await vault.open(PROMPT)).toMatchObject({ tokens: tokens('a') });
+});

@@ -1,0 +1,81 @@
+import { Platform } from 'react-native';
+import notifee, {
+  AlarmType,
+  AndroidCategory,
+  AndroidImportance,
+  type Event,
+  EventType,
+  type Notification,
+  TriggerType,
+} from 'react-native-notify-kit';
+import { PALETTES } from '../../themes/palettes';
+import { createTurns } from '../../utils/turns';
+import type { LocalNotifications, Reminder } from '../local-notifications';
+import { literalText, schedulable } from './logic/reminders';
+import { createRelay } from './logic/subscriptions';
+
+const CHANNEL = 'reminders';
+
+function add({ id, at, title, body, shiftId }: Reminder): Promise<string> {
+  return notifee.createTriggerNotification(
+    {
+      id,
+      title: literalText(title, Platform.OS),
+      body: literalText(body, Platform.OS),
+      data: { shiftId },
+      android: {
+        channelId: CHANNEL,
+        category: AndroidCategory.REMINDER,
+        smallIcon: 'ic_notification',
+        color: PALETTES.light.accent,
+        pressAction: { id: 'default' },
+      },
+      ios: { sound: 'default' },
+    },
+    {
+      type: TriggerType.TIMESTAMP,
+      timestamp: at,
+      // Fires while the phone dozes, and needs no exact-alarm permission.
+      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+    },
+  );
+}
+
+/** Call this as the bundle loads: a tap can arrive before anything is drawn. */
+export function createNotifications(): LocalNotifications {
+  const inTurn = createTurns();
+  const taps = createRelay();
+
+  function opened(notification?: Notification): void {
+    const shiftId = notification?.data?.shiftId;
+    if (typeof shiftId === 'string') {
+      taps.send(shiftId);
+    }
+  }
+
+  async function onEvent({ type, detail }: Event): Promise<void> {
+    if (type === EventType.PRESS) {
+      opened(detail.notification);
+    }
+  }
+
+  notifee.onBackgroundEvent(onEvent);
+  notifee.onForegroundEvent(onEvent);
+  void notifee.getInitialNotification().then(tap => opened(tap?.notification));
+
+  return {
+    schedule: (reminders, channelName) =>
+      inTurn(async () => {
+        await notifee.createChannel({
+          id: CHANNEL,
+          name: channelName,
+          importance: AndroidImportance.HIGH,
+          sound: 'default',
+        });
+        await notifee.cancelTriggerNotifications();
+        await Promise.all(schedulable(reminders, Date.now()).map(add));
+      }),
+    clear: () => inTurn(() => notifee.cancelAllNotifications()),
+    onOpen: taps.subscribe,
+  };
+}

@@ -1,0 +1,56 @@
+import { LIMITS } from '@callmark/contract';
+import { ExternalDirectoryPath } from '@dr.pogodin/react-native-fs';
+import { keepLocalCopy, pick, types } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
+import ImagePicker from 'react-native-image-crop-picker';
+import type { TemporaryFile } from '../files';
+import type { PhotoSource, Picked, Pickers } from '../pickers';
+import { adopt, removeIfThere } from './files';
+import { pickFailure } from './logic/outcomes';
+
+const PHOTO = {
+  mediaType: 'photo',
+  compressImageMaxWidth: LIMITS.photoEdgePx,
+  compressImageMaxHeight: LIMITS.photoEdgePx,
+  compressImageQuality: LIMITS.photoQuality,
+} as const;
+
+async function pickPhoto(source: PhotoSource): Promise<TemporaryFile> {
+  const { path } = await (source === 'camera'
+    ? ImagePicker.openCamera(PHOTO)
+    : ImagePicker.openPicker(PHOTO));
+  const file = await adopt(path, 'image/jpeg');
+  if (Platform.OS === 'android') {
+    // The library leaves the camera's full-size original here for good.
+    await removeIfThere(`${ExternalDirectoryPath}/Pictures`);
+  }
+  return file;
+}
+
+async function pickPdf(): Promise<TemporaryFile> {
+  const [{ uri, type, hasRequestedType }] = await pick({ type: types.pdf });
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: 'picked' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(copy.copyError);
+  }
+  return adopt(
+    copy.localUri,
+    hasRequestedType ? 'application/pdf' : (type ?? 'application/octet-stream'),
+  );
+}
+
+async function outcomeOf(picking: Promise<TemporaryFile>): Promise<Picked> {
+  try {
+    return { outcome: 'picked', file: await picking };
+  } catch (rejection) {
+    return { outcome: pickFailure(rejection) };
+  }
+}
+
+export const pickers: Pickers = {
+  photo: source => outcomeOf(pickPhoto(source)),
+  pdf: () => outcomeOf(pickPdf()),
+};
