@@ -24,6 +24,57 @@ const NATIVE_LIBRARIES = [
   'react-native-vision-camera',
 ];
 
+/** What Node and browsers have, so that no test would miss it, but a phone lacks or gets wrong. */
+const NOT_ON_A_PHONE = {
+  message: 'Hermes or React Native lacks this, or gets it wrong.',
+  globals: [
+    'Buffer',
+    'crypto',
+    'document',
+    'DOMException',
+    'localStorage',
+    'navigator',
+    'process',
+    'ReadableStream',
+    'structuredClone',
+    'Temporal',
+    'TextDecoder',
+    'URL',
+    'URLSearchParams',
+    'window',
+  ],
+  statics: {
+    AbortSignal: ['abort', 'any', 'timeout'],
+    Intl: [
+      'DisplayNames',
+      'DurationFormat',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+      'supportedValuesOf',
+    ],
+  },
+  methods: ['formatRange', 'formatToParts', 'throwIfAborted', 'toSorted'],
+};
+
+function banned({ message, globals, statics, methods }) {
+  return {
+    'no-restricted-globals': [
+      'error',
+      ...globals.map(name => ({ name, message })),
+    ],
+    'no-restricted-properties': [
+      'error',
+      ...Object.entries(statics).flatMap(([object, properties]) =>
+        properties.map(property => ({ object, property, message })),
+      ),
+      ...methods.map(property => ({ property, message })),
+    ],
+  };
+}
+
 module.exports = [
   { ignores: ['**/build/', 'android/', 'ios/', 'dev/.data/', 'test-results/'] },
   ...reactNative,
@@ -46,6 +97,11 @@ module.exports = [
         { allowExpressions: true },
       ],
     },
+  },
+  {
+    files: ['index.js', 'App.tsx', 'src/**', 'contract/src/**'],
+    ignores: TESTS,
+    rules: banned(NOT_ON_A_PHONE),
   },
   {
     files: ['App.tsx', 'src/**'],

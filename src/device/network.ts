@@ -22,6 +22,6 @@ export interface Network {
 }
 
 export interface Lifecycle {
-  /** A system prompt over the app is not `background`. */
+  /** A biometric prompt is not `background`. On Android a permission prompt or a picker is. */
   onChange: Subscribe<'foreground' | 'background'>;
 }
