@@ -11,6 +11,7 @@ import { createLedger } from './outbox/ledger';
 import { createOutbox, type Outbox } from './outbox/outbox';
 import { readPhoneLanguage } from './preferences/preferences';
 import { createRealtime } from './realtime/realtime';
+import { createReminders } from './reminders/reminders';
 import { createSessionKeeper } from './session/keeper';
 import { createSession, type SessionCommands } from './session/session';
 import { createUnlock, type Unlock } from './session/unlock';
@@ -48,6 +49,7 @@ export function createEngine(
   const account = createAccount(context);
   const alerts = createAlerts(context);
   const media = createMedia(context);
+  const reminders = createReminders(context);
   const drafts = createDrafts(context);
   const ledger = createLedger(context);
   const courier = createCourier(context, ledger, sync.refresh);
@@ -65,7 +67,7 @@ export function createEngine(
     async onEnded() {
       rest();
       media.clear();
-      await device.notifications.clear();
+      await reminders.clear();
     },
   });
   const unlock = createUnlock(context, keeper);
@@ -85,6 +87,7 @@ export function createEngine(
       inbox.sendReads,
       alerts.register,
       account.sendLanguage,
+      reminders.update,
     ];
     chores.forEach(chore => chore().catch(report));
   }
@@ -118,6 +121,7 @@ export function createEngine(
     }
     subscriptions = [
       watchConnection(context, catchUp),
+      reminders.follow(),
       watch(store, selectLanguage, () => account.sendLanguage().catch(report)),
       device.lifecycle.onChange(onLifecycle),
       ...(device.push ? [device.push.onMessage(inbox.receive)] : []),

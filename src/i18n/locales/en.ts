@@ -11,6 +11,7 @@ import { pay } from './en/pay';
 import { profile } from './en/profile';
 import { reminders } from './en/reminders';
 import { shifts } from './en/shifts';
+import { unlockPrompt } from './en/unlock-prompt';
 
 export const en = {
   attendance,
@@ -26,4 +27,5 @@ export const en = {
   profile,
   reminders,
   shifts,
+  unlockPrompt,
 };

@@ -12,6 +12,7 @@ import { pay } from './es/pay';
 import { profile } from './es/profile';
 import { reminders } from './es/reminders';
 import { shifts } from './es/shifts';
+import { unlockPrompt } from './es/unlock-prompt';
 
 export const es: typeof en = {
   attendance,
@@ -27,4 +28,5 @@ export const es: typeof en = {
   profile,
   reminders,
   shifts,
+  unlockPrompt,
 };

@@ -45,6 +45,9 @@ const slice = createSlice({
       expired: payload.expired,
       biometry: state.biometry,
     }),
+    sessionUnreadable(state) {
+      state.status = 'signed_out';
+    },
     foundNotInvited(state) {
       state.status = 'not_invited';
     },
@@ -69,6 +72,7 @@ export const {
   sessionOpened,
   sessionLocked,
   sessionEnded,
+  sessionUnreadable,
   foundNotInvited,
   biometryRead,
   unlockSet,

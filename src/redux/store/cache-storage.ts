@@ -110,10 +110,16 @@ export function createCacheStorage(storage: KeyValueStorage): CacheStorage {
     );
   });
 
-  function save(state: State): Promise<void> {
+  const catchUp = (): Promise<boolean> =>
+    write().then(
+      () => true,
+      () => false,
+    );
+
+  function save(state: State): Promise<boolean> {
     // redux-persist goes on changing the object that it hands over.
     wanted = { ...state };
-    return write();
+    return catchUp();
   }
 
   return {
@@ -121,10 +127,6 @@ export function createCacheStorage(storage: KeyValueStorage): CacheStorage {
     getItem: () => read().catch(() => null),
     setItem: (_key: string, state: State) => save(state),
     removeItem: () => save({}),
-    catchUp: () =>
-      write().then(
-        () => true,
-        () => false,
-      ),
+    catchUp,
   };
 }

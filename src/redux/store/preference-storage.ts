@@ -15,7 +15,8 @@ export function createPreferenceStorage(storage: KeyValueStorage): Storage {
     },
     async setItem(key: string, state: unknown) {
       if (wasRead) {
-        await storage.setItem(key, JSON.stringify(state));
+        // After a failure, the next change writes everything again.
+        await storage.setItem(key, JSON.stringify(state)).catch(() => {});
       }
     },
     removeItem: (key: string) => storage.removeItem(key),

@@ -5,15 +5,16 @@ import {
   selectOutbox,
   selectOutboxStatus,
 } from '../../redux/selectors/outbox';
-import { selectAttendance } from '../../redux/selectors/records';
 import { isClocking, type OutboxEntry } from '../../redux/types/outbox';
-import { backoffMs } from '../clock';
+import { backoffMs, createTimer } from '../clock';
 import type { Context } from '../context';
 import { requireAccount } from '../session/signed-in';
 import { deliver } from './deliver';
 import type { Ledger } from './ledger';
+import { subjectOf } from './subject';
 
 export const RETRIES = 3;
+const REREAD_AFTER_MS = 1000;
 
 /** Decides what is sent when. */
 export interface Courier {
@@ -27,40 +28,46 @@ export interface Courier {
   stop: () => void;
 }
 
+function isCheckInFor(entry: OutboxEntry, other: OutboxEntry): boolean {
+  return (
+    entry.kind === 'check_out' &&
+    other.kind === 'check_in' &&
+    other.shiftId === entry.shiftId
+  );
+}
+
 export function createCourier(
   context: Context,
   ledger: Ledger,
   onRefused: () => void,
 ): Courier {
   const { store, clock, api, report } = context;
+  const reread = createTimer(clock);
   const sending = new Map<string, OutboxEntry>();
   const backingOff = new Map<string, () => void>();
 
   const entries = (): readonly OutboxEntry[] => selectOutbox(store.getState());
 
-  /** A refused check-in holds up nothing: the agency should see both attempts. */
-  function awaitsCheckIn(shiftId: string): boolean {
-    const recorded = (): boolean =>
-      selectAttendance(store.getState()).some(each => each.shiftId === shiftId);
-    return (
-      entries().some(
-        each =>
-          each.kind === 'check_in' && each.shiftId === shiftId && !each.refusal,
-      ) ||
-      (!ledger.isWhole() && !recorded())
-    );
-  }
-
-  function isReady(entry: OutboxEntry): boolean {
+  function isReady(
+    entry: OutboxEntry,
+    place: number,
+    all: readonly OutboxEntry[],
+  ): boolean {
+    const blocks = (other: OutboxEntry, otherPlace: number): boolean =>
+      // A refused check-in holds up nothing: the agency should see both attempts.
+      !other.refusal &&
+      (isCheckInFor(entry, other) ||
+        (otherPlace < place && subjectOf(other) === subjectOf(entry)));
     return (
       selectOutboxStatus(store.getState(), entry.id) === 'waiting' &&
-      !(entry.kind === 'check_out' && awaitsCheckIn(entry.shiftId))
+      !all.some(blocks)
     );
   }
 
   function dispatch(): void {
     const next = entries().find(isReady);
-    if (!next || !api.tokens() || !selectIsOnline(store.getState())) {
+    const connected = api.tokens() && selectIsOnline(store.getState());
+    if (!next || !connected || ledger.isInDoubt()) {
       return;
     }
     // One at a time, except that a check-in never waits behind a long upload.
@@ -117,9 +124,27 @@ export function createCourier(
     }
   }
 
+  async function reconcile(): Promise<void> {
+    const userId = requireAccount(store).profile.id;
+    await ledger.loadRest(userId);
+    if (ledger.isInDoubt()) {
+      reread.set(REREAD_AFTER_MS, () => reconcile().catch(report));
+    }
+    const { attendance, expenses, documents, formResponses } =
+      store.getState().cache;
+    const lists = [attendance, expenses, documents, formResponses];
+    await Promise.all(
+      entries()
+        .filter(({ id }) => lists.some(list => list[id]))
+        .map(({ id }) => ledger.settle(userId, id)),
+    );
+    dispatch();
+  }
+
   return {
     dispatch,
     retry,
+    reconcile,
 
     retryAll() {
       entries()
@@ -130,25 +155,10 @@ export function createCourier(
       dispatch();
     },
 
-    async reconcile() {
-      const userId = requireAccount(store).profile.id;
-      if (!ledger.isWhole()) {
-        await ledger.load(userId);
-      }
-      const { attendance, expenses, documents, formResponses } =
-        store.getState().cache;
-      const lists = [attendance, expenses, documents, formResponses];
-      await Promise.all(
-        entries()
-          .filter(({ id }) => lists.some(list => list[id]))
-          .map(({ id }) => ledger.settle(userId, id)),
-      );
-      dispatch();
-    },
-
     stop() {
       backingOff.forEach(cancel => cancel());
       backingOff.clear();
+      reread.cancel();
     },
   };
 }

@@ -7,13 +7,17 @@ import { isCurrentUser } from '../session/signed-in';
 import { releaseFiles } from '../storage/kept-files';
 import { outboxShelf } from '../storage/shelf';
 
+const PATIENCE_READINGS = 10;
+
 type Progress = Partial<Pick<OutboxEntry, 'mediaKeys' | 'refusal'>>;
 
 /** Keeps the outbox on disk and in the store in step, one change at a time. */
 export interface Ledger {
   load: (userId: string) => Promise<void>;
-  /** False while storage may hold entries that it failed to give. */
-  isWhole: () => boolean;
+  /** Reads again, if the last reading failed. */
+  loadRest: (userId: string) => Promise<void>;
+  /** An entry that should go first may be unread. The doubt ends after a few readings. */
+  isInDoubt: () => boolean;
   /** The store hears only once storage has confirmed. */
   put: (userId: string, entry: OutboxEntry) => Promise<void>;
   remove: (userId: string, id: string) => Promise<void>;
@@ -27,7 +31,7 @@ export function createLedger(context: Context): Ledger {
   const { device, store, flush, report } = context;
   const shelf = outboxShelf(device.storage);
   const inTurn = createTurns();
-  let whole = true;
+  let failedReadings = 0;
 
   const held = (id: string): OutboxEntry | undefined =>
     selectOutboxEntry(store.getState(), id);
@@ -44,21 +48,23 @@ export function createLedger(context: Context): Ledger {
     }
   }
 
-  return {
-    isWhole: () => whole,
+  const load: Ledger['load'] = userId =>
+    inTurn(async () => {
+      const { items, failed, unintelligible } = await shelf.read(userId);
+      failedReadings = failed ? failedReadings + 1 : 0;
+      show(
+        userId,
+        items.filter(entry => !held(entry.id)),
+      );
+      if (unintelligible) {
+        report(new Error('An outbox entry could not be understood.'));
+      }
+    });
 
-    load: userId =>
-      inTurn(async () => {
-        const { items, failed, unintelligible } = await shelf.read(userId);
-        whole = !failed;
-        show(
-          userId,
-          items.filter(entry => !held(entry.id)),
-        );
-        if (unintelligible) {
-          report(new Error('An outbox entry could not be understood.'));
-        }
-      }),
+  return {
+    load,
+    loadRest: async userId => (failedReadings > 0 ? load(userId) : undefined),
+    isInDoubt: () => failedReadings > 0 && failedReadings < PATIENCE_READINGS,
 
     put: (userId, entry) =>
       inTurn(async () => {

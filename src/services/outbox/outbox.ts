@@ -13,11 +13,9 @@ import { selectOutbox } from '../../redux/selectors/outbox';
 import { selectLanguage } from '../../redux/selectors/preferences';
 import {
   type Draft,
-  type EntryOf,
   formKey,
   type OutboxEntry,
   outboxEntrySchema,
-  type OutboxKind,
 } from '../../redux/types/outbox';
 import { createTurns } from '../../utils/turns';
 import { RefusalError } from '../api/errors';
@@ -26,6 +24,7 @@ import type { Drafts } from '../drafts/drafts';
 import { requireAccount } from '../session/signed-in';
 import type { Courier } from './courier';
 import type { Ledger } from './ledger';
+import { type Contents, subjectOf } from './subject';
 
 const noteSchema = checkOutSchema.pick({ note: true });
 const claimSchema = newExpenseSchema.omit({ id: true, receiptKey: true });
@@ -38,13 +37,6 @@ interface Clocking<Photo> {
   photo: Photo;
   note?: string;
 }
-
-type Contents = {
-  [Kind in OutboxKind]: Omit<
-    EntryOf<Kind>,
-    'id' | 'createdAt' | 'mediaKeys' | 'refusal'
-  >;
-}[OutboxKind];
 
 /**
  * Each way in resolves with the entry's id once it is on disk, and rejects
@@ -67,21 +59,6 @@ export interface Outbox {
   retryAll: () => void;
   /** Deletes an entry and its files. */
   dismiss: (id: string) => Promise<void>;
-}
-
-/** Two entries with the same subject are one act, done twice. */
-function subjectOf(entry: Contents): string {
-  switch (entry.kind) {
-    case 'check_in':
-    case 'check_out':
-      return `${entry.kind}/${entry.shiftId}`;
-    case 'form':
-      return formKey(entry);
-    case 'expense':
-      return entry.receipt.name;
-    case 'document':
-      return entry.file.name;
-  }
 }
 
 export function createOutbox(

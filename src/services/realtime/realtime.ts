@@ -1,12 +1,12 @@
 import {
   type AppMessage,
-  endpoints,
   REALTIME,
   type RealtimeEvent,
   type ServerMessage,
   serverMessageSchema,
 } from '@callmark/contract';
 import type { Socket } from '../../device/network';
+import { selectIsOnline } from '../../redux/selectors/connection';
 import { backoffMs, createTimer } from '../clock';
 import type { Context } from '../context';
 
@@ -34,7 +34,7 @@ function parse(text: string): ServerMessage | null {
 }
 
 export function createRealtime(
-  { device, api, clock, report }: Context,
+  { device, api, clock, store }: Context,
   listener: RealtimeListener,
 ): Realtime {
   const url = device.settings.apiUrl.replace(/^http/, 'ws') + REALTIME.path;
@@ -64,19 +64,21 @@ export function createRealtime(
     socket = null;
   }
 
-  function reconnectLater(): void {
+  /**
+   * A sync then renews a refused token, finds the app offline, or does the
+   * socket's job on a network that blocks sockets.
+   */
+  function reconnectLater(code?: number): void {
     disconnect();
     patience.set(backoffMs(clock, ++failures, LONGEST_WAIT_MS), connect);
-  }
-
-  /** An ordinary call renews the token, ends the session or finds the app offline. */
-  function investigate(): void {
-    reconnectLater();
-    api.call(endpoints.getProfile, {}).catch(report);
+    const troubling = code === REALTIME.unauthenticated || failures > 1;
+    if (troubling && selectIsOnline(store.getState())) {
+      listener.onGap();
+    }
   }
 
   function hear(text: string): void {
-    patience.set(2 * REALTIME.heartbeatMs, investigate);
+    patience.set(2 * REALTIME.heartbeatMs, reconnectLater);
     const message = parse(text);
     if (!message) {
       listener.onGap();
@@ -110,7 +112,7 @@ export function createRealtime(
       },
       onClose(code) {
         if (mine === generation) {
-          (code === REALTIME.unauthenticated ? investigate : reconnectLater)();
+          reconnectLater(code);
         }
       },
     });

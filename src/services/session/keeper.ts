@@ -1,11 +1,13 @@
 import { endpoints, type Session } from '@callmark/contract';
 import type { Tokens, VaultReading } from '../../device/vault';
+import { translatorFor } from '../../i18n/i18n';
 import { accountOpened } from '../../redux/reducers/cache';
 import {
   biometryRead,
   sessionEnded,
   sessionLocked,
   sessionOpened,
+  sessionUnreadable,
   unlockSet,
 } from '../../redux/reducers/session';
 import { selectLanguage } from '../../redux/selectors/preferences';
@@ -115,8 +117,12 @@ export function createSessionKeeper(
 
   async function resume(): Promise<VaultReading['outcome']> {
     const userId = requireAccount(store).profile.id;
+    const t = translatorFor(selectLanguage(store.getState()));
     const reading = await device.vault
-      .open({ title: 'Unlock Callmark', cancel: 'Use password' })
+      .open({
+        title: t('unlockPrompt.title'),
+        cancel: t('unlockPrompt.cancel'),
+      })
       .catch((error): VaultReading => {
         report(error);
         return { outcome: 'failed' };
@@ -157,8 +163,8 @@ export function createSessionKeeper(
         return end({ expired: false });
       }
       if (!label) {
-        // Storage failed. The tokens stay, so the next launch may do better.
-        store.dispatch(sessionEnded({ expired: false }));
+        // The tokens and the cache stay, since the next launch may do better.
+        store.dispatch(sessionUnreadable());
         return;
       }
       await load(label);

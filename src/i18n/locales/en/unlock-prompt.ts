@@ -1,0 +1,4 @@
+export const unlockPrompt = {
+  title: 'Unlock Callmark',
+  cancel: 'Use password',
+};

@@ -1,0 +1,4 @@
+export const unlockPrompt = {
+  title: 'Desbloquear Callmark',
+  cancel: 'Usar contraseña',
+};
