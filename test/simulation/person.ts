@@ -1,0 +1,161 @@
+import { dayOf, isActive, toIso } from '@callmark/contract';
+import { jpeg } from '../../server/test/actors';
+import type { KeptFile } from '../../src/device/files';
+import { selectOutbox } from '../../src/redux/selectors/outbox';
+import {
+  selectShownAttendanceByShift,
+  selectShownResponsesByForm,
+} from '../../src/redux/selectors/pending';
+import {
+  selectApplications,
+  selectExpenses,
+  selectNotificationsById,
+} from '../../src/redux/selectors/records';
+import { formKey, type OutboxKind } from '../../src/redux/types/outbox';
+import type { Services } from '../../src/services/services';
+import type { MemoryPhone } from '../memory-device';
+import type { Stage } from './stage';
+import type { World } from './world';
+
+export const MOST_STEPS = 24;
+
+/** The server may encode a photo afresh, so each is known by its width. */
+export const widthOf = (serial: number) => 8 + serial;
+const PHOTOS = Promise.all(
+  Array.from({ length: MOST_STEPS }, (_, serial) => jpeg(widthOf(serial), 8)),
+);
+
+/** Something that the person asked the app to save, and what they were told. */
+export interface Act {
+  kind: OutboxKind;
+  serial: number;
+  /** Written into the record's free text, to find it by something other than its id. */
+  tag: string;
+  at?: string;
+  /** The entry's id, once the app has said that it is saved. */
+  savedAs?: string;
+  /** The id of an entry that was shown as refused, which this replaces. */
+  mends?: string;
+  deletion?: 'asked' | 'done';
+}
+
+/** What the person can do, going only by what the app shows them. */
+export function habits(
+  { clock, dice, tell }: World,
+  { shift, openShift, form }: Stage,
+  {
+    phone,
+    services,
+    acts,
+  }: { phone: MemoryPhone; services: Services; acts: Act[] },
+) {
+  const { outbox, store } = services;
+  const state = store.getState();
+  const shiftId = shift.id;
+  const fix = { lat: 51.5, lng: -0.12, accuracyM: 10, mocked: false };
+  const attendance = selectShownAttendanceByShift(state)[shiftId];
+  const [firstClaim] = selectExpenses(state)
+    .filter(each => each.status === 'submitted')
+    .sort((a, b) => a.note.localeCompare(b.note));
+
+  async function save(
+    kind: OutboxKind,
+    enqueue: (tag: string, file: KeptFile) => Promise<string>,
+    mends?: string,
+  ) {
+    const act: Act = {
+      kind,
+      mends,
+      serial: acts.length,
+      tag: `act ${acts.length}`,
+    };
+    acts.push(act);
+    const photo = phone.temporaryFile((await PHOTOS)[act.serial]);
+    const file = await services.device.files.keep(photo);
+    act.at = toIso(clock.now());
+    act.savedAs = await enqueue(act.tag, file);
+    tell(`${act.tag}, a ${kind}, is saved as ${act.savedAs}`);
+  }
+
+  const claim = (date: string, mends?: string) =>
+    save(
+      'expense',
+      (note, receipt) =>
+        outbox.claim(
+          { category: 'travel', amount: '12.50', date, note, receipt },
+          mends,
+        ),
+      mends,
+    );
+  const today = dayOf(shift.updatedAt, 'Europe/London');
+
+  const work = {
+    clock: () => {
+      if (!attendance) {
+        return save('check_in', (note, photo) =>
+          outbox.checkIn({ shiftId, fix, note, photo }),
+        );
+      }
+      return (
+        !attendance.checkOutAt &&
+        save('check_out', (note, photo) =>
+          outbox.checkOut({ shiftId, fix, note, photo }),
+        )
+      );
+    },
+    fillForm() {
+      const which = { formId: form.id, shiftId };
+      const shown = selectShownResponsesByForm(state)[formKey(which)];
+      return (
+        (!shown || shown.entry?.refusal) &&
+        save(
+          'form',
+          async (tag, photo) => {
+            await services.drafts.save({ ...which, answers: { photo } });
+            return outbox.submitForm({ ...which, answers: { tag, photo } });
+          },
+          shown?.id,
+        )
+      );
+    },
+    claim() {
+      const refused = selectOutbox(state).find(
+        each => each.kind === 'expense' && each.refusal,
+      );
+      return claim(dice.chance(0.15) ? '2199-01-01' : today, refused?.id);
+    },
+    addDocument: () =>
+      save('document', (label, file) =>
+        outbox.addDocument({ type: 'id', label, file }),
+      ),
+  };
+
+  const errands = {
+    editClaim: () =>
+      firstClaim &&
+      services.claims.edit(firstClaim.id, { amount: `${1 + dice.below(99)}` }),
+    async deleteClaim() {
+      const act = acts.find(each => each.tag === firstClaim?.note);
+      if (act && firstClaim) {
+        act.deletion ??= 'asked';
+        await services.claims.delete(firstClaim.id);
+        act.deletion = 'done';
+      }
+    },
+    applyOrWithdraw() {
+      const application = selectApplications(state).find(
+        each => each.shiftId === openShift.id && isActive(each),
+      );
+      return application
+        ? services.bookings.withdraw(application.id)
+        : services.bookings.apply(openShift.id);
+    },
+    readInbox: () =>
+      services.inbox.markRead(Object.keys(selectNotificationsById(state))),
+    pullToRefresh: services.sync.refresh,
+    tapRetry: outbox.retryAll,
+    signOut: services.session.signOut,
+  };
+
+  return { work, errands };
+}

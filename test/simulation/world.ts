@@ -1,0 +1,44 @@
+import { createVirtualClock } from '../virtual-clock';
+import { createDice } from './dice';
+
+const CALM = {
+  drop: 0,
+  delay: 0,
+  repeat: 0,
+  meddle: 0,
+  failWrite: 0,
+  failRead: 0,
+  kill: 0,
+};
+
+/** What one schedule's parts share. Everything that happens is a task on its clock. */
+export function createWorld(seed: number) {
+  const dice = createDice(seed);
+  const clock = createVirtualClock(dice.random);
+  const began = clock.now();
+  const story: string[] = [];
+
+  /** How likely each fault is, each time that it could happen. */
+  const odds = {
+    drop: dice.pick([0, 0.1, 0.3]),
+    delay: dice.pick([0, 0.1, 0.3]),
+    repeat: dice.pick([0, 0.1, 0.3]),
+    meddle: dice.pick([0, 0.05, 0.3]),
+    failWrite: dice.pick([0, 0.1, 0.4]),
+    failRead: dice.pick([0, 0, 0.1]),
+    kill: dice.pick([0, 0.01, 0.03]),
+  };
+
+  return {
+    dice,
+    clock,
+    odds,
+    story,
+    calm: () => Object.assign(odds, CALM),
+    tell: (event: string) => story.push(`${clock.now() - began} ms: ${event}`),
+  };
+}
+
+export type World = ReturnType<typeof createWorld>;
+
+export class InjectedFault extends Error {}
