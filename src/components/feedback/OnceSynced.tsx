@@ -1,0 +1,49 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/useAction';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useServices } from '../../hooks/useServices';
+import {
+  selectIsOnline,
+  selectLastSyncedAt,
+  selectSyncFailed,
+} from '../../redux/selectors/connection';
+import { Button } from '../buttons/Button';
+import { EmptyState } from './EmptyState';
+import { Loading } from './Loading';
+
+interface OnceSyncedProps {
+  children: ReactNode;
+}
+
+/** "There is nothing" is true only after a first sync. Until then this says why nothing shows. */
+export function OnceSynced({ children }: OnceSyncedProps): ReactNode {
+  const { t } = useTranslation();
+  const { sync } = useServices();
+  const refresh = useAction(() => sync.refresh());
+  const synced = useAppSelector(state => selectLastSyncedAt(state) !== null);
+  const stuck = useAppSelector(
+    state => !selectIsOnline(state) || selectSyncFailed(state),
+  );
+  if (synced) {
+    return children;
+  }
+  return stuck ? (
+    <EmptyState
+      icon={CloudOff}
+      title={t('common.notLoaded')}
+      message={t('common.notLoadedDetail')}
+    >
+      <Button
+        small
+        variant="secondary"
+        label={t('common.tryAgain')}
+        busy={refresh.busy}
+        onPress={refresh.run}
+      />
+    </EmptyState>
+  ) : (
+    <Loading />
+  );
+}

@@ -1,0 +1,72 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { space, typography } from '../../themes/metrics';
+import { useTheme } from '../../themes/theme';
+import { type Glyph, Icon } from '../text/Icon';
+import { Field, type Labelling } from './Field';
+import { Well } from './Well';
+
+export interface TextFieldProps
+  extends Labelling, Omit<TextInputProps, 'onChange' | 'style'> {
+  onChange: (text: string) => void;
+  icon?: Glyph;
+  /** A unit or an icon button, at the right. */
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  optional,
+  hint,
+  error,
+  value = '',
+  onChange,
+  icon,
+  trailing,
+  ...input
+}: TextFieldProps): React.JSX.Element {
+  const { colors, dark } = useTheme();
+  const [focused, setFocused] = useState(false);
+  return (
+    <Field label={label} optional={optional} hint={hint} error={error}>
+      <Well focused={focused} faulty={Boolean(error)}>
+        {icon && <Icon glyph={icon} />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          keyboardAppearance={dark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.muted}
+          cursorColor={colors.accent}
+          {...input}
+          value={value}
+          onChangeText={onChange}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={[
+            styles.input,
+            input.multiline && styles.multiline,
+            { color: colors.text },
+          ]}
+        />
+        {trailing}
+      </Well>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingVertical: space.md,
+    paddingLeft: 0,
+    paddingRight: space.sm,
+    fontSize: typography.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
+});

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import {
+  FlatList,
+  type FlatListProps,
+  RefreshControl,
+  StyleSheet,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRefresh } from '../../hooks/useRefresh';
+import { space } from '../../themes/metrics';
+import { OnceSynced } from '../feedback/OnceSynced';
+
+interface SyncedListProps<Item> extends FlatListProps<Item> {
+  /** An `EmptyState`. */
+  empty: ReactNode;
+}
+
+/** A list read from the cache, which pulling syncs. It draws only the rows near the screen. */
+export function SyncedList<Item extends { id: string }>({
+  empty,
+  contentContainerStyle,
+  ...props
+}: SyncedListProps<Item>): React.JSX.Element {
+  const { bottom } = useSafeAreaInsets();
+  const refresh = useRefresh();
+  return (
+    <FlatList
+      initialNumToRender={8}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={<RefreshControl {...refresh} />}
+      ListEmptyComponent={<OnceSynced>{empty}</OnceSynced>}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: bottom + space.xxl },
+        contentContainerStyle,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+  },
+});

@@ -1,0 +1,62 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../themes/metrics';
+import { Tappable } from '../buttons/Tappable';
+import { Stack } from '../layout/Stack';
+import { type Glyph, Icon } from '../text/Icon';
+import { Text } from '../text/Text';
+
+interface ListRowProps {
+  title: string;
+  detail?: string;
+  icon?: Glyph;
+  danger?: boolean;
+  onPress?: () => void;
+  /** A value, pill or switch, at the right. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  detail,
+  icon,
+  danger,
+  onPress,
+  children,
+}: ListRowProps): React.JSX.Element {
+  const content = (
+    <>
+      {icon && <Icon glyph={icon} color={danger ? 'danger' : 'muted'} />}
+      <Stack grow>
+        <Text color={danger ? 'danger' : 'text'}>{title}</Text>
+        {detail ? (
+          <Text variant="detail" color="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </Stack>
+      {children ? <View style={styles.trailing}>{children}</View> : null}
+    </>
+  );
+  return onPress ? (
+    <Tappable onPress={onPress} style={styles.row}>
+      {content}
+      <Icon glyph={ChevronRight} size={18} />
+    </Tappable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  trailing: { maxWidth: '50%', alignItems: 'flex-end' },
+});

@@ -1,0 +1,35 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius } from '../../themes/metrics';
+import { useTheme } from '../../themes/theme';
+import { SectionHeader } from '../headers/SectionHeader';
+import { Stack } from '../layout/Stack';
+
+interface RowGroupProps {
+  title?: string;
+  children: ReactNode;
+}
+
+/** Rows on one card, with a line between each. */
+export function RowGroup({
+  title,
+  children,
+}: RowGroupProps): React.JSX.Element {
+  const { colors } = useTheme();
+  return (
+    <Stack gap="sm">
+      {title ? <SectionHeader title={title} /> : null}
+      <View style={styles.group}>
+        {Children.map(children, row =>
+          row ? (
+            <View style={{ backgroundColor: colors.card }}>{row}</View>
+          ) : null,
+        )}
+      </View>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 1, borderRadius: radius.card, overflow: 'hidden' },
+});

@@ -1,0 +1,132 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+  usePanGesture,
+} from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useConcealed } from '../../hooks/useConcealed';
+import { useEntrance } from '../../hooks/useEntrance';
+import { radius, space } from '../../themes/metrics';
+import { useTheme } from '../../themes/theme';
+import { IconButton } from '../buttons/IconButton';
+import { Text } from '../text/Text';
+
+const DRAG_TO_CLOSE = 80;
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function Panel({ title, onClose, children }: SheetProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  const offset = useEntrance(DRAG_TO_CLOSE);
+  const drag = usePanGesture({
+    runOnJS: true,
+    activeOffsetY: space.sm,
+    onUpdate: ({ translationY }) => offset.setValue(Math.max(0, translationY)),
+    onDeactivate({ translationY }) {
+      offset.setValue(0);
+      if (translationY > DRAG_TO_CLOSE) {
+        onClose();
+      }
+    },
+  });
+
+  return (
+    <Animated.View
+      style={[
+        styles.panel,
+        {
+          marginTop: top + space.xl,
+          backgroundColor: colors.raised,
+          transform: [{ translateY: offset }],
+        },
+      ]}
+    >
+      <GestureDetector gesture={drag}>
+        <View collapsable={false} style={styles.header}>
+          <Text role="heading" variant="title" maxFontSizeMultiplier={1.3} grow>
+            {title}
+          </Text>
+          <IconButton
+            icon={X}
+            color="muted"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </View>
+      </GestureDetector>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.body,
+          { paddingBottom: bottom + space.lg },
+        ]}
+      >
+        {children}
+      </ScrollView>
+    </Animated.View>
+  );
+}
+
+/** A bottom sheet, open for as long as it is mounted. */
+export function Sheet(props: SheetProps): React.JSX.Element {
+  const { colors } = useTheme();
+  const concealed = useConcealed();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={!concealed}
+      aria-label={props.title}
+      onRequestClose={props.onClose}
+    >
+      <GestureHandlerRootView
+        style={[styles.fill, { backgroundColor: colors.scrim }]}
+      >
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View
+            aria-hidden
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={props.onClose}
+          />
+          <Panel {...props} />
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, justifyContent: 'flex-end' },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.sm,
+    paddingTop: space.md,
+    paddingLeft: space.lg,
+  },
+  body: { gap: space.md, paddingHorizontal: space.lg },
+});

@@ -1,0 +1,47 @@
+import { useRef, useState } from 'react';
+import { RefusalError, UnreachableError } from '../services/api/errors';
+import { useDevice } from './useDevice';
+import { useWording } from './useWording';
+
+export interface Action<Args extends unknown[] = []> {
+  /** Never rejects, and ignores a second tap while the first is under way. */
+  run: (...args: Args) => Promise<void>;
+  busy: boolean;
+  /** Why the last run failed, as a sentence. */
+  error: string | undefined;
+  reset: () => void;
+}
+
+export function useAction<Args extends unknown[]>(
+  act: (...args: Args) => Promise<unknown>,
+): Action<Args> {
+  const { crashReports } = useDevice();
+  const wording = useWording();
+  const running = useRef(false);
+  const [busy, setBusy] = useState(false);
+  const [error, setError] = useState<string>();
+
+  async function run(...args: Args): Promise<void> {
+    if (running.current) {
+      return;
+    }
+    running.current = true;
+    setBusy(true);
+    setError(undefined);
+    try {
+      await act(...args);
+    } catch (thrown) {
+      if (!(
+        thrown instanceof RefusalError || thrown instanceof UnreachableError
+      )) {
+        crashReports.report(thrown);
+      }
+      setError(wording.failure(thrown));
+    } finally {
+      running.current = false;
+      setBusy(false);
+    }
+  }
+
+  return { run, busy, error, reset: () => setError(undefined) };
+}

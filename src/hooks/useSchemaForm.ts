@@ -1,0 +1,75 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type PathValue,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type * as z from 'zod';
+import { RefusalError } from '../services/api/errors';
+import { type Action, useAction } from './useAction';
+import { useWording } from './useWording';
+
+/** What every input in `components/inputs` takes. */
+export interface Binding<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+  error?: string;
+}
+
+export interface SchemaForm<Typed extends FieldValues, Valid> {
+  form: UseFormReturn<Typed, unknown, Valid>;
+  bind: <Name extends Path<Typed>>(
+    name: Name,
+  ) => Binding<PathValue<Typed, Name>>;
+  submit: Action;
+  /** Changed, and not being saved: leaving now would lose something. */
+  unsaved: boolean;
+}
+
+/** A form checked by one of the contract's schemas. The server's faults land at their fields too. */
+export function useSchemaForm<Typed extends FieldValues, Valid>(
+  schema: z.ZodType<Valid, Typed>,
+  initial: NoInfer<DefaultValues<Typed>>,
+  save: (values: Valid) => Promise<unknown>,
+): SchemaForm<Typed, Valid> {
+  const wording = useWording();
+  const form = useForm<Typed, unknown, Valid>({
+    resolver: zodResolver(schema),
+    defaultValues: initial,
+  });
+  const { formState } = form;
+  const { isDirty, isSubmitted } = formState;
+
+  const submit = useAction(() =>
+    form.handleSubmit(async values => {
+      try {
+        await save(values);
+        form.reset(form.getValues());
+      } catch (error) {
+        const fields = error instanceof RefusalError && error.refusal.fields;
+        for (const [name, message] of Object.entries(fields || {})) {
+          form.setError(name as Path<Typed>, { message });
+        }
+        throw error;
+      }
+    })(),
+  );
+
+  return {
+    form,
+    submit,
+    unsaved: isDirty && !submit.busy,
+    bind: name => ({
+      value: form.watch(name),
+      onChange: value =>
+        form.setValue(name, value, {
+          shouldDirty: true,
+          shouldValidate: isSubmitted,
+        }),
+      error: wording.fault(form.getFieldState(name, formState).error?.message),
+    }),
+  };
+}
