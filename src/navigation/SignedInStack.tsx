@@ -1,0 +1,26 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Toasts } from '../components/feedback/Toasts';
+import type { Routes } from '../types/routes';
+import { HomeTabs } from './HomeTabs';
+import { linking } from './links';
+import { useNavigationLook } from './useNavigationLook';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function SignedInStack(): React.JSX.Element {
+  const { theme, screenOptions } = useNavigationLook();
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+    >
+      <Toasts>
+        <Stack.Navigator screenOptions={screenOptions}>
+          <Stack.Screen name="Home" component={HomeTabs} />
+        </Stack.Navigator>
+      </Toasts>
+    </NavigationContainer>
+  );
+}

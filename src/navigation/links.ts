@@ -1,0 +1,41 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { Routes } from '../types/routes';
+
+export const linking: LinkingOptions<Routes> = {
+  prefixes: ['callmark://'],
+  config: {
+    initialRouteName: 'Home',
+    screens: {
+      Home: {
+        screens: {
+          Shifts: 'shifts',
+          Open: 'open',
+          Pay: 'pay',
+          Profile: 'profile',
+        },
+      },
+      Shift: 'shifts/:id',
+      Applications: 'applications',
+      Clock: 'shifts/:shiftId/check/:direction',
+      Inbox: 'inbox',
+      Outbox: 'outbox',
+      Form: 'shifts/:shiftId/forms/:formId',
+      ExpenseList: 'expenses',
+      ExpenseForm: 'expenses/claim',
+      Expense: 'expenses/:id',
+      DocumentList: 'documents',
+      DocumentForm: 'documents/upload',
+      Document: 'documents/:id',
+      PaymentList: 'payments',
+      Payment: 'payments/:id',
+      WorkedShifts: 'worked',
+      HoursQuery: 'shifts/:shiftId/hours',
+      Availability: 'availability',
+      TimeOffList: 'time-off',
+      TimeOffForm: 'time-off/request',
+      PersonalDetails: 'profile/details',
+      NewPassword: 'profile/password',
+      Privacy: 'privacy',
+    },
+  },
+};

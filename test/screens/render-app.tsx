@@ -1,0 +1,97 @@
+import { act, render, userEvent } from '@testing-library/react-native';
+import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
+import { Linking, TextInput, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { App } from '../../App';
+import type { Device } from '../../src/device/device';
+import { createServices } from '../../src/services/services';
+import { createMemoryDevice, type MemoryPhone } from '../memory-device';
+import { NOW, profile } from './records';
+import { createScriptedServer, type Lists } from './scripted-server';
+
+const METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, bottom: 34, left: 0, right: 0 },
+};
+
+/** A camera that is ready at once, and a picker that takes its value as text. */
+function withViews(device: Device, phone: MemoryPhone): Device {
+  return {
+    ...device,
+    Camera({ ref, facing, onReady }) {
+      const ready = useEffectEvent(onReady);
+      useEffect(() => ready(), [facing]);
+      useImperativeHandle(ref, () => ({
+        capture: async () => phone.temporaryFile(),
+      }));
+      return <View testID={`${facing}-camera`} />;
+    },
+    DatePicker: ({ value, onPick }) => (
+      <TextInput testID="picker" value={value} onChangeText={onPick} />
+    ),
+  };
+}
+
+/** Lets time pass, with all that was waiting on it. */
+export const pass = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+interface Options {
+  /** A path from src/navigation/links.ts. */
+  at?: string;
+  lists?: Lists;
+  signedIn?: boolean;
+  /** Sets the phone and the server up before the app opens. */
+  arrange?: (world: {
+    phone: MemoryPhone;
+    server: ReturnType<typeof createScriptedServer>['server'];
+  }) => void;
+}
+
+/** The whole app on a phone in memory, with the clock at `NOW`. */
+export async function renderApp({
+  at = '',
+  lists = {},
+  signedIn = true,
+  arrange,
+}: Options = {}) {
+  jest.useFakeTimers({ now: NOW });
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`callmark://${at}`);
+  const { server, wire } = createScriptedServer(lists);
+  const { device, phone } = createMemoryDevice({ wire, push: true });
+  arrange?.({ phone, server });
+
+  if (signedIn) {
+    const earlier = createServices(device);
+    const launch = async () => {
+      await earlier.start();
+      await earlier.session.signIn({
+        email: profile.email,
+        password: 'any password',
+      });
+    };
+    await Promise.all([launch(), jest.advanceTimersByTimeAsync(5000)]);
+    await Promise.all([earlier.stop(), jest.advanceTimersByTimeAsync(1000)]);
+    jest.setSystemTime(NOW);
+  }
+
+  const app = (launches: number) => (
+    <SafeAreaProvider initialMetrics={METRICS}>
+      <App key={launches} device={withViews(device, phone)} />
+    </SafeAreaProvider>
+  );
+  let launches = 0;
+  const view = render(app(launches));
+  await pass(500);
+  await pass(500);
+
+  return {
+    phone,
+    server,
+    user: userEvent.setup({ advanceTimers: pass }),
+    async relaunch() {
+      view.rerender(app(++launches));
+      await pass(500);
+      await pass(500);
+    },
+  };
+}
