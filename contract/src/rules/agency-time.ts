@@ -32,7 +32,7 @@ function digitFormat(timeZone: string): Intl.DateTimeFormat {
   });
 }
 
-export function isTimeZone(zone: string): boolean {
+function isKnown(zone: string): boolean {
   try {
     digitFormat(zone);
     return true;
@@ -41,8 +41,13 @@ export function isTimeZone(zone: string): boolean {
   }
 }
 
+/** Not an abbreviation or an offset, which Intl also takes: it reads BST as Bangladesh. */
+export function isTimeZone(zone: string): boolean {
+  return /\/|^UTC$/i.test(zone) && isKnown(zone);
+}
+
 const knownName = memoize((zone: string) =>
-  isTimeZone(zone) ? zone : (EARLIER_NAMES[zone] ?? zone),
+  isKnown(zone) ? zone : (EARLIER_NAMES[zone] ?? zone),
 );
 const digitsIn = memoize((zone: string) => digitFormat(knownName(zone)));
 
@@ -85,7 +90,8 @@ export function weekdayOf(day: Day): number {
   return new Date(day).getUTCDay();
 }
 
-const CLOCK_CHANGES_MS = [-120, -60, -30, 0, 30, 60, 120].map(
+/** The last is a zone crossing the date line. */
+const CLOCK_CHANGES_MS = [-120, -60, -30, 0, 30, 60, 120, 1440].map(
   minutes => minutes * MINUTE_MS,
 );
 
@@ -101,12 +107,19 @@ export function instantsAt(day: Day, clock: string, zone: string): number[] {
   return candidates(wall, zone).filter(ms => wallClock(ms, zone) === wall);
 }
 
-/** The first instant at which the zone's clocks have reached this. */
+function minutesOf(clock: string): number {
+  return Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3));
+}
+
+/** The first instant at which the zone's clocks have reached this, which may be `24:00`. */
 export function instantAt(day: Day, clock: string, zone: string): number {
-  const wall = `${day}T${clock}`;
-  return Math.min(
-    ...candidates(wall, zone).filter(ms => wallClock(ms, zone) >= wall),
-  );
+  const wall = toIso(toMs(day) + minutesOf(clock) * MINUTE_MS).slice(0, 16);
+  const reached = (ms: number): boolean => wallClock(ms, zone) >= wall;
+  let first = Math.min(...candidates(wall, zone).filter(reached));
+  while (reached(first - MINUTE_MS)) {
+    first -= MINUTE_MS;
+  }
+  return first;
 }
 
 export function startOfDay(day: Day, zone: string): number {

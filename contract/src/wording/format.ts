@@ -34,7 +34,7 @@ export interface Format {
   zone: string;
   /** A date without a time. */
   day: (day: Day, style?: DayStyle) => string;
-  /** 1 Mar – 7 Mar */
+  /** 1 Mar – 7 Mar, with the years if they lie a year apart. */
   days: (first: Day, last: Day) => string;
   /** The agency's day on which a moment falls. */
   date: (moment: Moment, style?: DayStyle) => string;
@@ -73,8 +73,12 @@ export function createFormat(language: Language, zone: string): Format {
     language,
     zone,
     day,
-    days: (first, last) =>
-      [...new Set([first, last])].map(each => day(each, 'bare')).join(' – '),
+    days(first, last) {
+      const style = daysBetween(first, last) < 365 ? 'bare' : 'dated';
+      return [...new Set([first, last])]
+        .map(each => day(each, style))
+        .join(' – ');
+    },
     date: (moment, style) => day(dayOf(moment, zone), style),
     time: moment => clockOf(moment, zone),
     times(start, end) {
