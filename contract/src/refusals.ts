@@ -34,6 +34,8 @@ const CODE_BY_DETAIL = {
   wrong_password: 'invalid',
   sso_not_set_up: 'not_found',
   sso_failed: 'bad_credentials',
+  not_encrypted: 'invalid',
+  talent_erased: 'wrong_state',
   unreadable_body: 'invalid',
   bad_cursor: 'invalid',
   body_too_large: 'too_large',

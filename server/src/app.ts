@@ -7,6 +7,7 @@ import { answerError } from './http/errors';
 import { logRequests } from './http/logging';
 import { Refusal } from './http/refusal';
 import { createRoute } from './http/route';
+import { requireTls } from './http/tls';
 
 export function createApp(context: Context): Express {
   const app = express();
@@ -17,6 +18,8 @@ export function createApp(context: Context): Express {
     response.setHeader('Cache-Control', 'no-store');
     next();
   });
+
+  app.use(requireTls(context.settings));
 
   const route = createRoute(app.router, context.authenticate);
   for (const addRoutes of FEATURES) {

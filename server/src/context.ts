@@ -11,4 +11,6 @@ export interface Context extends Connection {
   authenticate: Authenticators;
   /** Null when no mail is set up. */
   mailer: Mailer | null;
+  /** Where single sign-on may send a person back to, besides the app's own address. */
+  ssoRedirectUris: readonly string[];
 }

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate as applyMigrations } from 'drizzle-orm/node-postgres/migrator';
+import { runMigrations } from 'graphile-worker';
 import type pg from 'pg';
 
 const migrationsFolder = fileURLToPath(
@@ -13,6 +14,7 @@ export async function migrate(pool: pg.Pool): Promise<void> {
   try {
     await client.query("select pg_advisory_lock(hashtext('callmark.migrate'))");
     await applyMigrations(drizzle(client), { migrationsFolder });
+    await runMigrations({ pgPool: pool });
   } finally {
     // Ending the connection releases the lock.
     client.release(true);

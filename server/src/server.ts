@@ -1,13 +1,15 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import type { Runner } from 'graphile-worker';
 import type { DestinationStream } from 'pino';
 import { createAuthenticators } from './accounts/authenticate';
 import { createApp } from './app';
 import type { Context } from './context';
 import { connect } from './db/database';
 import { createLogger } from './http/logging';
-import type { Mailer } from './mail/mailer';
+import { createListener } from './http/tls';
+import { startJobs } from './jobs/runner';
+import { createMailer, type Mailer } from './mail/mailer';
 import { migrate } from './migrate';
 import { type Realtime, startRealtime } from './realtime/realtime';
 import type { Settings } from './settings';
@@ -16,6 +18,7 @@ import type { Settings } from './settings';
 export interface HandIns {
   mailer?: Mailer;
   logDestination?: DestinationStream;
+  ssoRedirectUris?: readonly string[];
 }
 
 export interface RunningServer {
@@ -38,16 +41,19 @@ export async function startServer(
     settings,
     log,
     authenticate: createAuthenticators(db),
-    mailer: handIns.mailer ?? null,
+    mailer: handIns.mailer ?? createMailer(settings),
+    ssoRedirectUris: handIns.ssoRedirectUris ?? [],
   };
-  const http = createServer(createApp(context));
+  const http = createListener(settings, createApp(context));
   let realtime: Realtime | undefined;
+  let jobs: Runner | undefined;
   try {
     await migrate(pool);
     realtime = await startRealtime(http, context);
+    jobs = await startJobs(context);
     await once(http.listen(settings.PORT, settings.HOST), 'listening');
   } catch (error) {
-    await realtime?.close();
+    await Promise.all([realtime?.close(), jobs?.stop()]);
     await pool.end();
     throw error;
   }
@@ -56,7 +62,11 @@ export async function startServer(
     port: (http.address() as AddressInfo).port,
     context,
     async close() {
-      await Promise.all([once(http.close(), 'close'), realtime.close()]);
+      await Promise.all([
+        once(http.close(), 'close'),
+        realtime.close(),
+        jobs.stop(),
+      ]);
       await pool.end();
     },
   };

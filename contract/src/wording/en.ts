@@ -29,6 +29,8 @@ const refusals: Record<Cause, string> = {
   wrong_password: 'That is not your current password.',
   sso_not_set_up: 'No agency with that short name uses single sign-on.',
   sso_failed: 'Your agency could not confirm who you are. Try again.',
+  not_encrypted: 'This server answers only over https.',
+  talent_erased: 'This person has been erased.',
   unreadable_body: 'The request could not be read.',
   bad_cursor: 'That cursor did not come from this list.',
   body_too_large: 'The request is too large.',

@@ -32,6 +32,8 @@ export const es: Wording = {
     sso_not_set_up:
       'Ninguna agencia con ese nombre corto usa el inicio de sesión único.',
     sso_failed: 'Tu agencia no ha podido confirmar quién eres. Reinténtalo.',
+    not_encrypted: 'Este servidor solo responde por https.',
+    talent_erased: 'Los datos de esta persona se han borrado.',
     unreadable_body: 'No se ha podido leer la petición.',
     bad_cursor: 'Ese cursor no es de esta lista.',
     body_too_large: 'La petición es demasiado grande.',

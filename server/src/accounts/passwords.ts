@@ -1,65 +1,71 @@
-import type { BodyOf, endpoints, SignInResult } from '@callmark/contract';
+import type { BodyOf, endpoints, Session } from '@callmark/contract';
 import { hash, verify } from '@node-rs/argon2';
 import { and, eq } from 'drizzle-orm';
-import { agencies } from '../agencies/tables';
 import type { Database } from '../db/database';
-import { Refusal } from '../http/refusal';
+import type { TalentCaller } from '../http/caller';
+import { found, Refusal } from '../http/refusal';
 import { talent } from '../talent/tables';
-import { redeemCode } from './codes';
-import { startSession } from './sessions';
+import { endCode, endCodesOf, guessCode } from './codes';
+import { evenTime } from './even-time';
+import type { Limits } from './limits';
+import { endSessionsOf, startSession } from './sessions';
 
-export async function signIn(
-  db: Database,
-  { email, password, agency }: BodyOf<typeof endpoints.login>,
-): Promise<SignInResult> {
-  const accounts = await db
-    .select({
-      id: talent.id,
-      status: talent.status,
-      passwordHash: talent.passwordHash,
-      slug: agencies.slug,
-      name: agencies.name,
-    })
-    .from(talent)
-    .innerJoin(agencies, eq(agencies.id, talent.agencyId))
-    .where(
-      and(
-        eq(talent.email, email),
-        agency ? eq(agencies.slug, agency) : undefined,
-      ),
-    );
-  const matches = await Promise.all(
-    accounts.map(
-      ({ passwordHash }) => passwordHash && verify(passwordHash, password),
-    ),
-  );
-  const opened = accounts.filter((_, index) => matches[index]);
-  if (opened.length === 0) {
-    throw new Refusal('bad_credentials');
-  }
-  const active = opened.filter(({ status }) => status === 'active');
-  if (active.length > 1) {
-    throw new Refusal('choose_agency', {
-      agencies: active.map(({ slug, name }) => ({ slug, name })),
-    });
-  }
-  const [account] = active;
-  return account
-    ? db.transaction(tx => startSession(tx, account.id))
-    : { agency: null, profile: null };
-}
-
+/** Accepts an invitation, or resets a forgotten password. */
 export async function setPassword(
   db: Database,
+  limits: Limits,
   { email, code, password }: BodyOf<typeof endpoints.setPassword>,
-): Promise<SignInResult> {
+): Promise<Session> {
+  const evened = evenTime();
+  const account = await guessCode(db, email, code);
+  if (!account) {
+    await evened;
+    throw new Refusal('bad_code');
+  }
+  const { talentId, agencyId } = account;
+  await limits.countNewPassword(email, agencyId);
   const passwordHash = await hash(password);
   return db.transaction(async tx => {
-    const talentId = await redeemCode(tx, email, code);
     await tx
       .update(talent)
       .set({ passwordHash, status: 'active' })
       .where(eq(talent.id, talentId));
+    if (!(await endCode(tx, email, code))) {
+      throw new Refusal('bad_code');
+    }
+    await endCodesOf(tx, talentId);
+    await endSessionsOf(tx, talentId);
     return startSession(tx, talentId);
+  });
+}
+
+export async function changePassword(
+  db: Database,
+  limits: Limits,
+  { talentId, sessionId, agency }: TalentCaller,
+  { current, password }: BodyOf<typeof endpoints.changePassword>,
+): Promise<void> {
+  const own = eq(talent.id, talentId);
+  const { email, passwordHash } = found(
+    await db.select().from(talent).where(own),
+  );
+  const [confirmedHash] = await limits.guessPassword(email, async () =>
+    passwordHash && (await verify(passwordHash, current)) ? [passwordHash] : [],
+  );
+  if (!confirmedHash) {
+    throw new Refusal('wrong_password');
+  }
+  await limits.countNewPassword(email, agency.id);
+  const newHash = await hash(password);
+  await db.transaction(async tx => {
+    const { rowCount } = await tx
+      .update(talent)
+      .set({ passwordHash: newHash })
+      .where(and(own, eq(talent.passwordHash, confirmedHash)));
+    if (rowCount === 0) {
+      throw new Refusal('wrong_password');
+    }
+    await endCodesOf(tx, talentId);
+    await endSessionsOf(tx, talentId, sessionId);
   });
 }

@@ -1,12 +1,24 @@
 import { endpoints } from '@callmark/contract';
 import type { Context } from '../context';
 import type { Route } from '../http/route';
-import { setPassword, signIn } from './passwords';
+import { createLimits } from './limits';
+import { changePassword, setPassword } from './passwords';
+import { requestReset } from './reset-request';
 import { endSession, refreshSession } from './sessions';
+import { signIn } from './sign-in';
 
-export function accountRoutes(route: Route, { db }: Context): void {
-  route(endpoints.login, ({ body }) => signIn(db, body));
-  route(endpoints.setPassword, ({ body }) => setPassword(db, body));
+export function accountRoutes(route: Route, context: Context): void {
+  const { db, pool } = context;
+  const limits = createLimits(pool);
+
+  route(endpoints.login, ({ body }) => signIn(db, limits, body));
   route(endpoints.refresh, ({ body }) => refreshSession(db, body.refreshToken));
   route(endpoints.logout, ({ body }) => endSession(db, body.refreshToken));
+  route(endpoints.requestPasswordCode, ({ body }) =>
+    requestReset(context, limits, body.email),
+  );
+  route(endpoints.setPassword, ({ body }) => setPassword(db, limits, body));
+  route(endpoints.changePassword, ({ caller, body }) =>
+    changePassword(db, limits, caller, body),
+  );
 }

@@ -5,6 +5,7 @@ import { agencies } from '../agencies/tables';
 import { NOW } from '../db/columns';
 import type { Database } from '../db/database';
 import { found, Refusal } from '../http/refusal';
+import { signal } from '../realtime/signals';
 import { profileJson } from '../talent/records';
 import { talent } from '../talent/tables';
 import { hashSecret, newSecret } from './secrets';
@@ -12,6 +13,8 @@ import { sessions, tokenPairs } from './tables';
 
 const ACCESS_EXPIRY = sql`now() + interval '15 minutes'`;
 const IDLE_EXPIRY = sql`now() + interval '90 days'`;
+
+export const NOT_INVITED = { agency: null, profile: null } as const;
 
 async function issueTokens(
   tx: Database,
@@ -91,9 +94,33 @@ export function refreshSession(
   });
 }
 
-export async function endSession(
-  db: Database,
-  refreshToken: string,
+async function endWhere(tx: Database, which: SQL | undefined): Promise<void> {
+  const ended = await tx
+    .delete(sessions)
+    .where(which)
+    .returning({ talentId: sessions.talentId, sessionId: sessions.id });
+  await signal(
+    tx,
+    ended.map(ids => ({ type: 'session_ended', ...ids })),
+  );
+}
+
+export function endSession(db: Database, refreshToken: string): Promise<void> {
+  return db.transaction(tx =>
+    endWhere(tx, holds(tx, hashSecret(refreshToken))),
+  );
+}
+
+export function endSessionsOf(
+  tx: Database,
+  talentId: string,
+  sparedSessionId?: string,
 ): Promise<void> {
-  await db.delete(sessions).where(holds(db, hashSecret(refreshToken)));
+  return endWhere(
+    tx,
+    and(
+      eq(sessions.talentId, talentId),
+      sparedSessionId ? ne(sessions.id, sparedSessionId) : undefined,
+    ),
+  );
 }

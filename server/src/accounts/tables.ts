@@ -1,4 +1,11 @@
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant, NOW } from '../db/columns';
 import { talent } from '../talent/tables';
 
@@ -32,11 +39,24 @@ export const tokenPairs = pgTable(
   table => [index('token_pairs_by_session').on(table.sessionId)],
 );
 
-export const passwordCodes = pgTable('password_codes', {
-  talentId: uuid()
-    .primaryKey()
-    .references(() => talent.id),
-  hash: text().notNull(),
-  guesses: integer().notNull().default(0),
-  expiresAt: instant().notNull(),
+/** A person may hold several, so that asking for one spoils no other. */
+export const passwordCodes = pgTable(
+  'password_codes',
+  {
+    hash: text().primaryKey(),
+    talentId: uuid()
+      .notNull()
+      .references(() => talent.id),
+    guesses: integer().notNull().default(0),
+    expiresAt: instant().notNull(),
+  },
+  table => [index('password_codes_by_talent').on(table.talentId)],
+);
+
+/** rate-limiter-flexible fills these columns by position. */
+export const rateLimits = pgTable('rate_limits', {
+  key: text().primaryKey(),
+  points: integer().notNull().default(0),
+  /** Milliseconds since the epoch. */
+  expire: bigint({ mode: 'number' }),
 });

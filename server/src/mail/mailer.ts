@@ -1,3 +1,6 @@
+import { createTransport } from 'nodemailer';
+import type { Settings } from '../settings';
+
 export interface Mail {
   to: string;
   subject: string;
@@ -6,4 +9,30 @@ export interface Mail {
 
 export interface Mailer {
   send: (mail: Mail) => Promise<void>;
+}
+
+const PATIENCE_MS = 15_000;
+
+/** Null when no mail is set up. */
+export function createMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer | null {
+  if (!SMTP_URL) {
+    return null;
+  }
+  const transport = createTransport(
+    {
+      url: SMTP_URL,
+      connectionTimeout: PATIENCE_MS,
+      greetingTimeout: PATIENCE_MS,
+      socketTimeout: PATIENCE_MS,
+    },
+    { from: MAIL_FROM, headers: { 'Auto-Submitted': 'auto-generated' } },
+  );
+  return {
+    async send(mail) {
+      await transport.sendMail(mail).catch((error: Error) => {
+        // A mail server's refusal quotes the address, and this error is logged.
+        throw new Error(error.message.replace(/\S+@\S+/g, '<address>'));
+      });
+    },
+  };
 }

@@ -8,6 +8,9 @@ export const profileJson = jsonOf(talent, profileSchema, {
   authUserId: sql`${talent.id}`,
 });
 
+/** Neither deactivated nor erased. */
+export const hasAccess = sql<boolean>`(${talent.status} in ('invited', 'active'))`;
+
 export const talentList: ListSpec<Profile> = {
   table: talent,
   json: profileJson,

@@ -1,26 +1,43 @@
-import { agencyEndpoints } from '@callmark/contract';
-import { issueInvitation } from '../accounts/codes';
+import { agencyEndpoints, endpoints } from '@callmark/contract';
+import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { Refusal } from '../http/refusal';
+import { found } from '../http/refusal';
 import type { Route } from '../http/route';
 import { createList } from '../lists/list';
-import { profileJson, talentList } from './records';
+import { deactivate, editPerson, reinvite } from './access';
+import { addPerson } from './invitations';
+import { findProfile, updateProfile } from './profiles';
+import { talentList } from './records';
 import { talent } from './tables';
 
-export function talentRoutes(route: Route, { db }: Context): void {
+export function talentRoutes(route: Route, { db, mailer }: Context): void {
+  const delivery = mailer ? 'by_mail' : 'by_hand';
+
+  route(
+    endpoints.getProfile,
+    async ({ caller }) =>
+      found(await findProfile(db, caller, caller.talentId)).record,
+  );
+  route(endpoints.editProfile, ({ caller, body }) =>
+    updateProfile(db, caller.talentId, body),
+  );
+  route(endpoints.requestDeletion, ({ caller }) =>
+    updateProfile(db, caller.talentId, {
+      deletionRequestedAt: sql`coalesce(${talent.deletionRequestedAt}, now())`,
+    }),
+  );
+
   route(agencyEndpoints.listTalent, createList(db, talentList));
   route(agencyEndpoints.addTalent, ({ caller, body }) =>
-    db.transaction(async tx => {
-      const [added] = await tx
-        .insert(talent)
-        .values({ ...body, agencyId: caller.agency.id })
-        .onConflictDoNothing()
-        .returning({ profile: profileJson });
-      if (!added) {
-        throw new Refusal('email_taken');
-      }
-      const inviteCode = await issueInvitation(tx, added.profile.id);
-      return { ...added.profile, inviteCode };
-    }),
+    addPerson(db, caller, body, delivery),
+  );
+  route(agencyEndpoints.editTalent, ({ caller, params, body }) =>
+    db.transaction(tx => editPerson(tx, caller, params.id, body, delivery)),
+  );
+  route(agencyEndpoints.inviteTalent, ({ caller, params }) =>
+    db.transaction(tx => reinvite(tx, caller, params.id, delivery)),
+  );
+  route(agencyEndpoints.deactivateTalent, ({ caller, params }) =>
+    db.transaction(tx => deactivate(tx, caller, params.id)),
   );
 }
