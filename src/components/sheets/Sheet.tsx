@@ -4,22 +4,17 @@ import { useTranslation } from 'react-i18next';
 import {
   Animated,
   KeyboardAvoidingView,
-  Modal,
   ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
-import {
-  GestureDetector,
-  GestureHandlerRootView,
-  usePanGesture,
-} from 'react-native-gesture-handler';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useConcealed } from '../../hooks/useConcealed';
 import { useEntrance } from '../../hooks/useEntrance';
 import { radius, space } from '../../themes/metrics';
 import { useTheme } from '../../themes/theme';
 import { IconButton } from '../buttons/IconButton';
+import { Overlay } from '../layout/Overlay';
 import { Text } from '../text/Text';
 
 const DRAG_TO_CLOSE = 80;
@@ -86,31 +81,18 @@ function Panel({ title, onClose, children }: SheetProps): React.JSX.Element {
 
 /** A bottom sheet, open for as long as it is mounted. */
 export function Sheet(props: SheetProps): React.JSX.Element {
-  const { colors } = useTheme();
-  const concealed = useConcealed();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      visible={!concealed}
-      aria-label={props.title}
-      onRequestClose={props.onClose}
-    >
-      <GestureHandlerRootView
-        style={[styles.fill, { backgroundColor: colors.scrim }]}
-      >
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <View
-            aria-hidden
-            style={StyleSheet.absoluteFill}
-            onStartShouldSetResponder={() => true}
-            onResponderRelease={props.onClose}
-          />
-          <Panel {...props} />
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+    <Overlay label={props.title} ground="scrim" onClose={props.onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={props.onClose}
+        />
+        <Panel {...props} />
+      </KeyboardAvoidingView>
+    </Overlay>
   );
 }
 

@@ -31,5 +31,10 @@ export const common = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  photo: {
+    view: '{{label}}: view at full size',
+    unavailable: '{{label}}: cannot be shown just now',
+    zoom: 'Zoom',
+  },
   tabs: { Shifts: 'Shifts', Open: 'Open', Pay: 'Pay', Profile: 'Profile' },
 };

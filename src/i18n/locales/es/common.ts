@@ -31,5 +31,10 @@ export const common = {
     confirm: 'Descartar',
     cancel: 'Seguir editando',
   },
+  photo: {
+    view: '{{label}}: ver a tamaño completo',
+    unavailable: '{{label}}: ahora no se puede mostrar',
+    zoom: 'Ampliar',
+  },
   tabs: { Shifts: 'Turnos', Open: 'Ofertas', Pay: 'Pagos', Profile: 'Perfil' },
 };

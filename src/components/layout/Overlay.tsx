@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { Modal, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useConcealed } from '../../hooks/useConcealed';
+import type { Palette } from '../../themes/palettes';
+import { useTheme } from '../../themes/theme';
+
+interface OverlayProps {
+  label: string;
+  ground: keyof Palette;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A window of its own over the app, so it needs its own gesture root and must hide behind the lock. */
+export function Overlay({
+  label,
+  ground,
+  onClose,
+  children,
+}: OverlayProps): React.JSX.Element {
+  const { colors } = useTheme();
+  const concealed = useConcealed();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={!concealed}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView
+        style={[styles.fill, { backgroundColor: colors[ground] }]}
+      >
+        {children}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});
