@@ -8,6 +8,7 @@ import { forms } from './en/forms';
 import { inbox } from './en/inbox';
 import { outbox } from './en/outbox';
 import { pay } from './en/pay';
+import { permissions } from './en/permissions';
 import { profile } from './en/profile';
 import { reminders } from './en/reminders';
 import { shifts } from './en/shifts';
@@ -24,6 +25,7 @@ export const en = {
   inbox,
   outbox,
   pay,
+  permissions,
   profile,
   reminders,
   shifts,

@@ -9,6 +9,7 @@ import { forms } from './es/forms';
 import { inbox } from './es/inbox';
 import { outbox } from './es/outbox';
 import { pay } from './es/pay';
+import { permissions } from './es/permissions';
 import { profile } from './es/profile';
 import { reminders } from './es/reminders';
 import { shifts } from './es/shifts';
@@ -25,6 +26,7 @@ export const es: typeof en = {
   inbox,
   outbox,
   pay,
+  permissions,
   profile,
   reminders,
   shifts,

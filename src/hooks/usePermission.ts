@@ -1,0 +1,46 @@
+import { useEffect, useState } from 'react';
+import type { PermissionName } from '../device/permissions';
+import { useServices } from './useServices';
+
+export interface Permission {
+  name: PermissionName;
+  /** Null until the phone has answered. */
+  standing: 'granted' | 'unasked' | 'denied' | null;
+  /** Shows the system's prompt. `PermissionSheet` calls it, having said why. */
+  request: () => Promise<void>;
+}
+
+/** Follows a permission, also when it changes in the system's settings. */
+export function usePermission(name: PermissionName): Permission {
+  const { device, alerts } = useServices();
+  const [standing, setStanding] = useState<Permission['standing']>(null);
+
+  useEffect(() => {
+    async function read(): Promise<void> {
+      const state = await device.permissions.check(name);
+      // Android calls a refused permission askable, so a refusal is remembered.
+      setStanding(before => {
+        if (state === 'granted') {
+          return state;
+        }
+        return state === 'blocked' || before === 'denied'
+          ? 'denied'
+          : 'unasked';
+      });
+    }
+    const follow = (): void => void read().catch(device.crashReports.report);
+    follow();
+    return device.lifecycle.onChange(follow);
+  }, [device, name]);
+
+  return {
+    name,
+    standing,
+    async request() {
+      const state = await (name === 'notifications'
+        ? alerts.allow()
+        : device.permissions.request(name));
+      setStanding(state === 'granted' ? state : 'denied');
+    },
+  };
+}
