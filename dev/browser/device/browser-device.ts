@@ -1,0 +1,45 @@
+import { version } from '../../../package.json';
+import type { Device } from '../../../src/device/device';
+import { PREVIEW_PATHS } from '../addresses';
+import { DatePicker } from '../system/DatePicker';
+import { watchWorld } from '../world';
+import { createBrowserSignIn } from './browser-sign-in';
+import { Camera } from './Camera';
+import { files } from './files';
+import { links } from './links';
+import { locator } from './locator';
+import { network } from './network';
+import { permissions } from './permissions';
+import { pickers } from './pickers';
+import { reminders } from './reminders';
+import { storage } from './storage';
+import { vault } from './vault';
+
+const apiUrl = window.location.origin + PREVIEW_PATHS.api;
+
+export const browserDevice: Device = {
+  settings: { apiUrl, version, platform: 'browser' },
+  locale: {
+    languages: () => [...navigator.languages],
+    timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+  },
+  network,
+  lifecycle: { onChange: listener => watchWorld('lifecycle', listener) },
+  storage,
+  vault,
+  files,
+  pickers,
+  permissions,
+  location: locator,
+  links,
+  browserSignIn: createBrowserSignIn(apiUrl),
+  notifications: reminders,
+  crashReports: { identify() {}, report: error => console.error(error) },
+  Camera,
+  DatePicker,
+  VenueMap: null,
+  newId: () => crypto.randomUUID(),
+  hideSplash() {
+    document.body.dataset.launched = 'true';
+  },
+};

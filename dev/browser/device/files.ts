@@ -1,0 +1,47 @@
+import { createStore, del, get, keys, set } from 'idb-keyval';
+import type { Files, TemporaryFile } from '../../../src/device/files';
+
+const store = createStore('callmark-files', 'files');
+
+export function temporaryFile(blob: Blob): TemporaryFile {
+  return {
+    uri: URL.createObjectURL(blob),
+    mimeType: blob.type,
+    size: blob.size,
+  };
+}
+
+async function read(name: string): Promise<Blob> {
+  const blob = await get<Blob>(name, store);
+  if (!blob) {
+    throw new Error(`There is no file named ${name}.`);
+  }
+  return blob;
+}
+
+export const files: Files = {
+  async keep({ uri, mimeType, size }) {
+    const name = crypto.randomUUID();
+    await set(name, await (await fetch(uri)).blob(), store);
+    return { name, mimeType, size };
+  },
+  discard: async ({ uri }) => URL.revokeObjectURL(uri),
+  list: () => keys<string>(store),
+  exists: async name => (await get(name, store)) !== undefined,
+  remove: name => del(name, store),
+  uri: async name => URL.createObjectURL(await read(name)),
+  async multipart({ name }) {
+    const body = new FormData();
+    body.append('file', await read(name));
+    return body;
+  },
+  async saveJson(fileName, json) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(
+      new Blob([json], { type: 'application/json' }),
+    );
+    link.download = fileName;
+    link.click();
+    return true;
+  },
+};

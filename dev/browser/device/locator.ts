@@ -1,0 +1,41 @@
+import type { Point } from '@callmark/contract';
+import type { Locator } from '../../../src/device/location';
+import { PREVIEW_PATHS } from '../addresses';
+import { readWorld } from '../world';
+
+const METRES_A_DEGREE = 111_195;
+const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/;
+
+const FIXES = {
+  at_venue: { northM: 24, accuracyM: 12, mocked: false },
+  away: { northM: 500, accuracyM: 12, mocked: false },
+  vague: { northM: 60, accuracyM: 250, mocked: false },
+  mocked: { northM: 0, accuracyM: 5, mocked: true },
+};
+
+/** The navigator keeps the id of the shift on screen in the page's address. */
+async function venueOnScreen(): Promise<Point | null> {
+  const shiftId = UUID.exec(window.location.href)?.[0];
+  return shiftId
+    ? (await fetch(`${PREVIEW_PATHS.venue}/${shiftId}`)).json()
+    : null;
+}
+
+export const locator: Locator = {
+  async locate() {
+    const { location, position } = readWorld();
+    if (location !== 'granted') {
+      return { outcome: 'denied' };
+    }
+    if (position === 'no_fix' || position === 'off') {
+      return { outcome: position };
+    }
+    const venue = await venueOnScreen();
+    if (!venue) {
+      return { outcome: 'no_fix' };
+    }
+    const { northM, ...quality } = FIXES[position];
+    const lat = venue.lat + northM / METRES_A_DEGREE;
+    return { outcome: 'fixed', fix: { lat, lng: venue.lng, ...quality } };
+  },
+};

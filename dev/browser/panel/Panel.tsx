@@ -1,0 +1,115 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Flag from 'lucide-react-native/icons/flag';
+import Inbox from 'lucide-react-native/icons/inbox';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Mail from 'lucide-react-native/icons/mail';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import Users from 'lucide-react-native/icons/users';
+import { Fragment, useState } from 'react';
+import { changeWorld, useWorld } from '../world';
+import { useDesk } from './desk';
+import { ArrivalsPage } from './pages/ArrivalsPage';
+import { LoginsPage } from './pages/LoginsPage';
+import { MailPage } from './pages/MailPage';
+import { PayPage } from './pages/PayPage';
+import { PeoplePage } from './pages/PeoplePage';
+import { PhonePage } from './pages/PhonePage';
+import { RequestsPage } from './pages/RequestsPage';
+import { ShiftsPage } from './pages/ShiftsPage';
+import { TourPage } from './pages/TourPage';
+import { Segments } from './parts/Segments';
+import { openRequests } from './requests';
+
+const PAGES = {
+  Tour: { Icon: Flag, Page: TourPage },
+  Logins: { Icon: KeyRound, Page: LoginsPage },
+  Requests: { Icon: Inbox, Page: RequestsPage },
+  Shifts: { Icon: CalendarDays, Page: ShiftsPage },
+  Arrivals: { Icon: MapPin, Page: ArrivalsPage },
+  Pay: { Icon: Banknote, Page: PayPage },
+  People: { Icon: Users, Page: PeoplePage },
+  Phone: { Icon: Smartphone, Page: PhonePage },
+  Mail: { Icon: Mail, Page: MailPage },
+};
+type PageName = keyof typeof PAGES;
+
+const GROUPS: Record<string, PageName[]> = {
+  Start: ['Tour', 'Logins'],
+  Agency: ['Requests', 'Shifts', 'Arrivals', 'Pay', 'People'],
+  World: ['Phone', 'Mail'],
+};
+
+/** The phone follows too: a frame takes its preferred scheme from the page around it. */
+function switchTheme(): void {
+  const { style } = document.documentElement;
+  const dark = style.colorScheme
+    ? style.colorScheme === 'dark'
+    : window.matchMedia('(prefers-color-scheme: dark)').matches;
+  style.colorScheme = dark ? 'light' : 'dark';
+}
+
+export function Panel(): React.JSX.Element {
+  const desk = useDesk();
+  const { signal, links } = useWorld();
+  const [current, setCurrent] = useState<PageName>('Tour');
+  const { Page } = PAGES[current];
+  const counts: Partial<Record<PageName, number>> = {
+    Requests: Object.values(openRequests(desk)).flat().length,
+    Phone: links.length,
+    Mail: desk.mail.length,
+  };
+
+  return (
+    <>
+      <header>
+        <h1>Callmark</h1>
+        <Segments
+          name="Signal"
+          value={signal}
+          labels={{
+            online: 'Online',
+            offline: 'Offline',
+            dead_wifi: 'Dead Wi-Fi',
+          }}
+          tone={signal === 'online' ? undefined : 'warning'}
+          onChange={next => changeWorld({ signal: next })}
+        />
+        <button
+          className="icon"
+          aria-label="Switch theme"
+          title="Switch theme"
+          onClick={switchTheme}
+        >
+          <SunMoon size={18} />
+        </button>
+      </header>
+      <nav>
+        {Object.entries(GROUPS).map(([group, names]) => (
+          <Fragment key={group}>
+            <small>{group}</small>
+            {names.map(name => {
+              const { Icon } = PAGES[name];
+              return (
+                <button
+                  key={name}
+                  aria-current={name === current}
+                  onClick={() => setCurrent(name)}
+                >
+                  <Icon size={16} />
+                  {name}
+                  <span aria-hidden>{counts[name] || ''}</span>
+                </button>
+              );
+            })}
+          </Fragment>
+        ))}
+      </nav>
+      <div className="page" key={current} tabIndex={0}>
+        <Page />
+      </div>
+    </>
+  );
+}

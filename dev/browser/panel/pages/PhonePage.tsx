@@ -1,0 +1,130 @@
+import type { Reminder } from '../../../../src/device/local-notifications';
+import { changeWorld, useWorld } from '../../world';
+import { type OpenedLink, PERMISSION_LABELS } from '../../world-state';
+import { useDesk } from '../desk';
+import { Action } from '../parts/Action';
+import { Group } from '../parts/Group';
+import { Row } from '../parts/Row';
+import { Segments } from '../parts/Segments';
+import { SwitchRow } from '../parts/SwitchRow';
+import { relaunch } from '../phone-window';
+
+const POSITIONS = {
+  at_venue: 'At the venue',
+  away: '500 m away',
+  vague: 'Poor accuracy',
+  mocked: 'Mocked',
+  no_fix: 'No fix',
+  off: 'Switched off',
+};
+
+const LINK_TITLES: Record<OpenedLink['kind'], string> = {
+  open: 'Opened a link',
+  directions: 'Asked for directions',
+  share: 'Shared',
+};
+
+export function PhonePage(): React.JSX.Element {
+  const world = useWorld();
+  const { format } = useDesk();
+
+  const tap = (reminder: Reminder): void =>
+    changeWorld({ lifecycle: 'foreground', tappedReminder: reminder.shiftId });
+
+  return (
+    <>
+      {world.links.length > 0 && (
+        <Group title="Handed to other apps">
+          {world.links.map(({ kind, target }, index) => (
+            <Row key={index} title={LINK_TITLES[kind]} facts={[target]}>
+              <Action
+                label="Dismiss"
+                run={() =>
+                  changeWorld({ links: world.links.toSpliced(index, 1) })
+                }
+              />
+            </Row>
+          ))}
+        </Group>
+      )}
+      <Group title="Phone">
+        <Row title="Position">
+          <Segments
+            name="Position"
+            value={world.position}
+            labels={POSITIONS}
+            onChange={position => changeWorld({ position })}
+          />
+        </Row>
+        <Row title="Biometrics">
+          <Segments
+            name="Biometrics"
+            value={world.biometry ?? 'none'}
+            labels={{ face: 'Face', fingerprint: 'Finger', none: 'None' }}
+            onChange={kind =>
+              changeWorld({ biometry: kind === 'none' ? null : kind })
+            }
+          />
+        </Row>
+        {PERMISSION_LABELS.map(([name, label]) => (
+          <Row key={name} title={label}>
+            <Segments
+              name={`${label} permission`}
+              value={world[name]}
+              labels={{
+                askable: 'Ask',
+                granted: 'Granted',
+                blocked: 'Blocked',
+              }}
+              onChange={state => changeWorld({ [name]: state })}
+            />
+          </Row>
+        ))}
+        <SwitchRow
+          title="Text at 200%"
+          on={world.largeText}
+          onChange={largeText => changeWorld({ largeText })}
+        />
+        <SwitchRow
+          title="Uploads fail"
+          on={world.uploadsToFail > 0}
+          onChange={on =>
+            changeWorld({ uploadsToFail: on ? Number.MAX_SAFE_INTEGER : 0 })
+          }
+        />
+        <SwitchRow
+          title="Push gateway"
+          on={world.push}
+          onChange={push => {
+            changeWorld({ push });
+            relaunch();
+          }}
+        />
+        <Row title="The app">
+          <Action
+            label="To background"
+            run={() => changeWorld({ lifecycle: 'background' })}
+          />
+          <Action label="Relaunch" run={relaunch} />
+        </Row>
+      </Group>
+      <Group
+        title="Reminders"
+        empty="None are set. They follow booked shifts, once notifications are granted."
+      >
+        {world.reminders.map(reminder => (
+          <Row
+            key={reminder.id}
+            title={reminder.title}
+            facts={[
+              reminder.body,
+              `Due ${format.date(reminder.at)}, ${format.time(reminder.at)}`,
+            ]}
+          >
+            <Action label="Tap" run={() => tap(reminder)} />
+          </Row>
+        ))}
+      </Group>
+    </>
+  );
+}

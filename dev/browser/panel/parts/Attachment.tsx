@@ -1,0 +1,36 @@
+import { useEffect, useState } from 'react';
+import { useDesk } from '../desk';
+
+interface AttachmentProps {
+  mediaKey: string;
+}
+
+/** A thumbnail that opens the file. */
+export function Attachment({ mediaKey }: AttachmentProps): React.JSX.Element {
+  const { api } = useDesk();
+  const [file, setFile] = useState<{ url: string; type: string } | null>(null);
+
+  useEffect(() => {
+    const loading = api.getMedia({ params: { key: mediaKey } }).then(
+      blob => ({ url: URL.createObjectURL(blob), type: blob.type }),
+      () => null,
+    );
+    void loading.then(setFile);
+    return () => {
+      void loading.then(loaded => loaded && URL.revokeObjectURL(loaded.url));
+    };
+  }, [api, mediaKey]);
+
+  return file ? (
+    <a
+      className="attachment"
+      href={file.url}
+      target="_blank"
+      aria-label="Open the file"
+    >
+      {file.type.startsWith('image/') ? <img alt="" src={file.url} /> : 'PDF'}
+    </a>
+  ) : (
+    <span className="attachment" />
+  );
+}

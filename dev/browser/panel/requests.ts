@@ -1,0 +1,147 @@
+import { outcomeOf, type Review } from '@callmark/contract';
+import type { Desk } from './desk';
+import type { ActionProps } from './parts/Action';
+
+/** Something that waits for the agency's yes or no. */
+export interface OpenRequest {
+  id: string;
+  talentId: string;
+  createdAt: string;
+  facts: (string | null | undefined)[];
+  mediaKey?: string;
+  answers: [yes: ActionProps, ...others: ActionProps[]];
+}
+
+type ReviewCall = (request: {
+  params: { id: string };
+  body: Review;
+}) => Promise<unknown>;
+
+function verdicts(
+  call: ReviewCall,
+  id: string,
+  whyNot: string,
+): OpenRequest['answers'] {
+  const give = (body: Review) => () => call({ params: { id }, body });
+  return [
+    {
+      label: 'Approve',
+      done: 'Approved.',
+      run: give({ status: 'approved', reviewerNote: null }),
+    },
+    {
+      label: 'Reject',
+      done: `Rejected: “${whyNot}”`,
+      run: give({ status: 'rejected', reviewerNote: whyNot }),
+    },
+  ];
+}
+
+export function shiftLine(
+  { shiftOf, format }: Desk,
+  shiftId: string | null,
+): string | undefined {
+  const shift = shiftOf(shiftId);
+  return shift && `${shift.title} · ${format.date(shift.callTime)}`;
+}
+
+export function openRequests(desk: Desk): Record<string, OpenRequest[]> {
+  const { api, format } = desk;
+  return {
+    Applicants: desk.applications
+      .filter(application => {
+        const shift = desk.shiftOf(application.shiftId);
+        return (
+          shift && outcomeOf(application, shift, desk.readAt) === 'applied'
+        );
+      })
+      .map(params => ({
+        ...params,
+        facts: [shiftLine(desk, params.shiftId)],
+        answers: [
+          { label: 'Book', done: 'Booked.', run: () => api.book({ params }) },
+          {
+            label: 'Decline',
+            done: 'Declined.',
+            run: () => api.decline({ params }),
+          },
+        ],
+      })),
+    'Can’t make it': desk.applications
+      .filter(
+        ({ status, releaseRequestedAt }) =>
+          status === 'booked' && releaseRequestedAt,
+      )
+      .map(params => ({
+        ...params,
+        facts: [
+          shiftLine(desk, params.shiftId),
+          params.releaseReason,
+          'The booking stands until you release it.',
+        ],
+        answers: [
+          {
+            label: 'Release',
+            done: 'The spot is free again.',
+            run: () => api.cancelBooking({ params }),
+          },
+        ],
+      })),
+    'Hours queries': desk.hoursQueries
+      .filter(({ status }) => status === 'open')
+      .map(query => ({
+        ...query,
+        facts: [
+          shiftLine(desk, query.shiftId),
+          `${format.times(query.startAt, query.endAt)} less ${query.breakMin} min · ${query.hours} h`,
+          query.note,
+        ],
+        answers: verdicts(
+          api.reviewHoursQuery,
+          query.id,
+          'The venue’s sheet shows the clocked hours.',
+        ),
+      })),
+    Claims: desk.expenses
+      .filter(({ status }) => status === 'submitted')
+      .map(claim => ({
+        ...claim,
+        mediaKey: claim.receiptKey,
+        facts: [
+          `${format.money(claim.amount, claim.currency)} · ${claim.category} · ${format.day(claim.date, 'bare')}`,
+          claim.note,
+        ],
+        answers: verdicts(
+          api.reviewExpense,
+          claim.id,
+          'We need an itemised receipt.',
+        ),
+      })),
+    Documents: desk.documents
+      .filter(({ status }) => status === 'pending')
+      .map(paper => ({
+        ...paper,
+        mediaKey: paper.fileKey,
+        facts: [
+          paper.label || paper.type.replaceAll('_', ' '),
+          paper.expiresOn && `Expires ${format.day(paper.expiresOn, 'dated')}`,
+        ],
+        answers: verdicts(
+          api.reviewDocument,
+          paper.id,
+          'Please show all four corners.',
+        ),
+      })),
+    'Time off': desk.timeOff
+      .filter(({ status }) => status === 'requested')
+      .map(days => ({
+        ...days,
+        facts: [format.days(days.startDate, days.endDate), days.reason],
+        answers: verdicts(
+          api.reviewTimeOff,
+          days.id,
+          'We are short of people on those days.',
+        ),
+      })),
+  };
+}

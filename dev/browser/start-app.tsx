@@ -1,0 +1,22 @@
+import type { Root } from 'react-dom/client';
+import { App } from '../../App';
+import { withSocketPush } from '../push/socket-push';
+import { browserDevice } from './device/browser-device';
+import { SystemLayer } from './system/SystemLayer';
+import { applyPalette } from './palette';
+import { changeWorld, readWorld } from './world';
+import './system/system.css';
+
+export function start(root: Root): void {
+  applyPalette();
+  changeWorld({ lifecycle: 'foreground' });
+  const device = readWorld().push
+    ? withSocketPush(browserDevice)
+    : browserDevice;
+  root.render(
+    <>
+      <App device={device} />
+      <SystemLayer />
+    </>,
+  );
+}

@@ -1,0 +1,85 @@
+@import './dialogs.css';
+
+:root {
+  --inset-top: 47px;
+  --inset-bottom: 34px;
+  color-scheme: light dark;
+  background: var(--page);
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+* {
+  font-family: 'Noto Sans', sans-serif !important;
+  scrollbar-width: none;
+}
+
+/* A page cannot set env(safe-area-inset-*), so this answers whatever measures them. */
+[style*='safe-area-inset-top'] {
+  padding: var(--inset-top) 0 var(--inset-bottom) !important;
+}
+
+/* Every Text is an element with a direction of its own. */
+body:has([data-large-text='true']) [dir='auto'] {
+  zoom: 2;
+}
+
+.viewfinder {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  object-fit: cover;
+}
+
+.bars {
+  position: fixed;
+  inset: 0;
+  z-index: 100000;
+  display: grid;
+  grid: var(--inset-top) / 1fr auto auto;
+  align-items: center;
+  gap: 7px;
+  padding: 2px 28px 0 36px;
+  color: white;
+  mix-blend-mode: difference;
+  pointer-events: none;
+
+  &::before {
+    content: attr(data-time);
+    font-size: 15px;
+    font-weight: 600;
+  }
+
+  &::after {
+    content: '';
+    position: absolute;
+    inset: auto calc(50% - 67px) 8px;
+    height: 5px;
+    border-radius: 3px;
+    background: white;
+  }
+}
+
+.cover {
+  position: fixed;
+  inset: 0;
+  z-index: 99999;
+  border: 0;
+  background: var(--scrim);
+  backdrop-filter: blur(28px);
+  color: white;
+  font-size: 17px;
+  font-weight: 600;
+  cursor: pointer;
+}

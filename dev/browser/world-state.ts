@@ -1,0 +1,57 @@
+import type { Reminder } from '../../src/device/local-notifications';
+import type {
+  PermissionName,
+  PermissionState,
+} from '../../src/device/permissions';
+import type { Biometry, Tokens } from '../../src/device/vault';
+
+/** Something that the app asked another app to open. */
+export interface OpenedLink {
+  kind: 'open' | 'directions' | 'share';
+  target: string;
+}
+
+/** All that surrounds the app. The stand-ins obey it; the panel and the journeys change it. */
+export interface World extends Record<PermissionName, PermissionState> {
+  /** `dead_wifi` is connected, and reaches nothing. */
+  signal: 'online' | 'offline' | 'dead_wifi';
+  uploadsToFail: number;
+  position: 'at_venue' | 'away' | 'vague' | 'mocked' | 'no_fix' | 'off';
+  biometry: Biometry | null;
+  vault: { tokens: Tokens; gated: boolean } | null;
+  lifecycle: 'foreground' | 'background';
+  largeText: boolean;
+  /** Whether the next launch hands in a `PushGateway`. A release build has none. */
+  push: boolean;
+  reminders: Reminder[];
+  /** The shift of a tapped reminder, until the app takes it. */
+  tappedReminder: string | null;
+  /** Newest first. */
+  links: OpenedLink[];
+}
+
+export const NEW_WORLD: World = {
+  location: 'askable',
+  camera: 'askable',
+  notifications: 'askable',
+  signal: 'online',
+  uploadsToFail: 0,
+  position: 'at_venue',
+  biometry: 'face',
+  vault: null,
+  lifecycle: 'foreground',
+  largeText: false,
+  push: true,
+  reminders: [],
+  tappedReminder: null,
+  links: [],
+};
+
+/** Its key in `localStorage`. Whoever writes it from inside a window also fires `storage` there. */
+export const WORLD_KEY = 'callmark-world';
+
+export const PERMISSION_LABELS: [PermissionName, string][] = [
+  ['location', 'Location'],
+  ['camera', 'Camera'],
+  ['notifications', 'Notifications'],
+];

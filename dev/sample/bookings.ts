@@ -1,0 +1,31 @@
+import type { Application, Day, NewShift, Shift } from '@callmark/contract';
+import type { Cast } from './cast';
+import type { AgencyClient, TalentClient } from './clients';
+import { type Job, timesOn } from './jobs';
+import { AGENCY } from './people';
+
+export function publish(
+  agency: AgencyClient,
+  job: Job,
+  day: Day,
+  others: Partial<NewShift> = {},
+): Promise<Shift> {
+  return agency.publishShift({
+    body: { ...job.terms, ...timesOn(day, job, AGENCY.timezone), ...others },
+  });
+}
+
+export function apply(
+  person: TalentClient,
+  shift: Shift,
+): Promise<Application> {
+  return person.apply({ body: { shiftId: shift.id } });
+}
+
+export async function book(
+  { agency, lead }: Cast,
+  shift: Shift,
+  person = lead,
+): Promise<Application> {
+  return agency.book({ params: await apply(person, shift) });
+}

@@ -1,0 +1,108 @@
+import { MINUTE_MS, type Shift, toIso, toMs } from '@callmark/contract';
+import { asIfOn } from './backdate';
+import { apply, book, publish } from './bookings';
+import { type Cast, inDays } from './cast';
+import { everything, type TalentClient } from './clients';
+import { type Job, JOBS } from './jobs';
+import { endAll, makeRoom, publishForNow, readNextHour } from './shift-now';
+
+type Entry = [daysAhead: number, job: Job];
+
+/** The first of these clashes with a booking, and the one on day 11 with time off. */
+const OPEN: Entry[] = [
+  [1, JOBS.concert],
+  [2, JOBS.tasting],
+  [2, JOBS.premiere],
+  [4, JOBS.conference],
+  [5, JOBS.derig],
+  [8, JOBS.banquet],
+  [11, JOBS.darts],
+  [14, JOBS.awards],
+];
+const BOOKED: Entry[] = [
+  [1, JOBS.awards],
+  [3, JOBS.darts],
+];
+
+async function allForms({ agency }: Cast): Promise<{ formIds: string[] }> {
+  return { formIds: (await everything(agency.listForms)).map(({ id }) => id) };
+}
+
+/** An application with each outcome, and a booking that then moves. */
+export async function addOutcomes(
+  cast: Cast,
+  rival: TalentClient,
+): Promise<void> {
+  const { agency, lead, db } = cast;
+  const appliedFor = async (
+    ...[days, job]: Entry
+  ): Promise<{ shift: Shift; params: { id: string } }> => {
+    const shift = await publish(agency, job, inDays(days));
+    return { shift, params: await apply(lead, shift) };
+  };
+
+  await asIfOn(db, inDays(-2), async () => {
+    await agency.decline(await appliedFor(9, JOBS.conference));
+    await lead.withdrawApplication(await appliedFor(10, JOBS.concert));
+    await agency.cancelShift({
+      params: (await appliedFor(7, JOBS.darts)).shift,
+    });
+    await book(cast, (await appliedFor(13, JOBS.premiere)).shift, rival);
+  });
+  await apply(rival, (await appliedFor(7, JOBS.tasting)).shift);
+
+  const moved = await publish(agency, JOBS.concert, inDays(6));
+  await asIfOn(db, inDays(-1), () => book(cast, moved));
+  await agency.editShift({
+    params: moved,
+    body: { callTime: toIso(toMs(moved.callTime) - 30 * MINUTE_MS) },
+  });
+}
+
+/** Publishes the next fortnight, unless much of the last one is still to come. */
+export async function stockFortnight(cast: Cast): Promise<void> {
+  const { agency, db } = cast;
+  const { items: later } = await agency.listShifts({
+    query: { from: inDays(3) },
+  });
+  if (later.length > 0) {
+    return;
+  }
+  const forms = await allForms(cast);
+  for (const [days, job] of OPEN) {
+    await publish(agency, job, inDays(days), forms);
+  }
+  await asIfOn(db, inDays(-1), async () => {
+    for (const [days, job] of BOOKED) {
+      await book(cast, await publish(agency, job, inDays(days), forms));
+    }
+  });
+}
+
+/** Leaves a booked shift that is open for check-in and, where it is new, an open one just before it. */
+export async function stockNow(cast: Cast): Promise<void> {
+  const { agency, lead, leadId } = cast;
+  const nextHour = await readNextHour(agency, leadId);
+  const attended = new Set(
+    (await everything(lead.listAttendance)).map(({ shiftId }) => shiftId),
+  );
+  if (nextHour.underWay.some(({ id }) => !attended.has(id))) {
+    return;
+  }
+
+  const { terms, hours } = JOBS.privateView;
+  await endAll(agency, nextHour.underWay);
+  const callTimes = nextHour.callTimes.toReversed();
+  const times = await makeRoom(
+    agency,
+    { ...nextHour, underWay: [], callTimes },
+    hours,
+  );
+  await book(
+    cast,
+    await agency.publishShift({
+      body: { ...terms, ...times, ...(await allForms(cast)) },
+    }),
+  );
+  await publishForNow(agency, leadId);
+}

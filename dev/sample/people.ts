@@ -1,0 +1,58 @@
+import type { NewAgency, NewTalent } from '@callmark/contract';
+
+/** What the panel needs in order to act as the sample agency. */
+export interface Sample {
+  apiKey: string;
+  leadId: string;
+}
+
+const IN_LONDON = { timezone: 'Europe/London', currency: 'GBP' };
+
+export const AGENCY: NewAgency = {
+  name: 'Northlight Events',
+  slug: 'northlight',
+  ...IN_LONDON,
+};
+export const SECOND_AGENCY: NewAgency = {
+  name: 'Harbour Hospitality',
+  slug: 'harbour',
+  ...IN_LONDON,
+};
+
+export const PASSWORD = 'call-time-1800';
+
+function person(firstName: string, lastName: string): NewTalent {
+  return { firstName, lastName, email: `${firstName.toLowerCase()}@crew.test` };
+}
+
+export const LEAD: NewTalent = {
+  ...person('Maya', 'Okafor'),
+  phone: '07700 900418',
+  dateOfBirth: '1999-04-17',
+  addressLine: '27 Albion Grove, London',
+  postcode: 'N16 8RE',
+  bankLast4: '4821',
+};
+
+export const COLLEAGUES = {
+  newcomer: person('Theo', 'Lindqvist'),
+  twoAgencies: person('Priya', 'Raman'),
+  unlinked: person('Noor', 'Haddad'),
+};
+
+export const LOGINS = [
+  { ...LEAD, about: 'Months of work: every screen is full' },
+  { ...COLLEAGUES.newcomer, about: 'Just joined: every screen is empty' },
+  { ...COLLEAGUES.twoAgencies, about: 'Works for two agencies' },
+  { ...COLLEAGUES.unlinked, about: 'Linked to no agency' },
+];
+
+export const SSO_LOGINS: typeof LOGINS = [];
+
+export function newStarter(number: number): NewTalent {
+  return {
+    firstName: 'Alex',
+    lastName: 'Moreno',
+    email: `alex${number}@crew.test`,
+  };
+}

@@ -1,0 +1,121 @@
+import type { TalentDocument } from '@callmark/contract';
+import { drawCertificate } from '../pictures/papers';
+import { asIfOn } from './backdate';
+import { type Cast, inDays, uploadDrawing } from './cast';
+import type { Verdict } from './claims';
+import { LEAD } from './people';
+
+interface Paper extends Pick<TalentDocument, 'type' | 'label'> {
+  daysOld: number;
+  daysLeft?: number;
+  verdict?: Verdict;
+}
+
+const APPROVED: Verdict = { status: 'approved' };
+
+const PAPERS: Paper[] = [
+  {
+    type: 'id',
+    label: 'Passport',
+    daysOld: 160,
+    daysLeft: 1900,
+    verdict: APPROVED,
+  },
+  {
+    type: 'right_to_work',
+    label: 'Share code letter',
+    daysOld: 160,
+    verdict: APPROVED,
+  },
+  {
+    type: 'certification',
+    label: 'Food Hygiene Level 2',
+    daysOld: 150,
+    daysLeft: 19,
+    verdict: APPROVED,
+  },
+  {
+    type: 'certification',
+    label: 'Emergency First Aid',
+    daysOld: 150,
+    daysLeft: -12,
+    verdict: APPROVED,
+  },
+  {
+    type: 'other',
+    label: 'Proof of address',
+    daysOld: 6,
+    verdict: {
+      status: 'rejected',
+      reviewerNote: 'It must be dated in the last three months.',
+    },
+  },
+  { type: 'certification', label: 'Personal licence', daysOld: 1 },
+];
+
+const WEEK: [weekday: number, start: string, end: string][] = [
+  [2, '16:00', '24:00'],
+  [3, '07:00', '12:00'],
+  [3, '16:00', '24:00'],
+  [4, '12:00', '24:00'],
+  [5, '07:00', '24:00'],
+  [6, '00:00', '24:00'],
+  [0, '10:00', '24:00'],
+];
+
+const TIME_OFF: [
+  from: number,
+  to: number,
+  reason: string,
+  verdict?: Verdict,
+][] = [
+  [11, 12, 'My sister’s wedding', APPROVED],
+  [
+    20,
+    20,
+    'Moving flat',
+    {
+      status: 'rejected',
+      reviewerNote: 'It is our busiest day. Could you do the day after?',
+    },
+  ],
+  [40, 46, 'Holiday'],
+];
+
+async function addDocument(
+  { agency, lead }: Cast,
+  { type, label, daysLeft, verdict }: Paper,
+): Promise<void> {
+  const holder = `${LEAD.firstName} ${LEAD.lastName}`;
+  const fileKey = await uploadDrawing(
+    lead,
+    drawCertificate({ title: label, holder }),
+  );
+  const expiresOn = daysLeft ? inDays(daysLeft) : null;
+  const params = await lead.createDocument({
+    body: { type, label, fileKey, expiresOn },
+  });
+  if (verdict) {
+    await agency.reviewDocument({ params, body: verdict });
+  }
+}
+
+export async function fillProfile(cast: Cast): Promise<void> {
+  const { agency, lead, db } = cast;
+  for (const paper of PAPERS) {
+    await asIfOn(db, inDays(-paper.daysOld), () => addDocument(cast, paper));
+  }
+  for (const [weekday, start, end] of WEEK) {
+    await lead.createSlot({ body: { weekday, start, end } });
+  }
+  await asIfOn(db, inDays(-8), async () => {
+    for (const [from, to, reason, verdict] of TIME_OFF) {
+      const params = await lead.requestTimeOff({
+        body: { startDate: inDays(from), endDate: inDays(to), reason },
+      });
+      if (verdict) {
+        await agency.reviewTimeOff({ params, body: verdict });
+      }
+    }
+  });
+}

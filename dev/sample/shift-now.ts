@@ -1,0 +1,91 @@
+import {
+  HOUR_MS,
+  hasEnded,
+  MINUTE_MS,
+  type Shift,
+  type ShiftTimes,
+  toIso,
+  toMs,
+  whyNotCheckIn,
+} from '@callmark/contract';
+import { type AgencyClient, everything } from './clients';
+import { callTimesOpenNow, freeTime } from './free-time';
+import { JOBS } from './jobs';
+
+interface NextHour {
+  /** Call times whose check-in is open now, soonest first. */
+  callTimes: number[];
+  /** The person's bookings whose check-in is open now. */
+  underWay: Shift[];
+  later: Shift[];
+}
+
+export async function readNextHour(
+  api: AgencyClient,
+  talentId: string,
+): Promise<NextHour> {
+  const now = Date.now();
+  const [agency, shifts, bookings] = await Promise.all([
+    api.getAgency({}),
+    everything(api.listShifts),
+    everything(({ query }) =>
+      api.listApplications({ query: { ...query, talentId, status: 'booked' } }),
+    ),
+  ]);
+  const ids = new Set(bookings.map(({ shiftId }) => shiftId));
+  const booked = shifts.filter(
+    shift => ids.has(shift.id) && !hasEnded(shift, now),
+  );
+  const underWay = booked.filter(
+    shift => !whyNotCheckIn({ shift, agency, booked: true }, now),
+  );
+  return {
+    callTimes: callTimesOpenNow(agency, now),
+    underWay,
+    later: booked.filter(shift => !underWay.includes(shift)),
+  };
+}
+
+/** Corrects these shifts' times so that they are over. */
+export async function endAll(
+  api: AgencyClient,
+  shifts: Shift[],
+): Promise<void> {
+  const end = Date.now() - MINUTE_MS;
+  for (const { id, callTime } of shifts) {
+    const start = Math.min(toMs(callTime), end - HOUR_MS);
+    await api.editShift({
+      params: { id },
+      body: { callTime: toIso(start), endTime: toIso(end) },
+    });
+  }
+}
+
+/** Times that clash with no booking. Where there are none, the bookings under way end now. */
+export async function makeRoom(
+  api: AgencyClient,
+  { callTimes, underWay, later }: NextHour,
+  hours: number,
+): Promise<ShiftTimes> {
+  const times = freeTime(callTimes, hours, [...underWay, ...later]);
+  if (times) {
+    return times;
+  }
+  if (underWay.length === 0) {
+    throw new Error(
+      'The agency’s check-in window is too short to fit a shift in.',
+    );
+  }
+  await endAll(api, underWay);
+  return makeRoom(api, { callTimes, underWay: [], later }, hours);
+}
+
+/** Publishes a shift whose check-in is open, and that this person is free to take. */
+export async function publishForNow(
+  api: AgencyClient,
+  talentId: string,
+): Promise<Shift> {
+  const { terms, hours } = JOBS.setUp;
+  const times = await makeRoom(api, await readNextHour(api, talentId), hours);
+  return api.publishShift({ body: { ...terms, ...times } });
+}

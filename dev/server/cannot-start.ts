@@ -1,0 +1,2 @@
+/** Its message is one sentence that says what to do. */
+export class CannotStart extends Error {}

@@ -1,0 +1,73 @@
+import { eq } from 'drizzle-orm';
+import { type Connect, type InlineConfig, mergeConfig } from 'vite';
+import type { Context } from '../../server/src/context';
+import { shifts } from '../../server/src/shifts/tables';
+import { PREVIEW_PATHS } from '../browser/addresses';
+import { viteConfig } from '../browser/vite.config';
+import type { Sample } from '../sample/people';
+import type { Mailbox } from './mailbox';
+
+interface Surroundings {
+  context: Context;
+  mailbox: Mailbox;
+  /** Only the panel needs it. */
+  sample?: Sample;
+}
+
+/** What the world knows and no phone does. */
+function serveWorld(
+  middlewares: Connect.Server,
+  { context, mailbox, sample }: Surroundings,
+): void {
+  function answer(
+    path: string,
+    read: (rest: string) => Promise<unknown>,
+  ): void {
+    middlewares.use(path, (request, response, next) => {
+      read(request.url?.slice(1) ?? '').then(value => {
+        response.setHeader('Content-Type', 'application/json');
+        response.end(JSON.stringify(value ?? null));
+      }, next);
+    });
+  }
+
+  answer(PREVIEW_PATHS.sample, async () => sample);
+  answer(PREVIEW_PATHS.mail, async () => mailbox.letters);
+  answer(PREVIEW_PATHS.venue, async shiftId => {
+    const [venue] = await context.db
+      .select({ lat: shifts.venueLat, lng: shifts.venueLng })
+      .from(shifts)
+      .where(eq(shifts.id, shiftId));
+    return venue;
+  });
+}
+
+/** For Vite's development server, or for its server of a finished build. */
+export function previewConfig(
+  port: number,
+  surroundings: Surroundings,
+): InlineConfig {
+  const addRoutes = ({ middlewares }: { middlewares: Connect.Server }): void =>
+    serveWorld(middlewares, surroundings);
+  return mergeConfig(viteConfig, {
+    plugins: [
+      {
+        name: 'world',
+        configureServer: addRoutes,
+        configurePreviewServer: addRoutes,
+      },
+    ],
+    server: {
+      host: '127.0.0.1',
+      port,
+      strictPort: true,
+      proxy: {
+        [`${PREVIEW_PATHS.api}/`]: {
+          target: `http://127.0.0.1:${surroundings.context.settings.PORT}`,
+          rewrite: path => path.slice(PREVIEW_PATHS.api.length),
+          ws: true,
+        },
+      },
+    },
+  } satisfies InlineConfig);
+}
