@@ -1,0 +1,49 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { defineConfig } from '@playwright/test';
+
+function findChromium(): string {
+  const found = (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap(folder =>
+      ['chromium', 'chromium-browser', 'google-chrome'].map(name =>
+        join(folder, name),
+      ),
+    )
+    .find(path => existsSync(path));
+  if (!found) {
+    throw new Error(
+      'Put Chromium on PATH, or set CHROMIUM_PATH to its executable.',
+    );
+  }
+  return found;
+}
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '*.spec.ts',
+  globalSetup: './e2e/support/build-preview.ts',
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    colorScheme: 'dark',
+    locale: 'en-GB',
+    // A phone in another zone than the agency's.
+    timezoneId: 'America/Los_Angeles',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH || findChromium(),
+      args: [
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-gpu',
+        '--disable-quic',
+        '--disable-sync',
+      ],
+    },
+  },
+});
