@@ -62,32 +62,38 @@ function tile(px: number, cornerPercent: number): Sharp {
   );
 }
 
-// An adaptive icon's launcher may crop all but the middle 66 of its 108 dp.
-writeFileSync(
-  `${RES}/drawable/ic_launcher_mark.xml`,
-  vector(108, 128, mark.stroke),
-);
-writeFileSync(
-  `${RES}/drawable/ic_notification.xml`,
-  vector(24, MARK_BOX, '#FFFFFF'),
-);
+async function drawIcons(): Promise<void> {
+  // An adaptive icon's launcher may crop all but the middle 66 of its 108 dp.
+  writeFileSync(
+    `${RES}/drawable/ic_launcher_mark.xml`,
+    vector(108, 128, mark.stroke),
+  );
+  writeFileSync(
+    `${RES}/drawable/ic_notification.xml`,
+    vector(24, MARK_BOX, '#FFFFFF'),
+  );
 
-// Android 7 has no adaptive icons.
-for (const [density, px] of Object.entries(LAUNCHER_PX)) {
-  mkdirSync(`${RES}/mipmap-${density}`, { recursive: true });
-  await tile(px, 50).toFile(`${RES}/mipmap-${density}/ic_launcher.png`);
+  // Android 7 has no adaptive icons.
+  for (const [density, px] of Object.entries(LAUNCHER_PX)) {
+    mkdirSync(`${RES}/mipmap-${density}`, { recursive: true });
+    await tile(px, 50).toFile(`${RES}/mipmap-${density}/ic_launcher.png`);
+  }
+
+  // The App Store refuses an icon with an alpha channel.
+  await tile(1024, 0)
+    .removeAlpha()
+    .toFile('ios/Callmark/Images.xcassets/AppIcon.appiconset/icon.png');
 }
 
-// The App Store refuses an icon with an alpha channel.
-await tile(1024, 0)
-  .removeAlpha()
-  .toFile('ios/Callmark/Images.xcassets/AppIcon.appiconset/icon.png');
+function drawSplash(): void {
+  execFileSync('react-native-bootsplash', [
+    'generate',
+    MARK_FILE,
+    '--platforms=android,ios',
+    `--background=${GROUND}`,
+    '--logo-width=112',
+    '--assets-output=build/bootsplash',
+  ]);
+}
 
-execFileSync('react-native-bootsplash', [
-  'generate',
-  MARK_FILE,
-  '--platforms=android,ios',
-  `--background=${GROUND}`,
-  '--logo-width=112',
-  '--assets-output=build/bootsplash',
-]);
+void drawIcons().then(drawSplash);
