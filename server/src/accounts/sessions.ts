@@ -1,13 +1,10 @@
 import type { Session } from '@callmark/contract';
 import { and, eq, gt, inArray, ne, type SQL, sql } from 'drizzle-orm';
-import { agencyJson } from '../agencies/records';
-import { agencies } from '../agencies/tables';
 import { NOW } from '../db/columns';
 import type { Database } from '../db/database';
 import { found, Refusal } from '../http/refusal';
 import { signal } from '../realtime/signals';
-import { profileJson } from '../talent/records';
-import { talent } from '../talent/tables';
+import { readAccount } from '../talent/profiles';
 import { hashSecret, newSecret } from './secrets';
 import { sessions, tokenPairs } from './tables';
 
@@ -30,12 +27,8 @@ async function issueTokens(
     refreshHash: hashSecret(refreshToken),
     accessExpiresAt: ACCESS_EXPIRY,
   });
-  const person = await tx
-    .select({ agency: agencyJson, profile: profileJson })
-    .from(talent)
-    .innerJoin(agencies, eq(agencies.id, talent.agencyId))
-    .where(eq(talent.id, session.talentId));
-  return { accessToken, refreshToken, ...found(person) };
+  const account = await readAccount(tx, session.talentId);
+  return { accessToken, refreshToken, ...account };
 }
 
 function holds(db: Database, refreshHash: string): SQL {

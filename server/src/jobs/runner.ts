@@ -2,7 +2,9 @@ import { Logger, run, type Runner, type Task } from 'graphile-worker';
 import type { Context } from '../context';
 import { unwrapped } from '../db/errors';
 import { mailCode } from '../mail/code-mail';
+import { mailNotice } from '../mail/notice-mail';
 import { sweepUploads } from '../media/removal';
+import { finishErasure } from '../privacy/erase';
 import { sweep } from './sweep';
 
 const LEVELS = {
@@ -49,6 +51,8 @@ export function startJobs(context: Context): Promise<Runner> {
     ].join('\n'),
     taskList: {
       mail_code: task(mailCode),
+      mail_notice: task(mailNotice),
+      finish_erasure: task(finishErasure),
       sweep: task(sweep),
       sweep_uploads: task(async ({ db, settings, log }) => {
         const count = await sweepUploads(db, settings.MEDIA_DIR);

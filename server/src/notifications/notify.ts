@@ -7,6 +7,7 @@ import {
 import { batchesOf } from '../db/batches';
 import type { Database } from '../db/database';
 import type { AgencyRules } from '../http/caller';
+import { queueNoticeMail } from '../mail/notice-mail';
 import { signal } from '../realtime/signals';
 import { notifications } from './tables';
 
@@ -40,10 +41,16 @@ export async function notify(
       .returning({
         talentId: notifications.talentId,
         notificationId: notifications.id,
+        details: notifications.details,
       });
     await signal(
       tx,
-      made.map(ids => ({ type: 'notified', ...ids })),
+      made.map(({ talentId, notificationId }) => ({
+        type: 'notified',
+        talentId,
+        notificationId,
+      })),
     );
+    await queueNoticeMail(tx, made);
   }
 }

@@ -1,6 +1,8 @@
-import type { Profile } from '@callmark/contract';
+import type { Agency, Profile } from '@callmark/contract';
 import { and, eq, ne } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
+import { agencyJson } from '../agencies/records';
+import { agencies } from '../agencies/tables';
 import { NOW } from '../db/columns';
 import type { Database } from '../db/database';
 import { brokenConstraint } from '../db/errors';
@@ -9,6 +11,19 @@ import { found, Refusal } from '../http/refusal';
 import { agencyRow } from './ownership';
 import { profileJson } from './records';
 import { talent } from './tables';
+
+export async function readAccount(
+  db: Database,
+  id: string,
+): Promise<{ agency: Agency; profile: Profile }> {
+  return found(
+    await db
+      .select({ agency: agencyJson, profile: profileJson })
+      .from(talent)
+      .innerJoin(agencies, eq(agencies.id, talent.agencyId))
+      .where(eq(talent.id, id)),
+  );
+}
 
 export function findProfile(
   db: Database,

@@ -1,0 +1,133 @@
+import type { Profile } from '@callmark/contract';
+import { eq, inArray } from 'drizzle-orm';
+import { forgetLapsedLimits, LIMIT_WINDOW_MS } from '../accounts/limits';
+import { applications } from '../applications/tables';
+import { attendance, refusedAttendance } from '../attendance/tables';
+import { audit } from '../audit/audit';
+import { auditEntries } from '../audit/tables';
+import { availability } from '../availability/tables';
+import type { Context } from '../context';
+import { NOW } from '../db/columns';
+import type { Database } from '../db/database';
+import { documents } from '../documents/tables';
+import { expenses } from '../expenses/tables';
+import { formResponses } from '../forms/tables';
+import { hoursQueries } from '../hours-queries/tables';
+import type { AgencyCaller } from '../http/caller';
+import { dropJobsOf, type Payloads, queue } from '../jobs/queue';
+import { tombstones } from '../lists/tables';
+import { removeFilesOf } from '../media/removal';
+import { notifications } from '../notifications/tables';
+import { paymentLines, payments } from '../payments/tables';
+import { deactivate } from '../talent/access';
+import { updateProfile } from '../talent/profiles';
+import { timeOff } from '../time-off/tables';
+
+const ERASED_TABLES = [
+  applications,
+  attendance,
+  availability,
+  documents,
+  expenses,
+  formResponses,
+  hoursQueries,
+  notifications,
+  refusedAttendance,
+  timeOff,
+];
+
+/** The row stays, so that payments have an owner. */
+const NAMELESS = {
+  status: 'erased',
+  firstName: '',
+  lastName: '',
+  email: '',
+  phone: '',
+  dateOfBirth: null,
+  addressLine: '',
+  postcode: '',
+  bankLast4: '',
+  language: 'en',
+  passwordHash: null,
+  deletionRequestedAt: null,
+} as const;
+
+const NOBODY = '00000000-0000-0000-0000-000000000000';
+
+async function deleteRecords(tx: Database, talentId: string): Promise<void> {
+  for (const table of ERASED_TABLES) {
+    await tx.delete(table).where(eq(table.talentId, talentId));
+  }
+  // The agency's console still needs each bare id, to delete its own copy.
+  await tx
+    .update(tombstones)
+    .set({ talentId: NOBODY })
+    .where(eq(tombstones.talentId, talentId));
+}
+
+async function blankFreeText(tx: Database, talentId: string): Promise<void> {
+  const theirs = await tx
+    .update(payments)
+    .set({ updatedAt: NOW })
+    .where(eq(payments.talentId, talentId))
+    .returning({ id: payments.id });
+  await tx
+    .update(paymentLines)
+    .set({ description: '' })
+    .where(
+      inArray(
+        paymentLines.paymentId,
+        theirs.map(({ id }) => id),
+      ),
+    );
+  await tx
+    .update(auditEntries)
+    .set({ changes: {} })
+    .where(eq(auditEntries.talentId, talentId));
+}
+
+export function erase(
+  { db, settings }: Context,
+  caller: AgencyCaller,
+  talentId: string,
+): Promise<Profile> {
+  return db.transaction(async tx => {
+    const before = await deactivate(tx, caller, talentId);
+    if (before.status === 'erased') {
+      return before;
+    }
+    const profile = await updateProfile(tx, talentId, NAMELESS);
+    await deleteRecords(tx, talentId);
+    await blankFreeText(tx, talentId);
+    await audit(tx, { agencyId: caller.agency.id, actor: 'agency' }, [
+      {
+        action: 'talent.erased',
+        recordId: talentId,
+        talentId,
+        before,
+        after: { status: profile.status },
+      },
+    ]);
+    await dropJobsOf(tx, talentId);
+    await queue(tx, 'finish_erasure', [
+      { payload: { talentId }, delayMs: LIMIT_WINDOW_MS },
+    ]);
+    await removeFilesOf(tx, settings.MEDIA_DIR, talentId);
+    return profile;
+  });
+}
+
+/**
+ * Removes what a request under way wrote after the erasure, and the counts of
+ * wrong passwords. Those run out first, since they guard other agencies' accounts too.
+ */
+export function finishErasure(
+  { db, settings }: Context,
+  { talentId }: Payloads['finish_erasure'],
+): Promise<void> {
+  return db.transaction(async tx => {
+    await deleteRecords(tx, talentId);
+    await forgetLapsedLimits(tx);
+    await removeFilesOf(tx, settings.MEDIA_DIR, talentId);
+  });
+}

@@ -1,0 +1,14 @@
+import { agencyEndpoints, endpoints } from '@callmark/contract';
+import type { Context } from '../context';
+import type { Route } from '../http/route';
+import { erase } from './erase';
+import { createExport } from './export';
+
+export function privacyRoutes(route: Route, context: Context): void {
+  const exportAll = createExport(context.db);
+
+  route(endpoints.exportData, ({ caller }) => exportAll(caller));
+  route(agencyEndpoints.eraseTalent, ({ caller, params }) =>
+    erase(context, caller, params.id),
+  );
+}
