@@ -1,20 +1,33 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useAppSelector } from '../hooks/useAppSelector';
-import { ConcealedContext } from '../hooks/useConcealed';
 import { useDevice } from '../hooks/useDevice';
-import { selectProfile, selectSessionStatus } from '../redux/selectors/session';
+import {
+  selectProfile,
+  selectSessionStatus,
+  selectUnlockNeedsPassword,
+  selectUnlockOffered,
+} from '../redux/selectors/session';
+import { LockScreen } from '../screens/auth/LockScreen';
+import { NotInvitedScreen } from '../screens/auth/NotInvitedScreen';
+import { RecoveryScreen } from '../screens/auth/RecoveryScreen';
+import { UnlockOfferScreen } from '../screens/auth/UnlockOfferScreen';
 import { useTheme } from '../themes/theme';
+import { Concealable } from './Concealable';
 import { SignedInStack } from './SignedInStack';
+import { SignedOutStack } from './SignedOutStack';
 
-/** Behind the lock the app stays mounted but undrawn, so what was being typed is kept. */
-export function Root(): React.JSX.Element {
-  const { colors } = useTheme();
+/** The session alone decides which of these shows: nothing navigates between them. */
+function SessionScreens(): React.JSX.Element {
   const { hideSplash } = useDevice();
   const status = useAppSelector(selectSessionStatus);
+  const needsPassword = useAppSelector(selectUnlockNeedsPassword);
+  const offered = useAppSelector(selectUnlockOffered);
   const userId = useAppSelector(state => selectProfile(state)?.id);
   const started = status !== 'starting';
   const locked = status === 'locked';
+  const signedIn = status === 'signed_in';
 
   useEffect(() => {
     if (started) {
@@ -23,19 +36,36 @@ export function Root(): React.JSX.Element {
   }, [started, hideSplash]);
 
   return (
-    <View role="main" style={[styles.fill, { backgroundColor: colors.page }]}>
-      {(locked || status === 'signed_in') && (
-        <View style={locked ? styles.concealed : styles.fill}>
-          <ConcealedContext value={locked}>
-            <SignedInStack key={userId} />
-          </ConcealedContext>
-        </View>
+    <>
+      {(signedIn || locked) && (
+        <Concealable key={userId} concealed={locked || offered}>
+          <SignedInStack />
+        </Concealable>
       )}
+      {signedIn && offered && <UnlockOfferScreen />}
+      {locked && !needsPassword && <LockScreen />}
+      {(status === 'signed_out' || needsPassword) && <SignedOutStack />}
+      {status === 'not_invited' && <NotInvitedScreen />}
+    </>
+  );
+}
+
+/** The services live above this, so the outbox keeps sending through a crash. */
+export function Root(): React.JSX.Element {
+  const { colors } = useTheme();
+  const { crashReports } = useDevice();
+  return (
+    <View role="main" style={[styles.fill, { backgroundColor: colors.page }]}>
+      <ErrorBoundary
+        FallbackComponent={RecoveryScreen}
+        onError={error => crashReports.report(error)}
+      >
+        <SessionScreens />
+      </ErrorBoundary>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  concealed: { display: 'none' },
 });

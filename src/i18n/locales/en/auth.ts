@@ -1,1 +1,83 @@
-export const auth = {};
+export const auth = {
+  email: 'Email',
+  password: 'Password',
+  newPassword: 'New password',
+  passwordRule: 'At least {{least}} characters.',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  signIn: {
+    welcome: 'Welcome to Callmark',
+    welcomeBack: 'Welcome back',
+    message: 'Your shifts, hours and pay in one place.',
+    locked: 'Use your password to unlock Callmark.',
+    expired:
+      'Your session has ended. Sign in again, and anything that was waiting will be sent.',
+    submit: 'Sign in',
+    forgotten: 'Forgot your password?',
+    sso: 'Use agency single sign-on',
+    invitation: 'Accept an invitation',
+    chooseAgency: 'Choose your agency',
+  },
+  notInvited: {
+    title: "Your agency hasn't invited you yet",
+    message:
+      'Accounts come from your agency. Ask them to invite you, or to check which email they have for you.',
+    back: 'Back to sign in',
+  },
+  sso: {
+    title: 'Single sign-on',
+    message:
+      'If your agency gave you a work account, you can sign in on their own page.',
+    shortName: 'Agency short name',
+    hint: 'Your agency can tell you this. This phone will remember it.',
+  },
+  forgotten: {
+    title: 'Reset your password',
+    message:
+      'Enter the email that your agency has for you, and we will send a code to it.',
+    submit: 'Send code',
+    haveCode: 'I already have a code',
+  },
+  invitation: {
+    title: 'Accept your invitation',
+    message:
+      'Enter the code from your agency’s invitation, and choose a password.',
+    submit: 'Join your agency',
+  },
+  reset: {
+    title: 'Check your email',
+    message:
+      'If this address has an account, a code is on its way. Enter it here, and choose a new password.',
+    submit: 'Save and sign in',
+  },
+  code: {
+    label: 'Code',
+    resend: 'Send me a new code',
+    resent: 'If that address has an account, a new code is on its way',
+  },
+  biometry: {
+    face: { name: 'Face unlock', unlock: 'Unlock with your face' },
+    fingerprint: {
+      name: 'Fingerprint unlock',
+      unlock: 'Unlock with your fingerprint',
+    },
+    unknown: { name: 'Biometric unlock', unlock: 'Unlock with biometrics' },
+  },
+  offer: {
+    message:
+      'Keep your pay and documents to yourself. Callmark will lock when you close it or leave it for five minutes, and unlocking needs no signal.',
+    accept: 'Turn on',
+  },
+  lock: {
+    title: 'Callmark is locked',
+    message: 'Unlock it to carry on where you left off.',
+    failed: 'Still locked. Try again, or use your password.',
+    usePassword: 'Use password instead',
+  },
+  recovery: {
+    title: 'Something went wrong',
+    message:
+      'Callmark could not show this screen. Your saved check-ins, forms and claims are safe, and are still being sent.',
+    signOut: 'Sign out and start afresh',
+  },
+};

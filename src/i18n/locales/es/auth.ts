@@ -1,1 +1,86 @@
-export const auth = {};
+export const auth = {
+  email: 'Correo electrónico',
+  password: 'Contraseña',
+  newPassword: 'Nueva contraseña',
+  passwordRule: 'Al menos {{least}} caracteres.',
+  showPassword: 'Mostrar la contraseña',
+  hidePassword: 'Ocultar la contraseña',
+  signIn: {
+    welcome: 'Te damos la bienvenida',
+    welcomeBack: 'Hola de nuevo',
+    message: 'Tus turnos, horas y pagos, en Callmark.',
+    locked: 'Usa tu contraseña para desbloquear Callmark.',
+    expired:
+      'Tu sesión ha terminado. Vuelve a iniciarla y se enviará lo que tengas pendiente.',
+    submit: 'Iniciar sesión',
+    forgotten: '¿Has olvidado la contraseña?',
+    sso: 'Usar el acceso único de tu agencia',
+    invitation: 'Aceptar una invitación',
+    chooseAgency: 'Elige tu agencia',
+  },
+  notInvited: {
+    title: 'Tu agencia aún no te ha invitado',
+    message:
+      'Las cuentas las crea tu agencia. Pídele que te invite o que compruebe qué correo tuyo tiene.',
+    back: 'Volver al inicio de sesión',
+  },
+  sso: {
+    title: 'Acceso único',
+    message:
+      'Si tu agencia te ha dado una cuenta de trabajo, puedes entrar desde su propia página.',
+    shortName: 'Nombre corto de la agencia',
+    hint: 'Tu agencia puede dártelo. Este teléfono lo recordará.',
+  },
+  forgotten: {
+    title: 'Restablecer contraseña',
+    message:
+      'Escribe el correo que le diste a tu agencia y te enviaremos un código.',
+    submit: 'Enviar código',
+    haveCode: 'Ya tengo un código',
+  },
+  invitation: {
+    title: 'Acepta tu invitación',
+    message:
+      'Escribe el código de la invitación de tu agencia y elige una contraseña.',
+    submit: 'Unirme a la agencia',
+  },
+  reset: {
+    title: 'Revisa tu correo',
+    message:
+      'Si esta dirección tiene cuenta, recibirá un código. Escríbelo aquí y elige una contraseña nueva.',
+    submit: 'Guardar y entrar',
+  },
+  code: {
+    label: 'Código',
+    resend: 'Enviarme otro código',
+    resent: 'Si esa dirección tiene cuenta, recibirá otro código',
+  },
+  biometry: {
+    face: { name: 'Desbloqueo facial', unlock: 'Desbloquear con tu cara' },
+    fingerprint: {
+      name: 'Desbloqueo con huella',
+      unlock: 'Desbloquear con tu huella',
+    },
+    unknown: {
+      name: 'Desbloqueo biométrico',
+      unlock: 'Desbloquear con biometría',
+    },
+  },
+  offer: {
+    message:
+      'Tus pagos y documentos, solo para ti. Callmark se bloqueará al cerrarla o tras cinco minutos fuera, y se desbloquea sin cobertura.',
+    accept: 'Activar',
+  },
+  lock: {
+    title: 'Callmark está bloqueada',
+    message: 'Desbloquéala para seguir donde lo dejaste.',
+    failed: 'Sigue bloqueada. Reinténtalo o usa tu contraseña.',
+    usePassword: 'Prefiero usar la contraseña',
+  },
+  recovery: {
+    title: 'Algo ha fallado',
+    message:
+      'Callmark no ha podido mostrar esta pantalla. Los fichajes, formularios y gastos que guardaste están a salvo y se siguen enviando.',
+    signOut: 'Cerrar sesión y empezar de nuevo',
+  },
+};

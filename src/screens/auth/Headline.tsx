@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import { Stack } from '../../components/layout/Stack';
+import { type Glyph, Icon } from '../../components/text/Icon';
+import { Text } from '../../components/text/Text';
+import { radius, space } from '../../themes/metrics';
+import type { Tone } from '../../themes/palettes';
+import { useTheme } from '../../themes/theme';
+import { Mark } from './Mark';
+
+interface HeadlineProps {
+  title: string;
+  message: string;
+  /** Takes the mark's place. */
+  icon?: Glyph;
+  tone?: Tone;
+}
+
+export function Headline({
+  title,
+  message,
+  icon,
+  tone = 'accent',
+}: HeadlineProps): React.JSX.Element {
+  const { colors } = useTheme();
+  return (
+    <Stack gap="sm">
+      <View style={styles.symbol}>
+        {icon ? (
+          <View
+            style={[styles.disc, { backgroundColor: colors[`${tone}Tint`] }]}
+          >
+            <Icon glyph={icon} size={48} color={tone} />
+          </View>
+        ) : (
+          <Mark size={80} />
+        )}
+      </View>
+      <Text
+        role="heading"
+        variant="display"
+        maxFontSizeMultiplier={1.2}
+        centered
+      >
+        {title}
+      </Text>
+      <Text color="muted" centered>
+        {message}
+      </Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  symbol: { alignItems: 'center', marginBottom: space.sm },
+  disc: {
+    padding: space.xl,
+    marginBottom: space.sm,
+    borderRadius: radius.pill,
+  },
+});

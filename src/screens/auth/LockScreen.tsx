@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
+import { useServices } from '../../hooks/useServices';
+import { CenteredScreen } from './CenteredScreen';
+import { Headline } from './Headline';
+import { UnlockButton } from './UnlockButton';
+
+/** It does not say whose session it guards. */
+export function LockScreen(): React.JSX.Element {
+  const { t } = useTranslation();
+  const { unlock } = useServices();
+  return (
+    <CenteredScreen
+      actions={
+        <>
+          <UnlockButton promptsAtOnce />
+          <Button
+            variant="quiet"
+            label={t('auth.lock.usePassword')}
+            onPress={unlock.fallBack}
+          />
+        </>
+      }
+    >
+      <Headline title={t('auth.lock.title')} message={t('auth.lock.message')} />
+    </CenteredScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
+import { Notice } from '../../components/feedback/Notice';
+import { Stack } from '../../components/layout/Stack';
+import { useAction } from '../../hooks/useAction';
+import { useServices } from '../../hooks/useServices';
+import { useBiometry } from './useBiometry';
+
+interface UnlockButtonProps {
+  variant?: 'secondary';
+  /** Shows the first prompt without waiting for a tap. */
+  promptsAtOnce?: boolean;
+}
+
+export function UnlockButton({
+  variant,
+  promptsAtOnce,
+}: UnlockButtonProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { unlock } = useServices();
+  const { kind, icon } = useBiometry();
+  const [failed, setFailed] = useState(false);
+  const prompt = useAction(async () => {
+    setFailed(false);
+    setFailed((await unlock.prompt()) !== 'unlocked');
+  });
+
+  const promptUnasked = useEffectEvent(prompt.run);
+  useEffect(() => {
+    if (promptsAtOnce) {
+      void promptUnasked();
+    }
+  }, [promptsAtOnce]);
+
+  return (
+    <Stack gap="sm">
+      {failed && <Notice message={t('auth.lock.failed')} />}
+      <Button
+        variant={variant}
+        icon={icon}
+        label={t(`auth.biometry.${kind}.unlock`)}
+        busy={prompt.busy}
+        onPress={prompt.run}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,42 @@
+import { credentialsSchema, type RefusalBody } from '@callmark/contract';
+import { useState } from 'react';
+import type * as z from 'zod';
+import { type SchemaForm, useSchemaForm } from '../../hooks/useSchemaForm';
+import { useServices } from '../../hooks/useServices';
+import { RefusalError } from '../../services/api/errors';
+
+type Credentials = z.infer<typeof credentialsSchema>;
+
+interface SignIn extends SchemaForm<Credentials, Credentials> {
+  /** The accounts to choose between, once the password has opened several. */
+  agencies: RefusalBody['agencies'];
+  chooseAgency: (slug: string) => Promise<void>;
+  closeChoice: () => void;
+}
+
+export function useSignIn(): SignIn {
+  const { session } = useServices();
+  const [agencies, setAgencies] = useState<RefusalBody['agencies']>();
+  const signIn = useSchemaForm(
+    credentialsSchema,
+    { email: '', password: '' },
+    credentials =>
+      session.signIn(credentials).catch((error: unknown) => {
+        if (!(error instanceof RefusalError && error.refusal.agencies)) {
+          throw error;
+        }
+        setAgencies(error.refusal.agencies);
+      }),
+  );
+
+  return {
+    ...signIn,
+    agencies,
+    closeChoice: () => setAgencies(undefined),
+    async chooseAgency(slug) {
+      signIn.form.setValue('agency', slug);
+      await signIn.submit.run();
+      signIn.form.setValue('agency', undefined);
+    },
+  };
+}

@@ -1,0 +1,12 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** `email` carries over whatever has been typed so far. */
+export type SignedOutRoutes = {
+  SignIn: undefined;
+  SingleSignOn: undefined;
+  ForgottenPassword: { email: string };
+  SetPassword: { email: string; purpose: 'invitation' | 'reset' };
+};
+
+export type SignedOutProps<Name extends keyof SignedOutRoutes> =
+  NativeStackScreenProps<SignedOutRoutes, Name>;
