@@ -60,6 +60,8 @@ const CODE_BY_DETAIL = {
   document_not_replaceable: 'wrong_state',
   image_unreadable: 'wrong_type',
   not_a_photo: 'wrong_type',
+  since_deleted: 'not_found',
+  claim_not_approved: 'wrong_state',
   query_open: 'already_submitted',
 } as const satisfies Record<string, RefusalCode>;
 

@@ -1,13 +1,21 @@
 import type { Cause } from '../refusals';
 import type { Attendance } from '../schemas/attendance';
 import type { HoursQuery } from '../schemas/hours-query';
-import type { HoldReason } from '../schemas/payment';
+import type { HoldReason, Payment, PaymentLine } from '../schemas/payment';
 import type { Shift } from '../schemas/shift';
-import { MINUTE_MS, toMs } from './agency-time';
-import { hoursBetween, multiplyDecimals, toHundredths } from './decimals';
+import type { Fault } from '../wording/en';
+import { MINUTE_MS, type Moment, toMs } from './agency-time';
+import {
+  hoursBetween,
+  multiplyDecimals,
+  subtractDecimals,
+  sumDecimals,
+  toHundredths,
+} from './decimals';
 import { hasBegun, type ShiftTimes } from './shifts';
 
 const OVERRUN_MS = 30 * MINUTE_MS;
+const ROUNDING_UP_MS = 15 * MINUTE_MS;
 
 export type Rate = Pick<Shift, 'payRate' | 'payUnit'>;
 
@@ -37,21 +45,26 @@ export interface WorkRecord {
   queries: readonly Pick<HoursQuery, 'status' | 'hours' | 'reviewedAt'>[];
 }
 
-/** The hours that the agency last set, by a review or by approving a query. */
-export function decidedHours({
-  attendance,
-  queries,
-}: WorkRecord): string | null {
-  let hours = attendance?.reviewedHours ?? null;
-  let decidedAt = toMs(attendance?.reviewedAt ?? 0);
-  for (const query of queries) {
-    const reviewedAt = toMs(query.reviewedAt ?? 0);
-    if (query.status === 'approved' && reviewedAt >= decidedAt) {
-      hours = query.hours;
-      decidedAt = reviewedAt;
+function lastDecision({ attendance, queries }: WorkRecord): {
+  hours: string | null;
+  at: number;
+} {
+  let last = {
+    hours: attendance?.reviewedHours ?? null,
+    at: toMs(attendance?.reviewedAt ?? 0),
+  };
+  for (const { status, hours, reviewedAt } of queries) {
+    const at = toMs(reviewedAt ?? 0);
+    if (status === 'approved' && at >= last.at) {
+      last = { hours, at };
     }
   }
-  return hours;
+  return last;
+}
+
+/** The hours that the agency last set, by a review or by approving a query. */
+export function decidedHours(work: WorkRecord): string | null {
+  return lastDecision(work).hours;
 }
 
 /** The latest decision, else the clocked hours. A missing check-out invents none. */
@@ -62,6 +75,32 @@ export function payableHours(work: WorkRecord): string | null {
 export function earnedPay(work: WorkRecord): string | null {
   const hours = payableHours(work);
   return hours === null ? null : payFor(work.shift, hours);
+}
+
+/** A line for the shift, with when its payment was made. One written by hand has no hours. */
+export type EarlierLine = Pick<PaymentLine, 'amount' | 'hours'> &
+  Pick<Payment, 'createdAt'>;
+
+/**
+ * What the work has earned beyond its lines, which is negative once hours are
+ * cut, or null when nothing is owed. An amount that the agency wrote by hand
+ * stands until the hours are next decided.
+ */
+export function stillOwed(
+  work: WorkRecord,
+  lines: readonly EarlierLine[],
+): string | null {
+  const decidedAt = lastDecision(work).at;
+  const stands = (line: EarlierLine): boolean =>
+    line.hours === null && toMs(line.createdAt) >= decidedAt;
+  if (lines.length > 0 && lines.every(stands)) {
+    return null;
+  }
+  const owed = subtractDecimals(
+    earnedPay(work) ?? '0.00',
+    sumDecimals(lines.map(line => line.amount)),
+  );
+  return toHundredths(owed) === 0 ? null : owed;
 }
 
 /** Why a pay run leaves this work out until somebody acts. */
@@ -96,4 +135,14 @@ export function whyNotQueryHours(
     return 'shift_not_begun';
   }
   return whyHeld(work) === 'open_query' ? 'query_open' : null;
+}
+
+/** Someone who is still on the shift may give its planned end. */
+export function queriedEndFault(
+  endAt: Moment,
+  shift: ShiftTimes,
+  now: number,
+): Fault | null {
+  const latest = Math.max(now + ROUNDING_UP_MS, toMs(shift.endTime));
+  return toMs(endAt) > latest ? 'time_in_future' : null;
 }

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { Fault } from '../wording/en';
 import * as field from './fields';
 import * as stored from './stored';
 
@@ -22,12 +23,12 @@ const editable = z.object({
   end: clock,
 });
 
+export function slotFault(slot: { start: string; end: string }): Fault | null {
+  return slot.end > slot.start ? null : 'end_before_start';
+}
+
 export const newSlotSchema = editable
   .extend({ id: field.clientId })
-  .superRefine(
-    field.faultAt('end', slot =>
-      slot.end > slot.start ? null : 'end_before_start',
-    ),
-  );
+  .superRefine(field.faultAt('end', slotFault));
 
 export const slotChangesSchema = editable.partial();

@@ -57,6 +57,8 @@ const refusals: Record<Cause, string> = {
     'Only a rejected, expired or expiring document can be replaced.',
   image_unreadable: 'That picture is damaged. Take or choose it again.',
   not_a_photo: 'This needs a photo, not a PDF.',
+  since_deleted: 'That was saved, and has since been deleted.',
+  claim_not_approved: 'Only an approved claim can be paid.',
   query_open: 'You already have an open query about this shift.',
 };
 
@@ -101,6 +103,8 @@ const faults = {
   bad_key: 'Start with a letter, then use letters, digits, - or _.',
   duplicate_key: 'Each field needs its own key.',
   unknown_record: 'No such record belongs here.',
+  not_payable: 'This cannot go on the payment.',
+  decimal_not_text: 'Send this as a string, such as "12.50".',
   line_needs_one_source: 'A line can name a shift or a claim, not both.',
   other_currency: 'A payment holds one currency.',
 };
@@ -145,6 +149,10 @@ const notifications = {
   hours_rejected: {
     title: 'Hours query rejected',
     body: 'Your hours on {shift}, {when}, stay as they were.',
+  },
+  payment_adjusted: {
+    title: 'Pay adjusted',
+    body: 'Your pay for {days} comes to {amount} before tax.',
   },
   payment_paid: {
     title: "You've been paid",

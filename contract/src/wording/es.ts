@@ -59,6 +59,8 @@ export const es: Wording = {
       'Solo se puede sustituir un documento rechazado, caducado o a punto de caducar.',
     image_unreadable: 'Esa imagen está dañada. Hazla o elígela de nuevo.',
     not_a_photo: 'Aquí hace falta una foto, no un PDF.',
+    since_deleted: 'Se guardó, pero después se ha eliminado.',
+    claim_not_approved: 'Solo se puede pagar un gasto aprobado.',
     query_open: 'Ya tienes una reclamación abierta sobre este turno.',
   },
   faults: {
@@ -101,6 +103,8 @@ export const es: Wording = {
     bad_key: 'Empieza por una letra y sigue con letras, cifras, - o _.',
     duplicate_key: 'Cada campo necesita su propia clave.',
     unknown_record: 'Ese registro no corresponde aquí.',
+    not_payable: 'Esto no puede incluirse en el pago.',
+    decimal_not_text: 'Envía esto como texto, por ejemplo "12.50".',
     line_needs_one_source: 'Una línea indica un turno o un gasto, no ambos.',
     other_currency: 'Un pago solo admite una moneda.',
   },
@@ -144,6 +148,10 @@ export const es: Wording = {
     hours_rejected: {
       title: 'Reclamación de horas rechazada',
       body: 'Tus horas de {shift}, {when}, no cambian.',
+    },
+    payment_adjusted: {
+      title: 'Pago ajustado',
+      body: 'Tu pago por {days} queda en {amount} antes de impuestos.',
     },
     payment_paid: {
       title: 'Has cobrado',

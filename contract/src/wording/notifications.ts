@@ -99,7 +99,7 @@ function choose(
       ];
     case 'payment_paid':
       return [
-        details.kind,
+        Number(details.amount) > 0 ? details.kind : 'payment_adjusted',
         {
           amount: format.money(details.amount, details.currency),
           days: format.days(details.periodStart, details.periodEnd),

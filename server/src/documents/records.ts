@@ -6,6 +6,7 @@ import {
 } from '@callmark/contract';
 import { type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { jsonOf } from '../db/json';
+import type { AgencyRules } from '../http/caller';
 import { type ListSpec, matching } from '../lists/spec';
 import { documents } from './tables';
 
@@ -14,8 +15,12 @@ function statusOn(today: Day | Placeholder): SQL {
   return sql`case when ${documents.expiresOn} < ${today} then 'expired' else ${documents.status} end`;
 }
 
-export function documentJson(today: Day | Placeholder): SQL<TalentDocument> {
+function documentJson(today: Day | Placeholder): SQL<TalentDocument> {
   return jsonOf(documents, documentSchema, { status: statusOn(today) });
+}
+
+export function documentJsonToday(agency: AgencyRules): SQL<TalentDocument> {
+  return documentJson(dayOf(Date.now(), agency.timezone));
 }
 
 const TODAY = sql.placeholder('today');

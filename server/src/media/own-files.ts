@@ -1,5 +1,6 @@
 import type { FileType } from '@callmark/contract';
 import { and, eq, inArray } from 'drizzle-orm';
+import { NOW } from '../db/columns';
 import type { Database } from '../db/database';
 import type { TalentCaller } from '../http/caller';
 import { Refusal } from '../http/refusal';
@@ -33,4 +34,9 @@ export async function requireOwnFiles(
     throw new Refusal('not_a_photo');
   }
   return files;
+}
+
+/** A record has stopped naming the file, so its 30 days until the sweep begin now. */
+export async function releaseFile(tx: Database, key: string): Promise<void> {
+  await tx.update(media).set({ releasedAt: NOW }).where(eq(media.key, key));
 }

@@ -1,0 +1,106 @@
+import {
+  type Answers,
+  type BodyOf,
+  type endpoints,
+  type Form,
+  type FormResponse,
+  readAnswers,
+} from '@callmark/contract';
+import { IS_BOOKED } from '../applications/records';
+import type { Database } from '../db/database';
+import { createRecord, readRecord } from '../db/scoped';
+import type { TalentCaller } from '../http/caller';
+import { found, Refusal } from '../http/refusal';
+import { requireOwnFiles } from '../media/own-files';
+import { hasApplication } from '../shifts/records';
+import { shifts } from '../shifts/tables';
+import { agencyRow, ownerOf } from '../talent/ownership';
+import { formList, formResponseJson, formResponseList } from './records';
+import { formPhotos, formResponses } from './tables';
+
+type Submission = BodyOf<typeof endpoints.submitForm>;
+
+async function formToFill(
+  tx: Database,
+  caller: TalentCaller,
+  { formId, shiftId }: Submission,
+): Promise<Form> {
+  const form = await readRecord(tx, formList, caller, formId);
+  const { formIds, booked } = found(
+    await tx
+      .select({
+        formIds: shifts.formIds,
+        booked: hasApplication(caller.talentId, IS_BOOKED),
+      })
+      .from(shifts)
+      .where(agencyRow(shifts, caller, shiftId)),
+  );
+  if (!booked) {
+    throw new Refusal('not_booked');
+  }
+  if (!formIds.includes(formId)) {
+    throw new Refusal('form_not_on_shift');
+  }
+  return form;
+}
+
+function checkedAnswers(form: Form, given: Submission['answers']): Answers {
+  const { answers, faults } = readAnswers(form.fields, given);
+  const byPath = Object.entries(faults).map(([key, fault]) => [
+    `answers.${key}`,
+    fault,
+  ]);
+  if (byPath.length > 0) {
+    throw new Refusal('invalid', { faults: Object.fromEntries(byPath) });
+  }
+  return answers;
+}
+
+export function submitForm(
+  db: Database,
+  caller: TalentCaller,
+  submission: Submission,
+): Promise<FormResponse> {
+  return createRecord(db, formResponseList, caller, submission.id, async tx => {
+    const form = await formToFill(tx, caller, submission);
+    const answers = checkedAnswers(form, submission.answers);
+    const photos = await requireOwnFiles(
+      tx,
+      caller,
+      form.fields
+        .filter(
+          ({ type, key }) => type === 'photo' && Object.hasOwn(answers, key),
+        )
+        .map(({ key }) => String(answers[key])),
+      'photo',
+    );
+
+    const [added] = await tx
+      .insert(formResponses)
+      .values({
+        ...submission,
+        ...ownerOf(caller),
+        formName: form.name,
+        fields: form.fields,
+        answers,
+      })
+      .onConflictDoNothing({
+        target: [
+          formResponses.shiftId,
+          formResponses.talentId,
+          formResponses.formId,
+        ],
+      })
+      .returning({ record: formResponseJson });
+    if (!added) {
+      throw new Refusal('already_submitted');
+    }
+    if (photos.length > 0) {
+      const { id: responseId, talentId } = added.record;
+      await tx
+        .insert(formPhotos)
+        .values(photos.map(({ key }) => ({ responseId, talentId, key })));
+    }
+    return [added];
+  });
+}

@@ -1,0 +1,68 @@
+import {
+  type BodyOf,
+  type endpoints,
+  hoursBetween,
+  type HoursQuery,
+  queriedEndFault,
+  whyNotQueryHours,
+} from '@callmark/contract';
+import { eq, type SQL, sql } from 'drizzle-orm';
+import { IS_BOOKED } from '../applications/records';
+import { applications } from '../applications/tables';
+import { refusedAttendance } from '../attendance/tables';
+import { isOneOf } from '../db/columns';
+import type { Database } from '../db/database';
+import { createRecord } from '../db/scoped';
+import type { TalentCaller } from '../http/caller';
+import { found, Refusal, refuseField, refuseIf } from '../http/refusal';
+import { hasApplication } from '../shifts/records';
+import { shifts } from '../shifts/tables';
+import { agencyRow, ownerOf } from '../talent/ownership';
+import { hoursQueryJson, hoursQueryList } from './records';
+import { hoursQueries } from './tables';
+import { workRecordJson } from './work-record';
+
+/** Someone who turned up for a booking that had been cancelled counts too. */
+function wasBooked(talentId: string): SQL<boolean> {
+  const turnedUp = sql`exists (
+    select from ${refusedAttendance}
+    where ${refusedAttendance.shiftId} = ${shifts.id}
+      and ${refusedAttendance.talentId} = ${talentId})`;
+  return sql`${hasApplication(talentId, IS_BOOKED)}
+    or (${hasApplication(talentId, eq(applications.status, 'cancelled'))} and ${turnedUp})`;
+}
+
+export function queryHours(
+  db: Database,
+  caller: TalentCaller,
+  query: BodyOf<typeof endpoints.queryHours>,
+): Promise<HoursQuery> {
+  return createRecord(db, hoursQueryList, caller, query.id, async tx => {
+    const { work, booked } = found(
+      await tx
+        .select({
+          work: workRecordJson(caller.talentId),
+          booked: wasBooked(caller.talentId),
+        })
+        .from(shifts)
+        .where(agencyRow(shifts, caller, query.shiftId)),
+    );
+    const now = Date.now();
+    refuseIf(whyNotQueryHours({ ...work, booked }, now));
+    refuseField('endAt', queriedEndFault(query.endAt, work.shift, now));
+
+    const hours = hoursBetween(query.startAt, query.endAt, query.breakMin);
+    const added = await tx
+      .insert(hoursQueries)
+      .values({ ...query, ...ownerOf(caller), hours })
+      .onConflictDoNothing({
+        target: [hoursQueries.talentId, hoursQueries.shiftId],
+        where: isOneOf(hoursQueries.status, ['open']),
+      })
+      .returning({ record: hoursQueryJson });
+    if (added.length === 0) {
+      throw new Refusal('query_open');
+    }
+    return added;
+  });
+}

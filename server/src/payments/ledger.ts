@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import {
+  type Payment,
+  type PaymentLine,
+  sumDecimals,
+} from '@callmark/contract';
+import { inArray, sql } from 'drizzle-orm';
+import { audit } from '../audit/audit';
+import { batchesOf } from '../db/batches';
+import type { Database } from '../db/database';
+import type { AgencyRules } from '../http/caller';
+import { paymentJson } from './records';
+import { paymentLines, payments } from './tables';
+
+export type DraftLine = Pick<PaymentLine, 'description' | 'amount'> &
+  Partial<PaymentLine>;
+
+interface Draft extends Pick<
+  Payment,
+  'talentId' | 'periodStart' | 'periodEnd' | 'payDate' | 'currency'
+> {
+  id?: string;
+  lines: readonly DraftLine[];
+}
+
+/**
+ * Whatever adds or removes an agency's payment lines takes this first, so what
+ * it then reads as unpaid stays unpaid until it commits.
+ */
+export async function lockLedger(
+  tx: Database,
+  agency: AgencyRules,
+): Promise<void> {
+  const name = `ledger ${agency.id}`;
+  await tx.execute(
+    sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`,
+  );
+}
+
+/** The one place where a payment is made, and its gross reckoned. */
+export async function addPayments(
+  tx: Database,
+  { id: agencyId }: AgencyRules,
+  drafts: readonly Draft[],
+): Promise<{ record: Payment }[]> {
+  const added: { record: Payment }[] = [];
+  for (const batch of batchesOf(drafts)) {
+    const rows = batch.map(draft => ({
+      ...draft,
+      agencyId,
+      id: draft.id ?? randomUUID(),
+      gross: sumDecimals(draft.lines.map(line => line.amount)),
+    }));
+    await tx.insert(payments).values(rows);
+
+    const lines = rows.flatMap(row =>
+      row.lines.map((line, position) => ({
+        ...line,
+        position,
+        paymentId: row.id,
+      })),
+    );
+    for (const some of batchesOf(lines)) {
+      await tx.insert(paymentLines).values(some);
+    }
+
+    await audit(
+      tx,
+      { agencyId, actor: 'agency' },
+      rows.map(({ id, talentId, gross, currency, periodStart, periodEnd }) => ({
+        action: 'payment.created',
+        recordId: id,
+        talentId,
+        after: { gross, currency, periodStart, periodEnd },
+      })),
+    );
+    const ids = rows.map(({ id }) => id);
+    added.push(
+      ...(await tx
+        .select({ record: paymentJson })
+        .from(payments)
+        .where(inArray(payments.id, ids))),
+    );
+  }
+  return added;
+}

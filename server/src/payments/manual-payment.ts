@@ -1,0 +1,121 @@
+import type { agencyEndpoints, BodyOf, Payment } from '@callmark/contract';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { createRecord, readRecord } from '../db/scoped';
+import { expenses } from '../expenses/tables';
+import type { AgencyCaller, AgencyRules } from '../http/caller';
+import { Refusal, refuseField } from '../http/refusal';
+import { shifts } from '../shifts/tables';
+import { talentList } from '../talent/records';
+import { addPayments, lockLedger } from './ledger';
+import { paymentList } from './records';
+import { isClaimOnPayment, linesForShift } from './unpaid';
+
+type NewPayment = BodyOf<typeof agencyEndpoints.createPayment>;
+type Draft = NewPayment & { currency: string };
+
+interface Source {
+  id: string;
+  currency: string;
+  payable: boolean;
+  onPayment: boolean;
+}
+
+function namedBy(draft: Draft, field: 'shiftId' | 'expenseId'): string[] {
+  return draft.lines.flatMap(line => line[field] ?? []);
+}
+
+async function shiftsOf(
+  tx: Database,
+  agency: AgencyRules,
+  draft: Draft,
+): Promise<Source[]> {
+  const rows = await tx
+    .select({
+      id: shifts.id,
+      onPayment: sql<boolean>`exists (select ${linesForShift(shifts.id, draft.talentId)})`,
+    })
+    .from(shifts)
+    .where(
+      and(
+        eq(shifts.agencyId, agency.id),
+        inArray(shifts.id, namedBy(draft, 'shiftId')),
+      ),
+    );
+  return rows.map(row => ({
+    ...row,
+    currency: agency.currency,
+    payable: true,
+  }));
+}
+
+/** The lock keeps each claim approved until its line is written. */
+function claimsOf(tx: Database, draft: Draft): Promise<Source[]> {
+  return tx
+    .select({
+      id: expenses.id,
+      currency: expenses.currency,
+      payable: sql<boolean>`${expenses.status} = 'approved'`,
+      onPayment: sql<boolean>`${isClaimOnPayment}`,
+    })
+    .from(expenses)
+    .where(
+      and(
+        eq(expenses.talentId, draft.talentId),
+        inArray(expenses.id, namedBy(draft, 'expenseId')),
+      ),
+    )
+    .for('share');
+}
+
+function checkLines(
+  draft: Draft,
+  field: 'shiftId' | 'expenseId',
+  sources: readonly Source[],
+): void {
+  const byId = new Map(sources.map(source => [source.id, source]));
+  const seen = new Set<string>();
+  for (const [index, { [field]: id }] of draft.lines.entries()) {
+    if (id === null) {
+      continue;
+    }
+    const path = `lines.${index}.${field}`;
+    const source = byId.get(id);
+    if (!source) {
+      throw new Refusal('invalid', { faults: { [path]: 'unknown_record' } });
+    }
+    // A shift may take several lines, such as basic pay and overtime.
+    if (source.onPayment || (field === 'expenseId' && seen.has(id))) {
+      throw new Refusal('already_on_payment', {
+        faults: { [path]: 'not_payable' },
+      });
+    }
+    if (!source.payable) {
+      throw new Refusal('claim_not_approved', {
+        faults: { [path]: 'not_payable' },
+      });
+    }
+    refuseField(
+      path,
+      source.currency === draft.currency ? null : 'other_currency',
+    );
+    seen.add(id);
+  }
+}
+
+/** A payment whose lines and amounts are the agency's own. */
+export function recordPayment(
+  db: Database,
+  caller: AgencyCaller,
+  payment: NewPayment,
+): Promise<Payment> {
+  const { agency } = caller;
+  const draft = { ...payment, currency: payment.currency ?? agency.currency };
+  return createRecord(db, paymentList, caller, draft.id, async tx => {
+    await readRecord(tx, talentList, caller, draft.talentId);
+    await lockLedger(tx, agency);
+    checkLines(draft, 'shiftId', await shiftsOf(tx, agency, draft));
+    checkLines(draft, 'expenseId', await claimsOf(tx, draft));
+    return addPayments(tx, agency, [draft]);
+  });
+}

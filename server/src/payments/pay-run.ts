@@ -1,0 +1,142 @@
+import {
+  type agencyEndpoints,
+  type BodyOf,
+  createFormat,
+  type Expense,
+  type Format,
+  type HoldReason,
+  memoize,
+  payableHours,
+  type PayRun,
+  stillOwed,
+  whyHeld,
+} from '@callmark/contract';
+import type { Database } from '../db/database';
+import type { AgencyCaller } from '../http/caller';
+import { addPayments, type DraftLine, lockLedger } from './ledger';
+import {
+  lockUnpaidClaims,
+  type UnpaidClaim,
+  type WorkedShift,
+  workToSettle,
+} from './unpaid';
+
+const HOLD_SENTENCES: Record<HoldReason, string> = {
+  missing_check_out:
+    'There is no check-out. Review the attendance to set its hours.',
+  open_query: 'A query about these hours is open. Approve or reject it.',
+  flagged: 'The check-in is flagged. Review the attendance to set its hours.',
+  overrun:
+    'The clocked time is over half an hour longer than the shift. Review the attendance to set its hours.',
+  other_currency:
+    'The claim is in another currency. Record a payment for it in that currency.',
+};
+
+const CLAIM_NAMES: Record<Expense['category'], string> = {
+  travel: 'Travel claim',
+  meals: 'Meals claim',
+  parking: 'Parking claim',
+  other: 'Claim',
+};
+
+/** What a run does about one shift or claim: pays it, holds it, or neither when nothing is owed. */
+interface Outcome {
+  talentId: string;
+  shiftId: string | null;
+  expenseId: string | null;
+  line?: DraftLine;
+  hold?: HoldReason;
+}
+
+function settleShift(
+  { talentId, shiftId, title, work, lines }: WorkedShift,
+  dateOf: (instant: string) => string,
+): Outcome {
+  const subject = { talentId, shiftId, expenseId: null };
+  const amount = stillOwed(work, lines);
+  const correction = lines.length > 0;
+  const hold = whyHeld(work);
+  const settled = correction && amount === null && hold !== 'open_query';
+  if (hold && !settled) {
+    return { ...subject, hold };
+  }
+  if (amount === null) {
+    return subject;
+  }
+  const description = `${title}, ${dateOf(work.shift.callTime)}${correction ? ' (correction)' : ''}`;
+  return {
+    ...subject,
+    line: {
+      description,
+      amount,
+      correction,
+      hours: payableHours(work) ?? '0.00',
+    },
+  };
+}
+
+function settleClaim(
+  claim: UnpaidClaim,
+  currency: string,
+  format: Format,
+): Outcome {
+  const subject = {
+    talentId: claim.talentId,
+    shiftId: null,
+    expenseId: claim.id,
+  };
+  if (claim.currency !== currency) {
+    return { ...subject, hold: 'other_currency' };
+  }
+  const description = `${CLAIM_NAMES[claim.category]}, ${format.day(claim.date)}`;
+  return { ...subject, line: { description, amount: claim.amount } };
+}
+
+/** Makes one pending payment for each person who is owed something. */
+export function runPay(
+  db: Database,
+  { agency }: AgencyCaller,
+  period: BodyOf<typeof agencyEndpoints.runPay>,
+): Promise<PayRun> {
+  const { currency } = agency;
+  const format = createFormat('en', agency.timezone);
+  const dateOf = memoize((instant: string) => format.date(instant));
+
+  return db.transaction(async tx => {
+    await lockLedger(tx, agency);
+    const worked = await workToSettle(tx, agency, period);
+    const claims = await lockUnpaidClaims(tx, agency, period);
+
+    const skipped: PayRun['skipped'] = [];
+    const linesByTalent = new Map<string, DraftLine[]>();
+    for (const { talentId, line, hold, ...source } of [
+      ...worked.map(shift => settleShift(shift, dateOf)),
+      ...claims.map(claim => settleClaim(claim, currency, format)),
+    ]) {
+      if (hold) {
+        skipped.push({
+          talentId,
+          ...source,
+          code: hold,
+          reason: HOLD_SENTENCES[hold],
+        });
+      } else if (line) {
+        const lines = linesByTalent.get(talentId) ?? [];
+        lines.push({ ...line, ...source });
+        linesByTalent.set(talentId, lines);
+      }
+    }
+
+    const added = await addPayments(
+      tx,
+      agency,
+      Array.from(linesByTalent, ([talentId, lines]) => ({
+        ...period,
+        talentId,
+        currency,
+        lines,
+      })),
+    );
+    return { items: added.map(({ record }) => record), skipped };
+  });
+}
