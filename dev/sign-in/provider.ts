@@ -13,6 +13,7 @@ import Provider, {
   type Configuration,
 } from 'oidc-provider';
 import type { SsoProvider } from '../../server/src/sso/providers';
+import { createMemoryStore } from './memory-store';
 import { choicePage, errorPage } from './page';
 import { LINKED_PERSON, type ProviderPerson, UNLINKED_PERSON } from './people';
 
@@ -30,6 +31,7 @@ function configure(
 ): Configuration {
   const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
   return {
+    adapter: () => createMemoryStore(),
     clients: [client],
     jwks: { keys: [privateKey.export({ format: 'jwk' })] },
     cookies: { keys: [randomUUID()] },

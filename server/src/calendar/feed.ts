@@ -1,4 +1,4 @@
-import { HOUR_MS, toMs } from '@callmark/contract';
+import { HOUR_MS } from '@callmark/contract';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import {
   ICalCalendar,
@@ -11,6 +11,7 @@ import { IS_BOOKED } from '../applications/records';
 import { applications } from '../applications/tables';
 import type { Database } from '../db/database';
 import { found } from '../http/refusal';
+import { notifications } from '../notifications/tables';
 import { shifts } from '../shifts/tables';
 import { hasAccess } from '../talent/records';
 import { talent } from '../talent/tables';
@@ -34,12 +35,14 @@ export async function replaceFeed(
 }
 
 /** Calendars get shared, so an event holds no pay, brief, contact or group link. */
-function eventOf(shift: typeof shifts.$inferSelect): ICalEventData {
+function eventOf(
+  shift: typeof shifts.$inferSelect,
+  sequence: number,
+): ICalEventData {
   const changed = new Date(shift.updatedAt);
   return {
     id: shift.id,
-    // Of two events with one id, a calendar keeps that with the higher sequence.
-    sequence: Math.ceil((toMs(shift.updatedAt) - toMs(shift.createdAt)) / 1000),
+    sequence,
     stamp: changed,
     lastModified: changed,
     start: new Date(shift.callTime),
@@ -63,8 +66,16 @@ export async function writeFeed(db: Database, secret: string): Promise<string> {
       .innerJoin(agencies, eq(agencies.id, talent.agencyId))
       .where(and(eq(calendarFeeds.secretHash, hashSecret(secret)), hasAccess)),
   );
+  // An event's sequence must rise with each move, and each move is notified.
+  const timesTold = db.$count(
+    notifications,
+    and(
+      eq(notifications.talentId, owner.id),
+      eq(notifications.shiftId, shifts.id),
+    ),
+  );
   const booked = await db
-    .select({ shift: shifts })
+    .select({ shift: shifts, sequence: timesTold })
     .from(applications)
     .innerJoin(shifts, eq(shifts.id, applications.shiftId))
     .where(
@@ -79,6 +90,6 @@ export async function writeFeed(db: Database, secret: string): Promise<string> {
     prodId: { company: 'Callmark', product: 'Shifts' },
     name: owner.agencyName.replace(/\s+/g, ' '),
     ttl: HOUR_MS / 1000,
-    events: booked.map(({ shift }) => eventOf(shift)),
+    events: booked.map(({ shift, sequence }) => eventOf(shift, sequence)),
   }).toString();
 }
