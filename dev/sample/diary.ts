@@ -2,7 +2,7 @@ import { MINUTE_MS, type Shift, toIso, toMs } from '@callmark/contract';
 import { asIfOn } from './backdate';
 import { apply, book, publish } from './bookings';
 import { type Cast, inDays } from './cast';
-import { everything, type TalentClient } from './clients';
+import { everything, Refused, type TalentClient } from './clients';
 import { type Job, JOBS } from './jobs';
 import { endAll, makeRoom, publishForNow, readNextHour } from './shift-now';
 
@@ -65,7 +65,7 @@ export async function stockFortnight(cast: Cast): Promise<void> {
   const { items: later } = await agency.listShifts({
     query: { from: inDays(3) },
   });
-  if (later.length > 0) {
+  if (later.length >= OPEN.length / 2) {
     return;
   }
   const forms = await allForms(cast);
@@ -74,7 +74,13 @@ export async function stockFortnight(cast: Cast): Promise<void> {
   }
   await asIfOn(db, inDays(-1), async () => {
     for (const [days, job] of BOOKED) {
-      await book(cast, await publish(agency, job, inDays(days), forms));
+      const shift = await publish(agency, job, inDays(days), forms);
+      // By a later start, she may have taken other work or time off on that day.
+      await book(cast, shift).catch(error => {
+        if (!(error instanceof Refused)) {
+          throw error;
+        }
+      });
     }
   });
 }

@@ -27,7 +27,6 @@ const ROTA = [
 ];
 /** Oldest first. The last fortnight's payment is still pending. */
 const SHIFTS_A_FORTNIGHT = [2, 3, 3, 4, 3, 5, 4, 6, 5, 4];
-const FRIDAY = 5;
 
 interface Worker extends Cast {
   photoKey: string;
@@ -38,6 +37,10 @@ interface Turnout {
   degreesNorth?: number;
   note?: string;
   checksOut?: boolean;
+}
+
+function fridayAfter(day: Day): Day {
+  return addDays(day, 7 - ((weekdayOf(day) + 2) % 7));
 }
 
 function minutesAfter(time: string, minutes: number): string {
@@ -100,8 +103,8 @@ async function workFortnight(
     }
   });
 
-  const payDate = addDays(periodEnd, 14 + FRIDAY);
-  const paid = payDate < inDays(0);
+  const paid = periodEnd < inDays(-14);
+  const payDate = fridayAfter(paid ? periodEnd : inDays(0));
   await asIfOn(db, paid ? payDate : periodEnd, async () => {
     const { items } = await agency.runPay({
       body: { periodStart, periodEnd, payDate },

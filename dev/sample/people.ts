@@ -2,6 +2,7 @@ import type { NewAgency, NewTalent } from '@callmark/contract';
 
 /** What the panel needs in order to act as the sample agency. */
 export interface Sample {
+  agencyId: string;
   apiKey: string;
   leadId: string;
 }
@@ -36,7 +37,7 @@ export const LEAD: NewTalent = {
 
 export const COLLEAGUES = {
   newcomer: person('Theo', 'Lindqvist'),
-  twoAgencies: person('Priya', 'Raman'),
+  twoAgencies: person('Dani', 'Costa'),
   unlinked: person('Noor', 'Haddad'),
 };
 
@@ -46,8 +47,6 @@ export const LOGINS = [
   { ...COLLEAGUES.twoAgencies, about: 'Works for two agencies' },
   { ...COLLEAGUES.unlinked, about: 'Linked to no agency' },
 ];
-
-export const SSO_LOGINS: typeof LOGINS = [];
 
 export function newStarter(number: number): NewTalent {
   return {

@@ -4,6 +4,7 @@ import { startSession } from '../../server/src/accounts/sessions';
 import { createAgency } from '../../server/src/agencies/create-agency';
 import type { Context } from '../../server/src/context';
 import { talent } from '../../server/src/talent/tables';
+import { LINKED_PERSON } from '../sign-in/people';
 import { type Cast, enrol } from './cast';
 import { agencyClient, talentClient } from './clients';
 import { addOutcomes, stockFortnight, stockNow } from './diary';
@@ -26,7 +27,7 @@ export async function addSampleData({
   settings,
 }: Context): Promise<Sample> {
   const url = settings.PUBLIC_URL;
-  const { apiKey } = await createAgency(db, AGENCY);
+  const { apiKey, agency: made } = await createAgency(db, AGENCY);
   const agency = agencyClient(url, apiKey);
   const second = agencyClient(
     url,
@@ -39,6 +40,7 @@ export async function addSampleData({
   await enrol(url, second, COLLEAGUES.twoAgencies);
   const { id } = await enrol(url, agency, COLLEAGUES.unlinked);
   await agency.deactivateTalent({ params: { id } });
+  await agency.addTalent({ body: LINKED_PERSON });
 
   const cast: Cast = { agency, lead: lead.api, leadId: lead.id, db };
   await addHistory(cast);
@@ -46,7 +48,7 @@ export async function addSampleData({
   await stockFortnight(cast);
   await addOutcomes(cast, rival.api);
   await stockNow(cast);
-  return { apiKey, leadId: lead.id };
+  return { agencyId: made.id, apiKey, leadId: lead.id };
 }
 
 /** Keeps what has been done since, restores the test passwords, and brings the shifts up to now. */

@@ -1,4 +1,5 @@
 import {
+  fallsOnDays,
   HOUR_MS,
   hasEnded,
   MINUTE_MS,
@@ -13,6 +14,8 @@ import { callTimesOpenNow, freeTime } from './free-time';
 import { JOBS } from './jobs';
 
 interface NextHour {
+  talentId: string;
+  zone: string;
   /** Call times whose check-in is open now, soonest first. */
   callTimes: number[];
   /** The person's bookings whose check-in is open now. */
@@ -40,6 +43,8 @@ export async function readNextHour(
     shift => !whyNotCheckIn({ shift, agency, booked: true }, now),
   );
   return {
+    talentId,
+    zone: agency.timezone,
     callTimes: callTimesOpenNow(agency, now),
     underWay,
     later: booked.filter(shift => !underWay.includes(shift)),
@@ -61,14 +66,35 @@ export async function endAll(
   }
 }
 
-/** Times that clash with no booking. Where there are none, the bookings under way end now. */
+async function takeBackTimeOff(
+  api: AgencyClient,
+  { talentId, zone }: NextHour,
+  times: ShiftTimes,
+): Promise<void> {
+  const { items } = await api.listTimeOff({
+    query: { talentId, status: 'approved' },
+  });
+  for (const params of items.filter(days => fallsOnDays(times, days, zone))) {
+    await api.reviewTimeOff({
+      params,
+      body: {
+        status: 'rejected',
+        reviewerNote: 'Sorry, we need you after all.',
+      },
+    });
+  }
+}
+
+/** Times that clash with nothing. Time off gives way and, where there is no gap, so do bookings. */
 export async function makeRoom(
   api: AgencyClient,
-  { callTimes, underWay, later }: NextHour,
+  nextHour: NextHour,
   hours: number,
 ): Promise<ShiftTimes> {
+  const { callTimes, underWay, later } = nextHour;
   const times = freeTime(callTimes, hours, [...underWay, ...later]);
   if (times) {
+    await takeBackTimeOff(api, nextHour, times);
     return times;
   }
   if (underWay.length === 0) {
@@ -77,7 +103,7 @@ export async function makeRoom(
     );
   }
   await endAll(api, underWay);
-  return makeRoom(api, { callTimes, underWay: [], later }, hours);
+  return makeRoom(api, { ...nextHour, underWay: [] }, hours);
 }
 
 /** Publishes a shift whose check-in is open, and that this person is free to take. */

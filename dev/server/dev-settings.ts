@@ -5,7 +5,7 @@ import { CannotStart } from './cannot-start';
 
 export interface DevSettings {
   server: Settings;
-  previewPort: number;
+  ports: { api: number; preview: number; signIn: number };
   database: string;
   /** The address of PostgreSQL's own database, from which others are made. */
   adminUrl: string;
@@ -18,7 +18,7 @@ const port = z.coerce
   .number(NOT_A_PORT)
   .int(NOT_A_PORT)
   .min(1, NOT_A_PORT)
-  .max(65_535, NOT_A_PORT);
+  .max(65_533, NOT_A_PORT);
 
 const schema = z.object({
   DATABASE_URL: z
@@ -35,7 +35,6 @@ const schema = z.object({
     )
     .default('callmark_dev'),
   PORT: port.default(4000),
-  PREVIEW_PORT: port.default(5173),
 });
 
 export function readDevSettings(environment: NodeJS.ProcessEnv): DevSettings {
@@ -57,14 +56,14 @@ export function readDevSettings(environment: NodeJS.ProcessEnv): DevSettings {
     new URL(`../.data/${data.DEV_DATABASE}`, import.meta.url),
   );
   return {
-    previewPort: data.PREVIEW_PORT,
+    ports: { api: data.PORT, preview: data.PORT + 1, signIn: data.PORT + 2 },
     database: data.DEV_DATABASE,
     adminUrl: urlOf('postgres'),
     folder,
     server: readSettings({
       DATABASE_URL: urlOf(data.DEV_DATABASE),
       PORT: String(data.PORT),
-      PUBLIC_URL: `http://127.0.0.1:${data.PORT}`,
+      PUBLIC_URL: `http://localhost:${data.PORT}`,
       MEDIA_DIR: `${folder}/media`,
       LOG_LEVEL: given.LOG_LEVEL ?? 'warn',
     }),

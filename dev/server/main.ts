@@ -1,13 +1,16 @@
 import { createServer } from 'vite';
 import { startServer } from '../../server/src/server';
+import { setSsoProvider } from '../../server/src/sso/providers';
+import { PREVIEW_PATHS } from '../browser/addresses';
 import type { Sample } from '../sample/people';
 import { addSampleData, freshenSampleData } from '../sample/sample-data';
+import { startLocalProvider } from '../sign-in/provider';
 import { CannotStart } from './cannot-start';
 import { keepSample, prepareDatabase } from './dev-database';
 import { type DevSettings, readDevSettings } from './dev-settings';
 import { createMailbox } from './mailbox';
 import { requireFreePort } from './ports';
-import { previewConfig } from './preview';
+import { previewConfig, previewUrl } from './preview';
 
 async function prepareSample(settings: DevSettings): Promise<Sample> {
   const kept = await prepareDatabase(settings);
@@ -28,24 +31,32 @@ async function prepareSample(settings: DevSettings): Promise<Sample> {
 
 async function main(): Promise<void> {
   const settings = readDevSettings(process.env);
-  await requireFreePort('PORT', settings.server.PORT);
-  await requireFreePort('PREVIEW_PORT', settings.previewPort);
+  const { ports } = settings;
+  await Promise.all(Object.values(ports).map(requireFreePort));
   const sample = await prepareSample(settings);
 
   const mailbox = createMailbox();
+  const address = previewUrl(ports.preview);
   const { context, close } = await startServer(settings.server, {
     mailer: mailbox,
+    ssoRedirectUris: [address + PREVIEW_PATHS.ssoReturn],
   });
+  const provider = await startLocalProvider(
+    settings.server.PUBLIC_URL,
+    ports.signIn,
+  );
+  await setSsoProvider(context.db, sample.agencyId, provider);
+
   const preview = await createServer(
-    previewConfig(settings.previewPort, { context, mailbox, sample }),
+    previewConfig(ports.preview, { context, mailbox, sample }),
   );
   await preview.listen();
-  console.log(`Callmark is ready: http://127.0.0.1:${settings.previewPort}`);
+  console.log(`Callmark is ready: ${address}`);
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, async () => {
       await preview.close();
-      await close();
+      await Promise.all([provider.close(), close()]);
     });
   }
 }

@@ -42,6 +42,11 @@ function serveWorld(
   });
 }
 
+export function previewUrl(port: number): string {
+  // The sign-in provider's host too, or its framed page would get no cookies.
+  return `http://localhost:${port}`;
+}
+
 /** For Vite's development server, or for its server of a finished build. */
 export function previewConfig(
   port: number,

@@ -88,11 +88,12 @@ async function takeChoice(
   });
 }
 
-/** An agency's OpenID provider on a free port, for the Callmark server at `publicUrl`. */
+/** An agency's OpenID provider, on a free port unless given one, for the Callmark server at `publicUrl`. */
 export async function startLocalProvider(
   publicUrl: string,
+  port = 0,
 ): Promise<LocalProvider> {
-  const http = createServer().listen(0, 'localhost');
+  const http = createServer().listen(port, 'localhost');
   await once(http, 'listening');
   const issuer = `http://localhost:${(http.address() as AddressInfo).port}`;
   const people = [LINKED_PERSON, UNLINKED_PERSON];

@@ -1,5 +1,10 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import type { World } from '../../dev/browser/world-state';
+import {
+  type LocalProvider,
+  startLocalProvider,
+} from '../../dev/sign-in/provider';
+import { setSsoProvider } from '../../server/src/sso/providers';
 import type { TestAgency, TestTalent } from '../../server/test/actors';
 import { gatherComplaints } from './console';
 import { holdPhone, type Phone } from './phone';
@@ -12,6 +17,8 @@ interface Fixtures {
   mail: Stage['mail'];
   agency: TestAgency;
   talent: TestTalent;
+  /** The local OpenID provider, set up for `agency`. */
+  provider: LocalProvider;
   phone: Phone;
   /** Signs `talent` in, and opens a link's path. Call it once the test's records exist. */
   openApp: (path?: string) => Promise<Page>;
@@ -34,6 +41,12 @@ export const test = base.extend<Fixtures, { stage: Stage }>({
   mail: ({ stage }, provide) => provide(stage.mail),
   agency: async ({ server }, provide) => provide(await server.addAgency()),
   talent: async ({ agency }, provide) => provide(await agency.addTalent()),
+  provider: async ({ server, agency }, provide) => {
+    const provider = await startLocalProvider(server.url);
+    await setSsoProvider(server.context.db, agency.id, provider);
+    await provide(provider);
+    await provider.close();
+  },
 
   world: [{}, { option: true }],
   phone: async ({ page, world }, provide) =>

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import type { Mailbox } from '../../dev/server/mailbox';
 
-const CODE = /\b[A-Z2-9]{4}[ -]?[A-Z2-9]{4}\b/;
+const CODE = /^[A-Z2-9]{8}$/m;
 
 export function readMail({ letters }: Mailbox) {
   /** Waits for a letter, and takes it out so that the next call waits for another. */

@@ -13,5 +13,5 @@ export async function signIn(login: { email: string; password: string }) {
   await services.start();
   await services.session.signIn(login);
   await services.sync.refresh();
-  await services.stop();
+  services.stop();
 }

@@ -1,7 +1,8 @@
 import { preview } from 'vite';
+import { PREVIEW_PATHS } from '../../dev/browser/addresses';
 import type { Sample } from '../../dev/sample/people';
 import { createMailbox } from '../../dev/server/mailbox';
-import { previewConfig } from '../../dev/server/preview';
+import { previewConfig, previewUrl } from '../../dev/server/preview';
 import { freePort, startTestServer } from '../../server/test/harness';
 import { readMail } from './mail';
 
@@ -11,12 +12,14 @@ export async function startStage(
 ) {
   const mailbox = createMailbox();
   const mail = readMail(mailbox);
+  const port = await freePort();
+  const url = previewUrl(port);
   const server = await startTestServer({
     env: given.env,
     mailer: mailbox,
     mailedCode: mail.takeCode,
+    ssoRedirectUris: [url + PREVIEW_PATHS.ssoReturn],
   });
-  const port = await freePort();
   const pages = await preview({
     ...previewConfig(port, {
       context: server.context,
@@ -29,7 +32,7 @@ export async function startStage(
   });
 
   return {
-    url: `http://127.0.0.1:${port}`,
+    url,
     server,
     mail,
     async close() {

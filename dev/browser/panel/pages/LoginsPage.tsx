@@ -1,4 +1,5 @@
-import { AGENCY, LOGINS, PASSWORD, SSO_LOGINS } from '../../../sample/people';
+import { AGENCY, LOGINS, PASSWORD } from '../../../sample/people';
+import { LINKED_PERSON, UNLINKED_PERSON } from '../../../sign-in/people';
 import { Action } from '../parts/Action';
 import { Group } from '../parts/Group';
 import { Row } from '../parts/Row';
@@ -32,8 +33,8 @@ export function LoginsPage(): React.JSX.Element {
           </>
         }
       >
-        {SSO_LOGINS.map(({ email, about }) => (
-          <Row key={email} title={email} facts={[about]} />
+        {[LINKED_PERSON, UNLINKED_PERSON].map(({ email, hint }) => (
+          <Row key={email} title={email} facts={[hint]} />
         ))}
       </Group>
     </>
