@@ -8,6 +8,7 @@ export const LIMITS = {
   passwordMin: 10,
   passwordMax: 200,
   claimCents: 10_000_00,
+  spanDays: 14,
   pageSize: 500,
   formFields: 100,
   formOptions: 200,

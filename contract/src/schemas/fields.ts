@@ -115,11 +115,9 @@ export function orNull<Schema extends z.ZodType>(
   return schema.nullable().default(null);
 }
 
-const LONGEST_SPAN_MS = 14 * DAY_MS;
-
 export function spanFault(start: Moment, end: Moment): Fault | null {
   const length = toMs(end) - toMs(start);
-  if (length > LONGEST_SPAN_MS) {
+  if (length > LIMITS.spanDays * DAY_MS) {
     return 'span_too_long';
   }
   return length <= 0 ? 'end_before_start' : null;

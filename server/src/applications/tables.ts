@@ -1,4 +1,5 @@
 import { APPLICATION_STATUSES } from '@callmark/contract';
+import { sql } from 'drizzle-orm';
 import {
   check,
   index,
@@ -28,6 +29,15 @@ export const applications = pgTable(
       .on(table.talentId, table.shiftId)
       .where(isOneOf(table.status, ['applied', 'booked'])),
     index('applications_by_shift').on(table.shiftId, table.talentId),
+    index('applications_booked')
+      .on(table.talentId, table.shiftId)
+      .where(isOneOf(table.status, ['booked'])),
+    index('applications_awaiting_release')
+      .on(table.agencyId, table.createdAt, table.id)
+      .where(
+        sql`${table.status} = 'booked' and ${table.releaseRequestedAt} is not null`,
+      ),
+    index('applications_by_change').on(table.agencyId, table.xid),
     check('applications_status', isOneOf(table.status, APPLICATION_STATUSES)),
   ],
 );

@@ -4,6 +4,7 @@ import {
   boolean,
   check,
   doublePrecision,
+  index,
   integer,
   pgTable,
   text,
@@ -53,6 +54,7 @@ export const attendance = pgTable(
     mediaReference('check_in', table.talentId, table.checkInPhotoKey),
     mediaReference('check_out', table.talentId, table.checkOutPhotoKey),
     unique('attendance_once').on(table.shiftId, table.talentId),
+    index('attendance_by_change').on(table.agencyId, table.xid),
     check('attendance_span', sql`${table.checkOutAt} > ${table.checkInAt}`),
     check(
       'attendance_hours',

@@ -1,6 +1,7 @@
 import { type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { Refusal } from '../http/refusal';
+import { unplanned } from './unplanned';
 
 // An `asOf` mark is a PostgreSQL snapshot: it says which transactions had
 // committed. A clock could not, since a transaction may begin before a sync and
@@ -47,7 +48,7 @@ export function readMark(text: string): Mark {
 
 /** The upper bound leaves out rows restored from a cluster whose ids ran higher. */
 export function changedSinceMark(xid: AnyPgColumn): SQL {
-  const since = sql`${sql.placeholder('since')}::pg_snapshot`;
+  const since = unplanned('since', 'pg_snapshot');
   return sql`${xid} >= pg_snapshot_xmin(${since})
     and ${xid} < pg_snapshot_xmax(pg_current_snapshot())
     and not pg_visible_in_snapshot(${xid}, ${since})`;

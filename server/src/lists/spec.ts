@@ -7,6 +7,12 @@ export type ListedTable = PgTable &
     talentId?: AnyPgColumn;
   };
 
+export interface Part {
+  where: SQL;
+  /** A query for a few ids that include all of this part's, which saves reading the table in order. */
+  among?: SQL;
+}
+
 /**
  * How one kind of record is listed. A list is always scoped to the caller's
  * agency and, for talent, to their own rows if the table has an owner. Its SQL
@@ -19,8 +25,8 @@ export interface ListSpec<Item> {
   ascendingBy?: AnyPgColumn;
   /** Each applies when the query has a value of its name, which is its placeholder. */
   filters?: Record<string, SQL>;
-  /** The list is the union of these disjoint parts, so that each can use its own index. */
-  parts?: SQL[];
+  /** With these filters in force, the list is the union of these disjoint parts. Each uses its own index. */
+  parts?: (filters: string[]) => Part[];
   /** Values for any further placeholders. */
   values?: (agency: AgencyRules) => Record<string, unknown>;
 }

@@ -1,10 +1,11 @@
 import { and, eq, getTableName, type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';
-import { cursorOf } from './cursors';
+import { afterCursor, cursorOf } from './cursors';
 import { changedSinceMark, LINEAGE, type Mark, SNAPSHOT } from './marks';
-import type { ListSpec } from './spec';
+import type { ListSpec, Part } from './spec';
 import { tombstones } from './tables';
+import { unplanned } from './unplanned';
 
 /** What makes one call's SQL differ from another's. */
 export interface Variant {
@@ -26,7 +27,7 @@ export interface Statement {
   execute: (values: Record<string, unknown>) => Promise<PageRow[]>;
 }
 
-const LIMIT = sql`${sql.placeholder('limit')}::int`;
+const LIMIT = unplanned('limit', 'int');
 
 function scopeOf(
   table: { agencyId: AnyPgColumn; xid: AnyPgColumn; talentId?: AnyPgColumn },
@@ -41,12 +42,39 @@ function scopeOf(
   );
 }
 
-/** For each part, what a row in scope must meet to be listed. */
-function conditionsOf(spec: ListSpec<unknown>, variant: Variant): SQL[] {
+/** Each part, narrowed by the filters. */
+function partsOf(spec: ListSpec<unknown>, variant: Variant): Part[] {
   const filters = variant.filters.map(name => sql`(${spec.filters?.[name]})`);
-  return (spec.parts ?? [sql`true`]).map(part =>
-    sql.join([sql`(${part})`, ...filters], sql` and `),
-  );
+  const parts = spec.parts?.(variant.filters) ?? [{ where: sql`true` }];
+  return parts.map(part => ({
+    ...part,
+    where: sql.join([sql`(${part.where})`, ...filters], sql` and `),
+  }));
+}
+
+function isListed(spec: ListSpec<unknown>, variant: Variant): SQL {
+  const conditions = partsOf(spec, variant).map(part => part.where);
+  return sql`(${sql.join(conditions, sql` or `)})`;
+}
+
+/** Queries that together give the listed rows. */
+function sourcesOf(spec: ListSpec<unknown>, variant: Variant): SQL[] {
+  const { table } = spec;
+  const scope = scopeOf(table, variant);
+  const after = variant.after ? afterCursor(spec) : undefined;
+  // `offset 0` has these few rows found first and sorted after. PostgreSQL
+  // might otherwise look for them by reading the whole history in order.
+  const few = (condition?: SQL): SQL =>
+    sql`(select * from ${table} where ${condition} offset 0) ${table}`;
+  if (variant.since) {
+    return [
+      sql`select * from ${few(scope)} where ${and(isListed(spec, variant), after)}`,
+    ];
+  }
+  return partsOf(spec, variant).map(({ where, among }) => {
+    const rows = among ? few(sql`${table.id} = any(array(${among}))`) : table;
+    return sql`select * from ${rows} where ${and(scope, where, after)}`;
+  });
 }
 
 function removedIds(spec: ListSpec<unknown>, variant: Variant): SQL {
@@ -57,7 +85,7 @@ function removedIds(spec: ListSpec<unknown>, variant: Variant): SQL {
   return sql`to_json(array(
     select ${table.id} from ${table}
     where ${scopeOf(table, variant)}
-      and (${sql.join(conditionsOf(spec, variant), sql` or `)}) is not true
+      and ${isListed(spec, variant)} is not true
     union
     select ${tombstones.recordId} from ${tombstones}
     where ${scopeOf(tombstones, variant)}
@@ -69,17 +97,12 @@ function removedIds(spec: ListSpec<unknown>, variant: Variant): SQL {
 /** One row more than a page, numbered, and named as the table so that `json` reads them. */
 function numberedRows(spec: ListSpec<unknown>, variant: Variant): SQL {
   const { table, ascendingBy } = spec;
-  const key = sql`${ascendingBy ?? table.createdAt}, ${table.id}`;
   const order = ascendingBy
-    ? key
+    ? sql`${ascendingBy}, ${table.id}`
     : sql`${table.createdAt} desc, ${table.id} desc`;
-  const after = sql`(${key}) ${sql.raw(ascendingBy ? '>' : '<')} (${sql.placeholder('afterInstant')}, ${sql.placeholder('afterId')})`;
   const firstRows = sql`order by ${order} limit ${LIMIT} + 1`;
-  const parts = conditionsOf(spec, variant).map(
-    condition => sql`(
-      select * from ${table}
-      where ${and(scopeOf(table, variant), condition, variant.after ? after : undefined)}
-      ${firstRows})`,
+  const parts = sourcesOf(spec, variant).map(
+    rows => sql`(${rows} ${firstRows})`,
   );
   return sql`(
     select *, row_number() over (order by ${order}) as place

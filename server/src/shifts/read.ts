@@ -5,6 +5,7 @@ import {
   type ParsedOf,
   type Shift,
   startOfDay,
+  toIso,
 } from '@callmark/contract';
 import type { Database } from '../db/database';
 import type { AgencyCaller, TalentCaller } from '../http/caller';
@@ -40,14 +41,15 @@ export function createShiftList(
   spec: ListSpec<Shift>,
 ): ShiftList {
   const list = createList(db, spec);
-  return ({ caller, query: { from, to, ...query } }) => {
+  return ({ caller, query: { status, from, to, ...query } }) => {
     const zone = caller.agency.timezone;
     return list({
       caller,
       query: {
         ...query,
-        callFrom: from && new Date(startOfDay(from, zone)),
-        callBefore: to && new Date(startOfDay(addDays(to, 1), zone)),
+        ...(status && { [status]: true }),
+        callFrom: from && toIso(startOfDay(from, zone)),
+        callBefore: to && toIso(startOfDay(addDays(to, 1), zone)),
       },
     });
   };

@@ -4,15 +4,17 @@ import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { IS_BOOKED } from '../applications/records';
 import { applications } from '../applications/tables';
 import { jsonOf } from '../db/json';
-import type { ListSpec } from '../lists/spec';
-import { shifts } from './tables';
+import type { ListSpec, Part } from '../lists/spec';
+import { LONGEST_SHIFT, shifts } from './tables';
+
+const HAS_ENDED = sql`${shifts.endTime} < now()`;
+/** The second half follows from the first, and lets a scan by call time skip the agency's history. */
+const HAS_NOT_ENDED = sql`${shifts.endTime} >= now() and ${shifts.callTime} >= now() - ${LONGEST_SHIFT}`;
+const IS_COMPLETED = sql`${HAS_ENDED} and not ${shifts.cancelled}`;
 
 /** The contract's `shiftStatusAt`, in SQL so that a list can filter by it. */
 export const shiftStatus = sql<Shift['status']>`case
-  when ${shifts.cancelled} then 'cancelled'
-  when ${shifts.endTime} < now() then 'completed'
-  when ${shifts.filled} >= ${shifts.spots} then 'full'
-  else 'open' end`;
+  when ${IS_COMPLETED} then 'completed' else ${shifts.storedStatus} end`;
 
 /** In a prepared statement: the shift `shiftId`, if it is of `agencyId`. */
 export const NAMED_SHIFT = and(
@@ -52,7 +54,10 @@ export const shiftList: ListSpec<Shift> = {
   json: shiftJson,
   ascendingBy: shifts.callTime,
   filters: {
-    status: sql`${shiftStatus} = ${sql.placeholder('status')}`,
+    open: sql`${shifts.storedStatus} = 'open' and ${HAS_NOT_ENDED}`,
+    full: sql`${shifts.storedStatus} = 'full' and ${HAS_NOT_ENDED}`,
+    cancelled: sql`${shifts.storedStatus} = 'cancelled'`,
+    completed: IS_COMPLETED,
     role: sql`lower(${shifts.role}) = lower(${sql.placeholder('role')})`,
     callFrom: sql`${shifts.callTime} >= ${sql.placeholder('callFrom')}`,
     callBefore: sql`${shifts.callTime} < ${sql.placeholder('callBefore')}`,
@@ -61,11 +66,22 @@ export const shiftList: ListSpec<Shift> = {
 
 const TALENT_ID = sql.placeholder('talentId');
 
+const APPLIED_FOR = sql`select ${applications.shiftId} from ${applications} where ${applications.talentId} = ${TALENT_ID}`;
+
+const OWN_PAST: Part = {
+  where: sql`${HAS_ENDED} and ${shifts.id} in (${APPLIED_FOR})`,
+  among: APPLIED_FOR,
+};
+
 export const talentShiftList: ListSpec<Shift> = {
   ...shiftList,
   json: talentShiftJson(TALENT_ID),
-  parts: [
-    sql`${shifts.endTime} >= now()`,
-    sql`${shifts.endTime} < now() and ${hasApplication(TALENT_ID)}`,
-  ],
+  parts(filters) {
+    if (filters.includes('open') || filters.includes('full')) {
+      return [{ where: sql`true` }];
+    }
+    return filters.includes('completed')
+      ? [OWN_PAST]
+      : [OWN_PAST, { where: HAS_NOT_ENDED }];
+  },
 };

@@ -1,4 +1,4 @@
-import { PAY_UNITS } from '@callmark/contract';
+import { LIMITS, PAY_UNITS } from '@callmark/contract';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -17,6 +17,10 @@ import {
 import { agencyRecordColumns } from '../agencies/tables';
 import { decimal, instant, isOneOf } from '../db/columns';
 
+export const LONGEST_SHIFT = sql.raw(
+  `interval '${LIMITS.spanDays * 24} hours'`,
+);
+
 export const shifts = pgTable(
   'shifts',
   {
@@ -26,6 +30,12 @@ export const shifts = pgTable(
     spots: integer().notNull(),
     filled: integer().notNull().default(0),
     cancelled: boolean().notNull().default(false),
+    /** Never `completed`, which depends on the time of reading. */
+    storedStatus: text()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`case when cancelled then 'cancelled' when filled >= spots then 'full' else 'open' end`,
+      ),
     title: text().notNull(),
     role: text().notNull(),
     venueName: text().notNull(),
@@ -42,14 +52,25 @@ export const shifts = pgTable(
   },
   table => [
     unique('shifts_in_agency').on(table.id, table.agencyId),
-    index('shifts_by_call_time').on(
-      table.agencyId,
-      table.callTime,
-      table.id,
-      table.endTime,
+    ...Object.entries({
+      call_time: [],
+      status: [table.storedStatus],
+      role: [sql`lower(${table.role})`],
+    }).map(([name, filter]) =>
+      index(`shifts_by_${name}`).on(
+        table.agencyId,
+        ...filter,
+        table.callTime,
+        table.id,
+        table.endTime,
+      ),
     ),
     index('shifts_by_change').on(table.agencyId, table.xid),
     check('shifts_span', sql`${table.endTime} > ${table.callTime}`),
+    check(
+      'shifts_length',
+      sql`${table.endTime} - ${table.callTime} <= ${LONGEST_SHIFT}`,
+    ),
     check('shifts_filled', sql`${table.filled} between 0 and ${table.spots}`),
     check('shifts_rate', sql`${table.payRate} >= 0`),
     check('shifts_unit', isOneOf(table.payUnit, PAY_UNITS)),
