@@ -1,4 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Action } from '../../hooks/useAction';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -10,7 +11,7 @@ import { Button } from './Button';
 interface OnlineButtonProps {
   label: string;
   action: Action;
-  variant?: 'primary' | 'secondary' | 'danger';
+  variant?: ComponentProps<typeof Button>['variant'];
 }
 
 /** Runs an action that needs the server, and says above itself why it cannot or did not. */

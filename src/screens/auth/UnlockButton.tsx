@@ -4,8 +4,8 @@ import { Button } from '../../components/buttons/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { Stack } from '../../components/layout/Stack';
 import { useAction } from '../../hooks/useAction';
+import { useBiometry } from '../../hooks/useBiometry';
 import { useServices } from '../../hooks/useServices';
-import { useBiometry } from './useBiometry';
 
 interface UnlockButtonProps {
   variant?: 'secondary';

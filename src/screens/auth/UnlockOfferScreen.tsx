@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { useAction } from '../../hooks/useAction';
+import { useBiometry } from '../../hooks/useBiometry';
 import { useServices } from '../../hooks/useServices';
 import { CenteredScreen } from './CenteredScreen';
 import { Headline } from './Headline';
-import { useBiometry } from './useBiometry';
 
 export function UnlockOfferScreen(): React.JSX.Element {
   const { t } = useTranslation();

@@ -1,13 +1,94 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import FileText from 'lucide-react-native/icons/file-text';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { ConnectionBanner } from '../../components/feedback/ConnectionBanner';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { Screen } from '../../components/layout/Screen';
+import { Scroll } from '../../components/layout/Scroll';
+import { ListRow } from '../../components/list-items/ListRow';
+import { RowGroup } from '../../components/list-items/RowGroup';
+import { Text } from '../../components/text/Text';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useDevice } from '../../hooks/useDevice';
+import { selectBiometry } from '../../redux/selectors/session';
+import type { TabProps } from '../../types/routes';
+import { CalendarRow } from './CalendarRow';
+import { DeletionRow } from './DeletionRow';
+import { DownloadRow } from './DownloadRow';
+import { Identity } from './Identity';
+import { LanguageRow } from './LanguageRow';
+import { RemindersRow } from './RemindersRow';
+import { SignOutRow } from './SignOutRow';
+import { ThemeRow } from './ThemeRow';
+import { UnlockRow } from './UnlockRow';
 
-export function ProfileScreen(): React.JSX.Element {
+export function ProfileScreen({
+  navigation,
+}: TabProps<'Profile'>): React.JSX.Element {
   const { t } = useTranslation();
+  const { version } = useDevice().settings;
+  const biometry = useAppSelector(selectBiometry);
   return (
     <Screen header={<ScreenHeader tab title={t('common.tabs.Profile')} />}>
       <ConnectionBanner />
+      <Scroll refreshable>
+        <Identity />
+        <RowGroup>
+          <ListRow
+            icon={UserRound}
+            title={t('profile.details.title')}
+            onPress={() => navigation.navigate('PersonalDetails')}
+          />
+          <ListRow
+            icon={FileText}
+            title={t('profile.documents')}
+            onPress={() => navigation.navigate('DocumentList')}
+          />
+          <ListRow
+            icon={CalendarClock}
+            title={t('profile.availability')}
+            onPress={() => navigation.navigate('Availability')}
+          />
+          <ListRow
+            icon={TreePalm}
+            title={t('profile.timeOff')}
+            onPress={() => navigation.navigate('TimeOffList')}
+          />
+        </RowGroup>
+        <RowGroup title={t('profile.groups.preferences')}>
+          <RemindersRow />
+          <CalendarRow />
+          <ThemeRow />
+          <LanguageRow />
+        </RowGroup>
+        <RowGroup title={t('profile.groups.security')}>
+          {biometry && <UnlockRow />}
+          <ListRow
+            icon={KeyRound}
+            title={t('profile.password.title')}
+            onPress={() => navigation.navigate('NewPassword')}
+          />
+        </RowGroup>
+        <RowGroup title={t('profile.groups.data')}>
+          <ListRow
+            icon={ShieldCheck}
+            title={t('profile.privacy.title')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+          <DownloadRow />
+          <DeletionRow />
+        </RowGroup>
+        <RowGroup>
+          <SignOutRow />
+        </RowGroup>
+        <Text variant="detail" color="muted" centered>
+          {t('profile.version', { version })}
+        </Text>
+      </Scroll>
     </Screen>
   );
 }

@@ -1,1 +1,120 @@
-export const profile = {};
+export const profile = {
+  documents: 'Documents',
+  availability: 'Availability',
+  timeOff: 'Time off',
+  version: 'Callmark {{version}}',
+  groups: {
+    preferences: 'Preferences',
+    security: 'Security',
+    data: 'Your data',
+  },
+  details: {
+    title: 'Personal details',
+    firstName: 'First name',
+    lastName: 'Last name',
+    dateOfBirth: 'Date of birth',
+    phone: 'Phone',
+    addressLine: 'Address',
+    postcode: 'Postcode',
+    agencys: 'Set by your agency',
+    bank: 'Bank account',
+    bankEnding: 'Ending in {{digits}}',
+    noBank: 'Not added yet',
+    askAgency: 'Ask {{agency}} to change either of these.',
+  },
+  theme: {
+    title: 'Theme',
+    system: 'Same as phone',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  language: { title: 'Language', system: 'Same as phone', ownName: 'English' },
+  reminders: {
+    title: 'Shift reminders',
+    offTitle: 'Turn off reminders?',
+    offMessage:
+      'They come the evening before a shift, when check-in opens and when it is time to check out. To stop them, switch off notifications for Callmark in your phone’s settings.',
+  },
+  calendar: {
+    title: 'Calendar feed',
+    message:
+      'See your booked shifts in your own calendar, through a private link. Calendars can take hours to catch up, so check Callmark for late changes.',
+    endsOld: 'If you have made a link before, it will stop working.',
+    create: 'Make a link',
+    ready:
+      'Anyone with this link can see when and where you work. It is not saved here, so add it now.',
+    subscribe: 'Add to calendar',
+    share: 'Share link',
+    replace: 'End this link and make another',
+    notTaken:
+      'No app on this phone took the link. Copy it, and add it on your calendar’s website under “From URL”.',
+  },
+  password: {
+    title: 'Change password',
+    message: 'You will stay signed in here, and be signed out everywhere else.',
+    current: 'Current password',
+    submit: 'Save new password',
+    changed: 'Password changed',
+    forgotten:
+      'Don’t know your current one? Sign out and choose “Forgot your password?”',
+  },
+  privacy: {
+    title: 'Privacy',
+    location: {
+      title: 'Location, only to check in and out',
+      message:
+        'Callmark records your position and the time when you check in and when you check out. It never follows you during a shift or in the background.',
+    },
+    photos: {
+      title: 'Only the photos you send',
+      message:
+        'Arrival photos, receipts, form photos and documents are stored for your agency. Details hidden in a photo, such as where it was taken, are removed.',
+    },
+    agency: {
+      title: 'Seen by your agency',
+      message:
+        '{{agency}} sees your details, availability, check-ins, forms, claims, documents and pay. Colleagues and other agencies do not. It all travels encrypted.',
+    },
+    phone: {
+      title: 'Kept on this phone',
+      message:
+        'A copy of your records lets Callmark work offline, and is cleared when you sign out. Unsent work and drafts wait for your return. Callmark never sees your face or fingerprint unlock data.',
+    },
+    crashes: {
+      title: 'Crash reports carry no name',
+      message:
+        'If the app fails, it may report the fault, the kind of phone and your account’s ID, with none of your details.',
+    },
+    permissions: 'Manage permissions',
+  },
+  download: {
+    title: 'Download my data',
+    message:
+      'Save a copy of your records: details, shifts, check-ins, forms, claims, documents and pay. It is one JSON file, without the photos and PDFs themselves.',
+    save: 'Save a copy',
+    saved: 'Your data has been saved',
+  },
+  deletion: {
+    title: 'Request data deletion',
+    requested: 'Data deletion requested',
+    askTitle: 'Ask to delete your data?',
+    askMessage:
+      'This asks {{agency}} to erase your details, photos, documents, positions and answers, and to close your account. Pay totals are kept without your name. Erasing cannot be undone.',
+    confirm: 'Request deletion',
+    doneTitle: 'Your agency will process this',
+    doneMessage:
+      '{{agency}} has your request. Your account and bookings stand until they act on it, so tell them if you change your mind.',
+  },
+  signOut: {
+    title: 'Sign out',
+    ask: 'Sign out of Callmark?',
+    message:
+      'Reminders will stop, and you will need a connection to sign in again.',
+    unsentTitle: 'Not sent yet: {{unsent}}',
+    unsentMessage:
+      'Your agency will not get this work until you sign in on this phone again.',
+    review: 'See what is waiting',
+    anyway: 'Sign out anyway',
+    stay: 'Stay signed in',
+  },
+};

@@ -1,1 +1,121 @@
-export const profile = {};
+export const profile = {
+  documents: 'Documentos',
+  availability: 'Disponibilidad',
+  timeOff: 'Días libres',
+  version: 'Callmark {{version}}',
+  groups: {
+    preferences: 'Preferencias',
+    security: 'Seguridad',
+    data: 'Tus datos',
+  },
+  details: {
+    title: 'Datos personales',
+    firstName: 'Nombre',
+    lastName: 'Apellidos',
+    dateOfBirth: 'Fecha de nacimiento',
+    phone: 'Teléfono',
+    addressLine: 'Dirección',
+    postcode: 'Código postal',
+    agencys: 'Los gestiona tu agencia',
+    bank: 'Cuenta bancaria',
+    bankEnding: 'Termina en {{digits}}',
+    noBank: 'Aún sin añadir',
+    askAgency: 'Habla con {{agency}} para cambiarlos.',
+  },
+  theme: {
+    title: 'Tema',
+    system: 'El del teléfono',
+    light: 'Claro',
+    dark: 'Oscuro',
+  },
+  language: { title: 'Idioma', system: 'El del teléfono', ownName: 'Español' },
+  reminders: {
+    title: 'Avisos de turnos',
+    offTitle: '¿Desactivar los avisos?',
+    offMessage:
+      'Llegan la tarde anterior al turno, cuando se abre el fichaje y a la hora de salir. Para no recibirlos, desactiva las notificaciones de Callmark en los ajustes del teléfono.',
+  },
+  calendar: {
+    title: 'Turnos en tu calendario',
+    message:
+      'Consulta tus turnos confirmados en tu calendario con un enlace privado. Los calendarios pueden tardar horas en actualizarse: mira en Callmark los cambios de última hora.',
+    endsOld: 'Si ya habías creado un enlace, dejará de funcionar.',
+    create: 'Crear un enlace',
+    ready:
+      'Quien tenga este enlace verá cuándo y dónde trabajas. No se guarda aquí, así que añádelo ahora.',
+    subscribe: 'Añadir al calendario',
+    share: 'Compartir enlace',
+    replace: 'Anular este enlace y crear otro',
+    notTaken:
+      'Ninguna aplicación ha abierto el enlace. Cópialo y añádelo en la web de tu calendario, en «Desde URL».',
+  },
+  password: {
+    title: 'Cambiar contraseña',
+    message:
+      'Tu sesión seguirá abierta aquí y se cerrará en los demás teléfonos.',
+    current: 'Contraseña actual',
+    submit: 'Guardar contraseña',
+    changed: 'Contraseña cambiada',
+    forgotten:
+      '¿No sabes la actual? Cierra sesión y elige «¿Has olvidado la contraseña?».',
+  },
+  privacy: {
+    title: 'Privacidad',
+    location: {
+      title: 'Tu ubicación, solo al fichar',
+      message:
+        'Callmark registra tu posición y la hora cuando fichas la entrada y la salida. Nunca te sigue durante el turno ni en segundo plano.',
+    },
+    photos: {
+      title: 'Solo las fotos que envías',
+      message:
+        'Las fotos de llegada y de formularios, los recibos y los documentos se guardan para tu agencia. Los datos ocultos de cada foto, como dónde se hizo, se eliminan.',
+    },
+    agency: {
+      title: 'Lo que ve tu agencia',
+      message:
+        '{{agency}} ve tus datos, disponibilidad, fichajes, formularios, gastos, documentos y pagos. Tus compañeros y otras agencias, no. Todo viaja cifrado.',
+    },
+    phone: {
+      title: 'En este teléfono',
+      message:
+        'Una copia de tus registros permite usar Callmark sin conexión, y se borra al cerrar sesión. Los envíos pendientes y los borradores esperan a que vuelvas. Callmark nunca ve tus datos de desbloqueo facial o de huella.',
+    },
+    crashes: {
+      title: 'Informes de fallos sin nombre',
+      message:
+        'Si la aplicación falla, puede informar del error, del tipo de teléfono y del identificador de tu cuenta, sin tus datos personales.',
+    },
+    permissions: 'Gestionar permisos',
+  },
+  download: {
+    title: 'Descargar mis datos',
+    message:
+      'Guarda una copia de tus registros: datos, turnos, fichajes, formularios, gastos, documentos y pagos. Es un archivo JSON, sin las fotos ni los PDF.',
+    save: 'Guardar una copia',
+    saved: 'Tus datos se han guardado',
+  },
+  deletion: {
+    title: 'Solicitar el borrado de datos',
+    requested: 'Borrado de datos solicitado',
+    askTitle: '¿Pedir que borren tus datos?',
+    askMessage:
+      'Pedirás a {{agency}} que borre tus datos, fotos, documentos, posiciones y respuestas, y que cierre tu cuenta. Los totales pagados se conservan sin tu nombre. El borrado no se puede deshacer.',
+    confirm: 'Solicitar el borrado',
+    doneTitle: 'Tu agencia lo tramitará',
+    doneMessage:
+      '{{agency}} ya tiene tu solicitud. Tu cuenta y tus turnos siguen en pie hasta que la atienda: avisa si cambias de idea.',
+  },
+  signOut: {
+    title: 'Cerrar sesión',
+    ask: '¿Cerrar la sesión?',
+    message:
+      'Dejarás de recibir avisos y necesitarás conexión para volver a entrar.',
+    unsentTitle: 'Sin enviar: {{unsent}}',
+    unsentMessage:
+      'Tu agencia no lo recibirá hasta que vuelvas a iniciar sesión en este teléfono.',
+    review: 'Ver lo pendiente',
+    anyway: 'Cerrar sesión igualmente',
+    stay: 'Mantener la sesión',
+  },
+};

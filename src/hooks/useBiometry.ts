@@ -1,14 +1,14 @@
+import type { LucideIcon } from 'lucide-react-native';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import ScanFace from 'lucide-react-native/icons/scan-face';
-import type { Glyph } from '../../components/text/Icon';
-import type { Biometry } from '../../device/vault';
-import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectBiometry } from '../../redux/selectors/session';
+import type { Biometry } from '../device/vault';
+import { selectBiometry } from '../redux/selectors/session';
+import { useAppSelector } from './useAppSelector';
 
 interface BiometryLook {
   /** `unknown`: the phone no longer says, as after a lockout. */
   kind: Biometry | 'unknown';
-  icon: Glyph;
+  icon: LucideIcon;
 }
 
 export function useBiometry(): BiometryLook {
