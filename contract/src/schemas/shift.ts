@@ -42,6 +42,10 @@ export const shiftSchema = stored.record.extend({
 });
 export type Shift = z.infer<typeof shiftSchema>;
 
+function nullIfBlank(text: z.ZodString): z.ZodNullable<z.ZodString> {
+  return text.nullable().overwrite(value => value || null);
+}
+
 const editable = z.object({
   title: field.name,
   role: field.name,
@@ -59,11 +63,14 @@ const editable = z.object({
     .array(field.id)
     .max(LIMITS.formsPerShift)
     .overwrite(ids => [...new Set(ids)]),
-  whatsappLink: field.line
-    .refine(isWhatsAppLink, field.fault('bad_whatsapp_link'))
-    .nullable(),
-  contactName: field.line.nullable(),
-  contactPhone: field.phone.nullable(),
+  whatsappLink: nullIfBlank(
+    field.line.refine(
+      link => !link || isWhatsAppLink(link),
+      field.fault('bad_whatsapp_link'),
+    ),
+  ),
+  contactName: nullIfBlank(field.line),
+  contactPhone: nullIfBlank(field.phone),
 });
 
 export const newShiftSchema = editable

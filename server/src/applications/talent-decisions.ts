@@ -38,17 +38,21 @@ export async function release(
   reason: string,
 ): Promise<Application> {
   const { caller, application, shift } = held;
-  if (application.status === 'cancelled' && application.releaseRequestedAt) {
+  const { status, releaseRequestedAt, releaseReason } = application;
+  if (status === 'cancelled' && releaseRequestedAt) {
     return application;
   }
   const now = Date.now();
   refuseIf(whyNotRelease(held, now));
   const request = {
     confirmedAt: null,
-    releaseRequestedAt: application.releaseRequestedAt ?? toIso(now),
+    releaseRequestedAt: releaseRequestedAt ?? toIso(now),
     releaseReason: reason,
   };
-  return releasesAtOnce(shift, caller.agency, now)
-    ? save(held, 'released', { ...request, status: 'cancelled' })
+  if (releasesAtOnce(shift, caller.agency, now)) {
+    return save(held, 'released', { ...request, status: 'cancelled' });
+  }
+  return reason === releaseReason
+    ? application
     : save(held, 'release_requested', request);
 }

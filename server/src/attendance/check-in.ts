@@ -121,6 +121,11 @@ export function createCheckIn(db: Database): Handler {
         db
           .select({ record: attendanceJson })
           .from(attendance)
-          .where(ownRow(attendance, call.caller, id)),
+          .where(
+            and(
+              ownRow(attendance, call.caller, id),
+              eq(attendance.shiftId, call.body.shiftId),
+            ),
+          ),
     );
 }

@@ -1,5 +1,12 @@
 import type { NotificationDetails, NotificationKind } from '@callmark/contract';
-import { boolean, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { sessions } from '../accounts/tables';
 import { instant, NOW } from '../db/columns';
 import { ownedColumns, ownedConstraints } from '../talent/ownership';
@@ -19,11 +26,15 @@ export const notifications = pgTable(
   table => ownedConstraints('notifications', table),
 );
 
-export const deviceTokens = pgTable('device_tokens', {
-  sessionId: uuid()
-    .primaryKey()
-    .references(() => sessions.id, { onDelete: 'cascade' }),
-  token: text().notNull(),
-  platform: text().notNull(),
-  updatedAt: instant().notNull().default(NOW),
-});
+export const deviceTokens = pgTable(
+  'device_tokens',
+  {
+    sessionId: uuid()
+      .primaryKey()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    token: text().notNull(),
+    platform: text().notNull(),
+    updatedAt: instant().notNull().default(NOW),
+  },
+  table => [index('device_tokens_by_token').using('hash', table.token)],
+);

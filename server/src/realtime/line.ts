@@ -8,13 +8,12 @@ import type { RawData, WebSocket } from 'ws';
 
 export const SOCKET_LIMITS = {
   authMs: 10_000,
-  heartbeatMs: REALTIME.heartbeatMs as number,
+  heartbeatMs: REALTIME.heartbeatMs,
   frameBytes: 1024,
   framesPerHeartbeat: 100,
   /** Beyond what the operating system holds for a phone that is not reading. */
   unsentBytes: 256 * 1024,
-};
-export type SocketLimits = typeof SOCKET_LIMITS;
+} as const;
 
 export const CLOSE = {
   goingAway: 1001,
@@ -40,7 +39,6 @@ function read(frame: RawData): AppMessage | undefined {
 /** Keeps a socket within its limits, and passes on the first token that it sends. */
 export function openLine(
   socket: WebSocket,
-  limits: SocketLimits,
   onToken: (token: string) => void,
 ): Line {
   let frames = 0;
@@ -49,23 +47,30 @@ export function openLine(
   const line: Line = {
     close: code => socket.close(code),
     send(message) {
-      if (socket.bufferedAmount > limits.unsentBytes) {
+      if (socket.bufferedAmount > SOCKET_LIMITS.unsentBytes) {
         socket.terminate();
       } else {
         socket.send(JSON.stringify(message));
       }
     },
   };
-  const deadline = setTimeout(line.close, limits.authMs, CLOSE.brokeProtocol);
-  const silence = setTimeout(() => socket.terminate(), 2 * limits.heartbeatMs);
+  const deadline = setTimeout(
+    line.close,
+    SOCKET_LIMITS.authMs,
+    CLOSE.brokeProtocol,
+  );
+  const silence = setTimeout(
+    () => socket.terminate(),
+    2 * SOCKET_LIMITS.heartbeatMs,
+  );
   const heartbeat = setInterval(() => {
     frames = 0;
     line.send({ type: 'ping' });
-  }, limits.heartbeatMs);
+  }, SOCKET_LIMITS.heartbeatMs);
 
   function heard(): void {
     silence.refresh();
-    if (++frames > limits.framesPerHeartbeat) {
+    if (++frames > SOCKET_LIMITS.framesPerHeartbeat) {
       socket.terminate();
     }
   }
@@ -84,8 +89,10 @@ export function openLine(
   });
   // After a bad or oversized frame, ws itself closes with the fitting code.
   socket.on('error', () => {});
-  socket.on('close', () =>
-    [deadline, silence, heartbeat].forEach(clearTimeout),
-  );
+  socket.on('close', () => {
+    clearTimeout(deadline);
+    clearTimeout(silence);
+    clearInterval(heartbeat);
+  });
   return line;
 }

@@ -4,7 +4,7 @@ import { REALTIME } from '@callmark/contract';
 import { type WebSocket, WebSocketServer } from 'ws';
 import type { Context } from '../context';
 import { unwrapped } from '../db/errors';
-import { CLOSE, openLine, SOCKET_LIMITS, type SocketLimits } from './line';
+import { CLOSE, openLine, SOCKET_LIMITS } from './line';
 import { listen } from './listener';
 import { createSwitchboard } from './switchboard';
 
@@ -18,18 +18,17 @@ export interface Realtime {
 export async function startRealtime(
   http: Server,
   context: Context,
-  limits: SocketLimits = SOCKET_LIMITS,
 ): Promise<Realtime> {
   const switchboard = createSwitchboard(context);
   const stopListening = await listen(context, switchboard);
   const sockets = new WebSocketServer({
     noServer: true,
     path: REALTIME.path,
-    maxPayload: limits.frameBytes,
+    maxPayload: SOCKET_LIMITS.frameBytes,
   });
 
   function answer(socket: WebSocket): void {
-    const line = openLine(socket, limits, async token => {
+    const line = openLine(socket, async token => {
       try {
         const caller = await context.authenticate.talent(token);
         if (!caller) {

@@ -1,0 +1,1 @@
+CREATE INDEX "device_tokens_by_token" ON "device_tokens" USING hash ("token");
