@@ -3,12 +3,12 @@ import { App } from '../../App';
 import { withSocketPush } from '../push/socket-push';
 import { browserDevice } from './device/browser-device';
 import { SystemLayer } from './system/SystemLayer';
-import { applyPalette } from './palette';
+import { applyTheme } from './theme';
 import { changeWorld, readWorld } from './world';
 import './system/system.css';
 
 export function start(root: Root): void {
-  applyPalette();
+  applyTheme();
   changeWorld({ lifecycle: 'foreground' });
   const device = readWorld().push
     ? withSocketPush(browserDevice)

@@ -1,9 +1,9 @@
 import type { Root } from 'react-dom/client';
-import { applyPalette } from './palette';
+import { applyTheme } from './theme';
 import { Preview } from './panel/Preview';
 import './panel/preview.css';
 
 export function start(root: Root): void {
-  applyPalette();
+  applyTheme();
   root.render(<Preview />);
 }

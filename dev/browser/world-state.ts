@@ -20,6 +20,8 @@ export interface World extends Record<PermissionName, PermissionState> {
   biometry: Biometry | null;
   vault: { tokens: Tokens; gated: boolean } | null;
   lifecycle: 'foreground' | 'background';
+  /** `unspecified` follows the computer. */
+  appearance: 'unspecified' | 'light' | 'dark';
   largeText: boolean;
   /** Whether the next launch hands in a `PushGateway`. A release build has none. */
   push: boolean;
@@ -40,6 +42,7 @@ export const NEW_WORLD: World = {
   biometry: 'face',
   vault: null,
   lifecycle: 'foreground',
+  appearance: 'unspecified',
   largeText: false,
   push: true,
   reminders: [],

@@ -25,16 +25,15 @@ function subscribe(listener: () => void): () => void {
   return () => window.removeEventListener('storage', listener);
 }
 
-/** Calls the listener on each change of one plain value. */
 export function watchWorld<Key extends keyof World>(
   key: Key,
   listener: (value: World[Key]) => void,
 ): () => void {
-  let seen = readWorld()[key];
+  let seen = JSON.stringify(readWorld()[key]);
   return subscribe(() => {
     const value = readWorld()[key];
-    if (value !== seen) {
-      seen = value;
+    if (JSON.stringify(value) !== seen) {
+      seen = JSON.stringify(value);
       listener(value);
     }
   });

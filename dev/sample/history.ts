@@ -178,5 +178,8 @@ export async function addHistory(cast: Cast): Promise<void> {
       [...ROTA, ...ROTA].slice(first, first + count),
     );
   }
+  if (monday < inDays(-7)) {
+    await asIfOn(cast.db, monday, () => work(worker, JOBS.awards, inDays(-8)));
+  }
   await workLastFewDays(worker);
 }

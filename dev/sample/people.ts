@@ -42,8 +42,8 @@ export const COLLEAGUES = {
 };
 
 export const LOGINS = [
-  { ...LEAD, about: 'Months of work: every screen is full' },
-  { ...COLLEAGUES.newcomer, about: 'Just joined: every screen is empty' },
+  { ...LEAD, about: 'Months of work, which fill every screen' },
+  { ...COLLEAGUES.newcomer, about: 'Just joined, with no work yet' },
   { ...COLLEAGUES.twoAgencies, about: 'Works for two agencies' },
   { ...COLLEAGUES.unlinked, about: 'Linked to no agency' },
 ];

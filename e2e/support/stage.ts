@@ -7,15 +7,12 @@ import { freePort, startTestServer } from '../../server/test/harness';
 import { readMail } from './mail';
 
 /** The real server on a throwaway database, behind the built preview. */
-export async function startStage(
-  given: { env?: Record<string, string>; sample?: Sample } = {},
-) {
+export async function startStage() {
   const mailbox = createMailbox();
   const mail = readMail(mailbox);
   const port = await freePort();
   const url = previewUrl(port);
   const server = await startTestServer({
-    env: given.env,
     mailer: mailbox,
     mailedCode: mail.takeCode,
     ssoRedirectUris: [url + PREVIEW_PATHS.ssoReturn],
@@ -24,7 +21,6 @@ export async function startStage(
     ...previewConfig(port, {
       context: server.context,
       mailbox,
-      sample: given.sample,
     }),
     preview: { port },
     build: { outDir: process.env.PREVIEW_BUILD },

@@ -16,12 +16,16 @@ async function administer(statement: string) {
   }
 }
 
+export function dropDatabase(name: string) {
+  return administer(`drop database if exists ${name} with (force)`);
+}
+
 export async function createThrowawayDatabase() {
   const name = `callmark_test_${randomUUID().slice(0, 8)}`;
   await administer(`create database ${name}`);
   return {
     name,
     url: urlOf(name),
-    drop: () => administer(`drop database if exists ${name} with (force)`),
+    drop: () => dropDatabase(name),
   };
 }

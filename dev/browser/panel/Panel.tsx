@@ -9,6 +9,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Users from 'lucide-react-native/icons/users';
 import { Fragment, useState } from 'react';
+import { useColorScheme } from 'react-native';
 import { changeWorld, useWorld } from '../world';
 import { useDesk } from './desk';
 import { ArrivalsPage } from './pages/ArrivalsPage';
@@ -42,23 +43,14 @@ const GROUPS: Record<string, PageName[]> = {
   World: ['Phone', 'Mail'],
 };
 
-/** The phone follows too: a frame takes its preferred scheme from the page around it. */
-function switchTheme(): void {
-  const { style } = document.documentElement;
-  const dark = style.colorScheme
-    ? style.colorScheme === 'dark'
-    : window.matchMedia('(prefers-color-scheme: dark)').matches;
-  style.colorScheme = dark ? 'light' : 'dark';
-}
-
 export function Panel(): React.JSX.Element {
   const desk = useDesk();
-  const { signal, links } = useWorld();
+  const { signal } = useWorld();
+  const appearance = useColorScheme() === 'dark' ? 'light' : 'dark';
   const [current, setCurrent] = useState<PageName>('Tour');
   const { Page } = PAGES[current];
   const counts: Partial<Record<PageName, number>> = {
     Requests: Object.values(openRequests(desk)).flat().length,
-    Phone: links.length,
     Mail: desk.mail.length,
   };
 
@@ -81,7 +73,7 @@ export function Panel(): React.JSX.Element {
           className="icon"
           aria-label="Switch theme"
           title="Switch theme"
-          onClick={switchTheme}
+          onClick={() => changeWorld({ appearance })}
         >
           <SunMoon size={18} />
         </button>

@@ -9,6 +9,8 @@ import type { Tone } from '../../../src/themes/palettes';
 import { type AgencyClient, agencyClient } from '../../sample/clients';
 import type { Sample } from '../../sample/people';
 import { PREVIEW_PATHS } from '../addresses';
+import { watchWorld } from '../world';
+import { LINK_TITLES } from './link-titles';
 import { readRecords, type Records } from './records';
 
 const POLL_MS = 2000;
@@ -93,6 +95,20 @@ export function useDeskSource(): { desk: Desk | null; notice: Notice | null } {
     const timer = setTimeout(() => setNotice(null), NOTICE_MS);
     return () => clearTimeout(timer);
   }, [notice]);
+
+  useEffect(
+    () =>
+      watchWorld(
+        'links',
+        ([link]) =>
+          link &&
+          setNotice({
+            tone: 'info',
+            text: `${LINK_TITLES[link.kind]}: ${link.target}`,
+          }),
+      ),
+    [],
+  );
 
   const act: Desk['act'] = async (work, done) => {
     try {

@@ -102,7 +102,7 @@ samp {
   }
 
   ul {
-    margin-top: 10px;
+    margin-top: 12px;
     border-radius: 12px;
     background: var(--card);
     list-style: none;
@@ -141,6 +141,9 @@ samp {
     min-width: 0;
     overflow-wrap: anywhere;
     white-space: pre-line;
+  }
+  &:has([inputmode]) .words {
+    flex-basis: 100%;
   }
   h3 {
     display: flex;

@@ -20,7 +20,7 @@
 
 .frame {
   flex: none;
-  overflow: hidden;
+  background: #1b1b1d;
   border: 10px solid #1b1b1d;
   border-radius: 56px;
   box-shadow:
@@ -32,6 +32,7 @@
     width: 390px;
     height: 844px;
     border: 0;
+    clip-path: inset(0 round 46px);
   }
 }
 
@@ -123,6 +124,7 @@
   border: 1px solid;
   border-radius: 12px;
   font-weight: 600;
+  overflow-wrap: anywhere;
   pointer-events: none;
 
   &:empty {
@@ -146,6 +148,7 @@
     iframe {
       width: 100%;
       height: 100%;
+      clip-path: none;
     }
   }
 

@@ -37,6 +37,11 @@ function ArrivalRow({ record }: ArrivalRowProps): React.JSX.Element {
   const delayMin = Math.floor(
     (toMs(record.checkInReceivedAt) - toMs(checkInAt)) / MINUTE_MS,
   );
+  const distance =
+    checkInDistanceM === null ? '' : `, ${checkInDistanceM} m away`;
+  const departure = checkOutAt
+    ? `Out ${format.time(checkOutAt)} · ${record.hours} h`
+    : 'No check-out';
 
   return (
     <Row
@@ -45,15 +50,7 @@ function ArrivalRow({ record }: ArrivalRowProps): React.JSX.Element {
       tags={record.flagReasons.map(reason => [FLAGS[reason], 'warning'])}
       facts={[
         shiftLine(desk, record.shiftId),
-        [
-          `In ${format.time(checkInAt)}`,
-          checkInDistanceM !== null && `${checkInDistanceM} m away`,
-          checkOutAt
-            ? `out ${format.time(checkOutAt)} · ${record.hours} h`
-            : 'not out yet',
-        ]
-          .filter(Boolean)
-          .join(' · '),
+        `In ${format.time(checkInAt)}${distance} · ${departure}`,
         delayMin > 0 && `Reached the agency ${delayMin} min later`,
         record.checkInNote && `“${record.checkInNote}”`,
         reviewedHours && `Payable hours set to ${reviewedHours}`,

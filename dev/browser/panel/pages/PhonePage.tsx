@@ -1,7 +1,8 @@
 import type { Reminder } from '../../../../src/device/local-notifications';
 import { changeWorld, useWorld } from '../../world';
-import { type OpenedLink, PERMISSION_LABELS } from '../../world-state';
+import { PERMISSION_LABELS } from '../../world-state';
 import { useDesk } from '../desk';
+import { LINK_TITLES } from '../link-titles';
 import { Action } from '../parts/Action';
 import { Group } from '../parts/Group';
 import { Row } from '../parts/Row';
@@ -18,12 +19,6 @@ const POSITIONS = {
   off: 'Switched off',
 };
 
-const LINK_TITLES: Record<OpenedLink['kind'], string> = {
-  open: 'Opened a link',
-  directions: 'Asked for directions',
-  share: 'Shared',
-};
-
 export function PhonePage(): React.JSX.Element {
   const world = useWorld();
   const { format } = useDesk();
@@ -33,20 +28,6 @@ export function PhonePage(): React.JSX.Element {
 
   return (
     <>
-      {world.links.length > 0 && (
-        <Group title="Handed to other apps">
-          {world.links.map(({ kind, target }, index) => (
-            <Row key={index} title={LINK_TITLES[kind]} facts={[target]}>
-              <Action
-                label="Dismiss"
-                run={() =>
-                  changeWorld({ links: world.links.toSpliced(index, 1) })
-                }
-              />
-            </Row>
-          ))}
-        </Group>
-      )}
       <Group title="Phone">
         <Row title="Position">
           <Segments
@@ -107,6 +88,14 @@ export function PhonePage(): React.JSX.Element {
           />
           <Action label="Relaunch" run={relaunch} />
         </Row>
+      </Group>
+      <Group
+        title="Handed to other apps"
+        empty="Links, directions and shares stop here."
+      >
+        {world.links.map(({ kind, target }, index) => (
+          <Row key={index} title={LINK_TITLES[kind]} facts={[target]} />
+        ))}
       </Group>
       <Group
         title="Reminders"

@@ -1,0 +1,7 @@
+import type { OpenedLink } from '../world-state';
+
+export const LINK_TITLES: Record<OpenedLink['kind'], string> = {
+  open: 'Opened a link',
+  directions: 'Asked for directions',
+  share: 'Shared',
+};
