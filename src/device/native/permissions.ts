@@ -11,17 +11,18 @@ import {
 import type { Permissions } from '../permissions';
 import { permissionState } from './logic/outcomes';
 
-const { ANDROID, IOS } = PERMISSIONS;
-
 const SYSTEM_NAMES: Record<'camera' | 'location', Permission[]> =
   Platform.OS === 'ios'
-    ? { camera: [IOS.CAMERA], location: [IOS.LOCATION_WHEN_IN_USE] }
+    ? {
+        camera: [PERMISSIONS.IOS.CAMERA],
+        location: [PERMISSIONS.IOS.LOCATION_WHEN_IN_USE],
+      }
     : {
-        camera: [ANDROID.CAMERA],
+        camera: [PERMISSIONS.ANDROID.CAMERA],
         // Android 12 ignores a request for precise location alone.
         location: [
-          ANDROID.ACCESS_FINE_LOCATION,
-          ANDROID.ACCESS_COARSE_LOCATION,
+          PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION,
+          PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION,
         ],
       };
 
