@@ -1,6 +1,5 @@
 import { preview } from 'vite';
 import { PREVIEW_PATHS } from '../../dev/browser/addresses';
-import type { Sample } from '../../dev/sample/people';
 import { createMailbox } from '../../dev/server/mailbox';
 import { previewConfig, previewUrl } from '../../dev/server/preview';
 import { freePort, startTestServer } from '../../server/test/harness';
