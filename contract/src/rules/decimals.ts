@@ -27,8 +27,12 @@ function divideHalfUp(dividend: number, divisor: number): number {
   return Math.floor((dividend + divisor / 2) / divisor);
 }
 
+/** In two parts, since the whole product can pass the largest exact integer. */
 export function multiplyDecimals(a: string, b: string): string {
-  return fromHundredths(divideHalfUp(toHundredths(a) * toHundredths(b), 100));
+  const [x, y] = [toHundredths(a), toHundredths(b)];
+  return fromHundredths(
+    x * Math.trunc(y / 100) + divideHalfUp(x * (y % 100), 100),
+  );
 }
 
 export function hoursBetween(start: Moment, end: Moment, breakMin = 0): string {

@@ -8,7 +8,7 @@ function readAnswer(field: FormField, given: Answer): Reading<Answer> {
     case 'text':
       return text === null ? { fault: 'not_text' } : { value: text };
     case 'number':
-      return typeof given === 'number'
+      return Number.isFinite(given)
         ? { value: given }
         : readNumber(String(given));
     case 'boolean':

@@ -1,10 +1,11 @@
 import type { Fault } from '../wording/en';
+import { CURRENCY_CODES } from './currencies';
 import { fromHundredths, toHundredths } from './decimals';
 
 export type Reading<Value> =
   { value: Value; fault?: undefined } | { value?: undefined; fault: Fault };
 
-const CURRENCY = String.raw`(?:[a-z]{0,2}[$£¥\u20a0-\u20bf]|[a-z]{3})`;
+const CURRENCY = String.raw`(?:[a-z]{0,2}[$£¥\u20a0-\u20bf]|kr|zł|kč|${CURRENCY_CODES.join('|')})`;
 const LEADING_CURRENCY = new RegExp(
   String.raw`^([-+−]?)\s*${CURRENCY}\s*`,
   'i',
@@ -21,6 +22,22 @@ const MOST_CHARACTERS = 40;
 const MOST_DIGITS = 15;
 const MOST_HUNDREDTHS = 999_999_999_99;
 
+/** The zeros of the Arabic, Persian, Devanagari and full-width keypads. */
+const ZEROS = [0x660, 0x6f0, 0x966, 0xff10];
+const MARKS: Record<string, string> = {
+  '٫': '.',
+  '٬': ' ',
+  '．': '.',
+  '，': ',',
+};
+
+function toAscii(character: string): string {
+  const digit = ZEROS.map(zero => character.charCodeAt(0) - zero).find(
+    value => value >= 0 && value <= 9,
+  );
+  return String(digit ?? MARKS[character] ?? character);
+}
+
 /** Reads either decimal mark and any grouping, giving plain `-1234.5`. */
 function readDigits(typed: string): Reading<string> {
   const text = typed.trim();
@@ -30,7 +47,7 @@ function readDigits(typed: string): Reading<string> {
   if (text.length > MOST_CHARACTERS) {
     return { fault: 'too_long' };
   }
-  const unsigned = text.replace(/^[-+−]\s*/, '');
+  const unsigned = text.replace(/^[-+−]\s*/, '').replace(/[^ -~]/g, toAscii);
   if (AMBIGUOUS.test(unsigned)) {
     return { fault: 'ambiguous_number' };
   }
@@ -40,7 +57,7 @@ function readDigits(typed: string): Reading<string> {
   if (whole + fraction === '') {
     return { fault: 'not_a_number' };
   }
-  if ((whole + fraction).length > MOST_DIGITS) {
+  if (whole.length > MOST_DIGITS) {
     return { fault: 'amount_too_large' };
   }
   return {
@@ -50,7 +67,7 @@ function readDigits(typed: string): Reading<string> {
 
 export function readNumber(typed: string): Reading<number> {
   const digits = readDigits(typed);
-  return digits.fault ? digits : { value: Number(digits.value) };
+  return digits.fault ? digits : { value: Number(digits.value) || 0 };
 }
 
 /** Money or hours as people type them, to a string with two decimals. */

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { DAY_MS, type Moment, toIso, toMs } from '../rules/agency-time';
+import { CURRENCY_CODES } from '../rules/currencies';
 import { toHundredths } from '../rules/decimals';
 import { readDecimal } from '../rules/typed-numbers';
 import type { Fault } from '../wording/en';
@@ -12,12 +13,19 @@ export function fault(name: Fault): { error: Fault } {
   return { error: name };
 }
 
+/** The same, except that a value left out is called `required`. */
+function faultIfGiven(name: Fault): {
+  error: (issue: { input?: unknown }) => Fault;
+} {
+  return { error: ({ input }) => ((input ?? '') === '' ? 'required' : name) };
+}
+
 /** PostgreSQL can store neither NUL nor half of a surrogate pair. */
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
 
 function textUpTo(length: number): z.ZodString {
   return z
-    .string(fault('required'))
+    .string(faultIfGiven('not_text'))
     .trim()
     .max(length, fault('too_long'))
     .refine(value => !UNSTORABLE.test(value), fault('bad_characters'));
@@ -38,10 +46,18 @@ export const email = z
   .max(254, { ...fault('too_long'), abort: true })
   .regex(z.regexes.email, fault('bad_email'));
 
-export const phone = line.regex(
-  /^$|^\(?\+?[\s().-]*(?:\d[\s()./-]*){5,20}$/,
-  fault('bad_phone'),
-);
+/** A number copied from a contact card brings direction marks and typographic dashes. */
+function asTyped(pasted: string): string {
+  return pasted
+    .replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
+    .replace(/[\u2010-\u2015]/g, '-')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+export const phone = line
+  .overwrite(asTyped)
+  .regex(/^$|^\(?\+?[\s().-]*(?:\d[\s()./-]*){5,20}$/, fault('bad_phone'));
 
 export const slug = z
   .string(fault('required'))
@@ -53,7 +69,7 @@ export const currency = z
   .string(fault('bad_currency'))
   .trim()
   .toUpperCase()
-  .regex(/^[A-Z]{3}$/, fault('bad_currency'));
+  .refine(code => CURRENCY_CODES.includes(code), fault('bad_currency'));
 
 function isYearInRange(value: string): boolean {
   const year = Number(value.slice(0, 4));
@@ -61,7 +77,7 @@ function isYearInRange(value: string): boolean {
 }
 
 export const day = z.iso
-  .date({ error: ({ input }): Fault => (input ? 'bad_date' : 'required') })
+  .date(faultIfGiven('bad_date'))
   .refine(isYearInRange, fault('date_out_of_range'));
 
 export const instant = z.iso
@@ -70,7 +86,7 @@ export const instant = z.iso
   .transform(value => toIso(value));
 
 export const signedDecimal = z
-  .string({ error: ({ input }): Fault => (input ? 'not_text' : 'required') })
+  .string(faultIfGiven('decimal_not_text'))
   .transform((typed, context) => {
     const reading = readDecimal(typed);
     if (reading.fault) {
