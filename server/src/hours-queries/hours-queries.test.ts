@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import { agencyEndpoints, endpoints } from '@callmark/contract';
+import { expect } from 'vitest';
+import { it } from '../../test/fixtures';
+import { inMinutes } from '../../test/actors';
+import {
+  byId,
+  codesOf,
+  queryHours,
+  reviewOf,
+  shiftOn,
+  workShift,
+} from '../../test/paperwork';
+
+const running = () => ({ callTime: inMinutes(-60), endTime: inMinutes(120) });
+
+it('reckons the hours from the instants, less the break, with no check-in needed', async ({
+  agency,
+  talent,
+}) => {
+  const { shift } = await agency.addBooking(talent, shiftOn('2021-10-30'));
+
+  const query = await queryHours(talent, shift, {
+    startAt: '2021-10-30T22:00:00+01:00',
+    endAt: '2021-10-31T06:00:00+00:00',
+    breakMin: 20,
+  });
+
+  expect(query).toMatchObject({ hours: '8.67', status: 'open' });
+  expect((await agency.call(agencyEndpoints.listHoursQueries)).items).toEqual([
+    query,
+  ]);
+});
+
+it('waits until the shift has begun', async ({ agency, talent }) => {
+  const { shift } = await agency.addBooking(talent);
+
+  await expect(queryHours(talent, shift)).rejects.toMatchObject({
+    code: 'wrong_state',
+  });
+});
+
+it('takes a running shift’s planned end, but no later time yet to come', async ({
+  agency,
+  talent,
+}) => {
+  const { shift } = await agency.addBooking(talent, running());
+
+  await expect(
+    queryHours(talent, shift, { endAt: inMinutes(180) }),
+  ).rejects.toMatchObject({
+    fields: { endAt: expect.stringContaining('future') },
+  });
+  expect(await queryHours(talent, shift)).toMatchObject({ hours: '3.00' });
+});
+
+it('hears someone whose booking was cancelled only if they turned up', async ({
+  agency,
+  talent,
+}) => {
+  const { shift, application } = await agency.addBooking(talent, running());
+  await agency.call(agencyEndpoints.cancelBooking, byId(application));
+  await expect(queryHours(talent, shift)).rejects.toMatchObject({
+    code: 'not_booked',
+  });
+
+  const stranger = await agency.addTalent();
+  expect(
+    await codesOf([talent.checkIn(shift), stranger.checkIn(shift)]),
+  ).toEqual(['not_booked', 'not_booked']);
+
+  expect(await queryHours(talent, shift)).toMatchObject({ status: 'open' });
+  await expect(queryHours(stranger, shift)).rejects.toMatchObject({
+    code: 'not_booked',
+  });
+});
+
+it('keeps one query open at a time, and never changes what was clocked', async ({
+  agency,
+  talent,
+}) => {
+  const { shift, attendance } = await workShift(agency, talent);
+  const ask = id => queryHours(talent, shift, { id, breakMin: 30 });
+  const id = randomUUID();
+  const [query, repeat] = await Promise.all([ask(id), ask(id)]);
+  expect(repeat).toEqual(query);
+
+  const approved = await reviewOf('HoursQuery')(agency, query);
+
+  expect(await ask(id)).toEqual(approved);
+  expect(await codesOf([ask(undefined), ask(randomUUID())])).toEqual([
+    'already_submitted',
+    'ok',
+  ]);
+  expect((await talent.call(endpoints.listAttendance)).items).toEqual([
+    attendance,
+  ]);
+});
