@@ -6,6 +6,7 @@ import { availabilitySlotSchema } from '../schemas/availability';
 import { id } from '../schemas/fields';
 import { formChangesSchema, formSchema, newFormSchema } from '../schemas/form';
 import { pageOf, pageQuerySchema } from '../schemas/lists';
+import { settlementSchema } from '../schemas/payment';
 import {
   invitedProfileSchema,
   newTalentSchema,
@@ -71,7 +72,7 @@ export const staffingEndpoints = {
   eraseTalent: agency('POST', '/agency/talent/:id/erase', {
     summary: "Erase a person's data, keeping nameless pay totals",
     params: byId,
-    response: profileSchema,
+    response: profileSchema.extend({ settlement: settlementSchema }),
   }),
   listAvailability: agency('GET', '/agency/availability', {
     summary: 'List weekly availability',

@@ -83,3 +83,19 @@ export const payRunSchema = z.object({
   ),
 });
 export type PayRun = z.infer<typeof payRunSchema>;
+
+/** What became of an erased person's unpaid work. */
+export const settlementSchema = z.object({
+  /** Pending payments, one a currency, for all that was owed. */
+  paymentIds: z.array(stored.id),
+  undecided: z.array(
+    z.object({
+      code: holdReasonSchema.or(z.literal('unreviewed_claim')),
+      shiftId: stored.id.nullable(),
+      /** Null with no check-out. */
+      amount: stored.decimal.nullable(),
+      currency: stored.text,
+    }),
+  ),
+});
+export type Settlement = z.infer<typeof settlementSchema>;

@@ -48,7 +48,7 @@ interface Outcome {
   hold?: HoldReason;
 }
 
-function settleShift(
+export function settleShift(
   { talentId, shiftId, title, work, lines }: WorkedShift,
   dateOf: (instant: string) => string,
 ): Outcome {

@@ -58,6 +58,7 @@ export function workToSettle(
   tx: Database,
   agency: AgencyRules,
   period: Period,
+  onlyTalentId?: string,
 ): Promise<WorkedShift[]> {
   const start = toIso(startOfDay(period.periodStart, agency.timezone));
   const end = toIso(startOfDay(addDays(period.periodEnd, 1), agency.timezone));
@@ -68,7 +69,8 @@ export function workToSettle(
   ): SQL {
     const rows = sql`select ${table.shiftId}, ${table.talentId}
       from ${table} join ${shifts} on ${shifts.id} = ${table.shiftId}
-      where ${table.agencyId} = ${agency.id} and ${shifts.agencyId} = ${agency.id}`;
+      where ${table.agencyId} = ${agency.id} and ${shifts.agencyId} = ${agency.id}
+        and ${onlyTalentId ? eq(table.talentId, onlyTalentId) : sql`true`}`;
     return sql`
       ${rows} and ${shifts.callTime} >= ${start} and ${shifts.callTime} < ${end}
       union

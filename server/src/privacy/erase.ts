@@ -1,5 +1,5 @@
-import type { Profile } from '@callmark/contract';
-import { eq, inArray } from 'drizzle-orm';
+import type { Profile, Settlement } from '@callmark/contract';
+import { and, eq, inArray } from 'drizzle-orm';
 import { forgetLapsedLimits, LIMIT_WINDOW_MS } from '../accounts/limits';
 import { applications } from '../applications/tables';
 import { attendance, refusedAttendance } from '../attendance/tables';
@@ -14,14 +14,17 @@ import { expenses } from '../expenses/tables';
 import { formResponses } from '../forms/tables';
 import { hoursQueries } from '../hours-queries/tables';
 import type { AgencyCaller } from '../http/caller';
+import { found } from '../http/refusal';
 import { dropJobsOf, type Payloads, queue } from '../jobs/queue';
 import { tombstones } from '../lists/tables';
 import { removeFilesOf } from '../media/removal';
 import { notifications } from '../notifications/tables';
+import { lockLedger } from '../payments/ledger';
 import { paymentLines, payments } from '../payments/tables';
 import { deactivate } from '../talent/access';
 import { updateProfile } from '../talent/profiles';
 import { timeOff } from '../time-off/tables';
+import { settle } from './settle';
 
 const ERASED_TABLES = [
   applications,
@@ -52,6 +55,7 @@ const NAMELESS = {
   deletionRequestedAt: null,
 } as const;
 
+const ERASED = 'talent.erased';
 const NOBODY = '00000000-0000-0000-0000-000000000000';
 
 async function deleteRecords(tx: Database, talentId: string): Promise<void> {
@@ -86,26 +90,42 @@ async function blankFreeText(tx: Database, talentId: string): Promise<void> {
     .where(eq(auditEntries.talentId, talentId));
 }
 
+async function earlierSettlement(
+  tx: Database,
+  talentId: string,
+): Promise<Settlement> {
+  const entries = await tx
+    .select()
+    .from(auditEntries)
+    .where(
+      and(eq(auditEntries.recordId, talentId), eq(auditEntries.action, ERASED)),
+    );
+  return found(entries).changes.settlement?.to as Settlement;
+}
+
+/** Asking again changes nothing, and gets the same answer. */
 export function erase(
   { db, settings }: Context,
   caller: AgencyCaller,
   talentId: string,
-): Promise<Profile> {
+): Promise<Profile & { settlement: Settlement }> {
   return db.transaction(async tx => {
+    await lockLedger(tx, caller.agency);
     const before = await deactivate(tx, caller, talentId);
     if (before.status === 'erased') {
-      return before;
+      return { ...before, settlement: await earlierSettlement(tx, talentId) };
     }
+    const settlement = await settle(tx, caller.agency, talentId);
     const profile = await updateProfile(tx, talentId, NAMELESS);
     await deleteRecords(tx, talentId);
     await blankFreeText(tx, talentId);
     await audit(tx, { agencyId: caller.agency.id, actor: 'agency' }, [
       {
-        action: 'talent.erased',
+        action: ERASED,
         recordId: talentId,
         talentId,
         before,
-        after: { status: profile.status },
+        after: { status: profile.status, settlement },
       },
     ]);
     await dropJobsOf(tx, talentId);
@@ -113,7 +133,7 @@ export function erase(
       { payload: { talentId }, delayMs: LIMIT_WINDOW_MS },
     ]);
     await removeFilesOf(tx, settings.MEDIA_DIR, talentId);
-    return profile;
+    return { ...profile, settlement };
   });
 }
 

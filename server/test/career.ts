@@ -1,0 +1,143 @@
+import { addDays, agencyEndpoints, endpoints } from '@callmark/contract';
+import { inMinutes, type TestAgency, unique } from './actors';
+import { pdf } from './files';
+import { outcomeOf } from './outcomes';
+
+let careers = 0;
+
+/**
+ * Someone with a record of every kind. All text by or about them holds `trace`,
+ * and `traces` adds every other value that could point to them.
+ */
+export async function addCareer(agency: TestAgency) {
+  const trace = `trace${unique()}`;
+  const serial = 100 + ++careers;
+  const details = {
+    phone: `+44 7700 900${serial}`,
+    dateOfBirth: addDays('1987-01-01', serial),
+  };
+  const talent = await agency.addTalent({
+    ...details,
+    firstName: trace,
+    lastName: trace,
+    email: `${trace}@example.test`,
+    addressLine: trace,
+    postcode: trace,
+    bankLast4: '4471',
+  });
+  const place = {
+    lat: Number(`51.500${serial}1`),
+    lng: Number(`-0.120${serial}1`),
+    note: trace,
+  };
+  const review = { status: 'approved', reviewerNote: trace } as const;
+  const photo = await talent.upload();
+
+  const form = await agency.call(agencyEndpoints.createForm, {
+    body: {
+      name: 'Debrief',
+      fields: [
+        { key: 'notes', label: 'Notes', type: 'text' },
+        { key: 'stand', label: 'The stand', type: 'photo' },
+      ],
+    },
+  });
+  const { shift, application: booking } = await agency.addBooking(talent, {
+    callTime: inMinutes(-60),
+    formIds: [form.id],
+  });
+  const shiftId = shift.id;
+  await outcomeOf(talent.checkIn(shift, { ...place, at: inMinutes(-600) }));
+  await talent.checkIn(shift, { ...place, at: inMinutes(-60) });
+  const attendance = await talent.checkOut(shift, {
+    ...place,
+    photoKey: photo.key,
+  });
+  await agency.call(agencyEndpoints.reviewAttendance, {
+    params: { id: attendance.id },
+    body: { hours: '2.00', reviewerNote: trace },
+  });
+
+  const later = { callTime: inMinutes(9000), endTime: inMinutes(9060) };
+  const dropped = await agency.addBooking(talent, later);
+  await talent.call(endpoints.releaseBooking, {
+    params: { id: dropped.application.id },
+    body: { reason: trace },
+  });
+
+  const paidClaim = await talent.claim({ shiftId, note: trace });
+  await agency.call(agencyEndpoints.reviewExpense, {
+    params: { id: paidClaim.id },
+    body: review,
+  });
+  const document = await talent.call(endpoints.createDocument, {
+    body: {
+      type: 'id',
+      label: trace,
+      fileKey: (await talent.upload(pdf())).key,
+    },
+  });
+  await agency.call(agencyEndpoints.reviewDocument, {
+    params: { id: document.id },
+    body: { ...review, status: 'rejected' },
+  });
+  await talent.call(endpoints.registerDeviceToken, {
+    body: { token: trace, platform: 'ios' },
+  });
+  await talent.call(endpoints.createCalendarFeed);
+
+  const records = {
+    profile: talent.session.profile,
+    booking,
+    attendance,
+    paidClaim,
+    document,
+    application: await talent.apply(await agency.addShift(later)),
+    claim: await talent.claim({ note: trace }),
+    response: await talent.call(endpoints.submitForm, {
+      body: {
+        shiftId,
+        formId: form.id,
+        answers: { notes: trace, stand: photo.key },
+      },
+    }),
+    hoursQuery: await talent.call(endpoints.queryHours, {
+      body: {
+        shiftId,
+        startAt: inMinutes(-190),
+        endAt: inMinutes(-10),
+        note: trace,
+      },
+    }),
+    slot: await talent.call(endpoints.createSlot, {
+      body: { weekday: 1, start: '09:00', end: '17:00' },
+    }),
+    timeOff: await talent.call(endpoints.requestTimeOff, {
+      body: { startDate: '2190-01-01', endDate: '2190-01-02', reason: trace },
+    }),
+    payment: await agency.call(agencyEndpoints.createPayment, {
+      body: {
+        talentId: talent.id,
+        periodStart: '2027-03-01',
+        periodEnd: '2027-03-07',
+        lines: [
+          { description: `Bonus for ${trace}`, amount: '40.00' },
+          { description: trace, amount: '12.50', expenseId: paidClaim.id },
+        ],
+      },
+    }),
+    ...Object.fromEntries(
+      (
+        await talent.call(endpoints.listNotifications, { query: { limit: 1 } })
+      ).items.map(item => ['notification', item]),
+    ),
+  };
+  const traces = [
+    trace,
+    photo.key,
+    place.lat,
+    place.lng,
+    ...Object.values(details),
+  ].map(String);
+  return { talent, trace, traces, photo, form, shift, records };
+}
