@@ -1,24 +1,60 @@
 import { useNavigation } from '@react-navigation/native';
+import LogIn from 'lucide-react-native/icons/log-in';
+import LogOut from 'lucide-react-native/icons/log-out';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Tappable } from '../components/buttons/Tappable';
 import { Icon } from '../components/text/Icon';
+import { Text } from '../components/text/Text';
+import { useAgenda } from '../hooks/useAgenda';
+import { directionAt } from '../redux/selectors/stage';
 import { radius } from '../themes/metrics';
 import { useTheme } from '../themes/theme';
 
-/** The tab bar's raised button. */
+const LOOKS = {
+  in: { icon: LogIn, fill: 'accentFill', ink: 'onAccent' },
+  out: { icon: LogOut, fill: 'text', ink: 'page' },
+  idle: { icon: MapPin, fill: 'control', ink: 'muted' },
+} as const;
+
+/** The tab bar's raised button: it checks in, checks out, or else opens the next shift. */
 export function ClockButton(): React.JSX.Element {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const { next } = useAgenda();
+  const direction = next && directionAt(next.stage);
+  const { icon, fill, ink } = LOOKS[direction ?? 'idle'];
+
+  function open(): void {
+    if (!next) {
+      navigation.navigate('Home', { screen: 'Open' });
+    } else if (direction) {
+      navigation.navigate('Clock', { shiftId: next.shift.id, direction });
+    } else {
+      navigation.navigate('Shift', { id: next.shift.id });
+    }
+  }
+
   return (
     <Tappable
-      aria-label={t('common.tabs.Shifts')}
-      style={[styles.button, { backgroundColor: colors.control }]}
-      onPress={() => navigation.navigate('Home', { screen: 'Shifts' })}
+      aria-label={
+        next
+          ? t(`attendance.button.${direction ?? 'idle'}`, {
+              title: next.shift.title,
+            })
+          : t('attendance.button.none')
+      }
+      style={[styles.button, { backgroundColor: colors[fill] }]}
+      onPress={open}
     >
-      <Icon glyph={MapPin} size={24} />
+      <Icon glyph={icon} size={direction ? 20 : 24} color={ink} />
+      {direction && (
+        <Text variant="caption" color={ink} maxFontSizeMultiplier={1.1}>
+          {t(`attendance.${direction}.short`)}
+        </Text>
+      )}
     </Tappable>
   );
 }

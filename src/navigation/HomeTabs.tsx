@@ -8,6 +8,7 @@ import { OpenScreen } from '../screens/shifts/OpenScreen';
 import { ShiftsScreen } from '../screens/shifts/ShiftsScreen';
 import type { TabRoutes } from '../types/routes';
 import { TabBar } from './TabBar';
+import { useReminderTaps } from './useReminderTaps';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -16,6 +17,7 @@ function renderTabBar(props: BottomTabBarProps): React.JSX.Element {
 }
 
 export function HomeTabs(): React.JSX.Element {
+  useReminderTaps();
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}

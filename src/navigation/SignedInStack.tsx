@@ -1,9 +1,15 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Toasts } from '../components/feedback/Toasts';
+import { ClockScreen } from '../screens/attendance/ClockScreen';
+import { InboxBanner } from '../screens/inbox/InboxBanner';
+import { InboxScreen } from '../screens/inbox/InboxScreen';
+import { OutboxScreen } from '../screens/outbox/OutboxScreen';
 import { NewPasswordScreen } from '../screens/profile/NewPasswordScreen';
 import { PersonalDetailsScreen } from '../screens/profile/PersonalDetailsScreen';
 import { PrivacyScreen } from '../screens/profile/PrivacyScreen';
+import { ApplicationsScreen } from '../screens/shifts/ApplicationsScreen';
+import { ShiftScreen } from '../screens/shifts/ShiftScreen';
 import type { Routes } from '../types/routes';
 import { HomeTabs } from './HomeTabs';
 import { linking } from './links';
@@ -22,6 +28,11 @@ export function SignedInStack(): React.JSX.Element {
       <Toasts>
         <Stack.Navigator screenOptions={screenOptions}>
           <Stack.Screen name="Home" component={HomeTabs} />
+          <Stack.Screen name="Shift" component={ShiftScreen} />
+          <Stack.Screen name="Applications" component={ApplicationsScreen} />
+          <Stack.Screen name="Clock" component={ClockScreen} />
+          <Stack.Screen name="Inbox" component={InboxScreen} />
+          <Stack.Screen name="Outbox" component={OutboxScreen} />
           <Stack.Screen
             name="PersonalDetails"
             component={PersonalDetailsScreen}
@@ -29,6 +40,7 @@ export function SignedInStack(): React.JSX.Element {
           <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
         </Stack.Navigator>
+        <InboxBanner />
       </Toasts>
     </NavigationContainer>
   );

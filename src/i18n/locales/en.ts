@@ -6,6 +6,7 @@ import { documents } from './en/documents';
 import { expenses } from './en/expenses';
 import { forms } from './en/forms';
 import { inbox } from './en/inbox';
+import { measures } from './en/measures';
 import { outbox } from './en/outbox';
 import { pay } from './en/pay';
 import { permissions } from './en/permissions';
@@ -23,6 +24,7 @@ export const en = {
   expenses,
   forms,
   inbox,
+  measures,
   outbox,
   pay,
   permissions,

@@ -7,6 +7,7 @@ import { documents } from './es/documents';
 import { expenses } from './es/expenses';
 import { forms } from './es/forms';
 import { inbox } from './es/inbox';
+import { measures } from './es/measures';
 import { outbox } from './es/outbox';
 import { pay } from './es/pay';
 import { permissions } from './es/permissions';
@@ -24,6 +25,7 @@ export const es: typeof en = {
   expenses,
   forms,
   inbox,
+  measures,
   outbox,
   pay,
   permissions,

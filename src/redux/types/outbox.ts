@@ -120,6 +120,6 @@ export function formKey(of: { formId: string; shiftId: string }): string {
 
 export function positionOf({
   fix,
-}: EntryOf<'check_in' | 'check_out'>): ReportedPosition {
+}: Pick<EntryOf<'check_in'>, 'fix'>): ReportedPosition {
   return fix ?? { lat: null, lng: null, accuracyM: null, mocked: false };
 }

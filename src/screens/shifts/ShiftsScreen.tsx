@@ -1,13 +1,69 @@
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Animated, RefreshControl } from 'react-native';
+import { Button } from '../../components/buttons/Button';
 import { ConnectionBanner } from '../../components/feedback/ConnectionBanner';
-import { ScreenHeader } from '../../components/headers/ScreenHeader';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { DayList } from '../../components/layout/DayList';
 import { Screen } from '../../components/layout/Screen';
+import { Stack } from '../../components/layout/Stack';
+import { useAgenda } from '../../hooks/useAgenda';
+import { useRefresh } from '../../hooks/useRefresh';
+import type { TabProps } from '../../types/routes';
+import { RemindersOffer } from '../inbox/RemindersOffer';
+import { Backdrop } from './booked/Backdrop';
+import { HomeHeader, useHomeHeaderHeight } from './booked/HomeHeader';
+import { MissingCheckOut } from './booked/MissingCheckOut';
+import { NextShiftCard } from './booked/NextShiftCard';
+import { ShiftRow } from './parts/ShiftRow';
 
-export function ShiftsScreen(): React.JSX.Element {
+export function ShiftsScreen({
+  navigation,
+}: TabProps<'Shifts'>): React.JSX.Element {
   const { t } = useTranslation();
+  const { next, rest, unfinished } = useAgenda();
+  const refresh = useRefresh();
+  const headerHeight = useHomeHeaderHeight();
+  const [scrolled] = useState(() => new Animated.Value(0));
+
   return (
-    <Screen header={<ScreenHeader tab title={t('common.tabs.Shifts')} />}>
-      <ConnectionBanner />
+    <Screen header={<HomeHeader scrolled={scrolled} />}>
+      <DayList
+        data={rest}
+        momentOf={shift => shift.callTime}
+        renderRow={shift => <ShiftRow amongBookings shift={shift} />}
+        scrollEventThrottle={16}
+        onScroll={event => scrolled.setValue(event.nativeEvent.contentOffset.y)}
+        refreshControl={
+          <RefreshControl {...refresh} progressViewOffset={headerHeight} />
+        }
+        ListHeaderComponent={
+          <>
+            <Backdrop shift={next?.shift}>
+              <ConnectionBanner />
+            </Backdrop>
+            <Stack gap="md">
+              {next && <NextShiftCard key={next.shift.id} {...next} />}
+              {unfinished.map(shift => (
+                <MissingCheckOut key={shift.id} shift={shift} />
+              ))}
+              {next && <RemindersOffer />}
+            </Stack>
+          </>
+        }
+        empty={
+          !next && (
+            <EmptyState icon={CalendarSearch} title={t('shifts.empty')}>
+              <Button
+                small
+                label={t('shifts.browse')}
+                onPress={() => navigation.navigate('Open')}
+              />
+            </EmptyState>
+          )
+        }
+      />
     </Screen>
   );
 }

@@ -1,1 +1,103 @@
-export const attendance = {};
+export const attendance = {
+  in: {
+    title: 'Check in',
+    short: 'In',
+    withPhoto: 'Take photo and check in',
+    withoutPosition: 'Check in without a position',
+    already: 'You have already checked in.',
+    at: 'Checked in at {{time}}',
+    photo: 'Arrival photo',
+  },
+  out: {
+    title: 'Check out',
+    short: 'Out',
+    withPhoto: 'Take photo and check out',
+    withoutPosition: 'Check out without a position',
+    already: 'You have already checked out.',
+    at: 'Checked out at {{time}}',
+    photo: 'Leaving photo',
+  },
+  button: {
+    in: 'Check in to {{title}}',
+    out: 'Check out of {{title}}',
+    idle: 'See your next shift',
+    none: 'Find a shift',
+  },
+  opensOn: 'Check-in opens at {{time}} on {{date}}.',
+  viewShift: 'View shift',
+  distance: 'From the venue',
+  accuracy: 'Accuracy',
+  locating: 'Finding you',
+  relocate: 'Update',
+  offline: 'No signal needed. This is saved with its time, and sent later.',
+  notSaved: 'Not saved. All you entered is still here.',
+  willFlag: 'You can check in, but it will be flagged',
+  flags: {
+    distance:
+      'The position is {{distance}} from the venue, outside its {{radius}} radius.',
+    accuracy: 'The position could be out by more than {{accuracy}}.',
+    mock_location: 'The phone says that its position is simulated.',
+    no_position: 'The phone could not find its position.',
+    clock: 'The phone’s clock did not match your agency’s.',
+  },
+  position: {
+    no_fix: {
+      title: 'Could not find your position',
+      message: 'Try again near a door or window, or go on without one.',
+      flagged:
+        'Try again near a door or window. You can check in without one, but it will be flagged.',
+    },
+    off: {
+      title: 'Location is switched off',
+      message:
+        'Your agency uses it to verify attendance. Switch it on for this phone, then try again.',
+    },
+    denied: {
+      title: 'Location is needed',
+      message:
+        'Your agency uses it to verify attendance. Allow it for Callmark, then try again.',
+    },
+  },
+  photo: {
+    add: 'Add a photo',
+    take: 'Take the photo first',
+    retake: 'Retake',
+    remove: 'Go without a photo',
+    yours: 'Your photo',
+    broken: 'This camera did not start. Try again, or use the other.',
+    leave: {
+      front: 'Use the rear camera',
+      back: 'Use the front camera',
+    },
+  },
+  note: {
+    add: 'Add a note',
+    label: 'Note for your agency',
+    example: 'I am at the staff entrance',
+  },
+  checkOutNow: 'Check out now',
+  early: {
+    title: 'Leaving early?',
+    message:
+      'This shift has {{time}} to go. Your hours stop now, and you cannot check in again.',
+    cancel: 'Stay checked in',
+  },
+  late: {
+    title: 'Only leaving now?',
+    message:
+      'This shift ended {{time}} ago, and checking out records the time now. If you left earlier, query your hours instead.',
+    cancel: 'Not now',
+  },
+  receipt: {
+    received: 'Your agency has this',
+    hours: '{{hours}} h clocked',
+    distance: '{{distance}} from the venue',
+    noPosition: 'No position',
+    flagged: 'Flagged for your agency to review',
+    reviewed: 'Flagged, and since reviewed',
+  },
+  refused: {
+    check_in: 'Your check-in at {{time}} was not accepted',
+    check_out: 'Your check-out at {{time}} was not accepted',
+  },
+};

@@ -1,1 +1,13 @@
-export const inbox = {};
+export const inbox = {
+  title: 'Inbox',
+  bell: 'Inbox, {{unread}} unread',
+  unread: 'New',
+  markAllRead: 'Mark all as read',
+  empty: 'No notifications yet',
+  emptyDetail:
+    'Bookings, changes to your shifts and your agency’s answers arrive here.',
+  reminders: {
+    title: 'Turn on shift reminders',
+    detail: 'The evening before, and when check-in opens',
+  },
+};

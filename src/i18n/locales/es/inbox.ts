@@ -1,1 +1,13 @@
-export const inbox = {};
+export const inbox = {
+  title: 'Bandeja',
+  bell: 'Bandeja, {{unread}} sin leer',
+  unread: 'Nuevo',
+  markAllRead: 'Marcar todo como leído',
+  empty: 'Aún no hay notificaciones',
+  emptyDetail:
+    'Aquí llegan las reservas, los cambios en tus turnos y las respuestas de tu agencia.',
+  reminders: {
+    title: 'Activa los recordatorios',
+    detail: 'La tarde anterior y cuando ya puedas fichar',
+  },
+};

@@ -1,1 +1,40 @@
-export const outbox = {};
+export const outbox = {
+  title: 'Sin enviar',
+  empty: 'Todo está enviado',
+  emptyDetail: 'Lo que guardes sin cobertura espera aquí y se envía solo.',
+  waiting: 'Pendiente de sincronizar',
+  sending: 'Enviando {{percent}} %',
+  failed: 'Error al subir — toca para reintentar',
+  refused: 'No aceptado',
+  pill: {
+    waiting: '{{unsent}} sin enviar',
+    stuck_one: '{{count}} requiere atención',
+    stuck_other: '{{count}} requieren atención',
+  },
+  kinds: {
+    check_in: 'Entrada',
+    check_out: 'Salida',
+    form: 'Formulario',
+    expense: 'Gasto',
+    document: 'Documento',
+  },
+  savedAt: 'Guardado el {{date}}, {{time}}',
+  why: {
+    offline:
+      'A salvo en este teléfono. Se enviará solo cuando vuelva la cobertura.',
+    waiting: 'Se enviará después de los anteriores.',
+    sending: 'De camino a tu agencia.',
+    retrying: 'El último intento falló. Se reintentará enseguida.',
+    failed: 'Sigue a salvo en este teléfono.',
+  },
+  sendNow: 'Intentar enviar ahora',
+  mend: 'Corregir y reenviar',
+  dismiss: 'Descartar',
+  remove: {
+    title: '¿Eliminarlo de este teléfono?',
+    clocking:
+      'No contará para tus horas. Si trabajaste, reclama tus horas desde el turno.',
+    other:
+      'Tu agencia no lo tiene. También se eliminan sus archivos, y no se puede deshacer.',
+  },
+};

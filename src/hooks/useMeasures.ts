@@ -1,0 +1,60 @@
+import {
+  dayOf,
+  daysBetween,
+  MINUTE_MS,
+  type Moment,
+  WORDING,
+} from '@callmark/contract';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from './useFormat';
+
+const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
+
+interface Measures {
+  /** 45 min, 2 h 15 min, 3 days */
+  duration: (ms: number) => string;
+  /** 500 m, 1.2 km */
+  distance: (metres: number) => string;
+  /** Today, Tomorrow, Wednesday 16 June */
+  dayName: (moment: Moment, now: number) => string;
+}
+
+export function useMeasures(): Measures {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return {
+    duration(ms) {
+      const inMinutes = Math.max(1, Math.round(ms / MINUTE_MS));
+      const hours = Math.floor(inMinutes / 60);
+      const minutes = inMinutes % 60;
+      if (hours >= 48) {
+        return t('measures.days', { days: Math.round(hours / 24) });
+      }
+      return [
+        hours > 0 && t('measures.hours', { hours }),
+        minutes > 0 && t('measures.minutes', { minutes }),
+      ]
+        .filter(Boolean)
+        .join(' ');
+    },
+
+    distance(metres) {
+      const whole = Math.round(metres);
+      return whole < 1000
+        ? t('measures.metres', { metres: whole })
+        : t('measures.kilometres', {
+            kilometres: (whole / 1000).toLocaleString(
+              WORDING[format.language].locale,
+              { maximumFractionDigits: whole < 100_000 ? 1 : 0 },
+            ),
+          });
+    },
+
+    dayName(moment, now) {
+      const day = dayOf(moment, format.zone);
+      const near = NEAR_DAYS[daysBetween(dayOf(now, format.zone), day) + 1];
+      const name = near ? t(`measures.${near}`) : format.day(day, 'long');
+      return name.charAt(0).toUpperCase() + name.slice(1);
+    },
+  };
+}

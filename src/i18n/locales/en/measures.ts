@@ -1,0 +1,10 @@
+export const measures = {
+  days: '{{days}} days',
+  hours: '{{hours}} h',
+  minutes: '{{minutes}} min',
+  metres: '{{metres}} m',
+  kilometres: '{{kilometres}} km',
+  yesterday: 'Yesterday',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+};

@@ -1,0 +1,93 @@
+import {
+  type Application,
+  type Commitments,
+  isActive,
+  isOutsideAvailability,
+  leavesShortRest,
+  type Shift,
+  toMs,
+  whyNotBook,
+} from '@callmark/contract';
+import { createSelector } from '@reduxjs/toolkit';
+import type { RootState } from '../store/store';
+import type { ById } from '../types/cache';
+import {
+  selectApplications,
+  selectAvailability,
+  selectShifts,
+  selectTimeOff,
+} from './records';
+import { selectAgency } from './session';
+
+/** The server writes every instant alike, so they sort as text. */
+function byCallTime(a: Shift, b: Shift): number {
+  const earlier =
+    a.callTime === b.callTime ? a.id < b.id : a.callTime < b.callTime;
+  return earlier ? -1 : 1;
+}
+
+export const selectShiftsByCallTime = createSelector(
+  [selectShifts],
+  (shifts): readonly Shift[] => [...shifts].sort(byCallTime),
+);
+
+function supersedes(next: Application, held: Application): boolean {
+  return isActive(next) === isActive(held)
+    ? next.createdAt > held.createdAt
+    : isActive(next);
+}
+
+/** By shift id. Of several applications for one shift, the active one or else the latest. */
+export const selectApplicationByShift = createSelector(
+  [selectApplications],
+  (applications): ById<Application> => {
+    const byShift: Record<string, Application> = {};
+    for (const application of applications) {
+      const held = byShift[application.shiftId];
+      if (!held || supersedes(application, held)) {
+        byShift[application.shiftId] = application;
+      }
+    }
+    return byShift;
+  },
+);
+
+/** Every shift that the person has applied for, by call time. */
+export const selectAppliedShifts = createSelector(
+  [selectShiftsByCallTime, selectApplicationByShift],
+  (shifts, applications) => shifts.filter(({ id }) => applications[id]),
+);
+
+export const selectCommitments = createSelector(
+  [selectAppliedShifts, selectApplicationByShift, selectTimeOff, selectAgency],
+  (shifts, applications, timeOff, agency): Commitments => ({
+    booked: shifts.filter(({ id }) => applications[id]?.status === 'booked'),
+    timeOff,
+    zone: agency?.timezone ?? 'UTC',
+  }),
+);
+
+export type Hint = 'clash' | 'timeOff' | 'unavailable' | 'shortRest';
+
+/** What is worth knowing before applying. A clash makes the rest moot. */
+export const selectHints = createSelector(
+  [
+    (_state: RootState, shift: Shift) => shift,
+    selectCommitments,
+    selectAvailability,
+  ],
+  (shift, commitments, slots): Hint[] => {
+    const cause = whyNotBook(shift, commitments, toMs(shift.callTime));
+    if (cause === 'overlaps_booking' || cause === 'overlaps_time_off') {
+      return [cause === 'overlaps_booking' ? 'clash' : 'timeOff'];
+    }
+    const hints: Hint[] = [];
+    if (isOutsideAvailability(shift, slots, commitments.zone)) {
+      hints.push('unavailable');
+    }
+    if (leavesShortRest(shift, commitments.booked)) {
+      hints.push('shortRest');
+    }
+    return hints;
+  },
+);

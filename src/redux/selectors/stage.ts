@@ -1,0 +1,125 @@
+import {
+  type Agency,
+  type Application,
+  type ApplicationOutcome,
+  type Attendance,
+  hasEnded,
+  HOUR_MS,
+  type HoursQuery,
+  outcomeOf,
+  type Shift,
+  shiftStatusAt,
+  whyHeld,
+  whyNotCheckIn,
+} from '@callmark/contract';
+import { createSelector } from '@reduxjs/toolkit';
+import { selectShownAttendanceByShift } from './pending';
+import { selectHoursQueries } from './records';
+import { selectAgency } from './session';
+import { selectApplicationByShift } from './shifts';
+
+/** Checked in this long after the end, someone has more likely forgotten than stayed. */
+const LONGEST_OVERTIME_MS = 4 * HOUR_MS;
+
+/** Where a person stands with a shift, from seeing it to having worked it. */
+export type Stage =
+  | Shift['status']
+  | ApplicationOutcome
+  /** The booking was cancelled, and the shift was not. */
+  | 'dropped'
+  | 'confirmed'
+  /** "Can't make it" waits for the agency. */
+  | 'releasing'
+  /** Check-in is open. */
+  | 'due'
+  | 'missed'
+  | 'working'
+  /** The check-out is missing. */
+  | 'unfinished'
+  | 'worked';
+
+function workStage(
+  shift: Shift,
+  attendance: Attendance,
+  allQueries: readonly HoursQuery[],
+  now: number,
+): Stage {
+  if (attendance.checkOutAt) {
+    return 'worked';
+  }
+  if (!hasEnded(shift, now - LONGEST_OVERTIME_MS)) {
+    return 'working';
+  }
+  const queries = allQueries.filter(query => query.shiftId === shift.id);
+  return whyHeld({ shift, attendance, queries }) === 'missing_check_out'
+    ? 'unfinished'
+    : 'worked';
+}
+
+function bookingStage(
+  shift: Shift,
+  booking: Application,
+  agency: Agency,
+  now: number,
+): Stage {
+  if (hasEnded(shift, now)) {
+    return 'missed';
+  }
+  if (!whyNotCheckIn({ shift, agency, booked: true }, now)) {
+    return 'due';
+  }
+  if (booking.releaseRequestedAt) {
+    return 'releasing';
+  }
+  return booking.confirmedAt ? 'confirmed' : 'booked';
+}
+
+export const selectStageOf = createSelector(
+  [
+    selectApplicationByShift,
+    selectShownAttendanceByShift,
+    selectHoursQueries,
+    selectAgency,
+  ],
+  (applications, attendances, queries, agency) =>
+    (shift: Shift, now: number): Stage => {
+      const attendance = attendances[shift.id];
+      const application = applications[shift.id];
+      if (attendance) {
+        return workStage(shift, attendance, queries, now);
+      }
+      if (!application || !agency || shift.status === 'cancelled') {
+        return shiftStatusAt(shift, now);
+      }
+      if (application.status === 'booked') {
+        return bookingStage(shift, application, agency, now);
+      }
+      return application.status === 'cancelled'
+        ? 'dropped'
+        : outcomeOf(application, shift, now);
+    },
+);
+
+const DIRECTIONS: Partial<Record<Stage, 'in' | 'out'>> = {
+  due: 'in',
+  working: 'out',
+  unfinished: 'out',
+};
+
+/** Which way a person can clock at this stage, if at all. */
+export function directionAt(stage: Stage): 'in' | 'out' | undefined {
+  return DIRECTIONS[stage];
+}
+
+const ON_AGENDA: Stage[] = [
+  'booked',
+  'confirmed',
+  'releasing',
+  'due',
+  'working',
+];
+
+/** Whether the person is booked on a shift that is still to come or under way. */
+export function isOnAgenda(stage: Stage): boolean {
+  return ON_AGENDA.includes(stage);
+}

@@ -1,0 +1,132 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Notice } from '../../components/feedback/Notice';
+import { ScreenHeader } from '../../components/headers/ScreenHeader';
+import { Row } from '../../components/layout/Row';
+import { Screen } from '../../components/layout/Screen';
+import { Scroll } from '../../components/layout/Scroll';
+import { Stack } from '../../components/layout/Stack';
+import { ShiftMap } from '../../components/map/ShiftMap';
+import { DiscardGuard } from '../../components/sheets/DiscardGuard';
+import { PermissionSheet } from '../../components/sheets/PermissionSheet';
+import { Text } from '../../components/text/Text';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useFormat } from '../../hooks/useFormat';
+import { selectIsOnline } from '../../redux/selectors/connection';
+import { radius, space } from '../../themes/metrics';
+import { useTheme } from '../../themes/theme';
+import { NoteField } from './NoteField';
+import { PhotoPane } from './PhotoPane';
+import { PositionNotice } from './PositionNotice';
+import { PositionPane } from './PositionPane';
+import { SubmitButton } from './SubmitButton';
+import { useClocking } from './useClocking';
+import type { Errand } from './why-not-clock';
+
+export interface ClockFormProps {
+  errand: Errand;
+  onDone: () => void;
+}
+
+export function ClockForm({
+  errand,
+  onDone,
+}: ClockFormProps): React.JSX.Element {
+  const { shift, direction } = errand;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const online = useAppSelector(selectIsOnline);
+  const { lacking, position, fix, verdict, viewfinder, submit, ...form } =
+    useClocking(errand, onDone);
+  const arriving = direction === 'in';
+  const flags = arriving && verdict ? verdict.flagReasons : [];
+  const dispensable = !arriving && lacking?.name === 'camera';
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t(`attendance.${direction}.title`)} />}
+      footer={
+        <SubmitButton
+          errand={errand}
+          withPhoto={viewfinder.status !== 'off' && !viewfinder.photo}
+          withoutPosition={position.located?.outcome === 'no_fix'}
+          disabled={!form.ready}
+          submit={submit}
+        />
+      }
+    >
+      <Scroll style={styles.body}>
+        <ShiftMap
+          shift={shift}
+          you={fix ?? undefined}
+          covered={{ top: 0, bottom: radius.sheet }}
+          style={styles.map}
+        />
+        <Stack
+          gap="md"
+          style={[styles.panel, { backgroundColor: colors.page }]}
+        >
+          <Stack>
+            <Text variant="heading" numberOfLines={2}>
+              {shift.title}
+            </Text>
+            <Text variant="detail" color="muted" numberOfLines={2}>
+              {format.times(shift.callTime, shift.endTime)} · {shift.venueName}
+            </Text>
+          </Stack>
+          <PositionNotice position={position} flags={flags} verdict={verdict} />
+          <Row wrap gap="md" style={styles.panes}>
+            <PositionPane
+              position={position}
+              looking={lacking?.name !== 'location' && !position.located}
+              fix={fix}
+              distanceM={verdict?.distanceM ?? null}
+              flags={flags}
+            />
+            <PhotoPane
+              viewfinder={viewfinder}
+              allowed={!lacking}
+              optional={!arriving}
+            />
+          </Row>
+          {!online && (
+            <Notice
+              tone="muted"
+              icon={CloudOff}
+              message={t('attendance.offline')}
+            />
+          )}
+          <NoteField
+            invited={flags.length > 0}
+            value={form.note}
+            onChange={form.setNote}
+          />
+        </Stack>
+      </Scroll>
+      {lacking?.standing && (
+        <PermissionSheet
+          permission={lacking}
+          onClose={dispensable ? viewfinder.stop : navigation.goBack}
+        />
+      )}
+      <DiscardGuard unsaved={form.note !== '' && !submit.busy && !lacking} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: 0, paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0 },
+  map: { flexGrow: 1, minHeight: 132 },
+  panel: {
+    marginTop: -radius.sheet,
+    paddingTop: space.lg,
+    paddingHorizontal: space.lg,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  panes: { alignItems: 'stretch' },
+});

@@ -1,0 +1,70 @@
+import { checkInOpensAt, hasEnded } from '@callmark/contract';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { ScreenHeader } from '../../components/headers/ScreenHeader';
+import { Screen } from '../../components/layout/Screen';
+import { Scroll } from '../../components/layout/Scroll';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import { useSignedIn } from '../../hooks/useSignedIn';
+import { useWording } from '../../hooks/useWording';
+import { ClockForm, type ClockFormProps } from './ClockForm';
+import { whyNotClock } from './why-not-clock';
+
+/** Says why there is nothing to do, rather than let someone take a photo for nothing. */
+export function ClockGate(props: ClockFormProps): React.JSX.Element {
+  const { errand, onDone } = props;
+  const { shift, direction } = errand;
+  const { t } = useTranslation();
+  const { agency } = useSignedIn();
+  const format = useFormat();
+  const wording = useWording();
+  const now = useNow();
+  const cause = useAppSelector(state => whyNotClock(state, errand, now));
+
+  // Once open the form stays, so that saving does not snatch it away as it leaves.
+  const [admitted, setAdmitted] = useState(false);
+  if (!cause && !admitted) {
+    setAdmitted(true);
+  }
+  if (!cause || admitted) {
+    return <ClockForm {...props} />;
+  }
+
+  function explain(why: NonNullable<typeof cause>): string {
+    if (why === 'done') {
+      return t(`attendance.${direction}.already`);
+    }
+    if (why !== 'outside_window') {
+      return wording.refusal(why);
+    }
+    const opens = checkInOpensAt(shift, agency);
+    return hasEnded(shift, now)
+      ? wording.refusal('shift_ended')
+      : t('attendance.opensOn', {
+          date: format.date(opens),
+          time: format.time(opens),
+        });
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t(`attendance.${direction}.title`)} />}
+    >
+      <Scroll>
+        <EmptyState
+          icon={cause === 'done' ? CircleCheck : Clock}
+          title={shift.title}
+          message={explain(cause)}
+        >
+          <Button small label={t('attendance.viewShift')} onPress={onDone} />
+        </EmptyState>
+      </Scroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectShiftsById } from '../../redux/selectors/records';
+import type { ScreenProps } from '../../types/routes';
+import { MissingShift } from '../shifts/parts/MissingShift';
+import { ClockGate } from './ClockGate';
+
+export function ClockScreen({
+  route,
+  navigation,
+}: ScreenProps<'Clock'>): React.JSX.Element {
+  const { shiftId } = route.params;
+  // A link can put anything in its place.
+  const direction = route.params.direction === 'out' ? 'out' : 'in';
+  const shift = useAppSelector(state => selectShiftsById(state)[shiftId]);
+
+  function showShift(): void {
+    if (navigation.isFocused()) {
+      navigation.popTo('Shift', { id: shiftId });
+    }
+  }
+
+  return shift ? (
+    <ClockGate
+      key={`${shiftId} ${direction}`}
+      errand={{ shift, direction }}
+      onDone={showShift}
+    />
+  ) : (
+    <MissingShift />
+  );
+}

@@ -1,0 +1,41 @@
+import { LIMITS } from '@callmark/contract';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
+import { TextField } from '../../components/inputs/TextField';
+
+interface NoteFieldProps {
+  /** There is something to explain, so the field shows unasked. */
+  invited: boolean;
+  value: string;
+  onChange: (note: string) => void;
+}
+
+export function NoteField({
+  invited,
+  ...field
+}: NoteFieldProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const [asked, setAsked] = useState(false);
+  return invited || asked || field.value ? (
+    <TextField
+      {...field}
+      optional
+      icon={PencilLine}
+      label={t('attendance.note.label')}
+      placeholder={invited ? t('attendance.note.example') : undefined}
+      autoFocus={asked}
+      returnKeyType="done"
+      maxLength={LIMITS.textLength}
+    />
+  ) : (
+    <Button
+      small
+      variant="quiet"
+      icon={PencilLine}
+      label={t('attendance.note.add')}
+      onPress={() => setAsked(true)}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import type { FlagReason, PositionVerdict } from '@callmark/contract';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
+import { Notice } from '../../components/feedback/Notice';
+import { Row } from '../../components/layout/Row';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useDevice } from '../../hooks/useDevice';
+import { useFlagWords } from './useFlagWords';
+import type { Position } from './usePosition';
+
+interface PositionNoticeProps {
+  position: Position;
+  verdict: PositionVerdict | null;
+  flags: readonly FlagReason[];
+}
+
+/** What is wrong with the position, if anything, and what to do about it. */
+export function PositionNotice({
+  position: { located, locate },
+  verdict,
+  flags,
+}: PositionNoticeProps): React.JSX.Element | null {
+  const { t } = useTranslation();
+  const { permissions } = useDevice();
+  const reasons = useFlagWords(flags, verdict?.distanceM ?? null);
+  useAnnouncement(reasons);
+
+  if (!located || located.outcome === 'fixed') {
+    return (
+      <Notice
+        tone="warning"
+        title={t('attendance.willFlag')}
+        message={reasons}
+      />
+    );
+  }
+  const { outcome } = located;
+  const barred = outcome !== 'no_fix';
+  return (
+    <Notice
+      tone={barred ? 'danger' : 'warning'}
+      title={t(`attendance.position.${outcome}.title`)}
+      message={
+        reasons
+          ? t('attendance.position.no_fix.flagged')
+          : t(`attendance.position.${outcome}.message`)
+      }
+    >
+      <Row wrap>
+        {barred && (
+          <Button
+            small
+            variant="secondary"
+            label={t('common.openSettings')}
+            onPress={permissions.openSettings}
+          />
+        )}
+        <Button
+          small
+          variant="secondary"
+          label={t('common.tryAgain')}
+          onPress={locate}
+        />
+      </Row>
+    </Notice>
+  );
+}

@@ -1,0 +1,91 @@
+import type { FlagReason } from '@callmark/contract';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/buttons/Button';
+import { Stack } from '../../components/layout/Stack';
+import { Text } from '../../components/text/Text';
+import type { Fix } from '../../device/location';
+import { useMeasures } from '../../hooks/useMeasures';
+import { space } from '../../themes/metrics';
+import { useTheme } from '../../themes/theme';
+import { PANE } from './pane';
+import type { Position } from './usePosition';
+
+interface ReadingProps {
+  label: string;
+  value: string | null;
+  doubtful: boolean;
+}
+
+function Reading({ label, value, doubtful }: ReadingProps): React.JSX.Element {
+  return (
+    <Stack accessible>
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+      <Text
+        variant="title"
+        color={doubtful ? 'warning' : 'text'}
+        maxFontSizeMultiplier={1.3}
+      >
+        {value ?? '–'}
+      </Text>
+    </Stack>
+  );
+}
+
+interface PositionPaneProps {
+  position: Position;
+  looking: boolean;
+  fix: Fix | null;
+  distanceM: number | null;
+  flags: readonly FlagReason[];
+}
+
+export function PositionPane({
+  position,
+  looking,
+  fix,
+  distanceM,
+  flags,
+}: PositionPaneProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { distance } = useMeasures();
+  return (
+    <View style={[PANE, { backgroundColor: colors.card }]}>
+      <Stack gap="md" style={styles.readings}>
+        <Reading
+          label={t('attendance.distance')}
+          value={distanceM === null ? null : distance(distanceM)}
+          doubtful={flags.includes('distance')}
+        />
+        <Reading
+          label={t('attendance.accuracy')}
+          value={fix && `±${distance(fix.accuracyM)}`}
+          doubtful={flags.includes('accuracy')}
+        />
+      </Stack>
+      {(looking || fix) && (
+        <Button
+          small
+          variant="quiet"
+          icon={LocateFixed}
+          label={t(looking ? 'attendance.locating' : 'attendance.relocate')}
+          busy={looking}
+          onPress={position.locate}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  readings: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingTop: space.lg,
+    paddingHorizontal: space.lg,
+  },
+});

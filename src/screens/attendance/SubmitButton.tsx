@@ -1,0 +1,64 @@
+import { isEarlyCheckOut, toMs } from '@callmark/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
+import { Notice } from '../../components/feedback/Notice';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import type { Action } from '../../hooks/useAction';
+import { useMeasures } from '../../hooks/useMeasures';
+import { useNow } from '../../hooks/useNow';
+import { useStage } from '../../hooks/useStage';
+import type { Errand } from './why-not-clock';
+
+interface SubmitButtonProps {
+  errand: Errand;
+  /** The tap also takes the photo. */
+  withPhoto: boolean;
+  withoutPosition: boolean;
+  disabled: boolean;
+  submit: Action;
+}
+
+/** It asks again about a check-out that is far from the shift's end, on either side. */
+export function SubmitButton({
+  errand: { shift, direction },
+  withPhoto,
+  withoutPosition,
+  disabled,
+  submit,
+}: SubmitButtonProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { duration } = useMeasures();
+  const now = useNow();
+  const late = useStage(shift) === 'unfinished';
+  const doubtful = direction === 'out' && (late || isEarlyCheckOut(shift, now));
+  const doubt = late ? 'late' : 'early';
+  const [asking, setAsking] = useState(false);
+  const plainly = withPhoto ? 'withPhoto' : 'title';
+
+  return (
+    <>
+      <Notice title={t('attendance.notSaved')} message={submit.error} />
+      <Button
+        label={t(
+          `attendance.${direction}.${withoutPosition ? 'withoutPosition' : plainly}`,
+        )}
+        disabled={disabled && !submit.busy}
+        busy={submit.busy}
+        onPress={doubtful ? () => setAsking(true) : submit.run}
+      />
+      {asking && (
+        <ConfirmSheet
+          title={t(`attendance.${doubt}.title`)}
+          message={t(`attendance.${doubt}.message`, {
+            time: duration(Math.abs(toMs(shift.endTime) - now)),
+          })}
+          confirmLabel={t('attendance.checkOutNow')}
+          cancelLabel={t(`attendance.${doubt}.cancel`)}
+          onConfirm={() => void submit.run()}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

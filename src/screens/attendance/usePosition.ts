@@ -1,0 +1,59 @@
+import { MINUTE_MS } from '@callmark/contract';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import type { Located } from '../../device/location';
+import { useServices } from '../../hooks/useServices';
+
+const FIX_TIMEOUT_MS = 15_000;
+const FRESH_FOR_MS = MINUTE_MS;
+
+interface Attempt {
+  answer: Promise<Located>;
+  staleAt: number;
+}
+
+export interface Position {
+  /** Null while the phone is looking. */
+  located: Located | null;
+  locate: () => Promise<Located>;
+  /** The answer on its way or on the screen, or a new one if that has grown old in the queue. */
+  fresh: () => Promise<Located>;
+}
+
+export function usePosition(allowed: boolean): Position {
+  const { device, clock } = useServices();
+  const [located, setLocated] = useState<Located | null>(null);
+  const latest = useRef<Attempt>(null);
+
+  const locate = useCallback(() => {
+    const attempt: Attempt = {
+      staleAt: Infinity,
+      answer: device.location.locate(FIX_TIMEOUT_MS).then(answer => {
+        if (answer.outcome === 'fixed') {
+          attempt.staleAt = clock.now() + FRESH_FOR_MS;
+        }
+        if (latest.current === attempt) {
+          setLocated(answer);
+        }
+        return answer;
+      }),
+    };
+    latest.current = attempt;
+    setLocated(null);
+    return attempt.answer;
+  }, [device, clock]);
+
+  useEffect(() => {
+    if (allowed) {
+      void locate();
+    }
+  }, [allowed, locate]);
+
+  return {
+    located,
+    locate,
+    fresh: () =>
+      latest.current && clock.now() < latest.current.staleAt
+        ? latest.current.answer
+        : locate(),
+  };
+}

@@ -1,0 +1,88 @@
+import { type InboxNotification, wordNotification } from '@callmark/contract';
+import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../../components/buttons/IconButton';
+import { Tappable } from '../../components/buttons/Tappable';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useEntrance } from '../../hooks/useEntrance';
+import { useFormat } from '../../hooks/useFormat';
+import { useServices } from '../../hooks/useServices';
+import { selectBanner } from '../../redux/selectors/alerts';
+import { radius, space } from '../../themes/metrics';
+import { useTheme } from '../../themes/theme';
+import { NotificationFace } from './NotificationFace';
+import { useOpenNotification } from './useOpenNotification';
+
+const SHOWN_MS = 8000;
+
+interface BannerProps {
+  notification: InboxNotification;
+}
+
+function Banner({ notification }: BannerProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { inbox, clock } = useServices();
+  const { top } = useSafeAreaInsets();
+  const offset = useEntrance(-top - space.xxl);
+  const open = useOpenNotification(notification);
+  const { title, body } = wordNotification(notification.details, useFormat());
+  useAnnouncement(`${title}. ${body}`);
+  useEffect(() => clock.after(SHOWN_MS, inbox.dismissBanner), [clock, inbox]);
+
+  return (
+    <Animated.View
+      role="alert"
+      style={[
+        styles.banner,
+        {
+          top: top + space.xs,
+          backgroundColor: colors.raised,
+          borderColor: colors.line,
+          transform: [{ translateY: offset }],
+        },
+      ]}
+    >
+      <Tappable
+        style={styles.face}
+        onPress={() => {
+          inbox.dismissBanner();
+          open();
+        }}
+      >
+        <NotificationFace details={notification.details} mostLines={3} />
+      </Tappable>
+      <IconButton
+        icon={X}
+        color="muted"
+        label={t('common.close')}
+        onPress={inbox.dismissBanner}
+      />
+    </Animated.View>
+  );
+}
+
+/** A notification that arrives while the app is open. It stays in the inbox after it goes. */
+export function InboxBanner(): React.JSX.Element | null {
+  const notification = useAppSelector(selectBanner);
+  return (
+    notification && <Banner key={notification.id} notification={notification} />
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    position: 'absolute',
+    left: space.sm,
+    right: space.sm,
+    flexDirection: 'row',
+    borderWidth: 1,
+    borderRadius: radius.sheet,
+    boxShadow: '0 8px 24px rgba(0, 0, 0, 0.28)',
+  },
+  face: { flex: 1, padding: space.md, paddingRight: 0 },
+});

@@ -1,0 +1,64 @@
+import {
+  type NotificationDetails,
+  type NotificationKind,
+  wordNotification,
+} from '@callmark/contract';
+import Banknote from 'lucide-react-native/icons/banknote';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Clock from 'lucide-react-native/icons/clock';
+import FileText from 'lucide-react-native/icons/file-text';
+import Receipt from 'lucide-react-native/icons/receipt';
+import type { ReactNode } from 'react';
+import { IconDisc } from '../../components/badges/IconDisc';
+import { Row } from '../../components/layout/Row';
+import { Stack } from '../../components/layout/Stack';
+import type { Glyph } from '../../components/text/Icon';
+import { Text } from '../../components/text/Text';
+import { useFormat } from '../../hooks/useFormat';
+import type { Tone } from '../../themes/palettes';
+
+const LOOKS: Record<NotificationKind, [Glyph, Tone]> = {
+  booked: [CalendarCheck, 'accent'],
+  declined: [CalendarX, 'muted'],
+  shift_changed: [CalendarClock, 'warning'],
+  shift_cancelled: [CalendarX, 'danger'],
+  expense_reviewed: [Receipt, 'accent'],
+  document_reviewed: [FileText, 'accent'],
+  time_off_reviewed: [CalendarOff, 'accent'],
+  hours_reviewed: [Clock, 'info'],
+  payment_paid: [Banknote, 'accent'],
+};
+
+interface NotificationFaceProps {
+  details: NotificationDetails;
+  mostLines?: number;
+  /** At the right of the title. */
+  children?: ReactNode;
+}
+
+export function NotificationFace({
+  details,
+  mostLines,
+  children,
+}: NotificationFaceProps): React.JSX.Element {
+  const { title, body } = wordNotification(details, useFormat());
+  const [icon, tone] = LOOKS[details.kind];
+  const rejected = 'verdict' in details && details.verdict === 'rejected';
+  return (
+    <Row top gap="md">
+      <IconDisc icon={icon} tone={rejected ? 'danger' : tone} />
+      <Stack grow>
+        <Row spread wrap gap="xs">
+          <Text variant="strong">{title}</Text>
+          {children}
+        </Row>
+        <Text variant="detail" color="muted" numberOfLines={mostLines}>
+          {body}
+        </Text>
+      </Stack>
+    </Row>
+  );
+}

@@ -1,0 +1,93 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import FileText from 'lucide-react-native/icons/file-text';
+import LogIn from 'lucide-react-native/icons/log-in';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Receipt from 'lucide-react-native/icons/receipt';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconDisc } from '../../components/badges/IconDisc';
+import { Button } from '../../components/buttons/Button';
+import { Tappable } from '../../components/buttons/Tappable';
+import { Delivery } from '../../components/feedback/Delivery';
+import { Card } from '../../components/layout/Card';
+import { Row } from '../../components/layout/Row';
+import { Stack } from '../../components/layout/Stack';
+import { type Glyph, Icon } from '../../components/text/Icon';
+import { Text } from '../../components/text/Text';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useFormat } from '../../hooks/useFormat';
+import { selectIsOnline } from '../../redux/selectors/connection';
+import { selectOutboxStatus } from '../../redux/selectors/outbox';
+import {
+  isClocking,
+  type OutboxEntry,
+  type OutboxKind,
+} from '../../redux/types/outbox';
+import { DismissButton } from './DismissButton';
+import { useEntry } from './useEntry';
+
+const ICONS: Record<OutboxKind, Glyph> = {
+  check_in: LogIn,
+  check_out: LogOut,
+  form: ClipboardList,
+  expense: Receipt,
+  document: FileText,
+};
+
+interface EntryCardProps {
+  entry: OutboxEntry;
+}
+
+export const EntryCard = memo(function EntryCardView({
+  entry,
+}: EntryCardProps): React.JSX.Element {
+  const { id, kind, createdAt, refusal } = entry;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { subject, open } = useEntry(entry);
+  const online = useAppSelector(selectIsOnline);
+  const status = useAppSelector(state => selectOutboxStatus(state, id));
+  const delay = online && status !== 'refused' ? status : 'offline';
+
+  return (
+    <Card>
+      <Tappable onPress={open}>
+        <Row gap="md">
+          <IconDisc icon={ICONS[kind]} tone="muted" />
+          <Stack grow>
+            <Text variant="strong">
+              {[t(`outbox.kinds.${kind}`), subject].filter(Boolean).join(' · ')}
+            </Text>
+            <Text variant="detail" color="muted">
+              {t('outbox.savedAt', {
+                time: format.time(createdAt),
+                date: format.date(createdAt),
+              })}
+            </Text>
+          </Stack>
+          <Icon glyph={ChevronRight} size={18} />
+        </Row>
+      </Tappable>
+      <Stack gap="sm">
+        <Delivery id={id} />
+        <Text variant="detail" color={refusal ? 'text' : 'muted'}>
+          {refusal
+            ? [
+                refusal.reason,
+                ...new Set(Object.values(refusal.fields ?? {})),
+              ].join(' ')
+            : t(`outbox.why.${delay ?? 'sending'}`)}
+        </Text>
+      </Stack>
+      {(refusal || status === 'failed') && (
+        <Row wrap>
+          {refusal && !isClocking(entry) && (
+            <Button small grow label={t('outbox.mend')} onPress={open} />
+          )}
+          <DismissButton entry={entry} />
+        </Row>
+      )}
+    </Card>
+  );
+});

@@ -1,0 +1,87 @@
+import { LIMITS, releasesAtOnce, type Shift } from '@callmark/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/buttons/Button';
+import { OnlineButton } from '../../../components/buttons/OnlineButton';
+import { TextField } from '../../../components/inputs/TextField';
+import { Stack } from '../../../components/layout/Stack';
+import { Sheet } from '../../../components/sheets/Sheet';
+import { Text } from '../../../components/text/Text';
+import { useAction } from '../../../hooks/useAction';
+import { useNow } from '../../../hooks/useNow';
+import { useServices } from '../../../hooks/useServices';
+import { useSignedIn } from '../../../hooks/useSignedIn';
+import { useToast } from '../../../hooks/useToast';
+import { useBooking } from '../parts/useBooking';
+
+interface DropOutProps {
+  shift: Shift;
+}
+
+/** "Can't make it", which says first whether it cancels the booking or only asks to. */
+export function DropOut({ shift }: DropOutProps): React.JSX.Element | null {
+  const { t } = useTranslation();
+  const { bookings } = useServices();
+  const { agency } = useSignedIn();
+  const toast = useToast();
+  const { toRelease } = useBooking(shift);
+  const effect = releasesAtOnce(shift, agency, useNow()) ? 'cancel' : 'request';
+  const [open, setOpen] = useState(false);
+  const [reason, setReason] = useState('');
+
+  const release = useAction(async (applicationId: string) => {
+    const { status } = await bookings.release(applicationId, reason);
+    setOpen(false);
+    toast(
+      t(`shifts.release.${status === 'booked' ? 'request' : 'cancel'}.done`),
+    );
+  });
+
+  if (!toRelease || toRelease.releaseRequestedAt) {
+    return null;
+  }
+  return (
+    <>
+      <Button
+        small
+        variant="danger"
+        label={t('shifts.release.action')}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet
+          title={t(`shifts.release.${effect}.title`)}
+          onClose={() => setOpen(false)}
+        >
+          <Stack gap="lg">
+            <Text color="muted">
+              {t(`shifts.release.${effect}.message`, {
+                hours: agency.releaseNoticeHours,
+              })}
+            </Text>
+            <TextField
+              optional
+              multiline
+              label={t('shifts.release.reason')}
+              maxLength={LIMITS.textLength}
+              value={reason}
+              onChange={setReason}
+            />
+            <Stack gap="sm">
+              <OnlineButton
+                variant="danger"
+                label={t(`shifts.release.${effect}.confirm`)}
+                action={{ ...release, run: () => release.run(toRelease.id) }}
+              />
+              <Button
+                variant="secondary"
+                label={t('shifts.release.keep')}
+                onPress={() => setOpen(false)}
+              />
+            </Stack>
+          </Stack>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import type { Shift } from '@callmark/contract';
+import { useTranslation } from 'react-i18next';
+import { OnlineButton } from '../../../components/buttons/OnlineButton';
+import { RefreshButton } from '../../../components/buttons/RefreshButton';
+import { ConnectionBanner } from '../../../components/feedback/ConnectionBanner';
+import { Notice } from '../../../components/feedback/Notice';
+import { ScreenHeader } from '../../../components/headers/ScreenHeader';
+import { Screen } from '../../../components/layout/Screen';
+import { Scroll } from '../../../components/layout/Scroll';
+import { useStage } from '../../../hooks/useStage';
+import { directionAt, type Stage } from '../../../redux/selectors/stage';
+import { Receipt } from '../../attendance/Receipt';
+import { RefusedClockings } from '../../attendance/RefusedClockings';
+import { NextStep } from '../parts/NextStep';
+import { useApplying } from '../parts/useApplying';
+import { useBooking } from '../parts/useBooking';
+import { Brief } from './Brief';
+import { DropOut } from './DropOut';
+import { Summary } from './Summary';
+import { Team } from './Team';
+import { Terms } from './Terms';
+import { Venue } from './Venue';
+
+function useFooter(shift: Shift, stage: Stage): React.JSX.Element | null {
+  const { t } = useTranslation();
+  const applying = useApplying(shift);
+  const { toConfirm } = useBooking(shift);
+  if (directionAt(stage) || toConfirm) {
+    return <NextStep shift={shift} />;
+  }
+  if (applying.move) {
+    return (
+      <OnlineButton
+        variant={applying.move === 'apply' ? 'primary' : 'secondary'}
+        label={t(`shifts.${applying.move}.action`)}
+        action={applying}
+      />
+    );
+  }
+  return applying.error ? <Notice message={applying.error} /> : null;
+}
+
+interface ShiftDetailProps {
+  shift: Shift;
+}
+
+export function ShiftDetail({ shift }: ShiftDetailProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const stage = useStage(shift);
+  const footer = useFooter(shift, stage);
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={t('shifts.detail.title')}>
+          <RefreshButton />
+        </ScreenHeader>
+      }
+      footer={footer}
+    >
+      <ConnectionBanner />
+      <Scroll refreshable>
+        <Summary shift={shift} stage={stage} />
+        <RefusedClockings shiftId={shift.id} />
+        <Receipt shiftId={shift.id} />
+        <Terms shift={shift} stage={stage} />
+        <Venue shift={shift} />
+        <Brief text={shift.brief} />
+        <Team shift={shift} />
+        <DropOut shift={shift} />
+      </Scroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { Row } from '../../../components/layout/Row';
+import { type Glyph, Icon } from '../../../components/text/Icon';
+import { Text } from '../../../components/text/Text';
+import type { Palette } from '../../../themes/palettes';
+
+interface FactProps {
+  icon: Glyph;
+  color?: keyof Palette;
+  children: string;
+}
+
+/** One short line about a shift. */
+export function Fact({
+  icon,
+  color = 'muted',
+  children,
+}: FactProps): React.JSX.Element {
+  return (
+    <Row top>
+      <View style={styles.icon}>
+        <Icon glyph={icon} size={16} color={color} />
+      </View>
+      <Text variant="detail" color={color}>
+        {children}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { paddingTop: 2 },
+});

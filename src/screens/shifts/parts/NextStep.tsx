@@ -1,0 +1,43 @@
+import type { Shift } from '@callmark/contract';
+import { useNavigation } from '@react-navigation/native';
+import LogIn from 'lucide-react-native/icons/log-in';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/buttons/Button';
+import { useStage } from '../../../hooks/useStage';
+import { directionAt } from '../../../redux/selectors/stage';
+import { ConfirmButton } from './ConfirmButton';
+import { useBooking } from './useBooking';
+
+interface NextStepProps {
+  shift: Shift;
+  /** For a row, where it must not outshine the screen's main action. */
+  quiet?: boolean;
+}
+
+/** The one thing to do about a booking just now: confirm, check in or check out. */
+export function NextStep({
+  shift,
+  quiet,
+}: NextStepProps): React.JSX.Element | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const direction = directionAt(useStage(shift));
+  const { toConfirm } = useBooking(shift);
+  const look = quiet && ({ small: true, variant: 'secondary' } as const);
+  if (direction) {
+    return (
+      <Button
+        {...look}
+        icon={direction === 'in' ? LogIn : LogOut}
+        label={t(`attendance.${direction}.title`)}
+        onPress={() =>
+          navigation.navigate('Clock', { shiftId: shift.id, direction })
+        }
+      />
+    );
+  }
+  return toConfirm ? (
+    <ConfirmButton {...look} applicationId={toConfirm.id} />
+  ) : null;
+}

@@ -1,0 +1,22 @@
+import { clocksDiffer, type Moment } from '@callmark/contract';
+import Globe from 'lucide-react-native/icons/globe';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../../hooks/useDevice';
+import { useFormat } from '../../../hooks/useFormat';
+import { Fact } from './Fact';
+
+interface ZoneNoteProps {
+  at: Moment;
+}
+
+/** Names the agency's zone, when the phone's clock would show another time. */
+export function ZoneNote({ at }: ZoneNoteProps): React.JSX.Element | null {
+  const { t } = useTranslation();
+  const { zone } = useFormat();
+  const { locale } = useDevice();
+  return clocksDiffer(at, zone, locale.timeZone()) ? (
+    <Fact icon={Globe}>
+      {t('shifts.zone', { zone: zone.replace(/_/g, ' ') })}
+    </Fact>
+  ) : null;
+}
