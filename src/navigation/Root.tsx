@@ -1,14 +1,16 @@
-import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useDevice } from '../hooks/useDevice';
 import {
   selectProfile,
   selectSessionStatus,
+  selectUnlockEnabled,
   selectUnlockNeedsPassword,
   selectUnlockOffered,
 } from '../redux/selectors/session';
+import { BackgroundCover } from '../screens/auth/BackgroundCover';
 import { LockScreen } from '../screens/auth/LockScreen';
 import { NotInvitedScreen } from '../screens/auth/NotInvitedScreen';
 import { RecoveryScreen } from '../screens/auth/RecoveryScreen';
@@ -18,12 +20,17 @@ import { Concealable } from './Concealable';
 import { SignedInStack } from './SignedInStack';
 import { SignedOutStack } from './SignedOutStack';
 
+interface SessionGateProps {
+  children: ReactNode;
+}
+
 /** The session alone decides which of these shows: nothing navigates between them. */
-function SessionScreens(): React.JSX.Element {
+function SessionGate({ children }: SessionGateProps): React.JSX.Element {
   const { hideSplash } = useDevice();
   const status = useAppSelector(selectSessionStatus);
   const needsPassword = useAppSelector(selectUnlockNeedsPassword);
   const offered = useAppSelector(selectUnlockOffered);
+  const locks = useAppSelector(selectUnlockEnabled);
   const userId = useAppSelector(state => selectProfile(state)?.id);
   const started = status !== 'starting';
   const locked = status === 'locked';
@@ -39,9 +46,10 @@ function SessionScreens(): React.JSX.Element {
     <>
       {(signedIn || locked) && (
         <Concealable key={userId} concealed={locked || offered}>
-          <SignedInStack />
+          {children}
         </Concealable>
       )}
+      {signedIn && locks && <BackgroundCover />}
       {signedIn && offered && <UnlockOfferScreen />}
       {locked && !needsPassword && <LockScreen />}
       {(status === 'signed_out' || needsPassword) && <SignedOutStack />}
@@ -54,13 +62,23 @@ function SessionScreens(): React.JSX.Element {
 export function Root(): React.JSX.Element {
   const { colors } = useTheme();
   const { crashReports } = useDevice();
+  // The system repeats its launch link for ever: to the next person, and into the same crash.
+  const [linkUsed, setLinkUsed] = useState(false);
   return (
     <View role="main" style={[styles.fill, { backgroundColor: colors.page }]}>
       <ErrorBoundary
         FallbackComponent={RecoveryScreen}
-        onError={error => crashReports.report(error)}
+        onError={error => {
+          crashReports.report(error);
+          setLinkUsed(true);
+        }}
       >
-        <SessionScreens />
+        <SessionGate>
+          <SignedInStack
+            startsAtHome={linkUsed}
+            onReady={() => setLinkUsed(true)}
+          />
+        </SessionGate>
       </ErrorBoundary>
     </View>
   );

@@ -17,12 +17,25 @@ import { useNavigationLook } from './useNavigationLook';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-export function SignedInStack(): React.JSX.Element {
+const AT_HOME = { routes: [{ name: 'Home' }] };
+
+interface SignedInStackProps {
+  /** Passes over the link that launched the app. */
+  startsAtHome: boolean;
+  onReady: () => void;
+}
+
+export function SignedInStack({
+  startsAtHome,
+  onReady,
+}: SignedInStackProps): React.JSX.Element {
   const { theme, screenOptions } = useNavigationLook();
   return (
     <NavigationContainer
       theme={theme}
       linking={linking}
+      initialState={startsAtHome ? AT_HOME : undefined}
+      onReady={onReady}
       documentTitle={{ enabled: false }}
     >
       <Toasts>

@@ -4,7 +4,7 @@ import { Linking, TextInput, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../App';
 import type { Device } from '../../src/device/device';
-import { createServices } from '../../src/services/services';
+import { createServices, type Services } from '../../src/services/services';
 import { createMemoryDevice, type MemoryPhone } from '../memory-device';
 import { NOW, profile } from './records';
 import { createScriptedServer, type Lists } from './scripted-server';
@@ -45,6 +45,8 @@ interface Options {
     phone: MemoryPhone;
     server: ReturnType<typeof createScriptedServer>['server'];
   }) => void;
+  /** What the person did in the launch before this one. */
+  earlier?: (services: Services, phone: MemoryPhone) => Promise<unknown>;
 }
 
 /** The whole app on a phone in memory, with the clock at `NOW`. */
@@ -53,6 +55,7 @@ export async function renderApp({
   lists = {},
   signedIn = true,
   arrange,
+  earlier,
 }: Options = {}) {
   jest.useFakeTimers({ now: NOW });
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`callmark://${at}`);
@@ -61,16 +64,17 @@ export async function renderApp({
   arrange?.({ phone, server });
 
   if (signedIn) {
-    const earlier = createServices(device);
+    const services = createServices(device);
     const launch = async () => {
-      await earlier.start();
-      await earlier.session.signIn({
+      await services.start();
+      await services.session.signIn({
         email: profile.email,
         password: 'any password',
       });
+      await earlier?.(services, phone);
     };
     await Promise.all([launch(), jest.advanceTimersByTimeAsync(5000)]);
-    await Promise.all([earlier.stop(), jest.advanceTimersByTimeAsync(1000)]);
+    await Promise.all([services.stop(), jest.advanceTimersByTimeAsync(1000)]);
     jest.setSystemTime(NOW);
   }
 

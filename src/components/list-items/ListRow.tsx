@@ -42,7 +42,7 @@ export function ListRow({
   return onPress ? (
     <Tappable onPress={onPress} style={styles.row}>
       {content}
-      <Icon glyph={ChevronRight} size={18} />
+      {!danger && <Icon glyph={ChevronRight} size={18} />}
     </Tappable>
   ) : (
     <View style={styles.row}>{content}</View>

@@ -23,7 +23,7 @@ export function Headline({
 }: HeadlineProps): React.JSX.Element {
   const { colors } = useTheme();
   return (
-    <Stack gap="sm">
+    <Stack gap="sm" style={styles.headline}>
       <View style={styles.symbol}>
         {icon ? (
           <View
@@ -51,6 +51,7 @@ export function Headline({
 }
 
 const styles = StyleSheet.create({
+  headline: { paddingBottom: space.sm },
   symbol: { alignItems: 'center', marginBottom: space.sm },
   disc: {
     padding: space.xl,

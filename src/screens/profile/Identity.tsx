@@ -10,7 +10,7 @@ export function Identity(): React.JSX.Element {
   const { colors } = useTheme();
   const { agency, profile } = useSignedIn();
   return (
-    <Stack style={styles.identity}>
+    <Stack gap="xs" style={styles.identity}>
       <View style={[styles.ring, { borderColor: colors.accentFill }]}>
         <Initials person={profile} size={88} />
       </View>
@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
   identity: { paddingBottom: space.sm },
   ring: {
     alignSelf: 'center',
-    marginBottom: space.md,
+    marginBottom: space.sm,
     padding: space.xs,
     borderWidth: 3,
     borderRadius: radius.pill,

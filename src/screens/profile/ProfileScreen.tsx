@@ -1,7 +1,6 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
@@ -17,8 +16,7 @@ import { useDevice } from '../../hooks/useDevice';
 import { selectBiometry } from '../../redux/selectors/session';
 import type { TabProps } from '../../types/routes';
 import { CalendarRow } from './CalendarRow';
-import { DeletionRow } from './DeletionRow';
-import { DownloadRow } from './DownloadRow';
+import { DataRows } from './DataRows';
 import { Identity } from './Identity';
 import { LanguageRow } from './LanguageRow';
 import { RemindersRow } from './RemindersRow';
@@ -73,15 +71,7 @@ export function ProfileScreen({
             onPress={() => navigation.navigate('NewPassword')}
           />
         </RowGroup>
-        <RowGroup title={t('profile.groups.data')}>
-          <ListRow
-            icon={ShieldCheck}
-            title={t('profile.privacy.title')}
-            onPress={() => navigation.navigate('Privacy')}
-          />
-          <DownloadRow />
-          <DeletionRow />
-        </RowGroup>
+        <DataRows />
         <RowGroup>
           <SignOutRow />
         </RowGroup>

@@ -65,13 +65,13 @@ export const auth = {
   },
   offer: {
     message:
-      'Keep your pay and documents to yourself. Callmark will lock when you close it or leave it for five minutes, and unlocking needs no signal.',
+      'Callmark will lock when you close it or leave it for five minutes. Unlocking works even with no signal.',
     accept: 'Turn on',
   },
   lock: {
     title: 'Callmark is locked',
     message: 'Unlock it to carry on where you left off.',
-    failed: 'Still locked. Try again, or use your password.',
+    failed: 'Still locked. Try again.',
     usePassword: 'Use password instead',
   },
   recovery: {

@@ -78,7 +78,7 @@ export const profile = {
     phone: {
       title: 'Kept on this phone',
       message:
-        'A copy of your records lets Callmark work offline, and is cleared when you sign out. Unsent work and drafts wait for your return. Callmark never sees your face or fingerprint unlock data.',
+        'A copy of your records lets Callmark work offline, and is cleared when you sign out. Unsent work and drafts wait for your return. Face and fingerprint checks never leave the phone.',
     },
     crashes: {
       title: 'Crash reports carry no name',
@@ -96,7 +96,7 @@ export const profile = {
   },
   deletion: {
     title: 'Request data deletion',
-    requested: 'Data deletion requested',
+    requested: 'Requested on {{date}}',
     askTitle: 'Ask to delete your data?',
     askMessage:
       'This asks {{agency}} to erase your details, photos, documents, positions and answers, and to close your account. Pay totals are kept without your name. Erasing cannot be undone.',

@@ -8,7 +8,7 @@ export const auth = {
   signIn: {
     welcome: 'Te damos la bienvenida',
     welcomeBack: 'Hola de nuevo',
-    message: 'Tus turnos, horas y pagos, en Callmark.',
+    message: 'Turnos, horas y pagos en Callmark.',
     locked: 'Usa tu contraseña para desbloquear Callmark.',
     expired:
       'Tu sesión ha terminado. Vuelve a iniciarla y se enviará lo que tengas pendiente.',
@@ -56,10 +56,10 @@ export const auth = {
     resent: 'Si esa dirección tiene cuenta, recibirá otro código',
   },
   biometry: {
-    face: { name: 'Desbloqueo facial', unlock: 'Desbloquear con tu cara' },
+    face: { name: 'Desbloqueo facial', unlock: 'Desbloquear con la cara' },
     fingerprint: {
       name: 'Desbloqueo con huella',
-      unlock: 'Desbloquear con tu huella',
+      unlock: 'Desbloquear con huella',
     },
     unknown: {
       name: 'Desbloqueo biométrico',
@@ -68,13 +68,13 @@ export const auth = {
   },
   offer: {
     message:
-      'Tus pagos y documentos, solo para ti. Callmark se bloqueará al cerrarla o tras cinco minutos fuera, y se desbloquea sin cobertura.',
+      'Callmark se bloqueará al cerrarla o tras cinco minutos fuera. Se desbloquea incluso sin cobertura.',
     accept: 'Activar',
   },
   lock: {
     title: 'Callmark está bloqueada',
     message: 'Desbloquéala para seguir donde lo dejaste.',
-    failed: 'Sigue bloqueada. Reinténtalo o usa tu contraseña.',
+    failed: 'Sigue bloqueada. Reinténtalo.',
     usePassword: 'Prefiero usar la contraseña',
   },
   recovery: {

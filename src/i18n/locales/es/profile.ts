@@ -36,7 +36,7 @@ export const profile = {
       'Llegan la tarde anterior al turno, cuando se abre el fichaje y a la hora de salir. Para no recibirlos, desactiva las notificaciones de Callmark en los ajustes del teléfono.',
   },
   calendar: {
-    title: 'Turnos en tu calendario',
+    title: 'Tu calendario',
     message:
       'Consulta tus turnos confirmados en tu calendario con un enlace privado. Los calendarios pueden tardar horas en actualizarse: mira en Callmark los cambios de última hora.',
     endsOld: 'Si ya habías creado un enlace, dejará de funcionar.',
@@ -79,7 +79,7 @@ export const profile = {
     phone: {
       title: 'En este teléfono',
       message:
-        'Una copia de tus registros permite usar Callmark sin conexión, y se borra al cerrar sesión. Los envíos pendientes y los borradores esperan a que vuelvas. Callmark nunca ve tus datos de desbloqueo facial o de huella.',
+        'Una copia de tus registros permite usar Callmark sin conexión, y se borra al cerrar sesión. Los envíos pendientes y los borradores esperan a que vuelvas. El reconocimiento facial y de huella nunca sale del teléfono.',
     },
     crashes: {
       title: 'Informes de fallos sin nombre',
@@ -97,7 +97,7 @@ export const profile = {
   },
   deletion: {
     title: 'Solicitar el borrado de datos',
-    requested: 'Borrado de datos solicitado',
+    requested: 'Solicitado el {{date}}',
     askTitle: '¿Pedir que borren tus datos?',
     askMessage:
       'Pedirás a {{agency}} que borre tus datos, fotos, documentos, posiciones y respuestas, y que cierre tu cuenta. Los totales pagados se conservan sin tu nombre. El borrado no se puede deshacer.',

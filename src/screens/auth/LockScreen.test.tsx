@@ -1,0 +1,130 @@
+import { MINUTE_MS } from '@callmark/contract';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
+import { profile } from '../../../test/screens/records';
+import { pass, renderApp } from '../../../test/screens/render-app';
+
+const button = (name: string) => screen.getByRole('button', { name });
+const passwordField = () => screen.queryByLabelText('Password');
+const personal = () => screen.queryAllByText(/maya|northlight/i);
+
+async function reachOffer() {
+  const app = await renderApp({
+    at: 'profile/details',
+    signedIn: false,
+    arrange: ({ phone }) => (phone.biometry = 'fingerprint'),
+  });
+  await app.user.paste(screen.getByLabelText('Email'), profile.email);
+  await app.user.paste(passwordField(), 'a password');
+  await app.user.press(button('Sign in'));
+  await pass(500);
+  return app;
+}
+
+async function withUnlockOn() {
+  const app = await reachOffer();
+  await app.user.press(button('Turn on'));
+  return {
+    ...app,
+    async leaveFor(minutes: number) {
+      await act(async () => app.phone.moveTo('background'));
+      jest.setSystemTime(Date.now() + minutes * MINUTE_MS);
+      await act(async () => app.phone.moveTo('foreground'));
+      await pass(500);
+    },
+  };
+}
+
+it('never locks when the offer is declined', async () => {
+  const { user, phone, relaunch } = await reachOffer();
+  await user.press(button('Not now'));
+  await relaunch();
+  expect(screen.getByLabelText('First name')).toHaveDisplayValue('Maya');
+  expect(phone.prompts).toBe(0);
+});
+
+it('prompts once on launch, and opens where it was asked to', async () => {
+  const { phone, relaunch } = await withUnlockOn();
+  await relaunch();
+  expect(screen.getByLabelText('First name')).toHaveDisplayValue('Maya');
+  expect(phone.prompts).toBe(1);
+});
+
+it.each(['cancelled', 'locked_out'] as const)(
+  'asks for the password, showing nothing personal, when the prompt is %s',
+  async answer => {
+    const { phone, relaunch } = await withUnlockOn();
+    expect(personal()).not.toHaveLength(0);
+    phone.promptAnswer = answer;
+    await relaunch();
+    expect(passwordField()).toBeOnTheScreen();
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('');
+    expect(personal()).toHaveLength(0);
+    expect(phone.prompts).toBe(1);
+  },
+);
+
+it('gives way to the password at the third failure, and not before', async () => {
+  const { user, phone, relaunch } = await withUnlockOn();
+  phone.promptAnswer = 'failed';
+  await relaunch();
+  await user.press(button('Unlock with your fingerprint'));
+  expect(passwordField()).toBeNull();
+  await user.press(button('Unlock with your fingerprint'));
+  expect(passwordField()).toBeOnTheScreen();
+});
+
+it('covers the app while it is away', async () => {
+  const { phone } = await withUnlockOn();
+  await act(async () => phone.moveTo('background'));
+  expect(screen.getByTestId('cover')).toBeOnTheScreen();
+  await act(async () => phone.moveTo('foreground'));
+  expect(screen.queryByTestId('cover')).toBeNull();
+});
+
+it('locks after five minutes away, drops the keyboard, and keeps the typing through the password', async () => {
+  const { user, phone, leaveFor } = await withUnlockOn();
+  await user.paste(screen.getByLabelText('Address'), '12 Canal Stre');
+  await leaveFor(4);
+  expect(phone.prompts).toBe(0);
+
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  phone.promptAnswer = 'cancelled';
+  await leaveFor(5);
+  expect(dismiss).toHaveBeenCalled();
+  expect(screen.queryByLabelText('Address')).toBeNull();
+
+  await user.paste(screen.getByLabelText('Email'), profile.email);
+  await user.type(passwordField(), 'pw', { submitEditing: true });
+  await pass(500);
+  expect(screen.getByLabelText('Address')).toHaveDisplayValue('12 Canal Stre');
+});
+
+it("keeps Android's back from the hidden screens, but not from the password's", async () => {
+  const listeners = new Set<() => unknown>();
+  const listen = jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_, listener) => {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    });
+  const exit = jest.spyOn(BackHandler, 'exitApp');
+  const back = () =>
+    act(async () => [...listeners].reverse().some(each => each()));
+  const { user, phone, leaveFor } = await withUnlockOn();
+  const android = jest.replaceProperty(Platform, 'OS', 'android');
+  phone.promptAnswer = 'cancelled';
+  await leaveFor(5);
+  android.restore();
+
+  await user.press(button('Forgot your password?'));
+  await back();
+  expect(exit).not.toHaveBeenCalled();
+  await back();
+  expect(exit).toHaveBeenCalledTimes(1);
+
+  phone.promptAnswer = 'pass';
+  await user.press(button('Unlock with your fingerprint'));
+  expect(screen.getByLabelText('First name')).toBeOnTheScreen();
+  listen.mockRestore();
+});

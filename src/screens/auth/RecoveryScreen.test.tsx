@@ -1,0 +1,46 @@
+import { endpoints } from '@callmark/contract';
+import { act, screen } from '@testing-library/react-native';
+import { aClaim, agency } from '../../../test/screens/records';
+import { pass, renderApp } from '../../../test/screens/render-app';
+import { claimOffline } from '../../../test/screens/unsent-work';
+
+/** A zone that the phone has never heard of makes rendering throw. */
+async function crash() {
+  const app = await renderApp({ at: 'profile/details', earlier: claimOffline });
+  const log = jest.spyOn(console, 'error').mockImplementation();
+  app.server.refuse(endpoints.createExpense, 'unavailable');
+  app.server.agency = { ...agency, timezone: 'Mars/Olympus_Mons' };
+  act(() => app.phone.setOnline(true));
+  await pass(500);
+  log.mockRestore();
+  return app;
+}
+
+it('reports the crash, and goes on sending what was waiting', async () => {
+  const { phone, server } = await crash();
+  expect(String(phone.crashes)).toMatch(/RangeError/);
+  expect(phone.keptFiles.size).toBe(1);
+
+  server.answer(endpoints.createExpense, ({ id }) => aClaim({ id }));
+  await pass(10_000);
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  expect(phone.keptFiles.size).toBe(0);
+});
+
+it('tries again at Shifts, not at the link that led to the crash', async () => {
+  const { user, phone, server } = await crash();
+  server.agency = agency;
+  act(() => phone.moveTo('foreground'));
+  await pass(500);
+  await user.press(screen.getByRole('button', { name: 'Try again' }));
+  await pass(500);
+  expect(screen.getByRole('tab', { name: 'Shifts' })).toBeSelected();
+});
+
+it('offers signing out, which keeps unsent work', async () => {
+  const { user, phone } = await crash();
+  await user.press(screen.getByRole('button', { name: /Sign out/ }));
+  await pass(500);
+  expect(screen.getByText('Welcome to Callmark')).toBeOnTheScreen();
+  expect(phone.keptFiles.size).toBe(1);
+});

@@ -1,0 +1,128 @@
+import { endpoints } from '@callmark/contract';
+import { act, screen } from '@testing-library/react-native';
+import { inMinutes, profile } from '../../../test/screens/records';
+import { pass, renderApp } from '../../../test/screens/render-app';
+import { claimOffline } from '../../../test/screens/unsent-work';
+
+const button = (name: string | RegExp) =>
+  screen.getAllByRole('button', { name }).at(-1);
+const toggle = (name: string | RegExp) =>
+  screen.queryByRole('switch', { name });
+
+async function openProfile(options: Parameters<typeof renderApp>[0] = {}) {
+  const app = await renderApp({ at: 'profile', ...options });
+  async function press(...names: (string | RegExp)[]) {
+    for (const name of names) {
+      await app.user.press(button(name));
+      await pass(500);
+    }
+  }
+  return { ...app, press };
+}
+
+it('shows the person, their agency and the version', async () => {
+  await openProfile();
+  for (const text of ['Maya Okafor', 'Northlight Events', 'Callmark 1.0.0']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+it('keeps the chosen theme and language through a relaunch', async () => {
+  const { user, press, relaunch } = await openProfile();
+  await press(/Theme/);
+  await user.press(screen.getByRole('radio', { name: 'Dark' }));
+  await press(/Language/);
+  await user.press(screen.getByRole('radio', { name: 'Español' }));
+  await relaunch();
+  expect(button(/Tema/)).toHaveTextContent(/Oscuro/);
+  expect(screen.getByText('Maya Okafor')).toHaveStyle({ color: '#FFFFFF' });
+});
+
+it('has a biometric switch only once something is enrolled', async () => {
+  const { user, phone } = await openProfile();
+  expect(toggle(/unlock/)).toBeNull();
+
+  phone.biometry = 'face';
+  await act(async () => phone.moveTo('foreground'));
+  await user.press(toggle('Face unlock'));
+  expect(toggle('Face unlock')).toBeChecked();
+  expect(phone.vault.gated).toBe(true);
+  await user.press(toggle('Face unlock'));
+  expect(phone.vault.gated).toBe(false);
+});
+
+it('asks for the permission to turn reminders on, and leads to settings to turn them off', async () => {
+  const app = await openProfile({
+    arrange: ({ phone }) => (phone.permissions.notifications = 'askable'),
+  });
+  await app.user.press(toggle('Shift reminders'));
+  await app.press('Continue');
+  expect(toggle('Shift reminders')).toBeChecked();
+
+  await app.user.press(toggle('Shift reminders'));
+  await app.press('Open settings');
+  expect(app.phone.settingsOpened).toBe(1);
+});
+
+it('subscribes to and shares one calendar link, though the sheet is closed between', async () => {
+  const { phone, server, press } = await openProfile();
+  server.answer(endpoints.createCalendarFeed, () => ({
+    url: 'https://callmark.invalid/calendar/secret',
+  }));
+  await press('Calendar feed', 'Make a link', 'Add to calendar', 'Close');
+  await press('Calendar feed', 'Share link');
+  expect(phone.opened).toEqual([
+    'webcal://callmark.invalid/calendar/secret',
+    'share:https://callmark.invalid/calendar/secret',
+  ]);
+  expect(server.received(endpoints.createCalendarFeed)).toHaveLength(1);
+});
+
+it.each([
+  ['Calendar feed', 'Make a link', endpoints.createCalendarFeed],
+  ['Download my data', 'Save a copy', endpoints.exportData],
+  ['Request data deletion', 'Request deletion', endpoints.requestDeletion],
+])(
+  'says why "%s" failed, and waits while offline',
+  async (row, action, endpoint) => {
+    const { phone, server, press } = await openProfile();
+    server.refuse(endpoint, 'too_many');
+    await press(row, action);
+    expect(screen.getByText(/Too many attempts/)).toBeOnTheScreen();
+
+    act(() => phone.setOnline(false));
+    expect(button(action)).toBeDisabled();
+    expect(screen.getByText(/This needs a connection/)).toBeOnTheScreen();
+  },
+);
+
+it('remembers when deletion was requested', async () => {
+  const { server, press } = await openProfile();
+  server.answer(endpoints.requestDeletion, () => ({
+    ...profile,
+    updatedAt: inMinutes(0),
+    deletionRequestedAt: inMinutes(0),
+  }));
+  await press('Request data deletion', 'Request deletion');
+  expect(screen.getByText('Your agency will process this')).toBeOnTheScreen();
+  await press('Stay signed in');
+  expect(screen.getByText('Requested on 14 Jun 2027')).toBeOnTheScreen();
+});
+
+it('warns of unsent work before signing out, and keeps it', async () => {
+  const { phone, press } = await openProfile({ earlier: claimOffline });
+  await press('Sign out');
+  expect(screen.getByText('Not sent yet: 1')).toBeOnTheScreen();
+  await press('Sign out anyway');
+  expect(screen.getByText('Welcome to Callmark')).toBeOnTheScreen();
+  expect(phone.keptFiles.size).toBe(1);
+});
+
+it('starts the next session at Shifts, whatever link launched the app', async () => {
+  const { user, press } = await openProfile();
+  await press('Sign out', 'Sign out');
+  await user.paste(screen.getByLabelText('Email'), profile.email);
+  await user.paste(screen.getByLabelText('Password'), 'a password');
+  await press('Sign in');
+  expect(screen.getByRole('tab', { name: 'Shifts' })).toBeSelected();
+});
