@@ -1,4 +1,5 @@
 import type { Point } from '@callmark/contract';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Circle, type LatLng, Marker } from 'react-native-maps';
 import { PALETTES } from '../../themes/palettes';
@@ -18,6 +19,7 @@ export function SystemMap({
   dark,
   covered = { top: 0, bottom: 0 },
 }: VenueMapProps): React.JSX.Element {
+  const map = useRef<MapView>(null);
   const scheme = dark ? 'dark' : 'light';
   const colors = PALETTES[scheme];
   const region = mapRegion(venue, radiusM, you);
@@ -27,10 +29,13 @@ export function SystemMap({
       <MapView
         // Google's map takes its colours once, when it is made.
         key={scheme}
+        ref={map}
         style={StyleSheet.absoluteFill}
         userInterfaceStyle={scheme}
         region={region}
         mapPadding={{ ...covered, left: 0, right: 0 }}
+        // Android frames its first region before it applies the padding.
+        onMapReady={() => map.current?.animateToRegion(region, 0)}
         scrollEnabled={false}
         zoomEnabled={false}
         rotateEnabled={false}

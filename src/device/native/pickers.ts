@@ -21,8 +21,11 @@ async function pickPhoto(source: PhotoSource): Promise<TemporaryFile> {
     : ImagePicker.openPicker(PHOTO));
   const file = await adopt(path, 'image/jpeg');
   if (Platform.OS === 'android') {
-    // The library leaves the camera's full-size original here for good.
-    await removeIfThere(`${ExternalDirectoryPath}/Pictures`);
+    // The library leaves full-size originals behind, and its own cleaning misses the camera's.
+    await Promise.allSettled([
+      ImagePicker.clean(),
+      removeIfThere(`${ExternalDirectoryPath}/Pictures`),
+    ]);
   }
   return file;
 }
