@@ -1,8 +1,10 @@
-import { eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
+import { startSession } from '../server/src/accounts/sessions';
 import { sessions, tokenPairs } from '../server/src/accounts/tables';
+import { talent } from '../server/src/talent/tables';
 import type { TestServer } from '../server/test/harness';
 
-// What only time would do to a real server.
+// What would take too long through the server's front door.
 
 const LONG_AGO = '2000-01-01T00:00:00.000Z';
 
@@ -25,4 +27,15 @@ export async function expireSessions(
   talentId: string,
 ) {
   await db.delete(sessions).where(eq(sessions.talentId, talentId));
+}
+
+export async function openSession(
+  { context: { db } }: TestServer,
+  talentId: string,
+) {
+  await db
+    .update(talent)
+    .set({ status: 'active' })
+    .where(and(eq(talent.id, talentId), eq(talent.status, 'invited')));
+  return startSession(db, talentId);
 }

@@ -75,6 +75,7 @@ export function createEngine(
   /** On sign-in, launch, foreground and reconnect. */
   function catchUp(): void {
     courier.retryAll();
+    courier.reconcile().catch(report);
     void sync.refresh();
     realtime.connect();
     keeper.sendLogouts();

@@ -1,5 +1,6 @@
-import { wordRefusal } from '@callmark/contract';
+import { REALTIME, wordRefusal } from '@callmark/contract';
 import type { AxiosAdapter, AxiosResponse } from 'axios';
+import type { Wire } from '../memory-device';
 import { InjectedFault, type World } from './world';
 
 /** Well past the app's timeout, so that a request can land after it was given up on. */
@@ -68,4 +69,16 @@ export function faultyAdapter(world: World, carry: AxiosAdapter): AxiosAdapter {
         });
       }
     });
+}
+
+/** Sends only heartbeats, since a real socket would speak at moments that no seed controls. */
+export function quietSocket({ clock }: World): Wire['openSocket'] {
+  return (_url, { onMessage }) => {
+    let stop = clock.after(0, beat);
+    function beat() {
+      stop = clock.after(REALTIME.heartbeatMs, beat);
+      onMessage('{"type":"ping"}');
+    }
+    return { send() {}, close: () => stop() };
+  };
 }

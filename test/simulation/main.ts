@@ -14,7 +14,12 @@ const optionsSchema = z.object({
 });
 
 async function runShare(seeds: number[], onResult: (result: Result) => void) {
-  const worker = fork(process.argv[1]!, ['worker']).on('message', onResult);
+  // The libraries' development checks cost time, and a release has none.
+  const env = { ...process.env, NODE_ENV: 'production' };
+  const worker = fork(process.argv[1]!, ['worker'], { env }).on(
+    'message',
+    onResult,
+  );
   worker.send(seeds);
   await once(worker, 'close');
 }

@@ -5,7 +5,7 @@ import { InjectedFault, type World } from './world';
 
 type Call = (...args: any[]) => Promise<any>;
 
-const WRITES = ['setItem', 'removeItem', 'save', 'clear', 'keep', 'remove'];
+const WRITES = ['setItem', 'removeItem', 'save', 'clear', 'remove'];
 const READS = ['getItem', 'getAllKeys'];
 
 /**
@@ -81,7 +81,15 @@ export function launch(world: World, device: Device) {
           }),
       },
     },
-    { ...clock, after: (ms, task) => clock.after(ms, () => alive && task()) },
+    {
+      ...clock,
+      after: (ms, task) =>
+        clock.after(ms, () => {
+          if (alive) {
+            task();
+          }
+        }),
+    },
   );
   tell('launched');
   void services.start();

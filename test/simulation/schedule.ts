@@ -7,7 +7,7 @@ import {
 } from '../../src/redux/selectors/session';
 import { RefusalError, UnreachableError } from '../../src/services/api/errors';
 import { createMemoryDevice } from '../memory-device';
-import { faultyAdapter } from './faulty-network';
+import { faultyAdapter, quietSocket } from './faulty-network';
 import { launch } from './mortal-app';
 import { type Act, habits, MOST_STEPS } from './person';
 import { COLLEAGUE, OWNER, setStage } from './stage';
@@ -15,7 +15,7 @@ import { judge } from './verdict';
 import { InjectedFault, type World } from './world';
 
 /** Longer than any delay, timeout or backoff. */
-const SETTLING_MS = 3 * MINUTE_MS;
+const SETTLING_MS = 2 * MINUTE_MS;
 const PAUSES_MS = [50, 500, 3000, 20_000];
 
 /** One person's bad day. Rejects when the app broke a promise. */
@@ -27,8 +27,7 @@ export async function runSchedule(server: TestServer, world: World) {
     push: true,
     wire: {
       adapter: faultyAdapter(world, stage.carry),
-      // A real socket would speak at moments that no seed controls.
-      openSocket: () => ({ send() {}, close() {} }),
+      openSocket: quietSocket(world),
     },
   });
   const acts: Act[] = [];
@@ -101,7 +100,7 @@ export async function runSchedule(server: TestServer, world: World) {
   };
 
   async function step() {
-    if (dice.chance(0.65)) {
+    if (dice.chance(0.7)) {
       pickUpPhone().catch(shrug);
     } else if (dice.chance(0.5)) {
       await oneOf(mishaps);
@@ -117,14 +116,14 @@ export async function runSchedule(server: TestServer, world: World) {
 
   await pass(500);
   signIn(OWNER).catch(shrug);
-  await pass(2000);
+  await pass(dice.pick([200, 2000, 2000, 2000]));
+  world.beginFaults();
   for (let steps = 8 + dice.below(MOST_STEPS - 8); steps > 0; steps--) {
     await step();
     await pass(1 + dice.below(dice.pick(PAUSES_MS)));
   }
 
-  tell('the faults end');
-  world.calm();
+  world.endFaults();
   phone.setOnline(false);
   await pass(SETTLING_MS);
   if (dice.chance(0.5)) {

@@ -5,11 +5,14 @@ import {
   type RealtimeEvent,
 } from '@callmark/contract';
 import type { AxiosAdapter, AxiosResponse } from 'axios';
-import { startSession } from '../../server/src/accounts/sessions';
 import { actAsTalent, inMinutes } from '../../server/test/actors';
 import type { TestServer } from '../../server/test/harness';
 import { nodeWire } from '../node-wire';
-import { expireAccessTokens, expireSessions } from '../server-levers';
+import {
+  expireAccessTokens,
+  expireSessions,
+  openSession,
+} from '../server-levers';
 import type { World } from './world';
 
 export const OWNER = 'owner@example.test';
@@ -22,8 +25,7 @@ export async function setStage(server: TestServer, { dice }: World) {
     agency.call(agencyEndpoints.addTalent, {
       body: { firstName: 'Maya', lastName: 'Okafor', email },
     });
-  const signIn = (talentId: string) =>
-    startSession(server.context.db, talentId);
+  const signIn = (talentId: string) => openSession(server, talentId);
   const lookAs = async (talentId: string) =>
     actAsTalent(server.url, await signIn(talentId));
 

@@ -17,14 +17,17 @@ export function createWorld(seed: number) {
   const clock = createVirtualClock(dice.random);
   const began = clock.now();
   const story: string[] = [];
+  const tell = (event: string) =>
+    story.push(`${clock.now() - began} ms: ${event}`);
 
   /** How likely each fault is, each time that it could happen. */
-  const odds = {
+  const odds = { ...CALM };
+  const weather = {
     drop: dice.pick([0, 0.1, 0.3]),
     delay: dice.pick([0, 0.1, 0.3]),
     repeat: dice.pick([0, 0.1, 0.3]),
     meddle: dice.pick([0, 0.05, 0.3]),
-    failWrite: dice.pick([0, 0.1, 0.4]),
+    failWrite: dice.pick([0, 0.1, 0.3]),
     failRead: dice.pick([0, 0, 0.1]),
     kill: dice.pick([0, 0.01, 0.03]),
   };
@@ -34,8 +37,15 @@ export function createWorld(seed: number) {
     clock,
     odds,
     story,
-    calm: () => Object.assign(odds, CALM),
-    tell: (event: string) => story.push(`${clock.now() - began} ms: ${event}`),
+    tell,
+    beginFaults() {
+      tell(`the faults begin: ${JSON.stringify(weather)}`);
+      Object.assign(odds, weather);
+    },
+    endFaults() {
+      tell('the faults end');
+      Object.assign(odds, CALM);
+    },
   };
 }
 

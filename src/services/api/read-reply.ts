@@ -19,6 +19,16 @@ function jsonOf(data: string | ArrayBuffer): unknown {
   }
 }
 
+/** A glance at the first field. A full check would refuse whatever a later server adds. */
+function resembles(json: object, schema: z.core.$ZodType): boolean {
+  if (schema instanceof z.ZodUnion) {
+    return schema.options.some(option => resembles(json, option));
+  }
+  const [field] =
+    schema instanceof z.ZodObject ? Object.keys(schema.shape) : [];
+  return !field || field in json;
+}
+
 /**
  * The endpoint's answer, with a file as a data URI. Whatever is neither that
  * nor a refusal came from something in between, such as a captive portal.
@@ -33,7 +43,11 @@ export function readReply(
   }
   if (endpoint.response) {
     const json = jsonOf(data);
-    if (json && typeof json === 'object') {
+    if (
+      json &&
+      typeof json === 'object' &&
+      resembles(json, endpoint.response)
+    ) {
       return json;
     }
   } else if (endpoint.produces) {

@@ -42,9 +42,10 @@ export function createRecorder<List extends OwnList>(
   function idFor(request: string): string {
     const { cache } = store.getState();
     const last = unanswered.get(request);
-    return last && !cache[list][last] && !cache.deleted[last]
-      ? last
-      : device.newId();
+    const made = last && cache[list][last];
+    // Once the record has moved on, say by being withdrawn, a new one is meant.
+    const movedOn = made && made.updatedAt > made.createdAt;
+    return !last || movedOn || cache.deleted[last] ? device.newId() : last;
   }
 
   return {

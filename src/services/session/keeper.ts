@@ -197,7 +197,11 @@ export function createSessionKeeper(
 
     setGated: gated =>
       inTurn(async () => {
-        await remember(gated);
+        await remember(gated).catch(async error => {
+          // Half of it may have been written.
+          await remember(isGated()).catch(report);
+          throw error;
+        });
         store.dispatch(unlockSet({ enabled: gated && newest !== null }));
       }),
   };

@@ -1,0 +1,209 @@
+import { agencyEndpoints, endpoints } from '@callmark/contract';
+import { describe, expect } from 'vitest';
+import { inMinutes, jpeg } from '../../../server/test/actors';
+import { claim, cutOff, it, losingReply } from '../../../test/app-fixtures';
+import { selectShownExpensesById } from '../../redux/selectors/pending';
+import { selectLanguage } from '../../redux/selectors/preferences';
+import {
+  selectApplications,
+  selectApplicationsById,
+  selectExpenses,
+  selectExpensesById,
+  selectHoursQueries,
+  selectShifts,
+  selectTimeOff,
+} from '../../redux/selectors/records';
+import {
+  selectProfile,
+  selectSessionStatus,
+} from '../../redux/selectors/session';
+import { RefusalError, UnreachableError } from '../api/errors';
+
+const DAYS = { startDate: '2199-05-01', endDate: '2199-05-03' };
+
+describe('bookings', () => {
+  it('applies afresh after withdrawing, though the first reply was lost', async ({
+    app,
+    agency,
+  }) => {
+    const shift = await agency.addShift();
+    const mend = app.intercept('POST /applications', losingReply);
+    await expect(app.bookings.apply(shift.id)).rejects.toThrow(
+      UnreachableError,
+    );
+    mend();
+    await app.sync.refresh();
+    await app.bookings.withdraw(app.select(selectApplications)[0].id);
+
+    const { id } = await app.bookings.apply(shift.id);
+    expect(app.select(selectApplicationsById)[id].status).toBe('applied');
+  });
+
+  it('catches up after a refusal, which means that the cache was stale', async ({
+    app,
+    agency,
+  }) => {
+    const { id } = await agency.addShift();
+    await app.sync.refresh();
+    await agency.call(agencyEndpoints.cancelShift, { params: { id } });
+    await expect(app.bookings.apply(id)).rejects.toThrow(
+      'This shift has been cancelled.',
+    );
+    await app.idle();
+    expect(
+      app.select(selectShifts).filter(each => each.status === 'open'),
+    ).toEqual([]);
+  });
+
+  it('confirms a booking, then drops it and sees the spot freed', async ({
+    app,
+    agency,
+    talent,
+  }) => {
+    const { application } = await agency.addBooking(talent, {
+      callTime: inMinutes(2000),
+      endTime: inMinutes(2300),
+      spots: 1,
+    });
+    await app.bookings.confirm(application.id);
+    expect(app.select(selectApplications)).toMatchObject([
+      { confirmedAt: expect.any(String) },
+    ]);
+
+    await app.bookings.release(application.id, 'Exam');
+    await app.idle();
+    expect(app.select(selectApplications)).toMatchObject([
+      { status: 'cancelled' },
+    ]);
+    expect(app.select(selectShifts)).toMatchObject([
+      { status: 'open', filled: 0 },
+    ]);
+  });
+
+  it('queries hours', async ({ app, agency, talent }) => {
+    const { shift } = await agency.addBooking(talent, {
+      callTime: '2024-03-01T10:00:00Z',
+      endTime: '2024-03-01T15:00:00Z',
+    });
+    await app.bookings.queryHours({
+      shiftId: shift.id,
+      startAt: shift.callTime,
+      endAt: shift.endTime,
+      breakMin: 30,
+    });
+    expect(app.select(selectHoursQueries)).toMatchObject([
+      { hours: '4.50', status: 'open' },
+    ]);
+  });
+});
+
+describe('time off', () => {
+  it('makes one request when the person tries again after a lost reply', async ({
+    app,
+    talent,
+  }) => {
+    const mend = app.intercept('POST /time-off', losingReply);
+    await expect(app.availability.requestTimeOff(DAYS)).rejects.toThrow(
+      UnreachableError,
+    );
+    mend();
+    await app.pass(1000);
+    await app.availability.requestTimeOff(DAYS);
+    expect((await talent.call(endpoints.listTimeOff)).items).toHaveLength(1);
+  });
+
+  it('counts deleting what is already gone as done', async ({
+    app,
+    talent,
+  }) => {
+    const { id } = await app.availability.requestTimeOff(DAYS);
+    await talent.call(endpoints.deleteTimeOff, { params: { id } });
+    await app.availability.deleteTimeOff(id);
+    expect(app.select(selectTimeOff)).toEqual([]);
+  });
+});
+
+describe('claims', () => {
+  it('replaces a receipt, retrying its upload', async ({ app }) => {
+    const id = await claim(app);
+    const before = app.select(selectExpensesById)[id];
+    const mend = app.intercept('POST /media', cutOff);
+    const editing = app.claims.edit(id, {
+      amount: '9',
+      receipt: await app.photo(await jpeg()),
+    });
+    await app.pass(1000);
+    mend();
+    await app.pass(2000);
+
+    expect((await editing).receiptKey).not.toBe(before.receiptKey);
+    expect(app.select(selectExpenses)).toMatchObject([{ amount: '9.00' }]);
+    expect(app.phone.keptFiles.size).toBe(0);
+  });
+
+  it('does not make a deleted claim again from an entry left on disk', async ({
+    app,
+  }) => {
+    const mend = app.breakStorage('removeItem', 'outbox');
+    const id = await claim(app);
+    mend();
+    await app.claims.delete(id);
+    await app.relaunch();
+    expect(app.select(selectShownExpensesById)).toEqual({});
+  });
+});
+
+describe('the account', () => {
+  it('changes the password and stays signed in', async ({
+    app,
+    server,
+    talent,
+  }) => {
+    const { email, password: current } = talent.login;
+    const password = 'three lanterns lit';
+    await expect(
+      app.account.changePassword({ current: 'wrong', password }),
+    ).rejects.toThrow(RefusalError);
+    await app.account.changePassword({ current, password });
+    await app.sync.refresh();
+
+    expect(app.select(selectSessionStatus)).toBe('signed_in');
+    await expect(
+      server.guest.call(endpoints.login, { body: { email, password } }),
+    ).resolves.toHaveProperty('accessToken');
+  });
+
+  it('asks for deletion', async ({ app }) => {
+    await app.account.requestDeletion();
+    expect(app.select(selectProfile)?.deletionRequestedAt).toEqual(
+      expect.any(String),
+    );
+  });
+
+  it('saves the export', async ({ app, talent }) => {
+    expect(await app.account.exportData()).toBe(true);
+    const [[name, json]] = app.phone.savedJson;
+    expect(name).toMatch(/^callmark-\d{4}-\d\d-\d\d\.json$/);
+    expect(JSON.parse(json).profile.id).toBe(talent.id);
+  });
+
+  it('makes a calendar feed', async ({ app, shift }) => {
+    const feed = await fetch(await app.account.createCalendarFeed());
+    expect(await feed.text()).toContain(shift.title);
+  });
+
+  it("keeps the language of the person's mail in step with the app's", async ({
+    app,
+  }) => {
+    app.phone.languages = ['fr-FR', 'es-MX', 'en-US'];
+    app.phone.moveTo('foreground');
+    await app.idle();
+    expect(app.select(selectLanguage)).toBe('es');
+    expect(app.select(selectProfile)?.language).toBe('es');
+
+    await app.setOnline(false);
+    app.preferences.setLanguage('en');
+    await app.relaunch(() => app.setOnline(true));
+    expect(app.select(selectProfile)?.language).toBe('en');
+  });
+});

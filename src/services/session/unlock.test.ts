@@ -1,0 +1,153 @@
+import { HOUR_MS, MINUTE_MS } from '@callmark/contract';
+import { expect } from 'vitest';
+import { checkIn, it } from '../../../test/app-fixtures';
+import { type RunningApp } from '../../../test/running-app';
+import { expireAccessTokens } from '../../../test/server-levers';
+import { selectOutbox } from '../../redux/selectors/outbox';
+import {
+  selectSessionStatus,
+  selectUnlockEnabled,
+  selectUnlockNeedsPassword,
+  selectUnlockOffered,
+} from '../../redux/selectors/session';
+
+async function enable(app: RunningApp) {
+  app.phone.biometry = 'face';
+  await app.unlock.setEnabled(true);
+}
+
+async function launchLocked(app: RunningApp) {
+  await enable(app);
+  await app.relaunch();
+}
+
+it.for([
+  ['face', true],
+  [null, false],
+] as const)(
+  'after sign-in with biometry %s, the offer is %s',
+  async ([biometry, offered], { newApp, talent }) => {
+    newApp.phone.biometry = biometry;
+    await newApp.signIn(talent);
+    expect(newApp.select(selectUnlockOffered)).toBe(offered);
+
+    newApp.unlock.declineOffer();
+    expect(newApp.select(selectUnlockOffered)).toBe(false);
+    expect(newApp.select(selectUnlockEnabled)).toBe(false);
+  },
+);
+
+it('locks on launch, and unlocks with no network', async ({ app }) => {
+  await app.setOnline(false);
+  await launchLocked(app);
+  expect(app.select(selectSessionStatus)).toBe('locked');
+
+  expect(await app.unlock.prompt()).toBe('unlocked');
+  expect(app.select(selectSessionStatus)).toBe('signed_in');
+});
+
+it.for([
+  ['cancelled', ['use_password']],
+  ['locked_out', ['use_password']],
+  ['failed', ['try_again', 'try_again', 'use_password']],
+] as const)(
+  'falls back to the password when %s, and still offers the prompt',
+  async ([answer, outcomes], { app }) => {
+    await launchLocked(app);
+    app.phone.promptAnswer = answer;
+    for (const outcome of outcomes) {
+      expect(app.select(selectUnlockNeedsPassword)).toBe(false);
+      expect(await app.unlock.prompt()).toBe(outcome);
+    }
+    expect(app.select(selectUnlockNeedsPassword)).toBe(true);
+    expect(app.select(selectSessionStatus)).toBe('locked');
+
+    app.phone.promptAnswer = 'pass';
+    expect(await app.unlock.prompt()).toBe('unlocked');
+  },
+);
+
+it('stays on after the password is used instead', async ({ app, talent }) => {
+  await launchLocked(app);
+  await app.signIn(talent);
+  expect(app.select(selectSessionStatus)).toBe('signed_in');
+  expect(app.select(selectUnlockOffered)).toBe(false);
+  expect(app.phone.vault?.gated).toBe(true);
+});
+
+it("gives somebody else who signs in at the lock nothing of the owner's", async ({
+  app,
+  agency,
+  talent,
+  shift,
+}) => {
+  await app.setOnline(false);
+  await checkIn(app, shift);
+  await launchLocked(app);
+  await app.setOnline(true);
+  await app.signIn(await agency.addTalent());
+
+  expect(JSON.stringify(app.store.getState())).not.toContain(talent.id);
+  expect(app.select(selectOutbox)).toEqual([]);
+  expect(app.select(selectUnlockEnabled)).toBe(false);
+});
+
+it.for([
+  [5 * MINUTE_MS - 1, 'signed_in'],
+  [5 * MINUTE_MS, 'locked'],
+  [-HOUR_MS, 'locked'],
+] as const)(
+  'after %i ms in the background, is %s',
+  async ([awayMs, status], { app }) => {
+    await enable(app);
+    app.phone.moveTo('background');
+    app.clock.jump(awayMs);
+    app.phone.moveTo('foreground');
+    expect(app.select(selectSessionStatus)).toBe(status);
+  },
+);
+
+it('never locks once it is switched off', async ({ app }) => {
+  await enable(app);
+  await app.unlock.setEnabled(false);
+  await app.relaunch();
+  app.phone.moveTo('background');
+  app.clock.jump(HOUR_MS);
+  app.phone.moveTo('foreground');
+  expect(app.select(selectSessionStatus)).toBe('signed_in');
+  expect(app.phone.prompts).toBe(0);
+});
+
+it('rotates tokens without a prompt, and keeps them gated', async ({
+  app,
+  server,
+  talent,
+}) => {
+  await enable(app);
+  await expireAccessTokens(server, talent.id);
+  await app.sync.refresh();
+  expect(app.count('POST /auth/refresh')).toBe(1);
+  expect(app.phone).toMatchObject({ prompts: 0, vault: { gated: true } });
+});
+
+it('still locks without an enrolment, and asks for a sign-in when the tokens went with it', async ({
+  app,
+}) => {
+  await enable(app);
+  await app.relaunch(() =>
+    Object.assign(app.phone, { biometry: null, vault: null }),
+  );
+  expect(app.select(selectSessionStatus)).toBe('locked');
+
+  expect(await app.unlock.prompt()).toBe('use_password');
+  expect(app.select(selectSessionStatus)).toBe('signed_out');
+});
+
+it('stays off, in the vault too, when the choice cannot be saved', async ({
+  app,
+}) => {
+  app.breakStorage('setItem', 'session');
+  await expect(enable(app)).rejects.toThrow('Disk full');
+  expect(app.select(selectUnlockEnabled)).toBe(false);
+  expect(app.phone.vault?.gated).toBe(false);
+});
