@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import type { Runner } from 'graphile-worker';
 import type { DestinationStream } from 'pino';
 import { createAuthenticators } from './accounts/authenticate';
 import { createApp } from './app';
@@ -8,7 +7,7 @@ import type { Context } from './context';
 import { connect } from './db/database';
 import { createLogger } from './http/logging';
 import { createListener } from './http/tls';
-import { startJobs } from './jobs/runner';
+import { type Jobs, startJobs } from './jobs/runner';
 import { createMailer, type Mailer } from './mail/mailer';
 import { migrate } from './migrate';
 import { type Realtime, startRealtime } from './realtime/realtime';
@@ -46,7 +45,7 @@ export async function startServer(
   };
   const http = createListener(settings, createApp(context));
   let realtime: Realtime | undefined;
-  let jobs: Runner | undefined;
+  let jobs: Jobs | undefined;
   try {
     await migrate(pool);
     realtime = await startRealtime(http, context);

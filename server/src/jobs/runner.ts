@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, run, type Runner, type Task } from 'graphile-worker';
 import type { Context } from '../context';
 import { unwrapped } from '../db/errors';
@@ -14,18 +15,13 @@ const LEVELS = {
   debug: 'trace',
 } as const;
 
-/** A worker exits if the database goes away during its job, and would take the rest with it. */
-const replaceLostWorkers: GraphileConfig.Plugin = {
-  name: 'ReplaceLostWorkers',
-  worker: {
-    middleware: {
-      poolWorkerPrematureExit: (_next, event) => event.replaceWithNewWorker(),
-    },
-  },
-};
+const RESTART_MS = 2000;
 
-/** Every process runs jobs, on its own pool. PostgreSQL gives each job to one of them. */
-export function startJobs(context: Context): Promise<Runner> {
+export interface Jobs {
+  stop: () => Promise<void>;
+}
+
+function startRunner(context: Context): Promise<Runner> {
   function task<Payload>(
     work: (context: Context, payload: Payload) => Promise<void>,
   ): Task {
@@ -44,7 +40,8 @@ export function startJobs(context: Context): Promise<Runner> {
     logger: new Logger(
       () => (level, message) => context.log[LEVELS[level]](message),
     ),
-    preset: { plugins: [replaceLostWorkers] },
+    // Unbatched, a failure to record a job's outcome is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     crontab: [
       '17 * * * * sweep ?max=3',
       '37 3 * * * sweep_uploads ?max=3&fill=1d',
@@ -60,4 +57,37 @@ export function startJobs(context: Context): Promise<Runner> {
       }),
     },
   });
+}
+
+/**
+ * Every process runs jobs, and PostgreSQL gives each job to one of them. A
+ * runner gives up if it loses the database during a job, so another follows it.
+ */
+export async function startJobs(context: Context): Promise<Jobs> {
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  let runner: Runner | null = await startRunner(context);
+
+  async function keepRunning(): Promise<void> {
+    while (!signal.aborted) {
+      try {
+        if (!runner) {
+          await sleep(RESTART_MS, null, { signal });
+          runner = await startRunner(context);
+        }
+        await (signal.aborted ? runner.stop() : runner.promise);
+      } catch (err) {
+        context.log.warn({ err }, 'jobs were interrupted');
+      }
+      runner = null;
+    }
+  }
+  const running = keepRunning();
+
+  return {
+    async stop() {
+      stopping.abort();
+      await Promise.allSettled([runner?.stop(), running]);
+    },
+  };
 }
