@@ -15,7 +15,7 @@ export function MapFade(): React.JSX.Element {
             <Stop offset={0} stopColor={page} stopOpacity={0.95} />
             <Stop offset={0.3} stopColor={page} stopOpacity={0.65} />
             <Stop offset={0.48} stopColor={page} stopOpacity={0} />
-            <Stop offset={0.82} stopColor={page} stopOpacity={0} />
+            <Stop offset={0.9} stopColor={page} stopOpacity={0} />
             <Stop offset={1} stopColor={page} stopOpacity={1} />
           </LinearGradient>
         </Defs>

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Notice } from '../../components/feedback/Notice';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
@@ -11,6 +10,7 @@ import { Stack } from '../../components/layout/Stack';
 import { ShiftMap } from '../../components/map/ShiftMap';
 import { DiscardGuard } from '../../components/sheets/DiscardGuard';
 import { PermissionSheet } from '../../components/sheets/PermissionSheet';
+import { Fact } from '../../components/text/Fact';
 import { Text } from '../../components/text/Text';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
@@ -78,6 +78,7 @@ export function ClockForm({
               {format.times(shift.callTime, shift.endTime)} · {shift.venueName}
             </Text>
           </Stack>
+          {!online && <Fact icon={CloudOff}>{t('attendance.offline')}</Fact>}
           <PositionNotice position={position} flags={flags} verdict={verdict} />
           <Row wrap gap="md" style={styles.panes}>
             <PositionPane
@@ -93,13 +94,6 @@ export function ClockForm({
               optional={!arriving}
             />
           </Row>
-          {!online && (
-            <Notice
-              tone="muted"
-              icon={CloudOff}
-              message={t('attendance.offline')}
-            />
-          )}
           <NoteField
             invited={flags.length > 0}
             value={form.note}
@@ -120,13 +114,14 @@ export function ClockForm({
 
 const styles = StyleSheet.create({
   body: { gap: 0, paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0 },
-  map: { flexGrow: 1, minHeight: 132 },
+  map: { flexGrow: 3, minHeight: 132 },
   panel: {
+    flexGrow: 1,
     marginTop: -radius.sheet,
     paddingTop: space.lg,
     paddingHorizontal: space.lg,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  panes: { alignItems: 'stretch' },
+  panes: { flexGrow: 1, alignItems: 'stretch', alignContent: 'stretch' },
 });

@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   target: {
     minHeight: TARGET,
     maxWidth: '100%',
-    alignSelf: 'flex-start',
+    alignSelf: 'flex-end',
     justifyContent: 'center',
     paddingHorizontal: space.lg,
   },

@@ -29,7 +29,7 @@ export const attendance = {
   accuracy: 'Accuracy',
   locating: 'Finding you',
   relocate: 'Update',
-  offline: 'No signal needed. This is saved with its time, and sent later.',
+  offline: 'No signal needed: it saves now and sends later',
   notSaved: 'Not saved. All you entered is still here.',
   willFlag: 'You can check in, but it will be flagged',
   flags: {

@@ -16,7 +16,10 @@ export const shifts = {
     hour: '{{amount}} an hour',
     shift: '{{amount}} for the shift',
   },
-  estimate: 'About {{amount}} before tax',
+  estimate: {
+    hour: 'About {{amount}} before tax',
+    shift: 'Flat rate, before tax',
+  },
   spotsLeft_one: '{{count}} spot left',
   spotsLeft_other: '{{count}} spots left',
   countdown: {

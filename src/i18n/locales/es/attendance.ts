@@ -29,7 +29,7 @@ export const attendance = {
   accuracy: 'Precisión',
   locating: 'Ubicándote',
   relocate: 'Actualizar',
-  offline: 'No hace falta cobertura. Se guarda con su hora y se envía después.',
+  offline: 'Sin cobertura se guarda ya y se envía después',
   notSaved: 'No se ha guardado, pero no has perdido nada.',
   willFlag: 'Puedes fichar, pero quedará marcado',
   flags: {

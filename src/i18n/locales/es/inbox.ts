@@ -8,6 +8,6 @@ export const inbox = {
     'Aquí llegan las reservas, los cambios en tus turnos y las respuestas de tu agencia.',
   reminders: {
     title: 'Activa los recordatorios',
-    detail: 'La tarde anterior y cuando ya puedas fichar',
+    detail: 'Para que no se te pase la hora',
   },
 };

@@ -16,7 +16,7 @@ export const shifts = {
     hour: '{{amount}} la hora',
     shift: '{{amount}} por el turno',
   },
-  estimate: 'Unos {{amount}} brutos',
+  estimate: { hour: 'Unos {{amount}} brutos', shift: 'Importe fijo, en bruto' },
   spotsLeft_one: 'Queda {{count}} plaza',
   spotsLeft_other: 'Quedan {{count}} plazas',
   countdown: {

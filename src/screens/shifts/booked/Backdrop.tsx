@@ -33,7 +33,7 @@ export function Backdrop({
           <>
             <ShiftMap
               shift={shift}
-              covered={{ top: headerHeight - space.md, bottom: 0 }}
+              covered={{ top: headerHeight - space.lg, bottom: space.md }}
               style={StyleSheet.absoluteFill}
             />
             <MapFade />

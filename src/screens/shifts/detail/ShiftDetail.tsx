@@ -58,7 +58,11 @@ export function ShiftDetail({ shift }: ShiftDetailProps): React.JSX.Element {
       footer={footer}
     >
       <ConnectionBanner />
-      <Scroll refreshable>
+      {/* A new key goes back to the top, where a check-in or check-out has just left its receipt. */}
+      <Scroll
+        refreshable
+        key={stage === 'working' || stage === 'worked' ? stage : null}
+      >
         <Summary shift={shift} stage={stage} />
         <RefusedClockings shiftId={shift.id} />
         <Receipt shiftId={shift.id} />

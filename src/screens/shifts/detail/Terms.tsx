@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/layout/Card';
 import { ListRow } from '../../../components/list-items/ListRow';
 import { RowGroup } from '../../../components/list-items/RowGroup';
+import { Fact } from '../../../components/text/Fact';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSignedIn } from '../../../hooks/useSignedIn';
 import {
@@ -13,7 +14,6 @@ import {
   isOnAgenda,
   type Stage,
 } from '../../../redux/selectors/stage';
-import { Fact } from '../parts/Fact';
 import { Hints } from '../parts/Hints';
 import { Timeline } from '../parts/Timeline';
 import { useApplying } from '../parts/useApplying';

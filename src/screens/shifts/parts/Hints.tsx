@@ -3,9 +3,9 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
+import { Fact } from '../../../components/text/Fact';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectHints } from '../../../redux/selectors/shifts';
-import { Fact } from './Fact';
 
 interface HintsProps {
   shift: Shift;

@@ -1,9 +1,10 @@
-import type { Shift } from '@callmark/contract';
+import { isEarlyCheckOut, type Shift } from '@callmark/contract';
 import { useNavigation } from '@react-navigation/native';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
+import { useNow } from '../../../hooks/useNow';
 import { useStage } from '../../../hooks/useStage';
 import { directionAt } from '../../../redux/selectors/stage';
 import { ConfirmButton } from './ConfirmButton';
@@ -23,11 +24,13 @@ export function NextStep({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const direction = directionAt(useStage(shift));
+  const early = isEarlyCheckOut(shift, useNow());
   const { toConfirm } = useBooking(shift);
   const look = quiet && ({ small: true, variant: 'secondary' } as const);
   if (direction) {
     return (
       <Button
+        variant={direction === 'out' && early ? 'secondary' : 'primary'}
         {...look}
         icon={direction === 'in' ? LogIn : LogOut}
         label={t(`attendance.${direction}.title`)}

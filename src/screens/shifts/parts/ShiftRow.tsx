@@ -31,7 +31,7 @@ export const ShiftRow = memo(function ShiftRowView({
       <Row>
         <Stack grow gap="xs">
           <Row wrap>
-            <Text variant="label" color="accent">
+            <Text variant="label">
               {format.times(shift.callTime, shift.endTime)}
             </Text>
             {!(amongBookings && stage === 'booked') && (

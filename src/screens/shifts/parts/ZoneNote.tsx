@@ -1,9 +1,9 @@
 import { clocksDiffer, type Moment } from '@callmark/contract';
 import Globe from 'lucide-react-native/icons/globe';
 import { useTranslation } from 'react-i18next';
+import { Fact } from '../../../components/text/Fact';
 import { useDevice } from '../../../hooks/useDevice';
 import { useFormat } from '../../../hooks/useFormat';
-import { Fact } from './Fact';
 
 interface ZoneNoteProps {
   at: Moment;

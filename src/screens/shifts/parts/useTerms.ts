@@ -14,7 +14,7 @@ export function useTerms(
     rate: t(`shifts.rate.${shift.payUnit}`, {
       amount: format.money(shift.payRate, currency),
     }),
-    estimate: t('shifts.estimate', {
+    estimate: t(`shifts.estimate.${shift.payUnit}`, {
       amount: format.money(estimatedPay(shift), currency),
     }),
     spots: t('shifts.spotsLeft', { count: shift.spots - shift.filled }),

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Row } from '../../../components/layout/Row';
-import { type Glyph, Icon } from '../../../components/text/Icon';
-import { Text } from '../../../components/text/Text';
-import type { Palette } from '../../../themes/palettes';
+import { Row } from '../layout/Row';
+import { type Glyph, Icon } from './Icon';
+import { Text } from './Text';
+import type { Palette } from '../../themes/palettes';
 
 interface FactProps {
   icon: Glyph;
@@ -10,7 +10,7 @@ interface FactProps {
   children: string;
 }
 
-/** One short line about a shift. */
+/** One short line, after an icon. */
 export function Fact({
   icon,
   color = 'muted',
