@@ -15,11 +15,11 @@ const extensions = [
 export const viteConfig: InlineConfig = {
   configFile: false,
   root: import.meta.dirname,
-  cacheDir: '../.data/vite',
   plugins: [react()],
   define: { __DEV__: 'true', global: 'globalThis' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
-  optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+  // Each icon is an import of its own, and one that a cache lacks would reload the page.
+  optimizeDeps: { force: true, rolldownOptions: { resolve: { extensions } } },
   logLevel: 'warn',
   clearScreen: false,
 };

@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { createServer } from 'vite';
 import { startServer } from '../../server/src/server';
 import { setSsoProvider } from '../../server/src/sso/providers';
@@ -47,9 +48,10 @@ async function main(): Promise<void> {
   );
   await setSsoProvider(context.db, sample.agencyId, provider);
 
-  const preview = await createServer(
-    previewConfig(ports.preview, { context, mailbox, sample }),
-  );
+  const preview = await createServer({
+    ...previewConfig(ports.preview, { context, mailbox, sample }),
+    cacheDir: join(settings.folder, 'node_modules/.vite'),
+  });
   await preview.listen();
   console.log(`Callmark is ready: ${address}`);
 

@@ -11,6 +11,12 @@ export function relaunch(): void {
   phoneWindow().location.replace('/');
 }
 
+async function launched(): Promise<void> {
+  while (!phoneWindow().document.querySelector('[data-launched]')) {
+    await new Promise(requestAnimationFrame);
+  }
+}
+
 function fieldOnScreen(selector: string): HTMLInputElement | undefined {
   return [
     ...phoneWindow().document.querySelectorAll<HTMLInputElement>(selector),
@@ -24,7 +30,11 @@ function type(field: HTMLInputElement, text: string): void {
 }
 
 /** Types into the app's own sign-in screen, and presses Enter. */
-export function signInOnPhone(email: string, password: string): void {
+export async function signInOnPhone(
+  email: string,
+  password: string,
+): Promise<void> {
+  await launched();
   const emailField = fieldOnScreen('input[type=email]');
   const passwordField = fieldOnScreen('input[autocomplete=current-password]');
   if (!emailField || !passwordField) {

@@ -2,7 +2,8 @@
 
 :root {
   color-scheme: light dark;
-  background: light-dark(#e9ebe9, #070807);
+  --desk: light-dark(#e9ebe9, #070807);
+  background: var(--desk);
   color: var(--text);
   font:
     14px/20px 'Noto Sans',
@@ -19,20 +20,28 @@
 }
 
 .frame {
+  position: relative;
   flex: none;
-  background: #1b1b1d;
-  border: 10px solid #1b1b1d;
-  border-radius: 56px;
-  box-shadow:
-    0 0 0 2px #47484c,
-    0 24px 60px rgb(0 0 0 / 25%);
+  margin: 12px;
 
   iframe {
     display: block;
     width: 390px;
     height: 844px;
     border: 0;
-    clip-path: inset(0 round 46px);
+  }
+
+  /* Painted over the corners, since Chromium clips the status bar's blend badly. */
+  &::after {
+    content: '';
+    position: absolute;
+    inset: 0;
+    border-radius: 46px;
+    box-shadow:
+      0 0 0 10px #1b1b1d,
+      0 0 0 12px #47484c,
+      0 0 0 22px var(--desk);
+    pointer-events: none;
   }
 }
 
@@ -141,14 +150,16 @@
   .frame {
     position: fixed;
     inset: 0;
-    border: 0;
-    border-radius: 0;
+    margin: 0;
     zoom: 1 !important;
+
+    &::after {
+      content: none;
+    }
 
     iframe {
       width: 100%;
       height: 100%;
-      clip-path: none;
     }
   }
 

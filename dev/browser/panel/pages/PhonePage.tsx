@@ -1,6 +1,6 @@
 import type { Reminder } from '../../../../src/device/local-notifications';
 import { changeWorld, useWorld } from '../../world';
-import { PERMISSION_LABELS } from '../../world-state';
+import { PERMISSION_LABELS, type World } from '../../world-state';
 import { useDesk } from '../desk';
 import { LINK_TITLES } from '../link-titles';
 import { Action } from '../parts/Action';
@@ -18,6 +18,14 @@ const POSITIONS = {
   no_fix: 'No fix',
   off: 'Switched off',
 };
+
+const TRIP_MS = 400;
+
+/** On a phone these change in its settings, so the app leaves the screen and comes back. */
+function changeInSettings(changes: Partial<World>): void {
+  changeWorld({ ...changes, lifecycle: 'background' });
+  setTimeout(() => changeWorld({ lifecycle: 'foreground' }), TRIP_MS);
+}
 
 export function PhonePage(): React.JSX.Element {
   const world = useWorld();
@@ -43,7 +51,7 @@ export function PhonePage(): React.JSX.Element {
             value={world.biometry ?? 'none'}
             labels={{ face: 'Face', fingerprint: 'Finger', none: 'None' }}
             onChange={kind =>
-              changeWorld({ biometry: kind === 'none' ? null : kind })
+              changeInSettings({ biometry: kind === 'none' ? null : kind })
             }
           />
         </Row>
@@ -57,7 +65,7 @@ export function PhonePage(): React.JSX.Element {
                 granted: 'Granted',
                 blocked: 'Blocked',
               }}
-              onChange={state => changeWorld({ [name]: state })}
+              onChange={state => changeInSettings({ [name]: state })}
             />
           </Row>
         ))}

@@ -99,7 +99,7 @@ function useSteps(): Step[] {
       title: 'Check out',
       fact: record?.checkOutAt
         ? `Out at ${format.time(record.checkOutAt)}. See the record and its photo in Arrivals.`
-        : 'The same button now says Out.',
+        : 'Tap Check out at the foot of the shift.',
       done: Boolean(record?.checkOutAt),
     },
   ];

@@ -1,0 +1,119 @@
+import type { Page } from '@playwright/test';
+import { test } from './support/dev-command';
+import { expect } from './support/fixtures';
+import { expectAccessible } from './support/looks';
+
+test.slow();
+test.use({ viewport: { width: 1280, height: 720 } });
+
+async function openPreview(page: Page) {
+  await page.goto('/');
+  const app = page.frameLocator('[title=Phone]');
+  const panel = page.getByRole('region', { name: 'Panel' });
+  return {
+    app,
+    panel,
+    tap: (name: string | RegExp) =>
+      app.getByRole('button', { name, exact: true }).click(),
+    press: (name: string) =>
+      panel.getByRole('button', { name, exact: true }).first().click(),
+  };
+}
+
+test('a newcomer signs in, applies, is booked, checks in offline, reconnects and checks out', async ({
+  page,
+}) => {
+  const { app, panel, tap, press } = await openPreview(page);
+  const stepsDone = panel.getByRole('img', { name: 'Done' });
+
+  await press('Sign in as Maya');
+  await tap('Not now');
+  await app.getByRole('tab', { name: 'Open' }).click();
+  await tap('Apply for Last-minute set-up');
+  await press('Book Maya');
+  await expect(
+    app.getByRole('button', { name: 'Check in to Last-minute set-up' }),
+  ).toBeVisible();
+
+  await press('Go offline');
+  await tap('Check in to Last-minute set-up');
+  for (const _permission of ['location', 'camera']) {
+    await tap('Continue');
+    await tap('Allow');
+  }
+  await expect(app.getByText('24 m', { exact: true })).toBeVisible();
+  await tap('Take photo and check in');
+  await expect(app.getByText('Waiting to sync').last()).toBeVisible();
+  await expect(stepsDone).toHaveCount(4);
+
+  await press('Reconnect');
+  await expect(stepsDone).toHaveCount(5);
+  await tap('Check out');
+  await tap('Check out');
+  await tap('Check out now');
+  await expect(stepsDone).toHaveCount(6);
+
+  await press('Arrivals');
+  await expect(panel.getByRole('listitem').first()).toContainText(
+    /Last-minute set-up.*24 m away · Out/,
+  );
+});
+
+test('the panel reviews, pays and moves shifts, and the phone hears of each', async ({
+  page,
+}) => {
+  const { app, panel, tap, press } = await openPreview(page);
+  await press('Sign in as Maya');
+  await tap('Not now');
+  await expect(
+    app.getByRole('button', { name: /^Check in to/ }).first(),
+  ).toBeVisible();
+
+  for (const [pageName, group, action, news] of [
+    ['Requests', 'Claims', 'Approve', /£18\.40/],
+    ['Requests', 'Documents', 'Reject', /all four corners/],
+    ['Requests', 'Time off', 'Approve', /Time off approved/],
+    ['Pay', 'Payments', 'Mark paid', /paid/],
+    ['Shifts', 'With people booked', 'Change venue', /Barbican Centre/],
+    ['Shifts', 'With people booked', 'Cancel', /cancelled/],
+  ] as const) {
+    await press(pageName);
+    await panel
+      .getByRole('region', { name: group })
+      .getByRole('button', { name: action })
+      .first()
+      .click();
+    await expect(
+      app.getByRole('alert').filter({ hasText: news }),
+    ).toBeVisible();
+  }
+});
+
+test('a narrow window is all app, single sign-on included, with the panel a tap away', async ({
+  page,
+}) => {
+  const window = { width: 390, height: 844 };
+  await page.setViewportSize(window);
+  const { app, panel, press, tap } = await openPreview(page);
+  await expect(panel).toBeHidden();
+  expect(await page.getByTitle('Phone').boundingBox()).toEqual({
+    x: 0,
+    y: 0,
+    ...window,
+  });
+
+  await tap('Use agency single sign-on');
+  await app.getByLabel('Agency short name').fill('northlight');
+  await page.keyboard.press('Enter');
+  await app
+    .frameLocator('iframe')
+    .getByRole('button', { name: 'Priya' })
+    .click();
+  await tap('Not now');
+  await expect(app.getByText('No booked shifts')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Panel' }).click();
+  await press('Requests');
+  await expect(panel.getByText('Cab home after the last train')).toBeVisible();
+  await expectAccessible(page);
+});
