@@ -27,7 +27,7 @@
   iframe {
     display: block;
     width: 390px;
-    height: 844px;
+    height: min(844px, 100dvh - 48px);
     border: 0;
   }
 
@@ -50,7 +50,7 @@
   display: grid;
   flex: 0 1 620px;
   grid: auto minmax(0, 1fr) / 156px minmax(0, 1fr);
-  height: min(864px, 96dvh);
+  height: min(868px, 100dvh - 24px);
   overflow: hidden;
   border: 1px solid var(--line);
   border-radius: 20px;
@@ -151,7 +151,6 @@
     position: fixed;
     inset: 0;
     margin: 0;
-    zoom: 1 !important;
 
     &::after {
       content: none;
