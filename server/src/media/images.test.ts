@@ -96,17 +96,23 @@ it.for(['jpeg', 'png'])('refuses half a %s', async (format, { talent }) => {
   });
 });
 
-it('refuses a small file that declares too many pixels', async ({ talent }) => {
-  const photo = await jpeg();
-  const frame = photo.indexOf(Buffer.from([0xff, 0xc0]));
-  photo.writeUInt16BE(30_000, frame + 5);
-  photo.writeUInt16BE(30_000, frame + 7);
+it.for([
+  [8001, 8000],
+  [16_385, 10],
+])(
+  'refuses a small file that declares %i by %i pixels',
+  async ([width, height], { talent }) => {
+    const photo = await jpeg();
+    const frame = photo.indexOf(Buffer.from([0xff, 0xc0]));
+    photo.writeUInt16BE(height, frame + 5);
+    photo.writeUInt16BE(width, frame + 7);
 
-  await expect(talent.upload(photo)).rejects.toMatchObject({
-    status: 413,
-    reason: expect.stringContaining('pixels'),
-  });
-});
+    await expect(talent.upload(photo)).rejects.toMatchObject({
+      status: 413,
+      reason: expect.stringContaining('pixels'),
+    });
+  },
+);
 
 it('never fails or grows on a damaged JPEG, and never passes a cut one', async () => {
   const photo = await picture(32, 32).jpeg({ progressive: true }).toBuffer();

@@ -1,12 +1,16 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { LIMITS } from '@callmark/contract';
-import sharp, { type Metadata, type Sharp } from 'sharp';
+import sharp, { type Metadata } from 'sharp';
 import { Refusal } from '../http/refusal';
 import { withoutMetadata } from './jpeg-segments';
+import type { IncomingFile } from './receive';
+import { briefly, oneAtATime } from './turns';
 
-const MOST_PIXELS = 64_000_000;
-/** A progressive picture cannot be decoded in strips, so all of it is in memory at once. */
-const MOST_PROGRESSIVE_PIXELS = 16_000_000;
+const LONGEST_EDGE_PX = 16_384;
+/** A baseline JPEG shrinks as it is decoded. Other pictures are decoded at full size. */
+const MOST_PIXELS = { baselineJpeg: 64_000_000, other: 16_000_000 };
+/** More than even noise takes at the app's size and quality. */
+const MOST_FINISHED_BYTES = 2_000_000;
 
 // No picture is read twice, so libvips's cache would only hold memory and open files.
 sharp.cache(false);
@@ -15,18 +19,50 @@ function refuseUnreadable(): never {
   throw new Refusal('image_unreadable');
 }
 
+function isTooLarge({
+  format,
+  isProgressive,
+  width,
+  height,
+}: Metadata): boolean {
+  const kind = format === 'jpeg' && !isProgressive ? 'baselineJpeg' : 'other';
+  return (
+    width * height > MOST_PIXELS[kind] ||
+    Math.max(width, height) > LONGEST_EDGE_PX
+  );
+}
+
 /** What the app sends. */
-function isFinishedPhoto(image: Metadata): boolean {
+function isFinishedPhoto(image: Metadata, size: number): boolean {
   return (
     image.format === 'jpeg' &&
     image.space !== 'cmyk' &&
     (image.orientation ?? 1) === 1 &&
-    Math.max(image.width, image.height) <= LIMITS.photoEdgePx
+    Math.max(image.width, image.height) <= LIMITS.photoEdgePx &&
+    size <= MOST_FINISHED_BYTES
   );
 }
 
-function encodeAfresh(image: Sharp): Promise<Buffer> {
-  return image
+/** Null when the picture needs more than that. */
+async function stripOnly({ path, size }: IncomingFile): Promise<number | null> {
+  const header = await sharp(path, { limitInputPixels: false })
+    .metadata()
+    .catch(refuseUnreadable);
+  if (isTooLarge(header)) {
+    throw new Refusal('image_too_large');
+  }
+  const stripped = isFinishedPhoto(header, size)
+    ? withoutMetadata(await readFile(path))
+    : null;
+  if (stripped && stripped.length < size) {
+    await writeFile(path, stripped);
+  }
+  return stripped?.length ?? null;
+}
+
+async function encodeAfresh({ path }: IncomingFile): Promise<number> {
+  // Some phones' cameras write JPEGs that decode well, but with a warning.
+  const encoded = await sharp(path, { autoOrient: true, failOn: 'error' })
     .resize(LIMITS.photoEdgePx, LIMITS.photoEdgePx, {
       fit: 'inside',
       withoutEnlargement: true,
@@ -34,23 +70,14 @@ function encodeAfresh(image: Sharp): Promise<Buffer> {
     .jpeg({ quality: Math.round(LIMITS.photoQuality * 100), force: false })
     .toBuffer()
     .catch(refuseUnreadable);
+  await writeFile(path, encoded);
+  return encoded.length;
 }
 
-/** The picture upright, within the photo limits and without metadata. A PNG stays a PNG. */
-export async function cleanImage(path: string): Promise<Buffer> {
-  const image = sharp(path, {
-    autoOrient: true,
-    // Some phones' cameras write JPEGs that decode well, but with a warning.
-    failOn: 'error',
-    limitInputPixels: false,
-  });
-  const header = await image.metadata().catch(refuseUnreadable);
-  const most = header.isProgressive ? MOST_PROGRESSIVE_PIXELS : MOST_PIXELS;
-  if (header.width * header.height > most) {
-    throw new Refusal('image_too_large');
-  }
-  const stripped = isFinishedPhoto(header)
-    ? withoutMetadata(await readFile(path))
-    : null;
-  return stripped ?? encodeAfresh(image);
+/**
+ * Rewrites the picture upright, within the photo limits and without metadata,
+ * and gives its new size. A PNG stays a PNG.
+ */
+export async function cleanImage(file: IncomingFile): Promise<number> {
+  return (await briefly(stripOnly, file)) ?? oneAtATime(encodeAfresh, file);
 }

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
 import { isFileType, type Media } from '@callmark/contract';
 import { fileTypeFromFile } from 'file-type';
-import pLimit from 'p-limit';
 import type { Context } from '../context';
 import type { TalentCaller } from '../http/caller';
 import { Refusal } from '../http/refusal';
@@ -11,22 +10,18 @@ import { moveIntoPlace } from './disk';
 import { cleanImage } from './images';
 import type { IncomingFile } from './receive';
 import { media } from './tables';
+import { briefly } from './turns';
 
-/** sharp and fsync each hold one of libuv's four threads, which password hashing needs too. */
-const inTurn = pLimit(3);
-
-async function clean({ path, size }: IncomingFile): Promise<Media> {
-  const type = await fileTypeFromFile(path);
+async function clean(file: IncomingFile): Promise<Media> {
+  const type = await briefly(() => fileTypeFromFile(file.path));
   if (!type || !isFileType(type.mime)) {
     throw new Refusal('wrong_type');
   }
-  const file = { key: `${randomUUID()}.${type.ext}`, mimeType: type.mime };
-  if (type.mime === 'application/pdf') {
-    return { ...file, size };
-  }
-  const image = await cleanImage(path);
-  await writeFile(path, image);
-  return { ...file, size: image.length };
+  return {
+    key: `${randomUUID()}.${type.ext}`,
+    mimeType: type.mime,
+    size: type.mime === 'application/pdf' ? file.size : await cleanImage(file),
+  };
 }
 
 export async function keepUpload(
@@ -35,11 +30,11 @@ export async function keepUpload(
   incoming: IncomingFile,
 ): Promise<Media> {
   try {
-    const file = await inTurn(clean, incoming);
+    const file = await clean(incoming);
     const row = { ...file, ...ownerOf(caller) };
     // The row goes first: after a crash the sweep finds a row, but not a stray file.
     await db.insert(media).values(row);
-    await inTurn(moveIntoPlace, settings.MEDIA_DIR, incoming.path, row);
+    await briefly(moveIntoPlace, settings.MEDIA_DIR, incoming.path, row);
     return file;
   } catch (error) {
     await rm(incoming.path, { force: true });
