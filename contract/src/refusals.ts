@@ -62,6 +62,7 @@ const CODE_BY_DETAIL = {
   not_a_photo: 'wrong_type',
   since_deleted: 'not_found',
   claim_not_approved: 'wrong_state',
+  too_many_uploads: 'too_many',
   query_open: 'already_submitted',
 } as const satisfies Record<string, RefusalCode>;
 

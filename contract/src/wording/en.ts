@@ -59,6 +59,7 @@ const refusals: Record<Cause, string> = {
   not_a_photo: 'This needs a photo, not a PDF.',
   since_deleted: 'That was saved, and has since been deleted.',
   claim_not_approved: 'Only an approved claim can be paid.',
+  too_many_uploads: 'You have uploaded 2 GB in a day. Try again tomorrow.',
   query_open: 'You already have an open query about this shift.',
 };
 

@@ -61,6 +61,7 @@ export const es: Wording = {
     not_a_photo: 'Aquí hace falta una foto, no un PDF.',
     since_deleted: 'Se guardó, pero después se ha eliminado.',
     claim_not_approved: 'Solo se puede pagar un gasto aprobado.',
+    too_many_uploads: 'Has subido 2 GB en un día. Inténtalo de nuevo mañana.',
     query_open: 'Ya tienes una reclamación abierta sobre este turno.',
   },
   faults: {

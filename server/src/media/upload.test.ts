@@ -1,11 +1,13 @@
 import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { agencyEndpoints, endpoints } from '@callmark/contract';
+import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
-import { fileForm, jpeg } from '../../test/actors';
+import { fileForm, inMinutes, jpeg } from '../../test/actors';
 import { pdf } from '../../test/files';
 import { it } from '../../test/fixtures';
 import { folderOf, incomingFolder } from './disk';
+import { media } from './tables';
 
 const incoming = server =>
   readdir(incomingFolder(server.context.settings.MEDIA_DIR));
@@ -115,6 +117,23 @@ it('says unavailable while the disk refuses, and recovers by itself', async ({
   await rm(folderOf(MEDIA_DIR, talent.id));
 
   expect(await talent.upload()).toMatchObject({ mimeType: 'image/jpeg' });
+});
+
+it('stops one person at 2 GB in a day, and nobody else', async ({
+  server,
+  agency,
+  talent,
+}) => {
+  const { key } = await talent.upload();
+  const rewrite = fields =>
+    server.context.db.update(media).set(fields).where(eq(media.key, key));
+
+  await rewrite({ size: 2_000_000_000 });
+  await expect(talent.upload()).rejects.toMatchObject({ code: 'too_many' });
+  expect(await (await agency.addTalent()).upload()).toHaveProperty('key');
+
+  await rewrite({ createdAt: inMinutes(-25 * 60) });
+  expect(await talent.upload()).toHaveProperty('key');
 });
 
 it('gives a file to its owner and their agency, as a download that cannot run', async ({

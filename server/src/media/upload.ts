@@ -1,16 +1,38 @@
 import { randomUUID } from 'node:crypto';
-import { rm, writeFile } from 'node:fs/promises';
-import { isFileType, type Media } from '@callmark/contract';
+import { rm } from 'node:fs/promises';
+import { DAY_MS, isFileType, type Media, toIso } from '@callmark/contract';
+import { and, eq, gt, sum } from 'drizzle-orm';
 import { fileTypeFromFile } from 'file-type';
 import type { Context } from '../context';
+import type { Database } from '../db/database';
 import type { TalentCaller } from '../http/caller';
-import { Refusal } from '../http/refusal';
+import { found, Refusal } from '../http/refusal';
 import { ownerOf } from '../talent/ownership';
 import { moveIntoPlace } from './disk';
 import { cleanImage } from './images';
 import type { IncomingFile } from './receive';
 import { media } from './tables';
 import { briefly } from './turns';
+
+/** So that one account cannot fill the disk on which everyone's check-ins depend. */
+const MOST_BYTES_A_DAY = 2_000_000_000;
+
+async function requireAllowance(db: Database, talentId: string): Promise<void> {
+  const { bytes } = found(
+    await db
+      .select({ bytes: sum(media.size) })
+      .from(media)
+      .where(
+        and(
+          eq(media.talentId, talentId),
+          gt(media.createdAt, toIso(Date.now() - DAY_MS)),
+        ),
+      ),
+  );
+  if (Number(bytes) >= MOST_BYTES_A_DAY) {
+    throw new Refusal('too_many_uploads');
+  }
+}
 
 async function clean(file: IncomingFile): Promise<Media> {
   const type = await briefly(() => fileTypeFromFile(file.path));
@@ -30,6 +52,7 @@ export async function keepUpload(
   incoming: IncomingFile,
 ): Promise<Media> {
   try {
+    await requireAllowance(db, caller.talentId);
     const file = await clean(incoming);
     const row = { ...file, ...ownerOf(caller) };
     // The row goes first: after a crash the sweep finds a row, but not a stray file.
