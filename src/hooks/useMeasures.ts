@@ -32,7 +32,7 @@ export function useMeasures(): Measures {
       }
       return [
         hours > 0 && t('measures.hours', { hours }),
-        minutes > 0 && t('measures.minutes', { minutes }),
+        minutes > 0 && hours < 24 && t('measures.minutes', { minutes }),
       ]
         .filter(Boolean)
         .join(' ');

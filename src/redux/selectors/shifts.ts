@@ -15,9 +15,16 @@ import {
   selectApplications,
   selectAvailability,
   selectShifts,
+  selectShiftsById,
   selectTimeOff,
 } from './records';
 import { selectAgency } from './session';
+
+/** The id may come from a link, and so be a word such as `constructor`. */
+export function selectShift(state: RootState, id: string): Shift | undefined {
+  const shifts = selectShiftsById(state);
+  return Object.hasOwn(shifts, id) ? shifts[id] : undefined;
+}
 
 /** The server writes every instant alike, so they sort as text. */
 function byCallTime(a: Shift, b: Shift): number {

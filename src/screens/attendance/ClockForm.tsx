@@ -54,6 +54,7 @@ export function ClockForm({
           errand={errand}
           withPhoto={viewfinder.status !== 'off' && !viewfinder.photo}
           withoutPosition={position.located?.outcome === 'no_fix'}
+          flagged={flags.length > 0}
           disabled={!form.ready}
           submit={submit}
         />
@@ -71,15 +72,22 @@ export function ClockForm({
           style={[styles.panel, { backgroundColor: colors.page }]}
         >
           <Stack>
-            <Text variant="heading" numberOfLines={2}>
+            <Text
+              variant="heading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
               {shift.title}
             </Text>
-            <Text variant="detail" color="muted" numberOfLines={2}>
+            <Text
+              variant="detail"
+              color="muted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
               {format.times(shift.callTime, shift.endTime)} · {shift.venueName}
             </Text>
           </Stack>
-          {!online && <Fact icon={CloudOff}>{t('attendance.offline')}</Fact>}
-          <PositionNotice position={position} flags={flags} verdict={verdict} />
           <Row wrap gap="md" style={styles.panes}>
             <PositionPane
               position={position}
@@ -94,6 +102,8 @@ export function ClockForm({
               optional={!arriving}
             />
           </Row>
+          <PositionNotice position={position} flags={flags} verdict={verdict} />
+          {!online && <Fact icon={CloudOff}>{t('attendance.offline')}</Fact>}
           <NoteField
             invited={flags.length > 0}
             value={form.note}
@@ -114,7 +124,7 @@ export function ClockForm({
 
 const styles = StyleSheet.create({
   body: { gap: 0, paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0 },
-  map: { flexGrow: 3, minHeight: 132 },
+  map: { flexGrow: 5, minHeight: 132 },
   panel: {
     flexGrow: 1,
     marginTop: -radius.sheet,

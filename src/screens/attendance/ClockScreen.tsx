@@ -1,5 +1,5 @@
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectShiftsById } from '../../redux/selectors/records';
+import { selectShift } from '../../redux/selectors/shifts';
 import type { ScreenProps } from '../../types/routes';
 import { MissingShift } from '../shifts/parts/MissingShift';
 import { ClockGate } from './ClockGate';
@@ -11,7 +11,7 @@ export function ClockScreen({
   const { shiftId } = route.params;
   // A link can put anything in its place.
   const direction = route.params.direction === 'out' ? 'out' : 'in';
-  const shift = useAppSelector(state => selectShiftsById(state)[shiftId]);
+  const shift = useAppSelector(state => selectShift(state, shiftId));
 
   function showShift(): void {
     if (navigation.isFocused()) {

@@ -16,7 +16,7 @@ interface PositionNoticeProps {
 
 /** What is wrong with the position, if anything, and what to do about it. */
 export function PositionNotice({
-  position: { located, locate },
+  position: { located },
   verdict,
   flags,
 }: PositionNoticeProps): React.JSX.Element | null {
@@ -26,42 +26,24 @@ export function PositionNotice({
   useAnnouncement(reasons);
 
   if (!located || located.outcome === 'fixed') {
-    return (
-      <Notice
-        tone="warning"
-        title={t('attendance.willFlag')}
-        message={reasons}
-      />
-    );
+    return <Notice tone="warning" message={reasons} />;
   }
-  const { outcome } = located;
-  const barred = outcome !== 'no_fix';
+  const barred = located.outcome !== 'no_fix';
   return (
     <Notice
       tone={barred ? 'danger' : 'warning'}
-      title={t(`attendance.position.${outcome}.title`)}
-      message={
-        reasons
-          ? t('attendance.position.no_fix.flagged')
-          : t(`attendance.position.${outcome}.message`)
-      }
+      message={t(`attendance.position.${located.outcome}.message`)}
     >
-      <Row wrap>
-        {barred && (
+      {barred && (
+        <Row>
           <Button
             small
             variant="secondary"
             label={t('common.openSettings')}
             onPress={permissions.openSettings}
           />
-        )}
-        <Button
-          small
-          variant="secondary"
-          label={t('common.tryAgain')}
-          onPress={locate}
-        />
-      </Row>
+        </Row>
+      )}
     </Notice>
   );
 }

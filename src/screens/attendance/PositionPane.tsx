@@ -1,9 +1,10 @@
 import type { FlagReason } from '@callmark/contract';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { Stack } from '../../components/layout/Stack';
+import { Icon } from '../../components/text/Icon';
 import { Text } from '../../components/text/Text';
 import type { Fix } from '../../device/location';
 import { useMeasures } from '../../hooks/useMeasures';
@@ -53,35 +54,46 @@ export function PositionPane({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { distance } = useMeasures();
+  const { located, locate } = position;
+  const trouble = located?.outcome === 'fixed' ? undefined : located?.outcome;
+  const again = trouble ? 'common.tryAgain' : 'attendance.relocate';
   return (
     <View style={[PANE, { backgroundColor: colors.card }]}>
-      <Stack gap="md" style={styles.readings}>
-        <Reading
-          label={t('attendance.distance')}
-          value={distanceM === null ? null : distance(distanceM)}
-          doubtful={flags.includes('distance')}
-        />
-        <Reading
-          label={t('attendance.accuracy')}
-          value={fix && `±${distance(fix.accuracyM)}`}
-          doubtful={flags.includes('accuracy')}
-        />
-      </Stack>
-      {(looking || fix) && (
-        <Button
-          small
-          variant="quiet"
-          icon={LocateFixed}
-          label={t(looking ? 'attendance.locating' : 'attendance.relocate')}
-          busy={looking}
-          onPress={position.locate}
-        />
+      {trouble ? (
+        <Stack gap="sm" style={[styles.readings, styles.trouble]}>
+          <Icon glyph={MapPinOff} size={32} color="warning" />
+          <Text variant="label" maxFontSizeMultiplier={1.3} centered>
+            {t(`attendance.position.${trouble}.title`)}
+          </Text>
+        </Stack>
+      ) : (
+        <Stack gap="md" style={styles.readings}>
+          <Reading
+            label={t('attendance.distance')}
+            value={distanceM === null ? null : distance(distanceM)}
+            doubtful={flags.includes('distance')}
+          />
+          <Reading
+            label={t('attendance.accuracy')}
+            value={fix && `±${distance(fix.accuracyM)}`}
+            doubtful={flags.includes('accuracy')}
+          />
+        </Stack>
       )}
+      <Button
+        small
+        variant="quiet"
+        label={t(located ? again : 'attendance.locating')}
+        busy={looking}
+        disabled={!looking && !located}
+        onPress={locate}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  trouble: { alignItems: 'center' },
   readings: {
     flexGrow: 1,
     justifyContent: 'center',

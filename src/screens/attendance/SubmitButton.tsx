@@ -1,9 +1,11 @@
 import { isEarlyCheckOut, toMs } from '@callmark/contract';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { Text } from '../../components/text/Text';
 import type { Action } from '../../hooks/useAction';
 import { useMeasures } from '../../hooks/useMeasures';
 import { useNow } from '../../hooks/useNow';
@@ -15,6 +17,7 @@ interface SubmitButtonProps {
   /** The tap also takes the photo. */
   withPhoto: boolean;
   withoutPosition: boolean;
+  flagged: boolean;
   disabled: boolean;
   submit: Action;
 }
@@ -24,10 +27,12 @@ export function SubmitButton({
   errand: { shift, direction },
   withPhoto,
   withoutPosition,
+  flagged,
   disabled,
   submit,
 }: SubmitButtonProps): React.JSX.Element {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { duration } = useMeasures();
   const now = useNow();
   const late = useStage(shift) === 'unfinished';
@@ -36,9 +41,26 @@ export function SubmitButton({
   const [asking, setAsking] = useState(false);
   const plainly = withPhoto ? 'withPhoto' : 'title';
 
+  function queryHours(): void {
+    setAsking(false);
+    navigation.dispatch(
+      StackActions.replace('HoursQuery', { shiftId: shift.id }),
+    );
+  }
+
   return (
     <>
       <Notice title={t('attendance.notSaved')} message={submit.error} />
+      {flagged && (
+        <Text
+          variant="label"
+          color="warning"
+          maxFontSizeMultiplier={1.3}
+          centered
+        >
+          {t('attendance.willFlag')}
+        </Text>
+      )}
       <Button
         label={t(
           `attendance.${direction}.${withoutPosition ? 'withoutPosition' : plainly}`,
@@ -49,6 +71,7 @@ export function SubmitButton({
       />
       {asking && (
         <ConfirmSheet
+          danger={late}
           title={t(`attendance.${doubt}.title`)}
           message={t(`attendance.${doubt}.message`, {
             time: duration(Math.abs(toMs(shift.endTime) - now)),
@@ -57,7 +80,14 @@ export function SubmitButton({
           cancelLabel={t(`attendance.${doubt}.cancel`)}
           onConfirm={() => void submit.run()}
           onClose={() => setAsking(false)}
-        />
+        >
+          {late && (
+            <Button
+              label={t('shifts.unfinished.enterHours')}
+              onPress={queryHours}
+            />
+          )}
+        </ConfirmSheet>
       )}
     </>
   );

@@ -56,7 +56,7 @@ export const EntryCard = memo(function EntryCardView({
         <Row gap="md">
           <IconDisc icon={ICONS[kind]} tone="muted" />
           <Stack grow>
-            <Text variant="strong">
+            <Text variant="strong" numberOfLines={3}>
               {[t(`outbox.kinds.${kind}`), subject].filter(Boolean).join(' · ')}
             </Text>
             <Text variant="detail" color="muted">

@@ -1,5 +1,5 @@
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectShiftsById } from '../../redux/selectors/records';
+import { selectShift } from '../../redux/selectors/shifts';
 import type { ScreenProps } from '../../types/routes';
 import { ShiftDetail } from './detail/ShiftDetail';
 import { MissingShift } from './parts/MissingShift';
@@ -8,6 +8,6 @@ export function ShiftScreen({
   route,
 }: ScreenProps<'Shift'>): React.JSX.Element {
   const { id } = route.params;
-  const shift = useAppSelector(state => selectShiftsById(state)[id]);
+  const shift = useAppSelector(state => selectShift(state, id));
   return shift ? <ShiftDetail key={id} shift={shift} /> : <MissingShift />;
 }

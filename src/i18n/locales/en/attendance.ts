@@ -28,7 +28,7 @@ export const attendance = {
   distance: 'From the venue',
   accuracy: 'Accuracy',
   locating: 'Finding you',
-  relocate: 'Update',
+  relocate: 'Locate again',
   offline: 'No signal needed: it saves now and sends later',
   notSaved: 'Not saved. All you entered is still here.',
   willFlag: 'You can check in, but it will be flagged',
@@ -43,19 +43,17 @@ export const attendance = {
   position: {
     no_fix: {
       title: 'Could not find your position',
-      message: 'Try again near a door or window, or go on without one.',
-      flagged:
-        'Try again near a door or window. You can check in without one, but it will be flagged.',
+      message: 'Try again near a door or window, or go on without a position.',
     },
     off: {
       title: 'Location is switched off',
       message:
-        'Your agency uses it to verify attendance. Switch it on for this phone, then try again.',
+        'Your agency uses location to verify attendance. Switch it on for this phone, then try again.',
     },
     denied: {
       title: 'Location is needed',
       message:
-        'Your agency uses it to verify attendance. Allow it for Callmark, then try again.',
+        'Your agency uses location to verify attendance. Allow it for Callmark, then try again.',
     },
   },
   photo: {

@@ -137,7 +137,7 @@ export const shifts = {
   },
   applications: {
     title: 'My applications',
-    waiting: '{{waiting}} waiting',
+    waiting: '{{waiting}} waiting for an answer',
     upcoming: {
       name: 'Upcoming',
       empty: 'No applications for upcoming shifts',

@@ -27,8 +27,8 @@ export const attendance = {
   viewShift: 'Ver el turno',
   distance: 'Hasta el recinto',
   accuracy: 'Precisión',
-  locating: 'Ubicándote',
-  relocate: 'Actualizar',
+  locating: 'Buscando',
+  relocate: 'Medir otra vez',
   offline: 'Sin cobertura se guarda ya y se envía después',
   notSaved: 'No se ha guardado, pero no has perdido nada.',
   willFlag: 'Puedes fichar, pero quedará marcado',
@@ -44,19 +44,17 @@ export const attendance = {
     no_fix: {
       title: 'No se pudo obtener tu ubicación',
       message:
-        'Reinténtalo cerca de una puerta o ventana, o continúa sin ella.',
-      flagged:
-        'Reinténtalo cerca de una puerta o ventana. Puedes fichar sin ella, pero quedará marcado.',
+        'Reinténtalo cerca de una puerta o ventana, o continúa sin ubicación.',
     },
     off: {
       title: 'La ubicación está desactivada',
       message:
-        'Tu agencia la usa para verificar la asistencia. Actívala en el teléfono y reinténtalo.',
+        'Tu agencia usa la ubicación para verificar la asistencia. Actívala en el teléfono y reinténtalo.',
     },
     denied: {
       title: 'Hace falta tu ubicación',
       message:
-        'Tu agencia la usa para verificar la asistencia. Permítesela a Callmark y reinténtalo.',
+        'Tu agencia usa la ubicación para verificar la asistencia. Permítesela a Callmark y reinténtalo.',
     },
   },
   photo: {
@@ -74,7 +72,7 @@ export const attendance = {
   note: {
     add: 'Añadir una nota',
     label: 'Nota para tu agencia',
-    example: 'Estoy en la entrada de personal',
+    example: 'Estoy en otra puerta',
   },
   checkOutNow: 'Fichar salida ahora',
   early: {

@@ -138,7 +138,7 @@ export const shifts = {
   },
   applications: {
     title: 'Mis solicitudes',
-    waiting: '{{waiting}} en espera',
+    waiting: '{{waiting}} sin respuesta',
     upcoming: {
       name: 'Próximas',
       empty: 'No has solicitado ningún turno próximo',

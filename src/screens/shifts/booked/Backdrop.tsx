@@ -7,6 +7,8 @@ import { space } from '../../../themes/metrics';
 import { OutboxPill } from '../../outbox/OutboxPill';
 import { useHomeHeaderHeight } from './HomeHeader';
 
+const LEAST_MAP = 104;
+
 interface BackdropProps {
   shift: Shift | undefined;
   /** Beneath the map, and like it from edge to edge. */
@@ -26,7 +28,9 @@ export function Backdrop({
         style={[
           styles.top,
           { paddingTop: headerHeight },
-          shift && { minHeight: height / 3 },
+          shift && {
+            minHeight: Math.max(height / 3, headerHeight + LEAST_MAP),
+          },
         ]}
       >
         {shift && (

@@ -48,7 +48,8 @@ export function HomeHeader({ scrolled }: HomeHeaderProps): React.JSX.Element {
       <Animated.View
         style={[
           StyleSheet.absoluteFill,
-          { backgroundColor: colors.page, opacity },
+          styles.ground,
+          { backgroundColor: colors.page, borderColor: colors.line, opacity },
         ]}
       />
       <Row gap="xs" style={styles.bar}>
@@ -100,6 +101,7 @@ const styles = StyleSheet.create({
     right: 0,
     justifyContent: 'flex-end',
   },
+  ground: { borderBottomWidth: StyleSheet.hairlineWidth },
   bar: { height: BAR_HEIGHT, paddingLeft: space.lg, paddingRight: space.sm },
   words: { paddingLeft: space.sm },
   dot: {

@@ -21,6 +21,8 @@ const EXPLAINED = [
   'unfinished',
 ] as const;
 
+const LONG_TITLE = 32;
+
 interface SummaryProps {
   shift: Shift;
   stage: Stage;
@@ -39,7 +41,7 @@ export function Summary({ shift, stage }: SummaryProps): React.JSX.Element {
         <Text
           role="heading"
           aria-level={2}
-          variant="display"
+          variant={shift.title.length > LONG_TITLE ? 'title' : 'display'}
           maxFontSizeMultiplier={1.3}
         >
           {shift.title}

@@ -46,7 +46,11 @@ export function Terms({ shift, stage }: TermsProps): React.JSX.Element {
         <ZoneNote at={shift.callTime} />
         {onOffer && <Hints shift={shift} />}
       </Card>
-      <ListRow icon={Banknote} title={rate} detail={estimate} />
+      <ListRow
+        icon={Banknote}
+        title={rate}
+        detail={onOffer || isOnAgenda(stage) ? estimate : undefined}
+      />
       {onOffer && <ListRow icon={UsersRound} title={spots} />}
     </RowGroup>
   );

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useTranslation } from 'react-i18next';
-import { StatusPill } from '../../../components/badges/StatusPill';
 import { ListRow } from '../../../components/list-items/ListRow';
 import { RowGroup } from '../../../components/list-items/RowGroup';
 import { useAppSelector } from '../../../hooks/useAppSelector';
@@ -23,14 +22,12 @@ export function ApplicationsLink(): React.JSX.Element {
         icon={ClipboardList}
         title={t('shifts.applications.title')}
         onPress={() => navigation.navigate('Applications')}
-      >
-        {waiting > 0 && (
-          <StatusPill
-            tone="info"
-            label={t('shifts.applications.waiting', { waiting })}
-          />
-        )}
-      </ListRow>
+        detail={
+          waiting > 0
+            ? t('shifts.applications.waiting', { waiting })
+            : undefined
+        }
+      />
     </RowGroup>
   );
 }

@@ -23,14 +23,15 @@ export function NextStep({
 }: NextStepProps): React.JSX.Element | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const direction = directionAt(useStage(shift));
-  const early = isEarlyCheckOut(shift, useNow());
+  const stage = useStage(shift);
+  const direction = directionAt(stage);
+  const untimely = isEarlyCheckOut(shift, useNow()) || stage === 'unfinished';
   const { toConfirm } = useBooking(shift);
   const look = quiet && ({ small: true, variant: 'secondary' } as const);
   if (direction) {
     return (
       <Button
-        variant={direction === 'out' && early ? 'secondary' : 'primary'}
+        variant={direction === 'out' && untimely ? 'secondary' : 'primary'}
         {...look}
         icon={direction === 'in' ? LogIn : LogOut}
         label={t(`attendance.${direction}.title`)}

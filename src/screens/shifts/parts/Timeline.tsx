@@ -8,28 +8,24 @@ import { Text } from '../../../components/text/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMeasures } from '../../../hooks/useMeasures';
 import { useNow } from '../../../hooks/useNow';
+import { space, type TextVariant } from '../../../themes/metrics';
 
-interface EndProps {
-  label: string;
-  at: number;
-  last?: boolean;
+interface PairProps {
+  variant: TextVariant;
+  left: string;
+  right: string;
 }
 
-function End({ label, at, last }: EndProps): React.JSX.Element {
-  const format = useFormat();
-  const side = last && styles.right;
+function Pair({ variant, left, right }: PairProps): React.JSX.Element {
   return (
-    <Stack style={styles.end}>
-      <Text variant="caption" color="muted" style={side}>
-        {label}
+    <Row>
+      <Text variant={variant} color="muted">
+        {left}
       </Text>
-      <Text variant="display" maxFontSizeMultiplier={1.2} style={side}>
-        {format.time(at)}
+      <Text grow variant={variant} color="muted" style={styles.right}>
+        {right}
       </Text>
-      <Text variant="detail" color="muted" style={side}>
-        {format.date(at)}
-      </Text>
-    </Stack>
+    </Row>
   );
 }
 
@@ -45,37 +41,52 @@ export function Timeline({
   underWay,
 }: TimelineProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { zone } = useFormat();
+  const { zone, time, date } = useFormat();
   const { duration } = useMeasures();
   const now = useNow();
   const start = toMs(shift.callTime);
   const end = toMs(shift.endTime);
   const count = daysBetween(dayOf(start, zone), dayOf(end, zone));
+  const call = t('shifts.callTime');
+  const ends = count > 0 ? t('shifts.endsLater', { count }) : t('shifts.ends');
+  const spoken = (label: string, at: number): string =>
+    `${label}: ${date(at)}, ${time(at)}.`;
   return (
-    <Row gap="md">
-      <End label={t('shifts.callTime')} at={start} />
-      <Stack grow gap="xs" style={styles.line}>
-        <Text
-          variant="caption"
-          color="muted"
-          maxFontSizeMultiplier={1.2}
-          centered
-        >
-          {duration(end - start)}
+    <Stack
+      accessible
+      role="group"
+      aria-label={`${spoken(call, start)} ${spoken(ends, end)}`}
+    >
+      <Pair variant="caption" left={call} right={ends} />
+      <Row spread wrap gap="md">
+        <Text variant="display" maxFontSizeMultiplier={1.2}>
+          {time(start)}
         </Text>
-        <ProgressBar share={underWay ? (now - start) / (end - start) : 0} />
-      </Stack>
-      <End
-        last
-        label={count > 0 ? t('shifts.endsLater', { count }) : t('shifts.ends')}
-        at={end}
-      />
-    </Row>
+        <Stack gap="xs" style={styles.line}>
+          <Text
+            variant="caption"
+            color="muted"
+            maxFontSizeMultiplier={1.2}
+            centered
+          >
+            {duration(end - start)}
+          </Text>
+          <ProgressBar share={underWay ? (now - start) / (end - start) : 0} />
+        </Stack>
+        <Text
+          variant="display"
+          maxFontSizeMultiplier={1.2}
+          style={styles.right}
+        >
+          {time(end)}
+        </Text>
+      </Row>
+      <Pair variant="detail" left={date(start)} right={date(end)} />
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  end: { flexShrink: 1 },
-  right: { textAlign: 'right' },
-  line: { minWidth: 32, paddingBottom: 22 },
+  right: { marginLeft: 'auto', textAlign: 'right' },
+  line: { flexGrow: 1, flexBasis: space.xl, paddingBottom: space.md },
 });
