@@ -1,0 +1,209 @@
+import { endpoints } from '@callmark/contract';
+import { act, screen } from '@testing-library/react-native';
+import {
+  bookedOn,
+  button,
+  hasButton,
+  inHours,
+} from '../../../test/screens/bookings';
+import { anAttendance, aShift } from '../../../test/screens/records';
+import { pass, renderApp } from '../../../test/screens/render-app';
+
+const ONE_TAP = 'Take photo and check in';
+const at = (lat: number, more = {}) => ({
+  outcome: 'fixed',
+  fix: { lat, lng: -0.12, accuracyM: 10, mocked: false, ...more },
+});
+
+async function arrive({
+  located = at(51.5),
+  permissions = {},
+  times = {},
+} = {}) {
+  const shift = aShift(times);
+  const app = await renderApp({
+    at: `shifts/${shift.id}/check/in`,
+    lists: bookedOn(shift),
+    arrange({ phone, server }) {
+      phone.located = located;
+      Object.assign(phone.permissions, permissions);
+      server.answer(endpoints.checkIn, ({ id, shiftId, at: checkInAt }) =>
+        anAttendance({ id, shiftId, checkInAt }),
+      );
+    },
+  });
+  return { ...app, sent: () => app.server.received(endpoints.checkIn) };
+}
+
+describe('checking in', () => {
+  it('takes one tap at the venue, and leads to the shift with its time', async () => {
+    const { user, sent } = await arrive();
+    await user.press(button(ONE_TAP));
+    await pass(500);
+    expect(sent()).toMatchObject([{ lat: 51.5, photoKey: 'uploaded.jpg' }]);
+    expect(screen.getByText('Checked in at 10:00')).toBeOnTheScreen();
+  });
+
+  it('lets the photo be taken with either camera, seen and retaken', async () => {
+    const { user } = await arrive();
+    expect(screen.getByTestId('front-camera')).toBeOnTheScreen();
+    await user.press(button('Use the rear camera'));
+    await user.press(button('Take the photo first'));
+    expect(button('Check in')).toBeEnabled();
+    expect(screen.queryByTestId('back-camera')).toBeNull();
+
+    await user.press(button('Retake'));
+    expect(screen.getByTestId('back-camera')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [/500 m from the venue, outside its 300 m radius/, at(51.5045)],
+    [/could be out by more than 100 m/, at(51.5, { accuracyM: 101 })],
+    [/simulated/, at(51.5, { mocked: true })],
+  ])('warns of a flag, and takes a note: %s', async (reason, located) => {
+    const { user, sent } = await arrive({ located });
+    expect(screen.getByText(reason)).toBeOnTheScreen();
+    await user.paste(screen.getByLabelText('Note for your agency'), 'Gate C');
+    await user.press(button(ONE_TAP));
+    await pass(500);
+    expect(sent()).toMatchObject([{ ...located.fix, note: 'Gate C' }]);
+    expect(screen.getByText('Checked in at 10:00')).toBeOnTheScreen();
+  });
+
+  it('finds the position again after a wait in the queue', async () => {
+    const { user, phone, sent } = await arrive({ located: at(51.5045) });
+    phone.located = at(51.5001);
+    await pass(61_000);
+    await user.press(button(ONE_TAP));
+    await pass(500);
+    expect(sent()).toMatchObject([{ lat: 51.5001 }]);
+  });
+
+  it('stops to show a warning that only the new position brings', async () => {
+    const { user, phone, sent } = await arrive();
+    phone.located = at(51.5045);
+    await pass(61_000);
+    await user.press(button(ONE_TAP));
+    await pass(500);
+    expect(sent()).toEqual([]);
+    expect(screen.getByText(/it will be flagged/)).toBeOnTheScreen();
+  });
+
+  it('offers another try, or going on without a position, when there is no fix', async () => {
+    const { user, sent } = await arrive({ located: { outcome: 'no_fix' } });
+    expect(button('Try again')).toBeEnabled();
+    await user.press(button('Check in without a position'));
+    await pass(500);
+    expect(sent()).toMatchObject([{ lat: null, lng: null, accuracyM: null }]);
+  });
+
+  it('waits for location to be switched on', async () => {
+    const { user, phone } = await arrive({ located: { outcome: 'off' } });
+    expect(button(ONE_TAP)).toBeDisabled();
+    phone.located = at(51.5);
+    await user.press(button('Try again'));
+    expect(button(ONE_TAP)).toBeEnabled();
+  });
+
+  it('says why before each prompt', async () => {
+    const permissions = { location: 'askable', camera: 'askable' };
+    const { user, phone } = await arrive({ permissions });
+    expect(phone.permissions).toMatchObject(permissions);
+    for (const reason of ['Show that you are here', 'Use your camera']) {
+      expect(screen.getByText(reason)).toBeOnTheScreen();
+      await user.press(button('Continue'));
+    }
+    expect(button(ONE_TAP)).toBeEnabled();
+  });
+
+  it.each([
+    ['location', 'Location is needed'],
+    ['camera', 'The camera is needed'],
+  ])('is blocked until %s is allowed in settings', async (name, title) => {
+    const { user, phone } = await arrive({
+      permissions: { [name]: 'blocked' },
+    });
+    expect(screen.getByText(title)).toBeOnTheScreen();
+    expect(button(ONE_TAP)).toBeDisabled();
+
+    await user.press(button('Open settings'));
+    expect(phone.settingsOpened).toBe(1);
+    phone.permissions[name] = 'granted';
+    act(() => phone.moveTo('foreground'));
+    await pass(500);
+    expect(button(ONE_TAP)).toBeEnabled();
+  });
+
+  it('keeps the photo and the note when the phone cannot save', async () => {
+    const { user, phone, sent } = await arrive({ located: at(51.5045) });
+    await user.paste(screen.getByLabelText('Note for your agency'), 'Gate C');
+    phone.storage.set = () => {
+      throw new Error('The disk is full');
+    };
+    await user.press(button(ONE_TAP));
+    await pass(500);
+    expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
+    expect(hasButton('Retake')).toBe(true);
+
+    delete phone.storage.set;
+    await user.press(button('Check in'));
+    await pass(2000);
+    expect(sent()).toMatchObject([{ note: 'Gate C' }]);
+  });
+
+  it('shows a refusal on the shift until it is dismissed', async () => {
+    const { user, server } = await arrive();
+    server.refuse(endpoints.checkIn, 'outside_window');
+    await user.press(button(ONE_TAP));
+    await pass(500);
+    expect(screen.getByText(/Check-in was not open/)).toBeOnTheScreen();
+
+    await user.press(button('Dismiss'));
+    expect(screen.queryByText(/Check-in was not open/)).toBeNull();
+  });
+
+  it('says when it opens to someone who is early', async () => {
+    await arrive({ times: inHours(2) });
+    expect(
+      screen.getByText('Check-in opens at 11:00 on Mon 14 Jun.'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('checking out', () => {
+  async function leave(hoursToEnd: number) {
+    const shift = aShift(inHours(hoursToEnd - 5));
+    const app = await renderApp({
+      at: `shifts/${shift.id}/check/out`,
+      lists: {
+        ...bookedOn(shift),
+        attendance: [
+          anAttendance({ shiftId: shift.id, checkInAt: shift.callTime }),
+        ],
+      },
+      arrange: ({ phone }) => (phone.located = at(51.6)),
+    });
+    act(() => app.phone.setOnline(false));
+    await app.user.press(button('Check out'));
+    await pass(500);
+    return app;
+  }
+
+  it('needs no photo and no signal, and is not flagged far from the venue', async () => {
+    await leave(0.25);
+    expect(screen.getByText('4.75 h clocked')).toBeOnTheScreen();
+    expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();
+    expect(screen.queryByText(/flagged/i)).toBeNull();
+  });
+
+  it.each([
+    [2, /This shift has 2 h to go/],
+    [-20, /This shift ended 20 h ago/],
+  ])('asks first with %i hours to go', async (hours, question) => {
+    const { user } = await leave(hours);
+    expect(screen.getByText(question)).toBeOnTheScreen();
+    await user.press(button('Check out now'));
+    await pass(500);
+    expect(screen.getByText('Checked out at 10:00')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,125 @@
+import { endpoints, eventFor } from '@callmark/contract';
+import { act, screen } from '@testing-library/react-native';
+import {
+  bookedOn,
+  button,
+  hasButton,
+  inHours,
+} from '../../../test/screens/bookings';
+import {
+  aClaim,
+  aDocument,
+  aNotification,
+  aPayment,
+  aShift,
+  someTimeOff,
+} from '../../../test/screens/records';
+import { pass, renderApp } from '../../../test/screens/render-app';
+
+const shift = aShift(inHours(72));
+const booked = aNotification({
+  shiftId: shift.id,
+  details: { kind: 'booked', shift },
+});
+
+it('counts the unread, and reads one by opening its shift', async () => {
+  const lists = { ...bookedOn(shift), notifications: [booked] };
+  const { user, server } = await renderApp({ lists });
+  await user.press(button('Inbox, 1 unread'));
+  await user.press(button(/You're booked/));
+  expect(button('Get directions')).toBeOnTheScreen();
+  expect(server.received(endpoints.readNotifications)).toEqual([
+    { ids: [booked.id] },
+  ]);
+});
+
+it('works offline, and with notifications refused', async () => {
+  const { user, phone } = await renderApp({
+    at: 'inbox',
+    lists: { notifications: [booked, aNotification()] },
+    arrange: world => (world.phone.permissions.notifications = 'blocked'),
+  });
+  act(() => phone.setOnline(false));
+  expect(screen.getAllByText('New')).toHaveLength(2);
+  await user.press(button('Mark all as read'));
+  expect(screen.queryByText('New')).toBeNull();
+
+  await user.press(button(/Turn on shift reminders/));
+  await user.press(button('Open settings'));
+  expect(phone.settingsOpened).toBe(1);
+});
+
+it("words each in the app's language, not the one it was sent in", async () => {
+  await renderApp({
+    at: 'inbox',
+    lists: { notifications: [booked] },
+    arrange: ({ phone }) => (phone.languages = ['es-ES']),
+  });
+  expect(
+    screen.getByText(/Gallery opening en The Lantern Rooms, jue/),
+  ).toBeOnTheScreen();
+});
+
+const facts = {
+  verdict: 'approved',
+  note: null,
+  amount: '12.50',
+  currency: 'GBP',
+  label: 'Paper',
+  startDate: '2027-06-21',
+  endDate: '2027-06-25',
+  periodStart: '2027-06-07',
+  periodEnd: '2027-06-13',
+};
+const DETAIL = 'Only on the record';
+const line = {
+  shiftId: null,
+  expenseId: null,
+  description: DETAIL,
+  amount: '12.50',
+  hours: null,
+  correction: false,
+};
+
+it.each([
+  ['expense_reviewed', 'expenses', aClaim({ note: DETAIL })],
+  ['document_reviewed', 'documents', aDocument({ label: DETAIL })],
+  ['time_off_reviewed', 'timeOff', someTimeOff({ reason: DETAIL })],
+  ['payment_paid', 'payments', aPayment({ lines: [line] })],
+])('opens the record behind %s', async (kind, list, record) => {
+  const notification = aNotification({
+    kind,
+    recordId: record.id,
+    details: { kind, ...facts },
+  });
+  const { user } = await renderApp({
+    at: 'inbox',
+    lists: { notifications: [notification], [list]: [record] },
+  });
+  await user.press(button(/New/));
+  expect(screen.getAllByText(new RegExp(DETAIL))).not.toHaveLength(0);
+});
+
+describe('one that arrives while the app is open', () => {
+  async function receive() {
+    const app = await renderApp({ lists: bookedOn(shift) });
+    app.server.lists.notifications = [booked];
+    act(() => app.phone.receivePush(eventFor(booked)));
+    await pass(500);
+    return app;
+  }
+
+  it('shows as a banner that opens its shift', async () => {
+    const { user } = await receive();
+    await user.press(button(/You're booked/));
+    expect(button('Get directions')).toBeOnTheScreen();
+    expect(hasButton(/You're booked/)).toBe(false);
+  });
+
+  it('leaves by itself, and stays unread', async () => {
+    await receive();
+    await pass(8000);
+    expect(hasButton(/You're booked/)).toBe(false);
+    expect(button('Inbox, 1 unread')).toBeOnTheScreen();
+  });
+});
