@@ -1,11 +1,15 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Action } from '../../hooks/useAction';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectIsOnline } from '../../redux/selectors/connection';
 import { Notice } from '../feedback/Notice';
+import { Row } from '../layout/Row';
 import { Stack } from '../layout/Stack';
+import { Icon } from '../text/Icon';
+import { Text } from '../text/Text';
 import { Button } from './Button';
 
 interface OnlineButtonProps {
@@ -27,11 +31,13 @@ export function OnlineButton({
       {online ? (
         <Notice message={action.error} />
       ) : (
-        <Notice
-          tone="warning"
-          icon={CloudOff}
-          message={t('common.needsConnection')}
-        />
+        // Kept small: in a footer, with the keyboard up, it must leave room for the form.
+        <Row role="status" style={styles.reason}>
+          <Icon glyph={CloudOff} size={16} color="warning" />
+          <Text variant="label" color="warning" maxFontSizeMultiplier={1.3}>
+            {t('common.needsConnection')}
+          </Text>
+        </Row>
       )}
       <Button
         variant={variant}
@@ -43,3 +49,7 @@ export function OnlineButton({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  reason: { justifyContent: 'center' },
+});

@@ -1,6 +1,7 @@
 import { passwordByCodeSchema } from '@callmark/contract';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { OnlineButton } from '../../components/buttons/OnlineButton';
 import { Notice } from '../../components/feedback/Notice';
@@ -33,6 +34,7 @@ export function SetPasswordScreen({
   );
   const returnKey = useReturnKeys(['email', 'code', 'password'], submit.run);
   const resend = useAction(async () => {
+    Keyboard.dismiss();
     if (await form.trigger('email')) {
       await session.requestCode(form.getValues('email'));
       submit.reset();
@@ -47,6 +49,7 @@ export function SetPasswordScreen({
         <EmailField {...bind('email')} {...returnKey('email')} />
         <TextField
           label={t('auth.code.label')}
+          hint={t('auth.code.hint')}
           icon={KeyRound}
           autoCapitalize="characters"
           autoCorrect={false}

@@ -52,8 +52,9 @@ export const auth = {
   },
   code: {
     label: 'Code',
+    hint: 'No code? Look in spam, or ask your agency.',
     resend: 'Send me a new code',
-    resent: 'If that address has an account, a new code is on its way',
+    resent: 'New code requested',
   },
   biometry: {
     face: { name: 'Face unlock', unlock: 'Unlock with your face' },

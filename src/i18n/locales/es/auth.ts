@@ -52,8 +52,9 @@ export const auth = {
   },
   code: {
     label: 'Código',
+    hint: '¿No llega? Mira en spam o pídelo a tu agencia.',
     resend: 'Enviarme otro código',
-    resent: 'Si esa dirección tiene cuenta, recibirá otro código',
+    resent: 'Nuevo código solicitado',
   },
   biometry: {
     face: { name: 'Desbloqueo facial', unlock: 'Desbloquear con la cara' },
