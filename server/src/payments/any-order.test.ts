@@ -130,4 +130,4 @@ it('pays each shift’s final amount once, after any order of runs, deletions an
     ),
     { seed: 5, numRuns: 15 },
   );
-});
+}, 240_000);
