@@ -16,6 +16,7 @@ const READS = ['getItem', 'getAllKeys'];
 export function launch(world: World, device: Device) {
   const { dice, clock, odds, tell } = world;
   let alive = true;
+  let flushed: unknown;
 
   function kill(when: string) {
     if (alive) {
@@ -99,6 +100,11 @@ export function launch(world: World, device: Device) {
     kill,
     isAlive: () => alive,
     /** redux-persist starts its writes on a real timer, which no seed controls. */
-    startWrites: () => services.store.dispatch({ type: FLUSH, result() {} }),
+    startWrites() {
+      if (flushed !== services.store.getState().cache) {
+        services.store.dispatch({ type: FLUSH, result() {} });
+        flushed = services.store.getState().cache;
+      }
+    },
   };
 }

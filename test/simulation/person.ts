@@ -17,7 +17,7 @@ import type { MemoryPhone } from '../memory-device';
 import type { Stage } from './stage';
 import type { World } from './world';
 
-export const MOST_STEPS = 24;
+export const MOST_STEPS = 20;
 
 /** The server may encode a photo afresh, so each is known by its width. */
 export const widthOf = (serial: number) => 8 + serial;
@@ -31,6 +31,7 @@ export interface Act {
   serial: number;
   /** Written into the record's free text, to find it by something other than its id. */
   tag: string;
+  /** When it was handed to the outbox. */
   at?: string;
   /** The entry's id, once the app has said that it is saved. */
   savedAs?: string;

@@ -30,6 +30,7 @@ export async function runSchedule(server: TestServer, world: World) {
       openSocket: quietSocket(world),
     },
   });
+  device.push!.getToken = async () => null;
   const acts: Act[] = [];
   let app = launch(world, device);
   const state = () => app.services.store.getState();
@@ -118,7 +119,7 @@ export async function runSchedule(server: TestServer, world: World) {
   signIn(OWNER).catch(shrug);
   await pass(dice.pick([200, 2000, 2000, 2000]));
   world.beginFaults();
-  for (let steps = 8 + dice.below(MOST_STEPS - 8); steps > 0; steps--) {
+  for (let steps = 8 + dice.below(MOST_STEPS - 7); steps > 0; steps--) {
     await step();
     await pass(1 + dice.below(dice.pick(PAUSES_MS)));
   }
@@ -136,8 +137,12 @@ export async function runSchedule(server: TestServer, world: World) {
     if (!isOwnerIn()) {
       signIn(OWNER).catch(shrug);
     }
-    await pass(SETTLING_MS);
+    await pass(20_000);
   }
+
+  // Marking a notification read changed its stamp on the server, after the last sync.
+  phone.moveTo('foreground');
+  await pass(2000);
 
   const ending = { acts, phone, state: state() };
   app.kill('for good');

@@ -66,8 +66,7 @@ export async function judge(
   const isRepeat = (act: Act) =>
     !['expense', 'document'].includes(act.kind) &&
     acts
-      .slice(0, act.serial)
-      .filter(first => first.kind === act.kind)
+      .filter(first => first.kind === act.kind && first.at! <= act.at!)
       .some(first => tracesOf(first).length > 0 || holds(act.savedAs, first));
 
   const isAccountedFor = (act: Act) =>
