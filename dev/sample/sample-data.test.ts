@@ -79,6 +79,19 @@ it('has a login with no agency, and one with two', async () => {
   });
 });
 
+it('leaves only one shift for the tour to mean', async () => {
+  const { id, title } = await publishForNow(
+    agencyClient(server.url, sample.apiKey),
+    sample.leadId,
+  );
+  const { shifts } = await openApp();
+  expect(
+    shifts.items.filter(
+      shift => shift.title === title && shift.status === 'open',
+    ),
+  ).toMatchObject([{ id }]);
+});
+
 it('has a shift to check in to, and room for another, at every start', async () => {
   const agency = agencyClient(server.url, sample.apiKey);
   // The fifth start falls in her approved time off.

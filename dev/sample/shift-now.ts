@@ -106,12 +106,18 @@ export async function makeRoom(
   return makeRoom(api, { ...nextHour, underWay: [] }, hours);
 }
 
-/** Publishes a shift whose check-in is open, and that this person is free to take. */
+/** Publishes a shift whose check-in is open, and that this person is free to take. It replaces any that nobody took. */
 export async function publishForNow(
   api: AgencyClient,
   talentId: string,
 ): Promise<Shift> {
   const { terms, hours } = JOBS.setUp;
+  const { items } = await api.listShifts({ query: { status: 'open' } });
+  for (const params of items.filter(
+    ({ title, filled }) => title === terms.title && filled === 0,
+  )) {
+    await api.cancelShift({ params });
+  }
   const times = await makeRoom(api, await readNextHour(api, talentId), hours);
   return api.publishShift({ body: { ...terms, ...times } });
 }

@@ -1,5 +1,11 @@
 import { eq } from 'drizzle-orm';
-import { type Connect, type InlineConfig, mergeConfig } from 'vite';
+import {
+  type Connect,
+  createLogger,
+  type InlineConfig,
+  type Logger,
+  mergeConfig,
+} from 'vite';
 import type { Context } from '../../server/src/context';
 import { shifts } from '../../server/src/shifts/tables';
 import { PREVIEW_PATHS } from '../browser/addresses';
@@ -42,6 +48,18 @@ function serveWorld(
   });
 }
 
+/** A page that closes resets its socket, which the proxy would print as a fault. */
+function quietLogger(): Logger {
+  const logger = createLogger('warn', { allowClearScreen: false });
+  const { error } = logger;
+  logger.error = (message, options) => {
+    if (!message.includes('ws proxy')) {
+      error(message, options);
+    }
+  };
+  return logger;
+}
+
 export function previewUrl(port: number): string {
   // The sign-in provider's host too, or its framed page would get no cookies.
   return `http://localhost:${port}`;
@@ -55,6 +73,7 @@ export function previewConfig(
   const addRoutes = ({ middlewares }: { middlewares: Connect.Server }): void =>
     serveWorld(middlewares, surroundings);
   return mergeConfig(viteConfig, {
+    customLogger: quietLogger(),
     plugins: [
       {
         name: 'world',

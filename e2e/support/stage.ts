@@ -23,7 +23,6 @@ export async function startStage() {
     }),
     preview: { port },
     build: { outDir: process.env.PREVIEW_BUILD },
-    logLevel: 'silent',
   });
 
   return {
