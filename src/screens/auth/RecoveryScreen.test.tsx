@@ -37,8 +37,9 @@ it('tries again at Shifts, not at the link that led to the crash', async () => {
   expect(screen.getByRole('tab', { name: 'Shifts' })).toBeSelected();
 });
 
-it('offers signing out, which keeps unsent work', async () => {
+it('offers signing out, warning of unsent work and keeping it', async () => {
   const { user, phone } = await crash();
+  expect(screen.getByText('Not sent yet: 1')).toBeOnTheScreen();
   await user.press(screen.getByRole('button', { name: /Sign out/ }));
   await pass(500);
   expect(screen.getByText('Welcome to Callmark')).toBeOnTheScreen();

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
+import { UnsentWarning } from '../../components/feedback/UnsentWarning';
 import { useAction } from '../../hooks/useAction';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
@@ -48,6 +49,7 @@ export function RecoveryScreen({
         title={t('auth.recovery.title')}
         message={t('auth.recovery.message')}
       />
+      <UnsentWarning />
     </CenteredScreen>
   );
 }

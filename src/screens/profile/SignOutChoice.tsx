@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
-import { Notice } from '../../components/feedback/Notice';
+import { UnsentWarning } from '../../components/feedback/UnsentWarning';
 import { Stack } from '../../components/layout/Stack';
 import { Text } from '../../components/text/Text';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -25,13 +25,7 @@ export function SignOutChoice({
   return (
     <Stack gap="lg">
       <Text color="muted">{message}</Text>
-      {unsent > 0 && (
-        <Notice
-          tone="warning"
-          title={t('profile.signOut.unsentTitle', { unsent })}
-          message={t('profile.signOut.unsentMessage')}
-        />
-      )}
+      <UnsentWarning />
       <Stack gap="sm">
         {unsent > 0 && (
           <Button

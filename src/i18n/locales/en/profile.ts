@@ -112,7 +112,7 @@ export const profile = {
       'Reminders will stop, and you will need a connection to sign in again.',
     unsentTitle: 'Not sent yet: {{unsent}}',
     unsentMessage:
-      'Your agency will not get this work until you sign in on this phone again.',
+      'If you sign out, your agency will not get this work until you sign in on this phone again.',
     review: 'See what is waiting',
     anyway: 'Sign out anyway',
     stay: 'Stay signed in',

@@ -113,7 +113,7 @@ export const profile = {
       'Dejarás de recibir avisos y necesitarás conexión para volver a entrar.',
     unsentTitle: 'Sin enviar: {{unsent}}',
     unsentMessage:
-      'Tu agencia no lo recibirá hasta que vuelvas a iniciar sesión en este teléfono.',
+      'Si cierras sesión, tu agencia no lo recibirá hasta que vuelvas a entrar en este teléfono.',
     review: 'Ver lo pendiente',
     anyway: 'Cerrar sesión igualmente',
     stay: 'Mantener la sesión',
