@@ -1,20 +1,40 @@
-import { useEffect, useState } from 'react';
-import { useDevice } from './useDevice';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import type { Lifecycle } from '../device/network';
+import type { RootState } from '../redux/store/store';
+import { useServices } from './useServices';
 
 const TICK_MS = 10_000;
 
+function onTick(lifecycle: Lifecycle, tick: () => void): () => void {
+  const timer = setInterval(tick, TICK_MS);
+  const unsubscribe = lifecycle.onChange(tick);
+  return () => {
+    clearInterval(timer);
+    unsubscribe();
+  };
+}
+
 /** The time, for what a screen shows. An act reads the clock itself. */
 export function useNow(): number {
-  const { lifecycle } = useDevice();
+  const { lifecycle } = useServices().device;
   const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const tick = (): void => setNow(Date.now());
-    const timer = setInterval(tick, TICK_MS);
-    const unsubscribe = lifecycle.onChange(tick);
-    return () => {
-      clearInterval(timer);
-      unsubscribe();
-    };
-  }, [lifecycle]);
+  useEffect(() => onTick(lifecycle, () => setNow(Date.now())), [lifecycle]);
   return now;
+}
+
+/** For a row: it is drawn again when the answer changes, not on every tick. `select` must make no new object. */
+export function useSelectorNow<Value>(
+  select: (state: RootState, now: number) => Value,
+): Value {
+  const { store, device } = useServices();
+  const subscribe = useCallback(
+    (check: () => void) => {
+      const stops = [store.subscribe(check), onTick(device.lifecycle, check)];
+      return () => stops.forEach(stop => stop());
+    },
+    [store, device],
+  );
+  return useSyncExternalStore(subscribe, () =>
+    select(store.getState(), Date.now()),
+  );
 }

@@ -193,6 +193,7 @@ it.each(['open', 'shifts'])(
       index === 2 ? { ...each, venueName: 'Olympia' } : each,
     );
     await pull();
+    await pass(20_000);
     expect(
       drawn().flatMap((style, index) => (style === before[index] ? [] : index)),
     ).toEqual([2]);

@@ -12,7 +12,7 @@ import { useNow } from '../../../hooks/useNow';
 import { useServices } from '../../../hooks/useServices';
 import { useSignedIn } from '../../../hooks/useSignedIn';
 import { useToast } from '../../../hooks/useToast';
-import { useBooking } from '../parts/useBooking';
+import { useBookingToRelease } from '../parts/useBooking';
 
 interface DropOutProps {
   shift: Shift;
@@ -24,7 +24,7 @@ export function DropOut({ shift }: DropOutProps): React.JSX.Element | null {
   const { bookings } = useServices();
   const { agency } = useSignedIn();
   const toast = useToast();
-  const { toRelease } = useBooking(shift);
+  const toRelease = useBookingToRelease(shift);
   const effect = releasesAtOnce(shift, agency, useNow()) ? 'cancel' : 'request';
   const [open, setOpen] = useState(false);
   const [reason, setReason] = useState('');
@@ -37,7 +37,7 @@ export function DropOut({ shift }: DropOutProps): React.JSX.Element | null {
     );
   });
 
-  if (!toRelease || toRelease.releaseRequestedAt) {
+  if (!toRelease) {
     return null;
   }
   return (

@@ -13,7 +13,7 @@ import { Receipt } from '../../attendance/Receipt';
 import { RefusedClockings } from '../../attendance/RefusedClockings';
 import { NextStep } from '../parts/NextStep';
 import { useApplying } from '../parts/useApplying';
-import { useBooking } from '../parts/useBooking';
+import { useBookingToConfirm } from '../parts/useBooking';
 import { Brief } from './Brief';
 import { DropOut } from './DropOut';
 import { Summary } from './Summary';
@@ -24,7 +24,7 @@ import { Venue } from './Venue';
 function useFooter(shift: Shift, stage: Stage): React.JSX.Element | null {
   const { t } = useTranslation();
   const applying = useApplying(shift);
-  const { toConfirm } = useBooking(shift);
+  const toConfirm = useBookingToConfirm(shift);
   if (directionAt(stage) || toConfirm) {
     return <NextStep shift={shift} />;
   }

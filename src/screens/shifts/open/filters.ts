@@ -36,6 +36,7 @@ export function applyFilters(
   });
 }
 
+/** The commonest first. */
 export function rolesOf(
   shifts: readonly Shift[],
 ): { role: string; count: number }[] {
@@ -45,7 +46,7 @@ export function rolesOf(
     tally.count += 1;
     roles.set(roleKey(role), tally);
   }
-  return [...roles.values()].sort((a, b) => a.role.localeCompare(b.role));
+  return [...roles.values()].sort((a, b) => b.count - a.count);
 }
 
 interface Preset extends Days {

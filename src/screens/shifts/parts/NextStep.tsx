@@ -4,11 +4,11 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
-import { useNow } from '../../../hooks/useNow';
+import { useSelectorNow } from '../../../hooks/useNow';
 import { useStage } from '../../../hooks/useStage';
 import { directionAt } from '../../../redux/selectors/stage';
 import { ConfirmButton } from './ConfirmButton';
-import { useBooking } from './useBooking';
+import { useBookingToConfirm } from './useBooking';
 
 interface NextStepProps {
   shift: Shift;
@@ -25,8 +25,9 @@ export function NextStep({
   const navigation = useNavigation();
   const stage = useStage(shift);
   const direction = directionAt(stage);
-  const untimely = isEarlyCheckOut(shift, useNow()) || stage === 'unfinished';
-  const { toConfirm } = useBooking(shift);
+  const early = useSelectorNow((_, now) => isEarlyCheckOut(shift, now));
+  const untimely = early || stage === 'unfinished';
+  const toConfirm = useBookingToConfirm(shift);
   const look = quiet && ({ small: true, variant: 'secondary' } as const);
   if (direction) {
     return (

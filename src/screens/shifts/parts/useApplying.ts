@@ -7,7 +7,7 @@ import {
 import { type Action, useAction } from '../../../hooks/useAction';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useFormat } from '../../../hooks/useFormat';
-import { useNow } from '../../../hooks/useNow';
+import { useSelectorNow } from '../../../hooks/useNow';
 import { useServices } from '../../../hooks/useServices';
 import { selectIsOnline } from '../../../redux/selectors/connection';
 import {
@@ -31,7 +31,7 @@ export function useApplying(
 ): Applying {
   const { bookings, store, clock } = useServices();
   const { language } = useFormat();
-  const status = shiftStatusAt(shift, useNow());
+  const status = useSelectorNow((_, now) => shiftStatusAt(shift, now));
   const online = useAppSelector(selectIsOnline);
   const application = useAppSelector(
     state => selectApplicationByShift(state)[shift.id],

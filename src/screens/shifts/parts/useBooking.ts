@@ -4,33 +4,33 @@ import {
   whyNotConfirm,
   whyNotRelease,
 } from '@callmark/contract';
-import { useAppSelector } from '../../../hooks/useAppSelector';
-import { useNow } from '../../../hooks/useNow';
+import { useSelectorNow } from '../../../hooks/useNow';
 import { selectShownAttendanceByShift } from '../../../redux/selectors/pending';
 import { selectApplicationByShift } from '../../../redux/selectors/shifts';
 
-interface BookingChoices {
-  /** The booking, while "I'll be there" is still to be said. */
-  toConfirm?: Application;
-  /** The booking, while it can be given up. */
-  toRelease?: Application;
+function useBookingUnless(
+  whyNot: typeof whyNotRelease,
+  shift: Shift,
+): Application | undefined {
+  return useSelectorNow((state, now) => {
+    const application = selectApplicationByShift(state)[shift.id];
+    const checkedIn = shift.id in selectShownAttendanceByShift(state);
+    return application && !whyNot({ application, shift, checkedIn }, now)
+      ? application
+      : undefined;
+  });
 }
 
-export function useBooking(shift: Shift): BookingChoices {
-  const now = useNow();
-  const application = useAppSelector(
-    state => selectApplicationByShift(state)[shift.id],
-  );
-  const checkedIn = useAppSelector(
-    state => shift.id in selectShownAttendanceByShift(state),
-  );
-  if (!application) {
-    return {};
-  }
-  const booking = { application, shift, checkedIn };
-  const settled = application.confirmedAt && !application.releaseRequestedAt;
-  return {
-    toConfirm: settled || whyNotConfirm(booking, now) ? undefined : application,
-    toRelease: whyNotRelease(booking, now) ? undefined : application,
-  };
+/** The booking, while "I'll be there" is still to be said. Saying it takes back a request to drop out. */
+export function useBookingToConfirm(shift: Shift): Application | undefined {
+  const booking = useBookingUnless(whyNotConfirm, shift);
+  return booking?.confirmedAt && !booking.releaseRequestedAt
+    ? undefined
+    : booking;
+}
+
+/** The booking, while it can be given up. */
+export function useBookingToRelease(shift: Shift): Application | undefined {
+  const booking = useBookingUnless(whyNotRelease, shift);
+  return booking?.releaseRequestedAt ? undefined : booking;
 }
