@@ -62,7 +62,8 @@ export const outboxEntrySchema = z.discriminatedUnion('kind', [
     currency: z.string(),
     date: z.string(),
     note: z.string(),
-    receipt: keptFile,
+    /** A media key, when the receipt is another claim's. */
+    receipt: z.union([keptFile, z.string()]),
   }),
   entry.extend({
     kind: z.literal('document'),
@@ -107,7 +108,7 @@ export function filesOf(each: OutboxEntry): KeptFile[] {
     case 'form':
       return photosOf(each);
     case 'expense':
-      return [each.receipt];
+      return [each.receipt].filter(isKeptFile);
     case 'document':
       return [each.file];
   }

@@ -48,7 +48,7 @@ export interface Outbox {
   /** Replaces a refused submission of the same form, and discards the draft. */
   submitForm: (form: Draft) => Promise<string>;
   claim: (
-    claim: z.input<typeof claimSchema> & { receipt: KeptFile },
+    claim: z.input<typeof claimSchema> & { receipt: KeptFile | string },
     mends?: string,
   ) => Promise<string>;
   addDocument: (

@@ -1,6 +1,7 @@
 import {
   type EntryOf,
   formKey,
+  isKeptFile,
   type OutboxKind,
 } from '../../redux/types/outbox';
 
@@ -20,8 +21,14 @@ export function subjectOf(entry: Contents): string {
       return `${entry.kind}/${entry.shiftId}`;
     case 'form':
       return formKey(entry);
-    case 'expense':
-      return entry.receipt.name;
+    case 'expense': {
+      // A receipt that the server holds can back several different claims.
+      const { receipt, shiftId, category, amount, currency, date, note } =
+        entry;
+      return isKeptFile(receipt)
+        ? receipt.name
+        : [receipt, shiftId, category, amount, currency, date, note].join('/');
+    }
     case 'document':
       return entry.file.name;
   }

@@ -60,7 +60,9 @@ export async function submitEntry(
     case 'expense': {
       const { shiftId, category, amount, currency, date, note } = entry;
       const claim = { shiftId, category, amount, currency, date, note };
-      const body = { ...claim, id, receiptKey: keyOf(entry.receipt) };
+      const { receipt } = entry;
+      const receiptKey = isKeptFile(receipt) ? keyOf(receipt) : receipt;
+      const body = { ...claim, id, receiptKey };
       const record = await api.call(endpoints.createExpense, { body }, OPTIONS);
       return { list: 'expenses', record };
     }
