@@ -1,3 +1,4 @@
+import type { Cause } from '../refusals';
 import type { Answer, Answers, FormField } from '../schemas/form';
 import type { Fault } from '../wording/en';
 import { type Reading, readNumber } from './typed-numbers';
@@ -53,4 +54,14 @@ export function readAnswers(
     }
   }
   return reading;
+}
+
+export function whyNotFillForm(
+  formId: string,
+  shift: { booked: boolean; formIds: readonly string[] },
+): Cause | null {
+  if (!shift.booked) {
+    return 'not_booked';
+  }
+  return shift.formIds.includes(formId) ? null : 'form_not_on_shift';
 }

@@ -5,12 +5,13 @@ import {
   type Form,
   type FormResponse,
   readAnswers,
+  whyNotFillForm,
 } from '@callmark/contract';
 import { IS_BOOKED } from '../applications/records';
 import type { Database } from '../db/database';
 import { createRecord, readRecord } from '../db/scoped';
 import type { TalentCaller } from '../http/caller';
-import { found, Refusal } from '../http/refusal';
+import { found, Refusal, refuseIf } from '../http/refusal';
 import { requireOwnFiles } from '../media/own-files';
 import { hasApplication } from '../shifts/records';
 import { shifts } from '../shifts/tables';
@@ -26,7 +27,7 @@ async function formToFill(
   { formId, shiftId }: Submission,
 ): Promise<Form> {
   const form = await readRecord(tx, formList, caller, formId);
-  const { formIds, booked } = found(
+  const shift = found(
     await tx
       .select({
         formIds: shifts.formIds,
@@ -35,12 +36,7 @@ async function formToFill(
       .from(shifts)
       .where(agencyRow(shifts, caller, shiftId)),
   );
-  if (!booked) {
-    throw new Refusal('not_booked');
-  }
-  if (!formIds.includes(formId)) {
-    throw new Refusal('form_not_on_shift');
-  }
+  refuseIf(whyNotFillForm(formId, shift));
   return form;
 }
 
