@@ -19,6 +19,7 @@ export interface Binding<Value> {
   value: Value;
   onChange: (value: Value) => void;
   error?: string;
+  attempt?: number;
 }
 
 export interface SchemaForm<Typed extends FieldValues, Valid> {
@@ -62,7 +63,7 @@ export function useSchemaForm<Typed extends FieldValues, Valid>(
     defaultValues: initial,
   });
   const { formState } = form;
-  const { isDirty, isSubmitted } = formState;
+  const { isDirty, isSubmitted, submitCount } = formState;
 
   const submit = useAction(() =>
     form.handleSubmit(async values => {
@@ -85,6 +86,7 @@ export function useSchemaForm<Typed extends FieldValues, Valid>(
     unsaved: isDirty && !submit.busy,
     bind: name => ({
       value: form.watch(name),
+      attempt: submitCount,
       onChange: value =>
         form.setValue(name, value, {
           shouldDirty: true,

@@ -14,6 +14,8 @@ export interface Labelling {
   optional?: boolean;
   hint?: string;
   error?: string;
+  /** Counts the form's submissions, so that an error which outlasts one is scrolled to again. */
+  attempt?: number;
 }
 
 interface FieldProps extends Labelling {
@@ -26,6 +28,7 @@ export function Field({
   optional,
   hint,
   error,
+  attempt,
   children,
 }: FieldProps): React.JSX.Element {
   const { t } = useTranslation();
@@ -36,7 +39,7 @@ export function Field({
     if (error && frame.current) {
       reveal(frame.current);
     }
-  }, [error, reveal]);
+  }, [error, attempt, reveal]);
 
   return (
     <View ref={frame} collapsable={false} style={styles.field}>

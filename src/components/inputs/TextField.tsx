@@ -20,6 +20,7 @@ export function TextField({
   optional,
   hint,
   error,
+  attempt,
   value = '',
   onChange,
   icon,
@@ -29,7 +30,13 @@ export function TextField({
   const { colors, dark } = useTheme();
   const [focused, setFocused] = useState(false);
   return (
-    <Field label={label} optional={optional} hint={hint} error={error}>
+    <Field
+      label={label}
+      optional={optional}
+      hint={hint}
+      error={error}
+      attempt={attempt}
+    >
       <Well focused={focused} faulty={Boolean(error)}>
         {icon && <Icon glyph={icon} />}
         <TextInput

@@ -1,4 +1,5 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -10,10 +11,11 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { type MediaSource, useMediaUri } from '../../hooks/useMediaUri';
-import { radius } from '../../themes/metrics';
+import { radius, space } from '../../themes/metrics';
 import { useTheme } from '../../themes/theme';
 import { Tappable } from '../buttons/Tappable';
 import { Icon } from '../text/Icon';
+import { Text } from '../text/Text';
 import { ImageViewer } from './ImageViewer';
 
 interface StoredImageProps {
@@ -21,6 +23,8 @@ interface StoredImageProps {
   label: string;
   /** Gives it its size. */
   style: StyleProp<ViewStyle>;
+  /** There is room to say why it is missing, and to show that it opens. */
+  large?: boolean;
 }
 
 /** One of the person's own photos, which opens at full size. */
@@ -28,6 +32,7 @@ export function StoredImage({
   source,
   label,
   style,
+  large,
 }: StoredImageProps): React.JSX.Element {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -48,6 +53,17 @@ export function StoredImage({
         ) : (
           <ActivityIndicator aria-hidden color={colors.muted} />
         )}
+        {failed && large && (
+          <Text
+            variant="detail"
+            color="muted"
+            centered
+            maxFontSizeMultiplier={1.3}
+            style={styles.why}
+          >
+            {t('common.photo.later')}
+          </Text>
+        )}
       </View>
     );
   }
@@ -59,6 +75,11 @@ export function StoredImage({
         onPress={() => setViewing(true)}
       >
         <Image source={{ uri }} style={StyleSheet.absoluteFill} />
+        {large && (
+          <View style={[styles.expand, { backgroundColor: colors.control }]}>
+            <Icon glyph={Maximize2} size={16} color="text" />
+          </View>
+        )}
       </Tappable>
       {viewing && (
         <ImageViewer
@@ -77,5 +98,13 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.card,
     overflow: 'hidden',
+  },
+  why: { paddingTop: space.sm, paddingHorizontal: space.xl },
+  expand: {
+    position: 'absolute',
+    right: space.md,
+    bottom: space.md,
+    padding: space.sm,
+    borderRadius: radius.pill,
   },
 });

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../themes/metrics';
 import { useTheme } from '../../themes/theme';
@@ -21,6 +22,8 @@ interface ChoiceSheetProps<Value> {
   value?: Value;
   onChoose: (value: Value) => void;
   onClose: () => void;
+  above?: ReactNode;
+  below?: ReactNode;
 }
 
 export function ChoiceSheet<Value>({
@@ -29,10 +32,13 @@ export function ChoiceSheet<Value>({
   value,
   onChoose,
   onClose,
+  above,
+  below,
 }: ChoiceSheetProps<Value>): React.JSX.Element {
   const { colors } = useTheme();
   return (
     <Sheet title={title} onClose={onClose}>
+      {above}
       <View role="radiogroup" aria-label={title}>
         {choices.map(choice => {
           const chosen = choice.value === value;
@@ -66,6 +72,7 @@ export function ChoiceSheet<Value>({
           );
         })}
       </View>
+      {below}
     </Sheet>
   );
 }

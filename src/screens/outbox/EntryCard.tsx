@@ -7,9 +7,7 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconDisc } from '../../components/badges/IconDisc';
-import { Button } from '../../components/buttons/Button';
 import { Tappable } from '../../components/buttons/Tappable';
-import { Delivery } from '../../components/feedback/Delivery';
 import { Card } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Row';
 import { Stack } from '../../components/layout/Stack';
@@ -17,14 +15,10 @@ import { type Glyph, Icon } from '../../components/text/Icon';
 import { Text } from '../../components/text/Text';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
-import { selectIsOnline } from '../../redux/selectors/connection';
 import { selectOutboxStatus } from '../../redux/selectors/outbox';
-import {
-  isClocking,
-  type OutboxEntry,
-  type OutboxKind,
-} from '../../redux/types/outbox';
-import { DismissButton } from './DismissButton';
+import type { OutboxEntry, OutboxKind } from '../../redux/types/outbox';
+import { EntryActions } from './EntryActions';
+import { EntryStatus } from './EntryStatus';
 import { useEntry } from './useEntry';
 
 const ICONS: Record<OutboxKind, Glyph> = {
@@ -46,9 +40,7 @@ export const EntryCard = memo(function EntryCardView({
   const { t } = useTranslation();
   const format = useFormat();
   const { subject, open } = useEntry(entry);
-  const online = useAppSelector(selectIsOnline);
   const status = useAppSelector(state => selectOutboxStatus(state, id));
-  const delay = online && status !== 'refused' ? status : 'offline';
 
   return (
     <Card>
@@ -69,25 +61,8 @@ export const EntryCard = memo(function EntryCardView({
           <Icon glyph={ChevronRight} size={18} />
         </Row>
       </Tappable>
-      <Stack gap="sm">
-        <Delivery id={id} />
-        <Text variant="detail" color={refusal ? 'text' : 'muted'}>
-          {refusal
-            ? [
-                refusal.reason,
-                ...new Set(Object.values(refusal.fields ?? {})),
-              ].join(' ')
-            : t(`outbox.why.${delay ?? 'sending'}`)}
-        </Text>
-      </Stack>
-      {(refusal || status === 'failed') && (
-        <Row wrap>
-          {refusal && !isClocking(entry) && (
-            <Button small grow label={t('outbox.mend')} onPress={open} />
-          )}
-          <DismissButton entry={entry} />
-        </Row>
-      )}
+      <EntryStatus entry={entry} />
+      {(refusal || status === 'failed') && <EntryActions entry={entry} />}
     </Card>
   );
 });

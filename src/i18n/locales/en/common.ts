@@ -35,6 +35,24 @@ export const common = {
     view: '{{label}}: view at full size',
     unavailable: '{{label}}: cannot be shown just now',
     zoom: 'Zoom',
+    later: 'This photo shows as soon as your agency can be reached.',
   },
+  file: {
+    camera: 'Take photo',
+    library: 'Choose photo',
+    pdf: 'Choose PDF',
+    remove: '{{label}}: remove',
+    unreadable: 'That file could not be read. Try another.',
+    denied:
+      'Callmark is not allowed to open that. Allow it in your settings, then come back.',
+    pdfName: 'PDF document',
+    megabytes: '{{size}} MB',
+  },
+  lookup: {
+    search: 'Search',
+    none: 'Nothing matches that.',
+  },
+  showMore: 'Show more',
+  reviewerNote: 'Note from your agency',
   tabs: { Shifts: 'Shifts', Open: 'Open', Pay: 'Pay', Profile: 'Profile' },
 };

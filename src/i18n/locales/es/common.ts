@@ -35,6 +35,24 @@ export const common = {
     view: '{{label}}: ver a tamaño completo',
     unavailable: '{{label}}: ahora no se puede mostrar',
     zoom: 'Ampliar',
+    later: 'Esta foto se verá en cuanto haya conexión con tu agencia.',
   },
+  file: {
+    camera: 'Hacer foto',
+    library: 'Elegir foto',
+    pdf: 'Elegir PDF',
+    remove: '{{label}}: quitar',
+    unreadable: 'No se ha podido leer ese archivo. Prueba con otro.',
+    denied:
+      'Callmark no tiene permiso para abrirlo. Permítelo en los ajustes y vuelve.',
+    pdfName: 'Documento PDF',
+    megabytes: '{{size}} MB',
+  },
+  lookup: {
+    search: 'Buscar',
+    none: 'No hay resultados.',
+  },
+  showMore: 'Ver más',
+  reviewerNote: 'Nota de tu agencia',
   tabs: { Shifts: 'Turnos', Open: 'Ofertas', Pay: 'Pagos', Profile: 'Perfil' },
 };

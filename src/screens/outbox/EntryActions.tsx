@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
+import { Row } from '../../components/layout/Row';
+import { isClocking, type OutboxEntry } from '../../redux/types/outbox';
+import { DismissButton } from './DismissButton';
+import { useEntry } from './useEntry';
+
+interface EntryActionsProps {
+  entry: OutboxEntry;
+}
+
+export function EntryActions({ entry }: EntryActionsProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { open } = useEntry(entry);
+  return (
+    <Row wrap>
+      {entry.refusal && !isClocking(entry) && (
+        <Button small grow label={t('outbox.mend')} onPress={open} />
+      )}
+      <DismissButton entry={entry} />
+    </Row>
+  );
+}
