@@ -1,3 +1,14 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const defaults = getDefaultConfig(__dirname);
+const { minifierConfig } = defaults.transformer;
+
+module.exports = mergeConfig(defaults, {
+  transformer: {
+    minifierConfig: {
+      ...minifierConfig,
+      // Hermes reads UTF-8, so other alphabets need not take six bytes a letter.
+      output: { ...minifierConfig.output, ascii_only: false },
+    },
+  },
+});
