@@ -7,6 +7,7 @@ export * from './rules/agency-time';
 export * from './rules/attendance';
 export * from './rules/availability';
 export * from './rules/bookings';
+export * from './rules/currencies';
 export * from './rules/decimals';
 export * from './rules/distance';
 export * from './rules/documents';

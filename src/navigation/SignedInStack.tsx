@@ -2,6 +2,13 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Toasts } from '../components/feedback/Toasts';
 import { ClockScreen } from '../screens/attendance/ClockScreen';
+import { DocumentFormScreen } from '../screens/documents/DocumentFormScreen';
+import { DocumentListScreen } from '../screens/documents/DocumentListScreen';
+import { DocumentScreen } from '../screens/documents/DocumentScreen';
+import { ExpenseFormScreen } from '../screens/expenses/ExpenseFormScreen';
+import { ExpenseListScreen } from '../screens/expenses/ExpenseListScreen';
+import { ExpenseScreen } from '../screens/expenses/ExpenseScreen';
+import { FormScreen } from '../screens/forms/FormScreen';
 import { InboxBanner } from '../screens/inbox/InboxBanner';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { OutboxScreen } from '../screens/outbox/OutboxScreen';
@@ -46,6 +53,13 @@ export function SignedInStack({
           <Stack.Screen name="Clock" component={ClockScreen} />
           <Stack.Screen name="Inbox" component={InboxScreen} />
           <Stack.Screen name="Outbox" component={OutboxScreen} />
+          <Stack.Screen name="Form" component={FormScreen} />
+          <Stack.Screen name="ExpenseList" component={ExpenseListScreen} />
+          <Stack.Screen name="Expense" component={ExpenseScreen} />
+          <Stack.Screen name="ExpenseForm" component={ExpenseFormScreen} />
+          <Stack.Screen name="DocumentList" component={DocumentListScreen} />
+          <Stack.Screen name="Document" component={DocumentScreen} />
+          <Stack.Screen name="DocumentForm" component={DocumentFormScreen} />
           <Stack.Screen
             name="PersonalDetails"
             component={PersonalDetailsScreen}

@@ -17,6 +17,14 @@ function all<Item>(select: Selector<ById<Item>>): Selector<readonly Item[]> {
   return createSelector([select], list => Object.values(list));
 }
 
+/** The id may come from a link, and so be a word such as `constructor`. */
+export function recordIn<Item>(
+  records: ById<Item>,
+  id: string | undefined,
+): Item | undefined {
+  return id && Object.hasOwn(records, id) ? records[id] : undefined;
+}
+
 export const selectShiftsById = byId('shifts');
 export const selectShifts = all(selectShiftsById);
 

@@ -12,6 +12,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../store/store';
 import type { ById } from '../types/cache';
 import {
+  recordIn,
   selectApplications,
   selectAvailability,
   selectShifts,
@@ -20,10 +21,8 @@ import {
 } from './records';
 import { selectAgency } from './session';
 
-/** The id may come from a link, and so be a word such as `constructor`. */
 export function selectShift(state: RootState, id: string): Shift | undefined {
-  const shifts = selectShiftsById(state);
-  return Object.hasOwn(shifts, id) ? shifts[id] : undefined;
+  return recordIn(selectShiftsById(state), id);
 }
 
 /** The server writes every instant alike, so they sort as text. */

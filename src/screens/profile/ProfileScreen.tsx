@@ -1,5 +1,4 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -15,6 +14,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useDevice } from '../../hooks/useDevice';
 import { selectBiometry } from '../../redux/selectors/session';
 import type { TabProps } from '../../types/routes';
+import { DocumentsRow } from '../documents/DocumentsRow';
 import { CalendarRow } from './CalendarRow';
 import { DataRows } from './DataRows';
 import { Identity } from './Identity';
@@ -41,11 +41,7 @@ export function ProfileScreen({
             title={t('profile.details.title')}
             onPress={() => navigation.navigate('PersonalDetails')}
           />
-          <ListRow
-            icon={FileText}
-            title={t('profile.documents')}
-            onPress={() => navigation.navigate('DocumentList')}
-          />
+          <DocumentsRow />
           <ListRow
             icon={CalendarClock}
             title={t('profile.availability')}

@@ -11,6 +11,8 @@ import { Stack } from '../../components/layout/Stack';
 import { useAgenda } from '../../hooks/useAgenda';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { TabProps } from '../../types/routes';
+import { ExpiringDocuments } from '../documents/ExpiringDocuments';
+import { OutstandingForms } from '../forms/OutstandingForms';
 import { RemindersOffer } from '../inbox/RemindersOffer';
 import { Backdrop } from './booked/Backdrop';
 import { HomeHeader, useHomeHeaderHeight } from './booked/HomeHeader';
@@ -48,6 +50,8 @@ export function ShiftsScreen({
               {unfinished.map(shift => (
                 <MissingCheckOut key={shift.id} shift={shift} />
               ))}
+              <ExpiringDocuments />
+              <OutstandingForms />
               {next && <RemindersOffer />}
             </Stack>
           </>

@@ -1,1 +1,51 @@
-export const expenses = {};
+export const expenses = {
+  title: 'Expenses',
+  claim: 'Claim',
+  add: 'New expense',
+  edit: 'Edit claim',
+  claimForShift: 'Claim an expense',
+  empty: 'No claims yet',
+  emptyDetail:
+    'Paid for travel, a meal or parking? Photograph the receipt and claim it back, even without a signal.',
+  missing: 'This claim is not here',
+  missingDetail: 'It may have been deleted, or this phone may need to update.',
+  categories: {
+    travel: 'Travel',
+    meals: 'Meals',
+    parking: 'Parking',
+    other: 'Other',
+  },
+  statuses: {
+    submitted: 'Submitted',
+    approved: 'Approved',
+    rejected: 'Rejected',
+    paid: 'Paid',
+  },
+  next: {
+    submitted: 'You can edit or delete it until your agency reviews it.',
+    approved: 'Your agency will add it to a payment.',
+    rejected: 'It will not be paid. You can correct a copy and claim again.',
+    paid: 'Your agency has paid it.',
+  },
+  totals: { submitted: 'Awaiting review', approved: 'To be paid' },
+  fields: {
+    receipt: 'Receipt',
+    amount: 'Amount',
+    currency: 'Currency',
+    category: 'Category',
+    date: 'Date',
+    shift: 'Shift',
+    note: 'Note',
+  },
+  receiptHint: 'Get the total and the date in the picture.',
+  notePlaceholder: 'What was it for?',
+  noShift: 'Not for a shift',
+  copy: 'Copy into a new claim',
+  saved: 'Claim saved',
+  remove: {
+    title: 'Delete this claim?',
+    message: 'Your agency will not pay it. This cannot be undone.',
+    confirm: 'Delete claim',
+    done: 'Claim deleted',
+  },
+};

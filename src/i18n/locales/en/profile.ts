@@ -1,5 +1,4 @@
 export const profile = {
-  documents: 'Documents',
   availability: 'Availability',
   timeOff: 'Time off',
   version: 'Callmark {{version}}',

@@ -1,1 +1,52 @@
-export const expenses = {};
+export const expenses = {
+  title: 'Gastos',
+  claim: 'Gasto',
+  add: 'Nuevo gasto',
+  edit: 'Editar gasto',
+  claimForShift: 'Presentar un gasto',
+  empty: 'Aún no hay gastos',
+  emptyDetail:
+    '¿Has pagado transporte, comida o aparcamiento? Haz una foto del recibo y pide el reembolso, incluso sin cobertura.',
+  missing: 'Este gasto no está aquí',
+  missingDetail:
+    'Puede que se haya eliminado o que falte actualizar los datos.',
+  categories: {
+    travel: 'Transporte',
+    meals: 'Comidas',
+    parking: 'Aparcamiento',
+    other: 'Otros',
+  },
+  statuses: {
+    submitted: 'Enviado',
+    approved: 'Aprobado',
+    rejected: 'Rechazado',
+    paid: 'Pagado',
+  },
+  next: {
+    submitted: 'Puedes editarlo o eliminarlo hasta que tu agencia lo revise.',
+    approved: 'Tu agencia lo incluirá en un pago.',
+    rejected: 'No se pagará. Puedes corregir una copia y presentarla de nuevo.',
+    paid: 'Tu agencia ya lo ha pagado.',
+  },
+  totals: { submitted: 'En revisión', approved: 'Por cobrar' },
+  fields: {
+    receipt: 'Recibo',
+    amount: 'Importe',
+    currency: 'Moneda',
+    category: 'Categoría',
+    date: 'Fecha',
+    shift: 'Turno',
+    note: 'Nota',
+  },
+  receiptHint: 'Que se vean el total y la fecha.',
+  notePlaceholder: '¿Para qué fue?',
+  noShift: 'No es de un turno',
+  copy: 'Copiar en un gasto nuevo',
+  saved: 'Gasto guardado',
+  remove: {
+    title: '¿Eliminar este gasto?',
+    message: 'Tu agencia no lo pagará. No se puede deshacer.',
+    confirm: 'Eliminar gasto',
+    done: 'Gasto eliminado',
+  },
+};

@@ -1,1 +1,34 @@
-export const forms = {};
+export const forms = {
+  title: 'Formulario',
+  section: 'Formularios',
+  done: 'Hechos: {{done}} de {{total}}',
+  onceBooked: 'Lo rellenarás cuando tengas el turno',
+  states: {
+    todo: 'Por hacer',
+    draft: 'Borrador',
+    refused: 'No aceptado',
+    failed: 'Error al subir',
+    waiting: 'Pendiente de sincronizar',
+    submitted: 'Enviado',
+  },
+  outstanding: 'Formularios por terminar',
+  answered: 'Respondidas: {{answered}} de {{total}}',
+  draftSaved: 'Borrador guardado',
+  draftUnsaved:
+    'No se ha podido guardar el borrador en este teléfono. Libera espacio o envíalo antes de cerrar la app.',
+  edited:
+    'Tu agencia ha cambiado este formulario desde que lo empezaste. Revisa tus respuestas antes de enviarlo.',
+  final: 'Una vez enviadas, las respuestas no se pueden cambiar.',
+  yes: 'Sí',
+  no: 'No',
+  submit: 'Enviar',
+  toMend_one: 'Revisa {{count}} respuesta',
+  toMend_other: 'Revisa {{count}} respuestas',
+  completed: 'Formulario completado',
+  submittedAt: 'Enviado el {{date}}, {{time}}',
+  readOnly: 'Estas respuestas ya no se pueden cambiar.',
+  unanswered: 'Sin responder',
+  missing: 'Este formulario no está aquí',
+  missingDetail:
+    'Puede que tu agencia lo haya quitado o que falte actualizar los datos.',
+};

@@ -1,5 +1,4 @@
 export const profile = {
-  documents: 'Documentos',
   availability: 'Disponibilidad',
   timeOff: 'Días libres',
   version: 'Callmark {{version}}',

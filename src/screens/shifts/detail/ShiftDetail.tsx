@@ -8,9 +8,16 @@ import { ScreenHeader } from '../../../components/headers/ScreenHeader';
 import { Screen } from '../../../components/layout/Screen';
 import { Scroll } from '../../../components/layout/Scroll';
 import { useStage } from '../../../hooks/useStage';
-import { directionAt, type Stage } from '../../../redux/selectors/stage';
+import {
+  directionAt,
+  isOnAgenda,
+  type Stage,
+} from '../../../redux/selectors/stage';
 import { Receipt } from '../../attendance/Receipt';
 import { RefusedClockings } from '../../attendance/RefusedClockings';
+import { ExpiringDocuments } from '../../documents/ExpiringDocuments';
+import { ShiftClaims } from '../../expenses/ShiftClaims';
+import { ShiftForms } from '../../forms/ShiftForms';
 import { NextStep } from '../parts/NextStep';
 import { useApplying } from '../parts/useApplying';
 import { useBookingToConfirm } from '../parts/useBooking';
@@ -67,9 +74,12 @@ export function ShiftDetail({ shift }: ShiftDetailProps): React.JSX.Element {
         <RefusedClockings shiftId={shift.id} />
         <Receipt shiftId={shift.id} />
         <Terms shift={shift} stage={stage} />
+        {isOnAgenda(stage) && <ExpiringDocuments shift={shift} />}
         <Venue shift={shift} />
         <Brief text={shift.brief} />
+        <ShiftForms shift={shift} />
         <Team shift={shift} />
+        <ShiftClaims shiftId={shift.id} />
         <DropOut shift={shift} />
       </Scroll>
     </Screen>

@@ -1,0 +1,137 @@
+import {
+  addDays,
+  type Day,
+  dayOf,
+  documentStatusOn,
+  startOfDay,
+  type TalentDocument,
+  toMs,
+  whyNotReplace,
+} from '@callmark/contract';
+import { createSelector } from '@reduxjs/toolkit';
+import type { RootState } from '../store/store';
+import type { ById } from '../types/cache';
+import { selectShownDocumentsById, type ShownDocument } from './pending';
+import { selectCommitments } from './shifts';
+
+const GROUPS = ['attention', 'current', 'past'] as const;
+
+/** A document as it stands on a given day, among the others and the person's bookings. */
+export interface DocumentView {
+  id: string;
+  document: ShownDocument;
+  standing: TalentDocument['status'] | 'replaced';
+  group: (typeof GROUPS)[number];
+  /** The newest upload that was made to replace it, directly or in turn. */
+  successor: ShownDocument | undefined;
+  /** It is valid, and its replacement waits for review. */
+  renewing: boolean;
+  /** It runs out soon or before a booked shift, and nothing has been done about it. */
+  expiring: boolean;
+}
+
+const selectLastBookedDay = createSelector(
+  [selectCommitments],
+  ({ booked, zone }): Day | null => {
+    const last = booked.reduce(
+      (latest, { endTime }) => (endTime > latest ? endTime : latest),
+      '',
+    );
+    return last ? dayOf(last, zone) : null;
+  },
+);
+
+/** By the id of the document that was replaced. An upload that the server refused replaces nothing. */
+function successorsOf(
+  newestFirst: ShownDocument[],
+  byId: ById<ShownDocument>,
+): Map<string, ShownDocument> {
+  const successors = new Map<string, ShownDocument>();
+  for (const document of newestFirst.filter(({ entry }) => !entry?.refusal)) {
+    let id = document.replacesId;
+    // An earlier try at replacing the same document gives way to the later one.
+    const later = id && successors.get(id);
+    if (later && !successors.has(document.id)) {
+      successors.set(document.id, later);
+    }
+    while (id && !successors.has(id)) {
+      successors.set(id, document);
+      id = byId[id]?.replacesId ?? null;
+    }
+  }
+  return successors;
+}
+
+function viewOf(
+  document: ShownDocument,
+  successor: ShownDocument | undefined,
+  today: Day,
+  lastBookedDay: Day | null,
+): DocumentView {
+  const status = documentStatusOn(document, today);
+  const next = successor && documentStatusOn(successor, today);
+  const valid = status === 'approved' || status === 'pending';
+  const view = {
+    id: document.id,
+    document,
+    successor,
+    renewing: false,
+    expiring: false,
+  };
+  if (next && (next === 'approved' || !valid)) {
+    return { ...view, standing: 'replaced', group: 'past' };
+  }
+  if (next === 'pending') {
+    return { ...view, standing: status, group: 'current', renewing: true };
+  }
+  if (document.entry) {
+    return {
+      ...view,
+      standing: status,
+      group: document.entry.refusal ? 'attention' : 'current',
+    };
+  }
+  const replaceable = !whyNotReplace(document, today, lastBookedDay);
+  return {
+    ...view,
+    standing: status,
+    group: replaceable ? 'attention' : 'current',
+    expiring: replaceable && valid,
+  };
+}
+
+/** Those that need attention first, and the newest first within each group. */
+export const selectDocumentViews = createSelector(
+  [
+    selectShownDocumentsById,
+    selectLastBookedDay,
+    (_state: RootState, today: Day) => today,
+  ],
+  (byId, lastBookedDay, today): DocumentView[] => {
+    const documents = Object.values(byId).sort(
+      (a, b) => toMs(b.createdAt) - toMs(a.createdAt),
+    );
+    const successors = successorsOf(documents, byId);
+    const views = documents.map(document =>
+      viewOf(document, successors.get(document.id), today, lastBookedDay),
+    );
+    return GROUPS.flatMap(group => views.filter(view => view.group === group));
+  },
+);
+
+export function selectDocumentView(
+  state: RootState,
+  today: Day,
+  id: string | undefined,
+): DocumentView | undefined {
+  return selectDocumentViews(state, today).find(view => view.id === id);
+}
+
+/** The first booked shift that ends after this day. */
+export const selectFirstShiftAfter = createSelector(
+  [selectCommitments, (_state: RootState, day: Day) => day],
+  ({ booked, zone }, day) => {
+    const midnight = startOfDay(addDays(day, 1), zone);
+    return booked.find(({ endTime }) => toMs(endTime) > midnight);
+  },
+);

@@ -1,0 +1,27 @@
+import type { ScreenProps } from '../../types/routes';
+import { DocumentForm } from './DocumentForm';
+import { MissingDocument } from './MissingDocument';
+import { useDocumentViews } from './useDocumentViews';
+
+export function DocumentFormScreen({
+  route,
+}: ScreenProps<'DocumentForm'>): React.JSX.Element {
+  const { id, replacesId } = route.params ?? {};
+  const views = useDocumentViews();
+  const mended = views.find(view => view.id === id)?.document;
+  const replaced = views.find(
+    view => view.id === (replacesId ?? mended?.replacesId),
+  );
+  if ((id && !mended) || (replacesId && !replaced)) {
+    return <MissingDocument />;
+  }
+  return (
+    <DocumentForm
+      key={id ?? replacesId}
+      source={mended ?? replaced?.document}
+      mended={mended}
+      // Once the old one no longer needs replacing, the upload stands by itself.
+      replaced={replaced?.group === 'attention' ? replaced : undefined}
+    />
+  );
+}

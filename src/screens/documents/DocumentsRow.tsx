@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/list-items/ListRow';
+import { Icon } from '../../components/text/Icon';
+import { useDocumentViews } from './useDocumentViews';
+
+/** Profile's way to the documents, which says when one needs seeing to. */
+export function DocumentsRow(): React.JSX.Element {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const needy = useDocumentViews().filter(({ group }) => group === 'attention');
+  const count = needy.length;
+  const need = needy.every(({ expiring }) => expiring)
+    ? 'expiring'
+    : 'attention';
+  return (
+    <ListRow
+      icon={FileText}
+      title={t('documents.title')}
+      detail={count > 0 ? t(`documents.${need}`, { count }) : undefined}
+      onPress={() => navigate('DocumentList')}
+    >
+      {count > 0 && <Icon glyph={TriangleAlert} size={18} color="warning" />}
+    </ListRow>
+  );
+}

@@ -1,0 +1,51 @@
+import {
+  addDays,
+  type Day,
+  daysBetween,
+  type Shift,
+  startOfDay,
+  toMs,
+} from '@callmark/contract';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { useToday } from '../../hooks/useToday';
+import { ExpiryHint } from './ExpiryHint';
+import { useDocumentViews } from './useDocumentViews';
+
+/** A lapsed document may no longer matter, and cannot be deleted, so it is not brought up for ever. */
+const DAYS_AFTER_EXPIRY = 30;
+const MOST_HINTS = 2;
+
+interface ExpiringDocumentsProps {
+  /** Narrows the hints to documents that will not last through this shift. */
+  shift?: Shift;
+}
+
+/** A quiet word about the documents that run out first. It refuses nothing. */
+export function ExpiringDocuments({
+  shift,
+}: ExpiringDocumentsProps): React.JSX.Element[] {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const earliest = addDays(useToday(), -DAYS_AFTER_EXPIRY);
+  const lapsesTooSoon = (day: Day): boolean =>
+    !shift || toMs(shift.endTime) > startOfDay(addDays(day, 1), format.zone);
+
+  return useDocumentViews()
+    .filter(({ expiring, standing }) => expiring || standing === 'expired')
+    .map(view => ({ view, day: view.document.expiresOn ?? '' }))
+    .filter(({ day }) => day >= earliest && lapsesTooSoon(day))
+    .sort((a, b) => daysBetween(b.day, a.day))
+    .slice(0, MOST_HINTS)
+    .map(({ view, day }) => (
+      <ExpiryHint
+        key={view.id}
+        view={view}
+        message={
+          shift && view.expiring
+            ? t('documents.expiry.beforeThisShift', { date: format.day(day) })
+            : undefined
+        }
+      />
+    ));
+}

@@ -1,0 +1,15 @@
+import Receipt from 'lucide-react-native/icons/receipt';
+import { useTranslation } from 'react-i18next';
+import { MissingRecord } from '../../components/layout/MissingRecord';
+
+export function MissingClaim(): React.JSX.Element {
+  const { t } = useTranslation();
+  return (
+    <MissingRecord
+      screenTitle={t('expenses.claim')}
+      icon={Receipt}
+      title={t('expenses.missing')}
+      message={t('expenses.missingDetail')}
+    />
+  );
+}

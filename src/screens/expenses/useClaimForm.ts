@@ -1,0 +1,94 @@
+import {
+  dayOf,
+  type Fault,
+  hasBegun,
+  newExpenseSchema,
+  pastDayFault,
+  type Shift,
+} from '@callmark/contract';
+import { useState } from 'react';
+import * as z from 'zod';
+import type { MediaSource } from '../../hooks/useMediaUri';
+import { type SchemaForm, useSchemaForm } from '../../hooks/useSchemaForm';
+import { useServices } from '../../hooks/useServices';
+import { useSignedIn } from '../../hooks/useSignedIn';
+import type { ShownExpense } from '../../redux/selectors/pending';
+import { isKeptFile } from '../../redux/types/outbox';
+
+export interface ClaimOrigin {
+  /** The claim that is edited or copied. */
+  source: ShownExpense | undefined;
+  editing: boolean;
+  /** The shift that a new claim was started from. */
+  shift: Shift | undefined;
+}
+
+const claimSchema = newExpenseSchema
+  .omit({ id: true, receiptKey: true })
+  .extend({
+    receipt: z
+      .custom<MediaSource | null>()
+      .pipe(z.custom<MediaSource>(Boolean, 'receipt_required' satisfies Fault)),
+  });
+
+type TypedClaim = z.input<typeof claimSchema>;
+type ValidClaim = z.output<typeof claimSchema>;
+
+export function useClaimForm(
+  { source, editing, shift }: ClaimOrigin,
+  onSaved: () => void,
+): SchemaForm<TypedClaim, ValidClaim> {
+  const { outbox, claims, clock } = useServices();
+  const { currency, timezone } = useSignedIn().agency;
+
+  const schema = claimSchema.extend({
+    date: claimSchema.shape.date.superRefine((day, context) => {
+      const fault = pastDayFault(day, timezone, clock.now());
+      if (fault) {
+        context.addIssue(fault);
+      }
+    }),
+  });
+
+  const [initial] = useState((): TypedClaim => {
+    if (source) {
+      const { shiftId, category, amount, date, note, entry } = source;
+      const receipt = entry?.receipt ?? source.receiptKey;
+      return {
+        shiftId,
+        category,
+        amount,
+        currency: source.currency,
+        date,
+        note,
+        receipt,
+      };
+    }
+    const now = clock.now();
+    return {
+      shiftId: shift?.id ?? null,
+      category: 'travel',
+      amount: '',
+      currency,
+      date: dayOf(
+        shift && hasBegun(shift, now) ? shift.callTime : now,
+        timezone,
+      ),
+      note: '',
+      receipt: null,
+    };
+  });
+
+  return useSchemaForm(schema, initial, async claim => {
+    if (editing && source && !source.entry) {
+      const { receipt } = claim;
+      await claims.edit(source.id, {
+        ...claim,
+        receipt: isKeptFile(receipt) ? receipt : undefined,
+      });
+    } else {
+      await outbox.claim(claim, editing ? source?.id : undefined);
+    }
+    onSaved();
+  });
+}
