@@ -5,6 +5,7 @@ import { createAuthenticators } from './accounts/authenticate';
 import { createApp } from './app';
 import type { Context } from './context';
 import { connect } from './db/database';
+import { drainable } from './http/drain';
 import { createLogger } from './http/logging';
 import { createListener } from './http/tls';
 import { type Jobs, startJobs } from './jobs/runner';
@@ -12,6 +13,9 @@ import { createMailer, type Mailer } from './mail/mailer';
 import { migrate } from './migrate';
 import { type Realtime, startRealtime } from './realtime/realtime';
 import type { Settings } from './settings';
+
+/** A proxy must be the one to hang up an idle connection, and most do after 60 s. */
+const KEEP_ALIVE_MS = 75_000;
 
 /** What an entry point may hand in, in place of what the settings describe. */
 export interface HandIns {
@@ -44,6 +48,8 @@ export async function startServer(
     ssoRedirectUris: handIns.ssoRedirectUris ?? [],
   };
   const http = createListener(settings, createApp(context));
+  http.keepAliveTimeout = KEEP_ALIVE_MS;
+  const drain = drainable(http);
   let realtime: Realtime | undefined;
   let jobs: Jobs | undefined;
   try {
@@ -61,11 +67,7 @@ export async function startServer(
     port: (http.address() as AddressInfo).port,
     context,
     async close() {
-      await Promise.all([
-        once(http.close(), 'close'),
-        realtime.close(),
-        jobs.stop(),
-      ]);
+      await Promise.all([drain(), realtime.close(), jobs.stop()]);
       await pool.end();
     },
   };

@@ -1,18 +1,9 @@
 import type { Agency, NewAgency } from '@callmark/contract';
-import { hashSecret, newSecret } from '../accounts/secrets';
 import type { Database } from '../db/database';
 import { found } from '../http/refusal';
+import { issueApiKey } from './api-keys';
 import { agencyJson } from './records';
-import { agencies, apiKeys } from './tables';
-
-export async function issueApiKey(
-  db: Database,
-  agencyId: string,
-): Promise<string> {
-  const apiKey = newSecret('cmk');
-  await db.insert(apiKeys).values({ agencyId, hash: hashSecret(apiKey) });
-  return apiKey;
-}
+import { agencies } from './tables';
 
 export function createAgency(
   db: Database,

@@ -1,11 +1,31 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { endpoints } from '@callmark/contract';
-import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
+import { refuseIf } from '../http/refusal';
 import type { Route } from '../http/route';
 
-export function healthRoutes(route: Route, { db }: Context): void {
+const PATIENCE_MS = 2000;
+
+/** The timeout drops a connection that has gone silent, so that the next probe gets another. */
+const PROBE = { text: 'select 1', query_timeout: PATIENCE_MS };
+
+export function healthRoutes(route: Route, { pool }: Context): void {
+  // Anyone may call, so calls at the same time share one connection.
+  let probe: Promise<boolean> | undefined;
+
   route(endpoints.health, async () => {
-    await db.execute(sql`select 1`);
+    probe ??= pool
+      .query(PROBE)
+      .then(
+        () => true,
+        () => false,
+      )
+      .finally(() => (probe = undefined));
+    const answered = await Promise.race([
+      probe,
+      sleep(PATIENCE_MS, false, { ref: false }),
+    ]);
+    refuseIf(answered ? null : 'unavailable');
     return { status: 'ok' as const };
   });
 }

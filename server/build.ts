@@ -1,0 +1,61 @@
+import { execSync } from 'node:child_process';
+import { cp, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { build } from 'esbuild';
+import root from '../package.json';
+import server from './package.json';
+
+const FOLDER = 'build/callmark-server';
+
+/** The contract is compiled in. Everything else is installed. */
+const dependencies = Object.fromEntries(
+  Object.entries(server.dependencies).filter(
+    ([name]) => name !== '@callmark/contract',
+  ),
+);
+
+function writeManifest(path: string, fields: object): Promise<void> {
+  const manifest = { version: server.version, private: true, ...fields };
+  return writeFile(join(FOLDER, path), JSON.stringify(manifest, null, 2));
+}
+
+await build({
+  entryPoints: {
+    main: 'server/src/main.ts',
+    admin: 'server/src/admin/main.ts',
+  },
+  outdir: 'server/build',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  external: Object.keys(dependencies),
+});
+
+await rm(FOLDER, { recursive: true, force: true });
+for (const path of [
+  'server/build',
+  'server/migrations',
+  'package-lock.json',
+  '.npmrc',
+]) {
+  await cp(path, join(FOLDER, path), { recursive: true });
+}
+
+// The server stays a workspace, so the checkout's lockfile holds as it is, and
+// npm has only to drop from it what the server does not use.
+await writeManifest('server/package.json', {
+  name: server.name,
+  type: server.type,
+  dependencies,
+});
+await writeManifest('package.json', {
+  name: root.name,
+  workspaces: ['server'],
+  scripts: { server: root.scripts.server, admin: 'node server/build/admin.js' },
+  scarfSettings: root.scarfSettings,
+  engines: root.engines,
+});
+execSync('npm prune --package-lock-only --offline --no-audit', { cwd: FOLDER });
+
+console.log(`Built ${FOLDER}`);
