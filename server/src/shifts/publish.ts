@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { NewShift, Shift } from '@callmark/contract';
 import { audit } from '../audit/audit';
 import { createOnce } from '../db/create-once';
@@ -9,33 +10,48 @@ import { findShift } from './read';
 import { shiftJson } from './records';
 import { shifts } from './tables';
 
+/** Takes at most one batch of shifts. */
+export async function addShifts(
+  tx: Database,
+  caller: AgencyCaller,
+  batch: readonly NewShift[],
+  actor: 'agency' | 'admin',
+): Promise<Shift[]> {
+  const agencyId = caller.agency.id;
+  const formIds = new Set(batch.flatMap(shift => shift.formIds));
+  await requireOwnForms(tx, caller, [...formIds]);
+  const named = batch.map(shift => ({
+    ...shift,
+    id: shift.id ?? randomUUID(),
+  }));
+  const rows = await tx
+    .insert(shifts)
+    .values(named.map(shift => ({ ...shift, agencyId })))
+    .returning({ record: shiftJson });
+  await audit(
+    tx,
+    { agencyId, actor },
+    named.map(({ id, ...fields }) => ({
+      action: 'shift.published',
+      recordId: id,
+      shiftId: id,
+      after: fields,
+    })),
+  );
+  return rows.map(({ record }) => record);
+}
+
 export function publishShift(
   db: Database,
   caller: AgencyCaller,
-  { id, ...fields }: NewShift,
+  shift: NewShift,
 ): Promise<Shift> {
-  const agencyId = caller.agency.id;
-  const publish = async (tx: Database): Promise<Shift> => {
-    await requireOwnForms(tx, caller, fields.formIds);
-    const { record } = found(
-      await tx
-        .insert(shifts)
-        .values({ ...fields, id, agencyId })
-        .returning({ record: shiftJson }),
-    );
-    await audit(tx, { agencyId, actor: 'agency' }, [
-      {
-        action: 'shift.published',
-        recordId: record.id,
-        shiftId: record.id,
-        after: fields,
-      },
-    ]);
-    return record;
-  };
   return createOnce(
-    id,
-    () => db.transaction(publish),
+    shift.id,
+    () =>
+      db.transaction(async tx =>
+        found(await addShifts(tx, caller, [shift], 'agency')),
+      ),
     stored => findShift(db, caller, stored),
   );
 }
