@@ -123,6 +123,18 @@ export function whyHeld(work: WorkRecord): HoldReason | null {
   return clockedMs - plannedMs > OVERRUN_MS ? 'overrun' : null;
 }
 
+/** Work that its lines have settled is held by nothing but a new query. */
+export function whyStillHeld(
+  work: WorkRecord,
+  lines: readonly EarlierLine[],
+): HoldReason | null {
+  const hold = whyHeld(work);
+  if (hold === null || hold === 'open_query' || lines.length === 0) {
+    return hold;
+  }
+  return stillOwed(work, lines) === null ? null : hold;
+}
+
 /** Hours can be queried once a shift has begun, by someone who is booked on it or has time on it. */
 export function whyNotQueryHours(
   work: WorkRecord & { booked: boolean },

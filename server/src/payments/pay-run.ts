@@ -9,7 +9,7 @@ import {
   payableHours,
   type PayRun,
   stillOwed,
-  whyHeld,
+  whyStillHeld,
 } from '@callmark/contract';
 import type { Database } from '../db/database';
 import type { AgencyCaller } from '../http/caller';
@@ -55,9 +55,8 @@ export function settleShift(
   const subject = { talentId, shiftId, expenseId: null };
   const amount = stillOwed(work, lines);
   const correction = lines.length > 0;
-  const hold = whyHeld(work);
-  const settled = correction && amount === null && hold !== 'open_query';
-  if (hold && !settled) {
+  const hold = whyStillHeld(work, lines);
+  if (hold) {
     return { ...subject, hold };
   }
   if (amount === null) {
