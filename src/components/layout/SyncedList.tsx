@@ -4,11 +4,17 @@ import {
   type FlatListProps,
   RefreshControl,
   StyleSheet,
+  View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefresh } from '../../hooks/useRefresh';
 import { space } from '../../themes/metrics';
 import { OnceSynced } from '../feedback/OnceSynced';
+
+/** Not a `gap`: when the edge of its window falls between two rows, a list draws every row that it has. */
+function Separator(): React.JSX.Element {
+  return <View style={styles.separator} />;
+}
 
 interface SyncedListProps<Item> extends FlatListProps<Item> {
   /** An `EmptyState`. */
@@ -27,6 +33,10 @@ export function SyncedList<Item extends { id: string }>({
     <FlatList
       initialNumToRender={8}
       windowSize={7}
+      maxToRenderPerBatch={4}
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponentStyle={styles.footer}
       keyboardShouldPersistTaps="handled"
       refreshControl={<RefreshControl {...refresh} />}
       ListEmptyComponent={<OnceSynced>{empty}</OnceSynced>}
@@ -41,9 +51,11 @@ export function SyncedList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
+  separator: { height: space.md },
+  header: { paddingBottom: space.md },
+  footer: { paddingTop: space.md },
   content: {
     flexGrow: 1,
-    gap: space.md,
     paddingHorizontal: space.lg,
     paddingTop: space.sm,
   },
