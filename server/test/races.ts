@@ -6,7 +6,7 @@ import type { TestServer } from './harness';
 export const outcome = (call: Promise<object>) =>
   call.then(
     record => ('status' in record ? record.status : 'accepted'),
-    refusal => refusal.code,
+    error => error.code ?? Promise.reject(error),
   );
 
 /**

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { type Application, whyNotApply } from '@callmark/contract';
-import { and, eq, exists, not, sql } from 'drizzle-orm';
+import { and, exists, not, sql } from 'drizzle-orm';
 import { createOnce } from '../db/create-once';
 import type { Database } from '../db/database';
 import { rowIf } from '../db/row-if';

@@ -5,7 +5,8 @@ import { NOW } from '../db/columns';
 import type { Database } from '../db/database';
 import type { Notice } from '../notifications/notify';
 import { shifts } from '../shifts/tables';
-import { IS_CHECKED_IN, lockPerson } from './held';
+import { lockPerson } from '../talent/lock';
+import { IS_CHECKED_IN } from './held';
 import { IS_ACTIVE, IS_BOOKED } from './records';
 import { applications } from './tables';
 

@@ -7,8 +7,8 @@ import type { AgencyCaller, TalentCaller } from '../http/caller';
 import { found, Refusal } from '../http/refusal';
 import { lockShift } from '../shifts/lock';
 import { shifts } from '../shifts/tables';
+import { lockPerson } from '../talent/lock';
 import { agencyRow, ownRow } from '../talent/ownership';
-import { talent } from '../talent/tables';
 import { applicationJson } from './records';
 import { applications } from './tables';
 
@@ -35,18 +35,6 @@ export const IS_CHECKED_IN: SQL = sql`exists (
   select from ${attendance}
   where ${attendance.shiftId} = ${applications.shiftId}
     and ${attendance.talentId} = ${applications.talentId})`;
-
-export async function lockPerson(
-  tx: Database,
-  talentId: string,
-): Promise<Held['person']> {
-  const rows = await tx
-    .select({ status: talent.status })
-    .from(talent)
-    .where(eq(talent.id, talentId))
-    .for('no key update');
-  return found(rows);
-}
 
 export function withApplication(
   db: Database,

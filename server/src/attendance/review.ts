@@ -4,16 +4,16 @@ import {
   type ParsedOf,
   payableHours,
 } from '@callmark/contract';
-import { and, eq, sql } from 'drizzle-orm';
-import { lockPerson } from '../applications/held';
+import { eq, sql } from 'drizzle-orm';
 import { audit } from '../audit/audit';
 import type { Database } from '../db/database';
-import { hoursQueries } from '../hours-queries/tables';
+import { workRecordJson } from '../hours-queries/work-record';
 import type { AgencyCaller } from '../http/caller';
 import { found } from '../http/refusal';
 import { notify } from '../notifications/notify';
 import { shifts } from '../shifts/tables';
 import { termsOf } from '../shifts/terms';
+import { lockPerson } from '../talent/lock';
 import { agencyRow } from '../talent/ownership';
 import { attendanceJson } from './records';
 import { attendance } from './tables';
@@ -33,22 +33,23 @@ export function reviewAttendance(
       await tx.select().from(attendance).where(row),
     );
     await lockPerson(tx, talentId);
-    const { before, shift } = found(
+    const { before, shift, work } = found(
       await tx
-        .select({ before: attendance, shift: shifts })
+        .select({
+          before: attendanceJson,
+          shift: shifts,
+          work: workRecordJson(talentId),
+        })
         .from(attendance)
         .innerJoin(shifts, eq(shifts.id, attendance.shiftId))
         .where(row),
     );
-    const queries = await tx
-      .select()
-      .from(hoursQueries)
-      .where(
-        and(
-          eq(hoursQueries.shiftId, shiftId),
-          eq(hoursQueries.talentId, talentId),
-        ),
-      );
+    const changesPay = hours !== payableHours(work);
+    const repeated =
+      hours === before.reviewedHours && reviewerNote === before.reviewerNote;
+    if (repeated && !changesPay) {
+      return before;
+    }
 
     const saved = await tx
       .update(attendance)
@@ -69,7 +70,7 @@ export function reviewAttendance(
         after: { reviewedHours: hours },
       },
     ]);
-    if (hours !== payableHours({ shift, attendance: before, queries })) {
+    if (changesPay) {
       const details = {
         kind: 'hours_reviewed',
         verdict: 'approved',

@@ -7,11 +7,11 @@ import {
   whyNotAddSlot,
 } from '@callmark/contract';
 import { eq } from 'drizzle-orm';
-import { lockPerson } from '../applications/held';
 import type { Database } from '../db/database';
 import { createRecord } from '../db/scoped';
 import type { TalentCaller } from '../http/caller';
 import { found, refuseField, refuseIf } from '../http/refusal';
+import { lockPerson } from '../talent/lock';
 import { ownerOf, ownRow } from '../talent/ownership';
 import { slotJson, slotList } from './records';
 import { availability } from './tables';
