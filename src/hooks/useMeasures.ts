@@ -6,6 +6,7 @@ import {
   WORDING,
 } from '@callmark/contract';
 import { useTranslation } from 'react-i18next';
+import { capitalised } from '../utils/capitalised';
 import { useFormat } from './useFormat';
 
 const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
@@ -54,7 +55,7 @@ export function useMeasures(): Measures {
       const day = dayOf(moment, format.zone);
       const near = NEAR_DAYS[daysBetween(dayOf(now, format.zone), day) + 1];
       const name = near ? t(`measures.${near}`) : format.day(day, 'long');
-      return name.charAt(0).toUpperCase() + name.slice(1);
+      return capitalised(name);
     },
   };
 }

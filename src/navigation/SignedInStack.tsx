@@ -2,6 +2,9 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Toasts } from '../components/feedback/Toasts';
 import { ClockScreen } from '../screens/attendance/ClockScreen';
+import { AvailabilityScreen } from '../screens/availability/AvailabilityScreen';
+import { TimeOffFormScreen } from '../screens/availability/TimeOffFormScreen';
+import { TimeOffListScreen } from '../screens/availability/TimeOffListScreen';
 import { DocumentFormScreen } from '../screens/documents/DocumentFormScreen';
 import { DocumentListScreen } from '../screens/documents/DocumentListScreen';
 import { DocumentScreen } from '../screens/documents/DocumentScreen';
@@ -12,6 +15,12 @@ import { FormScreen } from '../screens/forms/FormScreen';
 import { InboxBanner } from '../screens/inbox/InboxBanner';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { OutboxScreen } from '../screens/outbox/OutboxScreen';
+import { BookedAheadScreen } from '../screens/pay/BookedAheadScreen';
+import { HoursQueryScreen } from '../screens/pay/HoursQueryScreen';
+import { PaymentListScreen } from '../screens/pay/PaymentListScreen';
+import { PaymentScreen } from '../screens/pay/PaymentScreen';
+import { UnpaidScreen } from '../screens/pay/UnpaidScreen';
+import { WorkedShiftsScreen } from '../screens/pay/WorkedShiftsScreen';
 import { NewPasswordScreen } from '../screens/profile/NewPasswordScreen';
 import { PersonalDetailsScreen } from '../screens/profile/PersonalDetailsScreen';
 import { PrivacyScreen } from '../screens/profile/PrivacyScreen';
@@ -66,6 +75,15 @@ export function SignedInStack({
           />
           <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Screen name="BookedAhead" component={BookedAheadScreen} />
+          <Stack.Screen name="HoursQuery" component={HoursQueryScreen} />
+          <Stack.Screen name="PaymentList" component={PaymentListScreen} />
+          <Stack.Screen name="Payment" component={PaymentScreen} />
+          <Stack.Screen name="Unpaid" component={UnpaidScreen} />
+          <Stack.Screen name="WorkedShifts" component={WorkedShiftsScreen} />
+          <Stack.Screen name="Availability" component={AvailabilityScreen} />
+          <Stack.Screen name="TimeOffForm" component={TimeOffFormScreen} />
+          <Stack.Screen name="TimeOffList" component={TimeOffListScreen} />
         </Stack.Navigator>
         <InboxBanner />
       </Toasts>

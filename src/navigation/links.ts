@@ -26,6 +26,8 @@ export const linking: LinkingOptions<Routes> = {
       DocumentList: 'documents',
       DocumentForm: 'documents/upload',
       Document: 'documents/:id',
+      BookedAhead: 'booked',
+      Unpaid: 'unpaid',
       PaymentList: 'payments',
       Payment: 'payments/:id',
       WorkedShifts: 'worked',

@@ -34,9 +34,12 @@ export type Routes = {
   /** `id` mends a refused upload. */
   DocumentForm: { id?: string; replacesId?: string } | undefined;
 
-  PaymentList: undefined;
+  BookedAhead: undefined;
+  Unpaid: undefined;
+  PaymentList: { status?: 'pending' | 'paid' } | undefined;
   Payment: { id: string };
-  WorkedShifts: undefined;
+  /** `month`, by its first day, leaves the others out. */
+  WorkedShifts: { month?: string } | undefined;
   HoursQuery: { shiftId: string };
 
   Availability: undefined;

@@ -107,7 +107,8 @@ export function instantsAt(day: Day, clock: string, zone: string): number[] {
   return candidates(wall, zone).filter(ms => wallClock(ms, zone) === wall);
 }
 
-function minutesOf(clock: string): number {
+/** From midnight to `HH:mm`. */
+export function minutesOf(clock: string): number {
   return Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3));
 }
 

@@ -66,7 +66,12 @@ export const selectAppliedShifts = createSelector(
 
 export const selectCommitments = createSelector(
   [selectAppliedShifts, selectApplicationByShift, selectTimeOff, selectAgency],
-  (shifts, applications, timeOff, agency): Commitments => ({
+  (
+    shifts,
+    applications,
+    timeOff,
+    agency,
+  ): Omit<Commitments, 'booked'> & { booked: readonly Shift[] } => ({
     booked: shifts.filter(({ id }) => applications[id]?.status === 'booked'),
     timeOff,
     zone: agency?.timezone ?? 'UTC',

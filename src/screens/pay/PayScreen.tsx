@@ -1,13 +1,67 @@
+import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
+import { RefreshButton } from '../../components/buttons/RefreshButton';
 import { ConnectionBanner } from '../../components/feedback/ConnectionBanner';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { OnceSynced } from '../../components/feedback/OnceSynced';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { Screen } from '../../components/layout/Screen';
+import { Scroll } from '../../components/layout/Scroll';
+import { useSignedIn } from '../../hooks/useSignedIn';
+import { totalsOf } from '../../redux/selectors/pay-check';
+import type { TabProps } from '../../types/routes';
+import { ExpensesLink } from './check/ExpensesLink';
+import { Figures } from './check/Figures';
+import { History } from './check/History';
+import { PayChart } from './check/PayChart';
+import { Total } from './parts/Total';
+import { usePayCheck } from './usePayCheck';
 
-export function PayScreen(): React.JSX.Element {
+export function PayScreen({ navigation }: TabProps<'Pay'>): React.JSX.Element {
   const { t } = useTranslation();
+  const { currency } = useSignedIn().agency;
+  const check = usePayCheck();
+  const { totals, ...lists } = check;
+  const empty = Object.values(lists).every(list => list.length === 0);
+
   return (
-    <Screen header={<ScreenHeader tab title={t('common.tabs.Pay')} />}>
+    <Screen
+      header={
+        <ScreenHeader tab title={t('common.tabs.Pay')}>
+          <RefreshButton />
+        </ScreenHeader>
+      }
+    >
       <ConnectionBanner />
+      <Scroll refreshable>
+        {empty ? (
+          <OnceSynced>
+            <EmptyState
+              icon={Wallet}
+              title={t('pay.empty')}
+              message={t('pay.emptyDetail')}
+            >
+              <Button
+                small
+                label={t('shifts.browse')}
+                onPress={() => navigation.navigate('Open')}
+              />
+            </EmptyState>
+          </OnceSynced>
+        ) : (
+          <>
+            <Total
+              label={t('pay.toCome')}
+              totals={totalsOf([...totals.unpaid, ...totals.pending], currency)}
+            />
+            <Figures check={check} />
+            <PayChart check={check} />
+          </>
+        )}
+        <ExpensesLink />
+        <History worked={check.worked} />
+      </Scroll>
     </Screen>
   );
 }

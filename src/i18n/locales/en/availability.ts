@@ -1,1 +1,50 @@
-export const availability = {};
+export const availability = {
+  title: 'Availability',
+  empty: 'When can you usually work?',
+  purpose:
+    'Your agency sees your usual week. You can still apply for shifts outside it.',
+  unavailable: 'Not available',
+  add: 'Add hours',
+  addOn: '{{day}}: add hours',
+  edit: 'Edit hours',
+  editSlot: '{{day}} {{times}}: edit',
+  deleted: 'Hours deleted',
+  day: 'Day',
+  days: 'Days',
+  noDay: 'Choose at least one day.',
+  from: 'From',
+  until: 'Until',
+  presets: { daytime: 'Daytime', evening: 'Evening', allDay: 'All day' },
+  split: 'Split at midnight',
+  splitOffer:
+    'Working overnight? Save it as {{start}}–24:00, then 00:00–{{end}} the next day.',
+  timeOff: {
+    title: 'Time off',
+    empty: 'No time off planned',
+    purpose:
+      'Tell your agency which days you cannot work. Once they approve, you cannot be booked on those days.',
+    request: 'Request time off',
+    upcoming: 'Upcoming',
+    past: 'Past',
+    statuses: {
+      requested: 'Requested',
+      approved: 'Approved',
+      rejected: 'Rejected',
+    },
+    length_one: '{{count}} day',
+    length_other: '{{count}} days',
+    start: 'Start date',
+    end: 'End date',
+    reason: 'Reason',
+    send: 'Send request',
+    sent: 'Request sent to your agency',
+    covers_one: 'You are booked on a shift on these days',
+    covers_other: 'You are booked on {{count}} shifts on these days',
+    coversDetail:
+      'Time off does not cancel a booking. If you can’t make it, say so on the shift.',
+    delete: 'Delete request',
+    deleteDays: 'Delete the request for {{days}}',
+    deleteTitle: 'Delete this request?',
+    deleteMessage: 'Your agency will no longer see your request for {{days}}.',
+  },
+};

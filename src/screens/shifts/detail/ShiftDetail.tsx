@@ -18,6 +18,7 @@ import { RefusedClockings } from '../../attendance/RefusedClockings';
 import { ExpiringDocuments } from '../../documents/ExpiringDocuments';
 import { ShiftClaims } from '../../expenses/ShiftClaims';
 import { ShiftForms } from '../../forms/ShiftForms';
+import { ShiftHours } from '../../pay/hours/ShiftHours';
 import { NextStep } from '../parts/NextStep';
 import { useApplying } from '../parts/useApplying';
 import { useBookingToConfirm } from '../parts/useBooking';
@@ -73,6 +74,7 @@ export function ShiftDetail({ shift }: ShiftDetailProps): React.JSX.Element {
         <Summary shift={shift} stage={stage} />
         <RefusedClockings shiftId={shift.id} />
         <Receipt shiftId={shift.id} />
+        <ShiftHours shift={shift} />
         <Terms shift={shift} stage={stage} />
         {isOnAgenda(stage) && <ExpiringDocuments shift={shift} />}
         <Venue shift={shift} />

@@ -1,0 +1,124 @@
+import {
+  DAY_MS,
+  estimatedPay,
+  type Expense,
+  type HoldReason,
+  type Payment,
+  type Shift,
+  sumDecimals,
+  toIso,
+} from '@callmark/contract';
+import { createSelector } from '@reduxjs/toolkit';
+import { selectPaymentsNewestFirst, selectUnpaidClaims } from './payments';
+import { selectAgency } from './session';
+import { selectCommitments } from './shifts';
+import { isOnAgenda, selectStageOf } from './stage';
+import { isOnRecord, selectWorked, selectWorkOn, type Work } from './work';
+
+/** For how long a booking with no check-in is pointed out. Its own screen offers a query for good. */
+const MISSED_SHOWN_MS = 30 * DAY_MS;
+
+/** In the order in which money moves through them. */
+export const FIGURES = ['booked', 'unpaid', 'pending', 'paid'] as const;
+export type Figure = (typeof FIGURES)[number];
+
+export interface Money {
+  amount: string;
+  currency: string;
+}
+
+/** The agency's currency, then any other, each by itself. */
+export type Totals = readonly [Money, ...Money[]];
+
+export function totalsOf(amounts: readonly Money[], home: string): Totals {
+  const totalIn = (currency: string): Money => ({
+    currency,
+    amount: sumDecimals(
+      amounts
+        .filter(each => each.currency === currency)
+        .map(each => each.amount),
+    ),
+  });
+  const others = new Set(amounts.map(({ currency }) => currency));
+  others.delete(home);
+  return [totalIn(home), ...[...others].sort().map(totalIn)];
+}
+
+export type UnpaidClaim = Expense & { hold: HoldReason | null };
+
+export interface PayCheck {
+  totals: Record<Figure, Totals>;
+  /** Still to come or under way, soonest first. The rest are newest first. */
+  booked: readonly Shift[];
+  worked: readonly Work[];
+  /** Owed something, or held. */
+  unpaidWork: readonly Work[];
+  unpaidClaims: readonly UnpaidClaim[];
+  /** Recent bookings with nothing on record. */
+  missed: readonly Work[];
+  pending: readonly Payment[];
+  paid: readonly Payment[];
+}
+
+function hasNoAmount({ hours, lines }: Work): boolean {
+  return hours === null && lines.length === 0;
+}
+
+export const selectPayCheckAt = createSelector(
+  [
+    selectCommitments,
+    selectStageOf,
+    selectWorkOn,
+    selectWorked,
+    selectUnpaidClaims,
+    selectPaymentsNewestFirst,
+    selectAgency,
+  ],
+  (commitments, stageOf, workOn, onRecord, claims, payments, agency) =>
+    (now: number): PayCheck => {
+      const home = agency?.currency ?? '';
+      const inHome = (amount: string): Money => ({ amount, currency: home });
+      const grossOf = (some: Payment[]): Totals =>
+        totalsOf(
+          some.map(({ gross, currency }) => ({ amount: gross, currency })),
+          home,
+        );
+
+      // A shift under way counts as booked until it has an amount of its own, so never twice.
+      const booked = commitments.booked.filter(
+        shift => isOnAgenda(stageOf(shift, now)) && hasNoAmount(workOn(shift)),
+      );
+      const ahead = new Set(booked);
+      const worked = onRecord.filter(({ shift }) => !ahead.has(shift));
+      const unpaidWork = worked.filter(({ owed, hold }) => owed ?? hold);
+      const owed = unpaidWork.flatMap(work => work.owed ?? []).map(inHome);
+      const pending = payments.filter(({ status }) => status === 'pending');
+      const paid = payments.filter(({ status }) => status === 'paid');
+      const lately = toIso(now - MISSED_SHOWN_MS);
+
+      return {
+        booked,
+        worked,
+        unpaidWork,
+        pending,
+        paid,
+        unpaidClaims: claims.map(claim => ({
+          ...claim,
+          hold: claim.currency === home ? null : 'other_currency',
+        })),
+        missed: commitments.booked
+          .filter(
+            shift => shift.endTime > lately && stageOf(shift, now) === 'missed',
+          )
+          .map(workOn)
+          .filter(work => !isOnRecord(work))
+          .reverse(),
+        totals: {
+          booked: totalsOf(booked.map(estimatedPay).map(inHome), home),
+          unpaid: totalsOf([...owed, ...claims], home),
+          pending: grossOf(pending),
+          paid: grossOf(paid),
+        },
+      };
+    },
+);

@@ -1,0 +1,32 @@
+import type { Payment } from '@callmark/contract';
+import { createSelector } from '@reduxjs/toolkit';
+import type { RootState } from '../store/store';
+import { selectExpenses, selectPayments } from './records';
+
+export function selectPayment(
+  state: RootState,
+  id: string,
+): Payment | undefined {
+  return selectPayments(state).find(payment => payment.id === id);
+}
+
+export const selectPaymentsNewestFirst = createSelector(
+  [selectPayments],
+  (payments): readonly Payment[] =>
+    [...payments].sort((a, b) =>
+      a.periodEnd + a.createdAt > b.periodEnd + b.createdAt ? -1 : 1,
+    ),
+);
+
+/** Approved, and on no payment. Newest first. */
+export const selectUnpaidClaims = createSelector(
+  [selectExpenses, selectPayments],
+  (claims, payments) => {
+    const onPayments = new Set(
+      payments.flatMap(({ lines }) => lines.map(line => line.expenseId)),
+    );
+    return claims
+      .filter(({ id, status }) => status === 'approved' && !onPayments.has(id))
+      .sort((a, b) => (a.date > b.date ? -1 : 1));
+  },
+);

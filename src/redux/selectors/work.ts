@@ -1,0 +1,135 @@
+import {
+  type Attendance,
+  earnedPay,
+  type HoldReason,
+  type HoursQuery,
+  payableHours,
+  type Payment,
+  type PaymentLine,
+  type Shift,
+  stillOwed,
+  sumDecimals,
+  whyStillHeld,
+} from '@callmark/contract';
+import { createSelector } from '@reduxjs/toolkit';
+import { selectShownAttendanceByShift } from './pending';
+import { selectHoursQueries, selectPayments } from './records';
+import { selectShiftsByCallTime } from './shifts';
+
+interface WorkLine extends Pick<PaymentLine, 'amount' | 'hours'> {
+  createdAt: string;
+  payment: Payment;
+}
+
+/** One shift: the time on record, what it earned, and how much of that is on payments. */
+export interface Work {
+  id: string;
+  shift: Shift;
+  attendance: Attendance | null;
+  /** Oldest first, as are the lines. */
+  queries: readonly HoursQuery[];
+  lines: readonly WorkLine[];
+  hours: string | null;
+  earned: string | null;
+  owed: string | null;
+  hold: HoldReason | null;
+}
+
+function oldestFirst<Item extends { createdAt: string }>(
+  items: readonly Item[],
+): Item[] {
+  return [...items].sort((a, b) => (a.createdAt < b.createdAt ? -1 : 1));
+}
+
+function append<Item>(
+  groups: Map<string, Item[]>,
+  key: string,
+  item: Item,
+): void {
+  const group = groups.get(key);
+  if (group) {
+    group.push(item);
+  } else {
+    groups.set(key, [item]);
+  }
+}
+
+const selectQueriesByShift = createSelector([selectHoursQueries], queries => {
+  const byShift = new Map<string, HoursQuery[]>();
+  for (const query of oldestFirst(queries)) {
+    append(byShift, query.shiftId, query);
+  }
+  return byShift;
+});
+
+const selectLinesByShift = createSelector([selectPayments], payments => {
+  const byShift = new Map<string, WorkLine[]>();
+  for (const payment of oldestFirst(payments)) {
+    const { createdAt } = payment;
+    for (const { shiftId, amount, hours } of payment.lines) {
+      if (shiftId) {
+        append(byShift, shiftId, { amount, hours, createdAt, payment });
+      }
+    }
+  }
+  return byShift;
+});
+
+export const selectWorkOn = createSelector(
+  [selectShownAttendanceByShift, selectQueriesByShift, selectLinesByShift],
+  (attendances, queriesByShift, linesByShift) =>
+    (shift: Shift): Work => {
+      const { id } = shift;
+      const attendance = attendances[id] ?? null;
+      const queries = queriesByShift.get(id) ?? [];
+      const lines = linesByShift.get(id) ?? [];
+      const record = { shift, attendance, queries };
+      return {
+        id,
+        shift,
+        attendance,
+        queries,
+        lines,
+        hours: payableHours(record),
+        earned: earnedPay(record),
+        owed: stillOwed(record, lines),
+        hold: whyStillHeld(record, lines),
+      };
+    },
+);
+
+export function isOnRecord({ attendance, queries, lines }: Work): boolean {
+  return attendance !== null || queries.length > 0 || lines.length > 0;
+}
+
+/** Every shift with a check-in, a query or a payment line, newest first. */
+export const selectWorked = createSelector(
+  [selectShiftsByCallTime, selectWorkOn],
+  (shifts, workOn): readonly Work[] =>
+    shifts.map(workOn).filter(isOnRecord).reverse(),
+);
+
+/** How far a shift's pay has come. */
+export type Standing = Payment['status'] | 'held' | 'unpaid' | 'nothing';
+
+export function standingOf({ hold, owed, lines }: Work): Standing {
+  if (hold) {
+    return 'held';
+  }
+  if (owed) {
+    return 'unpaid';
+  }
+  if (lines.length === 0) {
+    return 'nothing';
+  }
+  return lines.every(line => line.payment.status === 'paid')
+    ? 'paid'
+    : 'pending';
+}
+
+/** On payments and still owed. It is what was earned, unless the agency wrote an amount by hand. */
+export function worthOf({ lines, owed, earned }: Work): string | null {
+  return lines.length > 0
+    ? sumDecimals([owed ?? '0.00', ...lines.map(line => line.amount)])
+    : earned;
+}

@@ -1,0 +1,64 @@
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OnlineButton } from '../../components/buttons/OnlineButton';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { OnceSynced } from '../../components/feedback/OnceSynced';
+import { RecordScreen } from '../../components/layout/RecordScreen';
+import { Stack } from '../../components/layout/Stack';
+import { Text } from '../../components/text/Text';
+import { useAction } from '../../hooks/useAction';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useNow } from '../../hooks/useNow';
+import { selectSlotsByStart } from '../../redux/selectors/availability';
+import { selectIsOnline } from '../../redux/selectors/connection';
+import { ZoneNote } from '../shifts/parts/ZoneNote';
+import { SlotSheet } from './SlotSheet';
+import type { SlotSubject } from './useSlotForm';
+import { WeekGrid } from './WeekGrid';
+
+export function AvailabilityScreen(): React.JSX.Element {
+  const { t } = useTranslation();
+  const now = useNow();
+  const slots = useAppSelector(selectSlotsByStart);
+  const online = useAppSelector(selectIsOnline);
+  const [subject, setSubject] = useState<SlotSubject | null>(null);
+  const add = useAction(async () => setSubject({}));
+
+  return (
+    <>
+      <RecordScreen
+        title={t('availability.title')}
+        footer={<OnlineButton label={t('availability.add')} action={add} />}
+      >
+        {slots.length === 0 ? (
+          <OnceSynced>
+            <EmptyState
+              icon={CalendarRange}
+              title={t('availability.empty')}
+              message={t('availability.purpose')}
+            />
+          </OnceSynced>
+        ) : (
+          <>
+            <WeekGrid
+              slots={slots}
+              disabled={!online}
+              onAdd={weekday => setSubject({ weekday })}
+              onEdit={setSubject}
+            />
+            <Stack gap="sm">
+              <Text variant="detail" color="muted">
+                {t('availability.purpose')}
+              </Text>
+              <ZoneNote at={now} />
+            </Stack>
+          </>
+        )}
+      </RecordScreen>
+      {subject && (
+        <SlotSheet subject={subject} onClose={() => setSubject(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { sumDecimals, toHundredths } from '@callmark/contract';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionHeader } from '../../components/headers/SectionHeader';
+import { MissingRecord } from '../../components/layout/MissingRecord';
+import { Row } from '../../components/layout/Row';
+import { Stack } from '../../components/layout/Stack';
+import { Text } from '../../components/text/Text';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useFormat } from '../../hooks/useFormat';
+import { selectPayment } from '../../redux/selectors/payments';
+import type { ScreenProps } from '../../types/routes';
+import { StandingPill } from './parts/StandingPill';
+import { Statement } from './parts/Statement';
+import { Total } from './parts/Total';
+import { type LineItem, lineItemsOf } from './payment/line-items';
+import { LineRow } from './payment/LineRow';
+import { usePayWords } from './usePayWords';
+
+export function PaymentScreen({
+  route,
+}: ScreenProps<'Payment'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { payday } = usePayWords();
+  const payment = useAppSelector(state =>
+    selectPayment(state, route.params.id),
+  );
+  const lines = useMemo(() => (payment ? lineItemsOf(payment) : []), [payment]);
+
+  if (!payment) {
+    return (
+      <MissingRecord
+        screenTitle={t('pay.payment.title')}
+        icon={Wallet}
+        title={t('pay.payment.missing')}
+        message={t('pay.payment.missingDetail')}
+      />
+    );
+  }
+
+  const { gross, currency } = payment;
+  const subtotal = (kind: LineItem['kind']): string =>
+    format.money(
+      sumDecimals(
+        lines.filter(line => line.kind === kind).map(line => line.amount),
+      ),
+      currency,
+    );
+  return (
+    <Statement
+      title={t('pay.payment.title')}
+      summary={
+        <Stack gap="sm">
+          <Total
+            label={format.days(payment.periodStart, payment.periodEnd)}
+            totals={[{ amount: gross, currency }]}
+            note={
+              toHundredths(gross) < 0 ? t('pay.payment.negative') : undefined
+            }
+          />
+          <Row wrap>
+            <StandingPill standing={payment.status} />
+            <Text variant="detail">{payday(payment)}</Text>
+          </Row>
+        </Stack>
+      }
+      data={lines}
+      groupOf={line => line.kind}
+      renderHeading={({ kind }) => (
+        <SectionHeader
+          title={t(`pay.payment.kinds.${kind}`)}
+          detail={subtotal(kind)}
+        />
+      )}
+      renderRow={line => <LineRow payment={payment} line={line} />}
+      empty={null}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import {
+  type Agency,
+  type Day,
+  estimatedPay,
+  type Payment,
+  type Shift,
+  sumDecimals,
+  toHundredths,
+} from '@callmark/contract';
+import {
+  type Figure,
+  FIGURES,
+  type PayCheck,
+} from '../../../redux/selectors/pay-check';
+import type { Lists } from '../../../redux/types/cache';
+import { firstOfMonth, type Month, monthOf } from '../months';
+
+const MONTHS_SHOWN = 6;
+
+export interface MonthPay extends Record<Figure, string> {
+  firstDay: Day;
+}
+
+interface Sources extends Pick<Lists, 'shifts' | 'expenses'> {
+  agency: Pick<Agency, 'currency' | 'timezone'>;
+  today: Day;
+}
+
+/**
+ * The pay check in the agency's currency, by the month of each shift or claim,
+ * so that money stays in its month as it is paid. It ends with this month, or
+ * with the next once that has a booking.
+ */
+export function payByMonth(
+  check: PayCheck,
+  { shifts, expenses, agency: { currency, timezone }, today }: Sources,
+): MonthPay[] {
+  const monthAt = (later: number): Month =>
+    monthOf(firstOfMonth(today, later), timezone);
+
+  function linesIn(month: Month, payments: readonly Payment[]): string[] {
+    return payments
+      .filter(payment => payment.currency === currency)
+      .flatMap(({ lines, periodEnd }) =>
+        lines.filter(({ shiftId, expenseId }) => {
+          const shift = shiftId ? shifts[shiftId] : undefined;
+          const claim = expenseId ? expenses[expenseId] : undefined;
+          return shift
+            ? month.holdsInstant(shift.callTime)
+            : month.holdsDay(claim?.date ?? periodEnd);
+        }),
+      )
+      .map(line => line.amount);
+  }
+
+  function bookedIn(month: Month): Shift[] {
+    return check.booked.filter(shift => month.holdsInstant(shift.callTime));
+  }
+
+  function payIn(month: Month): MonthPay {
+    const work = check.unpaidWork.filter(({ shift }) =>
+      month.holdsInstant(shift.callTime),
+    );
+    const claims = check.unpaidClaims.filter(
+      claim => claim.currency === currency && month.holdsDay(claim.date),
+    );
+    return {
+      firstDay: month.firstDay,
+      booked: sumDecimals(bookedIn(month).map(estimatedPay)),
+      unpaid: sumDecimals([
+        ...work.flatMap(({ owed }) => owed ?? []),
+        ...claims.map(({ amount }) => amount),
+      ]),
+      pending: sumDecimals(linesIn(month, check.pending)),
+      paid: sumDecimals(linesIn(month, check.paid)),
+    };
+  }
+
+  const first = (bookedIn(monthAt(1)).length > 0 ? 2 : 1) - MONTHS_SHOWN;
+  return Array.from({ length: MONTHS_SHOWN }, (_, index) =>
+    payIn(monthAt(first + index)),
+  );
+}
+
+export function figuresIn(month: MonthPay): Figure[] {
+  return FIGURES.filter(figure => toHundredths(month[figure]) !== 0);
+}

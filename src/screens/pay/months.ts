@@ -1,0 +1,74 @@
+import {
+  type Day,
+  dayOf,
+  memoize,
+  type Moment,
+  startOfDay,
+  sumDecimals,
+  toIso,
+} from '@callmark/contract';
+import type { Work } from '../../redux/selectors/work';
+
+/** A month on the agency's calendar. Its bounds compare as text, so sorting records into it needs no time zone. */
+export interface Month {
+  firstDay: Day;
+  holdsDay: (day: Day) => boolean;
+  holdsInstant: (instant: string) => boolean;
+}
+
+/** The first day of the month that lies so many months from this day's. */
+export function firstOfMonth(day: Day, later = 0): Day {
+  const [year, month] = [Number(day.slice(0, 4)), Number(day.slice(5, 7))];
+  return toIso(Date.UTC(year, month - 1 + later)).slice(0, 10);
+}
+
+const startsIn = memoize((zone: string) =>
+  memoize((day: Day) => toIso(startOfDay(day, zone))),
+);
+
+export function monthOf(day: Day, zone: string): Month {
+  const [firstDay, next] = [firstOfMonth(day), firstOfMonth(day, 1)];
+  const [start, end] = [startsIn(zone)(firstDay), startsIn(zone)(next)];
+  return {
+    firstDay,
+    holdsDay: other => other >= firstDay && other < next,
+    holdsInstant: instant => instant >= start && instant < end,
+  };
+}
+
+export interface MonthWorked {
+  firstDay: Day;
+  count: number;
+  hours: string;
+}
+
+/** The month in which a moment falls. A shift belongs to the month of its call time. */
+export function monthWorked(
+  worked: readonly Work[],
+  moment: Moment,
+  zone: string,
+): MonthWorked {
+  const { firstDay, holdsInstant } = monthOf(dayOf(moment, zone), zone);
+  const within = worked.filter(({ shift }) => holdsInstant(shift.callTime));
+  return {
+    firstDay,
+    count: within.length,
+    hours: sumDecimals(within.flatMap(({ hours }) => hours ?? [])),
+  };
+}
+
+/** The latest months that have work in them, from work that is newest first. */
+export function latestMonthsWorked(
+  worked: readonly Work[],
+  most: number,
+  zone: string,
+): MonthWorked[] {
+  if (!worked[0] || most === 0) {
+    return [];
+  }
+  const month = monthWorked(worked, worked[0].shift.callTime, zone);
+  return [
+    month,
+    ...latestMonthsWorked(worked.slice(month.count), most - 1, zone),
+  ];
+}

@@ -1,0 +1,90 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RefreshButton } from '../../../components/buttons/RefreshButton';
+import { ConnectionBanner } from '../../../components/feedback/ConnectionBanner';
+import { ScreenHeader } from '../../../components/headers/ScreenHeader';
+import { Screen } from '../../../components/layout/Screen';
+import { Stack } from '../../../components/layout/Stack';
+import { SyncedList } from '../../../components/layout/SyncedList';
+import { radius, space } from '../../../themes/metrics';
+import { useTheme } from '../../../themes/theme';
+
+interface StatementProps<Item> {
+  title: string;
+  /** Above the rows. */
+  summary?: ReactElement;
+  data: readonly Item[];
+  /** A heading is drawn wherever this changes. It is asked only of the rows that are drawn. */
+  groupOf?: (item: Item) => string;
+  renderHeading?: (item: Item) => ReactElement;
+  renderRow: (item: Item) => ReactElement;
+  empty: ReactNode;
+}
+
+/** A screen of `AmountRow`s of any length, each group of them joined into one card. */
+export function Statement<Item extends { id: string }>({
+  title,
+  summary,
+  data,
+  groupOf = () => '',
+  renderHeading,
+  renderRow,
+  empty,
+}: StatementProps<Item>): React.JSX.Element {
+  const { colors } = useTheme();
+  const groupAt = (index: number): string | undefined => {
+    const item = data[index];
+    return item && groupOf(item);
+  };
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={title}>
+          <RefreshButton />
+        </ScreenHeader>
+      }
+    >
+      <ConnectionBanner />
+      <SyncedList
+        data={data}
+        empty={empty}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={summary}
+        ListHeaderComponentStyle={styles.summary}
+        renderItem={({ item, index }) => {
+          const group = groupOf(item);
+          const first = group !== groupAt(index - 1);
+          const last = group !== groupAt(index + 1);
+          return (
+            <Stack gap="sm">
+              {first && renderHeading?.(item)}
+              <View
+                style={[
+                  { backgroundColor: colors.card },
+                  first && styles.first,
+                  last && styles.last,
+                ]}
+              >
+                {renderRow(item)}
+              </View>
+            </Stack>
+          );
+        }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: 1 },
+  summary: { paddingBottom: space.lg },
+  first: {
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  last: {
+    marginBottom: space.md,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+});

@@ -1,0 +1,51 @@
+import {
+  type Day,
+  type Payment,
+  type Rate,
+  toHundredths,
+} from '@callmark/contract';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { useSignedIn } from '../../hooks/useSignedIn';
+import { capitalised } from '../../utils/capitalised';
+
+interface PayWords {
+  /** In the agency's currency. */
+  money: (amount: string) => string;
+  /** +£8.18 */
+  signed: (amount: string) => string;
+  /** 7.33 h */
+  hours: (hours: string) => string;
+  /** 7.33 h × £12.21 */
+  reckoning: (rate: Rate, hours: string) => string;
+  /** June 2027, as a heading. */
+  month: (day: Day) => string;
+  /** Due Fri 18 Jun, or once paid, 18 Jun 2027 */
+  payday: (payment: Payment) => string;
+}
+
+export function usePayWords(): PayWords {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { currency } = useSignedIn().agency;
+  const money = (amount: string): string => format.money(amount, currency);
+  return {
+    money,
+    signed: amount => (toHundredths(amount) > 0 ? '+' : '') + money(amount),
+    hours: hours => t('measures.hours', { hours: format.decimal(hours) }),
+    reckoning: ({ payRate, payUnit }, hours) =>
+      t(`pay.reckoning.${payUnit}`, {
+        hours: format.decimal(hours),
+        rate: money(payRate),
+      }),
+    month: day => capitalised(format.day(day, 'month')),
+    payday({ paidAt, payDate }) {
+      if (paidAt) {
+        return format.date(paidAt, 'dated');
+      }
+      return payDate
+        ? t('pay.payment.due', { date: format.day(payDate) })
+        : t('pay.payment.undated');
+    },
+  };
+}
