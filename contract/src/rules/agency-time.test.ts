@@ -150,3 +150,7 @@ it.each(['', 'London', 'Mars/Olympus', 'BST', 'EST', '+01:00'])(
     expect(isTimeZone(zone)).toBe(false);
   },
 );
+
+it("names the agency's zone when the phone's is unknown", () => {
+  expect(clocksDiffer(0, 'Europe/London', 'Etc/Unknown')).toBe(true);
+});

@@ -49,6 +49,7 @@ export function isTimeZone(zone: string): boolean {
 const knownName = memoize((zone: string) =>
   isKnown(zone) ? zone : (EARLIER_NAMES[zone] ?? zone),
 );
+const isReadable = memoize((zone: string) => isTimeZone(knownName(zone)));
 const digitsIn = memoize((zone: string) => digitFormat(knownName(zone)));
 
 export function toMs(moment: Moment): number {
@@ -127,7 +128,10 @@ export function startOfDay(day: Day, zone: string): number {
   return instantAt(day, '00:00', zone);
 }
 
-/** Whether two zones' clocks differ at a moment, so that the agency's must be named. */
+/** Whether two zones' clocks differ at a moment, so that the agency's must be named. A phone may give a zone that Intl lacks. */
 export function clocksDiffer(moment: Moment, a: string, b: string): boolean {
-  return a !== b && wallClock(moment, a) !== wallClock(moment, b);
+  return (
+    a !== b &&
+    (![a, b].every(isReadable) || wallClock(moment, a) !== wallClock(moment, b))
+  );
 }
