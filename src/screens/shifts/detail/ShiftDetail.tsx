@@ -1,12 +1,8 @@
 import type { Shift } from '@callmark/contract';
 import { useTranslation } from 'react-i18next';
 import { OnlineButton } from '../../../components/buttons/OnlineButton';
-import { RefreshButton } from '../../../components/buttons/RefreshButton';
-import { ConnectionBanner } from '../../../components/feedback/ConnectionBanner';
 import { Notice } from '../../../components/feedback/Notice';
-import { ScreenHeader } from '../../../components/headers/ScreenHeader';
-import { Screen } from '../../../components/layout/Screen';
-import { Scroll } from '../../../components/layout/Scroll';
+import { RecordScreen } from '../../../components/layout/RecordScreen';
 import { useStage } from '../../../hooks/useStage';
 import {
   directionAt,
@@ -57,33 +53,24 @@ export function ShiftDetail({ shift }: ShiftDetailProps): React.JSX.Element {
   const stage = useStage(shift);
   const footer = useFooter(shift, stage);
   return (
-    <Screen
-      header={
-        <ScreenHeader title={t('shifts.detail.title')}>
-          <RefreshButton />
-        </ScreenHeader>
-      }
+    <RecordScreen
+      // A new key goes back to the top, where a check-in or check-out has just left its receipt.
+      key={stage === 'working' || stage === 'worked' ? stage : null}
+      title={t('shifts.detail.title')}
       footer={footer}
     >
-      <ConnectionBanner />
-      {/* A new key goes back to the top, where a check-in or check-out has just left its receipt. */}
-      <Scroll
-        refreshable
-        key={stage === 'working' || stage === 'worked' ? stage : null}
-      >
-        <Summary shift={shift} stage={stage} />
-        <RefusedClockings shiftId={shift.id} />
-        <Receipt shiftId={shift.id} />
-        <ShiftHours shift={shift} />
-        <Terms shift={shift} stage={stage} />
-        {isOnAgenda(stage) && <ExpiringDocuments shift={shift} />}
-        <Venue shift={shift} />
-        <Brief text={shift.brief} />
-        <ShiftForms shift={shift} />
-        <Team shift={shift} />
-        <ShiftClaims shiftId={shift.id} />
-        <DropOut shift={shift} />
-      </Scroll>
-    </Screen>
+      <Summary shift={shift} stage={stage} />
+      <RefusedClockings shiftId={shift.id} />
+      <Receipt shiftId={shift.id} />
+      <ShiftHours shift={shift} />
+      <Terms shift={shift} stage={stage} />
+      {isOnAgenda(stage) && <ExpiringDocuments shift={shift} />}
+      <Venue shift={shift} />
+      <Brief text={shift.brief} />
+      <ShiftForms shift={shift} />
+      <Team shift={shift} />
+      <ShiftClaims shiftId={shift.id} />
+      <DropOut shift={shift} />
+    </RecordScreen>
   );
 }

@@ -1,4 +1,3 @@
-import { dayOf } from '@callmark/contract';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { Chip } from '../../../components/buttons/Chip';
@@ -6,8 +5,7 @@ import { DateTimeField } from '../../../components/inputs/DateTimeField';
 import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
 import { Sheet } from '../../../components/sheets/Sheet';
-import { useFormat } from '../../../hooks/useFormat';
-import { useNow } from '../../../hooks/useNow';
+import { useToday } from '../../../hooks/useToday';
 import { type Days, presetsOn } from './filters';
 
 interface DaysSheetProps {
@@ -24,7 +22,7 @@ export function DaysSheet({
   onClose,
 }: DaysSheetProps): React.JSX.Element {
   const { t } = useTranslation();
-  const today = dayOf(useNow(), useFormat().zone);
+  const today = useToday();
   const title = t('shifts.filters.dates');
   return (
     <Sheet title={title} onClose={onClose}>
