@@ -1,3 +1,4 @@
+import { useCramped } from '../../hooks/useCramped';
 import { IconDisc } from '../badges/IconDisc';
 import { Row } from '../layout/Row';
 import { Stack } from '../layout/Stack';
@@ -18,11 +19,12 @@ export function RecordHeading({
   kind,
   title,
 }: RecordHeadingProps): React.JSX.Element {
+  const cramped = useCramped();
   return (
     <Row gap="md">
       <Stack grow>
         {kind ? (
-          <Text variant="label" color="muted">
+          <Text variant="label" color="muted" numberOfLines={2}>
             {kind}
           </Text>
         ) : null}
@@ -35,7 +37,7 @@ export function RecordHeading({
           {title}
         </Text>
       </Stack>
-      <IconDisc icon={icon} tone="muted" />
+      {!cramped && <IconDisc icon={icon} tone="muted" />}
     </Row>
   );
 }

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../buttons/Chip';
 import { Row } from '../layout/Row';
 import type { Choice } from '../sheets/ChoiceSheet';
@@ -8,6 +9,8 @@ interface ChipsFieldProps<Value> extends Labelling {
   choices: readonly Choice<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
+  /** Two to a line, sharing it. */
+  paired?: boolean;
 }
 
 /** One of a few choices, all in view. */
@@ -15,22 +18,32 @@ export function ChipsField<Value>({
   choices,
   value,
   onChange,
+  paired,
   ...labelling
 }: ChipsFieldProps<Value>): React.JSX.Element {
   return (
     <Field {...labelling}>
       <Row wrap role="radiogroup" aria-label={labelling.label}>
         {choices.map(choice => (
-          <Chip
+          <View
             key={String(choice.value)}
-            role="radio"
-            label={choice.label}
-            icon={choice.value === value ? Check : choice.icon}
-            selected={choice.value === value}
-            onPress={() => onChange(choice.value)}
-          />
+            style={[styles.slot, paired && styles.half]}
+          >
+            <Chip
+              role="radio"
+              label={choice.label}
+              icon={choice.value === value ? Check : choice.icon}
+              selected={choice.value === value}
+              onPress={() => onChange(choice.value)}
+            />
+          </View>
         ))}
       </Row>
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  slot: { maxWidth: '100%' },
+  half: { flexGrow: 1, minWidth: '48%' },
+});

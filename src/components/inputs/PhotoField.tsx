@@ -81,6 +81,7 @@ export function PhotoField({
                 source={source}
                 label={label}
                 faulty={Boolean(error)}
+                narrow={orPdf}
                 onPress={() => pickFrom(source)}
               />
             ))}

@@ -21,6 +21,8 @@ interface SourceTileProps {
   /** The field's, since a form may ask for several photos. */
   label: string;
   faulty: boolean;
+  /** One of three on a line, not of two. */
+  narrow?: boolean;
   onPress: () => void;
 }
 
@@ -28,6 +30,7 @@ export function SourceTile({
   source,
   label,
   faulty,
+  narrow,
   onPress,
 }: SourceTileProps): React.JSX.Element {
   const { t } = useTranslation();
@@ -38,6 +41,7 @@ export function SourceTile({
       aria-label={`${name}: ${label}`}
       style={[
         styles.tile,
+        narrow && styles.narrow,
         {
           backgroundColor: colors.field,
           borderColor: faulty ? colors.danger : colors.field,
@@ -56,7 +60,7 @@ export function SourceTile({
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
+    minWidth: '48%',
     minHeight: 92,
     maxWidth: '100%',
     alignItems: 'center',
@@ -67,4 +71,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radius.card,
   },
+  narrow: { minWidth: '31%' },
 });

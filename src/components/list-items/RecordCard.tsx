@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCramped } from '../../hooks/useCramped';
 import type { OutboxEntry } from '../../redux/types/outbox';
 import { space, TARGET } from '../../themes/metrics';
 import { useTheme } from '../../themes/theme';
@@ -37,11 +38,12 @@ export function RecordCard({
   children,
 }: RecordCardProps): React.JSX.Element {
   const { colors } = useTheme();
+  const cramped = useCramped();
   const note = reviewerNote ?? entry?.refusal?.reason;
   return (
     <Card style={styles.card}>
       <Tappable style={styles.face} onPress={onPress}>
-        <IconDisc icon={icon} tone="muted" />
+        {!cramped && <IconDisc icon={icon} tone="muted" />}
         <Stack grow gap="sm">
           <Stack>
             <View style={styles.headline}>
@@ -50,7 +52,7 @@ export function RecordCard({
               </Text>
               {amount ? <Text variant="strong">{amount}</Text> : null}
             </View>
-            <Text variant="detail" color="muted" numberOfLines={2}>
+            <Text variant="detail" color="muted" numberOfLines={3}>
               {detail}
             </Text>
           </Stack>
@@ -68,7 +70,7 @@ export function RecordCard({
         </Stack>
       </Tappable>
       {entry && (
-        <Stack gap="sm" style={styles.delivery}>
+        <Stack gap="sm" style={!cramped && styles.delivery}>
           <Delivery id={entry.id} />
           <UploadBar id={entry.id} />
         </Stack>

@@ -48,6 +48,7 @@ export function DocumentForm(origin: DocumentOrigin): React.JSX.Element {
         {replaced && <ReplacingNotice view={replaced} />}
         <ChipsField
           {...type}
+          paired
           label={t('documents.fields.type')}
           choices={DOCUMENT_TYPES.map(value => ({
             value,

@@ -43,7 +43,9 @@ export function ExpiringDocuments({
         view={view}
         message={
           shift && view.expiring
-            ? t('documents.expiry.beforeThisShift', { date: format.day(day) })
+            ? t('documents.expiry.beforeThisShift', {
+                date: format.day(day, 'bare'),
+              })
             : undefined
         }
       />

@@ -42,7 +42,7 @@ export function useDocumentWords({
   function warn(): string {
     if (shift) {
       return t('documents.expiry.beforeShift', {
-        date: format.date(shift.callTime),
+        date: format.date(shift.callTime, 'bare'),
       });
     }
     return count === 0

@@ -75,6 +75,7 @@ export function ClaimForm(origin: ClaimOrigin): React.JSX.Element {
         </Row>
         <ChipsField
           {...bind('category')}
+          paired
           label={t('expenses.fields.category')}
           choices={EXPENSE_CATEGORIES.map(value => ({
             value,
@@ -103,6 +104,6 @@ export function ClaimForm(origin: ClaimOrigin): React.JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  amount: { flexGrow: 1, flexBasis: 140 },
-  currency: { width: 136 },
+  amount: { flexGrow: 9, flexBasis: 180 },
+  currency: { flexGrow: 1, flexBasis: 132 },
 });

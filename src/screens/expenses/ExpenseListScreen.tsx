@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { RefreshButton } from '../../components/buttons/RefreshButton';
@@ -46,7 +46,7 @@ export function ExpenseListScreen({
         renderRow={claim => <ClaimCard claim={claim} />}
         empty={
           <EmptyState
-            icon={Receipt}
+            icon={ReceiptText}
             title={t('expenses.empty')}
             message={t('expenses.emptyDetail')}
           />

@@ -41,7 +41,7 @@ function useFooter(claim: ShownExpense | undefined): ReactNode {
       />
     );
   }
-  return claim && !whyNotChangeClaim(claim) && <ChangeButtons id={claim.id} />;
+  return null;
 }
 
 export function ExpenseScreen({
@@ -89,6 +89,7 @@ export function ExpenseScreen({
         )}
         {claim.note ? <ListRow icon={PencilLine} title={claim.note} /> : null}
       </RowGroup>
+      {!entry && !whyNotChangeClaim(claim) && <ChangeButtons id={claim.id} />}
     </RecordScreen>
   );
 }

@@ -1,4 +1,4 @@
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { MissingRecord } from '../../components/layout/MissingRecord';
 
@@ -7,7 +7,7 @@ export function MissingClaim(): React.JSX.Element {
   return (
     <MissingRecord
       screenTitle={t('expenses.claim')}
-      icon={Receipt}
+      icon={ReceiptText}
       title={t('expenses.missing')}
       message={t('expenses.missingDetail')}
     />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { SectionHeader } from '../../components/headers/SectionHeader';
 import { Stack } from '../../components/layout/Stack';
@@ -38,7 +38,7 @@ export function ShiftClaims({
       ))}
       <RowGroup>
         <ListRow
-          icon={Receipt}
+          icon={ReceiptText}
           title={t('expenses.claimForShift')}
           onPress={() => navigate('ExpenseForm', { shiftId })}
         />

@@ -1,5 +1,5 @@
 import type { Expense } from '@callmark/contract';
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import Utensils from 'lucide-react-native/icons/utensils';
@@ -9,5 +9,5 @@ export const CATEGORY_ICONS: Record<Expense['category'], Glyph> = {
   travel: TrainFront,
   meals: Utensils,
   parking: SquareParking,
-  other: Receipt,
+  other: ReceiptText,
 };

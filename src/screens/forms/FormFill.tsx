@@ -28,7 +28,11 @@ export function FormFill({ refused, ...of }: FormFillProps): React.JSX.Element {
   const { t } = useTranslation();
   const wording = useWording();
   const { answers, answer, saving, edited } = useDraft(of);
-  const { submit, attempt, faults, barred } = useSubmission(of, answers);
+  const { submit, attempt, faults, barred } = useSubmission(
+    of,
+    answers,
+    Boolean(refused),
+  );
   return (
     <Screen
       header={<ScreenHeader title={t('forms.title')} />}

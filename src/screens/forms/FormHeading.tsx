@@ -16,7 +16,7 @@ export function FormHeading({
   return (
     <RecordHeading
       icon={ClipboardList}
-      kind={shift && `${shift.title} · ${format.date(shift.callTime)}`}
+      kind={shift && `${format.date(shift.callTime)} · ${shift.title}`}
       title={name}
     />
   );

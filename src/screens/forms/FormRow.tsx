@@ -50,7 +50,14 @@ export function FormRow({ detail, ...of }: FormRowProps): React.JSX.Element {
         />
         <Stack grow>
           <Row spread wrap gap="xs">
-            <Text numberOfLines={3}>{of.form.name}</Text>
+            <Stack style={styles.words}>
+              <Text numberOfLines={3}>{of.form.name}</Text>
+              {detail ? (
+                <Text variant="detail" color="muted" numberOfLines={2}>
+                  {detail}
+                </Text>
+              ) : null}
+            </Stack>
             {formState !== 'failed' && (
               <StatusPill
                 tone={TONES[formState]}
@@ -58,11 +65,6 @@ export function FormRow({ detail, ...of }: FormRowProps): React.JSX.Element {
               />
             )}
           </Row>
-          {detail ? (
-            <Text variant="detail" color="muted" numberOfLines={2}>
-              {detail}
-            </Text>
-          ) : null}
         </Stack>
         <Icon glyph={ChevronRight} size={18} />
       </Tappable>
@@ -82,5 +84,6 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.lg,
   },
+  words: { maxWidth: '100%' },
   retry: { padding: space.lg, paddingTop: 0 },
 });

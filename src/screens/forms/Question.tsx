@@ -43,6 +43,7 @@ export const Question = memo(function QuestionView({
     <ChipsField
       {...shared}
       choices={choices}
+      paired={choices.length % 2 === 0}
       value={value}
       onChange={next => onChange(next === value && !required ? null : next)}
     />

@@ -26,6 +26,7 @@ interface Submission {
 export function useSubmission(
   { shift, form }: ShiftForm,
   answers: DraftAnswers,
+  triedBefore: boolean,
 ): Submission {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'Form'>['navigation']>();
@@ -54,7 +55,10 @@ export function useSubmission(
   return {
     submit,
     attempt,
-    faults: attempt > 0 ? answerFaults(form.fields, answers) : new Map(),
+    faults:
+      attempt > 0 || triedBefore
+        ? answerFaults(form.fields, answers)
+        : new Map(),
     barred: cause && wording.refusal(cause),
   };
 }

@@ -22,7 +22,7 @@ export function DismissButton({
         small
         grow
         variant="secondary"
-        label={t('outbox.dismiss')}
+        label={t(entry.refusal ? 'outbox.dismiss' : 'common.discard.confirm')}
         onPress={() => setAsking(true)}
       />
       {asking && (

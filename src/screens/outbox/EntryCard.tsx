@@ -3,7 +3,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconDisc } from '../../components/badges/IconDisc';
@@ -25,7 +25,7 @@ const ICONS: Record<OutboxKind, Glyph> = {
   check_in: LogIn,
   check_out: LogOut,
   form: ClipboardList,
-  expense: Receipt,
+  expense: ReceiptText,
   document: FileText,
 };
 

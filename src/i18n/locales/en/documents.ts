@@ -9,7 +9,7 @@ export const documents = {
   emptyDetail:
     'Add your ID, proof of your right to work and any certificates. Only your agency sees them.',
   missing: 'This document is not here',
-  missingDetail: 'It may have been removed, or this phone may need to update.',
+  missingDetail: 'It may have been removed. Refresh to look again.',
   types: {
     id: 'ID',
     right_to_work: 'Right to work',
@@ -43,7 +43,7 @@ export const documents = {
     soon_one: 'Expires tomorrow',
     soon_other: 'Expires in {{count}} days',
     beforeShift: 'Expires before your shift on {{date}}',
-    beforeThisShift: 'Expires {{date}}, before this shift is over',
+    beforeThisShift: 'Expires {{date}}, too soon for this shift',
   },
   added: 'Added {{date}}',
   expiring_one: '{{count}} expires soon',
@@ -52,7 +52,7 @@ export const documents = {
   attention_other: '{{count}} need attention',
   awaitingReplacement: 'Its replacement is waiting for review',
   replacement: 'Newer version',
-  replacing: 'This replaces {{name}}.',
+  replacing: 'This replaces “{{name}}”.',
   staysValid: 'That one stays valid while this is reviewed.',
   fields: {
     type: 'Type',

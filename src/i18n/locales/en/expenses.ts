@@ -8,7 +8,7 @@ export const expenses = {
   emptyDetail:
     'Paid for travel, a meal or parking? Photograph the receipt and claim it back, even without a signal.',
   missing: 'This claim is not here',
-  missingDetail: 'It may have been deleted, or this phone may need to update.',
+  missingDetail: 'It may have been deleted. Refresh to look again.',
   categories: {
     travel: 'Travel',
     meals: 'Meals',

@@ -29,6 +29,5 @@ export const forms = {
   readOnly: 'These answers can no longer be changed.',
   unanswered: 'Not answered',
   missing: 'This form is not here',
-  missingDetail:
-    'Your agency may have removed it, or this phone may need to update.',
+  missingDetail: 'Your agency may have removed it. Refresh to look again.',
 };

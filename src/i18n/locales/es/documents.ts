@@ -9,8 +9,7 @@ export const documents = {
   emptyDetail:
     'Añade tu identificación, tu permiso de trabajo y tus certificados. Solo los ve tu agencia.',
   missing: 'Este documento no está aquí',
-  missingDetail:
-    'Puede que se haya eliminado o que falte actualizar los datos.',
+  missingDetail: 'Puede que se haya eliminado. Actualiza para comprobarlo.',
   types: {
     id: 'Identificación',
     right_to_work: 'Permiso de trabajo',
@@ -53,7 +52,7 @@ export const documents = {
   attention_other: '{{count}} requieren atención',
   awaitingReplacement: 'El nuevo está pendiente de revisión',
   replacement: 'Versión más reciente',
-  replacing: 'Sustituye a {{name}}.',
+  replacing: 'Sustituye a «{{name}}».',
   staysValid: 'El anterior sigue siendo válido mientras se revisa este.',
   fields: {
     type: 'Tipo',

@@ -8,8 +8,7 @@ export const expenses = {
   emptyDetail:
     '¿Has pagado transporte, comida o aparcamiento? Haz una foto del recibo y pide el reembolso, incluso sin cobertura.',
   missing: 'Este gasto no está aquí',
-  missingDetail:
-    'Puede que se haya eliminado o que falte actualizar los datos.',
+  missingDetail: 'Puede que se haya eliminado. Actualiza para comprobarlo.',
   categories: {
     travel: 'Transporte',
     meals: 'Comidas',

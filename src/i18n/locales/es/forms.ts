@@ -12,7 +12,7 @@ export const forms = {
     submitted: 'Enviado',
   },
   outstanding: 'Formularios por terminar',
-  answered: 'Respondidas: {{answered}} de {{total}}',
+  answered: '{{answered}} de {{total}}',
   draftSaved: 'Borrador guardado',
   draftUnsaved:
     'No se ha podido guardar el borrador en este teléfono. Libera espacio o envíalo antes de cerrar la app.',
@@ -30,5 +30,5 @@ export const forms = {
   unanswered: 'Sin responder',
   missing: 'Este formulario no está aquí',
   missingDetail:
-    'Puede que tu agencia lo haya quitado o que falte actualizar los datos.',
+    'Puede que tu agencia lo haya quitado. Actualiza para comprobarlo.',
 };
