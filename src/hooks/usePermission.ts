@@ -28,7 +28,9 @@ export function usePermission(name: PermissionName): Permission {
           : 'unasked';
       });
     }
-    const follow = (): void => void read().catch(device.crashReports.report);
+    function follow(): void {
+      read().catch(device.crashReports.report);
+    }
     follow();
     return device.lifecycle.onChange(follow);
   }, [device, name]);

@@ -78,7 +78,10 @@ export function SubmitButton({
           })}
           confirmLabel={t('attendance.checkOutNow')}
           cancelLabel={t(`attendance.${doubt}.cancel`)}
-          onConfirm={() => void submit.run()}
+          onConfirm={() => {
+            // Not awaited, so that the sheet has closed before the screen leaves.
+            void submit.run();
+          }}
           onClose={() => setAsking(false)}
         >
           {late && (
