@@ -1,0 +1,121 @@
+import { agencyEndpoints } from '@callmark/contract';
+import { jpeg, type TestAgency } from '../server/test/actors';
+import { expect, test } from './support/fixtures';
+import { expectAccessible } from './support/looks';
+
+const claimsAt = async (agency: TestAgency) =>
+  (await agency.call(agencyEndpoints.listExpenses, {})).items;
+
+test('a claim for 0 is refused, one for 12.50 is submitted, and deleting it removes it', async ({
+  page,
+  agency,
+  openApp,
+}) => {
+  await openApp('/expenses');
+  await page.getByRole('button', { name: 'New expense' }).click();
+  await page.getByLabel('Amount').fill('0');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Enter an amount above 0.')).toBeVisible();
+
+  await page.getByLabel('Amount').fill('12.50');
+  await page.getByRole('button', { name: 'Take photo' }).click();
+  await expect(page.getByRole('button', { name: 'full size' })).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: /£12.50.*Submitted/ }).click();
+  expect(await claimsAt(agency)).toMatchObject([
+    { amount: '12.50', status: 'submitted' },
+  ]);
+  await expectAccessible(page);
+
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await page.getByRole('button', { name: 'Delete claim' }).click();
+  await expect(page.getByText('No claims yet')).toBeVisible();
+  expect(await claimsAt(agency)).toEqual([]);
+});
+
+test('a claim made offline outlasts a reload and four failed uploads, and arrives once with its receipt', async ({
+  page,
+  agency,
+  phone,
+  openApp,
+}) => {
+  await openApp('/expenses/claim');
+  await phone.set({ signal: 'offline' });
+  await phone.pickFile(page.getByRole('button', { name: 'Choose photo' }), {
+    name: 'receipt.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await jpeg(3200, 2400),
+  });
+  await page.getByLabel('Amount').fill('80,60');
+  await expect(page.getByRole('button', { name: 'remove' })).toBeVisible();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Waiting to sync')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('Waiting to sync')).toBeVisible();
+
+  await phone.set({ signal: 'online', uploadsToFail: 4 });
+  const retry = page.getByRole('button', {
+    name: 'Upload failed — tap to retry',
+  });
+  await expect(retry).toBeVisible({ timeout: 60_000 });
+  expect((await phone.world()).uploadsToFail).toBe(0);
+  expect(await claimsAt(agency)).toEqual([]);
+  await expectAccessible(page);
+  await retry.click();
+
+  await page.getByRole('button', { name: /£80.60.*Submitted/ }).click();
+  expect(await claimsAt(agency)).toMatchObject([{ amount: '80.60' }]);
+  await page.getByRole('button', { name: 'full size' }).click();
+  const fromServer = page.getByRole('dialog').locator('img[src^="data:"]');
+  await expect(fromServer).toHaveJSProperty('naturalWidth', 1600);
+});
+
+test('editing a claim changes its amount and its receipt', async ({
+  page,
+  agency,
+  talent,
+  openApp,
+}) => {
+  const claim = await talent.claim();
+  await openApp(`/expenses/${claim.id}`);
+  for (const name of ['Edit', 'Receipt: remove', 'Take photo']) {
+    await page.getByRole('button', { name }).click();
+  }
+  await expect(page.getByRole('button', { name: 'remove' })).toBeVisible();
+  await page.getByLabel('Amount').fill('£14');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('heading', { name: '£14.00' })).toBeVisible();
+  const [edited] = await claimsAt(agency);
+  expect(edited).toMatchObject({ id: claim.id, amount: '14.00' });
+  expect(edited?.receiptKey).not.toBe(claim.receiptKey);
+});
+
+test("a rejection's notification opens the claim, which is copied with its receipt", async ({
+  page,
+  agency,
+  talent,
+  openApp,
+}) => {
+  const { id, receiptKey } = await talent.claim();
+  await openApp();
+  await agency.call(agencyEndpoints.reviewExpense, {
+    params: { id },
+    body: { status: 'rejected', reviewerNote: 'Fares are capped at £10.' },
+  });
+  await page.getByRole('button', { name: 'Claim rejected' }).click();
+  await expect(
+    page.getByText('Fares are capped at £10.', { exact: true }),
+  ).toBeVisible();
+
+  await page.getByRole('button', { name: 'Copy into a new claim' }).click();
+  await page.getByLabel('Amount').fill('10');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(
+    page.getByRole('button', { name: /£10.00.*Submitted/ }),
+  ).toBeVisible();
+  expect(await claimsAt(agency)).toMatchObject([
+    { receiptKey },
+    { receiptKey },
+  ]);
+});

@@ -1,0 +1,83 @@
+import { screen } from '@testing-library/react-native';
+import { button, hasButton } from '../../../test/screens/bookings';
+import { expectText, openScreen } from '../../../test/screens/open-screen';
+import { aClaim } from '../../../test/screens/records';
+import { claimOffline } from '../../../test/screens/unsent-work';
+
+it('says what to do when there are no claims', async () => {
+  await openScreen({ at: 'expenses' });
+  expectText('No claims yet');
+  expect(hasButton('New expense')).toBe(true);
+});
+
+it('lists claims by month with their notes, and totals each currency apart', async () => {
+  const expenses = [
+    aClaim({ amount: '0.10' }),
+    aClaim({ amount: '0.20' }),
+    aClaim({ amount: '4.00', currency: 'EUR' }),
+    aClaim({
+      status: 'rejected',
+      reviewerNote: 'No total.',
+      date: '2027-03-01',
+    }),
+  ];
+  await openScreen({ at: 'expenses', lists: { expenses } });
+  expectText('£0.30', 'Rejected', 'No total.', 'Mon 1 Mar');
+  expect(screen.getAllByText('€4.00')).toHaveLength(2);
+  expect(
+    screen.getAllByText(/ 2027$/).map(each => each.props.children),
+  ).toEqual(['June 2027', 'March 2027']);
+});
+
+it('draws only the first screenful of 1,000 claims', async () => {
+  const expenses = Array.from({ length: 1000 }, () => aClaim());
+  await openScreen({ at: 'expenses', lists: { expenses } });
+  expectText('£12,500.00');
+  expect(screen.getAllByText('Travel').length).toBeLessThan(20);
+});
+
+it.each(['approved', 'rejected', 'paid'] as const)(
+  'offers no change to a claim that is %s',
+  async status => {
+    const claim = aClaim({ status });
+    await openScreen({
+      at: `expenses/${claim.id}`,
+      lists: { expenses: [claim] },
+    });
+    expectText('£12.50');
+    expect(hasButton(/Edit|Delete/)).toBe(false);
+    expect(hasButton(/Copy/)).toBe(status === 'rejected');
+  },
+);
+
+it('says why a sent claim cannot be changed offline', async () => {
+  const claim = aClaim();
+  const { setOnline } = await openScreen({
+    at: `expenses/${claim.id}`,
+    lists: { expenses: [claim] },
+  });
+  await setOnline(false);
+  expectText(/This needs a connection/, /This photo shows as soon as/);
+  expect(button('Edit')).toBeDisabled();
+  expect(button('Delete')).toBeDisabled();
+});
+
+it('discards an unsent claim with its receipt, and returns to the list', async () => {
+  const { phone, press } = await openScreen({
+    at: 'expenses',
+    earlier: claimOffline,
+  });
+  await press(/Travel/);
+  await press('Discard');
+  await press('Delete');
+  expectText('No claims yet');
+  expect(phone.keptFiles.size).toBe(0);
+});
+
+it.each(['expenses/constructor', 'expenses/claim?copyOf=gone'])(
+  'says that nothing is at %s',
+  async at => {
+    await openScreen({ at });
+    expectText('This claim is not here');
+  },
+);
