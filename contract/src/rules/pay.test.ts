@@ -10,6 +10,7 @@ import {
   stillOwed,
   whyHeld,
   whyNotQueryHours,
+  whyStillHeld,
 } from './pay';
 
 const at = clock => `2027-06-14T${clock}Z`;
@@ -192,4 +193,13 @@ it.for([
   ['17:30', '18:00', 'time_in_future'],
 ])('at %s, answers a queried end of %s with %s', ([now, end, fault]) => {
   expect(queriedEndFault(at(end), shift, Date.parse(at(now)))).toBe(fault);
+});
+
+it('stops holding work that was paid by hand, until it is queried', () => {
+  const byHand = [line('80.00', null, 1)];
+  expect(whyStillHeld(work(NO_CHECK_OUT), [])).toBe('missing_check_out');
+  expect(whyStillHeld(work(NO_CHECK_OUT), byHand)).toBeNull();
+  expect(whyStillHeld(work(NO_CHECK_OUT, query('open')), byHand)).toBe(
+    'open_query',
+  );
 });

@@ -111,6 +111,7 @@ const styles = StyleSheet.create({
   // Each time's target reaches down over the track.
   times: {
     minHeight: TARGET,
+    alignContent: 'center',
     rowGap: 0,
     columnGap: space.md,
     marginBottom: -space.sm,

@@ -1,6 +1,8 @@
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
+import { IconButton } from '../../components/buttons/IconButton';
 import { RefreshButton } from '../../components/buttons/RefreshButton';
 import { ConnectionBanner } from '../../components/feedback/ConnectionBanner';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -29,6 +31,11 @@ export function PayScreen({ navigation }: TabProps<'Pay'>): React.JSX.Element {
     <Screen
       header={
         <ScreenHeader tab title={t('common.tabs.Pay')}>
+          <IconButton
+            icon={ReceiptText}
+            label={t('pay.expenses.shortcut')}
+            onPress={() => navigation.navigate('ExpenseList')}
+          />
           <RefreshButton />
         </ScreenHeader>
       }

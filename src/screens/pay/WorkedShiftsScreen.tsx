@@ -28,7 +28,7 @@ const WorkedRow = memo(function WorkedRowView({
       hours={work.hours}
       amount={worthOf(work)}
     >
-      <StandingPill standing={standingOf(work)} />
+      <StandingPill standing={standingOf(work)} hold={work.hold} />
     </ShiftAmountRow>
   );
 });

@@ -55,6 +55,13 @@ export const pay = {
     parking: 'Parking claim',
     other: 'Claim',
   },
+  heldFor: {
+    missing_check_out: 'Held: no check-out',
+    open_query: 'Held: query open',
+    flagged: 'Held: check-in flagged',
+    overrun: 'Held: ran over',
+    other_currency: 'Held: other currency',
+  },
   holds: {
     missed:
       'No hours count without a check-in. If you worked this shift, tell your agency when.',
@@ -63,7 +70,7 @@ export const pay = {
     open_query:
       'Your agency has your query. Pay for this shift is settled once they answer.',
     flagged:
-      'Your check-in was flagged, so your agency reviews it before paying. You need do nothing.',
+      'Your check-in was flagged, so your agency reviews it before paying. There is nothing for you to do.',
     overrun:
       'You clocked over half an hour more than planned, so your agency reviews it before paying. If the times are wrong, query them.',
     other_currency:
@@ -124,6 +131,7 @@ export const pay = {
   },
   expenses: {
     title: 'Expenses',
+    shortcut: 'My claims',
     invitation: 'Claim travel, meals and parking',
     waiting_one: '{{count}} claim awaits review',
     waiting_other: '{{count}} claims await review',

@@ -59,6 +59,13 @@ export const pay = {
     parking: 'Gasto de aparcamiento',
     other: 'Gasto',
   },
+  heldFor: {
+    missing_check_out: 'En espera: falta la salida',
+    open_query: 'En espera: reclamado',
+    flagged: 'En espera: entrada marcada',
+    overrun: 'En espera: se alargó',
+    other_currency: 'En espera: otra moneda',
+  },
   holds: {
     missed:
       'Sin fichar la entrada no cuenta ninguna hora. Si hiciste este turno, di a tu agencia cuándo.',
@@ -129,6 +136,7 @@ export const pay = {
   },
   expenses: {
     title: 'Gastos',
+    shortcut: 'Mis gastos',
     invitation: 'Transporte, comidas y aparcamiento',
     waiting_one: '{{count}} gasto por revisar',
     waiting_other: '{{count}} gastos por revisar',

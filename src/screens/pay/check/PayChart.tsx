@@ -79,7 +79,7 @@ export function PayChart({ check }: PayChartProps): React.JSX.Element | null {
       <Row wrap style={styles.key}>
         {figures.map(figure => (
           <Row key={figure} gap="xs" style={styles.entry}>
-            <Swatch figure={figure} width={12} />
+            <Swatch figure={figure} width={24} height={12} />
             <Text variant="caption" color="muted">
               {t(`pay.figures.${figure}.short`)} {money(shown[figure])}
             </Text>

@@ -29,8 +29,8 @@ interface SwatchProps {
 /** A figure's texture, which fills in as the money comes nearer: outline, dots, stripes, solid. */
 export function Swatch({
   figure,
-  width = 3 * PITCH,
-  height = width,
+  width = 2 * PITCH,
+  height = 6 * PITCH,
 }: SwatchProps): React.JSX.Element {
   const { colors } = useTheme();
   const ink = colors[LOOKS[figure].ink];

@@ -5,6 +5,7 @@ import {
   type Shift,
   toHundredths,
 } from '@callmark/contract';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { type SchemaForm, useSchemaForm } from '../../../hooks/useSchemaForm';
@@ -53,7 +54,16 @@ export function useQueryForm(work: Work, onSent: () => void): QueryForm {
       onSent();
     },
   );
-  const { startAt, endAt, breakMin } = schemaForm.form.watch();
+  const { watch, trigger, formState } = schemaForm.form;
+  const { startAt, endAt, breakMin } = watch();
+
+  // Any of the three can mend a fault that is shown at another.
+  useEffect(() => {
+    if (formState.isSubmitted) {
+      void trigger(['endAt', 'breakMin']);
+    }
+  }, [startAt, endAt, breakMin, formState.isSubmitted, trigger]);
+
   const minutes = readMinutes(breakMin);
   const hours = minutes === null ? null : hoursBetween(startAt, endAt, minutes);
   return {

@@ -1,3 +1,4 @@
+import type { HoldReason } from '@callmark/contract';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -19,13 +20,18 @@ const LOOKS: Record<Standing, { tone: Tone; icon: Glyph }> = {
 
 interface StandingPillProps {
   standing: Standing;
+  hold?: HoldReason | null;
 }
 
 export function StandingPill({
   standing,
+  hold,
 }: StandingPillProps): React.JSX.Element {
   const { t } = useTranslation();
   return (
-    <StatusPill label={t(`pay.standings.${standing}`)} {...LOOKS[standing]} />
+    <StatusPill
+      label={t(hold ? `pay.heldFor.${hold}` : `pay.standings.${standing}`)}
+      {...LOOKS[standing]}
+    />
   );
 }

@@ -9,6 +9,10 @@ import { SyncedList } from '../../../components/layout/SyncedList';
 import { radius, space } from '../../../themes/metrics';
 import { useTheme } from '../../../themes/theme';
 
+function Hairline(): React.JSX.Element {
+  return <View style={styles.hairline} />;
+}
+
 interface StatementProps<Item> {
   title: string;
   /** Above the rows. */
@@ -48,7 +52,7 @@ export function Statement<Item extends { id: string }>({
       <SyncedList
         data={data}
         empty={empty}
-        contentContainerStyle={styles.list}
+        ItemSeparatorComponent={Hairline}
         ListHeaderComponent={summary}
         ListHeaderComponentStyle={styles.summary}
         renderItem={({ item, index }) => {
@@ -76,7 +80,7 @@ export function Statement<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 1 },
+  hairline: { height: 1 },
   summary: { paddingBottom: space.lg },
   first: {
     borderTopLeftRadius: radius.card,
