@@ -34,7 +34,7 @@ function Wheel({ name, last, value, onChange }: WheelProps): React.JSX.Element {
 }
 
 export function Clock({ value, onChange }: ClockProps): React.JSX.Element {
-  const hour = value.slice(0, 2);
+  const hour = value.slice(0, 2).replace('24', '00');
   const minute = value.slice(3);
   return (
     <div className="clock">
