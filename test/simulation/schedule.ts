@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { setImmediate } from 'node:timers/promises';
 import { MINUTE_MS } from '@callmark/contract';
 import type { TestServer } from '../../server/test/harness';
@@ -10,6 +11,7 @@ import { createMemoryDevice } from '../memory-device';
 import { faultyAdapter, quietSocket } from './faulty-network';
 import { launch } from './mortal-app';
 import { type Act, habits, MOST_STEPS } from './person';
+import { watchRepeats } from './repeat-watch';
 import { COLLEAGUE, OWNER, setStage } from './stage';
 import { judge } from './verdict';
 import { InjectedFault, type World } from './world';
@@ -22,11 +24,12 @@ const PAUSES_MS = [50, 500, 3000, 20_000];
 export async function runSchedule(server: TestServer, world: World) {
   const { dice, clock, tell } = world;
   const stage = await setStage(server, world);
+  const { adapter, refusedRepeats } = watchRepeats(stage.carry);
   const { device, phone } = createMemoryDevice({
     apiUrl: server.url,
     push: true,
     wire: {
-      adapter: faultyAdapter(world, stage.carry),
+      adapter: faultyAdapter(world, adapter),
       openSocket: quietSocket(world),
     },
   });
@@ -146,5 +149,6 @@ export async function runSchedule(server: TestServer, world: World) {
 
   const ending = { acts, phone, state: state() };
   app.kill('for good');
+  assert.deepEqual(refusedRepeats, [], 'a repeat was refused');
   return judge(stage, ending);
 }
