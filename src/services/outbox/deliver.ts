@@ -81,7 +81,7 @@ export async function deliver(
         cause => (cause instanceof UnreachableError ? 'interrupted' : 'failed'),
       );
     }
-    if (isRefusal(error, 'unknown_media')) {
+    if (isRefusal(error, 'unknown_media') && filesOf(entry).length > 0) {
       await ledger.note(userId, id, { mediaKeys: {} });
     } else if (isFinalRefusal(error) && error.status !== 401) {
       await ledger.note(userId, id, { refusal: error.refusal });

@@ -201,6 +201,14 @@ describe('refusals', () => {
     expect(app.select(selectOutbox)).toEqual([]);
   });
 
+  it('asks for a receipt when only the server had it, and has lost it', async ({
+    app,
+  }) => {
+    const id = await app.outbox.claim({ ...CLAIM, receipt: 'gone.jpg' });
+    await app.idle();
+    expect(app.select(selectOutboxStatus, id)).toBe('refused');
+  });
+
   it('asks for the file again when the phone has lost it', async ({ app }) => {
     await app.setOnline(false);
     const id = await claim(app);
