@@ -58,8 +58,6 @@ export const shifts = {
     dropped: 'You are no longer expected at this shift.',
     releasing: 'You are still booked, and expected, until your agency agrees.',
     missed: 'You did not check in to this shift.',
-    unfinished:
-      'No hours count until you check out or tell your agency when you left.',
   },
   hints: {
     clash: 'You are booked elsewhere at this time',

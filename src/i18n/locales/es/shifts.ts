@@ -57,8 +57,6 @@ export const shifts = {
     releasing:
       'Tu reserva sigue en pie, y te esperan, hasta que tu agencia lo acepte.',
     missed: 'No fichaste la entrada en este turno.',
-    unfinished:
-      'No cuenta ninguna hora hasta que fiches la salida o digas a tu agencia cuándo saliste.',
   },
   hints: {
     clash: 'Tienes otro turno a esa hora',

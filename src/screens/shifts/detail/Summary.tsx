@@ -18,7 +18,6 @@ const EXPLAINED = [
   'dropped',
   'releasing',
   'missed',
-  'unfinished',
 ] as const;
 
 const LONG_TITLE = 32;
