@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { isOutage, unwrapped } from './db/errors';
+import { FileFaults } from './imports/faults';
 import { readSettings, type Settings, SettingsError } from './settings';
 
 function listenAdvice(code: unknown, { HOST, PORT }: Settings): string {
@@ -29,7 +30,11 @@ function databaseAdvice(error: unknown, url: string): string | undefined {
 }
 
 function adviceFor(error: unknown, settings?: Settings): string | undefined {
-  if (error instanceof SettingsError || !settings) {
+  if (
+    error instanceof SettingsError ||
+    error instanceof FileFaults ||
+    !settings
+  ) {
     return (error as Error).message;
   }
   const { syscall, code, hostname } = error as Record<string, unknown>;

@@ -1,11 +1,13 @@
 import { Command } from 'commander';
 import { addAgencyCommands } from './agency-commands';
+import { addImportCommands } from './import-commands';
 import { addSsoCommands } from './sso-commands';
 
 const program = new Command('npm run -s admin --').description(
-  "Sets up agencies. Run it with the server's settings.",
+  "Sets up agencies and imports their sheets. Run it with the server's settings.",
 );
 addAgencyCommands(program);
 addSsoCommands(program);
+addImportCommands(program);
 
 await program.parseAsync();
