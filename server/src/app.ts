@@ -8,6 +8,7 @@ import { logRequests } from './http/logging';
 import { Refusal } from './http/refusal';
 import { createRoute } from './http/route';
 import { requireTls } from './http/tls';
+import { openApiRoutes } from './openapi/routes';
 
 export function createApp(context: Context): Express {
   const app = express();
@@ -25,6 +26,7 @@ export function createApp(context: Context): Express {
   for (const addRoutes of FEATURES) {
     addRoutes(route, context);
   }
+  openApiRoutes(app.router, context.settings);
 
   app.use(() => {
     throw new Refusal('not_found');

@@ -1,0 +1,97 @@
+import {
+  type Endpoint,
+  type endpoints,
+  type RefusalCode,
+  STATUS_BY_CODE,
+  WORDING,
+  wordRefusal,
+} from '@callmark/contract';
+
+/** The app's own sentences serve, except where a programmer needs more. */
+const MEANINGS: Record<RefusalCode, string> = {
+  ...WORDING.en.refusals,
+  invalid: 'The request is malformed. `fields` names each fault.',
+  unauthenticated: 'The key or token is missing, wrong or no longer valid.',
+  not_found: "There is no such record, or it is somebody else's.",
+  resync: '`updatedSince` can no longer be honoured. Read the list afresh.',
+  wrong_state: "The record's state does not allow this. `reason` says why.",
+  shift_not_open: 'The shift is full, cancelled or over.',
+  too_large: 'JSON may be 2 MiB, and a file 10 MiB.',
+  unavailable: 'The database or the disk is out of reach. Try again.',
+};
+
+function refusalsByShape(endpoint: Endpoint): RefusalCode[] {
+  const { access, params, query, body, upload } = endpoint;
+  const applies: [RefusalCode, unknown][] = [
+    ['invalid', params ?? query ?? body ?? upload],
+    ['unauthenticated', access !== 'public'],
+    ['not_found', params],
+    ['resync', query?.shape.updatedSince],
+    ['too_large', body ?? upload],
+    ['wrong_type', upload],
+    ['unavailable', true],
+  ];
+  return applies.filter(([, reason]) => reason).map(([code]) => code);
+}
+
+/** A response for each status, which explains the codes that it may carry. */
+export function refusalResponses(
+  endpoint: Endpoint & { refusals?: RefusalCode[] },
+  schema: object,
+): object {
+  const response = (description: string, sample: RefusalCode): object => ({
+    description,
+    content: {
+      'application/json': { schema, example: wordRefusal(sample, 'en') },
+    },
+  });
+  const codes = [...refusalsByShape(endpoint), ...(endpoint.refusals ?? [])];
+  const byStatus = codes.map(code => {
+    const status = STATUS_BY_CODE[code];
+    const meanings = codes
+      .filter(each => STATUS_BY_CODE[each] === status)
+      .map(each => `\`${each}\`: ${MEANINGS[each]}`);
+    return [status, response(meanings.join('\n\n'), code)];
+  });
+  return {
+    ...Object.fromEntries(byStatus.reverse()),
+    default: response('Any other refusal.', 'internal'),
+  };
+}
+
+export const APP_REFUSALS: Partial<
+  Record<keyof typeof endpoints, RefusalCode[]>
+> = {
+  login: ['bad_credentials', 'choose_agency', 'too_many'],
+  refresh: ['unauthenticated'],
+  setPassword: ['bad_credentials', 'too_many'],
+  ssoToken: ['bad_credentials'],
+  changePassword: ['too_many'],
+  apply: [
+    'not_found',
+    'shift_not_open',
+    'already_applied',
+    'overlaps_booking',
+    'overlaps_time_off',
+  ],
+  withdrawApplication: ['wrong_state'],
+  confirmBooking: ['not_booked', 'wrong_state'],
+  releaseBooking: ['not_booked', 'wrong_state'],
+  checkIn: ['unknown_media', 'not_booked', 'outside_window'],
+  checkOut: ['unknown_media', 'not_checked_in', 'check_out_too_early'],
+  queryHours: ['not_booked', 'already_submitted', 'wrong_state'],
+  submitForm: [
+    'unknown_media',
+    'not_booked',
+    'already_submitted',
+    'wrong_state',
+  ],
+  createExpense: ['unknown_media', 'wrong_type'],
+  editExpense: ['unknown_media', 'wrong_type', 'wrong_state'],
+  deleteExpense: ['wrong_state'],
+  createSlot: ['slot_overlap'],
+  editSlot: ['slot_overlap'],
+  deleteTimeOff: ['wrong_state'],
+  createDocument: ['unknown_media', 'wrong_state'],
+  uploadMedia: ['too_many'],
+};
