@@ -19,6 +19,10 @@ function writeManifest(path: string, fields: object): Promise<void> {
   return writeFile(join(FOLDER, path), JSON.stringify(manifest, null, 2));
 }
 
+for (const stale of ['server/build', FOLDER]) {
+  await rm(stale, { recursive: true, force: true });
+}
+
 await build({
   entryPoints: {
     main: 'server/src/main.ts',
@@ -32,7 +36,6 @@ await build({
   external: Object.keys(dependencies),
 });
 
-await rm(FOLDER, { recursive: true, force: true });
 for (const path of [
   'server/build',
   'server/migrations',
