@@ -119,14 +119,6 @@ export const selectDocumentViews = createSelector(
   },
 );
 
-export function selectDocumentView(
-  state: RootState,
-  today: Day,
-  id: string | undefined,
-): DocumentView | undefined {
-  return selectDocumentViews(state, today).find(view => view.id === id);
-}
-
 /** The first booked shift that ends after this day. */
 export const selectFirstShiftAfter = createSelector(
   [selectCommitments, (_state: RootState, day: Day) => day],
