@@ -15,7 +15,7 @@ import { ExpiringDocuments } from '../documents/ExpiringDocuments';
 import { OutstandingForms } from '../forms/OutstandingForms';
 import { RemindersOffer } from '../inbox/RemindersOffer';
 import { Backdrop } from './booked/Backdrop';
-import { HomeHeader, useHomeHeaderHeight } from './booked/HomeHeader';
+import { Masthead, useMastheadHeight } from './booked/Masthead';
 import { MissingCheckOut } from './booked/MissingCheckOut';
 import { NextShiftCard } from './booked/NextShiftCard';
 import { ShiftRow } from './parts/ShiftRow';
@@ -26,11 +26,11 @@ export function ShiftsScreen({
   const { t } = useTranslation();
   const { next, rest, unfinished } = useAgenda();
   const refresh = useRefresh();
-  const headerHeight = useHomeHeaderHeight();
+  const headerHeight = useMastheadHeight();
   const [scrolled] = useState(() => new Animated.Value(0));
 
   return (
-    <Screen header={<HomeHeader scrolled={scrolled} />}>
+    <Screen header={<Masthead scrolled={scrolled} />}>
       <DayList
         data={rest}
         momentOf={shift => shift.callTime}

@@ -5,7 +5,7 @@ import { MapFade } from '../../../components/map/MapFade';
 import { ShiftMap } from '../../../components/map/ShiftMap';
 import { space } from '../../../themes/metrics';
 import { OutboxPill } from '../../outbox/OutboxPill';
-import { useHomeHeaderHeight } from './HomeHeader';
+import { useMastheadHeight } from './Masthead';
 
 const LEAST_MAP = 104;
 
@@ -20,7 +20,7 @@ export function Backdrop({
   shift,
   children,
 }: BackdropProps): React.JSX.Element {
-  const headerHeight = useHomeHeaderHeight();
+  const headerHeight = useMastheadHeight();
   const { height } = useWindowDimensions();
   return (
     <View style={styles.bleed}>

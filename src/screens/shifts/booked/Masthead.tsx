@@ -19,16 +19,16 @@ import { InboxBell } from '../../inbox/InboxBell';
 
 const BAR_HEIGHT = TARGET + space.lg;
 
-export function useHomeHeaderHeight(): number {
+export function useMastheadHeight(): number {
   return useSafeAreaInsets().top + BAR_HEIGHT;
 }
 
-interface HomeHeaderProps {
+interface MastheadProps {
   scrolled: Animated.Value;
 }
 
 /** Lies over the map, and gains a ground of its own as the list scrolls under it. */
-export function HomeHeader({ scrolled }: HomeHeaderProps): React.JSX.Element {
+export function Masthead({ scrolled }: MastheadProps): React.JSX.Element {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -36,7 +36,7 @@ export function HomeHeader({ scrolled }: HomeHeaderProps): React.JSX.Element {
   const format = useFormat();
   const now = useNow();
   const online = useAppSelector(selectIsOnline);
-  const height = useHomeHeaderHeight();
+  const height = useMastheadHeight();
   const opacity = scrolled.interpolate({
     inputRange: [0, BAR_HEIGHT],
     outputRange: [0, 1],
