@@ -37,8 +37,11 @@ test('a newcomer signs in, applies, is booked, checks in offline, reconnects and
 
   await press('Go offline');
   await tap('Check in to Last-minute set-up');
-  for (const _permission of ['location', 'camera']) {
+  for (const permission of ['location', 'camera']) {
     await tap('Continue');
+    await expect(
+      app.getByRole('dialog', { name: 'Permission prompt' }),
+    ).toContainText(permission);
     await tap('Allow');
   }
   await expect(app.getByText('24 m', { exact: true })).toBeVisible();
