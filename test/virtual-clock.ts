@@ -48,5 +48,3 @@ export function createVirtualClock(random = () => 0.5) {
     },
   };
 }
-
-export type VirtualClock = ReturnType<typeof createVirtualClock>;

@@ -25,7 +25,7 @@ import {
 import { sessionEnded } from './session';
 
 /** The phone's copy of the server's records, for one person. */
-export interface CacheState extends Lists {
+interface CacheState extends Lists {
   agency: Agency | null;
   profile: Profile | null;
   /** The server's mark for what the lists already hold. */

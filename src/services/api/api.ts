@@ -19,7 +19,7 @@ import {
   type TransportNeeds,
 } from './transport';
 
-export interface SessionListener {
+interface SessionListener {
   /** Awaited before the new tokens are used, since using them ends the old. */
   onRotated: (tokens: Tokens) => Promise<void>;
   onExpired: () => void;

@@ -26,7 +26,7 @@ export interface SendOptions {
   inconclusive?: boolean;
 }
 
-export interface Transport {
+interface Transport {
   send: (
     endpoint: Endpoint,
     parts: Parts,

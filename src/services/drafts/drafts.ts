@@ -19,7 +19,7 @@ export interface Drafts {
   discard: (of: Omit<Draft, 'answers'>) => Promise<void>;
 }
 
-export interface DraftKeeper extends Drafts {
+interface DraftKeeper extends Drafts {
   load: (userId: string) => Promise<void>;
   /** Discards the drafts of forms that the server already has. */
   tidy: () => Promise<void>;

@@ -24,7 +24,7 @@ import { createKeyring } from './keyring';
 import { isCurrentUser, requireAccount } from './signed-in';
 
 /** How the rest of the app follows the session. */
-export interface SessionHooks {
+interface SessionHooks {
   /** Reads this person's unsent work, before any screen shows. */
   load: (userId: string) => Promise<unknown>;
   /** The server can now be called. */

@@ -8,7 +8,7 @@ const KEY = 'session';
 const VERSION = 1;
 
 /** Says whose tokens the vault holds, which the vault cannot without a prompt. */
-export interface Label extends Account {
+interface Label extends Account {
   gated: boolean;
 }
 
@@ -25,7 +25,7 @@ const labelSchema = z.object({
  * the app is killed, no label names one person over another's tokens, and none
  * promises a prompt that the vault would not give.
  */
-export interface Keyring {
+interface Keyring {
   read: () => Promise<Label | null>;
   save: (label: Label, tokens: Tokens) => Promise<void>;
   clear: () => Promise<void>;

@@ -23,7 +23,7 @@ interface Reading<Item> {
  * Work that exists nowhere else. Each item has a key of its own, so no write
  * can harm another item, even one that could not be read.
  */
-export interface Shelf<Item> {
+interface Shelf<Item> {
   /** One person's items, or everybody's. Never rejects. */
   read: (userId?: string) => Promise<Reading<Item>>;
   put: (userId: string, id: string, item: Item) => Promise<void>;
