@@ -15,6 +15,8 @@ import { DayTrack, TrackScale } from './DayTrack';
 import { useWeekdayName } from './useWeekdayName';
 import { PRESETS, rangeOf, WEEK } from './week';
 
+const NAME_WIDTH = 52;
+
 interface WeekGridProps {
   /** By start. */
   slots: readonly AvailabilitySlot[];
@@ -92,8 +94,6 @@ export function WeekGrid({
   );
 }
 
-const NAME_WIDTH = 52;
-
 const styles = StyleSheet.create({
   scale: {
     paddingVertical: space.sm,
@@ -119,6 +119,7 @@ const styles = StyleSheet.create({
   time: {
     minHeight: TARGET,
     maxWidth: '100%',
+    paddingVertical: space.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

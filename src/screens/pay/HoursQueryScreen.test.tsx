@@ -85,6 +85,25 @@ it('drops the fault at the end once the start is mended', async () => {
   expect(screen.queryByText(/must be after the start/)).toBeNull();
 });
 
+it('starts from the time of a check-in that was refused', async () => {
+  const work = workOn('2027-06-14', null, {
+    callTime: '2027-06-14T08:00:00.000Z',
+  });
+  await renderApp({
+    at: `shifts/${work.shiftId}/hours`,
+    lists: listsOf(work),
+    arrange: ({ server }) => server.refuse(endpoints.checkIn, 'outside_window'),
+    earlier: async ({ outbox, device }, phone) =>
+      outbox.checkIn({
+        shiftId: work.shiftId,
+        fix: null,
+        photo: await device.files.keep(phone.temporaryFile()),
+      }),
+  });
+  expect(screen.getByText('No check-in on record')).toBeOnTheScreen();
+  expect(hasButton('Started at: 10:00')).toBe(true);
+});
+
 it('cannot be sent offline, and says why', async () => {
   const { phone } = await query();
   await act(async () => phone.setOnline(false));

@@ -14,13 +14,13 @@ import { useQueryable } from './hours/useQueryable';
 
 function Gate({ shift }: { shift: Shift }): React.JSX.Element {
   const { t } = useTranslation();
+  const wording = useWording();
   const { work, whyNot } = useQueryable(shift);
   // Once open, the form stays: neither a sync nor its own answer may take away what was typed.
   const [opened, setOpened] = useState(false);
   if (!whyNot && !opened) {
     setOpened(true);
   }
-  const wording = useWording();
   return whyNot && !opened ? (
     <RecordScreen title={t('pay.query.title')}>
       <EmptyState

@@ -31,6 +31,9 @@ const lists = {
   ],
 };
 
+/** The figures come before the payments, whose pills share their names. */
+const figure = name => screen.getAllByRole('button', { name })[0];
+
 it('starts empty, with the way to expenses', async () => {
   await renderApp({ at: 'pay' });
   expect(screen.getByText('No pay yet')).toBeOnTheScreen();
@@ -39,12 +42,12 @@ it('starts empty, with the way to expenses', async () => {
 
 it('shows the four figures, and reads each month of the chart aloud', async () => {
   const { user } = await renderApp({ at: 'pay', lists });
-  expect(button(/^Booked ahead/)).toHaveTextContent(/£89.50/);
-  expect(button(/^Worked, on no payment/)).toHaveTextContent(
+  expect(figure(/^Booked ahead/)).toHaveTextContent(/£89.50/);
+  expect(figure(/^Worked, on no payment/)).toHaveTextContent(
     /£89.50.*Plus €12.50.*2 held/,
   );
-  expect(button(/^Pending.*£/)).toHaveTextContent(/£89.50Due Fri 18 Jun/);
-  expect(button(/^Paid.*£/)).toHaveTextContent(/£89.50/);
+  expect(figure(/^Pending/)).toHaveTextContent(/£89.50Due Fri 18 Jun/);
+  expect(figure(/^Paid/)).toHaveTextContent(/£89.50/);
   expect(screen.getByText('£268.50 before tax')).toBeOnTheScreen();
 
   await user.press(
@@ -57,12 +60,12 @@ it.each([
   [/^Booked ahead/, 'Sun 20 Jun · 7.33 h × £12.21'],
   [/^Worked, on no payment/, /There is no check-out/],
   [/^Worked, on no payment/, /in another currency/],
-  [/^Pending.*£/, '7 Jun – 13 Jun'],
-  [/^Paid.*£/, '17 May – 23 May'],
+  [/^Pending/, '7 Jun – 13 Jun'],
+  [/^Paid/, '17 May – 23 May'],
   [/^June 2027/, '3 shifts · 14.66 h'],
-])('leads from %s to what makes it up', async (figure, words) => {
+])('leads from %s to what makes it up', async (name, words) => {
   const { user } = await renderApp({ at: 'pay', lists });
-  await user.press(button(figure));
+  await user.press(figure(name));
   expect(hasButton('Back')).toBe(true);
   expect(screen.getByText(words)).toBeOnTheScreen();
 });

@@ -22,12 +22,13 @@ const WorkedRow = memo(function WorkedRowView({
 }: {
   work: Work;
 }): React.JSX.Element {
+  const { t } = useTranslation();
+  const worth = worthOf(work);
   return (
-    <ShiftAmountRow
-      shift={work.shift}
-      hours={work.hours}
-      amount={worthOf(work)}
-    >
+    <ShiftAmountRow shift={work.shift} hours={work.hours} amount={worth}>
+      {worth !== work.earned && (
+        <Text variant="detail">{t('pay.worked.byHand')}</Text>
+      )}
       <StandingPill standing={standingOf(work)} hold={work.hold} />
     </ShiftAmountRow>
   );

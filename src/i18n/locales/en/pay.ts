@@ -124,6 +124,7 @@ export const pay = {
   },
   worked: {
     title: 'Worked shifts',
+    byHand: 'Your agency set this amount.',
     seeAll: 'All worked shifts',
     note: 'Payable hours, and pay before tax.',
     empty: 'No worked shifts yet',

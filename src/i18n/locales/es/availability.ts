@@ -16,7 +16,7 @@ export const availability = {
   until: 'Hasta',
   presets: {
     daytime: 'De día',
-    evening: 'Tarde y noche',
+    evening: 'De tarde',
     allDay: 'Todo el día',
   },
   split: 'Dividir a medianoche',

@@ -128,6 +128,7 @@ export const pay = {
   },
   worked: {
     title: 'Turnos trabajados',
+    byHand: 'Tu agencia fijó este importe.',
     seeAll: 'Todos los turnos trabajados',
     note: 'Horas a pagar e importes en bruto.',
     empty: 'Aún no has trabajado ningún turno',

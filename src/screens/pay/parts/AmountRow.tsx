@@ -1,12 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Tappable } from '../../../components/buttons/Tappable';
 import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
 import { Icon } from '../../../components/text/Icon';
 import { Text } from '../../../components/text/Text';
 import { space } from '../../../themes/metrics';
+
+const NARROWEST_TITLE = 104;
 
 interface AmountRowProps {
   title: string;
@@ -27,13 +29,14 @@ export function AmountRow({
   onPress,
   children,
 }: AmountRowProps): React.JSX.Element {
+  const flexBasis = NARROWEST_TITLE * useWindowDimensions().fontScale;
   const content = (
     <>
       {leading ? <View style={styles.mark}>{leading}</View> : null}
       <Stack grow gap="xs">
         <Stack>
           <Row spread wrap top style={styles.headline}>
-            <Text numberOfLines={3} style={styles.title}>
+            <Text numberOfLines={3} style={[styles.title, { flexBasis }]}>
               {title}
             </Text>
             {amount ? <Text variant="strong">{amount}</Text> : null}
@@ -70,7 +73,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   headline: { rowGap: 0 },
-  title: { flexGrow: 1, flexBasis: 128 },
+  title: { flexGrow: 1 },
   mark: { paddingTop: 2 },
   chevron: { marginLeft: -space.sm },
 });

@@ -29,7 +29,7 @@ export function Total({
       <Row wrap style={styles.amounts}>
         <Text
           variant="display"
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={1.1}
           style={styles.large}
         >
           {format.money(first.amount, first.currency)}
