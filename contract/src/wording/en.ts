@@ -25,7 +25,8 @@ const refusals: Record<Cause, string> = {
   too_many: 'Too many attempts. Wait a few minutes and try again.',
   internal: 'Something went wrong on our side. Try again.',
   unavailable: 'The server cannot do that just now. Try again shortly.',
-  bad_code: 'That code is wrong or has expired.',
+  bad_code:
+    'That code is wrong or has expired. After five wrong tries, ask for a new one.',
   wrong_password: 'That is not your current password.',
   sso_not_set_up: 'No agency with that short name uses single sign-on.',
   sso_failed: 'Your agency could not confirm who you are. Try again.',

@@ -27,7 +27,8 @@ export const es: Wording = {
     too_many: 'Demasiados intentos. Espera unos minutos y vuelve a probar.',
     internal: 'Algo ha fallado por nuestra parte. Vuelve a intentarlo.',
     unavailable: 'El servidor no puede hacerlo ahora. Prueba en un momento.',
-    bad_code: 'El código es incorrecto o ha caducado.',
+    bad_code:
+      'El código es incorrecto o ha caducado. Tras cinco fallos, pide uno nuevo.',
     wrong_password: 'Esa no es tu contraseña actual.',
     sso_not_set_up:
       'Ninguna agencia con ese nombre corto usa el inicio de sesión único.',

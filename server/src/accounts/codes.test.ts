@@ -80,6 +80,25 @@ it.for([
   },
 );
 
+it('gives invitations their guesses back at the hourly sweep, at every agency, but not a reset code', async ({
+  server,
+  agency,
+}) => {
+  const { person, code } = await invite(server, agency);
+  const { email } = person;
+  const elsewhere = await invite(server, await server.addAgency(), { email });
+  await askForCode(server, person);
+  const resetCode = await server.mailedCode(email);
+  await race(5, () => redeem(server, person, '00000000'));
+  await sweep(server.context);
+
+  expect(await outcomeOf(redeem(server, person, resetCode))).toBe(
+    'bad_credentials',
+  );
+  expect(await outcomeOf(redeem(server, person, code))).toBe('ok');
+  expect(await outcomeOf(redeem(server, person, elsewhere.code))).toBe('ok');
+});
+
 it('ends a reset code after 30 minutes and an invitation after 14 days', async ({
   server,
   agency,

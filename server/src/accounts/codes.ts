@@ -89,6 +89,18 @@ export function guessCode(
   });
 }
 
+/**
+ * Anybody can guess wrongly at an email's codes, and only an agency can renew
+ * an invitation, so its guesses come back. A reset code's never do.
+ */
+export async function restoreInvitationGuesses(db: Database): Promise<void> {
+  const outlastsAnyReset = gt(passwordCodes.expiresAt, EXPIRY.reset);
+  await db
+    .update(passwordCodes)
+    .set({ guesses: 0 })
+    .where(and(gt(passwordCodes.guesses, 0), outlastsAnyReset));
+}
+
 /** Answers whether the code was still there to be ended. */
 export async function endCode(
   tx: Database,

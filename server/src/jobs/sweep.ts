@@ -1,4 +1,5 @@
 import { lte } from 'drizzle-orm';
+import { restoreInvitationGuesses } from '../accounts/codes';
 import { forgetLapsedLimits } from '../accounts/limits';
 import { passwordCodes, sessions } from '../accounts/tables';
 import { apiKeys } from '../agencies/tables';
@@ -9,11 +10,12 @@ import { dropSpentJobs } from './queue';
 
 const EXPIRING = [sessions, passwordCodes, apiKeys, ssoAttempts, ssoGrants];
 
-/** Deletes what no longer works anyway. */
+/** Hourly: deletes what no longer works anyway, and counts that have served their time. */
 export async function sweep({ db }: Context): Promise<void> {
   for (const table of EXPIRING) {
     await db.delete(table).where(lte(table.expiresAt, NOW));
   }
   await forgetLapsedLimits(db);
+  await restoreInvitationGuesses(db);
   await dropSpentJobs(db);
 }
