@@ -20,9 +20,11 @@ export const signInResultSchema = z.union([
 ]);
 export type SignInResult = z.infer<typeof signInResultSchema>;
 
+/** One keyboard sends ñ as one character, and another as n and a tilde. */
 const anyPassword = z
   .string(field.fault('required'))
-  .max(LIMITS.passwordMax, field.fault('too_long'));
+  .max(LIMITS.passwordMax, { ...field.fault('too_long'), abort: true })
+  .normalize('NFC');
 const givenPassword = anyPassword.min(1, field.fault('required'));
 const newPassword = anyPassword.min(
   LIMITS.passwordMin,

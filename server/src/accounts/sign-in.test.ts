@@ -19,6 +19,19 @@ it('reads an email as people type it', async ({ server, talent }) => {
   expect(profile.id).toBe(talent.id);
 });
 
+it.for([
+  ['NFC', 'NFD'],
+  ['NFD', 'NFC'],
+])(
+  'takes a password with accents that was set as %s and is typed as %s',
+  async ([set, typed], { server, agency }) => {
+    const words = 'mañana será otro día';
+    const { login } = await agency.addTalent({}, words.normalize(set));
+    const password = words.normalize(typed);
+    expect(await outcomeOf(signIn(server, { ...login, password }))).toBe('ok');
+  },
+);
+
 it('answers a wrong password and an unknown email alike, up to the limit', async ({
   server,
   talent,
