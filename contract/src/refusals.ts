@@ -31,6 +31,7 @@ export type RefusalCode = keyof typeof STATUS_BY_CODE;
 /** Causes that share a code with others but have a sentence of their own. */
 const CODE_BY_DETAIL = {
   bad_code: 'bad_credentials',
+  no_mail: 'wrong_state',
   wrong_password: 'invalid',
   sso_not_set_up: 'not_found',
   sso_failed: 'bad_credentials',

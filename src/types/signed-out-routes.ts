@@ -5,7 +5,10 @@ export type SignedOutRoutes = {
   SignIn: undefined;
   SingleSignOn: undefined;
   ForgottenPassword: { email: string };
-  SetPassword: { email: string; purpose: 'invitation' | 'reset' };
+  SetPassword: {
+    email: string;
+    purpose: 'invitation' | 'reset' | 'codeInHand';
+  };
 };
 
 export type SignedOutProps<Name extends keyof SignedOutRoutes> =

@@ -29,6 +29,10 @@ export const publicEndpoints = {
     summary: 'End a session',
     body: refreshTokenSchema,
   }),
+  signInOptions: open('GET', '/auth/options', {
+    summary: 'Whether this server mails codes, or leaves them to the agency',
+    response: z.object({ mailsCodes: z.boolean() }),
+  }),
   requestPasswordCode: open('POST', '/auth/password-code', {
     summary: 'Mail a single-use code, if the email has an account',
     body: codeRequestSchema,

@@ -27,6 +27,8 @@ const refusals: Record<Cause, string> = {
   unavailable: 'The server cannot do that just now. Try again shortly.',
   bad_code:
     'That code is wrong or has expired. After five wrong tries, ask for a new one.',
+  no_mail:
+    'Your agency does not send codes by email. Ask them for a new invitation code.',
   wrong_password: 'That is not your current password.',
   sso_not_set_up: 'No agency with that short name uses single sign-on.',
   sso_failed: 'Your agency could not confirm who you are. Try again.',

@@ -29,6 +29,8 @@ export const es: Wording = {
     unavailable: 'El servidor no puede hacerlo ahora. Prueba en un momento.',
     bad_code:
       'El código es incorrecto o ha caducado. Tras cinco fallos, pide uno nuevo.',
+    no_mail:
+      'Tu agencia no envía códigos por correo. Pídele un nuevo código de invitación.',
     wrong_password: 'Esa no es tu contraseña actual.',
     sso_not_set_up:
       'Ninguna agencia con ese nombre corto usa el inicio de sesión único.',

@@ -8,12 +8,13 @@ import { endSession, refreshSession } from './sessions';
 import { signIn } from './sign-in';
 
 export function accountRoutes(route: Route, context: Context): void {
-  const { db, pool } = context;
+  const { db, pool, mailer } = context;
   const limits = createLimits(pool);
 
   route(endpoints.login, ({ body }) => signIn(db, limits, body));
   route(endpoints.refresh, ({ body }) => refreshSession(db, body.refreshToken));
   route(endpoints.logout, ({ body }) => endSession(db, body.refreshToken));
+  route(endpoints.signInOptions, async () => ({ mailsCodes: mailer !== null }));
   route(endpoints.requestPasswordCode, ({ body }) =>
     requestReset(context, limits, body.email),
   );

@@ -18,17 +18,12 @@ export function ForgottenPasswordScreen({
 }: SignedOutProps<'ForgottenPassword'>): React.JSX.Element {
   const { t } = useTranslation();
   const { session } = useServices();
-
-  function enterCode(email: string): void {
-    navigation.navigate('SetPassword', { email, purpose: 'reset' });
-  }
-
   const { bind, submit } = useSchemaForm(
     codeRequestSchema,
     route.params,
     async ({ email }) => {
       await session.requestCode(email);
-      enterCode(email);
+      navigation.navigate('SetPassword', { email, purpose: 'reset' });
     },
   );
   const returnKey = useReturnKeys(['email'], submit.run);
@@ -43,7 +38,12 @@ export function ForgottenPasswordScreen({
           small
           variant="quiet"
           label={t('auth.forgotten.haveCode')}
-          onPress={() => enterCode(bind('email').value)}
+          onPress={() =>
+            navigation.navigate('SetPassword', {
+              email: bind('email').value,
+              purpose: 'codeInHand',
+            })
+          }
         />
       </Scroll>
     </Screen>

@@ -90,6 +90,7 @@ it('names the chosen agency for that one attempt only', async () => {
 it('carries the email through a reset, and can send another code', async () => {
   const { server, fill, press } = await openSignedOut();
   const { email } = profile;
+  server.answer(endpoints.signInOptions, () => ({ mailsCodes: true }));
   server.answer(endpoints.requestPasswordCode);
   server.answer(endpoints.setPassword, session);
   await fill('Email', email);
@@ -108,6 +109,19 @@ it('carries the email through a reset, and can send another code', async () => {
     { email, code: 'ABCD2345', password: 'ten or more' },
   ]);
   expect(home()).toBeSelected();
+});
+
+it('promises no mail where the server sends none', async () => {
+  const { server, fill, press } = await openSignedOut();
+  server.answer(endpoints.signInOptions, () => ({ mailsCodes: false }));
+  await fill('Email', profile.email);
+  await press('Forgot your password?');
+  await press('Send code');
+  expect(screen.getByText(/does not send codes by email/)).toBeOnTheScreen();
+
+  await press('I already have a code');
+  expect(screen.getByLabelText('Code')).toBeOnTheScreen();
+  expect(screen.queryByText(/on its way/)).toBeNull();
 });
 
 it("spends none of an invitation's guesses on a short password", async () => {

@@ -100,6 +100,15 @@ describe('signing in', () => {
     });
   });
 
+  it('sends someone to their agency for a code when the server has no mail', async ({
+    newApp,
+    talent,
+  }) => {
+    await expect(
+      newApp.session.requestCode(talent.login.email),
+    ).rejects.toThrow(wordRefusal('no_mail', 'en').reason);
+  });
+
   it("swaps the sheet's code for a session, and remembers the short name", async ({
     newApp,
     talent,

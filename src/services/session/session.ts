@@ -1,4 +1,9 @@
-import { endpoints, type SignInResult, wordRefusal } from '@callmark/contract';
+import {
+  type Cause,
+  endpoints,
+  type SignInResult,
+  wordRefusal,
+} from '@callmark/contract';
 import { preferencesChanged } from '../../redux/reducers/preferences';
 import { foundNotInvited } from '../../redux/reducers/session';
 import { selectLanguage } from '../../redux/selectors/preferences';
@@ -14,6 +19,7 @@ export interface SessionCommands {
   signIn: (credentials: Typed<'login'>) => Promise<void>;
   /** Changes nothing when the person closes the sheet. */
   signInWithSso: (agencySlug: string) => Promise<void>;
+  /** Refuses where no mail is set up, which the server's own answer never shows. */
   requestCode: (email: string) => Promise<void>;
   /** Accepts an invitation or resets a password, and signs in. */
   setPassword: (details: Typed<'setPassword'>) => Promise<void>;
@@ -32,6 +38,9 @@ export function createSession(
 ): SessionCommands {
   const inTurn = createTurns();
 
+  const refuse = (cause: Cause): RefusalError =>
+    new RefusalError(wordRefusal(cause, selectLanguage(store.getState())));
+
   const enter = (result: SignInResult): Promise<void> =>
     inTurn(async () => {
       if (result.profile) {
@@ -45,9 +54,14 @@ export function createSession(
   return {
     signIn: body => api.call(endpoints.login, { body }).then(enter),
     setPassword: body => api.call(endpoints.setPassword, { body }).then(enter),
-    requestCode: email =>
-      api.call(endpoints.requestPasswordCode, { body: { email } }),
     signOut: () => inTurn(() => keeper.end({ expired: false })),
+
+    async requestCode(email) {
+      if (!(await api.call(endpoints.signInOptions, {})).mailsCodes) {
+        throw refuse('no_mail');
+      }
+      await api.call(endpoints.requestPasswordCode, { body: { email } });
+    },
 
     async signInWithSso(typed) {
       const agencySlug = typed.trim().toLowerCase();
@@ -57,10 +71,7 @@ export function createSession(
         const body = { code: answer.code, code_verifier: answer.codeVerifier };
         await api.call(endpoints.ssoToken, { body }).then(enter);
       } else if (answer.outcome !== 'cancelled') {
-        const language = selectLanguage(store.getState());
-        throw new RefusalError(
-          wordRefusal(SSO_CAUSES[answer.outcome], language),
-        );
+        throw refuse(SSO_CAUSES[answer.outcome]);
       }
     },
   };

@@ -33,8 +33,7 @@ export const auth = {
   },
   forgotten: {
     title: 'Reset your password',
-    message:
-      'Enter the email that your agency has for you, and we will send a code to it.',
+    message: 'To ask for a code, enter the email that your agency has for you.',
     submit: 'Send code',
     haveCode: 'I already have a code',
   },
@@ -48,6 +47,11 @@ export const auth = {
     title: 'Check your email',
     message:
       'If this address has an account, a code is on its way. Enter it here, and choose a new password.',
+    submit: 'Save and sign in',
+  },
+  codeInHand: {
+    title: 'Enter your code',
+    message: 'Enter the code that you were given, and choose a new password.',
     submit: 'Save and sign in',
   },
   code: {

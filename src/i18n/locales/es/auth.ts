@@ -34,7 +34,7 @@ export const auth = {
   forgotten: {
     title: 'Restablecer contraseña',
     message:
-      'Escribe el correo que le diste a tu agencia y te enviaremos un código.',
+      'Para pedir un código, escribe el correo que le diste a tu agencia.',
     submit: 'Enviar código',
     haveCode: 'Ya tengo un código',
   },
@@ -48,6 +48,11 @@ export const auth = {
     title: 'Revisa tu correo',
     message:
       'Si esta dirección tiene cuenta, recibirá un código. Escríbelo aquí y elige una contraseña nueva.',
+    submit: 'Guardar y entrar',
+  },
+  codeInHand: {
+    title: 'Escribe tu código',
+    message: 'Escribe el código que te han dado y elige una contraseña nueva.',
     submit: 'Guardar y entrar',
   },
   code: {
