@@ -4,7 +4,7 @@ import type { DestinationStream } from 'pino';
 import { createAuthenticators } from './accounts/authenticate';
 import { createApp } from './app';
 import type { Context } from './context';
-import { connect } from './db/database';
+import { connect, SERVING_TIMEOUTS } from './db/database';
 import { drainable } from './http/drain';
 import { createLogger } from './http/logging';
 import { createListener } from './http/tls';
@@ -35,8 +35,10 @@ export async function startServer(
   handIns: HandIns = {},
 ): Promise<RunningServer> {
   const log = createLogger(settings.LOG_LEVEL, handIns.logDestination);
-  const { db, pool } = connect(settings.DATABASE_URL, err =>
-    log.warn({ err }, 'a database connection dropped'),
+  const { db, pool } = connect(
+    settings.DATABASE_URL,
+    err => log.warn({ err }, 'a database connection dropped'),
+    SERVING_TIMEOUTS,
   );
   const context: Context = {
     db,
@@ -53,7 +55,9 @@ export async function startServer(
   let realtime: Realtime | undefined;
   let jobs: Jobs | undefined;
   try {
-    await migrate(pool);
+    // A migration may rightly take longer than any request.
+    const untimed = connect(settings.DATABASE_URL).pool;
+    await migrate(untimed).finally(() => untimed.end());
     realtime = await startRealtime(http, context);
     jobs = await startJobs(context);
     await once(http.listen(settings.PORT, settings.HOST), 'listening');
