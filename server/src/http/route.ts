@@ -1,4 +1,3 @@
-import { promisify } from 'node:util';
 import {
   type Endpoint,
   faultsOf,
@@ -6,9 +5,10 @@ import {
   type ParsedOf,
   type ReplyOf,
 } from '@callmark/contract';
-import express, { type Request, type Response, type Router } from 'express';
+import type { Request, Response, Router } from 'express';
 import type * as z from 'zod';
 import type { AgencyCaller, Authenticators, TalentCaller } from './caller';
+import { readJson } from './json-body';
 import { type JsonText, toJson } from './json-text';
 import { Refusal } from './refusal';
 
@@ -30,15 +30,12 @@ export type Route = <E extends Endpoint>(
   handle: (call: Call<E>) => Promise<ReplyOf<E> | JsonText<ReplyOf<E>>>,
 ) => void;
 
-const BODY_LIMIT = '2mb';
-
-const readJson = promisify(
-  express.json({ limit: BODY_LIMIT, type: () => true }),
-);
+const MOST_FAULTS = 100;
 
 function parse(schema: z.ZodType | undefined, read: () => unknown): unknown {
   const result = schema?.safeParse(read());
   if (result?.error) {
+    result.error.issues.splice(MOST_FAULTS);
     throw new Refusal('invalid', { faults: faultsOf(result.error) });
   }
   return result?.data;
@@ -71,7 +68,7 @@ export function createRoute(
     router[method](endpoint.path, async (request, response) => {
       const caller = await identify(endpoint, request);
       if (endpoint.body) {
-        await readJson(request, response);
+        await readJson(request, response, caller);
       }
       const reply = await handle({
         caller,
