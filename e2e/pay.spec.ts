@@ -48,7 +48,6 @@ test('forget to check out, query the hours, have them approved, run pay, and see
   const run = await agency.call(agencyEndpoints.runPay, {
     body: { ...JUNE, payDate: '2021-07-02' },
   });
-  await button('Refresh').click();
   await expect(figures).toContainText([
     '£0.00',
     /£97.68.*Due Fri 2 Jul/,

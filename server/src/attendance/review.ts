@@ -11,6 +11,7 @@ import { workRecordJson } from '../hours-queries/work-record';
 import type { AgencyCaller } from '../http/caller';
 import { found } from '../http/refusal';
 import { notify } from '../notifications/notify';
+import { signal } from '../realtime/signals';
 import { shifts } from '../shifts/tables';
 import { termsOf } from '../shifts/terms';
 import { lockPerson } from '../talent/lock';
@@ -79,6 +80,8 @@ export function reviewAttendance(
         hours,
       } as const;
       await notify(tx, caller.agency, [{ ...subject, details }]);
+    } else {
+      await signal(tx, [{ type: 'outdated', talentId }]);
     }
     return found(saved).record;
   });

@@ -9,6 +9,7 @@ import { audit } from '../audit/audit';
 import { batchesOf } from '../db/batches';
 import type { Database } from '../db/database';
 import type { AgencyRules } from '../http/caller';
+import { signal } from '../realtime/signals';
 import { paymentJson } from './records';
 import { paymentLines, payments } from './tables';
 
@@ -73,6 +74,10 @@ export async function addPayments(
         talentId,
         after: { gross, currency, periodStart, periodEnd },
       })),
+    );
+    await signal(
+      tx,
+      rows.map(({ talentId }) => ({ type: 'outdated', talentId })),
     );
     const ids = rows.map(({ id }) => id);
     added.push(

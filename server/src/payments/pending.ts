@@ -8,6 +8,7 @@ import { expenses } from '../expenses/tables';
 import type { AgencyCaller } from '../http/caller';
 import { found, Refusal } from '../http/refusal';
 import { notify } from '../notifications/notify';
+import { signal } from '../realtime/signals';
 import { lockLedger } from './ledger';
 import { paymentJson, paymentList } from './records';
 import { payments } from './tables';
@@ -72,6 +73,7 @@ export function deletePayment(
       throw new Refusal('payment_paid');
     }
     await tx.delete(payments).where(eq(payments.id, id));
+    await signal(tx, [{ type: 'outdated', talentId: payment.talentId }]);
     await audit(tx, { agencyId: caller.agency.id, actor: 'agency' }, [
       {
         action: 'payment.deleted',

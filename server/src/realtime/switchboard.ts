@@ -107,6 +107,10 @@ export function createSwitchboard({ db, log }: Context): Switchboard {
         phonesOf(signal.talentId)
           .filter(phone => phone.sessionId === signal.sessionId)
           .forEach(phone => phone.close(CLOSE.unauthenticated));
+      } else if (signal.type === 'outdated') {
+        phonesOf(signal.talentId).forEach(phone =>
+          phone.send({ type: 'ready' }),
+        );
       } else if (phonesByTalent.has(signal.talentId)) {
         waiting.push(signal);
         if (!delivering) {
