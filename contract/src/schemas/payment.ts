@@ -77,7 +77,9 @@ export const payRunSchema = z.object({
       talentId: stored.id,
       shiftId: stored.id.nullable(),
       expenseId: stored.id.nullable(),
-      code: holdReasonSchema,
+      /** The day of the shift's call time, or of the claim. */
+      date: stored.day,
+      code: z.enum([...holdReasonSchema.options, 'earlier_period']),
       reason: stored.text,
     }),
   ),

@@ -187,6 +187,6 @@ export const AGENCY_NOTES: Record<keyof typeof agencyEndpoints, Note> = {
   runPay: {
     tag: 'Pay',
     description:
-      'Makes one payment a person, and pays nothing twice. Work with a flag, an open query, no check-out or over 30 minutes more than planned is `skipped`: review it, then run its period again.',
+      'Makes one payment a person, and pays nothing twice. Work with a flag, an open query, no check-out or over 30 minutes more than planned is `skipped`: review it, then run its period again. Every later run names it until it is on a payment, as it does anything else still unpaid from before its period (`earlier_period`).',
   },
 };

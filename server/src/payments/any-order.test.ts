@@ -106,12 +106,17 @@ it('pays each shift’s final amount once, after any order of runs, deletions an
       });
     }
 
-    // A later period's run puts right whatever is on a payment at all.
-    await runPay(agency, AUGUST);
+    // A later period's run puts right whatever is on a payment at all, and names the rest.
+    const { skipped } = await runPay(agency, AUGUST);
+    const named = skipped.map(each => each.shiftId ?? each.expenseId);
     for (const { shift, earns, hundredths } of jobs) {
-      const lines = await linesFor(shift);
-      expect(total(lines)).toBe(lines.length > 0 ? earns(hundredths) : 0);
+      expect(total(await linesFor(shift))).toBe(
+        named.includes(shift.id) ? 0 : earns(hundredths),
+      );
     }
+    expect(await linesFor(claim)).toHaveLength(
+      named.includes(claim.id) ? 0 : 1,
+    );
 
     await ACTIONS.run({ agency, periods: [JUNE, JULY] });
     for (const { shift, earns, hundredths } of jobs) {

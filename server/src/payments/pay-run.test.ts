@@ -136,6 +136,36 @@ it('skips and names what needs a decision, and pays it once that is made', async
   ]);
 });
 
+it('names in every later run what an earlier period still owes', async ({
+  agency,
+  talent,
+}) => {
+  await workShift(agency, talent, shiftOn('2021-06-01'));
+  const { shift } = await agency.addBooking(talent, shiftOn('2021-06-02'));
+  const unfinished = await talent.checkIn(shift, { at: shift.callTime });
+  await runPay(agency);
+  const syncedLate = await workShift(agency, talent, shiftOn('2021-06-30'));
+  const approvedLate = await approvedClaim(agency, talent);
+  const code = 'earlier_period';
+
+  expect(await runPay(agency, JULY)).toMatchObject({
+    items: [],
+    skipped: [
+      { shiftId: shift.id, date: '2021-06-02', code: 'missing_check_out' },
+      { shiftId: syncedLate.shift.id, date: '2021-06-30', code },
+      { expenseId: approvedLate.id, date: '2021-06-14', code },
+    ],
+  });
+
+  await setHours(agency, unfinished, '5');
+  expect(await runPay(agency, JULY)).toMatchObject({
+    items: [],
+    skipped: [{ code }, { code }, { code }],
+  });
+  expect((await runPay(agency)).items).toMatchObject([{ gross: '163.05' }]);
+  expect(await runPay(agency, JULY)).toEqual(NOTHING);
+});
+
 it('pays an approved query for a shift with no check-in', async ({
   agency,
   talent,

@@ -2,6 +2,8 @@ import {
   type agencyEndpoints,
   type BodyOf,
   createFormat,
+  type Day,
+  dayOf,
   type Expense,
   type Format,
   type HoldReason,
@@ -21,7 +23,7 @@ import {
   workToSettle,
 } from './unpaid';
 
-const HOLD_SENTENCES: Record<HoldReason, string> = {
+const SKIP_SENTENCES: Record<PayRun['skipped'][number]['code'], string> = {
   missing_check_out:
     'There is no check-out. Review the attendance to set its hours.',
   open_query: 'A query about these hours is open. Approve or reject it.',
@@ -30,6 +32,8 @@ const HOLD_SENTENCES: Record<HoldReason, string> = {
     'The clocked time is over half an hour longer than the shift. Review the attendance to set its hours.',
   other_currency:
     'The claim is in another currency. Record a payment for it in that currency.',
+  earlier_period:
+    'This is still unpaid from before the period. Run pay for a period that includes its date.',
 };
 
 const CLAIM_NAMES: Record<Expense['category'], string> = {
@@ -91,7 +95,10 @@ function settleClaim(
   return { ...subject, line: { description, amount: claim.amount } };
 }
 
-/** Makes one pending payment for each person who is owed something. */
+/**
+ * Makes one pending payment for each person who is owed something. Whatever is
+ * left unpaid up to the period's end is named, by this run and every later one.
+ */
 export function runPay(
   db: Database,
   { agency }: AgencyCaller,
@@ -100,6 +107,10 @@ export function runPay(
   const { currency } = agency;
   const format = createFormat('en', agency.timezone);
   const dateOf = memoize((instant: string) => format.date(instant));
+  const dayAt = memoize((instant: string) => dayOf(instant, agency.timezone));
+  // A correction belongs to whichever run comes next.
+  const isOverdue = (line: DraftLine | undefined, date: Day): boolean =>
+    line !== undefined && !line.correction && date < period.periodStart;
 
   return db.transaction(async tx => {
     await lockLedger(tx, agency);
@@ -108,17 +119,20 @@ export function runPay(
 
     const skipped: PayRun['skipped'] = [];
     const linesByTalent = new Map<string, DraftLine[]>();
-    for (const { talentId, line, hold, ...source } of [
-      ...worked.map(shift => settleShift(shift, dateOf)),
-      ...claims.map(claim => settleClaim(claim, currency, format)),
+    for (const { talentId, date, line, hold, ...source } of [
+      ...worked.map(shift => ({
+        ...settleShift(shift, dateOf),
+        date: dayAt(shift.work.shift.callTime),
+      })),
+      ...claims.map(claim => ({
+        ...settleClaim(claim, currency, format),
+        date: claim.date,
+      })),
     ]) {
-      if (hold) {
-        skipped.push({
-          talentId,
-          ...source,
-          code: hold,
-          reason: HOLD_SENTENCES[hold],
-        });
+      const code = isOverdue(line, date) ? 'earlier_period' : hold;
+      if (code) {
+        const reason = SKIP_SENTENCES[code];
+        skipped.push({ talentId, ...source, date, code, reason });
       } else if (line) {
         const lines = linesByTalent.get(talentId) ?? [];
         lines.push({ ...line, ...source });

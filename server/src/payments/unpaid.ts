@@ -7,15 +7,7 @@ import {
   toIso,
   type WorkRecord,
 } from '@callmark/contract';
-import {
-  and,
-  between,
-  eq,
-  not,
-  type SQL,
-  sql,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { and, eq, lte, not, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { attendance } from '../attendance/tables';
 import type { Database } from '../db/database';
 import { expenses } from '../expenses/tables';
@@ -53,7 +45,7 @@ export function linesForShift(
 export const isClaimOnPayment = sql`exists (
   select from ${paymentLines} where ${paymentLines.expenseId} = ${expenses.id})`;
 
-/** All work in the period, and earlier work whose hours may have changed since it went on a payment. */
+/** All work in the period, and earlier work that is on no payment or whose hours may have changed since. */
 export function workToSettle(
   tx: Database,
   agency: AgencyRules,
@@ -63,23 +55,21 @@ export function workToSettle(
   const start = toIso(startOfDay(period.periodStart, agency.timezone));
   const end = toIso(startOfDay(addDays(period.periodEnd, 1), agency.timezone));
 
-  function recordedIn(
-    table: typeof attendance | typeof hoursQueries,
-    lineInDoubt: SQL,
-  ): SQL {
-    const rows = sql`select ${table.shiftId}, ${table.talentId}
+  const recordedIn = (table: typeof attendance | typeof hoursQueries): SQL =>
+    sql`select ${table.shiftId}, ${table.talentId}
       from ${table} join ${shifts} on ${shifts.id} = ${table.shiftId}
       where ${table.agencyId} = ${agency.id} and ${shifts.agencyId} = ${agency.id}
-        and ${onlyTalentId ? eq(table.talentId, onlyTalentId) : sql`true`}`;
-    return sql`
-      ${rows} and ${shifts.callTime} >= ${start} and ${shifts.callTime} < ${end}
-      union
-      ${rows} and ${shifts.callTime} < ${start}
-        and exists (select ${linesForShift(table.shiftId, table.talentId)} and ${lineInDoubt})`;
-  }
-
+        and ${onlyTalentId ? eq(table.talentId, onlyTalentId) : sql`true`}
+        and ${shifts.callTime} < ${end}`;
+  const clocked = recordedIn(attendance);
+  const itsLines = linesForShift(attendance.shiftId, attendance.talentId);
   const reviewedSince = sql`${attendance.reviewedHours} is not null and (
     ${paymentLines.correction} or ${paymentLines.hours} is distinct from ${attendance.reviewedHours})`;
+  const unsettled = sql`${clocked} and ${shifts.callTime} >= ${start}
+    union ${clocked} and not exists (select ${itsLines})
+    union ${clocked} and exists (select ${itsLines} and ${reviewedSince})
+    union ${recordedIn(hoursQueries)}`;
+
   const talentId = sql<string>`worked.talent_id`;
   return tx
     .select({
@@ -95,14 +85,11 @@ export function workToSettle(
         ${linesForShift(shifts.id, talentId)}))`,
     })
     .from(shifts)
-    .innerJoin(
-      sql`(${recordedIn(attendance, reviewedSince)} union ${recordedIn(hoursQueries, sql`true`)}) worked`,
-      eq(shifts.id, sql`worked.shift_id`),
-    )
+    .innerJoin(sql`(${unsettled}) worked`, eq(shifts.id, sql`worked.shift_id`))
     .orderBy(shifts.callTime, shifts.id);
 }
 
-/** The lock keeps each claim approved until its line is written. */
+/** Those of the period and before it. The lock keeps each approved until its line is written. */
 export function lockUnpaidClaims(
   tx: Database,
   agency: AgencyRules,
@@ -116,7 +103,7 @@ export function lockUnpaidClaims(
       and(
         eq(expenses.agencyId, agency.id),
         eq(expenses.status, 'approved'),
-        between(date, period.periodStart, period.periodEnd),
+        lte(date, period.periodEnd),
         not(isClaimOnPayment),
       ),
     )

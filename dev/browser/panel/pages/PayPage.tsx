@@ -1,4 +1,4 @@
-import { addDays, dayOf, type PayRun } from '@callmark/contract';
+import { addDays, type Day, dayOf, type PayRun } from '@callmark/contract';
 import { useState } from 'react';
 import { useDesk } from '../desk';
 import { Action } from '../parts/Action';
@@ -12,11 +12,11 @@ export function PayPage(): React.JSX.Element {
   const { api, agency, payments, format, nameOf, readAt } = desk;
   const [lastRun, setLastRun] = useState<PayRun>();
 
-  async function runPay(): Promise<void> {
+  async function runPay(from?: Day): Promise<void> {
     const today = dayOf(readAt, agency.timezone);
     // A shift called just after midnight can be worked before it.
     const body = {
-      periodStart: addDays(today, -27),
+      periodStart: from ?? addDays(today, -27),
       periodEnd: addDays(today, 1),
       payDate: addDays(today, 5),
     };
@@ -33,16 +33,25 @@ export function PayPage(): React.JSX.Element {
             lastRun && `Payments made: ${lastRun.items.length}`,
           ]}
         >
-          <Action primary label="Run pay" run={runPay} />
+          <Action primary label="Run pay" run={() => runPay()} />
         </Row>
-        {lastRun?.skipped.map(({ talentId, shiftId, expenseId, reason }) => (
-          <Row
-            key={`${talentId} ${shiftId} ${expenseId}`}
-            title={nameOf(talentId)}
-            tags={[['Left out', 'warning']]}
-            facts={[shiftLine(desk, shiftId), reason]}
-          />
-        ))}
+        {lastRun?.skipped.map(
+          ({ talentId, shiftId, expenseId, date, code, reason }) => (
+            <Row
+              key={`${talentId} ${shiftId} ${expenseId}`}
+              title={nameOf(talentId)}
+              tags={[['Left out', 'warning']]}
+              facts={[
+                shiftLine(desk, shiftId) ?? `Claim · ${format.day(date)}`,
+                reason,
+              ]}
+            >
+              {code === 'earlier_period' && (
+                <Action label="Run from that day" run={() => runPay(date)} />
+              )}
+            </Row>
+          ),
+        )}
       </Group>
       <Group title="Payments" empty="No payments yet.">
         {newestFirst(payments, ({ periodEnd }) => periodEnd).map(
