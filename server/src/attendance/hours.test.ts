@@ -178,7 +178,7 @@ describe('a review', () => {
     ]);
   });
 
-  it('tells the person only when their payable hours change', async ({
+  it('tells the person each time that their payable hours change', async ({
     agency,
     talent,
   }) => {
@@ -192,6 +192,31 @@ describe('a review', () => {
       ({ kind }) => kind === 'hours_reviewed',
     );
     expect(told.map(({ details }) => details.hours)).toEqual(['0.00', '5.25']);
+  });
+
+  it('tells the person of hours that differ from those clocked, though a query gave the same', async ({
+    agency,
+    talent,
+  }) => {
+    const { shift, record } = await arrive(agency, talent);
+    await talent.checkOut(shift, LEFT);
+    const query = await talent.call(endpoints.queryHours, {
+      body: {
+        shiftId: shift.id,
+        startAt: shift.callTime,
+        endAt: shift.endTime,
+      },
+    });
+    await agency.call(agencyEndpoints.reviewHoursQuery, {
+      params: query,
+      body: { status: 'approved' },
+    });
+    await review(agency, record, '5');
+    await review(agency, record, '5');
+
+    expect(
+      (await inboxOf(talent)).filter(({ recordId }) => recordId === record.id),
+    ).toMatchObject([{ details: { hours: '5.00' } }]);
   });
 
   it('can stand in for a missing check-out, and outlasts a late one', async ({

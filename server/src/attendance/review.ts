@@ -21,7 +21,7 @@ import { attendance } from './tables';
 
 type Review = ParsedOf<typeof agencyEndpoints.reviewAttendance>['body'];
 
-/** Sets the payable hours, and tells the person if that changes them. What was clocked stays. */
+/** Sets the payable hours, and tells the person if they change or differ from those clocked, which stay. */
 export function reviewAttendance(
   db: Database,
   caller: AgencyCaller,
@@ -71,7 +71,7 @@ export function reviewAttendance(
         after: { reviewedHours: hours },
       },
     ]);
-    if (changesPay) {
+    if (changesPay || hours !== before.hours) {
       const details = {
         kind: 'hours_reviewed',
         verdict: 'approved',
