@@ -67,6 +67,7 @@ function createState() {
     /** What an `askable` permission becomes when it is requested. */
     permissionAnswer: 'granted' as PermissionState,
     settingsOpened: 0,
+    brokenCameras: [] as string[],
     located: {
       outcome: 'fixed',
       fix: { lat: 51.5, lng: -0.12, accuracyM: 10, mocked: false },

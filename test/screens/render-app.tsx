@@ -14,13 +14,14 @@ const METRICS = {
   insets: { top: 47, bottom: 34, left: 0, right: 0 },
 };
 
-/** A camera that is ready at once, and a picker that takes its value as text. */
+/** A camera that starts at once, and a picker that takes its value as text. */
 function withViews(device: Device, phone: MemoryPhone): Device {
   return {
     ...device,
-    Camera({ ref, facing, onReady }) {
-      const ready = useEffectEvent(onReady);
-      useEffect(() => ready(), [facing]);
+    Camera({ ref, facing, onReady, onError }) {
+      const broken = phone.brokenCameras.includes(facing);
+      const start = useEffectEvent(broken ? onError : onReady);
+      useEffect(() => start(), [facing]);
       useImperativeHandle(ref, () => ({
         capture: async () => phone.temporaryFile(),
       }));

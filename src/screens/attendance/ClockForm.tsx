@@ -53,7 +53,7 @@ export function ClockForm({
         <SubmitButton
           errand={errand}
           withPhoto={viewfinder.status !== 'off' && !viewfinder.photo}
-          withoutPosition={position.located?.outcome === 'no_fix'}
+          withoutPosition={verdict !== null && !fix}
           flagged={flags.length > 0}
           disabled={!form.ready}
           submit={submit}

@@ -1,4 +1,4 @@
-import { endpoints } from '@callmark/contract';
+import { endpoints, HOUR_MS } from '@callmark/contract';
 import { act, screen } from '@testing-library/react-native';
 import {
   bookedOn,
@@ -15,17 +15,31 @@ const at = (lat: number, more = {}) => ({
   fix: { lat, lng: -0.12, accuracyM: 10, mocked: false, ...more },
 });
 
+/** A position that comes only after the app has been suspended for a while. */
+function slowly(found) {
+  let deliver;
+  return {
+    answer: new Promise(resolve => (deliver = resolve)),
+    async arriveAfter(ms: number) {
+      jest.setSystemTime(Date.now() + ms);
+      deliver(found);
+      await pass(500);
+    },
+  };
+}
+
 async function arrive({
   located = at(51.5),
   permissions = {},
   times = {},
+  brokenCameras = [],
 } = {}) {
   const shift = aShift(times);
   const app = await renderApp({
     at: `shifts/${shift.id}/check/in`,
     lists: bookedOn(shift),
     arrange({ phone, server }) {
-      phone.located = located;
+      Object.assign(phone, { located, brokenCameras });
       Object.assign(phone.permissions, permissions);
       server.answer(endpoints.checkIn, ({ id, shiftId, at: checkInAt }) =>
         anAttendance({ id, shiftId, checkInAt }),
@@ -89,18 +103,63 @@ describe('checking in', () => {
     expect(screen.getByText(/it will be flagged/)).toBeOnTheScreen();
   });
 
-  it('offers another try, or going on without a position, when there is no fix', async () => {
-    const { user, sent } = await arrive({ located: { outcome: 'no_fix' } });
-    expect(button('Try again')).toBeEnabled();
-    await user.press(button('Check in without a position'));
-    await pass(500);
-    expect(sent()).toMatchObject([{ lat: null, lng: null, accuracyM: null }]);
+  it.each(['no_fix', 'off'])(
+    'offers another try, or going on without a position: %s',
+    async outcome => {
+      const { user, sent } = await arrive({ located: { outcome } });
+      expect(button('Try again')).toBeEnabled();
+      await user.press(button('Check in without a position'));
+      await pass(500);
+      expect(sent()).toMatchObject([{ lat: null, lng: null, accuracyM: null }]);
+    },
+  );
+
+  it('finds the position once location is switched on', async () => {
+    const { user, phone } = await arrive({ located: { outcome: 'off' } });
+    phone.located = at(51.5);
+    await user.press(button('Try again'));
+    expect(button(ONE_TAP)).toBeEnabled();
   });
 
-  it('waits for location to be switched on', async () => {
-    const { user, phone } = await arrive({ located: { outcome: 'off' } });
+  describe('with the phone back in a pocket before it has a position', () => {
+    async function tapAndPocket(found) {
+      const position = slowly(found);
+      const app = await arrive({ located: position.answer });
+      await app.user.press(button(ONE_TAP));
+      await position.arriveAfter(2 * HOUR_MS);
+      return app;
+    }
+
+    it.each([{ outcome: 'no_fix' }, at(51.5)])(
+      'records the time of the tap, and no later position: $outcome',
+      async found => {
+        const { user, sent } = await tapAndPocket(found);
+        await user.press(button('Check in without a position'));
+        await pass(500);
+        expect(sent()).toMatchObject([{ lat: null }]);
+        expect(screen.getByText('Checked in at 10:00')).toBeOnTheScreen();
+      },
+    );
+
+    it('takes a new time with a new position', async () => {
+      const { user, phone } = await tapAndPocket({ outcome: 'no_fix' });
+      phone.located = at(51.5);
+      await user.press(button('Try again'));
+      await user.press(button('Check in'));
+      await pass(500);
+      expect(screen.getByText('Checked in at 12:00')).toBeOnTheScreen();
+    });
+  });
+
+  it('offers another try, or the other camera, when one does not start', async () => {
+    const { user, phone } = await arrive({ brokenCameras: ['front'] });
+    expect(screen.getByText(/did not start/)).toBeOnTheScreen();
     expect(button(ONE_TAP)).toBeDisabled();
-    phone.located = at(51.5);
+    await user.press(button('Use the rear camera'));
+    expect(button(ONE_TAP)).toBeEnabled();
+
+    await user.press(button('Use the front camera'));
+    phone.brokenCameras = [];
     await user.press(button('Try again'));
     expect(button(ONE_TAP)).toBeEnabled();
   });
@@ -171,7 +230,7 @@ describe('checking in', () => {
 });
 
 describe('checking out', () => {
-  async function leave(hoursToEnd: number) {
+  async function leave(hoursToEnd: number, located = at(51.6)) {
     const shift = aShift(inHours(hoursToEnd - 5));
     const app = await renderApp({
       at: `shifts/${shift.id}/check/out`,
@@ -181,7 +240,7 @@ describe('checking out', () => {
           anAttendance({ shiftId: shift.id, checkInAt: shift.callTime }),
         ],
       },
-      arrange: ({ phone }) => (phone.located = at(51.6)),
+      arrange: ({ phone }) => (phone.located = located),
     });
     act(() => app.phone.setOnline(false));
     await app.user.press(button('Check out'));
@@ -194,6 +253,13 @@ describe('checking out', () => {
     expect(screen.getByText('4.75 h clocked')).toBeOnTheScreen();
     expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();
     expect(screen.queryByText(/flagged/i)).toBeNull();
+  });
+
+  it('saves the time of the tap, unasked, when no position comes', async () => {
+    const position = slowly({ outcome: 'no_fix' });
+    await leave(0.25, position.answer);
+    await position.arriveAfter(9 * HOUR_MS);
+    expect(screen.getByText('4.75 h clocked')).toBeOnTheScreen();
   });
 
   it.each([

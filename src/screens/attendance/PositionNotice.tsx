@@ -28,7 +28,7 @@ export function PositionNotice({
   if (!located || located.outcome === 'fixed') {
     return <Notice tone="warning" message={reasons} />;
   }
-  const barred = located.outcome !== 'no_fix';
+  const barred = located.outcome === 'denied';
   return (
     <Notice
       tone={barred ? 'danger' : 'warning'}

@@ -4,7 +4,8 @@ import {
   venueOf,
   wordRefusal,
 } from '@callmark/contract';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { KeptFile } from '../../device/files';
 import type { Fix, Located } from '../../device/location';
 import { type Action, useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
@@ -31,11 +32,18 @@ interface Clocking {
   submit: Action;
 }
 
+/** What one tap gathered. */
+interface Evidence {
+  at: number;
+  photo: KeptFile | null;
+  located: Located;
+}
+
 function fixOf(located: Located | null): Fix | null {
   return located?.outcome === 'fixed' ? located.fix : null;
 }
 
-/** One tap takes the photo, waits for the position and saves, unless that brings a warning not yet seen. */
+/** One tap takes the photo, waits for the position and saves, unless that brings a flag not yet seen. */
 export function useClocking(errand: Errand, onDone: () => void): Clocking {
   const { shift, direction } = errand;
   const { outbox, store, clock } = useServices();
@@ -46,37 +54,49 @@ export function useClocking(errand: Errand, onDone: () => void): Clocking {
   const position = usePosition(location.standing === 'granted');
   const viewfinder = useViewfinder(direction === 'in');
   const [note, setNote] = useState('');
+  const unsaved = useRef<Evidence>(null);
 
   function judge(located: Located | null): PositionVerdict | null {
     const fix = fixOf(located);
-    return fix || located?.outcome === 'no_fix'
+    return located && located.outcome !== 'denied'
       ? judgePosition(positionOf({ fix }), venueOf(shift), agency)
       : null;
   }
   const verdict = judge(position.located);
 
-  /** Where someone checks out is never flagged, so only having no position is news then. */
   function isNews({ flagReasons }: PositionVerdict): boolean {
-    return flagReasons
-      .filter(reason => direction === 'in' || reason === 'no_position')
-      .some(reason => !verdict?.flagReasons.includes(reason));
+    return flagReasons.some(reason => !verdict?.flagReasons.includes(reason));
   }
 
-  const submit = useAction(async () => {
+  /** A check-in that stopped short, perhaps in a pocket, keeps its time for as long as it keeps its photo and position. */
+  async function gather(): Promise<Evidence> {
+    const last = unsaved.current;
+    if (last?.photo === viewfinder.photo && last.located === position.located) {
+      return last;
+    }
+    const at = clock.now();
     const [photo, located] = await Promise.all([
       viewfinder.shoot(),
       position.fresh(),
     ]);
-    const latest = judge(located);
-    if (!latest || isNews(latest)) {
-      return;
-    }
-    const cause = whyNotClock(store.getState(), errand, clock.now());
+    return { at, photo, located };
+  }
+
+  const submit = useAction(async () => {
+    const evidence = await gather();
+    const { at, photo, located } = evidence;
+    const arriving = direction === 'in';
+    const cause = whyNotClock(store.getState(), errand, at);
+    unsaved.current = arriving && photo && !cause ? evidence : null;
     if (cause && cause !== 'done') {
       throw new RefusalError(wordRefusal(cause, language));
     }
-    const act = { shiftId: shift.id, fix: fixOf(located), note };
-    if (direction === 'out') {
+    const latest = judge(located);
+    if (!latest || (arriving && isNews(latest))) {
+      return;
+    }
+    const act = { shiftId: shift.id, at, fix: fixOf(located), note };
+    if (!arriving) {
       await outbox.checkOut({ ...act, photo });
       onDone();
     } else if (photo) {

@@ -25,9 +25,13 @@ export function usePosition(allowed: boolean): Position {
   const latest = useRef<Attempt>(null);
 
   const locate = useCallback(() => {
+    const askedAt = clock.now();
     const attempt: Attempt = {
       staleAt: Infinity,
-      answer: device.location.locate(FIX_TIMEOUT_MS).then(answer => {
+      answer: device.location.locate(FIX_TIMEOUT_MS).then(found => {
+        // An app that was suspended meanwhile learns where the phone is, not where it was.
+        const late = clock.now() - askedAt > FRESH_FOR_MS;
+        const answer: Located = late ? { outcome: 'no_fix' } : found;
         if (answer.outcome === 'fixed') {
           attempt.staleAt = clock.now() + FRESH_FOR_MS;
         }

@@ -32,6 +32,8 @@ const documentSchema = newDocumentSchema.omit({ id: true, fileKey: true });
 
 interface Clocking<Photo> {
   shiftId: string;
+  /** When the person tapped, if that was before now. */
+  at?: number;
   /** Null when the phone could get no position. */
   fix: Fix | null;
   photo: Photo;
@@ -83,11 +85,11 @@ export function createOutbox(
   }
 
   function enqueue(
-    contents: Contents,
+    contents: Contents & { at?: number },
     isMended: (refused: OutboxEntry) => boolean = () => false,
   ): Promise<string> {
     const userId = requireAccount(store).profile.id;
-    const createdAt = toIso(clock.now());
+    const createdAt = toIso(contents.at ?? clock.now());
     return inTurn(async () => {
       const entries = selectOutbox(store.getState());
       const twin = entries.find(

@@ -48,7 +48,7 @@ export const attendance = {
     off: {
       title: 'Location is switched off',
       message:
-        'Your agency uses location to verify attendance. Switch it on for this phone, then try again.',
+        'Switch it on for this phone and try again, or go on without a position.',
     },
     denied: {
       title: 'Location is needed',

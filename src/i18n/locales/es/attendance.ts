@@ -49,7 +49,7 @@ export const attendance = {
     off: {
       title: 'La ubicación está desactivada',
       message:
-        'Tu agencia usa la ubicación para verificar la asistencia. Actívala en el teléfono y reinténtalo.',
+        'Actívala en el teléfono y reinténtalo, o continúa sin ubicación.',
     },
     denied: {
       title: 'Hace falta tu ubicación',
