@@ -1,8 +1,11 @@
 import {
   addDays,
   type Day,
+  DAY_MS,
   instantsAt,
+  memoize,
   MINUTE_MS,
+  startOfDay,
   toIso,
 } from '@callmark/contract';
 import { type DateOrder, readDay, refuseDayNumber } from './days';
@@ -48,7 +51,16 @@ function asIfUtc(day: Day, clock: string): number {
   return Date.parse(`${day}T${clock}Z`);
 }
 
+const dayStartsIn = memoize((zone: string) =>
+  memoize((day: Day) => startOfDay(day, zone)),
+);
+
 function onlyInstantAt(day: Day, clock: string, zone: string): number {
+  // Asking the zone is slow, and needless on a day when its clocks stay put.
+  const startOf = dayStartsIn(zone);
+  if (startOf(addDays(day, 1)) - startOf(day) === DAY_MS) {
+    return startOf(day) + asIfUtc(day, clock) - asIfUtc(day, '00:00');
+  }
   const [first, second] = instantsAt(day, clock, zone);
   if (first === undefined) {
     throw new CellFault(
