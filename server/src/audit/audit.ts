@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { AuditEntry } from '@callmark/contract';
 import { batchesOf } from '../db/batches';
 import type { Database } from '../db/database';
+import { insertRows } from '../db/insert-rows';
 import { auditEntries } from './tables';
 
 export interface Change {
@@ -32,16 +33,21 @@ function differences(before: object, after: object): AuditEntry['changes'] {
 /** Call it in the transaction that makes the changes. */
 export async function audit(
   tx: Database,
-  by: { agencyId: string; actor: AuditEntry['actor'] },
+  { agencyId, actor }: { agencyId: string; actor: AuditEntry['actor'] },
   changes: readonly Change[],
 ): Promise<void> {
   for (const batch of batchesOf(changes)) {
-    await tx.insert(auditEntries).values(
-      batch.map(({ before = {}, after, ...subject }) => ({
-        ...by,
-        ...subject,
+    const entries = batch.map(
+      ({ before = {}, after, action, recordId, shiftId, talentId }) => ({
+        agencyId,
+        actor,
+        action,
+        recordId,
+        shiftId,
+        talentId,
         changes: differences(before, after),
-      })),
+      }),
     );
+    await tx.execute(insertRows(auditEntries, entries));
   }
 }

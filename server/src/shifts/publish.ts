@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { NewShift, Shift } from '@callmark/contract';
+import { sql } from 'drizzle-orm';
 import { audit } from '../audit/audit';
 import { createOnce } from '../db/create-once';
 import type { Database } from '../db/database';
+import { insertRows } from '../db/insert-rows';
 import type { AgencyCaller } from '../http/caller';
 import { found } from '../http/refusal';
 import { requireOwnForms } from './own-forms';
@@ -24,10 +26,13 @@ export async function addShifts(
     ...shift,
     id: shift.id ?? randomUUID(),
   }));
-  const rows = await tx
-    .insert(shifts)
-    .values(named.map(shift => ({ ...shift, agencyId })))
-    .returning({ record: shiftJson });
+  const insert = insertRows(
+    shifts,
+    named.map(shift => ({ ...shift, agencyId })),
+  );
+  const { rows } = await tx.execute<{ record: Shift }>(
+    sql`${insert} returning ${shiftJson} as record`,
+  );
   await audit(
     tx,
     { agencyId, actor },
