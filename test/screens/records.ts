@@ -85,6 +85,7 @@ export const anApplication = maker<'applications'>({
   ...owned,
   shiftId: '',
   status: 'booked',
+  bookedAt: '2027-06-01T09:00:00.000Z',
   confirmedAt: null,
   releaseRequestedAt: null,
   releaseReason: null,

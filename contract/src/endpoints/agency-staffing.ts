@@ -125,6 +125,11 @@ export const staffingEndpoints = {
     params: byId,
     response: applicationSchema,
   }),
+  keepBooking: agency('POST', '/agency/applications/:id/keep', {
+    summary: 'Turn down a request to drop out',
+    params: byId,
+    response: applicationSchema,
+  }),
   cancelBooking: agency('POST', '/agency/applications/:id/cancel', {
     summary: 'Cancel a booking and free its spot',
     params: byId,

@@ -13,6 +13,7 @@ export const APPLICATION_STATUSES = [
 export const applicationSchema = stored.talentRecord.extend({
   shiftId: stored.id,
   status: z.enum(APPLICATION_STATUSES),
+  bookedAt: stored.instant.nullable(),
   /** "I'll be there". A change of time or venue clears it. */
   confirmedAt: stored.instant.nullable(),
   /** "Can't make it". While the status is still `booked`, the agency must answer. */

@@ -9,7 +9,12 @@ const money = { amount: stored.decimal, currency: stored.text };
 
 /** The facts of a notification, from which it can be worded in any language. */
 const detailsSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('booked'), shift }),
+  z.object({
+    kind: z.literal('booked'),
+    shift,
+    /** The agency's no to "Can't make it". */
+    kept: z.boolean().optional(),
+  }),
   z.object({ kind: z.literal('declined'), shift }),
   z.object({
     kind: z.literal('shift_changed'),

@@ -43,7 +43,8 @@ const refusals: Record<Cause, string> = {
   shift_ended: 'This shift has ended.',
   shift_begun: 'This shift has already begun.',
   shift_not_begun: 'This shift has not begun yet.',
-  rate_fixed: 'The rate cannot change once someone has checked in.',
+  rate_fixed:
+    'The rate cannot change once someone has checked in or queried their hours.',
   spots_below_filled: 'Spots cannot go below the number already booked.',
   application_decided: 'This application is no longer waiting for an answer.',
   not_a_booking: 'Only a booking can be cancelled.',
@@ -115,6 +116,10 @@ const faults = {
 
 const notifications = {
   booked: { title: "You're booked", body: '{shift} at {venue}, {when}.' },
+  still_booked: {
+    title: "You're still booked",
+    body: 'Your agency cannot release you from {shift} at {venue}, {when}.',
+  },
   declined: {
     title: 'Not this time',
     body: 'You were not booked for {shift}, {when}.',
@@ -152,7 +157,7 @@ const notifications = {
   },
   hours_rejected: {
     title: 'Hours query rejected',
-    body: 'Your hours on {shift}, {when}, stay as they were.',
+    body: 'Your query for {hours} h on {shift}, {when}, was rejected.',
   },
   payment_adjusted: {
     title: 'Pay adjusted',

@@ -46,7 +46,8 @@ export const es: Wording = {
     shift_ended: 'Este turno ha terminado.',
     shift_begun: 'Este turno ya ha empezado.',
     shift_not_begun: 'Este turno aún no ha empezado.',
-    rate_fixed: 'La tarifa no puede cambiar cuando alguien ya ha fichado.',
+    rate_fixed:
+      'La tarifa no puede cambiar cuando alguien ya ha fichado o reclamado sus horas.',
     spots_below_filled: 'No puede haber menos plazas que personas asignadas.',
     application_decided: 'Esta solicitud ya no está pendiente de respuesta.',
     not_a_booking: 'Solo se puede cancelar un turno asignado.',
@@ -114,6 +115,10 @@ export const es: Wording = {
   },
   notifications: {
     booked: { title: 'Turno asignado', body: '{shift} en {venue}, {when}.' },
+    still_booked: {
+      title: 'El turno sigue siendo tuyo',
+      body: 'Tu agencia no puede liberarte de {shift} en {venue}, {when}.',
+    },
     declined: {
       title: 'Esta vez no',
       body: 'No se te ha asignado {shift}, {when}.',
@@ -151,7 +156,7 @@ export const es: Wording = {
     },
     hours_rejected: {
       title: 'Reclamación de horas rechazada',
-      body: 'Tus horas de {shift}, {when}, no cambian.',
+      body: 'Se ha rechazado tu reclamación de {hours} h en {shift}, {when}.',
     },
     payment_adjusted: {
       title: 'Pago ajustado',

@@ -62,6 +62,10 @@ function choose(
 ): [keyof Wording['notifications'], Values] {
   switch (details.kind) {
     case 'booked':
+      return [
+        details.kept ? 'still_booked' : 'booked',
+        shiftValues(details.shift, format),
+      ];
     case 'declined':
       return [details.kind, shiftValues(details.shift, format)];
     case 'shift_changed':

@@ -85,6 +85,11 @@ export function openRequests(desk: Desk): Record<string, OpenRequest[]> {
             done: 'The spot is free again.',
             run: () => api.cancelBooking({ params }),
           },
+          {
+            label: 'Keep booked',
+            done: 'The booking stands.',
+            run: () => api.keepBooking({ params }),
+          },
         ],
       })),
     'Hours queries': desk.hoursQueries

@@ -1,6 +1,8 @@
 import {
   type Application,
+  hasEnded,
   type NotificationDetails,
+  toIso,
   whyNotBook,
 } from '@callmark/contract';
 import { eq } from 'drizzle-orm';
@@ -39,9 +41,10 @@ export async function book(held: Held): Promise<Application> {
       .where(eq(shifts.id, shift.id)),
   );
   const zone = caller.agency.timezone;
-  refuseIf(whyNotBook(shift, { ...commitments, zone }, Date.now()));
+  const now = Date.now();
+  refuseIf(whyNotBook(shift, { ...commitments, zone }, now));
   await tell(held, { kind: 'booked', shift: termsOf(shift) });
-  return save(held, 'booked', { status: 'booked' });
+  return save(held, 'booked', { status: 'booked', bookedAt: toIso(now) });
 }
 
 export async function decline(held: Held): Promise<Application> {
@@ -52,6 +55,21 @@ export async function decline(held: Held): Promise<Application> {
   requireUndecided(application);
   await tell(held, { kind: 'declined', shift: termsOf(shift) });
   return save(held, 'declined', { status: 'declined' });
+}
+
+/** The no to a late "Can't make it". */
+export async function keepBooking(held: Held): Promise<Application> {
+  const { application, shift, checkedIn } = held;
+  if (application.status !== 'booked') {
+    throw new Refusal('application_decided');
+  }
+  if (!application.releaseRequestedAt) {
+    return application;
+  }
+  if (!checkedIn && !hasEnded(shift, Date.now())) {
+    await tell(held, { kind: 'booked', kept: true, shift: termsOf(shift) });
+  }
+  return save(held, 'kept', { releaseRequestedAt: null, releaseReason: null });
 }
 
 export async function cancelBooking(held: Held): Promise<Application> {

@@ -17,7 +17,11 @@ type Caller = AgencyCaller | TalentCaller;
 type Edits = Partial<
   Pick<
     Application,
-    'status' | 'confirmedAt' | 'releaseRequestedAt' | 'releaseReason'
+    | 'status'
+    | 'bookedAt'
+    | 'confirmedAt'
+    | 'releaseRequestedAt'
+    | 'releaseReason'
   >
 >;
 
@@ -97,7 +101,7 @@ export async function save(
       talentId,
       before: application,
       // The trail outlives erasure, so it keeps none of a person's own words.
-      after: { ...edits, releaseReason: undefined },
+      after: { ...edits, bookedAt: undefined, releaseReason: undefined },
     },
   ]);
   return saved;

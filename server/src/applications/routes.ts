@@ -2,7 +2,7 @@ import { agencyEndpoints, endpoints } from '@callmark/contract';
 import type { Context } from '../context';
 import type { Route } from '../http/route';
 import { createList } from '../lists/list';
-import { book, cancelBooking, decline } from './agency-decisions';
+import { book, cancelBooking, decline, keepBooking } from './agency-decisions';
 import { createApply } from './apply';
 import { withApplication } from './held';
 import { applicationList } from './records';
@@ -29,6 +29,9 @@ export function applicationRoutes(route: Route, { db }: Context): void {
   );
   route(agencyEndpoints.decline, ({ caller, params }) =>
     withApplication(db, caller, params.id, decline),
+  );
+  route(agencyEndpoints.keepBooking, ({ caller, params }) =>
+    withApplication(db, caller, params.id, keepBooking),
   );
   route(agencyEndpoints.cancelBooking, ({ caller, params }) =>
     withApplication(db, caller, params.id, cancelBooking),

@@ -18,6 +18,7 @@ export const applications = pgTable(
     ...ownedColumns,
     shiftId: uuid().notNull(),
     status: text({ enum: APPLICATION_STATUSES }).notNull().default('applied'),
+    bookedAt: instant(),
     confirmedAt: instant(),
     releaseRequestedAt: instant(),
     releaseReason: text(),

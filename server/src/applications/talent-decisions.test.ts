@@ -6,6 +6,7 @@ import {
   cancelShift,
   editShift,
   hoursAhead,
+  inboxOf,
   reread,
 } from '../../test/bookings';
 import { it } from '../../test/fixtures';
@@ -146,4 +147,24 @@ it("leaves a trail of who changed what, without the person's own words", async (
     venueName: { from: 'The Lantern Rooms', to: 'Harbour Hall' },
   });
   expect(JSON.stringify(trail)).not.toContain('Unwell');
+});
+
+it('lets the agency turn down a late request, and tells the person once', async ({
+  agency,
+  talent,
+}) => {
+  const { application } = await agency.addBooking(talent, hoursAhead(5));
+  const keep = () =>
+    agency.call(agencyEndpoints.keepBooking, { params: application });
+  await release(talent, application);
+
+  const kept = await keep();
+
+  expect(kept).toMatchObject({ status: 'booked', releaseRequestedAt: null });
+  expect(await keep()).toEqual(kept);
+  expect(await requests(agency)).toEqual([]);
+  expect((await inboxOf(talent)).map(({ title }) => title)).toEqual([
+    "You're booked",
+    "You're still booked",
+  ]);
 });

@@ -6,10 +6,8 @@ import {
   queriedEndFault,
   whyNotQueryHours,
 } from '@callmark/contract';
-import { eq, type SQL, sql } from 'drizzle-orm';
-import { IS_BOOKED } from '../applications/records';
+import { isNotNull } from 'drizzle-orm';
 import { applications } from '../applications/tables';
-import { refusedAttendance } from '../attendance/tables';
 import { isOneOf } from '../db/columns';
 import type { Database } from '../db/database';
 import { createRecord } from '../db/scoped';
@@ -22,16 +20,6 @@ import { hoursQueryJson, hoursQueryList } from './records';
 import { hoursQueries } from './tables';
 import { workRecordJson } from './work-record';
 
-/** Someone who turned up for a booking that had been cancelled counts too. */
-function wasBooked(talentId: string): SQL<boolean> {
-  const turnedUp = sql`exists (
-    select from ${refusedAttendance}
-    where ${refusedAttendance.shiftId} = ${shifts.id}
-      and ${refusedAttendance.talentId} = ${talentId})`;
-  return sql`${hasApplication(talentId, IS_BOOKED)}
-    or (${hasApplication(talentId, eq(applications.status, 'cancelled'))} and ${turnedUp})`;
-}
-
 export function queryHours(
   db: Database,
   caller: TalentCaller,
@@ -42,7 +30,10 @@ export function queryHours(
       await tx
         .select({
           work: workRecordJson(caller.talentId),
-          booked: wasBooked(caller.talentId),
+          booked: hasApplication(
+            caller.talentId,
+            isNotNull(applications.bookedAt),
+          ),
         })
         .from(shifts)
         .where(agencyRow(shifts, caller, query.shiftId)),

@@ -35,6 +35,7 @@ const DESCRIPTIONS: Record<string, string> = {
   contactPhone: ONCE_BOOKED,
   'Shift.status':
     'Becoming `completed` when `endTime` passes is no change that `updatedSince` reports.',
+  bookedAt: 'When the person was booked. It outlasts a cancellation.',
   confirmedAt:
     'When the person said "I\'ll be there". A new time or venue clears it.',
   releaseRequestedAt:
@@ -58,6 +59,8 @@ const DESCRIPTIONS: Record<string, string> = {
   answers: "By each field's `key`. A photo's answer is its media key.",
   'FormResponse.fields': 'The form as it was when answered.',
   gross: 'The sum of the lines, before tax. Negative if paid hours were cut.',
+  hoursThen:
+    "On a line written by hand, the shift's payable hours at the time.",
   payDate: 'The day on which the person should expect the money.',
   skipped: 'What the run left out, and why.',
 };

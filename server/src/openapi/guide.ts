@@ -92,7 +92,7 @@ export const AGENCY_NOTES: Record<keyof typeof agencyEndpoints, Note> = {
   editShift: {
     tag: 'Shifts',
     description:
-      'Times may be corrected into the past. The rate is fixed once anyone has checked in, `spots` cannot go below `filled`, and a cancelled shift cannot be edited.',
+      'Times may be corrected into the past. The rate is fixed once anyone has checked in or queried their hours, `spots` cannot go below `filled`, and a cancelled shift cannot be edited.',
     refusals: ['shift_not_open', 'wrong_state'],
   },
   cancelShift: {
@@ -121,6 +121,12 @@ export const AGENCY_NOTES: Record<keyof typeof agencyEndpoints, Note> = {
   decline: {
     tag: 'Bookings',
     description: 'Only while it is `applied`. The person is told.',
+    refusals: ['wrong_state'],
+  },
+  keepBooking: {
+    tag: 'Bookings',
+    description:
+      'Clears the request. The person is told that they are still expected, unless they have checked in or the shift is over. To agree instead, cancel the booking.',
     refusals: ['wrong_state'],
   },
   cancelBooking: {
@@ -175,7 +181,7 @@ export const AGENCY_NOTES: Record<keyof typeof agencyEndpoints, Note> = {
   createPayment: {
     tag: 'Pay',
     description:
-      'For what a pay run does not make, such as a bonus or a claim in another currency. A line may name a shift or an approved claim that is on no payment yet.',
+      'For what a pay run does not make, such as a bonus or a claim in another currency. A line may name a shift or an approved claim that is on no payment yet. When that shift’s hours are next decided, a run pays the difference, and keeps whatever you added on top of the hours.',
     refusals: ['wrong_state'],
   },
   markPaid: { tag: 'Pay', description: 'The person is told. Safe to repeat.' },

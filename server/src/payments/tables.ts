@@ -49,6 +49,7 @@ export const paymentLines = pgTable(
     description: text().notNull(),
     amount: decimal().notNull(),
     hours: decimal(),
+    hoursThen: decimal(),
     correction: boolean().notNull().default(false),
   },
   table => [

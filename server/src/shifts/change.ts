@@ -13,6 +13,7 @@ import { applications } from '../applications/tables';
 import { attendance } from '../attendance/tables';
 import { audit } from '../audit/audit';
 import type { Database } from '../db/database';
+import { hoursQueries } from '../hours-queries/tables';
 import type { AgencyCaller, AgencyRules } from '../http/caller';
 import { found, Refusal, refuseField } from '../http/refusal';
 import { notify } from '../notifications/notify';
@@ -56,7 +57,8 @@ async function requireAllowed(
   }
   if (
     changesBetween(before, wanted).includes('rate') &&
-    (await tx.$count(attendance, eq(attendance.shiftId, before.id))) > 0
+    ((await tx.$count(attendance, eq(attendance.shiftId, before.id))) > 0 ||
+      (await tx.$count(hoursQueries, eq(hoursQueries.shiftId, before.id))) > 0)
   ) {
     throw new Refusal('rate_fixed');
   }

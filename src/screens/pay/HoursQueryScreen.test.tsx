@@ -147,6 +147,16 @@ it('shows clocked and payable hours on the shift, and how each query ended', asy
   expect(screen.getAllByText('8.00 h')).toHaveLength(2);
 });
 
+it.each([
+  ['offers someone who was booked a', '2027-06-01T09:00:00.000Z'],
+  ['offers a mere applicant no', null],
+])('%s query about a cancelled shift', async (_, bookedAt) => {
+  const work = workOn('2027-06-12', null, { status: 'cancelled' });
+  Object.assign(work.application, { status: 'cancelled', bookedAt });
+  await renderApp({ at: `shifts/${work.shiftId}`, lists: listsOf(work) });
+  expect(hasButton('Query my hours')).toBe(bookedAt !== null);
+});
+
 it('takes no query about a shift that has not begun', async () => {
   const work = workOn('2027-06-20', null);
   await renderApp({ at: `shifts/${work.shiftId}/hours`, lists: listsOf(work) });

@@ -144,8 +144,7 @@ export const pay = {
     pay: 'Before tax',
     none: 'None',
     payment: 'Payment, {{period}}',
-    cancelled:
-      'Worked it all the same? If you tried to check in, you can tell your agency your hours.',
+    cancelled: 'Worked it all the same? Tell your agency your hours.',
   },
   query: {
     title: 'Query my hours',

@@ -149,8 +149,7 @@ export const pay = {
     pay: 'En bruto',
     none: 'Nada',
     payment: 'Pago, {{period}}',
-    cancelled:
-      '¿Lo trabajaste de todos modos? Si intentaste fichar, puedes decir tus horas a tu agencia.',
+    cancelled: '¿Lo trabajaste de todos modos? Dile tus horas a tu agencia.',
   },
   query: {
     title: 'Reclamar mis horas',

@@ -1,7 +1,7 @@
 import { type Cause, type Shift, whyNotQueryHours } from '@callmark/contract';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useNow } from '../../../hooks/useNow';
-import { selectApplicationByShift } from '../../../redux/selectors/shifts';
+import { selectApplications } from '../../../redux/selectors/records';
 import { selectWorkOn, type Work } from '../../../redux/selectors/work';
 
 /** A shift's work, and why its hours cannot be queried, if they cannot. */
@@ -11,10 +11,10 @@ export function useQueryable(shift: Shift): {
 } {
   const now = useNow();
   const work = useAppSelector(selectWorkOn)(shift);
-  const status = useAppSelector(
-    state => selectApplicationByShift(state)[shift.id]?.status,
+  const booked = useAppSelector(state =>
+    selectApplications(state).some(
+      ({ shiftId, bookedAt }) => shiftId === shift.id && bookedAt,
+    ),
   );
-  // A cancelled booking counts if a check-in was tried, which only the server remembers for good.
-  const booked = status === 'booked' || status === 'cancelled';
   return { work, whyNot: whyNotQueryHours({ ...work, booked }, now) };
 }
