@@ -66,6 +66,7 @@ export const paymentOf = (
       expenseId: null,
       description: 'By hand',
       hours: null,
+      hoursThen: null,
       correction: false,
       ...line,
     })),

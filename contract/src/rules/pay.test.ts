@@ -154,6 +154,21 @@ it.for([
   expect(stillOwed(record, lines)).toBe(owed);
 });
 
+it.for([
+  ['7.33', null],
+  ['8.00', '8.18'],
+  ['7.00', '-4.03'],
+])(
+  'keeps overtime that was added by hand when the hours become %s',
+  ([hours, owed]) => {
+    const byHand = ['89.50', '30.00'].map(amount => ({
+      ...line(amount, null, 1),
+      hoursThen: '7.33',
+    }));
+    expect(stillOwed(work(reviewed(hours, 2)), byHand)).toBe(owed);
+  },
+);
+
 it('brings the lines to what was earned after each of any corrections', () => {
   fc.assert(
     fc.property(fc.array(fc.nat(2400).map(fromHundredths)), corrections => {

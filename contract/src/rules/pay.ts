@@ -78,8 +78,27 @@ export function earnedPay(work: WorkRecord): string | null {
 }
 
 /** A line for the shift, with when its payment was made. One written by hand has no hours. */
-export type EarlierLine = Pick<PaymentLine, 'amount' | 'hours'> &
+export type EarlierLine = Pick<PaymentLine, 'amount' | 'hours' | 'hoursThen'> &
   Pick<Payment, 'createdAt'>;
+
+const totalOf = (lines: readonly EarlierLine[]): string =>
+  sumDecimals(lines.map(line => line.amount));
+
+/**
+ * What a shift's lines lack if these hours are payable. Whatever the agency
+ * added by hand on top of the hours, such as overtime, is never taken back.
+ */
+export function owedAt(
+  rate: Rate,
+  hours: string,
+  lines: readonly EarlierLine[],
+): string {
+  const byHand = lines.filter(line => line.hoursThen);
+  const forHours = payFor(rate, byHand[0]?.hoursThen ?? '0.00');
+  const onTop = subtractDecimals(totalOf(byHand), forHours);
+  const due = [payFor(rate, hours), toHundredths(onTop) > 0 ? onTop : '0.00'];
+  return subtractDecimals(sumDecimals(due), totalOf(lines));
+}
 
 /**
  * What the work has earned beyond its lines, which is negative once hours are
@@ -96,10 +115,7 @@ export function stillOwed(
   if (lines.length > 0 && lines.every(stands)) {
     return null;
   }
-  const owed = subtractDecimals(
-    earnedPay(work) ?? '0.00',
-    sumDecimals(lines.map(line => line.amount)),
-  );
+  const owed = owedAt(work.shift, payableHours(work) ?? '0.00', lines);
   return toHundredths(owed) === 0 ? null : owed;
 }
 
@@ -135,7 +151,7 @@ export function whyStillHeld(
   return stillOwed(work, lines) === null ? null : hold;
 }
 
-/** Hours can be queried once a shift has begun, by someone who is booked on it or has time on it. */
+/** Hours can be queried once a shift has begun, by someone who was ever booked on it or has time on it. */
 export function whyNotQueryHours(
   work: WorkRecord & { booked: boolean },
   now: number,

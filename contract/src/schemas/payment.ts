@@ -12,6 +12,8 @@ const paymentLineSchema = z.object({
   amount: stored.decimal,
   /** The payable hours that a pay run worked from. */
   hours: stored.decimal.nullable(),
+  /** On a line written by hand, the shift's payable hours at the time. */
+  hoursThen: stored.decimal.nullable(),
   /** The difference from what earlier payments hold for this shift. */
   correction: z.boolean(),
 });
@@ -94,7 +96,9 @@ export const settlementSchema = z.object({
     z.object({
       code: holdReasonSchema.or(z.literal('unreviewed_claim')),
       shiftId: stored.id.nullable(),
-      /** Null with no check-out. */
+      clockedHours: stored.decimal.nullable(),
+      queriedHours: stored.decimal.nullable(),
+      /** What approval would add to earlier payments. Null with no check-out. */
       amount: stored.decimal.nullable(),
       currency: stored.text,
     }),

@@ -1,8 +1,14 @@
-import type { agencyEndpoints, BodyOf, Payment } from '@callmark/contract';
+import {
+  type agencyEndpoints,
+  type BodyOf,
+  payableHours,
+  type Payment,
+} from '@callmark/contract';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { createRecord, readRecord } from '../db/scoped';
 import { expenses } from '../expenses/tables';
+import { workRecordJson } from '../hours-queries/work-record';
 import type { AgencyCaller, AgencyRules } from '../http/caller';
 import { Refusal, refuseField } from '../http/refusal';
 import { shifts } from '../shifts/tables';
@@ -29,10 +35,11 @@ async function shiftsOf(
   tx: Database,
   agency: AgencyRules,
   draft: Draft,
-): Promise<Source[]> {
+): Promise<(Source & { hours: string | null })[]> {
   const rows = await tx
     .select({
       id: shifts.id,
+      work: workRecordJson(draft.talentId),
       onPayment: sql<boolean>`exists (select ${linesForShift(shifts.id, draft.talentId)})`,
     })
     .from(shifts)
@@ -44,6 +51,7 @@ async function shiftsOf(
     );
   return rows.map(row => ({
     ...row,
+    hours: payableHours(row.work),
     currency: agency.currency,
     payable: true,
   }));
@@ -114,8 +122,14 @@ export function recordPayment(
   return createRecord(db, paymentList, caller, draft.id, async tx => {
     await readRecord(tx, talentList, caller, draft.talentId);
     await lockLedger(tx, agency);
-    checkLines(draft, 'shiftId', await shiftsOf(tx, agency, draft));
+    const worked = await shiftsOf(tx, agency, draft);
+    checkLines(draft, 'shiftId', worked);
     checkLines(draft, 'expenseId', await claimsOf(tx, draft));
-    return addPayments(tx, agency, [draft]);
+    const hoursOn = new Map(worked.map(({ id, hours }) => [id, hours]));
+    const lines = draft.lines.map(line => ({
+      ...line,
+      hoursThen: line.shiftId && hoursOn.get(line.shiftId),
+    }));
+    return addPayments(tx, agency, [{ ...draft, lines }]);
   });
 }

@@ -235,6 +235,20 @@ it('lets an amount paid by hand stand until the hours are next decided', async (
   expect((await runPay(agency, JULY)).items).toMatchObject([{ gross: '9.50' }]);
 });
 
+it('takes back no overtime that was paid by hand when the hours are decided', async ({
+  agency,
+  talent,
+}) => {
+  const { shift, attendance } = await workShift(agency, talent);
+  await payByHand(agency, talent, [{ shiftId: shift.id, amount: '119.50' }]);
+
+  await setHours(agency, attendance, '7.33');
+  expect(await runPay(agency, JULY)).toEqual(NOTHING);
+  await setHours(agency, attendance, '8');
+  expect((await runPay(agency, JULY)).items).toMatchObject([{ gross: '8.18' }]);
+  expect(await runPay(agency)).toEqual(NOTHING);
+});
+
 it('pays nothing twice when runs and manual payments race', async ({
   agency,
   talent,

@@ -81,6 +81,7 @@ export function workToSettle(
         select json_build_object(
           'amount', ${paymentLines.amount}::text,
           'hours', ${paymentLines.hours}::text,
+          'hoursThen', ${paymentLines.hoursThen}::text,
           'createdAt', ${payments.createdAt})
         ${linesForShift(shifts.id, talentId)}))`,
     })

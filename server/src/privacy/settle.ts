@@ -1,10 +1,9 @@
 import {
   dayOf,
   LIMITS,
+  owedAt,
   payableHours,
-  payFor,
   type Settlement,
-  type WorkRecord,
 } from '@callmark/contract';
 import { and, eq, inArray, not } from 'drizzle-orm';
 import type { Database } from '../db/database';
@@ -12,16 +11,31 @@ import { expenses } from '../expenses/tables';
 import type { AgencyRules } from '../http/caller';
 import { addPayments, type DraftLine } from '../payments/ledger';
 import { settleShift } from '../payments/pay-run';
-import { isClaimOnPayment, workToSettle } from '../payments/unpaid';
+import {
+  isClaimOnPayment,
+  type WorkedShift,
+  workToSettle,
+} from '../payments/unpaid';
 
 const ALL_TIME = {
   periodStart: '1970-01-01',
   periodEnd: `${LIMITS.latestYear}-12-31`,
 };
 
-function hoursAskedFor(work: WorkRecord): string | null {
+type Undecided = Settlement['undecided'][number];
+
+/** The nameless figures from which held work can still be decided. */
+function figuresOf({
+  work,
+  lines,
+}: WorkedShift): Pick<Undecided, 'clockedHours' | 'queriedHours' | 'amount'> {
   const open = work.queries.find(({ status }) => status === 'open');
-  return open?.hours ?? payableHours(work);
+  const hours = open?.hours ?? payableHours(work);
+  return {
+    clockedHours: work.attendance?.hours ?? null,
+    queriedHours: open?.hours ?? null,
+    amount: hours && owedAt(work.shift, hours, lines),
+  };
 }
 
 /**
@@ -34,15 +48,13 @@ export async function settle(
   talentId: string,
 ): Promise<Settlement> {
   const owed: (DraftLine & { currency: string })[] = [];
-  const undecided: Settlement['undecided'] = [];
+  const undecided: Undecided[] = [];
 
   for (const worked of await workToSettle(tx, agency, ALL_TIME, talentId)) {
     const { shiftId, line, hold } = settleShift(worked, String);
     const { currency } = agency;
     if (hold) {
-      const hours = hoursAskedFor(worked.work);
-      const amount = hours && payFor(worked.work.shift, hours);
-      undecided.push({ code: hold, shiftId, amount, currency });
+      undecided.push({ code: hold, shiftId, currency, ...figuresOf(worked) });
     } else if (line) {
       owed.push({ ...line, shiftId, currency });
     }
@@ -64,7 +76,14 @@ export async function settle(
     if (status === 'approved') {
       owed.push({ expenseId: id, description: '', amount, currency });
     } else {
-      undecided.push({ code: 'unreviewed_claim', shiftId, amount, currency });
+      undecided.push({
+        code: 'unreviewed_claim',
+        shiftId,
+        clockedHours: null,
+        queriedHours: null,
+        amount,
+        currency,
+      });
     }
   }
 

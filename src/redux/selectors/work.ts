@@ -1,11 +1,11 @@
 import {
   type Attendance,
+  type EarlierLine,
   earnedPay,
   type HoldReason,
   type HoursQuery,
   payableHours,
   type Payment,
-  type PaymentLine,
   type Shift,
   stillOwed,
   sumDecimals,
@@ -16,8 +16,7 @@ import { selectShownAttendanceByShift } from './pending';
 import { selectHoursQueries, selectPayments } from './records';
 import { selectShiftsByCallTime } from './shifts';
 
-interface WorkLine extends Pick<PaymentLine, 'amount' | 'hours'> {
-  createdAt: string;
+interface WorkLine extends EarlierLine {
   payment: Payment;
 }
 
@@ -66,9 +65,9 @@ const selectLinesByShift = createSelector([selectPayments], payments => {
   const byShift = new Map<string, WorkLine[]>();
   for (const payment of oldestFirst(payments)) {
     const { createdAt } = payment;
-    for (const { shiftId, amount, hours } of payment.lines) {
-      if (shiftId) {
-        append(byShift, shiftId, { amount, hours, createdAt, payment });
+    for (const line of payment.lines) {
+      if (line.shiftId) {
+        append(byShift, line.shiftId, { ...line, createdAt, payment });
       }
     }
   }

@@ -78,6 +78,7 @@ const line = {
   description: DETAIL,
   amount: '12.50',
   hours: null,
+  hoursThen: null,
   correction: false,
 };
 

@@ -1,7 +1,7 @@
 import {
   fromHundredths,
+  owedAt,
   payFor,
-  subtractDecimals,
   toHundredths,
 } from '@callmark/contract';
 import { useTranslation } from 'react-i18next';
@@ -24,8 +24,10 @@ export function Outcome({ work, hours }: OutcomeProps): React.JSX.Element {
   const { colors } = useTheme();
   const words = usePayWords();
   const pay = payFor(work.shift, hours);
-  const present = worthOf(work);
-  const gain = toHundredths(subtractDecimals(pay, present ?? pay));
+  const gain = worthOf(work)
+    ? toHundredths(owedAt(work.shift, hours, work.lines)) -
+      toHundredths(work.owed ?? '0.00')
+    : 0;
   return (
     <Card style={{ backgroundColor: colors.accentTint }}>
       <Stack accessible role="status" aria-live="polite">
