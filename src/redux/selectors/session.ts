@@ -24,7 +24,7 @@ export const selectUnlockEnabled = (state: RootState): boolean =>
   state.session.unlockEnabled;
 
 export const selectUnlockOffered = (state: RootState): boolean =>
-  state.session.unlockOffered;
+  state.session.unlockOffered && state.session.biometry !== null;
 
 export const selectUnlockNeedsPassword = (state: RootState): boolean =>
   state.session.needsPassword;

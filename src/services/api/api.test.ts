@@ -77,6 +77,22 @@ describe('tokens', () => {
     expect(app.phone.vault).toBeNull();
   });
 
+  it('keeps the saved session good for as long as new tokens cannot be saved', async ({
+    app,
+    server,
+    talent,
+  }) => {
+    app.device.vault.save = () => Promise.reject(new Error('Keystore busy'));
+    for (const weekday of [1, 2, 3]) {
+      await expireAccessTokens(server, talent.id);
+      await app.availability.addSlot({ ...SLOT, weekday });
+    }
+    await app.relaunch();
+
+    expect(app.select(selectSessionStatus)).toBe('signed_in');
+    expect(app.select(selectAvailability)).toHaveLength(3);
+  });
+
   it('is only offline when the reply to a refresh is lost', async ({
     app,
     server,

@@ -20,8 +20,8 @@ import {
 } from './transport';
 
 interface SessionListener {
-  /** Awaited before the new tokens are used, since using them ends the old. */
-  onRotated: (tokens: Tokens) => Promise<void>;
+  /** Saves the new tokens, and answers whether it could. */
+  onRotated: (tokens: Tokens) => Promise<boolean>;
   onExpired: () => void;
 }
 
@@ -70,8 +70,12 @@ export function createApi(needs: TransportNeeds): Api {
       const reply = await transport.send(endpoints.refresh, { body });
       const { accessToken, refreshToken } = reply as Session;
       assertCurrent(bearer);
-      await listener.onRotated({ accessToken, refreshToken });
-      bearer.tokens = { accessToken, refreshToken };
+      const saved = await listener.onRotated({ accessToken, refreshToken });
+      // Using an unsaved refresh token would end the one that the next launch needs.
+      bearer.tokens = {
+        accessToken,
+        refreshToken: saved ? refreshToken : body.refreshToken,
+      };
     } catch (error) {
       assertCurrent(bearer);
       if (error instanceof RefusalError && error.status === 401) {

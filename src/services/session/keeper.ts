@@ -52,7 +52,7 @@ export function createSessionKeeper(
   const keyring = createKeyring(device);
   const inTurn = createTurns();
   const abandoned = new Set<string>();
-  /** Ahead of the API client's while a rotation is being saved. */
+  /** Ahead of the API client's until a rotation has been saved. */
   let newest: Tokens | null = null;
 
   const isGated = (): boolean => selectUnlockEnabled(store.getState());
@@ -63,10 +63,16 @@ export function createSessionKeeper(
     }
   }
 
-  function keep(tokens: Tokens): Promise<void> {
+  function keep(tokens: Tokens): Promise<boolean> {
     newest = tokens;
     // A session that cannot be saved still serves until the app closes.
-    return inTurn(() => remember(isGated())).catch(report);
+    return inTurn(() => remember(isGated())).then(
+      () => true,
+      error => {
+        report(error);
+        return false;
+      },
+    );
   }
 
   async function load(account: Account): Promise<void> {
@@ -80,6 +86,7 @@ export function createSessionKeeper(
     api.open(tokens, {
       onRotated: keep,
       onExpired() {
+        newest = null;
         void end({ expired: true });
       },
     });
@@ -95,8 +102,8 @@ export function createSessionKeeper(
     }
   }
 
-  function close({ expired }: { expired: boolean }): void {
-    if (newest && !expired) {
+  function close(): void {
+    if (newest) {
       abandoned.add(newest.refreshToken);
     }
     newest = null;
@@ -105,7 +112,7 @@ export function createSessionKeeper(
   }
 
   async function end(how: { expired: boolean }): Promise<void> {
-    close(how);
+    close();
     store.dispatch(sessionEnded(how));
     device.crashReports.identify(null);
     await Promise.all(
@@ -178,7 +185,7 @@ export function createSessionKeeper(
     async begin({ agency, profile, accessToken, refreshToken }) {
       const before = selectProfile(store.getState());
       if (before?.id === profile.id) {
-        close({ expired: false });
+        close();
       } else if (before) {
         await end({ expired: false });
       }
@@ -186,7 +193,9 @@ export function createSessionKeeper(
 
       const enrolled = selectBiometry(store.getState()) !== null;
       const enabled = enrolled && isGated();
-      store.dispatch(unlockSet({ enabled, offered: enrolled && !enabled }));
+      // iOS hides the enrolment during a lockout, so the offer waits for its return.
+      const offered = !enabled && (enrolled || isGated());
+      store.dispatch(unlockSet({ enabled, offered }));
       const tokens = { accessToken, refreshToken };
       await keep(tokens);
       if (isCurrentUser(store, profile.id)) {

@@ -1,9 +1,10 @@
-import { HOUR_MS, MINUTE_MS } from '@callmark/contract';
+import { endpoints, HOUR_MS, MINUTE_MS } from '@callmark/contract';
 import { expect } from 'vitest';
 import { checkIn, it } from '../../../test/app-fixtures';
 import { type RunningApp } from '../../../test/running-app';
 import { expireAccessTokens } from '../../../test/server-levers';
 import { selectOutbox } from '../../redux/selectors/outbox';
+import { selectAttendance } from '../../redux/selectors/records';
 import {
   selectSessionStatus,
   selectUnlockEnabled,
@@ -46,6 +47,26 @@ it('locks on launch, and unlocks with no network', async ({ app }) => {
   expect(app.select(selectSessionStatus)).toBe('signed_in');
 });
 
+it('holds a check-in made offline through a locked launch, and sends it once unlocked', async ({
+  app,
+  server,
+  talent,
+  shift,
+}) => {
+  await app.setOnline(false);
+  await launchLocked(app);
+  await app.unlock.prompt();
+  await checkIn(app, shift);
+  await app.relaunch(() => expireAccessTokens(server, talent.id));
+  await app.setOnline(true);
+  expect(app.select(selectOutbox)).toHaveLength(1);
+
+  await app.unlock.prompt();
+  await app.idle();
+  expect(app.select(selectOutbox)).toEqual([]);
+  expect(app.select(selectAttendance)).toMatchObject([{ shiftId: shift.id }]);
+});
+
 it.for([
   ['cancelled', ['use_password']],
   ['locked_out', ['use_password']],
@@ -73,6 +94,22 @@ it('stays on after the password is used instead', async ({ app, talent }) => {
   expect(app.select(selectSessionStatus)).toBe('signed_in');
   expect(app.select(selectUnlockOffered)).toBe(false);
   expect(app.phone.vault?.gated).toBe(true);
+});
+
+it('is offered again once a lockout that hid the enrolment is over', async ({
+  app,
+  talent,
+}) => {
+  await launchLocked(app);
+  app.phone.biometry = null;
+  await app.signIn(talent);
+  expect(app.select(selectUnlockEnabled)).toBe(false);
+  expect(app.select(selectUnlockOffered)).toBe(false);
+
+  app.phone.biometry = 'face';
+  app.phone.moveTo('foreground');
+  await app.idle();
+  expect(app.select(selectUnlockOffered)).toBe(true);
 });
 
 it("gives somebody else who signs in at the lock nothing of the owner's", async ({
@@ -141,6 +178,20 @@ it('still locks without an enrolment, and asks for a sign-in when the tokens wen
 
   expect(await app.unlock.prompt()).toBe('use_password');
   expect(app.select(selectSessionStatus)).toBe('signed_out');
+});
+
+it('ends the session on the server too when the enrolment changes while the app is open', async ({
+  app,
+  server,
+}) => {
+  await enable(app);
+  const { refreshToken } = app.phone.vault.tokens;
+  app.phone.vault = null;
+  await app.unlock.prompt();
+  await app.idle();
+  await expect(
+    server.guest.call(endpoints.refresh, { body: { refreshToken } }),
+  ).rejects.toMatchObject({ status: 401 });
 });
 
 it('stays off, in the vault too, when the choice cannot be saved', async ({
