@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import type { KeptFile } from '../device/files';
 import { selectIsOnline } from '../redux/selectors/connection';
 import { useAppSelector } from './useAppSelector';
+import { useConcealed } from './useConcealed';
 import { useServices } from './useServices';
 
 /** A media key on the server, or a file that is still on the phone. */
@@ -12,10 +13,11 @@ interface Loaded {
   failed?: boolean;
 }
 
-/** An address for `Image`. A failed download is tried again when the connection returns. */
+/** An address for `Image`. A failed download is tried again on reconnecting or unlocking. */
 export function useMediaUri(source: MediaSource): Loaded {
   const { media } = useServices();
   const online = useAppSelector(selectIsOnline);
+  const concealed = useConcealed();
   const [loaded, setLoaded] = useState<Loaded & { source?: MediaSource }>({});
 
   useEffect(() => {
@@ -27,7 +29,7 @@ export function useMediaUri(source: MediaSource): Loaded {
     return () => {
       wanted = false;
     };
-  }, [media, source, online]);
+  }, [media, source, online, concealed]);
 
   return loaded.source === source ? loaded : {};
 }

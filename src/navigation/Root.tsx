@@ -1,16 +1,15 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
+import { BackgroundCover } from '../components/layout/BackgroundCover';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useDevice } from '../hooks/useDevice';
 import {
   selectProfile,
   selectSessionStatus,
-  selectUnlockEnabled,
   selectUnlockNeedsPassword,
   selectUnlockOffered,
 } from '../redux/selectors/session';
-import { BackgroundCover } from '../screens/auth/BackgroundCover';
 import { LockScreen } from '../screens/auth/LockScreen';
 import { NotInvitedScreen } from '../screens/auth/NotInvitedScreen';
 import { RecoveryScreen } from '../screens/auth/RecoveryScreen';
@@ -30,7 +29,6 @@ function SessionGate({ children }: SessionGateProps): React.JSX.Element {
   const status = useAppSelector(selectSessionStatus);
   const needsPassword = useAppSelector(selectUnlockNeedsPassword);
   const offered = useAppSelector(selectUnlockOffered);
-  const locks = useAppSelector(selectUnlockEnabled);
   const userId = useAppSelector(state => selectProfile(state)?.id);
   const started = status !== 'starting';
   const locked = status === 'locked';
@@ -49,7 +47,7 @@ function SessionGate({ children }: SessionGateProps): React.JSX.Element {
           {children}
         </Concealable>
       )}
-      {signedIn && locks && <BackgroundCover />}
+      {signedIn && <BackgroundCover />}
       {signedIn && offered && <UnlockOfferScreen />}
       {locked && !needsPassword && <LockScreen />}
       {(status === 'signed_out' || needsPassword) && <SignedOutStack />}

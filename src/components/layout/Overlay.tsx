@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useConcealed } from '../../hooks/useConcealed';
 import type { Palette } from '../../themes/palettes';
 import { useTheme } from '../../themes/theme';
+import { BackgroundCover } from './BackgroundCover';
 
 interface OverlayProps {
   label: string;
@@ -34,6 +35,7 @@ export function Overlay({
         style={[styles.fill, { backgroundColor: colors[ground] }]}
       >
         {children}
+        <BackgroundCover />
       </GestureHandlerRootView>
     </Modal>
   );

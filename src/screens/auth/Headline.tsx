@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { Mark } from '../../components/badges/Mark';
 import { Stack } from '../../components/layout/Stack';
 import { type Glyph, Icon } from '../../components/text/Icon';
 import { Text } from '../../components/text/Text';
 import { radius, space } from '../../themes/metrics';
 import type { Tone } from '../../themes/palettes';
 import { useTheme } from '../../themes/theme';
-import { Mark } from './Mark';
 
 interface HeadlineProps {
   title: string;

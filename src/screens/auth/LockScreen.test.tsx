@@ -1,7 +1,7 @@
-import { MINUTE_MS } from '@callmark/contract';
-import { act, screen } from '@testing-library/react-native';
+import { endpoints, MINUTE_MS } from '@callmark/contract';
+import { act, screen, within } from '@testing-library/react-native';
 import { BackHandler, Keyboard, Platform } from 'react-native';
-import { profile } from '../../../test/screens/records';
+import { aClaim, profile } from '../../../test/screens/records';
 import { pass, renderApp } from '../../../test/screens/render-app';
 
 const button = (name: string) => screen.getByRole('button', { name });
@@ -80,6 +80,33 @@ it('covers the app while it is away', async () => {
   expect(screen.getByTestId('cover')).toBeOnTheScreen();
   await act(async () => phone.moveTo('foreground'));
   expect(screen.queryByTestId('cover')).toBeNull();
+});
+
+it('covers an open sheet too, which is a window of its own', async () => {
+  const { user, phone } = await withUnlockOn();
+  await user.paste(screen.getByLabelText('Address'), '12 Canal Stre');
+  await user.press(button('Back'));
+  const sheet = within(screen.getByLabelText('Discard your changes?'));
+  await act(async () => phone.moveTo('background'));
+  expect(sheet.getByTestId('cover')).toBeOnTheScreen();
+  await act(async () => phone.moveTo('foreground'));
+  expect(sheet.queryByTestId('cover')).toBeNull();
+});
+
+it('fetches, once unlocked, a picture that it could not ask for behind the lock', async () => {
+  const claim = aClaim();
+  const { user, phone, server } = await renderApp({
+    at: `expenses/${claim.id}`,
+    lists: { expenses: [claim] },
+    arrange: world =>
+      Object.assign(world.phone, { biometry: 'face', promptAnswer: 'failed' }),
+    earlier: ({ unlock }) => unlock.setEnabled(true),
+  });
+  expect(server.received(endpoints.getMedia)).toHaveLength(0);
+  phone.promptAnswer = 'pass';
+  await user.press(button('Unlock with your face'));
+  await pass(500);
+  expect(server.received(endpoints.getMedia)).toHaveLength(1);
 });
 
 it('locks after five minutes away, drops the keyboard, and keeps the typing through the password', async () => {

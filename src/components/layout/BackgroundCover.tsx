@@ -1,19 +1,22 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useDevice } from '../../hooks/useDevice';
+import { selectUnlockEnabled } from '../../redux/selectors/session';
 import { useTheme } from '../../themes/theme';
-import { Mark } from './Mark';
+import { Mark } from '../badges/Mark';
 
-/** Whether to lock is decided on returning. Without this, the last screen would show until it is. */
+/** Whether to lock is decided on returning. Each window needs one of these, or it would show until then. */
 export function BackgroundCover(): React.JSX.Element | null {
   const { colors } = useTheme();
   const { lifecycle } = useDevice();
+  const locks = useAppSelector(selectUnlockEnabled);
   const [away, setAway] = useState(false);
   useEffect(
     () => lifecycle.onChange(phase => setAway(phase === 'background')),
     [lifecycle],
   );
-  return away ? (
+  return away && locks ? (
     <View
       testID="cover"
       style={[
