@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
-import http, { type IncomingMessage, type RequestListener } from 'node:http';
+import http, { type IncomingMessage } from 'node:http';
 import https from 'node:https';
 import { isIPv6 } from 'node:net';
-import type { RequestHandler } from 'express';
+import type { Express, RequestHandler } from 'express';
 import { isLoopback, type Settings, SettingsError } from '../settings';
+import { messageClassesFor } from './message-classes';
 import { refuseIf } from './refusal';
 
 /** Settings rule out every other way of being reached in the clear. */
@@ -34,13 +35,11 @@ export function requireTls(settings: Settings): RequestHandler {
   };
 }
 
-export function createListener(
-  settings: Settings,
-  app: RequestListener,
-): http.Server {
+export function createListener(settings: Settings, app: Express): http.Server {
   const { TLS_CERT, TLS_KEY } = settings;
+  const classes = messageClassesFor(app);
   if (!TLS_CERT || !TLS_KEY) {
-    return http.createServer(app).on('upgrade', (request, socket) => {
+    return http.createServer(classes, app).on('upgrade', (request, socket) => {
       if (bypassedProxyTls(request, settings)) {
         socket.destroy();
       }
@@ -48,7 +47,7 @@ export function createListener(
   }
   try {
     const pair = { cert: readFileSync(TLS_CERT), key: readFileSync(TLS_KEY) };
-    return https.createServer(pair, app);
+    return https.createServer({ ...classes, ...pair }, app);
   } catch (error) {
     throw new SettingsError(
       `TLS_CERT, TLS_KEY: must be the paths of a PEM certificate and its key (${(error as Error).message})`,
