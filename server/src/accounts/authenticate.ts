@@ -3,47 +3,52 @@ import { agencyRulesJson } from '../agencies/records';
 import { agencies, apiKeys } from '../agencies/tables';
 import { NOW } from '../db/columns';
 import type { Database } from '../db/database';
-import type { Authenticators } from '../http/caller';
+import { createLookup } from '../db/lookup';
+import type {
+  AgencyCaller,
+  Authenticators,
+  TalentCaller,
+} from '../http/caller';
 import { talent } from '../talent/tables';
 import { hashSecret } from './secrets';
 import { sessions, tokenPairs } from './tables';
 
+const TALENT_CALLER = sql<TalentCaller>`json_build_object(
+  'agency', ${agencyRulesJson}, 'talentId', ${talent.id}, 'sessionId', ${sessions.id})`;
+const AGENCY_CALLER = sql<AgencyCaller>`json_build_object('agency', ${agencyRulesJson})`;
+
 /** Every call asks the database, so an ended session ends in all processes at once. */
 export function createAuthenticators(db: Database): Authenticators {
-  const hash = sql.placeholder('hash');
-  const byAccessToken = db
-    .select({
-      agency: agencyRulesJson,
-      talentId: talent.id,
-      sessionId: sessions.id,
-    })
-    .from(tokenPairs)
-    .innerJoin(sessions, eq(sessions.id, tokenPairs.sessionId))
-    .innerJoin(talent, eq(talent.id, sessions.talentId))
-    .innerJoin(agencies, eq(agencies.id, talent.agencyId))
-    .where(
-      and(
-        eq(tokenPairs.accessHash, hash),
-        gt(tokenPairs.accessExpiresAt, NOW),
-        eq(talent.status, 'active'),
+  const byAccessToken = createLookup(db, 'talent_by_token', hash =>
+    db
+      .select({ value: TALENT_CALLER })
+      .from(tokenPairs)
+      .innerJoin(sessions, eq(sessions.id, tokenPairs.sessionId))
+      .innerJoin(talent, eq(talent.id, sessions.talentId))
+      .innerJoin(agencies, eq(agencies.id, talent.agencyId))
+      .where(
+        and(
+          eq(tokenPairs.accessHash, hash),
+          gt(tokenPairs.accessExpiresAt, NOW),
+          eq(talent.status, 'active'),
+        ),
       ),
-    )
-    .prepare('talent_by_token');
-  const byApiKey = db
-    .select({ agency: agencyRulesJson })
-    .from(apiKeys)
-    .innerJoin(agencies, eq(agencies.id, apiKeys.agencyId))
-    .where(
-      and(
-        eq(apiKeys.hash, hash),
-        or(isNull(apiKeys.expiresAt), gt(apiKeys.expiresAt, NOW)),
+  );
+  const byApiKey = createLookup(db, 'agency_by_key', hash =>
+    db
+      .select({ value: AGENCY_CALLER })
+      .from(apiKeys)
+      .innerJoin(agencies, eq(agencies.id, apiKeys.agencyId))
+      .where(
+        and(
+          eq(apiKeys.hash, hash),
+          or(isNull(apiKeys.expiresAt), gt(apiKeys.expiresAt, NOW)),
+        ),
       ),
-    )
-    .prepare('agency_by_key');
+  );
 
   return {
-    talent: async token =>
-      (await byAccessToken.execute({ hash: hashSecret(token) }))[0],
-    agency: async key => (await byApiKey.execute({ hash: hashSecret(key) }))[0],
+    talent: token => byAccessToken(hashSecret(token)),
+    agency: key => byApiKey(hashSecret(key)),
   };
 }

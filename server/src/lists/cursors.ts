@@ -1,9 +1,9 @@
 import { toIso } from '@callmark/contract';
 import { type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import { unplanned } from '../db/unplanned';
 import { Refusal } from '../http/refusal';
 import type { ListSpec } from './spec';
-import { unplanned } from './unplanned';
 
 // A cursor is the last row's place in the order: its instant and its id.
 

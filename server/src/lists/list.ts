@@ -2,9 +2,9 @@ import type { Page, PageQuery } from '@callmark/contract';
 import type { Database } from '../db/database';
 import type { AgencyCaller, TalentCaller } from '../http/caller';
 import { JsonText } from '../http/json-text';
-import { found, Refusal } from '../http/refusal';
+import { found } from '../http/refusal';
 import { readCursor } from './cursors';
-import { readMark, writeMark } from './marks';
+import { nextMark, readMark } from './marks';
 import type { ListSpec } from './spec';
 import { prepareStatement, type Statement, type Variant } from './statement';
 
@@ -30,7 +30,7 @@ export function createList<Item>(
   }
 
   return async ({ caller, query }) => {
-    const since = query.updatedSince ? readMark(query.updatedSince) : null;
+    const since = readMark(query.updatedSince);
     const forTalent = 'talentId' in caller;
     const statement = statementFor({
       forTalent,
@@ -48,14 +48,11 @@ export function createList<Item>(
         talentId: forTalent ? caller.talentId : query.talentId,
       }),
     );
-    if (since && since.lineage !== row.lineage) {
-      throw new Refusal('resync');
-    }
     return JsonText.object<Page<Item>>({
       items: new JsonText(`[${row.items}]`),
       removed: new JsonText(row.removed),
       next: row.next,
-      asOf: writeMark(row),
+      asOf: nextMark(since, row),
     });
   };
 }

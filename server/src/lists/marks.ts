@@ -1,7 +1,7 @@
 import { type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import { unplanned } from '../db/unplanned';
 import { Refusal } from '../http/refusal';
-import { unplanned } from './unplanned';
 
 // An `asOf` mark is a PostgreSQL snapshot: it says which transactions had
 // committed. A clock could not, since a transaction may begin before a sync and
@@ -24,14 +24,23 @@ export interface Mark {
 const MOST_RUNNING = 8;
 
 /** With many transactions running, the later ones count as unstarted: records may then arrive twice. */
-export function writeMark({ lineage, snapshot }: Mark): string {
+export function nextMark(
+  since: Mark | null,
+  { lineage, snapshot }: Mark,
+): string {
+  if (since && since.lineage !== lineage) {
+    throw new Refusal('resync');
+  }
   const [, unstarted = '', ...running] = snapshot.match(/\d+/g) ?? [];
   return [lineage, ...[...running, unstarted].slice(0, MOST_RUNNING + 1)].join(
     '.',
   );
 }
 
-export function readMark(text: string): Mark {
+export function readMark(text: string | undefined): Mark | null {
+  if (!text) {
+    return null;
+  }
   const [lineage = '', ...ids] = text.split('.');
   const ascending = ids.every(
     (id, index) =>

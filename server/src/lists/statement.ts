@@ -1,11 +1,11 @@
 import { and, eq, getTableName, type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';
+import { unplanned } from '../db/unplanned';
 import { afterCursor, cursorOf } from './cursors';
 import { changedSinceMark, LINEAGE, type Mark, SNAPSHOT } from './marks';
-import type { ListSpec, Part } from './spec';
+import type { ListedTable, ListSpec, Part } from './spec';
 import { tombstones } from './tables';
-import { unplanned } from './unplanned';
 
 /** What makes one call's SQL differ from another's. */
 export interface Variant {
@@ -23,15 +23,15 @@ interface PageRow extends Mark {
   next: string | null;
 }
 
-export interface Statement {
-  execute: (values: Record<string, unknown>) => Promise<PageRow[]>;
+export interface Statement<Row = PageRow> {
+  execute: (values: Record<string, unknown>) => Promise<Row[]>;
 }
 
 const LIMIT = unplanned('limit', 'int');
 
 function scopeOf(
   table: { agencyId: AnyPgColumn; xid: AnyPgColumn; talentId?: AnyPgColumn },
-  variant: Variant,
+  variant: Pick<Variant, 'forTalent' | 'since'>,
 ): SQL | undefined {
   return and(
     eq(table.agencyId, sql.placeholder('agencyId')),
@@ -92,6 +92,18 @@ function removedIds(spec: ListSpec<unknown>, variant: Variant): SQL {
       and ${eq(tombstones.tableName, getTableName(table))}
       and not exists (select from ${table} where ${and(eq(table.id, tombstones.recordId), scopeOf(table, variant))})
   ))::text`;
+}
+
+/** The names of those tables in which something that a person may see has changed since the mark. */
+export function changedTables(tables: ListedTable[]): SQL<string[]> {
+  const variant = { forTalent: true, since: true };
+  // Counted, since for `exists` PostgreSQL would read the table, expecting an early match.
+  const written = tables.map(
+    table => sql`select ${sql`${getTableName(table)}`.inlineParams()}
+      from ${table} where ${scopeOf(table, variant)} having count(*) > 0`,
+  );
+  const deleted = sql`select ${tombstones.tableName} from ${tombstones} where ${scopeOf(tombstones, variant)}`;
+  return sql`array(${sql.join([deleted, ...written], sql` union all `)})`;
 }
 
 /** One row more than a page, numbered, and named as the table so that `json` reads them. */

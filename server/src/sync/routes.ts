@@ -2,52 +2,92 @@ import {
   endpoints,
   LIMITS,
   LIST_NAMES,
+  type Page,
   type SyncAnswer,
 } from '@callmark/contract';
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableName, type SQL, sql } from 'drizzle-orm';
 import { agencyJson } from '../agencies/records';
 import { agencies } from '../agencies/tables';
 import type { Context } from '../context';
+import type { Database } from '../db/database';
 import { JsonText } from '../http/json-text';
 import { found } from '../http/refusal';
 import type { Route } from '../http/route';
 import { createList } from '../lists/list';
-import { LINEAGE, SNAPSHOT, writeMark } from '../lists/marks';
+import {
+  LINEAGE,
+  type Mark,
+  nextMark,
+  readMark,
+  SNAPSHOT,
+} from '../lists/marks';
+import { changedTables, type Statement } from '../lists/statement';
+import { ownerOf } from '../talent/ownership';
 import { profileJson } from '../talent/records';
 import { talent } from '../talent/tables';
 import { SYNCED_LISTS } from './lists';
 
-export function syncRoutes(route: Route, { db }: Context): void {
-  const lists = LIST_NAMES.map(name => ({
-    name,
-    read: createList<unknown>(db, SYNCED_LISTS[name]),
-  }));
-  const readHead = db
+interface Head extends Mark, Pick<SyncAnswer, 'agency' | 'profile'> {
+  /** The tables whose lists are worth reading, or null for all. */
+  changed: string[] | null;
+}
+
+function prepareHead(
+  db: Database,
+  name: string,
+  changed: SQL<Head['changed']>,
+): Statement<Head> {
+  return db
     .select({
       agency: agencyJson,
       profile: profileJson,
       lineage: LINEAGE,
       snapshot: SNAPSHOT,
+      changed,
     })
     .from(talent)
     .innerJoin(agencies, eq(agencies.id, talent.agencyId))
     .where(eq(talent.id, sql.placeholder('talentId')))
-    .prepare('sync_head');
+    .prepare(name);
+}
+
+export function syncRoutes(route: Route, { db }: Context): void {
+  const lists = LIST_NAMES.map(name => ({
+    name,
+    table: SYNCED_LISTS[name].table,
+    read: createList<unknown>(db, SYNCED_LISTS[name]),
+  }));
+  const firstHead = prepareHead(db, 'sync_first', sql`null`);
+  const laterHead = prepareHead(
+    db,
+    'sync_later',
+    changedTables(lists.map(list => list.table)),
+  );
 
   route(endpoints.sync, async ({ caller, query: { updatedSince } }) => {
+    const since = readMark(updatedSince);
     // The mark is taken before any list is read, so it holds for them all.
-    const head = found(await readHead.execute({ talentId: caller.talentId }));
+    const { agency, profile, changed, ...mark } = found(
+      await (since ? laterHead : firstHead).execute({
+        ...ownerOf(caller),
+        since: since?.snapshot,
+      }),
+    );
+    const asOf = nextMark(since, mark);
+    const unchanged: Page<never> = { items: [], removed: [], next: null, asOf };
     const query = { updatedSince, limit: LIMITS.pageSize };
     const pages = await Promise.all(
-      lists.map(async ({ name, read }) => [
+      lists.map(async ({ name, table, read }) => [
         name,
-        await read({ caller, query }),
+        !changed || changed.includes(getTableName(table))
+          ? await read({ caller, query })
+          : unchanged,
       ]),
     );
     return JsonText.object<SyncAnswer>({
-      agency: head.agency,
-      profile: head.profile,
-      asOf: writeMark(head),
+      agency,
+      profile,
+      asOf,
       ...Object.fromEntries(pages),
     });
   });
