@@ -38,7 +38,6 @@ export const applications = pgTable(
       .where(
         sql`${table.status} = 'booked' and ${table.releaseRequestedAt} is not null`,
       ),
-    index('applications_by_change').on(table.agencyId, table.xid),
     check('applications_status', isOneOf(table.status, APPLICATION_STATUSES)),
   ],
 );

@@ -4,7 +4,6 @@ import {
   boolean,
   check,
   doublePrecision,
-  index,
   integer,
   pgTable,
   text,
@@ -12,6 +11,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { decimal, instant } from '../db/columns';
+import { listIndex } from '../lists/indexes';
 import { mediaReference } from '../media/tables';
 import { shiftReference } from '../shifts/tables';
 import {
@@ -54,7 +54,7 @@ export const attendance = pgTable(
     mediaReference('check_in', table.talentId, table.checkInPhotoKey),
     mediaReference('check_out', table.talentId, table.checkOutPhotoKey),
     unique('attendance_once').on(table.shiftId, table.talentId),
-    index('attendance_by_change').on(table.agencyId, table.xid),
+    listIndex('attendance_by_flag', table, table.flagged),
     check('attendance_span', sql`${table.checkOutAt} > ${table.checkInAt}`),
     check(
       'attendance_hours',

@@ -1,6 +1,7 @@
 import type { AuditEntry } from '@callmark/contract';
 import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { agencyRecordColumns } from '../agencies/tables';
+import { agencyListIndexes } from '../lists/indexes';
 
 export const auditEntries = pgTable(
   'audit_entries',
@@ -14,7 +15,7 @@ export const auditEntries = pgTable(
     changes: jsonb().$type<AuditEntry['changes']>().notNull(),
   },
   table => [
-    index('audit_by_agency').on(table.agencyId, table.createdAt, table.id),
+    ...agencyListIndexes('audit', table),
     index('audit_by_record').on(table.recordId),
     index('audit_by_shift').on(table.shiftId),
     index('audit_by_talent').on(table.talentId),

@@ -6,6 +6,7 @@ import {
 } from '@callmark/contract';
 import { type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { jsonOf } from '../db/json';
+import { unplanned } from '../db/unplanned';
 import type { AgencyRules } from '../http/caller';
 import { type ListSpec, matching } from '../lists/spec';
 import { documents } from './tables';
@@ -24,13 +25,22 @@ export function documentJsonToday(agency: AgencyRules): SQL<TalentDocument> {
 }
 
 const TODAY = sql.placeholder('today');
+const STATUS = unplanned('status', 'text');
 
 export const documentList: ListSpec<TalentDocument> = {
   table: documents,
   json: documentJson(TODAY),
   filters: {
     ...matching(documents, 'talentId'),
-    status: sql`${statusOn(TODAY)} = ${sql.placeholder('status')}`,
+    status: sql`${statusOn(TODAY)} = ${STATUS}`,
   },
+  // Expiry is not stored, so only the other statuses have an index.
+  parts: filters =>
+    filters.includes('status')
+      ? [
+          { where: sql`${documents.status} = ${STATUS}` },
+          { where: sql`${STATUS} = 'expired'` },
+        ]
+      : [{ where: sql`true` }],
   values: agency => ({ today: dayOf(Date.now(), agency.timezone) }),
 };

@@ -13,6 +13,7 @@ export const tombstones = pgTable(
   },
   table => [
     index('tombstones_by_record').on(table.recordId),
+    index('tombstones_by_talent').on(table.talentId, table.xid),
     index('tombstones_by_change').on(
       table.agencyId,
       table.tableName,

@@ -9,7 +9,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { sessions } from '../accounts/tables';
 import { instant, NOW } from '../db/columns';
-import { ownedColumns, ownedConstraints } from '../talent/ownership';
+import { ownedColumns, personalConstraints } from '../talent/ownership';
 
 export const notifications = pgTable(
   'notifications',
@@ -23,7 +23,7 @@ export const notifications = pgTable(
     details: jsonb().$type<NotificationDetails>().notNull(),
     read: boolean().notNull().default(false),
   },
-  table => ownedConstraints('notifications', table),
+  table => personalConstraints('notifications', table),
 );
 
 export const deviceTokens = pgTable(

@@ -30,6 +30,7 @@ export const payments = pgTable(
   },
   table => [
     ...ownedConstraints('payments', table),
+    index('payments_by_period').on(table.agencyId, table.periodEnd),
     check('payments_period', sql`${table.periodEnd} >= ${table.periodStart}`),
     check('payments_status', isOneOf(table.status, PAYMENT_STATUSES)),
   ],

@@ -10,6 +10,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { instant, recordColumns } from '../db/columns';
 import type { AgencyCaller, TalentCaller } from '../http/caller';
+import { agencyListIndexes } from '../lists/indexes';
 import { talent } from './tables';
 
 /** What every table of one person's records has. */
@@ -25,10 +26,12 @@ export const reviewedColumns = {
   reviewedAt: instant(),
 };
 
-/** The owner must be of the row's agency; and an index for each side's list. */
-export function ownedConstraints(
+type OwnedColumns = Record<keyof typeof ownedColumns, ExtraConfigColumn>;
+
+/** The owner must be of the row's agency. Their index holds `xid`, so a sync reads no unchanged row. */
+export function personalConstraints(
   name: string,
-  table: Record<keyof typeof ownedColumns, ExtraConfigColumn>,
+  table: OwnedColumns,
 ): PgTableExtraConfigValue[] {
   return [
     foreignKey({
@@ -36,8 +39,23 @@ export function ownedConstraints(
       columns: [table.talentId, table.agencyId],
       foreignColumns: [talent.id, talent.agencyId],
     }),
-    index(`${name}_by_talent`).on(table.talentId, table.createdAt, table.id),
-    index(`${name}_by_agency`).on(table.agencyId, table.createdAt, table.id),
+    index(`${name}_by_talent`).on(
+      table.talentId,
+      table.createdAt,
+      table.id,
+      table.xid,
+    ),
+  ];
+}
+
+/** For one person's records that their agency lists too. */
+export function ownedConstraints(
+  name: string,
+  table: OwnedColumns,
+): PgTableExtraConfigValue[] {
+  return [
+    ...personalConstraints(name, table),
+    ...agencyListIndexes(name, table),
   ];
 }
 

@@ -1,4 +1,5 @@
 import { LANGUAGES, TALENT_STATUSES } from '@callmark/contract';
+import { sql } from 'drizzle-orm';
 import {
   check,
   date,
@@ -10,6 +11,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { agencyRecordColumns } from '../agencies/tables';
 import { instant, isOneOf } from '../db/columns';
+import { agencyListIndexes, listIndex } from '../lists/indexes';
 
 export const talent = pgTable(
   'talent',
@@ -34,7 +36,12 @@ export const talent = pgTable(
       .on(table.agencyId, table.email)
       .where(isOneOf(table.status, ['invited', 'active'])),
     index('talent_by_email').on(table.email),
-    index('talent_by_agency').on(table.agencyId, table.createdAt, table.id),
+    ...agencyListIndexes('talent', table),
+    listIndex(
+      'talent_by_deletion_request',
+      table,
+      sql`(${table.deletionRequestedAt} is not null)`,
+    ),
     check('talent_status', isOneOf(table.status, TALENT_STATUSES)),
   ],
 );
