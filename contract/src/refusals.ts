@@ -53,6 +53,7 @@ const CODE_BY_DETAIL = {
   talent_inactive: 'wrong_state',
   too_early_to_confirm: 'wrong_state',
   already_checked_in: 'wrong_state',
+  photo_lost: 'invalid',
   form_not_on_shift: 'wrong_state',
   claim_reviewed: 'wrong_state',
   already_on_payment: 'wrong_state',

@@ -60,7 +60,8 @@ export const checkOutSchema = z.object({
 export type CheckOut = z.output<typeof checkOutSchema>;
 
 export const checkInSchema = checkOutSchema.extend({
-  photoKey: field.mediaKey('photo_required'),
+  /** Null when the phone has lost the photo: the attempt is refused, but kept. */
+  photoKey: field.mediaKey('photo_required').nullable(),
 });
 export type CheckIn = z.output<typeof checkInSchema>;
 

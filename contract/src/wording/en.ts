@@ -13,7 +13,10 @@ const refusals: Record<Cause, string> = {
   not_booked: 'You are not booked on this shift.',
   outside_window: 'Check-in was not open for this shift at that time.',
   not_checked_in: 'You have not checked in to this shift.',
-  check_out_too_early: 'Check-out must be after check-in.',
+  check_out_too_early:
+    'Check-out must be after check-in. Is the phone’s clock right?',
+  photo_lost:
+    'A check-in needs its photo, which was lost. Your agency has its time and place.',
   already_submitted: 'You have already submitted this form.',
   slot_overlap: 'This overlaps another time on the same day.',
   email_taken: 'Someone at this agency already has that email.',

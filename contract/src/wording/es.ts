@@ -15,7 +15,10 @@ export const es: Wording = {
     not_booked: 'No tienes asignado este turno.',
     outside_window: 'A esa hora no se podía fichar la entrada de este turno.',
     not_checked_in: 'No has fichado la entrada de este turno.',
-    check_out_too_early: 'La salida debe ser posterior a la entrada.',
+    check_out_too_early:
+      'La salida debe ser posterior a la entrada. ¿Está en hora el teléfono?',
+    photo_lost:
+      'La entrada necesita su foto, que se perdió. Tu agencia tiene la hora y el lugar.',
     already_submitted: 'Ya has enviado este formulario.',
     slot_overlap: 'Coincide con otra franja del mismo día.',
     email_taken: 'Alguien de esta agencia ya tiene ese correo.',

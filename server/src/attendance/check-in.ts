@@ -89,9 +89,9 @@ export function createCheckIn(db: Database): Handler {
       agency,
     );
     const cause = whyNotCheckIn({ shift, agency, booked }, body.at);
-    if (cause) {
+    if (cause || !body.photoKey) {
       const attempt = { ...body, kind: 'check_in', distanceM } as const;
-      return keepAndRefuse(db, caller, attempt, cause);
+      return keepAndRefuse(db, caller, attempt, cause ?? 'photo_lost');
     }
     const [made] = await insert.execute({
       ...ownerOf(caller),

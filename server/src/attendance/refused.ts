@@ -24,5 +24,8 @@ export async function keepAndRefuse(
       code: codeOf(cause),
     })
     .onConflictDoNothing();
-  throw new Refusal(cause);
+  throw new Refusal(
+    cause,
+    cause === 'photo_lost' ? { faults: { photoKey: 'photo_required' } } : {},
+  );
 }

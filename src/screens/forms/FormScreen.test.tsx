@@ -124,7 +124,9 @@ it('keeps the answers that still fit a form that the agency edited', async () =>
 
 it('reopens a refused submission with its answers, and resends it as the same one', async () => {
   const { server, answerAll, fill, press } = await openForm();
-  server.refuse(endpoints.submitForm, 'invalid');
+  server.refuse(endpoints.submitForm, 'invalid', {
+    faults: { 'answers.Guests': 'required' },
+  });
   await answerAll();
   await press('Submit');
   expectText('0 of 1 done', 'Not accepted');

@@ -2,9 +2,9 @@ import type { RefusalBody } from '@callmark/contract';
 
 /** The reason, and then each thing that was wrong, once. */
 export function refusalWords({ reason, fields }: RefusalBody): string {
-  // "This is required" means nothing away from its question.
+  // "This is required" and "Add a photo" mean nothing away from their fields.
   const faults = Object.entries(fields ?? {})
-    .filter(([path]) => !path.startsWith('answers.'))
+    .filter(([path]) => !/^(answers\.|photoKey$)/.test(path))
     .map(([, sentence]) => sentence);
   return [reason, ...new Set(faults)].join(' ');
 }

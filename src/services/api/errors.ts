@@ -33,11 +33,15 @@ export function isRefusal(error: unknown, code: RefusalCode): boolean {
   return error instanceof RefusalError && error.refusal.code === code;
 }
 
-/** The same request would only be refused again. */
+/**
+ * The same request would only be refused again. One that is invalid in none of
+ * its fields was cut short or sent in the clear, and may fare better next time.
+ */
 export function isFinalRefusal(error: unknown): error is RefusalError {
   return (
     error instanceof RefusalError &&
     error.status < STATUS_BY_CODE.internal &&
-    error.status !== STATUS_BY_CODE.too_many
+    error.status !== STATUS_BY_CODE.too_many &&
+    (error.refusal.code !== 'invalid' || error.refusal.fields !== undefined)
   );
 }

@@ -3,8 +3,17 @@ import { recordAnswered } from '../../redux/reducers/cache';
 import { deliveryChanged } from '../../redux/reducers/outbox';
 import { selectOutboxEntry } from '../../redux/selectors/outbox';
 import { selectLanguage } from '../../redux/selectors/preferences';
-import { filesOf, type OutboxEntry } from '../../redux/types/outbox';
-import { isFinalRefusal, isRefusal, UnreachableError } from '../api/errors';
+import {
+  filesOf,
+  isClocking,
+  type OutboxEntry,
+} from '../../redux/types/outbox';
+import {
+  isFinalRefusal,
+  isRefusal,
+  type RefusalError,
+  UnreachableError,
+} from '../api/errors';
 import type { Context } from '../context';
 import { requireAccount } from '../session/signed-in';
 import type { Ledger } from './ledger';
@@ -12,6 +21,11 @@ import { submitEntry } from './submit-entry';
 
 /** `interrupted` uses no try: the signal, the session or the entry went away. */
 export type Outcome = 'accepted' | 'refused' | 'failed' | 'interrupted';
+
+/** A no to what was sent, and not to who sent it. */
+function isVerdict(error: unknown): error is RefusalError {
+  return isFinalRefusal(error) && error.status !== 401;
+}
 
 /** One try at getting an entry and its files to the server. */
 export async function deliver(
@@ -27,6 +41,14 @@ export async function deliver(
   const latest = (): OutboxEntry | undefined =>
     selectOutboxEntry(store.getState(), id);
 
+  /** The server must hear a time, even when a dying phone has lost or damaged its photo. */
+  function goWithoutPhoto(error: unknown): null {
+    if (isClocking(entry) && isVerdict(error)) {
+      return null;
+    }
+    throw error;
+  }
+
   async function send(): Promise<Outcome> {
     const files = filesOf(entry);
     let { mediaKeys } = entry;
@@ -38,21 +60,24 @@ export async function deliver(
       if (!latest()) {
         return 'interrupted';
       }
-      if (exists) {
-        const { key } = await api.upload(file, {
+      if (!exists && !isClocking(entry)) {
+        const language = selectLanguage(store.getState());
+        const refusal = wordRefusal('unknown_media', language);
+        await ledger.note(userId, id, { refusal });
+        return 'refused';
+      }
+      const media = await api
+        .upload(file, {
           inconclusive: true,
           onProgress(fraction) {
             const progress = (index + fraction) / files.length;
             store.dispatch(deliveryChanged({ id, progress }));
           },
-        });
-        mediaKeys = { ...mediaKeys, [file.name]: key };
+        })
+        .catch(goWithoutPhoto);
+      if (media) {
+        mediaKeys = { ...mediaKeys, [file.name]: media.key };
         await ledger.note(userId, id, { mediaKeys });
-      } else if (entry.kind !== 'check_out') {
-        const language = selectLanguage(store.getState());
-        const refusal = wordRefusal('unknown_media', language);
-        await ledger.note(userId, id, { refusal });
-        return 'refused';
       }
     }
 
@@ -83,7 +108,7 @@ export async function deliver(
     }
     if (isRefusal(error, 'unknown_media') && filesOf(entry).length > 0) {
       await ledger.note(userId, id, { mediaKeys: {} });
-    } else if (isFinalRefusal(error) && error.status !== 401) {
+    } else if (isVerdict(error)) {
       await ledger.note(userId, id, { refusal: error.refusal });
       return 'refused';
     }

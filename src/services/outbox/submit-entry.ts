@@ -21,22 +21,18 @@ export async function submitEntry(
   switch (entry.kind) {
     case 'check_in':
     case 'check_out': {
-      const act = {
+      const body = {
         id,
         shiftId: entry.shiftId,
         at: entry.createdAt,
         sentAt: toIso(clock.now()),
         note: entry.note,
         ...positionOf(entry),
+        photoKey: (entry.photo && keyOf(entry.photo)) || null,
       };
-      const photoKey = entry.photo ? keyOf(entry.photo) : '';
-      const record = await (entry.kind === 'check_in'
-        ? api.call(endpoints.checkIn, { body: { ...act, photoKey } }, OPTIONS)
-        : api.call(
-            endpoints.checkOut,
-            { body: { ...act, photoKey: photoKey || null } },
-            OPTIONS,
-          ));
+      const endpoint =
+        entry.kind === 'check_in' ? endpoints.checkIn : endpoints.checkOut;
+      const record = await api.call(endpoint, { body }, OPTIONS);
       return { list: 'attendance', record };
     }
 
