@@ -25,6 +25,25 @@ test('offers no check-in two hours before call time, and does at 30 minutes', as
   await expect(button(page, 'Check in')).toBeVisible();
 });
 
+test('warns of a wrong clock before it flags a check-in, until it is put right', async ({
+  page,
+  agency,
+  talent,
+  phone,
+  openApp,
+}) => {
+  const { shift } = await agency.addBooking(talent);
+  await page.clock.setSystemTime(inMinutes(60));
+  await openApp(`/shifts/${shift.id}/check/in`);
+  const warning = page.getByRole('status').filter({ hasText: 'clock' });
+  await expect(warning).toBeVisible();
+
+  await page.clock.setSystemTime(inMinutes(0));
+  await phone.set({ lifecycle: 'background' });
+  await phone.set({ lifecycle: 'foreground' });
+  await expect(warning).toBeHidden();
+});
+
 test('a check-in 500 m from the venue is saved, flagged, with its photo', async ({
   agency,
   talent,

@@ -1,3 +1,4 @@
+import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -5,6 +6,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import {
+  selectIsClockWrong,
   selectIsOnline,
   selectLastSyncedAt,
   selectSyncFailed,
@@ -38,13 +40,16 @@ function useConnectionMessage(): string | null {
 /** Sits between a screen's header and its body, and draws nothing while all is well. */
 export function ConnectionBanner(): React.JSX.Element | null {
   const { colors } = useTheme();
-  const message = useConnectionMessage();
+  const { t } = useTranslation();
+  const trouble = useConnectionMessage();
+  const clockWrong = useAppSelector(selectIsClockWrong);
+  const message = trouble ?? (clockWrong && t('common.clockWrong'));
   return message ? (
     <Row
       role="status"
       style={[styles.banner, { backgroundColor: colors.warningTint }]}
     >
-      <Icon glyph={CloudOff} size={16} color="warning" />
+      <Icon glyph={trouble ? CloudOff : Clock} size={16} color="warning" />
       <Text variant="label" color="warning" maxFontSizeMultiplier={1.3}>
         {message}
       </Text>

@@ -1,7 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { sessionEnded } from './session';
 
-const initialState = { online: true, syncing: false, syncFailed: false };
+const initialState = {
+  online: true,
+  syncing: false,
+  syncFailed: false,
+  clockWrong: false,
+};
 
 const slice = createSlice({
   name: 'connection',
@@ -9,6 +14,9 @@ const slice = createSlice({
   reducers: {
     onlineChanged(state, { payload }: PayloadAction<boolean>) {
       state.online = payload;
+    },
+    clockCompared(state, { payload: wrong }: PayloadAction<boolean>) {
+      state.clockWrong = wrong;
     },
     syncBegan(state) {
       state.syncing = true;
@@ -26,4 +34,5 @@ const slice = createSlice({
 });
 
 export const connectionReducer = slice.reducer;
-export const { onlineChanged, syncBegan, syncEnded } = slice.actions;
+export const { onlineChanged, clockCompared, syncBegan, syncEnded } =
+  slice.actions;

@@ -12,3 +12,7 @@ export const selectIsSyncing = (state: RootState): boolean =>
 /** The server answered the latest sync with an error. */
 export const selectSyncFailed = (state: RootState): boolean =>
   state.connection.syncFailed;
+
+/** As of the server's latest answer. */
+export const selectIsClockWrong = (state: RootState): boolean =>
+  state.connection.clockWrong;

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ConnectionBanner } from '../../components/feedback/ConnectionBanner';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
@@ -60,6 +61,7 @@ export function ClockForm({
         />
       }
     >
+      {online && <ConnectionBanner />}
       <Scroll style={styles.body}>
         <ShiftMap
           shift={shift}

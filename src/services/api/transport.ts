@@ -1,8 +1,16 @@
-import { type Endpoint, MINUTE_MS, pathOf } from '@callmark/contract';
+import {
+  type Endpoint,
+  isClockSuspect,
+  MINUTE_MS,
+  pathOf,
+} from '@callmark/contract';
 import axios from 'axios';
 import type { Device } from '../../device/device';
-import { onlineChanged } from '../../redux/reducers/connection';
-import { selectIsOnline } from '../../redux/selectors/connection';
+import { clockCompared, onlineChanged } from '../../redux/reducers/connection';
+import {
+  selectIsClockWrong,
+  selectIsOnline,
+} from '../../redux/selectors/connection';
 import { selectLanguage } from '../../redux/selectors/preferences';
 import type { AppStore } from '../../redux/store/store';
 import type { Clock } from '../clock';
@@ -66,6 +74,14 @@ export function createTransport({
     }
   }
 
+  function compareClock(serverNow: number): void {
+    const now = clock.now();
+    const wrong = isClockSuspect({ at: now, sentAt: now }, serverNow);
+    if (wrong !== selectIsClockWrong(store.getState())) {
+      store.dispatch(clockCompared(wrong));
+    }
+  }
+
   return {
     async send(endpoint, parts, { token, onProgress, inconclusive } = {}) {
       const controller = new AbortController();
@@ -97,6 +113,7 @@ export function createTransport({
         });
         const reply = readReply(endpoint, response);
         noteOnline(true);
+        compareClock(Date.parse(String(response.headers.date)));
         return reply;
       } catch (error) {
         if (error instanceof RefusalError) {

@@ -18,6 +18,8 @@ export const common = {
   openSettings: 'Open settings',
   offline: 'Offline — last updated {{time}}',
   offlineUnsynced: 'Offline — nothing downloaded yet',
+  clockWrong:
+    'This phone’s clock is wrong, which flags a check-in. Set its time to automatic.',
   syncFailed: 'Could not update. Showing what this phone has saved.',
   notLoaded: 'Nothing to show yet',
   notLoadedDetail: 'This fills in as soon as your agency can be reached.',

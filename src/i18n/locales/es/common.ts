@@ -18,6 +18,8 @@ export const common = {
   openSettings: 'Abrir ajustes',
   offline: 'Sin conexión — última actualización: {{time}}',
   offlineUnsynced: 'Sin conexión — aún no se ha descargado nada',
+  clockWrong:
+    'El teléfono no está en hora y tus fichajes se revisarán. Activa la hora automática.',
   syncFailed: 'No se pudo actualizar. Se muestra lo guardado en el teléfono.',
   notLoaded: 'Aún no hay nada que mostrar',
   notLoadedDetail: 'Aparecerá en cuanto se pueda conectar con tu agencia.',
