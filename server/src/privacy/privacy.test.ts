@@ -59,6 +59,33 @@ it("exports every kind of one's own records, past a list's first page", async ({
   expect(lists.files).toContainEqual(photo);
 });
 
+it("shows a deletion request on the person's earlier profile too, but at no other agency", async ({
+  server,
+  agency,
+  talent,
+}) => {
+  const { email } = talent.login;
+  const other = await server.addAgency();
+  const elsewhere = await other.addTalent({ email });
+  for (const [owner, { id }] of [
+    [agency, talent],
+    [other, elsewhere],
+  ]) {
+    await owner.call(agencyEndpoints.deactivateTalent, { params: { id } });
+  }
+  const returned = await agency.addTalent({ email });
+  const { asOf } = await agency.call(agencyEndpoints.listTalent);
+  await returned.call(endpoints.requestDeletion);
+
+  const query = { deletionRequested: true, updatedSince: asOf };
+  const whoAsked = async owner =>
+    (await owner.call(agencyEndpoints.listTalent, { query })).items
+      .map(({ id }) => id)
+      .sort();
+  expect(await whoAsked(agency)).toEqual([talent.id, returned.id].sort());
+  expect(await whoAsked(other)).toEqual([]);
+});
+
 it('leaves no trace of an erased person in any table, the mail or the files', async ({
   server,
   agency,

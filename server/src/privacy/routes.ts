@@ -1,6 +1,7 @@
 import { agencyEndpoints, endpoints } from '@callmark/contract';
 import type { Context } from '../context';
 import type { Route } from '../http/route';
+import { requestDeletion } from './deletion-request';
 import { erase } from './erase';
 import { createExport } from './export';
 
@@ -8,6 +9,9 @@ export function privacyRoutes(route: Route, context: Context): void {
   const exportAll = createExport(context.db);
 
   route(endpoints.exportData, ({ caller }) => exportAll(caller));
+  route(endpoints.requestDeletion, ({ caller }) =>
+    requestDeletion(context.db, caller.talentId),
+  );
   route(agencyEndpoints.eraseTalent, ({ caller, params }) =>
     erase(context, caller, params.id),
   );

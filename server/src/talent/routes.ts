@@ -1,5 +1,4 @@
 import { agencyEndpoints, endpoints } from '@callmark/contract';
-import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { found } from '../http/refusal';
 import type { Route } from '../http/route';
@@ -8,7 +7,6 @@ import { deactivate, editPerson, reinvite } from './access';
 import { addPerson } from './invitations';
 import { findProfile, updateProfile } from './profiles';
 import { talentList } from './records';
-import { talent } from './tables';
 
 export function talentRoutes(route: Route, { db, mailer }: Context): void {
   const delivery = mailer ? 'by_mail' : 'by_hand';
@@ -20,11 +18,6 @@ export function talentRoutes(route: Route, { db, mailer }: Context): void {
   );
   route(endpoints.editProfile, ({ caller, body }) =>
     updateProfile(db, caller.talentId, body),
-  );
-  route(endpoints.requestDeletion, ({ caller }) =>
-    updateProfile(db, caller.talentId, {
-      deletionRequestedAt: sql`coalesce(${talent.deletionRequestedAt}, now())`,
-    }),
   );
 
   route(agencyEndpoints.listTalent, createList(db, talentList));
