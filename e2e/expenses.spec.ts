@@ -71,6 +71,36 @@ test('a claim made offline outlasts a reload and four failed uploads, and arrive
   await expect(fromServer).toHaveJSProperty('naturalWidth', 1600);
 });
 
+test('a waiting claim is corrected offline, and again as the signal returns under the form', async ({
+  page,
+  agency,
+  phone,
+  openApp,
+}) => {
+  const press = (name: string | RegExp) =>
+    page.getByRole('button', { name }).click();
+  await openApp('/expenses/claim');
+  await phone.set({ signal: 'offline' });
+  await press('Take photo');
+  await page.getByLabel('Amount').fill('125');
+  await expect(page.getByRole('button', { name: 'remove' })).toBeVisible();
+  await press('Save');
+  await press(/£125.00/);
+  await press('Edit');
+  await page.getByLabel('Amount').fill('12.50');
+  await press('Save');
+  await expect(page.getByRole('heading', { name: '£12.50' })).toBeVisible();
+
+  await press('Edit');
+  await page.getByLabel('Amount').fill('12.80');
+  await phone.set({ signal: 'online' });
+  const receipt = page.getByRole('button', { name: 'full size' });
+  await expect(receipt.locator('img[src^="data:"]')).toBeAttached();
+  await press('Save');
+  await expect(page.getByRole('heading', { name: '£12.80' })).toBeVisible();
+  expect(await claimsAt(agency)).toMatchObject([{ amount: '12.80' }]);
+});
+
 test('editing a claim changes its amount and its receipt', async ({
   page,
   agency,

@@ -18,6 +18,7 @@ import {
   type DraftAnswers,
   type EntryOf,
   formKey,
+  isCorrection,
   type OutboxEntry,
   type OutboxKind,
   positionOf,
@@ -82,9 +83,13 @@ function withPending<Shown, Entry extends OutboxEntry>(
   entries: Entry[],
   show: (entry: Entry) => Shown,
 ): ById<Shown> {
-  const pending = entries.map(entry => [entry.id, show(entry)] as const);
+  const pending = entries
+    .filter(
+      entry => !records[entry.id] || (isCorrection(entry) && !entry.refusal),
+    )
+    .map(entry => [entry.id, show(entry)] as const);
   return pending.length > 0
-    ? { ...Object.fromEntries(pending), ...records }
+    ? { ...records, ...Object.fromEntries(pending) }
     : records;
 }
 

@@ -35,6 +35,8 @@ const entry = z.object({
   /** What the server calls each file that it has taken, by the file's name. */
   mediaKeys: z.record(z.string(), z.string()),
   refusal: refusalSchema.nullable(),
+  /** How many times the person has changed it since first saving it. */
+  revision: z.number().default(0),
 });
 
 const clocking = entry.extend({
@@ -90,6 +92,11 @@ export function isClocking(
   each: OutboxEntry,
 ): each is EntryOf<'check_in' | 'check_out'> {
   return each.kind === 'check_in' || each.kind === 'check_out';
+}
+
+/** The server may hold this claim as it was before, so its record is no proof that the entry arrived. */
+export function isCorrection(each: OutboxEntry): boolean {
+  return each.kind === 'expense' && each.revision > 0;
 }
 
 export function isKeptFile(answer: DraftAnswers[string]): answer is KeptFile {

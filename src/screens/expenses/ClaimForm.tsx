@@ -22,7 +22,7 @@ import { RefusalNotice } from '../outbox/RefusalNotice';
 import { CurrencyField } from './CurrencyField';
 import { ShiftField } from './ShiftField';
 import { CATEGORY_ICONS } from './category-icons';
-import { type ClaimOrigin, useClaimForm } from './useClaimForm';
+import { type ClaimOrigin, receiptOf, useClaimForm } from './useClaimForm';
 
 export function ClaimForm(origin: ClaimOrigin): React.JSX.Element {
   const { source, editing } = origin;
@@ -56,6 +56,7 @@ export function ClaimForm(origin: ClaimOrigin): React.JSX.Element {
         <ReviewerNote note={source?.reviewerNote ?? null} />
         <PhotoField
           {...bind('receipt')}
+          value={receiptOf(bind('receipt').value, source)}
           label={t('expenses.fields.receipt')}
           hint={t('expenses.receiptHint')}
         />

@@ -34,6 +34,18 @@ const claimSchema = newExpenseSchema
 type TypedClaim = z.input<typeof claimSchema>;
 type ValidClaim = z.output<typeof claimSchema>;
 
+/** Stands for the source's receipt, which can move from the phone to the server while the form is open. */
+const UNCHANGED = 'unchanged';
+
+export function receiptOf<Held>(
+  held: Held,
+  source: ShownExpense | undefined,
+): Held | MediaSource {
+  return source && held === UNCHANGED
+    ? (source.entry?.receipt ?? source.receiptKey)
+    : held;
+}
+
 export function useClaimForm(
   { source, editing, shift }: ClaimOrigin,
   onSaved: () => void,
@@ -52,8 +64,7 @@ export function useClaimForm(
 
   const [initial] = useState((): TypedClaim => {
     if (source) {
-      const { shiftId, category, amount, date, note, entry } = source;
-      const receipt = entry?.receipt ?? source.receiptKey;
+      const { shiftId, category, amount, date, note } = source;
       return {
         shiftId,
         category,
@@ -61,7 +72,7 @@ export function useClaimForm(
         currency: source.currency,
         date,
         note,
-        receipt,
+        receipt: UNCHANGED,
       };
     }
     const now = clock.now();
@@ -80,14 +91,17 @@ export function useClaimForm(
   });
 
   return useSchemaForm(schema, initial, async claim => {
+    const receipt = receiptOf(claim.receipt, source);
     if (editing && source && !source.entry) {
-      const { receipt } = claim;
       await claims.edit(source.id, {
         ...claim,
         receipt: isKeptFile(receipt) ? receipt : undefined,
       });
     } else {
-      await outbox.claim(claim, editing ? source?.id : undefined);
+      await outbox.claim(
+        { ...claim, receipt },
+        editing ? source?.id : undefined,
+      );
     }
     onSaved();
   });

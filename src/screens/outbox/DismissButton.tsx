@@ -3,10 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useServices } from '../../hooks/useServices';
-import { isClocking, type OutboxEntry } from '../../redux/types/outbox';
+import {
+  filesOf,
+  isClocking,
+  isCorrection,
+  type OutboxEntry,
+} from '../../redux/types/outbox';
 
 interface DismissButtonProps {
   entry: OutboxEntry;
+}
+
+function lossOf(entry: OutboxEntry): 'clocking' | 'unanswered' | 'other' {
+  if (isClocking(entry)) {
+    return 'clocking';
+  }
+  // A record is asked for once its files are up, and the reply may have been lost.
+  const asked = filesOf(entry).every(({ name }) => entry.mediaKeys[name]);
+  return isCorrection(entry) || (asked && !entry.refusal)
+    ? 'unanswered'
+    : 'other';
 }
 
 export function DismissButton({
@@ -15,7 +31,6 @@ export function DismissButton({
   const { t } = useTranslation();
   const { outbox } = useServices();
   const [asking, setAsking] = useState(false);
-  const loss = isClocking(entry) ? 'clocking' : 'other';
   return (
     <>
       <Button
@@ -29,7 +44,7 @@ export function DismissButton({
         <ConfirmSheet
           danger
           title={t('outbox.remove.title')}
-          message={t(`outbox.remove.${loss}`)}
+          message={t(`outbox.remove.${lossOf(entry)}`)}
           confirmLabel={t('common.delete')}
           onConfirm={() => outbox.dismiss(entry.id)}
           onClose={() => setAsking(false)}

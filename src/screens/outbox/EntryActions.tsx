@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { Row } from '../../components/layout/Row';
@@ -11,11 +12,21 @@ interface EntryActionsProps {
 
 export function EntryActions({ entry }: EntryActionsProps): React.JSX.Element {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const { open } = useEntry(entry);
   return (
     <Row wrap>
       {entry.refusal && !isClocking(entry) && (
         <Button small grow label={t('outbox.mend')} onPress={open} />
+      )}
+      {!entry.refusal && entry.kind === 'expense' && (
+        <Button
+          small
+          grow
+          variant="secondary"
+          label={t('common.edit')}
+          onPress={() => navigate('ExpenseForm', { id: entry.id })}
+        />
       )}
       <DismissButton entry={entry} />
     </Row>

@@ -5,7 +5,11 @@ import {
   selectOutbox,
   selectOutboxStatus,
 } from '../../redux/selectors/outbox';
-import { isClocking, type OutboxEntry } from '../../redux/types/outbox';
+import {
+  isClocking,
+  isCorrection,
+  type OutboxEntry,
+} from '../../redux/types/outbox';
 import { backoffMs, createTimer } from '../clock';
 import type { Context } from '../context';
 import { requireAccount } from '../session/signed-in';
@@ -136,7 +140,8 @@ export function createCourier(
     await Promise.all(
       entries()
         .filter(({ id }) => lists.some(list => list[id]))
-        .map(({ id }) => ledger.settle(userId, id)),
+        .filter(entry => !isCorrection(entry))
+        .map(entry => ledger.settle(userId, entry)),
     );
     dispatch();
   }

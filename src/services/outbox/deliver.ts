@@ -37,9 +37,9 @@ export async function deliver(
   const { id } = entry;
   const userId = requireAccount(store).profile.id;
 
-  /** Gone once it is dismissed, or its owner has signed out. */
-  const latest = (): OutboxEntry | undefined =>
-    selectOutboxEntry(store.getState(), id);
+  /** Until it is dismissed or revised, or its owner has signed out. */
+  const isWanted = (): boolean =>
+    selectOutboxEntry(store.getState(), id)?.revision === entry.revision;
 
   /** The server must hear a time, even when a dying phone has lost or damaged its photo. */
   function goWithoutPhoto(error: unknown): null {
@@ -57,13 +57,13 @@ export async function deliver(
         continue;
       }
       const exists = await device.files.exists(file.name);
-      if (!latest()) {
+      if (!isWanted()) {
         return 'interrupted';
       }
       if (!exists && !isClocking(entry)) {
         const language = selectLanguage(store.getState());
         const refusal = wordRefusal('unknown_media', language);
-        await ledger.note(userId, id, { refusal });
+        await ledger.note(userId, entry, { refusal });
         return 'refused';
       }
       const media = await api
@@ -77,11 +77,11 @@ export async function deliver(
         .catch(goWithoutPhoto);
       if (media) {
         mediaKeys = { ...mediaKeys, [file.name]: media.key };
-        await ledger.note(userId, id, { mediaKeys });
+        await ledger.note(userId, entry, { mediaKeys });
       }
     }
 
-    if (!latest()) {
+    if (!isWanted()) {
       return 'interrupted';
     }
     const answer = await submitEntry(context, { ...entry, mediaKeys });
@@ -90,12 +90,12 @@ export async function deliver(
       throw new UnreachableError();
     }
     store.dispatch(recordAnswered(answer));
-    await ledger.settle(userId, id);
+    await ledger.settle(userId, entry);
     return 'accepted';
   }
 
   async function judge(error: unknown): Promise<Outcome> {
-    if (!latest()) {
+    if (!isWanted()) {
       return 'interrupted';
     }
     if (error instanceof UnreachableError) {
@@ -107,9 +107,9 @@ export async function deliver(
       );
     }
     if (isRefusal(error, 'unknown_media') && filesOf(entry).length > 0) {
-      await ledger.note(userId, id, { mediaKeys: {} });
+      await ledger.note(userId, entry, { mediaKeys: {} });
     } else if (isVerdict(error)) {
-      await ledger.note(userId, id, { refusal: error.refusal });
+      await ledger.note(userId, entry, { refusal: error.refusal });
       return 'refused';
     }
     report(error);

@@ -22,9 +22,13 @@ export interface Ledger {
   put: (userId: string, entry: OutboxEntry) => Promise<void>;
   remove: (userId: string, id: string) => Promise<void>;
   /** For what sending again would find out again, so a failed write is no loss. */
-  note: (userId: string, id: string, progress: Progress) => Promise<void>;
+  note: (
+    userId: string,
+    entry: OutboxEntry,
+    progress: Progress,
+  ) => Promise<void>;
   /** Lets go of an entry whose record is in the cache. */
-  settle: (userId: string, id: string) => Promise<void>;
+  settle: (userId: string, entry: OutboxEntry) => Promise<void>;
 }
 
 export function createLedger(context: Context): Ledger {
@@ -35,6 +39,10 @@ export function createLedger(context: Context): Ledger {
 
   const held = (id: string): OutboxEntry | undefined =>
     selectOutboxEntry(store.getState(), id);
+
+  /** What became of an entry says nothing about a later revision of it. */
+  const isRevised = ({ id, revision }: OutboxEntry): boolean =>
+    (held(id)?.revision ?? revision) !== revision;
 
   async function release(userId: string, entry?: OutboxEntry): Promise<void> {
     if (entry && isCurrentUser(store, userId)) {
@@ -82,19 +90,22 @@ export function createLedger(context: Context): Ledger {
         await release(userId, entry);
       }),
 
-    note: (userId, id, progress) =>
+    note: (userId, sent, progress) =>
       inTurn(async () => {
-        const before = held(id);
-        if (before) {
+        const before = held(sent.id);
+        if (before && !isRevised(sent)) {
           const entry = { ...before, ...progress };
-          await shelf.put(userId, id, entry).catch(report);
+          await shelf.put(userId, entry.id, entry).catch(report);
           show(userId, [entry]);
         }
       }),
 
-    settle: (userId, id) =>
+    settle: (userId, entry) =>
       inTurn(async () => {
-        const entry = held(id);
+        if (isRevised(entry)) {
+          return;
+        }
+        const { id } = entry;
         store.dispatch(entryRemoved(id));
         // Until the record is on disk, a relaunch with no signal needs the entry.
         if (await flush()) {

@@ -42,7 +42,8 @@ interface Clocking<Photo> {
 
 /**
  * Each way in resolves with the entry's id once it is on disk, and rejects
- * when it is not. `mends` is the id of a refused entry that this replaces.
+ * when it is not. `mends` is the id of an entry that this replaces: a
+ * refused one or, since the server lets a claim be edited, any claim.
  */
 export interface Outbox {
   checkIn: (act: Clocking<KeptFile>) => Promise<string>;
@@ -85,31 +86,32 @@ export function createOutbox(
   }
 
   function enqueue(
-    contents: Contents & { at?: number },
-    isMended: (refused: OutboxEntry) => boolean = () => false,
+    contents: Contents & { at?: number; id?: string },
+    isMended: (held: OutboxEntry) => boolean = () => false,
   ): Promise<string> {
     const userId = requireAccount(store).profile.id;
     const createdAt = toIso(contents.at ?? clock.now());
     return inTurn(async () => {
       const entries = selectOutbox(store.getState());
+      const mended = entries.find(isMended);
       const twin = entries.find(
         each => !each.refusal && subjectOf(each) === subjectOf(contents),
       );
-      if (twin) {
+      if (twin && twin !== mended) {
         return twin.id;
       }
-      // Taking the refused entry's id makes replacing it a single write.
-      const mended = entries.find(each => each.refusal && isMended(each));
-      const id = mended?.id ?? device.newId();
+      // Under the same id, replacing it is a single write and makes no second record.
+      const id = mended?.id ?? contents.id ?? device.newId();
       const entry = {
         ...contents,
         id,
         createdAt,
-        mediaKeys: {},
+        mediaKeys: mended?.mediaKeys ?? {},
         refusal: null,
+        revision: mended || contents.id ? (mended?.revision ?? 0) + 1 : 0,
       };
       await ledger.put(userId, outboxEntrySchema.parse(entry));
-      courier.dispatch();
+      courier.retry(id);
       return id;
     });
   }
@@ -124,7 +126,7 @@ export function createOutbox(
     async submitForm(form) {
       const id = await enqueue(
         { ...form, kind: 'form' },
-        refused => subjectOf(refused) === formKey(form),
+        held => held.refusal !== null && subjectOf(held) === formKey(form),
       );
       await drafts.discard(form).catch(report);
       return id;
@@ -134,15 +136,16 @@ export function createOutbox(
       const claim = read(claimSchema, typed);
       const currency = claim.currency ?? requireAccount(store).agency.currency;
       return enqueue(
-        { ...claim, currency, receipt, kind: 'expense' },
-        refused => refused.id === mends,
+        // The id holds even if the claim has just left the outbox.
+        { ...claim, id: mends, currency, receipt, kind: 'expense' },
+        held => held.id === mends,
       );
     },
 
     addDocument: async ({ file, ...typed }, mends) =>
       enqueue(
         { ...read(documentSchema, typed), file, kind: 'document' },
-        refused => refused.id === mends,
+        held => held.refusal !== null && held.id === mends,
       ),
 
     retry: courier.retry,

@@ -9,7 +9,7 @@ import {
 export type Contents = {
   [Kind in OutboxKind]: Omit<
     EntryOf<Kind>,
-    'id' | 'createdAt' | 'mediaKeys' | 'refusal'
+    'id' | 'createdAt' | 'mediaKeys' | 'refusal' | 'revision'
   >;
 }[OutboxKind];
 

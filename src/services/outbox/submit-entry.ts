@@ -1,7 +1,8 @@
-import { endpoints, toIso } from '@callmark/contract';
+import { endpoints, type Expense, toIso } from '@callmark/contract';
 import type { KeptFile } from '../../device/files';
 import type { OwnRecord } from '../../redux/types/cache';
 import {
+  isCorrection,
   isKeptFile,
   type OutboxEntry,
   positionOf,
@@ -58,8 +59,23 @@ export async function submitEntry(
       const claim = { shiftId, category, amount, currency, date, note };
       const { receipt } = entry;
       const receiptKey = isKeptFile(receipt) ? keyOf(receipt) : receipt;
-      const body = { ...claim, id, receiptKey };
-      const record = await api.call(endpoints.createExpense, { body }, OPTIONS);
+      const body = { ...claim, receiptKey };
+      const stored = await api.call(
+        endpoints.createExpense,
+        { body: { ...body, id } },
+        OPTIONS,
+      );
+      const differs = Object.entries(body).some(
+        ([name, value]) => stored[name as keyof Expense] !== value,
+      );
+      const record =
+        isCorrection(entry) && stored.id === id && differs
+          ? await api.call(
+              endpoints.editExpense,
+              { params: { id }, body },
+              OPTIONS,
+            )
+          : stored;
       return { list: 'expenses', record };
     }
 

@@ -34,6 +34,8 @@ export const outbox = {
     title: 'Delete it from this phone?',
     clocking:
       'It will not count towards your hours. If you worked, query your hours from the shift.',
+    unanswered:
+      'This phone stops sending it and deletes its files. If it had already reached your agency, it shows again after the next sync.',
     other:
       'Your agency does not have it. Its files are deleted too, and this cannot be undone.',
   },

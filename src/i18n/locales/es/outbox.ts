@@ -34,6 +34,8 @@ export const outbox = {
     title: '¿Eliminarlo de este teléfono?',
     clocking:
       'No contará para tus horas. Si trabajaste, reclama tus horas desde el turno.',
+    unanswered:
+      'Este teléfono deja de enviarlo y elimina sus archivos. Si ya había llegado a tu agencia, volverá a aparecer al sincronizar.',
     other:
       'Tu agencia no lo tiene. También se eliminan sus archivos, y no se puede deshacer.',
   },
