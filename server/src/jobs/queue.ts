@@ -53,6 +53,18 @@ export async function dropJobsOf(
   );
 }
 
+/**
+ * The queue itself waits four hours for a process that died with a job in hand.
+ * Only a sweep can rightly take two minutes, and a sweep can wait.
+ */
+export async function freeAbandonedJobs(db: Database): Promise<void> {
+  await db.execute(sql`
+    select graphile_worker.force_unlock_workers(array(
+      select locked_by from graphile_worker.jobs
+      where locked_at < now() - interval '2 minutes'
+        and not starts_with(task_identifier, 'sweep')))`);
+}
+
 export async function dropSpentJobs(db: Database): Promise<void> {
   await db.execute(sql`
     select count(*) from graphile_worker.complete_jobs(array(

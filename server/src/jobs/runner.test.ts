@@ -1,45 +1,22 @@
-import { once } from 'node:events';
-import { connect, createServer } from 'node:net';
-import { pipeline } from 'node:stream';
 import { agencyEndpoints, endpoints } from '@callmark/contract';
 import { expect, it, onTestFinished } from 'vitest';
 import { createThrowawayDatabase } from '../../test/database';
-import { freePort, startTestServer } from '../../test/harness';
+import { startTestServer } from '../../test/harness';
 import { eventually } from '../../test/mail';
 import { outcomeOf } from '../../test/outcomes';
-
-/** A new database behind a cable that can be pulled. */
-async function databaseOnCable() {
-  const database = await createThrowawayDatabase();
-  onTestFinished(database.drop);
-  const url = new URL(database.url);
-  const target = { host: url.hostname, port: Number(url.port || 5432) };
-  const sockets = new Set();
-  const relay = createServer(socket => {
-    sockets.add(socket);
-    pipeline(socket, connect(target), socket, () => {});
-  });
-  const port = await freePort();
-  url.host = `127.0.0.1:${port}`;
-  const plug = () => once(relay.listen(port, '127.0.0.1'), 'listening');
-  function pull() {
-    relay.close();
-    sockets.forEach(socket => socket.destroy());
-  }
-  await plug();
-  onTestFinished(pull);
-  return { url: url.href, plug, pull };
-}
+import { startRelay } from '../../test/relay';
 
 it('says that it is unavailable while the database is, and then runs jobs again', async () => {
-  const cable = await databaseOnCable();
+  const database = await createThrowawayDatabase();
+  onTestFinished(database.drop);
+  const relay = await startRelay(database.url);
   const sent = [];
   const server = await startTestServer({
-    env: { DATABASE_URL: cable.url, LOG_LEVEL: 'silent' },
+    env: { DATABASE_URL: relay.url, LOG_LEVEL: 'silent' },
     mailer: {
       async send({ to }) {
         if (sent.push(to) === 1) {
-          cable.pull();
+          relay.become('cut');
         }
       },
     },
@@ -66,7 +43,7 @@ it('says that it is unavailable while the database is, and then runs jobs again'
     );
   }
 
-  await cable.plug();
+  relay.become('up');
   expect(await invite('after@example.test')).toBe('ok');
   await eventually(() => sent.includes('after@example.test'));
 });

@@ -6,6 +6,7 @@ import { mailCode } from '../mail/code-mail';
 import { mailNotice } from '../mail/notice-mail';
 import { sweepUploads } from '../media/removal';
 import { finishErasure } from '../privacy/erase';
+import { freeAbandonedJobs } from './queue';
 import { sweep } from './sweep';
 
 const LEVELS = {
@@ -16,6 +17,8 @@ const LEVELS = {
 } as const;
 
 const RESTART_MS = 2000;
+const LAST_OUTCOMES_MS = 2000;
+const FREEING_MS = 30_000;
 
 export interface Jobs {
   stop: () => Promise<void>;
@@ -60,6 +63,29 @@ function startRunner(context: Context): Promise<Runner> {
 }
 
 /**
+ * Once graphile-worker 0.17 has failed to record the outcomes of several jobs,
+ * its workers stop but neither `promise` nor `stop()` ever settles.
+ */
+function endOf({ events, promise }: Runner): Promise<void> {
+  let deadline: NodeJS.Timeout | undefined;
+  const workersGone = new Promise<void>(resolve => {
+    function allowLastOutcomes(): void {
+      deadline = setTimeout(resolve, LAST_OUTCOMES_MS);
+    }
+    events.once('pool:gracefulShutdown:complete', allowLastOutcomes);
+    events.once('pool:gracefulShutdown:error', allowLastOutcomes);
+  });
+  return Promise.race([promise, workersGone]).finally(() =>
+    clearTimeout(deadline),
+  );
+}
+
+/** One that has stopped already refuses. */
+function askToStop(runner: Runner | null): void {
+  runner?.stop().catch(() => {});
+}
+
+/**
  * Every process runs jobs, and PostgreSQL gives each job to one of them. A
  * runner gives up if it loses the database during a job, so another follows it.
  */
@@ -75,19 +101,33 @@ export async function startJobs(context: Context): Promise<Jobs> {
           await sleep(RESTART_MS, null, { signal });
           runner = await startRunner(context);
         }
-        await (signal.aborted ? runner.stop() : runner.promise);
+        if (signal.aborted) {
+          askToStop(runner);
+        }
+        await endOf(runner);
       } catch (err) {
         context.log.warn({ err }, 'jobs were interrupted');
       }
+      askToStop(runner);
       runner = null;
     }
   }
-  const running = keepRunning();
+
+  async function keepFreeing(): Promise<void> {
+    while (!signal.aborted) {
+      await freeAbandonedJobs(context.db).catch((error: unknown) =>
+        context.log.warn({ err: unwrapped(error) }, 'jobs could not be freed'),
+      );
+      await sleep(FREEING_MS, null, { signal });
+    }
+  }
+  const running = Promise.allSettled([keepRunning(), keepFreeing()]);
 
   return {
     async stop() {
       stopping.abort();
-      await Promise.allSettled([runner?.stop(), running]);
+      askToStop(runner);
+      await running;
     },
   };
 }
