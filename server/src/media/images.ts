@@ -1,8 +1,9 @@
 import { readFile, writeFile } from 'node:fs/promises';
-import { LIMITS } from '@callmark/contract';
+import { type FileType, LIMITS } from '@callmark/contract';
 import sharp, { type Metadata } from 'sharp';
 import { Refusal } from '../http/refusal';
 import { withoutMetadata } from './jpeg-segments';
+import { withoutText } from './png-chunks';
 import type { IncomingFile } from './receive';
 import { briefly, oneAtATime } from './turns';
 
@@ -43,6 +44,10 @@ function isFinishedPhoto(image: Metadata, size: number): boolean {
   );
 }
 
+async function dropText({ path }: IncomingFile): Promise<void> {
+  await writeFile(path, withoutText(await readFile(path)));
+}
+
 /** Null when the picture needs more than that. */
 async function stripOnly({ path, size }: IncomingFile): Promise<number | null> {
   const header = await sharp(path, { limitInputPixels: false })
@@ -78,6 +83,12 @@ async function encodeAfresh({ path }: IncomingFile): Promise<number> {
  * Rewrites the picture upright, within the photo limits and without metadata,
  * and gives its new size. A PNG stays a PNG.
  */
-export async function cleanImage(file: IncomingFile): Promise<number> {
+export async function cleanImage(
+  file: IncomingFile,
+  type: FileType,
+): Promise<number> {
+  if (type === 'image/png') {
+    await briefly(dropText, file);
+  }
   return (await briefly(stripOnly, file)) ?? oneAtATime(encodeAfresh, file);
 }

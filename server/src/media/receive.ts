@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { LIMITS } from '@callmark/contract';
 import type { Request, Response } from 'express';
@@ -23,15 +25,17 @@ function refusalFor(error: unknown): Refusal {
   }
 }
 
-/** Streams the part named `file` to disk. multer removes one that is cut off or refused. */
+/** Streams the part named `file` to disk, and keeps nothing of one that fails. */
 export function createReceiver(
   mediaDir: string,
 ): (request: Request, response: Response) => Promise<IncomingFile> {
+  const folder = incomingFolder(mediaDir);
+  const names = new WeakMap<Request, string>();
   const readBody = promisify(
     multer({
       storage: multer.diskStorage({
-        destination: incomingFolder(mediaDir),
-        filename: (_request, _file, done) => done(null, randomUUID()),
+        destination: folder,
+        filename: (request, _file, done) => done(null, names.get(request)!),
       }),
       limits: {
         fileSize: LIMITS.fileBytes,
@@ -44,9 +48,13 @@ export function createReceiver(
   );
 
   return async (request, response) => {
+    const name = randomUUID();
+    names.set(request, name);
     try {
       await readBody(request, response);
     } catch (error) {
+      // multer leaves the file behind if the disk refuses it after all of it has arrived.
+      await rm(join(folder, name), { force: true });
       throw isDiskFault(error) ? error : refusalFor(error);
     }
     if (!request.file) {

@@ -79,6 +79,24 @@ it('counts the 30 days from when a claim stopped naming its receipt', async ({
   expect(await filesOf(talent, server)).toEqual([receiptKey]);
 });
 
+it('sweeps more uploads than it reads at a time', async ({
+  server,
+  agency,
+  talent,
+}) => {
+  await server.context.db.insert(media).values(
+    Array.from({ length: 1001 }, (_, index) => ({
+      key: `${index}.pdf`,
+      agencyId: agency.id,
+      talentId: talent.id,
+      mimeType: 'application/pdf',
+      size: 1,
+      createdAt: toIso(0),
+    })),
+  );
+  expect(await sweepIn(0, server)).toBe(1001);
+});
+
 it('clears what a crash left half-received, but no upload under way', async ({
   server,
 }) => {

@@ -1,7 +1,7 @@
 import { readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DAY_MS, toIso } from '@callmark/contract';
-import { and, eq, lt, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lt, type SQL, sql } from 'drizzle-orm';
 import { attendance, refusedAttendance } from '../attendance/tables';
 import type { Database } from '../db/database';
 import { documents } from '../documents/tables';
@@ -11,6 +11,7 @@ import { folderOf, incomingFolder, pathOfFile } from './disk';
 import { media } from './tables';
 
 const UNNAMED_MS = 30 * DAY_MS;
+const KEYS_AT_A_TIME = 500;
 
 /** Each is a foreign key too, so one that is missing here fails the sweep and loses no file. */
 const NAMES = [
@@ -41,6 +42,24 @@ async function sweepIncoming(mediaDir: string, now: number): Promise<void> {
   }
 }
 
+/** A page at a time, so that no statement or transaction outlasts the database's time limits. */
+async function* keysWhere(
+  db: Database,
+  condition: SQL,
+): AsyncGenerator<string[]> {
+  let last: string | undefined = '';
+  while (last !== undefined) {
+    const page: { key: string }[] = await db
+      .select({ key: media.key })
+      .from(media)
+      .where(and(gt(media.key, last), condition))
+      .orderBy(media.key)
+      .limit(KEYS_AT_A_TIME);
+    yield page.map(({ key }) => key);
+    last = page[KEYS_AT_A_TIME - 1]?.key;
+  }
+}
+
 /** Removes the uploads that no record has named for 30 days, and counts them. */
 export async function sweepUploads(
   db: Database,
@@ -48,16 +67,20 @@ export async function sweepUploads(
   now: number = Date.now(),
 ): Promise<number> {
   const lastWanted = sql`coalesce(${media.releasedAt}, ${media.createdAt})`;
-  const count = await db.transaction(async tx => {
-    const swept = await tx
-      .delete(media)
-      .where(and(lt(lastWanted, toIso(now - UNNAMED_MS)), ...isUnnamed))
-      .returning({ talentId: media.talentId, key: media.key });
-    for (const file of swept) {
-      await rm(pathOfFile(mediaDir, file), { force: true });
-    }
-    return swept.length;
-  });
+  const isOld = lt(lastWanted, toIso(now - UNNAMED_MS));
+  let count = 0;
+  for await (const keys of keysWhere(db, isOld)) {
+    count += await db.transaction(async tx => {
+      const swept = await tx
+        .delete(media)
+        .where(and(inArray(media.key, keys), isOld, ...isUnnamed))
+        .returning({ talentId: media.talentId, key: media.key });
+      for (const file of swept) {
+        await rm(pathOfFile(mediaDir, file), { force: true });
+      }
+      return swept.length;
+    });
+  }
   await sweepIncoming(mediaDir, now);
   return count;
 }

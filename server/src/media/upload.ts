@@ -42,7 +42,10 @@ async function clean(file: IncomingFile): Promise<Media> {
   return {
     key: `${randomUUID()}.${type.ext}`,
     mimeType: type.mime,
-    size: type.mime === 'application/pdf' ? file.size : await cleanImage(file),
+    size:
+      type.mime === 'application/pdf'
+        ? file.size
+        : await cleanImage(file, type.mime),
   };
 }
 
