@@ -75,7 +75,7 @@ export function openLine(
     }
   }
 
-  socket.on('ping', heard);
+  socket.on('ping', heard).on('pong', heard);
   socket.on('message', frame => {
     heard();
     const message = read(frame);

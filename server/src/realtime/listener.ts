@@ -5,6 +5,7 @@ import { unwrapped } from '../db/errors';
 import { type Signal, SIGNAL_CHANNEL } from './signals';
 
 const PROBE_MS = 10_000;
+const GOODBYE_MS = 1000;
 const FIRST_RETRY_MS = 50;
 const LONGEST_RETRY_MS = 2_000;
 
@@ -53,7 +54,11 @@ export async function listen(
     } catch (error) {
       throw lost.signal.reason ?? error;
     } finally {
-      await client.end();
+      // On a silent network the goodbye is never answered.
+      await Promise.race([
+        client.end(),
+        sleep(GOODBYE_MS, null, { ref: false }),
+      ]);
     }
   }
 
