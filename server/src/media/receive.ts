@@ -35,7 +35,8 @@ export function createReceiver(
     multer({
       storage: multer.diskStorage({
         destination: folder,
-        filename: (request, _file, done) => done(null, names.get(request)!),
+        filename: (request, _file, done) =>
+          done(null, String(names.get(request))),
       }),
       limits: {
         fileSize: LIMITS.fileBytes,
