@@ -66,6 +66,13 @@ it('reminds at the end only while checked in', () => {
   );
 });
 
+it('still reminds to check out of a shift that was called off meanwhile', () => {
+  const attendance = { gala: { checkOutAt: null } };
+  expect(times(plan({ status: 'cancelled', attendance }))).toEqual([
+    SHIFT.endTime,
+  ]);
+});
+
 it.for(['applied', 'declined', 'withdrawn', 'cancelled'])(
   'plans nothing for an application that is %s',
   status => {

@@ -63,9 +63,14 @@ export function planReminders(diary: Diary, now: number): Reminder[] {
     };
   }
 
-  return diary.applications
-    .filter(application => application.status === 'booked')
-    .flatMap(application => diary.shifts[application.shiftId] ?? [])
+  // A shift that is called off after check-in still needs its check-out.
+  const shiftIds = diary.applications
+    .filter(
+      ({ status, shiftId }) => status === 'booked' || diary.attendance[shiftId],
+    )
+    .map(({ shiftId }) => shiftId);
+  return [...new Set(shiftIds)]
+    .flatMap(id => diary.shifts[id] ?? [])
     .filter(shift => !hasEnded(shift, now))
     .sort((a, b) => toMs(a.callTime) - toMs(b.callTime))
     .slice(0, MOST_SHIFTS)
