@@ -40,6 +40,15 @@ it('starts empty, with the way to expenses', async () => {
   expect(hasButton(/^Expenses/)).toBe(true);
 });
 
+it('does not promise what a check-out two days late comes to', async () => {
+  const late = { checkOutAt: '2027-06-12T16:20:00.000Z', hours: '55.33' };
+  await renderApp({
+    at: 'pay',
+    lists: listsOf(workOn('2027-06-09'), workOn('2027-06-10', late)),
+  });
+  expect(screen.getByText(/^£675.58 of this awaits review/)).toBeOnTheScreen();
+});
+
 it('shows the four figures, and reads each month of the chart aloud', async () => {
   const { user } = await renderApp({ at: 'pay', lists });
   expect(figure(/^Booked ahead/)).toHaveTextContent(/£89.50/);

@@ -1,3 +1,4 @@
+import { sumDecimals, toHundredths } from '@callmark/contract';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
@@ -19,13 +20,18 @@ import { History } from './check/History';
 import { PayChart } from './check/PayChart';
 import { Total } from './parts/Total';
 import { usePayCheck } from './usePayCheck';
+import { usePayWords } from './usePayWords';
 
 export function PayScreen({ navigation }: TabProps<'Pay'>): React.JSX.Element {
   const { t } = useTranslation();
   const { currency } = useSignedIn().agency;
+  const { money } = usePayWords();
   const check = usePayCheck();
   const { totals, ...lists } = check;
   const empty = Object.values(lists).every(list => list.length === 0);
+  const held = sumDecimals(
+    check.unpaidWork.flatMap(({ hold, owed }) => (hold && owed) ?? []),
+  );
 
   return (
     <Screen
@@ -61,6 +67,11 @@ export function PayScreen({ navigation }: TabProps<'Pay'>): React.JSX.Element {
             <Total
               label={t('pay.toCome')}
               totals={totalsOf([...totals.unpaid, ...totals.pending], currency)}
+              note={
+                toHundredths(held) > 0
+                  ? t('pay.mayChange', { amount: money(held) })
+                  : undefined
+              }
             />
             <Figures check={check} />
             <PayChart check={check} />

@@ -3,6 +3,7 @@ export const pay = {
   emptyDetail:
     'Once you are booked, you can follow each shift here until it is paid.',
   toCome: 'Earned, still to be paid',
+  mayChange: '{{amount}} of this awaits review, and may change.',
   beforeTax: 'before tax',
   estimated: 'estimated',
   plus: 'Plus {{amounts}}',

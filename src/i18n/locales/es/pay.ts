@@ -3,6 +3,7 @@ export const pay = {
   emptyDetail:
     'Cuando tengas una reserva, podrás seguir aquí cada turno hasta cobrarlo.',
   toCome: 'Ganado y por cobrar',
+  mayChange: 'Incluye {{amount}} por revisar, que puede cambiar.',
   beforeTax: 'en bruto',
   estimated: 'estimación',
   plus: 'Más {{amounts}}',
