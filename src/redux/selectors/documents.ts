@@ -22,7 +22,7 @@ export interface DocumentView {
   document: ShownDocument;
   standing: TalentDocument['status'] | 'replaced';
   group: (typeof GROUPS)[number];
-  /** The newest upload that was made to replace it, directly or in turn. */
+  /** Of the uploads made to replace it, directly or in turn: the newest approved one, or else the newest. */
   successor: ShownDocument | undefined;
   /** It is valid, and its replacement waits for review. */
   renewing: boolean;
@@ -112,8 +112,17 @@ export const selectDocumentViews = createSelector(
       (a, b) => toMs(b.createdAt) - toMs(a.createdAt),
     );
     const successors = successorsOf(documents, byId);
+    const approved = successorsOf(
+      documents.filter(each => documentStatusOn(each, today) === 'approved'),
+      byId,
+    );
     const views = documents.map(document =>
-      viewOf(document, successors.get(document.id), today, lastBookedDay),
+      viewOf(
+        document,
+        approved.get(document.id) ?? successors.get(document.id),
+        today,
+        lastBookedDay,
+      ),
     );
     return GROUPS.flatMap(group => views.filter(view => view.group === group));
   },

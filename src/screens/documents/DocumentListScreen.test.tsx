@@ -89,6 +89,17 @@ it.each(['the original', 'the rejected try'])(
   },
 );
 
+it.each(['pending', 'rejected'] as const)(
+  'leaves a replaced document in the past when a third version is %s',
+  async status => {
+    const old = aDocument({ expiresOn: '2027-06-20' });
+    const second = { ...replacing(old, 'approved'), expiresOn: '2027-07-01' };
+    await open('documents', old, second, replacing(second, status, -5));
+    expect(screen.getAllByText('Replaced')).toHaveLength(1);
+    expect(screen.getAllByText('Approved')).toHaveLength(1);
+  },
+);
+
 it.each(['documents/gone', 'documents/upload?replacesId=gone'])(
   'says that nothing is at %s',
   async at => {
