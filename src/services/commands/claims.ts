@@ -60,6 +60,8 @@ export function createClaims(
       const claim = await expenses.change(
         api.call(endpoints.editExpense, { params: { id }, body }),
       );
+      // A correction left on disk would undo this one at the next launch.
+      await outbox.dismiss(id).catch(context.report);
       await releaseFiles(context, receipt ? [receipt] : []);
       return claim;
     },

@@ -106,3 +106,19 @@ it('says so when a review got there before the correction', async ({
     { amount: '21.50', refusal: { code: 'wrong_state' } },
   ]);
 });
+
+it('does not undo a later edit with a correction that stayed on disk', async ({
+  app,
+  talent,
+}) => {
+  await app.setOnline(false);
+  const id = await claim(app);
+  await correct(app, id);
+  const mend = app.breakStorage('setItem', 'cache');
+  await app.setOnline(true);
+  await app.claims.edit(id, { amount: '30' });
+  await app.relaunch(mend);
+  expect((await talent.call(endpoints.listExpenses)).items).toMatchObject([
+    { amount: '30.00' },
+  ]);
+});
