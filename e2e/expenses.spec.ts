@@ -1,4 +1,5 @@
-import { agencyEndpoints } from '@callmark/contract';
+import { agencyEndpoints, wordRefusal } from '@callmark/contract';
+import type { Route } from '@playwright/test';
 import { jpeg, type TestAgency } from '../server/test/actors';
 import { expect, test } from './support/fixtures';
 import { expectAccessible } from './support/looks';
@@ -119,6 +120,30 @@ test('editing a claim changes its amount and its receipt', async ({
   const [edited] = await claimsAt(agency);
   expect(edited).toMatchObject({ id: claim.id, amount: '14.00' });
   expect(edited?.receiptKey).not.toBe(claim.receiptKey);
+});
+
+test('going back during a slow save asks first, so an edit that then fails is kept', async ({
+  page,
+  talent,
+  openApp,
+}) => {
+  const { id } = await talent.claim();
+  await openApp(`/expenses/${id}`);
+  const saving = new Promise<Route>(held =>
+    page.route(`**/expenses/${id}`, held),
+  );
+  await page.getByRole('button', { name: 'Edit' }).click();
+  await page.getByLabel('Amount').fill('14');
+  await page.getByRole('button', { name: 'Save' }).click();
+  const request = await saving;
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await request.fulfill({
+    status: 409,
+    json: wordRefusal('claim_reviewed', 'en'),
+  });
+  await expect(page.getByText(/has been reviewed/).first()).toBeVisible();
+  await expect(page.getByLabel('Amount')).toHaveValue('14');
 });
 
 test("a rejection's notification opens the claim, which is copied with its receipt", async ({

@@ -1,5 +1,6 @@
 import { faultsOf } from '@callmark/contract';
 import { toNestErrors } from '@hookform/resolvers';
+import { useEffect, useEffectEvent, useState } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
@@ -28,7 +29,7 @@ export interface SchemaForm<Typed extends FieldValues, Valid> {
     name: Name,
   ) => Binding<PathValue<Typed, Name>>;
   submit: Action;
-  /** Changed, and not being saved: leaving now would lose something. */
+  /** Leaving now could lose something, as a save that is under way may yet fail. */
   unsaved: boolean;
 }
 
@@ -51,11 +52,15 @@ function resolverFor<Typed extends FieldValues, Valid>(
   };
 }
 
-/** A form checked by one of the contract's schemas. The server's faults land at their fields too. */
+/**
+ * A form checked by one of the contract's schemas. The server's faults land at their fields too.
+ * `onSaved` is the place to leave the screen: it runs once nothing is `unsaved`, and only if the form is still there.
+ */
 export function useSchemaForm<Typed extends FieldValues, Valid>(
   schema: z.ZodType<Valid, Typed>,
   initial: NoInfer<DefaultValues<Typed>>,
   save: (values: Valid) => Promise<unknown>,
+  onSaved?: () => void,
 ): SchemaForm<Typed, Valid> {
   const wording = useWording();
   const form = useForm<Typed, unknown, Valid>({
@@ -65,11 +70,20 @@ export function useSchemaForm<Typed extends FieldValues, Valid>(
   const { formState } = form;
   const { isDirty, isSubmitted, submitCount } = formState;
 
+  const [saves, setSaves] = useState(0);
+  const saved = useEffectEvent(() => onSaved?.());
+  useEffect(() => {
+    if (saves > 0) {
+      saved();
+    }
+  }, [saves]);
+
   const submit = useAction(() =>
     form.handleSubmit(async values => {
       try {
         await save(values);
         form.reset(form.getValues());
+        setSaves(count => count + 1);
       } catch (error) {
         const fields = error instanceof RefusalError && error.refusal.fields;
         for (const [name, message] of Object.entries(fields || {})) {
@@ -83,7 +97,7 @@ export function useSchemaForm<Typed extends FieldValues, Valid>(
   return {
     form,
     submit,
-    unsaved: isDirty && !submit.busy,
+    unsaved: isDirty,
     bind: name => ({
       value: form.watch(name),
       attempt: submitCount,

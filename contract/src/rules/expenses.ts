@@ -5,11 +5,11 @@ import { type Day, dayOf } from './agency-time';
 
 /** For a claim's date and a date of birth. "Future" is by the agency's calendar. */
 export function pastDayFault(
-  day: Day,
+  day: Day | null | undefined,
   zone: string,
   now: number,
 ): Fault | null {
-  return day > dayOf(now, zone) ? 'date_in_future' : null;
+  return day && day > dayOf(now, zone) ? 'date_in_future' : null;
 }
 
 export function whyNotChangeClaim({

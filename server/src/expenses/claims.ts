@@ -24,9 +24,7 @@ async function check(
   caller: TalentCaller,
   { date, shiftId, receiptKey }: Changes,
 ): Promise<void> {
-  if (date) {
-    refuseField('date', pastDayFault(date, caller.agency.timezone, Date.now()));
-  }
+  refuseField('date', pastDayFault(date, caller.agency.timezone, Date.now()));
   if (shiftId) {
     await readRecord(tx, shiftList, caller, shiftId);
   }

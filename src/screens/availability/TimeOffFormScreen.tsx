@@ -23,10 +23,12 @@ export function TimeOffFormScreen({
   const { bind, submit, unsaved } = useSchemaForm(
     newTimeOffSchema,
     { startDate: '', endDate: '', reason: '' },
-    async days => {
-      await availability.requestTimeOff(days);
+    availability.requestTimeOff,
+    () => {
       toast(t('availability.timeOff.sent'));
-      navigation.goBack();
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     },
   );
   const start = bind('startDate');

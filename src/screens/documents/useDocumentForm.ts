@@ -33,11 +33,15 @@ export function useDocumentForm(
     expiresOn: mended?.expiresOn ?? null,
     file: mended?.entry?.file ?? null,
   };
-  return useSchemaForm(uploadSchema, initial, async upload => {
-    await outbox.addDocument(
-      { ...upload, replacesId: replaced?.id },
-      mended?.id,
-    );
-    onSaved();
-  });
+  return useSchemaForm(
+    uploadSchema,
+    initial,
+    async upload => {
+      await outbox.addDocument(
+        { ...upload, replacesId: replaced?.id },
+        mended?.id,
+      );
+    },
+    onSaved,
+  );
 }

@@ -3,12 +3,12 @@ import {
   type Fault,
   hasBegun,
   newExpenseSchema,
-  pastDayFault,
   type Shift,
 } from '@callmark/contract';
 import { useState } from 'react';
 import * as z from 'zod';
 import type { MediaSource } from '../../hooks/useMediaUri';
+import { usePastDay } from '../../hooks/usePastDay';
 import { type SchemaForm, useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { useSignedIn } from '../../hooks/useSignedIn';
@@ -54,12 +54,7 @@ export function useClaimForm(
   const { currency, timezone } = useSignedIn().agency;
 
   const schema = claimSchema.extend({
-    date: claimSchema.shape.date.superRefine((day, context) => {
-      const fault = pastDayFault(day, timezone, clock.now());
-      if (fault) {
-        context.addIssue(fault);
-      }
-    }),
+    date: claimSchema.shape.date.superRefine(usePastDay()),
   });
 
   const [initial] = useState((): TypedClaim => {
@@ -90,19 +85,23 @@ export function useClaimForm(
     };
   });
 
-  return useSchemaForm(schema, initial, async claim => {
-    const receipt = receiptOf(claim.receipt, source);
-    if (editing && source && !source.entry) {
-      await claims.edit(source.id, {
-        ...claim,
-        receipt: isKeptFile(receipt) ? receipt : undefined,
-      });
-    } else {
-      await outbox.claim(
-        { ...claim, receipt },
-        editing ? source?.id : undefined,
-      );
-    }
-    onSaved();
-  });
+  return useSchemaForm(
+    schema,
+    initial,
+    async claim => {
+      const receipt = receiptOf(claim.receipt, source);
+      if (editing && source && !source.entry) {
+        await claims.edit(source.id, {
+          ...claim,
+          receipt: isKeptFile(receipt) ? receipt : undefined,
+        });
+      } else {
+        await outbox.claim(
+          { ...claim, receipt },
+          editing ? source?.id : undefined,
+        );
+      }
+    },
+    onSaved,
+  );
 }

@@ -22,8 +22,8 @@ export function NewPasswordScreen({
   const { bind, submit, unsaved } = useSchemaForm(
     passwordChangeSchema,
     { current: '', password: '' },
-    async passwords => {
-      await account.changePassword(passwords);
+    account.changePassword,
+    () => {
       toast(t('profile.password.changed'));
       if (navigation.isFocused()) {
         navigation.goBack();

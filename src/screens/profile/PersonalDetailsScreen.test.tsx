@@ -1,5 +1,6 @@
 import { endpoints } from '@callmark/contract';
 import { screen } from '@testing-library/react-native';
+import { pick } from '../../../test/screens/picker';
 import { profile } from '../../../test/screens/records';
 import { pass, renderApp } from '../../../test/screens/render-app';
 
@@ -49,7 +50,9 @@ it('puts each fault at its field, and sends nothing', async () => {
   const { server, fill, press } = await openDetails();
   await fill('First name', '  ');
   await fill('Phone', 'ask my sister');
+  await pick('Date of birth', '2098-03-01');
   await press('Save');
+  expect(screen.getByText(/cannot be in the future/)).toBeOnTheScreen();
   expect(screen.getByText('This is required.')).toBeOnTheScreen();
   expect(screen.getByText(/Enter a phone number/)).toBeOnTheScreen();
   expect(server.received(endpoints.editProfile)).toEqual([]);

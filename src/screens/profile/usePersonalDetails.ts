@@ -1,6 +1,7 @@
 import { personalDetailsSchema } from '@callmark/contract';
 import { useState } from 'react';
 import type * as z from 'zod';
+import { usePastDay } from '../../hooks/usePastDay';
 import { type SchemaForm, useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { useSignedIn } from '../../hooks/useSignedIn';
@@ -14,13 +15,21 @@ export function usePersonalDetails(
   const { account } = useServices();
   const { profile } = useSignedIn();
   const [opened] = useState<Details>(profile);
-  return useSchemaForm(personalDetailsSchema, opened, async details => {
-    const changes = Object.entries(details).filter(
-      ([name, value]) => value !== opened[name as keyof Details],
-    );
-    if (changes.length > 0) {
-      await account.editProfile(Object.fromEntries(changes));
-    }
-    onSaved();
+  const schema = personalDetailsSchema.extend({
+    dateOfBirth:
+      personalDetailsSchema.shape.dateOfBirth.superRefine(usePastDay()),
   });
+  return useSchemaForm(
+    schema,
+    opened,
+    async details => {
+      const changes = Object.entries(details).filter(
+        ([name, value]) => value !== opened[name as keyof Details],
+      );
+      if (changes.length > 0) {
+        await account.editProfile(Object.fromEntries(changes));
+      }
+    },
+    onSaved,
+  );
 }

@@ -49,10 +49,8 @@ export function useQueryForm(work: Work, onSent: () => void): QueryForm {
   const schemaForm = useSchemaForm(
     schemaFor(work.shift, t('pay.query.notMinutes')),
     { ...suggested, breakMin: String(suggested.breakMin || ''), note: '' },
-    async query => {
-      await bookings.queryHours(query);
-      onSent();
-    },
+    bookings.queryHours,
+    onSent,
   );
   const { watch, trigger, formState } = schemaForm.form;
   const { startAt, endAt, breakMin } = watch();
