@@ -13,16 +13,19 @@ export async function startRelay(databaseUrl: string) {
   const ends = new Set<Socket>();
   const silenced = new Set<Socket>();
   let state: State = 'up';
-  let cutAt: string | undefined;
+  let trap: { text?: string; sprung: () => void } | undefined;
 
   function pass(from: Socket, to: Socket) {
     ends.add(from);
     from
-      .on('data', data =>
-        cutAt && data.includes(cutAt)
-          ? from.destroy()
-          : silenced.has(from) || to.write(data),
-      )
+      .on('data', data => {
+        if (trap?.text && data.includes(trap.text)) {
+          from.destroy();
+          trap.sprung();
+        } else if (!silenced.has(from)) {
+          to.write(data);
+        }
+      })
       .on('error', () => {})
       .on('close', () => silenced.has(from) || to.end());
   }
@@ -46,7 +49,8 @@ export async function startRelay(databaseUrl: string) {
   return {
     url: url.href,
     become,
-    /** Cuts each connection in place of carrying this text. */
-    cutAt: (text?: string) => (cutAt = text),
+    /** Cuts each connection in place of carrying this text. Resolves at the first. */
+    cutAt: (text?: string) =>
+      new Promise<void>(sprung => (trap = { text, sprung })),
   };
 }

@@ -85,6 +85,17 @@ function askToStop(runner: Runner | null): void {
   runner?.stop().catch(() => {});
 }
 
+/** A runner whose first query failed answers every search for work with that same error. */
+function stopIfStuck(runner: Runner): void {
+  let last: unknown;
+  runner.events.on('worker:getJob:error', ({ error }) => {
+    if (error === last) {
+      askToStop(runner);
+    }
+    last = error;
+  });
+}
+
 /**
  * Every process runs jobs, and PostgreSQL gives each job to one of them. A
  * runner gives up if it loses the database during a job, so another follows it.
@@ -104,6 +115,7 @@ export async function startJobs(context: Context): Promise<Jobs> {
         if (signal.aborted) {
           askToStop(runner);
         }
+        stopIfStuck(runner);
         await endOf(runner);
       } catch (err) {
         context.log.warn({ err }, 'jobs were interrupted');

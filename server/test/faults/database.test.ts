@@ -130,12 +130,15 @@ it('gives up on connections that fall silent, and on the locks that they hold', 
   expect(await nextEvent(phone)).toMatchObject({ type: 'shift_changed' });
 });
 
-it('runs jobs again after failing to record the outcomes of several', async ({
+it('runs jobs after losing the database as they start, and as they end', async ({
   site,
   agency,
 }) => {
   const smtp = await startSmtp();
+  const cut = site.relay.cutAt('_private_tasks as tasks (identifier)');
   await site.restart(smtp.settings);
+  await cut;
+  site.relay.cutAt();
   smtp.stalled = true;
   await inviteSeveral(agency, 3);
   await eventually(() => smtp.unanswered.length === 3);

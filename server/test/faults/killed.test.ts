@@ -2,7 +2,7 @@ import { expect } from 'vitest';
 import { pdf } from '../files';
 import { eventually } from '../mail';
 import { it } from './site';
-import { startSmtp } from './smtp';
+import { inviteSeveral, startSmtp } from './smtp';
 import { beginUpload, download, LAST_TABLES, prepareWrites } from './writes';
 
 it('keeps what it acknowledged, leaves nothing half done, and takes each replay once', async ({
