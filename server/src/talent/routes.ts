@@ -1,12 +1,25 @@
-import { agencyEndpoints, endpoints } from '@callmark/contract';
+import {
+  agencyEndpoints,
+  type Day,
+  endpoints,
+  pastDayFault,
+} from '@callmark/contract';
 import type { Context } from '../context';
-import { found } from '../http/refusal';
+import type { AgencyRules } from '../http/caller';
+import { found, refuseField } from '../http/refusal';
 import type { Route } from '../http/route';
 import { createList } from '../lists/list';
 import { deactivate, editPerson, reinvite } from './access';
 import { addPerson } from './invitations';
 import { findProfile, updateProfile } from './profiles';
 import { talentList } from './records';
+
+function checkBirth(
+  { timezone }: AgencyRules,
+  { dateOfBirth }: { dateOfBirth?: Day | null },
+): void {
+  refuseField('dateOfBirth', pastDayFault(dateOfBirth, timezone, Date.now()));
+}
 
 export function talentRoutes(route: Route, { db, mailer }: Context): void {
   const delivery = mailer ? 'by_mail' : 'by_hand';
@@ -16,17 +29,22 @@ export function talentRoutes(route: Route, { db, mailer }: Context): void {
     async ({ caller }) =>
       found(await findProfile(db, caller, caller.talentId)).record,
   );
-  route(endpoints.editProfile, ({ caller, body }) =>
-    updateProfile(db, caller.talentId, body),
-  );
+  route(endpoints.editProfile, ({ caller, body }) => {
+    checkBirth(caller.agency, body);
+    return updateProfile(db, caller.talentId, body);
+  });
 
   route(agencyEndpoints.listTalent, createList(db, talentList));
-  route(agencyEndpoints.addTalent, ({ caller, body }) =>
-    addPerson(db, caller, body, delivery),
-  );
-  route(agencyEndpoints.editTalent, ({ caller, params, body }) =>
-    db.transaction(tx => editPerson(tx, caller, params.id, body, delivery)),
-  );
+  route(agencyEndpoints.addTalent, ({ caller, body }) => {
+    checkBirth(caller.agency, body);
+    return addPerson(db, caller, body, delivery);
+  });
+  route(agencyEndpoints.editTalent, ({ caller, params, body }) => {
+    checkBirth(caller.agency, body);
+    return db.transaction(tx =>
+      editPerson(tx, caller, params.id, body, delivery),
+    );
+  });
   route(agencyEndpoints.inviteTalent, ({ caller, params }) =>
     db.transaction(tx => reinvite(tx, caller, params.id, delivery)),
   );

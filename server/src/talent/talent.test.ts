@@ -15,6 +15,27 @@ const accept = (server, { email, inviteCode }) =>
     body: { email, code: inviteCode, password: randomUUID() },
   });
 
+it('refuses a date of birth in the future, whoever gives it', async ({
+  agency,
+  talent,
+}) => {
+  const body = { dateOfBirth: '2199-03-01' };
+  for (const call of [
+    () => talent.call(endpoints.editProfile, { body }),
+    () =>
+      agency.call(agencyEndpoints.editTalent, {
+        params: { id: talent.id },
+        body,
+      }),
+    () => agency.call(agencyEndpoints.addTalent, { body: { ...SAM, ...body } }),
+  ]) {
+    await expect(call()).rejects.toMatchObject({
+      code: 'invalid',
+      fields: { dateOfBirth: 'The date cannot be in the future.' },
+    });
+  }
+});
+
 it("lets talent edit their details, but not what is the agency's to set", async ({
   talent,
 }) => {
