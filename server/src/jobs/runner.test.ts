@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { agencyEndpoints, endpoints } from '@callmark/contract';
 import { expect, it, onTestFinished } from 'vitest';
 import { createThrowawayDatabase } from '../../test/database';
@@ -5,6 +6,10 @@ import { startTestServer } from '../../test/harness';
 import { eventually } from '../../test/mail';
 import { outcomeOf } from '../../test/outcomes';
 import { startRelay } from '../../test/relay';
+import { connect } from '../db/database';
+import { createLogger } from '../http/logging';
+import { migrate } from '../migrate';
+import { startJobs } from './runner';
 
 it('says that it is unavailable while the database is, and then runs jobs again', async () => {
   const database = await createThrowawayDatabase();
@@ -46,4 +51,24 @@ it('says that it is unavailable while the database is, and then runs jobs again'
   relay.become('up');
   expect(await invite('after@example.test')).toBe('ok');
   await eventually(() => sent.includes('after@example.test'));
+});
+
+it('stops without an unhandled error when the database goes while it starts to listen', async () => {
+  const database = await createThrowawayDatabase();
+  onTestFinished(database.drop);
+  const relay = await startRelay(database.url);
+  const { db, pool } = connect(relay.url);
+  await migrate(pool);
+  await Promise.all([1, 2, 3, 4].map(() => pool.query('select')));
+
+  const jobs = await startJobs({ db, pool, log: createLogger('silent') });
+  relay.become('silent');
+  await nextTurn();
+  const stopped = jobs.stop();
+  await nextTurn();
+  relay.become('cut');
+
+  await stopped;
+  await pool.end();
+  expect(pool.totalCount).toBe(0);
 });

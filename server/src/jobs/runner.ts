@@ -7,6 +7,7 @@ import { mailNotice } from '../mail/notice-mail';
 import { sweepUploads } from '../media/removal';
 import { finishErasure } from '../privacy/erase';
 import { freeAbandonedJobs } from './queue';
+import { askToStop, endOf, releasingOnce, stopIfStuck } from './runner-guards';
 import { sweep } from './sweep';
 
 const LEVELS = {
@@ -17,7 +18,6 @@ const LEVELS = {
 } as const;
 
 const RESTART_MS = 2000;
-const LAST_OUTCOMES_MS = 2000;
 const FREEING_MS = 30_000;
 
 export interface Jobs {
@@ -36,7 +36,7 @@ function startRunner(context: Context): Promise<Runner> {
   }
 
   return run({
-    pgPool: context.pool,
+    pgPool: releasingOnce(context.pool),
     concurrency: 4,
     pollInterval: 5000,
     noHandleSignals: true,
@@ -59,40 +59,6 @@ function startRunner(context: Context): Promise<Runner> {
         log.info({ count }, 'swept unnamed uploads');
       }),
     },
-  });
-}
-
-/**
- * Once graphile-worker 0.17 has failed to record the outcomes of several jobs,
- * its workers stop but neither `promise` nor `stop()` ever settles.
- */
-function endOf({ events, promise }: Runner): Promise<void> {
-  let deadline: NodeJS.Timeout | undefined;
-  const workersGone = new Promise<void>(resolve => {
-    function allowLastOutcomes(): void {
-      deadline = setTimeout(resolve, LAST_OUTCOMES_MS);
-    }
-    events.once('pool:gracefulShutdown:complete', allowLastOutcomes);
-    events.once('pool:gracefulShutdown:error', allowLastOutcomes);
-  });
-  return Promise.race([promise, workersGone]).finally(() =>
-    clearTimeout(deadline),
-  );
-}
-
-/** One that has stopped already refuses. */
-function askToStop(runner: Runner | null): void {
-  runner?.stop().catch(() => {});
-}
-
-/** A runner whose first query failed answers every search for work with that same error. */
-function stopIfStuck(runner: Runner): void {
-  let last: unknown;
-  runner.events.on('worker:getJob:error', ({ error }) => {
-    if (error === last) {
-      askToStop(runner);
-    }
-    last = error;
   });
 }
 
