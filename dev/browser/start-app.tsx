@@ -3,19 +3,31 @@ import { App } from '../../App';
 import { withSocketPush } from '../push/socket-push';
 import { browserDevice } from './device/browser-device';
 import { SystemLayer } from './system/SystemLayer';
+import { TextSize } from './system/TextSize';
 import { applyTheme } from './theme';
 import { changeWorld, readWorld } from './world';
 import './system/system.css';
 
 export function start(root: Root): void {
   applyTheme();
+  window.addEventListener(
+    'keydown',
+    ({ key }) => {
+      if (key === 'Tab') {
+        document.body.dataset.tabbing = 'true';
+      }
+    },
+    true,
+  );
   changeWorld({ lifecycle: 'foreground' });
   const device = readWorld().push
     ? withSocketPush(browserDevice)
     : browserDevice;
   root.render(
     <>
-      <App device={device} />
+      <TextSize>
+        <App device={device} />
+      </TextSize>
       <SystemLayer />
     </>,
   );

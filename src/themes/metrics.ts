@@ -8,6 +8,11 @@ export const radius = { card: 12, sheet: 24, pill: 999 } as const;
 /** The least that a thumb can be asked to hit. */
 export const TARGET = 44;
 
+export const HEADER_HEIGHT = TARGET + space.lg;
+
+/** How far the phone's text size setting may enlarge words. */
+export const MOST_SCALE = 2;
+
 export const typography = {
   display: {
     fontSize: 30,

@@ -7,6 +7,18 @@
   background: var(--page);
 }
 
+/* A phone this short has a home button and no notch. */
+@media (height < 600px) {
+  :root {
+    --inset-top: 20px;
+    --inset-bottom: 0px;
+  }
+
+  .bars::after {
+    display: none;
+  }
+}
+
 html,
 body,
 #root {
@@ -30,9 +42,14 @@ body,
   padding: var(--inset-top) 0 var(--inset-bottom) !important;
 }
 
-/* Every Text is an element with a direction of its own. */
-body:has([data-large-text='true']) [dir='auto'] {
-  zoom: 2;
+/* A TextInput. TextSize enlarges the rest. */
+body:has([data-large-text='true']) :is(input, textarea)[dir='auto'] {
+  font-size: 32px;
+}
+
+/* A phone draws no focus ring until a keyboard moves the focus. */
+body:not([data-tabbing]) :focus-visible {
+  outline: none;
 }
 
 .viewfinder {

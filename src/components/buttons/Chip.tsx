@@ -47,6 +47,7 @@ export function Chip({
 const styles = StyleSheet.create({
   chip: {
     minHeight: TARGET,
+    minWidth: 64,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

@@ -12,6 +12,8 @@ interface IconButtonProps {
   onPress: () => void;
   color?: keyof Palette;
   fill?: keyof Palette;
+  /** Over a picture, which may be as dark or light as the fill. */
+  ringed?: boolean;
   busy?: boolean;
   disabled?: boolean;
   /** A badge, positioned over the icon. */
@@ -24,6 +26,7 @@ export function IconButton({
   onPress,
   color = 'text',
   fill,
+  ringed,
   busy,
   disabled,
   children,
@@ -35,7 +38,11 @@ export function IconButton({
       aria-busy={busy}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.button, fill && { backgroundColor: colors[fill] }]}
+      style={[
+        styles.button,
+        fill && { backgroundColor: colors[fill] },
+        ringed && [styles.ring, { borderColor: colors.text }],
+      ]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colors.muted} />
@@ -55,4 +62,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
+  ring: { borderWidth: 2 },
 });

@@ -1,4 +1,3 @@
-import { useCramped } from '../../hooks/useCramped';
 import { IconDisc } from '../badges/IconDisc';
 import { Row } from '../layout/Row';
 import { Stack } from '../layout/Stack';
@@ -19,7 +18,6 @@ export function RecordHeading({
   kind,
   title,
 }: RecordHeadingProps): React.JSX.Element {
-  const cramped = useCramped();
   return (
     <Row gap="md">
       <Stack grow>
@@ -32,12 +30,11 @@ export function RecordHeading({
           role="heading"
           aria-level={2}
           variant={title.length > SHORT ? 'title' : 'display'}
-          maxFontSizeMultiplier={1.3}
         >
           {title}
         </Text>
       </Stack>
-      {!cramped && <IconDisc icon={icon} tone="muted" />}
+      <IconDisc icon={icon} tone="muted" />
     </Row>
   );
 }

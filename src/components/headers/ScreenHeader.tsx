@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space, TARGET } from '../../themes/metrics';
+import { HEADER_HEIGHT, space } from '../../themes/metrics';
 import { IconButton } from '../buttons/IconButton';
 import { Row } from '../layout/Row';
 import { Text } from '../text/Text';
@@ -53,7 +53,7 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: TARGET + space.lg,
+    minHeight: HEADER_HEIGHT,
     padding: space.sm,
     paddingLeft: space.xs,
   },

@@ -6,7 +6,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { space } from '../../themes/metrics';
 import { Row } from '../layout/Row';
 import { RevealContext } from '../layout/Scroll';
-import { Icon } from '../text/Icon';
+import { Fact } from '../text/Fact';
 import { Text } from '../text/Text';
 
 export interface Labelling {
@@ -53,12 +53,9 @@ export function Field({
       </Row>
       {children}
       {error ? (
-        <Row role="alert" gap="xs">
-          <Icon glyph={CircleAlert} size={16} color="danger" />
-          <Text variant="detail" color="danger">
-            {error}
-          </Text>
-        </Row>
+        <Fact role="alert" icon={CircleAlert} color="danger">
+          {error}
+        </Fact>
       ) : null}
       {hint && !error ? (
         <Text variant="detail" color="muted">

@@ -11,7 +11,7 @@ interface LookupFieldProps<Item> extends Omit<
   onChange: (value: string) => void;
 }
 
-/** A `SelectField` for a list that may be too long to draw. */
+/** One of a list that may be too long to draw, chosen in a sheet. */
 export function LookupField<Item>({
   lookup,
   value,

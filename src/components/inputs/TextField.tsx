@@ -1,6 +1,6 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { space, typography } from '../../themes/metrics';
+import { MOST_SCALE, space, typography } from '../../themes/metrics';
 import { useTheme } from '../../themes/theme';
 import { type Glyph, Icon } from '../text/Icon';
 import { Field, type Labelling } from './Field';
@@ -43,7 +43,7 @@ export function TextField({
           aria-label={label}
           aria-invalid={Boolean(error)}
           keyboardAppearance={dark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MOST_SCALE}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
           {...input}

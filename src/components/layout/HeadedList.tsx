@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
+import { capitalised } from '../../utils/capitalised';
 import { SectionHeader } from '../headers/SectionHeader';
 import { Stack } from './Stack';
 import { SyncedList } from './SyncedList';
@@ -28,9 +29,7 @@ export function HeadedList<Item extends { id: string }>({
         return (
           <Stack gap="sm">
             {(!before || headingOf(before) !== heading) && (
-              <SectionHeader
-                title={heading.charAt(0).toUpperCase() + heading.slice(1)}
-              />
+              <SectionHeader title={capitalised(heading)} />
             )}
             {renderRow(item)}
           </Stack>

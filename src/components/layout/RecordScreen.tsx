@@ -1,33 +1,14 @@
-import type { ReactNode } from 'react';
-import { RefreshButton } from '../buttons/RefreshButton';
-import { ConnectionBanner } from '../feedback/ConnectionBanner';
-import { ScreenHeader } from '../headers/ScreenHeader';
-import { Screen } from './Screen';
 import { Scroll } from './Scroll';
+import { SyncedScreen, type SyncedScreenProps } from './SyncedScreen';
 
-interface RecordScreenProps {
-  title: string;
-  footer?: ReactNode;
-  children: ReactNode;
-}
-
-/** A screen that shows one record of the cache, and can fetch it afresh. */
+/** A screen that shows one record of the cache. */
 export function RecordScreen({
-  title,
-  footer,
   children,
-}: RecordScreenProps): React.JSX.Element {
+  ...screen
+}: SyncedScreenProps): React.JSX.Element {
   return (
-    <Screen
-      header={
-        <ScreenHeader title={title}>
-          <RefreshButton />
-        </ScreenHeader>
-      }
-      footer={footer}
-    >
-      <ConnectionBanner />
+    <SyncedScreen {...screen}>
       <Scroll refreshable>{children}</Scroll>
-    </Screen>
+    </SyncedScreen>
   );
 }

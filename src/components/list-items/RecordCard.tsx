@@ -43,7 +43,7 @@ export function RecordCard({
   return (
     <Card style={styles.card}>
       <Tappable style={styles.face} onPress={onPress}>
-        {!cramped && <IconDisc icon={icon} tone="muted" />}
+        <IconDisc icon={icon} tone="muted" />
         <Stack grow gap="sm">
           <Stack>
             <View style={styles.headline}>

@@ -38,7 +38,7 @@ export function Attachment({
   return (
     <Card style={styles.pdf}>
       <Row gap="md">
-        <IconDisc icon={FileText} tone="info" />
+        <IconDisc steady icon={FileText} tone="info" />
         <Stack grow>
           <Text variant="strong" maxFontSizeMultiplier={1.3}>
             {t('common.file.pdfName')}

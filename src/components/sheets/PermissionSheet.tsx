@@ -50,7 +50,7 @@ export function PermissionSheet({
 
   return (
     <Sheet title={t(`permissions.${name}.${stage}.title`)} onClose={onClose}>
-      <Stack gap="xl">
+      <Stack gap="lg">
         <Row top gap="lg">
           <IconDisc icon={ICONS[name]} tone={denied ? 'warning' : 'accent'} />
           <Text color="muted" grow>

@@ -44,10 +44,11 @@ function Panel({ title, onClose, children }: SheetProps): React.JSX.Element {
 
   return (
     <Animated.View
+      onAccessibilityEscape={onClose}
       style={[
         styles.panel,
         {
-          marginTop: top + space.xl,
+          marginTop: top + space.sm,
           backgroundColor: colors.raised,
           transform: [{ translateY: offset }],
         },
@@ -55,7 +56,7 @@ function Panel({ title, onClose, children }: SheetProps): React.JSX.Element {
     >
       <GestureDetector gesture={drag}>
         <View collapsable={false} style={styles.header}>
-          <Text role="heading" variant="title" maxFontSizeMultiplier={1.3} grow>
+          <Text role="heading" variant="title" grow>
             {title}
           </Text>
           <IconButton

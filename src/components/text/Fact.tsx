@@ -1,12 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { type Role, View } from 'react-native';
+import { useFontScale } from '../../themes/lettering';
+import { MOST_SCALE, typography } from '../../themes/metrics';
+import type { Palette } from '../../themes/palettes';
 import { Row } from '../layout/Row';
 import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
-import type { Palette } from '../../themes/palettes';
+
+const ICON_SIZE = 16;
 
 interface FactProps {
   icon: Glyph;
   color?: keyof Palette;
+  role?: Role;
   children: string;
 }
 
@@ -14,12 +19,15 @@ interface FactProps {
 export function Fact({
   icon,
   color = 'muted',
+  role,
   children,
 }: FactProps): React.JSX.Element {
+  const line =
+    typography.detail.lineHeight * Math.min(useFontScale(), MOST_SCALE);
   return (
-    <Row top>
-      <View style={styles.icon}>
-        <Icon glyph={icon} size={16} color={color} />
+    <Row top role={role}>
+      <View style={{ paddingTop: (line - ICON_SIZE) / 2 }}>
+        <Icon glyph={icon} size={ICON_SIZE} color={color} />
       </View>
       <Text variant="detail" color={color}>
         {children}
@@ -27,7 +35,3 @@ export function Fact({
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  icon: { paddingTop: 2 },
-});

@@ -1,11 +1,15 @@
-import {
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  StyleSheet,
-} from 'react-native';
-import { type TextVariant, typography } from '../../themes/metrics';
+import { use } from 'react';
+import { type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { LetteringContext } from '../../themes/lettering';
+import { MOST_SCALE, type TextVariant, typography } from '../../themes/metrics';
 import type { Palette } from '../../themes/palettes';
 import { useTheme } from '../../themes/theme';
+
+/** Large type grows less than the body, but stays the larger. */
+const LESSER_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.6,
+};
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -24,9 +28,10 @@ export function Text({
   ...props
 }: TextProps): React.JSX.Element {
   const { colors } = useTheme();
+  const { Text: NativeText } = use(LetteringContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={LESSER_SCALES[variant] ?? MOST_SCALE}
       {...props}
       style={[
         styles.text,

@@ -1,5 +1,5 @@
 import CameraIcon from 'lucide-react-native/icons/camera';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
@@ -47,8 +47,9 @@ function Live({ viewfinder, allowed }: PhotoPaneProps): React.JSX.Element {
       <Notice message={shoot.error} />
       <Row style={styles.controls}>
         <IconButton
-          icon={broken ? RotateCcw : CameraIcon}
+          icon={broken ? RotateCw : CameraIcon}
           fill="raised"
+          ringed
           label={t(broken ? 'common.tryAgain' : 'attendance.photo.take')}
           disabled={status === 'starting'}
           busy={shoot.busy}
@@ -57,6 +58,7 @@ function Live({ viewfinder, allowed }: PhotoPaneProps): React.JSX.Element {
         <IconButton
           icon={SwitchCamera}
           fill="raised"
+          ringed
           label={t(`attendance.photo.leave.${camera.facing}`)}
           onPress={viewfinder.flip}
         />
@@ -112,6 +114,7 @@ export function PhotoPane(props: PhotoPaneProps): React.JSX.Element {
           <IconButton
             icon={X}
             fill="raised"
+            ringed
             label={t('attendance.photo.remove')}
             onPress={stop}
           />

@@ -25,11 +25,7 @@ function Reading({ label, value, doubtful }: ReadingProps): React.JSX.Element {
       <Text variant="caption" color="muted">
         {label}
       </Text>
-      <Text
-        variant="title"
-        color={doubtful ? 'warning' : 'text'}
-        maxFontSizeMultiplier={1.3}
-      >
+      <Text variant="title" color={doubtful ? 'warning' : 'text'}>
         {value ?? '–'}
       </Text>
     </Stack>

@@ -46,7 +46,7 @@ export function Stamp({
           style={styles.photo}
         />
       ) : (
-        <IconDisc icon={LogOut} tone="muted" />
+        <IconDisc steady icon={LogOut} tone="muted" />
       )}
       <Stack grow>
         <Row spread wrap gap="xs">

@@ -1,4 +1,5 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OnlineButton } from '../../components/buttons/OnlineButton';
@@ -29,7 +30,13 @@ export function AvailabilityScreen(): React.JSX.Element {
     <>
       <RecordScreen
         title={t('availability.title')}
-        footer={<OnlineButton label={t('availability.add')} action={add} />}
+        footer={
+          <OnlineButton
+            icon={Plus}
+            label={t('availability.add')}
+            action={add}
+          />
+        }
       >
         {slots.length === 0 ? (
           <OnceSynced>

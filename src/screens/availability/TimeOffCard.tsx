@@ -4,31 +4,21 @@ import {
   type TimeOff,
   whyNotDeleteTimeOff,
 } from '@callmark/contract';
-import Check from 'lucide-react-native/icons/check';
-import Clock from 'lucide-react-native/icons/clock';
 import Trash from 'lucide-react-native/icons/trash';
-import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { STATUS_LOOKS } from '../../components/badges/status-looks';
 import { StatusPill } from '../../components/badges/StatusPill';
 import { IconButton } from '../../components/buttons/IconButton';
 import { ReviewerNote } from '../../components/feedback/ReviewerNote';
 import { Card } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Row';
 import { Stack } from '../../components/layout/Stack';
-import type { Glyph } from '../../components/text/Icon';
 import { Text } from '../../components/text/Text';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
 import { selectIsOnline } from '../../redux/selectors/connection';
-import type { Tone } from '../../themes/palettes';
 import { BookingsWarning } from './BookingsWarning';
-
-const LOOKS: Record<TimeOff['status'], { tone: Tone; icon: Glyph }> = {
-  requested: { tone: 'info', icon: Clock },
-  approved: { tone: 'accent', icon: Check },
-  rejected: { tone: 'danger', icon: X },
-};
 
 interface TimeOffCardProps {
   timeOff: TimeOff;
@@ -59,7 +49,7 @@ export const TimeOffCard = memo(function TimeOffCardView({
           <Row wrap>
             <StatusPill
               label={t(`availability.timeOff.statuses.${status}`)}
-              {...LOOKS[status]}
+              {...STATUS_LOOKS[status]}
             />
             <Text variant="detail" color="muted">
               {today.startsWith(year) ? length : `${length} · ${year}`}

@@ -1,16 +1,12 @@
 import type { TimeOff } from '@callmark/contract';
+import Plus from 'lucide-react-native/icons/plus';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OnlineButton } from '../../components/buttons/OnlineButton';
-import { RefreshButton } from '../../components/buttons/RefreshButton';
-import { ConnectionBanner } from '../../components/feedback/ConnectionBanner';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { ScreenHeader } from '../../components/headers/ScreenHeader';
-import { SectionHeader } from '../../components/headers/SectionHeader';
-import { Screen } from '../../components/layout/Screen';
-import { Stack } from '../../components/layout/Stack';
-import { SyncedList } from '../../components/layout/SyncedList';
+import { HeadedList } from '../../components/layout/HeadedList';
+import { SyncedScreen } from '../../components/layout/SyncedScreen';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useAction } from '../../hooks/useAction';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -35,32 +31,23 @@ export function TimeOffListScreen({
   const past = all.filter(({ endDate }) => endDate < today).reverse();
 
   return (
-    <Screen
-      header={
-        <ScreenHeader title={t('availability.timeOff.title')}>
-          <RefreshButton />
-        </ScreenHeader>
-      }
+    <SyncedScreen
+      title={t('availability.timeOff.title')}
       footer={
         <OnlineButton
+          icon={Plus}
           label={t('availability.timeOff.request')}
           action={request}
         />
       }
     >
-      <ConnectionBanner />
-      <SyncedList
+      <HeadedList
         data={[...upcoming, ...past]}
-        renderItem={({ item }) => (
-          <Stack gap="sm">
-            {item === upcoming[0] && (
-              <SectionHeader title={t('availability.timeOff.upcoming')} />
-            )}
-            {item === past[0] && (
-              <SectionHeader title={t('availability.timeOff.past')} />
-            )}
-            <TimeOffCard timeOff={item} today={today} onDelete={setDeleting} />
-          </Stack>
+        headingOf={({ endDate }) =>
+          t(`availability.timeOff.${endDate < today ? 'past' : 'upcoming'}`)
+        }
+        renderRow={timeOff => (
+          <TimeOffCard timeOff={timeOff} today={today} onDelete={setDeleting} />
         )}
         empty={
           <EmptyState
@@ -82,6 +69,6 @@ export function TimeOffListScreen({
           onClose={() => setDeleting(null)}
         />
       )}
-    </Screen>
+    </SyncedScreen>
   );
 }

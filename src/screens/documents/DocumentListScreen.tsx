@@ -2,12 +2,9 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
-import { RefreshButton } from '../../components/buttons/RefreshButton';
-import { ConnectionBanner } from '../../components/feedback/ConnectionBanner';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { HeadedList } from '../../components/layout/HeadedList';
-import { Screen } from '../../components/layout/Screen';
+import { SyncedScreen } from '../../components/layout/SyncedScreen';
 import type { ScreenProps } from '../../types/routes';
 import { DocumentCard } from './DocumentCard';
 import { useDocumentViews } from './useDocumentViews';
@@ -18,12 +15,8 @@ export function DocumentListScreen({
   const { t } = useTranslation();
   const views = useDocumentViews();
   return (
-    <Screen
-      header={
-        <ScreenHeader title={t('documents.title')}>
-          <RefreshButton />
-        </ScreenHeader>
-      }
+    <SyncedScreen
+      title={t('documents.title')}
       footer={
         <Button
           icon={Plus}
@@ -32,7 +25,6 @@ export function DocumentListScreen({
         />
       }
     >
-      <ConnectionBanner />
       <HeadedList
         data={views}
         headingOf={({ group }) => t(`documents.groups.${group}`)}
@@ -45,6 +37,6 @@ export function DocumentListScreen({
           />
         }
       />
-    </Screen>
+    </SyncedScreen>
   );
 }

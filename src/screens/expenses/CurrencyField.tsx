@@ -9,6 +9,7 @@ import { LookupField } from '../../components/inputs/LookupField';
 import { useFormat } from '../../hooks/useFormat';
 import type { Binding } from '../../hooks/useSchemaForm';
 import { useSignedIn } from '../../hooks/useSignedIn';
+import { capitalised } from '../../utils/capitalised';
 
 const WIDELY_USED = ['EUR', 'USD', 'GBP'];
 
@@ -23,7 +24,7 @@ const namesIn = memoize((language: Language) =>
       })
       .replace(/2[\d.,]*/, '')
       .trim();
-    return name.charAt(0).toUpperCase() + name.slice(1);
+    return capitalised(name);
   }),
 );
 

@@ -1,4 +1,4 @@
-import type { Shift } from '@callmark/contract';
+import { hasEnded, type Shift } from '@callmark/contract';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useTranslation } from 'react-i18next';
 import { SectionHeader } from '../../components/headers/SectionHeader';
@@ -6,6 +6,7 @@ import { Stack } from '../../components/layout/Stack';
 import { ListRow } from '../../components/list-items/ListRow';
 import { RowGroup } from '../../components/list-items/RowGroup';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useSelectorNow } from '../../hooks/useNow';
 import {
   selectFormsOfShift,
   selectIsUnfinished,
@@ -29,10 +30,13 @@ export function ShiftForms({
   const booked = useAppSelector(
     state => selectApplicationByShift(state)[shift.id]?.status === 'booked',
   );
-  if (forms.length === 0) {
+  const over = useSelectorNow(
+    (_, now) => shift.status === 'cancelled' || hasEnded(shift, now),
+  );
+  const open = booked || done > 0;
+  if (forms.length === 0 || (over && !open)) {
     return null;
   }
-  const open = booked || done > 0;
   return (
     <Stack gap="sm">
       <SectionHeader

@@ -12,7 +12,7 @@ import { useEntrance } from '../../hooks/useEntrance';
 import { useFormat } from '../../hooks/useFormat';
 import { useServices } from '../../hooks/useServices';
 import { selectBanner } from '../../redux/selectors/alerts';
-import { radius, space } from '../../themes/metrics';
+import { HEADER_HEIGHT, radius, space } from '../../themes/metrics';
 import { useTheme } from '../../themes/theme';
 import { NotificationFace } from './NotificationFace';
 import { useOpenNotification } from './useOpenNotification';
@@ -25,10 +25,10 @@ interface BannerProps {
 
 function Banner({ notification }: BannerProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, dark } = useTheme();
   const { inbox, clock } = useServices();
   const { top } = useSafeAreaInsets();
-  const offset = useEntrance(-top - space.xxl);
+  const offset = useEntrance(-space.xl);
   const open = useOpenNotification(notification);
   const { title, body } = wordNotification(notification.details, useFormat());
   useAnnouncement(`${title}. ${body}`);
@@ -40,8 +40,8 @@ function Banner({ notification }: BannerProps): React.JSX.Element {
       style={[
         styles.banner,
         {
-          top: top + space.xs,
-          backgroundColor: colors.raised,
+          top: top + HEADER_HEIGHT,
+          backgroundColor: dark ? colors.control : colors.raised,
           borderColor: colors.line,
           transform: [{ translateY: offset }],
         },

@@ -2,12 +2,9 @@ import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/buttons/IconButton';
-import { RefreshButton } from '../../components/buttons/RefreshButton';
-import { ConnectionBanner } from '../../components/feedback/ConnectionBanner';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { DayList } from '../../components/layout/DayList';
-import { Screen } from '../../components/layout/Screen';
+import { SyncedScreen } from '../../components/layout/SyncedScreen';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
 import { selectInbox, selectUnreadIds } from '../../redux/selectors/inbox';
@@ -20,21 +17,18 @@ export function InboxScreen(): React.JSX.Element {
   const notifications = useAppSelector(selectInbox);
   const unreadIds = useAppSelector(selectUnreadIds);
   return (
-    <Screen
-      header={
-        <ScreenHeader title={t('inbox.title')}>
-          {unreadIds.length > 0 && (
-            <IconButton
-              icon={CheckCheck}
-              label={t('inbox.markAllRead')}
-              onPress={() => inbox.markRead(unreadIds)}
-            />
-          )}
-          <RefreshButton />
-        </ScreenHeader>
+    <SyncedScreen
+      title={t('inbox.title')}
+      action={
+        unreadIds.length > 0 && (
+          <IconButton
+            icon={CheckCheck}
+            label={t('inbox.markAllRead')}
+            onPress={() => inbox.markRead(unreadIds)}
+          />
+        )
       }
     >
-      <ConnectionBanner />
       <DayList
         data={notifications}
         momentOf={notification => notification.createdAt}
@@ -50,6 +44,6 @@ export function InboxScreen(): React.JSX.Element {
           />
         }
       />
-    </Screen>
+    </SyncedScreen>
   );
 }

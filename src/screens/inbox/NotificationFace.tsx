@@ -6,11 +6,11 @@ import {
 import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ReactNode } from 'react';
 import { IconDisc } from '../../components/badges/IconDisc';
 import { Row } from '../../components/layout/Row';
@@ -25,9 +25,9 @@ const LOOKS: Record<NotificationKind, [Glyph, Tone]> = {
   declined: [CalendarX, 'muted'],
   shift_changed: [CalendarClock, 'warning'],
   shift_cancelled: [CalendarX, 'danger'],
-  expense_reviewed: [Receipt, 'accent'],
+  expense_reviewed: [ReceiptText, 'accent'],
   document_reviewed: [FileText, 'accent'],
-  time_off_reviewed: [CalendarOff, 'accent'],
+  time_off_reviewed: [TreePalm, 'accent'],
   hours_reviewed: [Clock, 'info'],
   payment_paid: [Banknote, 'accent'],
 };

@@ -4,13 +4,10 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
-import { RefreshButton } from '../../components/buttons/RefreshButton';
-import { ConnectionBanner } from '../../components/feedback/ConnectionBanner';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { OnceSynced } from '../../components/feedback/OnceSynced';
-import { ScreenHeader } from '../../components/headers/ScreenHeader';
-import { Screen } from '../../components/layout/Screen';
 import { Scroll } from '../../components/layout/Scroll';
+import { SyncedScreen } from '../../components/layout/SyncedScreen';
 import { useSignedIn } from '../../hooks/useSignedIn';
 import { totalsOf } from '../../redux/selectors/pay-check';
 import type { TabProps } from '../../types/routes';
@@ -34,19 +31,17 @@ export function PayScreen({ navigation }: TabProps<'Pay'>): React.JSX.Element {
   );
 
   return (
-    <Screen
-      header={
-        <ScreenHeader tab title={t('common.tabs.Pay')}>
-          <IconButton
-            icon={ReceiptText}
-            label={t('pay.expenses.shortcut')}
-            onPress={() => navigation.navigate('ExpenseList')}
-          />
-          <RefreshButton />
-        </ScreenHeader>
+    <SyncedScreen
+      tab
+      title={t('common.tabs.Pay')}
+      action={
+        <IconButton
+          icon={ReceiptText}
+          label={t('pay.expenses.shortcut')}
+          onPress={() => navigation.navigate('ExpenseList')}
+        />
       }
     >
-      <ConnectionBanner />
       <Scroll refreshable>
         {empty ? (
           <OnceSynced>
@@ -80,6 +75,6 @@ export function PayScreen({ navigation }: TabProps<'Pay'>): React.JSX.Element {
         <ExpensesLink />
         <History worked={check.worked} />
       </Scroll>
-    </Screen>
+    </SyncedScreen>
   );
 }

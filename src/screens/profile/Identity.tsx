@@ -14,7 +14,7 @@ export function Identity(): React.JSX.Element {
       <View style={[styles.ring, { borderColor: colors.accentFill }]}>
         <Initials person={profile} size={88} />
       </View>
-      <Text variant="title" maxFontSizeMultiplier={1.5} centered>
+      <Text variant="title" centered>
         {profile.firstName} {profile.lastName}
       </Text>
       <Text color="muted" centered>

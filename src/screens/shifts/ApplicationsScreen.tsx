@@ -4,13 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { Chip } from '../../components/buttons/Chip';
-import { RefreshButton } from '../../components/buttons/RefreshButton';
-import { ConnectionBanner } from '../../components/feedback/ConnectionBanner';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { DayList } from '../../components/layout/DayList';
 import { Row } from '../../components/layout/Row';
-import { Screen } from '../../components/layout/Screen';
+import { SyncedScreen } from '../../components/layout/SyncedScreen';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useNow } from '../../hooks/useNow';
 import { selectAppliedShifts } from '../../redux/selectors/shifts';
@@ -28,14 +25,7 @@ export function ApplicationsScreen({
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
   const title = t('shifts.applications.title');
   return (
-    <Screen
-      header={
-        <ScreenHeader title={title}>
-          <RefreshButton />
-        </ScreenHeader>
-      }
-    >
-      <ConnectionBanner />
+    <SyncedScreen title={title}>
       <DayList
         data={
           period === 'past'
@@ -71,6 +61,6 @@ export function ApplicationsScreen({
           </EmptyState>
         }
       />
-    </Screen>
+    </SyncedScreen>
   );
 }

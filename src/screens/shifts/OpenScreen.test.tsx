@@ -37,7 +37,7 @@ it('shows a newly published shift, and all its terms, after a pull', async () =>
     'Waiter · 1 spot left',
     '£12.21 an hour',
     'About £85.47 before tax',
-    'Times are for Europe/London',
+    'Shown in London time',
   ]) {
     expect(screen.getByText(words)).toBeOnTheScreen();
   }
@@ -99,7 +99,9 @@ it('disables Apply offline, and says why', async () => {
   act(() => phone.setOnline(false));
   await pass(1000);
   expect(button(APPLY)).toBeDisabled();
-  expect(screen.getByText('Applying needs a connection')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Applying or withdrawing needs a connection'),
+  ).toBeOnTheScreen();
 });
 
 it('hints at short rest and availability without barring the way', async () => {

@@ -1,14 +1,15 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
-import { RefreshButton } from '../../components/buttons/RefreshButton';
-import { ConnectionBanner } from '../../components/feedback/ConnectionBanner';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { DayList } from '../../components/layout/DayList';
-import { Screen } from '../../components/layout/Screen';
 import { Stack } from '../../components/layout/Stack';
+import { SyncedScreen } from '../../components/layout/SyncedScreen';
+import { Fact } from '../../components/text/Fact';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectIsOnline } from '../../redux/selectors/connection';
 import { ApplicationsLink } from './open/ApplicationsLink';
 import { FilterBar } from './open/FilterBar';
 import { OpenShiftCard } from './open/OpenShiftCard';
@@ -18,21 +19,15 @@ import { ZoneNote } from './parts/ZoneNote';
 export function OpenScreen(): React.JSX.Element {
   const { t } = useTranslation();
   const { all, shown, filters, setFilters, hold } = useOpenShifts();
+  const online = useAppSelector(selectIsOnline);
   return (
-    <Screen
-      header={
-        <ScreenHeader tab title={t('shifts.open.title')}>
-          <RefreshButton />
-        </ScreenHeader>
-      }
-    >
+    <SyncedScreen tab title={t('shifts.open.title')}>
       <FilterBar
         shifts={all}
         matches={shown.length}
         filters={filters}
         onChange={setFilters}
       />
-      <ConnectionBanner />
       <DayList
         // Other filters make another list, which starts at its top.
         key={JSON.stringify(filters)}
@@ -43,6 +38,9 @@ export function OpenScreen(): React.JSX.Element {
         ListHeaderComponent={
           <Stack gap="md">
             <ApplicationsLink />
+            {!online && shown[0] && (
+              <Fact icon={CloudOff}>{t('shifts.open.offline')}</Fact>
+            )}
             {shown[0] && <ZoneNote at={shown[0].callTime} />}
           </Stack>
         }
@@ -65,6 +63,6 @@ export function OpenScreen(): React.JSX.Element {
           )
         }
       />
-    </Screen>
+    </SyncedScreen>
   );
 }

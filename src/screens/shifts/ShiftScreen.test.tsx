@@ -44,7 +44,7 @@ it("marks an end on the next day, and names a zone that is not the phone's", asy
     '06:00',
     'Ends next day',
     'Tue 15 Jun',
-    'Times are for Europe/London',
+    'Shown in London time',
   ]) {
     expect(screen.getByText(words)).toBeOnTheScreen();
   }
@@ -52,7 +52,7 @@ it("marks an end on the next day, and names a zone that is not the phone's", asy
 
 it('names no zone on a phone whose clock agrees', async () => {
   await show({}, ({ phone }) => (phone.timeZone = 'Europe/Dublin'));
-  expect(screen.queryByText(/Times are for/)).toBeNull();
+  expect(screen.queryByText(/London time/)).toBeNull();
 });
 
 it.each([

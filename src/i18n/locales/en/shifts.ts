@@ -11,7 +11,7 @@ export const shifts = {
   ends: 'Ends',
   endsLater_one: 'Ends next day',
   endsLater_other: 'Ends {{count}} days later',
-  zone: 'Times are for {{zone}}',
+  zone: 'Shown in {{place}} time',
   rate: {
     hour: '{{amount}} an hour',
     shift: '{{amount}} for the shift',
@@ -68,17 +68,14 @@ export const shifts = {
   apply: {
     action: 'Apply',
     spoken: 'Apply for {{title}}',
-    offline: 'Applying needs a connection',
   },
   withdraw: {
     action: 'Withdraw',
     spoken: 'Withdraw from {{title}}',
-    offline: 'Withdrawing needs a connection',
   },
   confirm: {
     action: "I'll be there",
     done: 'Your agency knows you are coming',
-    offline: 'Confirming needs a connection',
   },
   release: {
     action: "Can't make it",
@@ -108,6 +105,7 @@ export const shifts = {
     title: 'Open shifts',
     empty: 'No open shifts right now',
     emptyDetail: 'New shifts appear here as your agency publishes them.',
+    offline: 'Applying or withdrawing needs a connection',
     noMatch: 'No shifts match your filters',
     showAll: 'Show all shifts',
   },

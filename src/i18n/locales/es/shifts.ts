@@ -11,7 +11,7 @@ export const shifts = {
   ends: 'Fin',
   endsLater_one: 'Fin, al día siguiente',
   endsLater_other: 'Fin, {{count}} días después',
-  zone: 'Horario de {{zone}}',
+  zone: 'Hora de tu agencia ({{place}})',
   rate: {
     hour: '{{amount}} la hora',
     shift: '{{amount}} por el turno',
@@ -67,17 +67,14 @@ export const shifts = {
   apply: {
     action: 'Solicitar',
     spoken: 'Solicitar {{title}}',
-    offline: 'Para solicitarlo hace falta conexión',
   },
   withdraw: {
     action: 'Retirar',
     spoken: 'Retirar la solicitud de {{title}}',
-    offline: 'Para retirarla hace falta conexión',
   },
   confirm: {
     action: 'Allí estaré',
     done: 'Tu agencia ya sabe que irás',
-    offline: 'Para confirmar hace falta conexión',
   },
   release: {
     action: 'No puedo ir',
@@ -109,6 +106,7 @@ export const shifts = {
     empty: 'Ahora mismo no hay ofertas',
     emptyDetail:
       'Los turnos nuevos aparecen aquí cuando tu agencia los publica.',
+    offline: 'Necesitas conexión para solicitar un turno o retirarte',
     noMatch: 'Ningún turno coincide con los filtros',
     showAll: 'Ver todos los turnos',
   },

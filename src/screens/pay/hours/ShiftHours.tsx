@@ -48,6 +48,7 @@ export function ShiftHours({
     );
   }
 
+  const clocked = attendance?.hours ?? null;
   const worth = worthOf(work);
   const payments = new Set(lines.map(line => line.payment));
   return (
@@ -59,20 +60,24 @@ export function ShiftHours({
           </Text>
           <StandingPill standing={standingOf(work)} />
         </Row>
-        <Row wrap top gap="md">
-          <Stat
-            label={t('pay.hours.clocked')}
-            value={attendance?.hours ? words.hours(attendance.hours) : null}
-          />
-          <Stat
-            label={t('pay.hours.payable')}
-            value={hours && words.hours(hours)}
-          />
-          <Stat
-            label={t('pay.hours.pay')}
-            value={worth && words.money(worth)}
-          />
-        </Row>
+        {(hours ?? worth) !== null && (
+          <Row wrap top gap="md">
+            {clocked !== hours && (
+              <Stat
+                label={t('pay.hours.clocked')}
+                value={clocked && words.hours(clocked)}
+              />
+            )}
+            <Stat
+              label={t('pay.hours.payable')}
+              value={hours && words.hours(hours)}
+            />
+            <Stat
+              label={t('pay.hours.pay')}
+              value={worth && words.money(worth)}
+            />
+          </Row>
+        )}
         {hold && (
           <Text variant="detail" color="muted">
             {t(`pay.holds.${hold}`)}

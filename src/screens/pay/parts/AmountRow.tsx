@@ -1,11 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Tappable } from '../../../components/buttons/Tappable';
 import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
 import { Icon } from '../../../components/text/Icon';
 import { Text } from '../../../components/text/Text';
+import { useFontScale } from '../../../themes/lettering';
 import { space } from '../../../themes/metrics';
 
 const NARROWEST_TITLE = 104;
@@ -29,7 +30,7 @@ export function AmountRow({
   onPress,
   children,
 }: AmountRowProps): React.JSX.Element {
-  const flexBasis = NARROWEST_TITLE * useWindowDimensions().fontScale;
+  const flexBasis = NARROWEST_TITLE * useFontScale();
   const content = (
     <>
       {leading ? <View style={styles.mark}>{leading}</View> : null}

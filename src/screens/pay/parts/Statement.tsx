@@ -1,11 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RefreshButton } from '../../../components/buttons/RefreshButton';
-import { ConnectionBanner } from '../../../components/feedback/ConnectionBanner';
-import { ScreenHeader } from '../../../components/headers/ScreenHeader';
-import { Screen } from '../../../components/layout/Screen';
 import { Stack } from '../../../components/layout/Stack';
 import { SyncedList } from '../../../components/layout/SyncedList';
+import { SyncedScreen } from '../../../components/layout/SyncedScreen';
 import { radius, space } from '../../../themes/metrics';
 import { useTheme } from '../../../themes/theme';
 
@@ -41,14 +38,7 @@ export function Statement<Item extends { id: string }>({
     return item && groupOf(item);
   };
   return (
-    <Screen
-      header={
-        <ScreenHeader title={title}>
-          <RefreshButton />
-        </ScreenHeader>
-      }
-    >
-      <ConnectionBanner />
+    <SyncedScreen title={title}>
       <SyncedList
         data={data}
         empty={empty}
@@ -75,7 +65,7 @@ export function Statement<Item extends { id: string }>({
           );
         }}
       />
-    </Screen>
+    </SyncedScreen>
   );
 }
 

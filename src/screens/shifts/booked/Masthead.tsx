@@ -13,14 +13,12 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useNow } from '../../../hooks/useNow';
 import { useSignedIn } from '../../../hooks/useSignedIn';
 import { selectIsOnline } from '../../../redux/selectors/connection';
-import { radius, space, TARGET } from '../../../themes/metrics';
+import { HEADER_HEIGHT, radius, space, TARGET } from '../../../themes/metrics';
 import { useTheme } from '../../../themes/theme';
 import { InboxBell } from '../../inbox/InboxBell';
 
-const BAR_HEIGHT = TARGET + space.lg;
-
 export function useMastheadHeight(): number {
-  return useSafeAreaInsets().top + BAR_HEIGHT;
+  return useSafeAreaInsets().top + HEADER_HEIGHT;
 }
 
 interface MastheadProps {
@@ -38,7 +36,7 @@ export function Masthead({ scrolled }: MastheadProps): React.JSX.Element {
   const online = useAppSelector(selectIsOnline);
   const height = useMastheadHeight();
   const opacity = scrolled.interpolate({
-    inputRange: [0, BAR_HEIGHT],
+    inputRange: [0, HEADER_HEIGHT],
     outputRange: [0, 1],
     extrapolate: 'clamp',
   });
@@ -102,7 +100,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
   },
   ground: { borderBottomWidth: StyleSheet.hairlineWidth },
-  bar: { height: BAR_HEIGHT, paddingLeft: space.lg, paddingRight: space.sm },
+  bar: { height: HEADER_HEIGHT, paddingLeft: space.lg, paddingRight: space.sm },
   words: { paddingLeft: space.sm },
   dot: {
     position: 'absolute',

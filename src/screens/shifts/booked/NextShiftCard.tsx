@@ -44,7 +44,7 @@ export const NextShiftCard = memo(function NextShiftCardView({
       </Row>
       <Stack gap="lg">
         <Stack gap="xs">
-          <Text variant="title" maxFontSizeMultiplier={1.4} numberOfLines={3}>
+          <Text variant="title" numberOfLines={3}>
             {shift.title}
           </Text>
           <Fact icon={MapPin}>{shift.venueName}</Fact>

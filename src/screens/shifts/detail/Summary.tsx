@@ -41,7 +41,6 @@ export function Summary({ shift, stage }: SummaryProps): React.JSX.Element {
           role="heading"
           aria-level={2}
           variant={shift.title.length > LONG_TITLE ? 'title' : 'display'}
-          maxFontSizeMultiplier={1.3}
         >
           {shift.title}
         </Text>

@@ -31,7 +31,7 @@ export function Team({ shift }: TeamProps): React.JSX.Element | null {
             title={t('shifts.detail.call', {
               name: contactName || contactPhone,
             })}
-            detail={`${t('shifts.detail.contact')} · ${contactPhone}`}
+            detail={`${t('shifts.detail.contact')}\n${contactPhone}`}
             onPress={() =>
               follow(
                 links.open(dialLink(contactPhone)),

@@ -1,6 +1,5 @@
 import type { Shift } from '@callmark/contract';
 import Clock from 'lucide-react-native/icons/clock';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { memo } from 'react';
@@ -53,11 +52,7 @@ function Offer({ shift, onRefused }: OpenShiftCardProps): React.JSX.Element {
           />
         )}
       </Row>
-      {move && !online ? (
-        <Fact icon={CloudOff}>{t(`shifts.${move}.offline`)}</Fact>
-      ) : (
-        <Notice message={action.error} />
-      )}
+      <Notice message={action.error} />
     </Stack>
   );
 }

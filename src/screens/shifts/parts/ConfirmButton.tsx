@@ -1,18 +1,13 @@
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/buttons/Button';
-import { Notice } from '../../../components/feedback/Notice';
-import { Stack } from '../../../components/layout/Stack';
-import { Text } from '../../../components/text/Text';
+import { OnlineButton } from '../../../components/buttons/OnlineButton';
 import { useAction } from '../../../hooks/useAction';
-import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
-import { selectIsOnline } from '../../../redux/selectors/connection';
 
 interface ConfirmButtonProps extends Pick<
-  ComponentProps<typeof Button>,
+  ComponentProps<typeof OnlineButton>,
   'small' | 'variant'
 > {
   applicationId: string;
@@ -25,27 +20,16 @@ export function ConfirmButton({
   const { t } = useTranslation();
   const { bookings } = useServices();
   const toast = useToast();
-  const online = useAppSelector(selectIsOnline);
   const confirm = useAction(async () => {
     await bookings.confirm(applicationId);
     toast(t('shifts.confirm.done'));
   });
   return (
-    <Stack gap="sm">
-      <Notice message={confirm.error} />
-      <Button
-        {...look}
-        icon={ThumbsUp}
-        label={t('shifts.confirm.action')}
-        disabled={!online}
-        busy={confirm.busy}
-        onPress={confirm.run}
-      />
-      {!online && (
-        <Text variant="detail" color="muted" centered>
-          {t('shifts.confirm.offline')}
-        </Text>
-      )}
-    </Stack>
+    <OnlineButton
+      {...look}
+      icon={ThumbsUp}
+      label={t('shifts.confirm.action')}
+      action={confirm}
+    />
   );
 }

@@ -81,7 +81,11 @@ export function Timeline({
           {time(end)}
         </Text>
       </Row>
-      <Pair variant="detail" left={date(start)} right={date(end)} />
+      <Pair
+        variant="detail"
+        left={date(start)}
+        right={count > 0 ? date(end) : ''}
+      />
     </Stack>
   );
 }

@@ -5,6 +5,11 @@ import { Fact } from '../../../components/text/Fact';
 import { useDevice } from '../../../hooks/useDevice';
 import { useFormat } from '../../../hooks/useFormat';
 
+/** `Etc/GMT+5` is five hours behind GMT, so it keeps its prefix. */
+function placeOf(zone: string): string {
+  return zone.replace(/^(?!Etc).*\//, '').replace(/_/g, ' ');
+}
+
 interface ZoneNoteProps {
   at: Moment;
 }
@@ -15,8 +20,6 @@ export function ZoneNote({ at }: ZoneNoteProps): React.JSX.Element | null {
   const { zone } = useFormat();
   const { locale } = useDevice();
   return clocksDiffer(at, zone, locale.timeZone()) ? (
-    <Fact icon={Globe}>
-      {t('shifts.zone', { zone: zone.replace(/_/g, ' ') })}
-    </Fact>
+    <Fact icon={Globe}>{t('shifts.zone', { place: placeOf(zone) })}</Fact>
   ) : null;
 }
