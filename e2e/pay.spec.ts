@@ -11,7 +11,7 @@ import {
 import { expect, test } from './support/fixtures';
 import { expectAccessible } from './support/looks';
 
-test('forget to check out, query the hours, have them approved, run pay, and see the right amount move from on no payment to paid', async ({
+test('forget to check out, query the hours, have them approved, run pay, and see the right amount move from awaiting payroll to paid', async ({
   agency,
   talent,
   phone,
@@ -21,7 +21,7 @@ test('forget to check out, query the hours, have them approved, run pay, and see
   await talent.checkIn(shift, { at: shift.callTime });
   const page = await openApp('/pay');
   const button = (name: string | RegExp) => page.getByRole('button', { name });
-  const figures = button(/^(Worked, on no payment|Pending|Paid)/);
+  const figures = button(/^(Awaiting payroll|Pending|Paid)/);
 
   await expect(figures).toContainText([/£0.00.*1 held/, '£0.00', '£0.00']);
   await figures.first().click();

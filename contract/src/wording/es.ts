@@ -10,9 +10,9 @@ export const es: Wording = {
     not_found: 'No se ha encontrado.',
     shift_not_open: 'Este turno ya no está disponible.',
     already_applied: 'Ya has solicitado este turno.',
-    overlaps_booking: 'Este turno coincide con otro ya asignado.',
+    overlaps_booking: 'Este turno coincide con otro que tienes reservado.',
     overlaps_time_off: 'Este turno coincide con días libres aprobados.',
-    not_booked: 'No tienes asignado este turno.',
+    not_booked: 'No tienes reservado este turno.',
     outside_window: 'A esa hora no se podía fichar la entrada de este turno.',
     not_checked_in: 'No has fichado la entrada de este turno.',
     check_out_too_early:
@@ -20,7 +20,7 @@ export const es: Wording = {
     photo_lost:
       'La entrada necesita su foto, que se perdió. Tu agencia tiene la hora y el lugar.',
     already_submitted: 'Ya has enviado este formulario.',
-    slot_overlap: 'Coincide con otra franja del mismo día.',
+    slot_overlap: 'Coincide con otro horario del mismo día.',
     email_taken: 'Alguien de esta agencia ya tiene ese correo.',
     choose_agency: 'Elige en qué agencia quieres entrar.',
     resync: 'Hay que volver a descargarlo todo.',
@@ -35,8 +35,7 @@ export const es: Wording = {
     no_mail:
       'Tu agencia no envía códigos por correo. Pídele un nuevo código de invitación.',
     wrong_password: 'Esa no es tu contraseña actual.',
-    sso_not_set_up:
-      'Ninguna agencia con ese nombre corto usa el inicio de sesión único.',
+    sso_not_set_up: 'Ninguna agencia con ese nombre corto usa el acceso único.',
     sso_failed: 'Tu agencia no ha podido confirmar quién eres. Reinténtalo.',
     not_encrypted: 'Este servidor solo responde por https.',
     talent_erased: 'Los datos de esta persona se han borrado.',
@@ -51,9 +50,9 @@ export const es: Wording = {
     shift_not_begun: 'Este turno aún no ha empezado.',
     rate_fixed:
       'La tarifa no puede cambiar cuando alguien ya ha fichado o reclamado sus horas.',
-    spots_below_filled: 'No puede haber menos plazas que personas asignadas.',
+    spots_below_filled: 'No puede haber menos plazas que reservas.',
     application_decided: 'Esta solicitud ya no está pendiente de respuesta.',
-    not_a_booking: 'Solo se puede cancelar un turno asignado.',
+    not_a_booking: 'Solo se puede cancelar un turno reservado.',
     talent_inactive: 'Esta persona está dada de baja.',
     too_early_to_confirm: 'Podrás confirmar en las 48 horas previas al turno.',
     already_checked_in: 'Ya se ha fichado la entrada de este turno.',
@@ -117,23 +116,23 @@ export const es: Wording = {
     other_currency: 'Un pago solo admite una moneda.',
   },
   notifications: {
-    booked: { title: 'Turno asignado', body: '{shift} en {venue}, {when}.' },
+    booked: { title: 'Turno reservado', body: '{shift} en {venue}, {when}.' },
     still_booked: {
       title: 'El turno sigue siendo tuyo',
       body: 'Tu agencia no puede liberarte de {shift} en {venue}, {when}.',
     },
     declined: {
       title: 'Esta vez no',
-      body: 'No se te ha asignado {shift}, {when}.',
+      body: 'No te han reservado {shift}, {when}.',
     },
-    shift_changed: { title: 'Cambio de turno', body: '{shift}: {changes}' },
+    shift_changed: { title: 'Turno modificado', body: '{shift}: {changes}' },
     shift_cancelled: {
       title: 'Turno cancelado',
-      body: '{shift}, {when}, no se celebrará.',
+      body: '{shift}, {when}, se ha cancelado.',
     },
     booking_cancelled: {
-      title: 'Asignación cancelada',
-      body: 'Ya no tienes asignado {shift}, {when}.',
+      title: 'Reserva cancelada',
+      body: 'Ya no tienes reservado {shift}, {when}.',
     },
     expense_approved: {
       title: 'Gasto aprobado',
@@ -163,20 +162,20 @@ export const es: Wording = {
     },
     payment_adjusted: {
       title: 'Pago ajustado',
-      body: 'Tu pago por {days} queda en {amount} antes de impuestos.',
+      body: 'Tu pago por {days} queda en {amount} en bruto.',
     },
     payment_paid: {
       title: 'Has cobrado',
-      body: '{amount} antes de impuestos, por {days}.',
+      body: '{amount} en bruto, por {days}.',
     },
   },
   phrases: {
     time: 'Ahora {to} (antes {from}).',
-    venue: 'El lugar es ahora {to} (antes {from}).',
+    venue: 'El recinto es ahora {to} (antes {from}).',
     pin: 'La ubicación de {to} ha cambiado en el mapa.',
     rate: 'La tarifa es ahora {to} (antes {from}).',
-    hour: '{amount} por hora',
-    shift: '{amount} por turno',
+    hour: '{amount} la hora',
+    shift: '{amount} por el turno',
     document: 'Tu documento',
   },
 };

@@ -98,7 +98,7 @@ onEachPhone(() => {
 
 it('words the same facts in Spanish', () => {
   expect(worded({ kind: 'booked', shift }, 'es')).toBe(
-    'Turno asignado | Gallery opening en The Lantern Rooms, mar 13 jul, 18:00–23:00.',
+    'Turno reservado | Gallery opening en The Lantern Rooms, mar 13 jul, 18:00–23:00.',
   );
 });
 

@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useCramped } from '../../hooks/useCramped';
 import { radius, space, TARGET } from '../../themes/metrics';
 import type { Palette } from '../../themes/palettes';
 import { useTheme } from '../../themes/theme';
@@ -45,6 +46,7 @@ export function Button({
   spokenLabel,
 }: ButtonProps): React.JSX.Element {
   const { colors } = useTheme();
+  const cramped = useCramped();
   const look: Look = LOOKS[variant];
   const { fill, ink }: Look = disabled
     ? { fill: look.fill && 'mutedTint', ink: 'muted' }
@@ -65,7 +67,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
-        icon && <Icon glyph={icon} size={18} color={ink} />
+        icon && !cramped && <Icon glyph={icon} size={18} color={ink} />
       )}
       <Text variant={small ? 'label' : 'strong'} color={ink} centered>
         {label}

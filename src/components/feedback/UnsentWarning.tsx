@@ -10,7 +10,7 @@ export function UnsentWarning(): React.JSX.Element | null {
   return unsent > 0 ? (
     <Notice
       tone="warning"
-      title={t('profile.signOut.unsentTitle', { unsent })}
+      title={t('profile.signOut.unsentTitle', { count: unsent })}
       message={t('profile.signOut.unsentMessage')}
     />
   ) : null;

@@ -39,7 +39,7 @@ it('tries again at Shifts, not at the link that led to the crash', async () => {
 
 it('offers signing out, warning of unsent work and keeping it', async () => {
   const { user, phone } = await crash();
-  expect(screen.getByText('Not sent yet: 1')).toBeOnTheScreen();
+  expect(screen.getByText('1 item not sent yet')).toBeOnTheScreen();
   await user.press(screen.getByRole('button', { name: /Sign out/ }));
   await pass(500);
   expect(screen.getByText('Welcome to Callmark')).toBeOnTheScreen();

@@ -104,6 +104,6 @@ it.each(['documents/gone', 'documents/upload?replacesId=gone'])(
   'says that nothing is at %s',
   async at => {
     await open(at);
-    expectText('This document is not here');
+    expectText('This document is not available');
   },
 );

@@ -78,6 +78,6 @@ it.each(['expenses/constructor', 'expenses/claim?copyOf=gone'])(
   'says that nothing is at %s',
   async at => {
     await openScreen({ at });
-    expectText('This claim is not here');
+    expectText('This claim is not available');
   },
 );

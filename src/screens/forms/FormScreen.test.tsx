@@ -207,5 +207,5 @@ it('brings up on the Shifts tab only the forms of shifts that were lately worked
 
 it('says when there is no such form', async () => {
   await openScreen({ at: 'shifts/gone/forms/constructor' });
-  expectText('This form is not here');
+  expectText('This form is not available');
 });

@@ -52,7 +52,7 @@ it('does not promise what a check-out two days late comes to', async () => {
 it('shows the four figures, and reads each month of the chart aloud', async () => {
   const { user } = await renderApp({ at: 'pay', lists });
   expect(figure(/^Booked ahead/)).toHaveTextContent(/£89.50/);
-  expect(figure(/^Worked, on no payment/)).toHaveTextContent(
+  expect(figure(/^Awaiting payroll/)).toHaveTextContent(
     /£89.50.*Plus €12.50.*2 held/,
   );
   expect(figure(/^Pending/)).toHaveTextContent(/£89.50Due Fri 18 Jun/);
@@ -67,8 +67,8 @@ it('shows the four figures, and reads each month of the chart aloud', async () =
 
 it.each([
   [/^Booked ahead/, 'Sun 20 Jun · 7.33 h × £12.21'],
-  [/^Worked, on no payment/, /There is no check-out/],
-  [/^Worked, on no payment/, /in another currency/],
+  [/^Awaiting payroll/, /There is no check-out/],
+  [/^Awaiting payroll/, /in another currency/],
   [/^Pending/, '7 Jun – 13 Jun'],
   [/^Paid/, '17 May – 23 May'],
   [/^June 2027/, '3 shifts · 14.66 h'],
@@ -114,5 +114,5 @@ it('explains a correction by what was paid before', async () => {
 
 it('says so when a payment is not on the phone', async () => {
   await renderApp({ at: 'payments/constructor', lists });
-  expect(screen.getByText('This payment is not here')).toBeOnTheScreen();
+  expect(screen.getByText('This payment is not available')).toBeOnTheScreen();
 });

@@ -112,7 +112,7 @@ it('remembers when deletion was requested', async () => {
 it('warns of unsent work before signing out, and keeps it', async () => {
   const { phone, press } = await openProfile({ earlier: claimOffline });
   await press('Sign out');
-  expect(screen.getByText('Not sent yet: 1')).toBeOnTheScreen();
+  expect(screen.getByText('1 item not sent yet')).toBeOnTheScreen();
   await press('Sign out anyway');
   expect(screen.getByText('Welcome to Callmark')).toBeOnTheScreen();
   expect(phone.keptFiles.size).toBe(1);

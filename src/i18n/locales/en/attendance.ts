@@ -29,16 +29,16 @@ export const attendance = {
   accuracy: 'Accuracy',
   locating: 'Finding you',
   relocate: 'Locate again',
-  offline: 'No signal needed: it saves now and sends later',
-  notSaved: 'Not saved. All you entered is still here.',
+  offline: 'No signal? It saves now and sends later',
+  notSaved: 'Not saved, but nothing is lost.',
   willFlag: 'You can check in, but it will be flagged',
   flags: {
     distance:
-      'The position is {{distance}} from the venue, outside its {{radius}} radius.',
-    accuracy: 'The position could be out by more than {{accuracy}}.',
-    mock_location: 'The phone says that its position is simulated.',
-    no_position: 'The phone could not find its position.',
-    clock: 'The phone’s clock did not match your agency’s.',
+      'Your position is {{distance}} from the venue, outside its {{radius}} radius.',
+    accuracy: 'Your position could be out by more than {{accuracy}}.',
+    mock_location: 'Your phone says its position is simulated.',
+    no_position: 'Your phone could not find its position.',
+    clock: 'Your phone’s clock did not match your agency’s.',
   },
   position: {
     no_fix: {

@@ -29,11 +29,11 @@ export const auth = {
     message:
       'If your agency gave you a work account, you can sign in on their own page.',
     shortName: 'Agency short name',
-    hint: 'Your agency can tell you this. This phone will remember it.',
+    hint: 'Not sure? Ask your agency. You only enter it once.',
   },
   forgotten: {
     title: 'Reset your password',
-    message: 'To ask for a code, enter the email that your agency has for you.',
+    message: 'To get a code, enter the email your agency has for you.',
     submit: 'Send code',
     haveCode: 'I already have a code',
   },
@@ -83,6 +83,6 @@ export const auth = {
     title: 'Something went wrong',
     message:
       'Callmark could not show this screen. Your saved check-ins, forms and claims are safe, and are still being sent.',
-    signOut: 'Sign out and start afresh',
+    signOut: 'Sign out and start again',
   },
 };

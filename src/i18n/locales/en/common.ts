@@ -20,24 +20,24 @@ export const common = {
   offlineUnsynced: 'Offline — nothing downloaded yet',
   clockWrong:
     'This phone’s clock is wrong, which flags a check-in. Set its time to automatic.',
-  syncFailed: 'Could not update. Showing what this phone has saved.',
+  syncFailed: 'Could not update — showing saved data',
   notLoaded: 'Nothing to show yet',
-  notLoadedDetail: 'This fills in as soon as your agency can be reached.',
+  notLoadedDetail: 'This loads as soon as you are back online.',
   needsConnection: 'You are offline. This needs a connection.',
   unreachable:
     'Could not reach your agency. Check your connection and try again.',
   unexpected: 'Something went wrong on this phone. Try again.',
   discard: {
     title: 'Discard your changes?',
-    message: 'What you have entered here has not been saved.',
+    message: 'What you entered has not been saved.',
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
   photo: {
     view: '{{label}}: view at full size',
-    unavailable: '{{label}}: cannot be shown just now',
+    unavailable: '{{label}}: not available right now',
     zoom: 'Zoom',
-    later: 'This photo shows as soon as your agency can be reached.',
+    later: 'This photo shows as soon as you are back online.',
   },
   file: {
     camera: 'Take photo',
@@ -52,7 +52,7 @@ export const common = {
   },
   lookup: {
     search: 'Search',
-    none: 'Nothing matches that.',
+    none: 'No matches',
   },
   showMore: 'Show more',
   reviewerNote: 'Note from your agency',

@@ -8,7 +8,7 @@ export const documents = {
   empty: 'No documents yet',
   emptyDetail:
     'Add your ID, proof of your right to work and any certificates. Only your agency sees them.',
-  missing: 'This document is not here',
+  missing: 'This document is not available',
   missingDetail: 'It may have been removed. Refresh to look again.',
   types: {
     id: 'ID',
@@ -29,7 +29,7 @@ export const documents = {
     past: 'Earlier versions',
   },
   next: {
-    pending: 'Your agency will check it. You will hear in your inbox.',
+    pending: 'Your agency will check it and let you know.',
     approved: 'Your agency has checked it.',
     rejected: 'Your agency could not accept it. Replace it with a new upload.',
     expired: 'It is no longer valid. Replace it with a current one.',

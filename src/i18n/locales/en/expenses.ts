@@ -7,7 +7,7 @@ export const expenses = {
   empty: 'No claims yet',
   emptyDetail:
     'Paid for travel, a meal or parking? Photograph the receipt and claim it back, even without a signal.',
-  missing: 'This claim is not here',
+  missing: 'This claim is not available',
   missingDetail: 'It may have been deleted. Refresh to look again.',
   categories: {
     travel: 'Travel',

@@ -28,6 +28,6 @@ export const forms = {
   submittedAt: 'Submitted {{date}}, {{time}}',
   readOnly: 'These answers can no longer be changed.',
   unanswered: 'Not answered',
-  missing: 'This form is not here',
+  missing: 'This form is not available',
   missingDetail: 'Your agency may have removed it. Refresh to look again.',
 };

@@ -8,6 +8,6 @@ export const inbox = {
     'Bookings, changes to your shifts and your agency’s answers arrive here.',
   reminders: {
     title: 'Turn on shift reminders',
-    detail: 'So that no call time slips by',
+    detail: 'Never miss a shift',
   },
 };

@@ -2,7 +2,7 @@ export const outbox = {
   title: 'Not sent yet',
   empty: 'Everything is sent',
   emptyDetail:
-    'Whatever you save without a signal waits here, and goes by itself.',
+    'Anything you save without a signal waits here and sends automatically.',
   waiting: 'Waiting to sync',
   sending: 'Sending {{percent}}%',
   failed: 'Upload failed — tap to retry',
@@ -21,8 +21,8 @@ export const outbox = {
   },
   savedAt: 'Saved {{date}}, {{time}}',
   why: {
-    offline: 'Safe on this phone. It goes by itself when the signal returns.',
-    waiting: 'It goes after the ones above it.',
+    offline: 'Safe on this phone. It sends when you are back online.',
+    waiting: 'It sends after the ones above.',
     sending: 'On its way to your agency.',
     retrying: 'The last try failed. Trying again in a moment.',
     failed: 'It is still safe on this phone.',

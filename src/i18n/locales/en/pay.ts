@@ -3,7 +3,7 @@ export const pay = {
   emptyDetail:
     'Once you are booked, you can follow each shift here until it is paid.',
   toCome: 'Earned, still to be paid',
-  mayChange: '{{amount}} of this awaits review, and may change.',
+  mayChange: '{{amount}} of this is in review and may change.',
   beforeTax: 'before tax',
   estimated: 'estimated',
   plus: 'Plus {{amounts}}',
@@ -12,8 +12,8 @@ export const pay = {
   figures: {
     booked: { name: 'Booked ahead', short: 'Booked', none: 'No shifts booked' },
     unpaid: {
-      name: 'Worked, on no payment',
-      short: 'On no payment',
+      name: 'Awaiting payroll',
+      short: 'Awaiting payroll',
       none: 'Nothing is waiting',
     },
     pending: {
@@ -41,7 +41,7 @@ export const pay = {
   standings: {
     nothing: 'Nothing to pay',
     held: 'Held',
-    unpaid: 'On no payment yet',
+    unpaid: 'Awaiting payroll',
     pending: 'Pending',
     paid: 'Paid',
   },
@@ -71,22 +71,22 @@ export const pay = {
     open_query:
       'Your agency has your query. Pay for this shift is settled once they answer.',
     flagged:
-      'Your check-in was flagged, so your agency reviews it before paying. There is nothing for you to do.',
+      'Your check-in was flagged, so your agency reviews it before paying. You don’t need to do anything.',
     overrun:
       'You clocked over half an hour more than planned, so your agency reviews it before paying. If the times are wrong, query them.',
     other_currency:
       'This is in another currency, so your agency pays it separately. Ask them if it does not come.',
   },
   booked: {
-    note: 'Estimated from the planned times. You are paid for the hours that you work.',
-    emptyDetail: 'What you stand to earn shows here once you are booked.',
+    note: 'Estimated from the planned times. You are paid for the hours you work.',
+    emptyDetail: 'Once you are booked, your expected pay shows here.',
   },
   unpaid: {
-    title: 'On no payment yet',
+    title: 'Awaiting payroll',
     label: 'Worked shifts and approved claims',
     held: 'Held',
     missed: 'No check-in',
-    ready: 'Ready for a payment',
+    ready: 'Ready for payroll',
     emptyDetail:
       'Worked shifts and approved claims stay here until your agency puts them on a payment.',
   },
@@ -110,9 +110,9 @@ export const pay = {
       claims: 'Expenses',
       other: 'Other',
     },
-    missing: 'This payment is not here',
+    missing: 'This payment is not available',
     missingDetail:
-      'Your agency may have withdrawn it to make another. Anything that you are owed still shows under Pay.',
+      'Your agency may have withdrawn it to make another. Anything you are owed still shows under Pay.',
   },
   discrepancy: {
     less: '{{difference}} less than your hours come to: {{reckoning}} is {{expected}}.',
@@ -135,8 +135,8 @@ export const pay = {
     title: 'Expenses',
     shortcut: 'My claims',
     invitation: 'Claim travel, meals and parking',
-    waiting_one: '{{count}} claim awaits review',
-    waiting_other: '{{count}} claims await review',
+    waiting_one: '{{count}} claim in review',
+    waiting_other: '{{count}} claims in review',
   },
   hours: {
     title: 'Hours and pay',
@@ -145,7 +145,7 @@ export const pay = {
     pay: 'Before tax',
     none: 'None',
     payment: 'Payment, {{period}}',
-    cancelled: 'Worked it all the same? Tell your agency your hours.',
+    cancelled: 'Worked it anyway? Tell your agency your hours.',
   },
   query: {
     title: 'Query my hours',

@@ -46,7 +46,7 @@ export const profile = {
     share: 'Share link',
     replace: 'End this link and make another',
     notTaken:
-      'No app on this phone took the link. Copy it, and add it on your calendar’s website under “From URL”.',
+      'No app on this phone could open the link. Copy it, and add it on your calendar’s website under “From URL”.',
   },
   password: {
     title: 'Change password',
@@ -77,10 +77,10 @@ export const profile = {
     phone: {
       title: 'Kept on this phone',
       message:
-        'A copy of your records lets Callmark work offline, and is cleared when you sign out. Unsent work and drafts wait for your return. Face and fingerprint checks never leave the phone.',
+        'A copy of your records lets Callmark work offline, and is cleared when you sign out. Unsent work and drafts are kept for your next sign-in. Face and fingerprint checks never leave the phone.',
     },
     crashes: {
-      title: 'Crash reports carry no name',
+      title: 'No name on crash reports',
       message:
         'If the app fails, it may report the fault, the kind of phone and your account’s ID, with none of your details.',
     },
@@ -109,7 +109,8 @@ export const profile = {
     ask: 'Sign out of Callmark?',
     message:
       'Reminders will stop, and you will need a connection to sign in again.',
-    unsentTitle: 'Not sent yet: {{unsent}}',
+    unsentTitle_one: '{{count}} item not sent yet',
+    unsentTitle_other: '{{count}} items not sent yet',
     unsentMessage:
       'If you sign out, your agency will not get this work until you sign in on this phone again.',
     review: 'See what is waiting',

@@ -56,7 +56,7 @@ export const shifts = {
     ended: 'This shift ended before your application was answered.',
     cancelled: 'This shift is not going ahead.',
     dropped: 'You are no longer expected at this shift.',
-    releasing: 'You are still booked, and expected, until your agency agrees.',
+    releasing: 'You are still booked until your agency agrees.',
     missed: 'You did not check in to this shift.',
   },
   hints: {
@@ -142,14 +142,13 @@ export const shifts = {
       name: 'Past',
       empty: 'No past applications',
     },
-    emptyDetail:
-      'Each shift you apply for is listed here, with what became of it.',
+    emptyDetail: 'Apply for a shift and follow its progress here.',
   },
   detail: {
     title: 'Shift',
     missing: 'This shift is not available',
     missingDetail:
-      'It may have ended, or not have reached this phone yet. Refresh to look again.',
+      'It may have ended, or may not have synced yet. Refresh to look again.',
     checkInOpens: 'Check-in opens at {{time}}',
     directions: 'Get directions',
     brief: 'Brief',

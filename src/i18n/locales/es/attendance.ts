@@ -28,14 +28,14 @@ export const attendance = {
   distance: 'Hasta el recinto',
   accuracy: 'Precisión',
   locating: 'Buscando',
-  relocate: 'Medir otra vez',
-  offline: 'Sin cobertura se guarda ya y se envía después',
+  relocate: 'Actualizar',
+  offline: 'Se guarda ya y se envía después',
   notSaved: 'No se ha guardado, pero no has perdido nada.',
   willFlag: 'Puedes fichar, pero quedará marcado',
   flags: {
     distance:
-      'La ubicación está a {{distance}} del recinto, fuera de su radio de {{radius}}.',
-    accuracy: 'La ubicación puede tener un error de más de {{accuracy}}.',
+      'Tu ubicación está a {{distance}} del recinto, fuera de su radio de {{radius}}.',
+    accuracy: 'Tu ubicación puede tener un error de más de {{accuracy}}.',
     mock_location: 'El teléfono indica que su ubicación es simulada.',
     no_position: 'El teléfono no pudo obtener su ubicación.',
     clock: 'La hora del teléfono no coincidía con la de tu agencia.',
@@ -54,7 +54,7 @@ export const attendance = {
     denied: {
       title: 'Hace falta tu ubicación',
       message:
-        'Tu agencia usa la ubicación para verificar la asistencia. Permítesela a Callmark y reinténtalo.',
+        'Tu agencia usa la ubicación para verificar la asistencia. Da permiso a Callmark y reinténtalo.',
     },
   },
   photo: {

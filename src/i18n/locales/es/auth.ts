@@ -8,7 +8,7 @@ export const auth = {
   signIn: {
     welcome: 'Te damos la bienvenida',
     welcomeBack: 'Hola de nuevo',
-    message: 'Turnos, horas y pagos en Callmark.',
+    message: 'Tus turnos, horas y pagos en Callmark.',
     locked: 'Usa tu contraseña para desbloquear Callmark.',
     expired:
       'Tu sesión ha terminado. Vuelve a iniciarla y se enviará lo que tengas pendiente.',
@@ -81,7 +81,7 @@ export const auth = {
     title: 'Callmark está bloqueada',
     message: 'Desbloquéala para seguir donde lo dejaste.',
     failed: 'Sigue bloqueada. Reinténtalo.',
-    usePassword: 'Prefiero usar la contraseña',
+    usePassword: 'Usar la contraseña',
   },
   recovery: {
     title: 'Algo ha fallado',

@@ -26,7 +26,7 @@ export const availability = {
     title: 'Días libres',
     empty: 'No tienes días libres previstos',
     purpose:
-      'Di a tu agencia qué días no puedes trabajar. Cuando los apruebe, no se te podrá reservar esos días.',
+      'Di a tu agencia qué días no puedes trabajar. Cuando los apruebe, no te reservará turnos en esos días.',
     request: 'Pedir días libres',
     upcoming: 'Próximos',
     past: 'Pasados',

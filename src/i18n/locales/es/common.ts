@@ -16,14 +16,14 @@ export const common = {
   refresh: 'Actualizar',
   loading: 'Cargando',
   openSettings: 'Abrir ajustes',
-  offline: 'Sin conexión — última actualización: {{time}}',
-  offlineUnsynced: 'Sin conexión — aún no se ha descargado nada',
+  offline: 'Sin conexión — datos de las {{time}}',
+  offlineUnsynced: 'Sin conexión — aún sin datos',
   clockWrong:
     'El teléfono no está en hora y tus fichajes se revisarán. Activa la hora automática.',
-  syncFailed: 'No se pudo actualizar. Se muestra lo guardado en el teléfono.',
+  syncFailed: 'No se pudo actualizar — datos guardados',
   notLoaded: 'Aún no hay nada que mostrar',
-  notLoadedDetail: 'Aparecerá en cuanto se pueda conectar con tu agencia.',
-  needsConnection: 'No tienes conexión, y hace falta para esto.',
+  notLoadedDetail: 'Se cargará en cuanto vuelvas a tener conexión.',
+  needsConnection: 'Necesitas conexión para esto.',
   unreachable:
     'No se pudo conectar con tu agencia. Comprueba la conexión y reinténtalo.',
   unexpected: 'Algo ha fallado en este teléfono. Vuelve a intentarlo.',
@@ -37,7 +37,7 @@ export const common = {
     view: '{{label}}: ver a tamaño completo',
     unavailable: '{{label}}: ahora no se puede mostrar',
     zoom: 'Ampliar',
-    later: 'Esta foto se verá en cuanto haya conexión con tu agencia.',
+    later: 'Esta foto se verá en cuanto vuelvas a tener conexión.',
   },
   file: {
     camera: 'Hacer foto',

@@ -8,7 +8,7 @@ export const documents = {
   empty: 'Aún no hay documentos',
   emptyDetail:
     'Añade tu identificación, tu permiso de trabajo y tus certificados. Solo los ve tu agencia.',
-  missing: 'Este documento no está aquí',
+  missing: 'Este documento no está disponible',
   missingDetail: 'Puede que se haya eliminado. Actualiza para comprobarlo.',
   types: {
     id: 'Identificación',

@@ -7,7 +7,7 @@ export const expenses = {
   empty: 'Aún no hay gastos',
   emptyDetail:
     '¿Has pagado transporte, comida o aparcamiento? Haz una foto del recibo y pide el reembolso, incluso sin cobertura.',
-  missing: 'Este gasto no está aquí',
+  missing: 'Este gasto no está disponible',
   missingDetail: 'Puede que se haya eliminado. Actualiza para comprobarlo.',
   categories: {
     travel: 'Transporte',

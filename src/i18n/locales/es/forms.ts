@@ -2,7 +2,7 @@ export const forms = {
   title: 'Formulario',
   section: 'Formularios',
   done: 'Hechos: {{done}} de {{total}}',
-  onceBooked: 'Lo rellenarás cuando tengas el turno',
+  onceBooked: 'Para cuando tengas la reserva',
   states: {
     todo: 'Por hacer',
     draft: 'Borrador',
@@ -28,7 +28,7 @@ export const forms = {
   submittedAt: 'Enviado el {{date}}, {{time}}',
   readOnly: 'Estas respuestas ya no se pueden cambiar.',
   unanswered: 'Sin responder',
-  missing: 'Este formulario no está aquí',
+  missing: 'Este formulario no está disponible',
   missingDetail:
     'Puede que tu agencia lo haya quitado. Actualiza para comprobarlo.',
 };

@@ -1,9 +1,9 @@
 export const inbox = {
-  title: 'Bandeja',
-  bell: 'Bandeja, {{unread}} sin leer',
+  title: 'Avisos',
+  bell: 'Avisos, {{unread}} sin leer',
   unread: 'Nuevo',
   markAllRead: 'Marcar todo como leído',
-  empty: 'Aún no hay notificaciones',
+  empty: 'Aún no hay avisos',
   emptyDetail:
     'Aquí llegan las reservas, los cambios en tus turnos y las respuestas de tu agencia.',
   reminders: {

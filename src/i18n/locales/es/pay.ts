@@ -16,7 +16,7 @@ export const pay = {
       none: 'No hay turnos reservados',
     },
     unpaid: {
-      name: 'Trabajado, sin liquidar',
+      name: 'Sin liquidar',
       short: 'Sin liquidar',
       none: 'No hay nada a la espera',
     },
@@ -90,7 +90,7 @@ export const pay = {
     label: 'Turnos trabajados y gastos aprobados',
     held: 'En espera',
     missed: 'Sin fichar',
-    ready: 'Listo para un pago',
+    ready: 'Listo para liquidar',
     emptyDetail:
       'Los turnos trabajados y los gastos aprobados se quedan aquí hasta que tu agencia los incluye en un pago.',
   },
@@ -114,7 +114,7 @@ export const pay = {
       claims: 'Gastos',
       other: 'Otros',
     },
-    missing: 'Este pago no está aquí',
+    missing: 'Este pago no está disponible',
     missingDetail:
       'Puede que tu agencia lo haya retirado para hacer otro. Lo que se te deba sigue en Pagos.',
   },

@@ -27,12 +27,12 @@ export const permissions = {
     ask: {
       title: 'Que no se te pase ningún turno',
       message:
-        'Recibe un aviso la tarde anterior, cuando ya puedas fichar y si olvidas fichar la salida.',
+        'Recibe un recordatorio la tarde anterior, cuando ya puedas fichar y si olvidas fichar la salida.',
     },
     denied: {
       title: 'Las notificaciones están desactivadas',
       message:
-        'Tu bandeja sigue funcionando, pero Callmark no puede recordarte los turnos. Puedes permitirlas en los ajustes.',
+        'Seguirás viendo tus avisos aquí, pero Callmark no puede recordarte los turnos. Puedes permitir las notificaciones en los ajustes.',
     },
   },
 };

@@ -29,15 +29,15 @@ export const profile = {
   },
   language: { title: 'Idioma', system: 'El del teléfono', ownName: 'Español' },
   reminders: {
-    title: 'Avisos de turnos',
-    offTitle: '¿Desactivar los avisos?',
+    title: 'Recordatorios',
+    offTitle: '¿Desactivar los recordatorios?',
     offMessage:
       'Llegan la tarde anterior al turno, cuando se abre el fichaje y a la hora de salir. Para no recibirlos, desactiva las notificaciones de Callmark en los ajustes del teléfono.',
   },
   calendar: {
     title: 'Tu calendario',
     message:
-      'Consulta tus turnos confirmados en tu calendario con un enlace privado. Los calendarios pueden tardar horas en actualizarse: mira en Callmark los cambios de última hora.',
+      'Consulta tus turnos reservados en tu calendario con un enlace privado. Los calendarios pueden tardar horas en actualizarse: mira en Callmark los cambios de última hora.',
     endsOld: 'Si ya habías creado un enlace, dejará de funcionar.',
     create: 'Crear un enlace',
     ready:
@@ -63,7 +63,7 @@ export const profile = {
     location: {
       title: 'Tu ubicación, solo al fichar',
       message:
-        'Callmark registra tu posición y la hora cuando fichas la entrada y la salida. Nunca te sigue durante el turno ni en segundo plano.',
+        'Callmark registra tu ubicación y la hora cuando fichas la entrada y la salida. Nunca te sigue durante el turno ni en segundo plano.',
     },
     photos: {
       title: 'Solo las fotos que envías',
@@ -99,7 +99,7 @@ export const profile = {
     requested: 'Solicitado el {{date}}',
     askTitle: '¿Pedir que borren tus datos?',
     askMessage:
-      'Pedirás a {{agency}} que borre tus datos, fotos, documentos, posiciones y respuestas, y que cierre tu cuenta. Los totales pagados se conservan sin tu nombre. El borrado no se puede deshacer.',
+      'Pedirás a {{agency}} que borre tus datos, fotos, documentos, ubicaciones y respuestas, y que cierre tu cuenta. Los totales pagados se conservan sin tu nombre. El borrado no se puede deshacer.',
     confirm: 'Solicitar el borrado',
     doneTitle: 'Tu agencia lo tramitará',
     doneMessage:
@@ -109,8 +109,9 @@ export const profile = {
     title: 'Cerrar sesión',
     ask: '¿Cerrar la sesión?',
     message:
-      'Dejarás de recibir avisos y necesitarás conexión para volver a entrar.',
-    unsentTitle: 'Sin enviar: {{unsent}}',
+      'Dejarás de recibir recordatorios y necesitarás conexión para volver a entrar.',
+    unsentTitle_one: '{{count}} envío pendiente',
+    unsentTitle_other: '{{count}} envíos pendientes',
     unsentMessage:
       'Si cierras sesión, tu agencia no lo recibirá hasta que vuelvas a entrar en este teléfono.',
     review: 'Ver lo pendiente',

@@ -52,10 +52,9 @@ export const shifts = {
     filled:
       'No quedan plazas. Tu solicitud sigue en pie por si se libera alguna.',
     ended: 'El turno terminó sin que respondieran a tu solicitud.',
-    cancelled: 'Este turno ya no se va a hacer.',
+    cancelled: 'Este turno se ha cancelado.',
     dropped: 'Ya no te esperan en este turno.',
-    releasing:
-      'Tu reserva sigue en pie, y te esperan, hasta que tu agencia lo acepte.',
+    releasing: 'Tu reserva sigue en pie hasta que tu agencia lo acepte.',
     missed: 'No fichaste la entrada en este turno.',
   },
   hints: {
@@ -143,7 +142,7 @@ export const shifts = {
       name: 'Pasadas',
       empty: 'No hay solicitudes pasadas',
     },
-    emptyDetail: 'Aquí verás cada turno que solicites y en qué ha quedado.',
+    emptyDetail: 'Aquí verás cada turno que solicites y su estado.',
   },
   detail: {
     title: 'Turno',
