@@ -46,7 +46,7 @@ it('does not promise what a check-out two days late comes to', async () => {
     at: 'pay',
     lists: listsOf(workOn('2027-06-09'), workOn('2027-06-10', late)),
   });
-  expect(screen.getByText(/^£675.58 of this awaits review/)).toBeOnTheScreen();
+  expect(screen.getByText(/^£675.58 of this is in review/)).toBeOnTheScreen();
 });
 
 it('shows the four figures, and reads each month of the chart aloud', async () => {
