@@ -82,6 +82,9 @@ it("filters by role in any case, and by the agency's days", async ({
     '13T22:59',
   ]);
   expect(titles(await list(talent, { role: '%' }))).toEqual([]);
+  await expect(list(talent, { role: ' ' })).rejects.toMatchObject({
+    code: 'invalid',
+  });
 });
 
 it('pages through ties and from past to future, with or without a mark', async ({
