@@ -1,4 +1,4 @@
-import { type Day, readNumber } from '@callmark/contract';
+import { type Day, memoize, readDecimal, readNumber } from '@callmark/contract';
 import { type DateOrder, readDay } from './days';
 import { CellFault } from './faults';
 import { readInstant } from './times';
@@ -8,6 +8,7 @@ import { readInstant } from './times';
 
 export interface Locale {
   timezone: string;
+  currency: string;
   dateOrder?: DateOrder;
 }
 
@@ -23,16 +24,26 @@ export function line(cell: string): string {
   return cell.replace(/\s+/g, ' ');
 }
 
-/** Digits that are no number, such as a phone's. A sheet may guard them with `'` or `="…"`. */
-export function digits(cell: string): string {
-  if (SCIENTIFIC.test(cell)) {
-    throw new CellFault(
-      'The spreadsheet took this for a number and dropped digits. Format the column as text, and type it again.',
-    );
+const signOf = memoize((currency: string) =>
+  (0)
+    .toLocaleString('en', {
+      style: 'currency',
+      currency,
+      currencyDisplay: 'narrowSymbol',
+    })
+    .replace(/[\s\d.]/g, '')
+    .toUpperCase(),
+);
+
+/** The schema drops any currency sign, which would turn €15 into £15. */
+export function money(cell: string, { currency }: Locale): string {
+  const text = line(cell);
+  const sign = /[\p{L}\p{Sc}]+/u.exec(text)?.[0].toUpperCase() ?? currency;
+  const foreign = sign !== currency && !sign.endsWith(signOf(currency));
+  if (foreign && !readDecimal(text).fault) {
+    throw new CellFault(`This agency pays in ${currency}.`);
   }
-  return line(cell)
-    .replace(/^'|^="(.*)"$/, '$1')
-    .replace(/^(\d+)\.0$/, '$1');
+  return text;
 }
 
 function number(cell: string): number {

@@ -16,18 +16,30 @@ interface Calendar {
   latestYear: number;
 }
 
-const MONTHS = Array.from({ length: 12 }, (_, month) =>
-  LANGUAGES.map(language =>
-    new Date(2000, month, 15)
-      .toLocaleString(language, { month: 'long' })
+function namesOf(ms: number, part: 'month' | 'weekday'): string[] {
+  return LANGUAGES.map(language =>
+    new Date(ms)
+      .toLocaleString(language, { [part]: 'long', timeZone: 'UTC' })
       .toLowerCase(),
+  );
+}
+
+const MONTHS = Array.from({ length: 12 }, (_, month) =>
+  namesOf(Date.UTC(2023, month), 'month'),
+);
+// 2023 began on a Sunday.
+const WEEKDAYS = Array.from({ length: 7 }, (_, weekday) =>
+  namesOf(Date.UTC(2023, 0, 1 + weekday), 'weekday').map(name =>
+    name.slice(0, 3),
   ),
 );
-const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
-const WEEKDAY = new RegExp(`^(${WEEKDAYS.join('|')})[a-z]*`);
 const FILLER = /(?<=\d)(st|nd|rd|th)\b|\b(of|de)\b/g;
 
 const UNREADABLE = 'Write a real date, such as 2027-06-14 or 14 Jun 2027.';
+
+function partsOf(text: string): string[] {
+  return text.match(/\d+|[^\d\s,./\u2010-\u2015-]+/g) ?? [];
+}
 
 function monthOf(part: string): number {
   const begins = (name: string): boolean =>
@@ -76,14 +88,15 @@ export function refuseDayNumber(cell: string): void {
 
 export function readDay(cell: string, calendar: Calendar): Day {
   refuseDayNumber(cell);
-  const weekday = WEEKDAY.exec(cell.toLowerCase())?.[1];
-  const text = cell
-    .toLowerCase()
-    .replace(WEEKDAY, '')
-    .replace(FILLER, '')
+  const written = cell.toLowerCase().replace(FILLER, '');
+  // Only the count of parts tells `mar`, Tuesday in Spanish, from March.
+  const weekday =
+    partsOf(written).length > 3 ? /^\p{L}+/u.exec(written)?.[0] : undefined;
+  const text = written
+    .slice(weekday?.length)
     .replace(/^[\s,.']+/, '')
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
-  const parts = text.match(/\d+|[^\d\s,./\u2010-\u2015-]+/g) ?? [];
+  const parts = partsOf(text);
   const readings = ordersOf(text, calendar.dateOrder).flatMap(order => {
     const day = dayIn(parts, order, calendar.latestYear);
     return day ? [{ order, day }] : [];
@@ -108,7 +121,7 @@ export function readDay(cell: string, calendar: Calendar): Day {
   if (year < LIMITS.earliestYear || year > LIMITS.latestYear) {
     throw new CellFault('date_out_of_range');
   }
-  if (weekday && weekday !== WEEKDAYS[weekdayOf(day)]) {
+  if (weekday && !WEEKDAYS[weekdayOf(day)]?.includes(weekday.slice(0, 3))) {
     throw new CellFault(`${day} is not on that day of the week.`);
   }
   return day;

@@ -51,6 +51,7 @@ export async function importRows<Item extends object>(
 ): Promise<ImportReport> {
   const { rows, ignoredColumns } = readRows(bytes, format, {
     timezone: agency.timezone,
+    currency: agency.currency,
     dateOrder,
     onProgress: (done, total) => onProgress?.('Checked', done, total),
   });

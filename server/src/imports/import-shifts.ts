@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import {
+  type FieldFaults,
   type NewShift,
   newShiftSchema,
   type Shift,
@@ -12,9 +13,13 @@ import { addShifts } from '../shifts/publish';
 import { shiftJson } from '../shifts/records';
 import { shifts } from '../shifts/tables';
 import * as cell from './cells';
+import { phone } from './digits';
 import { CellFault } from './faults';
 import { type ImportJob, type ImportReport, importRows } from './import-rows';
 import { identityOf, type RowFormat } from './rows';
+
+const OVERNIGHT =
+  "The end must be after the start. A shift that runs past midnight ends on the next day's date.";
 
 export const SHIFT_FORMAT: RowFormat<NewShift> = {
   schema: newShiftSchema,
@@ -26,9 +31,12 @@ export const SHIFT_FORMAT: RowFormat<NewShift> = {
     'callTime',
     'endTime',
   ],
-  check({ callTime, endTime }) {
+  check({ callTime, endTime }): FieldFaults {
     const fault = callTime && endTime && spanFault(callTime, endTime);
-    return { ...(fault && { endTime: fault }) };
+    if (!fault) {
+      return {};
+    }
+    return { endTime: endTime < callTime ? OVERNIGHT : fault };
   },
   readers: {
     title: cell.line,
@@ -39,17 +47,17 @@ export const SHIFT_FORMAT: RowFormat<NewShift> = {
     venueLng: cell.degrees,
     callTime: cell.instant,
     endTime: cell.instant,
-    payRate: cell.line,
+    payRate: cell.money,
     payUnit: cell.oneOf({
-      hour: /^(per |\/)?(hour(s|ly)?|hr?)$/i,
-      shift: /^(per |\/)?shift$/i,
+      hour: /^(p[eo]r |\/)?(hour(s|ly)?|horas?|hr?)$/i,
+      shift: /^(p[eo]r |\/)?(shift|turno)$/i,
     }),
     spots: cell.count,
     brief: cell.paragraphs,
     formIds: cell.list,
     whatsappLink: cell.line,
     contactName: cell.line,
-    contactPhone: cell.digits,
+    contactPhone: phone,
   },
 };
 

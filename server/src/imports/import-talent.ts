@@ -4,8 +4,8 @@ import type { Database } from '../db/database';
 import { addPeople, type Delivery } from '../talent/invitations';
 import { hasAccess, profileJson } from '../talent/records';
 import { talent } from '../talent/tables';
-import { birthday, digits, line, oneOf } from './cells';
-import { CellFault } from './faults';
+import { birthday, line, oneOf } from './cells';
+import * as digits from './digits';
 import { type ImportJob, type ImportReport, importRows } from './import-rows';
 import type { RowFormat } from './rows';
 
@@ -14,16 +14,6 @@ export type Invitation = Record<
   string
 >;
 
-function bankDigits(cell: string): string {
-  const text = digits(cell);
-  if (/^\d{1,3}$/.test(text)) {
-    throw new CellFault(
-      'Enter exactly four digits. A spreadsheet drops leading zeros unless the column is formatted as text.',
-    );
-  }
-  return text;
-}
-
 export const TALENT_FORMAT: RowFormat<NewTalent> = {
   schema: newTalentSchema,
   identity: ['email'],
@@ -31,14 +21,14 @@ export const TALENT_FORMAT: RowFormat<NewTalent> = {
     firstName: line,
     lastName: line,
     email: line,
-    phone: digits,
+    phone: digits.phone,
     dateOfBirth: birthday,
     addressLine: line,
-    postcode: digits,
-    bankLast4: bankDigits,
+    postcode: digits.postcode,
+    bankLast4: digits.lastFour,
     language: oneOf({
       en: /^(en([-_]\w+)?|english|ingl[eé]s)$/i,
-      es: /^(es([-_]\w+)?|spanish|espa[nñ]ol)$/i,
+      es: /^(es([-_]\w+)?|spanish|espa[nñ]ol|castellano)$/i,
     }),
   },
 };

@@ -4,7 +4,7 @@ import { SHIFT_FORMAT } from './import-shifts';
 import { TALENT_FORMAT } from './import-talent';
 import { readRows } from './rows';
 
-const LONDON = { timezone: 'Europe/London' };
+const LONDON = { timezone: 'Europe/London', currency: 'GBP' };
 const readShifts = (text: string) =>
   readRows(Buffer.from(text), SHIFT_FORMAT, LONDON).rows.map(row => row.item);
 const readPeople = (text: string, encoding?: BufferEncoding) =>
@@ -46,6 +46,10 @@ describe('a sheet', () => {
       'extra columns': `ID,${HEADER},Notes,\n17,${ROW},5" heels,`,
       'its header twice': `${CLEAN}${HEADER}`,
       'accents saved apart from their letters': CLEAN.normalize('NFD'),
+      'a currency code and a Spanish unit': CLEAN.replace(
+        '13.5,hour',
+        '13.5 gbp,Por hora',
+      ),
       'formatted numbers': CLEAN.replace(
         '13.5,hour,1200',
         '£13.50,Per Hour,"1,200"',
@@ -90,9 +94,47 @@ describe('a sheet', () => {
       },
     ]);
   });
+
+  it.each([
+    ['Europe/London', 'phone', '7700900123', '07700900123'],
+    ['Europe/London', 'phone', '2079460000.00', '02079460000'],
+    ['Europe/London', 'phone', '447700900123', '+447700900123'],
+    ['Europe/Madrid', 'phone', '612345678', '612345678'],
+    ['Europe/Madrid', 'phone', '34612345678', '+34612345678'],
+    ['Europe/Madrid', 'postcode', '8001', '08001'],
+    ['America/New_York', 'phone', '2125550123', '2125550123'],
+    ['America/New_York', 'postcode', '2134', '02134'],
+    ['America/Chicago', 'postcode', '501', '00501'],
+    ['Australia/Sydney', 'postcode', '2000', '2000'],
+  ])('in %s has the %s %s read as %s', (timezone, field, saved, meant) => {
+    const text = `${NAMES},${field}\nA,B,a@example.test,${saved}`;
+    const { rows } = readRows(Buffer.from(text), TALENT_FORMAT, {
+      ...LONDON,
+      timezone,
+    });
+    expect(rows[0]?.item).toHaveProperty(field, meant);
+  });
 });
 
 describe('faults', () => {
+  it.each(['€15.00', '$15', '15 EUR'])(
+    'include %s as a rate in pounds',
+    rate => {
+      expect(() => readShifts(CLEAN.replace('13.5', () => rate))).toThrow(
+        'This agency pays in GBP.',
+      );
+    },
+  );
+
+  it.each(['#N/A', '#NAME?', '#N/D', '#¡REF!', '#¿NOMBRE?', '#¡DIV/0!'])(
+    'include %s as a name',
+    error => {
+      expect(() => readPeople(`${NAMES}\n${error},B,a@example.test`)).toThrow(
+        "a spreadsheet's error",
+      );
+    },
+  );
+
   it('are all listed, by line and column', () => {
     const text = [
       `${HEADER},brief`,
@@ -105,7 +147,7 @@ describe('faults', () => {
     ].join('\r\n');
     expect(faultsIn(() => readShifts(text))).toEqual([
       'Line 4 (row 3), column A (title): This is required.',
-      'Line 4 (row 3), column H (endTime): "2027-06-14 17:00". The end must be after the start.',
+      `Line 4 (row 3), column H (endTime): "2027-06-14 17:00". The end must be after the start. A shift that runs past midnight ends on the next day's date.`,
       'Line 4 (row 3), column K (spots): "0". The least is 1.',
       `Line 5 (row 4), column E (venueLat): "#REF!". This is a spreadsheet's error, not a value.`,
       'Line 5 (row 4), column J (payUnit): "day". Write hour or shift.',
@@ -120,6 +162,7 @@ describe('faults', () => {
     ['firstName,email', 'Line 1: The header lacks the column lastName.'],
     [`${NAMES},E-mail`, 'column D (E-mail): email has a column already.'],
     [`${NAMES},phone\nA,B,a@example.test,4.47701E+11`, 'dropped digits'],
+    [`${NAMES},phone\nA,B,a@example.test,-907779`, 'dropped digits'],
     [`${NAMES},bankLast4\nA,B,a@example.test,42`, 'drops leading zeros'],
     [`${NAMES}\nA\0,B,a@example.test`, 'characters that cannot be saved'],
     [`${NAMES}\nA,"B,a@example.test`, 'Line 2: The quotation marks'],

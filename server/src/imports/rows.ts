@@ -28,7 +28,7 @@ interface Reading extends Locale {
 
 const INVISIBLE = /[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 const NO_VALUE = /^(n\/a|null|[-–—])$/i;
-const FORMULA_ERROR = /^#(#{2,}|N\/A|NAME\?|[A-Z/0]+!)$/;
+const FORMULA_ERROR = /^#(#{2,}|N\/[AD]|[¡¿]?[\p{Lu}/0]+[!?])$/u;
 const QUOTED_LENGTH = 40;
 
 export function identityOf<Item>(

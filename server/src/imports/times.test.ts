@@ -29,6 +29,8 @@ describe('a date', () => {
     'Monday, June 14, 2027',
     'Mon 14/06/2027',
     '14 de junio de 2027',
+    'lunes, 14 de junio de 2027',
+    'lun., 14 jun. 2027',
   ])('may be written %s', cell => {
     expect(day(cell)).toBe('2027-06-14');
   });
@@ -43,6 +45,11 @@ describe('a date', () => {
     expect(day('2027-01-02', 'dmy')).toBe('2027-01-02');
     expect(day('02/02/2027')).toBe('2027-02-02');
     expect(day('01.02.2027')).toBe('2027-02-01');
+  });
+
+  it('tells a Spanish Tuesday from March', () => {
+    expect(day('mar., 15 jun. 2027')).toBe('2027-06-15');
+    expect(day('Mar 15, 2027')).toBe('2027-03-15');
   });
 
   it('takes a short year from the hundred that are possible', () => {
@@ -81,6 +88,8 @@ describe('a time', () => {
     'June 14, 2027 at 6:00 p.m.',
     '14.06.2027 18.00',
     '14/06/2027 18h00',
+    '14/06/2027 18:00 h',
+    '14/06/2027 6:00 p. m.',
   ])('may be written %s', cell => {
     expect(inLondon(cell)).toBe('2027-06-14T17:00:00.000Z');
   });
@@ -97,7 +106,8 @@ describe('a time', () => {
     ['2027-06-14 18:00 BST', '"BST" is not an offset'],
     ['2027-06-14', 'a date and a time'],
     ['14.06.2027', 'a date and a time'],
-    ['18:00', 'a date and a time'],
+    ['18:00', 'This time has no date'],
+    ['2:00 AM', 'This time has no date'],
     ['2027-06-14 25:00', 'a date and a time'],
     ['2027-06-14 18:00 am', 'a date and a time'],
     ['46552.75', 'day number'],

@@ -16,14 +16,16 @@ const DATE_AND_TIME = new RegExp(
     String.raw`^(?<date>.{5,}?\d)(?:T|[.,]? (?:at |- )?)`,
     String.raw`(?<hour>\d\d?)(?=[:.h]\d| ?[ap])`,
     String.raw`(?:[:.h](?<minute>[0-5]\d)(?:[:.](?<second>[0-5]\d(?:\.\d+)?))?)?`,
-    String.raw`(?: ?(?<half>[ap])\.? ?m\.?)?`,
+    String.raw`(?: ?(?<half>[ap])\.? ?m\.?| ?h(?:rs)?\b)?`,
     String.raw` ?(?<zone>[a-z+-].*)?$`,
   ].join(''),
   'i',
 );
+const TIME_ALONE = /^\d\d?(?::\d\d){0,2} ?(?:[ap]\.? ?m\.?)?$/i;
 const OFFSET = /^(?:Z|UTC|GMT)?(?:([+-])(0?\d|1[0-4])(?::?([0-5]\d))?)?$/i;
 
 const UNREADABLE = 'Write a date and a time, such as 2027-06-14 18:00.';
+const UNDATED = `This time has no date. ${UNREADABLE} A formula that adds the date's cell to the time's will do, plus 1 for an end after midnight.`;
 const LATEST_YEAR = 2099;
 
 function hourOf(written: number, minute: string, half?: string): number {
@@ -89,7 +91,7 @@ export function readInstant(
   const { date, minute = '00', second = 0, half, zone } = written;
   if (!date) {
     refuseDayNumber(cell);
-    throw new CellFault(UNREADABLE);
+    throw new CellFault(TIME_ALONE.test(cell) ? UNDATED : UNREADABLE);
   }
   const hour = hourOf(Number(written.hour), minute, half);
   const day = addDays(readDay(date, calendar), Math.floor(hour / 24));
