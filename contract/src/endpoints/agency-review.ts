@@ -112,7 +112,9 @@ export const reviewEndpoints = {
   }),
   exportPayments: agency('GET', '/agency/payments.csv', {
     summary: 'Download payment lines for payroll',
-    query: paymentQuery.omit({ limit: true, cursor: true, updatedSince: true }),
+    query: paymentQuery
+      .omit({ limit: true, cursor: true, updatedSince: true })
+      .extend({ decimal: z.enum(['point', 'comma']).optional() }),
     produces: 'text/csv',
   }),
   createPayment: agency('POST', '/agency/payments', {

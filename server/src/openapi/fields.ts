@@ -24,6 +24,8 @@ const DESCRIPTIONS: Record<string, string> = {
     'Dropping out with more notice than this cancels the booking. With less, it is a request.',
   inviteCode:
     'Only from a server with no mail set up. Hand it to the person: it works once, for 14 days.',
+  mailsCodes:
+    'False on a server with no mail set up, where the agency hands codes out.',
   language: "The language of this person's mail.",
 
   payRate: "For each `payUnit`, in the agency's currency.",
@@ -62,7 +64,10 @@ const DESCRIPTIONS: Record<string, string> = {
   hoursThen:
     "On a line written by hand, the shift's payable hours at the time.",
   payDate: 'The day on which the person should expect the money.',
-  skipped: 'What the run left out, and why.',
+  skipped:
+    'What the run left out, and why. For `earlier_period`, run a period that includes its `date`.',
+  decimal:
+    'The decimal mark, `point` by default. `comma` also puts semicolons between cells, as a spreadsheet in Spain expects.',
 };
 
 /** For text whose form the schema's type does not show. */

@@ -88,6 +88,23 @@ it('keeps text that looks like a formula as text, and a negative amount as a num
   ]);
 });
 
+it('suits a spreadsheet that writes decimal commas, when asked', async ({
+  agency,
+  talent,
+}) => {
+  await payByHand(agency, talent, [
+    { description: 'Taxi; 2.5 km', amount: '-4.10' },
+  ]);
+
+  const response = await agency.send(agencyEndpoints.exportPayments, {
+    query: { decimal: 'comma' },
+  });
+
+  expect(await response.text()).toContain(
+    ';other;"Taxi; 2.5 km";;-4,10;-4,10;GBP;',
+  );
+});
+
 it('takes the list’s filters', async ({ agency, talent }) => {
   const june = await payByHand(agency, talent, [{}]);
   const july = await payByHand(agency, talent, [{}], JULY);

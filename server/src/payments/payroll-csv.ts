@@ -38,7 +38,15 @@ const FORMAT: Options = {
   record_delimiter: 'windows',
   // Text that opens like a formula gets a leading apostrophe. Numbers do not.
   escape_formulas: true,
-  cast: { number: value => value.toFixed(2) },
+};
+
+/** A spreadsheet that writes 12,50 also expects semicolons between cells. */
+const BY_DECIMAL_MARK: Record<'point' | 'comma', Options> = {
+  point: { cast: { number: value => value.toFixed(2) } },
+  comma: {
+    delimiter: ';',
+    cast: { number: value => value.toFixed(2).replace('.', ',') },
+  },
 };
 
 function kindOf(line: PaymentLine): string {
@@ -87,7 +95,7 @@ export async function* payrollCsv(
   listPayments: List<Payment>,
   {
     caller,
-    query,
+    query: { decimal = 'point', ...filters },
   }: {
     caller: AgencyCaller;
     query: QueryOf<typeof agencyEndpoints.exportPayments>;
@@ -97,13 +105,14 @@ export async function* payrollCsv(
   do {
     const page = await listPayments({
       caller,
-      query: { ...query, cursor, limit: PAYMENTS_AT_A_TIME },
+      query: { ...filters, cursor, limit: PAYMENTS_AT_A_TIME },
     });
     const { items, next } = page.parse();
     const first = cursor === undefined;
     // Without the byte-order mark, Excel does not read the file as UTF-8.
     yield stringify(await rowsOf(db, items, caller.agency.timezone), {
       ...FORMAT,
+      ...BY_DECIMAL_MARK[decimal],
       bom: first,
       header: first,
     });
