@@ -106,7 +106,10 @@ export async function deliver(
         cause => (cause instanceof UnreachableError ? 'interrupted' : 'failed'),
       );
     }
-    if (isRefusal(error, 'unknown_media') && filesOf(entry).length > 0) {
+    // With its photos freshly sent, a form has text where the agency now asks for a photo.
+    const resendable =
+      entry.kind === 'form' ? Object.keys(entry.mediaKeys) : filesOf(entry);
+    if (isRefusal(error, 'unknown_media') && resendable.length > 0) {
       await ledger.note(userId, entry, { mediaKeys: {} });
     } else if (isVerdict(error)) {
       await ledger.note(userId, entry, { refusal: error.refusal });

@@ -1,4 +1,4 @@
-import { endpoints, HOUR_MS } from '@callmark/contract';
+import { agencyEndpoints, endpoints, HOUR_MS } from '@callmark/contract';
 import { describe, expect } from 'vitest';
 import { type TestTalent } from '../../../server/test/actors';
 import {
@@ -205,6 +205,32 @@ describe('refusals', () => {
     app,
   }) => {
     const id = await app.outbox.claim({ ...CLAIM, receipt: 'gone.jpg' });
+    await app.idle();
+    expect(app.select(selectOutboxStatus, id)).toBe('refused');
+  });
+
+  it('hands a form back when a text question has become a photo', async ({
+    app,
+    agency,
+    talent,
+  }) => {
+    const fields = (type: 'text' | 'photo') => [
+      { key: 'stock', label: 'Stock', type },
+      { key: 'stand', label: 'Stand', type: 'photo' as const },
+    ];
+    const form = await agency.call(agencyEndpoints.createForm, {
+      body: { name: 'Report', fields: fields('text') },
+    });
+    const { shift } = await agency.addBooking(talent, { formIds: [form.id] });
+    await agency.call(agencyEndpoints.editForm, {
+      params: { id: form.id },
+      body: { fields: fields('photo') },
+    });
+    const id = await app.outbox.submitForm({
+      formId: form.id,
+      shiftId: shift.id,
+      answers: { stock: 'Two boxes', stand: await app.photo() },
+    });
     await app.idle();
     expect(app.select(selectOutboxStatus, id)).toBe('refused');
   });
