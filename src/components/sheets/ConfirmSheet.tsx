@@ -16,6 +16,7 @@ interface ConfirmSheetProps {
   /** The sheet closes when this succeeds, and says why when it fails. */
   onConfirm: () => unknown;
   onClose: () => void;
+  /** A better way out, offered first. */
   children?: ReactNode;
 }
 
@@ -38,9 +39,9 @@ export function ConfirmSheet({
     <Sheet title={title} onClose={onClose}>
       <Stack gap="lg">
         <Text color="muted">{message}</Text>
-        {children}
         <Notice message={confirm.error} />
         <Stack gap="sm">
+          {children}
           <Button
             variant={danger ? 'danger' : 'primary'}
             label={confirmLabel}

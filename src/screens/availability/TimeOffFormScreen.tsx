@@ -49,9 +49,7 @@ export function TimeOffFormScreen({
       }
     >
       <Scroll>
-        <Text variant="detail" color="muted">
-          {t('availability.timeOff.purpose')}
-        </Text>
+        <Text color="muted">{t('availability.timeOff.purpose')}</Text>
         <DateTimeField
           mode="date"
           label={t('availability.timeOff.start')}

@@ -61,7 +61,7 @@ it('lists all five kinds, and why they wait', async () => {
     expect(screen.getByText(name)).toBeOnTheScreen();
   }
   expect(screen.getAllByText('Waiting to sync')).toHaveLength(5);
-  expect(screen.getAllByText(/when the signal returns/)).toHaveLength(5);
+  expect(screen.getAllByText(/when you are back online/)).toHaveLength(5);
 });
 
 it('sends a failed upload again on a tap', async () => {

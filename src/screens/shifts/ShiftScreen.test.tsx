@@ -105,7 +105,7 @@ it('gives a receipt of what was recorded, and why it was flagged', async () => {
     'Checked in at 03:50',
     'Checked out at 09:05',
     '5.25 h clocked',
-    /1.2 km from the venue, outside its 300 m radius. The phone’s clock/,
+    /1.2 km from the venue, outside its 300 m radius. Your phone’s clock/,
   ]) {
     expect(screen.getByText(words)).toBeOnTheScreen();
   }

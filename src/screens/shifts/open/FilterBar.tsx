@@ -1,5 +1,5 @@
 import type { Shift } from '@callmark/contract';
-import Briefcase from 'lucide-react-native/icons/briefcase';
+import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Calendar from 'lucide-react-native/icons/calendar';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -60,7 +60,7 @@ export function FilterBar({
           onPress={() => setSheet('days')}
         />
         <Chip
-          icon={Briefcase}
+          icon={BriefcaseBusiness}
           label={filters.role ?? t('shifts.filters.anyRole')}
           selected={byRole}
           onPress={() => setSheet('role')}
