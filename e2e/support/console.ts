@@ -1,11 +1,8 @@
 import type { BrowserContext } from '@playwright/test';
 
-const NOT_THE_APPS = [
-  // Chromium's own line for each refusal, which the app is meant to meet.
-  /^Failed to load resource: the server responded with a status of 4\d\d/,
-  // react-native-web's line for what is right on a phone.
-  /^Animated: `useNativeDriver` is not supported/,
-];
+/** Chromium's own line for each refusal, which the app is meant to meet. */
+const REFUSAL =
+  /^Failed to load resource: the server responded with a status of 4\d\d/;
 
 /** A list that gathers every error and warning of these pages. */
 export function gatherComplaints(context: BrowserContext) {
@@ -15,10 +12,7 @@ export function gatherComplaints(context: BrowserContext) {
   );
   context.on('console', message => {
     const text = message.text();
-    if (
-      ['error', 'warning'].includes(message.type()) &&
-      !NOT_THE_APPS.some(line => line.test(text))
-    ) {
+    if (['error', 'warning'].includes(message.type()) && !REFUSAL.test(text)) {
       complaints.push(text);
     }
   });

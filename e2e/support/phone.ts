@@ -16,7 +16,7 @@ const QUIET_WORLD: World = {
   biometry: null,
 };
 
-type Login = { email: string; password: string };
+type Login = { email: string; password: string; agency?: string };
 type Files = Parameters<Locator['setInputFiles']>[0];
 
 /** Makes the page a phone, and answers with what a person can do to one. */

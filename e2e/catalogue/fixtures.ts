@@ -1,0 +1,63 @@
+import { instantAt, type Language } from '@callmark/contract';
+import type { Page } from '@playwright/test';
+import { PREVIEW_PATHS } from '../../dev/browser/addresses';
+import { inDays } from '../../dev/sample/cast';
+import { AGENCY, PASSWORD } from '../../dev/sample/people';
+import { translatorFor } from './app-source';
+import { test as base } from '../support/fixtures';
+import { prepareSample, type Sample } from './sample';
+import type { Tour } from './tours';
+
+/** Sets the phone's clock, and dates the server's replies to agree with it. */
+async function travelTo(page: Page, moment: number) {
+  const ahead = moment - Date.now();
+  await page.clock.setSystemTime(moment);
+  await page.route(`${PREVIEW_PATHS.api}/**`, async route => {
+    const response = await route.fetch();
+    const date = new Date(Date.now() + ahead).toUTCString();
+    await route.fulfill({ response, headers: { ...response.headers(), date } });
+  });
+}
+
+type Walk = (
+  tour: Tour,
+  look: (scene: string) => Promise<void>,
+) => Promise<void>;
+
+/** The phone is in the agency's zone, shortly before tomorrow's booked shift. */
+export const test = base.extend<
+  { walk: Walk },
+  { longNames: boolean; sample: Sample & { now: number } }
+>({
+  timezoneId: AGENCY.timezone,
+  longNames: [false, { scope: 'worker', option: true }],
+  sample: [
+    async ({ stage, longNames }, provide) =>
+      provide({
+        ...(await prepareSample(stage.server, longNames)),
+        now: instantAt(inDays(1), '16:35', AGENCY.timezone),
+      }),
+    { scope: 'worker', timeout: 180_000 },
+  ],
+  walk: ({ page, phone, sample, complaints, locale }, provide) =>
+    provide(async ({ person, agency, scenes }, look) => {
+      test.setTimeout(Object.keys(scenes).length * 30_000);
+      const t = translatorFor(locale!.slice(0, 2) as Language);
+      await page.emulateMedia({ reducedMotion: 'reduce' });
+      await travelTo(page, sample.now);
+      if (person) {
+        await phone.launchAs({
+          login: { email: person.email, agency, password: PASSWORD },
+        });
+      }
+      for (const [scene, steps] of Object.entries(scenes)) {
+        await test.step(scene, async () => {
+          for (const step of steps) {
+            await step({ page, phone, sample, complaints, t });
+          }
+          await look(scene);
+        });
+      }
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
+    }),
+});

@@ -1,0 +1,73 @@
+import type { Session } from '@callmark/contract';
+import { agencyClient, talentClient } from '../../dev/sample/clients';
+import { JOBS } from '../../dev/sample/jobs';
+import { LEAD, PASSWORD } from '../../dev/sample/people';
+import { addSampleData } from '../../dev/sample/sample-data';
+import { startTestServer, type TestServer } from '../../server/test/harness';
+
+const LENGTHEN_NAMES = `
+  update agencies set name = name || ' and Hospitality Staffing Partners';
+  update talent set first_name = first_name || '-Alexandrina', last_name = last_name || ' Featherstonehaugh';
+  update shifts set title = title || ' and international partners’ anniversary reception',
+    role = role || ' (senior, licensed)', venue_name = venue_name || ' Conference and Exhibition Centre';
+  update forms set name = name || ' and health and safety declaration';
+  update documents set label = label || ' (certified copy, with translation)'`;
+
+/** Adds the sample data, and finds the records that the scenes open. */
+export async function prepareSample(server: TestServer, longNames: boolean) {
+  const mailless = await startTestServer({ env: server.shared });
+  const { apiKey } = await addSampleData(mailless.context).finally(
+    mailless.close,
+  );
+  const agency = agencyClient(server.url, apiKey);
+  const session = await talentClient(server.url).login({
+    body: { email: LEAD.email, password: PASSWORD },
+  });
+  const all = await talentClient(
+    server.url,
+    (session as Session).accessToken,
+  ).sync({});
+  const shifts = all.shifts.items.toSorted((a, b) =>
+    a.callTime.localeCompare(b.callTime),
+  );
+  const attended = new Set(all.attendance.items.map(({ shiftId }) => shiftId));
+  const doing = (job: keyof typeof JOBS) =>
+    shifts.filter(({ title }) => title === JOBS[job].terms.title);
+  const next = (job: keyof typeof JOBS) =>
+    doing(job).find(({ id }) => !attended.has(id))!;
+  const last = (job: keyof typeof JOBS) =>
+    doing(job).findLast(({ id }) => attended.has(id))!;
+  const thatIs = (
+    { items }: { items: { id: string; status: string }[] },
+    wanted: string,
+  ) => items.find(({ status }) => status === wanted)!.id;
+
+  // These two start within the hour, whatever the hour is.
+  await agency.cancelShift({ params: next('privateView') });
+  await agency.cancelShift({ params: next('setUp') });
+  if (longNames) {
+    await server.context.pool.query(LENGTHEN_NAMES);
+  }
+
+  const [uniformForm, reportForm] = last('banquet').formIds;
+  const ids = {
+    dueShift: next('awards').id,
+    laterShift: next('darts').id,
+    openShift: next('derig').id,
+    cancelledShift: next('privateView').id,
+    workedShift: last('banquet').id,
+    flaggedShift: last('conference').id,
+    queriedShift: last('tasting').id,
+    unfinishedShift: last('concert').id,
+    uniformForm,
+    reportForm,
+    submittedClaim: thatIs(all.expenses, 'submitted'),
+    rejectedClaim: thatIs(all.expenses, 'rejected'),
+    rejectedDocument: thatIs(all.documents, 'rejected'),
+    pendingPayment: thatIs(all.payments, 'pending'),
+    nothing: '00000000-0000-4000-8000-000000000000',
+  };
+  return { agency, ids };
+}
+
+export type Sample = Awaited<ReturnType<typeof prepareSample>>;

@@ -1,0 +1,119 @@
+import { endpoints, HOUR_MS } from '@callmark/contract';
+import { expect, type Page } from '@playwright/test';
+import type { ParseKeys, TFunction } from 'i18next';
+import type { World } from '../../dev/browser/world-state';
+import { PASSWORD } from '../../dev/sample/people';
+import { linking } from './app-source';
+import type { Phone } from '../support/phone';
+import type { Sample } from './sample';
+
+export interface Hand {
+  page: Page;
+  phone: Phone;
+  sample: Sample;
+  complaints: string[];
+  t: TFunction;
+}
+
+/** Something done on the way to a scene. `route` is where it leads. */
+export type Step = ((hand: Hand) => Promise<unknown>) & { route?: string };
+
+const { Home, ...stacked } = linking.config.screens;
+const PATHS: Record<string, string> = { ...Home.screens, ...stacked };
+
+export const leadingTo = (route: string, step: Step): Step =>
+  Object.assign(step, { route });
+
+/** Follows a link to a route, in the running app. A parameter may name one of the sample's ids. */
+export const open = (route: string, params: Record<string, string> = {}) =>
+  leadingTo(route, async ({ page, sample }) => {
+    const path = PATHS[route].replace(
+      /:(\w+)/g,
+      (_, name) => sample.ids[params[name]] ?? params[name],
+    );
+    await page.evaluate(link => {
+      history.pushState(null, '', link);
+      window.dispatchEvent(new PopStateEvent('popstate'));
+    }, `/${path}`);
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  });
+
+/** A sentence of the app, whatever values fill it. */
+function sentence(t: TFunction, key: ParseKeys) {
+  const words = t(key, { skipInterpolation: true }).replace(/[.?()]/g, '\\$&');
+  return new RegExp(`^${words.replace(/\{\{\w+\}\}/g, '.+')}`);
+}
+
+export const press =
+  (
+    key: ParseKeys,
+    role: 'button' | 'radio' | 'switch' | 'tab' = 'button',
+  ): Step =>
+  ({ page, t }) =>
+    page
+      .getByRole(role, { name: sentence(t, key) })
+      .last()
+      .click();
+
+export const fill =
+  (key: ParseKeys, text: string): Step =>
+  ({ page, t }) =>
+    page.getByLabel(t(key), { exact: true }).last().fill(text);
+
+export const see =
+  (key: ParseKeys): Step =>
+  ({ page, t }) =>
+    expect(page.getByText(sentence(t, key)).last()).toBeVisible();
+
+export const set =
+  (world: Partial<World>): Step =>
+  ({ phone }) =>
+    phone.set(world);
+
+export const answer =
+  (name: string): Step =>
+  ({ phone }) =>
+    phone.answer(name);
+
+export const relaunch: Step = ({ phone }) => phone.launch();
+
+export const signIn = ({ email }: { email: string }, password = PASSWORD) => [
+  fill('auth.email', email),
+  fill('auth.password', password),
+  press('auth.signIn.submit'),
+];
+
+const isSync = ({ pathname }: URL) => pathname.endsWith(endpoints.sync.path);
+
+export const stallSync: Step = ({ page }) => page.route(isSync, () => {});
+
+export const refuseSync: Step = ({ page }) =>
+  page.route(isSync, route =>
+    route.fulfill({ status: 400, json: { code: 'invalid', reason: '' } }),
+  );
+
+export const loseAnHour: Step = async ({ page }) =>
+  page.clock.setSystemTime((await page.evaluate(() => Date.now())) - HOUR_MS);
+
+export const moveVenue: Step = async ({ page, sample }) => {
+  await sample.agency.editShift({
+    params: { id: sample.ids.laterShift },
+    body: { venueName: 'Alexandra Palace, West Hall' },
+  });
+  await expect(page.getByRole('alert')).toBeVisible();
+};
+
+/** A shift's screen asks the phone for its zone as it draws. */
+export const crash: Step = async hand => {
+  await hand.page.evaluate(() => {
+    Intl.DateTimeFormat.prototype.resolvedOptions = () => {
+      throw new Error('A staged crash');
+    };
+  });
+  await open('Shift', { id: 'dueShift' })(hand);
+  await see('auth.recovery.message')(hand);
+  const others = hand.complaints.filter(
+    text => !text.includes('A staged crash'),
+  );
+  hand.complaints.splice(0, Infinity, ...others);
+};
