@@ -37,7 +37,11 @@ export function Concealable({
   }, [concealed]);
 
   return (
-    <View style={concealed ? styles.concealed : styles.shown}>
+    <View
+      collapsable={false}
+      aria-hidden={concealed}
+      style={concealed ? styles.concealed : styles.shown}
+    >
       <ConcealedContext value={concealed}>{children}</ConcealedContext>
     </View>
   );
@@ -45,5 +49,9 @@ export function Concealable({
 
 const styles = StyleSheet.create({
   shown: { flex: 1 },
-  concealed: { display: 'none' },
+  // iOS destroys the views under `display: none`, and the stack takes that for a swipe back.
+  concealed:
+    Platform.OS === 'ios'
+      ? { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' }
+      : { display: 'none' },
 });

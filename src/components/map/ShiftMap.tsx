@@ -2,6 +2,7 @@ import { type Shift, venueOf } from '@callmark/contract';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { VenueMapProps } from '../../device/map';
+import { useConcealed } from '../../hooks/useConcealed';
 import { useDevice } from '../../hooks/useDevice';
 import { useSignedIn } from '../../hooks/useSignedIn';
 import { useTheme } from '../../themes/theme';
@@ -18,11 +19,15 @@ export function ShiftMap({
   shift,
   style,
   ...view
-}: ShiftMapProps): React.JSX.Element {
+}: ShiftMapProps): React.JSX.Element | null {
   const { t } = useTranslation();
   const { dark } = useTheme();
   const { agency } = useSignedIn();
   const Drawing = useDevice().VenueMap ?? VenuePlan;
+  // Behind Android's lock nothing has a size, and Google's map crashes on framing a venue in none.
+  if (useConcealed()) {
+    return null;
+  }
   return (
     <View
       accessible

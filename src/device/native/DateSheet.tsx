@@ -1,10 +1,11 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Modal, Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, TARGET, typography } from '../../themes/metrics';
 import { PALETTES } from '../../themes/palettes';
 import type { DatePickerProps } from '../date-picker';
+import { lifecycle } from './lifecycle';
 import { pickedValue, pickerSetup } from './logic/picker-dates';
 
 /** iOS has a picker but no dialog for it, so this sheet holds it. */
@@ -15,6 +16,9 @@ export function DateSheet(props: DatePickerProps): React.JSX.Element {
   const { bottom } = useSafeAreaInsets();
   const scheme = dark ? 'dark' : 'light';
   const colors = PALETTES[scheme];
+
+  // It must be gone before the lock closes a sheet beneath it: iOS would leave that one over the app.
+  useEffect(() => lifecycle.onChange(onDismiss), [onDismiss]);
 
   const action = (label: string, onPress: () => void): React.JSX.Element => (
     <Pressable

@@ -1,7 +1,8 @@
 import { endpoints, MINUTE_MS } from '@callmark/contract';
 import { act, screen, within } from '@testing-library/react-native';
-import { BackHandler, Keyboard, Platform } from 'react-native';
-import { aClaim, profile } from '../../../test/screens/records';
+import { BackHandler, Keyboard, Platform, StyleSheet } from 'react-native';
+import { bookedOn } from '../../../test/screens/bookings';
+import { aClaim, aShift, profile } from '../../../test/screens/records';
 import { pass, renderApp } from '../../../test/screens/render-app';
 
 const button = (name: string) => screen.getByRole('button', { name });
@@ -125,6 +126,35 @@ it('locks after five minutes away, drops the keyboard, and keeps the typing thro
   await user.type(passwordField(), 'pw', { submitEditing: true });
   await pass(500);
   expect(screen.getByLabelText('Address')).toHaveDisplayValue('12 Canal Stre');
+});
+
+it('hides the screens on iOS without `display: none`, which would destroy their views and pop the stack', async () => {
+  const { phone, leaveFor } = await withUnlockOn();
+  phone.promptAnswer = 'failed';
+  await leaveFor(5);
+  const field = screen.getByLabelText('Address', {
+    includeHiddenElements: true,
+  });
+  expect(field).not.toBeVisible();
+  for (let view = field; view; view = view.parent) {
+    expect(StyleSheet.flatten(view.props.style)?.display).not.toBe('none');
+  }
+});
+
+it('mounts no map behind the lock', async () => {
+  const shift = aShift();
+  const { user, phone } = await renderApp({
+    lists: bookedOn(shift),
+    arrange: world =>
+      Object.assign(world.phone, { biometry: 'face', promptAnswer: 'failed' }),
+    earlier: ({ unlock }) => unlock.setEnabled(true),
+  });
+  const map = () =>
+    screen.queryByLabelText(/^Map/, { includeHiddenElements: true });
+  expect(map()).toBeNull();
+  phone.promptAnswer = 'pass';
+  await user.press(button('Unlock with your face'));
+  expect(map()).toBeVisible();
 });
 
 it("keeps Android's back from the hidden screens, but not from the password's", async () => {
