@@ -70,6 +70,16 @@ describe('checking in', () => {
     expect(screen.getByTestId('back-camera')).toBeOnTheScreen();
   });
 
+  it('turns the camera off while another screen lies over it', async () => {
+    const { user, phone } = await arrive();
+    const camera = () =>
+      screen.queryByTestId('front-camera', { includeHiddenElements: true });
+    await act(async () => phone.tapReminder(aShift().id));
+    expect(camera()).toBeNull();
+    await user.press(button('Back'));
+    expect(camera()).toBeVisible();
+  });
+
   it.each([
     [/500 m from the venue, outside its 300 m radius/, at(51.5045)],
     [/could be out by more than 100 m/, at(51.5, { accuracyM: 101 })],

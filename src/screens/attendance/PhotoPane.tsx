@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import CameraIcon from 'lucide-react-native/icons/camera';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
@@ -31,12 +32,13 @@ function Live({ viewfinder, allowed }: PhotoPaneProps): React.JSX.Element {
   const { t } = useTranslation();
   const { Camera } = useDevice();
   const concealed = useConcealed();
+  const inView = useIsFocused() && !concealed;
   const shoot = useAction(viewfinder.shoot);
   const { status, camera } = viewfinder;
   const broken = status === 'broken';
   return (
     <>
-      {allowed && !concealed && !broken && <Camera {...camera} />}
+      {allowed && inView && !broken && <Camera {...camera} />}
       <View style={styles.middle}>
         {broken && (
           <Text role="alert" variant="detail" color="muted" centered>
