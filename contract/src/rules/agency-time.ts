@@ -1,5 +1,6 @@
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { memoize } from './memoize';
+import { isReadable, knownName } from './zone-names';
 
 /** An ISO 8601 instant, or milliseconds since the epoch. */
 export type Moment = string | number;
@@ -10,47 +11,18 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-/** Renamed zones, which some phones know only by their earlier name. */
-const EARLIER_NAMES: Record<string, string> = {
-  'America/Nuuk': 'America/Godthab',
-  'Asia/Ho_Chi_Minh': 'Asia/Saigon',
-  'Asia/Kathmandu': 'Asia/Katmandu',
-  'Asia/Kolkata': 'Asia/Calcutta',
-  'Asia/Yangon': 'Asia/Rangoon',
-  'Europe/Kyiv': 'Europe/Kiev',
-};
-
-function digitFormat(timeZone: string): Intl.DateTimeFormat {
-  return new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    hourCycle: 'h23',
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-    hour: '2-digit',
-    minute: '2-digit',
-  });
-}
-
-function isKnown(zone: string): boolean {
-  try {
-    digitFormat(zone);
-    return true;
-  } catch {
-    return false;
-  }
-}
-
-/** Not an abbreviation or an offset, which Intl also takes: it reads BST as Bangladesh. */
-export function isTimeZone(zone: string): boolean {
-  return /\/|^UTC$/i.test(zone) && isKnown(zone);
-}
-
-const knownName = memoize((zone: string) =>
-  isKnown(zone) ? zone : (EARLIER_NAMES[zone] ?? zone),
+const digitsIn = memoize(
+  (zone: string) =>
+    new Intl.DateTimeFormat('en-US', {
+      timeZone: knownName(zone),
+      hourCycle: 'h23',
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+    }),
 );
-const isReadable = memoize((zone: string) => isTimeZone(knownName(zone)));
-const digitsIn = memoize((zone: string) => digitFormat(knownName(zone)));
 
 export function toMs(moment: Moment): number {
   return typeof moment === 'number' ? moment : Date.parse(moment);

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { isTimeZone } from '../rules/agency-time';
+import { currentName } from '../rules/zone-names';
 import * as field from './fields';
 import * as stored from './stored';
 
@@ -15,7 +15,9 @@ export const agencySchema = stored.record.extend({
 });
 export type Agency = z.infer<typeof agencySchema>;
 
-const timezone = field.name.refine(isTimeZone, field.fault('bad_timezone'));
+const timezone = field.name
+  .refine(currentName, field.fault('bad_timezone'))
+  .overwrite(typed => currentName(typed) ?? typed);
 
 export const newAgencySchema = z.object({
   name: field.name,
