@@ -46,6 +46,8 @@ export function TextField({
           maxFontSizeMultiplier={MOST_SCALE}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
+          // iOS lifts a box of several lines above the keyboard only if the box does not scroll.
+          scrollEnabled={!input.multiline}
           {...input}
           value={value}
           onChangeText={onChange}

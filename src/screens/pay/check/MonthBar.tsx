@@ -90,5 +90,6 @@ const styles = StyleSheet.create({
     minWidth: 40,
     paddingVertical: 2,
     borderRadius: radius.pill,
+    overflow: 'hidden',
   },
 });
