@@ -41,12 +41,17 @@ export function textOf(bytes: Uint8Array): string {
   return text;
 }
 
-/** Reads until `most` records that are not empty. */
-export function readCsv(text: string, delimiter: string, most: number): Csv {
+/** Reads from `start` until `most` records that are not empty. */
+export function readCsv(
+  text: string,
+  delimiter: string,
+  most: number,
+  start: Place = { line: 1, row: 1 },
+): Csv {
   const strict: Options = { delimiter, record_delimiter: '\n', trim: true };
   const lines = text.split('\n');
   const records: CsvRecord[] = [];
-  let next: Place = { line: 1, row: 1 };
+  let next: Place = { line: start.line, row: start.row };
 
   function keep(cells: string[], lastLine: number): string[] | null {
     // A stray quote is let pass, unless it has swallowed the lines below.
@@ -62,12 +67,13 @@ export function readCsv(text: string, delimiter: string, most: number): Csv {
   }
 
   try {
-    parse(text, {
+    parse(lines.slice(start.line - 1).join('\n'), {
       ...strict,
       relax_quotes: true,
       relax_column_count: true,
       to: most,
-      on_record: (cells, context) => keep(cells, context.lines),
+      on_record: (cells, context) =>
+        keep(cells, start.line - 1 + context.lines),
     });
     return { records };
   } catch (error) {

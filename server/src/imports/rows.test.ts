@@ -185,8 +185,16 @@ describe('faults', () => {
     ).toThrow(`Line ${line}: This is not UTF-8 text.`);
   });
 
+  it('count the lines above the header', () => {
+    expect(
+      faultsIn(() =>
+        readPeople(`"Crew\nlist"\n\n${NAMES}\n\nA,,a@example.test`),
+      ),
+    ).toEqual(['Line 6 (row 5), column B (lastName): This is required.']);
+  });
+
   it('include too many rows', () => {
-    expect(() => readPeople(NAMES + '\nA'.repeat(100_001))).toThrow(
+    expect(() => readPeople(NAMES + '\nA,,'.repeat(100_001))).toThrow(
       'more than 100,000 rows',
     );
   });

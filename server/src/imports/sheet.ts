@@ -73,8 +73,9 @@ export function readSheet<Field extends string>(
     throw new FileFaults(faults);
   }
 
-  const csv = readCsv(text, header.delimiter, HEADER_WITHIN + MOST_ROWS + 1);
-  const below = csv.records.filter(({ line }) => line > header.line);
+  // From the header: csv-parse is slow on each row that is not as wide as its first.
+  const csv = readCsv(text, header.delimiter, MOST_ROWS + 2, header);
+  const below = csv.records.slice(1);
   if (below.length > MOST_ROWS) {
     throw new FileFaults([
       `The file has more than ${MOST_ROWS.toLocaleString('en')} rows. Split it.`,
