@@ -6,7 +6,8 @@ An agency's console calls the paths under \`/agency\` with its API key as a bear
 - Ids are UUIDs, instants are ISO 8601 and days are \`YYYY-MM-DD\` in the agency's zone. Money and hours are decimal strings, such as \`"12.50"\`.
 - A list answers \`{items, removed, next, asOf}\`. Follow \`next\` to read it all. To poll for changes, send the first page's \`asOf\` as \`updatedSince\`; a record may arrive twice. On \`resync\`, read the list afresh.
 - A refusal is \`{code, reason, fields?}\`. Act on \`code\`, and show \`reason\`.
-- A \`PATCH\` changes only the fields that it names.
+- A \`PATCH\` changes only the fields that it names. Fields and parameters that a call does not list are ignored.
+- The app also keeps a WebSocket on \`/realtime\`. It sends \`{type: "auth", token}\`, hears \`ready\`, and then \`{type, shiftId, notification}\`, where \`type\` is \`booked\`, \`shift_changed\`, \`shift_cancelled\` or \`review_done\`. Both sides send \`ping\`, and every \`ready\` calls for a sync.
 `.trim();
 
 export const TAGS = {
