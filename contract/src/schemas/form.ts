@@ -75,6 +75,8 @@ export type FormResponse = z.infer<typeof formResponseSchema>;
 export const newFormResponseSchema = z.object({
   id: field.clientId,
   formId: field.id,
+  /** The form's `updatedAt` when it was answered. The answers are read against that version. */
+  formUpdatedAt: field.instant.optional(),
   shiftId: field.id,
   answers: z.record(
     field.line,

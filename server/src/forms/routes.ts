@@ -1,14 +1,12 @@
 import { agencyEndpoints, endpoints } from '@callmark/contract';
 import type { Context } from '../context';
-import { NOW } from '../db/columns';
 import { createRecord } from '../db/scoped';
-import { found } from '../http/refusal';
 import type { Route } from '../http/route';
 import { createList } from '../lists/list';
-import { agencyRow } from '../talent/ownership';
 import { formJson, formList, formResponseList } from './records';
 import { submitForm } from './submit';
 import { forms } from './tables';
+import { editForm } from './versions';
 
 export function formRoutes(route: Route, { db }: Context): void {
   const listForms = createList(db, formList);
@@ -24,14 +22,9 @@ export function formRoutes(route: Route, { db }: Context): void {
     ),
   );
 
-  route(agencyEndpoints.editForm, async ({ caller, params, body }) => {
-    const rows = await db
-      .update(forms)
-      .set({ ...body, updatedAt: NOW })
-      .where(agencyRow(forms, caller, params.id))
-      .returning({ record: formJson });
-    return found(rows).record;
-  });
+  route(agencyEndpoints.editForm, ({ caller, params, body }) =>
+    editForm(db, caller, params.id, body),
+  );
 
   const listResponses = createList(db, formResponseList);
   route(endpoints.listFormResponses, listResponses);

@@ -18,13 +18,14 @@ import { shifts } from '../shifts/tables';
 import { agencyRow, ownerOf } from '../talent/ownership';
 import { formList, formResponseJson, formResponseList } from './records';
 import { formPhotos, formResponses } from './tables';
+import { versionOf } from './versions';
 
 type Submission = BodyOf<typeof endpoints.submitForm>;
 
 async function formToFill(
   tx: Database,
   caller: TalentCaller,
-  { formId, shiftId }: Submission,
+  { formId, formUpdatedAt, shiftId }: Submission,
 ): Promise<Form> {
   const form = await readRecord(tx, formList, caller, formId);
   const shift = found(
@@ -37,7 +38,7 @@ async function formToFill(
       .where(agencyRow(shifts, caller, shiftId)),
   );
   refuseIf(whyNotFillForm(formId, shift));
-  return form;
+  return versionOf(tx, form, formUpdatedAt);
 }
 
 function checkedAnswers(form: Form, given: Submission['answers']): Answers {

@@ -26,6 +26,20 @@ export const forms = pgTable(
   ],
 );
 
+/** A form as it was before an edit, for responses that were waiting on a phone meanwhile. */
+export const formVersions = pgTable(
+  'form_versions',
+  {
+    formId: uuid()
+      .notNull()
+      .references(() => forms.id),
+    updatedAt: instant().notNull(),
+    name: text().notNull(),
+    fields: jsonb().$type<FormField[]>().notNull(),
+  },
+  table => [primaryKey({ columns: [table.formId, table.updatedAt] })],
+);
+
 export const formResponses = pgTable(
   'form_responses',
   {

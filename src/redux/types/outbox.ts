@@ -55,7 +55,11 @@ const clocking = entry.extend({
 export const outboxEntrySchema = z.discriminatedUnion('kind', [
   clocking.extend({ kind: z.literal('check_in'), photo: keptFile }),
   clocking.extend({ kind: z.literal('check_out'), photo: keptFile.nullable() }),
-  entry.extend({ kind: z.literal('form'), ...draftSchema.shape }),
+  entry.extend({
+    kind: z.literal('form'),
+    ...draftSchema.shape,
+    formUpdatedAt: z.string().optional(),
+  }),
   entry.extend({
     kind: z.literal('expense'),
     shiftId: z.string().nullable(),

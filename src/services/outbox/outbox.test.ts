@@ -235,6 +235,51 @@ describe('refusals', () => {
     expect(app.select(selectOutboxStatus, id)).toBe('refused');
   });
 
+  it('keeps every answer of a form that was edited while it waited', async ({
+    app,
+    agency,
+    talent,
+  }) => {
+    const form = await agency.call(agencyEndpoints.createForm, {
+      body: {
+        name: 'Report',
+        fields: [
+          { key: 'stock', label: 'Stock', type: 'text' },
+          { key: 'stand', label: 'Stand', type: 'photo' },
+        ],
+      },
+    });
+    const { shift } = await agency.addBooking(talent, { formIds: [form.id] });
+    await app.sync.refresh();
+    await app.setOnline(false);
+    await app.outbox.submitForm({
+      formId: form.id,
+      shiftId: shift.id,
+      answers: { stock: 'Two boxes', stand: await app.photo() },
+    });
+    await agency.call(agencyEndpoints.editForm, {
+      params: { id: form.id },
+      body: {
+        name: 'New report',
+        fields: [
+          { key: 'stand', label: 'Stand', type: 'text' },
+          { key: 'sales', label: 'Sales', type: 'number', required: true },
+        ],
+      },
+    });
+    await app.setOnline(true);
+
+    expect(
+      (await talent.call(endpoints.listFormResponses)).items,
+    ).toMatchObject([
+      {
+        formName: 'Report',
+        fields: form.fields,
+        answers: { stock: 'Two boxes', stand: expect.any(String) },
+      },
+    ]);
+  });
+
   it('asks for the file again when the phone has lost it', async ({ app }) => {
     await app.setOnline(false);
     const id = await claim(app);

@@ -10,6 +10,7 @@ import type * as z from 'zod';
 import type { KeptFile } from '../../device/files';
 import type { Fix } from '../../device/location';
 import { selectOutbox } from '../../redux/selectors/outbox';
+import { selectFormsById } from '../../redux/selectors/records';
 import { selectLanguage } from '../../redux/selectors/preferences';
 import {
   type Draft,
@@ -124,8 +125,9 @@ export function createOutbox(
       enqueue({ ...act, ...read(noteSchema, act), kind: 'check_out' }),
 
     async submitForm(form) {
+      const answered = selectFormsById(store.getState())[form.formId];
       const id = await enqueue(
-        { ...form, kind: 'form' },
+        { ...form, kind: 'form', formUpdatedAt: answered?.updatedAt },
         held => held.refusal !== null && subjectOf(held) === formKey(form),
       );
       await drafts.discard(form).catch(report);

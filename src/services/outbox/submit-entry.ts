@@ -47,6 +47,7 @@ export async function submitEntry(
       const body = {
         id,
         formId: entry.formId,
+        formUpdatedAt: entry.formUpdatedAt,
         shiftId: entry.shiftId,
         answers,
       };
