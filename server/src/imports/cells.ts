@@ -1,4 +1,10 @@
-import { type Day, memoize, readDecimal, readNumber } from '@callmark/contract';
+import {
+  type Day,
+  memoize,
+  pastDayFault,
+  readDecimal,
+  readNumber,
+} from '@callmark/contract';
 import { type DateOrder, readDay } from './days';
 import { CellFault } from './faults';
 import { readInstant } from './times';
@@ -95,7 +101,15 @@ export function instant(cell: string, locale: Locale): string {
 
 const MIDNIGHT = /(?:T|,? )(?:0?0:00(?::00(?:\.0+)?)?Z?|12:00(?::00)? ?AM)$/i;
 
-export function birthday(cell: string, { dateOrder }: Locale): Day {
+export function birthday(cell: string, { dateOrder, timezone }: Locale): Day {
   const latestYear = new Date().getFullYear();
-  return readDay(line(cell).replace(MIDNIGHT, ''), { dateOrder, latestYear });
+  const day = readDay(line(cell).replace(MIDNIGHT, ''), {
+    dateOrder,
+    latestYear,
+  });
+  const fault = pastDayFault(day, timezone, Date.now());
+  if (fault) {
+    throw new CellFault(fault);
+  }
+  return day;
 }

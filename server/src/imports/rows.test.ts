@@ -77,6 +77,12 @@ describe('a sheet', () => {
     expect(shift?.brief).toBe('"Smart", please\nGate B');
   });
 
+  it('refuses a date of birth in the future, as the API does', () => {
+    expect(() =>
+      readPeople(`${NAMES},dateOfBirth\nZoë,Li,zoe@example.test,2198-03-24`),
+    ).toThrow('The date cannot be in the future.');
+  });
+
   it('keeps the zeros and plus signs that a spreadsheet guards', () => {
     expect(
       readPeople(
