@@ -1,6 +1,6 @@
 import { EXPENSE_CATEGORIES, EXPENSE_STATUSES } from '@callmark/contract';
 import { sql } from 'drizzle-orm';
-import { check, date, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { check, date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { decimal, isOneOf } from '../db/columns';
 import { mediaReference } from '../media/tables';
 import { shiftReference } from '../shifts/tables';
@@ -21,6 +21,7 @@ export const expenses = pgTable(
   },
   table => [
     ...ownedConstraints('expenses', table),
+    index('expenses_by_shift').on(table.shiftId),
     shiftReference('expenses', table),
     mediaReference('expenses', table.talentId, table.receiptKey),
     check('expenses_amount', sql`${table.amount} between 0.01 and 10000`),

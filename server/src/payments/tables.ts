@@ -30,7 +30,13 @@ export const payments = pgTable(
   },
   table => [
     ...ownedConstraints('payments', table),
-    index('payments_by_period').on(table.agencyId, table.periodEnd),
+    // In the list's order, so that other periods are skipped without being read.
+    index('payments_by_period').on(
+      table.agencyId,
+      table.createdAt,
+      table.id,
+      table.periodEnd,
+    ),
     check('payments_period', sql`${table.periodEnd} >= ${table.periodStart}`),
     check('payments_status', isOneOf(table.status, PAYMENT_STATUSES)),
   ],

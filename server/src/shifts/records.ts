@@ -4,6 +4,7 @@ import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { IS_BOOKED } from '../applications/records';
 import { applications } from '../applications/tables';
 import { jsonOf } from '../db/json';
+import { unplanned } from '../db/unplanned';
 import type { ListSpec, Part } from '../lists/spec';
 import { LONGEST_SHIFT, shifts } from './tables';
 
@@ -59,8 +60,8 @@ export const shiftList: ListSpec<Shift> = {
     cancelled: sql`${shifts.storedStatus} = 'cancelled'`,
     completed: IS_COMPLETED,
     role: sql`lower(${shifts.role}) = lower(${sql.placeholder('role')})`,
-    callFrom: sql`${shifts.callTime} >= ${sql.placeholder('callFrom')}`,
-    callBefore: sql`${shifts.callTime} < ${sql.placeholder('callBefore')}`,
+    callFrom: sql`${shifts.callTime} >= ${unplanned('callFrom', 'timestamptz')}`,
+    callBefore: sql`${shifts.callTime} < ${unplanned('callBefore', 'timestamptz')}`,
   },
 };
 
