@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{contract,server,src,dev,test}/**/*.test.ts'],
+    include: ['{contract,server,src,dev,test,bench}/**/*.test.ts'],
     // A phone, and a server, in another zone than the agency's.
     env: { TZ: 'America/Los_Angeles' },
     testTimeout: 60_000,

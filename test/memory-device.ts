@@ -111,7 +111,7 @@ function memoryFiles({ temporaryFiles, keptFiles, savedJson }: State): Files {
       const body = new FormData();
       body.append(
         'file',
-        new Blob([keptFiles.get(name)!], { type: mimeType }),
+        new Blob([keptFiles.get(name)!.slice()], { type: mimeType }),
         name,
       );
       return body;

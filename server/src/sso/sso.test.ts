@@ -2,6 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { agencyEndpoints, endpoints, SSO_CLIENT } from '@callmark/contract';
 import { sql } from 'drizzle-orm';
 import { expect } from 'vitest';
+import { followSignIn } from '../../../dev/sign-in/follow';
 import { LINKED_PERSON, UNLINKED_PERSON } from '../../../dev/sign-in/people';
 import { startLocalProvider } from '../../../dev/sign-in/provider';
 import { it as withServer } from '../../test/fixtures';
@@ -41,27 +42,9 @@ const authorize = (agency, query = {}) =>
     },
   });
 
-/** Does what the phone's sheet does, and answers with what it hands to the app. */
-async function browse(agency, { subject } = LINKED_PERSON) {
-  const cookies = new Map();
-  let address = (await authorize(agency)).headers.get('location');
-  while (!address.startsWith(SSO_CLIENT.redirectUri)) {
-    const { headers } = await fetch(address, {
-      redirect: 'manual',
-      headers: { cookie: [...cookies.values()].join('; ') },
-      ...(address.includes('/interaction/') && {
-        method: 'POST',
-        body: new URLSearchParams({ subject }),
-      }),
-    });
-    for (const cookie of headers.getSetCookie()) {
-      cookies.set(cookie.split('=')[0], cookie.split(';')[0]);
-    }
-    expect(headers.has('location'), address).toBe(true);
-    address = new URL(headers.get('location'), address).href;
-  }
-  return Object.fromEntries(new URL(address).searchParams);
-}
+/** Answers with what the phone's sheet hands to the app. */
+const browse = async (agency, { subject } = LINKED_PERSON) =>
+  followSignIn(await authorize(agency), subject, SSO_CLIENT.redirectUri);
 
 const collect = (agency, { code }, code_verifier = VERIFIER) =>
   agency.call(endpoints.ssoToken, { body: { code, code_verifier } });
