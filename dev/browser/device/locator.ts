@@ -7,10 +7,10 @@ const METRES_A_DEGREE = 111_195;
 const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/;
 
 const FIXES = {
-  at_venue: { northM: 24, accuracyM: 12, mocked: false },
-  away: { northM: 500, accuracyM: 12, mocked: false },
-  vague: { northM: 60, accuracyM: 250, mocked: false },
-  mocked: { northM: 0, accuracyM: 5, mocked: true },
+  at_venue: { southM: 24, accuracyM: 12, mocked: false },
+  away: { southM: 500, accuracyM: 12, mocked: false },
+  vague: { southM: 60, accuracyM: 250, mocked: false },
+  mocked: { southM: 0, accuracyM: 5, mocked: true },
 };
 
 /** The navigator keeps the id of the shift on screen in the page's address. */
@@ -34,8 +34,8 @@ export const locator: Locator = {
     if (!venue) {
       return { outcome: 'no_fix' };
     }
-    const { northM, ...quality } = FIXES[position];
-    const lat = venue.lat + northM / METRES_A_DEGREE;
+    const { southM, ...quality } = FIXES[position];
+    const lat = venue.lat - southM / METRES_A_DEGREE;
     return { outcome: 'fixed', fix: { lat, lng: venue.lng, ...quality } };
   },
 };

@@ -5,6 +5,9 @@ import { type Glyph, Icon } from '../text/Icon';
 import { Text } from '../text/Text';
 import { Tappable } from './Tappable';
 
+/** On a light page, the fill alone is too faint to mark the chosen one. */
+const EDGE = 2;
+
 interface ChipProps {
   label: string;
   selected: boolean;
@@ -33,7 +36,9 @@ export function Chip({
       onPress={onPress}
       style={[
         styles.chip,
-        { backgroundColor: selected ? colors.accentFill : colors.field },
+        selected
+          ? { backgroundColor: colors.accentFill, borderColor: colors.accent }
+          : { backgroundColor: colors.field, borderColor: colors.field },
       ]}
     >
       {icon && <Icon glyph={icon} size={16} color={ink} />}
@@ -53,8 +58,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
+    paddingHorizontal: space.lg - EDGE,
+    paddingVertical: space.xs - EDGE,
+    borderWidth: EDGE,
     borderRadius: radius.pill,
   },
 });

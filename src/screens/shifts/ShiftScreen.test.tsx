@@ -6,7 +6,12 @@ import {
   hasButton,
   inHours,
 } from '../../../test/screens/bookings';
-import { anAttendance, aShift, inMinutes } from '../../../test/screens/records';
+import {
+  aForm,
+  anAttendance,
+  aShift,
+  inMinutes,
+} from '../../../test/screens/records';
 import { pass, renderApp } from '../../../test/screens/render-app';
 
 async function show(fields = {}, arrange?) {
@@ -31,6 +36,23 @@ it('opens directions, the contact and the WhatsApp group outside the app', async
     'https://chat.whatsapp.com/crew',
   ]);
 });
+
+it.each([
+  ['open', 1],
+  ['cancelled', 0],
+])(
+  'lists forms to come only if the shift can still be booked (%s)',
+  async (status, times) => {
+    const form = aForm();
+    const shift = aShift({ status, formIds: [form.id] });
+    await renderApp({
+      at: `shifts/${shift.id}`,
+      lists: { shifts: [shift], forms: [form] },
+    });
+    expect(screen.getByText(shift.title)).toBeOnTheScreen();
+    expect(screen.queryAllByText(/once you are booked/)).toHaveLength(times);
+  },
+);
 
 it('offers no group without a link', async () => {
   await show();
