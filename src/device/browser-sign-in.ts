@@ -1,4 +1,4 @@
-export interface Authorization {
+interface Authorization {
   code: string;
   codeVerifier: string;
 }

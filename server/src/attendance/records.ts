@@ -19,7 +19,7 @@ export const attendanceList: ListSpec<Attendance> = {
   filters: matching(attendance, 'flagged', 'shiftId', 'talentId'),
 };
 
-export const refusedAttendanceJson = jsonOf(
+const refusedAttendanceJson = jsonOf(
   refusedAttendance,
   refusedAttendanceSchema,
 );

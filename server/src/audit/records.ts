@@ -3,7 +3,7 @@ import { jsonOf } from '../db/json';
 import { type ListSpec, matching } from '../lists/spec';
 import { auditEntries } from './tables';
 
-export const auditJson = jsonOf(auditEntries, auditEntrySchema);
+const auditJson = jsonOf(auditEntries, auditEntrySchema);
 
 export const auditList: ListSpec<AuditEntry> = {
   table: auditEntries,

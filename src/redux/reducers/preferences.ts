@@ -5,7 +5,7 @@ import type { ThemeChoice } from '../../themes/theme';
 export type LanguageChoice = 'system' | Language;
 
 /** These belong to the phone, so they outlive signing out. */
-export interface Preferences {
+interface Preferences {
   theme: ThemeChoice;
   language: LanguageChoice;
   /** The short name last used for single sign-on. */

@@ -31,26 +31,20 @@ export const selectShifts = all(selectShiftsById);
 export const selectApplicationsById = byId('applications');
 export const selectApplications = all(selectApplicationsById);
 
-export const selectAttendanceById = byId('attendance');
-export const selectAttendance = all(selectAttendanceById);
+export const selectAttendance = all(byId('attendance'));
 
 export const selectFormsById = byId('forms');
-export const selectForms = all(selectFormsById);
 
-export const selectFormResponsesById = byId('formResponses');
-export const selectFormResponses = all(selectFormResponsesById);
+export const selectFormResponses = all(byId('formResponses'));
 
 export const selectExpensesById = byId('expenses');
 export const selectExpenses = all(selectExpensesById);
 
-export const selectPaymentsById = byId('payments');
-export const selectPayments = all(selectPaymentsById);
+export const selectPayments = all(byId('payments'));
 
-export const selectAvailabilityById = byId('availability');
-export const selectAvailability = all(selectAvailabilityById);
+export const selectAvailability = all(byId('availability'));
 
-export const selectTimeOffById = byId('timeOff');
-export const selectTimeOff = all(selectTimeOffById);
+export const selectTimeOff = all(byId('timeOff'));
 
 export const selectDocumentsById = byId('documents');
 export const selectDocuments = all(selectDocumentsById);
@@ -58,5 +52,4 @@ export const selectDocuments = all(selectDocumentsById);
 export const selectNotificationsById = byId('notifications');
 export const selectNotifications = all(selectNotificationsById);
 
-export const selectHoursQueriesById = byId('hoursQueries');
-export const selectHoursQueries = all(selectHoursQueriesById);
+export const selectHoursQueries = all(byId('hoursQueries'));
