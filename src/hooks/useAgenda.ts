@@ -1,41 +1,26 @@
-import { hasEnded, type Shift } from '@callmark/contract';
-import { useMemo } from 'react';
-import { selectAppliedShifts } from '../redux/selectors/shifts';
+import type { Shift } from '@callmark/contract';
 import {
-  isOnAgenda,
-  selectStageOf,
-  type Stage,
-} from '../redux/selectors/stage';
-import { useAppSelector } from './useAppSelector';
-import { useNow } from './useNow';
+  selectNextShift,
+  selectShiftsAhead,
+  selectUnfinishedShifts,
+} from '../redux/selectors/agenda';
+import { selectStageOf, type Stage } from '../redux/selectors/stage';
+import { useSelectorNow } from './useNow';
 
 interface Agenda {
-  /** The shift that matters most just now. */
   next: { shift: Shift; stage: Stage } | undefined;
-  rest: Shift[];
-  unfinished: Shift[];
+  rest: readonly Shift[];
+  unfinished: readonly Shift[];
 }
 
 export function useAgenda(): Agenda {
-  const now = useNow();
-  const shifts = useAppSelector(selectAppliedShifts);
-  const stageOf = useAppSelector(selectStageOf);
-  return useMemo(() => {
-    const all = shifts.map(shift => ({ shift, stage: stageOf(shift, now) }));
-    const ahead = all.filter(({ stage }) => isOnAgenda(stage));
-    // A shift that has run over gives way to another's check-in.
-    const next =
-      ahead.find(
-        ({ shift, stage }) => stage === 'working' && !hasEnded(shift, now),
-      ) ??
-      ahead.find(({ stage }) => stage === 'due') ??
-      ahead[0];
-    return {
-      next,
-      rest: ahead.filter(each => each !== next).map(({ shift }) => shift),
-      unfinished: all
-        .filter(({ stage }) => stage === 'unfinished')
-        .map(({ shift }) => shift),
-    };
-  }, [shifts, stageOf, now]);
+  const shift = useSelectorNow(selectNextShift);
+  const stage = useSelectorNow(
+    (state, now) => shift && selectStageOf(state)(shift, now),
+  );
+  return {
+    next: shift && stage && { shift, stage },
+    rest: useSelectorNow(selectShiftsAhead).filter(each => each !== shift),
+    unfinished: useSelectorNow(selectUnfinishedShifts),
+  };
 }

@@ -2,6 +2,7 @@ import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import { useDeferredValue } from 'react';
 import { PayScreen } from '../screens/pay/PayScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { OpenScreen } from '../screens/shifts/OpenScreen';
@@ -18,10 +19,12 @@ function renderTabBar(props: BottomTabBarProps): React.JSX.Element {
 
 export function HomeTabs(): React.JSX.Element {
   useReminderTaps();
+  // The other tabs are drawn after the first, in a render that gives way to taps.
+  const lazy = useDeferredValue(false, true);
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, lazy }}
     >
       <Tabs.Screen name="Shifts" component={ShiftsScreen} />
       <Tabs.Screen name="Open" component={OpenScreen} />

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { Palette } from '../../themes/palettes';
 import { useTheme } from '../../themes/theme';
@@ -12,7 +13,7 @@ interface IconProps {
 }
 
 /** Decoration: the text or label beside it carries the meaning. */
-export function Icon({
+export const Icon = memo(function IconView({
   glyph: Drawing,
   size = 20,
   color = 'muted',
@@ -27,4 +28,4 @@ export function Icon({
       />
     </View>
   );
-}
+});

@@ -2,17 +2,18 @@ import {
   DAY_MS,
   estimatedPay,
   type Expense,
+  hasEnded,
   type HoldReason,
   type Payment,
   type Shift,
   sumDecimals,
-  toIso,
 } from '@callmark/contract';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { selectMissedShifts, selectShiftsAhead } from './agenda';
+import { createListSelector, selectNow } from './list-selector';
 import { selectPaymentsNewestFirst, selectUnpaidClaims } from './payments';
 import { selectAgency } from './session';
-import { selectCommitments } from './shifts';
-import { isOnAgenda, selectStageOf } from './stage';
+import { selectApplicationByShift } from './shifts';
 import { isOnRecord, selectWorked, selectWorkOn, type Work } from './work';
 
 /** For how long a booking with no check-in is pointed out. Its own screen offers a query for good. */
@@ -64,61 +65,71 @@ function hasNoAmount({ hours, lines }: Work): boolean {
   return hours === null && lines.length === 0;
 }
 
-export const selectPayCheckAt = createSelector(
+/** A shift under way counts as booked until it has an amount of its own, so never twice. */
+const selectBookedAhead = createListSelector(
+  [selectShiftsAhead, selectApplicationByShift, selectWorkOn],
+  (shifts, applications, workOn) =>
+    shifts.filter(
+      shift =>
+        applications[shift.id]?.status === 'booked' &&
+        hasNoAmount(workOn(shift)),
+    ),
+);
+
+const selectLatelyMissed = createListSelector(
+  [selectMissedShifts, selectWorkOn, selectNow],
+  (shifts, workOn, now) =>
+    shifts
+      .filter(shift => !hasEnded(shift, now - MISSED_SHOWN_MS))
+      .map(workOn)
+      .filter(work => !isOnRecord(work))
+      .reverse(),
+);
+
+/** The same object from one moment to the next, until a shift moves on. */
+export const selectPayCheck = createSelector(
   [
-    selectCommitments,
-    selectStageOf,
-    selectWorkOn,
+    selectBookedAhead,
+    selectLatelyMissed,
     selectWorked,
     selectUnpaidClaims,
     selectPaymentsNewestFirst,
     selectAgency,
   ],
-  (commitments, stageOf, workOn, onRecord, claims, payments, agency) =>
-    (now: number): PayCheck => {
-      const home = agency?.currency ?? '';
-      const inHome = (amount: string): Money => ({ amount, currency: home });
-      const grossOf = (some: Payment[]): Totals =>
-        totalsOf(
-          some.map(({ gross, currency }) => ({ amount: gross, currency })),
-          home,
-        );
-
-      // A shift under way counts as booked until it has an amount of its own, so never twice.
-      const booked = commitments.booked.filter(
-        shift => isOnAgenda(stageOf(shift, now)) && hasNoAmount(workOn(shift)),
+  (booked, missed, onRecord, claims, payments, agency): PayCheck => {
+    const home = agency?.currency ?? '';
+    const inHome = (amount: string): Money => ({ amount, currency: home });
+    const grossOf = (some: Payment[]): Totals =>
+      totalsOf(
+        some.map(({ gross, currency }) => ({ amount: gross, currency })),
+        home,
       );
-      const ahead = new Set(booked);
-      const worked = onRecord.filter(({ shift }) => !ahead.has(shift));
-      const unpaidWork = worked.filter(({ owed, hold }) => owed ?? hold);
-      const owed = unpaidWork.flatMap(work => work.owed ?? []).map(inHome);
-      const pending = payments.filter(({ status }) => status === 'pending');
-      const paid = payments.filter(({ status }) => status === 'paid');
-      const lately = toIso(now - MISSED_SHOWN_MS);
 
-      return {
-        booked,
-        worked,
-        unpaidWork,
-        pending,
-        paid,
-        unpaidClaims: claims.map(claim => ({
-          ...claim,
-          hold: claim.currency === home ? null : 'other_currency',
-        })),
-        missed: commitments.booked
-          .filter(
-            shift => shift.endTime > lately && stageOf(shift, now) === 'missed',
-          )
-          .map(workOn)
-          .filter(work => !isOnRecord(work))
-          .reverse(),
-        totals: {
-          booked: totalsOf(booked.map(estimatedPay).map(inHome), home),
-          unpaid: totalsOf([...owed, ...claims], home),
-          pending: grossOf(pending),
-          paid: grossOf(paid),
-        },
-      };
-    },
+    const ahead = new Set(booked);
+    const worked = onRecord.filter(({ shift }) => !ahead.has(shift));
+    const unpaidWork = worked.filter(({ owed, hold }) => owed ?? hold);
+    const owed = unpaidWork.flatMap(work => work.owed ?? []).map(inHome);
+    const pending = payments.filter(({ status }) => status === 'pending');
+    const paid = payments.filter(({ status }) => status === 'paid');
+
+    return {
+      booked,
+      worked,
+      unpaidWork,
+      missed,
+      pending,
+      paid,
+      unpaidClaims: claims.map(claim => ({
+        ...claim,
+        hold: claim.currency === home ? null : 'other_currency',
+      })),
+      totals: {
+        booked: totalsOf(booked.map(estimatedPay).map(inHome), home),
+        unpaid: totalsOf([...owed, ...claims], home),
+        pending: grossOf(pending),
+        paid: grossOf(paid),
+      },
+    };
+  },
+  { argsMemoize: lruMemoize },
 );

@@ -23,6 +23,7 @@ import {
   type OutboxKind,
   positionOf,
 } from '../types/outbox';
+import { createListSelector } from './list-selector';
 import { selectOutbox } from './outbox';
 import {
   selectAttendance,
@@ -51,13 +52,8 @@ const selectTalentId = (state: RootState): string =>
 function entriesOf<Kind extends OutboxKind>(
   kind: Kind,
 ): (state: RootState) => EntryOf<Kind>[] {
-  const resultEqualityCheck = (a: unknown[], b: unknown[]): boolean =>
-    a.length === b.length && a.every((entry, index) => entry === b[index]);
-  return createSelector(
-    [selectOutbox],
-    entries =>
-      entries.filter((entry): entry is EntryOf<Kind> => entry.kind === kind),
-    { memoizeOptions: { resultEqualityCheck } },
+  return createListSelector([selectOutbox], entries =>
+    entries.filter((entry): entry is EntryOf<Kind> => entry.kind === kind),
   );
 }
 
@@ -213,10 +209,16 @@ function checkedOut(
   };
 }
 
+const selectAttendanceByShift = createSelector(
+  [selectAttendance],
+  (records): ById<Attendance> =>
+    Object.fromEntries(records.map(each => [each.shiftId, each])),
+);
+
 /** By shift id. A refused check-in or check-out counts for nothing here. */
 export const selectShownAttendanceByShift = createSelector(
   [
-    selectAttendance,
+    selectAttendanceByShift,
     entriesOf('check_in'),
     entriesOf('check_out'),
     selectShiftsById,
@@ -231,7 +233,10 @@ export const selectShownAttendanceByShift = createSelector(
     agency,
     talentId,
   ): ById<Attendance> => {
-    const shown = Object.fromEntries(records.map(each => [each.shiftId, each]));
+    if (checkIns.length + checkOuts.length === 0) {
+      return records;
+    }
+    const shown = { ...records };
     for (const entry of checkIns.filter(each => !each.refusal)) {
       const verdict = judge(entry, shifts[entry.shiftId], agency);
       shown[entry.shiftId] ??= checkedIn(entry, verdict, talentId);

@@ -1,16 +1,20 @@
 import {
   type Application,
   type Commitments,
+  HOUR_MS,
   isActive,
   isOutsideAvailability,
+  LEAST_REST_HOURS,
   leavesShortRest,
   type Shift,
+  toIso,
   toMs,
   whyNotBook,
 } from '@callmark/contract';
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../store/store';
 import type { ById } from '../types/cache';
+import { createListSelector } from './list-selector';
 import {
   recordIn,
   selectApplications,
@@ -59,24 +63,37 @@ export const selectApplicationByShift = createSelector(
 );
 
 /** Every shift that the person has applied for, by call time. */
-export const selectAppliedShifts = createSelector(
+export const selectAppliedShifts = createListSelector(
   [selectShiftsByCallTime, selectApplicationByShift],
   (shifts, applications) => shifts.filter(({ id }) => applications[id]),
 );
 
+const selectBookedShifts = createListSelector(
+  [selectAppliedShifts, selectApplicationByShift],
+  (shifts, applications) =>
+    shifts.filter(({ id }) => applications[id]?.status === 'booked'),
+);
+
 export const selectCommitments = createSelector(
-  [selectAppliedShifts, selectApplicationByShift, selectTimeOff, selectAgency],
+  [selectBookedShifts, selectTimeOff, selectAgency],
   (
-    shifts,
-    applications,
+    booked,
     timeOff,
     agency,
   ): Omit<Commitments, 'booked'> & { booked: readonly Shift[] } => ({
-    booked: shifts.filter(({ id }) => applications[id]?.status === 'booked'),
+    booked,
     timeOff,
     zone: agency?.timezone ?? 'UTC',
   }),
 );
+
+/** Spares the rules from parsing the times of every shift ever worked, for each card. */
+function withinRestOf(shift: Shift, others: readonly Shift[]): Shift[] {
+  const restMs = LEAST_REST_HOURS * HOUR_MS;
+  const from = toIso(toMs(shift.callTime) - restMs);
+  const to = toIso(toMs(shift.endTime) + restMs);
+  return others.filter(other => other.endTime > from && other.callTime < to);
+}
 
 export type Hint = 'clash' | 'timeOff' | 'unavailable' | 'shortRest';
 
@@ -88,7 +105,12 @@ export const selectHints = createSelector(
     selectAvailability,
   ],
   (shift, commitments, slots): Hint[] => {
-    const cause = whyNotBook(shift, commitments, toMs(shift.callTime));
+    const booked = withinRestOf(shift, commitments.booked);
+    const cause = whyNotBook(
+      shift,
+      { ...commitments, booked },
+      toMs(shift.callTime),
+    );
     if (cause === 'overlaps_booking' || cause === 'overlaps_time_off') {
       return [cause === 'overlaps_booking' ? 'clash' : 'timeOff'];
     }
@@ -96,7 +118,7 @@ export const selectHints = createSelector(
     if (isOutsideAvailability(shift, slots, commitments.zone)) {
       hints.push('unavailable');
     }
-    if (leavesShortRest(shift, commitments.booked)) {
+    if (leavesShortRest(shift, booked)) {
       hints.push('shortRest');
     }
     return hints;

@@ -11,7 +11,8 @@ import {
   sumDecimals,
   whyStillHeld,
 } from '@callmark/contract';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createListSelector } from './list-selector';
 import { selectShownAttendanceByShift } from './pending';
 import { selectHoursQueries, selectPayments } from './records';
 import { selectShiftsByCallTime } from './shifts';
@@ -74,12 +75,12 @@ const selectLinesByShift = createSelector([selectPayments], payments => {
   return byShift;
 });
 
-export const selectWorkOn = createSelector(
-  [selectShownAttendanceByShift, selectQueriesByShift, selectLinesByShift],
-  (attendances, queriesByShift, linesByShift) =>
-    (shift: Shift): Work => {
+/** It remembers each shift's answer, so that a check-in reckons no other shift again. */
+const selectReckoner = createSelector(
+  [selectQueriesByShift, selectLinesByShift],
+  (queriesByShift, linesByShift) =>
+    weakMapMemoize((shift: Shift, attendance: Attendance | null): Work => {
       const { id } = shift;
-      const attendance = attendances[id] ?? null;
       const queries = queriesByShift.get(id) ?? [];
       const lines = linesByShift.get(id) ?? [];
       const record = { shift, attendance, queries };
@@ -94,7 +95,14 @@ export const selectWorkOn = createSelector(
         owed: stillOwed(record, lines),
         hold: whyStillHeld(record, lines),
       };
-    },
+    }),
+);
+
+export const selectWorkOn = createSelector(
+  [selectShownAttendanceByShift, selectReckoner],
+  (attendances, reckon) =>
+    (shift: Shift): Work =>
+      reckon(shift, attendances[shift.id] ?? null),
 );
 
 export function isOnRecord({ attendance, queries, lines }: Work): boolean {
@@ -102,7 +110,7 @@ export function isOnRecord({ attendance, queries, lines }: Work): boolean {
 }
 
 /** Every shift with a check-in, a query or a payment line, newest first. */
-export const selectWorked = createSelector(
+export const selectWorked = createListSelector(
   [selectShiftsByCallTime, selectWorkOn],
   (shifts, workOn): readonly Work[] =>
     shifts.map(workOn).filter(isOnRecord).reverse(),

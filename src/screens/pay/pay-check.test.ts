@@ -15,7 +15,7 @@ import {
   reviewedAs,
   workOn,
 } from '../../../test/screens/work';
-import { FIGURES, selectPayCheckAt } from '../../redux/selectors/pay-check';
+import { FIGURES, selectPayCheck } from '../../redux/selectors/pay-check';
 import { payByMonth } from './check/pay-by-month';
 import { latestMonthsWorked } from './months';
 import { discrepancyOn } from './payment/discrepancy';
@@ -27,7 +27,7 @@ function payCheckOf(lists, now = NOW) {
       (lists[name] ?? []).map(record => [record.id, record]),
     );
   }
-  const check = selectPayCheckAt({ cache, outbox: { entries: [] } })(now);
+  const check = selectPayCheck({ cache, outbox: { entries: [] } }, now);
   return {
     ...check,
     amounts: FIGURES.map(figure => check.totals[figure][0].amount),

@@ -1,5 +1,10 @@
 import { endpoints } from '@callmark/contract';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  isHiddenFromAccessibility,
+  screen,
+} from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import {
   bookedOn,
@@ -23,7 +28,10 @@ const open = (lists = {}) =>
   renderApp({ at: 'open', lists: { shifts: [shift], ...lists } });
 
 async function pull() {
-  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  const control = screen
+    .UNSAFE_getAllByType(RefreshControl)
+    .find(each => !isHiddenFromAccessibility(each));
+  fireEvent(control, 'refresh');
   await pass(500);
 }
 

@@ -9,10 +9,7 @@ import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useSignedIn } from '../../../hooks/useSignedIn';
 import { useToday } from '../../../hooks/useToday';
 import { FIGURES, type PayCheck } from '../../../redux/selectors/pay-check';
-import {
-  selectExpensesById,
-  selectShiftsById,
-} from '../../../redux/selectors/records';
+import { selectExpensesById } from '../../../redux/selectors/records';
 import { space } from '../../../themes/metrics';
 import { firstOfMonth } from '../months';
 import { usePayWords } from '../usePayWords';
@@ -37,11 +34,10 @@ export function PayChart({ check }: PayChartProps): React.JSX.Element | null {
   const { money, month: monthName } = usePayWords();
   const { agency } = useSignedIn();
   const today = useToday();
-  const shifts = useAppSelector(selectShiftsById);
   const expenses = useAppSelector(selectExpensesById);
   const months = useMemo(
-    () => payByMonth(check, { shifts, expenses, agency, today }),
-    [check, shifts, expenses, agency, today],
+    () => payByMonth(check, { expenses, agency, today }),
+    [check, expenses, agency, today],
   );
   const [chosen, setChosen] = useState(() => firstOfMonth(today));
 

@@ -21,7 +21,7 @@ export interface MonthPay extends Record<Figure, string> {
   firstDay: Day;
 }
 
-interface Sources extends Pick<Lists, 'shifts' | 'expenses'> {
+interface Sources extends Pick<Lists, 'expenses'> {
   agency: Pick<Agency, 'currency' | 'timezone'>;
   today: Day;
 }
@@ -33,20 +33,24 @@ interface Sources extends Pick<Lists, 'shifts' | 'expenses'> {
  */
 export function payByMonth(
   check: PayCheck,
-  { shifts, expenses, agency: { currency, timezone }, today }: Sources,
+  { expenses, agency: { currency, timezone }, today }: Sources,
 ): MonthPay[] {
   const monthAt = (later: number): Month =>
     monthOf(firstOfMonth(today, later), timezone);
+
+  const callTimes = new Map<string | null, string>(
+    check.worked.map(({ id, shift }) => [id, shift.callTime]),
+  );
 
   function linesIn(month: Month, payments: readonly Payment[]): string[] {
     return payments
       .filter(payment => payment.currency === currency)
       .flatMap(({ lines, periodEnd }) =>
         lines.filter(({ shiftId, expenseId }) => {
-          const shift = shiftId ? shifts[shiftId] : undefined;
+          const callTime = callTimes.get(shiftId);
           const claim = expenseId ? expenses[expenseId] : undefined;
-          return shift
-            ? month.holdsInstant(shift.callTime)
+          return callTime
+            ? month.holdsInstant(callTime)
             : month.holdsDay(claim?.date ?? periodEnd);
         }),
       )

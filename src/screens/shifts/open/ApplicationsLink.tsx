@@ -3,19 +3,13 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/list-items/ListRow';
 import { RowGroup } from '../../../components/list-items/RowGroup';
-import { useAppSelector } from '../../../hooks/useAppSelector';
-import { useNow } from '../../../hooks/useNow';
-import { selectAppliedShifts } from '../../../redux/selectors/shifts';
-import { selectStageOf } from '../../../redux/selectors/stage';
+import { useSelectorNow } from '../../../hooks/useNow';
+import { selectUnansweredShifts } from '../../../redux/selectors/agenda';
 
 export function ApplicationsLink(): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const now = useNow();
-  const stageOf = useAppSelector(selectStageOf);
-  const waiting = useAppSelector(selectAppliedShifts).filter(
-    shift => stageOf(shift, now) === 'applied',
-  ).length;
+  const waiting = useSelectorNow(selectUnansweredShifts).length;
   return (
     <RowGroup>
       <ListRow

@@ -1,0 +1,44 @@
+import { hasEnded, type Shift } from '@callmark/contract';
+import type { RootState } from '../store/store';
+import { createListSelector, selectNow } from './list-selector';
+import { selectShownAttendanceByShift } from './pending';
+import { selectAppliedShifts } from './shifts';
+import { isOnAgenda, selectStageOf, type Stage } from './stage';
+
+/** Worked shifts, of which there may be thousands, no longer change with the time. */
+const selectUnworkedShifts = createListSelector(
+  [selectAppliedShifts, selectShownAttendanceByShift],
+  (shifts, attendances) =>
+    shifts.filter(({ id }) => !attendances[id]?.checkOutAt),
+);
+
+function shiftsAt(
+  wanted: (stage: Stage) => boolean,
+): (state: RootState, now: number) => readonly Shift[] {
+  return createListSelector(
+    [selectUnworkedShifts, selectStageOf, selectNow],
+    (shifts, stageOf, now) =>
+      shifts.filter(shift => wanted(stageOf(shift, now))),
+  );
+}
+
+export const selectShiftsAhead = shiftsAt(isOnAgenda);
+export const selectUnfinishedShifts = shiftsAt(stage => stage === 'unfinished');
+export const selectUnansweredShifts = shiftsAt(stage => stage === 'applied');
+export const selectMissedShifts = shiftsAt(stage => stage === 'missed');
+
+/** The shift that matters most just now. One that has run over gives way to another's check-in. */
+export function selectNextShift(
+  state: RootState,
+  now: number,
+): Shift | undefined {
+  const ahead = selectShiftsAhead(state, now);
+  const stageOf = selectStageOf(state);
+  return (
+    ahead.find(
+      shift => stageOf(shift, now) === 'working' && !hasEnded(shift, now),
+    ) ??
+    ahead.find(shift => stageOf(shift, now) === 'due') ??
+    ahead[0]
+  );
+}

@@ -1,0 +1,15 @@
+import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
+
+function haveSameMembers(a: unknown[], b: unknown[]): boolean {
+  return a.length === b.length && a.every((item, index) => item === b[index]);
+}
+
+/** Its list keeps its identity until its members change, so nothing is reckoned or drawn again. */
+export const createListSelector = createSelectorCreator({
+  memoize: lruMemoize,
+  memoizeOptions: { resultEqualityCheck: haveSameMembers },
+  // The default would remember every `now` that it was given.
+  argsMemoize: lruMemoize,
+});
+
+export const selectNow = (_state: unknown, now: number): number => now;
