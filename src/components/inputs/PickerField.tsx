@@ -44,7 +44,7 @@ export function PickerField({
           }}
         >
           {icon && <Icon glyph={icon} />}
-          <Text color={text ? 'text' : 'muted'} grow>
+          <Text color={text ? 'text' : 'muted'} style={styles.text}>
             {shown}
           </Text>
           {!clear && <Icon glyph={ChevronDown} size={18} />}
@@ -63,8 +63,11 @@ export function PickerField({
 }
 
 const styles = StyleSheet.create({
+  // Not `flex: 1`, with which a phone leaves the value out of the field's natural width.
+  text: { flexGrow: 1 },
   value: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
