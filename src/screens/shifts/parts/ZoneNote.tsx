@@ -5,9 +5,8 @@ import { Fact } from '../../../components/text/Fact';
 import { useDevice } from '../../../hooks/useDevice';
 import { useFormat } from '../../../hooks/useFormat';
 
-/** `Etc/GMT+5` is five hours behind GMT, so it keeps its prefix. */
 function placeOf(zone: string): string {
-  return zone.replace(/^(?!Etc).*\//, '').replace(/_/g, ' ');
+  return zone.replace(/.*\//, '').replace(/_/g, ' ');
 }
 
 interface ZoneNoteProps {
