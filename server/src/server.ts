@@ -16,6 +16,8 @@ import type { Settings } from './settings';
 
 /** A proxy must be the one to hang up an idle connection, and most do after 60 s. */
 const KEEP_ALIVE_MS = 75_000;
+/** After a restart every phone calls at once, and one that finds the queue full waits seconds to try again. */
+const BACKLOG = 4096;
 
 /** What an entry point may hand in, in place of what the settings describe. */
 export interface HandIns {
@@ -60,7 +62,7 @@ export async function startServer(
     await migrate(untimed).finally(() => untimed.end());
     realtime = await startRealtime(http, context);
     jobs = await startJobs(context);
-    await once(http.listen(settings.PORT, settings.HOST), 'listening');
+    await once(http.listen(settings.PORT, settings.HOST, BACKLOG), 'listening');
   } catch (error) {
     await Promise.all([realtime?.close(), jobs?.stop()]);
     await pool.end();
