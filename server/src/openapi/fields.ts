@@ -16,7 +16,8 @@ const DESCRIPTIONS: Record<string, string> = {
   'Refusal.fields': 'A sentence for each faulty field, by its dotted path.',
   agencies: 'With `choose_agency`: the accounts that the password opens.',
 
-  timezone: 'The IANA zone in which days begin and times are shown.',
+  timezone:
+    'The IANA zone in which days begin and times are shown. An alias such as US/Eastern is stored under its current name.',
   currency: 'An ISO 4217 code.',
   checkInRadiusM: 'A check-in more metres than this from the venue is flagged.',
   checkInWindowMin: 'How many minutes before call time check-in opens.',
