@@ -23,7 +23,7 @@ export async function followSignIn(
       }),
     });
     for (const cookie of answer.headers.getSetCookie()) {
-      cookies.set(cookie.replace(/=.*/, ''), cookie.replace(/;.*/, ''));
+      cookies.set(cookie.replace(/[=].*/, ''), cookie.replace(/;.*/, ''));
     }
   }
 }

@@ -2,9 +2,11 @@ import { agencyEndpoints, endpoints, LIST_NAMES } from '@callmark/contract';
 import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { inMinutes, shiftFields } from '../../test/actors';
+import { addCareer } from '../../test/career';
 import { it } from '../../test/fixtures';
 import { availability } from '../availability/tables';
 import { shifts } from '../shifts/tables';
+import { SYNCED_LISTS } from './lists';
 
 const sync = (talent, updatedSince?) =>
   talent.call(endpoints.sync, { query: { updatedSince } });
@@ -29,6 +31,21 @@ it('sends nothing when nothing has changed', async ({
   expect(first.shifts.items).toHaveLength(1);
   for (const name of LIST_NAMES) {
     expect(second[name]).toMatchObject({ items: [], removed: [], next: null });
+  }
+});
+
+it('sends a change to any one list', async ({ server, agency }) => {
+  const { talent } = await addCareer(agency);
+  let { asOf } = await sync(talent);
+  for (const name of LIST_NAMES) {
+    const { table } = SYNCED_LISTS[name];
+    await server.context.db
+      .update(table)
+      .set({ agencyId: agency.id })
+      .where(eq(table.agencyId, agency.id));
+    const answer = await sync(talent, asOf);
+    expect(answer[name].items, name).not.toEqual([]);
+    asOf = answer.asOf;
   }
 });
 
