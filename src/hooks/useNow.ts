@@ -5,12 +5,21 @@ import { useServices } from './useServices';
 
 const TICK_MS = 10_000;
 
+const ticks = new Set<() => void>();
+let timer: ReturnType<typeof setInterval>;
+
+/** One timer for all, so that a list's rows wake the phone once between them. */
 function onTick(lifecycle: Lifecycle, tick: () => void): () => void {
-  const timer = setInterval(tick, TICK_MS);
+  if (ticks.add(tick).size === 1) {
+    timer = setInterval(() => ticks.forEach(each => each()), TICK_MS);
+  }
   const unsubscribe = lifecycle.onChange(tick);
   return () => {
-    clearInterval(timer);
     unsubscribe();
+    ticks.delete(tick);
+    if (ticks.size === 0) {
+      clearInterval(timer);
+    }
   };
 }
 

@@ -31,8 +31,9 @@ export function SyncedList<Item extends { id: string }>({
   const refresh = useRefresh();
   return (
     <FlatList
-      initialNumToRender={8}
-      windowSize={7}
+      // A screenful, which the first frame waits for. A list of taller or shorter rows gives its own.
+      initialNumToRender={7}
+      windowSize={5}
       maxToRenderPerBatch={4}
       ItemSeparatorComponent={Separator}
       ListHeaderComponentStyle={styles.header}

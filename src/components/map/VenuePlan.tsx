@@ -22,8 +22,9 @@ export function VenuePlan(props: VenueMapProps): React.JSX.Element {
     <View
       aria-hidden
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.bar }]}
+      // A hidden screen has no size, and keeps its drawing for when it returns.
       onLayout={({ nativeEvent: { layout: frame } }) =>
-        setSize({ width: frame.width, height: frame.height })
+        frame.width > 0 && setSize({ width: frame.width, height: frame.height })
       }
     >
       {size.width > 0 && <PlanDrawing size={size} {...layout} />}

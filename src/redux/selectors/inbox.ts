@@ -1,9 +1,8 @@
-import { toMs } from '@callmark/contract';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectNotifications } from './records';
 
 export const selectInbox = createSelector([selectNotifications], all =>
-  [...all].sort((a, b) => toMs(b.createdAt) - toMs(a.createdAt)),
+  [...all].sort((a, b) => (a.createdAt > b.createdAt ? -1 : 1)),
 );
 
 export const selectUnreadIds = createSelector([selectNotifications], all =>

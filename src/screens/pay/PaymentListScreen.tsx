@@ -52,6 +52,7 @@ export function PaymentListScreen({
         </Stack>
       }
       data={payments}
+      initialNumToRender={9}
       groupOf={yearOf}
       renderHeading={payment => (
         <SectionHeader

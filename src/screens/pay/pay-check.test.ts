@@ -1,9 +1,11 @@
-import { LIST_NAMES } from '@callmark/contract';
+import { DAY_MS, LIST_NAMES } from '@callmark/contract';
 import { expect, it } from 'vitest';
 import {
   aClaim,
   agency,
+  anApplication,
   anHoursQuery,
+  aShift,
   NOW,
   profile,
 } from '../../../test/screens/records';
@@ -20,18 +22,23 @@ import { payByMonth } from './check/pay-by-month';
 import { latestMonthsWorked } from './months';
 import { discrepancyOn } from './payment/discrepancy';
 
-function payCheckOf(lists, now = NOW) {
+function stateOf(lists) {
   const cache = { agency, profile };
   for (const name of LIST_NAMES) {
     cache[name] = Object.fromEntries(
       (lists[name] ?? []).map(record => [record.id, record]),
     );
   }
-  const check = selectPayCheck({ cache, outbox: { entries: [] } }, now);
+  return { cache, outbox: { entries: [] } };
+}
+
+function payCheckOf(lists, now = NOW) {
+  const state = stateOf(lists);
+  const check = selectPayCheck(state, now);
   return {
     ...check,
     amounts: FIGURES.map(figure => check.totals[figure][0].amount),
-    months: payByMonth(check, { ...cache, today: '2027-06-14' }),
+    months: payByMonth(check, { ...state.cache, today: '2027-06-14' }),
   };
 }
 
@@ -189,4 +196,26 @@ it.each([
   expect(discrepancyOn(payment, worked[0])).toEqual(
     found && { ...found, hours: '7.33', expected: '89.50' },
   );
+});
+
+it('is reckoned again when a booking lapses, and not for a tick or an application', () => {
+  const state = stateOf(
+    listsOf(workOn('2027-06-12'), workOn('2027-06-20', null)),
+  );
+  const check = selectPayCheck(state, NOW);
+  const shift = aShift();
+  const application = anApplication({ shiftId: shift.id, status: 'applied' });
+  const cache = {
+    ...state.cache,
+    shifts: { ...state.cache.shifts, [shift.id]: shift },
+    applications: {
+      ...state.cache.applications,
+      [application.id]: application,
+    },
+  };
+  expect(selectPayCheck({ ...state, cache }, NOW + 10_000)).toBe(check);
+  expect(selectPayCheck(state, NOW + 10 * DAY_MS)).toMatchObject({
+    booked: [],
+    missed: [{ shift: check.booked[0] }],
+  });
 });

@@ -32,6 +32,7 @@ export function ApplicationsScreen({
             ? shifts.filter(shift => hasEnded(shift, now)).reverse()
             : shifts.filter(shift => !hasEnded(shift, now))
         }
+        initialNumToRender={5}
         momentOf={shift => shift.callTime}
         renderRow={shift => <ShiftRow shift={shift} />}
         ListHeaderComponent={

@@ -32,7 +32,7 @@ export function OpenScreen(): React.JSX.Element {
         // Other filters make another list, which starts at its top.
         key={JSON.stringify(filters)}
         data={shown}
-        initialNumToRender={4}
+        initialNumToRender={3}
         momentOf={shift => shift.callTime}
         renderRow={shift => <OpenShiftCard shift={shift} onRefused={hold} />}
         ListHeaderComponent={

@@ -33,6 +33,7 @@ export function ShiftsScreen({
     <Screen header={<Masthead scrolled={scrolled} />}>
       <DayList
         data={rest}
+        initialNumToRender={3}
         momentOf={shift => shift.callTime}
         renderRow={shift => <ShiftRow amongBookings shift={shift} />}
         scrollEventThrottle={16}

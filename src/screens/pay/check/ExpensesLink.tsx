@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/list-items/ListRow';
 import { RowGroup } from '../../../components/list-items/RowGroup';
 import { useAppSelector } from '../../../hooks/useAppSelector';
-import { selectShownExpensesById } from '../../../redux/selectors/pending';
+import { selectClaimsNewestFirst } from '../../../redux/selectors/expenses';
 
 export function ExpensesLink(): React.JSX.Element {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const claims = useAppSelector(selectShownExpensesById);
-  const count = Object.values(claims).filter(
+  const count = useAppSelector(selectClaimsNewestFirst).filter(
     ({ status, entry }) => status === 'submitted' && !entry?.refusal,
   ).length;
   return (

@@ -15,6 +15,7 @@ interface StatementProps<Item> {
   /** Above the rows. */
   summary?: ReactElement;
   data: readonly Item[];
+  initialNumToRender?: number;
   /** A heading is drawn wherever this changes. It is asked only of the rows that are drawn. */
   groupOf?: (item: Item) => string;
   renderHeading?: (item: Item) => ReactElement;
@@ -30,7 +31,7 @@ export function Statement<Item extends { id: string }>({
   groupOf = () => '',
   renderHeading,
   renderRow,
-  empty,
+  ...list
 }: StatementProps<Item>): React.JSX.Element {
   const { colors } = useTheme();
   const groupAt = (index: number): string | undefined => {
@@ -40,8 +41,8 @@ export function Statement<Item extends { id: string }>({
   return (
     <SyncedScreen title={title}>
       <SyncedList
+        {...list}
         data={data}
-        empty={empty}
         ItemSeparatorComponent={Hairline}
         ListHeaderComponent={summary}
         ListHeaderComponentStyle={styles.summary}
