@@ -19,6 +19,25 @@ function findChromium(): string {
   return found;
 }
 
+export const launchOptions = {
+  executablePath: process.env.CHROMIUM_PATH || findChromium(),
+  args: [
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-gpu',
+    '--disable-quic',
+    '--disable-sync',
+  ],
+};
+
+export const phoneOptions = {
+  viewport: { width: 390, height: 844 },
+  colorScheme: 'dark',
+  locale: 'en-GB',
+  // A phone in another zone than the agency's.
+  timezoneId: 'America/Los_Angeles',
+} as const;
+
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
@@ -28,22 +47,9 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    viewport: { width: 390, height: 844 },
-    colorScheme: 'dark',
-    locale: 'en-GB',
-    // A phone in another zone than the agency's.
-    timezoneId: 'America/Los_Angeles',
+    ...phoneOptions,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH || findChromium(),
-      args: [
-        '--disable-background-networking',
-        '--disable-component-update',
-        '--disable-gpu',
-        '--disable-quic',
-        '--disable-sync',
-      ],
-    },
+    launchOptions,
   },
 });

@@ -71,7 +71,9 @@ test("a payment's notification opens it", async ({
 
   await agency.call(agencyEndpoints.markPaid, byId(items[0]));
   await page.getByRole('button', { name: /You've been paid/ }).click();
-  await expect(page.getByText('£102.00', { exact: true })).toBeVisible();
+  await expect(
+    page.getByText('£102.00', { exact: true }).filter({ visible: true }),
+  ).toBeVisible();
   await expect(
     page.getByRole('button', { name: /^Travel claim/ }),
   ).toContainText('£12.50');

@@ -1,4 +1,5 @@
 import type { Root } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../../App';
 import { withSocketPush } from '../push/socket-push';
 import { browserDevice } from './device/browser-device';
@@ -10,6 +11,8 @@ import './system/system.css';
 
 export function start(root: Root): void {
   applyTheme();
+  // As on a phone. Without it, a browser draws the hidden tabs behind the open one.
+  enableScreens();
   window.addEventListener(
     'keydown',
     ({ key }) => {

@@ -4,14 +4,15 @@ import { join } from 'node:path';
 import { build } from 'vite';
 import { viteConfig } from '../../dev/browser/vite.config';
 
-/** Builds the preview once a run, with React's warnings left in. */
-export default async function buildPreview() {
+/** Builds what `startStage` serves, and answers with the way to remove it. */
+export async function buildPreview(mode: 'development' | 'production') {
   const outDir = await mkdtemp(join(tmpdir(), 'callmark-preview-'));
   process.env.PREVIEW_BUILD = outDir;
-  process.env.NODE_ENV = 'development';
+  process.env.NODE_ENV = mode;
   await build({
     ...viteConfig,
-    mode: 'development',
+    mode,
+    define: { ...viteConfig.define, __DEV__: mode === 'development' },
     build: {
       outDir,
       emptyOutDir: true,
@@ -30,3 +31,6 @@ export default async function buildPreview() {
   });
   return () => rm(outDir, { recursive: true });
 }
+
+/** Once a run of the journeys, with React's warnings left in. */
+export default () => buildPreview('development');
