@@ -1,12 +1,10 @@
-import { instantAt, type Language } from '@callmark/contract';
+import { type Language } from '@callmark/contract';
 import type { Page } from '@playwright/test';
 import { PREVIEW_PATHS } from '../../dev/browser/addresses';
-import { inDays } from '../../dev/sample/cast';
 import { AGENCY, PASSWORD } from '../../dev/sample/people';
 import { translatorFor } from './app-source';
 import { test as base } from '../support/fixtures';
 import { prepareSample, type Sample } from './sample';
-import type { Tour } from './tours';
 
 /** Sets the phone's clock, and dates the server's replies to agree with it. */
 async function travelTo(page: Page, moment: number) {
@@ -27,16 +25,13 @@ type Walk = (
 /** The phone is in the agency's zone, shortly before tomorrow's booked shift. */
 export const test = base.extend<
   { walk: Walk },
-  { longNames: boolean; sample: Sample & { now: number } }
+  { longNames: boolean; sample: Sample }
 >({
   timezoneId: AGENCY.timezone,
   longNames: [false, { scope: 'worker', option: true }],
   sample: [
     async ({ stage, longNames }, provide) =>
-      provide({
-        ...(await prepareSample(stage.server, longNames)),
-        now: instantAt(inDays(1), '16:35', AGENCY.timezone),
-      }),
+      provide(await prepareSample(stage.server, longNames)),
     { scope: 'worker', timeout: 180_000 },
   ],
   walk: ({ page, phone, sample, complaints, locale }, provide) =>

@@ -1,4 +1,4 @@
-import type { Session } from '@callmark/contract';
+import { MINUTE_MS, type Session, toMs } from '@callmark/contract';
 import { agencyClient, talentClient } from '../../dev/sample/clients';
 import { JOBS } from '../../dev/sample/jobs';
 import { LEAD, PASSWORD } from '../../dev/sample/people';
@@ -67,7 +67,7 @@ export async function prepareSample(server: TestServer, longNames: boolean) {
     pendingPayment: thatIs(all.payments, 'pending'),
     nothing: '00000000-0000-4000-8000-000000000000',
   };
-  return { agency, ids };
+  return { agency, ids, now: toMs(next('awards').callTime) - 25 * MINUTE_MS };
 }
 
 export type Sample = Awaited<ReturnType<typeof prepareSample>>;

@@ -34,7 +34,7 @@ export const TOURS: Record<string, Tour> = {
   shifts: {
     person: LEAD,
     scenes: {
-      shifts: [open('Shifts')],
+      shifts: [],
       'check-in': [checkIn, see('attendance.in.withPhoto')],
       open: [open('Open')],
       'open-dates': [press('shifts.filters.presets.any')],
@@ -130,11 +130,6 @@ export const TOURS: Record<string, Tour> = {
       deletion: [close, press('profile.deletion.title')],
       'sign-out': [close, press('profile.signOut.title')],
       'personal-details': [open('PersonalDetails')],
-      toast: [
-        fill('profile.details.postcode', 'N16 8RF'),
-        press('common.save'),
-        see('common.saved'),
-      ],
       'new-password': [open('NewPassword')],
       privacy: [open('Privacy')],
       documents: [open('DocumentList')],
@@ -146,12 +141,13 @@ export const TOURS: Record<string, Tour> = {
       'time-off': [open('TimeOffList')],
       'time-off-delete': [press('availability.timeOff.deleteDays')],
       'time-off-new': [open('TimeOffForm')],
-      'clock-wrong': [
-        open('Shifts'),
-        loseAnHour,
-        press('common.refresh'),
-        see('common.clockWrong'),
+      toast: [
+        open('PersonalDetails'),
+        fill('profile.details.postcode', 'N16 8RF'),
+        press('common.save'),
+        see('common.saved'),
       ],
+      'clock-wrong': [loseAnHour, relaunch, see('common.clockWrong')],
     },
   },
   trouble: {
@@ -191,7 +187,7 @@ export const TOURS: Record<string, Tour> = {
     person: COLLEAGUES.twoAgencies,
     agency: SECOND_AGENCY.slug,
     scenes: {
-      'shifts-empty': [open('Shifts')],
+      'shifts-empty': [],
       'open-empty': [open('Open')],
       'applications-empty': [open('Applications')],
       'inbox-empty': [open('Inbox')],

@@ -10,7 +10,11 @@ export function Preview(): React.JSX.Element {
   const [drawerOpen, setDrawerOpen] = useState(false);
 
   return (
-    <main className="preview" data-drawer-open={drawerOpen}>
+    <main
+      aria-label="Preview"
+      className="preview"
+      data-drawer-open={drawerOpen}
+    >
       <div className="frame">
         <iframe name={PHONE_WINDOW} title="Phone" src={openedAt} />
       </div>
