@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -5,6 +6,8 @@ export default defineConfig({
     include: ['{contract,server,src,dev,test,bench}/**/*.test.ts'],
     // A phone, and a server, in another zone than the agency's.
     env: { TZ: 'America/Los_Angeles' },
+    // A file may run two servers of 11 connections, and PostgreSQL allows 100 by default.
+    maxWorkers: Math.min(3, availableParallelism()),
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },
