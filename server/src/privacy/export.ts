@@ -11,6 +11,7 @@ import type { Database } from '../db/database';
 import type { TalentCaller } from '../http/caller';
 import { createList, type List } from '../lists/list';
 import { media } from '../media/tables';
+import { appliedShiftList } from '../shifts/records';
 import { SYNCED_LISTS } from '../sync/lists';
 import { readAccount } from '../talent/profiles';
 
@@ -37,6 +38,7 @@ export function createExport(
 ): (caller: TalentCaller) => Promise<DataExport> {
   const lists = Object.entries({
     ...SYNCED_LISTS,
+    shifts: appliedShiftList,
     refusedAttendance: refusedAttendanceList,
   }).map(([name, spec]) => ({ name, list: createList<unknown>(db, spec) }));
 

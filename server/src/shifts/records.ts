@@ -68,9 +68,10 @@ export const shiftList: ListSpec<Shift> = {
 const TALENT_ID = sql.placeholder('talentId');
 
 const APPLIED_FOR = sql`select ${applications.shiftId} from ${applications} where ${applications.talentId} = ${TALENT_ID}`;
+const IS_APPLIED_FOR = sql`${shifts.id} in (${APPLIED_FOR})`;
 
 const OWN_PAST: Part = {
-  where: sql`${HAS_ENDED} and ${shifts.id} in (${APPLIED_FOR})`,
+  where: sql`${HAS_ENDED} and ${IS_APPLIED_FOR}`,
   among: APPLIED_FOR,
 };
 
@@ -85,4 +86,9 @@ export const talentShiftList: ListSpec<Shift> = {
       ? [OWN_PAST]
       : [OWN_PAST, { where: HAS_NOT_ENDED }];
   },
+};
+
+export const appliedShiftList: ListSpec<Shift> = {
+  ...talentShiftList,
+  parts: () => [{ where: IS_APPLIED_FOR, among: APPLIED_FOR }],
 };
