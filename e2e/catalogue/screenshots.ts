@@ -12,6 +12,8 @@ const themes = THEME ? [THEME] : ['dark', 'light'];
 const folder = `build/screenshots/${variant || 'default'}`;
 
 const IN_README = ['shifts', 'open', 'check-in', 'pay', 'expenses'];
+/** Maps and photos are drawn after the screen that holds them. */
+const SETTLE_MS = 500;
 const ACROSS = 6;
 const PER_SHEET = 2 * ACROSS;
 
@@ -57,6 +59,7 @@ for (const [name, tour] of Object.entries(TOURS)) {
     }
 
     await walk(tour, async scene => {
+      await page.waitForTimeout(SETTLE_MS);
       const shot = await take(scene, themes);
       if (!variant && IN_README.includes(scene)) {
         await sharp(shot)

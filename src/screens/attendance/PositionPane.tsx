@@ -22,7 +22,7 @@ interface ReadingProps {
 function Reading({ label, value, doubtful }: ReadingProps): React.JSX.Element {
   return (
     <Stack accessible>
-      <Text variant="caption" color="muted">
+      <Text variant="caption" color="muted" maxFontSizeMultiplier={1.6}>
         {label}
       </Text>
       <Text variant="title" color={doubtful ? 'warning' : 'text'}>
