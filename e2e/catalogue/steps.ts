@@ -7,7 +7,7 @@ import { linking } from './app-source';
 import type { Phone } from '../support/phone';
 import type { Sample } from './sample';
 
-export interface Hand {
+interface Hand {
   page: Page;
   phone: Phone;
   sample: Sample;
