@@ -173,7 +173,7 @@ const notifications = {
 };
 
 const phrases = {
-  time: 'Now {to} (was {from}).',
+  time: 'The time is now {to} (was {from}).',
   venue: 'The venue is now {to} (was {from}).',
   pin: 'The map pin for {to} has moved.',
   rate: 'The rate is now {to} (was {from}).',

@@ -170,7 +170,7 @@ export const es: Wording = {
     },
   },
   phrases: {
-    time: 'Ahora {to} (antes {from}).',
+    time: 'El horario es ahora {to} (antes {from}).',
     venue: 'El recinto es ahora {to} (antes {from}).',
     pin: 'La ubicación de {to} ha cambiado en el mapa.',
     rate: 'La tarifa es ahora {to} (antes {from}).',

@@ -45,7 +45,7 @@ onEachPhone(() => {
       { kind: 'shift_cancelled', scope: 'booking', shift },
     ],
     [
-      'Shift changed | Gallery opening: Now Wed 14 Jul, 00:30–07:00 (was Tue 13 Jul, 18:00–23:00).',
+      'Shift changed | Gallery opening: The time is now Wed 14 Jul, 00:30–07:00 (was Tue 13 Jul, 18:00–23:00).',
       changed(times('07-13 23:30', '07-14 06:00')),
     ],
     [

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
+import { useCramped } from '../../hooks/useCramped';
 import { Chip } from '../buttons/Chip';
 import { Row } from '../layout/Row';
 import type { Choice } from '../sheets/ChoiceSheet';
@@ -21,13 +22,18 @@ export function ChipsField<Value>({
   paired,
   ...labelling
 }: ChipsFieldProps<Value>): React.JSX.Element {
+  const cramped = useCramped();
   return (
     <Field {...labelling}>
       <Row wrap role="radiogroup" aria-label={labelling.label}>
         {choices.map(choice => (
           <View
             key={String(choice.value)}
-            style={[styles.slot, paired && styles.half]}
+            style={[
+              styles.slot,
+              paired && styles.half,
+              paired && !cramped && styles.even,
+            ]}
           >
             <Chip
               role="radio"
@@ -46,4 +52,5 @@ export function ChipsField<Value>({
 const styles = StyleSheet.create({
   slot: { maxWidth: '100%' },
   half: { flexGrow: 1, minWidth: '48%' },
+  even: { flexBasis: '48%' },
 });
