@@ -19,36 +19,44 @@ const AGENCY_CALLER = sql<AgencyCaller>`json_build_object('agency', ${agencyRule
 
 /** Every call asks the database, so an ended session ends in all processes at once. */
 export function createAuthenticators(db: Database): Authenticators {
-  const byAccessToken = createLookup(db, 'talent_by_token', hash =>
-    db
-      .select({ value: TALENT_CALLER })
-      .from(tokenPairs)
-      .innerJoin(sessions, eq(sessions.id, tokenPairs.sessionId))
-      .innerJoin(talent, eq(talent.id, sessions.talentId))
-      .innerJoin(agencies, eq(agencies.id, talent.agencyId))
-      .where(
-        and(
-          eq(tokenPairs.accessHash, hash),
-          gt(tokenPairs.accessExpiresAt, NOW),
-          eq(talent.status, 'active'),
+  const byAccessToken = createLookup(
+    db,
+    'talent_by_token',
+    { hash: 'text' },
+    ({ hash }) =>
+      db
+        .select({ value: TALENT_CALLER })
+        .from(tokenPairs)
+        .innerJoin(sessions, eq(sessions.id, tokenPairs.sessionId))
+        .innerJoin(talent, eq(talent.id, sessions.talentId))
+        .innerJoin(agencies, eq(agencies.id, talent.agencyId))
+        .where(
+          and(
+            eq(tokenPairs.accessHash, hash),
+            gt(tokenPairs.accessExpiresAt, NOW),
+            eq(talent.status, 'active'),
+          ),
         ),
-      ),
   );
-  const byApiKey = createLookup(db, 'agency_by_key', hash =>
-    db
-      .select({ value: AGENCY_CALLER })
-      .from(apiKeys)
-      .innerJoin(agencies, eq(agencies.id, apiKeys.agencyId))
-      .where(
-        and(
-          eq(apiKeys.hash, hash),
-          or(isNull(apiKeys.expiresAt), gt(apiKeys.expiresAt, NOW)),
+  const byApiKey = createLookup(
+    db,
+    'agency_by_key',
+    { hash: 'text' },
+    ({ hash }) =>
+      db
+        .select({ value: AGENCY_CALLER })
+        .from(apiKeys)
+        .innerJoin(agencies, eq(agencies.id, apiKeys.agencyId))
+        .where(
+          and(
+            eq(apiKeys.hash, hash),
+            or(isNull(apiKeys.expiresAt), gt(apiKeys.expiresAt, NOW)),
+          ),
         ),
-      ),
   );
 
   return {
-    talent: token => byAccessToken(hashSecret(token)),
-    agency: key => byApiKey(hashSecret(key)),
+    talent: token => byAccessToken({ hash: hashSecret(token) }),
+    agency: key => byApiKey({ hash: hashSecret(key) }),
   };
 }

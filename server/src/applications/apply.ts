@@ -1,11 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { type Application, whyNotApply } from '@callmark/contract';
-import { and, exists, not, sql } from 'drizzle-orm';
+import {
+  type Application,
+  type Commitments,
+  type Shift,
+  whyNotApply,
+} from '@callmark/contract';
+import { and, eq, exists, not, type SQL, sql } from 'drizzle-orm';
 import { createOnce } from '../db/create-once';
 import type { Database } from '../db/database';
+import { createLookup } from '../db/lookup';
 import { rowIf } from '../db/row-if';
 import type { TalentCaller } from '../http/caller';
-import { found, refuseIf } from '../http/refusal';
+import { Refusal, refuseIf } from '../http/refusal';
 import { hasApplication, NAMED_SHIFT, shiftStatus } from '../shifts/records';
 import { shifts } from '../shifts/tables';
 import { ownerOf, ownRow } from '../talent/ownership';
@@ -18,26 +24,34 @@ type Apply = (call: {
   body: { id?: string; shiftId: string };
 }) => Promise<Application>;
 
-const TALENT_ID = sql.placeholder('talentId');
+interface Facts {
+  shift: Pick<Shift, 'callTime' | 'endTime' | 'status'>;
+  commitments: Omit<Commitments, 'zone'>;
+  hasActiveApplication: boolean;
+}
+
+function factsFor(talentId: SQL): SQL<Facts> {
+  return sql`json_build_object(
+    'shift', json_build_object('callTime', ${shifts.callTime}, 'endTime', ${shifts.endTime}, 'status', ${shiftStatus}),
+    'commitments', ${commitmentsOf(talentId)},
+    'hasActiveApplication', ${hasApplication(talentId, IS_ACTIVE)})`;
+}
 
 /**
  * One read and one write, with no transaction. Booking checks spots and clashes
  * again, so the write need only exclude a second application and a cancelled shift.
  */
 export function createApply(db: Database): Apply {
-  const readFacts = db
-    .select({
-      shift: {
-        callTime: shifts.callTime,
-        endTime: shifts.endTime,
-        status: shiftStatus,
-      },
-      commitments: commitmentsOf(TALENT_ID),
-      hasActiveApplication: hasApplication(TALENT_ID, IS_ACTIVE),
-    })
-    .from(shifts)
-    .where(NAMED_SHIFT)
-    .prepare('apply_facts');
+  const readFacts = createLookup(
+    db,
+    'apply_facts',
+    { agencyId: 'uuid', talentId: 'uuid', shiftId: 'uuid' },
+    ({ agencyId, talentId, shiftId }) =>
+      db
+        .select({ value: factsFor(talentId) })
+        .from(shifts)
+        .where(and(eq(shifts.id, shiftId), eq(shifts.agencyId, agencyId))),
+  );
   const goingAhead = exists(
     db
       .select({ id: shifts.id })
@@ -63,9 +77,11 @@ export function createApply(db: Database): Apply {
 
   const apply: Apply = async ({ caller, body }) => {
     const values = { id: randomUUID(), ...body, ...ownerOf(caller) };
-    const { shift, commitments, hasActiveApplication } = found(
-      await readFacts.execute(values),
-    );
+    const facts = await readFacts(values);
+    if (!facts) {
+      throw new Refusal('not_found');
+    }
+    const { shift, commitments, hasActiveApplication } = facts;
     const zone = caller.agency.timezone;
     const person = { ...commitments, hasActiveApplication, zone };
     refuseIf(whyNotApply(shift, person, Date.now()));

@@ -1,5 +1,5 @@
 import type { Commitments } from '@callmark/contract';
-import { type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { shifts } from '../shifts/tables';
 import { timeOff } from '../time-off/tables';
@@ -13,7 +13,7 @@ const other = alias(shifts, 'other');
  * This only narrows them down; the contract's rules say what clashes.
  */
 export function commitmentsOf(
-  talentId: string | Placeholder,
+  talentId: string | SQL,
 ): SQL<Omit<Commitments, 'zone'>> {
   const booked = sql`
     select json_build_object('callTime', ${other.callTime}, 'endTime', ${other.endTime})

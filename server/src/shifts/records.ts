@@ -24,7 +24,7 @@ export const NAMED_SHIFT = and(
 );
 
 export function hasApplication(
-  talentId: string | Placeholder,
+  talentId: string | Placeholder | SQL,
   condition?: SQL,
 ): SQL<boolean> {
   const theirs = and(
