@@ -30,6 +30,8 @@ export const applications = pgTable(
       .on(table.talentId, table.shiftId)
       .where(isOneOf(table.status, ['applied', 'booked'])),
     index('applications_by_shift').on(table.shiftId, table.talentId),
+    // Names a person's shifts without reading their applications, which lie on a page each.
+    index('applications_shifts_of_talent').on(table.talentId, table.shiftId),
     index('applications_booked')
       .on(table.talentId, table.shiftId)
       .where(isOneOf(table.status, ['booked'])),
