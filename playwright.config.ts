@@ -48,6 +48,8 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...phoneOptions,
+    // A click can miss its button while a sheet is sliding in.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions,
