@@ -1,8 +1,14 @@
 CREATE TABLE "password_codes" (
-	"talent_id" uuid PRIMARY KEY NOT NULL,
-	"hash" text NOT NULL,
+	"hash" text PRIMARY KEY NOT NULL,
+	"talent_id" uuid NOT NULL,
 	"guesses" integer DEFAULT 0 NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -52,6 +58,7 @@ CREATE TABLE "applications" (
 	"talent_id" uuid NOT NULL,
 	"shift_id" uuid NOT NULL,
 	"status" text DEFAULT 'applied' NOT NULL,
+	"booked_at" timestamp (3) with time zone,
 	"confirmed_at" timestamp (3) with time zone,
 	"release_requested_at" timestamp (3) with time zone,
 	"release_reason" text,
@@ -141,6 +148,12 @@ CREATE TABLE "availability" (
 	CONSTRAINT "availability_span" CHECK ("availability"."end" > "availability"."start")
 );
 --> statement-breakpoint
+CREATE TABLE "calendar_feeds" (
+	"talent_id" uuid PRIMARY KEY NOT NULL,
+	"secret_hash" text NOT NULL,
+	CONSTRAINT "calendar_feeds_secret" UNIQUE("secret_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "documents" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
@@ -181,6 +194,13 @@ CREATE TABLE "expenses" (
 	CONSTRAINT "expenses_status" CHECK ("expenses"."status" in ('submitted', 'approved', 'rejected', 'paid'))
 );
 --> statement-breakpoint
+CREATE TABLE "form_photos" (
+	"response_id" uuid NOT NULL,
+	"talent_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	CONSTRAINT "form_photos_response_id_key_pk" PRIMARY KEY("response_id","key")
+);
+--> statement-breakpoint
 CREATE TABLE "form_responses" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
@@ -195,6 +215,14 @@ CREATE TABLE "form_responses" (
 	"answers" jsonb NOT NULL,
 	"submitted_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "form_responses_once" UNIQUE("shift_id","talent_id","form_id")
+);
+--> statement-breakpoint
+CREATE TABLE "form_versions" (
+	"form_id" uuid NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"name" text NOT NULL,
+	"fields" jsonb NOT NULL,
+	CONSTRAINT "form_versions_form_id_updated_at_pk" PRIMARY KEY("form_id","updated_at")
 );
 --> statement-breakpoint
 CREATE TABLE "forms" (
@@ -242,6 +270,7 @@ CREATE TABLE "media" (
 	"mime_type" text NOT NULL,
 	"size" integer NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"released_at" timestamp (3) with time zone,
 	CONSTRAINT "media_of_talent" UNIQUE("talent_id","key")
 );
 --> statement-breakpoint
@@ -276,6 +305,7 @@ CREATE TABLE "payment_lines" (
 	"description" text NOT NULL,
 	"amount" numeric(15, 2) NOT NULL,
 	"hours" numeric(15, 2),
+	"hours_then" numeric(15, 2),
 	"correction" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "payment_lines_payment_id_position_pk" PRIMARY KEY("payment_id","position"),
 	CONSTRAINT "payment_lines_claim_once" UNIQUE("expense_id")
@@ -310,6 +340,7 @@ CREATE TABLE "shifts" (
 	"spots" integer NOT NULL,
 	"filled" integer DEFAULT 0 NOT NULL,
 	"cancelled" boolean DEFAULT false NOT NULL,
+	"stored_status" text GENERATED ALWAYS AS (case when cancelled then 'cancelled' when filled >= spots then 'full' else 'open' end) STORED NOT NULL,
 	"title" text NOT NULL,
 	"role" text NOT NULL,
 	"venue_name" text NOT NULL,
@@ -325,9 +356,43 @@ CREATE TABLE "shifts" (
 	"contact_phone" text,
 	CONSTRAINT "shifts_in_agency" UNIQUE("id","agency_id"),
 	CONSTRAINT "shifts_span" CHECK ("shifts"."end_time" > "shifts"."call_time"),
+	CONSTRAINT "shifts_length" CHECK ("shifts"."end_time" - "shifts"."call_time" <= interval '336 hours'),
 	CONSTRAINT "shifts_filled" CHECK ("shifts"."filled" between 0 and "shifts"."spots"),
 	CONSTRAINT "shifts_rate" CHECK ("shifts"."pay_rate" >= 0),
 	CONSTRAINT "shifts_unit" CHECK ("shifts"."pay_unit" in ('hour', 'shift'))
+);
+--> statement-breakpoint
+CREATE TABLE "sso_attempts" (
+	"state_hash" text PRIMARY KEY NOT NULL,
+	"agency_id" uuid NOT NULL,
+	"verifier" text NOT NULL,
+	"nonce" text NOT NULL,
+	"app_redirect_uri" text NOT NULL,
+	"app_state" text NOT NULL,
+	"app_challenge" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sso_grants" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"app_challenge" text NOT NULL,
+	"talent_id" uuid,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sso_identities" (
+	"talent_id" uuid PRIMARY KEY NOT NULL,
+	"agency_id" uuid NOT NULL,
+	"issuer" text NOT NULL,
+	"subject" text NOT NULL,
+	CONSTRAINT "sso_identities_once" UNIQUE("agency_id","issuer","subject")
+);
+--> statement-breakpoint
+CREATE TABLE "sso_providers" (
+	"agency_id" uuid PRIMARY KEY NOT NULL,
+	"issuer" text NOT NULL,
+	"client_id" text NOT NULL,
+	"client_secret" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "talent" (
@@ -384,15 +449,19 @@ ALTER TABLE "refused_attendance" ADD CONSTRAINT "refused_attendance_shift" FOREI
 ALTER TABLE "refused_attendance" ADD CONSTRAINT "refused_attendance_media" FOREIGN KEY ("talent_id","photo_key") REFERENCES "public"."media"("talent_id","key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_agency_id_agencies_id_fk" FOREIGN KEY ("agency_id") REFERENCES "public"."agencies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "availability" ADD CONSTRAINT "availability_owner" FOREIGN KEY ("talent_id","agency_id") REFERENCES "public"."talent"("id","agency_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_talent_id_talent_id_fk" FOREIGN KEY ("talent_id") REFERENCES "public"."talent"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_replaces_id_documents_id_fk" FOREIGN KEY ("replaces_id") REFERENCES "public"."documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_owner" FOREIGN KEY ("talent_id","agency_id") REFERENCES "public"."talent"("id","agency_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_media" FOREIGN KEY ("talent_id","file_key") REFERENCES "public"."media"("talent_id","key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expenses" ADD CONSTRAINT "expenses_owner" FOREIGN KEY ("talent_id","agency_id") REFERENCES "public"."talent"("id","agency_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expenses" ADD CONSTRAINT "expenses_shift" FOREIGN KEY ("shift_id","agency_id") REFERENCES "public"."shifts"("id","agency_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expenses" ADD CONSTRAINT "expenses_media" FOREIGN KEY ("talent_id","receipt_key") REFERENCES "public"."media"("talent_id","key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "form_photos" ADD CONSTRAINT "form_photos_response_id_form_responses_id_fk" FOREIGN KEY ("response_id") REFERENCES "public"."form_responses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "form_photos" ADD CONSTRAINT "form_photos_media" FOREIGN KEY ("talent_id","key") REFERENCES "public"."media"("talent_id","key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "form_responses" ADD CONSTRAINT "form_responses_form_id_forms_id_fk" FOREIGN KEY ("form_id") REFERENCES "public"."forms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "form_responses" ADD CONSTRAINT "form_responses_owner" FOREIGN KEY ("talent_id","agency_id") REFERENCES "public"."talent"("id","agency_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "form_responses" ADD CONSTRAINT "form_responses_shift" FOREIGN KEY ("shift_id","agency_id") REFERENCES "public"."shifts"("id","agency_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "form_versions" ADD CONSTRAINT "form_versions_form_id_forms_id_fk" FOREIGN KEY ("form_id") REFERENCES "public"."forms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "forms" ADD CONSTRAINT "forms_agency_id_agencies_id_fk" FOREIGN KEY ("agency_id") REFERENCES "public"."agencies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hours_queries" ADD CONSTRAINT "hours_queries_owner" FOREIGN KEY ("talent_id","agency_id") REFERENCES "public"."talent"("id","agency_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hours_queries" ADD CONSTRAINT "hours_queries_shift" FOREIGN KEY ("shift_id","agency_id") REFERENCES "public"."shifts"("id","agency_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -404,45 +473,82 @@ ALTER TABLE "payment_lines" ADD CONSTRAINT "payment_lines_shift_id_shifts_id_fk"
 ALTER TABLE "payment_lines" ADD CONSTRAINT "payment_lines_expense_id_expenses_id_fk" FOREIGN KEY ("expense_id") REFERENCES "public"."expenses"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_owner" FOREIGN KEY ("talent_id","agency_id") REFERENCES "public"."talent"("id","agency_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_agency_id_agencies_id_fk" FOREIGN KEY ("agency_id") REFERENCES "public"."agencies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sso_attempts" ADD CONSTRAINT "sso_attempts_agency_id_agencies_id_fk" FOREIGN KEY ("agency_id") REFERENCES "public"."agencies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sso_grants" ADD CONSTRAINT "sso_grants_talent_id_talent_id_fk" FOREIGN KEY ("talent_id") REFERENCES "public"."talent"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sso_identities" ADD CONSTRAINT "sso_identities_talent_id_talent_id_fk" FOREIGN KEY ("talent_id") REFERENCES "public"."talent"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sso_identities" ADD CONSTRAINT "sso_identities_agency_id_agencies_id_fk" FOREIGN KEY ("agency_id") REFERENCES "public"."agencies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sso_providers" ADD CONSTRAINT "sso_providers_agency_id_agencies_id_fk" FOREIGN KEY ("agency_id") REFERENCES "public"."agencies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "talent" ADD CONSTRAINT "talent_agency_id_agencies_id_fk" FOREIGN KEY ("agency_id") REFERENCES "public"."agencies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_off" ADD CONSTRAINT "time_off_owner" FOREIGN KEY ("talent_id","agency_id") REFERENCES "public"."talent"("id","agency_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "password_codes_by_talent" ON "password_codes" USING btree ("talent_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_talent" ON "sessions" USING btree ("talent_id");--> statement-breakpoint
 CREATE INDEX "token_pairs_by_session" ON "token_pairs" USING btree ("session_id");--> statement-breakpoint
-CREATE INDEX "applications_by_talent" ON "applications" USING btree ("talent_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "applications_by_talent" ON "applications" USING btree ("talent_id","created_at","id","xid");--> statement-breakpoint
 CREATE INDEX "applications_by_agency" ON "applications" USING btree ("agency_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "applications_by_change" ON "applications" USING btree ("agency_id","xid");--> statement-breakpoint
+CREATE INDEX "applications_by_status" ON "applications" USING btree ("agency_id","status","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "applications_one_active" ON "applications" USING btree ("talent_id","shift_id") WHERE "applications"."status" in ('applied', 'booked');--> statement-breakpoint
 CREATE INDEX "applications_by_shift" ON "applications" USING btree ("shift_id","talent_id");--> statement-breakpoint
-CREATE INDEX "attendance_by_talent" ON "attendance" USING btree ("talent_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "applications_shifts_of_talent" ON "applications" USING btree ("talent_id","shift_id");--> statement-breakpoint
+CREATE INDEX "applications_booked" ON "applications" USING btree ("talent_id","shift_id") WHERE "applications"."status" in ('booked');--> statement-breakpoint
+CREATE INDEX "applications_awaiting_release" ON "applications" USING btree ("agency_id","created_at","id") WHERE "applications"."status" = 'booked' and "applications"."release_requested_at" is not null;--> statement-breakpoint
+CREATE INDEX "attendance_by_talent" ON "attendance" USING btree ("talent_id","created_at","id","xid");--> statement-breakpoint
 CREATE INDEX "attendance_by_agency" ON "attendance" USING btree ("agency_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "refused_attendance_by_talent" ON "refused_attendance" USING btree ("talent_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "attendance_by_change" ON "attendance" USING btree ("agency_id","xid");--> statement-breakpoint
+CREATE INDEX "attendance_by_flag" ON "attendance" USING btree ("agency_id","flagged","created_at","id");--> statement-breakpoint
+CREATE INDEX "refused_attendance_by_talent" ON "refused_attendance" USING btree ("talent_id","created_at","id","xid");--> statement-breakpoint
 CREATE INDEX "refused_attendance_by_agency" ON "refused_attendance" USING btree ("agency_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "refused_attendance_by_change" ON "refused_attendance" USING btree ("agency_id","xid");--> statement-breakpoint
 CREATE INDEX "audit_by_agency" ON "audit_entries" USING btree ("agency_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "audit_by_change" ON "audit_entries" USING btree ("agency_id","xid");--> statement-breakpoint
 CREATE INDEX "audit_by_record" ON "audit_entries" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "audit_by_shift" ON "audit_entries" USING btree ("shift_id");--> statement-breakpoint
 CREATE INDEX "audit_by_talent" ON "audit_entries" USING btree ("talent_id");--> statement-breakpoint
-CREATE INDEX "availability_by_talent" ON "availability" USING btree ("talent_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "availability_by_talent" ON "availability" USING btree ("talent_id","created_at","id","xid");--> statement-breakpoint
 CREATE INDEX "availability_by_agency" ON "availability" USING btree ("agency_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "documents_by_talent" ON "documents" USING btree ("talent_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "availability_by_change" ON "availability" USING btree ("agency_id","xid");--> statement-breakpoint
+CREATE INDEX "documents_by_talent" ON "documents" USING btree ("talent_id","created_at","id","xid");--> statement-breakpoint
 CREATE INDEX "documents_by_agency" ON "documents" USING btree ("agency_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "expenses_by_talent" ON "expenses" USING btree ("talent_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "documents_by_change" ON "documents" USING btree ("agency_id","xid");--> statement-breakpoint
+CREATE INDEX "documents_by_status" ON "documents" USING btree ("agency_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "expenses_by_talent" ON "expenses" USING btree ("talent_id","created_at","id","xid");--> statement-breakpoint
 CREATE INDEX "expenses_by_agency" ON "expenses" USING btree ("agency_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "form_responses_by_talent" ON "form_responses" USING btree ("talent_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "expenses_by_change" ON "expenses" USING btree ("agency_id","xid");--> statement-breakpoint
+CREATE INDEX "expenses_by_status" ON "expenses" USING btree ("agency_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "expenses_by_shift" ON "expenses" USING btree ("shift_id");--> statement-breakpoint
+CREATE INDEX "form_photos_by_file" ON "form_photos" USING btree ("talent_id","key");--> statement-breakpoint
+CREATE INDEX "form_responses_by_talent" ON "form_responses" USING btree ("talent_id","created_at","id","xid");--> statement-breakpoint
 CREATE INDEX "form_responses_by_agency" ON "form_responses" USING btree ("agency_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "form_responses_by_change" ON "form_responses" USING btree ("agency_id","xid");--> statement-breakpoint
 CREATE INDEX "forms_by_agency" ON "forms" USING btree ("agency_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "hours_queries_by_talent" ON "hours_queries" USING btree ("talent_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "hours_queries_by_talent" ON "hours_queries" USING btree ("talent_id","created_at","id","xid");--> statement-breakpoint
 CREATE INDEX "hours_queries_by_agency" ON "hours_queries" USING btree ("agency_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "hours_queries_by_change" ON "hours_queries" USING btree ("agency_id","xid");--> statement-breakpoint
+CREATE INDEX "hours_queries_by_status" ON "hours_queries" USING btree ("agency_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "hours_queries_by_shift" ON "hours_queries" USING btree ("shift_id","talent_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "hours_queries_one_open" ON "hours_queries" USING btree ("talent_id","shift_id") WHERE "hours_queries"."status" in ('open');--> statement-breakpoint
+CREATE INDEX "tombstones_by_record" ON "tombstones" USING btree ("record_id");--> statement-breakpoint
+CREATE INDEX "tombstones_by_talent" ON "tombstones" USING btree ("talent_id","xid");--> statement-breakpoint
 CREATE INDEX "tombstones_by_change" ON "tombstones" USING btree ("agency_id","table_name","xid");--> statement-breakpoint
-CREATE INDEX "notifications_by_talent" ON "notifications" USING btree ("talent_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "notifications_by_agency" ON "notifications" USING btree ("agency_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "device_tokens_by_token" ON "device_tokens" USING hash ("token");--> statement-breakpoint
+CREATE INDEX "notifications_by_talent" ON "notifications" USING btree ("talent_id","created_at","id","xid");--> statement-breakpoint
 CREATE INDEX "payment_lines_by_shift" ON "payment_lines" USING btree ("shift_id");--> statement-breakpoint
-CREATE INDEX "payments_by_talent" ON "payments" USING btree ("talent_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "payments_by_talent" ON "payments" USING btree ("talent_id","created_at","id","xid");--> statement-breakpoint
 CREATE INDEX "payments_by_agency" ON "payments" USING btree ("agency_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "payments_by_change" ON "payments" USING btree ("agency_id","xid");--> statement-breakpoint
+CREATE INDEX "payments_by_status" ON "payments" USING btree ("agency_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "payments_by_period" ON "payments" USING btree ("agency_id","created_at","id","period_end");--> statement-breakpoint
 CREATE INDEX "shifts_by_call_time" ON "shifts" USING btree ("agency_id","call_time","id","end_time");--> statement-breakpoint
+CREATE INDEX "shifts_by_status" ON "shifts" USING btree ("agency_id","stored_status","call_time","id","end_time");--> statement-breakpoint
+CREATE INDEX "shifts_by_role" ON "shifts" USING btree ("agency_id",lower("role"),"call_time","id","end_time");--> statement-breakpoint
 CREATE INDEX "shifts_by_change" ON "shifts" USING btree ("agency_id","xid");--> statement-breakpoint
 CREATE UNIQUE INDEX "talent_one_email" ON "talent" USING btree ("agency_id","email") WHERE "talent"."status" in ('invited', 'active');--> statement-breakpoint
 CREATE INDEX "talent_by_email" ON "talent" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "talent_by_agency" ON "talent" USING btree ("agency_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "time_off_by_talent" ON "time_off" USING btree ("talent_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "time_off_by_agency" ON "time_off" USING btree ("agency_id","created_at","id");
+CREATE INDEX "talent_by_change" ON "talent" USING btree ("agency_id","xid");--> statement-breakpoint
+CREATE INDEX "talent_by_status" ON "talent" USING btree ("agency_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "talent_by_deletion_request" ON "talent" USING btree ("agency_id",("deletion_requested_at" is not null),"created_at","id");--> statement-breakpoint
+CREATE INDEX "time_off_by_talent" ON "time_off" USING btree ("talent_id","created_at","id","xid");--> statement-breakpoint
+CREATE INDEX "time_off_by_agency" ON "time_off" USING btree ("agency_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "time_off_by_change" ON "time_off" USING btree ("agency_id","xid");--> statement-breakpoint
+CREATE INDEX "time_off_by_status" ON "time_off" USING btree ("agency_id","status","created_at","id");

@@ -1,1 +1,0 @@
-CREATE INDEX "device_tokens_by_token" ON "device_tokens" USING hash ("token");

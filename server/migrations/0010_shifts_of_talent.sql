@@ -1,1 +1,0 @@
-CREATE INDEX "applications_shifts_of_talent" ON "applications" USING btree ("talent_id","shift_id");
