@@ -14,7 +14,7 @@ import type { TalentCaller } from '../http/caller';
 import { Refusal, refuseIf } from '../http/refusal';
 import { hasApplication, NAMED_SHIFT, shiftStatus } from '../shifts/records';
 import { shifts } from '../shifts/tables';
-import { ownerOf, ownRow } from '../talent/ownership';
+import { ownerOf, scopedRow } from '../talent/ownership';
 import { commitmentsOf } from './commitments';
 import { applicationJson, IS_ACTIVE } from './records';
 import { applications } from './tables';
@@ -98,6 +98,6 @@ export function createApply(db: Database): Apply {
         db
           .select({ record: applicationJson })
           .from(applications)
-          .where(ownRow(applications, call.caller, id)),
+          .where(scopedRow(applications, call.caller, id)),
     );
 }

@@ -8,7 +8,7 @@ import { found, Refusal } from '../http/refusal';
 import { lockShift } from '../shifts/lock';
 import { shifts } from '../shifts/tables';
 import { lockPerson } from '../talent/lock';
-import { agencyRow, ownRow } from '../talent/ownership';
+import { scopedRow } from '../talent/ownership';
 import { applicationJson } from './records';
 import { applications } from './tables';
 
@@ -46,10 +46,7 @@ export function withApplication(
   id: string,
   decide: (held: Held) => Promise<Application>,
 ): Promise<Application> {
-  const row =
-    'talentId' in caller
-      ? ownRow(applications, caller, id)
-      : agencyRow(applications, caller, id);
+  const row = scopedRow(applications, caller, id);
   return db.transaction(async tx => {
     const { talentId, shiftId } = found(
       await tx.select().from(applications).where(row),

@@ -18,7 +18,7 @@ import type { TalentCaller } from '../http/caller';
 import { requireOwnFiles } from '../media/own-files';
 import { NAMED_SHIFT } from '../shifts/records';
 import { shifts } from '../shifts/tables';
-import { ownerOf, ownRow } from '../talent/ownership';
+import { ownerOf, scopedRow } from '../talent/ownership';
 import { createFactFinder } from './facts';
 import { attendanceJson } from './records';
 import { keepAndRefuse } from './refused';
@@ -123,7 +123,7 @@ export function createCheckIn(db: Database): Handler {
           .from(attendance)
           .where(
             and(
-              ownRow(attendance, call.caller, id),
+              scopedRow(attendance, call.caller, id),
               eq(attendance.shiftId, call.body.shiftId),
             ),
           ),

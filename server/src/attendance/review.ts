@@ -15,7 +15,7 @@ import { signal } from '../realtime/signals';
 import { shifts } from '../shifts/tables';
 import { termsOf } from '../shifts/terms';
 import { lockPerson } from '../talent/lock';
-import { agencyRow } from '../talent/ownership';
+import { scopedRow } from '../talent/ownership';
 import { attendanceJson } from './records';
 import { attendance } from './tables';
 
@@ -28,7 +28,7 @@ export function reviewAttendance(
   id: string,
   { hours, reviewerNote }: Review,
 ): Promise<Attendance> {
-  const row = agencyRow(attendance, caller, id);
+  const row = scopedRow(attendance, caller, id);
   return db.transaction(async tx => {
     const { talentId, shiftId, agencyId } = found(
       await tx.select().from(attendance).where(row),

@@ -12,7 +12,7 @@ import { createRecord } from '../db/scoped';
 import type { TalentCaller } from '../http/caller';
 import { found, refuseField, refuseIf } from '../http/refusal';
 import { lockPerson } from '../talent/lock';
-import { ownerOf, ownRow } from '../talent/ownership';
+import { ownerOf, scopedRow } from '../talent/ownership';
 import { slotJson, slotList } from './records';
 import { availability } from './tables';
 
@@ -72,7 +72,7 @@ export async function deleteSlot(
   found(
     await db
       .delete(availability)
-      .where(ownRow(availability, caller, id))
+      .where(scopedRow(availability, caller, id))
       .returning({ id: availability.id }),
   );
 }

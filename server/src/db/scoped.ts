@@ -1,9 +1,9 @@
-import { and, eq, getTableName, type SQL } from 'drizzle-orm';
-import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import { and, eq, getTableName } from 'drizzle-orm';
 import type { AgencyCaller, TalentCaller } from '../http/caller';
 import { found, Refusal } from '../http/refusal';
 import type { ListSpec } from '../lists/spec';
 import { tombstones } from '../lists/tables';
+import { inScope, scopedRow } from '../talent/ownership';
 import { createOnce } from './create-once';
 import type { Database } from './database';
 
@@ -13,18 +13,6 @@ import type { Database } from './database';
 export type RecordKind<Item> = Pick<ListSpec<Item>, 'table' | 'json'>;
 
 type Caller = AgencyCaller | TalentCaller;
-
-function inScope(
-  table: { agencyId: AnyPgColumn; talentId?: AnyPgColumn },
-  caller: Caller,
-): SQL | undefined {
-  return and(
-    eq(table.agencyId, caller.agency.id),
-    'talentId' in caller && table.talentId
-      ? eq(table.talentId, caller.talentId)
-      : undefined,
-  );
-}
 
 function selectRecord<Item>(
   db: Database,
@@ -37,7 +25,7 @@ function selectRecord<Item>(
   return db
     .select({ record: json })
     .from(table)
-    .where(and(eq(table.id, id), inScope(table, caller)));
+    .where(scopedRow(table, caller, id));
 }
 
 export async function readRecord<Item>(

@@ -15,7 +15,7 @@ import { found, Refusal, refuseIf } from '../http/refusal';
 import { requireOwnFiles } from '../media/own-files';
 import { hasApplication } from '../shifts/records';
 import { shifts } from '../shifts/tables';
-import { agencyRow, ownerOf } from '../talent/ownership';
+import { ownerOf, scopedRow } from '../talent/ownership';
 import { formList, formResponseJson, formResponseList } from './records';
 import { formPhotos, formResponses } from './tables';
 import { versionOf } from './versions';
@@ -35,7 +35,7 @@ async function formToFill(
         booked: hasApplication(caller.talentId, IS_BOOKED),
       })
       .from(shifts)
-      .where(agencyRow(shifts, caller, shiftId)),
+      .where(scopedRow(shifts, caller, shiftId)),
   );
   refuseIf(whyNotFillForm(formId, shift));
   return versionOf(tx, form, formUpdatedAt);

@@ -15,7 +15,7 @@ import type { TalentCaller } from '../http/caller';
 import { found, Refusal, refuseField, refuseIf } from '../http/refusal';
 import { hasApplication } from '../shifts/records';
 import { shifts } from '../shifts/tables';
-import { agencyRow, ownerOf } from '../talent/ownership';
+import { ownerOf, scopedRow } from '../talent/ownership';
 import { hoursQueryJson, hoursQueryList } from './records';
 import { hoursQueries } from './tables';
 import { workRecordJson } from './work-record';
@@ -36,7 +36,7 @@ export function queryHours(
           ),
         })
         .from(shifts)
-        .where(agencyRow(shifts, caller, query.shiftId)),
+        .where(scopedRow(shifts, caller, query.shiftId)),
     );
     const now = Date.now();
     refuseIf(whyNotQueryHours({ ...work, booked }, now));

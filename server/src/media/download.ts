@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import type { AgencyCaller, TalentCaller } from '../http/caller';
 import { found } from '../http/refusal';
 import { sendStream } from '../http/send-stream';
+import { inScope } from '../talent/ownership';
 import { pathOfFile } from './disk';
 import { media } from './tables';
 
@@ -19,15 +20,7 @@ export async function sendFile(
     await db
       .select()
       .from(media)
-      .where(
-        and(
-          eq(media.key, key),
-          eq(media.agencyId, caller.agency.id),
-          'talentId' in caller
-            ? eq(media.talentId, caller.talentId)
-            : undefined,
-        ),
-      ),
+      .where(and(eq(media.key, key), inScope(media, caller))),
   );
   const handle = await open(pathOfFile(settings.MEDIA_DIR, file));
   // A PDF can hold scripts, which must never run as this origin.

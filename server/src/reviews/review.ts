@@ -8,7 +8,7 @@ import type { AgencyCaller } from '../http/caller';
 import { found } from '../http/refusal';
 import type { ListedTable } from '../lists/spec';
 import { notify } from '../notifications/notify';
-import { agencyRow } from '../talent/ownership';
+import { scopedRow } from '../talent/ownership';
 
 interface Reviewed {
   id: string;
@@ -55,7 +55,7 @@ export function review<Item extends Reviewed>(
       await tx
         .select({ stored: json, status: sql<string>`${table.status}` })
         .from(table)
-        .where(agencyRow(table, caller, params.id))
+        .where(scopedRow(table, caller, params.id))
         .for('no key update'),
     );
     const verdict = status === 'paid' ? 'approved' : status;

@@ -2,7 +2,7 @@ import type { Shift } from '@callmark/contract';
 import type { Database } from '../db/database';
 import type { AgencyCaller } from '../http/caller';
 import { found } from '../http/refusal';
-import { agencyRow } from '../talent/ownership';
+import { scopedRow } from '../talent/ownership';
 import { shiftJson } from './records';
 import { shifts } from './tables';
 
@@ -20,7 +20,7 @@ export async function lockShift(
   const rows = await tx
     .select({ record: shiftJson })
     .from(shifts)
-    .where(agencyRow(shifts, caller, id))
+    .where(scopedRow(shifts, caller, id))
     .for(strength);
   return found(rows).record;
 }

@@ -12,7 +12,7 @@ import type { AgencyCaller, TalentCaller } from '../http/caller';
 import type { JsonText } from '../http/json-text';
 import { createList } from '../lists/list';
 import type { ListSpec } from '../lists/spec';
-import { agencyRow } from '../talent/ownership';
+import { scopedRow } from '../talent/ownership';
 import { shiftJson, talentShiftJson } from './records';
 import { shifts } from './tables';
 
@@ -33,7 +33,7 @@ export function findShift(
   return db
     .select({ record })
     .from(shifts)
-    .where(agencyRow(shifts, caller, id));
+    .where(scopedRow(shifts, caller, id));
 }
 
 export function createShiftList(

@@ -69,20 +69,24 @@ export function ownerOf(caller: TalentCaller): {
 
 type Columns<Name extends string> = Record<Name, AnyPgColumn>;
 
-/** The row with this id, if it is of the caller's agency. */
-export function agencyRow(
-  table: Columns<'id' | 'agencyId'>,
-  caller: AgencyCaller,
-  id: string,
+type ScopedTable = Columns<'agencyId'> & Partial<Columns<'talentId'>>;
+
+/** The rows of the caller's agency. For talent, only their own, if the table has an owner. */
+export function inScope(
+  table: ScopedTable,
+  caller: AgencyCaller | TalentCaller,
 ): SQL {
-  return sql`${eq(table.id, id)} and ${eq(table.agencyId, caller.agency.id)}`;
+  const ofAgency = eq(table.agencyId, caller.agency.id);
+  return 'talentId' in caller && table.talentId
+    ? sql`${ofAgency} and ${eq(table.talentId, caller.talentId)}`
+    : ofAgency;
 }
 
-/** The row with this id, if it is the caller's own. */
-export function ownRow(
-  table: Columns<'id' | 'agencyId' | 'talentId'>,
-  caller: TalentCaller,
+/** The row with this id, if it is in the caller's scope. */
+export function scopedRow(
+  table: ScopedTable & Columns<'id'>,
+  caller: AgencyCaller | TalentCaller,
   id: string,
 ): SQL {
-  return sql`${agencyRow(table, caller, id)} and ${eq(table.talentId, caller.talentId)}`;
+  return sql`${eq(table.id, id)} and ${inScope(table, caller)}`;
 }

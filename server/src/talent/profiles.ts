@@ -8,7 +8,7 @@ import type { Database } from '../db/database';
 import { brokenConstraint } from '../db/errors';
 import type { AgencyCaller } from '../http/caller';
 import { found, Refusal } from '../http/refusal';
-import { agencyRow } from './ownership';
+import { scopedRow } from './ownership';
 import { profileJson } from './records';
 import { talent } from './tables';
 
@@ -33,7 +33,7 @@ export function findProfile(
   return db
     .select({ record: profileJson })
     .from(talent)
-    .where(agencyRow(talent, caller, id));
+    .where(scopedRow(talent, caller, id));
 }
 
 /** Holds one of the caller's people still until the transaction ends. */
@@ -45,7 +45,7 @@ export async function lockProfile(
   const rows = await tx
     .select({ record: profileJson })
     .from(talent)
-    .where(agencyRow(talent, caller, id))
+    .where(scopedRow(talent, caller, id))
     .for('no key update');
   return found(rows).record;
 }
