@@ -2,10 +2,8 @@ import { dayOf, isActive, toIso } from '@callmark/contract';
 import { jpeg } from '../../server/test/actors';
 import type { KeptFile } from '../../src/device/files';
 import { selectOutbox } from '../../src/redux/selectors/outbox';
-import {
-  selectShownAttendanceByShift,
-  selectShownResponsesByForm,
-} from '../../src/redux/selectors/pending';
+import { selectShownAttendanceByShift } from '../../src/redux/selectors/attendance';
+import { selectShownResponsesByForm } from '../../src/redux/selectors/pending';
 import {
   selectApplications,
   selectExpenses,

@@ -1,7 +1,7 @@
 import { hasEnded, type Shift } from '@callmark/contract';
 import type { RootState } from '../store/store';
 import { createListSelector, selectNow } from './list-selector';
-import { selectShownAttendanceByShift } from './pending';
+import { selectShownAttendanceByShift } from './attendance';
 import { selectAppliedShifts } from './shifts';
 import { isOnAgenda, selectStageOf, type Stage } from './stage';
 

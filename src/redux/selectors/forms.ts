@@ -10,10 +10,8 @@ import type { RootState } from '../store/store';
 import type { ById } from '../types/cache';
 import { formKey } from '../types/outbox';
 import { selectDraftAnswers, selectOutboxStatus } from './outbox';
-import {
-  selectShownAttendanceByShift,
-  selectShownResponsesByForm,
-} from './pending';
+import { selectShownAttendanceByShift } from './attendance';
+import { selectShownResponsesByForm } from './pending';
 import { selectFormsById, selectHoursQueries } from './records';
 import { selectApplicationByShift, selectAppliedShifts } from './shifts';
 

@@ -13,7 +13,7 @@ import {
   whyNotCheckIn,
 } from '@callmark/contract';
 import { createSelector } from '@reduxjs/toolkit';
-import { selectShownAttendanceByShift } from './pending';
+import { selectShownAttendanceByShift } from './attendance';
 import { selectHoursQueries } from './records';
 import { selectAgency } from './session';
 import { selectApplicationByShift } from './shifts';

@@ -13,7 +13,7 @@ import {
 } from '@callmark/contract';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { createListSelector } from './list-selector';
-import { selectShownAttendanceByShift } from './pending';
+import { selectShownAttendanceByShift } from './attendance';
 import { selectHoursQueries, selectPayments } from './records';
 import { selectShiftsByCallTime } from './shifts';
 

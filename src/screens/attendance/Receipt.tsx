@@ -9,7 +9,7 @@ import { Row } from '../../components/layout/Row';
 import { Text } from '../../components/text/Text';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
-import { selectShownAttendanceByShift } from '../../redux/selectors/pending';
+import { selectShownAttendanceByShift } from '../../redux/selectors/attendance';
 import { Stamp } from './Stamp';
 import { useFlagWords } from './useFlagWords';
 import { useUnsentClockings } from './useUnsentClockings';

@@ -4,7 +4,7 @@ import {
   whyNotCheckIn,
   whyNotCheckOut,
 } from '@callmark/contract';
-import { selectShownAttendanceByShift } from '../../redux/selectors/pending';
+import { selectShownAttendanceByShift } from '../../redux/selectors/attendance';
 import { selectAgency } from '../../redux/selectors/session';
 import { selectApplicationByShift } from '../../redux/selectors/shifts';
 import type { RootState } from '../../redux/store/store';

@@ -21,7 +21,7 @@ import {
   selectOutboxStatus,
   selectUnsentCount,
 } from '../../redux/selectors/outbox';
-import { selectShownAttendanceByShift } from '../../redux/selectors/pending';
+import { selectShownAttendanceByShift } from '../../redux/selectors/attendance';
 import { selectExpenses } from '../../redux/selectors/records';
 
 const recordsOf = async (talent: TestTalent) =>

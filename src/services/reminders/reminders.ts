@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { translatorFor } from '../../i18n/i18n';
 import { selectNotificationPermission } from '../../redux/selectors/alerts';
 import { selectLastSyncedAt } from '../../redux/selectors/connection';
-import { selectShownAttendanceByShift } from '../../redux/selectors/pending';
+import { selectShownAttendanceByShift } from '../../redux/selectors/attendance';
 import { selectLanguage } from '../../redux/selectors/preferences';
 import {
   selectApplications,

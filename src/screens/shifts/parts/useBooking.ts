@@ -5,7 +5,7 @@ import {
   whyNotRelease,
 } from '@callmark/contract';
 import { useSelectorNow } from '../../../hooks/useNow';
-import { selectShownAttendanceByShift } from '../../../redux/selectors/pending';
+import { selectShownAttendanceByShift } from '../../../redux/selectors/attendance';
 import { selectApplicationByShift } from '../../../redux/selectors/shifts';
 
 function useBookingUnless(
