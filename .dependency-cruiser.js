@@ -10,6 +10,38 @@ const LAYERS = [
   'themes|i18n|types|utils',
 ];
 
+/** The server's features, lowest first. One may import any other's tables, and the rest only of those before it. */
+const FEATURES = [
+  'health',
+  'audit',
+  'agencies',
+  'talent',
+  'mail',
+  'accounts',
+  'sso',
+  'media',
+  'notifications',
+  'realtime',
+  'availability',
+  'time-off',
+  'shifts',
+  'forms',
+  'documents',
+  'expenses',
+  'applications',
+  'hours-queries',
+  'attendance',
+  'scheduling',
+  'reviews',
+  'payments',
+  'calendar',
+  'membership',
+  'sync',
+  'privacy',
+  'imports',
+  'housekeeping',
+];
+
 const TESTS = '\\.test\\.tsx?$|(^|/)test/|^e2e/';
 
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
@@ -38,6 +70,30 @@ module.exports = {
       { path: '^server/' },
     ),
     forbid('server-apart-from-app', { path: '^server/' }, { path: '^src/' }),
+    forbid(
+      'platform-knows-no-feature',
+      { path: '^server/src/platform/', pathNot: TESTS },
+      { path: '^server/src/(?!platform/)' },
+    ),
+    forbid(
+      'feature-not-in-the-order',
+      {},
+      { path: `^server/src/features/(?!(${FEATURES.join('|')})/)` },
+    ),
+    ...FEATURES.map((feature, index) =>
+      forbid(
+        'features-call-down',
+        { path: `^server/src/features/${feature}/`, pathNot: TESTS },
+        {
+          path: '^server/src/',
+          pathNot: [
+            '^server/src/platform/',
+            '/tables\\.ts$',
+            `^server/src/features/(${FEATURES.slice(0, index + 1).join('|')})/`,
+          ],
+        },
+      ),
+    ),
     ...LAYERS.slice(1).map((layer, index) =>
       forbid(
         'imports-run-down',

@@ -1,8 +1,6 @@
 const { version } = require('@babel/runtime/package.json');
 
 module.exports = {
-  // Shorter output: `__esModule` is assigned plainly, and classes do not check for `new`.
-  assumptions: { enumerableModuleMeta: true, noClassCalls: true },
   // Told the runtime's version, Babel imports its helpers instead of copying them into each module.
   presets: [
     ['module:@react-native/babel-preset', { enableBabelRuntime: version }],

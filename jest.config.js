@@ -8,6 +8,8 @@ const UNTRANSPILED = [
   'react-redux',
   '@reduxjs',
   'immer',
+  'p-limit',
+  'yocto-queue',
 ];
 
 // A phone in another zone than the agency's.

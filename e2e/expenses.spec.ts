@@ -4,7 +4,7 @@ import { jpeg, type TestAgency } from '../server/test/actors';
 import { expect, test } from './support/fixtures';
 import { expectAccessible } from './support/looks';
 
-const claimsAt = async (agency: TestAgency) =>
+const expensesAt = async (agency: TestAgency) =>
   (await agency.call(agencyEndpoints.listExpenses, {})).items;
 
 test('a claim for 0 is refused, one for 12.50 is submitted, and deleting it removes it', async ({
@@ -24,7 +24,7 @@ test('a claim for 0 is refused, one for 12.50 is submitted, and deleting it remo
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByRole('button', { name: /£12.50.*Submitted/ }).click();
-  expect(await claimsAt(agency)).toMatchObject([
+  expect(await expensesAt(agency)).toMatchObject([
     { amount: '12.50', status: 'submitted' },
   ]);
   await expectAccessible(page);
@@ -32,7 +32,7 @@ test('a claim for 0 is refused, one for 12.50 is submitted, and deleting it remo
   await page.getByRole('button', { name: 'Delete' }).click();
   await page.getByRole('button', { name: 'Delete claim' }).click();
   await expect(page.getByText('No claims yet')).toBeVisible();
-  expect(await claimsAt(agency)).toEqual([]);
+  expect(await expensesAt(agency)).toEqual([]);
 });
 
 test('a claim made offline outlasts a reload and four failed uploads, and arrives once with its receipt', async ({
@@ -61,12 +61,12 @@ test('a claim made offline outlasts a reload and four failed uploads, and arrive
   });
   await expect(retry).toBeVisible({ timeout: 60_000 });
   expect((await phone.world()).uploadsToFail).toBe(0);
-  expect(await claimsAt(agency)).toEqual([]);
+  expect(await expensesAt(agency)).toEqual([]);
   await expectAccessible(page);
   await retry.click();
 
   await page.getByRole('button', { name: /£80.60.*Submitted/ }).click();
-  expect(await claimsAt(agency)).toMatchObject([{ amount: '80.60' }]);
+  expect(await expensesAt(agency)).toMatchObject([{ amount: '80.60' }]);
   await page.getByRole('button', { name: 'full size' }).click();
   const fromServer = page.getByRole('dialog').locator('img[src^="data:"]');
   await expect(fromServer).toHaveJSProperty('naturalWidth', 1600);
@@ -99,7 +99,7 @@ test('a waiting claim is corrected offline, and again as the signal returns unde
   await expect(receipt.locator('img[src^="data:"]')).toBeAttached();
   await press('Save');
   await expect(page.getByRole('heading', { name: '£12.80' })).toBeVisible();
-  expect(await claimsAt(agency)).toMatchObject([{ amount: '12.80' }]);
+  expect(await expensesAt(agency)).toMatchObject([{ amount: '12.80' }]);
 });
 
 test('editing a claim changes its amount and its receipt', async ({
@@ -108,8 +108,8 @@ test('editing a claim changes its amount and its receipt', async ({
   talent,
   openApp,
 }) => {
-  const claim = await talent.claim();
-  await openApp(`/expenses/${claim.id}`);
+  const expense = await talent.addExpense();
+  await openApp(`/expenses/${expense.id}`);
   for (const name of ['Edit', 'Receipt: remove', 'Take photo']) {
     await page.getByRole('button', { name }).click();
   }
@@ -117,9 +117,10 @@ test('editing a claim changes its amount and its receipt', async ({
   await page.getByLabel('Amount').fill('£14');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('heading', { name: '£14.00' })).toBeVisible();
-  const [edited] = await claimsAt(agency);
-  expect(edited).toMatchObject({ id: claim.id, amount: '14.00' });
-  expect(edited?.receiptKey).not.toBe(claim.receiptKey);
+  await expect(page.getByText('Submitted').last()).toBeVisible();
+  const [edited] = await expensesAt(agency);
+  expect(edited).toMatchObject({ id: expense.id, amount: '14.00' });
+  expect(edited?.receiptKey).not.toBe(expense.receiptKey);
 });
 
 test('going back during a slow save asks first, so an edit that then fails is kept', async ({
@@ -127,7 +128,7 @@ test('going back during a slow save asks first, so an edit that then fails is ke
   talent,
   openApp,
 }) => {
-  const { id } = await talent.claim();
+  const { id } = await talent.addExpense();
   await openApp(`/expenses/${id}`);
   const saving = new Promise<Route>(held =>
     page.route(`**/expenses/${id}`, held),
@@ -140,7 +141,7 @@ test('going back during a slow save asks first, so an edit that then fails is ke
   await page.getByRole('button', { name: 'Keep editing' }).click();
   await request.fulfill({
     status: 409,
-    json: wordRefusal('claim_reviewed', 'en'),
+    json: wordRefusal('expense_reviewed', 'en'),
   });
   await expect(page.getByText(/has been reviewed/).first()).toBeVisible();
   await expect(page.getByLabel('Amount')).toHaveValue('14');
@@ -152,7 +153,7 @@ test("a rejection's notification opens the claim, which is copied with its recei
   talent,
   openApp,
 }) => {
-  const { id, receiptKey } = await talent.claim();
+  const { id, receiptKey } = await talent.addExpense();
   await openApp();
   await agency.call(agencyEndpoints.reviewExpense, {
     params: { id },
@@ -169,7 +170,7 @@ test("a rejection's notification opens the claim, which is copied with its recei
   await expect(
     page.getByRole('button', { name: /£10.00.*Submitted/ }),
   ).toBeVisible();
-  expect(await claimsAt(agency)).toMatchObject([
+  expect(await expensesAt(agency)).toMatchObject([
     { receiptKey },
     { receiptKey },
   ]);

@@ -1,6 +1,6 @@
 import { agencyEndpoints } from '@callmark/contract';
 import {
-  approvedClaim,
+  approvedExpense,
   byId,
   JUNE,
   reviewOf,
@@ -65,7 +65,7 @@ test("a payment's notification opens it", async ({
   openApp,
 }) => {
   await workShift(agency, talent);
-  await approvedClaim(agency, talent);
+  await approvedExpense(agency, talent);
   const { items } = await runPay(agency);
   const page = await openApp();
 

@@ -73,7 +73,7 @@ test('the panel reviews, pays and moves shifts, and the phone hears of each', as
   ).toBeVisible();
 
   for (const [pageName, group, action, news] of [
-    ['Requests', 'Claims', 'Approve', /£18\.40/],
+    ['Requests', 'Expenses', 'Approve', /£18\.40/],
     ['Requests', 'Documents', 'Reject', /all four corners/],
     ['Requests', 'Time off', 'Approve', /Time off approved/],
     ['Pay', 'Payments', 'Mark paid', /paid/],

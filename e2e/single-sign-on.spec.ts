@@ -6,8 +6,8 @@ import {
   UNLINKED_PERSON,
 } from '../dev/sign-in/people';
 import { startLocalProvider } from '../dev/sign-in/provider';
-import { setSsoProvider } from '../server/src/sso/providers';
-import { test as base, expect } from './support/fixtures';
+import { setSsoProvider } from '../server/src/features/sso/providers';
+import { expect, test as base } from './support/fixtures';
 import { expectAccessible } from './support/looks';
 
 const test = base.extend({

@@ -57,19 +57,19 @@ export function checkOut(app: RunningApp, { id }: Shift) {
   return app.outbox.checkOut({ shiftId: id, fix: AT_THE_VENUE, photo: null });
 }
 
-export const CLAIM = {
+export const EXPENSE = {
   category: 'travel',
   amount: '12.50',
   date: '2024-03-01',
 } as const;
 
-/** Answers with the claim's id, once the app has done what it can with it. */
-export async function claim(
+/** Returns the expense's id, once the app has done what it can with it. */
+export async function addExpense(
   app: RunningApp,
   fields: { amount?: string; date?: string } = {},
 ) {
-  const id = await app.outbox.claim({
-    ...CLAIM,
+  const id = await app.outbox.addExpense({
+    ...EXPENSE,
     ...fields,
     receipt: await app.photo(),
   });

@@ -58,7 +58,7 @@ export async function startApp(apiUrl: string) {
     } while (onTheWire.size > 0);
   }
 
-  /** Takes a request's name, or `*`. Answers with the way to undo it. */
+  /** Takes a request's name, or `*`. Returns the way to undo it. */
   function intercept(name: string, interceptor: Interceptor) {
     interceptors.set(name, interceptor);
     return () => interceptors.delete(name);
@@ -114,7 +114,7 @@ export async function startApp(apiUrl: string) {
       };
     },
 
-    /** Makes a storage call fail for keys that begin so. Answers with the way to mend it. */
+    /** Makes a storage call fail for keys that begin so. Returns the way to fix it. */
     breakStorage(call: 'getItem' | 'setItem' | 'removeItem', prefix: string) {
       const working = device.storage[call];
       const broken = (key: string, value: string) =>

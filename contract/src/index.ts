@@ -1,4 +1,5 @@
 export * from './endpoints/endpoint';
+export * from './endpoints/permissions';
 export * from './endpoints/table';
 export * from './limits';
 export * from './realtime';
@@ -24,6 +25,7 @@ export * from './schemas/application';
 export * from './schemas/attendance';
 export * from './schemas/audit';
 export * from './schemas/availability';
+export { conformTo } from './schemas/conform';
 export * from './schemas/document';
 export * from './schemas/expense';
 export { type Review, spanFault } from './schemas/fields';

@@ -5,6 +5,7 @@ export const STATUS_BY_CODE = {
   unknown_media: 400,
   unauthenticated: 401,
   bad_credentials: 401,
+  forbidden: 403,
   not_found: 404,
   shift_not_open: 409,
   already_applied: 409,
@@ -55,7 +56,7 @@ const CODE_BY_DETAIL = {
   already_checked_in: 'wrong_state',
   photo_lost: 'invalid',
   form_not_on_shift: 'wrong_state',
-  claim_reviewed: 'wrong_state',
+  expense_reviewed: 'wrong_state',
   already_on_payment: 'wrong_state',
   payment_paid: 'wrong_state',
   time_off_reviewed: 'wrong_state',
@@ -63,7 +64,7 @@ const CODE_BY_DETAIL = {
   image_unreadable: 'wrong_type',
   not_a_photo: 'wrong_type',
   since_deleted: 'not_found',
-  claim_not_approved: 'wrong_state',
+  expense_not_approved: 'wrong_state',
   too_many_uploads: 'too_many',
   query_open: 'already_submitted',
 } as const satisfies Record<string, RefusalCode>;
@@ -81,6 +82,10 @@ export function codeOf(cause: Cause): RefusalCode {
 
 export const refusalSchema = z.object({
   code: z.enum(Object.keys(STATUS_BY_CODE) as RefusalCode[]),
+  /** Finer than `code`: `shift_full`, say, where the code is `shift_not_open`. */
+  cause: z.enum(
+    Object.keys({ ...STATUS_BY_CODE, ...CODE_BY_DETAIL }) as Cause[],
+  ),
   reason: z.string(),
   /** A sentence for each faulty field, keyed by its dotted path. */
   fields: z.record(z.string(), z.string()).optional(),

@@ -1,4 +1,4 @@
-export interface Receipt {
+export interface AttendanceCard {
   seller: string;
   item: string;
   amount: string;
@@ -23,7 +23,12 @@ function onTable(width: number, height: number, paper: string): string {
 }
 
 /** A till receipt on a table, as SVG. */
-export function drawReceipt({ seller, item, amount, date }: Receipt): string {
+export function drawReceipt({
+  seller,
+  item,
+  amount,
+  date,
+}: AttendanceCard): string {
   const line = (y: number, label: string): string =>
     `<text x="66" y="${y}" text-anchor="start">${escaped(label)}</text>
      <text x="234" y="${y}" text-anchor="end">£${amount}</text>`;

@@ -1,8 +1,8 @@
 import { type Day, instantAt, toIso } from '@callmark/contract';
 import { eq, sql } from 'drizzle-orm';
-import { attendance } from '../../server/src/attendance/tables';
-import type { Database } from '../../server/src/db/database';
-import { notifications } from '../../server/src/notifications/tables';
+import { attendance } from '../../server/src/features/attendance/tables';
+import { notifications } from '../../server/src/features/notifications/tables';
+import type { Database } from '../../server/src/platform/db/database';
 import { AGENCY } from './people';
 
 const STAMPS = {

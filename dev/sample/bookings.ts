@@ -1,6 +1,6 @@
 import type { Application, Day, NewShift, Shift } from '@callmark/contract';
-import type { Cast } from './cast';
-import type { AgencyClient, TalentClient } from './clients';
+import type { AgencyClient, TalentClient } from '@callmark/contract/client';
+import type { Actors } from './actors';
 import { type Job, timesOn } from './jobs';
 import { AGENCY } from './people';
 
@@ -23,7 +23,7 @@ export function apply(
 }
 
 export async function book(
-  { agency, lead }: Cast,
+  { agency, lead }: Actors,
   shift: Shift,
   person = lead,
 ): Promise<Application> {

@@ -8,10 +8,10 @@ import {
   weekdayOf,
 } from '@callmark/contract';
 import { SELFIE } from '../pictures/scenes';
+import { type Actors, inDays, uploadDrawing } from './actors';
 import { asIfOn, asIfWorkedOnTheDay } from './backdate';
 import { book, publish } from './bookings';
-import { type Cast, inDays, uploadDrawing } from './cast';
-import { claim, CLAIMS } from './claims';
+import { addExpense, EXPENSES } from './expenses';
 import { SHIFT_REPORT, UNIFORM_CHECK } from './forms';
 import { type Job, JOBS, timesOn } from './jobs';
 import { AGENCY } from './people';
@@ -28,11 +28,11 @@ const ROTA = [
 /** Oldest first. The last fortnight's payment is still pending. */
 const SHIFTS_A_FORTNIGHT = [2, 3, 3, 4, 3, 5, 4, 6, 5, 4];
 
-interface Worker extends Cast {
+interface Worker extends Actors {
   photoKey: string;
 }
 
-interface Turnout {
+interface AttendanceOptions {
   formIds?: string[];
   degreesNorth?: number;
   note?: string;
@@ -52,7 +52,12 @@ async function work(
   worker: Worker,
   job: Job,
   day: Day,
-  { formIds, degreesNorth = 0.0003, note, checksOut = true }: Turnout = {},
+  {
+    formIds,
+    degreesNorth = 0.0003,
+    note,
+    checksOut = true,
+  }: AttendanceOptions = {},
 ): Promise<Shift> {
   const { agency, lead, db, photoKey } = worker;
   const ahead = await publish(agency, job, inDays(365), { formIds });
@@ -99,7 +104,9 @@ async function workFortnight(
       await work(worker, job, addDays(periodStart, 2 + 2 * index));
     }
     if (jobs.length > 4) {
-      await claim(worker, CLAIMS.train, periodStart, { status: 'approved' });
+      await addExpense(worker, EXPENSES.train, periodStart, {
+        status: 'approved',
+      });
     }
   });
 
@@ -138,7 +145,7 @@ async function workLastFewDays(worker: Worker): Promise<void> {
       params: query,
       body: { status: 'approved', reviewerNote: 'Thanks for staying on.' },
     });
-    await claim(worker, { ...CLAIMS.supper, shiftId: id }, inDays(-5), {
+    await addExpense(worker, { ...EXPENSES.supper, shiftId: id }, inDays(-5), {
       status: 'rejected',
       reviewerNote: 'A staff meal was provided on this shift.',
     });
@@ -149,7 +156,7 @@ async function workLastFewDays(worker: Worker): Promise<void> {
       degreesNorth: 0.0042,
       note: 'Sent to the east entrance for badges.',
     });
-    await claim(worker, { ...CLAIMS.parking, shiftId: id }, inDays(-4), {
+    await addExpense(worker, { ...EXPENSES.parking, shiftId: id }, inDays(-4), {
       status: 'approved',
     });
     await work(worker, JOBS.concert, inDays(-3), { checksOut: false });
@@ -163,12 +170,15 @@ async function workLastFewDays(worker: Worker): Promise<void> {
     await lead.submitForm({
       body: { formId: uniform.id, shiftId: id, answers },
     });
-    await claim(worker, { ...CLAIMS.cab, shiftId: id }, inDays(-2));
+    await addExpense(worker, { ...EXPENSES.cab, shiftId: id }, inDays(-2));
   });
 }
 
-export async function addHistory(cast: Cast): Promise<void> {
-  const worker = { ...cast, photoKey: await uploadDrawing(cast.lead, SELFIE) };
+export async function addHistory(actors: Actors): Promise<void> {
+  const worker = {
+    ...actors,
+    photoKey: await uploadDrawing(actors.lead, SELFIE),
+  };
   const monday = addDays(inDays(-6), 1 - weekdayOf(inDays(-6)));
   for (const [index, count] of SHIFTS_A_FORTNIGHT.entries()) {
     const first = (index * 3) % ROTA.length;
@@ -179,7 +189,9 @@ export async function addHistory(cast: Cast): Promise<void> {
     );
   }
   if (monday < inDays(-7)) {
-    await asIfOn(cast.db, monday, () => work(worker, JOBS.awards, inDays(-8)));
+    await asIfOn(actors.db, monday, () =>
+      work(worker, JOBS.awards, inDays(-8)),
+    );
   }
   await workLastFewDays(worker);
 }

@@ -1,11 +1,11 @@
 import type { TalentDocument } from '@callmark/contract';
 import { drawCertificate } from '../pictures/papers';
+import { type Actors, inDays, uploadDrawing } from './actors';
 import { asIfOn } from './backdate';
-import { type Cast, inDays, uploadDrawing } from './cast';
-import type { Verdict } from './claims';
+import type { Verdict } from './expenses';
 import { LEAD } from './people';
 
-interface Paper extends Pick<TalentDocument, 'type' | 'label'> {
+interface SampleDocument extends Pick<TalentDocument, 'type' | 'label'> {
   daysOld: number;
   daysLeft?: number;
   verdict?: Verdict;
@@ -13,7 +13,7 @@ interface Paper extends Pick<TalentDocument, 'type' | 'label'> {
 
 const APPROVED: Verdict = { status: 'approved' };
 
-const PAPERS: Paper[] = [
+const PAPERS: SampleDocument[] = [
   {
     type: 'id',
     label: 'Passport',
@@ -83,8 +83,8 @@ const TIME_OFF: [
 ];
 
 async function addDocument(
-  { agency, lead }: Cast,
-  { type, label, daysLeft, verdict }: Paper,
+  { agency, lead }: Actors,
+  { type, label, daysLeft, verdict }: SampleDocument,
 ): Promise<void> {
   const holder = `${LEAD.firstName} ${LEAD.lastName}`;
   const fileKey = await uploadDrawing(
@@ -100,10 +100,10 @@ async function addDocument(
   }
 }
 
-export async function fillProfile(cast: Cast): Promise<void> {
-  const { agency, lead, db } = cast;
+export async function fillProfile(actors: Actors): Promise<void> {
+  const { agency, lead, db } = actors;
   for (const paper of PAPERS) {
-    await asIfOn(db, inDays(-paper.daysOld), () => addDocument(cast, paper));
+    await asIfOn(db, inDays(-paper.daysOld), () => addDocument(actors, paper));
   }
   for (const [weekday, start, end] of WEEK) {
     await lead.createSlot({ body: { weekday, start, end } });

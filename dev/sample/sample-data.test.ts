@@ -8,12 +8,12 @@ import {
   TIME_OFF_STATUSES,
   whyNotCheckIn,
 } from '@callmark/contract';
+import { agencyClient } from '@callmark/contract/client';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { actAsTalent } from '../../server/test/actors';
 import { startTestServer, type TestServer } from '../../server/test/harness';
-import { agencyClient } from './clients';
 import { COLLEAGUES, LEAD, PASSWORD, type Sample } from './people';
-import { addSampleData, freshenSampleData } from './sample-data';
+import { addSampleData, refreshSampleData } from './sample-data';
 import { publishForNow } from './shift-now';
 
 let server: TestServer;
@@ -97,7 +97,7 @@ it('has a shift to check in to, and room for another, at every start', async () 
   // The fifth start falls in her approved time off.
   for (const days of [0, 0, 1, 2, 8, 1, 40]) {
     await letDaysPass(days);
-    await freshenSampleData(server.context, sample);
+    await refreshSampleData(server.context, sample);
 
     const app = await openApp();
     const attended = app.attendance.items.map(({ shiftId }) => shiftId);

@@ -1,13 +1,12 @@
+import { agencyClient, talentClient } from '@callmark/contract/client';
 import { hash } from '@node-rs/argon2';
 import { and, inArray, isNotNull } from 'drizzle-orm';
-import { startSession } from '../../server/src/accounts/sessions';
-import { createAgency } from '../../server/src/agencies/create-agency';
-import type { Context } from '../../server/src/context';
-import { talent } from '../../server/src/talent/tables';
+import { startSession } from '../../server/src/features/accounts/sessions';
+import { createAgency } from '../../server/src/features/agencies/create-agency';
+import { talent } from '../../server/src/features/talent/tables';
+import type { Context } from '../../server/src/platform/context';
 import { LINKED_PERSON } from '../sign-in/people';
-import { type Cast, enrol } from './cast';
-import { agencyClient, talentClient } from './clients';
-import { addOutcomes, stockFortnight, stockNow } from './diary';
+import { type Actors, enrol } from './actors';
 import { addHistory } from './history';
 import {
   AGENCY,
@@ -19,6 +18,11 @@ import {
   SECOND_AGENCY,
 } from './people';
 import { fillProfile } from './profile';
+import {
+  addOutcomes,
+  publishCurrentShifts,
+  publishFortnight,
+} from './upcoming-shifts';
 
 // Both of these need a running server with no mail, so that the past sends none.
 
@@ -42,17 +46,17 @@ export async function addSampleData({
   await agency.deactivateTalent({ params: { id } });
   await agency.addTalent({ body: LINKED_PERSON });
 
-  const cast: Cast = { agency, lead: lead.api, leadId: lead.id, db };
-  await addHistory(cast);
-  await fillProfile(cast);
-  await stockFortnight(cast);
-  await addOutcomes(cast, rival.api);
-  await stockNow(cast);
+  const actors: Actors = { agency, lead: lead.api, leadId: lead.id, db };
+  await addHistory(actors);
+  await fillProfile(actors);
+  await publishFortnight(actors);
+  await addOutcomes(actors, rival.api);
+  await publishCurrentShifts(actors);
   return { agencyId: made.id, apiKey, leadId: lead.id };
 }
 
 /** Keeps what has been done since, restores the test passwords, and brings the shifts up to now. */
-export async function freshenSampleData(
+export async function refreshSampleData(
   { db, settings }: Context,
   { apiKey, leadId }: Sample,
 ): Promise<void> {
@@ -63,12 +67,12 @@ export async function freshenSampleData(
     .where(and(inArray(talent.email, emails), isNotNull(talent.passwordHash)));
 
   const { accessToken } = await startSession(db, leadId);
-  const cast: Cast = {
+  const actors: Actors = {
     agency: agencyClient(settings.PUBLIC_URL, apiKey),
     lead: talentClient(settings.PUBLIC_URL, accessToken),
     leadId,
     db,
   };
-  await stockFortnight(cast);
-  await stockNow(cast);
+  await publishFortnight(actors);
+  await publishCurrentShifts(actors);
 }

@@ -1,7 +1,7 @@
 import {
   fallsOnDays,
-  HOUR_MS,
   hasEnded,
+  HOUR_MS,
   MINUTE_MS,
   type Shift,
   type ShiftTimes,
@@ -9,7 +9,7 @@ import {
   toMs,
   whyNotCheckIn,
 } from '@callmark/contract';
-import { type AgencyClient, everything } from './clients';
+import { type AgencyClient, readAllPages } from '@callmark/contract/client';
 import { callTimesOpenNow, freeTime } from './free-time';
 import { JOBS } from './jobs';
 
@@ -30,8 +30,8 @@ export async function readNextHour(
   const now = Date.now();
   const [agency, shifts, bookings] = await Promise.all([
     api.getAgency({}),
-    everything(api.listShifts),
-    everything(({ query }) =>
+    readAllPages(api.listShifts),
+    readAllPages(({ query }) =>
       api.listApplications({ query: { ...query, talentId, status: 'booked' } }),
     ),
   ]);

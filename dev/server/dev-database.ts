@@ -1,7 +1,7 @@
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import pg from 'pg';
-import { connect } from '../../server/src/db/database';
+import { connect } from '../../server/src/platform/db/database';
 import type { Sample } from '../sample/people';
 import { CannotStart } from './cannot-start';
 import type { DevSettings } from './dev-settings';
@@ -85,7 +85,7 @@ function advice(error: unknown, { adminUrl, database }: DevSettings): string {
     : `PostgreSQL is not answering at ${host}: start it, or set DATABASE_URL to its address.`;
 }
 
-/** Answers with the sample of an earlier start, or with null and an empty database. */
+/** Returns the sample of an earlier start, or with null and an empty database. */
 export async function prepareDatabase(
   settings: DevSettings,
 ): Promise<Sample | null> {

@@ -1,6 +1,9 @@
 import { fileURLToPath } from 'node:url';
 import * as z from 'zod';
-import { readSettings, type Settings } from '../../server/src/settings';
+import {
+  readSettings,
+  type Settings,
+} from '../../server/src/platform/settings';
 import { CannotStart } from './cannot-start';
 
 export interface DevSettings {

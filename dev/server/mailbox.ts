@@ -1,4 +1,4 @@
-import type { Mail, Mailer } from '../../server/src/mail/mailer';
+import type { Mail, Mailer } from '../../server/src/platform/mailer';
 
 export interface Letter extends Mail {
   id: string;

@@ -1,10 +1,10 @@
 import { join } from 'node:path';
 import { createServer } from 'vite';
+import { setSsoProvider } from '../../server/src/features/sso/providers';
 import { startServer } from '../../server/src/server';
-import { setSsoProvider } from '../../server/src/sso/providers';
 import { PREVIEW_PATHS } from '../browser/addresses';
 import type { Sample } from '../sample/people';
-import { addSampleData, freshenSampleData } from '../sample/sample-data';
+import { addSampleData, refreshSampleData } from '../sample/sample-data';
 import { startLocalProvider } from '../sign-in/provider';
 import { CannotStart } from './cannot-start';
 import { keepSample, prepareDatabase } from './dev-database';
@@ -18,7 +18,7 @@ async function prepareSample(settings: DevSettings): Promise<Sample> {
   const { context, close } = await startServer(settings.server);
   try {
     if (kept) {
-      await freshenSampleData(context, kept);
+      await refreshSampleData(context, kept);
       return kept;
     }
     console.log(`Adding sample data to ${settings.database}…`);

@@ -6,24 +6,24 @@ import {
   type Logger,
   mergeConfig,
 } from 'vite';
-import type { Context } from '../../server/src/context';
-import { shifts } from '../../server/src/shifts/tables';
+import { shifts } from '../../server/src/features/shifts/tables';
+import type { Context } from '../../server/src/platform/context';
 import { PREVIEW_PATHS } from '../browser/addresses';
 import { viteConfig } from '../browser/vite.config';
 import type { Sample } from '../sample/people';
 import type { Mailbox } from './mailbox';
 
-interface Surroundings {
+interface PreviewOptions {
   context: Context;
   mailbox: Mailbox;
   /** Only the panel needs it. */
   sample?: Sample;
 }
 
-/** What the world knows and no phone does. */
+/** Data for the stand-ins that no phone could get from the API. */
 function serveWorld(
   middlewares: Connect.Server,
-  { context, mailbox, sample }: Surroundings,
+  { context, mailbox, sample }: PreviewOptions,
 ): void {
   function answer(
     path: string,
@@ -68,7 +68,7 @@ export function previewUrl(port: number): string {
 /** For Vite's development server, or for its server of a finished build. */
 export function previewConfig(
   port: number,
-  surroundings: Surroundings,
+  surroundings: PreviewOptions,
 ): InlineConfig {
   const addRoutes = ({ middlewares }: { middlewares: Connect.Server }): void =>
     serveWorld(middlewares, surroundings);

@@ -12,7 +12,7 @@ import Provider, {
   type ClientMetadata,
   type Configuration,
 } from 'oidc-provider';
-import type { SsoProvider } from '../../server/src/sso/providers';
+import type { SsoProvider } from '../../server/src/features/sso/providers';
 import { createMemoryStore } from './memory-store';
 import { choicePage, errorPage } from './page';
 import { LINKED_PERSON, type ProviderPerson, UNLINKED_PERSON } from './people';

@@ -1,9 +1,9 @@
-import { type Language } from '@callmark/contract';
+import type { Language } from '@callmark/contract';
 import type { Page } from '@playwright/test';
 import { PREVIEW_PATHS } from '../../dev/browser/addresses';
 import { AGENCY, PASSWORD } from '../../dev/sample/people';
-import { translatorFor } from './app-source';
 import { test as base } from '../support/fixtures';
+import { translatorFor } from './app-source';
 import { prepareSample, type Sample } from './sample';
 
 /** Sets the phone's clock, and dates the server's replies to agree with it. */
@@ -30,11 +30,11 @@ export const test = base.extend<
   timezoneId: AGENCY.timezone,
   longNames: [false, { scope: 'worker', option: true }],
   sample: [
-    async ({ stage, longNames }, provide) =>
-      provide(await prepareSample(stage.server, longNames)),
+    async ({ environment, longNames }, provide) =>
+      provide(await prepareSample(environment.server, longNames)),
     { scope: 'worker', timeout: 180_000 },
   ],
-  walk: ({ page, phone, sample, complaints, locale }, provide) =>
+  walk: ({ page, phone, sample, consoleProblems, locale }, provide) =>
     provide(async ({ person, agency, scenes }, look) => {
       test.setTimeout(Object.keys(scenes).length * 30_000);
       const t = translatorFor(locale!.slice(0, 2) as Language);
@@ -48,7 +48,7 @@ export const test = base.extend<
       for (const [scene, steps] of Object.entries(scenes)) {
         await test.step(scene, async () => {
           for (const step of steps) {
-            await step({ page, phone, sample, complaints, t });
+            await step({ page, phone, sample, consoleProblems, t });
           }
           await look(scene);
         });

@@ -1,5 +1,5 @@
 import { MINUTE_MS, type Session, toMs } from '@callmark/contract';
-import { agencyClient, talentClient } from '../../dev/sample/clients';
+import { agencyClient, talentClient } from '@callmark/contract/client';
 import { JOBS } from '../../dev/sample/jobs';
 import { LEAD, PASSWORD } from '../../dev/sample/people';
 import { addSampleData } from '../../dev/sample/sample-data';
@@ -61,8 +61,8 @@ export async function prepareSample(server: TestServer, longNames: boolean) {
     unfinishedShift: last('concert').id,
     uniformForm,
     reportForm,
-    submittedClaim: thatIs(all.expenses, 'submitted'),
-    rejectedClaim: thatIs(all.expenses, 'rejected'),
+    submittedExpense: thatIs(all.expenses, 'submitted'),
+    rejectedExpense: thatIs(all.expenses, 'rejected'),
     rejectedDocument: thatIs(all.documents, 'rejected'),
     pendingPayment: thatIs(all.payments, 'pending'),
     nothing: '00000000-0000-4000-8000-000000000000',

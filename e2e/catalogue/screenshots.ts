@@ -13,7 +13,7 @@ const folder = `build/screenshots/${variant || 'default'}`;
 
 const IN_README = ['shifts', 'open', 'check-in', 'pay', 'expenses'];
 /** Maps and photos are drawn after the screen that holds them. */
-const SETTLE_MS = 500;
+const DRAW_WAIT_MS = 500;
 const ACROSS = 6;
 const PER_SHEET = 2 * ACROSS;
 
@@ -59,7 +59,7 @@ for (const [name, tour] of Object.entries(TOURS)) {
     }
 
     await walk(tour, async scene => {
-      await page.waitForTimeout(SETTLE_MS);
+      await page.waitForTimeout(DRAW_WAIT_MS);
       const shot = await take(scene, themes);
       if (!variant && IN_README.includes(scene)) {
         await sharp(shot)

@@ -3,20 +3,22 @@ import { expect, type Page } from '@playwright/test';
 import type { ParseKeys, TFunction } from 'i18next';
 import type { World } from '../../dev/browser/world-state';
 import { PASSWORD } from '../../dev/sample/people';
-import { linking } from './app-source';
 import type { Phone } from '../support/phone';
+import { linking } from './app-source';
 import type { Sample } from './sample';
 
-interface Hand {
+interface StepContext {
   page: Page;
   phone: Phone;
   sample: Sample;
-  complaints: string[];
+  consoleProblems: string[];
   t: TFunction;
 }
 
 /** Something done on the way to a scene. `route` is where it leads. */
-export type Step = ((hand: Hand) => Promise<unknown>) & { route?: string };
+export type Step = ((hand: StepContext) => Promise<unknown>) & {
+  route?: string;
+};
 
 const { Home, ...stacked } = linking.config.screens;
 const PATHS: Record<string, string> = { ...Home.screens, ...stacked };
@@ -114,8 +116,8 @@ export const crash: Step = async hand => {
   });
   await open('Shift', { id: 'dueShift' })(hand);
   await see('auth.recovery.message')(hand);
-  const others = hand.complaints.filter(
+  const others = hand.consoleProblems.filter(
     text => !text.includes('A staged crash'),
   );
-  hand.complaints.splice(0, Infinity, ...others);
+  hand.consoleProblems.splice(0, Infinity, ...others);
 };

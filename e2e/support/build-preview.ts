@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { build } from 'vite';
 import { viteConfig } from '../../dev/browser/vite.config';
 
-/** Builds what `startStage` serves, and answers with the way to remove it. */
+/** Builds what `startEnvironment` serves, and returns a function that removes it. */
 export async function buildPreview(mode: 'development' | 'production') {
   const outDir = await mkdtemp(join(tmpdir(), 'callmark-preview-'));
   process.env.PREVIEW_BUILD = outDir;

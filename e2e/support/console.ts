@@ -5,16 +5,16 @@ const REFUSAL =
   /^Failed to load resource: the server responded with a status of 4\d\d/;
 
 /** A list that gathers every error and warning of these pages. */
-export function gatherComplaints(context: BrowserContext) {
-  const complaints: string[] = [];
+export function collectConsoleProblems(context: BrowserContext) {
+  const consoleProblems: string[] = [];
   context.on('weberror', thrown =>
-    complaints.push(thrown.error().stack ?? String(thrown.error())),
+    consoleProblems.push(thrown.error().stack ?? String(thrown.error())),
   );
   context.on('console', message => {
     const text = message.text();
     if (['error', 'warning'].includes(message.type()) && !REFUSAL.test(text)) {
-      complaints.push(text);
+      consoleProblems.push(text);
     }
   });
-  return complaints;
+  return consoleProblems;
 }

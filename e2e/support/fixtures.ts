@@ -1,20 +1,20 @@
-import { test as base, expect, type Page } from '@playwright/test';
+import { expect, type Page, test as base } from '@playwright/test';
 import type { World } from '../../dev/browser/world-state';
 import {
   type LocalProvider,
   startLocalProvider,
 } from '../../dev/sign-in/provider';
-import { setSsoProvider } from '../../server/src/sso/providers';
+import { setSsoProvider } from '../../server/src/features/sso/providers';
 import type { TestAgency, TestTalent } from '../../server/test/actors';
-import { gatherComplaints } from './console';
+import { collectConsoleProblems } from './console';
+import { type Environment, startEnvironment } from './environment';
 import { holdPhone, type Phone } from './phone';
-import { type Stage, startStage } from './stage';
 
 interface Fixtures {
   /** How the phone differs from the usual one. Set it with `test.use`. */
   world: Partial<World>;
-  server: Stage['server'];
-  mail: Stage['mail'];
+  server: Environment['server'];
+  mail: Environment['mail'];
   agency: TestAgency;
   talent: TestTalent;
   /** The local OpenID provider, set up for `agency`. */
@@ -23,22 +23,22 @@ interface Fixtures {
   /** Signs `talent` in, and opens a link's path. Call it once the test's records exist. */
   openApp: (path?: string) => Promise<Page>;
   /** Console errors and warnings. A test that causes one takes it out. */
-  complaints: string[];
+  consoleProblems: string[];
 }
 
 /** One server a worker; a new agency, person and phone for each test. */
-export const test = base.extend<Fixtures, { stage: Stage }>({
-  stage: [
+export const test = base.extend<Fixtures, { environment: Environment }>({
+  environment: [
     async ({}, provide) => {
-      const stage = await startStage();
-      await provide(stage);
-      await stage.close();
+      const environment = await startEnvironment();
+      await provide(environment);
+      await environment.close();
     },
     { scope: 'worker' },
   ],
-  baseURL: ({ stage }, provide) => provide(stage.url),
-  server: ({ stage }, provide) => provide(stage.server),
-  mail: ({ stage }, provide) => provide(stage.mail),
+  baseURL: ({ environment }, provide) => provide(environment.url),
+  server: ({ environment }, provide) => provide(environment.server),
+  mail: ({ environment }, provide) => provide(environment.mail),
   agency: async ({ server }, provide) => provide(await server.addAgency()),
   talent: async ({ agency }, provide) => provide(await agency.addTalent()),
   provider: async ({ server, agency }, provide) => {
@@ -57,11 +57,11 @@ export const test = base.extend<Fixtures, { stage: Stage }>({
       return page;
     }),
 
-  complaints: [
+  consoleProblems: [
     async ({ context }, provide) => {
-      const complaints = gatherComplaints(context);
-      await provide(complaints);
-      expect(complaints, 'console errors and warnings').toEqual([]);
+      const consoleProblems = collectConsoleProblems(context);
+      await provide(consoleProblems);
+      expect(consoleProblems, 'console errors and warnings').toEqual([]);
     },
     { auto: true },
   ],

@@ -4,7 +4,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
-const MOST_FRAMES = 12;
+const MAX_FRAMES = 12;
 const STANDARDS = [
   'wcag2a',
   'wcag2aa',
@@ -17,7 +17,7 @@ const STANDARDS = [
 /** A picture of the page once it has stopped moving, or has gone on too long, as a spinner does. */
 async function stillPicture(page: Page) {
   let last = await page.screenshot({ animations: 'disabled' });
-  for (let frame = 1; frame < MOST_FRAMES; frame++) {
+  for (let frame = 1; frame < MAX_FRAMES; frame++) {
     const next = await page.screenshot({ animations: 'disabled' });
     if (next.equals(last)) {
       break;

@@ -1,14 +1,14 @@
 import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
-import type { Context } from './context';
-import { FEATURES } from './features';
-import { answerError } from './http/errors';
-import { logRequests } from './http/logging';
-import { Refusal } from './http/refusal';
-import { createRoute } from './http/route';
-import { requireTls } from './http/tls';
-import { openApiRoutes } from './openapi/routes';
+import { ROUTES } from './features';
+import type { Context } from './platform/context';
+import { answerError } from './platform/http/errors';
+import { logRequests } from './platform/http/logging';
+import { createRoute } from './platform/http/route';
+import { requireTls } from './platform/http/tls';
+import { openApiRoutes } from './platform/openapi/routes';
+import { Refusal } from './platform/refusal';
 
 export function createApp(context: Context): Express {
   const app = express();
@@ -23,7 +23,7 @@ export function createApp(context: Context): Express {
   app.use(requireTls(context.settings));
 
   const route = createRoute(app.router, context.authenticate);
-  for (const addRoutes of FEATURES) {
+  for (const addRoutes of ROUTES) {
     addRoutes(route, context);
   }
   openApiRoutes(app.router, context.settings);

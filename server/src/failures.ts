@@ -1,7 +1,11 @@
 import pg from 'pg';
-import { isOutage, unwrapped } from './db/errors';
-import { FileFaults } from './imports/faults';
-import { readSettings, type Settings, SettingsError } from './settings';
+import { FileFaults } from './features/imports/faults';
+import { isOutage, unwrapped } from './platform/db/errors';
+import {
+  readSettings,
+  type Settings,
+  SettingsError,
+} from './platform/settings';
 
 function listenAdvice(code: unknown, { HOST, PORT }: Settings): string {
   switch (code) {
@@ -46,7 +50,7 @@ function adviceFor(error: unknown, settings?: Settings): string | undefined {
     : databaseAdvice(error, settings.DATABASE_URL);
 }
 
-/** Runs a program. A failure that its operator can mend ends it with a sentence, any other with its stack. */
+/** Runs a program. A failure that its operator can fix ends it with a sentence, any other with its stack. */
 export async function runWithSettings(
   program: (settings: Settings) => Promise<void>,
 ): Promise<void> {

@@ -1,28 +1,36 @@
-import { accountRoutes } from './accounts/routes';
-import { agencyRoutes } from './agencies/routes';
-import { applicationRoutes } from './applications/routes';
-import { attendanceRoutes } from './attendance/routes';
-import { availabilityRoutes } from './availability/routes';
-import { calendarRoutes } from './calendar/routes';
-import type { Context } from './context';
-import { documentRoutes } from './documents/routes';
-import { expenseRoutes } from './expenses/routes';
-import { formRoutes } from './forms/routes';
-import { healthRoutes } from './health/routes';
-import { hoursQueryRoutes } from './hours-queries/routes';
-import type { Route } from './http/route';
-import { mediaRoutes } from './media/routes';
-import { notificationRoutes } from './notifications/routes';
-import { paymentRoutes } from './payments/routes';
-import { privacyRoutes } from './privacy/routes';
-import { reviewRoutes } from './reviews/routes';
-import { shiftRoutes } from './shifts/routes';
-import { ssoRoutes } from './sso/routes';
-import { syncRoutes } from './sync/routes';
-import { talentRoutes } from './talent/routes';
-import { timeOffRoutes } from './time-off/routes';
+import { mailCode } from './features/accounts/code-mail';
+import { accountRoutes } from './features/accounts/routes';
+import { agencyRoutes } from './features/agencies/routes';
+import { applicationRoutes } from './features/applications/routes';
+import { attendanceRoutes } from './features/attendance/routes';
+import { availabilityRoutes } from './features/availability/routes';
+import { calendarRoutes } from './features/calendar/routes';
+import { documentRoutes } from './features/documents/routes';
+import { expenseRoutes } from './features/expenses/routes';
+import { formRoutes } from './features/forms/routes';
+import { healthRoutes } from './features/health/routes';
+import { hoursQueryRoutes } from './features/hours-queries/routes';
+import { sweep } from './features/housekeeping/sweep';
+import { uploadSweep } from './features/media/removal';
+import { mediaRoutes } from './features/media/routes';
+import { membershipRoutes } from './features/membership/routes';
+import { mailNotice } from './features/notifications/notice-mail';
+import { notificationRoutes } from './features/notifications/routes';
+import { paymentRoutes } from './features/payments/routes';
+import { finishErasure } from './features/privacy/erase';
+import { privacyRoutes } from './features/privacy/routes';
+import { reviewRoutes } from './features/reviews/routes';
+import { schedulingRoutes } from './features/scheduling/routes';
+import { shiftRoutes } from './features/shifts/routes';
+import { ssoRoutes } from './features/sso/routes';
+import { syncRoutes } from './features/sync/routes';
+import { timeOffRoutes } from './features/time-off/routes';
+import type { Context } from './platform/context';
+import type { Route } from './platform/http/route';
+import type { Task } from './platform/jobs/queue';
 
-export const FEATURES: ((route: Route, context: Context) => void)[] = [
+/** Express tries routes in order, so the busiest come first. */
+export const ROUTES: ((route: Route, context: Context) => void)[] = [
   syncRoutes,
   shiftRoutes,
   applicationRoutes,
@@ -30,7 +38,8 @@ export const FEATURES: ((route: Route, context: Context) => void)[] = [
   notificationRoutes,
   accountRoutes,
   ssoRoutes,
-  talentRoutes,
+  schedulingRoutes,
+  membershipRoutes,
   privacyRoutes,
   calendarRoutes,
   mediaRoutes,
@@ -44,4 +53,12 @@ export const FEATURES: ((route: Route, context: Context) => void)[] = [
   paymentRoutes,
   agencyRoutes,
   healthRoutes,
+];
+
+export const TASKS: Task<never>[] = [
+  mailCode,
+  mailNotice,
+  finishErasure,
+  sweep,
+  uploadSweep,
 ];

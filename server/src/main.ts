@@ -1,7 +1,7 @@
 import { access, constants, mkdir } from 'node:fs/promises';
 import { runWithSettings } from './failures';
+import { SettingsError } from './platform/settings';
 import { startServer } from './server';
-import { SettingsError } from './settings';
 
 /** Longer than the app waits for an answer, shorter than most supervisors wait for a process. */
 const DRAIN_MS = 20_000;

@@ -1,18 +1,19 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import type { DestinationStream } from 'pino';
-import { createAuthenticators } from './accounts/authenticate';
 import { createApp } from './app';
-import type { Context } from './context';
-import { connect, SERVING_TIMEOUTS } from './db/database';
-import { drainable } from './http/drain';
-import { createLogger } from './http/logging';
-import { createListener } from './http/tls';
-import { type Jobs, startJobs } from './jobs/runner';
-import { createMailer, type Mailer } from './mail/mailer';
+import { TASKS } from './features';
+import { createAuthenticators } from './features/accounts/authenticate';
+import { type Realtime, startRealtime } from './features/realtime/realtime';
 import { migrate } from './migrate';
-import { type Realtime, startRealtime } from './realtime/realtime';
-import type { Settings } from './settings';
+import type { Context } from './platform/context';
+import { connect, SERVING_TIMEOUTS } from './platform/db/database';
+import { drainable } from './platform/http/drain';
+import { createLogger } from './platform/http/logging';
+import { createListener } from './platform/http/tls';
+import { type Jobs, startJobs } from './platform/jobs/runner';
+import { createMailer, type Mailer } from './platform/mailer';
+import type { Settings } from './platform/settings';
 
 /** A proxy must be the one to hang up an idle connection, and most do after 60 s. */
 const KEEP_ALIVE_MS = 75_000;
@@ -20,7 +21,7 @@ const KEEP_ALIVE_MS = 75_000;
 const BACKLOG = 4096;
 
 /** What an entry point may hand in, in place of what the settings describe. */
-export interface HandIns {
+export interface ServerOverrides {
   mailer?: Mailer;
   logDestination?: DestinationStream;
   ssoRedirectUris?: readonly string[];
@@ -34,9 +35,9 @@ export interface RunningServer {
 
 export async function startServer(
   settings: Settings,
-  handIns: HandIns = {},
+  overrides: ServerOverrides = {},
 ): Promise<RunningServer> {
-  const log = createLogger(settings.LOG_LEVEL, handIns.logDestination);
+  const log = createLogger(settings.LOG_LEVEL, overrides.logDestination);
   const { db, pool } = connect(
     settings.DATABASE_URL,
     err => log.warn({ err }, 'a database connection dropped'),
@@ -48,8 +49,8 @@ export async function startServer(
     settings,
     log,
     authenticate: createAuthenticators(db),
-    mailer: handIns.mailer ?? createMailer(settings),
-    ssoRedirectUris: handIns.ssoRedirectUris ?? [],
+    mailer: overrides.mailer ?? createMailer(settings),
+    ssoRedirectUris: overrides.ssoRedirectUris ?? [],
   };
   const http = createListener(settings, createApp(context));
   http.keepAliveTimeout = KEEP_ALIVE_MS;
@@ -61,7 +62,7 @@ export async function startServer(
     const untimed = connect(settings.DATABASE_URL).pool;
     await migrate(untimed).finally(() => untimed.end());
     realtime = await startRealtime(http, context);
-    jobs = await startJobs(context);
+    jobs = await startJobs(context, TASKS);
     await once(http.listen(settings.PORT, settings.HOST, BACKLOG), 'listening');
   } catch (error) {
     await Promise.all([realtime?.close(), jobs?.stop()]);

@@ -89,7 +89,7 @@ export function actAsTalent(url: string, session: Session) {
       }),
     checkOut: (shift: Shift, fields: Partial<CheckOut> = {}) =>
       call(endpoints.checkOut, { body: { ...atTheVenue(shift), ...fields } }),
-    claim: async (
+    addExpense: async (
       fields: Partial<RequestOf<typeof endpoints.createExpense>['body']> = {},
     ) =>
       call(endpoints.createExpense, {

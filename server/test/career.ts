@@ -65,9 +65,9 @@ export async function addCareer(agency: TestAgency) {
     body: { reason: trace },
   });
 
-  const paidClaim = await talent.claim({ shiftId, note: trace });
+  const paidExpense = await talent.addExpense({ shiftId, note: trace });
   await agency.call(agencyEndpoints.reviewExpense, {
-    params: { id: paidClaim.id },
+    params: { id: paidExpense.id },
     body: review,
   });
   const document = await talent.call(endpoints.createDocument, {
@@ -90,10 +90,10 @@ export async function addCareer(agency: TestAgency) {
     profile: talent.session.profile,
     booking,
     attendance,
-    paidClaim,
+    paidExpense,
     document,
     application: await talent.apply(await agency.addShift(later)),
-    claim: await talent.claim({ note: trace }),
+    expense: await talent.addExpense({ note: trace }),
     response: await talent.call(endpoints.submitForm, {
       body: {
         shiftId,
@@ -122,7 +122,7 @@ export async function addCareer(agency: TestAgency) {
         periodEnd: '2027-03-07',
         lines: [
           { description: `Bonus for ${trace}`, amount: '40.00' },
-          { description: trace, amount: '12.50', expenseId: paidClaim.id },
+          { description: trace, amount: '12.50', expenseId: paidExpense.id },
         ],
       },
     }),

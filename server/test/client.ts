@@ -1,49 +1,23 @@
 import { deepStrictEqual } from 'node:assert';
 import {
   type Endpoint,
-  pathOf,
   refusalSchema,
   type ReplyOf,
   type RequestOf,
 } from '@callmark/contract';
-
-interface Parts {
-  params?: Record<string, unknown>;
-  query?: Record<string, unknown>;
-  body?: unknown;
-  headers?: Record<string, string>;
-}
+import { type RequestParts, sendRequest } from '@callmark/contract/client';
 
 /** Calls the server over HTTP, and holds every answer to the contract. */
 export function createClient(url: string, token?: string) {
-  /** Answers with the response, whatever its status. */
-  function send(
+  const send = (
     endpoint: Pick<Endpoint, 'method' | 'path'>,
-    { params, query = {}, body, headers }: Parts = {},
-  ) {
-    const given = Object.entries(query).filter(
-      ([, value]) => value !== undefined,
-    );
-    const search = new URLSearchParams(
-      given.map(([name, value]) => [name, String(value)]),
-    );
-    const json = body !== undefined && !(body instanceof FormData);
-    return fetch(`${url}${pathOf(endpoint, params)}?${search}`, {
-      method: endpoint.method,
-      redirect: 'manual',
-      headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(json && { 'content-type': 'application/json' }),
-        ...headers,
-      },
-      body: json ? JSON.stringify(body) : (body as FormData | undefined),
-    });
-  }
+    parts?: RequestParts,
+  ) => sendRequest({ url, token }, endpoint, parts);
 
-  /** Answers with the body, or rejects with the refusal and its `status`. */
+  /** Returns the body, or rejects with the refusal and its `status`. */
   async function call<E extends Endpoint>(
     endpoint: E,
-    parts?: Partial<RequestOf<E>> & Parts,
+    parts?: Partial<RequestOf<E>> & RequestParts,
   ) {
     const response = await send(endpoint, parts);
     if (!response.ok) {

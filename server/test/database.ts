@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { connect } from '../src/db/database';
+import { connect } from '../src/platform/db/database';
 
 function urlOf(database: string) {
   const url = new URL(process.env.DATABASE_URL ?? 'postgres://localhost');

@@ -4,9 +4,9 @@ import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { NewAgency } from '@callmark/contract';
-import { createAgency } from '../src/agencies/create-agency';
-import { type HandIns, startServer } from '../src/server';
-import { readSettings } from '../src/settings';
+import { createAgency } from '../src/features/agencies/create-agency';
+import { readSettings } from '../src/platform/settings';
+import { type ServerOverrides, startServer } from '../src/server';
 import { actAsAgency, unique } from './actors';
 import { createClient } from './client';
 import { createThrowawayDatabase } from './database';
@@ -19,7 +19,7 @@ export async function freePort() {
   return port;
 }
 
-interface Options extends HandIns {
+interface Options extends ServerOverrides {
   /** Give another server's `shared` to run a second one on its database and files. */
   env?: Record<string, string>;
   /** Reads an invitation's code from the mail, where the server has any. */
@@ -30,7 +30,7 @@ interface Options extends HandIns {
 export async function startTestServer({
   env = {},
   mailedCode,
-  ...handIns
+  ...overrides
 }: Options = {}) {
   const database = env.DATABASE_URL ? null : await createThrowawayDatabase();
   const mediaDir = await mkdtemp(join(tmpdir(), 'callmark-media-'));
@@ -43,7 +43,7 @@ export async function startTestServer({
     LOG_LEVEL: 'error',
     ...env,
   });
-  const { context, close } = await startServer(settings, handIns);
+  const { context, close } = await startServer(settings, overrides);
   const url = settings.PUBLIC_URL;
 
   return {

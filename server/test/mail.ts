@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { test, vi } from 'vitest';
-import type { Mail } from '../src/mail/mailer';
+import type { Mail } from '../src/platform/mailer';
 import type { TestAgency, TestTalent } from './actors';
 import { startTestServer, type TestServer } from './harness';
 
@@ -28,7 +28,7 @@ export const jobsDone = (server: TestServer) =>
   eventually(async () => (await waitingJobs(server)).every(job => !job.due));
 
 /** Runs the jobs that are waiting for a later time. */
-export async function hurryJobs(server: TestServer) {
+export async function runDelayedJobs(server: TestServer) {
   await server.context.db.execute(sql`
     select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now())`);
   await server.context.db.execute(sql`notify "jobs:insert"`);

@@ -84,14 +84,14 @@ export const queryHours = (talent: TestTalent, shift: Shift, fields = {}) =>
     },
   });
 
-export const approvedClaim = async (
+export const approvedExpense = async (
   agency: TestAgency,
   talent: TestTalent,
   fields = {},
 ) =>
   reviewOf('Expense')(
     agency,
-    await talent.claim({ date: '2021-06-14', ...fields }),
+    await talent.addExpense({ date: '2021-06-14', ...fields }),
   );
 
 export const runPay = (agency: TestAgency, body = JUNE) =>

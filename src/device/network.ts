@@ -17,7 +17,7 @@ export interface Network {
   /** Carries every HTTP request. */
   adapter: AxiosAdapter;
   openSocket: (url: string, listener: SocketListener) => Socket;
-  /** The system's belief, at once and on each change. Only an answer from the server proves it. */
+  /** Whether the system thinks that it is connected, reported at once and on each change. It can be wrong. */
   onConnectivity: Subscribe<boolean>;
 }
 

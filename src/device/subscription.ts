@@ -1,2 +1,2 @@
-/** Adds a listener, and answers with the way to remove it. */
+/** Adds a listener, and returns a function that removes it. */
 export type Subscribe<Value> = (listener: (value: Value) => void) => () => void;

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import type { KeptFile } from '../device/files';
 import { selectIsOnline } from '../redux/selectors/connection';
 import { useAppSelector } from './useAppSelector';
-import { useConcealed } from './useConcealed';
+import { useIsLocked } from './useIsLocked';
 import { useServices } from './useServices';
 
 /** A media key on the server, or a file that is still on the phone. */
@@ -17,7 +17,7 @@ interface Loaded {
 export function useMediaUri(source: MediaSource): Loaded {
   const { media } = useServices();
   const online = useAppSelector(selectIsOnline);
-  const concealed = useConcealed();
+  const locked = useIsLocked();
   const [loaded, setLoaded] = useState<Loaded & { source?: MediaSource }>({});
 
   useEffect(() => {
@@ -29,7 +29,7 @@ export function useMediaUri(source: MediaSource): Loaded {
     return () => {
       wanted = false;
     };
-  }, [media, source, online, concealed]);
+  }, [media, source, online, locked]);
 
   return loaded.source === source ? loaded : {};
 }

@@ -5,7 +5,7 @@ import { useServices } from './useServices';
 export interface Permission {
   name: PermissionName;
   /** Null until the phone has answered. */
-  standing: 'granted' | 'unasked' | 'denied' | null;
+  status: 'granted' | 'unasked' | 'denied' | null;
   /** Shows the system's prompt. `PermissionSheet` calls it, having said why. */
   request: () => Promise<void>;
 }
@@ -13,13 +13,13 @@ export interface Permission {
 /** Follows a permission, also when it changes in the system's settings. */
 export function usePermission(name: PermissionName): Permission {
   const { device, alerts } = useServices();
-  const [standing, setStanding] = useState<Permission['standing']>(null);
+  const [status, setStatus] = useState<Permission['status']>(null);
 
   useEffect(() => {
     async function read(): Promise<void> {
       const state = await device.permissions.check(name);
       // Android calls a refused permission askable, so a refusal is remembered.
-      setStanding(before => {
+      setStatus(before => {
         if (state === 'granted') {
           return state;
         }
@@ -37,12 +37,12 @@ export function usePermission(name: PermissionName): Permission {
 
   return {
     name,
-    standing,
+    status,
     async request() {
       const state = await (name === 'notifications'
         ? alerts.allow()
         : device.permissions.request(name));
-      setStanding(state === 'granted' ? state : 'denied');
+      setStatus(state === 'granted' ? state : 'denied');
     },
   };
 }

@@ -1,12 +1,10 @@
-import { faultsOf } from '@callmark/contract';
-import { toNestErrors } from '@hookform/resolvers';
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, useState } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
   type Path,
   type PathValue,
-  type Resolver,
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
@@ -33,25 +31,6 @@ export interface SchemaForm<Typed extends FieldValues, Valid> {
   unsaved: boolean;
 }
 
-/** Metro would bundle the library's `zodResolver` with a second copy of react-hook-form. */
-function resolverFor<Typed extends FieldValues, Valid>(
-  schema: z.ZodType<Valid, Typed>,
-): Resolver<Typed, unknown, Valid> {
-  return (typed, _context, options) => {
-    const result = schema.safeParse(typed);
-    if (result.success) {
-      return { values: result.data, errors: {} };
-    }
-    const faults = Object.entries(faultsOf(result.error)).map(
-      ([name, message]) => [name, { type: 'schema', message }],
-    );
-    return {
-      values: {},
-      errors: toNestErrors(Object.fromEntries(faults), options),
-    };
-  };
-}
-
 /**
  * A form checked by one of the contract's schemas. The server's faults land at their fields too.
  * `onSaved` is the place to leave the screen: it runs once nothing is `unsaved`, and only if the form is still there.
@@ -64,7 +43,7 @@ export function useSchemaForm<Typed extends FieldValues, Valid>(
 ): SchemaForm<Typed, Valid> {
   const wording = useWording();
   const form = useForm<Typed, unknown, Valid>({
-    resolver: resolverFor(schema),
+    resolver: zodResolver(schema),
     defaultValues: initial,
   });
   const { formState } = form;

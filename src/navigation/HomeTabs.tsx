@@ -2,14 +2,14 @@ import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useEffect } from 'react';
+import { useDevice } from '../hooks/useDevice';
 import { PayScreen } from '../screens/pay/PayScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { OpenScreen } from '../screens/shifts/OpenScreen';
 import { ShiftsScreen } from '../screens/shifts/ShiftsScreen';
-import type { TabRoutes } from '../types/routes';
+import type { ScreenProps, TabRoutes } from '../types/routes';
 import { TabBar } from './TabBar';
-import { useReminderTaps } from './useReminderTaps';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -17,8 +17,15 @@ function renderTabBar(props: BottomTabBarProps): React.JSX.Element {
   return <TabBar {...props} />;
 }
 
-export function HomeTabs(): React.JSX.Element {
-  useReminderTaps();
+export function HomeTabs({
+  navigation,
+}: ScreenProps<'Home'>): React.JSX.Element {
+  const { notifications } = useDevice();
+  // A tapped reminder opens its shift.
+  useEffect(
+    () => notifications.onOpen(id => navigation.navigate('Shift', { id })),
+    [notifications, navigation],
+  );
   // The other tabs are drawn after the first, in a render that gives way to taps.
   const lazy = useDeferredValue(false, true);
   return (

@@ -15,7 +15,7 @@ import { NotInvitedScreen } from '../screens/auth/NotInvitedScreen';
 import { RecoveryScreen } from '../screens/auth/RecoveryScreen';
 import { UnlockOfferScreen } from '../screens/auth/UnlockOfferScreen';
 import { useTheme } from '../themes/theme';
-import { Concealable } from './Concealable';
+import { HiddenWhileLocked } from './HiddenWhileLocked';
 import { SignedInStack } from './SignedInStack';
 import { SignedOutStack } from './SignedOutStack';
 
@@ -43,9 +43,9 @@ function SessionGate({ children }: SessionGateProps): React.JSX.Element {
   return (
     <>
       {(signedIn || locked) && (
-        <Concealable key={userId} concealed={locked || offered}>
+        <HiddenWhileLocked key={userId} locked={locked || offered}>
           {children}
-        </Concealable>
+        </HiddenWhileLocked>
       )}
       {signedIn && <BackgroundCover />}
       {signedIn && offered && <UnlockOfferScreen />}
@@ -60,7 +60,7 @@ function SessionGate({ children }: SessionGateProps): React.JSX.Element {
 export function Root(): React.JSX.Element {
   const { colors } = useTheme();
   const { crashReports } = useDevice();
-  // The system repeats its launch link for ever: to the next person, and into the same crash.
+  // The system keeps returning the link that launched the app. Following it twice would open it for the next person, or repeat a crash.
   const [linkUsed, setLinkUsed] = useState(false);
   return (
     <View role="main" style={[styles.fill, { backgroundColor: colors.page }]}>

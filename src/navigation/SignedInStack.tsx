@@ -36,7 +36,7 @@ const Stack = createNativeStackNavigator<Routes>();
 const AT_HOME = { routes: [{ name: 'Home' }] };
 
 interface SignedInStackProps {
-  /** Passes over the link that launched the app. */
+  /** Ignores the link that launched the app. */
   startsAtHome: boolean;
   onReady: () => void;
 }

@@ -1,6 +1,6 @@
 export interface Clock {
   now: () => number;
-  /** Answers with the way to cancel. */
+  /** Returns a function that cancels it. */
   after: (ms: number, task: () => void) => () => void;
   /** From 0 up to 1, for jitter. */
   random: () => number;

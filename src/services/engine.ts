@@ -6,14 +6,14 @@ import { createDrafts, type Drafts } from './drafts/drafts';
 import { type Alerts, createAlerts } from './inbox/alerts';
 import { createInbox, type Inbox } from './inbox/inbox';
 import { createMedia, type MediaLoader } from './media/media';
-import { createCourier } from './outbox/courier';
-import { createLedger } from './outbox/ledger';
 import { createOutbox, type Outbox } from './outbox/outbox';
+import { createOutboxSender } from './outbox/outbox-sender';
+import { createOutboxStorage } from './outbox/outbox-storage';
 import { readPhoneLanguage } from './preferences/preferences';
 import { createRealtime } from './realtime/realtime';
 import { createReminders } from './reminders/reminders';
-import { createSessionKeeper } from './session/keeper';
 import { createSession, type SessionCommands } from './session/session';
+import { createSessionManager } from './session/session-manager';
 import { createUnlock, type Unlock } from './session/unlock';
 import { sweepFiles } from './storage/kept-files';
 import { createSync, type Sync } from './sync/sync';
@@ -22,7 +22,7 @@ import { watch } from './watch';
 export interface Engine {
   /** Reads what is stored, restores or locks the session, and begins syncing. */
   start: () => Promise<void>;
-  /** For good: to start again, create new services. */
+  /** Stopping is final. To start again, create new services. */
   stop: () => void;
   session: SessionCommands;
   unlock: Unlock;
@@ -35,7 +35,7 @@ export interface Engine {
   media: MediaLoader;
 }
 
-/** The services that act unasked, and what sets each of them off. */
+/** Creates the services that run in the background, and the events that trigger them. */
 export function createEngine(
   context: Context,
   rehydrated: Promise<void>,
@@ -51,51 +51,52 @@ export function createEngine(
   const media = createMedia(context);
   const reminders = createReminders(context);
   const drafts = createDrafts(context);
-  const ledger = createLedger(context);
-  const courier = createCourier(context, ledger, sync.refresh);
+  const outboxStorage = createOutboxStorage(context);
+  const sender = createOutboxSender(context, outboxStorage, sync.refresh);
   const inbox = createInbox(context, sync);
   const realtime = createRealtime(context, {
     onEvent: inbox.receive,
-    onGap: sync.refresh,
+    onMissedEvents: sync.refresh,
   });
-  const keeper = createSessionKeeper(context, {
-    load: userId => Promise.all([ledger.load(userId), drafts.load(userId)]),
+  const sessionManager = createSessionManager(context, {
+    load: userId =>
+      Promise.all([outboxStorage.load(userId), drafts.load(userId)]),
     onOpened() {
       alerts.forgetRegistration();
       (stopped ? api.close : catchUp)();
     },
     async onEnded() {
-      rest();
+      stopNetworkWork();
       media.clear();
       await reminders.clear();
     },
   });
-  const unlock = createUnlock(context, keeper);
+  const unlock = createUnlock(context, sessionManager);
 
   /** On sign-in, launch, foreground and reconnect. */
   function catchUp(): void {
-    courier.retryAll();
-    courier.reconcile().catch(report);
+    sender.retryAll();
+    sender.reconcile().catch(report);
     void sync.refresh();
     realtime.connect();
-    keeper.sendLogouts();
+    sessionManager.sendLogouts();
   }
 
   function afterSync(): void {
-    const chores = [
-      courier.reconcile,
+    const followUps = [
+      sender.reconcile,
       drafts.tidy,
       inbox.sendReads,
       alerts.register,
       account.sendLanguage,
       reminders.update,
     ];
-    chores.forEach(chore => chore().catch(report));
+    followUps.forEach(followUp => followUp().catch(report));
   }
 
-  function rest(): void {
+  function stopNetworkWork(): void {
     realtime.disconnect();
-    courier.stop();
+    sender.stop();
     sync.stop();
   }
 
@@ -127,7 +128,7 @@ export function createEngine(
       device.lifecycle.onChange(onLifecycle),
       ...(device.push ? [device.push.onMessage(inbox.receive)] : []),
     ];
-    await keeper.restore();
+    await sessionManager.restore();
   }
 
   return {
@@ -136,11 +137,11 @@ export function createEngine(
       stopped = true;
       subscriptions.splice(0).forEach(unsubscribe => unsubscribe());
       api.close();
-      rest();
+      stopNetworkWork();
       void flush();
     },
-    session: createSession(context, keeper),
-    outbox: createOutbox(context, { ledger, courier, drafts }),
+    session: createSession(context, sessionManager),
+    outbox: createOutbox(context, { outboxStorage, sender, drafts }),
     unlock,
     account,
     sync,

@@ -5,7 +5,7 @@ import { RefusalError, UnreachableError } from './api/errors';
 import { type Clock, systemClock } from './clock';
 import { type Availability, createAvailability } from './commands/availability';
 import { type Bookings, createBookings } from './commands/bookings';
-import { type Claims, createClaims } from './commands/claims';
+import { createExpenses, type Expenses } from './commands/expenses';
 import type { Context } from './context';
 import { createEngine, type Engine } from './engine';
 import {
@@ -20,7 +20,7 @@ export interface Services extends Engine {
   device: Device;
   clock: Clock;
   bookings: Bookings;
-  claims: Claims;
+  expenses: Expenses;
   availability: Availability;
   preferences: PreferenceSetters;
 }
@@ -50,7 +50,7 @@ export function createServices(device: Device, clock = systemClock): Services {
     device,
     clock,
     bookings: createBookings(context, engine.sync),
-    claims: createClaims(context, engine.sync, engine.outbox),
+    expenses: createExpenses(context, engine.sync, engine.outbox),
     availability: createAvailability(context, engine.sync),
     preferences: createPreferences(context),
   };

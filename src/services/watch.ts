@@ -1,6 +1,6 @@
 import type { AppStore, RootState } from '../redux/store/store';
 
-/** Calls back whenever a selected value changes. Answers with the way to stop. */
+/** Calls back whenever a selected value changes. Returns a function that stops it. */
 export function watch<Value>(
   store: AppStore,
   select: (state: RootState) => Value,

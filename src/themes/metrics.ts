@@ -5,13 +5,13 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radius = { card: 12, sheet: 24, pill: 999 } as const;
 
-/** The least that a thumb can be asked to hit. */
+/** The smallest size of anything that can be tapped. */
 export const TARGET = 44;
 
 export const HEADER_HEIGHT = TARGET + space.lg;
 
 /** How far the phone's text size setting may enlarge words. */
-export const MOST_SCALE = 2;
+export const MAX_SCALE = 2;
 
 export const typography = {
   display: {

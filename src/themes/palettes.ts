@@ -52,5 +52,5 @@ const light: Palette = {
 
 export const PALETTES = { dark, light };
 
-/** A meaning that has a text colour, and a tint to set it on. */
+/** A semantic colour, which has a text colour and a background tint. */
 export type Tone = 'muted' | 'accent' | 'warning' | 'danger' | 'info';

@@ -12,7 +12,7 @@ export type TabRoutes = {
   Profile: undefined;
 };
 
-/** A record that is still in the outbox goes by the id that it will have. */
+/** A record that is still in the outbox is opened by the id that it will have on the server. */
 export type Routes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
 
@@ -26,12 +26,12 @@ export type Routes = {
 
   ExpenseList: undefined;
   Expense: { id: string };
-  /** `id` edits or mends a claim; `copyOf` and `shiftId` prefill a new one. */
+  /** `id` edits or fixes an expense; `copyOf` and `shiftId` prefill a new one. */
   ExpenseForm: { id?: string; copyOf?: string; shiftId?: string } | undefined;
 
   DocumentList: undefined;
   Document: { id: string };
-  /** `id` mends a refused upload. */
+  /** `id` fixes a refused upload. */
   DocumentForm: { id?: string; replacesId?: string } | undefined;
 
   BookedAhead: undefined;

@@ -3,6 +3,7 @@ import { SSO_CLIENT } from '@callmark/contract';
 import { XMLParser } from 'fast-xml-parser';
 import { expect, it } from 'vitest';
 import { name } from '../../app.json';
+import { NOTIFICATION_ICON } from '../../src/device/native/logic/native-names';
 import { autolinked, read } from './project-files';
 
 const MAIN = 'android/app/src/main';
@@ -68,13 +69,10 @@ it('defines every resource that the manifest, a resource or an adapter names', (
       ),
     ),
   ];
-  const [, icon] = read('src/device/native/notifications.ts').match(
-    /smallIcon: '(\w+)'/,
-  );
   const named = [`${MAIN}/AndroidManifest.xml`, ...xml]
     // Those named abc_ come with AppCompat.
     .flatMap(path => read(path).match(/@\w+\/(?!abc_)\w+/g) ?? [])
-    .concat(`@drawable/${icon}`);
+    .concat(`@drawable/${NOTIFICATION_ICON}`);
 
   expect(defined).toEqual(expect.arrayContaining(named));
 });

@@ -13,6 +13,7 @@ import { parse, parseOpenStep } from 'plist';
 import sharp from 'sharp';
 import { expect, it, onTestFinished } from 'vitest';
 import { name, version } from '../../app.json';
+import { PRECISE_LOCATION_PURPOSE } from '../../src/device/native/logic/native-names';
 import { read } from './project-files';
 
 const APP = 'ios/Callmark';
@@ -85,9 +86,6 @@ it.each(LANGUAGES)('says why it asks for each permission, in %s', language => {
   const reasons = parseOpenStep(
     `{${read(`${APP}/${language}.lproj/InfoPlist.strings`)}}`,
   );
-  const [, purpose] = read('src/device/native/location.ts').match(
-    /purposeKey: '(\w+)'/,
-  );
   const english = {
     ...info,
     ...info.NSLocationTemporaryUsageDescriptionDictionary,
@@ -99,7 +97,7 @@ it.each(LANGUAGES)('says why it asks for each permission, in %s', language => {
     'NSFaceIDUsageDescription',
     'NSLocationWhenInUseUsageDescription',
     'NSPhotoLibraryUsageDescription',
-    purpose,
+    PRECISE_LOCATION_PURPOSE,
   ]);
   for (const [key, reason] of Object.entries(reasons)) {
     expect(reason === english[key]).toBe(language === 'en');

@@ -1,6 +1,7 @@
 import { existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { expect, it, onTestFinished } from 'vitest';
+import { ENV_NAMES } from '../../src/device/native/logic/native-names';
 import { autolinked, reactNative, read } from './project-files';
 
 const libraries = Object.keys(JSON.parse(read('package.json')).dependencies)
@@ -36,8 +37,6 @@ it.each([
 });
 
 it('lists every build setting in .env.example, empty', () => {
-  const used = read('src/device/native/build-settings.ts').match(
-    /(?<=Config\.)\w+/g,
-  );
+  const used = Object.values(ENV_NAMES);
   expect(read('.env.example').match(/^\w+(?==$)/gm)).toEqual(used);
 });

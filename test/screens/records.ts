@@ -134,7 +134,7 @@ export const aForm = maker<'forms'>({
   fields: [],
 });
 
-export const aClaim = maker<'expenses'>({
+export const anExpense = maker<'expenses'>({
   ...unreviewed,
   shiftId: null,
   category: 'travel',

@@ -4,10 +4,10 @@ import type { Wire } from '../memory-device';
 import { InjectedFault, type World } from './world';
 
 /** Well past the app's timeout, so that a request can land after it was given up on. */
-const LONGEST_DELAY_MS = 40_000;
+const MAX_DELAY_MS = 40_000;
 
 /** Answers from a captive portal, a proxy, and a server in trouble. */
-const MEDDLING = [
+const FOREIGN_REPLIES = [
   { status: 200, data: '<html>Accept the terms to get online</html>' },
   { status: 502, data: 'Bad Gateway' },
   { status: 503, data: JSON.stringify(wordRefusal('unavailable', 'en')) },
@@ -18,7 +18,7 @@ export function faultyAdapter(world: World, carry: AxiosAdapter): AxiosAdapter {
   const { dice, clock, odds, tell } = world;
   const travel = (arrive: () => unknown) =>
     clock.after(
-      dice.below(dice.chance(odds.delay) ? LONGEST_DELAY_MS : 200),
+      dice.below(dice.chance(odds.delay) ? MAX_DELAY_MS : 200),
       arrive,
     );
 
@@ -49,7 +49,7 @@ export function faultyAdapter(world: World, carry: AxiosAdapter): AxiosAdapter {
           return true;
         }
         if (dice.chance(odds.meddle)) {
-          const answer = { ...dice.pick(MEDDLING), headers: {}, config };
+          const answer = { ...dice.pick(FOREIGN_REPLIES), headers: {}, config };
           tell(`${name}: ${what} replaced by ${answer.status}`);
           travel(() => resolve(answer as AxiosResponse));
           return true;
@@ -58,7 +58,7 @@ export function faultyAdapter(world: World, carry: AxiosAdapter): AxiosAdapter {
       }
 
       if (config.method !== 'get' && dice.chance(odds.repeat)) {
-        clock.after(dice.below(LONGEST_DELAY_MS), () => reachServer('repeat'));
+        clock.after(dice.below(MAX_DELAY_MS), () => reachServer('repeat'));
       }
       if (!waylay('request')) {
         travel(async () => {

@@ -1,8 +1,8 @@
 import { dayOf, isActive, toIso } from '@callmark/contract';
 import { jpeg } from '../../server/test/actors';
 import type { KeptFile } from '../../src/device/files';
-import { selectOutbox } from '../../src/redux/selectors/outbox';
 import { selectShownAttendanceByShift } from '../../src/redux/selectors/attendance';
+import { selectOutbox } from '../../src/redux/selectors/outbox';
 import { selectShownResponsesByForm } from '../../src/redux/selectors/pending';
 import {
   selectApplications,
@@ -12,15 +12,15 @@ import {
 import { formKey, type OutboxKind } from '../../src/redux/types/outbox';
 import type { Services } from '../../src/services/services';
 import type { MemoryPhone } from '../memory-device';
-import type { Stage } from './stage';
+import type { Scenario } from './scenario';
 import type { World } from './world';
 
-export const MOST_STEPS = 20;
+export const MAX_STEPS = 20;
 
 /** The server may encode a photo afresh, so each is known by its width. */
 export const widthOf = (serial: number) => 8 + serial;
 const PHOTOS = Promise.all(
-  Array.from({ length: MOST_STEPS }, (_, serial) => jpeg(widthOf(serial), 8)),
+  Array.from({ length: MAX_STEPS }, (_, serial) => jpeg(widthOf(serial), 8)),
 );
 
 /** Something that the person asked the app to save, and what they were told. */
@@ -39,9 +39,9 @@ export interface Act {
 }
 
 /** What the person can do, going only by what the app shows them. */
-export function habits(
+export function possibleActions(
   { clock, dice, tell }: World,
-  { shift, openShift, form }: Stage,
+  { shift, openShift, form }: Scenario,
   {
     phone,
     services,
@@ -53,7 +53,7 @@ export function habits(
   const shiftId = shift.id;
   const fix = { lat: 51.5, lng: -0.12, accuracyM: 10, mocked: false };
   const attendance = selectShownAttendanceByShift(state)[shiftId];
-  const [firstClaim] = selectExpenses(state)
+  const [firstExpense] = selectExpenses(state)
     .filter(each => each.status === 'submitted')
     .sort((a, b) => a.note.localeCompare(b.note));
 
@@ -76,11 +76,11 @@ export function habits(
     tell(`${act.tag}, a ${kind}, is saved as ${act.savedAs}`);
   }
 
-  const claim = (date: string, mends?: string) =>
+  const addExpense = (date: string, mends?: string) =>
     save(
       'expense',
       (note, receipt) =>
-        outbox.claim(
+        outbox.addExpense(
           { category: 'travel', amount: '12.50', date, note, receipt },
           mends,
         ),
@@ -117,11 +117,11 @@ export function habits(
         )
       );
     },
-    claim() {
+    addExpense() {
       const refused = selectOutbox(state).find(
         each => each.kind === 'expense' && each.refusal,
       );
-      return claim(dice.chance(0.15) ? '2199-01-01' : today, refused?.id);
+      return addExpense(dice.chance(0.15) ? '2199-01-01' : today, refused?.id);
     },
     addDocument: () =>
       save('document', (label, file) =>
@@ -130,14 +130,16 @@ export function habits(
   };
 
   const errands = {
-    editClaim: () =>
-      firstClaim &&
-      services.claims.edit(firstClaim.id, { amount: `${1 + dice.below(99)}` }),
-    async deleteClaim() {
-      const act = acts.find(each => each.tag === firstClaim?.note);
-      if (act && firstClaim) {
+    editExpense: () =>
+      firstExpense &&
+      services.expenses.edit(firstExpense.id, {
+        amount: `${1 + dice.below(99)}`,
+      }),
+    async deleteExpense() {
+      const act = acts.find(each => each.tag === firstExpense?.note);
+      if (act && firstExpense) {
         act.deletion ??= 'asked';
-        await services.claims.delete(firstClaim.id);
+        await services.expenses.delete(firstExpense.id);
         act.deletion = 'done';
       }
     },

@@ -9,22 +9,22 @@ import {
 import { RefusalError, UnreachableError } from '../../src/services/api/errors';
 import { createMemoryDevice } from '../memory-device';
 import { faultyAdapter, quietSocket } from './faulty-network';
-import { launch } from './mortal-app';
-import { type Act, habits, MOST_STEPS } from './person';
+import { checkInvariants } from './invariants';
+import { launch } from './killable-app';
+import { type Act, MAX_STEPS, possibleActions } from './person';
 import { watchRepeats } from './repeat-watch';
-import { COLLEAGUE, OWNER, setStage } from './stage';
-import { judge } from './verdict';
+import { COLLEAGUE, createScenario, OWNER } from './scenario';
 import { InjectedFault, type World } from './world';
 
 /** Longer than any delay, timeout or backoff. */
-const SETTLING_MS = 2 * MINUTE_MS;
+const QUIET_PERIOD_MS = 2 * MINUTE_MS;
 const PAUSES_MS = [50, 500, 3000, 20_000];
 
-/** One person's bad day. Rejects when the app broke a promise. */
+/** Runs one seeded sequence of actions and faults. Rejects if an invariant does not hold. */
 export async function runSchedule(server: TestServer, world: World) {
   const { dice, clock, tell } = world;
-  const stage = await setStage(server, world);
-  const { adapter, refusedRepeats } = watchRepeats(stage.carry);
+  const scenario = await createScenario(server, world);
+  const { adapter, refusedRepeats } = watchRepeats(scenario.carry);
   const { device, phone } = createMemoryDevice({
     apiUrl: server.url,
     push: true,
@@ -39,7 +39,7 @@ export async function runSchedule(server: TestServer, world: World) {
   const state = () => app.services.store.getState();
   const isOwnerIn = () =>
     selectSessionStatus(state()) === 'signed_in' &&
-    selectProfile(state())?.id === stage.owner.id;
+    selectProfile(state())?.id === scenario.owner.id;
 
   async function pass(ms: number) {
     const end = clock.now() + ms;
@@ -84,7 +84,7 @@ export async function runSchedule(server: TestServer, world: World) {
       await signIn(acts.length > 0 && dice.chance(0.3) ? COLLEAGUE : OWNER);
     } else if (status === 'signed_in') {
       if (isOwnerIn()) {
-        const { work, errands } = habits(world, stage, {
+        const { work, errands } = possibleActions(world, scenario, {
           phone,
           services,
           acts,
@@ -110,7 +110,7 @@ export async function runSchedule(server: TestServer, world: World) {
       await oneOf(mishaps);
     } else {
       // The agency's own call may be refused, say for a cancelled shift.
-      await oneOf(stage.events(phone.receivePush)).catch(error => {
+      await oneOf(scenario.events(phone.receivePush)).catch(error => {
         if (error.status !== 409) {
           throw error;
         }
@@ -122,14 +122,14 @@ export async function runSchedule(server: TestServer, world: World) {
   signIn(OWNER).catch(shrug);
   await pass(dice.pick([200, 2000, 2000, 2000]));
   world.beginFaults();
-  for (let steps = 8 + dice.below(MOST_STEPS - 7); steps > 0; steps--) {
+  for (let steps = 8 + dice.below(MAX_STEPS - 7); steps > 0; steps--) {
     await step();
     await pass(1 + dice.below(dice.pick(PAUSES_MS)));
   }
 
   world.endFaults();
   phone.setOnline(false);
-  await pass(SETTLING_MS);
+  await pass(QUIET_PERIOD_MS);
   if (dice.chance(0.5)) {
     app.kill('at the end of the day');
   }
@@ -150,5 +150,5 @@ export async function runSchedule(server: TestServer, world: World) {
   const ending = { acts, phone, state: state() };
   app.kill('for good');
   assert.deepEqual(refusedRepeats, [], 'a repeat was refused');
-  return judge(stage, ending);
+  return checkInvariants(scenario, ending);
 }

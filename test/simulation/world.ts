@@ -1,7 +1,7 @@
 import { createVirtualClock } from '../virtual-clock';
 import { createDice } from './dice';
 
-const CALM = {
+const NO_FAULTS = {
   drop: 0,
   delay: 0,
   repeat: 0,
@@ -21,7 +21,7 @@ export function createWorld(seed: number) {
     story.push(`${clock.now() - began} ms: ${event}`);
 
   /** How likely each fault is, each time that it could happen. */
-  const odds = { ...CALM };
+  const odds = { ...NO_FAULTS };
   const weather = {
     drop: dice.pick([0, 0.1, 0.3]),
     delay: dice.pick([0, 0.1, 0.3]),
@@ -44,7 +44,7 @@ export function createWorld(seed: number) {
     },
     endFaults() {
       tell('the faults end');
-      Object.assign(odds, CALM);
+      Object.assign(odds, NO_FAULTS);
     },
   };
 }

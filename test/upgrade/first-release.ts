@@ -1,7 +1,7 @@
 import { cp, readFile } from 'node:fs/promises';
 import { endpoints, type Session } from '@callmark/contract';
 import { test } from 'vitest';
-import { connect } from '../../server/src/db/database';
+import { connect } from '../../server/src/platform/db/database';
 import { actAsAgency, actAsTalent } from '../../server/test/actors';
 import { createThrowawayDatabase } from '../../server/test/database';
 import { startTestServer } from '../../server/test/harness';

@@ -17,10 +17,8 @@ import {
   payRunSchema,
 } from '../schemas/payment';
 import { timeOffSchema } from '../schemas/time-off';
-import { byId, byKey, declarer } from './endpoint';
+import { agencyEndpoint as agency, byId, byKey } from './endpoint';
 import { byTalent, byTalentAndShift } from './filters';
-
-const agency = declarer('agency');
 
 const review = { params: byId, body: reviewSchema };
 
@@ -35,33 +33,39 @@ const paymentQuery = byTalent.extend({
 export const reviewEndpoints = {
   listAttendance: agency('GET', '/agency/attendance', {
     summary: 'List attendance',
+    permission: 'roster.read',
     query: byTalentAndShift.extend({ flagged: z.stringbool().optional() }),
     response: pageOf(attendanceSchema),
   }),
   reviewAttendance: agency('POST', '/agency/attendance/:id/review', {
     summary: 'Set the payable hours',
+    permission: 'timesheets',
     params: byId,
     body: attendanceReviewSchema,
     response: attendanceSchema,
   }),
   listRefusedAttendance: agency('GET', '/agency/refused-attendance', {
     summary: 'List check-ins and check-outs that a rule refused',
+    permission: 'roster.read',
     query: byTalentAndShift,
     response: pageOf(refusedAttendanceSchema),
   }),
   listFormResponses: agency('GET', '/agency/form-responses', {
     summary: 'List submitted forms',
+    permission: 'shifts.read',
     query: byTalentAndShift,
     response: pageOf(formResponseSchema),
   }),
   getMedia: agency('GET', '/agency/media/:key', {
     summary: 'Download a photo, receipt or document',
+    permission: 'files.read',
     params: byKey,
     produces: 'application/octet-stream',
   }),
 
   listExpenses: agency('GET', '/agency/expenses', {
     summary: 'List claims',
+    permission: 'expenses',
     query: byTalentAndShift.extend({
       status: expenseSchema.shape.status.optional(),
     }),
@@ -69,31 +73,37 @@ export const reviewEndpoints = {
   }),
   reviewExpense: agency('POST', '/agency/expenses/:id/review', {
     summary: 'Approve or reject a claim',
+    permission: 'expenses',
     ...review,
     response: expenseSchema,
   }),
   listDocuments: agency('GET', '/agency/documents', {
     summary: 'List documents',
+    permission: 'documents',
     query: byTalent.extend({ status: documentSchema.shape.status.optional() }),
     response: pageOf(documentSchema),
   }),
   reviewDocument: agency('POST', '/agency/documents/:id/review', {
     summary: 'Approve or reject a document',
+    permission: 'documents',
     ...review,
     response: documentSchema,
   }),
   listTimeOff: agency('GET', '/agency/time-off', {
     summary: 'List time off',
+    permission: 'people.write',
     query: byTalent.extend({ status: timeOffSchema.shape.status.optional() }),
     response: pageOf(timeOffSchema),
   }),
   reviewTimeOff: agency('POST', '/agency/time-off/:id/review', {
     summary: 'Approve or reject time off',
+    permission: 'people.write',
     ...review,
     response: timeOffSchema,
   }),
   listHoursQueries: agency('GET', '/agency/hours-queries', {
     summary: 'List queries about hours',
+    permission: 'timesheets',
     query: byTalentAndShift.extend({
       status: hoursQuerySchema.shape.status.optional(),
     }),
@@ -101,17 +111,20 @@ export const reviewEndpoints = {
   }),
   reviewHoursQuery: agency('POST', '/agency/hours-queries/:id/review', {
     summary: 'Approve or reject a query about hours',
+    permission: 'timesheets',
     ...review,
     response: hoursQuerySchema,
   }),
 
   listPayments: agency('GET', '/agency/payments', {
     summary: 'List payments',
+    permission: 'payments',
     query: paymentQuery,
     response: pageOf(paymentSchema),
   }),
   exportPayments: agency('GET', '/agency/payments.csv', {
     summary: 'Download payment lines for payroll',
+    permission: 'payments',
     query: paymentQuery
       .omit({ limit: true, cursor: true, updatedSince: true })
       .extend({ decimal: z.enum(['point', 'comma']).optional() }),
@@ -119,20 +132,24 @@ export const reviewEndpoints = {
   }),
   createPayment: agency('POST', '/agency/payments', {
     summary: 'Record a pending payment',
+    permission: 'payments',
     body: newPaymentSchema,
     response: paymentSchema,
   }),
   markPaid: agency('POST', '/agency/payments/:id/paid', {
     summary: 'Mark a payment and its claims paid',
+    permission: 'payments',
     params: byId,
     response: paymentSchema,
   }),
   deletePayment: agency('DELETE', '/agency/payments/:id', {
     summary: 'Delete a pending payment',
+    permission: 'payments',
     params: byId,
   }),
   runPay: agency('POST', '/agency/pay-runs', {
     summary: "Make pending payments from a period's unpaid hours and claims",
+    permission: 'payments',
     body: payPeriodSchema,
     response: payRunSchema,
   }),

@@ -1,5 +1,9 @@
 import * as z from 'zod';
 import { id, mediaKey } from '../schemas/fields';
+import type { AgencyPermission, Permission } from './permissions';
+
+/** The app sends its version in this header, and the server logs it. */
+export const APP_VERSION_HEADER = 'callmark-version';
 
 export type Method = 'GET' | 'POST' | 'PATCH' | 'DELETE';
 /** No token, a talent's access token, or an agency's API key. */
@@ -20,6 +24,7 @@ interface Spec {
 
 export interface Endpoint extends Spec {
   access: Access;
+  permission: Permission;
   method: Method;
   path: string;
 }
@@ -43,14 +48,33 @@ export type ReplyOf<E extends Endpoint> = E extends { response: z.ZodType }
   ? z.output<E['response']>
   : void;
 
-type Declare<A extends Access> = <S extends Spec>(
+type Declared<S extends Spec, A extends Access> = S & {
+  access: A;
+  permission: Permission;
+  method: Method;
+  path: string;
+};
+
+export function publicEndpoint<S extends Spec>(
   method: Method,
   path: string,
   spec: S,
-) => S & { access: A; method: Method; path: string };
+): Declared<S, 'public'> {
+  return { ...spec, method, path, access: 'public', permission: 'none' };
+}
 
-export function declarer<A extends Access>(access: A): Declare<A> {
-  return (method, path, spec) => ({ ...spec, access, method, path });
+export function talentEndpoint<S extends Spec>(
+  method: Method,
+  path: string,
+  spec: S,
+): Declared<S, 'talent'> {
+  return { ...spec, method, path, access: 'talent', permission: 'own_records' };
+}
+
+export function agencyEndpoint<
+  S extends Spec & { permission: AgencyPermission },
+>(method: Method, path: string, spec: S): Declared<S, 'agency'> {
+  return { ...spec, method, path, access: 'agency' };
 }
 
 export const byId = z.object({ id });

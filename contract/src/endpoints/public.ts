@@ -10,59 +10,57 @@ import {
   ssoTokenSchema,
 } from '../schemas/accounts';
 import { name } from '../schemas/fields';
-import { declarer } from './endpoint';
-
-const open = declarer('public');
+import { publicEndpoint } from './endpoint';
 
 export const publicEndpoints = {
-  login: open('POST', '/auth/login', {
+  login: publicEndpoint('POST', '/auth/login', {
     summary: 'Sign in with an email and password',
     body: credentialsSchema,
     response: signInResultSchema,
   }),
-  refresh: open('POST', '/auth/refresh', {
+  refresh: publicEndpoint('POST', '/auth/refresh', {
     summary: 'Swap a refresh token for new tokens',
     body: refreshTokenSchema,
     response: sessionSchema,
   }),
-  logout: open('POST', '/auth/logout', {
+  logout: publicEndpoint('POST', '/auth/logout', {
     summary: 'End a session',
     body: refreshTokenSchema,
   }),
-  signInOptions: open('GET', '/auth/options', {
+  signInOptions: publicEndpoint('GET', '/auth/options', {
     summary: 'Whether this server mails codes, or leaves them to the agency',
     response: z.object({ mailsCodes: z.boolean() }),
   }),
-  requestPasswordCode: open('POST', '/auth/password-code', {
+  requestPasswordCode: publicEndpoint('POST', '/auth/password-code', {
     summary: 'Mail a single-use code, if the email has an account',
     body: codeRequestSchema,
   }),
-  setPassword: open('POST', '/auth/password', {
+  setPassword: publicEndpoint('POST', '/auth/password', {
     summary: 'Accept an invitation or reset a password',
     body: passwordByCodeSchema,
     response: signInResultSchema,
   }),
-  ssoAuthorize: open('GET', '/auth/sso/authorize', {
+  ssoAuthorize: publicEndpoint('GET', '/auth/sso/authorize', {
     summary: "Start signing in through an agency's provider",
     query: ssoAuthorizeSchema,
     produces: 'redirect',
   }),
-  ssoCallback: open('GET', '/auth/sso/callback', {
+  ssoCallback: publicEndpoint('GET', '/auth/sso/callback', {
     summary: "Where an agency's provider sends the person back",
     query: z.object({ state: name }),
     produces: 'redirect',
   }),
-  ssoToken: open('POST', '/auth/sso/token', {
+  ssoToken: publicEndpoint('POST', '/auth/sso/token', {
     summary: 'Swap a single sign-on code for a session',
     body: ssoTokenSchema,
     response: signInResultSchema,
   }),
-  calendarFeed: open('GET', '/calendar/:secret', {
+  calendarFeed: publicEndpoint('GET', '/calendar/:secret', {
     summary: "A person's booked shifts as iCalendar",
     params: z.object({ secret: name }),
     produces: 'text/calendar',
   }),
-  health: open('GET', '/health', {
+  health: publicEndpoint('GET', '/health', {
     summary: 'Whether the server can reach its database',
     response: z.object({ status: z.literal('ok') }),
   }),

@@ -38,10 +38,8 @@ import { profileChangesSchema, profileSchema } from '../schemas/profile';
 import { shiftSchema } from '../schemas/shift';
 import { dataExportSchema, syncSchema } from '../schemas/sync';
 import { newTimeOffSchema, timeOffSchema } from '../schemas/time-off';
-import { byId, byKey, declarer } from './endpoint';
+import { byId, byKey, talentEndpoint as talent } from './endpoint';
 import { shiftQuerySchema } from './filters';
-
-const talent = declarer('talent');
 
 export const talentEndpoints = {
   getProfile: talent('GET', '/me', {

@@ -63,12 +63,12 @@ export function weekdayOf(day: Day): number {
   return new Date(day).getUTCDay();
 }
 
-/** The last is a zone crossing the date line. */
+/** The amounts by which clocks have ever changed. The last is a zone that moved across the date line. */
 const CLOCK_CHANGES_MS = [-120, -60, -30, 0, 30, 60, 120, 1440].map(
   minutes => minutes * MINUTE_MS,
 );
 
-/** The library's answer and its neighbours: near a clock change it may be any of them. */
+/** Near a clock change the library's answer can be out by one of those amounts, so this tries them all. */
 function candidates(wall: string, zone: string): number[] {
   const near = fromZonedTime(`${wall}:00`, knownName(zone)).getTime();
   return CLOCK_CHANGES_MS.map(change => near + change);

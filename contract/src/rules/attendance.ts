@@ -5,7 +5,7 @@ import { MINUTE_MS, type Moment, toMs } from './agency-time';
 import { distanceM, type Point } from './distance';
 import type { ShiftTimes } from './shifts';
 
-export const WORST_ACCURACY_M = 100;
+export const MAX_ACCURACY_M = 100;
 const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 const EARLY_LEAVE_MS = 30 * MINUTE_MS;
 
@@ -42,7 +42,7 @@ export function whyNotCheckOut(
   return toMs(at) > toMs(checkInAt) ? null : 'check_out_too_early';
 }
 
-/** Well before the end, a check-out may be a slip of the thumb. */
+/** A check-out long before the end may be a mistaken tap, so the app asks first. */
 export function isEarlyCheckOut(shift: ShiftTimes, now: number): boolean {
   return toMs(shift.endTime) - now > EARLY_LEAVE_MS;
 }
@@ -72,7 +72,7 @@ export function judgePosition(
   if (distance > agency.checkInRadiusM) {
     flagReasons.push('distance');
   }
-  if (accuracyM === null || accuracyM > WORST_ACCURACY_M) {
+  if (accuracyM === null || accuracyM > MAX_ACCURACY_M) {
     flagReasons.push('accuracy');
   }
   if (mocked) {
@@ -81,7 +81,7 @@ export function judgePosition(
   return { distanceM: distance, flagReasons };
 }
 
-/** Time spent in the outbox is no reason for doubt: only the clock at sending is compared. */
+/** Compares only the phone's clock at sending, so time spent in the outbox causes no flag. */
 export function isClockSuspect(
   act: { at: Moment; sentAt: Moment },
   serverNow: number,

@@ -11,7 +11,7 @@ import {
 } from './agency-time';
 import type { ShiftTimes } from './shifts';
 
-export const LEAST_REST_HOURS = 11;
+export const MIN_REST_HOURS = 11;
 
 export type WeeklySpan = Pick<AvailabilitySlot, 'weekday' | 'start' | 'end'>;
 
@@ -49,7 +49,7 @@ function isCovered(span: WeeklySpan, slots: readonly WeeklySpan[]): boolean {
   return reached >= span.end;
 }
 
-/** Someone who has set no availability is outside nothing. */
+/** False for someone who has set no availability. */
 export function isOutsideAvailability(
   shift: ShiftTimes,
   slots: readonly WeeklySpan[],
@@ -83,7 +83,7 @@ export function leavesShortRest(
       toMs(shift.callTime) - toMs(other.endTime),
       toMs(other.callTime) - toMs(shift.endTime),
     );
-    return gapMs >= 0 && gapMs < LEAST_REST_HOURS * HOUR_MS;
+    return gapMs >= 0 && gapMs < MIN_REST_HOURS * HOUR_MS;
   });
 }
 

@@ -16,7 +16,7 @@ const CONFIRM_WITHIN_MS = 48 * HOUR_MS;
 
 type ShiftState = ShiftTimes & Pick<Shift, 'status'>;
 
-/** What a person has already promised their time to. */
+/** A person's bookings and time off. */
 export interface Commitments {
   booked: readonly ShiftTimes[];
   timeOff: readonly Pick<TimeOff, 'startDate' | 'endDate' | 'status'>[];
@@ -72,7 +72,7 @@ const OUTCOME_WHILE_UNANSWERED = {
   completed: 'ended',
 } as const;
 
-/** What became of an application: an unanswered one is overtaken by its shift. */
+/** What became of an application. An unanswered one shows whether its shift has filled, ended or been cancelled. */
 export function outcomeOf(
   { status }: Pick<Application, 'status'>,
   shift: ShiftState,
@@ -100,7 +100,7 @@ export function whyNotRelease(booking: Booking, now: number): Cause | null {
   return hasBegun(booking.shift, now) ? 'shift_begun' : null;
 }
 
-/** "I'll be there" is for the last 48 hours of that same time. */
+/** "I'll be there" can be said in the 48 hours before the call time. */
 export function whyNotConfirm(booking: Booking, now: number): Cause | null {
   const early = toMs(booking.shift.callTime) - now > CONFIRM_WITHIN_MS;
   return whyNotRelease(booking, now) ?? (early ? 'too_early_to_confirm' : null);

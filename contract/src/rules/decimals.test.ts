@@ -10,8 +10,10 @@ import {
 } from './decimals';
 
 const SEEDED = { seed: 1, numRuns: 2000 };
-const MOST = 999_999_999_99;
-const amount = fc.integer({ min: -MOST, max: MOST }).map(fromHundredths);
+const MAX_HUNDREDTHS = 999_999_999_99;
+const amount = fc
+  .integer({ min: -MAX_HUNDREDTHS, max: MAX_HUNDREDTHS })
+  .map(fromHundredths);
 
 it.for([
   ['2027-10-30T22:00+01:00', '2027-10-31T06:00+00:00', 0, '9.00'],
@@ -41,7 +43,7 @@ it('multiplies exactly, rounding half up, for any hours and rate', () => {
   fc.assert(
     fc.property(
       fc.nat(999_99),
-      fc.integer({ min: 0, max: MOST }),
+      fc.integer({ min: 0, max: MAX_HUNDREDTHS }),
       (hours, rate) => {
         const exact = (BigInt(hours) * BigInt(rate) + 50n) / 100n;
         expect(

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS, type Moment, toMs } from './agency-time';
 
-// Money and hours travel as strings with two decimals, and are reckoned as
+// Money and hours travel as strings with two decimals, and are calculated as
 // whole hundredths.
 
 export function toHundredths(decimal: string): number {

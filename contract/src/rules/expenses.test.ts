@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { EXPENSE_STATUSES } from '../schemas/expense';
-import { pastDayFault, whyNotChangeClaim } from './expenses';
+import { pastDayFault, whyNotChangeExpense } from './expenses';
 
 it.for([
   ['2027-06-11', 'Europe/London', null],
@@ -13,6 +13,6 @@ it.for([
 
 it('lets only a submitted claim change', () => {
   expect(
-    EXPENSE_STATUSES.filter(status => !whyNotChangeClaim({ status })),
+    EXPENSE_STATUSES.filter(status => !whyNotChangeExpense({ status })),
   ).toEqual(['submitted']);
 });

@@ -3,7 +3,7 @@ import type { Expense } from '../schemas/expense';
 import type { Fault } from '../wording/en';
 import { type Day, dayOf } from './agency-time';
 
-/** For a claim's date and a date of birth. "Future" is by the agency's calendar. */
+/** For an expense's date and a date of birth. "Future" is by the agency's calendar. */
 export function pastDayFault(
   day: Day | null | undefined,
   zone: string,
@@ -12,8 +12,8 @@ export function pastDayFault(
   return day && day > dayOf(now, zone) ? 'date_in_future' : null;
 }
 
-export function whyNotChangeClaim({
+export function whyNotChangeExpense({
   status,
 }: Pick<Expense, 'status'>): Cause | null {
-  return status === 'submitted' ? null : 'claim_reviewed';
+  return status === 'submitted' ? null : 'expense_reviewed';
 }

@@ -12,15 +12,15 @@ const LEADING_CURRENCY = new RegExp(
 );
 const TRAILING_CURRENCY = new RegExp(`${CURRENCY}$`, 'i');
 
-/** `1,250`: a thousand and more to some, one and a quarter to others. */
+/** `1,250` could mean 1250 or 1.25. */
 const AMBIGUOUS = /^[1-9]\d{0,2},\d{3}$/;
 const UNGROUPED = /^(\d*)(?:[.,](\d*))?$/;
 const GROUPED =
   /^([1-9]\d{0,2}([.,'’\s])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/;
 
-const MOST_CHARACTERS = 40;
-const MOST_DIGITS = 15;
-const MOST_HUNDREDTHS = 999_999_999_99;
+const MAX_CHARACTERS = 40;
+const MAX_DIGITS = 15;
+const MAX_HUNDREDTHS = 999_999_999_99;
 
 /** The zeros of the Arabic, Persian, Devanagari and full-width keypads. */
 const ZEROS = [0x660, 0x6f0, 0x966, 0xff10];
@@ -44,7 +44,7 @@ function readDigits(typed: string): Reading<string> {
   if (text === '') {
     return { fault: 'required' };
   }
-  if (text.length > MOST_CHARACTERS) {
+  if (text.length > MAX_CHARACTERS) {
     return { fault: 'too_long' };
   }
   const unsigned = text.replace(/^[-+−]\s*/, '').replace(/[^ -~]/g, toAscii);
@@ -57,7 +57,7 @@ function readDigits(typed: string): Reading<string> {
   if (whole + fraction === '') {
     return { fault: 'not_a_number' };
   }
-  if (whole.length > MOST_DIGITS) {
+  if (whole.length > MAX_DIGITS) {
     return { fault: 'amount_too_large' };
   }
   return {
@@ -84,7 +84,7 @@ export function readDecimal(typed: string): Reading<string> {
     return { fault: 'too_many_decimals' };
   }
   const hundredths = toHundredths(digits.value);
-  return Math.abs(hundredths) > MOST_HUNDREDTHS
+  return Math.abs(hundredths) > MAX_HUNDREDTHS
     ? { fault: 'amount_too_large' }
     : { value: fromHundredths(hundredths) };
 }

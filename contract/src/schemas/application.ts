@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { assuming } from './conform';
 import * as field from './fields';
 import * as stored from './stored';
 
@@ -12,7 +13,7 @@ export const APPLICATION_STATUSES = [
 
 export const applicationSchema = stored.talentRecord.extend({
   shiftId: stored.id,
-  status: z.enum(APPLICATION_STATUSES),
+  status: assuming(z.enum(APPLICATION_STATUSES), 'applied'),
   bookedAt: stored.instant.nullable(),
   /** "I'll be there". A change of time or venue clears it. */
   confirmedAt: stored.instant.nullable(),

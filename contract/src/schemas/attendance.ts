@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { refusalSchema } from '../refusals';
+import { assuming } from './conform';
 import * as field from './fields';
 import * as stored from './stored';
 
@@ -39,7 +40,7 @@ export const attendanceSchema = stored.reviewedRecord.extend({
   hours: stored.decimal.nullable(),
   reviewedHours: stored.decimal.nullable(),
   /** Always `synced` from the server; `pending` while in the phone's outbox. */
-  syncState: z.enum(['pending', 'synced']),
+  syncState: assuming(z.enum(['pending', 'synced']), 'synced'),
 });
 export type Attendance = z.infer<typeof attendanceSchema>;
 
@@ -65,11 +66,11 @@ export const checkInSchema = checkOutSchema.extend({
 });
 export type CheckIn = z.output<typeof checkInSchema>;
 
-const MOST_HUNDREDTHS = 999_99;
+const MAX_HUNDREDTHS = 999_99;
 
 export const attendanceReviewSchema = z.object({
   hours: field.decimalWhere(hundredths => {
-    if (hundredths > MOST_HUNDREDTHS) {
+    if (hundredths > MAX_HUNDREDTHS) {
       return 'amount_too_large';
     }
     return hundredths < 0 ? 'amount_negative' : null;

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { FILE_TYPES } from '../limits';
+import { assuming } from './conform';
 import * as field from './fields';
 import * as stored from './stored';
 
@@ -17,12 +18,12 @@ export const DOCUMENT_STATUSES = [
 ] as const;
 
 export const documentSchema = stored.reviewedRecord.extend({
-  type: z.enum(DOCUMENT_TYPES),
+  type: assuming(z.enum(DOCUMENT_TYPES), 'other'),
   label: stored.text,
   fileKey: stored.text,
-  mimeType: z.enum(FILE_TYPES),
+  mimeType: assuming(z.enum(FILE_TYPES), 'application/pdf'),
   expiresOn: stored.day.nullable(),
-  status: z.enum(DOCUMENT_STATUSES),
+  status: assuming(z.enum(DOCUMENT_STATUSES), 'pending'),
   replacesId: stored.id.nullable(),
 });
 export type TalentDocument = z.infer<typeof documentSchema>;

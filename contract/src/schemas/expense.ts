@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
+import { assuming } from './conform';
 import * as field from './fields';
 import * as stored from './stored';
 
@@ -18,13 +19,13 @@ export const EXPENSE_STATUSES = [
 
 export const expenseSchema = stored.reviewedRecord.extend({
   shiftId: stored.id.nullable(),
-  category: z.enum(EXPENSE_CATEGORIES),
+  category: assuming(z.enum(EXPENSE_CATEGORIES), 'other'),
   amount: stored.decimal,
   currency: stored.text,
   date: stored.day,
   note: stored.text,
   receiptKey: stored.text,
-  status: z.enum(EXPENSE_STATUSES),
+  status: assuming(z.enum(EXPENSE_STATUSES), 'submitted'),
 });
 export type Expense = z.infer<typeof expenseSchema>;
 
@@ -32,8 +33,8 @@ const editable = z.object({
   shiftId: field.id.nullable(),
   category: z.enum(EXPENSE_CATEGORIES, field.fault('not_an_option')),
   amount: field.decimalWhere(cents => {
-    if (cents > LIMITS.claimCents) {
-      return 'claim_too_large';
+    if (cents > LIMITS.expenseCents) {
+      return 'expense_too_large';
     }
     return cents > 0 ? null : 'amount_not_positive';
   }),

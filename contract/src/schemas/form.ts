@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
+import { assuming } from './conform';
 import * as field from './fields';
 import * as stored from './stored';
 
@@ -8,7 +9,7 @@ const fieldType = z.enum(['text', 'number', 'boolean', 'choice', 'photo']);
 const formFieldSchema = z.object({
   key: stored.text,
   label: stored.text,
-  type: fieldType,
+  type: assuming(fieldType, 'text'),
   options: z.array(stored.text),
   required: z.boolean(),
 });

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { MINUTE_MS, toMs } from '../rules/agency-time';
+import { assuming } from './conform';
 import * as field from './fields';
 import * as stored from './stored';
 
@@ -13,7 +14,7 @@ export const hoursQuerySchema = stored.reviewedRecord.extend({
   /** From start to end, less the break. */
   hours: stored.decimal,
   note: stored.text,
-  status: z.enum(HOURS_QUERY_STATUSES),
+  status: assuming(z.enum(HOURS_QUERY_STATUSES), 'open'),
 });
 export type HoursQuery = z.infer<typeof hoursQuerySchema>;
 

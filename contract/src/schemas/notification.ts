@@ -59,7 +59,7 @@ export type NotificationKind = NotificationDetails['kind'];
 export const notificationSchema = stored.talentRecord.extend({
   kind: z.enum(detailsSchema.options.map(option => option.shape.kind.value)),
   shiftId: stored.id.nullable(),
-  /** The application, claim, document, time off, attendance, query or payment. */
+  /** The application, expense, document, time off, attendance, query or payment. */
   recordId: stored.id.nullable(),
   title: stored.text,
   body: stored.text,

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
+import { assuming } from './conform';
 import * as field from './fields';
 import * as stored from './stored';
 
@@ -19,12 +20,21 @@ const paymentLineSchema = z.object({
 });
 export type PaymentLine = z.infer<typeof paymentLineSchema>;
 
+export type LineKind = 'shift' | 'correction' | 'expense' | 'other';
+
+export function kindOfLine(line: PaymentLine): LineKind {
+  if (line.shiftId) {
+    return line.correction ? 'correction' : 'shift';
+  }
+  return line.expenseId ? 'expense' : 'other';
+}
+
 export const paymentSchema = stored.talentRecord.extend({
   periodStart: stored.day,
   periodEnd: stored.day,
   gross: stored.decimal,
   currency: stored.text,
-  status: z.enum(PAYMENT_STATUSES),
+  status: assuming(z.enum(PAYMENT_STATUSES), 'pending'),
   payDate: stored.day.nullable(),
   paidAt: stored.instant.nullable(),
   lines: z.array(paymentLineSchema),
@@ -79,7 +89,7 @@ export const payRunSchema = z.object({
       talentId: stored.id,
       shiftId: stored.id.nullable(),
       expenseId: stored.id.nullable(),
-      /** The day of the shift's call time, or of the claim. */
+      /** The day of the shift's call time, or of the expense. */
       date: stored.day,
       code: z.enum([...holdReasonSchema.options, 'earlier_period']),
       reason: stored.text,

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { LANGUAGES } from '../wording/languages';
+import { assuming } from './conform';
 import * as field from './fields';
 import * as stored from './stored';
 
@@ -23,8 +24,8 @@ export const profileSchema = stored.record.extend({
   postcode: stored.text,
   bankLast4: stored.text,
   /** The language of this person's mail. */
-  language: z.enum(LANGUAGES),
-  status: z.enum(TALENT_STATUSES),
+  language: assuming(z.enum(LANGUAGES), 'en'),
+  status: assuming(z.enum(TALENT_STATUSES), 'active'),
   deletionRequestedAt: stored.instant.nullable(),
 });
 export type Profile = z.infer<typeof profileSchema>;

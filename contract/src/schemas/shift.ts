@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { isWhatsAppLink } from '../rules/links';
+import { assuming } from './conform';
 import * as field from './fields';
 import * as stored from './stored';
 
@@ -22,7 +23,7 @@ export const shiftTermsSchema = z.object({
   callTime: stored.instant,
   endTime: stored.instant,
   payRate: stored.decimal,
-  payUnit: z.enum(PAY_UNITS),
+  payUnit: assuming(z.enum(PAY_UNITS), 'shift'),
 });
 export type ShiftTerms = z.infer<typeof shiftTermsSchema>;
 
@@ -34,7 +35,7 @@ export const shiftSchema = stored.record.extend({
   filled: z.int(),
   brief: stored.text,
   formIds: z.array(stored.id),
-  status: z.enum(SHIFT_STATUSES),
+  status: assuming(z.enum(SHIFT_STATUSES), 'full'),
   /** These three are null for talent who are not booked. */
   whatsappLink: stored.text.nullable(),
   contactName: stored.text.nullable(),

@@ -17,7 +17,7 @@ import * as stored from './stored';
 import { timeOffSchema } from './time-off';
 
 /** Every list that the phone keeps a copy of. */
-const SYNCED = {
+export const SYNCED_SCHEMAS = {
   shifts: shiftSchema,
   applications: applicationSchema,
   attendance: attendanceSchema,
@@ -32,17 +32,19 @@ const SYNCED = {
   hoursQueries: hoursQuerySchema,
 };
 
-export type ListName = keyof typeof SYNCED;
-export type SyncedRecords = { [N in ListName]: z.infer<(typeof SYNCED)[N]> };
+export type ListName = keyof typeof SYNCED_SCHEMAS;
+export type SyncedRecords = {
+  [N in ListName]: z.infer<(typeof SYNCED_SCHEMAS)[N]>;
+};
 export type SyncedPages = { [N in ListName]: Page<SyncedRecords[N]> };
 
-export const LIST_NAMES = Object.keys(SYNCED) as ListName[];
+export const LIST_NAMES = Object.keys(SYNCED_SCHEMAS) as ListName[];
 
 function eachList<Shape extends Record<ListName, unknown>>(
   wrap: (item: z.ZodType) => z.ZodType,
 ): { [N in ListName]: z.ZodType<Shape[N]> } {
   return Object.fromEntries(
-    LIST_NAMES.map(name => [name, wrap(SYNCED[name])]),
+    LIST_NAMES.map(name => [name, wrap(SYNCED_SCHEMAS[name])]),
   ) as { [N in ListName]: z.ZodType<Shape[N]> };
 }
 

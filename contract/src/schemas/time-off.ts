@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { assuming } from './conform';
 import * as field from './fields';
 import * as stored from './stored';
 
@@ -8,7 +9,7 @@ export const timeOffSchema = stored.reviewedRecord.extend({
   startDate: stored.day,
   endDate: stored.day,
   reason: stored.text,
-  status: z.enum(TIME_OFF_STATUSES),
+  status: assuming(z.enum(TIME_OFF_STATUSES), 'requested'),
 });
 export type TimeOff = z.infer<typeof timeOffSchema>;
 

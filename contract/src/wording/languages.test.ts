@@ -29,6 +29,7 @@ it.each(LANGUAGES.filter(language => language !== 'en'))(
 it('gives a cause its own sentence under the code that it shares', () => {
   expect(wordRefusal('shift_full', 'en')).toEqual({
     code: 'shift_not_open',
+    cause: 'shift_full',
     reason: 'This shift is full.',
   });
 });

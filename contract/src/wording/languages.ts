@@ -33,6 +33,7 @@ export function wordRefusal(
 ): RefusalBody {
   return {
     code: codeOf(cause),
+    cause,
     reason: WORDING[language].refusals[cause],
     fields:
       faults &&

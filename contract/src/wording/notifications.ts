@@ -1,5 +1,9 @@
 import { changesBetween, type ShiftChange } from '../rules/shifts';
-import type { NotificationDetails } from '../schemas/notification';
+import {
+  type InboxNotification,
+  type NotificationDetails,
+  notificationSchema,
+} from '../schemas/notification';
 import type { ShiftTerms } from '../schemas/shift';
 import type { Wording } from './en';
 import type { Format } from './format';
@@ -121,4 +125,20 @@ export function wordNotification(
   const { title, body } = WORDING[format.language].notifications[name];
   const note = 'note' in details && details.note ? ` “${details.note}”` : '';
   return { title, body: fill(body, values) + note };
+}
+
+/** Null for a kind of notification, or a form of one, that this release does not know. */
+export function knownDetails({
+  details,
+}: InboxNotification): NotificationDetails | null {
+  return notificationSchema.shape.details.safeParse(details).data ?? null;
+}
+
+/** In the reader's language where this release can word it, and otherwise as the server stored it. */
+export function notificationText(
+  notification: InboxNotification,
+  format: Format,
+): NotificationText {
+  const details = knownDetails(notification);
+  return details ? wordNotification(details, format) : notification;
 }

@@ -11,7 +11,7 @@ import Users from 'lucide-react-native/icons/users';
 import { Fragment, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { changeWorld, useWorld } from '../world';
-import { useDesk } from './desk';
+import { useAgencyState } from './agency-state';
 import { ArrivalsPage } from './pages/ArrivalsPage';
 import { LoginsPage } from './pages/LoginsPage';
 import { MailPage } from './pages/MailPage';
@@ -44,14 +44,14 @@ const GROUPS: Record<string, PageName[]> = {
 };
 
 export function Panel(): React.JSX.Element {
-  const desk = useDesk();
+  const agencyState = useAgencyState();
   const { signal } = useWorld();
   const appearance = useColorScheme() === 'dark' ? 'light' : 'dark';
   const [current, setCurrent] = useState<PageName>('Tour');
   const { Page } = PAGES[current];
   const counts: Partial<Record<PageName, number>> = {
-    Requests: Object.values(openRequests(desk)).flat().length,
-    Mail: desk.mail.length,
+    Requests: Object.values(openRequests(agencyState)).flat().length,
+    Mail: agencyState.mail.length,
   };
 
   return (

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { PHONE_WINDOW } from '../addresses';
-import { DeskContext, useDeskSource } from './desk';
+import { AgencyStateContext, usePolledAgencyState } from './agency-state';
 import { Panel } from './Panel';
 
 const openedAt = window.location.pathname + window.location.search;
 
 export function Preview(): React.JSX.Element {
-  const { desk, notice } = useDeskSource();
+  const { agencyState, notice } = usePolledAgencyState();
   const [drawerOpen, setDrawerOpen] = useState(false);
 
   return (
@@ -19,10 +19,10 @@ export function Preview(): React.JSX.Element {
         <iframe name={PHONE_WINDOW} title="Phone" src={openedAt} />
       </div>
       <section className="panel" aria-label="Panel">
-        {desk && (
-          <DeskContext value={desk}>
+        {agencyState && (
+          <AgencyStateContext value={agencyState}>
             <Panel />
-          </DeskContext>
+          </AgencyStateContext>
         )}
         <p role="status" className="notice" data-tone={notice?.tone}>
           {notice?.text}

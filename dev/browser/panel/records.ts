@@ -4,7 +4,7 @@ import type {
   RefusedAttendance,
   SyncedRecords,
 } from '@callmark/contract';
-import { type AgencyClient, everything } from '../../sample/clients';
+import { type AgencyClient, readAllPages } from '@callmark/contract/client';
 import type { Letter } from '../../server/mailbox';
 import { PREVIEW_PATHS } from '../addresses';
 
@@ -25,17 +25,17 @@ export interface Records extends Omit<
 export async function readRecords(api: AgencyClient): Promise<Records> {
   const reads: { [Name in keyof Records]: Promise<Records[Name]> } = {
     agency: api.getAgency({}),
-    talent: everything(api.listTalent),
-    shifts: everything(api.listShifts),
-    forms: everything(api.listForms),
-    applications: everything(api.listApplications),
-    attendance: everything(api.listAttendance),
-    refused: everything(api.listRefusedAttendance),
-    expenses: everything(api.listExpenses),
-    documents: everything(api.listDocuments),
-    timeOff: everything(api.listTimeOff),
-    hoursQueries: everything(api.listHoursQueries),
-    payments: everything(api.listPayments),
+    talent: readAllPages(api.listTalent),
+    shifts: readAllPages(api.listShifts),
+    forms: readAllPages(api.listForms),
+    applications: readAllPages(api.listApplications),
+    attendance: readAllPages(api.listAttendance),
+    refused: readAllPages(api.listRefusedAttendance),
+    expenses: readAllPages(api.listExpenses),
+    documents: readAllPages(api.listDocuments),
+    timeOff: readAllPages(api.listTimeOff),
+    hoursQueries: readAllPages(api.listHoursQueries),
+    payments: readAllPages(api.listPayments),
     mail: fetch(PREVIEW_PATHS.mail).then(response => response.json()),
     readAt: Promise.resolve(Date.now()),
   };

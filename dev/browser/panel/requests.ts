@@ -1,5 +1,5 @@
 import { outcomeOf, type Review } from '@callmark/contract';
-import type { Desk } from './desk';
+import type { AgencyState } from './agency-state';
 import type { ActionProps } from './parts/Action';
 
 /** Something that waits for the agency's yes or no. */
@@ -38,26 +38,29 @@ function verdicts(
 }
 
 export function shiftLine(
-  { shiftOf, format }: Desk,
+  { shiftOf, format }: AgencyState,
   shiftId: string | null,
 ): string | undefined {
   const shift = shiftOf(shiftId);
   return shift && `${shift.title} · ${format.date(shift.callTime)}`;
 }
 
-export function openRequests(desk: Desk): Record<string, OpenRequest[]> {
-  const { api, format } = desk;
+export function openRequests(
+  agencyState: AgencyState,
+): Record<string, OpenRequest[]> {
+  const { api, format } = agencyState;
   return {
-    Applicants: desk.applications
+    Applicants: agencyState.applications
       .filter(application => {
-        const shift = desk.shiftOf(application.shiftId);
+        const shift = agencyState.shiftOf(application.shiftId);
         return (
-          shift && outcomeOf(application, shift, desk.readAt) === 'applied'
+          shift &&
+          outcomeOf(application, shift, agencyState.readAt) === 'applied'
         );
       })
       .map(params => ({
         ...params,
-        facts: [shiftLine(desk, params.shiftId)],
+        facts: [shiftLine(agencyState, params.shiftId)],
         answers: [
           { label: 'Book', done: 'Booked.', run: () => api.book({ params }) },
           {
@@ -67,7 +70,7 @@ export function openRequests(desk: Desk): Record<string, OpenRequest[]> {
           },
         ],
       })),
-    'Can’t make it': desk.applications
+    'Can’t make it': agencyState.applications
       .filter(
         ({ status, releaseRequestedAt }) =>
           status === 'booked' && releaseRequestedAt,
@@ -75,7 +78,7 @@ export function openRequests(desk: Desk): Record<string, OpenRequest[]> {
       .map(params => ({
         ...params,
         facts: [
-          shiftLine(desk, params.shiftId),
+          shiftLine(agencyState, params.shiftId),
           params.releaseReason,
           'The booking stands until you release it.',
         ],
@@ -92,12 +95,12 @@ export function openRequests(desk: Desk): Record<string, OpenRequest[]> {
           },
         ],
       })),
-    'Hours queries': desk.hoursQueries
+    'Hours queries': agencyState.hoursQueries
       .filter(({ status }) => status === 'open')
       .map(query => ({
         ...query,
         facts: [
-          shiftLine(desk, query.shiftId),
+          shiftLine(agencyState, query.shiftId),
           `${format.times(query.startAt, query.endAt)} less ${query.breakMin} min · ${query.hours} h`,
           query.note,
         ],
@@ -107,22 +110,22 @@ export function openRequests(desk: Desk): Record<string, OpenRequest[]> {
           'The venue’s sheet shows the clocked hours.',
         ),
       })),
-    Claims: desk.expenses
+    Expenses: agencyState.expenses
       .filter(({ status }) => status === 'submitted')
-      .map(claim => ({
-        ...claim,
-        mediaKey: claim.receiptKey,
+      .map(expense => ({
+        ...expense,
+        mediaKey: expense.receiptKey,
         facts: [
-          `${format.money(claim.amount, claim.currency)} · ${claim.category} · ${format.day(claim.date, 'bare')}`,
-          claim.note,
+          `${format.money(expense.amount, expense.currency)} · ${expense.category} · ${format.day(expense.date, 'bare')}`,
+          expense.note,
         ],
         answers: verdicts(
           api.reviewExpense,
-          claim.id,
+          expense.id,
           'We need an itemised receipt.',
         ),
       })),
-    Documents: desk.documents
+    Documents: agencyState.documents
       .filter(({ status }) => status === 'pending')
       .map(paper => ({
         ...paper,
@@ -137,7 +140,7 @@ export function openRequests(desk: Desk): Record<string, OpenRequest[]> {
           'Please show all four corners.',
         ),
       })),
-    'Time off': desk.timeOff
+    'Time off': agencyState.timeOff
       .filter(({ status }) => status === 'requested')
       .map(days => ({
         ...days,

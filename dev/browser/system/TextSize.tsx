@@ -1,9 +1,9 @@
 import { type ReactNode, use } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
-  type Lettering,
-  LetteringContext,
-} from '../../../src/themes/lettering';
+  type TextScaling,
+  TextScalingContext,
+} from '../../../src/themes/text-scaling';
 import { useWorld } from '../world';
 
 const SCALE = 2;
@@ -18,7 +18,7 @@ function LargeText({ style, ...props }: TextProps): React.JSX.Element {
   return <Text {...props} style={[style, enlarged]} />;
 }
 
-const LARGE: Lettering = { Text: LargeText, scale: SCALE };
+const LARGE: TextScaling = { Text: LargeText, scale: SCALE };
 
 interface TextSizeProps {
   children: ReactNode;
@@ -26,10 +26,10 @@ interface TextSizeProps {
 
 /** A phone's text size setting, which react-native-web lacks. */
 export function TextSize({ children }: TextSizeProps): React.JSX.Element {
-  const usual = use(LetteringContext);
+  const usual = use(TextScalingContext);
   return (
-    <LetteringContext value={useWorld().largeText ? LARGE : usual}>
+    <TextScalingContext value={useWorld().largeText ? LARGE : usual}>
       {children}
-    </LetteringContext>
+    </TextScalingContext>
   );
 }

@@ -2,14 +2,14 @@ import { newAgencySchema } from '@callmark/contract';
 import type { Command } from 'commander';
 import { eq } from 'drizzle-orm';
 import * as z from 'zod';
-import { rotateApiKey } from '../agencies/api-keys';
-import { createAgency } from '../agencies/create-agency';
-import { agencyJson } from '../agencies/records';
-import { agencies } from '../agencies/tables';
-import type { Database } from '../db/database';
-import { brokenConstraint } from '../db/errors';
-import { SettingsError } from '../settings';
-import { ssoProviders } from '../sso/tables';
+import { rotateApiKey } from '../features/agencies/api-keys';
+import { createAgency } from '../features/agencies/create-agency';
+import { agencyJson } from '../features/agencies/records';
+import { agencies } from '../features/agencies/tables';
+import { ssoProviders } from '../features/sso/tables';
+import type { Database } from '../platform/db/database';
+import { brokenConstraint } from '../platform/db/errors';
+import { SettingsError } from '../platform/settings';
 import {
   AGENCY_OPTION,
   type AgencyOption,

@@ -4,16 +4,19 @@ import { resolve } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { type Command, Option } from 'commander';
 import { stringify } from 'csv-stringify/sync';
-import type { Database } from '../db/database';
-import { DATE_ORDERS, type DateOrder } from '../imports/days';
-import { FileFaults } from '../imports/faults';
-import type { ImportJob } from '../imports/import-rows';
-import { importShifts } from '../imports/import-shifts';
-import { importTalent, type Invitation } from '../imports/import-talent';
-import type { Settings } from '../settings';
+import { DATE_ORDERS, type DateOrder } from '../features/imports/days';
+import { FileFaults } from '../features/imports/faults';
+import type { ImportJob } from '../features/imports/import-rows';
+import { importShifts } from '../features/imports/import-shifts';
+import {
+  importTalent,
+  type Invitation,
+} from '../features/imports/import-talent';
+import type { Database } from '../platform/db/database';
+import type { Settings } from '../platform/settings';
 import { AGENCY_OPTION, type AgencyOption, namedAgency, run } from './run';
 
-const MOST_MEGABYTES = 50;
+const MAX_MEGABYTES = 50;
 const PROGRESS_EVERY = 1000;
 
 interface ImportOptions extends AgencyOption {
@@ -34,12 +37,12 @@ function refuseFile(verb: string, path: string): (error: Error) => never {
 }
 
 async function readBytes(file: string): Promise<Buffer> {
-  const most = MOST_MEGABYTES * 2 ** 20;
+  const limit = MAX_MEGABYTES * 2 ** 20;
   const bytes = await buffer(
-    createReadStream(asTyped(file), { end: most }),
+    createReadStream(asTyped(file), { end: limit }),
   ).catch(refuseFile('read', file));
-  if (bytes.length > most) {
-    throw new FileFaults([`The file is over ${MOST_MEGABYTES} MB. Split it.`]);
+  if (bytes.length > limit) {
+    throw new FileFaults([`The file is over ${MAX_MEGABYTES} MB. Split it.`]);
   }
   return bytes;
 }

@@ -2,12 +2,12 @@ import { type Agency, faultSentence, faultsOf } from '@callmark/contract';
 import { Option } from 'commander';
 import { eq } from 'drizzle-orm';
 import type * as z from 'zod';
-import { agencyJson } from '../agencies/records';
-import { agencies } from '../agencies/tables';
-import { connect, type Database } from '../db/database';
 import { runWithSettings } from '../failures';
+import { agencyJson } from '../features/agencies/records';
+import { agencies } from '../features/agencies/tables';
 import { migrate } from '../migrate';
-import { type Settings, SettingsError } from '../settings';
+import { connect, type Database } from '../platform/db/database';
+import { type Settings, SettingsError } from '../platform/settings';
 
 /** Migrates, does the work, and prints its result as JSON. Words for people go to standard error. */
 export function run(

@@ -1,8 +1,8 @@
 import { text } from 'node:stream/consumers';
 import { endpoints } from '@callmark/contract';
 import type { Command } from 'commander';
-import { SettingsError } from '../settings';
-import { removeSsoProvider, setSsoProvider } from '../sso/providers';
+import { removeSsoProvider, setSsoProvider } from '../features/sso/providers';
+import { SettingsError } from '../platform/settings';
 import { AGENCY_OPTION, type AgencyOption, namedAgency, run } from './run';
 
 interface ProviderOptions extends AgencyOption {

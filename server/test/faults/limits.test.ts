@@ -8,7 +8,7 @@ import { blank, pngClaiming, pngWithComments } from './pictures';
 import { it } from './site';
 
 /** Resident, with the TypeScript loader. The process's heap has a cap of its own. */
-const MOST_MEMORY_MB = 512;
+const MAX_MEMORY_MB = 512;
 const AT_ONCE = 100;
 
 const times = (length: number, make: (index: number) => unknown) =>
@@ -41,7 +41,7 @@ async function flood(
 
 it.afterEach(async ({ site, talent }) => {
   expect(await talent.upload()).toMatchObject({ mimeType: 'image/jpeg' });
-  expect(await site.server.peakMemoryMb()).toBeLessThan(MOST_MEMORY_MB);
+  expect(await site.server.peakMemoryMb()).toBeLessThan(MAX_MEMORY_MB);
 });
 
 it.for([

@@ -37,7 +37,7 @@ export async function startProcess(env: object, fileBlocks = 'unlimited') {
 
   return {
     logged: (text: string) => log.filter(line => line.includes(text)).length,
-    /** Answers with the exit status. */
+    /** Returns the exit status. */
     end(signal: 'SIGTERM' | 'SIGKILL') {
       child.kill(signal);
       return exited;

@@ -2,10 +2,10 @@ import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test, vi } from 'vitest';
-import { createAgency } from '../../src/agencies/create-agency';
-import { connect } from '../../src/db/database';
-import { incomingFolder } from '../../src/media/disk';
+import { createAgency } from '../../src/features/agencies/create-agency';
+import { incomingFolder } from '../../src/features/media/disk';
 import { migrate } from '../../src/migrate';
+import { connect } from '../../src/platform/db/database';
 import {
   actAsAgency,
   type TestAgency,

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useCramped } from '../../hooks/useCramped';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { radius, TARGET } from '../../themes/metrics';
 import type { Tone } from '../../themes/palettes';
 import { useTheme } from '../../themes/theme';
@@ -8,7 +8,7 @@ import { type Glyph, Icon } from '../text/Icon';
 interface IconDiscProps {
   icon: Glyph;
   tone: Tone;
-  /** Stays even where the words need its room. */
+  /** Shows the disc even in the compact layout. */
   steady?: boolean;
 }
 
@@ -18,7 +18,7 @@ export function IconDisc({
   steady,
 }: IconDiscProps): React.JSX.Element | null {
   const { colors } = useTheme();
-  return useCramped() && !steady ? null : (
+  return useIsCompact() && !steady ? null : (
     <View style={[styles.disc, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Icon glyph={icon} color={tone} />
     </View>

@@ -8,7 +8,7 @@ import X from 'lucide-react-native/icons/x';
 
 const WITH_THE_AGENCY = { tone: 'info', icon: Clock } as const;
 
-/** A status looks the same on a claim, a document, a query, time off and pay. */
+/** A status looks the same on an expense, a document, a query, time off and pay. */
 export const STATUS_LOOKS = {
   submitted: WITH_THE_AGENCY,
   pending: WITH_THE_AGENCY,

@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useCramped } from '../../hooks/useCramped';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { radius, space, TARGET } from '../../themes/metrics';
 import type { Palette } from '../../themes/palettes';
 import { useTheme } from '../../themes/theme';
@@ -46,7 +46,7 @@ export function Button({
   spokenLabel,
 }: ButtonProps): React.JSX.Element {
   const { colors } = useTheme();
-  const cramped = useCramped();
+  const isCompact = useIsCompact();
   const look: Look = LOOKS[variant];
   const { fill, ink }: Look = disabled
     ? { fill: look.fill && 'mutedTint', ink: 'muted' }
@@ -67,7 +67,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
-        icon && !cramped && <Icon glyph={icon} size={18} color={ink} />
+        icon && !isCompact && <Icon glyph={icon} size={18} color={ink} />
       )}
       <Text variant={small ? 'label' : 'strong'} color={ink} centered>
         {label}

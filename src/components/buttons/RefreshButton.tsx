@@ -4,7 +4,7 @@ import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { IconButton } from './IconButton';
 
-/** Pull to refresh, for those who cannot pull. */
+/** Refreshes with a tap, for people who cannot use the pull gesture. */
 export function RefreshButton(): React.JSX.Element {
   const { t } = useTranslation();
   const { sync } = useServices();

@@ -11,7 +11,7 @@ interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Under every control: it has a role, and shows that it is pressed. */
+/** The base of every control. It has an accessibility role, and shows when it is pressed. */
 export function Tappable({
   style,
   onPress,

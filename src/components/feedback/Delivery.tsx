@@ -14,7 +14,7 @@ interface DeliveryProps {
   id: string;
 }
 
-/** How an outbox entry is getting on. */
+/** An outbox entry's sending status. */
 export function Delivery({ id }: DeliveryProps): React.JSX.Element | null {
   const { t } = useTranslation();
   const { outbox } = useServices();

@@ -17,7 +17,7 @@ interface OnceSyncedProps {
   children: ReactNode;
 }
 
-/** "There is nothing" is true only after a first sync. Until then this says why nothing shows. */
+/** Shows its children, usually an empty state, only after the first sync. Until then it shows that the app is loading or offline. */
 export function OnceSynced({ children }: OnceSyncedProps): ReactNode {
   const { t } = useTranslation();
   const { sync } = useServices();

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
-import { useCramped } from '../../hooks/useCramped';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { Chip } from '../buttons/Chip';
 import { Row } from '../layout/Row';
 import type { Choice } from '../sheets/ChoiceSheet';
@@ -22,7 +22,7 @@ export function ChipsField<Value>({
   paired,
   ...labelling
 }: ChipsFieldProps<Value>): React.JSX.Element {
-  const cramped = useCramped();
+  const isCompact = useIsCompact();
   return (
     <Field {...labelling}>
       <Row wrap role="radiogroup" aria-label={labelling.label}>
@@ -32,7 +32,7 @@ export function ChipsField<Value>({
             style={[
               styles.slot,
               paired && styles.half,
-              paired && !cramped && styles.even,
+              paired && !isCompact && styles.even,
             ]}
           >
             <Chip

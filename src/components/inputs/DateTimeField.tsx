@@ -4,9 +4,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DatePickerProps } from '../../device/date-picker';
-import { useConcealed } from '../../hooks/useConcealed';
 import { useDevice } from '../../hooks/useDevice';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLocked } from '../../hooks/useIsLocked';
 import { useTheme } from '../../themes/theme';
 import type { Labelling } from './Field';
 import { PickerField } from './PickerField';
@@ -35,7 +35,7 @@ export function DateTimeField({
   const { DatePicker } = useDevice();
   const { dark } = useTheme();
   const format = useFormat();
-  const concealed = useConcealed();
+  const locked = useIsLocked();
   const [openAt, setOpenAt] = useState<string | null>(null);
   const isDate = mode === 'date';
   const text = value && isDate ? format.day(value, 'dated') : value;
@@ -56,7 +56,7 @@ export function DateTimeField({
         text={text || undefined}
         onPress={open}
       />
-      {openAt !== null && !concealed && (
+      {openAt !== null && !locked && (
         <DatePicker
           mode={mode}
           value={openAt}

@@ -44,7 +44,7 @@ export function PhotoField({
 
   function pickFrom(source: FileSource): void {
     Keyboard.dismiss();
-    if (source === 'camera' && camera.standing !== 'granted') {
+    if (source === 'camera' && camera.status !== 'granted') {
       setAsking(true);
     } else {
       void picker.pick(source);

@@ -8,7 +8,7 @@ import { Tappable } from '../buttons/Tappable';
 import { type Glyph, Icon } from '../text/Icon';
 import { Text } from '../text/Text';
 import { Field, type Labelling } from './Field';
-import { Well } from './Well';
+import { FieldBox } from './FieldBox';
 
 interface PickerFieldProps extends Labelling {
   /** The chosen value, in words. */
@@ -34,7 +34,7 @@ export function PickerField({
   const clear = text ? onClear : undefined;
   return (
     <Field {...labelling}>
-      <Well faulty={Boolean(error)}>
+      <FieldBox faulty={Boolean(error)}>
         <Tappable
           aria-label={`${label}: ${shown}`}
           style={styles.value}
@@ -57,7 +57,7 @@ export function PickerField({
             onPress={clear}
           />
         )}
-      </Well>
+      </FieldBox>
     </Field>
   );
 }

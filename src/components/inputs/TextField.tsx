@@ -1,10 +1,10 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { MOST_SCALE, space, typography } from '../../themes/metrics';
+import { MAX_SCALE, space, typography } from '../../themes/metrics';
 import { useTheme } from '../../themes/theme';
 import { type Glyph, Icon } from '../text/Icon';
 import { Field, type Labelling } from './Field';
-import { Well } from './Well';
+import { FieldBox } from './FieldBox';
 
 export interface TextFieldProps
   extends Labelling, Omit<TextInputProps, 'onChange' | 'style'> {
@@ -37,13 +37,13 @@ export function TextField({
       error={error}
       attempt={attempt}
     >
-      <Well focused={focused} faulty={Boolean(error)}>
+      <FieldBox focused={focused} faulty={Boolean(error)}>
         {icon && <Icon glyph={icon} />}
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
           keyboardAppearance={dark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={MOST_SCALE}
+          maxFontSizeMultiplier={MAX_SCALE}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
           // iOS lifts a box of several lines above the keyboard only if the box does not scroll.
@@ -60,7 +60,7 @@ export function TextField({
           ]}
         />
         {trailing}
-      </Well>
+      </FieldBox>
     </Field>
   );
 }

@@ -6,7 +6,7 @@ import { selectUnlockEnabled } from '../../redux/selectors/session';
 import { useTheme } from '../../themes/theme';
 import { Mark } from '../badges/Mark';
 
-/** Whether to lock is decided on returning. Each window needs one of these, or it would show until then. */
+/** Covers a window while the app is in the background, since the app decides whether to lock only on returning. */
 export function BackgroundCover(): React.JSX.Element | null {
   const { colors } = useTheme();
   const { lifecycle } = useDevice();

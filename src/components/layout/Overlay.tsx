@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useConcealed } from '../../hooks/useConcealed';
+import { useIsLocked } from '../../hooks/useIsLocked';
 import type { Palette } from '../../themes/palettes';
 import { useTheme } from '../../themes/theme';
 import { BackgroundCover } from './BackgroundCover';
@@ -21,13 +21,13 @@ export function Overlay({
   children,
 }: OverlayProps): React.JSX.Element {
   const { colors } = useTheme();
-  const concealed = useConcealed();
+  const locked = useIsLocked();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      visible={!concealed}
+      visible={!locked}
       aria-label={label}
       onRequestClose={onClose}
     >

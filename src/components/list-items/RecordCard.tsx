@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCramped } from '../../hooks/useCramped';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import type { OutboxEntry } from '../../redux/types/outbox';
 import { space, TARGET } from '../../themes/metrics';
 import { useTheme } from '../../themes/theme';
@@ -38,7 +38,7 @@ export function RecordCard({
   children,
 }: RecordCardProps): React.JSX.Element {
   const { colors } = useTheme();
-  const cramped = useCramped();
+  const isCompact = useIsCompact();
   const note = reviewerNote ?? entry?.refusal?.reason;
   return (
     <Card style={styles.card}>
@@ -70,7 +70,7 @@ export function RecordCard({
         </Stack>
       </Tappable>
       {entry && (
-        <Stack gap="sm" style={!cramped && styles.delivery}>
+        <Stack gap="sm" style={!isCompact && styles.delivery}>
           <Delivery id={entry.id} />
           <UploadBar id={entry.id} />
         </Stack>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '../../themes/theme';
 
-/** Lies over a map, so that a header can be read on its top and its foot melts into the page. */
+/** A gradient over a map, so that the header is readable and the bottom edge fades into the page. */
 export function MapFade(): React.JSX.Element {
   const { page } = useTheme().colors;
   const id = useId();

@@ -42,7 +42,7 @@ interface PlanDrawingProps {
   person: Spot | undefined;
 }
 
-/** A compass dial round the venue. It draws no streets, since it knows none. */
+/** A compass dial round the venue. The app has no street data to draw. */
 export function PlanDrawing({
   size,
   pin,

@@ -2,15 +2,15 @@ import { type Shift, venueOf } from '@callmark/contract';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { VenueMapProps } from '../../device/map';
-import { useConcealed } from '../../hooks/useConcealed';
 import { useDevice } from '../../hooks/useDevice';
+import { useIsLocked } from '../../hooks/useIsLocked';
 import { useSignedIn } from '../../hooks/useSignedIn';
 import { useTheme } from '../../themes/theme';
 import { VenuePlan } from './VenuePlan';
 
 interface ShiftMapProps extends Pick<VenueMapProps, 'you' | 'covered'> {
   shift: Shift;
-  /** Gives it its size. */
+  /** Sets its size. */
   style: StyleProp<ViewStyle>;
 }
 
@@ -24,8 +24,8 @@ export function ShiftMap({
   const { dark } = useTheme();
   const { agency } = useSignedIn();
   const Drawing = useDevice().VenueMap ?? VenuePlan;
-  // Behind Android's lock nothing has a size, and Google's map crashes on framing a venue in none.
-  if (useConcealed()) {
+  // While the app is locked, Android gives every view a size of zero, which crashes Google's map.
+  if (useIsLocked()) {
     return null;
   }
   return (

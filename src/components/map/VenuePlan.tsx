@@ -9,7 +9,7 @@ import { layOutPlan, type Size } from './plan-layout';
 import { PlanDrawing } from './PlanDrawing';
 
 /** A smaller ring has no room for its radius in figures. */
-const LEAST_LABELLED_RADIUS = 40;
+const MIN_LABELLED_RADIUS = 40;
 
 /** What stands in a map's place where none can be drawn. */
 export function VenuePlan(props: VenueMapProps): React.JSX.Element {
@@ -28,7 +28,7 @@ export function VenuePlan(props: VenueMapProps): React.JSX.Element {
       }
     >
       {size.width > 0 && <PlanDrawing size={size} {...layout} />}
-      {ringRadius >= LEAST_LABELLED_RADIUS && (
+      {ringRadius >= MIN_LABELLED_RADIUS && (
         <Text
           centered
           variant="caption"

@@ -17,7 +17,7 @@ const MEGABYTE = 1024 * 1024;
 interface AttachmentProps {
   source: MediaSource;
   label: string;
-  /** For a media key, which does not tell. */
+  /** Needed with a media key, from which the type cannot be read. */
   mimeType?: string;
 }
 

@@ -21,7 +21,7 @@ import { ImageViewer } from './ImageViewer';
 interface StoredImageProps {
   source: MediaSource;
   label: string;
-  /** Gives it its size. */
+  /** Sets its size. */
   style: StyleProp<ViewStyle>;
   /** There is room to say why it is missing, and to show that it opens. */
   large?: boolean;

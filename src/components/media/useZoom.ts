@@ -7,13 +7,13 @@ import {
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
 
-const MOST = 5;
+const MAX_ZOOM = 5;
 const STEP = 2.5;
 
 interface Zoom {
   gesture: ComposedGesture;
   style: Animated.WithAnimatedObject<ViewStyle>;
-  /** For those who cannot pinch. */
+  /** Zooms with a tap, for people who cannot pinch. */
   toggle: () => void;
 }
 
@@ -29,7 +29,7 @@ export function useZoom(): Zoom {
   const [offset] = useState(() => new Animated.ValueXY());
 
   function change(times: number, byX = 0, byY = 0): void {
-    const next = clamp(view.current.scale * times, 1, MOST);
+    const next = clamp(view.current.scale * times, 1, MAX_ZOOM);
     const spare = (next - 1) / 2;
     view.current = {
       scale: next,

@@ -16,7 +16,7 @@ interface ConfirmSheetProps {
   /** The sheet closes when this succeeds, and says why when it fails. */
   onConfirm: () => unknown;
   onClose: () => void;
-  /** A better way out, offered first. */
+  /** A safer action, offered above the confirming one. */
   children?: ReactNode;
 }
 

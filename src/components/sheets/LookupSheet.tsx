@@ -8,7 +8,7 @@ import { type Choice, ChoiceSheet } from './ChoiceSheet';
 
 const PAGE = 20;
 /** With no more than these, searching is slower than looking. */
-const FEW = 8;
+const MAX_UNSEARCHED = 8;
 
 function fold(text: string): string {
   return text
@@ -52,7 +52,7 @@ export function LookupSheet<Item>({
       {...sheet}
       choices={found.slice(0, shown).map(lookup.choiceOf)}
       above={
-        items.length > FEW && (
+        items.length > MAX_UNSEARCHED && (
           <TextField
             icon={Search}
             label={t('common.lookup.search')}

@@ -31,22 +31,22 @@ interface PermissionSheetProps {
 
 /** Says why before the system asks, and leads to settings after a refusal. */
 export function PermissionSheet({
-  permission: { name, standing, request },
+  permission: { name, status, request },
   onGranted,
   onClose,
 }: PermissionSheetProps): React.JSX.Element {
   const { t } = useTranslation();
   const { permissions } = useDevice();
-  const denied = standing === 'denied';
+  const denied = status === 'denied';
   const stage = denied ? 'denied' : 'ask';
   const proceed = useAction(denied ? permissions.openSettings : request);
 
   const granted = useEffectEvent(() => onGranted?.());
   useEffect(() => {
-    if (standing === 'granted') {
+    if (status === 'granted') {
       granted();
     }
-  }, [standing]);
+  }, [status]);
 
   return (
     <Sheet title={t(`permissions.${name}.${stage}.title`)} onClose={onClose}>

@@ -1,7 +1,7 @@
 import { type Role, View } from 'react-native';
-import { useFontScale } from '../../themes/lettering';
-import { MOST_SCALE, typography } from '../../themes/metrics';
+import { MAX_SCALE, typography } from '../../themes/metrics';
 import type { Palette } from '../../themes/palettes';
+import { useFontScale } from '../../themes/text-scaling';
 import { Row } from '../layout/Row';
 import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
@@ -23,7 +23,7 @@ export function Fact({
   children,
 }: FactProps): React.JSX.Element {
   const line =
-    typography.detail.lineHeight * Math.min(useFontScale(), MOST_SCALE);
+    typography.detail.lineHeight * Math.min(useFontScale(), MAX_SCALE);
   return (
     <Row top role={role}>
       <View style={{ paddingTop: (line - ICON_SIZE) / 2 }}>

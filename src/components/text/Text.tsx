@@ -1,8 +1,8 @@
 import { use } from 'react';
-import { type TextProps as NativeTextProps, StyleSheet } from 'react-native';
-import { LetteringContext } from '../../themes/lettering';
-import { MOST_SCALE, type TextVariant, typography } from '../../themes/metrics';
+import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { MAX_SCALE, type TextVariant, typography } from '../../themes/metrics';
 import type { Palette } from '../../themes/palettes';
+import { TextScalingContext } from '../../themes/text-scaling';
 import { useTheme } from '../../themes/theme';
 
 /** Large type grows less than the body, but stays the larger. */
@@ -28,10 +28,10 @@ export function Text({
   ...props
 }: TextProps): React.JSX.Element {
   const { colors } = useTheme();
-  const { Text: NativeText } = use(LetteringContext);
+  const { Text: NativeText } = use(TextScalingContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={LESSER_SCALES[variant] ?? MOST_SCALE}
+      maxFontSizeMultiplier={LESSER_SCALES[variant] ?? MAX_SCALE}
       {...props}
       style={[
         styles.text,

@@ -64,7 +64,7 @@ export function LiveCamera({
       onStopped={() => {
         running.current = false;
       }}
-      // Turning the camera round reconfigures a running session without starting it again.
+      // Switching between front and rear reconfigures a running session without starting it again.
       onConfigured={() => {
         if (running.current) {
           onReady();

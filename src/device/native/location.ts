@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import Geolocation from 'react-native-geolocation-service';
 import { requestLocationAccuracy } from 'react-native-permissions';
 import type { Locator } from '../location';
+import { PRECISE_LOCATION_PURPOSE } from './logic/native-names';
 import { locatedAt, locationFailure } from './logic/outcomes';
 
 export const location: Locator = {
@@ -9,9 +10,9 @@ export const location: Locator = {
     if (Platform.OS === 'ios') {
       // Prompts only those who chose approximate location. It rejects without
       // the permission, which the position request then reports.
-      await requestLocationAccuracy({ purposeKey: 'CheckIn' }).catch(
-        () => null,
-      );
+      await requestLocationAccuracy({
+        purposeKey: PRECISE_LOCATION_PURPOSE,
+      }).catch(() => null);
     }
     return new Promise(resolve =>
       Geolocation.getCurrentPosition(

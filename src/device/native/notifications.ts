@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 import notifee, {
   AlarmType,
@@ -9,8 +10,8 @@ import notifee, {
   TriggerType,
 } from 'react-native-notify-kit';
 import { PALETTES } from '../../themes/palettes';
-import { createTurns } from '../../utils/turns';
 import type { LocalNotifications, Reminder } from '../local-notifications';
+import { NOTIFICATION_ICON } from './logic/native-names';
 import { literalText, schedulable } from './logic/reminders';
 import { createRelay } from './logic/subscriptions';
 
@@ -26,7 +27,7 @@ function add({ id, at, title, body, shiftId }: Reminder): Promise<string> {
       android: {
         channelId: CHANNEL,
         category: AndroidCategory.REMINDER,
-        smallIcon: 'ic_notification',
+        smallIcon: NOTIFICATION_ICON,
         color: PALETTES.light.accent,
         pressAction: { id: 'default' },
       },
@@ -43,7 +44,7 @@ function add({ id, at, title, body, shiftId }: Reminder): Promise<string> {
 
 /** Call this as the bundle loads: a tap can arrive before anything is drawn. */
 export function createNotifications(): LocalNotifications {
-  const inTurn = createTurns();
+  const serially = pLimit(1);
   const taps = createRelay();
 
   function opened(notification?: Notification): void {
@@ -65,7 +66,7 @@ export function createNotifications(): LocalNotifications {
 
   return {
     schedule: (reminders, channelName) =>
-      inTurn(async () => {
+      serially(async () => {
         await notifee.createChannel({
           id: CHANNEL,
           name: channelName,
@@ -75,7 +76,7 @@ export function createNotifications(): LocalNotifications {
         await notifee.cancelTriggerNotifications();
         await Promise.all(schedulable(reminders, Date.now()).map(add));
       }),
-    clear: () => inTurn(() => notifee.cancelAllNotifications()),
+    clear: () => serially(() => notifee.cancelAllNotifications()),
     onOpen: taps.subscribe,
   };
 }

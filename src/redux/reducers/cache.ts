@@ -14,6 +14,7 @@ import type {
   OwnRecord,
   SyncResult,
 } from '../types/cache';
+import { conformAgency, conformerOf, conformProfile } from './conform-records';
 import { syncBegan } from './connection';
 import {
   forgetEndedShifts,
@@ -25,7 +26,7 @@ import {
 import { sessionEnded } from './session';
 
 /** The phone's copy of the server's records, for one person. */
-interface CacheState extends Lists {
+export interface CacheState extends Lists {
   agency: Agency | null;
   profile: Profile | null;
   /** The server's mark for what the lists already hold. */
@@ -33,7 +34,7 @@ interface CacheState extends Lists {
   lastSyncedAt: number | null;
   /** Notifications read here, which the server has yet to hear of. */
   unsentReads: string[];
-  /** Ids that the server has spoken of directly since the latest sync began. */
+  /** Ids of the records that came in answer to a call, since the latest sync began. */
   answered: ById<true>;
   /** Ids that a late answer must not bring back. */
   deleted: ById<true>;
@@ -50,15 +51,21 @@ const initialState: CacheState = {
   deleted: {},
 };
 
-function afterSync(held: CacheState, result: SyncResult): CacheState {
-  const { answered } = held;
-  const { whole, profile } = result;
-  const deleted = { ...held.deleted };
-  const next = { ...held, deleted };
+function afterSync(cached: CacheState, result: SyncResult): CacheState {
+  const { answered } = cached;
+  const { whole } = result;
+  const profile = conformProfile(result.profile);
+  const deleted = { ...cached.deleted };
+  const next = { ...cached, deleted };
   const lists: Record<ListName, ById<AnyRecord>> = next;
   for (const changes of result.changes) {
     const { list, removed } = changes;
-    lists[list] = mergeList(held[list], changes, { whole, answered });
+    const items = changes.items.map(conformerOf(list));
+    lists[list] = mergeList(
+      cached[list],
+      { list, items, removed },
+      { whole, answered },
+    );
     for (const id of removed) {
       deleted[id] = true;
     }
@@ -66,8 +73,8 @@ function afterSync(held: CacheState, result: SyncResult): CacheState {
   return {
     ...next,
     shifts: forgetEndedShifts(next, result.now),
-    agency: replace(held.agency, result.agency),
-    profile: (answered[profile.id] ? newer : replace)(held.profile, profile),
+    agency: replace(cached.agency, conformAgency(result.agency)),
+    profile: (answered[profile.id] ? newer : replace)(cached.profile, profile),
     asOf: result.asOf,
     lastSyncedAt: result.now,
   };
@@ -80,7 +87,11 @@ const slice = createSlice({
     accountOpened: (state, { payload }: PayloadAction<Account>) =>
       state.profile?.id === payload.profile.id
         ? state
-        : { ...initialState, agency: payload.agency, profile: payload.profile },
+        : {
+            ...initialState,
+            agency: conformAgency(payload.agency),
+            profile: conformProfile(payload.profile),
+          },
 
     // Reads the plain state: a draft of each of thousands of records is slow.
     synced: (state, { payload }: PayloadAction<SyncResult>) =>
@@ -90,7 +101,7 @@ const slice = createSlice({
 
     profileAnswered(state, { payload }: PayloadAction<Profile>) {
       if (state.profile?.id === payload.id) {
-        state.profile = newer(state.profile, payload);
+        state.profile = newer(state.profile, conformProfile(payload));
         state.answered[payload.id] = true;
       }
     },
@@ -99,7 +110,8 @@ const slice = createSlice({
       const { id, talentId } = payload.record;
       if (talentId === state.profile?.id && !state.deleted[id]) {
         const list: Record<string, AnyRecord> = state[payload.list];
-        list[id] = newer(list[id], keepRead(list[id], payload.record));
+        const record = conformerOf(payload.list)(payload.record);
+        list[id] = newer(list[id], keepRead(list[id], record));
         state.answered[id] = true;
       }
     },

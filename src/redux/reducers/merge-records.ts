@@ -1,39 +1,30 @@
 import { hasEnded, toMs } from '@callmark/contract';
+import isEqual from 'fast-deep-equal';
 import type { AnyRecord, ById, ListChanges, Lists } from '../types/cache';
 
-function isObject(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null;
-}
-
-function isSameJson(a: unknown, b: unknown): boolean {
-  if (a === b || !isObject(a) || !isObject(b)) {
-    return a === b;
-  }
-  const keys = Object.keys(a);
-  return (
-    keys.length === Object.keys(b).length &&
-    keys.every(key => isSameJson(a[key], b[key]))
-  );
-}
-
 /** An unchanged record keeps its identity, so that its row is not drawn again. */
-export function replace<Item>(held: Item | null | undefined, next: Item): Item {
-  return held && isSameJson(held, next) ? held : next;
+export function replace<Item>(
+  cached: Item | null | undefined,
+  next: Item,
+): Item {
+  return cached && isEqual(cached, next) ? cached : next;
 }
 
 export function newer<Item extends { updatedAt: string }>(
-  held: Item | null | undefined,
+  cached: Item | null | undefined,
   next: Item,
 ): Item {
-  return held && held.updatedAt > next.updatedAt ? held : replace(held, next);
+  return cached && cached.updatedAt > next.updatedAt
+    ? cached
+    : replace(cached, next);
 }
 
-/** Nothing makes a notification unread, and the server may not have heard yet. */
+/** A notification that was read on this phone stays read, even if the server does not know yet. */
 export function keepRead(
-  held: AnyRecord | undefined,
+  cached: AnyRecord | undefined,
   next: AnyRecord,
 ): AnyRecord {
-  return held && 'read' in held && held.read && 'read' in next
+  return cached && 'read' in cached && cached.read && 'read' in next
     ? { ...next, read: true }
     : next;
 }
@@ -50,17 +41,17 @@ function without<Item>(list: ById<Item>, ids: string[]): ById<Item> {
 }
 
 /**
- * A sync is the truth about every record but those `answered` while it was on
- * its way, of which it may carry an older copy, or one that is since deleted.
+ * A sync's records replace the cached ones, except those in `answered`. A call changed
+ * or deleted those while the sync was under way, so the sync's copy may be older.
  */
 export function mergeList(
-  held: ById<AnyRecord>,
+  cached: ById<AnyRecord>,
   { items, removed }: ListChanges,
   { whole, answered }: { whole: boolean; answered: ById<true> },
 ): ById<AnyRecord> {
   const changed: Record<string, AnyRecord> = {};
   for (const item of items) {
-    const before = held[item.id];
+    const before = cached[item.id];
     if (before || !answered[item.id]) {
       const pick = answered[item.id] ? newer : replace;
       const after = pick(before, keepRead(before, item));
@@ -72,18 +63,18 @@ export function mergeList(
 
   const sent = new Set(items.map(item => item.id));
   const missing = whole
-    ? Object.keys(held).filter(id => !answered[id])
-    : removed.filter(id => held[id]);
+    ? Object.keys(cached).filter(id => !answered[id])
+    : removed.filter(id => cached[id]);
   const kept = without(
-    held,
+    cached,
     missing.filter(id => !sent.has(id)),
   );
   return Object.keys(changed).length > 0 ? { ...kept, ...changed } : kept;
 }
 
 /**
- * No sync brings a forgotten shift back, so a phone whose clock is ahead must
- * not decide alone. The server's clock has at least reached its latest stamp.
+ * No sync brings a forgotten shift back, and the phone's clock may be ahead.
+ * So a shift must also have ended by the latest `updatedAt` that the server has sent.
  */
 export function forgetEndedShifts(
   { shifts, applications }: Pick<Lists, 'shifts' | 'applications'>,

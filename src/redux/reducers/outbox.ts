@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { OutboxEntry, OutboxStatus } from '../types/outbox';
 import { sessionEnded } from './session';
 
-/** Not stored: each launch gives an entry its tries afresh. */
+/** This is not stored, so each launch resets an entry's count of failures. */
 export interface Delivery {
   status: Exclude<OutboxStatus, 'refused'>;
   failures: number;

@@ -11,7 +11,7 @@ interface SessionState {
   biometry: Biometry | null;
   unlockEnabled: boolean;
   unlockOffered: boolean;
-  /** While locked: the prompt has given way to the password. */
+  /** The lock screen asks for the password instead of showing the biometric prompt. */
   needsPassword: boolean;
 }
 

@@ -10,49 +10,50 @@ function rankOf({ entry, date, createdAt }: ShownExpense): string {
 }
 
 /** The unsent ones first, and then by date. */
-export const selectClaimsNewestFirst = createSelector(
+export const selectExpensesNewestFirst = createSelector(
   [selectShownExpensesById],
-  (claims): ShownExpense[] =>
-    Object.values(claims)
-      .map(claim => ({ claim, rank: rankOf(claim) }))
+  (expenses): ShownExpense[] =>
+    Object.values(expenses)
+      .map(expense => ({ expense, rank: rankOf(expense) }))
       .sort((a, b) => (a.rank < b.rank ? 1 : -1))
-      .map(({ claim }) => claim),
+      .map(({ expense }) => expense),
 );
 
-export function selectClaim(
+export function selectExpense(
   state: RootState,
   id: string | undefined,
 ): ShownExpense | undefined {
   return recordIn(selectShownExpensesById(state), id);
 }
 
-export const selectClaimsOfShift = createSelector(
-  [selectClaimsNewestFirst, (_state: RootState, shiftId: string) => shiftId],
-  (claims, shiftId) => claims.filter(claim => claim.shiftId === shiftId),
+export const selectExpensesOfShift = createSelector(
+  [selectExpensesNewestFirst, (_state: RootState, shiftId: string) => shiftId],
+  (expenses, shiftId) =>
+    expenses.filter(expense => expense.shiftId === shiftId),
 );
 
 /** A cancelled booking counts, since the train ticket may already be bought. */
-export function isClaimable(application: Application | undefined): boolean {
+export function acceptsExpenses(application: Application | undefined): boolean {
   return (
     application?.status === 'booked' || application?.status === 'cancelled'
   );
 }
 
-export const selectClaimableShifts = createSelector(
+export const selectShiftsAcceptingExpenses = createSelector(
   [selectAppliedShifts, selectApplicationByShift],
   (shifts, applications) =>
-    shifts.filter(({ id }) => isClaimable(applications[id])),
+    shifts.filter(({ id }) => acceptsExpenses(applications[id])),
 );
 
 /** What is not yet paid, by status and then by currency, since currencies cannot be added. */
-export const selectUnpaidClaimTotals = createSelector(
-  [selectClaimsNewestFirst],
-  claims => {
+export const selectUnpaidExpenseTotals = createSelector(
+  [selectExpensesNewestFirst],
+  expenses => {
     const totals = {
       submitted: new Map<string, string>(),
       approved: new Map<string, string>(),
     };
-    for (const { status, currency, amount, entry } of claims) {
+    for (const { status, currency, amount, entry } of expenses) {
       if (
         (status === 'submitted' || status === 'approved') &&
         !entry?.refusal

@@ -4,7 +4,7 @@ function haveSameMembers(a: unknown[], b: unknown[]): boolean {
   return a.length === b.length && a.every((item, index) => item === b[index]);
 }
 
-/** Its list keeps its identity until its members change, so nothing is reckoned or drawn again. */
+/** Its list keeps its identity until its members change, so nothing is calculated or drawn again. */
 export const createListSelector = createSelectorCreator({
   memoize: lruMemoize,
   memoizeOptions: { resultEqualityCheck: haveSameMembers },

@@ -11,7 +11,7 @@ import {
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { selectMissedShifts, selectShiftsAhead } from './agenda';
 import { createListSelector, selectNow } from './list-selector';
-import { selectPaymentsNewestFirst, selectUnpaidClaims } from './payments';
+import { selectPaymentsNewestFirst, selectUnpaidExpenses } from './payments';
 import { selectAgency } from './session';
 import { selectApplicationByShift } from './shifts';
 import { isOnRecord, selectWorked, selectWorkOn, type Work } from './work';
@@ -45,7 +45,7 @@ export function totalsOf(amounts: readonly Money[], home: string): Totals {
   return [totalIn(home), ...[...others].sort().map(totalIn)];
 }
 
-export type UnpaidClaim = Expense & { hold: HoldReason | null };
+export type UnpaidExpense = Expense & { hold: HoldReason | null };
 
 export interface PayCheck {
   totals: Record<Figure, Totals>;
@@ -54,7 +54,7 @@ export interface PayCheck {
   worked: readonly Work[];
   /** Owed something, or held. */
   unpaidWork: readonly Work[];
-  unpaidClaims: readonly UnpaidClaim[];
+  unpaidExpenses: readonly UnpaidExpense[];
   /** Recent bookings with nothing on record. */
   missed: readonly Work[];
   pending: readonly Payment[];
@@ -92,11 +92,11 @@ export const selectPayCheck = createSelector(
     selectBookedAhead,
     selectLatelyMissed,
     selectWorked,
-    selectUnpaidClaims,
+    selectUnpaidExpenses,
     selectPaymentsNewestFirst,
     selectAgency,
   ],
-  (booked, missed, onRecord, claims, payments, agency): PayCheck => {
+  (booked, missed, onRecord, expenses, payments, agency): PayCheck => {
     const home = agency?.currency ?? '';
     const inHome = (amount: string): Money => ({ amount, currency: home });
     const grossOf = (some: Payment[]): Totals =>
@@ -119,13 +119,13 @@ export const selectPayCheck = createSelector(
       missed,
       pending,
       paid,
-      unpaidClaims: claims.map(claim => ({
-        ...claim,
-        hold: claim.currency === home ? null : 'other_currency',
+      unpaidExpenses: expenses.map(expense => ({
+        ...expense,
+        hold: expense.currency === home ? null : 'other_currency',
       })),
       totals: {
         booked: totalsOf(booked.map(estimatedPay).map(inHome), home),
-        unpaid: totalsOf([...owed, ...claims], home),
+        unpaid: totalsOf([...owed, ...expenses], home),
         pending: grossOf(pending),
         paid: grossOf(paid),
       },

@@ -19,13 +19,13 @@ export const selectPaymentsNewestFirst = createSelector(
 );
 
 /** Approved, and on no payment. Newest first. */
-export const selectUnpaidClaims = createSelector(
+export const selectUnpaidExpenses = createSelector(
   [selectExpenses, selectPayments],
-  (claims, payments) => {
+  (expenses, payments) => {
     const onPayments = new Set(
       payments.flatMap(({ lines }) => lines.map(line => line.expenseId)),
     );
-    return claims
+    return expenses
       .filter(({ id, status }) => status === 'approved' && !onPayments.has(id))
       .sort((a, b) => (a.date > b.date ? -1 : 1));
   },

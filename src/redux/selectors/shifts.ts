@@ -4,8 +4,8 @@ import {
   HOUR_MS,
   isActive,
   isOutsideAvailability,
-  LEAST_REST_HOURS,
   leavesShortRest,
+  MIN_REST_HOURS,
   type Shift,
   toIso,
   toMs,
@@ -41,9 +41,9 @@ export const selectShiftsByCallTime = createSelector(
   (shifts): readonly Shift[] => [...shifts].sort(byCallTime),
 );
 
-function supersedes(next: Application, held: Application): boolean {
-  return isActive(next) === isActive(held)
-    ? next.createdAt > held.createdAt
+function supersedes(next: Application, current: Application): boolean {
+  return isActive(next) === isActive(current)
+    ? next.createdAt > current.createdAt
     : isActive(next);
 }
 
@@ -53,8 +53,8 @@ export const selectApplicationByShift = createSelector(
   (applications): ById<Application> => {
     const byShift: Record<string, Application> = {};
     for (const application of applications) {
-      const held = byShift[application.shiftId];
-      if (!held || supersedes(application, held)) {
+      const current = byShift[application.shiftId];
+      if (!current || supersedes(application, current)) {
         byShift[application.shiftId] = application;
       }
     }
@@ -89,7 +89,7 @@ export const selectCommitments = createSelector(
 
 /** Spares the rules from parsing the times of every shift ever worked, for each card. */
 function withinRestOf(shift: Shift, others: readonly Shift[]): Shift[] {
-  const restMs = LEAST_REST_HOURS * HOUR_MS;
+  const restMs = MIN_REST_HOURS * HOUR_MS;
   const from = toIso(toMs(shift.callTime) - restMs);
   const to = toIso(toMs(shift.endTime) + restMs);
   return others.filter(other => other.endTime > from && other.callTime < to);
@@ -97,7 +97,7 @@ function withinRestOf(shift: Shift, others: readonly Shift[]): Shift[] {
 
 export type Hint = 'clash' | 'timeOff' | 'unavailable' | 'shortRest';
 
-/** What is worth knowing before applying. A clash makes the rest moot. */
+/** What is worth knowing before applying. A clash is reported alone. */
 export const selectHints = createSelector(
   [
     (_state: RootState, shift: Shift) => shift,

@@ -18,8 +18,8 @@ import { selectHoursQueries } from './records';
 import { selectAgency } from './session';
 import { selectApplicationByShift } from './shifts';
 
-/** Checked in this long after the end, someone has more likely forgotten than stayed. */
-const LONGEST_OVERTIME_MS = 4 * HOUR_MS;
+/** Someone who is still checked in this long after the end has probably forgotten to check out. */
+const MAX_OVERTIME_MS = 4 * HOUR_MS;
 
 /** Where a person stands with a shift, from seeing it to having worked it. */
 export type Stage =
@@ -47,7 +47,7 @@ function workStage(
   if (attendance.checkOutAt) {
     return 'worked';
   }
-  if (!hasEnded(shift, now - LONGEST_OVERTIME_MS)) {
+  if (!hasEnded(shift, now - MAX_OVERTIME_MS)) {
     return 'working';
   }
   const queries = allQueries.filter(query => query.shiftId === shift.id);

@@ -12,8 +12,8 @@ import {
   whyStillHeld,
 } from '@callmark/contract';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { createListSelector } from './list-selector';
 import { selectShownAttendanceByShift } from './attendance';
+import { createListSelector } from './list-selector';
 import { selectHoursQueries, selectPayments } from './records';
 import { selectShiftsByCallTime } from './shifts';
 
@@ -75,8 +75,8 @@ const selectLinesByShift = createSelector([selectPayments], payments => {
   return byShift;
 });
 
-/** It remembers each shift's answer, so that a check-in reckons no other shift again. */
-const selectReckoner = createSelector(
+/** It remembers each shift's answer, so that a check-in calculates no other shift again. */
+const selectWorkCalculator = createSelector(
   [selectQueriesByShift, selectLinesByShift],
   (queriesByShift, linesByShift) =>
     weakMapMemoize((shift: Shift, attendance: Attendance | null): Work => {
@@ -99,10 +99,10 @@ const selectReckoner = createSelector(
 );
 
 export const selectWorkOn = createSelector(
-  [selectShownAttendanceByShift, selectReckoner],
-  (attendances, reckon) =>
+  [selectShownAttendanceByShift, selectWorkCalculator],
+  (attendances, calculate) =>
     (shift: Shift): Work =>
-      reckon(shift, attendances[shift.id] ?? null),
+      calculate(shift, attendances[shift.id] ?? null),
 );
 
 export function isOnRecord({ attendance, queries, lines }: Work): boolean {
@@ -117,9 +117,9 @@ export const selectWorked = createListSelector(
 );
 
 /** How far a shift's pay has come. */
-export type Standing = Payment['status'] | 'held' | 'unpaid' | 'nothing';
+export type PayStatus = Payment['status'] | 'held' | 'unpaid' | 'nothing';
 
-export function standingOf({ hold, owed, lines }: Work): Standing {
+export function payStatusOf({ hold, owed, lines }: Work): PayStatus {
   if (hold) {
     return 'held';
   }

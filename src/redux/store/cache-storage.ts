@@ -1,7 +1,7 @@
 import type { Storage } from 'redux-persist';
 import * as z from 'zod';
 import type { KeyValueStorage } from '../../device/storage';
-import { coalesce } from '../../utils/turns';
+import { coalesce } from '../../utils/concurrency';
 
 const INDEX_KEY = 'cache';
 const PIECE_PREFIX = 'cache/';
@@ -9,7 +9,6 @@ const PIECE_PREFIX = 'cache/';
 const PIECE_LENGTH = 500_000;
 
 const indexSchema = z.object({
-  version: z.literal(1),
   /** For each field of the state: its JSON, or the keys of that JSON's pieces. */
   fields: z.record(z.string(), z.union([z.string(), z.array(z.string())])),
 });
@@ -99,7 +98,7 @@ export function createCacheStorage(storage: KeyValueStorage): CacheStorage {
       const unchanged = value === stored.state[name] && stored.fields[name];
       fields[name] = unchanged || (await writeField(value));
     }
-    await storage.setItem(INDEX_KEY, JSON.stringify({ version: 1, fields }));
+    await storage.setItem(INDEX_KEY, JSON.stringify({ fields }));
     stored = { state, fields };
 
     const inUse = new Set(Object.values(fields).flat());

@@ -4,7 +4,11 @@ import {
   type StateFromReducersMapObject,
   type Store,
 } from '@reduxjs/toolkit';
-import { persistReducer, persistStore, type Storage } from 'redux-persist';
+import {
+  type PersistConfig,
+  persistReducer,
+  persistStore,
+} from 'redux-persist';
 import type { KeyValueStorage } from '../../device/storage';
 import { bannerReducer } from '../reducers/banner';
 import { cacheReducer } from '../reducers/cache';
@@ -15,6 +19,7 @@ import { phoneReducer } from '../reducers/phone';
 import { preferencesReducer } from '../reducers/preferences';
 import { sessionReducer } from '../reducers/session';
 import { createCacheStorage } from './cache-storage';
+import { CACHE_VERSION, migrateCache } from './cache-version';
 import { createPreferenceStorage } from './preference-storage';
 
 const reducers = {
@@ -41,11 +46,11 @@ export interface PersistedStore {
 
 function persisted<State>(
   reducer: Reducer<State>,
-  options: { key: string; storage: Storage; blacklist?: string[] },
+  options: PersistConfig<State>,
 ): Reducer<State> {
   const config = {
     ...options,
-    version: 1,
+
     keyPrefix: '',
     // By default a slow read counts as an empty one, and is then overwritten.
     timeout: 0,
@@ -67,6 +72,8 @@ export function createAppStore(storage: KeyValueStorage): PersistedStore {
       cache: persisted<RootState['cache']>(cacheReducer, {
         key: 'cache',
         storage: cacheStorage,
+        version: CACHE_VERSION,
+        migrate: migrateCache,
         blacklist: ['answered', 'deleted'],
       }),
     },

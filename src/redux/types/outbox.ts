@@ -27,6 +27,13 @@ export type Draft = z.infer<typeof draftSchema>;
 /** By field key, as typed. A photo is a `KeptFile`. */
 export type DraftAnswers = Draft['answers'];
 
+const storedRefusal = refusalSchema.pick({
+  code: true,
+  reason: true,
+  fields: true,
+});
+export type StoredRefusal = z.infer<typeof storedRefusal>;
+
 const entry = z.object({
   /** Also the id of the record that it makes, so sending it twice makes one. */
   id: z.string(),
@@ -34,7 +41,7 @@ const entry = z.object({
   createdAt: z.string(),
   /** What the server calls each file that it has taken, by the file's name. */
   mediaKeys: z.record(z.string(), z.string()),
-  refusal: refusalSchema.nullable(),
+  refusal: storedRefusal.nullable(),
   /** How many times the person has changed it since first saving it. */
   revision: z.number().default(0),
 });
@@ -68,7 +75,7 @@ export const outboxEntrySchema = z.discriminatedUnion('kind', [
     currency: z.string(),
     date: z.string(),
     note: z.string(),
-    /** A media key, when the receipt is another claim's. */
+    /** A media key, when the receipt is another expense's. */
     receipt: z.union([keptFile, z.string()]),
   }),
   entry.extend({
@@ -88,7 +95,7 @@ export type EntryOf<Kind extends OutboxKind> = Extract<
   { kind: Kind }
 >;
 
-/** `failed` has used its retries. `refused` needs the person to mend or dismiss it. */
+/** `failed` has used its retries. `refused` needs the person to fix or dismiss it. */
 export type OutboxStatus =
   'waiting' | 'sending' | 'retrying' | 'failed' | 'refused';
 
@@ -98,7 +105,7 @@ export function isClocking(
   return each.kind === 'check_in' || each.kind === 'check_out';
 }
 
-/** The server may hold this claim as it was before, so its record is no proof that the entry arrived. */
+/** The server may hold this expense as it was before, so its record is no proof that the entry arrived. */
 export function isCorrection(each: OutboxEntry): boolean {
   return each.kind === 'expense' && each.revision > 0;
 }

@@ -24,25 +24,25 @@ import { PositionNotice } from './PositionNotice';
 import { PositionPane } from './PositionPane';
 import { SubmitButton } from './SubmitButton';
 import { useClocking } from './useClocking';
-import type { Errand } from './why-not-clock';
+import type { ClockAction } from './why-not-clock';
 
 export interface ClockFormProps {
-  errand: Errand;
+  clockAction: ClockAction;
   onDone: () => void;
 }
 
 export function ClockForm({
-  errand,
+  clockAction,
   onDone,
 }: ClockFormProps): React.JSX.Element {
-  const { shift, direction } = errand;
+  const { shift, direction } = clockAction;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
   const format = useFormat();
   const online = useAppSelector(selectIsOnline);
   const { lacking, position, fix, verdict, viewfinder, submit, ...form } =
-    useClocking(errand, onDone);
+    useClocking(clockAction, onDone);
   const arriving = direction === 'in';
   const flags = arriving && verdict ? verdict.flagReasons : [];
   const dispensable = !arriving && lacking?.name === 'camera';
@@ -52,7 +52,7 @@ export function ClockForm({
       header={<ScreenHeader title={t(`attendance.${direction}.title`)} />}
       footer={
         <SubmitButton
-          errand={errand}
+          clockAction={clockAction}
           withPhoto={viewfinder.status !== 'off' && !viewfinder.photo}
           withoutPosition={verdict !== null && !fix}
           flagged={flags.length > 0}
@@ -113,7 +113,7 @@ export function ClockForm({
           />
         </Stack>
       </Scroll>
-      {lacking?.standing && (
+      {lacking?.status && (
         <PermissionSheet
           permission={lacking}
           onClose={dispensable ? viewfinder.stop : navigation.goBack}

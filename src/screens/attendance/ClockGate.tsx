@@ -16,18 +16,18 @@ import { useWording } from '../../hooks/useWording';
 import { ClockForm, type ClockFormProps } from './ClockForm';
 import { whyNotClock } from './why-not-clock';
 
-/** Says why there is nothing to do, rather than let someone take a photo for nothing. */
+/** Shows the form only when the person can check in or out, and otherwise says why not. */
 export function ClockGate(props: ClockFormProps): React.JSX.Element {
-  const { errand, onDone } = props;
-  const { shift, direction } = errand;
+  const { clockAction, onDone } = props;
+  const { shift, direction } = clockAction;
   const { t } = useTranslation();
   const { agency } = useSignedIn();
   const format = useFormat();
   const wording = useWording();
   const now = useNow();
-  const cause = useAppSelector(state => whyNotClock(state, errand, now));
+  const cause = useAppSelector(state => whyNotClock(state, clockAction, now));
 
-  // Once open the form stays, so that saving does not snatch it away as it leaves.
+  // Once shown, the form stays mounted, so that it does not vanish after saving while the screen slides away.
   const [admitted, setAdmitted] = useState(false);
   if (!cause && !admitted) {
     setAdmitted(true);

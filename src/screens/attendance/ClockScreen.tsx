@@ -9,7 +9,7 @@ export function ClockScreen({
   navigation,
 }: ScreenProps<'Clock'>): React.JSX.Element {
   const { shiftId } = route.params;
-  // A link can put anything in its place.
+  // A deep link can give any text as the direction.
   const direction = route.params.direction === 'out' ? 'out' : 'in';
   const shift = useAppSelector(state => selectShift(state, shiftId));
 
@@ -22,7 +22,7 @@ export function ClockScreen({
   return shift ? (
     <ClockGate
       key={`${shiftId} ${direction}`}
-      errand={{ shift, direction }}
+      clockAction={{ shift, direction }}
       onDone={showShift}
     />
   ) : (

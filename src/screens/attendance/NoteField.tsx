@@ -6,7 +6,7 @@ import { Button } from '../../components/buttons/Button';
 import { TextField } from '../../components/inputs/TextField';
 
 interface NoteFieldProps {
-  /** There is something to explain, so the field shows unasked. */
+  /** The check-in will be flagged, so the field is open from the start. */
   invited: boolean;
   value: string;
   onChange: (note: string) => void;

@@ -14,8 +14,8 @@ import { StoredImage } from '../../components/media/StoredImage';
 import { Icon } from '../../components/text/Icon';
 import { Text } from '../../components/text/Text';
 import { useAction } from '../../hooks/useAction';
-import { useConcealed } from '../../hooks/useConcealed';
 import { useDevice } from '../../hooks/useDevice';
+import { useIsLocked } from '../../hooks/useIsLocked';
 import { space } from '../../themes/metrics';
 import { useTheme } from '../../themes/theme';
 import { PANE } from './pane';
@@ -31,8 +31,8 @@ interface PhotoPaneProps {
 function Live({ viewfinder, allowed }: PhotoPaneProps): React.JSX.Element {
   const { t } = useTranslation();
   const { Camera } = useDevice();
-  const concealed = useConcealed();
-  const inView = useIsFocused() && !concealed;
+  const locked = useIsLocked();
+  const inView = useIsFocused() && !locked;
   const shoot = useAction(viewfinder.shoot);
   const { status, camera } = viewfinder;
   const broken = status === 'broken';

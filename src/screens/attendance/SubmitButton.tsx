@@ -10,10 +10,10 @@ import type { Action } from '../../hooks/useAction';
 import { useMeasures } from '../../hooks/useMeasures';
 import { useNow } from '../../hooks/useNow';
 import { useStage } from '../../hooks/useStage';
-import type { Errand } from './why-not-clock';
+import type { ClockAction } from './why-not-clock';
 
 interface SubmitButtonProps {
-  errand: Errand;
+  clockAction: ClockAction;
   /** The tap also takes the photo. */
   withPhoto: boolean;
   withoutPosition: boolean;
@@ -24,7 +24,7 @@ interface SubmitButtonProps {
 
 /** It asks again about a check-out that is far from the shift's end, on either side. */
 export function SubmitButton({
-  errand: { shift, direction },
+  clockAction: { shift, direction },
   withPhoto,
   withoutPosition,
   flagged,

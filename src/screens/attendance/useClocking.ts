@@ -16,7 +16,7 @@ import { positionOf } from '../../redux/types/outbox';
 import { RefusalError } from '../../services/api/errors';
 import { type Position, usePosition } from './usePosition';
 import { useViewfinder, type Viewfinder } from './useViewfinder';
-import { type Errand, whyNotClock } from './why-not-clock';
+import { type ClockAction, whyNotClock } from './why-not-clock';
 
 interface Clocking {
   /** The first permission that is needed and not given. */
@@ -32,7 +32,7 @@ interface Clocking {
   submit: Action;
 }
 
-/** What one tap gathered. */
+/** The time, photo and position that one tap collected. */
 interface Evidence {
   at: number;
   photo: KeptFile | null;
@@ -44,14 +44,17 @@ function fixOf(located: Located | null): Fix | null {
 }
 
 /** One tap takes the photo, waits for the position and saves, unless that brings a flag not yet seen. */
-export function useClocking(errand: Errand, onDone: () => void): Clocking {
-  const { shift, direction } = errand;
+export function useClocking(
+  clockAction: ClockAction,
+  onDone: () => void,
+): Clocking {
+  const { shift, direction } = clockAction;
   const { outbox, store, clock } = useServices();
   const { agency } = useSignedIn();
   const { language } = useFormat();
   const location = usePermission('location');
   const camera = usePermission('camera');
-  const position = usePosition(location.standing === 'granted');
+  const position = usePosition(location.status === 'granted');
   const viewfinder = useViewfinder(direction === 'in');
   const [note, setNote] = useState('');
   const unsaved = useRef<Evidence>(null);
@@ -68,7 +71,7 @@ export function useClocking(errand: Errand, onDone: () => void): Clocking {
     return flagReasons.some(reason => !verdict?.flagReasons.includes(reason));
   }
 
-  /** A check-in that stopped short, perhaps in a pocket, keeps its time for as long as it keeps its photo and position. */
+  /** A check-in that paused to show a warning keeps the time of its first tap, as long as its photo and position are unchanged. */
   async function gather(): Promise<Evidence> {
     const last = unsaved.current;
     if (last?.photo === viewfinder.photo && last.located === position.located) {
@@ -86,7 +89,7 @@ export function useClocking(errand: Errand, onDone: () => void): Clocking {
     const evidence = await gather();
     const { at, photo, located } = evidence;
     const arriving = direction === 'in';
-    const cause = whyNotClock(store.getState(), errand, at);
+    const cause = whyNotClock(store.getState(), clockAction, at);
     unsaved.current = arriving && photo && !cause ? evidence : null;
     if (cause && cause !== 'done') {
       throw new RefusalError(wordRefusal(cause, language));
@@ -107,7 +110,7 @@ export function useClocking(errand: Errand, onDone: () => void): Clocking {
 
   const { status, photo } = viewfinder;
   const needed = status === 'off' ? [location] : [location, camera];
-  const lacking = needed.find(({ standing }) => standing !== 'granted');
+  const lacking = needed.find(each => each.status !== 'granted');
   const positionBarred = position.located !== null && verdict === null;
   const photoInHand = photo !== null || status === 'ready' || status === 'off';
   return {

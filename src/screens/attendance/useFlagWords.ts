@@ -1,4 +1,4 @@
-import { type FlagReason, WORST_ACCURACY_M } from '@callmark/contract';
+import { type FlagReason, MAX_ACCURACY_M } from '@callmark/contract';
 import { useTranslation } from 'react-i18next';
 import { useMeasures } from '../../hooks/useMeasures';
 import { useSignedIn } from '../../hooks/useSignedIn';
@@ -16,7 +16,7 @@ export function useFlagWords(
       t(`attendance.flags.${reason}`, {
         distance: distance(distanceM ?? 0),
         radius: distance(agency.checkInRadiusM),
-        accuracy: distance(WORST_ACCURACY_M),
+        accuracy: distance(MAX_ACCURACY_M),
       }),
     )
     .join(' ');

@@ -15,7 +15,7 @@ export interface Position {
   /** Null while the phone is looking. */
   located: Located | null;
   locate: () => Promise<Located>;
-  /** The answer on its way or on the screen, or a new one if that has grown old in the queue. */
+  /** The position being fetched or shown. It fetches a new one if that is too old. */
   fresh: () => Promise<Located>;
 }
 
@@ -29,7 +29,7 @@ export function usePosition(allowed: boolean): Position {
     const attempt: Attempt = {
       staleAt: Infinity,
       answer: device.location.locate(FIX_TIMEOUT_MS).then(found => {
-        // An app that was suspended meanwhile learns where the phone is, not where it was.
+        // If the app was suspended meanwhile, the position is from after it resumed.
         const late = clock.now() - askedAt > FRESH_FOR_MS;
         const answer: Located = late ? { outcome: 'no_fix' } : found;
         if (answer.outcome === 'fixed') {

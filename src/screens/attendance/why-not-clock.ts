@@ -9,7 +9,7 @@ import { selectAgency } from '../../redux/selectors/session';
 import { selectApplicationByShift } from '../../redux/selectors/shifts';
 import type { RootState } from '../../redux/store/store';
 
-export interface Errand {
+export interface ClockAction {
   shift: Shift;
   direction: 'in' | 'out';
 }
@@ -17,7 +17,7 @@ export interface Errand {
 /** `done`: it has been done already, and the first time stands. */
 export function whyNotClock(
   state: RootState,
-  { shift, direction }: Errand,
+  { shift, direction }: ClockAction,
   now: number,
 ): Cause | 'done' | null {
   const attendance = selectShownAttendanceByShift(state)[shift.id];

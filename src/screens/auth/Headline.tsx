@@ -10,7 +10,7 @@ import { useTheme } from '../../themes/theme';
 interface HeadlineProps {
   title: string;
   message: string;
-  /** Takes the mark's place. */
+  /** Shown instead of the logo. */
   icon?: Glyph;
   tone?: Tone;
 }

@@ -2,7 +2,7 @@ import { endpoints, MINUTE_MS } from '@callmark/contract';
 import { act, screen, within } from '@testing-library/react-native';
 import { BackHandler, Keyboard, Platform, StyleSheet } from 'react-native';
 import { bookedOn } from '../../../test/screens/bookings';
-import { aClaim, aShift, profile } from '../../../test/screens/records';
+import { anExpense, aShift, profile } from '../../../test/screens/records';
 import { pass, renderApp } from '../../../test/screens/render-app';
 
 const button = (name: string) => screen.getByRole('button', { name });
@@ -95,10 +95,10 @@ it('covers an open sheet too, which is a window of its own', async () => {
 });
 
 it('fetches, once unlocked, a picture that it could not ask for behind the lock', async () => {
-  const claim = aClaim();
+  const expense = anExpense();
   const { user, phone, server } = await renderApp({
-    at: `expenses/${claim.id}`,
-    lists: { expenses: [claim] },
+    at: `expenses/${expense.id}`,
+    lists: { expenses: [expense] },
     arrange: world =>
       Object.assign(world.phone, { biometry: 'face', promptAnswer: 'failed' }),
     earlier: ({ unlock }) => unlock.setEnabled(true),

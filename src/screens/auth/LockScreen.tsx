@@ -5,7 +5,7 @@ import { CenteredScreen } from './CenteredScreen';
 import { Headline } from './Headline';
 import { UnlockButton } from './UnlockButton';
 
-/** It does not say whose session it guards. */
+/** The lock screen shows nothing about the person who is signed in. */
 export function LockScreen(): React.JSX.Element {
   const { t } = useTranslation();
   const { unlock } = useServices();

@@ -1,12 +1,15 @@
 import { endpoints } from '@callmark/contract';
 import { act, screen } from '@testing-library/react-native';
-import { aClaim, agency } from '../../../test/screens/records';
+import { agency, anExpense } from '../../../test/screens/records';
 import { pass, renderApp } from '../../../test/screens/render-app';
-import { claimOffline } from '../../../test/screens/unsent-work';
+import { addExpenseOffline } from '../../../test/screens/unsent-work';
 
 /** A zone that the phone has never heard of makes rendering throw. */
 async function crash() {
-  const app = await renderApp({ at: 'profile/details', earlier: claimOffline });
+  const app = await renderApp({
+    at: 'profile/details',
+    earlier: addExpenseOffline,
+  });
   const log = jest.spyOn(console, 'error').mockImplementation();
   app.server.refuse(endpoints.createExpense, 'unavailable');
   app.server.agency = { ...agency, timezone: 'Mars/Olympus_Mons' };
@@ -21,7 +24,7 @@ it('reports the crash, and goes on sending what was waiting', async () => {
   expect(String(phone.crashes)).toMatch(/RangeError/);
   expect(phone.keptFiles.size).toBe(1);
 
-  server.answer(endpoints.createExpense, ({ id }) => aClaim({ id }));
+  server.answer(endpoints.createExpense, ({ id }) => anExpense({ id }));
   await pass(10_000);
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   expect(phone.keptFiles.size).toBe(0);

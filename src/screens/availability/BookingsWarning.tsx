@@ -14,7 +14,7 @@ import { useNow } from '../../hooks/useNow';
 import { selectCommitments } from '../../redux/selectors/shifts';
 import { TARGET } from '../../themes/metrics';
 
-const MOST_NAMED = 5;
+const MAX_NAMED = 5;
 
 /** Time off cancels no booking, so this names those that still stand on its days. */
 export function BookingsWarning(
@@ -36,7 +36,7 @@ export function BookingsWarning(
       title={t('availability.timeOff.covers', { count })}
       message={t('availability.timeOff.coversDetail')}
     >
-      {covered.slice(0, MOST_NAMED).map(({ id, title, callTime, endTime }) => (
+      {covered.slice(0, MAX_NAMED).map(({ id, title, callTime, endTime }) => (
         <Tappable
           key={id}
           style={styles.shift}

@@ -20,7 +20,7 @@ export function DocumentFormScreen({
       key={id ?? replacesId}
       source={mended ?? replaced?.document}
       mended={mended}
-      // Once the old one no longer needs replacing, the upload stands by itself.
+      // If the old document no longer needs replacing, the upload is saved as a new document.
       replaced={replaced?.group === 'attention' ? replaced : undefined}
     />
   );

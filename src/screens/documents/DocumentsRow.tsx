@@ -6,7 +6,7 @@ import { ListRow } from '../../components/list-items/ListRow';
 import { Icon } from '../../components/text/Icon';
 import { useDocumentViews } from './useDocumentViews';
 
-/** Profile's way to the documents, which says when one needs seeing to. */
+/** The row in Profile that opens Documents, and says when one needs attention. */
 export function DocumentsRow(): React.JSX.Element {
   const { t } = useTranslation();
   const { navigate } = useNavigation();

@@ -12,16 +12,16 @@ import { useToday } from '../../hooks/useToday';
 import { ExpiryHint } from './ExpiryHint';
 import { useDocumentViews } from './useDocumentViews';
 
-/** A lapsed document may no longer matter, and cannot be deleted, so it is not brought up for ever. */
+/** A lapsed document may no longer matter, and cannot be deleted, so its reminder stops after this many days. */
 const DAYS_AFTER_EXPIRY = 30;
-const MOST_HINTS = 2;
+const MAX_HINTS = 2;
 
 interface ExpiringDocumentsProps {
   /** Narrows the hints to documents that will not last through this shift. */
   shift?: Shift;
 }
 
-/** A quiet word about the documents that run out first. It refuses nothing. */
+/** A reminder about the documents that expire first. It blocks nothing. */
 export function ExpiringDocuments({
   shift,
 }: ExpiringDocumentsProps): React.JSX.Element[] {
@@ -36,7 +36,7 @@ export function ExpiringDocuments({
     .map(view => ({ view, day: view.document.expiresOn ?? '' }))
     .filter(({ day }) => day >= earliest && lapsesTooSoon(day))
     .sort((a, b) => daysBetween(b.day, a.day))
-    .slice(0, MOST_HINTS)
+    .slice(0, MAX_HINTS)
     .map(({ view, day }) => (
       <ExpiryHint
         key={view.id}

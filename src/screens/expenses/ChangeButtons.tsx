@@ -17,11 +17,11 @@ interface ChangeButtonsProps {
   id: string;
 }
 
-/** Edit and delete, for a claim that the server has and nobody has reviewed. */
+/** Edit and delete, for an expense that the server has and nobody has reviewed. */
 export function ChangeButtons({ id }: ChangeButtonsProps): React.JSX.Element {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { claims } = useServices();
+  const { expenses } = useServices();
   const toast = useToast();
   const online = useAppSelector(selectIsOnline);
   const [asking, setAsking] = useState(false);
@@ -53,7 +53,7 @@ export function ChangeButtons({ id }: ChangeButtonsProps): React.JSX.Element {
           message={t('expenses.remove.message')}
           confirmLabel={t('expenses.remove.confirm')}
           onConfirm={async () => {
-            await claims.delete(id);
+            await expenses.delete(id);
             toast(t('expenses.remove.done'));
           }}
           onClose={() => setAsking(false)}

@@ -2,8 +2,8 @@ import { endpoints } from '@callmark/contract';
 import { screen } from '@testing-library/react-native';
 import { bookedOn, hasButton, inHours } from '../../../test/screens/bookings';
 import { expectText, openScreen } from '../../../test/screens/open-screen';
-import { aClaim, aShift } from '../../../test/screens/records';
-import { claimOffline } from '../../../test/screens/unsent-work';
+import { anExpense, aShift } from '../../../test/screens/records';
+import { addExpenseOffline } from '../../../test/screens/unsent-work';
 
 it('names each fault and saves nothing', async () => {
   const { server, fill, pickDate, press } = await openScreen({
@@ -54,13 +54,13 @@ it('asks before losing a receipt', async () => {
 });
 
 it('copies a rejected claim with its receipt, offline and more than once', async () => {
-  const claim = aClaim({
+  const expense = anExpense({
     status: 'rejected',
     reviewerNote: 'Split this in two.',
   });
   const { server, fill, press, setOnline } = await openScreen({
     at: 'expenses',
-    lists: { expenses: [claim] },
+    lists: { expenses: [expense] },
   });
   await setOnline(false);
   for (const amount of ['5', '7.50']) {
@@ -71,8 +71,8 @@ it('copies a rejected claim with its receipt, offline and more than once', async
   }
   await setOnline(true);
   expect(server.received(endpoints.createExpense)).toMatchObject([
-    { amount: '5.00', receiptKey: claim.receiptKey },
-    { amount: '7.50', receiptKey: claim.receiptKey },
+    { amount: '5.00', receiptKey: expense.receiptKey },
+    { amount: '7.50', receiptKey: expense.receiptKey },
   ]);
   expect(server.received(endpoints.uploadMedia)).toEqual([]);
 });
@@ -80,7 +80,7 @@ it('copies a rejected claim with its receipt, offline and more than once', async
 it('keeps a refused claim for mending', async () => {
   const { server, fill, press, setOnline } = await openScreen({
     at: 'expenses',
-    earlier: claimOffline,
+    earlier: addExpenseOffline,
   });
   server.refuse(endpoints.createExpense, 'invalid', {
     faults: { date: 'date_in_future' },
@@ -99,12 +99,12 @@ it('keeps a refused claim for mending', async () => {
 });
 
 it('edits a submitted claim, and keeps the edit when a review got there first', async () => {
-  const claim = aClaim();
+  const expense = anExpense();
   const { server, fill, press } = await openScreen({
-    at: `expenses/${claim.id}`,
-    lists: { expenses: [claim] },
+    at: `expenses/${expense.id}`,
+    lists: { expenses: [expense] },
   });
-  server.refuse(endpoints.editExpense, 'claim_reviewed');
+  server.refuse(endpoints.editExpense, 'expense_reviewed');
   await press('Edit');
   await fill('Amount', '14');
   await press('Save');

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { button, hasButton } from '../../../test/screens/bookings';
 import { expectText, openScreen } from '../../../test/screens/open-screen';
-import { aClaim } from '../../../test/screens/records';
-import { claimOffline } from '../../../test/screens/unsent-work';
+import { anExpense } from '../../../test/screens/records';
+import { addExpenseOffline } from '../../../test/screens/unsent-work';
 
 it('says what to do when there are no claims', async () => {
   await openScreen({ at: 'expenses' });
@@ -12,10 +12,10 @@ it('says what to do when there are no claims', async () => {
 
 it('lists claims by month with their notes, and totals each currency apart', async () => {
   const expenses = [
-    aClaim({ amount: '0.10' }),
-    aClaim({ amount: '0.20' }),
-    aClaim({ amount: '4.00', currency: 'EUR' }),
-    aClaim({
+    anExpense({ amount: '0.10' }),
+    anExpense({ amount: '0.20' }),
+    anExpense({ amount: '4.00', currency: 'EUR' }),
+    anExpense({
       status: 'rejected',
       reviewerNote: 'No total.',
       date: '2027-03-01',
@@ -30,7 +30,7 @@ it('lists claims by month with their notes, and totals each currency apart', asy
 });
 
 it('draws only the first screenful of 1,000 claims', async () => {
-  const expenses = Array.from({ length: 1000 }, () => aClaim());
+  const expenses = Array.from({ length: 1000 }, () => anExpense());
   await openScreen({ at: 'expenses', lists: { expenses } });
   expectText('£12,500.00');
   expect(screen.getAllByText('Travel').length).toBeLessThan(20);
@@ -39,10 +39,10 @@ it('draws only the first screenful of 1,000 claims', async () => {
 it.each(['approved', 'rejected', 'paid'] as const)(
   'offers no change to a claim that is %s',
   async status => {
-    const claim = aClaim({ status });
+    const expense = anExpense({ status });
     await openScreen({
-      at: `expenses/${claim.id}`,
-      lists: { expenses: [claim] },
+      at: `expenses/${expense.id}`,
+      lists: { expenses: [expense] },
     });
     expectText('£12.50');
     expect(hasButton(/Edit|Delete/)).toBe(false);
@@ -51,10 +51,10 @@ it.each(['approved', 'rejected', 'paid'] as const)(
 );
 
 it('says why a sent claim cannot be changed offline', async () => {
-  const claim = aClaim();
+  const expense = anExpense();
   const { setOnline } = await openScreen({
-    at: `expenses/${claim.id}`,
-    lists: { expenses: [claim] },
+    at: `expenses/${expense.id}`,
+    lists: { expenses: [expense] },
   });
   await setOnline(false);
   expectText(/This needs a connection/, /This photo shows as soon as/);
@@ -65,7 +65,7 @@ it('says why a sent claim cannot be changed offline', async () => {
 it('discards an unsent claim with its receipt, and returns to the list', async () => {
   const { phone, press } = await openScreen({
     at: 'expenses',
-    earlier: claimOffline,
+    earlier: addExpenseOffline,
   });
   await press(/Travel/);
   await press('Discard');

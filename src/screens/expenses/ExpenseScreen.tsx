@@ -1,4 +1,4 @@
-import { whyNotChangeClaim } from '@callmark/contract';
+import { whyNotChangeExpense } from '@callmark/contract';
 import { useNavigation } from '@react-navigation/native';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -15,29 +15,29 @@ import { Attachment } from '../../components/media/Attachment';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
 import { useLeaveWhenGone } from '../../hooks/useLeaveWhenGone';
-import { selectClaim } from '../../redux/selectors/expenses';
+import { selectExpense } from '../../redux/selectors/expenses';
 import type { ShownExpense } from '../../redux/selectors/pending';
 import { selectShift } from '../../redux/selectors/shifts';
 import type { ScreenProps } from '../../types/routes';
 import { EntryActions } from '../outbox/EntryActions';
 import { ReviewStatus } from '../outbox/ReviewStatus';
-import { ChangeButtons } from './ChangeButtons';
-import { ClaimPill } from './ClaimPill';
-import { MissingClaim } from './MissingClaim';
 import { CATEGORY_ICONS } from './category-icons';
+import { ChangeButtons } from './ChangeButtons';
+import { ExpensePill } from './ExpensePill';
+import { MissingExpense } from './MissingExpense';
 
-function useFooter(claim: ShownExpense | undefined): ReactNode {
+function useFooter(expense: ShownExpense | undefined): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  if (claim?.entry) {
-    return <EntryActions entry={claim.entry} />;
+  if (expense?.entry) {
+    return <EntryActions entry={expense.entry} />;
   }
-  if (claim?.status === 'rejected') {
+  if (expense?.status === 'rejected') {
     return (
       <Button
         icon={Copy}
         label={t('expenses.copy')}
-        onPress={() => navigate('ExpenseForm', { copyOf: claim.id })}
+        onPress={() => navigate('ExpenseForm', { copyOf: expense.id })}
       />
     );
   }
@@ -50,33 +50,33 @@ export function ExpenseScreen({
 }: ScreenProps<'Expense'>): React.JSX.Element {
   const { t } = useTranslation();
   const format = useFormat();
-  const claim = useLeaveWhenGone(
-    useAppSelector(state => selectClaim(state, route.params.id)),
+  const expense = useLeaveWhenGone(
+    useAppSelector(state => selectExpense(state, route.params.id)),
   );
   const shift = useAppSelector(state =>
-    selectShift(state, claim?.shiftId ?? ''),
+    selectShift(state, expense?.shiftId ?? ''),
   );
-  const footer = useFooter(claim);
-  if (!claim) {
-    return <MissingClaim />;
+  const footer = useFooter(expense);
+  if (!expense) {
+    return <MissingExpense />;
   }
-  const { entry, status, category } = claim;
+  const { entry, status, category } = expense;
   return (
-    <RecordScreen title={t('expenses.claim')} footer={footer}>
+    <RecordScreen title={t('expenses.expense')} footer={footer}>
       <RecordHeading
         icon={CATEGORY_ICONS[category]}
         kind={t(`expenses.categories.${category}`)}
-        title={format.money(claim.amount, claim.currency)}
+        title={format.money(expense.amount, expense.currency)}
       />
-      <ReviewStatus record={claim} next={t(`expenses.next.${status}`)}>
-        <ClaimPill status={status} />
+      <ReviewStatus record={expense} next={t(`expenses.next.${status}`)}>
+        <ExpensePill status={status} />
       </ReviewStatus>
       <Attachment
-        source={entry?.receipt ?? claim.receiptKey}
+        source={entry?.receipt ?? expense.receiptKey}
         label={t('expenses.fields.receipt')}
       />
       <RowGroup>
-        <ListRow icon={Calendar} title={format.day(claim.date, 'dated')} />
+        <ListRow icon={Calendar} title={format.day(expense.date, 'dated')} />
         {shift && (
           <ListRow
             icon={BriefcaseBusiness}
@@ -87,9 +87,13 @@ export function ExpenseScreen({
             }
           />
         )}
-        {claim.note ? <ListRow icon={PencilLine} title={claim.note} /> : null}
+        {expense.note ? (
+          <ListRow icon={PencilLine} title={expense.note} />
+        ) : null}
       </RowGroup>
-      {!entry && !whyNotChangeClaim(claim) && <ChangeButtons id={claim.id} />}
+      {!entry && !whyNotChangeExpense(expense) && (
+        <ChangeButtons id={expense.id} />
+      )}
     </RecordScreen>
   );
 }

@@ -5,7 +5,7 @@ import { LookupField } from '../../components/inputs/LookupField';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
 import type { Binding } from '../../hooks/useSchemaForm';
-import { selectClaimableShifts } from '../../redux/selectors/expenses';
+import { selectShiftsAcceptingExpenses } from '../../redux/selectors/expenses';
 import { selectShift } from '../../redux/selectors/shifts';
 
 function nearestFirst(shifts: readonly Shift[], moment: number): Shift[] {
@@ -16,7 +16,7 @@ function nearestFirst(shifts: readonly Shift[], moment: number): Shift[] {
 }
 
 interface ShiftFieldProps extends Binding<string | null | undefined> {
-  /** The claim's date. */
+  /** The expense's date. */
   near: Day;
 }
 
@@ -26,7 +26,7 @@ export function ShiftField({
 }: ShiftFieldProps): React.JSX.Element | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const shifts = useAppSelector(selectClaimableShifts);
+  const shifts = useAppSelector(selectShiftsAcceptingExpenses);
   const chosen = useAppSelector(state =>
     selectShift(state, binding.value ?? ''),
   );

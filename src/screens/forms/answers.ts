@@ -42,11 +42,11 @@ function fits(field: FormField, answer: DraftAnswer): boolean {
  */
 export function fitAnswers(
   fields: readonly FormField[],
-  held: DraftAnswers,
+  saved: DraftAnswers,
 ): DraftAnswers {
   return Object.fromEntries(
     fields.map(field => {
-      const answer = answerTo(field, held);
+      const answer = answerTo(field, saved);
       return [field.key, fits(field, answer) ? answer : null];
     }),
   );

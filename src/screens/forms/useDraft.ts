@@ -21,7 +21,7 @@ interface FormDraft {
   edited: boolean;
 }
 
-function selectHeldAnswers(
+function selectSavedAnswers(
   state: RootState,
   of: Omit<Draft, 'answers'>,
 ): DraftAnswers | undefined {
@@ -40,21 +40,21 @@ export function useDraft({ shift, form }: ShiftForm): FormDraft {
     () => ({ shiftId: shift.id, formId: form.id }),
     [shift.id, form.id],
   );
-  const held = useAppSelector(state => selectHeldAnswers(state, of));
-  const answers = fitAnswers(fields, held ?? {});
+  const saved = useAppSelector(state => selectSavedAnswers(state, of));
+  const answers = fitAnswers(fields, saved ?? {});
   const [failed, setFailed] = useState(false);
 
   // Remembered, since the next answer brings the draft into line.
   const [seen, setSeen] = useState({ version: form.updatedAt, edited: false });
-  const outdated = held !== undefined && !shallowEqual(held, answers);
+  const outdated = saved !== undefined && !shallowEqual(saved, answers);
   if (seen.version !== form.updatedAt || (outdated && !seen.edited)) {
-    setSeen({ version: form.updatedAt, edited: held !== undefined });
+    setSeen({ version: form.updatedAt, edited: saved !== undefined });
   }
 
   const answer = useCallback(
     (key: string, value: DraftAnswer) => {
       // Read afresh: a photo arrives long after the tap that asked for it.
-      const latest = selectHeldAnswers(store.getState(), of) ?? {};
+      const latest = selectSavedAnswers(store.getState(), of) ?? {};
       drafts
         .save({
           ...of,
@@ -75,7 +75,7 @@ export function useDraft({ shift, form }: ShiftForm): FormDraft {
   return {
     answers,
     answer,
-    saving: held ? saving : 'unstarted',
+    saving: saved ? saving : 'unstarted',
     edited: seen.edited,
   };
 }

@@ -1,4 +1,4 @@
-import { type InboxNotification, wordNotification } from '@callmark/contract';
+import { type InboxNotification, notificationText } from '@callmark/contract';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ import { useServices } from '../../hooks/useServices';
 import { selectBanner } from '../../redux/selectors/alerts';
 import { HEADER_HEIGHT, radius, space } from '../../themes/metrics';
 import { useTheme } from '../../themes/theme';
-import { NotificationFace } from './NotificationFace';
+import { NotificationContent } from './NotificationContent';
 import { useOpenNotification } from './useOpenNotification';
 
 const SHOWN_MS = 8000;
@@ -30,7 +30,7 @@ function Banner({ notification }: BannerProps): React.JSX.Element {
   const { top } = useSafeAreaInsets();
   const offset = useEntrance(-space.xl);
   const open = useOpenNotification(notification);
-  const { title, body } = wordNotification(notification.details, useFormat());
+  const { title, body } = notificationText(notification, useFormat());
   useAnnouncement(`${title}. ${body}`);
   useEffect(() => clock.after(SHOWN_MS, inbox.dismissBanner), [clock, inbox]);
 
@@ -54,7 +54,7 @@ function Banner({ notification }: BannerProps): React.JSX.Element {
           open();
         }}
       >
-        <NotificationFace details={notification.details} mostLines={3} />
+        <NotificationContent notification={notification} maxLines={3} />
       </Tappable>
       <IconButton
         icon={X}

@@ -9,7 +9,7 @@ import { selectUnreadIds } from '../../redux/selectors/inbox';
 import { radius, space } from '../../themes/metrics';
 import { useTheme } from '../../themes/theme';
 
-const MOST_COUNTED = 99;
+const MAX_COUNTED = 99;
 
 export function InboxBell(): React.JSX.Element {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function InboxBell(): React.JSX.Element {
       {unread > 0 && (
         <View style={[styles.count, { backgroundColor: colors.accentFill }]}>
           <Text variant="caption" color="onAccent" maxFontSizeMultiplier={1}>
-            {unread > MOST_COUNTED ? `${MOST_COUNTED}+` : unread}
+            {unread > MAX_COUNTED ? `${MAX_COUNTED}+` : unread}
           </Text>
         </View>
       )}

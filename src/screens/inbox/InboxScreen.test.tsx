@@ -7,8 +7,8 @@ import {
   inHours,
 } from '../../../test/screens/bookings';
 import {
-  aClaim,
   aDocument,
+  anExpense,
   aNotification,
   aPayment,
   aShift,
@@ -83,7 +83,7 @@ const line = {
 };
 
 it.each([
-  ['expense_reviewed', 'expenses', aClaim({ note: DETAIL })],
+  ['expense_reviewed', 'expenses', anExpense({ note: DETAIL })],
   ['document_reviewed', 'documents', aDocument({ label: DETAIL })],
   ['time_off_reviewed', 'timeOff', someTimeOff({ reason: DETAIL })],
   ['payment_paid', 'payments', aPayment({ lines: [line] })],

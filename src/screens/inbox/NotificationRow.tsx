@@ -6,7 +6,7 @@ import { Card } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Row';
 import { Text } from '../../components/text/Text';
 import { useFormat } from '../../hooks/useFormat';
-import { NotificationFace } from './NotificationFace';
+import { NotificationContent } from './NotificationContent';
 import { useOpenNotification } from './useOpenNotification';
 
 interface NotificationRowProps {
@@ -21,7 +21,7 @@ export const NotificationRow = memo(function NotificationRowView({
   const open = useOpenNotification(notification);
   return (
     <Card onPress={open}>
-      <NotificationFace details={notification.details}>
+      <NotificationContent notification={notification}>
         <Row>
           {!notification.read && (
             <StatusPill tone="accent" label={t('inbox.unread')} />
@@ -30,7 +30,7 @@ export const NotificationRow = memo(function NotificationRowView({
             {format.time(notification.createdAt)}
           </Text>
         </Row>
-      </NotificationFace>
+      </NotificationContent>
     </Card>
   );
 });

@@ -13,7 +13,7 @@ import {
 } from '../../redux/selectors/alerts';
 
 interface RemindersOfferProps {
-  /** Stays after "Not now" or a refusal, as the way to think again. */
+  /** Shows the offer even after "Not now" or a refusal, so that the person can change their mind. */
   lasting?: boolean;
 }
 

@@ -13,7 +13,7 @@ interface EntryStatusProps {
   entry: OutboxEntry;
 }
 
-/** How an entry is getting on, and why. */
+/** An entry's sending status, with the reason if it was refused. */
 export function EntryStatus({
   entry: { id, refusal },
 }: EntryStatusProps): React.JSX.Element {

@@ -1,14 +1,14 @@
 import { endpoints } from '@callmark/contract';
 import { screen } from '@testing-library/react-native';
 import { bookedOn, button } from '../../../test/screens/bookings';
-import { aClaim, aForm, aShift } from '../../../test/screens/records';
+import { aForm, anExpense, aShift } from '../../../test/screens/records';
 import { pass, renderApp } from '../../../test/screens/render-app';
 
 const keep = ({ device }, phone) => device.files.keep(phone.temporaryFile());
 
-async function claimOffline(services, phone) {
+async function addExpenseOffline(services, phone) {
   phone.setOnline(false);
-  await services.outbox.claim({
+  await services.outbox.addExpense({
     category: 'travel',
     amount: '12.50',
     date: '2027-06-13',
@@ -16,9 +16,9 @@ async function claimOffline(services, phone) {
   });
 }
 
-/** Opens the app online, with a claim that was saved offline. */
-async function withClaim(arrange) {
-  const app = await renderApp({ arrange, earlier: claimOffline });
+/** Opens the app online, with an expense that was saved offline. */
+async function withExpense(arrange) {
+  const app = await renderApp({ arrange, earlier: addExpenseOffline });
   app.phone.online = true;
   await app.relaunch();
   await pass(15_000);
@@ -35,7 +35,7 @@ it('lists all five kinds, and why they wait', async () => {
     async earlier(services, phone) {
       const { outbox, sync } = services;
       await sync.refresh();
-      await claimOffline(services, phone);
+      await addExpenseOffline(services, phone);
       await outbox.addDocument({
         type: 'id',
         label: 'Passport',
@@ -65,10 +65,10 @@ it('lists all five kinds, and why they wait', async () => {
 });
 
 it('sends a failed upload again on a tap', async () => {
-  const { user, server } = await withClaim(world =>
+  const { user, server } = await withExpense(world =>
     world.server.refuse(endpoints.createExpense, 'internal'),
   );
-  server.answer(endpoints.createExpense, ({ id }) => aClaim({ id }));
+  server.answer(endpoints.createExpense, ({ id }) => anExpense({ id }));
   await user.press(button('Upload failed — tap to retry'));
   await pass(500);
   expect(screen.getByText('Everything is sent')).toBeOnTheScreen();
@@ -81,7 +81,7 @@ describe('a refused claim', () => {
     });
 
   it('says why, and leads to its form', async () => {
-    const { user } = await withClaim(refuse);
+    const { user } = await withExpense(refuse);
     expect(
       screen.getByText(/The date cannot be in the future/),
     ).toBeOnTheScreen();
@@ -90,7 +90,7 @@ describe('a refused claim', () => {
   });
 
   it('is deleted, with its receipt, only after a question', async () => {
-    const { user, phone } = await withClaim(refuse);
+    const { user, phone } = await withExpense(refuse);
     await user.press(button('Dismiss'));
     expect(phone.keptFiles.size).toBe(1);
     await user.press(button('Delete'));

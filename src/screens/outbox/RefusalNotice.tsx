@@ -7,7 +7,7 @@ interface RefusalNoticeProps {
   entry: OutboxEntry | undefined;
 }
 
-/** Heads the form in which a refused entry is mended. */
+/** Heads the form in which a refused entry is fixed. */
 export function RefusalNotice({
   entry,
 }: RefusalNoticeProps): React.JSX.Element {

@@ -10,7 +10,7 @@ import type { OutboxEntry } from '../../redux/types/outbox';
 interface EntryView {
   /** What tells it from others of its kind. */
   subject: string | undefined;
-  /** Goes to where it is shown, or where it is mended once refused. */
+  /** Goes to where it is shown, or where it is fixed once refused. */
   open: () => void;
 }
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { button, hasButton } from '../../../test/screens/bookings';
-import { aClaim, inMinutes } from '../../../test/screens/records';
+import { anExpense, inMinutes } from '../../../test/screens/records';
 import { renderApp } from '../../../test/screens/render-app';
 import {
   listsOf,
@@ -20,7 +20,7 @@ const lists = {
     workOn('2027-06-12', NO_CHECK_OUT),
     workOn('2027-06-20', null, { title: 'Regatta' }),
   ),
-  expenses: [aClaim({ status: 'approved', currency: 'EUR' })],
+  expenses: [anExpense({ status: 'approved', currency: 'EUR' })],
   payments: [
     paymentOf([paid.line], {
       ...PAID,

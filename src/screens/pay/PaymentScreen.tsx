@@ -11,7 +11,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
 import { selectPayment } from '../../redux/selectors/payments';
 import type { ScreenProps } from '../../types/routes';
-import { StandingPill } from './parts/StandingPill';
+import { PayStatusPill } from './parts/PayStatusPill';
 import { Statement } from './parts/Statement';
 import { Total } from './parts/Total';
 import { type LineItem, lineItemsOf } from './payment/line-items';
@@ -61,7 +61,7 @@ export function PaymentScreen({
             }
           />
           <Row wrap>
-            <StandingPill standing={payment.status} />
+            <PayStatusPill standing={payment.status} />
             <Text variant="detail">{payday(payment)}</Text>
           </Row>
         </Stack>

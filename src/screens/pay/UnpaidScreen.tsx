@@ -2,9 +2,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SectionHeader } from '../../components/headers/SectionHeader';
-import type { UnpaidClaim } from '../../redux/selectors/pay-check';
+import type { UnpaidExpense } from '../../redux/selectors/pay-check';
 import { isOnRecord, type Work } from '../../redux/selectors/work';
-import { ClaimAmountRow } from './parts/ClaimAmountRow';
+import { ExpenseAmountRow } from './parts/ExpenseAmountRow';
 import { QueryButton } from './parts/QueryButton';
 import { Remark } from './parts/Remark';
 import { ShiftAmountRow } from './parts/ShiftAmountRow';
@@ -12,7 +12,7 @@ import { Statement } from './parts/Statement';
 import { Total } from './parts/Total';
 import { usePayCheck } from './usePayCheck';
 
-type Item = Work | UnpaidClaim;
+type Item = Work | UnpaidExpense;
 
 function groupOf(item: Item): 'held' | 'missed' | 'ready' {
   if (item.hold) {
@@ -35,7 +35,7 @@ function UnpaidRow({ item }: { item: Item }): React.JSX.Element {
           correction={item.lines.length > 0}
         />
       ) : (
-        <ClaimAmountRow claim={item} amount={item.amount} />
+        <ExpenseAmountRow expense={item} amount={item.amount} />
       )}
       {reason && (
         <Remark urgent={theirMove} message={t(`pay.holds.${reason}`)}>
@@ -50,8 +50,8 @@ function UnpaidRow({ item }: { item: Item }): React.JSX.Element {
 
 export function UnpaidScreen(): React.JSX.Element {
   const { t } = useTranslation();
-  const { unpaidWork, unpaidClaims, missed, totals } = usePayCheck();
-  const unpaid = [...unpaidWork, ...unpaidClaims];
+  const { unpaidWork, unpaidExpenses, missed, totals } = usePayCheck();
+  const unpaid = [...unpaidWork, ...unpaidExpenses];
   const items = [
     ...unpaid.filter(({ hold }) => hold),
     ...missed,

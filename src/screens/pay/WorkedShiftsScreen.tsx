@@ -6,11 +6,11 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { SectionHeader } from '../../components/headers/SectionHeader';
 import { Text } from '../../components/text/Text';
 import { useFormat } from '../../hooks/useFormat';
-import { standingOf, type Work, worthOf } from '../../redux/selectors/work';
+import { payStatusOf, type Work, worthOf } from '../../redux/selectors/work';
 import type { ScreenProps } from '../../types/routes';
 import { firstOfMonth, monthOf, monthWorked } from './months';
+import { PayStatusPill } from './parts/PayStatusPill';
 import { ShiftAmountRow } from './parts/ShiftAmountRow';
-import { StandingPill } from './parts/StandingPill';
 import { Statement } from './parts/Statement';
 import { usePayCheck } from './usePayCheck';
 import { usePayWords } from './usePayWords';
@@ -29,7 +29,7 @@ const WorkedRow = memo(function WorkedRowView({
       {worth !== work.earned && (
         <Text variant="detail">{t('pay.worked.byHand')}</Text>
       )}
-      <StandingPill standing={standingOf(work)} hold={work.hold} />
+      <PayStatusPill standing={payStatusOf(work)} hold={work.hold} />
     </ShiftAmountRow>
   );
 });

@@ -1,9 +1,9 @@
 import { DAY_MS, LIST_NAMES } from '@callmark/contract';
 import { expect, it } from 'vitest';
 import {
-  aClaim,
   agency,
   anApplication,
+  anExpense,
   anHoursQuery,
   aShift,
   NOW,
@@ -51,7 +51,7 @@ it('counts each shift and approved claim under exactly one figure', () => {
     payRate: '150.00',
   });
   const expenses = ['approved', 'approved', 'submitted', 'rejected'].map(
-    status => aClaim({ status }),
+    status => anExpense({ status }),
   );
   const { amounts } = payCheckOf({
     ...listsOf(paid, pending, unpaid, flat),
@@ -69,9 +69,9 @@ it('counts each shift and approved claim under exactly one figure', () => {
 });
 
 it('never adds two currencies', () => {
-  const { totals, unpaidClaims, months } = payCheckOf({
+  const { totals, unpaidExpenses, months } = payCheckOf({
     ...listsOf(workOn('2027-06-12')),
-    expenses: [aClaim({ status: 'approved', currency: 'EUR' })],
+    expenses: [anExpense({ status: 'approved', currency: 'EUR' })],
     payments: [paymentOf([{ amount: '40.00' }], { currency: 'USD' })],
   });
   expect(totals.unpaid).toEqual([
@@ -82,7 +82,7 @@ it('never adds two currencies', () => {
     { amount: '0.00', currency: 'GBP' },
     { amount: '40.00', currency: 'USD' },
   ]);
-  expect(unpaidClaims[0].hold).toBe('other_currency');
+  expect(unpaidExpenses[0].hold).toBe('other_currency');
   expect(months[5]).toMatchObject({ unpaid: '89.50', pending: '0.00' });
 });
 

@@ -17,7 +17,7 @@ interface PayWords {
   /** 7.33 h */
   hours: (hours: string) => string;
   /** 7.33 h × £12.21 */
-  reckoning: (rate: Rate, hours: string) => string;
+  calculation: (rate: Rate, hours: string) => string;
   /** June 2027, as a heading. */
   month: (day: Day) => string;
   /** Due Fri 18 Jun, or once paid, 18 Jun 2027 */
@@ -33,8 +33,8 @@ export function usePayWords(): PayWords {
     money,
     signed: amount => (toHundredths(amount) > 0 ? '+' : '') + money(amount),
     hours: hours => t('measures.hours', { hours: format.decimal(hours) }),
-    reckoning: ({ payRate, payUnit }, hours) =>
-      t(`pay.reckoning.${payUnit}`, {
+    calculation: ({ payRate, payUnit }, hours) =>
+      t(`pay.calculation.${payUnit}`, {
         hours: format.decimal(hours),
         rate: money(payRate),
       }),

@@ -6,7 +6,7 @@ import { useServices } from '../../hooks/useServices';
 import { selectLanguageChoice } from '../../redux/selectors/preferences';
 import { ChoiceRow } from './ChoiceRow';
 
-/** Each language goes by its own name, so that its speakers can find it from any other. */
+/** Each language is named in itself, so that its speakers can find it from any other. */
 export function LanguageRow(): React.JSX.Element {
   const { t } = useTranslation();
   const { preferences } = useServices();

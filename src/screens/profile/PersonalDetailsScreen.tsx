@@ -30,7 +30,7 @@ const TYPED = [
   'postcode',
 ] as const;
 
-/** Nearer to most birthdays than today is. */
+/** Where the date picker opens, which is nearer to most birthdays than today is. */
 const LIKELY_BIRTH = '1995-01-01';
 
 export function PersonalDetailsScreen({

@@ -2,7 +2,7 @@ import { endpoints } from '@callmark/contract';
 import { act, screen } from '@testing-library/react-native';
 import { inMinutes, profile } from '../../../test/screens/records';
 import { pass, renderApp } from '../../../test/screens/render-app';
-import { claimOffline } from '../../../test/screens/unsent-work';
+import { addExpenseOffline } from '../../../test/screens/unsent-work';
 
 const button = (name: string | RegExp) =>
   screen.getAllByRole('button', { name }).at(-1);
@@ -110,7 +110,7 @@ it('remembers when deletion was requested', async () => {
 });
 
 it('warns of unsent work before signing out, and keeps it', async () => {
-  const { phone, press } = await openProfile({ earlier: claimOffline });
+  const { phone, press } = await openProfile({ earlier: addExpenseOffline });
   await press('Sign out');
   expect(screen.getByText('1 item not sent yet')).toBeOnTheScreen();
   await press('Sign out anyway');

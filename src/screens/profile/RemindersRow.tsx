@@ -19,7 +19,7 @@ export function RemindersRow(): React.JSX.Element {
       <SwitchRow
         icon={Bell}
         title={t('profile.reminders.title')}
-        value={permission.standing === 'granted'}
+        value={permission.status === 'granted'}
         onChange={on => setTurning(on ? 'on' : 'off')}
       />
       {turning === 'on' && (

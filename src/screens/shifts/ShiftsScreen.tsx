@@ -15,9 +15,9 @@ import { ExpiringDocuments } from '../documents/ExpiringDocuments';
 import { OutstandingForms } from '../forms/OutstandingForms';
 import { RemindersOffer } from '../inbox/RemindersOffer';
 import { Backdrop } from './booked/Backdrop';
-import { Masthead, useMastheadHeight } from './booked/Masthead';
 import { MissingCheckOut } from './booked/MissingCheckOut';
 import { NextShiftCard } from './booked/NextShiftCard';
+import { ShiftsHeader, useShiftsHeaderHeight } from './booked/ShiftsHeader';
 import { ShiftRow } from './parts/ShiftRow';
 
 export function ShiftsScreen({
@@ -26,11 +26,11 @@ export function ShiftsScreen({
   const { t } = useTranslation();
   const { next, rest, unfinished } = useAgenda();
   const refresh = useRefresh();
-  const headerHeight = useMastheadHeight();
+  const headerHeight = useShiftsHeaderHeight();
   const [scrolled] = useState(() => new Animated.Value(0));
 
   return (
-    <Screen header={<Masthead scrolled={scrolled} />}>
+    <Screen header={<ShiftsHeader scrolled={scrolled} />}>
       <DayList
         data={rest}
         initialNumToRender={3}

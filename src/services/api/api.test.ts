@@ -1,7 +1,7 @@
 import { MINUTE_MS, wordRefusal } from '@callmark/contract';
 import { describe, expect } from 'vitest';
 import {
-  claim,
+  addExpense,
   cutOff,
   it,
   losingReply,
@@ -10,7 +10,7 @@ import {
 import {
   expireAccessTokens,
   expireSessions,
-} from '../../../test/server-levers';
+} from '../../../test/session-shortcuts';
 import {
   selectIsOnline,
   selectIsSyncing,
@@ -122,6 +122,16 @@ describe('tokens', () => {
   );
 });
 
+it('sends its version with every request', async ({ newApp, talent }) => {
+  const versions = new Set();
+  newApp.intercept('*', (pass, { headers }) => {
+    versions.add(headers.get('Callmark-Version'));
+    return pass();
+  });
+  await newApp.signIn(talent);
+  expect(versions).toEqual(new Set(['1.0.0']));
+});
+
 describe('answers', () => {
   it("has refusals worded in the app's language", async ({ app }) => {
     app.preferences.setLanguage('es');
@@ -177,7 +187,7 @@ describe('answers', () => {
         signal?.addEventListener?.('abort', reject),
       );
     });
-    const id = await claim(app);
+    const id = await addExpense(app);
     for (const progress of [0.2, 0.4, 0.6, 0.8]) {
       await app.pass(MINUTE_MS);
       advance(progress);

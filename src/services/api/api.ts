@@ -10,13 +10,15 @@ import {
 import type { KeptFile } from '../../device/files';
 import type { Tokens } from '../../device/vault';
 import { selectLanguage } from '../../redux/selectors/preferences';
-import { share } from '../../utils/turns';
-import { isRefusal, RefusalError } from './errors';
+import { singleFlight } from '../../utils/concurrency';
+import { RefusalError } from './errors';
+import { addTokenInterceptors } from './token-interceptors';
 import {
   createTransport,
   type Parts,
   type SendOptions,
-  type TransportNeeds,
+  type Transport,
+  type TransportContext,
 } from './transport';
 
 interface SessionListener {
@@ -42,42 +44,43 @@ export interface Api {
   close: () => void;
 }
 
-interface Bearer {
+interface OpenSession {
   tokens: Tokens;
-  refresh: () => Promise<void>;
+  /** Its interceptors add this session's token. */
+  transport: Transport;
 }
 
-export function createApi(needs: TransportNeeds): Api {
-  const { device, store } = needs;
-  const transport = createTransport(needs);
-  let current: Bearer | null = null;
+export function createApi(context: TransportContext): Api {
+  const { device, store } = context;
+  const publicTransport = createTransport(context);
+  let current: OpenSession | null = null;
 
   const refuse = (cause: 'unauthenticated' | 'unknown_media'): RefusalError =>
     new RefusalError(wordRefusal(cause, selectLanguage(store.getState())));
 
-  function assertCurrent(bearer: Bearer | null): asserts bearer {
-    if (!bearer || bearer !== current) {
+  function assertCurrent(session: OpenSession | null): asserts session {
+    if (!session || session !== current) {
       throw refuse('unauthenticated');
     }
   }
 
   async function rotate(
-    bearer: Bearer,
+    session: OpenSession,
     listener: SessionListener,
   ): Promise<void> {
-    const body = { refreshToken: bearer.tokens.refreshToken };
+    const body = { refreshToken: session.tokens.refreshToken };
     try {
-      const reply = await transport.send(endpoints.refresh, { body });
+      const reply = await publicTransport.send(endpoints.refresh, { body });
       const { accessToken, refreshToken } = reply as Session;
-      assertCurrent(bearer);
+      assertCurrent(session);
       const saved = await listener.onRotated({ accessToken, refreshToken });
       // Using an unsaved refresh token would end the one that the next launch needs.
-      bearer.tokens = {
+      session.tokens = {
         accessToken,
         refreshToken: saved ? refreshToken : body.refreshToken,
       };
     } catch (error) {
-      assertCurrent(bearer);
+      assertCurrent(session);
       if (error instanceof RefusalError && error.status === 401) {
         listener.onExpired();
       }
@@ -89,31 +92,15 @@ export function createApi(needs: TransportNeeds): Api {
     endpoint: Endpoint,
     parts: Parts,
     options?: SendOptions,
-    bearer = current,
+    session = current,
   ): Promise<unknown> {
     if (endpoint.access === 'public') {
-      return transport.send(endpoint, parts, options);
+      return publicTransport.send(endpoint, parts, options);
     }
-    assertCurrent(bearer);
-    const attempt = (token: string): Promise<unknown> => {
-      assertCurrent(bearer);
-      return transport
-        .send(endpoint, parts, { ...options, token })
-        .finally(() => assertCurrent(bearer));
-    };
-
-    const { accessToken } = bearer.tokens;
-    try {
-      return await attempt(accessToken);
-    } catch (error) {
-      if (bearer !== current || !isRefusal(error, 'unauthenticated')) {
-        throw error;
-      }
-    }
-    if (bearer.tokens.accessToken === accessToken) {
-      await bearer.refresh();
-    }
-    return attempt(bearer.tokens.accessToken);
+    assertCurrent(session);
+    return session.transport
+      .send(endpoint, parts, options)
+      .finally(() => assertCurrent(session));
   }
 
   return {
@@ -124,7 +111,7 @@ export function createApi(needs: TransportNeeds): Api {
     ) => send(endpoint, request as Parts, options) as Promise<ReplyOf<E>>,
 
     async upload(file, options) {
-      const bearer = current;
+      const session = current;
       // Android reports a missing file as a network error.
       if (!(await device.files.exists(file.name))) {
         throw refuse('unknown_media');
@@ -134,7 +121,7 @@ export function createApi(needs: TransportNeeds): Api {
         endpoints.uploadMedia,
         { body },
         options,
-        bearer,
+        session,
       )) as Media;
     },
 
@@ -144,16 +131,21 @@ export function createApi(needs: TransportNeeds): Api {
     tokens: () => current?.tokens ?? null,
 
     open(tokens, listener) {
-      const bearer: Bearer = {
+      const session: OpenSession = {
         tokens,
-        refresh: share(() => rotate(bearer, listener)),
+        transport: createTransport(context),
       };
-      current = bearer;
+      addTokenInterceptors(session.transport.http, {
+        accessToken: () => session.tokens.accessToken,
+        refresh: singleFlight(() => rotate(session, listener)),
+      });
+      current = session;
     },
 
     close() {
+      current?.transport.abortAll();
       current = null;
-      transport.abortAll();
+      publicTransport.abortAll();
     },
   };
 }

@@ -4,7 +4,7 @@ import {
   STATUS_BY_CODE,
 } from '@callmark/contract';
 
-/** A no, with a sentence for the person in `refusal.reason`. */
+/** A refusal, with a sentence for the person in `refusal.reason`. */
 export class RefusalError extends Error {
   override readonly name = 'RefusalError';
   readonly refusal: RefusalBody;

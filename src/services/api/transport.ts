@@ -1,10 +1,11 @@
 import {
+  APP_VERSION_HEADER,
   type Endpoint,
   isClockSuspect,
   MINUTE_MS,
   pathOf,
 } from '@callmark/contract';
-import axios from 'axios';
+import axios, { type AxiosInstance } from 'axios';
 import type { Device } from '../../device/device';
 import { clockCompared, onlineChanged } from '../../redux/reducers/connection';
 import {
@@ -13,7 +14,7 @@ import {
 } from '../../redux/selectors/connection';
 import { selectLanguage } from '../../redux/selectors/preferences';
 import type { AppStore } from '../../redux/store/store';
-import type { Clock } from '../clock';
+import { type Clock, createTimer } from '../clock';
 import { RefusalError, UnreachableError } from './errors';
 import { readReply } from './read-reply';
 
@@ -28,38 +29,39 @@ export interface Parts {
 }
 
 export interface SendOptions {
-  /** Told the part of the body that has gone, from 0 to 1. */
+  /** Called with the part of the body that has been sent, from 0 to 1. */
   onProgress?: (fraction: number) => void;
-  /** Getting no answer does not show the app as offline: the caller will find out why. */
+  /** With this, getting no answer does not mark the app offline. The caller checks the connection itself. */
   inconclusive?: boolean;
 }
 
-interface Transport {
+export interface Transport {
+  http: AxiosInstance;
   send: (
     endpoint: Endpoint,
     parts: Parts,
-    options?: SendOptions & { token?: string },
+    options?: SendOptions,
   ) => Promise<unknown>;
   /** Gives up on every request that is on its way. */
   abortAll: () => void;
 }
 
-export interface TransportNeeds {
+export interface TransportContext {
   device: Device;
   store: AppStore;
   clock: Clock;
 }
 
-/** Carries one request, and notes in the store whether the server answered. */
+/** Sends requests, and notes in the store whether the server answered. */
 export function createTransport({
   device,
   store,
   clock,
-}: TransportNeeds): Transport {
-  const onTheirWay = new Set<AbortController>();
+}: TransportContext): Transport {
+  const inFlight = new Set<AbortController>();
   const http = axios.create({
     baseURL: device.settings.apiUrl,
-    adapter: config => device.network.adapter(config),
+    headers: { [APP_VERSION_HEADER]: device.settings.version },
     validateStatus: null,
     transformResponse: [],
   });
@@ -83,31 +85,35 @@ export function createTransport({
   }
 
   return {
-    async send(endpoint, parts, { token, onProgress, inconclusive } = {}) {
+    http,
+    async send(endpoint, parts, { onProgress, inconclusive } = {}) {
       const controller = new AbortController();
       const limitMs =
         endpoint.upload || endpoint.produces ? FILE_STALL_MS : TIMEOUT_MS;
-      const startTimeout = (): (() => void) =>
-        clock.after(limitMs, () => controller.abort());
-      let cancelTimeout = startTimeout();
+      const timeout = createTimer(clock);
+      const restartTimeout = (): void =>
+        timeout.set(limitMs, () => controller.abort());
       const moved = ({ progress = 0 }: { progress?: number }): void => {
-        if (onTheirWay.has(controller)) {
-          cancelTimeout();
-          cancelTimeout = startTimeout();
+        if (inFlight.has(controller)) {
+          restartTimeout();
           onProgress?.(progress);
         }
       };
 
-      onTheirWay.add(controller);
+      inFlight.add(controller);
       try {
         const response = await http.request({
           method: endpoint.method,
           url: pathOf(endpoint, parts.params),
           params: parts.query,
           data: parts.body,
-          headers: token ? { Authorization: `Bearer ${token}` } : {},
           responseType: endpoint.produces ? 'arraybuffer' : 'text',
           signal: controller.signal,
+          // Each try has the whole time limit, however long a refresh between them takes.
+          adapter(config) {
+            restartTimeout();
+            return device.network.adapter(config).finally(timeout.cancel);
+          },
           onUploadProgress: endpoint.upload && moved,
           onDownloadProgress: endpoint.produces ? moved : undefined,
         });
@@ -120,19 +126,19 @@ export function createTransport({
           noteOnline(true);
           throw error;
         }
-        if (onTheirWay.has(controller) && !inconclusive) {
+        if (inFlight.has(controller) && !inconclusive) {
           noteOnline(false);
         }
         throw new UnreachableError();
       } finally {
-        onTheirWay.delete(controller);
-        cancelTimeout();
+        inFlight.delete(controller);
+        timeout.cancel();
       }
     },
 
     abortAll() {
-      const controllers = [...onTheirWay];
-      onTheirWay.clear();
+      const controllers = [...inFlight];
+      inFlight.clear();
       controllers.forEach(controller => controller.abort());
     },
   };

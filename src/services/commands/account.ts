@@ -2,13 +2,13 @@ import { dayOf, endpoints, type Profile } from '@callmark/contract';
 import { profileAnswered } from '../../redux/reducers/cache';
 import { selectLanguage } from '../../redux/selectors/preferences';
 import { selectProfile } from '../../redux/selectors/session';
-import { coalesce } from '../../utils/turns';
+import { coalesce } from '../../utils/concurrency';
 import type { Context } from '../context';
-import type { Typed } from './typed';
+import type { BodyInput } from './body-input';
 
 export interface AccountCommands {
-  editProfile: (changes: Typed<'editProfile'>) => Promise<Profile>;
-  changePassword: (passwords: Typed<'changePassword'>) => Promise<void>;
+  editProfile: (changes: BodyInput<'editProfile'>) => Promise<Profile>;
+  changePassword: (passwords: BodyInput<'changePassword'>) => Promise<void>;
   requestDeletion: () => Promise<Profile>;
   /** False when the person cancels saving. */
   exportData: () => Promise<boolean>;
@@ -16,12 +16,12 @@ export interface AccountCommands {
   createCalendarFeed: () => Promise<string>;
 }
 
-interface AccountKeeper extends AccountCommands {
+interface AccountService extends AccountCommands {
   /** Has the person's mail written in the language that they use the app in. */
   sendLanguage: () => Promise<void>;
 }
 
-export function createAccount({ api, store, device }: Context): AccountKeeper {
+export function createAccount({ api, store, device }: Context): AccountService {
   function record(profile: Profile): Profile {
     store.dispatch(profileAnswered(profile));
     return profile;

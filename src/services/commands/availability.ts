@@ -5,24 +5,24 @@ import {
 } from '@callmark/contract';
 import type { Context } from '../context';
 import type { Sync } from '../sync/sync';
-import { createRecorder } from './recorder';
-import type { Typed } from './typed';
+import type { BodyInput } from './body-input';
+import { createCacheWriter } from './cache-writer';
 
 export interface Availability {
-  addSlot: (slot: Typed<'createSlot'>) => Promise<AvailabilitySlot>;
+  addSlot: (slot: BodyInput<'createSlot'>) => Promise<AvailabilitySlot>;
   editSlot: (
     id: string,
-    changes: Typed<'editSlot'>,
+    changes: BodyInput<'editSlot'>,
   ) => Promise<AvailabilitySlot>;
   deleteSlot: (id: string) => Promise<void>;
-  requestTimeOff: (days: Typed<'requestTimeOff'>) => Promise<TimeOff>;
+  requestTimeOff: (days: BodyInput<'requestTimeOff'>) => Promise<TimeOff>;
   deleteTimeOff: (id: string) => Promise<void>;
 }
 
 export function createAvailability(context: Context, sync: Sync): Availability {
   const { call } = context.api;
-  const slots = createRecorder(context, sync, 'availability');
-  const timeOff = createRecorder(context, sync, 'timeOff');
+  const slots = createCacheWriter(context, sync, 'availability');
+  const timeOff = createCacheWriter(context, sync, 'timeOff');
   return {
     addSlot: slot =>
       slots.create(slot, body => call(endpoints.createSlot, { body })),

@@ -5,21 +5,21 @@ import {
 } from '@callmark/contract';
 import type { Context } from '../context';
 import type { Sync } from '../sync/sync';
-import { createRecorder } from './recorder';
-import type { Typed } from './typed';
+import type { BodyInput } from './body-input';
+import { createCacheWriter } from './cache-writer';
 
 export interface Bookings {
   apply: (shiftId: string) => Promise<Application>;
   withdraw: (applicationId: string) => Promise<Application>;
   confirm: (applicationId: string) => Promise<Application>;
   release: (applicationId: string, reason: string) => Promise<Application>;
-  queryHours: (query: Typed<'queryHours'>) => Promise<HoursQuery>;
+  queryHours: (query: BodyInput<'queryHours'>) => Promise<HoursQuery>;
 }
 
 export function createBookings(context: Context, sync: Sync): Bookings {
   const { call } = context.api;
-  const applications = createRecorder(context, sync, 'applications');
-  const queries = createRecorder(context, sync, 'hoursQueries');
+  const applications = createCacheWriter(context, sync, 'applications');
+  const queries = createCacheWriter(context, sync, 'hoursQueries');
   return {
     apply: shiftId =>
       applications.create({ shiftId }, body => call(endpoints.apply, { body })),

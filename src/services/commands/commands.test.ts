@@ -1,7 +1,13 @@
 import { agencyEndpoints, endpoints } from '@callmark/contract';
 import { describe, expect } from 'vitest';
 import { inMinutes, jpeg } from '../../../server/test/actors';
-import { claim, cutOff, it, losingReply } from '../../../test/app-fixtures';
+import {
+  addExpense,
+  cutOff,
+  EXPENSE,
+  it,
+  losingReply,
+} from '../../../test/app-fixtures';
 import { selectShownExpensesById } from '../../redux/selectors/pending';
 import { selectLanguage } from '../../redux/selectors/preferences';
 import {
@@ -123,20 +129,22 @@ describe('time off', () => {
   });
 });
 
-describe('claims', () => {
+describe('expenses', () => {
   it('replaces a receipt, retrying its upload', async ({ app }) => {
-    const id = await claim(app);
+    const id = await addExpense(app);
     const before = app.select(selectExpensesById)[id];
     const mend = app.intercept('POST /media', cutOff);
-    const editing = app.claims.edit(id, {
-      amount: '9',
-      receipt: await app.photo(await jpeg()),
-    });
+    await app.outbox.addExpense(
+      { ...EXPENSE, amount: '9', receipt: await app.photo(await jpeg()) },
+      id,
+    );
     await app.pass(1000);
     mend();
     await app.pass(2000);
 
-    expect((await editing).receiptKey).not.toBe(before.receiptKey);
+    expect(app.select(selectExpensesById)[id].receiptKey).not.toBe(
+      before.receiptKey,
+    );
     expect(app.select(selectExpenses)).toMatchObject([{ amount: '9.00' }]);
     expect(app.phone.keptFiles.size).toBe(0);
   });
@@ -145,9 +153,9 @@ describe('claims', () => {
     app,
   }) => {
     const mend = app.breakStorage('removeItem', 'outbox');
-    const id = await claim(app);
+    const id = await addExpense(app);
     mend();
-    await app.claims.delete(id);
+    await app.expenses.delete(id);
     await app.relaunch();
     expect(app.select(selectShownExpensesById)).toEqual({});
   });

@@ -5,13 +5,13 @@ import { backoffMs, createTimer } from '../clock';
 import type { Context } from '../context';
 import { watch } from '../watch';
 
-const LONGEST_WAIT_MS = 15_000;
+const MAX_WAIT_MS = 15_000;
 /** A connection that drops again sooner than this has not really recovered. */
 const STEADY_MS = 30_000;
 
 /**
  * Probes the server for as long as the app is offline, whatever the system
- * believes of its network. Answers with the way to stop.
+ * believes of its network. Returns a function that stops it.
  */
 export function watchConnection(
   { device, store, clock, api, report }: Context,
@@ -27,7 +27,7 @@ export function watchConnection(
 
   function probeLater(): void {
     if (shouldProbe()) {
-      timer.set(backoffMs(clock, ++probes, LONGEST_WAIT_MS), probe);
+      timer.set(backoffMs(clock, ++probes, MAX_WAIT_MS), probe);
     }
   }
 

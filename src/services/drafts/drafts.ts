@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { draftRemoved, draftsPut } from '../../redux/reducers/drafts';
 import { selectDrafts } from '../../redux/selectors/outbox';
 import { selectFormResponses } from '../../redux/selectors/records';
@@ -7,11 +8,10 @@ import {
   formKey,
   photosOf,
 } from '../../redux/types/outbox';
-import { createTurns } from '../../utils/turns';
 import type { Context } from '../context';
 import { isCurrentUser, requireAccount } from '../session/signed-in';
+import { draftItemStore } from '../storage/item-store';
 import { releaseFiles } from '../storage/kept-files';
-import { draftShelf } from '../storage/shelf';
 
 export interface Drafts {
   /** In the store at once. Resolves when on disk, and rejects if storage fails. */
@@ -19,23 +19,23 @@ export interface Drafts {
   discard: (of: Omit<Draft, 'answers'>) => Promise<void>;
 }
 
-interface DraftKeeper extends Drafts {
+interface DraftService extends Drafts {
   load: (userId: string) => Promise<void>;
   /** Discards the drafts of forms that the server already has. */
   tidy: () => Promise<void>;
 }
 
-export function createDrafts(context: Context): DraftKeeper {
+export function createDrafts(context: Context): DraftService {
   const { device, store } = context;
-  const shelf = draftShelf(device.storage);
-  const inTurn = createTurns();
+  const itemStore = draftItemStore(device.storage);
+  const serially = pLimit(1);
 
   const discard: Drafts['discard'] = async of => {
     const userId = requireAccount(store).profile.id;
     const key = formKey(of);
     const draft = selectDrafts(store.getState())[key];
     store.dispatch(draftRemoved(key));
-    await inTurn(() => shelf.remove(userId, key));
+    await serially(() => itemStore.remove(userId, key));
     if (draft && isCurrentUser(store, userId)) {
       await releaseFiles(context, photosOf(draft));
     }
@@ -49,14 +49,14 @@ export function createDrafts(context: Context): DraftKeeper {
       // A copy, because the store freezes what it holds.
       const draft = draftSchema.parse(typed);
       store.dispatch(draftsPut([draft]));
-      await inTurn(() => shelf.put(userId, formKey(draft), draft));
+      await serially(() => itemStore.put(userId, formKey(draft), draft));
     },
 
     async load(userId) {
-      const { items } = await inTurn(() => shelf.read(userId));
+      const { items } = await serially(() => itemStore.read(userId));
       if (isCurrentUser(store, userId)) {
-        const held = selectDrafts(store.getState());
-        store.dispatch(draftsPut(items.filter(each => !held[formKey(each)])));
+        const saved = selectDrafts(store.getState());
+        store.dispatch(draftsPut(items.filter(each => !saved[formKey(each)])));
       }
     },
 

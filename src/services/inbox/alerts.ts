@@ -2,7 +2,7 @@ import { endpoints } from '@callmark/contract';
 import type { PermissionState } from '../../device/permissions';
 import { phoneRead } from '../../redux/reducers/phone';
 import { preferencesChanged } from '../../redux/reducers/preferences';
-import { coalesce } from '../../utils/turns';
+import { coalesce } from '../../utils/concurrency';
 import type { Context } from '../context';
 
 /** The one permission behind both pushes and reminders. */
@@ -13,7 +13,7 @@ export interface Alerts {
   decline: () => void;
 }
 
-interface AlertKeeper extends Alerts {
+interface AlertService extends Alerts {
   readPermission: () => Promise<void>;
   /** Tells the server this session's push token, unless it already knows. */
   register: () => Promise<void>;
@@ -26,7 +26,7 @@ export function createAlerts({
   store,
   api,
   report,
-}: Context): AlertKeeper {
+}: Context): AlertService {
   let registered: string | null = null;
 
   const register = coalesce(async () => {

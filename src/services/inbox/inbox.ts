@@ -8,7 +8,7 @@ import {
 import { selectIsOnline } from '../../redux/selectors/connection';
 import { selectNotificationsById } from '../../redux/selectors/records';
 import { selectSessionStatus } from '../../redux/selectors/session';
-import { coalesce } from '../../utils/turns';
+import { coalesce } from '../../utils/concurrency';
 import type { Context } from '../context';
 import { isCurrentUser } from '../session/signed-in';
 import type { Sync } from '../sync/sync';
@@ -19,7 +19,7 @@ export interface Inbox {
   dismissBanner: () => void;
 }
 
-interface InboxKeeper extends Inbox {
+interface InboxService extends Inbox {
   /** The socket and the push gateway both end here. */
   receive: (event: RealtimeEvent) => void;
   sendReads: () => Promise<void>;
@@ -28,7 +28,7 @@ interface InboxKeeper extends Inbox {
 export function createInbox(
   { store, api, report }: Context,
   sync: Sync,
-): InboxKeeper {
+): InboxService {
   const received = new Set<string>();
 
   const sendReads = coalesce(async () => {

@@ -2,7 +2,7 @@ import { endpoints, wordRefusal } from '@callmark/contract';
 import { expect } from 'vitest';
 import { jpeg } from '../../../server/test/actors';
 import { it } from '../../../test/app-fixtures';
-import { expireAccessTokens } from '../../../test/server-levers';
+import { expireAccessTokens } from '../../../test/session-shortcuts';
 import { UnreachableError } from '../api/errors';
 
 it('downloads a file once, byte for byte', async ({ app, talent }) => {

@@ -2,7 +2,7 @@ import type { KeptFile } from '../../device/files';
 import type { Context } from '../context';
 
 /** About twenty photos. */
-const MOST_CHARACTERS = 8_000_000;
+const MAX_CHARACTERS = 8_000_000;
 
 export interface MediaLoader {
   /** An address that `Image` can show, for a media key or a file still on the phone. */
@@ -19,7 +19,7 @@ export function createMedia({
   function trim(): void {
     let total = 0;
     for (const [key, { length }] of [...cache].reverse()) {
-      if (total > MOST_CHARACTERS) {
+      if (total > MAX_CHARACTERS) {
         cache.delete(key);
       }
       total += length;

@@ -16,34 +16,34 @@ import {
 } from '../api/errors';
 import type { Context } from '../context';
 import { requireAccount } from '../session/signed-in';
-import type { Ledger } from './ledger';
+import type { OutboxStorage } from './outbox-storage';
 import { submitEntry } from './submit-entry';
 
-/** `interrupted` uses no try: the signal, the session or the entry went away. */
+/** `interrupted` does not count as a failed try. It means that the signal, the session or the entry went away. */
 export type Outcome = 'accepted' | 'refused' | 'failed' | 'interrupted';
 
-/** A no to what was sent, and not to who sent it. */
-function isVerdict(error: unknown): error is RefusalError {
+/** The server rejected the entry itself, so signing in again will not help. */
+function isEntryRefused(error: unknown): error is RefusalError {
   return isFinalRefusal(error) && error.status !== 401;
 }
 
 /** One try at getting an entry and its files to the server. */
 export async function deliver(
   context: Context,
-  ledger: Ledger,
+  outboxStorage: OutboxStorage,
   entry: OutboxEntry,
 ): Promise<Outcome> {
   const { api, device, store, report } = context;
   const { id } = entry;
   const userId = requireAccount(store).profile.id;
 
-  /** Until it is dismissed or revised, or its owner has signed out. */
+  /** False once the entry is dismissed or edited, or its owner has signed out. */
   const isWanted = (): boolean =>
     selectOutboxEntry(store.getState(), id)?.revision === entry.revision;
 
-  /** The server must hear a time, even when a dying phone has lost or damaged its photo. */
-  function goWithoutPhoto(error: unknown): null {
-    if (isClocking(entry) && isVerdict(error)) {
+  /** A check-in or check-out is sent even if its photo was lost or damaged, so that the server gets the time. */
+  function skipLostPhoto(error: unknown): null {
+    if (isClocking(entry) && isEntryRefused(error)) {
       return null;
     }
     throw error;
@@ -63,7 +63,7 @@ export async function deliver(
       if (!exists && !isClocking(entry)) {
         const language = selectLanguage(store.getState());
         const refusal = wordRefusal('unknown_media', language);
-        await ledger.note(userId, entry, { refusal });
+        await outboxStorage.saveProgress(userId, entry, { refusal });
         return 'refused';
       }
       const media = await api
@@ -74,10 +74,10 @@ export async function deliver(
             store.dispatch(deliveryChanged({ id, progress }));
           },
         })
-        .catch(goWithoutPhoto);
+        .catch(skipLostPhoto);
       if (media) {
         mediaKeys = { ...mediaKeys, [file.name]: media.key };
-        await ledger.note(userId, entry, { mediaKeys });
+        await outboxStorage.saveProgress(userId, entry, { mediaKeys });
       }
     }
 
@@ -86,15 +86,15 @@ export async function deliver(
     }
     const answer = await submitEntry(context, { ...entry, mediaKeys });
     if (answer.record.talentId !== userId) {
-      // JSON from something that is not the server must not cost the only copy.
+      // A proxy may have sent this JSON, so the entry must not be deleted on its word.
       throw new UnreachableError();
     }
     store.dispatch(recordAnswered(answer));
-    await ledger.settle(userId, entry);
+    await outboxStorage.removeAccepted(userId, entry);
     return 'accepted';
   }
 
-  async function judge(error: unknown): Promise<Outcome> {
+  async function outcomeOfError(error: unknown): Promise<Outcome> {
     if (!isWanted()) {
       return 'interrupted';
     }
@@ -110,14 +110,16 @@ export async function deliver(
     const resendable =
       entry.kind === 'form' ? Object.keys(entry.mediaKeys) : filesOf(entry);
     if (isRefusal(error, 'unknown_media') && resendable.length > 0) {
-      await ledger.note(userId, entry, { mediaKeys: {} });
-    } else if (isVerdict(error)) {
-      await ledger.note(userId, entry, { refusal: error.refusal });
+      await outboxStorage.saveProgress(userId, entry, { mediaKeys: {} });
+    } else if (isEntryRefused(error)) {
+      await outboxStorage.saveProgress(userId, entry, {
+        refusal: error.refusal,
+      });
       return 'refused';
     }
     report(error);
     return 'failed';
   }
 
-  return send().catch(judge);
+  return send().catch(outcomeOfError);
 }

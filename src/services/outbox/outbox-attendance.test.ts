@@ -8,20 +8,20 @@ import {
 import { expect } from 'vitest';
 import { inMinutes, type TestTalent } from '../../../server/test/actors';
 import {
+  addExpense,
   checkIn,
   checkOut,
-  claim,
   it,
   losingReply,
   refusal,
 } from '../../../test/app-fixtures';
+import { selectShownAttendanceByShift } from '../../redux/selectors/attendance';
 import {
   selectOutbox,
   selectOutboxEntry,
   selectOutboxStatus,
   selectUnsentCount,
 } from '../../redux/selectors/outbox';
-import { selectShownAttendanceByShift } from '../../redux/selectors/attendance';
 import { selectExpenses } from '../../redux/selectors/records';
 
 const recordsOf = async (talent: TestTalent) =>
@@ -110,7 +110,7 @@ it('sends check-in, then check-out, then everything else', async ({
   shift,
 }) => {
   await app.setOnline(false);
-  await claim(app);
+  await addExpense(app);
   await checkIn(app, shift);
   app.clock.jump(MINUTE_MS);
   await checkOut(app, shift);
@@ -131,7 +131,7 @@ it('does not keep a check-in behind a long upload', async ({
   talent,
 }) => {
   const release = app.holdReply('POST /media');
-  const id = await claim(app);
+  const id = await addExpense(app);
   await checkIn(app, shift);
   await app.idle();
 
@@ -148,7 +148,7 @@ it('lets a failing check-in hold up only its check-out', async ({
   await checkIn(app, shift);
   await app.pass(1);
   await checkOut(app, shift);
-  await claim(app);
+  await addExpense(app);
   await app.pass(10_000);
 
   expect(

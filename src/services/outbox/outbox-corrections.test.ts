@@ -1,7 +1,12 @@
 import { agencyEndpoints, endpoints } from '@callmark/contract';
 import { expect } from 'vitest';
 import type { TestTalent } from '../../../server/test/actors';
-import { CLAIM, claim, it, losingReply } from '../../../test/app-fixtures';
+import {
+  addExpense,
+  EXPENSE,
+  it,
+  losingReply,
+} from '../../../test/app-fixtures';
 import type { RunningApp } from '../../../test/running-app';
 import { selectOutbox, selectOutboxEntry } from '../../redux/selectors/outbox';
 import { selectShownExpensesById } from '../../redux/selectors/pending';
@@ -10,11 +15,11 @@ const correct = (
   app: RunningApp,
   id: string,
   receipt = app.select(selectOutboxEntry, id).receipt,
-) => app.outbox.claim({ ...CLAIM, amount: '21.50', receipt }, id);
+) => app.outbox.addExpense({ ...EXPENSE, amount: '21.50', receipt }, id);
 
-async function claimUnanswered(app: RunningApp) {
+async function addExpenseUnanswered(app: RunningApp) {
   const mend = app.intercept('POST /expenses', losingReply);
-  const id = await claim(app);
+  const id = await addExpense(app);
   await app.setOnline(false);
   mend();
   return id;
@@ -38,7 +43,7 @@ it('sends only the corrected claim when the first never left', async ({
   talent,
 }) => {
   await app.setOnline(false);
-  const id = await claim(app);
+  const id = await addExpense(app);
   await correct(app, id);
   await app.relaunch();
   await app.setOnline(true);
@@ -50,7 +55,7 @@ it('corrects a claim whose reply was lost, though a sync brings it first', async
   app,
   talent,
 }) => {
-  const id = await claimUnanswered(app);
+  const id = await addExpenseUnanswered(app);
   const [first] = (await talent.call(endpoints.listExpenses)).items;
   await correct(app, id, await app.photo());
   const release = app.holdReply('POST /media');
@@ -63,14 +68,14 @@ it('corrects a claim whose reply was lost, though a sync brings it first', async
 });
 
 it.for([
-  ['its upload', 'POST /media', CLAIM.date],
-  ['its acceptance', 'POST /expenses', CLAIM.date],
+  ['its upload', 'POST /media', EXPENSE.date],
+  ['its acceptance', 'POST /expenses', EXPENSE.date],
   ['its refusal', 'POST /expenses', '2199-01-01'],
 ])(
   'corrects a claim while %s is on the way',
   async ([, request, date], { app, talent }) => {
     const release = app.holdReply(request);
-    const id = await claim(app, { date });
+    const id = await addExpense(app, { date });
     await correct(app, id);
     await release();
     await expectCorrected(app, talent, id);
@@ -81,7 +86,7 @@ it('makes no second claim when the first has just arrived', async ({
   app,
   talent,
 }) => {
-  const id = await claim(app);
+  const id = await addExpense(app);
   await correct(app, id, await app.photo());
   await app.idle();
   await expectCorrected(app, talent, id);
@@ -91,7 +96,7 @@ it('says so when a review got there before the correction', async ({
   app,
   agency,
 }) => {
-  const id = await claimUnanswered(app);
+  const id = await addExpenseUnanswered(app);
   await correct(app, id);
   await agency.call(agencyEndpoints.reviewExpense, {
     params: { id },
@@ -112,11 +117,11 @@ it('does not undo a later edit with a correction that stayed on disk', async ({
   talent,
 }) => {
   await app.setOnline(false);
-  const id = await claim(app);
+  const id = await addExpense(app);
   await correct(app, id);
   const mend = app.breakStorage('setItem', 'cache');
   await app.setOnline(true);
-  await app.claims.edit(id, { amount: '30' });
+  await app.expenses.edit(id, { amount: '30' });
   await app.relaunch(mend);
   expect((await talent.call(endpoints.listExpenses)).items).toMatchObject([
     { amount: '30.00' },

@@ -1,16 +1,16 @@
 import { agencyEndpoints, endpoints, HOUR_MS } from '@callmark/contract';
 import { describe, expect } from 'vitest';
-import { type TestTalent } from '../../../server/test/actors';
+import type { TestTalent } from '../../../server/test/actors';
 import {
-  CLAIM,
-  claim,
+  addExpense,
   cutOff,
+  EXPENSE,
   it,
   losingReply,
   refusal,
 } from '../../../test/app-fixtures';
 import { JPEG } from '../../../test/memory-device';
-import { expireSessions } from '../../../test/server-levers';
+import { expireSessions } from '../../../test/session-shortcuts';
 import {
   selectDelivery,
   selectOutbox,
@@ -24,7 +24,7 @@ import {
 import { selectDocuments, selectExpenses } from '../../redux/selectors/records';
 import { selectSessionStatus } from '../../redux/selectors/session';
 
-const claimsOf = async (talent: TestTalent) =>
+const expensesOf = async (talent: TestTalent) =>
   (await talent.call(endpoints.listExpenses)).items;
 
 describe('saving', () => {
@@ -32,22 +32,22 @@ describe('saving', () => {
     app,
     talent,
   }) => {
-    const typed = { ...CLAIM, receipt: await app.photo() };
+    const typed = { ...EXPENSE, receipt: await app.photo() };
     const mend = app.breakStorage('setItem', 'outbox');
-    await expect(app.outbox.claim(typed)).rejects.toThrow('Disk full');
+    await expect(app.outbox.addExpense(typed)).rejects.toThrow('Disk full');
     expect(app.select(selectOutbox)).toEqual([]);
 
     mend();
-    await app.outbox.claim(typed);
+    await app.outbox.addExpense(typed);
     await app.idle();
-    expect(await claimsOf(talent)).toHaveLength(1);
+    expect(await expensesOf(talent)).toHaveLength(1);
   });
 
   it('shows a waiting claim as its record, under the id that it keeps', async ({
     app,
   }) => {
     await app.setOnline(false);
-    const id = await claim(app, { amount: ' £12,5 ' });
+    const id = await addExpense(app, { amount: ' £12,5 ' });
     const record = {
       id,
       amount: '12.50',
@@ -67,7 +67,7 @@ describe('saving', () => {
   it('refuses at once what the server would refuse as invalid', async ({
     app,
   }) => {
-    await expect(claim(app, { amount: '0' })).rejects.toMatchObject({
+    await expect(addExpense(app, { amount: '0' })).rejects.toMatchObject({
       refusal: { fields: { amount: 'Enter an amount above 0.' } },
     });
   });
@@ -95,7 +95,7 @@ describe('retries', () => {
     'tries four times when the upload %s, then waits for a tap',
     async ([, fail], { app, talent }) => {
       const mend = app.intercept('POST /media', fail);
-      const id = await claim(app);
+      const id = await addExpense(app);
       for (const [tries, waitMs] of [
         [1, 750],
         [2, 1500],
@@ -112,7 +112,7 @@ describe('retries', () => {
       mend();
       app.outbox.retry(id);
       await app.idle();
-      expect(await claimsOf(talent)).toMatchObject([{ id }]);
+      expect(await expensesOf(talent)).toMatchObject([{ id }]);
     },
   );
 
@@ -120,18 +120,18 @@ describe('retries', () => {
     'tries a failed upload again at the next %s',
     async (occasion, { app, talent }) => {
       const mend = app.intercept('POST /media', cutOff);
-      await claim(app);
+      await addExpense(app);
       await app.pass(10_000);
       mend();
       await (occasion === 'launch' ? app.relaunch() : app.setOnline(false));
       await app.setOnline(true);
-      expect(await claimsOf(talent)).toHaveLength(1);
+      expect(await expensesOf(talent)).toHaveLength(1);
     },
   );
 
   it('uses no try while nothing can be reached', async ({ app }) => {
     app.intercept('*', cutOff);
-    const id = await claim(app);
+    const id = await addExpense(app);
     await app.pass(HOUR_MS);
     expect(app.select(selectDelivery, id)).toMatchObject({
       status: 'waiting',
@@ -146,11 +146,11 @@ describe('retries', () => {
     const mend = app.intercept('POST /expenses', () =>
       refusal('unknown_media'),
     );
-    await claim(app);
+    await addExpense(app);
     mend();
     await app.pass(1000);
     expect(app.count('POST /media')).toBe(2);
-    expect(await claimsOf(talent)).toHaveLength(1);
+    expect(await expensesOf(talent)).toHaveLength(1);
   });
 
   it.for(['POST /media', 'POST /expenses'])(
@@ -160,10 +160,10 @@ describe('retries', () => {
         status: 200,
         data: '{"captive":true}',
       }));
-      await claim(app);
+      await addExpense(app);
       mend();
       await app.relaunch();
-      expect(await claimsOf(talent)).toHaveLength(1);
+      expect(await expensesOf(talent)).toHaveLength(1);
       expect(app.phone.crashes).toEqual([]);
     },
   );
@@ -172,7 +172,7 @@ describe('retries', () => {
     app,
   }) => {
     app.intercept('POST /expenses', losingReply);
-    await claim(app);
+    await addExpense(app);
     await app.pass(10_000);
     await app.sync.refresh();
     await app.idle();
@@ -186,7 +186,7 @@ describe('refusals', () => {
     app,
     talent,
   }) => {
-    const id = await claim(app, { date: '2199-01-01' });
+    const id = await addExpense(app, { date: '2199-01-01' });
     await app.relaunch();
     const { entry } = app.select(selectShownExpensesById)[id];
     expect(entry).toMatchObject({
@@ -195,16 +195,18 @@ describe('refusals', () => {
     });
     expect(app.count('POST /expenses')).toBe(1);
 
-    await app.outbox.claim({ ...CLAIM, receipt: entry.receipt }, id);
+    await app.outbox.addExpense({ ...EXPENSE, receipt: entry.receipt }, id);
     await app.idle();
-    expect(await claimsOf(talent)).toMatchObject([{ id, date: CLAIM.date }]);
+    expect(await expensesOf(talent)).toMatchObject([
+      { id, date: EXPENSE.date },
+    ]);
     expect(app.select(selectOutbox)).toEqual([]);
   });
 
   it('asks for a receipt when only the server had it, and has lost it', async ({
     app,
   }) => {
-    const id = await app.outbox.claim({ ...CLAIM, receipt: 'gone.jpg' });
+    const id = await app.outbox.addExpense({ ...EXPENSE, receipt: 'gone.jpg' });
     await app.idle();
     expect(app.select(selectOutboxStatus, id)).toBe('refused');
   });
@@ -282,7 +284,7 @@ describe('refusals', () => {
 
   it('asks for the file again when the phone has lost it', async ({ app }) => {
     await app.setOnline(false);
-    const id = await claim(app);
+    const id = await addExpense(app);
     app.phone.keptFiles.clear();
     await app.setOnline(true);
     expect(app.select(selectOutboxEntry, id)?.refusal?.code).toBe(
@@ -294,7 +296,7 @@ describe('refusals', () => {
 describe('what the outbox outlives', () => {
   it('an expired session', async ({ app, server, talent }) => {
     await expireSessions(server, talent.id);
-    const id = await claim(app);
+    const id = await addExpense(app);
     expect(app.select(selectSessionStatus)).toBe('signed_out');
 
     await app.relaunch();
@@ -304,7 +306,7 @@ describe('what the outbox outlives', () => {
 
   it('a cache that cannot be read', async ({ app }) => {
     await app.setOnline(false);
-    const id = await claim(app);
+    const id = await addExpense(app);
     await app.relaunch(() => app.phone.storage.set('cache', '{"version'));
     await app.setOnline(true);
     expect(app.select(selectExpenses)).toMatchObject([{ id }]);
@@ -316,9 +318,9 @@ describe('what the outbox outlives', () => {
       const key = `outbox/${talent.id}/unknown`;
       const { name } = await app.photo();
       await app.relaunch(() => app.phone.storage.set(key, text));
-      await claim(app);
+      await addExpense(app);
 
-      expect(await claimsOf(talent)).toHaveLength(1);
+      expect(await expensesOf(talent)).toHaveLength(1);
       expect(app.phone.storage.get(key)).toBe(text);
       expect([...app.phone.keptFiles.keys()]).toEqual([name]);
     },
@@ -350,6 +352,6 @@ describe('what the outbox outlives', () => {
         JSON.stringify({ version: 1, item }),
       );
     });
-    expect(await claimsOf(talent)).toMatchObject([{ id, note: 'Lunch' }]);
+    expect(await expensesOf(talent)).toMatchObject([{ id, note: 'Lunch' }]);
   });
 });

@@ -6,29 +6,29 @@ import {
   toIso,
   wordRefusal,
 } from '@callmark/contract';
+import pLimit from 'p-limit';
 import type * as z from 'zod';
 import type { KeptFile } from '../../device/files';
 import type { Fix } from '../../device/location';
 import { selectOutbox } from '../../redux/selectors/outbox';
-import { selectFormsById } from '../../redux/selectors/records';
 import { selectLanguage } from '../../redux/selectors/preferences';
+import { selectFormsById } from '../../redux/selectors/records';
 import {
   type Draft,
   formKey,
   type OutboxEntry,
   outboxEntrySchema,
 } from '../../redux/types/outbox';
-import { createTurns } from '../../utils/turns';
 import { RefusalError } from '../api/errors';
 import type { Context } from '../context';
 import type { Drafts } from '../drafts/drafts';
 import { requireAccount } from '../session/signed-in';
-import type { Courier } from './courier';
-import type { Ledger } from './ledger';
+import type { OutboxSender } from './outbox-sender';
+import type { OutboxStorage } from './outbox-storage';
 import { type Contents, subjectOf } from './subject';
 
 const noteSchema = checkOutSchema.pick({ note: true });
-const claimSchema = newExpenseSchema.omit({ id: true, receiptKey: true });
+const expenseSchema = newExpenseSchema.omit({ id: true, receiptKey: true });
 const documentSchema = newDocumentSchema.omit({ id: true, fileKey: true });
 
 interface Clocking<Photo> {
@@ -42,22 +42,22 @@ interface Clocking<Photo> {
 }
 
 /**
- * Each way in resolves with the entry's id once it is on disk, and rejects
- * when it is not. `mends` is the id of an entry that this replaces: a
- * refused one or, since the server lets a claim be edited, any claim.
+ * Each method that adds an entry resolves with the entry's id once it is on disk, and rejects
+ * when it is not. `replacesEntryId` is the id of an entry that this replaces: a
+ * refused one or, since the server lets an expense be edited, any expense.
  */
 export interface Outbox {
   checkIn: (act: Clocking<KeptFile>) => Promise<string>;
   checkOut: (act: Clocking<KeptFile | null>) => Promise<string>;
   /** Replaces a refused submission of the same form, and discards the draft. */
   submitForm: (form: Draft) => Promise<string>;
-  claim: (
-    claim: z.input<typeof claimSchema> & { receipt: KeptFile | string },
-    mends?: string,
+  addExpense: (
+    expense: z.input<typeof expenseSchema> & { receipt: KeptFile | string },
+    replacesEntryId?: string,
   ) => Promise<string>;
   addDocument: (
     document: z.input<typeof documentSchema> & { file: KeptFile },
-    mends?: string,
+    replacesEntryId?: string,
   ) => Promise<string>;
   retry: (id: string) => void;
   retryAll: () => void;
@@ -68,12 +68,12 @@ export interface Outbox {
 export function createOutbox(
   { device, store, clock, report }: Context,
   {
-    ledger,
-    courier,
+    outboxStorage,
+    sender,
     drafts,
-  }: { ledger: Ledger; courier: Courier; drafts: Drafts },
+  }: { outboxStorage: OutboxStorage; sender: OutboxSender; drafts: Drafts },
 ): Outbox {
-  const inTurn = createTurns();
+  const serially = pLimit(1);
 
   function read<Value>(schema: z.ZodType<Value>, typed: unknown): Value {
     const result = schema.safeParse(typed);
@@ -88,31 +88,31 @@ export function createOutbox(
 
   function enqueue(
     contents: Contents & { at?: number; id?: string },
-    isMended: (held: OutboxEntry) => boolean = () => false,
+    isReplaced: (queued: OutboxEntry) => boolean = () => false,
   ): Promise<string> {
     const userId = requireAccount(store).profile.id;
     const createdAt = toIso(contents.at ?? clock.now());
-    return inTurn(async () => {
+    return serially(async () => {
       const entries = selectOutbox(store.getState());
-      const mended = entries.find(isMended);
-      const twin = entries.find(
+      const replaced = entries.find(isReplaced);
+      const duplicate = entries.find(
         each => !each.refusal && subjectOf(each) === subjectOf(contents),
       );
-      if (twin && twin !== mended) {
-        return twin.id;
+      if (duplicate && duplicate !== replaced) {
+        return duplicate.id;
       }
       // Under the same id, replacing it is a single write and makes no second record.
-      const id = mended?.id ?? contents.id ?? device.newId();
+      const id = replaced?.id ?? contents.id ?? device.newId();
       const entry = {
         ...contents,
         id,
         createdAt,
-        mediaKeys: mended?.mediaKeys ?? {},
+        mediaKeys: replaced?.mediaKeys ?? {},
         refusal: null,
-        revision: mended || contents.id ? (mended?.revision ?? 0) + 1 : 0,
+        revision: replaced || contents.id ? (replaced?.revision ?? 0) + 1 : 0,
       };
-      await ledger.put(userId, outboxEntrySchema.parse(entry));
-      courier.retry(id);
+      await outboxStorage.put(userId, outboxEntrySchema.parse(entry));
+      sender.retry(id);
       return id;
     });
   }
@@ -128,34 +128,36 @@ export function createOutbox(
       const answered = selectFormsById(store.getState())[form.formId];
       const id = await enqueue(
         { ...form, kind: 'form', formUpdatedAt: answered?.updatedAt },
-        held => held.refusal !== null && subjectOf(held) === formKey(form),
+        queued =>
+          queued.refusal !== null && subjectOf(queued) === formKey(form),
       );
       await drafts.discard(form).catch(report);
       return id;
     },
 
-    async claim({ receipt, ...typed }, mends) {
-      const claim = read(claimSchema, typed);
-      const currency = claim.currency ?? requireAccount(store).agency.currency;
+    async addExpense({ receipt, ...typed }, replacesEntryId) {
+      const expense = read(expenseSchema, typed);
+      const currency =
+        expense.currency ?? requireAccount(store).agency.currency;
       return enqueue(
-        // The id holds even if the claim has just left the outbox.
-        { ...claim, id: mends, currency, receipt, kind: 'expense' },
-        held => held.id === mends,
+        // The id holds even if the expense has just left the outbox.
+        { ...expense, id: replacesEntryId, currency, receipt, kind: 'expense' },
+        queued => queued.id === replacesEntryId,
       );
     },
 
-    addDocument: async ({ file, ...typed }, mends) =>
+    addDocument: async ({ file, ...typed }, replacesEntryId) =>
       enqueue(
         { ...read(documentSchema, typed), file, kind: 'document' },
-        held => held.refusal !== null && held.id === mends,
+        queued => queued.refusal !== null && queued.id === replacesEntryId,
       ),
 
-    retry: courier.retry,
-    retryAll: courier.retryAll,
+    retry: sender.retry,
+    retryAll: sender.retryAll,
 
     async dismiss(id) {
-      await ledger.remove(requireAccount(store).profile.id, id);
-      courier.dispatch();
+      await outboxStorage.remove(requireAccount(store).profile.id, id);
+      sender.sendNext();
     },
   };
 }

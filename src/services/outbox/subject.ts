@@ -5,7 +5,7 @@ import {
   type OutboxKind,
 } from '../../redux/types/outbox';
 
-/** What the person gave. */
+/** The part of an entry that the person entered. */
 export type Contents = {
   [Kind in OutboxKind]: Omit<
     EntryOf<Kind>,
@@ -13,7 +13,7 @@ export type Contents = {
   >;
 }[OutboxKind];
 
-/** Two entries with the same subject are one act, done twice. */
+/** Two entries with the same subject are duplicates, as after a double tap. */
 export function subjectOf(entry: Contents): string {
   switch (entry.kind) {
     case 'check_in':
@@ -22,7 +22,7 @@ export function subjectOf(entry: Contents): string {
     case 'form':
       return formKey(entry);
     case 'expense': {
-      // A receipt that the server holds can back several different claims.
+      // A receipt that the server holds can back several different expenses.
       const { receipt, shiftId, category, amount, currency, date, note } =
         entry;
       return isKeptFile(receipt)

@@ -57,10 +57,10 @@ export async function submitEntry(
 
     case 'expense': {
       const { shiftId, category, amount, currency, date, note } = entry;
-      const claim = { shiftId, category, amount, currency, date, note };
+      const expense = { shiftId, category, amount, currency, date, note };
       const { receipt } = entry;
       const receiptKey = isKeptFile(receipt) ? keyOf(receipt) : receipt;
-      const body = { ...claim, receiptKey };
+      const body = { ...expense, receiptKey };
       const stored = await api.call(
         endpoints.createExpense,
         { body: { ...body, id } },

@@ -2,11 +2,11 @@ import { HOUR_MS, MINUTE_MS, REALTIME } from '@callmark/contract';
 import { expect } from 'vitest';
 import { it } from '../../../test/app-fixtures';
 import { nodeWire } from '../../../test/node-wire';
-import { type RunningApp } from '../../../test/running-app';
+import type { RunningApp } from '../../../test/running-app';
 import {
   expireAccessTokens,
   expireSessions,
-} from '../../../test/server-levers';
+} from '../../../test/session-shortcuts';
 import { selectBanner } from '../../redux/selectors/alerts';
 import {
   selectApplications,

@@ -11,12 +11,12 @@ import { backoffMs, createTimer } from '../clock';
 import type { Context } from '../context';
 
 const READY_WITHIN_MS = 15_000;
-const LONGEST_WAIT_MS = 20_000;
+const MAX_WAIT_MS = 20_000;
 
 interface RealtimeListener {
   onEvent: (event: RealtimeEvent) => void;
-  /** Something may have happened that no event told of. */
-  onGap: () => void;
+  /** The socket may have missed events, so the app should sync. */
+  onMissedEvents: () => void;
 }
 
 interface Realtime {
@@ -39,8 +39,8 @@ export function createRealtime(
 ): Realtime {
   const url = device.settings.apiUrl.replace(/^http/, 'ws') + REALTIME.path;
   const heartbeat = createTimer(clock);
-  /** Either the wait for the server's next word, or the wait to reconnect. */
-  const patience = createTimer(clock);
+  /** Times either the server's next message or the wait before reconnecting. */
+  const timeout = createTimer(clock);
   let socket: Socket | null = null;
   let generation = 0;
   let failures = 0;
@@ -59,7 +59,7 @@ export function createRealtime(
   function disconnect(): void {
     generation += 1;
     heartbeat.cancel();
-    patience.cancel();
+    timeout.cancel();
     socket?.close();
     socket = null;
   }
@@ -70,22 +70,22 @@ export function createRealtime(
    */
   function reconnectLater(code?: number): void {
     disconnect();
-    patience.set(backoffMs(clock, ++failures, LONGEST_WAIT_MS), connect);
-    const troubling = code === REALTIME.unauthenticated || failures > 1;
-    if (troubling && selectIsOnline(store.getState())) {
-      listener.onGap();
+    timeout.set(backoffMs(clock, ++failures, MAX_WAIT_MS), connect);
+    const needsSync = code === REALTIME.unauthenticated || failures > 1;
+    if (needsSync && selectIsOnline(store.getState())) {
+      listener.onMissedEvents();
     }
   }
 
-  function hear(text: string): void {
-    patience.set(2 * REALTIME.heartbeatMs, reconnectLater);
+  function handleMessage(text: string): void {
+    timeout.set(2 * REALTIME.heartbeatMs, reconnectLater);
     const message = parse(text);
     if (!message) {
-      listener.onGap();
+      listener.onMissedEvents();
     } else if (message.type === 'ready') {
       failures = 0;
       beat();
-      listener.onGap();
+      listener.onMissedEvents();
     } else if (message.type !== 'ping') {
       listener.onEvent(message);
     }
@@ -97,7 +97,7 @@ export function createRealtime(
       return;
     }
     const mine = generation;
-    patience.set(READY_WITHIN_MS, reconnectLater);
+    timeout.set(READY_WITHIN_MS, reconnectLater);
     socket = device.network.openSocket(url, {
       onOpen() {
         const token = api.tokens()?.accessToken;
@@ -107,7 +107,7 @@ export function createRealtime(
       },
       onMessage(text) {
         if (mine === generation) {
-          hear(text);
+          handleMessage(text);
         }
       },
       onClose(code) {

@@ -18,9 +18,9 @@ import type { ById } from '../../redux/types/cache';
 
 const EVENING = '19:00';
 /** At two reminders each, under the 64 that iOS keeps. */
-const MOST_SHIFTS = 30;
+const MAX_SHIFTS = 30;
 
-export interface Diary {
+export interface ReminderFacts {
   agency: Agency;
   applications: readonly Application[];
   shifts: ById<Shift>;
@@ -31,7 +31,10 @@ export interface Diary {
 
 type Occasion = [kind: 'eve' | 'checkIn' | 'checkOut', at: number];
 
-function occasionsOf(shift: Shift, { agency, attendance }: Diary): Occasion[] {
+function occasionsOf(
+  shift: Shift,
+  { agency, attendance }: ReminderFacts,
+): Occasion[] {
   const record = attendance[shift.id];
   if (record) {
     return record.checkOutAt ? [] : [['checkOut', toMs(shift.endTime)]];
@@ -43,9 +46,9 @@ function occasionsOf(shift: Shift, { agency, attendance }: Diary): Occasion[] {
   ];
 }
 
-export function planReminders(diary: Diary, now: number): Reminder[] {
-  const t = translatorFor(diary.language);
-  const format = createFormat(diary.language, diary.agency.timezone);
+export function planReminders(facts: ReminderFacts, now: number): Reminder[] {
+  const t = translatorFor(facts.language);
+  const format = createFormat(facts.language, facts.agency.timezone);
 
   function remind(shift: Shift, [kind, at]: Occasion): Reminder {
     return {
@@ -64,18 +67,18 @@ export function planReminders(diary: Diary, now: number): Reminder[] {
   }
 
   // A shift that is called off after check-in still needs its check-out.
-  const shiftIds = diary.applications
+  const shiftIds = facts.applications
     .filter(
-      ({ status, shiftId }) => status === 'booked' || diary.attendance[shiftId],
+      ({ status, shiftId }) => status === 'booked' || facts.attendance[shiftId],
     )
     .map(({ shiftId }) => shiftId);
   return [...new Set(shiftIds)]
-    .flatMap(id => diary.shifts[id] ?? [])
+    .flatMap(id => facts.shifts[id] ?? [])
     .filter(shift => !hasEnded(shift, now))
     .sort((a, b) => toMs(a.callTime) - toMs(b.callTime))
-    .slice(0, MOST_SHIFTS)
+    .slice(0, MAX_SHIFTS)
     .flatMap(shift =>
-      occasionsOf(shift, diary)
+      occasionsOf(shift, facts)
         .filter(([, at]) => at > now)
         .map(occasion => remind(shift, occasion)),
     );

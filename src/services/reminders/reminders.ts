@@ -1,8 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
+import pLimit from 'p-limit';
 import { translatorFor } from '../../i18n/i18n';
 import { selectNotificationPermission } from '../../redux/selectors/alerts';
-import { selectLastSyncedAt } from '../../redux/selectors/connection';
 import { selectShownAttendanceByShift } from '../../redux/selectors/attendance';
+import { selectLastSyncedAt } from '../../redux/selectors/connection';
 import { selectLanguage } from '../../redux/selectors/preferences';
 import {
   selectApplications,
@@ -10,17 +11,16 @@ import {
 } from '../../redux/selectors/records';
 import { selectAgency } from '../../redux/selectors/session';
 import type { RootState } from '../../redux/store/store';
-import { createTurns } from '../../utils/turns';
 import type { Context } from '../context';
 import { watch } from '../watch';
-import { type Diary, planReminders } from './plan-reminders';
+import { planReminders, type ReminderFacts } from './plan-reminders';
 
 /** A cache that has yet to be filled says nothing about the reminders already set. */
 const selectCanPlan = (state: RootState): boolean =>
   selectNotificationPermission(state) === 'granted' &&
   selectLastSyncedAt(state) !== null;
 
-const selectDiary = createSelector(
+const selectReminderFacts = createSelector(
   [
     selectCanPlan,
     selectAgency,
@@ -36,7 +36,7 @@ const selectDiary = createSelector(
     shifts,
     attendance,
     language,
-  ): Diary | null =>
+  ): ReminderFacts | null =>
     canPlan && agency
       ? { agency, applications, shifts, attendance, language }
       : null,
@@ -45,7 +45,7 @@ const selectDiary = createSelector(
 interface Reminders {
   /** Tells the phone the plan, unless it already has it. Never rejects. */
   update: () => Promise<void>;
-  /** Updates on each change that matters. Answers with the way to stop. */
+  /** Updates on each change that matters. Returns a function that stops it. */
   follow: () => () => void;
   clear: () => Promise<void>;
 }
@@ -56,20 +56,20 @@ export function createReminders({
   clock,
   report,
 }: Context): Reminders {
-  const inTurn = createTurns();
+  const serially = pLimit(1);
   let scheduled: string | null = null;
 
   const update = (): Promise<void> =>
-    inTurn(async () => {
-      const diary = selectDiary(store.getState());
-      if (!diary) {
+    serially(async () => {
+      const facts = selectReminderFacts(store.getState());
+      if (!facts) {
         return;
       }
-      const plan = planReminders(diary, clock.now());
+      const plan = planReminders(facts, clock.now());
       const fingerprint = JSON.stringify(plan);
       if (fingerprint !== scheduled) {
         scheduled = null;
-        const channel = translatorFor(diary.language)('reminders.channel');
+        const channel = translatorFor(facts.language)('reminders.channel');
         await device.notifications.schedule(plan, channel);
         scheduled = fingerprint;
       }
@@ -77,9 +77,9 @@ export function createReminders({
 
   return {
     update,
-    follow: () => watch(store, selectDiary, update),
+    follow: () => watch(store, selectReminderFacts, update),
     clear: () =>
-      inTurn(() => {
+      serially(() => {
         scheduled = null;
         return device.notifications.clear();
       }),

@@ -1,8 +1,8 @@
 import { agencyEndpoints, endpoints, wordRefusal } from '@callmark/contract';
 import { describe, expect } from 'vitest';
 import { inMinutes, unique } from '../../../server/test/actors';
-import { claim, cutOff, it, refusal } from '../../../test/app-fixtures';
-import { expireAccessTokens } from '../../../test/server-levers';
+import { addExpense, cutOff, it, refusal } from '../../../test/app-fixtures';
+import { expireAccessTokens } from '../../../test/session-shortcuts';
 import {
   selectDrafts,
   selectOutbox,
@@ -154,7 +154,7 @@ describe('signing in', () => {
   }) => {
     app.preferences.setTheme('light');
     await app.setOnline(false);
-    await claim(app);
+    await addExpense(app);
     const mend = app.breakStorage('getItem', '');
     await app.relaunch();
     await app.relaunch(mend);
@@ -212,7 +212,7 @@ describe('signing out', () => {
   }) => {
     const colleague = await agency.addTalent();
     const mend = app.intercept('POST /media', cutOff);
-    const id = await claim(app);
+    const id = await addExpense(app);
     await app.drafts.save({
       formId: 'report',
       shiftId: shift.id,
@@ -241,7 +241,7 @@ describe('signing out', () => {
       const colleague = await agency.addTalent();
       await expireAccessTokens(server, talent.id);
       const release = app.holdReply(name);
-      await claim(app);
+      await addExpense(app);
       void app.sync.refresh();
       await app.idle();
       await app.session.signOut();

@@ -4,25 +4,25 @@ import {
   type SignInResult,
   wordRefusal,
 } from '@callmark/contract';
+import pLimit from 'p-limit';
 import { preferencesChanged } from '../../redux/reducers/preferences';
 import { foundNotInvited } from '../../redux/reducers/session';
 import { selectLanguage } from '../../redux/selectors/preferences';
-import { createTurns } from '../../utils/turns';
 import { RefusalError } from '../api/errors';
-import type { Typed } from '../commands/typed';
+import type { BodyInput } from '../commands/body-input';
 import type { Context } from '../context';
-import type { SessionKeeper } from './keeper';
+import type { SessionManager } from './session-manager';
 
-/** Each way in ends with the status `signed_in` or `not_invited`, or rejects. */
+/** Each way of signing in ends with the status `signed_in` or `not_invited`, or rejects. */
 export interface SessionCommands {
   /** The refusal `choose_agency` lists `agencies`: call again with one's slug. */
-  signIn: (credentials: Typed<'login'>) => Promise<void>;
+  signIn: (credentials: BodyInput<'login'>) => Promise<void>;
   /** Changes nothing when the person closes the sheet. */
   signInWithSso: (agencySlug: string) => Promise<void>;
   /** Refuses where no mail is set up, which the server's own answer never shows. */
   requestCode: (email: string) => Promise<void>;
   /** Accepts an invitation or resets a password, and signs in. */
-  setPassword: (details: Typed<'setPassword'>) => Promise<void>;
+  setPassword: (details: BodyInput<'setPassword'>) => Promise<void>;
   /** Works offline, and never rejects. Unsent work waits for its owner's return. */
   signOut: () => Promise<void>;
 }
@@ -34,19 +34,19 @@ const SSO_CAUSES = {
 
 export function createSession(
   { api, device, store }: Context,
-  keeper: SessionKeeper,
+  sessionManager: SessionManager,
 ): SessionCommands {
-  const inTurn = createTurns();
+  const serially = pLimit(1);
 
   const refuse = (cause: Cause): RefusalError =>
     new RefusalError(wordRefusal(cause, selectLanguage(store.getState())));
 
   const enter = (result: SignInResult): Promise<void> =>
-    inTurn(async () => {
+    serially(async () => {
       if (result.profile) {
-        await keeper.begin(result);
+        await sessionManager.begin(result);
       } else {
-        await keeper.end({ expired: false });
+        await sessionManager.end({ expired: false });
         store.dispatch(foundNotInvited());
       }
     });
@@ -54,7 +54,7 @@ export function createSession(
   return {
     signIn: body => api.call(endpoints.login, { body }).then(enter),
     setPassword: body => api.call(endpoints.setPassword, { body }).then(enter),
-    signOut: () => inTurn(() => keeper.end({ expired: false })),
+    signOut: () => serially(() => sessionManager.end({ expired: false })),
 
     async requestCode(email) {
       if (!(await api.call(endpoints.signInOptions, {})).mailsCodes) {

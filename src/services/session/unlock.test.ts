@@ -1,8 +1,8 @@
 import { endpoints, HOUR_MS, MINUTE_MS } from '@callmark/contract';
 import { expect } from 'vitest';
 import { checkIn, it } from '../../../test/app-fixtures';
-import { type RunningApp } from '../../../test/running-app';
-import { expireAccessTokens } from '../../../test/server-levers';
+import type { RunningApp } from '../../../test/running-app';
+import { expireAccessTokens } from '../../../test/session-shortcuts';
 import { selectOutbox } from '../../redux/selectors/outbox';
 import { selectAttendance } from '../../redux/selectors/records';
 import {

@@ -8,17 +8,17 @@ import {
   selectSessionStatus,
   selectUnlockEnabled,
 } from '../../redux/selectors/session';
-import { share } from '../../utils/turns';
+import { singleFlight } from '../../utils/concurrency';
 import type { Context } from '../context';
-import type { SessionKeeper } from './keeper';
+import type { SessionManager } from './session-manager';
 
-const MOST_FAILED_PROMPTS = 3;
+const MAX_FAILED_PROMPTS = 3;
 const LOCK_AFTER_MS = 5 * MINUTE_MS;
 
 export interface Unlock {
   /** Shows the system's prompt. It needs no network, and never rejects. */
   prompt: () => Promise<'unlocked' | 'try_again' | 'use_password'>;
-  /** Gives way to the password without a prompt. */
+  /** Goes to the password screen without showing the prompt. */
   fallBack: () => void;
   /** Also answers the offer. Rejects when the choice could not be saved. */
   setEnabled: (enabled: boolean) => Promise<void>;
@@ -32,7 +32,7 @@ interface Lock extends Unlock {
 
 export function createUnlock(
   { store, clock }: Context,
-  keeper: SessionKeeper,
+  sessionManager: SessionManager,
 ): Lock {
   let failedPrompts = 0;
   let leftAt: number | null = null;
@@ -43,14 +43,14 @@ export function createUnlock(
 
   return {
     fallBack,
-    setEnabled: keeper.setGated,
+    setEnabled: sessionManager.setGated,
 
-    prompt: share(async () => {
-      const outcome = await keeper.resume().catch(() => 'empty');
+    prompt: singleFlight(async () => {
+      const outcome = await sessionManager.resume().catch(() => 'empty');
       if (outcome === 'opened') {
         return 'unlocked';
       }
-      if (outcome === 'failed' && ++failedPrompts < MOST_FAILED_PROMPTS) {
+      if (outcome === 'failed' && ++failedPrompts < MAX_FAILED_PROMPTS) {
         return 'try_again';
       }
       fallBack();
@@ -77,7 +77,7 @@ export function createUnlock(
         failedPrompts = 0;
         store.dispatch(sessionLocked());
       }
-      void keeper.readBiometry();
+      void sessionManager.readBiometry();
     },
   };
 }

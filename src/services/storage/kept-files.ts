@@ -7,7 +7,7 @@ import {
   photosOf,
 } from '../../redux/types/outbox';
 import type { Context } from '../context';
-import { draftShelf, outboxShelf } from './shelf';
+import { draftItemStore, outboxItemStore } from './item-store';
 
 async function removeUnused(
   { device, report }: Context,
@@ -53,10 +53,10 @@ export async function sweepFiles(context: Context): Promise<void> {
     return;
   }
   const [entries, drafts] = await Promise.all([
-    outboxShelf(storage).read(),
-    draftShelf(storage).read(),
+    outboxItemStore(storage).read(),
+    draftItemStore(storage).read(),
   ]);
-  if ([entries, drafts].every(each => !each.failed && !each.unintelligible)) {
+  if ([entries, drafts].every(each => !each.failed && !each.unparsable)) {
     await removeUnused(context, names, {
       entries: entries.items,
       drafts: drafts.items,

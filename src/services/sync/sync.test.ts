@@ -1,5 +1,6 @@
 import { agencyEndpoints, endpoints, LIMITS } from '@callmark/contract';
 import { expect } from 'vitest';
+import { shifts } from '../../../server/src/features/shifts/tables';
 import { shiftFields, type TestAgency } from '../../../server/test/actors';
 import { it, refusal } from '../../../test/app-fixtures';
 import {
@@ -18,7 +19,6 @@ import {
   selectProfile,
   selectSessionStatus,
 } from '../../redux/selectors/session';
-import { shifts } from '../../../server/src/shifts/tables';
 
 const SLOT = { weekday: 1, start: '09:00', end: '17:00' };
 

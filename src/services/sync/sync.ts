@@ -13,10 +13,10 @@ import type {
   ListChanges,
   SyncResult,
 } from '../../redux/types/cache';
+import { coalesce } from '../../utils/concurrency';
 import { isRefusal, UnreachableError } from '../api/errors';
 import { backoffMs, createTimer } from '../clock';
 import type { Context } from '../context';
-import { coalesce } from '../../utils/turns';
 
 export interface Sync {
   /** Resolves after a sync that began no earlier than this call. Never rejects. */
@@ -57,7 +57,10 @@ export function createSync(
         query: { updatedSince },
       });
       const changes = await Promise.all(
-        LIST_NAMES.map(list => readToEnd(list, answer[list], updatedSince)),
+        // An earlier server lacks the newer lists.
+        LIST_NAMES.filter(list => list in answer).map(list =>
+          readToEnd(list, answer[list], updatedSince),
+        ),
       );
       const { agency, profile, asOf } = answer;
       const whole = !updatedSince;

@@ -6,7 +6,7 @@ import {
   wordRefusal,
 } from '@callmark/contract';
 import { useState } from 'react';
-import { useDesk } from '../desk';
+import { useAgencyState } from '../agency-state';
 import { Action } from '../parts/Action';
 import { Attachment } from '../parts/Attachment';
 import { Group } from '../parts/Group';
@@ -29,8 +29,8 @@ interface ArrivalRowProps {
 }
 
 function ArrivalRow({ record }: ArrivalRowProps): React.JSX.Element {
-  const desk = useDesk();
-  const { api, format } = desk;
+  const agencyState = useAgencyState();
+  const { api, format } = agencyState;
   const { id, checkInAt, checkOutAt, checkInDistanceM, reviewedHours } = record;
   const [typed, setTyped] = useState<string>();
   const hours = typed ?? reviewedHours ?? record.hours ?? '';
@@ -46,10 +46,10 @@ function ArrivalRow({ record }: ArrivalRowProps): React.JSX.Element {
   return (
     <Row
       leading={<Attachment mediaKey={record.checkInPhotoKey} />}
-      title={desk.nameOf(record.talentId)}
+      title={agencyState.nameOf(record.talentId)}
       tags={record.flagReasons.map(reason => [FLAGS[reason], 'warning'])}
       facts={[
-        shiftLine(desk, record.shiftId),
+        shiftLine(agencyState, record.shiftId),
         `In ${format.time(checkInAt)}${distance} · ${departure}`,
         delayMin > 0 && `Reached the agency ${delayMin} min later`,
         record.checkInNote && `“${record.checkInNote}”`,
@@ -73,12 +73,12 @@ function ArrivalRow({ record }: ArrivalRowProps): React.JSX.Element {
 }
 
 export function ArrivalsPage(): React.JSX.Element {
-  const desk = useDesk();
+  const agencyState = useAgencyState();
   return (
     <>
-      {desk.refused.length > 0 && (
+      {agencyState.refused.length > 0 && (
         <Group title="Refused attempts">
-          {newestFirst(desk.refused, ({ at }) => at)
+          {newestFirst(agencyState.refused, ({ at }) => at)
             .slice(0, SHOWN)
             .map(attempt => (
               <Row
@@ -86,15 +86,15 @@ export function ArrivalsPage(): React.JSX.Element {
                 leading={
                   attempt.photoKey && <Attachment mediaKey={attempt.photoKey} />
                 }
-                title={desk.nameOf(attempt.talentId)}
+                title={agencyState.nameOf(attempt.talentId)}
                 tags={[
                   [
-                    `${attempt.kind === 'check_in' ? 'In' : 'Out'} ${desk.format.time(attempt.at)}`,
+                    `${attempt.kind === 'check_in' ? 'In' : 'Out'} ${agencyState.format.time(attempt.at)}`,
                     'danger',
                   ],
                 ]}
                 facts={[
-                  shiftLine(desk, attempt.shiftId),
+                  shiftLine(agencyState, attempt.shiftId),
                   wordRefusal(attempt.code, 'en').reason,
                 ]}
               />
@@ -102,7 +102,7 @@ export function ArrivalsPage(): React.JSX.Element {
         </Group>
       )}
       <Group title="Latest arrivals" empty="Nobody has checked in yet.">
-        {newestFirst(desk.attendance, ({ checkInAt }) => checkInAt)
+        {newestFirst(agencyState.attendance, ({ checkInAt }) => checkInAt)
           .slice(0, SHOWN)
           .map(record => (
             <ArrivalRow key={record.id} record={record} />

@@ -1,9 +1,9 @@
-import { useDesk } from '../desk';
+import { useAgencyState } from '../agency-state';
 import { Group } from '../parts/Group';
 import { Row } from '../parts/Row';
 
 export function MailPage(): React.JSX.Element {
-  const { mail, format } = useDesk();
+  const { mail, format } = useAgencyState();
   return (
     <Group
       title="Mail"

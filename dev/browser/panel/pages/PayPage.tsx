@@ -1,6 +1,6 @@
 import { addDays, type Day, dayOf, type PayRun } from '@callmark/contract';
 import { useState } from 'react';
-import { useDesk } from '../desk';
+import { useAgencyState } from '../agency-state';
 import { Action } from '../parts/Action';
 import { Group } from '../parts/Group';
 import { Row } from '../parts/Row';
@@ -8,8 +8,8 @@ import { newestFirst } from '../records';
 import { shiftLine } from '../requests';
 
 export function PayPage(): React.JSX.Element {
-  const desk = useDesk();
-  const { api, agency, payments, format, nameOf, readAt } = desk;
+  const agencyState = useAgencyState();
+  const { api, agency, payments, format, nameOf, readAt } = agencyState;
   const [lastRun, setLastRun] = useState<PayRun>();
 
   async function runPay(from?: Day): Promise<void> {
@@ -42,7 +42,8 @@ export function PayPage(): React.JSX.Element {
               title={nameOf(talentId)}
               tags={[['Left out', 'warning']]}
               facts={[
-                shiftLine(desk, shiftId) ?? `Claim · ${format.day(date)}`,
+                shiftLine(agencyState, shiftId) ??
+                  `Claim · ${format.day(date)}`,
                 reason,
               ]}
             >

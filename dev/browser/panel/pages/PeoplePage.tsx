@@ -1,6 +1,6 @@
 import type { Profile } from '@callmark/contract';
 import { newStarter } from '../../../sample/people';
-import { useDesk } from '../desk';
+import { useAgencyState } from '../agency-state';
 import { Action } from '../parts/Action';
 import { Group } from '../parts/Group';
 import { Row, type Tag } from '../parts/Row';
@@ -15,7 +15,7 @@ const STATUS_TAGS: Record<Profile['status'], Tag[]> = {
 const INVITED = 'Invited. The code is in Mail.';
 
 export function PeoplePage(): React.JSX.Element {
-  const { api, talent, format, nameOf } = useDesk();
+  const { api, talent, format, nameOf } = useAgencyState();
   return (
     <>
       <Group

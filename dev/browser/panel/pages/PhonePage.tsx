@@ -1,7 +1,7 @@
 import type { Reminder } from '../../../../src/device/local-notifications';
 import { changeWorld, useWorld } from '../../world';
 import { PERMISSION_LABELS, type World } from '../../world-state';
-import { useDesk } from '../desk';
+import { useAgencyState } from '../agency-state';
 import { LINK_TITLES } from '../link-titles';
 import { Action } from '../parts/Action';
 import { Group } from '../parts/Group';
@@ -29,7 +29,7 @@ function changeInSettings(changes: Partial<World>): void {
 
 export function PhonePage(): React.JSX.Element {
   const world = useWorld();
-  const { format } = useDesk();
+  const { format } = useAgencyState();
 
   const tap = (reminder: Reminder): void =>
     changeWorld({ lifecycle: 'foreground', tappedReminder: reminder.shiftId });

@@ -1,4 +1,4 @@
-import { useDesk } from '../desk';
+import { useAgencyState } from '../agency-state';
 import { Action } from '../parts/Action';
 import { Attachment } from '../parts/Attachment';
 import { Group } from '../parts/Group';
@@ -7,8 +7,8 @@ import { newestFirst } from '../records';
 import { openRequests } from '../requests';
 
 export function RequestsPage(): React.ReactNode {
-  const desk = useDesk();
-  const groups = Object.entries(openRequests(desk)).filter(
+  const agencyState = useAgencyState();
+  const groups = Object.entries(openRequests(agencyState)).filter(
     ([, requests]) => requests.length > 0,
   );
   if (groups.length === 0) {
@@ -25,7 +25,7 @@ export function RequestsPage(): React.ReactNode {
         ({ id, talentId, facts, mediaKey, answers }) => (
           <Row
             key={id}
-            title={desk.nameOf(talentId)}
+            title={agencyState.nameOf(talentId)}
             facts={facts}
             leading={mediaKey && <Attachment mediaKey={mediaKey} />}
           >

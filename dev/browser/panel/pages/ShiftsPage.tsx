@@ -10,7 +10,7 @@ import {
 import { JOBS, timesOn } from '../../../sample/jobs';
 import { publishForNow } from '../../../sample/shift-now';
 import { VENUES } from '../../../sample/venues';
-import { useDesk } from '../desk';
+import { useAgencyState } from '../agency-state';
 import { Action } from '../parts/Action';
 import { Group } from '../parts/Group';
 import { Row } from '../parts/Row';
@@ -21,7 +21,7 @@ interface ShiftRowProps {
 }
 
 function ShiftRow({ shift, crew }: ShiftRowProps): React.JSX.Element {
-  const { api, format } = useDesk();
+  const { api, format } = useAgencyState();
   const { id, title, callTime, endTime, venueName, filled, spots } = shift;
   const edit = (body: Partial<Shift>) => () =>
     api.editShift({ params: { id }, body });
@@ -61,7 +61,7 @@ function ShiftRow({ shift, crew }: ShiftRowProps): React.JSX.Element {
 
 export function ShiftsPage(): React.JSX.Element {
   const { api, agency, shifts, applications, forms, leadId, nameOf, readAt } =
-    useDesk();
+    useAgencyState();
   const ahead = shifts.filter(
     shift => shift.status !== 'cancelled' && !hasEnded(shift, readAt),
   );

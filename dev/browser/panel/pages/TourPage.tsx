@@ -4,7 +4,7 @@ import { JOBS } from '../../../sample/jobs';
 import { LEAD, PASSWORD } from '../../../sample/people';
 import { publishForNow } from '../../../sample/shift-now';
 import { changeWorld, useWorld } from '../../world';
-import { type Desk, useDesk } from '../desk';
+import { type AgencyState, useAgencyState } from '../agency-state';
 import { Action, type ActionProps } from '../parts/Action';
 import { Group } from '../parts/Group';
 import { Row } from '../parts/Row';
@@ -19,7 +19,7 @@ interface Step {
 
 const { title: TOUR_SHIFT } = JOBS.setUp.terms;
 
-function tourShift({ shifts, agency, readAt }: Desk): Shift | undefined {
+function tourShift({ shifts, agency, readAt }: AgencyState): Shift | undefined {
   return shifts.findLast(
     shift =>
       shift.title === TOUR_SHIFT &&
@@ -30,14 +30,14 @@ function tourShift({ shifts, agency, readAt }: Desk): Shift | undefined {
 
 /** Each step is ticked by what the agency's API and the phone really hold. */
 function useSteps(): Step[] {
-  const desk = useDesk();
+  const agencyState = useAgencyState();
   const { signal, vault } = useWorld();
-  const { api, format, leadId } = desk;
-  const shift = tourShift(desk);
+  const { api, format, leadId } = agencyState;
+  const shift = tourShift(agencyState);
   const isOurs = (record: { shiftId: string; talentId: string }): boolean =>
     record.shiftId === shift?.id && record.talentId === leadId;
-  const application = desk.applications.filter(isActive).find(isOurs);
-  const record = desk.attendance.find(isOurs);
+  const application = agencyState.applications.filter(isActive).find(isOurs);
+  const record = agencyState.attendance.find(isOurs);
 
   return [
     {

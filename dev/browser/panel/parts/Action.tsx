@@ -1,5 +1,5 @@
 import { useTransition } from 'react';
-import { useDesk } from '../desk';
+import { useAgencyState } from '../agency-state';
 
 export interface ActionProps {
   label: string;
@@ -15,7 +15,7 @@ export function Action({
   done,
   primary,
 }: ActionProps): React.JSX.Element {
-  const { act } = useDesk();
+  const { act } = useAgencyState();
   const [busy, start] = useTransition();
   return (
     <button

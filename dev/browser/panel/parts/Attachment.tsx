@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useDesk } from '../desk';
+import { useAgencyState } from '../agency-state';
 
 interface AttachmentProps {
   mediaKey: string;
@@ -7,7 +7,7 @@ interface AttachmentProps {
 
 /** A thumbnail that opens the file. */
 export function Attachment({ mediaKey }: AttachmentProps): React.JSX.Element {
-  const { api } = useDesk();
+  const { api } = useAgencyState();
   const [file, setFile] = useState<{ url: string; type: string } | null>(null);
 
   useEffect(() => {

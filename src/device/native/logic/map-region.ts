@@ -4,7 +4,7 @@ import type { Region } from 'react-native-maps';
 const METRES_PER_DEGREE = 111_195;
 const MARGIN = 1.4;
 /** Enough of the streets around to know the place, however small its radius. */
-const LEAST_REACH_M = 120;
+const MIN_REACH_M = 120;
 /** Map projections end here, and MapKit raises on a region beyond the globe. */
 const LAST_LATITUDE = 85;
 
@@ -32,7 +32,7 @@ function narrowing(latitude: number): number {
 
 /** Frames the venue's ring and the person. */
 export function mapRegion(venue: Point, radiusM: number, you = venue): Region {
-  const reach = Math.max(radiusM, LEAST_REACH_M) / METRES_PER_DEGREE;
+  const reach = Math.max(radiusM, MIN_REACH_M) / METRES_PER_DEGREE;
   const tall = extent(reach, you.lat - venue.lat);
   const wide = extent(
     reach / narrowing(venue.lat),

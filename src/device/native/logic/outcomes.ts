@@ -1,11 +1,22 @@
-import type { BIOMETRY_TYPE, ERROR_CODE } from 'react-native-keychain';
 import type { GeoError, GeoPosition } from 'react-native-geolocation-service';
 import type { PickerErrorCode } from 'react-native-image-crop-picker';
+import type { BIOMETRY_TYPE, ERROR_CODE } from 'react-native-keychain';
 import type { PermissionStatus } from 'react-native-permissions';
 import type { Located } from '../../location';
 import type { PermissionState } from '../../permissions';
 import type { Biometry } from '../../vault';
-import { nativeError } from './native-error';
+
+interface NativeError {
+  code: string;
+  message: string;
+}
+
+/** Native modules reject with objects that need not be instances of `Error`. */
+function nativeError(rejection: unknown): NativeError {
+  const { code = '', message = '' }: Record<string, unknown> =
+    Object(rejection);
+  return { code: String(code), message: String(message) };
+}
 
 type VaultFailure = 'empty' | 'cancelled' | 'failed' | 'locked_out';
 

@@ -14,16 +14,16 @@ export function onlyChanges<Value>(
   };
 }
 
-/** Holds the latest value sent while nobody listens, for the first who does. */
+/** Buffers the latest value while there is no listener, and gives it to the first one. */
 export function createRelay(): {
   send: (value: string) => void;
   subscribe: Subscribe<string>;
 } {
   const listeners = new Set<(value: string) => void>();
-  let held: string | null = null;
+  let buffered: string | null = null;
 
   function send(value: string): void {
-    held = listeners.size === 0 ? value : null;
+    buffered = listeners.size === 0 ? value : null;
     listeners.forEach(listener => listener(value));
   }
 
@@ -31,8 +31,8 @@ export function createRelay(): {
     send,
     subscribe(listener) {
       listeners.add(listener);
-      if (held !== null) {
-        send(held);
+      if (buffered !== null) {
+        send(buffered);
       }
       return () => {
         listeners.delete(listener);

@@ -1,4 +1,4 @@
-import { createTurns } from '../../../utils/turns';
+import pLimit from 'p-limit';
 import type { KeyValueStorage } from '../../storage';
 import type { Tokens, Vault } from '../../vault';
 import { vaultFailure } from './outcomes';
@@ -36,14 +36,14 @@ function unpack(secret: string): Tokens {
 
 /**
  * iOS replaces an item by deleting it first, so tokens go to the spare of two
- * slots, and then `index` is pointed at it. The index goes with the app when
- * that is uninstalled, which disowns the items that iOS leaves behind.
+ * slots, and then `index` is pointed at it. Uninstalling deletes the index, so
+ * a new install ignores the items that iOS leaves behind.
  */
 export function twoSlotVault(
   secrets: Secrets,
   index: KeyValueStorage,
 ): Omit<Vault, 'biometry'> {
-  const inTurn = createTurns();
+  const serially = pLimit(1);
 
   async function clear(): Promise<void> {
     await index.removeItem(LIVE_SLOT);
@@ -76,8 +76,8 @@ export function twoSlotVault(
   };
 
   return {
-    save: (tokens, options) => inTurn(() => save(tokens, options)),
-    open: prompt => inTurn(() => open(prompt)),
-    clear: () => inTurn(clear),
+    save: (tokens, options) => serially(() => save(tokens, options)),
+    open: prompt => serially(() => open(prompt)),
+    clear: () => serially(clear),
   };
 }

@@ -1,9 +1,9 @@
 export const expenses = {
   title: 'Expenses',
-  claim: 'Claim',
+  expense: 'Claim',
   add: 'New expense',
   edit: 'Edit claim',
-  claimForShift: 'Claim an expense',
+  expenseForShift: 'Claim an expense',
   empty: 'No claims yet',
   emptyDetail:
     'Paid for travel, a meal or parking? Photograph the receipt and claim it back, even without a signal.',

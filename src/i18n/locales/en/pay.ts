@@ -26,8 +26,8 @@ export const pay = {
   count: {
     shifts_one: '{{count}} shift',
     shifts_other: '{{count}} shifts',
-    claims_one: '{{count}} claim',
-    claims_other: '{{count}} claims',
+    expenses_one: '{{count}} claim',
+    expenses_other: '{{count}} claims',
     payments_one: '{{count}} payment',
     payments_other: '{{count}} payments',
     held: '{{count}} held',
@@ -45,12 +45,12 @@ export const pay = {
     pending: 'Pending',
     paid: 'Paid',
   },
-  reckoning: {
+  calculation: {
     hour: '{{hours}} h × {{rate}}',
     shift: '{{hours}} h at a flat {{rate}}',
   },
   correction: 'Corrected to {{now}}, less {{earlier}} on earlier payments.',
-  claims: {
+  expenseNames: {
     travel: 'Travel claim',
     meals: 'Meals claim',
     parking: 'Parking claim',
@@ -105,9 +105,9 @@ export const pay = {
     negative:
       'This takes back more than it adds. Ask your agency how it will be settled.',
     kinds: {
-      shifts: 'Shifts',
-      corrections: 'Corrections',
-      claims: 'Expenses',
+      shift: 'Shifts',
+      correction: 'Corrections',
+      expense: 'Expenses',
       other: 'Other',
     },
     missing: 'This payment is not available',
@@ -115,13 +115,13 @@ export const pay = {
       'Your agency may have withdrawn it to make another. Anything you are owed still shows under Pay.',
   },
   discrepancy: {
-    less: '{{difference}} less than your hours come to: {{reckoning}} is {{expected}}.',
-    more: '{{difference}} more than your hours come to: {{reckoning}} is {{expected}}.',
-    cut: 'Your agency set these hours. That is {{difference}} less than you clocked: {{reckoning}} is {{expected}}.',
+    less: '{{difference}} less than your hours come to: {{calculation}} is {{expected}}.',
+    more: '{{difference}} more than your hours come to: {{calculation}} is {{expected}}.',
+    cut: 'Your agency set these hours. That is {{difference}} less than you clocked: {{calculation}} is {{expected}}.',
     changed:
       'The hours have changed since. The difference, {{difference}}, goes on a later payment.',
     corrected: 'Corrected later, on the payment for {{period}}.',
-    claim: 'You claimed {{amount}}. Ask your agency about the difference.',
+    expense: 'You claimed {{amount}}. Ask your agency about the difference.',
   },
   worked: {
     title: 'Worked shifts',

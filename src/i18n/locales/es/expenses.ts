@@ -1,9 +1,9 @@
 export const expenses = {
   title: 'Gastos',
-  claim: 'Gasto',
+  expense: 'Gasto',
   add: 'Nuevo gasto',
   edit: 'Editar gasto',
-  claimForShift: 'Presentar un gasto',
+  expenseForShift: 'Presentar un gasto',
   empty: 'Aún no hay gastos',
   emptyDetail:
     '¿Has pagado transporte, comida o aparcamiento? Haz una foto del recibo y pide el reembolso, incluso sin cobertura.',

@@ -30,8 +30,8 @@ export const pay = {
   count: {
     shifts_one: '{{count}} turno',
     shifts_other: '{{count}} turnos',
-    claims_one: '{{count}} gasto',
-    claims_other: '{{count}} gastos',
+    expenses_one: '{{count}} gasto',
+    expenses_other: '{{count}} gastos',
     payments_one: '{{count}} pago',
     payments_other: '{{count}} pagos',
     held: '{{count}} en espera',
@@ -49,12 +49,12 @@ export const pay = {
     pending: 'Pendiente',
     paid: 'Pagado',
   },
-  reckoning: {
+  calculation: {
     hour: '{{hours}} h × {{rate}}',
     shift: '{{hours}} h por un fijo de {{rate}}',
   },
   correction: 'Corregido a {{now}}, menos {{earlier}} de pagos anteriores.',
-  claims: {
+  expenseNames: {
     travel: 'Gasto de transporte',
     meals: 'Gasto de comidas',
     parking: 'Gasto de aparcamiento',
@@ -109,9 +109,9 @@ export const pay = {
     negative:
       'Descuenta más de lo que suma. Pregunta a tu agencia cómo se va a saldar.',
     kinds: {
-      shifts: 'Turnos',
-      corrections: 'Correcciones',
-      claims: 'Gastos',
+      shift: 'Turnos',
+      correction: 'Correcciones',
+      expense: 'Gastos',
       other: 'Otros',
     },
     missing: 'Este pago no está disponible',
@@ -119,13 +119,13 @@ export const pay = {
       'Puede que tu agencia lo haya retirado para hacer otro. Lo que se te deba sigue en Pagos.',
   },
   discrepancy: {
-    less: '{{difference}} menos de lo que suman tus horas: {{reckoning}} son {{expected}}.',
-    more: '{{difference}} más de lo que suman tus horas: {{reckoning}} son {{expected}}.',
-    cut: 'Tu agencia fijó estas horas. Son {{difference}} menos de lo que fichaste: {{reckoning}} son {{expected}}.',
+    less: '{{difference}} menos de lo que suman tus horas: {{calculation}} son {{expected}}.',
+    more: '{{difference}} más de lo que suman tus horas: {{calculation}} son {{expected}}.',
+    cut: 'Tu agencia fijó estas horas. Son {{difference}} menos de lo que fichaste: {{calculation}} son {{expected}}.',
     changed:
       'Las horas han cambiado después. La diferencia, {{difference}}, irá en otro pago.',
     corrected: 'Se corrigió después, en el pago del {{period}}.',
-    claim: 'Pediste {{amount}}. Pregunta a tu agencia por la diferencia.',
+    expense: 'Pediste {{amount}}. Pregunta a tu agencia por la diferencia.',
   },
   worked: {
     title: 'Turnos trabajados',

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/list-items/ListRow';
 import { RowGroup } from '../../../components/list-items/RowGroup';
 import { useAppSelector } from '../../../hooks/useAppSelector';
-import { selectClaimsNewestFirst } from '../../../redux/selectors/expenses';
+import { selectExpensesNewestFirst } from '../../../redux/selectors/expenses';
 
 export function ExpensesLink(): React.JSX.Element {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const count = useAppSelector(selectClaimsNewestFirst).filter(
+  const count = useAppSelector(selectExpensesNewestFirst).filter(
     ({ status, entry }) => status === 'submitted' && !entry?.refusal,
   ).length;
   return (

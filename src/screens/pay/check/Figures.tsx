@@ -16,7 +16,7 @@ import { Swatch } from './Swatch';
 function useDetails({
   booked,
   unpaidWork,
-  unpaidClaims,
+  unpaidExpenses,
   pending,
   paid,
 }: PayCheck): Record<Figure, string | undefined> {
@@ -28,7 +28,7 @@ function useDetails({
     .sort()
     .pop();
   const counted = (
-    what: 'shifts' | 'claims' | 'payments',
+    what: 'shifts' | 'expenses' | 'payments',
     { length }: readonly unknown[],
   ): string | false => length > 0 && t(`pay.count.${what}`, { count: length });
   const joined = (
@@ -42,7 +42,7 @@ function useDetails({
     ),
     unpaid: joined(
       counted('shifts', unpaidWork),
-      counted('claims', unpaidClaims),
+      counted('expenses', unpaidExpenses),
     ),
     pending: due
       ? t(pending.length > 1 ? 'pay.nextDue' : 'pay.payment.due', {
@@ -58,13 +58,13 @@ interface FiguresProps {
   check: PayCheck;
 }
 
-/** The four places where someone's money can be. Each opens what it is made of. */
+/** The four totals of the Pay tab. Each opens its own list. */
 export function Figures({ check }: FiguresProps): React.JSX.Element {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const format = useFormat();
   const details = useDetails(check);
-  const held = [...check.unpaidWork, ...check.unpaidClaims].filter(
+  const held = [...check.unpaidWork, ...check.unpaidExpenses].filter(
     ({ hold }) => hold,
   );
   const warnings = [

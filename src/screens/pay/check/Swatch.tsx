@@ -26,7 +26,7 @@ interface SwatchProps {
   height?: number;
 }
 
-/** A figure's texture, which fills in as the money comes nearer: outline, dots, stripes, solid. */
+/** A figure's pattern, from booked to paid: outline, dots, stripes, solid. */
 export function Swatch({
   figure,
   width = 2 * PITCH,

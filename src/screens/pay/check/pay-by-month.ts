@@ -27,7 +27,7 @@ interface Sources extends Pick<Lists, 'expenses'> {
 }
 
 /**
- * The pay check in the agency's currency, by the month of each shift or claim,
+ * The pay check in the agency's currency, by the month of each shift or expense,
  * so that money stays in its month as it is paid. It ends with this month, or
  * with the next once that has a booking.
  */
@@ -48,10 +48,10 @@ export function payByMonth(
       .flatMap(({ lines, periodEnd }) =>
         lines.filter(({ shiftId, expenseId }) => {
           const callTime = callTimes.get(shiftId);
-          const claim = expenseId ? expenses[expenseId] : undefined;
+          const expense = expenseId ? expenses[expenseId] : undefined;
           return callTime
             ? month.holdsInstant(callTime)
-            : month.holdsDay(claim?.date ?? periodEnd);
+            : month.holdsDay(expense?.date ?? periodEnd);
         }),
       )
       .map(line => line.amount);
@@ -65,15 +65,15 @@ export function payByMonth(
     const work = check.unpaidWork.filter(({ shift }) =>
       month.holdsInstant(shift.callTime),
     );
-    const claims = check.unpaidClaims.filter(
-      claim => claim.currency === currency && month.holdsDay(claim.date),
+    const unpaid = check.unpaidExpenses.filter(
+      expense => expense.currency === currency && month.holdsDay(expense.date),
     );
     return {
       firstDay: month.firstDay,
       booked: sumDecimals(bookedIn(month).map(estimatedPay)),
       unpaid: sumDecimals([
         ...work.flatMap(({ owed }) => owed ?? []),
-        ...claims.map(({ amount }) => amount),
+        ...unpaid.map(({ amount }) => amount),
       ]),
       pending: sumDecimals(linesIn(month, check.pending)),
       paid: sumDecimals(linesIn(month, check.paid)),

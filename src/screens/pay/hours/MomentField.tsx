@@ -15,9 +15,9 @@ import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
 import { useFormat } from '../../../hooks/useFormat';
 import type { Binding } from '../../../hooks/useSchemaForm';
-import { type Bearings, likeliestMoment } from './query-times';
+import { likeliestMoment, type TimeContext } from './query-times';
 
-interface MomentFieldProps extends Binding<string>, Bearings {
+interface MomentFieldProps extends Binding<string>, TimeContext {
   edge: 'start' | 'end';
 }
 

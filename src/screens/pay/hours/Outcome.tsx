@@ -36,7 +36,7 @@ export function Outcome({ work, hours }: OutcomeProps): React.JSX.Element {
           <Text variant="title">{words.money(pay)}</Text>
         </Row>
         <Text variant="detail">
-          {words.reckoning(work.shift, hours)}, {t('pay.beforeTax')}
+          {words.calculation(work.shift, hours)}, {t('pay.beforeTax')}
         </Text>
         {gain !== 0 && (
           <Text variant="detail">

@@ -9,10 +9,14 @@ import { Text } from '../../../components/text/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { useStage } from '../../../hooks/useStage';
 import { isOnAgenda } from '../../../redux/selectors/stage';
-import { isOnRecord, standingOf, worthOf } from '../../../redux/selectors/work';
+import {
+  isOnRecord,
+  payStatusOf,
+  worthOf,
+} from '../../../redux/selectors/work';
 import { AmountRow } from '../parts/AmountRow';
+import { PayStatusPill } from '../parts/PayStatusPill';
 import { QueryButton } from '../parts/QueryButton';
-import { StandingPill } from '../parts/StandingPill';
 import { usePayWords } from '../usePayWords';
 import { QuerySummary } from './QuerySummary';
 import { Stat } from './Stat';
@@ -58,7 +62,7 @@ export function ShiftHours({
           <Text role="heading" aria-level={3} variant="heading">
             {t('pay.hours.title')}
           </Text>
-          <StandingPill standing={standingOf(work)} />
+          <PayStatusPill standing={payStatusOf(work)} />
         </Row>
         {(hours ?? worth) !== null && (
           <Row wrap top gap="md">

@@ -59,7 +59,7 @@ export function suggestedTimes(
       };
 }
 
-export interface Bearings {
+export interface TimeContext {
   /** The planned moment. */
   near: Moment;
   /** What an end must follow. */
@@ -73,7 +73,7 @@ export interface Bearings {
  */
 export function likeliestMoment(
   { clock, day }: { clock: string; day?: Day },
-  { near, after = 0 }: Bearings,
+  { near, after = 0 }: TimeContext,
   zone: string,
 ): string {
   const days = day

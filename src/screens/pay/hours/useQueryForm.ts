@@ -55,7 +55,7 @@ export function useQueryForm(work: Work, onSent: () => void): QueryForm {
   const { watch, trigger, formState } = schemaForm.form;
   const { startAt, endAt, breakMin } = watch();
 
-  // Any of the three can mend a fault that is shown at another.
+  // Any of the three can fix a fault that is shown at another.
   useEffect(() => {
     if (formState.isSubmitted) {
       void trigger(['endAt', 'breakMin']);

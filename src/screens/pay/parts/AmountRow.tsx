@@ -6,8 +6,8 @@ import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
 import { Icon } from '../../../components/text/Icon';
 import { Text } from '../../../components/text/Text';
-import { useFontScale } from '../../../themes/lettering';
 import { space } from '../../../themes/metrics';
+import { useFontScale } from '../../../themes/text-scaling';
 
 const NARROWEST_TITLE = 104;
 

@@ -6,7 +6,7 @@ import { Text } from '../../../components/text/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePayWords } from '../usePayWords';
 import { AmountRow } from './AmountRow';
-import { StandingPill } from './StandingPill';
+import { PayStatusPill } from './PayStatusPill';
 
 interface PaymentRowProps {
   payment: Payment;
@@ -25,7 +25,7 @@ export const PaymentRow = memo(function PaymentRowView({
       onPress={() => navigate('Payment', { id: payment.id })}
     >
       <Row wrap>
-        <StandingPill standing={payment.status} />
+        <PayStatusPill standing={payment.status} />
         <Text variant="detail" color="muted">
           {payday(payment)}
         </Text>

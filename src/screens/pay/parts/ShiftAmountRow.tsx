@@ -9,7 +9,7 @@ import { AmountRow } from './AmountRow';
 
 interface ShiftAmountRowProps {
   shift: Shift;
-  /** What the amount is reckoned from, if anything. */
+  /** What the amount is calculated from, if anything. */
   hours: string | null;
   amount: string | null;
   /** The amount is a difference from earlier payments. */
@@ -27,13 +27,13 @@ export function ShiftAmountRow({
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const format = useFormat();
-  const { money, signed, reckoning } = usePayWords();
+  const { money, signed, calculation } = usePayWords();
   const date = format.date(shift.callTime);
   const whole = payFor(shift, hours ?? '0.00');
   return (
     <AmountRow
       title={shift.title}
-      detail={hours ? `${date} · ${reckoning(shift, hours)}` : date}
+      detail={hours ? `${date} · ${calculation(shift, hours)}` : date}
       amount={amount ? (correction ? signed : money)(amount) : undefined}
       onPress={() => navigate('Shift', { id: shift.id })}
     >

@@ -9,7 +9,7 @@ import type { Totals } from '../../../redux/selectors/pay-check';
 interface TotalProps {
   label: string;
   totals: Totals;
-  /** How it is reckoned. */
+  /** How it is calculated. */
   note?: string;
 }
 

@@ -20,7 +20,7 @@ export function DiscrepancyRemark({
 }: DiscrepancyRemarkProps): React.JSX.Element | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const { money, signed, reckoning } = usePayWords();
+  const { money, signed, calculation } = usePayWords();
   const work = useAppSelector(selectWorkOn)(shift);
   const found = discrepancyOn(payment, work);
 
@@ -40,7 +40,7 @@ export function DiscrepancyRemark({
       urgent={found.kind !== 'more'}
       message={t(`pay.discrepancy.${found.kind}`, {
         difference: money(found.difference),
-        reckoning: reckoning(shift, found.hours),
+        calculation: calculation(shift, found.hours),
         expected: money(found.expected),
       })}
     >

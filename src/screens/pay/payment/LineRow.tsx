@@ -7,7 +7,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { selectExpensesById } from '../../../redux/selectors/records';
 import { selectShift } from '../../../redux/selectors/shifts';
 import { AmountRow } from '../parts/AmountRow';
-import { ClaimAmountRow } from '../parts/ClaimAmountRow';
+import { ExpenseAmountRow } from '../parts/ExpenseAmountRow';
 import { Remark } from '../parts/Remark';
 import { ShiftAmountRow } from '../parts/ShiftAmountRow';
 import { DiscrepancyRemark } from './DiscrepancyRemark';
@@ -27,18 +27,18 @@ export const LineRow = memo(function LineRowView({
   const { navigate } = useNavigation();
   const format = useFormat();
   const shift = useAppSelector(state => selectShift(state, line.shiftId ?? ''));
-  const claim = useAppSelector(
+  const expense = useAppSelector(
     state => selectExpensesById(state)[line.expenseId ?? ''],
   );
 
-  if (claim) {
+  if (expense) {
     return (
       <>
-        <ClaimAmountRow claim={claim} amount={line.amount} />
-        {line.amount !== claim.amount && (
+        <ExpenseAmountRow expense={expense} amount={line.amount} />
+        {line.amount !== expense.amount && (
           <Remark
-            message={t('pay.discrepancy.claim', {
-              amount: format.money(claim.amount, claim.currency),
+            message={t('pay.discrepancy.expense', {
+              amount: format.money(expense.amount, expense.currency),
             })}
           />
         )}

@@ -1,19 +1,17 @@
-import type { Payment, PaymentLine } from '@callmark/contract';
+import {
+  kindOfLine,
+  type LineKind,
+  type Payment,
+  type PaymentLine,
+} from '@callmark/contract';
 
-const KINDS = ['shifts', 'corrections', 'claims', 'other'] as const;
+const KINDS: LineKind[] = ['shift', 'correction', 'expense', 'other'];
 
 export interface LineItem extends PaymentLine {
   id: string;
-  kind: (typeof KINDS)[number];
+  kind: LineKind;
   /** A shift may take several lines, such as basic pay and overtime. This is its last. */
   closing: boolean;
-}
-
-function kindOf(line: PaymentLine): LineItem['kind'] {
-  if (line.shiftId) {
-    return line.correction ? 'corrections' : 'shifts';
-  }
-  return line.expenseId ? 'claims' : 'other';
 }
 
 /** By kind, and within a kind in the agency's order. */
@@ -22,7 +20,7 @@ export function lineItemsOf({ lines }: Payment): LineItem[] {
   const items = lines.map((line, position) => ({
     ...line,
     id: String(position),
-    kind: kindOf(line),
+    kind: kindOfLine(line),
     closing: lastLines.get(line.shiftId) === line,
   }));
   return KINDS.flatMap(kind => items.filter(item => item.kind === kind));

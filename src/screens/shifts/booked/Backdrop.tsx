@@ -5,9 +5,9 @@ import { MapFade } from '../../../components/map/MapFade';
 import { ShiftMap } from '../../../components/map/ShiftMap';
 import { space } from '../../../themes/metrics';
 import { OutboxPill } from '../../outbox/OutboxPill';
-import { useMastheadHeight } from './Masthead';
+import { useShiftsHeaderHeight } from './ShiftsHeader';
 
-const LEAST_MAP = 104;
+const MIN_MAP = 104;
 
 interface BackdropProps {
   shift: Shift | undefined;
@@ -20,7 +20,7 @@ export function Backdrop({
   shift,
   children,
 }: BackdropProps): React.JSX.Element {
-  const headerHeight = useMastheadHeight();
+  const headerHeight = useShiftsHeaderHeight();
   const { height } = useWindowDimensions();
   return (
     <View style={styles.bleed}>
@@ -29,7 +29,7 @@ export function Backdrop({
           styles.top,
           { paddingTop: headerHeight },
           shift && {
-            minHeight: Math.max(height / 3, headerHeight + LEAST_MAP),
+            minHeight: Math.max(height / 3, headerHeight + MIN_MAP),
           },
         ]}
       >

@@ -9,10 +9,10 @@ import {
   isOnAgenda,
   type Stage,
 } from '../../../redux/selectors/stage';
-import { Receipt } from '../../attendance/Receipt';
+import { AttendanceCard } from '../../attendance/AttendanceCard';
 import { RefusedClockings } from '../../attendance/RefusedClockings';
 import { ExpiringDocuments } from '../../documents/ExpiringDocuments';
-import { ShiftClaims } from '../../expenses/ShiftClaims';
+import { ShiftExpenses } from '../../expenses/ShiftExpenses';
 import { ShiftForms } from '../../forms/ShiftForms';
 import { ShiftHours } from '../../pay/hours/ShiftHours';
 import { NextStep } from '../parts/NextStep';
@@ -61,7 +61,7 @@ export function ShiftDetail({ shift }: ShiftDetailProps): React.JSX.Element {
     >
       <Summary shift={shift} stage={stage} />
       <RefusedClockings shiftId={shift.id} />
-      <Receipt shiftId={shift.id} />
+      <AttendanceCard shiftId={shift.id} />
       <ShiftHours shift={shift} />
       <Terms shift={shift} stage={stage} />
       {isOnAgenda(stage) && <ExpiringDocuments shift={shift} />}
@@ -69,7 +69,7 @@ export function ShiftDetail({ shift }: ShiftDetailProps): React.JSX.Element {
       <Brief text={shift.brief} />
       <ShiftForms shift={shift} />
       <Team shift={shift} />
-      <ShiftClaims shiftId={shift.id} />
+      <ShiftExpenses shiftId={shift.id} />
       <DropOut shift={shift} />
     </RecordScreen>
   );

@@ -8,7 +8,7 @@ import { isOnAgenda, type Stage } from '../../../redux/selectors/stage';
 import { Countdown } from '../parts/Countdown';
 import { StagePill } from '../parts/StagePill';
 
-/** The stages whose pill leaves a question. */
+/** The stages that need a sentence of explanation beside their pill. */
 const EXPLAINED = [
   'applied',
   'declined',

@@ -7,8 +7,13 @@ import { Notice } from '../../../components/feedback/Notice';
 import { ListRow } from '../../../components/list-items/ListRow';
 import { RowGroup } from '../../../components/list-items/RowGroup';
 import { useDevice } from '../../../hooks/useDevice';
-import { dialLink } from './dial-link';
 import { useLink } from './useLink';
+
+/** In "+44 (0)20…" the bracketed zero is for callers who leave the country code out. */
+function dialLink(phone: string): string {
+  const dialled = phone.includes('+') ? phone.replace('(0)', '') : phone;
+  return `tel:${dialled.replace(/[^\d+]/g, '')}`;
+}
 
 interface TeamProps {
   shift: Shift;

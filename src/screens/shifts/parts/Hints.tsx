@@ -1,4 +1,4 @@
-import { LEAST_REST_HOURS, type Shift } from '@callmark/contract';
+import { MIN_REST_HOURS, type Shift } from '@callmark/contract';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +23,7 @@ export function Hints({ shift }: HintsProps): React.JSX.Element[] {
       color="warning"
       icon={hint === 'shortRest' ? Moon : CalendarX}
     >
-      {t(`shifts.hints.${hint}`, { hours: LEAST_REST_HOURS })}
+      {t(`shifts.hints.${hint}`, { hours: MIN_REST_HOURS })}
     </Fact>
   ));
 }

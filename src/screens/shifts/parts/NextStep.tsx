@@ -12,7 +12,7 @@ import { useBookingToConfirm } from './useBooking';
 
 interface NextStepProps {
   shift: Shift;
-  /** For a row, where it must not outshine the screen's main action. */
+  /** Draws a secondary button, for use in a row. */
   quiet?: boolean;
 }
 

@@ -13,7 +13,7 @@ import { StagePill } from './StagePill';
 
 interface ShiftRowProps {
   shift: Shift;
-  /** In a list of bookings, "Booked" goes without saying and the next step is at hand. */
+  /** In a list of bookings, the row leaves out the "Booked" pill and shows the next step. */
   amongBookings?: boolean;
 }
 

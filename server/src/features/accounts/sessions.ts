@@ -1,0 +1,119 @@
+import type { Session } from '@callmark/contract';
+import { and, eq, gt, inArray, ne, type SQL, sql } from 'drizzle-orm';
+import { NOW } from '../../platform/db/columns';
+import type { Database } from '../../platform/db/database';
+import { found, Refusal } from '../../platform/refusal';
+import { hashSecret, newSecret } from '../../platform/secrets';
+import { signal } from '../../platform/signals/signal';
+import { readAccount } from '../talent/profiles';
+import { sessions, tokenPairs } from './tables';
+
+const ACCESS_EXPIRY = sql`now() + interval '15 minutes'`;
+const IDLE_EXPIRY = sql`now() + interval '90 days'`;
+
+export const NOT_INVITED = { agency: null, profile: null } as const;
+
+async function issueTokens(
+  tx: Database,
+  session: { id: string; talentId: string },
+  parentHash: string | null,
+): Promise<Session> {
+  const accessToken = newSecret('cma');
+  const refreshToken = newSecret('cmr');
+  await tx.insert(tokenPairs).values({
+    sessionId: session.id,
+    parentHash,
+    accessHash: hashSecret(accessToken),
+    refreshHash: hashSecret(refreshToken),
+    accessExpiresAt: ACCESS_EXPIRY,
+  });
+  const account = await readAccount(tx, session.talentId);
+  return { accessToken, refreshToken, ...account };
+}
+
+function hasRefreshToken(db: Database, refreshHash: string): SQL {
+  return inArray(
+    sessions.id,
+    db
+      .select({ id: tokenPairs.sessionId })
+      .from(tokenPairs)
+      .where(eq(tokenPairs.refreshHash, refreshHash)),
+  );
+}
+
+export async function startSession(
+  tx: Database,
+  talentId: string,
+): Promise<Session> {
+  const started = await tx
+    .insert(sessions)
+    .values({ talentId, expiresAt: IDLE_EXPIRY })
+    .returning();
+  return issueTokens(tx, found(started), null);
+}
+
+/**
+ * A refresh token works again if its reply was lost. Using one ends its parent
+ * and its siblings, so only it and its own successors remain.
+ */
+export function refreshSession(
+  db: Database,
+  refreshToken: string,
+): Promise<Session> {
+  const hash = hashSecret(refreshToken);
+  return db.transaction(async tx => {
+    const [session] = await tx
+      .update(sessions)
+      .set({ expiresAt: IDLE_EXPIRY })
+      .where(and(hasRefreshToken(tx, hash), gt(sessions.expiresAt, NOW)))
+      .returning();
+    // A sibling may have been used while this call waited for the session's row.
+    if (
+      !session ||
+      !(await tx.$count(tokenPairs, eq(tokenPairs.refreshHash, hash)))
+    ) {
+      throw new Refusal('unauthenticated');
+    }
+    await tx
+      .delete(tokenPairs)
+      .where(
+        and(
+          eq(tokenPairs.sessionId, session.id),
+          ne(tokenPairs.refreshHash, hash),
+          sql`${tokenPairs.parentHash} is distinct from ${hash}`,
+        ),
+      );
+    return issueTokens(tx, session, hash);
+  });
+}
+
+async function endWhere(tx: Database, which: SQL | undefined): Promise<void> {
+  const ended = await tx
+    .delete(sessions)
+    .where(which)
+    .returning({ talentId: sessions.talentId, sessionId: sessions.id });
+  await signal(
+    tx,
+    ended.map(ids => ({ type: 'session_ended', ...ids })),
+  );
+}
+
+export function endSession(db: Database, refreshToken: string): Promise<void> {
+  return db.transaction(tx =>
+    endWhere(tx, hasRefreshToken(tx, hashSecret(refreshToken))),
+  );
+}
+
+export function endSessionsOf(
+  tx: Database,
+  talentId: string,
+  sparedSessionId?: string,
+): Promise<void> {
+  return endWhere(
+    tx,
+    and(
+      eq(sessions.talentId, talentId),
+      sparedSessionId ? ne(sessions.id, sparedSessionId) : undefined,
+    ),
+  );
+}

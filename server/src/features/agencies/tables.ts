@@ -1,0 +1,28 @@
+import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, NOW, recordColumns } from '../../platform/db/columns';
+
+export const agencies = pgTable('agencies', {
+  ...recordColumns,
+  name: text().notNull(),
+  slug: text().notNull().unique('agencies_slug'),
+  currency: text().notNull(),
+  timezone: text().notNull(),
+  checkInRadiusM: integer().notNull().default(300),
+  checkInWindowMin: integer().notNull().default(60),
+  releaseNoticeHours: integer().notNull().default(24),
+});
+
+export const agencyRecordColumns = {
+  ...recordColumns,
+  agencyId: uuid()
+    .notNull()
+    .references(() => agencies.id),
+};
+
+export const apiKeys = pgTable('api_keys', {
+  hash: text().primaryKey(),
+  agencyId: agencyRecordColumns.agencyId,
+  createdAt: instant().notNull().default(NOW),
+  /** Set when the key is rotated out. */
+  expiresAt: instant(),
+});

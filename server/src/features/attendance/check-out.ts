@@ -1,0 +1,60 @@
+import {
+  type Attendance,
+  type CheckOut,
+  type FlagReason,
+  hoursBetween,
+  isClockSuspect,
+  judgePosition,
+  toIso,
+  venueOf,
+  whyNotCheckOut,
+} from '@callmark/contract';
+import { and, eq, isNull } from 'drizzle-orm';
+import type { TalentCaller } from '../../platform/caller';
+import type { Database } from '../../platform/db/database';
+import { requireOwnFiles } from '../media/own-files';
+import { createFactsLoader } from './facts';
+import { attendanceJson } from './records';
+import { storeAndRefuse } from './refused';
+import { attendance } from './tables';
+
+export function createCheckOut(
+  db: Database,
+): (call: { caller: TalentCaller; body: CheckOut }) => Promise<Attendance> {
+  const loadFacts = createFactsLoader(db);
+
+  return async function checkOut({ caller, body }): Promise<Attendance> {
+    const now = Date.now();
+    const { shift, stored } = await loadFacts(caller, body.shiftId);
+    if (stored?.checkOutAt) {
+      return stored;
+    }
+    await requireOwnFiles(db, caller, [body.photoKey], 'photo');
+    // Where someone leaves from is recorded, but never flagged.
+    const { distanceM } = judgePosition(body, venueOf(shift), caller.agency);
+    const cause = whyNotCheckOut(stored?.checkInAt ?? null, body.at);
+    if (cause || !stored) {
+      const attempt = { ...body, kind: 'check_out', distanceM } as const;
+      return storeAndRefuse(db, caller, attempt, cause ?? 'not_checked_in');
+    }
+    const clockFlags: FlagReason[] = isClockSuspect(body, now) ? ['clock'] : [];
+    const [saved] = await db
+      .update(attendance)
+      .set({
+        checkOutAt: body.at,
+        checkOutLat: body.lat,
+        checkOutLng: body.lng,
+        checkOutAccuracyM: body.accuracyM,
+        checkOutDistanceM: distanceM,
+        checkOutPhotoKey: body.photoKey,
+        checkOutNote: body.note,
+        checkOutReceivedAt: toIso(now),
+        hours: hoursBetween(stored.checkInAt, body.at),
+        flagReasons: [...new Set([...stored.flagReasons, ...clockFlags])],
+      })
+      .where(and(eq(attendance.id, stored.id), isNull(attendance.checkOutAt)))
+      .returning({ record: attendanceJson });
+    // Another check-out was stored first, so answer with that one.
+    return saved?.record ?? checkOut({ caller, body });
+  };
+}

@@ -1,0 +1,40 @@
+import type { Attendance, Shift } from '@callmark/contract';
+import { and, eq, sql } from 'drizzle-orm';
+import type { TalentCaller } from '../../platform/caller';
+import type { Database } from '../../platform/db/database';
+import { ownerOf } from '../../platform/db/scope';
+import { found } from '../../platform/refusal';
+import { IS_BOOKED } from '../applications/tables';
+import { hasApplication, NAMED_SHIFT } from '../shifts/records';
+import { shifts } from '../shifts/tables';
+import { attendanceJson } from './records';
+import { attendance } from './tables';
+
+interface Facts {
+  shift: Pick<Shift, 'callTime' | 'endTime' | 'venueLat' | 'venueLng'>;
+  booked: boolean;
+  stored: Attendance | null;
+}
+
+/** Reads, in one trip, all that a check-in or check-out is judged on. */
+export function createFactsLoader(
+  db: Database,
+): (caller: TalentCaller, shiftId: string) => Promise<Facts> {
+  const talentId = sql.placeholder('talentId');
+  const theirs = and(
+    eq(attendance.shiftId, shifts.id),
+    eq(attendance.talentId, talentId),
+  );
+  const { callTime, endTime, venueLat, venueLng } = shifts;
+  const statement = db
+    .select({
+      shift: { callTime, endTime, venueLat, venueLng },
+      booked: hasApplication(talentId, IS_BOOKED),
+      stored: sql<Attendance | null>`(select ${attendanceJson} from ${attendance} where ${theirs})`,
+    })
+    .from(shifts)
+    .where(NAMED_SHIFT)
+    .prepare('attendance_facts');
+  return async (caller, shiftId) =>
+    found(await statement.execute({ ...ownerOf(caller), shiftId }));
+}

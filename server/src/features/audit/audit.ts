@@ -1,0 +1,55 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { AuditEntry } from '@callmark/contract';
+import { type Caller, rightsOf } from '../../platform/caller';
+import { batchesOf } from '../../platform/db/batches';
+import type { Database } from '../../platform/db/database';
+import { insertRows } from '../../platform/db/insert-rows';
+import { auditEntries } from './tables';
+
+export interface Change {
+  /** Such as `shift.edited`. */
+  action: `${string}.${string}`;
+  recordId: string;
+  shiftId?: string | null;
+  talentId?: string;
+  before?: object;
+  /** Only these fields are compared. Give none that says who a person is or where they were. */
+  after: object;
+}
+
+function differences(before: object, after: object): AuditEntry['changes'] {
+  const earlier = new Map<string, unknown>(Object.entries(before));
+  return Object.fromEntries(
+    Object.entries(after)
+      .map(
+        ([field, to]) =>
+          [field, { from: earlier.get(field) ?? null, to }] as const,
+      )
+      .filter(
+        ([, { from, to }]) => to !== undefined && !isDeepStrictEqual(from, to),
+      ),
+  );
+}
+
+/** Call it in the transaction that makes the changes. */
+export async function audit(
+  tx: Database,
+  caller: Caller,
+  changes: readonly Change[],
+): Promise<void> {
+  const { actor } = rightsOf(caller);
+  for (const batch of batchesOf(changes)) {
+    const entries = batch.map(
+      ({ before = {}, after, action, recordId, shiftId, talentId }) => ({
+        agencyId: caller.agency.id,
+        actor,
+        action,
+        recordId,
+        shiftId,
+        talentId,
+        changes: differences(before, after),
+      }),
+    );
+    await tx.execute(insertRows(auditEntries, entries));
+  }
+}

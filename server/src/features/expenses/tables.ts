@@ -1,0 +1,30 @@
+import { EXPENSE_CATEGORIES, EXPENSE_STATUSES } from '@callmark/contract';
+import { sql } from 'drizzle-orm';
+import { check, date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { decimal, isOneOf } from '../../platform/db/columns';
+import { mediaReference } from '../media/tables';
+import { shiftReference } from '../shifts/tables';
+import { ownedConstraints, reviewedColumns } from '../talent/ownership';
+
+export const expenses = pgTable(
+  'expenses',
+  {
+    ...reviewedColumns,
+    shiftId: uuid(),
+    category: text({ enum: EXPENSE_CATEGORIES }).notNull(),
+    amount: decimal().notNull(),
+    currency: text().notNull(),
+    date: date().notNull(),
+    note: text().notNull(),
+    receiptKey: text().notNull(),
+    status: text({ enum: EXPENSE_STATUSES }).notNull().default('submitted'),
+  },
+  table => [
+    ...ownedConstraints('expenses', table),
+    index('expenses_by_shift').on(table.shiftId),
+    shiftReference('expenses', table),
+    mediaReference('expenses', table.talentId, table.receiptKey),
+    check('expenses_amount', sql`${table.amount} between 0.01 and 10000`),
+    check('expenses_status', isOneOf(table.status, EXPENSE_STATUSES)),
+  ],
+);

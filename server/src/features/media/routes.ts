@@ -1,0 +1,34 @@
+import { agencyEndpoints, endpoints } from '@callmark/contract';
+import type { Context } from '../../platform/context';
+import type { Route } from '../../platform/http/route';
+import { Refusal } from '../../platform/refusal';
+import { isDiskFault } from './disk';
+import { sendFile } from './download';
+import { createReceiver } from './receive';
+import { keepUpload } from './upload';
+
+export function mediaRoutes(route: Route, context: Context): void {
+  const receive = createReceiver(context.settings.MEDIA_DIR);
+
+  route(endpoints.uploadMedia, async ({ caller, request, response }) => {
+    try {
+      return await keepUpload(
+        context,
+        caller,
+        await receive(request, response),
+      );
+    } catch (error) {
+      if (!isDiskFault(error)) {
+        throw error;
+      }
+      request.log.error({ err: error }, 'the media folder refused a file');
+      throw new Refusal('unavailable');
+    }
+  });
+
+  for (const endpoint of [endpoints.getMedia, agencyEndpoints.getMedia]) {
+    route(endpoint, ({ caller, params, response }) =>
+      sendFile(context, caller, params.key, response),
+    );
+  }
+}

@@ -1,0 +1,53 @@
+import {
+  agencyEndpoints,
+  type Day,
+  endpoints,
+  pastDayFault,
+} from '@callmark/contract';
+import type { AgencyRules } from '../../platform/caller';
+import type { Context } from '../../platform/context';
+import type { Route } from '../../platform/http/route';
+import { createList } from '../../platform/lists/list';
+import { refuseField } from '../../platform/refusal';
+import { readAccount, updateProfile } from '../talent/profiles';
+import { talentList } from '../talent/records';
+import { deactivate, editPerson, reinvite } from './access';
+import { addPerson } from './invitations';
+
+function checkBirth(
+  { timezone }: AgencyRules,
+  { dateOfBirth }: { dateOfBirth?: Day | null },
+): void {
+  refuseField('dateOfBirth', pastDayFault(dateOfBirth, timezone, Date.now()));
+}
+
+export function membershipRoutes(route: Route, { db, mailer }: Context): void {
+  const delivery = mailer ? 'by_mail' : 'by_hand';
+
+  route(
+    endpoints.getProfile,
+    async ({ caller }) => (await readAccount(db, caller.talentId)).profile,
+  );
+  route(endpoints.editProfile, ({ caller, body }) => {
+    checkBirth(caller.agency, body);
+    return updateProfile(db, caller.talentId, body);
+  });
+
+  route(agencyEndpoints.listTalent, createList(db, talentList));
+  route(agencyEndpoints.addTalent, ({ caller, body }) => {
+    checkBirth(caller.agency, body);
+    return addPerson(db, caller, body, delivery);
+  });
+  route(agencyEndpoints.editTalent, ({ caller, params, body }) => {
+    checkBirth(caller.agency, body);
+    return db.transaction(tx =>
+      editPerson(tx, caller, params.id, body, delivery),
+    );
+  });
+  route(agencyEndpoints.inviteTalent, ({ caller, params }) =>
+    db.transaction(tx => reinvite(tx, caller, params.id, delivery)),
+  );
+  route(agencyEndpoints.deactivateTalent, ({ caller, params }) =>
+    db.transaction(tx => deactivate(tx, caller, params.id)),
+  );
+}

@@ -1,0 +1,37 @@
+import { agencyEndpoints, endpoints } from '@callmark/contract';
+import type { Context } from '../../platform/context';
+import type { Route } from '../../platform/http/route';
+import { sendStream } from '../../platform/http/send-stream';
+import { createList } from '../../platform/lists/list';
+import { readRecord } from '../../platform/lists/records';
+import { recordPayment } from './manual-payment';
+import { runPay } from './pay-run';
+import { payrollCsv } from './payroll-csv';
+import { deletePayment, markPaid } from './pending';
+import { paymentList } from './records';
+
+export function paymentRoutes(route: Route, { db }: Context): void {
+  const list = createList(db, paymentList);
+  route(endpoints.listPayments, list);
+  route(endpoints.getPayment, ({ caller, params }) =>
+    readRecord(db, paymentList, caller, params.id),
+  );
+
+  route(agencyEndpoints.listPayments, list);
+  route(agencyEndpoints.exportPayments, call =>
+    sendStream(
+      payrollCsv(db, list, call),
+      call.response.attachment('payments.csv'),
+    ),
+  );
+  route(agencyEndpoints.createPayment, ({ caller, body }) =>
+    recordPayment(db, caller, body),
+  );
+  route(agencyEndpoints.runPay, ({ caller, body }) => runPay(db, caller, body));
+  route(agencyEndpoints.markPaid, ({ caller, params }) =>
+    markPaid(db, caller, params.id),
+  );
+  route(agencyEndpoints.deletePayment, ({ caller, params }) =>
+    deletePayment(db, caller, params.id),
+  );
+}

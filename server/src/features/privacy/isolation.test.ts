@@ -1,0 +1,145 @@
+import { randomUUID } from 'node:crypto';
+import { ALL_ENDPOINTS } from '@callmark/contract';
+import { expect } from 'vitest';
+import { inMinutes } from '../../../test/actors';
+import { addCareer } from '../../../test/career';
+import { dumpDatabase } from '../../../test/dump';
+import { it } from '../../../test/fixtures';
+import { jobsDone } from '../../../test/mail';
+import {
+  nameOf,
+  plainRequest,
+  samplesFor,
+  swappedRequests,
+} from '../../../test/probes';
+import { ROUTES } from '..';
+
+// Walks the endpoint table. Each endpoint is sent a request that suits its
+// caller, and the same with each id or key swapped for each of the owner's.
+
+const GUARDED = ALL_ENDPOINTS.filter(({ access }) => access !== 'public');
+
+/** Every stored row that mentions any of these. */
+async function rowsWith(server, marks) {
+  await jobsDone(server);
+  return Object.values(await dumpDatabase(server))
+    .flatMap(table => table.match(/<row>.*?<\/row>/gs) ?? [])
+    .filter(row => marks.some(mark => row.includes(mark)))
+    .sort();
+}
+
+async function prepareWalk(agency, access, targets) {
+  const own = await addCareer(agency);
+  // Nothing is recorded for this shift yet, so a check-in or a form would be taken.
+  const { shift } = await agency.addBooking(own.talent, {
+    callTime: inMinutes(-200),
+    endTime: inMinutes(-100),
+    formIds: [own.form.id],
+  });
+  const samples = { ...samplesFor({ ...own, shift }), at: inMinutes(-150) };
+
+  const calls = GUARDED.filter(each => each.access === access).flatMap(
+    endpoint => {
+      // An edit of one's own record can name somebody else's in its body.
+      const ids =
+        endpoint.method === 'PATCH'
+          ? [own.records.expense.id, shift.id]
+          : [randomUUID()];
+      return ids
+        .map(id => plainRequest(endpoint, { ...samples, id }))
+        .flatMap(plain => [...swappedRequests(endpoint, plain, targets), plain])
+        .map(request => ({ endpoint, request }));
+    },
+  );
+  return { calls, caller: access === 'talent' ? own.talent : agency };
+}
+
+async function expectNoneOf(marks, caller, calls) {
+  for (const { endpoint, request } of calls) {
+    const response = await caller.send(endpoint, request);
+    const text = await response.text();
+    const label = `${nameOf(endpoint)} ${JSON.stringify(request)}`;
+    const inPath = Object.values(request.params ?? {}).some(value =>
+      marks.includes(value),
+    );
+    expect(
+      marks.filter(mark => text.includes(mark)),
+      label,
+    ).toEqual([]);
+    expect(response.status, label).toSatisfy(status =>
+      inPath ? status === 404 : status !== 401 && status < 500,
+    );
+  }
+}
+
+it('serves every declared endpoint, once', ({ server }) => {
+  const served = [];
+  ROUTES.forEach(addRoutes =>
+    addRoutes(endpoint => served.push(endpoint), server.context),
+  );
+  expect(
+    served
+      .filter(each => ALL_ENDPOINTS.includes(each))
+      .map(nameOf)
+      .sort(),
+  ).toEqual(ALL_ENDPOINTS.map(nameOf).sort());
+});
+
+it('refuses every guarded endpoint without a token of its kind', async ({
+  server,
+  agency,
+  talent,
+}) => {
+  const { accessToken, refreshToken } = talent.session;
+  const params = { id: talent.id, key: (await talent.upload()).key };
+  for (const endpoint of GUARDED) {
+    const otherKind = endpoint.access === 'talent' ? agency.token : accessToken;
+    for (const token of [null, 'made-up', refreshToken, otherKind]) {
+      const headers = token ? { authorization: `Bearer ${token}` } : {};
+      const { status } = await server.guest.send(endpoint, { params, headers });
+      expect(status, nameOf(endpoint)).toBe(401);
+    }
+  }
+});
+
+it.for([
+  ["a colleague's token", 'talent', false],
+  ["another agency's token", 'talent', true],
+  ["another agency's key", 'agency', true],
+])(
+  "lets %s read, change or name nothing of the owner's",
+  async ([, access, outsider], { server, agency }) => {
+    const { talent, records, shift, form, photo, traces } =
+      await addCareer(agency);
+    const ids = [
+      ...Object.values(records),
+      ...(outsider ? [shift, form] : []),
+    ].map(({ id }) => id);
+    const { caller, calls } = await prepareWalk(
+      outsider ? await server.addAgency() : agency,
+      access,
+      { ids, key: photo.key },
+    );
+    const contents = [...traces, ...(outsider ? [agency.id] : [])];
+    const marks = [...ids, ...contents];
+    const before = await rowsWith(server, marks);
+    const bringsId = ({ request }) => Boolean(request.body?.id);
+
+    await expectNoneOf(
+      marks,
+      caller,
+      calls.filter(call => !bringsId(call)),
+    );
+    expect(await rowsWith(server, marks)).toEqual(before);
+
+    // The caller's new record may share its id with one of another kind.
+    await expectNoneOf(
+      [...contents, `"talentId":"${talent.id}"`],
+      caller,
+      calls.filter(bringsId),
+    );
+    expect(await rowsWith(server, marks)).toEqual(
+      expect.arrayContaining(before),
+    );
+  },
+);

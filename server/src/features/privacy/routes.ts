@@ -1,0 +1,18 @@
+import { agencyEndpoints, endpoints } from '@callmark/contract';
+import type { Context } from '../../platform/context';
+import type { Route } from '../../platform/http/route';
+import { requestDeletion } from './deletion-request';
+import { erase } from './erase';
+import { createExport } from './export';
+
+export function privacyRoutes(route: Route, context: Context): void {
+  const exportAll = createExport(context.db);
+
+  route(endpoints.exportData, ({ caller }) => exportAll(caller));
+  route(endpoints.requestDeletion, ({ caller }) =>
+    requestDeletion(context.db, caller.talentId),
+  );
+  route(agencyEndpoints.eraseTalent, ({ caller, params }) =>
+    erase(context, caller, params.id),
+  );
+}

@@ -1,0 +1,164 @@
+import { agencyEndpoints, endpoints } from '@callmark/contract';
+import { describe, expect } from 'vitest';
+import { it } from '../../../test/fixtures';
+import {
+  approvedExpense,
+  byId,
+  codesOf,
+  queryHours,
+  reviewOf,
+  runPay,
+  shiftOn,
+  toldAbout,
+} from '../../../test/paperwork';
+
+describe.for([
+  {
+    kind: 'Expense',
+    send: talent => talent.addExpense(),
+    action: 'expense.reviewed',
+    news: {
+      kind: 'expense_reviewed',
+      body: 'Your claim for £12.50 was approved.',
+    },
+  },
+  {
+    kind: 'Document',
+    send: async talent =>
+      talent.call(endpoints.createDocument, {
+        body: {
+          type: 'id',
+          label: 'Passport',
+          fileKey: (await talent.upload()).key,
+        },
+      }),
+    action: 'document.reviewed',
+    news: { kind: 'document_reviewed', body: 'Passport was approved.' },
+  },
+  {
+    kind: 'TimeOff',
+    send: talent =>
+      talent.call(endpoints.requestTimeOff, {
+        body: { startDate: '2127-03-01', endDate: '2127-03-07' },
+      }),
+    action: 'time_off.reviewed',
+    news: { kind: 'time_off_reviewed', body: '1 Mar – 7 Mar.' },
+  },
+  {
+    kind: 'HoursQuery',
+    send: async (talent, agency) =>
+      queryHours(
+        talent,
+        (await agency.addBooking(talent, shiftOn('2021-06-14'))).shift,
+      ),
+    action: 'hours_query.reviewed',
+    news: {
+      kind: 'hours_reviewed',
+      body: expect.stringContaining('7.33 h on Gallery opening'),
+    },
+  },
+])('a review of $kind', ({ kind, send, action, news }) => {
+  const review = reviewOf(kind);
+
+  it('tells and audits each decision once, however often it is sent', async ({
+    agency,
+    talent,
+  }) => {
+    const record = await send(talent, agency);
+
+    const [approved, repeat] = await Promise.all([
+      review(agency, record),
+      review(agency, record),
+    ]);
+    const rejected = await review(agency, record, 'rejected', 'Our mistake');
+
+    expect(approved).toMatchObject({
+      status: 'approved',
+      reviewedAt: expect.any(String),
+    });
+    expect(repeat).toEqual(approved);
+    expect(rejected).toMatchObject({
+      status: 'rejected',
+      reviewerNote: 'Our mistake',
+    });
+    expect(await toldAbout(talent, record)).toMatchObject([
+      news,
+      {
+        title: expect.stringContaining('rejected'),
+        body: expect.stringContaining('Our mistake'),
+      },
+    ]);
+    const { items } = await agency.call(agencyEndpoints.listAudit);
+    expect(items.filter(entry => entry.recordId === record.id)).toMatchObject([
+      { action, changes: { status: { from: 'approved', to: 'rejected' } } },
+      { action, changes: { status: { from: record.status, to: 'approved' } } },
+    ]);
+  });
+
+  it('is for the person’s own agency alone', async ({
+    server,
+    agency,
+    talent,
+  }) => {
+    const record = await send(talent, agency);
+
+    expect(
+      await codesOf([
+        review(await server.addAgency(), record),
+        review(talent, record),
+      ]),
+    ).toEqual(['not_found', 'unauthenticated']);
+  });
+});
+
+const reviewExpense = reviewOf('Expense');
+
+it('keeps a claim approved for as long as it is on a payment', async ({
+  agency,
+  talent,
+}) => {
+  const expense = await approvedExpense(agency, talent);
+  const [payment] = (await runPay(agency)).items;
+  await expect(
+    reviewExpense(agency, expense, 'rejected'),
+  ).rejects.toMatchObject({
+    code: 'wrong_state',
+  });
+
+  await agency.call(agencyEndpoints.deletePayment, byId(payment));
+
+  expect(await reviewExpense(agency, expense, 'rejected')).toMatchObject({
+    status: 'rejected',
+  });
+});
+
+it('leaves a paid claim paid when its approval is repeated', async ({
+  agency,
+  talent,
+}) => {
+  const expense = await approvedExpense(agency, talent);
+  await agency.call(
+    agencyEndpoints.markPaid,
+    byId((await runPay(agency)).items[0]),
+  );
+
+  expect(await reviewExpense(agency, expense)).toMatchObject({
+    status: 'paid',
+  });
+});
+
+it('either pays or rejects a claim when both are asked at once', async ({
+  agency,
+  talent,
+}) => {
+  for (let round = 0; round < 10; round++) {
+    const expense = await approvedExpense(agency, talent);
+
+    const [run, [rejection]] = await Promise.all([
+      runPay(agency),
+      codesOf([reviewExpense(agency, expense, 'rejected')]),
+    ]);
+
+    expect(rejection).toBe(run.items.length > 0 ? 'wrong_state' : 'ok');
+  }
+});

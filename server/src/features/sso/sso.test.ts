@@ -1,0 +1,200 @@
+import { hash, randomBytes } from 'node:crypto';
+import { agencyEndpoints, endpoints, SSO_CLIENT } from '@callmark/contract';
+import { sql } from 'drizzle-orm';
+import { expect } from 'vitest';
+import { followSignIn } from '../../../../dev/sign-in/follow';
+import { LINKED_PERSON, UNLINKED_PERSON } from '../../../../dev/sign-in/people';
+import { startLocalProvider } from '../../../../dev/sign-in/provider';
+import { it as withServer } from '../../../test/fixtures';
+import { outcomeOf } from '../../../test/outcomes';
+import { removeSsoProvider, setSsoProvider } from './providers';
+import { ssoGrants } from './tables';
+
+const NOT_INVITED = { agency: null, profile: null };
+const STATE = 'from the app & back';
+const VERIFIER = randomBytes(32).toString('base64url');
+
+const it = withServer.extend({
+  async provider({ server, agency }, provide) {
+    const provider = await startLocalProvider(server.url);
+    await setSsoProvider(server.context.db, agency.id, provider);
+    await provide(provider);
+    await provider.close();
+  },
+  async invited({ agency, provider }, provide) {
+    await provide(
+      await agency.call(agencyEndpoints.addTalent, {
+        body: provider.people[0],
+      }),
+    );
+  },
+});
+
+const authorize = (agency, query = {}) =>
+  agency.send(endpoints.ssoAuthorize, {
+    query: {
+      agency: agency.slug,
+      redirect_uri: SSO_CLIENT.redirectUri,
+      state: STATE,
+      code_challenge: hash('sha256', VERIFIER, 'base64url'),
+      code_challenge_method: 'S256',
+      ...query,
+    },
+  });
+
+/** Returns what the phone's sheet hands to the app. */
+const browse = async (agency, { subject } = LINKED_PERSON) =>
+  followSignIn(await authorize(agency), subject, SSO_CLIENT.redirectUri);
+
+const collect = (agency, { code }, code_verifier = VERIFIER) =>
+  agency.call(endpoints.ssoToken, { body: { code, code_verifier } });
+const signIn = async (agency, person?) =>
+  collect(agency, await browse(agency, person));
+
+it('signs in an invited person by verified email, in any letter case', async ({
+  agency,
+  provider,
+  invited,
+}) => {
+  provider.people[0] = {
+    ...LINKED_PERSON,
+    email: LINKED_PERSON.email.toUpperCase(),
+  };
+  const back = await browse(agency);
+  expect(back).toEqual({ code: expect.any(String), state: STATE });
+  expect((await collect(agency, back)).profile).toMatchObject({
+    id: invited.id,
+    status: 'active',
+  });
+});
+
+it('then follows the subject, and not the email', async ({
+  agency,
+  provider,
+  invited,
+}) => {
+  await signIn(agency);
+  provider.people[0] = { ...LINKED_PERSON, email: 'new-name@example.test' };
+  provider.people[1] = { ...UNLINKED_PERSON, email: invited.email };
+  expect((await signIn(agency)).profile.id).toBe(invited.id);
+  expect(await signIn(agency, UNLINKED_PERSON)).toEqual(NOT_INVITED);
+});
+
+it('matches by email again under a new provider', async ({
+  server,
+  agency,
+  invited,
+  onTestFinished,
+}) => {
+  await signIn(agency);
+  const successor = await startLocalProvider(server.url);
+  onTestFinished(successor.close);
+  successor.people[0] = { ...LINKED_PERSON, subject: 'renumbered' };
+  successor.people[1] = { ...UNLINKED_PERSON, subject: LINKED_PERSON.subject };
+  await setSsoProvider(server.context.db, agency.id, successor);
+  expect(await signIn(agency, successor.people[1])).toEqual(NOT_INVITED);
+  expect((await signIn(agency, successor.people[0])).profile.id).toBe(
+    invited.id,
+  );
+});
+
+it('does not trust an unverified email', async ({
+  agency,
+  provider,
+  invited,
+}) => {
+  provider.people[0] = {
+    ...LINKED_PERSON,
+    email: invited.email,
+    emailVerified: false,
+  };
+  expect(await signIn(agency)).toEqual(NOT_INVITED);
+});
+
+it("signs in nobody else, another agency's talent included", async ({
+  server,
+  agency,
+  provider,
+}) => {
+  const [, stranger] = provider.people;
+  expect(await signIn(agency, stranger)).toEqual(NOT_INVITED);
+  await (await server.addAgency()).addTalent({ email: stranger.email });
+  expect(await signIn(agency, stranger)).toEqual(NOT_INVITED);
+});
+
+it('stops at deactivation, even halfway through', async ({
+  agency,
+  invited,
+}) => {
+  const back = await browse(agency);
+  await agency.call(agencyEndpoints.deactivateTalent, {
+    params: { id: invited.id },
+  });
+  expect(await outcomeOf(collect(agency, back))).toBe('bad_credentials');
+  expect(await signIn(agency)).toEqual(NOT_INVITED);
+});
+
+it("takes a code once, in time, and only with the app's verifier", async ({
+  server,
+  agency,
+  invited,
+}) => {
+  const [used, intercepted, late] = [
+    await browse(agency),
+    await browse(agency),
+    await browse(agency),
+  ];
+  expect((await collect(agency, used)).profile.id).toBe(invited.id);
+  expect(await outcomeOf(collect(agency, used))).toBe('bad_credentials');
+  expect(await outcomeOf(collect(agency, intercepted, 'x'.repeat(43)))).toBe(
+    'bad_credentials',
+  );
+  await server.context.db
+    .update(ssoGrants)
+    .set({ expiresAt: sql`expires_at - interval '2 minutes'` });
+  expect(await outcomeOf(collect(agency, late))).toBe('bad_credentials');
+});
+
+it("redirects to no address but the app's, and for no state but its own", async ({
+  agency,
+}) => {
+  const elsewhere = await authorize(agency, {
+    redirect_uri: `${SSO_CLIENT.redirectUri}.example.test`,
+  });
+  const unasked = await agency.send(endpoints.ssoCallback, {
+    query: { state: 'made up', code: 'x' },
+  });
+  expect([elsewhere.status, unasked.status]).toEqual([400, 401]);
+});
+
+it('tells the app of an unknown agency and one with no provider alike', async ({
+  server,
+  agency,
+  invited,
+}) => {
+  await removeSsoProvider(server.context.db, invited.agencyId);
+  for (const slug of [agency.slug, 'no-such-agency']) {
+    expect(await browse({ ...agency, slug })).toEqual({
+      error: 'sso_not_set_up',
+      state: STATE,
+    });
+  }
+});
+
+it('tells the app when the provider refuses or is down', async ({
+  server,
+  agency,
+}) => {
+  const provider = await startLocalProvider(server.url);
+  await setSsoProvider(server.context.db, agency.id, provider);
+  const failed = { error: 'sso_failed', state: STATE };
+  expect(await browse(agency, { ...LINKED_PERSON, subject: '' })).toEqual(
+    failed,
+  );
+
+  await provider.close();
+  expect(await browse(agency)).toEqual(failed);
+  await expect(
+    setSsoProvider(server.context.db, agency.id, provider),
+  ).rejects.toThrow('is not the https address of an OpenID provider');
+});

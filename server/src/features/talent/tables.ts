@@ -1,0 +1,47 @@
+import { LANGUAGES, TALENT_STATUSES } from '@callmark/contract';
+import { sql } from 'drizzle-orm';
+import {
+  check,
+  date,
+  index,
+  pgTable,
+  text,
+  unique,
+  uniqueIndex,
+} from 'drizzle-orm/pg-core';
+import { instant, isOneOf } from '../../platform/db/columns';
+import { agencyListIndexes, listIndex } from '../../platform/lists/indexes';
+import { agencyRecordColumns } from '../agencies/tables';
+
+export const talent = pgTable(
+  'talent',
+  {
+    ...agencyRecordColumns,
+    firstName: text().notNull(),
+    lastName: text().notNull(),
+    email: text().notNull(),
+    phone: text().notNull().default(''),
+    dateOfBirth: date(),
+    addressLine: text().notNull().default(''),
+    postcode: text().notNull().default(''),
+    bankLast4: text().notNull().default(''),
+    language: text({ enum: LANGUAGES }).notNull().default('en'),
+    status: text({ enum: TALENT_STATUSES }).notNull().default('invited'),
+    passwordHash: text(),
+    deletionRequestedAt: instant(),
+  },
+  table => [
+    unique('talent_in_agency').on(table.id, table.agencyId),
+    uniqueIndex('talent_one_email')
+      .on(table.agencyId, table.email)
+      .where(isOneOf(table.status, ['invited', 'active'])),
+    index('talent_by_email').on(table.email),
+    ...agencyListIndexes('talent', table),
+    listIndex(
+      'talent_by_deletion_request',
+      table,
+      sql`(${table.deletionRequestedAt} is not null)`,
+    ),
+    check('talent_status', isOneOf(table.status, TALENT_STATUSES)),
+  ],
+);

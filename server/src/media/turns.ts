@@ -1,9 +1,0 @@
-import pLimit from 'p-limit';
-
-// Files and sharp share libuv's four threads with password hashing, and its
-// queue is first come, first served. So a crowd of uploads waits here instead.
-
-export const briefly = pLimit(4);
-
-/** Encoding holds a thread for long, and a large picture takes 100 MB meanwhile. */
-export const oneAtATime = pLimit(1);

@@ -1,0 +1,76 @@
+import { sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import { batchesOf } from '../db/batches';
+import type { Database } from '../db/database';
+
+/**
+ * A kind of background work. Its payload holds ids only, so that the queue holds nothing
+ * personal. Jobs outlive a release, so a payload that changes shape needs a new name.
+ */
+export interface Task<Payload = void> {
+  name: string;
+  run: (context: Context, payload: Payload) => Promise<void>;
+  /** For a task that runs by the clock: a crontab's five time fields, and graphile-worker's options. */
+  cron?: { times: string; options: string };
+}
+
+interface Job<Payload> {
+  /** The person whom the job is about. */
+  personId: string;
+  payload: Payload;
+  /** Replaces a waiting job of the same task, person and topic. */
+  topic?: string;
+  delayMs?: number;
+  /** Lower goes first. */
+  priority?: number;
+}
+
+/** Call it in the transaction that makes the work necessary. */
+export async function queue<Payload>(
+  tx: Database,
+  { name }: Task<Payload>,
+  jobs: readonly Job<NoInfer<Payload>>[],
+): Promise<void> {
+  for (const batch of batchesOf(jobs)) {
+    const specs = batch.map(
+      ({ personId, payload, topic = '', delayMs = 0, priority }) => ({
+        payload,
+        priority,
+        key: `${personId}/${name}/${topic}`,
+        delay: `${delayMs} ms`,
+      }),
+    );
+    await tx.execute(sql`
+      select count(*) from graphile_worker.add_jobs(array(
+        select (${name}::text, payload, null, now() + delay, null, key, priority, null)::graphile_worker.job_spec
+        from json_to_recordset(${JSON.stringify(specs)}::json)
+          as spec(payload json, delay interval, key text, priority int)))`);
+  }
+}
+
+export async function dropJobsOf(
+  tx: Database,
+  personId: string,
+): Promise<void> {
+  await tx.execute(
+    sql`select graphile_worker.remove_job(key) from graphile_worker.jobs where starts_with(key, ${personId})`,
+  );
+}
+
+/**
+ * graphile-worker waits four hours before it retries the job of a process that died.
+ * This retries after two minutes, except for sweeps, which can take that long.
+ */
+export async function freeAbandonedJobs(db: Database): Promise<void> {
+  await db.execute(sql`
+    select graphile_worker.force_unlock_workers(array(
+      select locked_by from graphile_worker.jobs
+      where locked_at < now() - interval '2 minutes'
+        and not starts_with(task_identifier, 'sweep')))`);
+}
+
+export async function dropFailedJobs(db: Database): Promise<void> {
+  await db.execute(sql`
+    select count(*) from graphile_worker.complete_jobs(array(
+      select id from graphile_worker.jobs where attempts >= max_attempts))`);
+}

@@ -1,0 +1,23 @@
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { CURRENT_TRANSACTION, transactionId } from '../db/columns';
+
+/** Written by the `record_deletion` trigger, so that deletions sync. */
+export const tombstones = pgTable(
+  'tombstones',
+  {
+    tableName: text().notNull(),
+    recordId: uuid().notNull(),
+    agencyId: uuid().notNull(),
+    talentId: uuid().notNull(),
+    xid: transactionId().notNull().default(CURRENT_TRANSACTION),
+  },
+  table => [
+    index('tombstones_by_record').on(table.recordId),
+    index('tombstones_by_talent').on(table.talentId, table.xid),
+    index('tombstones_by_change').on(
+      table.agencyId,
+      table.tableName,
+      table.xid,
+    ),
+  ],
+);

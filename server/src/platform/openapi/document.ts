@@ -1,0 +1,158 @@
+import {
+  agencyEndpoints,
+  type Endpoint,
+  endpoints,
+  FILE_TYPES,
+  refusalSchema,
+} from '@callmark/contract';
+import manifest from '../../../package.json' with { type: 'json' };
+import {
+  capitalised,
+  type Components,
+  createComponents,
+  parametersOf,
+} from './components';
+import { describeField } from './fields';
+import { AGENCY_NOTES, INTRODUCTION, type Note, TAGS } from './guide';
+import { APP_REFUSALS, refusalResponses } from './refusals';
+
+type Operation = Endpoint & Note & { id: string };
+
+const SECURITY_SCHEMES = {
+  agency: {
+    type: 'http',
+    scheme: 'bearer',
+    description: 'The API key from `agency create` or `agency rotate-key`.',
+  },
+  talent: {
+    type: 'http',
+    scheme: 'bearer',
+    description: "A session's `accessToken`, which lasts 15 minutes.",
+  },
+};
+
+const BINARY = { type: 'string', format: 'binary' };
+
+const UPLOAD = {
+  'multipart/form-data': {
+    schema: {
+      type: 'object',
+      properties: { file: BINARY },
+      required: ['file'],
+    },
+    encoding: { file: { contentType: FILE_TYPES.join(', ') } },
+  },
+};
+
+function keysOf<Table extends object>(table: Table): (keyof Table & string)[] {
+  return Object.keys(table) as (keyof Table & string)[];
+}
+
+const OPERATIONS: Operation[] = [
+  ...keysOf(AGENCY_NOTES).map(id => ({
+    ...agencyEndpoints[id],
+    ...AGENCY_NOTES[id],
+    id,
+  })),
+  ...keysOf(endpoints).map((name): Operation => {
+    const endpoint = { ...endpoints[name], refusals: APP_REFUSALS[name] };
+    return endpoint.access === 'public'
+      ? { ...endpoint, tag: 'Public', id: name }
+      : { ...endpoint, tag: 'App', id: `app${capitalised(name)}` };
+  }),
+];
+
+function json(schema: object): object {
+  return { 'application/json': { schema } };
+}
+
+function requestBodyOf(
+  { id, body, upload }: Operation,
+  inputs: Components,
+): object | undefined {
+  const content = body
+    ? json(inputs.refer(body, `${id}Body`))
+    : upload && UPLOAD;
+  return content && { required: true, content };
+}
+
+function successOf(
+  { id, response, produces }: Operation,
+  outputs: Components,
+): object {
+  if (response) {
+    const content = json(outputs.refer(response, `${id}Result`));
+    return { 200: { description: 'Done.', content } };
+  }
+  if (produces === 'redirect') {
+    const headers = { Location: { schema: { type: 'string' } } };
+    return { 302: { description: 'On to the next step.', headers } };
+  }
+  if (produces) {
+    const content = Object.fromEntries(
+      produces.startsWith('text/')
+        ? [[produces, { schema: { type: 'string' } }]]
+        : FILE_TYPES.map(type => [type, { schema: BINARY }]),
+    );
+    return { 200: { description: 'The file.', content } };
+  }
+  return { 204: { description: 'Done.' } };
+}
+
+function describe(
+  operation: Operation,
+  inputs: Components,
+  outputs: Components,
+): object {
+  const { id, access, params, query } = operation;
+  return {
+    operationId: id,
+    tags: [operation.tag],
+    summary: operation.summary,
+    description: operation.description,
+    security: access === 'public' ? [] : [{ [access]: [] }],
+    parameters: [
+      ...parametersOf('path', params),
+      ...parametersOf('query', query),
+    ].map(parameter => ({
+      ...parameter,
+      description: describeField(id, parameter.name).description,
+    })),
+    requestBody: requestBodyOf(operation, inputs),
+    responses: {
+      ...successOf(operation, outputs),
+      ...refusalResponses(operation, outputs.refer(refusalSchema, 'refusal')),
+    },
+  };
+}
+
+export function openApiDocument(basePath: string): object {
+  const inputs = createComponents('input');
+  const outputs = createComponents('output');
+  const paths: Record<string, object> = {};
+  for (const operation of OPERATIONS) {
+    const path = operation.path.replace(/:(\w+)/g, '{$1}');
+    paths[path] = {
+      ...paths[path],
+      [operation.method.toLowerCase()]: describe(operation, inputs, outputs),
+    };
+  }
+  return {
+    openapi: '3.1.0',
+    info: {
+      title: 'Callmark API',
+      version: manifest.version,
+      description: INTRODUCTION,
+    },
+    servers: [{ url: basePath, description: 'This server' }],
+    tags: Object.entries(TAGS).map(([name, description]) => ({
+      name,
+      description,
+    })),
+    paths,
+    components: {
+      securitySchemes: SECURITY_SCHEMES,
+      schemas: { ...outputs.all(), ...inputs.all() },
+    },
+  };
+}

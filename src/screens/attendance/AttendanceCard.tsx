@@ -1,0 +1,89 @@
+import Check from 'lucide-react-native/icons/check';
+import Flag from 'lucide-react-native/icons/flag';
+import { useTranslation } from 'react-i18next';
+import { StatusPill } from '../../components/badges/StatusPill';
+import { Delivery } from '../../components/feedback/Delivery';
+import { Notice } from '../../components/feedback/Notice';
+import { Card } from '../../components/layout/Card';
+import { Row } from '../../components/layout/Row';
+import { Text } from '../../components/text/Text';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useFormat } from '../../hooks/useFormat';
+import { selectShownAttendanceByShift } from '../../redux/selectors/attendance';
+import { ClockingDetails } from './ClockingDetails';
+import { useFlagWords } from './useFlagWords';
+import { useUnsentClockings } from './useUnsentClockings';
+
+interface AttendanceCardProps {
+  shiftId: string;
+}
+
+/** The person's own proof: what was recorded, whether the agency has it, and why it was flagged. */
+export function AttendanceCard({
+  shiftId,
+}: AttendanceCardProps): React.JSX.Element | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const record = useAppSelector(
+    state => selectShownAttendanceByShift(state)[shiftId],
+  );
+  const waiting = useUnsentClockings(shiftId).filter(entry => !entry.refusal);
+  const reasons = useFlagWords(
+    record?.flagReasons ?? [],
+    record?.checkInDistanceM ?? null,
+  );
+  if (!record) {
+    return null;
+  }
+  const checkIn = waiting.find(({ kind }) => kind === 'check_in');
+  const checkOut = waiting.find(({ kind }) => kind === 'check_out');
+
+  return (
+    <Card>
+      <Row spread wrap>
+        {waiting[0] ? (
+          <Delivery id={waiting[0].id} />
+        ) : (
+          <StatusPill
+            tone="accent"
+            icon={Check}
+            label={t('attendance.receipt.received')}
+          />
+        )}
+        {record.hours ? (
+          <Text variant="label">
+            {t('attendance.receipt.hours', {
+              hours: format.decimal(record.hours),
+            })}
+          </Text>
+        ) : null}
+      </Row>
+      <ClockingDetails
+        direction="in"
+        at={record.checkInAt}
+        distanceM={record.checkInDistanceM}
+        accuracyM={record.checkInAccuracyM}
+        photo={checkIn?.photo ?? record.checkInPhotoKey}
+        note={record.checkInNote}
+      />
+      {record.checkOutAt ? (
+        <ClockingDetails
+          direction="out"
+          at={record.checkOutAt}
+          distanceM={record.checkOutDistanceM}
+          accuracyM={record.checkOutAccuracyM}
+          photo={checkOut?.photo ?? record.checkOutPhotoKey}
+          note={record.checkOutNote}
+        />
+      ) : null}
+      <Notice
+        icon={Flag}
+        tone={record.reviewedAt ? 'muted' : 'warning'}
+        title={t(
+          `attendance.receipt.${record.reviewedAt ? 'reviewed' : 'flagged'}`,
+        )}
+        message={reasons}
+      />
+    </Card>
+  );
+}

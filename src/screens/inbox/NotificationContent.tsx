@@ -1,0 +1,70 @@
+import {
+  type InboxNotification,
+  knownDetails,
+  type NotificationKind,
+  notificationText,
+} from '@callmark/contract';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Clock from 'lucide-react-native/icons/clock';
+import FileText from 'lucide-react-native/icons/file-text';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
+import type { ReactNode } from 'react';
+import { IconDisc } from '../../components/badges/IconDisc';
+import { Row } from '../../components/layout/Row';
+import { Stack } from '../../components/layout/Stack';
+import type { Glyph } from '../../components/text/Icon';
+import { Text } from '../../components/text/Text';
+import { useFormat } from '../../hooks/useFormat';
+import type { Tone } from '../../themes/palettes';
+
+const LOOKS: Record<NotificationKind, [Glyph, Tone]> = {
+  booked: [CalendarCheck, 'accent'],
+  declined: [CalendarX, 'muted'],
+  shift_changed: [CalendarClock, 'warning'],
+  shift_cancelled: [CalendarX, 'danger'],
+  expense_reviewed: [ReceiptText, 'accent'],
+  document_reviewed: [FileText, 'accent'],
+  time_off_reviewed: [TreePalm, 'accent'],
+  hours_reviewed: [Clock, 'info'],
+  payment_paid: [Banknote, 'accent'],
+};
+
+const UNKNOWN_LOOK: [Glyph, Tone] = [Bell, 'info'];
+
+interface NotificationContentProps {
+  notification: InboxNotification;
+  maxLines?: number;
+  /** At the right of the title. */
+  children?: ReactNode;
+}
+
+export function NotificationContent({
+  notification,
+  maxLines,
+  children,
+}: NotificationContentProps): React.JSX.Element {
+  const { title, body } = notificationText(notification, useFormat());
+  const details = knownDetails(notification);
+  const [icon, tone] = details ? LOOKS[details.kind] : UNKNOWN_LOOK;
+  const rejected =
+    details && 'verdict' in details && details.verdict === 'rejected';
+  return (
+    <Row top gap="md">
+      <IconDisc icon={icon} tone={rejected ? 'danger' : tone} />
+      <Stack grow>
+        <Row spread wrap gap="xs">
+          <Text variant="strong">{title}</Text>
+          {children}
+        </Row>
+        <Text variant="detail" color="muted" numberOfLines={maxLines}>
+          {body}
+        </Text>
+      </Stack>
+    </Row>
+  );
+}

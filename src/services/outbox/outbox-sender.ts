@@ -1,0 +1,169 @@
+import { deliveryChanged, UNTRIED } from '../../redux/reducers/outbox';
+import { selectIsOnline } from '../../redux/selectors/connection';
+import {
+  selectDelivery,
+  selectOutbox,
+  selectOutboxStatus,
+} from '../../redux/selectors/outbox';
+import {
+  isClocking,
+  isCorrection,
+  type OutboxEntry,
+} from '../../redux/types/outbox';
+import { backoffMs, createTimer } from '../clock';
+import type { Context } from '../context';
+import { requireAccount } from '../session/signed-in';
+import { deliver } from './deliver';
+import type { OutboxStorage } from './outbox-storage';
+import { subjectOf } from './subject';
+
+const RETRIES = 3;
+const REREAD_AFTER_MS = 1000;
+
+/** Decides which outbox entry is sent next, and retries those that fail. */
+export interface OutboxSender {
+  /** Sends whatever may go now. */
+  sendNext: () => void;
+  /** Resets an entry's count of failures, and sends it again. */
+  retry: (id: string) => void;
+  retryAll: () => void;
+  /** Removes the entries whose records a sync has brought, and reads storage again if its last read failed. */
+  reconcile: () => Promise<void>;
+  stop: () => void;
+}
+
+function isCheckInFor(entry: OutboxEntry, other: OutboxEntry): boolean {
+  return (
+    entry.kind === 'check_out' &&
+    other.kind === 'check_in' &&
+    other.shiftId === entry.shiftId
+  );
+}
+
+export function createOutboxSender(
+  context: Context,
+  outboxStorage: OutboxStorage,
+  onRefused: () => void,
+): OutboxSender {
+  const { store, clock, api, report } = context;
+  const reread = createTimer(clock);
+  const sending = new Map<string, OutboxEntry>();
+  const backingOff = new Map<string, () => void>();
+
+  const entries = (): readonly OutboxEntry[] => selectOutbox(store.getState());
+
+  function isReady(
+    entry: OutboxEntry,
+    place: number,
+    all: readonly OutboxEntry[],
+  ): boolean {
+    const blocks = (other: OutboxEntry, otherPlace: number): boolean =>
+      // A refused check-in holds up nothing: the agency should see both attempts.
+      !other.refusal &&
+      (isCheckInFor(entry, other) ||
+        (otherPlace < place && subjectOf(other) === subjectOf(entry)));
+    return (
+      selectOutboxStatus(store.getState(), entry.id) === 'waiting' &&
+      !all.some(blocks)
+    );
+  }
+
+  function sendNext(): void {
+    const next = entries().find(isReady);
+    const connected = api.tokens() && selectIsOnline(store.getState());
+    if (!next || !connected || outboxStorage.mayHaveUnreadEntries()) {
+      return;
+    }
+    // One at a time, except that a check-in never waits behind a long upload.
+    const busy = [...sending.values()].some(
+      other => isClocking(other) || !isClocking(next),
+    );
+    if (!busy) {
+      send(next).catch(report);
+    }
+  }
+
+  function resume(id: string, failures: number): void {
+    backingOff.get(id)?.();
+    backingOff.delete(id);
+    store.dispatch(deliveryChanged({ id, ...UNTRIED, failures }));
+    sendNext();
+  }
+
+  function backOff(id: string, failures: number): void {
+    const status = failures > RETRIES ? 'failed' : 'retrying';
+    store.dispatch(deliveryChanged({ id, status, failures }));
+    if (status === 'retrying') {
+      const waitMs = backoffMs(clock, failures);
+      backingOff.set(
+        id,
+        clock.after(waitMs, () => resume(id, failures)),
+      );
+    }
+    sendNext();
+  }
+
+  async function send(entry: OutboxEntry): Promise<void> {
+    const { id } = entry;
+    sending.set(id, entry);
+    store.dispatch(deliveryChanged({ id, status: 'sending', progress: 0 }));
+    const outcome = await deliver(context, outboxStorage, entry).finally(() =>
+      sending.delete(id),
+    );
+
+    const { failures } = selectDelivery(store.getState(), id);
+    if (outcome === 'failed' && api.tokens()) {
+      backOff(id, failures + 1);
+    } else if (outcome === 'refused') {
+      resume(id, 0);
+      onRefused();
+    } else {
+      resume(id, failures);
+    }
+  }
+
+  function retry(id: string): void {
+    if (!sending.has(id)) {
+      resume(id, 0);
+    }
+  }
+
+  async function reconcile(): Promise<void> {
+    const userId = requireAccount(store).profile.id;
+    await outboxStorage.retryLoad(userId);
+    if (outboxStorage.mayHaveUnreadEntries()) {
+      reread.set(REREAD_AFTER_MS, () => reconcile().catch(report));
+    }
+    const { attendance, expenses, documents, formResponses } =
+      store.getState().cache;
+    const lists = [attendance, expenses, documents, formResponses];
+    await Promise.all(
+      entries()
+        .filter(({ id }) => lists.some(list => list[id]))
+        .filter(entry => !isCorrection(entry))
+        .map(entry => outboxStorage.removeAccepted(userId, entry)),
+    );
+    sendNext();
+  }
+
+  return {
+    sendNext,
+    retry,
+    reconcile,
+
+    retryAll() {
+      entries()
+        .filter(
+          ({ id }) => selectOutboxStatus(store.getState(), id) === 'failed',
+        )
+        .forEach(({ id }) => retry(id));
+      sendNext();
+    },
+
+    stop() {
+      backingOff.forEach(cancel => cancel());
+      backingOff.clear();
+      reread.cancel();
+    },
+  };
+}

@@ -1,0 +1,136 @@
+import assert from 'node:assert/strict';
+import { endpoints, LIST_NAMES, type SyncAnswer } from '@callmark/contract';
+import sharp from 'sharp';
+import { selectOutbox } from '../../src/redux/selectors/outbox';
+import type { RootState } from '../../src/redux/store/store';
+import { filesOf } from '../../src/redux/types/outbox';
+import type { MemoryPhone } from '../memory-device';
+import { type Act, widthOf } from './person';
+import type { Scenario } from './scenario';
+import { InjectedFault } from './world';
+
+interface Trace {
+  tag: unknown;
+  key: unknown;
+  at?: string | null;
+}
+
+/** Each act that the server holds, known by its tag. */
+function tracesIn(server: SyncAnswer): Trace[] {
+  return [
+    ...server.attendance.items.flatMap(each => [
+      { tag: each.checkInNote, key: each.checkInPhotoKey, at: each.checkInAt },
+      {
+        tag: each.checkOutNote,
+        key: each.checkOutPhotoKey,
+        at: each.checkOutAt,
+      },
+    ]),
+    ...server.formResponses.items.map(({ answers }) => ({
+      tag: answers.tag,
+      key: answers.photo,
+    })),
+    ...server.expenses.items.map(each => ({
+      tag: each.note,
+      key: each.receiptKey,
+    })),
+    ...server.documents.items.map(each => ({
+      tag: each.label,
+      key: each.fileKey,
+    })),
+  ];
+}
+
+const widthIn = async (bytes?: Uint8Array | ArrayBuffer) =>
+  bytes && (await sharp(bytes).metadata()).width;
+
+/** Throws unless every promise that the app made was kept. Counts how each one ended. */
+export async function checkInvariants(
+  scenario: Scenario,
+  { acts, phone, state }: { acts: Act[]; phone: MemoryPhone; state: RootState },
+) {
+  const witness = scenario.witness();
+  const fresh = await witness.call(endpoints.sync);
+  const traces = tracesIn(fresh);
+  const tracesOf = (act: Act) => traces.filter(each => each.tag === act.tag);
+  const left = selectOutbox(state);
+  const tally = { delivered: 0, refused: 0 };
+
+  /** Whether the entry or record with this id carries this act. */
+  const holds = (id: string | undefined, act: Act) =>
+    [...left, ...fresh.expenses.items, ...fresh.formResponses.items].some(
+      each => each.id === id && JSON.stringify(each).includes(`"${act.tag}"`),
+    );
+
+  /** A check-in, a check-out and a form count once, and the first wins. */
+  const isRepeat = (act: Act) =>
+    !['expense', 'document'].includes(act.kind) &&
+    acts
+      .filter(first => first.kind === act.kind && first.at! <= act.at!)
+      .some(first => tracesOf(first).length > 0 || holds(act.savedAs, first));
+
+  const isAccountedFor = (act: Act) =>
+    act.deletion ||
+    isRepeat(act) ||
+    acts.slice(act.serial + 1).some(later => later.mends === act.savedAs);
+
+  for (const act of acts) {
+    const [trace, ...copies] = tracesOf(act);
+    assert.equal(
+      copies.length,
+      0,
+      `${act.tag} is on the server more than once`,
+    );
+    const entry = left.find(each => holds(each.id, act));
+    if (trace) {
+      const file = await witness.send(endpoints.getMedia, {
+        params: { key: trace.key },
+      });
+      assert.notEqual(act.deletion, 'done', `${act.tag} outlived its deletion`);
+      assert.equal(trace.at ?? act.at, act.at, `${act.tag} lost its time`);
+      assert.equal(
+        await widthIn(await file.arrayBuffer()),
+        widthOf(act.serial),
+        `${act.tag} has another's file`,
+      );
+      tally.delivered += 1;
+    } else if (entry) {
+      const [file] = filesOf(entry).map(({ name }) =>
+        phone.keptFiles.get(name),
+      );
+      assert.equal(
+        await widthIn(file),
+        widthOf(act.serial),
+        `${act.tag} was refused and lost its file`,
+      );
+      tally.refused += 1;
+    } else {
+      assert(!act.savedAs || isAccountedFor(act), `${act.tag} was lost`);
+    }
+  }
+
+  assert.deepEqual(
+    left.filter(entry => !entry.refusal),
+    [],
+    'entries still wait',
+  );
+  for (const name of LIST_NAMES) {
+    const records = fresh[name].items.map(each => [each.id, each]);
+    assert.deepEqual(
+      { [name]: state.cache[name] },
+      { [name]: Object.fromEntries(records) },
+    );
+  }
+  assert.deepEqual(state.cache.profile, fresh.profile);
+  assert.deepEqual(state.cache.agency, fresh.agency);
+
+  const theirs = await (
+    await scenario.colleagueWitness()
+  )?.call(endpoints.sync);
+  assert.deepEqual(theirs ? tracesIn(theirs) : [], [], 'sent as the colleague');
+  assert.deepEqual(
+    phone.crashes.filter(error => !(error instanceof InjectedFault)),
+    [],
+  );
+  return tally;
+}
