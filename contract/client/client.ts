@@ -81,7 +81,7 @@ function createClient<Table extends Record<string, Endpoint>>(
   return Object.fromEntries(
     Object.entries(table).map(([name, endpoint]) => [
       name,
-      (parts: RequestParts) => call(endpoint, parts),
+      (parts: object) => call(endpoint, parts),
     ]),
   ) as Client<Table>;
 }

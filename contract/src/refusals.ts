@@ -21,6 +21,13 @@ export const STATUS_BY_CODE = {
   choose_agency: 409,
   resync: 409,
   wrong_state: 409,
+  changed: 409,
+  duplicate: 409,
+  missing_qualification: 409,
+  under_age: 409,
+  over_weekly_limit: 409,
+  too_many_hours: 409,
+  overlaps_timesheet: 409,
   too_large: 413,
   wrong_type: 415,
   too_many: 429,
@@ -89,6 +96,8 @@ export const refusalSchema = z.object({
   reason: z.string(),
   /** A sentence for each faulty field, keyed by its dotted path. */
   fields: z.record(z.string(), z.string()).optional(),
+  /** The people whom a shift's new times would put on another booking or on time off. */
+  talentIds: z.array(z.string()).optional(),
   /** With `choose_agency`: the accounts that the password opens. */
   agencies: z
     .array(z.object({ slug: z.string(), name: z.string() }))

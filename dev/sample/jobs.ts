@@ -2,15 +2,19 @@ import {
   type Day,
   HOUR_MS,
   instantAt,
-  type NewShift,
+  type newShiftSchema,
   type ShiftTimes,
   toIso,
 } from '@callmark/contract';
+import type * as z from 'zod';
 import { VENUES } from './venues';
 
 /** A shift without its date. */
 export interface Job {
-  terms: Omit<NewShift, 'id' | 'formIds' | keyof ShiftTimes>;
+  terms: Omit<
+    z.input<typeof newShiftSchema>,
+    'id' | 'formIds' | keyof ShiftTimes
+  >;
   call: string;
   hours: number;
 }

@@ -1,11 +1,13 @@
 import { mailCode } from './features/accounts/code-mail';
 import { accountRoutes } from './features/accounts/routes';
+import { adjustmentRoutes } from './features/adjustments/routes';
 import { agencyRoutes } from './features/agencies/routes';
 import { applicationRoutes } from './features/applications/routes';
 import { attendanceRoutes } from './features/attendance/routes';
 import { availabilityRoutes } from './features/availability/routes';
 import { calendarRoutes } from './features/calendar/routes';
 import { documentRoutes } from './features/documents/routes';
+import { eventRoutes } from './features/events/routes';
 import { expenseRoutes } from './features/expenses/routes';
 import { formRoutes } from './features/forms/routes';
 import { healthRoutes } from './features/health/routes';
@@ -16,15 +18,20 @@ import { mediaRoutes } from './features/media/routes';
 import { membershipRoutes } from './features/membership/routes';
 import { mailNotice } from './features/notifications/notice-mail';
 import { notificationRoutes } from './features/notifications/routes';
+import { offerRoutes } from './features/offers/routes';
+import { payRulesRoutes } from './features/pay-rules/routes';
 import { paymentRoutes } from './features/payments/routes';
 import { finishErasure } from './features/privacy/erase';
 import { privacyRoutes } from './features/privacy/routes';
+import { qualificationRoutes } from './features/qualifications/routes';
 import { reviewRoutes } from './features/reviews/routes';
 import { schedulingRoutes } from './features/scheduling/routes';
 import { shiftRoutes } from './features/shifts/routes';
 import { ssoRoutes } from './features/sso/routes';
 import { syncRoutes } from './features/sync/routes';
 import { timeOffRoutes } from './features/time-off/routes';
+import { timesheetRoutes } from './features/timesheets/routes';
+import { venueRoutes } from './features/venues/routes';
 import type { Context } from './platform/context';
 import type { Route } from './platform/http/route';
 import type { Task } from './platform/jobs/queue';
@@ -51,6 +58,13 @@ export const ROUTES: ((route: Route, context: Context) => void)[] = [
   hoursQueryRoutes,
   reviewRoutes,
   paymentRoutes,
+  venueRoutes,
+  eventRoutes,
+  qualificationRoutes,
+  offerRoutes,
+  payRulesRoutes,
+  timesheetRoutes,
+  adjustmentRoutes,
   agencyRoutes,
   healthRoutes,
 ];

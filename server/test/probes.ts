@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { inMinutes, shiftFields, unique } from './actors';
 
@@ -48,6 +49,14 @@ export function samplesFor({ talent, shift, form, photo, records }) {
     answers: {},
     ids: [records.notification.id],
     lines: [{ description: 'Bonus', amount: '12.50' }],
+    description: 'Bonus',
+    address: '1 Dock Road',
+    body: 'Use gate B.',
+    reason: 'It was mistyped.',
+    effectiveFrom: '2190-01-01',
+    talentIds: [talent.id],
+    qualificationId: randomUUID(),
+    shifts: [shiftFields()],
   };
 }
 

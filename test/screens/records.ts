@@ -26,6 +26,12 @@ export const agency: Agency = {
   checkInRadiusM: 300,
   checkInWindowMin: 60,
   releaseNoticeHours: 24,
+  phone: '',
+  email: '',
+  country: 'GB',
+  restHours: 11,
+  maxDayHours: 16,
+  payRecordYears: 6,
 };
 
 const talentId = newId();
@@ -43,6 +49,10 @@ export const profile: Profile = {
   addressLine: '',
   postcode: '',
   bankLast4: '',
+  payrollRef: null,
+  weeklyHoursLimit: null,
+  roles: [],
+  newShiftAlerts: true,
   language: 'en',
   status: 'active',
   deletionRequestedAt: null,
@@ -79,6 +89,17 @@ export const aShift = maker<'shifts'>({
   whatsappLink: null,
   contactName: null,
   contactPhone: null,
+  termsVersion: 1,
+  breakMin: 0,
+  eventId: null,
+  eventName: null,
+  venueId: null,
+  checkInRadiusM: null,
+  qualificationIds: [],
+  minimumAge: null,
+  autoBook: false,
+  reference: null,
+  cancelReason: null,
 });
 
 export const anApplication = maker<'applications'>({
@@ -89,6 +110,10 @@ export const anApplication = maker<'applications'>({
   confirmedAt: null,
   releaseRequestedAt: null,
   releaseReason: null,
+  agreedTerms: null,
+  reason: null,
+  cancelledAt: null,
+  cancelledBy: null,
 });
 
 export const anAttendance = maker<'attendance'>({
@@ -143,6 +168,9 @@ export const anExpense = maker<'expenses'>({
   date: '2027-06-13',
   note: '',
   receiptKey: 'receipt.jpg',
+  distance: null,
+  editedAt: null,
+  similarToId: null,
   status: 'submitted',
 });
 
@@ -171,6 +199,7 @@ export const someTimeOff = maker<'timeOff'>({
   endDate: '2027-06-25',
   reason: '',
   status: 'requested',
+  takeBackRequestedAt: null,
 });
 
 export const aDocument = maker<'documents'>({
@@ -182,6 +211,8 @@ export const aDocument = maker<'documents'>({
   expiresOn: null,
   status: 'approved',
   replacesId: null,
+  qualificationId: null,
+  fileName: null,
 });
 
 export const aNotification = maker<'notifications'>({

@@ -18,9 +18,10 @@ async function restore(url: string) {
   const { pool } = connect(url);
   await pool.query(await readFile(`${FOLDER}/database.sql`, 'utf8'));
   // The upgrade happens on the day of the capture, whenever the test runs.
-  await pool.query(
-    "update public.sessions set expires_at = now() + interval '90 days'",
-  );
+  await pool.query(`
+    update public.sessions set expires_at = now() + interval '90 days';
+    update public.token_pairs set access_expires_at = now() + interval '15 minutes';
+  `);
   await pool.end();
 }
 

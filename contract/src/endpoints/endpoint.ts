@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { RefusalCode } from '../refusals';
 import { id, mediaKey } from '../schemas/fields';
 import type { AgencyPermission, Permission } from './permissions';
 
@@ -11,6 +12,9 @@ export type Access = 'public' | 'talent' | 'agency';
 
 interface Spec {
   summary: string;
+  /** For the OpenAPI document, as are the refusals beyond those that any call of its shape may get. */
+  description?: string;
+  refusals?: RefusalCode[];
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
@@ -31,10 +35,17 @@ export interface Endpoint extends Spec {
 
 type Part = 'params' | 'query' | 'body';
 
+/** A body with no required field may be left out. */
+type OptionalPart<E> = E extends { body: infer Body }
+  ? object extends z.input<Body>
+    ? 'body'
+    : never
+  : never;
+
 /** What a caller sends. */
 export type RequestOf<E extends Endpoint> = {
-  [P in Part & keyof E]: z.input<E[P]>;
-};
+  [P in Exclude<Part, OptionalPart<E>> & keyof E]: z.input<E[P]>;
+} & { [P in OptionalPart<E> & keyof E]?: z.input<E[P]> };
 
 /** What the server sees once it is validated. */
 export type ParsedOf<E extends Endpoint> = {

@@ -8,6 +8,7 @@ export type AgencyPermission =
   | 'shifts.read'
   | 'shifts.write'
   | 'roster.read'
+  | 'messages'
   | 'files.read'
   | 'timesheets'
   | 'expenses'

@@ -17,11 +17,13 @@ export const publicEndpoints = {
     summary: 'Sign in with an email and password',
     body: credentialsSchema,
     response: signInResultSchema,
+    refusals: ['bad_credentials', 'choose_agency', 'too_many'],
   }),
   refresh: publicEndpoint('POST', '/auth/refresh', {
     summary: 'Swap a refresh token for new tokens',
     body: refreshTokenSchema,
     response: sessionSchema,
+    refusals: ['unauthenticated'],
   }),
   logout: publicEndpoint('POST', '/auth/logout', {
     summary: 'End a session',
@@ -39,6 +41,7 @@ export const publicEndpoints = {
     summary: 'Accept an invitation or reset a password',
     body: passwordByCodeSchema,
     response: signInResultSchema,
+    refusals: ['bad_credentials', 'too_many'],
   }),
   ssoAuthorize: publicEndpoint('GET', '/auth/sso/authorize', {
     summary: "Start signing in through an agency's provider",
@@ -54,6 +57,7 @@ export const publicEndpoints = {
     summary: 'Swap a single sign-on code for a session',
     body: ssoTokenSchema,
     response: signInResultSchema,
+    refusals: ['bad_credentials'],
   }),
   calendarFeed: publicEndpoint('GET', '/calendar/:secret', {
     summary: "A person's booked shifts as iCalendar",

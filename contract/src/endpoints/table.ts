@@ -1,15 +1,60 @@
 import type { ListName } from '../schemas/sync';
-import { reviewEndpoints } from './agency-review';
-import { staffingEndpoints } from './agency-staffing';
+import { bookingsEndpoints } from './agency/bookings';
+import { eventsEndpoints } from './agency/events';
+import { paperworkEndpoints } from './agency/paperwork';
+import { payEndpoints } from './agency/pay';
+import { payrollFilesEndpoints } from './agency/payroll-files';
+import { peopleEndpoints } from './agency/people';
+import { privacyEndpoints } from './agency/privacy';
+import { qualificationsEndpoints } from './agency/qualifications';
+import { settingsEndpoints } from './agency/settings';
+import { shiftsEndpoints } from './agency/shifts';
+import { timesheetsEndpoints } from './agency/timesheets';
 import type { Endpoint } from './endpoint';
 import { publicEndpoints } from './public';
-import { talentEndpoints } from './talent';
+import { accountEndpoints } from './talent/account';
+import { moneyEndpoints } from './talent/money';
+import { profileEndpoints } from './talent/profile';
+import { workEndpoints } from './talent/work';
 
 /** What the app calls. */
-export const endpoints = { ...publicEndpoints, ...talentEndpoints };
+export const endpoints = {
+  ...publicEndpoints,
+  ...accountEndpoints,
+  ...workEndpoints,
+  ...moneyEndpoints,
+  ...profileEndpoints,
+};
 
 /** What an agency's console calls. */
-export const agencyEndpoints = { ...staffingEndpoints, ...reviewEndpoints };
+export const agencyEndpoints = {
+  ...settingsEndpoints,
+  ...peopleEndpoints,
+  ...privacyEndpoints,
+  ...qualificationsEndpoints,
+  ...eventsEndpoints,
+  ...shiftsEndpoints,
+  ...bookingsEndpoints,
+  ...timesheetsEndpoints,
+  ...paperworkEndpoints,
+  ...payEndpoints,
+  ...payrollFilesEndpoints,
+};
+
+/** The same, under the headings of the OpenAPI document. */
+export const AGENCY_AREAS = {
+  Agency: settingsEndpoints,
+  Talent: peopleEndpoints,
+  Privacy: privacyEndpoints,
+  Qualifications: qualificationsEndpoints,
+  Events: eventsEndpoints,
+  Shifts: shiftsEndpoints,
+  Bookings: bookingsEndpoints,
+  Timesheets: timesheetsEndpoints,
+  Paperwork: paperworkEndpoints,
+  Pay: payEndpoints,
+  'Payroll files': payrollFilesEndpoints,
+};
 
 export const ALL_ENDPOINTS: readonly Endpoint[] = [
   ...Object.values(endpoints),
@@ -30,4 +75,10 @@ export const LIST_ENDPOINTS = {
   documents: endpoints.listDocuments,
   notifications: endpoints.listNotifications,
   hoursQueries: endpoints.listHoursQueries,
+  offers: endpoints.listOffers,
+  qualifications: endpoints.listQualifications,
+  qualificationChecks: endpoints.listQualificationChecks,
+  payRules: endpoints.listPayRules,
+  timesheets: endpoints.listTimesheets,
+  adjustments: endpoints.listAdjustments,
 } satisfies Record<ListName, Endpoint>;

@@ -40,9 +40,9 @@ export function shiftStatusAt(
     : shift.status;
 }
 
-export type ShiftChange = 'time' | 'venue' | 'pin' | 'rate';
+export type ShiftChange = 'role' | 'time' | 'break' | 'venue' | 'pin' | 'rate';
 
-/** The edits that booked talent are told of. `pin` is a venue that moved only on the map. */
+/** Which of the terms differ. `pin` is a venue that moved only on the map. */
 export function changesBetween(
   before: ShiftTerms,
   after: ShiftTerms,
@@ -50,8 +50,14 @@ export function changesBetween(
   const differs = (...fields: (keyof ShiftTerms)[]): boolean =>
     fields.some(field => before[field] !== after[field]);
   const changes: ShiftChange[] = [];
+  if (differs('role')) {
+    changes.push('role');
+  }
   if (differs('callTime', 'endTime')) {
     changes.push('time');
+  }
+  if (differs('breakMin')) {
+    changes.push('break');
   }
   if (differs('venueName', 'venueAddress')) {
     changes.push('venue');

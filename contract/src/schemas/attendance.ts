@@ -66,15 +66,9 @@ export const checkInSchema = checkOutSchema.extend({
 });
 export type CheckIn = z.output<typeof checkInSchema>;
 
-const MAX_HUNDREDTHS = 999_99;
-
 export const attendanceReviewSchema = z.object({
-  hours: field.decimalWhere(hundredths => {
-    if (hundredths > MAX_HUNDREDTHS) {
-      return 'amount_too_large';
-    }
-    return hundredths < 0 ? 'amount_negative' : null;
-  }),
+  hours: field.quantityUpTo(999.99),
+  seen: field.seen,
   reviewerNote: field.orNull(field.freeText),
 });
 

@@ -11,7 +11,7 @@ export const availabilitySlotSchema = stored.talentRecord.extend({
 });
 export type AvailabilitySlot = z.infer<typeof availabilitySlotSchema>;
 
-const clock = z
+export const clock = z
   .string(field.fault('bad_time'))
   .trim()
   .overwrite(time => time.replace('.', ':').replace(/^\d:/, '0$&'))

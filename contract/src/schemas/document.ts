@@ -25,6 +25,9 @@ export const documentSchema = stored.reviewedRecord.extend({
   expiresOn: stored.day.nullable(),
   status: assuming(z.enum(DOCUMENT_STATUSES), 'pending'),
   replacesId: stored.id.nullable(),
+  /** Once approved, the document proves this. */
+  qualificationId: stored.id.nullable(),
+  fileName: stored.text.nullable(),
 });
 export type TalentDocument = z.infer<typeof documentSchema>;
 
@@ -35,4 +38,12 @@ export const newDocumentSchema = z.object({
   fileKey: field.mediaKey('file_required'),
   expiresOn: field.orNull(field.day),
   replacesId: field.orNull(field.id),
+  qualificationId: field.orNull(field.id),
+  fileName: field.orNull(field.line),
+});
+
+/** The reviewer may correct what the document proves, and until when. */
+export const documentReviewSchema = field.reviewSchema.extend({
+  qualificationId: field.id.nullable().optional(),
+  expiresOn: field.day.nullable().optional(),
 });

@@ -25,6 +25,12 @@ export const expenseSchema = stored.reviewedRecord.extend({
   date: stored.day,
   note: stored.text,
   receiptKey: stored.text,
+  /** In the unit of the agency's mileage rule, which then sets the amount. */
+  distance: stored.decimal.nullable(),
+  /** Set when the person edits it. A review must then say which version it saw. */
+  editedAt: stored.instant.nullable(),
+  /** Another of their expenses with the same date and amount, but another receipt. */
+  similarToId: stored.id.nullable(),
   status: assuming(z.enum(EXPENSE_STATUSES), 'submitted'),
 });
 export type Expense = z.infer<typeof expenseSchema>;
@@ -43,6 +49,7 @@ const editable = z.object({
   date: field.day,
   note: field.freeText,
   receiptKey: field.mediaKey('receipt_required'),
+  distance: field.quantityUpTo(100_000).nullable().optional(),
 });
 
 export const newExpenseSchema = editable.extend({

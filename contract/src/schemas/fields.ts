@@ -1,6 +1,12 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { DAY_MS, type Moment, toIso, toMs } from '../rules/agency-time';
+import {
+  DAY_MS,
+  MINUTE_MS,
+  type Moment,
+  toIso,
+  toMs,
+} from '../rules/agency-time';
 import { CURRENCY_CODES } from '../rules/currencies';
 import { toHundredths } from '../rules/decimals';
 import { readDecimal } from '../rules/typed-numbers';
@@ -34,6 +40,8 @@ function textUpTo(length: number): z.ZodString {
 export const line = textUpTo(LIMITS.nameLength);
 export const name = line.min(1, fault('required'));
 export const freeText = textUpTo(LIMITS.textLength);
+
+export const requiredText = freeText.min(1, fault('required'));
 
 export const id = z.guid().toLowerCase();
 /** A creating call may bring its own id, which makes it safe to repeat. */
@@ -114,6 +122,37 @@ export const decimal = decimalWhere(hundredths =>
   hundredths < 0 ? 'amount_negative' : null,
 );
 
+/** Hours, a distance or a percentage, given as a string or a number. */
+export function quantityUpTo(max: number): z.ZodType<string, string | number> {
+  return z
+    .union([z.string(), z.number()], faultIfGiven('not_a_number'))
+    .transform(value => String(value))
+    .pipe(
+      decimalWhere(hundredths => {
+        if (hundredths > max * 100) {
+          return 'amount_too_large';
+        }
+        return hundredths < 0 ? 'amount_negative' : null;
+      }),
+    );
+}
+
+export const breakMin = z
+  .int()
+  .min(0, fault('amount_negative'))
+  .max(LIMITS.spanDays * 1440, fault('break_too_long'));
+export const radiusM = z.int().min(1).max(100_000);
+
+export function uniqueIds(max: number): z.ZodArray<typeof id> {
+  return z
+    .array(id)
+    .max(max)
+    .overwrite(ids => [...new Set(ids)]);
+}
+
+/** The record's `updatedAt` when the caller read it. If it has changed since, the call is refused as `changed`. */
+export const seen = instant.optional();
+
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 
@@ -131,12 +170,27 @@ export function orNull<Schema extends z.ZodType>(
   return schema.nullable().default(null);
 }
 
+export function nullIfBlank(text: z.ZodString): z.ZodNullable<z.ZodString> {
+  return text.nullable().overwrite(value => value || null);
+}
+
 export function spanFault(start: Moment, end: Moment): Fault | null {
   const length = toMs(end) - toMs(start);
   if (length > LIMITS.spanDays * DAY_MS) {
     return 'span_too_long';
   }
   return length <= 0 ? 'end_before_start' : null;
+}
+
+export function breakFault(
+  start: Moment,
+  end: Moment,
+  minutes: number,
+): Fault | null {
+  const lengthMs = toMs(end) - toMs(start);
+  return lengthMs > 0 && minutes * MINUTE_MS >= lengthMs
+    ? 'break_too_long'
+    : null;
 }
 
 export function daysFault(first: string, last: string): Fault | null {
@@ -161,5 +215,6 @@ export const verdict = z.enum(['approved', 'rejected']);
 export const reviewSchema = z.object({
   status: verdict,
   reviewerNote: orNull(freeText),
+  seen,
 });
 export type Review = z.output<typeof reviewSchema>;

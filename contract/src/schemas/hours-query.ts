@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import { MINUTE_MS, toMs } from '../rules/agency-time';
 import { assuming } from './conform';
 import * as field from './fields';
 import * as stored from './stored';
@@ -24,7 +23,7 @@ export const newHoursQuerySchema = z
     shiftId: field.id,
     startAt: field.instant,
     endAt: field.instant,
-    breakMin: z.int().min(0, field.fault('amount_negative')).default(0),
+    breakMin: field.breakMin.default(0),
     note: field.freeText.default(''),
   })
   .superRefine(
@@ -33,10 +32,7 @@ export const newHoursQuerySchema = z
     ),
   )
   .superRefine(
-    field.faultAt('breakMin', ({ startAt, endAt, breakMin }) => {
-      const lengthMs = toMs(endAt) - toMs(startAt);
-      return lengthMs > 0 && breakMin * MINUTE_MS >= lengthMs
-        ? 'break_too_long'
-        : null;
-    }),
+    field.faultAt('breakMin', query =>
+      field.breakFault(query.startAt, query.endAt, query.breakMin),
+    ),
   );

@@ -1,5 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
+import { refusalSchema } from '../refusals';
+import * as field from './fields';
 import * as stored from './stored';
 
 export interface Page<Item> {
@@ -34,3 +36,28 @@ export const pageQuerySchema = z.object({
   updatedSince: mark,
 });
 export type PageQuery = z.output<typeof pageQuerySchema>;
+
+export const idsSchema = z.object({ ids: field.uniqueIds(LIMITS.bulkItems) });
+
+const skippedSchema = refusalSchema
+  .pick({ code: true, cause: true, reason: true })
+  .extend({ id: stored.id });
+export type Skipped = z.infer<typeof skippedSchema>;
+
+/** The answer of every bulk call: what it did, and each id that it left out with the reason. */
+export interface BulkResult<Item> {
+  items: Item[];
+  skipped: Skipped[];
+}
+
+export function bulkOf<Item>(
+  item: z.ZodType<Item>,
+): z.ZodType<BulkResult<Item>> {
+  return z.object({ items: z.array(item), skipped: z.array(skippedSchema) });
+}
+
+export const bulkReviewSchema = field.reviewSchema.extend({
+  ...idsSchema.shape,
+  /** By id, each record's `updatedAt` when it was read. */
+  seen: z.record(field.id, field.instant).default({}),
+});

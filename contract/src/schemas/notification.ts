@@ -5,6 +5,8 @@ import { shiftTermsSchema as shift } from './shift';
 import * as stored from './stored';
 
 const review = { verdict: field.verdict, note: stored.text.nullable() };
+/** The agency's reason, if it gave one. */
+const note = stored.text.nullish();
 const money = { amount: stored.decimal, currency: stored.text };
 
 /** The facts of a notification, from which it can be worded in any language. */
@@ -12,14 +14,15 @@ const detailsSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('booked'),
     shift,
-    /** The agency's no to "Can't make it". */
+    /** The agency turned down a request to drop out. */
     kept: z.boolean().optional(),
   }),
-  z.object({ kind: z.literal('declined'), shift }),
+  z.object({ kind: z.literal('declined'), shift, note }),
   z.object({
     kind: z.literal('shift_changed'),
     shift,
     before: shift,
+    note,
     currency: stored.text,
   }),
   z.object({
@@ -27,6 +30,34 @@ const detailsSchema = z.discriminatedUnion('kind', [
     shift,
     /** The whole shift, or only this person's booking. */
     scope: z.enum(['shift', 'booking']),
+    note,
+  }),
+  z.object({
+    kind: z.literal('shift_updated'),
+    shift,
+    parts: z.array(z.enum(['title', 'brief', 'contact', 'group', 'forms'])),
+  }),
+  z.object({ kind: z.literal('offered'), shift }),
+  z.object({ kind: z.literal('waiting_list'), shift }),
+  z.object({ kind: z.literal('new_shifts'), count: z.int() }),
+  z.object({
+    kind: z.literal('message'),
+    /** The shift's title or the event's name. */
+    about: stored.text,
+    eventId: stored.id.nullable(),
+    body: stored.text,
+  }),
+  z.object({ kind: z.literal('no_show'), shift, note }),
+  z.object({
+    kind: z.literal('second_clocking'),
+    shift,
+    direction: z.enum(['in', 'out']),
+    at: stored.instant,
+  }),
+  z.object({
+    kind: z.literal('pay_adjusted'),
+    ...money,
+    description: stored.text,
   }),
   z.object({ kind: z.literal('expense_reviewed'), ...review, ...money }),
   z.object({
@@ -39,6 +70,8 @@ const detailsSchema = z.discriminatedUnion('kind', [
     ...review,
     startDate: stored.day,
     endDate: stored.day,
+    /** The verdict is on a request to take the days back. */
+    takeBack: z.boolean().optional(),
   }),
   z.object({
     kind: z.literal('hours_reviewed'),

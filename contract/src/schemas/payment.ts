@@ -3,6 +3,7 @@ import { LIMITS } from '../limits';
 import { assuming } from './conform';
 import * as field from './fields';
 import * as stored from './stored';
+import { PAY_ELEMENTS } from './timesheet';
 
 export const PAYMENT_STATUSES = ['pending', 'paid'] as const;
 
@@ -11,12 +12,17 @@ const paymentLineSchema = z.object({
   expenseId: stored.id.nullable(),
   description: stored.text,
   amount: stored.decimal,
-  /** The payable hours that a pay run worked from. */
+  /** On a correction with an `element`, the difference in hours. On one without, the new total. */
   hours: stored.decimal.nullable(),
   /** On a line written by hand, the shift's payable hours at the time. */
   hoursThen: stored.decimal.nullable(),
   /** The difference from what earlier payments hold for this shift. */
   correction: z.boolean(),
+  /** The kind of timesheet line that it pays. Null for an expense, a line written by hand, and a line of the first release. */
+  element: z.enum(PAY_ELEMENTS).nullable(),
+  /** That timesheet line's name and rate. */
+  name: stored.text.nullable(),
+  rate: stored.rate.nullable(),
 });
 export type PaymentLine = z.infer<typeof paymentLineSchema>;
 
@@ -52,6 +58,13 @@ export const payPeriodSchema = z
       field.daysFault(period.periodStart, period.periodEnd),
     ),
   );
+
+export const payRunRequestSchema = payPeriodSchema.safeExtend({
+  /** Answers with what a run would make, and stores nothing. */
+  dryRun: z.boolean().default(false),
+  /** Also pays what is ready from before the period. */
+  includeEarlier: z.boolean().default(false),
+});
 
 const newLineSchema = z
   .object({

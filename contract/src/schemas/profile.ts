@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { LIMITS } from '../limits';
 import { LANGUAGES } from '../wording/languages';
 import { assuming } from './conform';
 import * as field from './fields';
@@ -23,9 +24,16 @@ export const profileSchema = stored.record.extend({
   addressLine: stored.text,
   postcode: stored.text,
   bankLast4: stored.text,
+  payrollRef: stored.text.nullable(),
+  /** The most planned hours from Monday to Sunday, as on a student visa. */
+  weeklyHoursLimit: stored.decimal.nullable(),
+  /** The roles that they work in. Empty means any. */
+  roles: z.array(stored.text),
   /** The language of this person's mail. */
   language: assuming(z.enum(LANGUAGES), 'en'),
   status: assuming(z.enum(TALENT_STATUSES), 'active'),
+  /** Whether they are told when shifts are published. */
+  newShiftAlerts: assuming(z.boolean(), true),
   deletionRequestedAt: stored.instant.nullable(),
 });
 export type Profile = z.infer<typeof profileSchema>;
@@ -38,7 +46,7 @@ export const invitedProfileSchema = profileSchema.extend({
 /** What talent may edit themselves. */
 export const personalDetailsSchema = z.object({
   firstName: field.name,
-  lastName: field.name,
+  lastName: field.line,
   phone: field.phone,
   dateOfBirth: field.day.nullable(),
   addressLine: field.line,
@@ -46,20 +54,25 @@ export const personalDetailsSchema = z.object({
 });
 
 export const profileChangesSchema = personalDetailsSchema
-  .extend({ language: z.enum(LANGUAGES) })
+  .extend({ language: z.enum(LANGUAGES), newShiftAlerts: z.boolean() })
   .partial();
 
-export const talentChangesSchema = profileChangesSchema.extend({
+const agencyEditable = profileChangesSchema.extend({
+  payrollRef: field.nullIfBlank(field.line).optional(),
+  weeklyHoursLimit: field.quantityUpTo(168).nullable().optional(),
+  roles: z.array(field.name).max(LIMITS.rolesPerPerson).optional(),
   email: field.email.optional(),
   bankLast4: field.line
     .regex(/^(\d{4})?$/, field.fault('bad_bank_digits'))
     .optional(),
 });
 
-export const newTalentSchema = talentChangesSchema.extend({
+export const talentChangesSchema = agencyEditable.extend({ seen: field.seen });
+
+export const newTalentSchema = agencyEditable.extend({
   id: field.clientId,
   firstName: field.name,
-  lastName: field.name,
+  lastName: field.line.default(''),
   email: field.email,
 });
 export type NewTalent = z.output<typeof newTalentSchema>;

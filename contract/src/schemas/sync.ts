@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { adjustmentSchema } from './adjustment';
 import { type Agency, agencySchema } from './agency';
 import { applicationSchema } from './application';
 import { attendanceSchema, refusedAttendanceSchema } from './attendance';
@@ -10,11 +11,15 @@ import { hoursQuerySchema } from './hours-query';
 import { type Page, pageOf } from './lists';
 import { mediaSchema } from './media';
 import { notificationSchema } from './notification';
+import { offerSchema } from './offer';
+import { payRulesSchema } from './pay-rules';
 import { paymentSchema } from './payment';
 import { type Profile, profileSchema } from './profile';
+import { qualificationCheckSchema, qualificationSchema } from './qualification';
 import { shiftSchema } from './shift';
 import * as stored from './stored';
 import { timeOffSchema } from './time-off';
+import { timesheetSchema } from './timesheet';
 
 /** Every list that the phone keeps a copy of. */
 export const SYNCED_SCHEMAS = {
@@ -30,6 +35,12 @@ export const SYNCED_SCHEMAS = {
   documents: documentSchema,
   notifications: notificationSchema,
   hoursQueries: hoursQuerySchema,
+  offers: offerSchema,
+  qualifications: qualificationSchema,
+  qualificationChecks: qualificationCheckSchema,
+  payRules: payRulesSchema,
+  timesheets: timesheetSchema,
+  adjustments: adjustmentSchema,
 };
 
 export type ListName = keyof typeof SYNCED_SCHEMAS;

@@ -9,6 +9,8 @@ export const timeOffSchema = stored.reviewedRecord.extend({
   startDate: stored.day,
   endDate: stored.day,
   reason: stored.text,
+  /** The person has asked to take back these approved days, and the agency has yet to answer. */
+  takeBackRequestedAt: stored.instant.nullable(),
   status: assuming(z.enum(TIME_OFF_STATUSES), 'requested'),
 });
 export type TimeOff = z.infer<typeof timeOffSchema>;

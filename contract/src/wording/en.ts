@@ -24,6 +24,18 @@ const refusals: Record<Cause, string> = {
   choose_agency: 'Choose which agency to sign in to.',
   resync: 'Everything must be fetched afresh.',
   wrong_state: 'That can no longer be done.',
+  changed:
+    'This has changed since you last saw it. Look again before you go on.',
+  duplicate: 'This has already been saved.',
+  missing_qualification:
+    'A qualification that this shift needs is missing or will have expired.',
+  under_age:
+    'This shift has a minimum age, and the date of birth is missing or too recent.',
+  over_weekly_limit: 'This shift would go over the weekly limit of hours.',
+  too_many_hours:
+    'With other bookings, this shift makes too many hours in one day.',
+  overlaps_timesheet:
+    'These times overlap hours that are paid on another shift.',
   too_large: 'That file is too large. The limit is 10 MB.',
   wrong_type: 'Only JPEG, PNG and PDF files are accepted.',
   too_many: 'Too many attempts. Wait a few minutes and try again.',
@@ -82,6 +94,10 @@ const faults = {
   bad_instant: 'Enter an ISO 8601 date and time with its offset.',
   bad_time: 'Enter a time as HH:mm.',
   bad_currency: 'Enter a three-letter currency code, such as GBP.',
+  bad_country: 'Enter a two-letter country code, such as GB.',
+  bad_rate: 'Enter a rate with at most four decimals, such as 0.45.',
+  shift_or_event: 'Name a shift or an event, not both.',
+  times_or_no_show: 'Give a start and an end, or mark a no-show.',
   bad_timezone: 'Enter an IANA time zone, such as Europe/London.',
   bad_slug: 'Use 2 to 40 letters, digits or hyphens.',
   bad_whatsapp_link: 'Enter an https link to WhatsApp.',
@@ -137,6 +153,48 @@ const notifications = {
     title: 'Booking cancelled',
     body: 'You are no longer booked for {shift}, {when}.',
   },
+  shift_updated: {
+    title: 'Shift details updated',
+    body: '{shift}, {when}. Changed: {parts}.',
+  },
+  offered: {
+    title: 'A shift is on offer to you',
+    body: '{shift} at {venue}, {when}. Accept it while a spot is free.',
+  },
+  waiting_list: {
+    title: "You're on the waiting list",
+    body: '{shift}, {when}, has filled. You will hear if a spot is offered to you.',
+  },
+  new_shift: {
+    title: 'A new shift',
+    body: 'There is a new shift that you could take.',
+  },
+  new_shifts: {
+    title: 'New shifts',
+    body: 'There are {count} new shifts that you could take.',
+  },
+  message: { title: 'Message from your agency', body: '{about}: {body}' },
+  no_show: {
+    title: 'Marked as a no-show',
+    body: 'Your agency has no record of you at {shift}, {when}. If you were there, query your hours.',
+  },
+  second_check_in: {
+    title: 'A second check-in',
+    body: '{shift} already had a check-in. Your agency also has this one, at {time}.',
+  },
+  second_check_out: {
+    title: 'A second check-out',
+    body: '{shift} already had a check-out. Your agency also has this one, at {time}.',
+  },
+  pay_adjusted: {
+    title: 'An adjustment to your pay',
+    body: '{description}: {amount} on your next payment.',
+  },
+  take_back_approved: {
+    title: 'Time off taken back',
+    body: 'You can be booked again on {days}.',
+  },
+  take_back_rejected: { title: 'Your time off stands', body: '{days}.' },
   expense_approved: {
     title: 'Claim approved',
     body: 'Your claim for {amount} was approved.',
@@ -176,6 +234,13 @@ const notifications = {
 const phrases = {
   time: 'The time is now {to} (was {from}).',
   venue: 'The venue is now {to} (was {from}).',
+  role: 'The role is now {to} (was {from}).',
+  break: 'The unpaid break is now {to} min (was {from}).',
+  title: 'the title',
+  brief: 'the brief',
+  contact: 'the contact',
+  group: 'the WhatsApp group',
+  forms: 'the forms',
   pin: 'The map pin for {to} has moved.',
   rate: 'The rate is now {to} (was {from}).',
   hour: '{amount} an hour',

@@ -26,6 +26,18 @@ export const es: Wording = {
     choose_agency: 'Elige en qué agencia quieres entrar.',
     resync: 'Hay que volver a descargarlo todo.',
     wrong_state: 'Eso ya no se puede hacer.',
+    changed:
+      'Esto ha cambiado desde que lo viste. Revísalo antes de continuar.',
+    duplicate: 'Esto ya está guardado.',
+    missing_qualification:
+      'Falta una acreditación que exige este turno, o habrá caducado.',
+    under_age:
+      'Este turno tiene una edad mínima, y la fecha de nacimiento falta o no la alcanza.',
+    over_weekly_limit: 'Este turno superaría el límite de horas semanales.',
+    too_many_hours:
+      'Junto con otras reservas, este turno suma demasiadas horas en un día.',
+    overlaps_timesheet:
+      'Este horario se solapa con horas que se pagan en otro turno.',
     too_large: 'El archivo es demasiado grande. El límite es de 10 MB.',
     wrong_type: 'Solo se admiten archivos JPEG, PNG y PDF.',
     too_many: 'Demasiados intentos. Espera unos minutos y vuelve a probar.',
@@ -81,6 +93,11 @@ export const es: Wording = {
     bad_instant: 'Escribe una fecha y hora ISO 8601 con su desfase.',
     bad_time: 'Escribe una hora como HH:mm.',
     bad_currency: 'Escribe un código de moneda de tres letras, como EUR.',
+    bad_country: 'Introduce un código de país de dos letras, como ES.',
+    bad_rate:
+      'Introduce una tarifa con cuatro decimales como máximo, como 0,26.',
+    shift_or_event: 'Indica un turno o un evento, no ambos.',
+    times_or_no_show: 'Indica el inicio y el fin, o marca una ausencia.',
     bad_timezone: 'Escribe una zona horaria IANA, como Europe/Madrid.',
     bad_slug: 'Usa de 2 a 40 letras, cifras o guiones.',
     bad_whatsapp_link: 'Escribe un enlace https de WhatsApp.',
@@ -135,6 +152,51 @@ export const es: Wording = {
       title: 'Reserva cancelada',
       body: 'Ya no tienes reservado {shift}, {when}.',
     },
+    shift_updated: {
+      title: 'Datos del turno actualizados',
+      body: '{shift}, {when}. Ha cambiado: {parts}.',
+    },
+    offered: {
+      title: 'Te ofrecen un turno',
+      body: '{shift} en {venue}, {when}. Acéptalo mientras queden plazas.',
+    },
+    waiting_list: {
+      title: 'Estás en la lista de espera',
+      body: '{shift}, {when}, se ha completado. Te avisaremos si se te ofrece una plaza.',
+    },
+    new_shift: {
+      title: 'Un turno nuevo',
+      body: 'Hay un turno nuevo que podrías hacer.',
+    },
+    new_shifts: {
+      title: 'Turnos nuevos',
+      body: 'Hay {count} turnos nuevos que podrías hacer.',
+    },
+    message: { title: 'Mensaje de tu agencia', body: '{about}: {body}' },
+    no_show: {
+      title: 'Consta como ausencia',
+      body: 'Tu agencia no tiene constancia de ti en {shift}, {when}. Si estuviste, reclama tus horas.',
+    },
+    second_check_in: {
+      title: 'Una segunda entrada',
+      body: '{shift} ya tenía una entrada. Tu agencia también tiene esta, de las {time}.',
+    },
+    second_check_out: {
+      title: 'Una segunda salida',
+      body: '{shift} ya tenía una salida. Tu agencia también tiene esta, de las {time}.',
+    },
+    pay_adjusted: {
+      title: 'Un ajuste en tu pago',
+      body: '{description}: {amount} en tu próximo pago.',
+    },
+    take_back_approved: {
+      title: 'Días libres anulados',
+      body: 'Vuelves a estar disponible: {days}.',
+    },
+    take_back_rejected: {
+      title: 'Tus días libres se mantienen',
+      body: '{days}.',
+    },
     expense_approved: {
       title: 'Gasto aprobado',
       body: 'Se ha aprobado tu gasto de {amount}.',
@@ -173,6 +235,13 @@ export const es: Wording = {
   phrases: {
     time: 'El horario es ahora {to} (antes {from}).',
     venue: 'El recinto es ahora {to} (antes {from}).',
+    role: 'El puesto es ahora {to} (antes {from}).',
+    break: 'El descanso no pagado es ahora de {to} min (antes {from}).',
+    title: 'el título',
+    brief: 'las instrucciones',
+    contact: 'el contacto',
+    group: 'el grupo de WhatsApp',
+    forms: 'los formularios',
     pin: 'La ubicación de {to} ha cambiado en el mapa.',
     rate: 'La tarifa es ahora {to} (antes {from}).',
     hour: '{amount} la hora',

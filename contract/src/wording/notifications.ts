@@ -42,7 +42,9 @@ function describeChanges(
 ): string {
   const { phrases } = WORDING[format.language];
   const value: Record<ShiftChange, (shift: ShiftTerms) => string> = {
+    role: shift => shift.role,
     time: shift => when(shift, format),
+    break: shift => String(shift.breakMin),
     venue: shift => `${shift.venueName}, ${shift.venueAddress}`,
     pin: shift => shift.venueName,
     rate: shift =>
@@ -71,6 +73,9 @@ function choose(
         shiftValues(details.shift, format),
       ];
     case 'declined':
+    case 'offered':
+    case 'waiting_list':
+    case 'no_show':
       return [details.kind, shiftValues(details.shift, format)];
     case 'shift_changed':
       return [
@@ -82,6 +87,36 @@ function choose(
       ];
     case 'shift_cancelled':
       return [`${details.scope}_cancelled`, shiftValues(details.shift, format)];
+    case 'shift_updated':
+      return [
+        details.kind,
+        {
+          ...shiftValues(details.shift, format),
+          parts: details.parts
+            .map(part => WORDING[format.language].phrases[part])
+            .join(', '),
+        },
+      ];
+    case 'new_shifts':
+      return [
+        details.count === 1 ? 'new_shift' : details.kind,
+        { count: String(details.count) },
+      ];
+    case 'message':
+      return [details.kind, { about: details.about, body: details.body }];
+    case 'second_clocking':
+      return [
+        `second_check_${details.direction}`,
+        { shift: details.shift.title, time: format.time(details.at) },
+      ];
+    case 'pay_adjusted':
+      return [
+        details.kind,
+        {
+          description: details.description,
+          amount: format.money(details.amount, details.currency),
+        },
+      ];
     case 'expense_reviewed':
       return [
         `expense_${details.verdict}`,
@@ -94,7 +129,7 @@ function choose(
       ];
     case 'time_off_reviewed':
       return [
-        `time_off_${details.verdict}`,
+        `${details.takeBack ? 'take_back' : 'time_off'}_${details.verdict}`,
         { days: format.days(details.startDate, details.endDate) },
       ];
     case 'hours_reviewed':

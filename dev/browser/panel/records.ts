@@ -11,9 +11,17 @@ import { PREVIEW_PATHS } from '../addresses';
 type Lists = { [Name in keyof SyncedRecords]: SyncedRecords[Name][] };
 
 /** What the agency's API says, and the mail that the server has sent. */
-export interface Records extends Omit<
+export interface Records extends Pick<
   Lists,
-  'formResponses' | 'availability' | 'notifications'
+  | 'shifts'
+  | 'forms'
+  | 'applications'
+  | 'attendance'
+  | 'expenses'
+  | 'documents'
+  | 'timeOff'
+  | 'hoursQueries'
+  | 'payments'
 > {
   agency: Agency;
   talent: Profile[];

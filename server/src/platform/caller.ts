@@ -1,7 +1,10 @@
 import type { Agency, AuditEntry, Permission } from '@callmark/contract';
 
 /** The settings that rules need, read with the token so that they cost no query. */
-export type AgencyRules = Omit<Agency, 'name' | 'slug' | 'updatedAt'>;
+export type AgencyRules = Omit<
+  Agency,
+  'name' | 'slug' | 'phone' | 'email' | 'updatedAt'
+>;
 
 export interface TalentCaller {
   kind: 'talent';

@@ -8,6 +8,7 @@ import type {
 interface RefusalDetails {
   faults?: FieldFaults;
   agencies?: RefusalBody['agencies'];
+  talentIds?: string[];
   retryAfterS?: number;
 }
 
@@ -33,6 +34,14 @@ export function refuseField(field: string, fault: Fault | null): void {
   if (fault) {
     throw new Refusal('invalid', { faults: { [field]: fault } });
   }
+}
+
+/** Refuses an edit or a review that was made on an earlier version of the record. */
+export function refuseIfChanged(
+  record: { updatedAt: string },
+  seen: string | undefined,
+): void {
+  refuseIf(seen && seen !== record.updatedAt ? 'changed' : null);
 }
 
 /** The row that a scoped query found. Somebody else's record is `not_found` too. */

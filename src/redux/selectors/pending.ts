@@ -1,8 +1,8 @@
-import {
-  type Expense,
-  type FileType,
-  type FormResponse,
-  type TalentDocument,
+import type {
+  Expense,
+  FileType,
+  FormResponse,
+  TalentDocument,
 } from '@callmark/contract';
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../store/store';
@@ -91,6 +91,9 @@ export const selectShownExpensesById = createSelector(
       date: entry.date,
       note: entry.note,
       receiptKey: '',
+      distance: null,
+      editedAt: null,
+      similarToId: null,
       status: 'submitted',
       entry,
     })),
@@ -109,6 +112,8 @@ export const selectShownDocumentsById = createSelector(
         expiresOn: entry.expiresOn,
         replacesId: entry.replacesId,
         fileKey: '',
+        qualificationId: null,
+        fileName: null,
         mimeType: entry.file.mimeType as FileType,
         status: 'pending',
         entry,

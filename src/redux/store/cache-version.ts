@@ -9,7 +9,7 @@ import {
 import type { AnyRecord } from '../types/cache';
 
 /** Raise this when a synced schema changes. A test fails until you do. */
-export const CACHE_VERSION = 1;
+export const CACHE_VERSION = 2;
 
 type StoredCache = NonNullable<PersistedState> & Partial<CacheState>;
 

@@ -15,7 +15,10 @@ export interface Account {
 }
 
 /** The lists whose records belong to one person. */
-export type OwnList = Exclude<ListName, 'shifts' | 'forms'>;
+export type OwnList = Exclude<
+  ListName,
+  'shifts' | 'forms' | 'qualifications' | 'payRules'
+>;
 
 export type OwnRecord = {
   [Name in OwnList]: { list: Name; record: SyncedRecords[Name] };

@@ -31,6 +31,14 @@ const LOOKS: Record<NotificationKind, [Glyph, Tone]> = {
   document_reviewed: [FileText, 'accent'],
   time_off_reviewed: [TreePalm, 'accent'],
   hours_reviewed: [Clock, 'info'],
+  shift_updated: [CalendarClock, 'info'],
+  offered: [CalendarCheck, 'info'],
+  waiting_list: [Clock, 'muted'],
+  new_shifts: [CalendarCheck, 'info'],
+  message: [Bell, 'info'],
+  no_show: [CalendarX, 'danger'],
+  second_clocking: [Clock, 'warning'],
+  pay_adjusted: [Banknote, 'info'],
   payment_paid: [Banknote, 'accent'],
 };
 

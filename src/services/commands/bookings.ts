@@ -30,7 +30,9 @@ export function createBookings(context: Context, sync: Sync): Bookings {
       ),
 
     confirm: id =>
-      applications.change(call(endpoints.confirmBooking, { params: { id } })),
+      applications.change(
+        call(endpoints.confirmBooking, { params: { id }, body: {} }),
+      ),
 
     async release(id, reason) {
       const application = await applications.change(

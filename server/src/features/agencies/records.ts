@@ -6,5 +6,11 @@ export const agencyJson = jsonOf(agencies, agencySchema);
 
 export const agencyRulesJson = jsonOf(
   agencies,
-  agencySchema.omit({ name: true, slug: true, updatedAt: true }),
+  agencySchema.omit({
+    name: true,
+    slug: true,
+    phone: true,
+    email: true,
+    updatedAt: true,
+  }),
 );

@@ -10,6 +10,12 @@ export const agencies = pgTable('agencies', {
   checkInRadiusM: integer().notNull().default(300),
   checkInWindowMin: integer().notNull().default(60),
   releaseNoticeHours: integer().notNull().default(24),
+  phone: text().notNull().default(''),
+  email: text().notNull().default(''),
+  country: text(),
+  restHours: integer().notNull().default(11),
+  maxDayHours: integer().notNull().default(16),
+  payRecordYears: integer().notNull().default(6),
 });
 
 export const agencyRecordColumns = {

@@ -1,8 +1,13 @@
-import { APPLICATION_STATUSES } from '@callmark/contract';
+import {
+  APPLICATION_STATUSES,
+  CANCELLERS,
+  type ShiftTerms,
+} from '@callmark/contract';
 import { sql } from 'drizzle-orm';
 import {
   check,
   index,
+  jsonb,
   pgTable,
   text,
   uniqueIndex,
@@ -22,6 +27,10 @@ export const applications = pgTable(
     confirmedAt: instant(),
     releaseRequestedAt: instant(),
     releaseReason: text(),
+    agreedTerms: jsonb().$type<ShiftTerms>(),
+    reason: text(),
+    cancelledAt: instant(),
+    cancelledBy: text({ enum: CANCELLERS }),
   },
   table => [
     ...ownedConstraints('applications', table),

@@ -9,6 +9,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { isOneOf } from '../../platform/db/columns';
 import { mediaReference } from '../media/tables';
+import { qualifications } from '../qualifications/tables';
 import { ownedConstraints, reviewedColumns } from '../talent/ownership';
 
 /** `expired` is derived on reading. */
@@ -24,6 +25,8 @@ export const documents = pgTable(
     mimeType: text({ enum: FILE_TYPES }).notNull(),
     expiresOn: date(),
     status: text({ enum: STORED_STATUSES }).notNull().default('pending'),
+    qualificationId: uuid().references(() => qualifications.id),
+    fileName: text(),
     replacesId: uuid().references((): AnyPgColumn => documents.id),
   },
   table => [

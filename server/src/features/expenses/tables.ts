@@ -1,7 +1,7 @@
 import { EXPENSE_CATEGORIES, EXPENSE_STATUSES } from '@callmark/contract';
 import { sql } from 'drizzle-orm';
 import { check, date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { decimal, isOneOf } from '../../platform/db/columns';
+import { decimal, instant, isOneOf } from '../../platform/db/columns';
 import { mediaReference } from '../media/tables';
 import { shiftReference } from '../shifts/tables';
 import { ownedConstraints, reviewedColumns } from '../talent/ownership';
@@ -17,6 +17,9 @@ export const expenses = pgTable(
     date: date().notNull(),
     note: text().notNull(),
     receiptKey: text().notNull(),
+    distance: decimal(),
+    editedAt: instant(),
+    similarToId: uuid(),
     status: text({ enum: EXPENSE_STATUSES }).notNull().default('submitted'),
   },
   table => [

@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
 import {
   type FieldFaults,
-  type NewShift,
   newShiftSchema,
+  type PlacedShift,
   type Shift,
   spanFault,
 } from '@callmark/contract';
@@ -21,8 +21,13 @@ import { identityOf, type RowFormat } from './rows';
 const OVERNIGHT =
   "The end must be after the start. A shift that runs past midnight ends on the next day's date.";
 
-export const SHIFT_FORMAT: RowFormat<NewShift> = {
-  schema: newShiftSchema,
+export const SHIFT_FORMAT: RowFormat<PlacedShift> = {
+  schema: newShiftSchema.safeExtend({
+    venueName: newShiftSchema.shape.venueName.unwrap(),
+    venueAddress: newShiftSchema.shape.venueAddress.unwrap(),
+    venueLat: newShiftSchema.shape.venueLat.unwrap(),
+    venueLng: newShiftSchema.shape.venueLng.unwrap(),
+  }),
   identity: [
     'title',
     'role',
@@ -65,7 +70,7 @@ export const SHIFT_FORMAT: RowFormat<NewShift> = {
  * A version 8 UUID made from the row, which finds the shift again after it has
  * been moved or renamed. Stored shifts depend on it, so it must never change.
  */
-function importedId(agencyId: string, shift: NewShift): string {
+function importedId(agencyId: string, shift: PlacedShift): string {
   return hash(
     'sha256',
     `${agencyId}\n${identityOf(SHIFT_FORMAT, shift)}`,
@@ -75,7 +80,7 @@ function importedId(agencyId: string, shift: NewShift): string {
 async function findShifts(
   tx: Database,
   agencyId: string,
-  wanted: NewShift[],
+  wanted: PlacedShift[],
 ): Promise<(Shift | undefined)[]> {
   const ids = wanted.map(shift => importedId(agencyId, shift));
   const callTimes = [...new Set(wanted.map(shift => shift.callTime))];

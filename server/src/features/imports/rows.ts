@@ -10,7 +10,7 @@ type FieldOf<Item> = Exclude<keyof Item & string, 'id'>;
 
 export interface RowFormat<Item> {
   schema: z.ZodType<Item> & { shape: Record<FieldOf<Item>, z.ZodType> };
-  readers: Record<FieldOf<Item>, Reader>;
+  readers: Partial<Record<FieldOf<Item>, Reader>>;
   /** Faults across fields, which the schema holds back until the rest of the row is right. */
   check?: (values: Partial<Item>) => FieldFaults;
   /** Two rows that agree in these, whatever their case, are the same. */
@@ -70,7 +70,7 @@ function readRow<Item>(
       if (FORMULA_ERROR.test(cell)) {
         unread[field] = "This is a spreadsheet's error, not a value.";
       } else if (cell && (required || !NO_VALUE.test(cell))) {
-        values[field] = readers[field](cell, reading);
+        values[field] = readers[field]?.(cell, reading);
       } else if (required) {
         unread[field] = 'required';
       }

@@ -22,6 +22,8 @@ export const media = pgTable(
       .references(() => talent.id),
     mimeType: text({ enum: FILE_TYPES }).notNull(),
     size: integer().notNull(),
+    /** Of the stored bytes, to recognise a receipt that is uploaded twice. */
+    sha256: text(),
     createdAt: instant().notNull().default(NOW),
     /** When a record last stopped naming it. */
     releasedAt: instant(),

@@ -1,4 +1,4 @@
-import { PAYMENT_STATUSES } from '@callmark/contract';
+import { PAY_ELEMENTS, PAYMENT_STATUSES } from '@callmark/contract';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -57,6 +57,9 @@ export const paymentLines = pgTable(
     amount: decimal().notNull(),
     hours: decimal(),
     hoursThen: decimal(),
+    element: text({ enum: PAY_ELEMENTS }),
+    name: text(),
+    rate: text(),
     correction: boolean().notNull().default(false),
   },
   table => [

@@ -24,8 +24,10 @@ import { hoursQueries } from '../hours-queries/tables';
 import { removeFilesOf } from '../media/removal';
 import { deactivate } from '../membership/access';
 import { notifications } from '../notifications/tables';
+import { offers } from '../offers/tables';
 import { lockPayroll } from '../payments/add-payments';
 import { paymentLines, payments } from '../payments/tables';
+import { qualificationChecks } from '../qualifications/tables';
 import { updateProfile } from '../talent/profiles';
 import { timeOff } from '../time-off/tables';
 import { settle } from './settle';
@@ -35,6 +37,12 @@ const ERASED_LISTS = {
   shifts: null,
   forms: null,
   payments: null,
+  qualifications: null,
+  payRules: null,
+  timesheets: null,
+  adjustments: null,
+  offers,
+  qualificationChecks,
   applications,
   attendance,
   availability,

@@ -1,22 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import type { NewShift, Shift } from '@callmark/contract';
+import type { NewShift, PlacedShift, Shift } from '@callmark/contract';
 import { sql } from 'drizzle-orm';
 import type { AgencyCaller } from '../../platform/caller';
 import { createOnce } from '../../platform/db/create-once';
 import type { Database } from '../../platform/db/database';
 import { insertRows } from '../../platform/db/insert-rows';
+import { readRecord } from '../../platform/lists/records';
 import { found } from '../../platform/refusal';
 import { audit } from '../audit/audit';
 import { findShift } from '../shifts/read';
 import { shiftJson } from '../shifts/records';
 import { shifts } from '../shifts/tables';
+import { venueList } from '../venues/records';
 import { requireOwnForms } from './own-forms';
 
 /** Takes at most one batch of shifts. */
 export async function addShifts(
   tx: Database,
   caller: AgencyCaller,
-  batch: readonly NewShift[],
+  batch: readonly PlacedShift[],
 ): Promise<Shift[]> {
   const agencyId = caller.agency.id;
   const formIds = new Set(batch.flatMap(shift => shift.formIds));
@@ -45,6 +47,25 @@ export async function addShifts(
   return rows.map(({ record }) => record);
 }
 
+async function withVenue(
+  tx: Database,
+  caller: AgencyCaller,
+  shift: NewShift,
+): Promise<PlacedShift> {
+  if (!shift.venueId) {
+    return shift as PlacedShift;
+  }
+  const venue = await readRecord(tx, venueList, caller, shift.venueId);
+  return {
+    ...shift,
+    venueName: venue.name,
+    venueAddress: venue.address,
+    venueLat: venue.lat,
+    venueLng: venue.lng,
+    checkInRadiusM: shift.checkInRadiusM ?? venue.checkInRadiusM,
+  };
+}
+
 export function publishShift(
   db: Database,
   caller: AgencyCaller,
@@ -53,7 +74,11 @@ export function publishShift(
   return createOnce(
     shift.id,
     () =>
-      db.transaction(async tx => found(await addShifts(tx, caller, [shift]))),
+      db.transaction(async tx =>
+        found(
+          await addShifts(tx, caller, [await withVenue(tx, caller, shift)]),
+        ),
+      ),
     stored => findShift(db, caller, stored),
   );
 }

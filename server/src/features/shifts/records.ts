@@ -3,7 +3,7 @@ import { and, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { jsonOf } from '../../platform/db/json';
 import { opaqueParam } from '../../platform/db/opaque-param';
-import type { ListSpec, Part } from '../../platform/lists/spec';
+import { type ListSpec, matching, type Part } from '../../platform/lists/spec';
 import { applications, IS_BOOKED } from '../applications/tables';
 import { MAX_SHIFT_LENGTH, shifts } from './tables';
 
@@ -43,6 +43,7 @@ export function talentShiftJson(talentId: string | Placeholder): SQL<Shift> {
     sql`case when ${column} is not null and ${booked} then ${column} end`;
   return jsonOf(shifts, shiftSchema, {
     status: shiftStatus,
+    reference: sql`null`,
     whatsappLink: ifBooked(shifts.whatsappLink),
     contactName: ifBooked(shifts.contactName),
     contactPhone: ifBooked(shifts.contactPhone),
@@ -59,6 +60,7 @@ export const shiftList: ListSpec<Shift> = {
     cancelled: sql`${shifts.storedStatus} = 'cancelled'`,
     completed: IS_COMPLETED,
     role: sql`lower(${shifts.role}) = lower(${sql.placeholder('role')})`,
+    ...matching(shifts, 'eventId'),
     callFrom: sql`${shifts.callTime} >= ${opaqueParam('callFrom', 'timestamptz')}`,
     callBefore: sql`${shifts.callTime} < ${opaqueParam('callBefore', 'timestamptz')}`,
   },

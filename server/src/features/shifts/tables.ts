@@ -16,6 +16,8 @@ import {
 } from 'drizzle-orm/pg-core';
 import { decimal, instant, isOneOf } from '../../platform/db/columns';
 import { agencyRecordColumns } from '../agencies/tables';
+import { events } from '../events/tables';
+import { venues } from '../venues/tables';
 
 export const MAX_SHIFT_LENGTH = sql.raw(
   `interval '${LIMITS.spanDays * 24} hours'`,
@@ -49,6 +51,20 @@ export const shifts = pgTable(
     whatsappLink: text(),
     contactName: text(),
     contactPhone: text(),
+    termsVersion: integer().notNull().default(1),
+    breakMin: integer().notNull().default(0),
+    eventId: uuid().references(() => events.id),
+    /** A copy of the event's name, so that renaming the event syncs its shifts. */
+    eventName: text(),
+    venueId: uuid().references(() => venues.id),
+    checkInRadiusM: integer(),
+    qualificationIds: uuid().array().notNull().default([]),
+    minimumAge: integer(),
+    autoBook: boolean().notNull().default(false),
+    reference: text(),
+    cancelReason: text(),
+    /** The end as it was planned, if the agency brought it forward while the shift ran. */
+    plannedEndTime: instant(),
   },
   table => [
     unique('shifts_in_agency').on(table.id, table.agencyId),
@@ -65,6 +81,7 @@ export const shifts = pgTable(
         table.endTime,
       ),
     ),
+    index('shifts_by_event').on(table.eventId, table.callTime),
     index('shifts_by_change').on(table.agencyId, table.xid),
     check('shifts_span', sql`${table.endTime} > ${table.callTime}`),
     check(

@@ -1,6 +1,7 @@
 import { LANGUAGES, TALENT_STATUSES } from '@callmark/contract';
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   check,
   date,
   index,
@@ -9,7 +10,7 @@ import {
   unique,
   uniqueIndex,
 } from 'drizzle-orm/pg-core';
-import { instant, isOneOf } from '../../platform/db/columns';
+import { decimal, instant, isOneOf } from '../../platform/db/columns';
 import { agencyListIndexes, listIndex } from '../../platform/lists/indexes';
 import { agencyRecordColumns } from '../agencies/tables';
 
@@ -27,6 +28,10 @@ export const talent = pgTable(
     bankLast4: text().notNull().default(''),
     language: text({ enum: LANGUAGES }).notNull().default('en'),
     status: text({ enum: TALENT_STATUSES }).notNull().default('invited'),
+    payrollRef: text(),
+    weeklyHoursLimit: decimal(),
+    roles: text().array().notNull().default([]),
+    newShiftAlerts: boolean().notNull().default(true),
     passwordHash: text(),
     deletionRequestedAt: instant(),
   },

@@ -1,7 +1,7 @@
 import { TIME_OFF_STATUSES } from '@callmark/contract';
 import { sql } from 'drizzle-orm';
 import { check, date, pgTable, text } from 'drizzle-orm/pg-core';
-import { isOneOf } from '../../platform/db/columns';
+import { instant, isOneOf } from '../../platform/db/columns';
 import { ownedConstraints, reviewedColumns } from '../talent/ownership';
 
 export const timeOff = pgTable(
@@ -11,6 +11,7 @@ export const timeOff = pgTable(
     startDate: date().notNull(),
     endDate: date().notNull(),
     reason: text().notNull(),
+    takeBackRequestedAt: instant(),
     status: text({ enum: TIME_OFF_STATUSES }).notNull().default('requested'),
   },
   table => [

@@ -8,7 +8,7 @@ import type { ErrorRequestHandler, Request } from 'express';
 import { isOutage, unwrapped } from '../db/errors';
 import { Refusal } from '../refusal';
 
-function languageOf(request: Request): Language {
+export function languageOf(request: Request): Language {
   const best = request.acceptsLanguages(...LANGUAGES);
   return LANGUAGES.find(language => language === best) ?? 'en';
 }
@@ -47,5 +47,9 @@ export const answerError: ErrorRequestHandler = (
   if (details.retryAfterS) {
     response.setHeader('Retry-After', details.retryAfterS);
   }
-  response.status(status).json({ ...body, agencies: details.agencies });
+  response.status(status).json({
+    ...body,
+    agencies: details.agencies,
+    talentIds: details.talentIds,
+  });
 };

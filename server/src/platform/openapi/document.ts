@@ -1,5 +1,5 @@
 import {
-  agencyEndpoints,
+  AGENCY_AREAS,
   type Endpoint,
   endpoints,
   FILE_TYPES,
@@ -13,10 +13,10 @@ import {
   parametersOf,
 } from './components';
 import { describeField } from './fields';
-import { AGENCY_NOTES, INTRODUCTION, type Note, TAGS } from './guide';
-import { APP_REFUSALS, refusalResponses } from './refusals';
+import { INTRODUCTION, TAGS } from './guide';
+import { refusalResponses } from './refusals';
 
-type Operation = Endpoint & Note & { id: string };
+type Operation = Endpoint & { id: string; tag: string };
 
 const SECURITY_SCHEMES = {
   agency: {
@@ -44,22 +44,19 @@ const UPLOAD = {
   },
 };
 
-function keysOf<Table extends object>(table: Table): (keyof Table & string)[] {
-  return Object.keys(table) as (keyof Table & string)[];
-}
-
 const OPERATIONS: Operation[] = [
-  ...keysOf(AGENCY_NOTES).map(id => ({
-    ...agencyEndpoints[id],
-    ...AGENCY_NOTES[id],
-    id,
-  })),
-  ...keysOf(endpoints).map((name): Operation => {
-    const endpoint = { ...endpoints[name], refusals: APP_REFUSALS[name] };
-    return endpoint.access === 'public'
+  ...Object.entries(AGENCY_AREAS).flatMap(([tag, area]) =>
+    Object.entries<Endpoint>(area).map(([id, endpoint]) => ({
+      ...endpoint,
+      id,
+      tag,
+    })),
+  ),
+  ...Object.entries<Endpoint>(endpoints).map(([name, endpoint]) =>
+    endpoint.access === 'public'
       ? { ...endpoint, tag: 'Public', id: name }
-      : { ...endpoint, tag: 'App', id: `app${capitalised(name)}` };
-  }),
+      : { ...endpoint, tag: 'App', id: `app${capitalised(name)}` },
+  ),
 ];
 
 function json(schema: object): object {

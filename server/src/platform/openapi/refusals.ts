@@ -1,6 +1,5 @@
 import {
   type Endpoint,
-  type endpoints,
   type RefusalCode,
   STATUS_BY_CODE,
   WORDING,
@@ -36,10 +35,7 @@ function refusalsByShape(endpoint: Endpoint): RefusalCode[] {
 }
 
 /** A response for each status, which explains the codes that it may carry. */
-export function refusalResponses(
-  endpoint: Endpoint & { refusals?: RefusalCode[] },
-  schema: object,
-): object {
+export function refusalResponses(endpoint: Endpoint, schema: object): object {
   const response = (description: string, sample: RefusalCode): object => ({
     description,
     content: {
@@ -59,40 +55,3 @@ export function refusalResponses(
     default: response('Any other refusal.', 'internal'),
   };
 }
-
-export const APP_REFUSALS: Partial<
-  Record<keyof typeof endpoints, RefusalCode[]>
-> = {
-  login: ['bad_credentials', 'choose_agency', 'too_many'],
-  refresh: ['unauthenticated'],
-  setPassword: ['bad_credentials', 'too_many'],
-  ssoToken: ['bad_credentials'],
-  changePassword: ['too_many'],
-  apply: [
-    'not_found',
-    'shift_not_open',
-    'already_applied',
-    'overlaps_booking',
-    'overlaps_time_off',
-  ],
-  withdrawApplication: ['wrong_state'],
-  confirmBooking: ['not_booked', 'wrong_state'],
-  releaseBooking: ['not_booked', 'wrong_state'],
-  checkIn: ['unknown_media', 'not_booked', 'outside_window'],
-  checkOut: ['unknown_media', 'not_checked_in', 'check_out_too_early'],
-  queryHours: ['not_booked', 'already_submitted', 'wrong_state'],
-  submitForm: [
-    'unknown_media',
-    'not_booked',
-    'already_submitted',
-    'wrong_state',
-  ],
-  createExpense: ['unknown_media', 'wrong_type'],
-  editExpense: ['unknown_media', 'wrong_type', 'wrong_state'],
-  deleteExpense: ['wrong_state'],
-  createSlot: ['slot_overlap'],
-  editSlot: ['slot_overlap'],
-  deleteTimeOff: ['wrong_state'],
-  createDocument: ['unknown_media', 'wrong_state'],
-  uploadMedia: ['too_many'],
-};

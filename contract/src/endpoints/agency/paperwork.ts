@@ -1,0 +1,126 @@
+import { documentReviewSchema, documentSchema } from '../../schemas/document';
+import { expenseSchema } from '../../schemas/expense';
+import { reviewSchema } from '../../schemas/fields';
+import {
+  formChangesSchema,
+  formResponseSchema,
+  formSchema,
+  newFormSchema,
+} from '../../schemas/form';
+import {
+  bulkOf,
+  bulkReviewSchema,
+  pageOf,
+  pageQuerySchema,
+} from '../../schemas/lists';
+import { timeOffSchema } from '../../schemas/time-off';
+import { agencyEndpoint as agency, byId, byKey } from '../endpoint';
+import { byTalent, byTalentAndShift } from '../filters';
+
+export const paperworkEndpoints = {
+  listForms: agency('GET', '/agency/forms', {
+    summary: 'List forms',
+    permission: 'shifts.read',
+    query: pageQuerySchema,
+    response: pageOf(formSchema),
+  }),
+  createForm: agency('POST', '/agency/forms', {
+    summary: 'Make a form',
+    permission: 'shifts.write',
+    body: newFormSchema,
+    response: formSchema,
+    description: "Ask for it by putting its id in a shift's `formIds`.",
+  }),
+  editForm: agency('PATCH', '/agency/forms/:id', {
+    summary: 'Edit a form; responses keep the fields as they were',
+    permission: 'shifts.write',
+    params: byId,
+    body: formChangesSchema,
+    response: formSchema,
+  }),
+  listFormResponses: agency('GET', '/agency/form-responses', {
+    summary: 'List submitted forms',
+    permission: 'shifts.read',
+    query: byTalentAndShift,
+    response: pageOf(formResponseSchema),
+  }),
+  getMedia: agency('GET', '/agency/media/:key', {
+    summary: 'Download a photo, receipt or document',
+    permission: 'files.read',
+    params: byKey,
+    produces: 'application/octet-stream',
+  }),
+  listExpenses: agency('GET', '/agency/expenses', {
+    summary: 'List claims',
+    permission: 'expenses',
+    query: byTalentAndShift.extend({
+      status: expenseSchema.shape.status.optional(),
+    }),
+    response: pageOf(expenseSchema),
+  }),
+  reviewExpense: agency('POST', '/agency/expenses/:id/review', {
+    summary: 'Approve or reject a claim',
+    permission: 'expenses',
+    params: byId,
+    body: reviewSchema,
+    response: expenseSchema,
+    description:
+      'The person is told. A different verdict or note replaces the last; the same again changes nothing. A claim that is on a payment cannot be reviewed again.',
+    refusals: ['wrong_state'],
+  }),
+  reviewExpenses: agency('POST', '/agency/expenses/review', {
+    summary: 'Approve or reject many expenses',
+    permission: 'expenses',
+    body: bulkReviewSchema,
+    response: bulkOf(expenseSchema),
+  }),
+  listDocuments: agency('GET', '/agency/documents', {
+    summary: 'List documents',
+    permission: 'documents',
+    query: byTalent.extend({ status: documentSchema.shape.status.optional() }),
+    response: pageOf(documentSchema),
+  }),
+  reviewDocument: agency('POST', '/agency/documents/:id/review', {
+    summary: 'Approve or reject a document',
+    permission: 'documents',
+    params: byId,
+    body: documentReviewSchema,
+    response: documentSchema,
+    description:
+      'The person is told. A different verdict or note replaces the last; the same again changes nothing.',
+  }),
+  reviewDocuments: agency('POST', '/agency/documents/review', {
+    summary: 'Approve or reject many documents',
+    permission: 'documents',
+    body: bulkReviewSchema,
+    response: bulkOf(documentSchema),
+  }),
+  listTimeOff: agency('GET', '/agency/time-off', {
+    summary: 'List time off',
+    permission: 'people.write',
+    query: byTalent.extend({ status: timeOffSchema.shape.status.optional() }),
+    response: pageOf(timeOffSchema),
+  }),
+  reviewTimeOff: agency('POST', '/agency/time-off/:id/review', {
+    summary: 'Approve or reject time off',
+    permission: 'people.write',
+    params: byId,
+    body: reviewSchema,
+    response: timeOffSchema,
+    description:
+      'Approved time off blocks new bookings, and cancels none. The person is told. A different verdict or note replaces the last; the same again changes nothing.',
+  }),
+  reviewManyTimeOff: agency('POST', '/agency/time-off/review', {
+    summary: 'Approve or reject many requests for time off',
+    permission: 'people.write',
+    body: bulkReviewSchema,
+    response: bulkOf(timeOffSchema),
+  }),
+  answerTakeBack: agency('POST', '/agency/time-off/:id/take-back', {
+    summary: 'Answer a request to take back approved time off',
+    permission: 'people.write',
+    params: byId,
+    body: reviewSchema,
+    description: 'Approving deletes the time off.',
+  }),
+};

@@ -1,0 +1,69 @@
+import { adjustmentSchema } from '../../schemas/adjustment';
+import {
+  expenseChangesSchema,
+  expenseSchema,
+  newExpenseSchema,
+} from '../../schemas/expense';
+import { pageOf, pageQuerySchema as query } from '../../schemas/lists';
+import { payRulesSchema } from '../../schemas/pay-rules';
+import { paymentSchema } from '../../schemas/payment';
+import { timesheetSchema } from '../../schemas/timesheet';
+import { byId, talentEndpoint as talent } from '../endpoint';
+
+export const moneyEndpoints = {
+  listExpenses: talent('GET', '/expenses', {
+    summary: 'List my claims',
+    query,
+    response: pageOf(expenseSchema),
+  }),
+  createExpense: talent('POST', '/expenses', {
+    summary: 'Claim an expense',
+    body: newExpenseSchema,
+    response: expenseSchema,
+    refusals: ['unknown_media', 'wrong_type'],
+  }),
+  editExpense: talent('PATCH', '/expenses/:id', {
+    summary: 'Edit a claim that is not yet reviewed',
+    params: byId,
+    body: expenseChangesSchema,
+    response: expenseSchema,
+    refusals: ['unknown_media', 'wrong_type', 'wrong_state'],
+  }),
+  deleteExpense: talent('DELETE', '/expenses/:id', {
+    summary: 'Delete a claim that is not yet reviewed',
+    params: byId,
+    refusals: ['wrong_state'],
+  }),
+
+  listPayments: talent('GET', '/payments', {
+    summary: 'List my payments',
+    query,
+    response: pageOf(paymentSchema),
+  }),
+  getPayment: talent('GET', '/payments/:id', {
+    summary: 'Read a payment',
+    params: byId,
+    response: paymentSchema,
+  }),
+
+  getStatement: talent('GET', '/payments/:id/statement.pdf', {
+    summary: "Download a payment's statement",
+    params: byId,
+    produces: 'application/pdf',
+  }),
+  listTimesheets: talent('GET', '/timesheets', {
+    summary: 'List my timesheets',
+    query,
+    response: pageOf(timesheetSchema),
+  }),
+  listAdjustments: talent('GET', '/adjustments', {
+    summary: 'List adjustments to my pay',
+    query,
+    response: pageOf(adjustmentSchema),
+  }),
+  listPayRules: talent('GET', '/pay-rules', {
+    summary: "List the agency's pay rules",
+    query,
+    response: pageOf(payRulesSchema),
+  }),
+};

@@ -1,0 +1,104 @@
+import * as z from 'zod';
+import { assuming } from './conform';
+import * as field from './fields';
+import * as stored from './stored';
+
+export const PAY_ELEMENTS = [
+  'basic',
+  'minimum',
+  'premium',
+  'overtime',
+  'cancellation',
+  'adjustment',
+  'holiday',
+] as const;
+export type PayElement = (typeof PAY_ELEMENTS)[number];
+
+/** The name that tells a line of double time from other overtime. */
+export const DOUBLE_TIME = 'Double time';
+
+export const TIMESHEET_STATUSES = [
+  'working',
+  'held',
+  'ready',
+  'settled',
+] as const;
+export const HOLD_REASONS = [
+  'missing_check_in',
+  'missing_check_out',
+  'flagged',
+  'open_query',
+  'overrun',
+  'overlap',
+  'conflict',
+  'left_early',
+  'part_paid',
+] as const;
+/** `agency` gave its own times, `review` gave bare hours, and `approval` accepted the span as it stood. */
+export const DECIDERS = [
+  'agency',
+  'no_show',
+  'query',
+  'review',
+  'approval',
+] as const;
+
+const timesheetLineSchema = z.object({
+  kind: assuming(z.enum(PAY_ELEMENTS), 'adjustment'),
+  /** The agency's words for a premium or an adjustment, and otherwise English. */
+  name: stored.text,
+  hours: stored.decimal.nullable(),
+  /** An hour's pay, for display. The amount comes from the unrounded rate. */
+  rate: stored.rate.nullable(),
+  amount: stored.decimal,
+});
+export type TimesheetLine = z.infer<typeof timesheetLineSchema>;
+
+/** What one person's time on one shift is worth. */
+export const timesheetSchema = stored.talentRecord.extend({
+  shiftId: stored.id,
+  /** The agency's day of the call time. */
+  workDate: stored.day,
+  status: assuming(z.enum(TIMESHEET_STATUSES), 'held'),
+  holdReason: z.enum(HOLD_REASONS).nullable(),
+  /** The paid span. */
+  startAt: stored.instant.nullable(),
+  endAt: stored.instant.nullable(),
+  breakMin: z.int(),
+  hours: stored.decimal.nullable(),
+  decidedBy: z.enum(DECIDERS).nullable(),
+  note: stored.text.nullable(),
+  lines: z.array(timesheetLineSchema),
+  total: stored.decimal,
+  /** What no payment holds yet. It is negative after a cut in paid hours. */
+  owed: stored.decimal,
+});
+export type Timesheet = z.infer<typeof timesheetSchema>;
+
+/** Gives the paid times, or says that the person did not come. With neither, it only changes the note. */
+export const timesheetDecisionSchema = z
+  .object({
+    talentId: field.id,
+    shiftId: field.id,
+    startAt: field.instant.optional(),
+    endAt: field.instant.optional(),
+    breakMin: field.breakMin.default(0),
+    noShow: z.boolean().default(false),
+    note: field.freeText.optional(),
+    seen: field.seen,
+  })
+  .superRefine(
+    field.faultAt('endAt', ({ startAt, endAt, noShow, note }) => {
+      if (startAt && endAt) {
+        return noShow ? 'times_or_no_show' : field.spanFault(startAt, endAt);
+      }
+      return startAt || endAt || (!noShow && note === undefined)
+        ? 'times_or_no_show'
+        : null;
+    }),
+  )
+  .superRefine(
+    field.faultAt('breakMin', ({ startAt, endAt, breakMin }) =>
+      startAt && endAt ? field.breakFault(startAt, endAt, breakMin) : null,
+    ),
+  );

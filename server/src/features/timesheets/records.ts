@@ -1,0 +1,12 @@
+import { type Timesheet, timesheetSchema } from '@callmark/contract';
+import { jsonOf } from '../../platform/db/json';
+import { type ListSpec, matching } from '../../platform/lists/spec';
+import { timesheets } from './tables';
+
+export const timesheetJson = jsonOf(timesheets, timesheetSchema);
+
+export const timesheetList: ListSpec<Timesheet> = {
+  table: timesheets,
+  json: timesheetJson,
+  filters: matching(timesheets, 'status', 'shiftId', 'talentId'),
+};
