@@ -5,6 +5,7 @@ import { AGENCY, PASSWORD } from '../../dev/sample/people';
 import { test as base } from '../support/fixtures';
 import { translatorFor } from './app-source';
 import { prepareSample, type Sample } from './sample';
+import type { Tour } from './steps';
 
 /** Sets the phone's clock, and dates the server's replies to agree with it. */
 async function travelTo(page: Page, moment: number) {

@@ -20,6 +20,14 @@ export type Step = ((hand: StepContext) => Promise<unknown>) & {
   route?: string;
 };
 
+export interface Tour {
+  /** Who is signed in at the start. */
+  person?: { email: string };
+  agency?: string;
+  /** Each goes on from the one before. */
+  scenes: Record<string, Step[]>;
+}
+
 const { Home, ...stacked } = linking.config.screens;
 const PATHS: Record<string, string> = { ...Home.screens, ...stacked };
 
@@ -58,6 +66,10 @@ export const press =
       .getByRole(role, { name: sentence(t, key) })
       .last()
       .click();
+
+export const back = press('common.back');
+export const close = press('common.close');
+export const checkIn = leadingTo('Clock', press('attendance.button.in'));
 
 export const fill =
   (key: ParseKeys, text: string): Step =>

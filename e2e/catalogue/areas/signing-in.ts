@@ -1,0 +1,51 @@
+import { COLLEAGUES, LEAD } from '../../../dev/sample/people';
+import {
+  answer,
+  back,
+  close,
+  leadingTo,
+  press,
+  relaunch,
+  see,
+  set,
+  signIn,
+  stallSync,
+  type Tour,
+} from '../steps';
+
+export const signingIn: Tour = {
+  scenes: {
+    'sign-in': [leadingTo('SignIn', relaunch)],
+    'single-sign-on': [leadingTo('SingleSignOn', press('auth.signIn.sso'))],
+    invitation: [
+      back,
+      leadingTo('SetPassword', press('auth.signIn.invitation')),
+    ],
+    'forgotten-password': [
+      back,
+      leadingTo('ForgottenPassword', press('auth.signIn.forgotten')),
+    ],
+    'sign-in-errors': [back, press('auth.signIn.submit')],
+    'not-invited': [
+      ...signIn(COLLEAGUES.unlinked),
+      see('auth.notInvited.title'),
+    ],
+    'choose-agency': [
+      press('auth.notInvited.back'),
+      ...signIn(COLLEAGUES.twoAgencies),
+      see('auth.signIn.chooseAgency'),
+    ],
+    'unlock-offer': [
+      close,
+      set({ biometry: 'face' }),
+      stallSync,
+      ...signIn(LEAD),
+      see('auth.offer.message'),
+    ],
+    'shifts-loading': [press('auth.offer.accept')],
+    'open-loading': [press('common.tabs.Open', 'tab')],
+    'open-never-loaded': [set({ signal: 'offline' })],
+    locked: [relaunch, answer('Fail'), see('auth.lock.failed')],
+    'locked-password': [press('auth.lock.usePassword')],
+  },
+};
