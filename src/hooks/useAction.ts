@@ -12,14 +12,23 @@ export interface Action<Args extends unknown[] = []> {
   reset: () => void;
 }
 
+/** `situation` sums up the facts on which a failure could rest. Once it changes, the error is out of date and goes. */
 export function useAction<Args extends unknown[]>(
   act: (...args: Args) => Promise<unknown>,
+  situation?: string,
 ): Action<Args> {
   const { crashReports } = useDevice();
   const wording = useWording();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
   const [error, setError] = useState<string>();
+
+  const [shown, setShown] = useState({ error, situation });
+  if (error !== shown.error) {
+    setShown({ error, situation });
+  } else if (error && situation !== shown.situation) {
+    setError(undefined);
+  }
 
   async function run(...args: Args): Promise<void> {
     if (running.current) {

@@ -14,6 +14,7 @@ interface Look {
 
 const LOOKS = {
   primary: { fill: 'accentFill', ink: 'onAccent' },
+  tinted: { fill: 'accentTint', ink: 'accent' },
   secondary: { fill: 'control', ink: 'text' },
   danger: { fill: 'dangerTint', ink: 'danger' },
   quiet: { ink: 'accent' },

@@ -10,6 +10,9 @@ export const selectSessionStatus = (state: RootState): SessionStatus =>
 export const selectAgency = (state: RootState): Agency | null =>
   state.cache.agency;
 
+export const selectAgencyHasContact = ({ cache }: RootState): boolean =>
+  Boolean(cache.agency?.phone || cache.agency?.email);
+
 export const selectProfile = (state: RootState): Profile | null =>
   state.cache.profile;
 

@@ -1,6 +1,7 @@
 import Landmark from 'lucide-react-native/icons/landmark';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
+import { ContactAgency } from '../../components/buttons/ContactAgency';
 import { Stack } from '../../components/layout/Stack';
 import { ListRow } from '../../components/list-items/ListRow';
 import { RowGroup } from '../../components/list-items/RowGroup';
@@ -28,6 +29,7 @@ export function AgencyDetails(): React.JSX.Element {
       <Text variant="detail" color="muted">
         {t('profile.details.askAgency', { agency: agency.name })}
       </Text>
+      <ContactAgency />
     </Stack>
   );
 }

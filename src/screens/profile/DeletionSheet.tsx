@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
+import { ContactAgency } from '../../components/buttons/ContactAgency';
 import { OnlineButton } from '../../components/buttons/OnlineButton';
 import { Stack } from '../../components/layout/Stack';
 import { Sheet } from '../../components/sheets/Sheet';
@@ -28,6 +29,7 @@ export function DeletionSheet({
         message={t('profile.deletion.doneMessage', { agency: agency.name })}
         onClose={onClose}
       />
+      <ContactAgency />
     </Sheet>
   ) : (
     <Sheet title={t('profile.deletion.askTitle')} onClose={onClose}>

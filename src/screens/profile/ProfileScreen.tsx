@@ -1,4 +1,5 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Headset from 'lucide-react-native/icons/headset';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -9,17 +10,23 @@ import { Screen } from '../../components/layout/Screen';
 import { Scroll } from '../../components/layout/Scroll';
 import { ListRow } from '../../components/list-items/ListRow';
 import { RowGroup } from '../../components/list-items/RowGroup';
+import { ContactSheet } from '../../components/sheets/ContactSheet';
 import { Text } from '../../components/text/Text';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useDevice } from '../../hooks/useDevice';
-import { selectBiometry } from '../../redux/selectors/session';
+import {
+  selectAgencyHasContact,
+  selectBiometry,
+} from '../../redux/selectors/session';
 import type { TabProps } from '../../types/routes';
 import { DocumentsRow } from '../documents/DocumentsRow';
 import { CalendarRow } from './CalendarRow';
 import { DataRows } from './DataRows';
 import { Identity } from './Identity';
 import { LanguageRow } from './LanguageRow';
+import { NewShiftAlertsRow } from './NewShiftAlertsRow';
 import { RemindersRow } from './RemindersRow';
+import { SheetRow } from './SheetRow';
 import { SignOutRow } from './SignOutRow';
 import { ThemeRow } from './ThemeRow';
 import { UnlockRow } from './UnlockRow';
@@ -30,6 +37,7 @@ export function ProfileScreen({
   const { t } = useTranslation();
   const { version } = useDevice().settings;
   const biometry = useAppSelector(selectBiometry);
+  const hasContact = useAppSelector(selectAgencyHasContact);
   return (
     <Screen header={<ScreenHeader tab title={t('common.tabs.Profile')} />}>
       <ConnectionBanner />
@@ -52,9 +60,17 @@ export function ProfileScreen({
             title={t('profile.timeOff')}
             onPress={() => navigation.navigate('TimeOffList')}
           />
+          {hasContact && (
+            <SheetRow
+              icon={Headset}
+              title={t('common.contact.title')}
+              renderSheet={close => <ContactSheet onClose={close} />}
+            />
+          )}
         </RowGroup>
         <RowGroup title={t('profile.groups.preferences')}>
           <RemindersRow />
+          <NewShiftAlertsRow />
           <CalendarRow />
           <ThemeRow />
           <LanguageRow />

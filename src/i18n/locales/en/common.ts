@@ -54,6 +54,13 @@ export const common = {
     search: 'Search',
     none: 'No matches',
   },
+  contact: {
+    title: 'Contact your agency',
+    call: 'Call the office',
+    write: 'Send an email',
+    noDialler: 'This device cannot make calls.',
+    noMail: 'No mail app could be opened.',
+  },
   showMore: 'Show more',
   reviewerNote: 'Note from your agency',
   tabs: { Shifts: 'Shifts', Open: 'Open', Pay: 'Pay', Profile: 'Profile' },

@@ -34,6 +34,10 @@ export const profile = {
     offMessage:
       'They come the evening before a shift, when check-in opens and when it is time to check out. To stop them, switch off notifications for Callmark in your phone’s settings.',
   },
+  newShiftAlerts: {
+    title: 'New shift alerts',
+    detail: 'At most one an hour',
+  },
   calendar: {
     title: 'Calendar feed',
     message:

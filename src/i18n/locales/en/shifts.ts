@@ -157,7 +157,6 @@ export const shifts = {
     contact: 'On-site contact',
     whatsapp: 'Join WhatsApp group',
     noMaps: 'No maps app could be opened.',
-    noDialler: 'This device cannot make calls.',
     noBrowser: 'Neither WhatsApp nor a browser could open the link.',
   },
 };

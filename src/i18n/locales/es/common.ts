@@ -54,6 +54,13 @@ export const common = {
     search: 'Buscar',
     none: 'No hay resultados.',
   },
+  contact: {
+    title: 'Contactar con tu agencia',
+    call: 'Llamar a la oficina',
+    write: 'Enviar un correo',
+    noDialler: 'Este dispositivo no puede hacer llamadas.',
+    noMail: 'No se pudo abrir ninguna aplicación de correo.',
+  },
   showMore: 'Ver más',
   reviewerNote: 'Nota de tu agencia',
   tabs: { Shifts: 'Turnos', Open: 'Ofertas', Pay: 'Pagos', Profile: 'Perfil' },

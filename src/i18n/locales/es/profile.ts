@@ -34,6 +34,10 @@ export const profile = {
     offMessage:
       'Llegan la tarde anterior al turno, cuando se abre el fichaje y a la hora de salir. Para no recibirlos, desactiva las notificaciones de Callmark en los ajustes del teléfono.',
   },
+  newShiftAlerts: {
+    title: 'Avisos de turnos nuevos',
+    detail: 'Como mucho, uno por hora',
+  },
   calendar: {
     title: 'Tu calendario',
     message:

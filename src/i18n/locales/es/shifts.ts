@@ -157,7 +157,6 @@ export const shifts = {
     contact: 'Contacto en el recinto',
     whatsapp: 'Unirse al grupo de WhatsApp',
     noMaps: 'No se pudo abrir ninguna aplicación de mapas.',
-    noDialler: 'Este dispositivo no puede hacer llamadas.',
     noBrowser: 'Ni WhatsApp ni el navegador pudieron abrir el enlace.',
   },
 };

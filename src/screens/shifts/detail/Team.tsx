@@ -7,13 +7,7 @@ import { Notice } from '../../../components/feedback/Notice';
 import { ListRow } from '../../../components/list-items/ListRow';
 import { RowGroup } from '../../../components/list-items/RowGroup';
 import { useDevice } from '../../../hooks/useDevice';
-import { useLink } from './useLink';
-
-/** In "+44 (0)20…" the bracketed zero is for callers who leave the country code out. */
-function dialLink(phone: string): string {
-  const dialled = phone.includes('+') ? phone.replace('(0)', '') : phone;
-  return `tel:${dialled.replace(/[^\d+]/g, '')}`;
-}
+import { useLink } from '../../../hooks/useLink';
 
 interface TeamProps {
   shift: Shift;
@@ -22,7 +16,7 @@ interface TeamProps {
 export function Team({ shift }: TeamProps): React.JSX.Element | null {
   const { t } = useTranslation();
   const { links } = useDevice();
-  const { follow, error } = useLink();
+  const { call, follow, error } = useLink();
   const { whatsappLink, contactName, contactPhone } = shift;
   if (!whatsappLink && !contactName && !contactPhone) {
     return null;
@@ -37,12 +31,7 @@ export function Team({ shift }: TeamProps): React.JSX.Element | null {
               name: contactName || contactPhone,
             })}
             detail={`${t('shifts.detail.contact')}\n${contactPhone}`}
-            onPress={() =>
-              follow(
-                links.open(dialLink(contactPhone)),
-                t('shifts.detail.noDialler'),
-              )
-            }
+            onPress={() => call(contactPhone)}
           />
         ) : null}
         {contactName && !contactPhone ? (

@@ -10,7 +10,7 @@ import { RowGroup } from '../../../components/list-items/RowGroup';
 import { ShiftMap } from '../../../components/map/ShiftMap';
 import { Text } from '../../../components/text/Text';
 import { useDevice } from '../../../hooks/useDevice';
-import { useLink } from './useLink';
+import { useLink } from '../../../hooks/useLink';
 
 interface VenueProps {
   shift: Shift;
