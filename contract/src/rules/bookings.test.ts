@@ -3,11 +3,13 @@ import { EVENING, LONDON, ms, times } from '../../test/shifts';
 import { APPLICATION_STATUSES } from '../schemas/application';
 import {
   isActive,
+  isOfferOpen,
   outcomeOf,
-  releasesAtOnce,
+  releaseEffect,
   whyNotApply,
   whyNotConfirm,
   whyNotRelease,
+  whyNotTakeBackRelease,
 } from './bookings';
 
 const OPEN = { ...EVENING, status: 'open' } as const;
@@ -114,15 +116,52 @@ describe('a booking', () => {
   );
 
   it.each([
-    [24, '07-12 16:59', true],
-    [24, '07-12 17:00', false],
-    [0, '07-13 16:59', true],
+    [24, '07-12 16:59', 'cancel'],
+    [24, '07-12 17:00', 'request'],
+    [0, '07-13 16:59', 'cancel'],
   ])(
-    "needing %d hours' notice is released at once at %s: %s",
-    (releaseNoticeHours, now, atOnce) => {
-      expect(releasesAtOnce(EVENING, { releaseNoticeHours }, ms(now))).toBe(
-        atOnce,
+    "needing %d hours' notice, given up at %s, means %s",
+    (releaseNoticeHours, now, effect) => {
+      expect(releaseEffect(booking, { releaseNoticeHours }, ms(now))).toBe(
+        effect,
       );
     },
   );
+
+  it.each([
+    ['07-13 16:59', null, 'cancel'],
+    ['07-13 18:00', null, 'cancel'],
+    ['07-13 22:01', 'shift_begun', 'request'],
+  ])(
+    'on terms never accepted, given up at %s, meets %s and means %s',
+    (now, cause, effect) => {
+      const application = { status: 'booked', agreedTerms: EVENING } as const;
+      const changed = { ...booking, application };
+      expect(whyNotRelease(changed, ms(now))).toBe(cause);
+      expect(releaseEffect(changed, { releaseNoticeHours: 24 }, ms(now))).toBe(
+        effect,
+      );
+    },
+  );
+
+  it.each([
+    ['07-01 12:00', null],
+    ['07-13 16:30', null],
+    ['07-13 18:00', null],
+    ['07-13 22:01', 'shift_ended'],
+  ])('at %s: taking back a request to drop out meets %s', (now, cause) => {
+    expect(whyNotTakeBackRelease(booking, ms(now))).toBe(cause);
+  });
 });
+
+it.each([
+  ['open', 'open', BEFORE, true],
+  ['open', 'full', BEFORE, false],
+  ['open', 'open', AFTER, false],
+  ['declined', 'open', BEFORE, false],
+] as const)(
+  'an offer that is %s, of a shift that is %s, can be accepted at %d: %s',
+  (own, status, now, open) => {
+    expect(isOfferOpen({ status: own }, { ...OPEN, status }, now)).toBe(open);
+  },
+);

@@ -7,6 +7,7 @@ import {
   changesBetween,
   fallsOnDays,
   hasBegun,
+  needsAcceptance,
   overlaps,
   shiftStatusAt,
 } from './shifts';
@@ -76,4 +77,16 @@ it.each([
   [{ payRate: '13.00', endTime: utc('07-13 23:00') }, ['time', 'rate']],
 ] as const)('sees in %j the changes %j', (edit, changes) => {
   expect(changesBetween(EVENING, { ...EVENING, ...edit })).toEqual(changes);
+});
+
+it.each([
+  [{ title: 'Private view' }, false],
+  [{ payRate: '100.00' }, false],
+  [{ payRate: '9.00' }, true],
+  [{ payRate: '60.00', payUnit: 'shift' }, true],
+  [{ payRate: '15.00', venueName: 'Harbour Hall' }, true],
+  [{ role: 'Security' }, true],
+  [{ breakMin: 30 }, true],
+] as const)('after %j, the terms need accepting: %s', (edit, needed) => {
+  expect(needsAcceptance(EVENING, { ...EVENING, ...edit })).toBe(needed);
 });

@@ -1,5 +1,6 @@
 import type { Shift, ShiftTerms } from '../schemas/shift';
 import { type Day, dayOf, toMs } from './agency-time';
+import { toHundredths } from './decimals';
 
 export type ShiftTimes = Pick<Shift, 'callTime' | 'endTime'>;
 
@@ -10,7 +11,12 @@ export function overlaps(a: ShiftTimes, b: ShiftTimes): boolean {
   );
 }
 
-/** Whether any of the shift falls on these days, both included. Ending at midnight does not count. */
+/** The day on which a shift ends. Ending at midnight does not reach the next. */
+export function lastDayOf(shift: Pick<Shift, 'endTime'>, zone: string): Day {
+  return dayOf(toMs(shift.endTime) - 1, zone);
+}
+
+/** Whether any of the shift falls on these days, both included. */
 export function fallsOnDays(
   shift: ShiftTimes,
   days: { startDate: Day; endDate: Day },
@@ -18,7 +24,7 @@ export function fallsOnDays(
 ): boolean {
   return (
     dayOf(shift.callTime, zone) <= days.endDate &&
-    dayOf(toMs(shift.endTime) - 1, zone) >= days.startDate
+    lastDayOf(shift, zone) >= days.startDate
   );
 }
 
@@ -68,4 +74,12 @@ export function changesBetween(
     changes.push('rate');
   }
   return changes;
+}
+
+/** Whether someone who agreed to one set of terms has yet to agree to the other. A higher rate alone asks nothing. */
+export function needsAcceptance(agreed: ShiftTerms, now: ShiftTerms): boolean {
+  return (
+    toHundredths(now.payRate) < toHundredths(agreed.payRate) ||
+    changesBetween({ ...agreed, payRate: now.payRate }, now).length > 0
+  );
 }
