@@ -41,6 +41,7 @@ const FEATURES = [
   'reviews',
   'adjustments',
   'payments',
+  'payroll-files',
   'calendar',
   'membership',
   'sync',

@@ -21,6 +21,7 @@ export * from './rules/pay';
 export * from './rules/planned-hours';
 export * from './rules/qualifications';
 export * from './rules/shifts';
+export * from './rules/time-off';
 export * from './rules/typed-numbers';
 export * from './schemas/accounts';
 export * from './schemas/adjustment';

@@ -21,6 +21,7 @@ import { notificationRoutes } from './features/notifications/routes';
 import { offerRoutes } from './features/offers/routes';
 import { payRulesRoutes } from './features/pay-rules/routes';
 import { paymentRoutes } from './features/payments/routes';
+import { payrollFileRoutes } from './features/payroll-files/routes';
 import { finishErasure } from './features/privacy/erase';
 import { privacyRoutes } from './features/privacy/routes';
 import { qualificationRoutes } from './features/qualifications/routes';
@@ -58,6 +59,7 @@ export const ROUTES: ((route: Route, context: Context) => void)[] = [
   hoursQueryRoutes,
   reviewRoutes,
   paymentRoutes,
+  payrollFileRoutes,
   venueRoutes,
   eventRoutes,
   qualificationRoutes,

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import {
   type Agency,
   agencyEndpoints,
@@ -25,6 +25,15 @@ export const inMinutes = (minutes: number) =>
 export function jpeg(width = 64, height = 48) {
   return sharp({
     create: { width, height, channels: 3, background: '#62C268' },
+  })
+    .jpeg()
+    .toBuffer();
+}
+
+/** Unlike any other picture, so that it is nobody's duplicate. */
+export function receipt() {
+  return sharp(randomBytes(16 * 16 * 3), {
+    raw: { width: 16, height: 16, channels: 3 },
   })
     .jpeg()
     .toBuffer();
@@ -98,7 +107,7 @@ export function actAsTalent(url: string, session: Session) {
           amount: '12.50',
           date: dayOf(Date.now(), session.agency.timezone),
           ...fields,
-          receiptKey: fields.receiptKey ?? (await upload()).key,
+          receiptKey: fields.receiptKey ?? (await upload(await receipt())).key,
         },
       }),
   };

@@ -1,6 +1,5 @@
 import type { Cause } from '../refusals';
 import type { AvailabilitySlot } from '../schemas/availability';
-import type { TimeOff } from '../schemas/time-off';
 import {
   addDays,
   clockOf,
@@ -85,10 +84,4 @@ export function leavesShortRest(
     );
     return gapMs >= 0 && gapMs < MIN_REST_HOURS * HOUR_MS;
   });
-}
-
-export function whyNotDeleteTimeOff({
-  status,
-}: Pick<TimeOff, 'status'>): Cause | null {
-  return status === 'requested' ? null : 'time_off_reviewed';
 }

@@ -52,6 +52,7 @@ it.for([
   ['application/pdf', 10_485_760, null],
   ['image/png', 10_485_761, 'too_large'],
   ['image/heic', 1000, 'wrong_type'],
+  ['application/pdf', 0, 'file_empty'],
 ])('answers a file of %s and %i bytes with %s', ([mimeType, size, cause]) => {
   expect(whyNotUpload({ mimeType, size })).toBe(cause);
 });

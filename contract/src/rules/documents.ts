@@ -42,6 +42,13 @@ export function whyNotReplace(
     : 'document_not_replaceable';
 }
 
+/** By the review and not the status, since an unreviewed document may show as expired. */
+export function whyNotDeleteDocument({
+  reviewedAt,
+}: Pick<TalentDocument, 'reviewedAt'>): Cause | null {
+  return reviewedAt === null ? null : 'document_reviewed';
+}
+
 export function isFileType(mimeType: string): mimeType is FileType {
   return FILE_TYPES.some(type => type === mimeType);
 }
@@ -50,6 +57,9 @@ export function whyNotUpload(file: {
   size: number;
   mimeType: string;
 }): Cause | null {
+  if (file.size === 0) {
+    return 'file_empty';
+  }
   if (!isFileType(file.mimeType)) {
     return 'wrong_type';
   }

@@ -31,6 +31,9 @@ export const documentSchema = stored.reviewedRecord.extend({
 });
 export type TalentDocument = z.infer<typeof documentSchema>;
 
+/** What a phone's file system allows. */
+const MAX_FILE_NAME = 255;
+
 export const newDocumentSchema = z.object({
   id: field.clientId,
   type: z.enum(DOCUMENT_TYPES, field.fault('not_an_option')),
@@ -39,7 +42,9 @@ export const newDocumentSchema = z.object({
   expiresOn: field.orNull(field.day),
   replacesId: field.orNull(field.id),
   qualificationId: field.orNull(field.id),
-  fileName: field.orNull(field.line),
+  fileName: field.orNull(
+    field.freeText.max(MAX_FILE_NAME, field.fault('too_long')),
+  ),
 });
 
 /** The reviewer may correct what the document proves, and until when. */

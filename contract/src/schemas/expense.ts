@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { LIMITS } from '../limits';
+import { expenseAmountFault } from '../rules/expenses';
 import { assuming } from './conform';
 import * as field from './fields';
 import * as stored from './stored';
@@ -38,12 +38,7 @@ export type Expense = z.infer<typeof expenseSchema>;
 const editable = z.object({
   shiftId: field.id.nullable(),
   category: z.enum(EXPENSE_CATEGORIES, field.fault('not_an_option')),
-  amount: field.decimalWhere(cents => {
-    if (cents > LIMITS.expenseCents) {
-      return 'expense_too_large';
-    }
-    return cents > 0 ? null : 'amount_not_positive';
-  }),
+  amount: field.decimalWhere(expenseAmountFault),
   /** The agency's, when left out. */
   currency: field.currency.optional(),
   date: field.day,
@@ -57,5 +52,8 @@ export const newExpenseSchema = editable.extend({
   shiftId: field.orNull(field.id),
   note: field.freeText.default(''),
 });
+
+/** With a distance, the server works out the amount. */
+export const expenseRequestSchema = newExpenseSchema.partial({ amount: true });
 
 export const expenseChangesSchema = editable.partial();

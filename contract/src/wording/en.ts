@@ -73,6 +73,18 @@ const refusals: Record<Cause, string> = {
   payment_paid: 'This payment has already been paid.',
   time_off_reviewed:
     'This time off has been reviewed and can no longer change.',
+  days_already_off:
+    'Some of these days have already been asked for or approved.',
+  cannot_take_back:
+    'Only approved time off that is not over can be taken back.',
+  no_take_back: 'Nobody has asked to take this time off back.',
+  duplicate_expense:
+    'This receipt has already been claimed, with the same date and amount.',
+  expense_edited:
+    'This expense has been edited. Read it again, and send its updatedAt as seen.',
+  document_reviewed:
+    'This document has been reviewed and can no longer be withdrawn.',
+  file_empty: 'That file is empty. Save or download it again, then choose it.',
   document_not_replaceable:
     'Only a rejected, expired or expiring document can be replaced.',
   image_unreadable: 'That picture is damaged. Take or choose it again.',
@@ -118,6 +130,10 @@ const faults = {
   amount_negative: 'This cannot be below 0.',
   amount_too_large: 'That number is too large.',
   expense_too_large: 'A claim can be at most 10,000.',
+  distance_not_travel: 'Only a travel expense can give a distance.',
+  no_mileage_rate:
+    'Your agency has no mileage rate for that date. Enter an amount instead.',
+  mileage_currency: 'A distance is paid in your agency’s currency.',
   receipt_required: 'Add a photo of the receipt.',
   photo_required: 'Add a photo.',
   file_required: 'Add a photo or a PDF.',

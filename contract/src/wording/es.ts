@@ -74,6 +74,18 @@ export const es: Wording = {
     already_on_payment: 'Eso ya está incluido en un pago.',
     payment_paid: 'Este pago ya se ha abonado.',
     time_off_reviewed: 'Estos días ya se han revisado y no pueden cambiar.',
+    days_already_off: 'Algunos de estos días ya están pedidos o aprobados.',
+    cannot_take_back:
+      'Solo se pueden anular días libres aprobados que no hayan pasado.',
+    no_take_back: 'Nadie ha pedido anular estos días libres.',
+    duplicate_expense:
+      'Este recibo ya se ha presentado, con la misma fecha y el mismo importe.',
+    expense_edited:
+      'Este gasto se ha editado. Léelo de nuevo y envía su updatedAt como seen.',
+    document_reviewed:
+      'Este documento ya se ha revisado y no se puede retirar.',
+    file_empty:
+      'Ese archivo está vacío. Guárdalo o descárgalo de nuevo y elígelo.',
     document_not_replaceable:
       'Solo se puede sustituir un documento rechazado, caducado o a punto de caducar.',
     image_unreadable: 'Esa imagen está dañada. Hazla o elígela de nuevo.',
@@ -118,6 +130,10 @@ export const es: Wording = {
     amount_negative: 'No puede ser menor que 0.',
     amount_too_large: 'Ese número es demasiado grande.',
     expense_too_large: 'Un gasto puede ser de 10 000 como máximo.',
+    distance_not_travel: 'Solo un gasto de viaje puede indicar una distancia.',
+    no_mileage_rate:
+      'Tu agencia no tiene tarifa de kilometraje para esa fecha. Escribe un importe.',
+    mileage_currency: 'La distancia se paga en la moneda de tu agencia.',
     receipt_required: 'Añade una foto del recibo.',
     photo_required: 'Añade una foto.',
     file_required: 'Añade una foto o un PDF.',

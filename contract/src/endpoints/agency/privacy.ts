@@ -1,15 +1,18 @@
-import { settlementSchema } from '../../schemas/payment';
-import { profileSchema } from '../../schemas/profile';
+import * as z from 'zod';
+import { erasedProfileSchema } from '../../schemas/erasure';
+import { seen } from '../../schemas/fields';
 import { agencyEndpoint as agency, byId } from '../endpoint';
 
 export const privacyEndpoints = {
   eraseTalent: agency('POST', '/agency/talent/:id/erase', {
-    summary: "Erase a person's data, keeping nameless pay totals",
+    summary: "Erase a person's data, keeping their pay records",
     permission: 'agency.manage',
     params: byId,
-    response: profileSchema.extend({ settlement: settlementSchema }),
+    body: z.object({ seen }),
+    response: erasedProfileSchema,
     description:
-      'This cannot be undone. What they are owed goes on a pending payment. Review their hours and claims first: `settlement.undecided` lists any that were left.',
+      'This cannot be undone. Someone who has worked keeps their name, payroll reference, timesheets and payments until they are paid and `payRecordYears` have passed. Held hours and unreviewed expenses, which `settlement.undecided` lists, can still be decided, but lose their photos, positions and notes. All else goes at once. Safe to repeat.',
+    refusals: ['changed'],
   }),
   dismissDeletionRequest: agency(
     'DELETE',
@@ -18,6 +21,9 @@ export const privacyEndpoints = {
       summary: "Withdraw a deletion request at the person's wish",
       permission: 'agency.manage',
       params: byId,
+      description:
+        'For someone who can no longer sign in to do so. It is audited, and safe to repeat.',
+      refusals: ['wrong_state'],
     },
   ),
 };

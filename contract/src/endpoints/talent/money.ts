@@ -1,8 +1,8 @@
 import { adjustmentSchema } from '../../schemas/adjustment';
 import {
   expenseChangesSchema,
+  expenseRequestSchema,
   expenseSchema,
-  newExpenseSchema,
 } from '../../schemas/expense';
 import { pageOf, pageQuerySchema as query } from '../../schemas/lists';
 import { payRulesSchema } from '../../schemas/pay-rules';
@@ -18,16 +18,20 @@ export const moneyEndpoints = {
   }),
   createExpense: talent('POST', '/expenses', {
     summary: 'Claim an expense',
-    body: newExpenseSchema,
+    body: expenseRequestSchema,
     response: expenseSchema,
-    refusals: ['unknown_media', 'wrong_type'],
+    description:
+      'Give an `amount` or, for travel, a `distance`, which is priced at the mileage rate of its date. The same picture, date and amount as an expense that was not rejected is `duplicate`. With another picture it is saved, and `similarToId` names the first.',
+    refusals: ['unknown_media', 'wrong_type', 'duplicate'],
   }),
   editExpense: talent('PATCH', '/expenses/:id', {
     summary: 'Edit a claim that is not yet reviewed',
     params: byId,
     body: expenseChangesSchema,
     response: expenseSchema,
-    refusals: ['unknown_media', 'wrong_type', 'wrong_state'],
+    description:
+      'The edit is audited, and a review must then say which version it saw.',
+    refusals: ['unknown_media', 'wrong_type', 'wrong_state', 'duplicate'],
   }),
   deleteExpense: talent('DELETE', '/expenses/:id', {
     summary: 'Delete a claim that is not yet reviewed',
@@ -50,6 +54,8 @@ export const moneyEndpoints = {
     summary: "Download a payment's statement",
     params: byId,
     produces: 'application/pdf',
+    description:
+      'Line by line, in the language of the profile. It is before tax, and not a payslip.',
   }),
   listTimesheets: talent('GET', '/timesheets', {
     summary: 'List my timesheets',

@@ -5,15 +5,16 @@ import { createList } from '../../platform/lists/list';
 import { createExpense, deleteExpense, editExpense } from './expenses';
 import { expenseList } from './records';
 
-export function expenseRoutes(route: Route, { db }: Context): void {
+export function expenseRoutes(route: Route, context: Context): void {
+  const { db } = context;
   const list = createList(db, expenseList);
   route(endpoints.listExpenses, list);
   route(agencyEndpoints.listExpenses, list);
   route(endpoints.createExpense, ({ caller, body }) =>
-    createExpense(db, caller, body),
+    createExpense(context, caller, body),
   );
   route(endpoints.editExpense, ({ caller, params, body }) =>
-    editExpense(db, caller, params.id, body),
+    editExpense(context, caller, params.id, body),
   );
   route(endpoints.deleteExpense, ({ caller, params }) =>
     deleteExpense(db, caller, params.id),

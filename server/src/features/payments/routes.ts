@@ -1,12 +1,10 @@
 import { agencyEndpoints, endpoints } from '@callmark/contract';
 import type { Context } from '../../platform/context';
 import type { Route } from '../../platform/http/route';
-import { sendStream } from '../../platform/http/send-stream';
 import { createList } from '../../platform/lists/list';
 import { readRecord } from '../../platform/lists/records';
 import { recordPayment } from './manual-payment';
 import { runPay } from './pay-run';
-import { payrollCsv } from './payroll-csv';
 import { deletePayment, markPaid } from './pending';
 import { paymentList } from './records';
 
@@ -18,12 +16,6 @@ export function paymentRoutes(route: Route, { db }: Context): void {
   );
 
   route(agencyEndpoints.listPayments, list);
-  route(agencyEndpoints.exportPayments, call =>
-    sendStream(
-      payrollCsv(db, list, call),
-      call.response.attachment('payments.csv'),
-    ),
-  );
   route(agencyEndpoints.createPayment, ({ caller, body }) =>
     recordPayment(db, caller, body),
   );

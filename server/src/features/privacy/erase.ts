@@ -1,5 +1,5 @@
-import type { ListName, Profile, Settlement } from '@callmark/contract';
-import { and, eq, inArray } from 'drizzle-orm';
+import type { agencyEndpoints, ListName, ReplyOf } from '@callmark/contract';
+import { eq, inArray } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { AgencyCaller } from '../../platform/caller';
 import type { Context } from '../../platform/context';
@@ -7,7 +7,6 @@ import { NOW } from '../../platform/db/columns';
 import type { Database } from '../../platform/db/database';
 import { dropJobsOf, queue, type Task } from '../../platform/jobs/queue';
 import { tombstones } from '../../platform/lists/tables';
-import { found } from '../../platform/refusal';
 import {
   deleteExpiredRateLimits,
   LIMIT_WINDOW_MS,
@@ -30,7 +29,7 @@ import { paymentLines, payments } from '../payments/tables';
 import { qualificationChecks } from '../qualifications/tables';
 import { updateProfile } from '../talent/profiles';
 import { timeOff } from '../time-off/tables';
-import { settle } from './settle';
+import { settlementOf } from './settlement';
 
 /** The table of each list whose rows an erasure deletes, or null where they stay. */
 const ERASED_LISTS = {
@@ -110,32 +109,22 @@ async function blankFreeText(tx: Database, talentId: string): Promise<void> {
     .where(eq(auditEntries.talentId, talentId));
 }
 
-async function earlierSettlement(
-  tx: Database,
-  talentId: string,
-): Promise<Settlement> {
-  const entries = await tx
-    .select()
-    .from(auditEntries)
-    .where(
-      and(eq(auditEntries.recordId, talentId), eq(auditEntries.action, ERASED)),
-    );
-  return found(entries).changes.settlement?.to as Settlement;
-}
-
 /** Asking again changes nothing, and gets the same answer. */
 export function erase(
   { db, settings }: Context,
   caller: AgencyCaller,
   talentId: string,
-): Promise<Profile & { settlement: Settlement }> {
+): Promise<ReplyOf<typeof agencyEndpoints.eraseTalent>> {
   return db.transaction(async tx => {
     await lockPayroll(tx, caller.agency);
     const before = await deactivate(tx, caller, talentId);
     if (before.status === 'erased') {
-      return { ...before, settlement: await earlierSettlement(tx, talentId) };
+      return {
+        ...before,
+        settlement: await settlementOf(tx, caller.agency, talentId),
+      };
     }
-    const settlement = await settle(tx, caller, talentId);
+    const settlement = await settlementOf(tx, caller.agency, talentId);
     const profile = await updateProfile(tx, talentId, NAMELESS);
     await deleteRecords(tx, talentId);
     await blankFreeText(tx, talentId);

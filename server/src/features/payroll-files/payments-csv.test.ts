@@ -11,7 +11,7 @@ import {
   runPay,
   workShift,
 } from '../../../test/paperwork';
-import { addPayments } from './add-payments';
+import { addPayments } from '../payments/add-payments';
 
 async function download(agency, query = {}) {
   const response = await agency.send(agencyEndpoints.exportPayments, { query });
