@@ -1,6 +1,6 @@
 import type { RealtimeEvent } from '@callmark/contract';
 import type { Device } from '../src/device/device';
-import type { Files, TemporaryFile } from '../src/device/files';
+import type { FileContents, Files, TemporaryFile } from '../src/device/files';
 import type { Reminder } from '../src/device/local-notifications';
 import type { Located } from '../src/device/location';
 import type { Network } from '../src/device/network';
@@ -51,7 +51,9 @@ function createState() {
     storage: new Map<string, string>(),
     temporaryFiles: new Map<string, Uint8Array>(),
     keptFiles: new Map<string, Uint8Array>(),
-    savedJson: new Map<string, string>(),
+    savedFiles: [] as FileContents[],
+    openedFiles: [] as FileContents[],
+    hasViewer: true,
     vault: null as { tokens: Tokens; gated: boolean } | null,
     biometry: null as Biometry | null,
     promptAnswer: 'pass' as 'pass' | 'cancelled' | 'failed' | 'locked_out',
@@ -86,7 +88,8 @@ function createState() {
 }
 type State = ReturnType<typeof createState>;
 
-function memoryFiles({ temporaryFiles, keptFiles, savedJson }: State): Files {
+function memoryFiles(state: State): Files {
+  const { temporaryFiles, keptFiles, savedFiles, openedFiles } = state;
   return {
     async keep({ uri, mimeType, size }) {
       const bytes = temporaryFiles.get(uri);
@@ -116,9 +119,10 @@ function memoryFiles({ temporaryFiles, keptFiles, savedJson }: State): Files {
       );
       return body;
     },
-    async saveJson(fileName, json) {
-      savedJson.set(fileName, json);
-      return true;
+    save: async file => savedFiles.push(file) > 0,
+    open: async file => state.hasViewer && openedFiles.push(file) > 0,
+    async clearOpened() {
+      openedFiles.length = 0;
     },
   };
 }

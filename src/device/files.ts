@@ -12,6 +12,13 @@ export interface KeptFile {
   size: number;
 }
 
+/** A file in memory, with the name that the person will see. */
+export interface FileContents {
+  name: string;
+  mimeType: string;
+  base64: string;
+}
+
 export interface Files {
   /** Moves the file into the app's folder under a new, unique name. */
   keep: (file: TemporaryFile) => Promise<KeptFile>;
@@ -26,6 +33,10 @@ export interface Files {
   uri: (name: string) => Promise<string>;
   /** A multipart body whose one part, `file`, is this file. */
   multipart: (file: KeptFile) => Promise<FormData>;
-  /** Lets the person choose where to save JSON. False when they cancel. */
-  saveJson: (fileName: string, json: string) => Promise<boolean>;
+  /** Lets the person choose where to save a file. False when they cancel. */
+  save: (file: FileContents) => Promise<boolean>;
+  /** Shows a file in the system's viewer. False when no app on the phone can. */
+  open: (file: FileContents) => Promise<boolean>;
+  /** Deletes the copies that `open` left for the viewer to read. */
+  clearOpened: () => Promise<void>;
 }

@@ -68,6 +68,7 @@ export function createEngine(
     async onEnded() {
       stopNetworkWork();
       media.clear();
+      device.files.clearOpened().catch(report);
       await reminders.clear();
     },
   });

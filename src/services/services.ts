@@ -6,6 +6,7 @@ import { type Clock, systemClock } from './clock';
 import { type Availability, createAvailability } from './commands/availability';
 import { type Bookings, createBookings } from './commands/bookings';
 import { createExpenses, type Expenses } from './commands/expenses';
+import { createStatements, type Statements } from './commands/statements';
 import type { Context } from './context';
 import { createEngine, type Engine } from './engine';
 import {
@@ -21,6 +22,7 @@ export interface Services extends Engine {
   clock: Clock;
   bookings: Bookings;
   expenses: Expenses;
+  statements: Statements;
   availability: Availability;
   preferences: PreferenceSetters;
 }
@@ -51,6 +53,7 @@ export function createServices(device: Device, clock = systemClock): Services {
     clock,
     bookings: createBookings(context, engine.sync),
     expenses: createExpenses(context, engine.sync, engine.outbox),
+    statements: createStatements(context),
     availability: createAvailability(context, engine.sync),
     preferences: createPreferences(context),
   };

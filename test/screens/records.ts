@@ -186,6 +186,45 @@ export const aPayment = maker<'payments'>({
   lines: [],
 });
 
+export const aTimesheet = maker<'timesheets'>({
+  ...owned,
+  shiftId: '',
+  workDate: '2027-06-14',
+  status: 'ready',
+  holdReason: null,
+  startAt: null,
+  endAt: null,
+  breakMin: 0,
+  hours: null,
+  decidedBy: null,
+  note: null,
+  lines: [],
+  total: '0.00',
+  owed: '0.00',
+});
+
+export const anAdjustment = maker<'adjustments'>({
+  ...owned,
+  date: '2027-06-13',
+  description: 'Referral bonus',
+  amount: '25.00',
+  shiftId: null,
+  paymentId: null,
+});
+
+export const somePayRules = maker<'payRules'>({
+  agencyId: agency.id,
+  createdAt: updatedAt,
+  effectiveFrom: '2027-01-01',
+  paidFrom: 'check_in',
+  minimumHours: null,
+  premiums: [],
+  overtime: null,
+  cancellation: null,
+  holidayPayPercent: null,
+  mileage: null,
+});
+
 export const aSlot = maker<'availability'>({
   ...owned,
   weekday: 1,

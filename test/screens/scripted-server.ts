@@ -29,7 +29,7 @@ export function createScriptedServer(lists: Lists) {
     lists,
     answer(endpoint: Endpoint, reply: (body) => unknown = () => undefined) {
       scripts.set(endpoint, body => ({
-        status: endpoint.response ? 200 : 204,
+        status: endpoint.response || endpoint.produces ? 200 : 204,
         reply: reply(body),
       }));
     },
@@ -106,12 +106,13 @@ export function createScriptedServer(lists: Lists) {
         status: 404,
         reply: wordRefusal('not_found', 'en'),
       };
+      const fileType = status === 200 && endpoint?.produces;
       const response = {
         status,
         statusText: '',
         config,
-        headers: { 'content-type': 'application/json' },
-        data: JSON.stringify(reply) ?? '',
+        headers: { 'content-type': fileType || 'application/json' },
+        data: fileType ? reply : (JSON.stringify(reply) ?? ''),
       };
       if (config.validateStatus?.(status) === false) {
         throw new AxiosError('Refused', undefined, config, undefined, response);

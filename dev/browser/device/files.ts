@@ -1,5 +1,9 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
-import type { Files, TemporaryFile } from '../../../src/device/files';
+import type {
+  FileContents,
+  Files,
+  TemporaryFile,
+} from '../../../src/device/files';
 
 const store = createStore('callmark-files', 'files');
 
@@ -19,6 +23,19 @@ async function read(name: string): Promise<Blob> {
   return blob;
 }
 
+async function download({
+  name,
+  mimeType,
+  base64,
+}: FileContents): Promise<boolean> {
+  const bytes = Uint8Array.from(atob(base64), byte => byte.charCodeAt(0));
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+  link.download = name;
+  link.click();
+  return true;
+}
+
 export const files: Files = {
   async keep({ uri, mimeType, size }) {
     const name = crypto.randomUUID();
@@ -35,13 +52,8 @@ export const files: Files = {
     body.append('file', await read(name));
     return body;
   },
-  async saveJson(fileName, json) {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(
-      new Blob([json], { type: 'application/json' }),
-    );
-    link.download = fileName;
-    link.click();
-    return true;
-  },
+  save: download,
+  // A headless or phone browser has no viewer of its own.
+  open: download,
+  async clearOpened() {},
 };

@@ -10,12 +10,14 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { saveDocuments } from '@react-native-documents/picker';
-import type { Files, TemporaryFile } from '../files';
+import { viewDocument } from '@react-native-documents/viewer';
+import type { FileContents, Files, TemporaryFile } from '../files';
 import { newId } from './ids';
-import { pickFailure } from './logic/outcomes';
+import { hasNoViewer, pickFailure } from './logic/outcomes';
 import { fileName, pathOf, uriOf } from './logic/paths';
 
 const KEPT_FOLDER = `${DocumentDirectoryPath}/uploads`;
+const OPENED_FOLDER = `${CachesDirectoryPath}/opened`;
 
 function keptPath(name: string): string {
   return `${KEPT_FOLDER}/${name}`;
@@ -38,14 +40,18 @@ export async function adopt(
   return { uri: uriOf(path), mimeType, size };
 }
 
-async function saveJson(name: string, json: string): Promise<boolean> {
+async function save({
+  name,
+  mimeType,
+  base64,
+}: FileContents): Promise<boolean> {
   const path = `${CachesDirectoryPath}/${name}`;
-  await writeFile(path, json, 'utf8');
+  await writeFile(path, base64, 'base64');
   try {
     const [saved] = await saveDocuments({
       sourceUris: [uriOf(path)],
       fileName: name,
-      mimeType: 'application/json',
+      mimeType,
       copy: true,
     });
     if (saved.error) {
@@ -59,6 +65,26 @@ async function saveJson(name: string, json: string): Promise<boolean> {
     throw rejection;
   } finally {
     await removeIfThere(path);
+  }
+}
+
+/** The viewer reads the file after this resolves, so the copy cannot be deleted here. */
+async function open({
+  name,
+  mimeType,
+  base64,
+}: FileContents): Promise<boolean> {
+  const path = `${OPENED_FOLDER}/${name}`;
+  await mkdir(OPENED_FOLDER);
+  await writeFile(path, base64, 'base64');
+  try {
+    await viewDocument({ uri: uriOf(path), mimeType });
+    return true;
+  } catch (rejection) {
+    if (hasNoViewer(rejection)) {
+      return false;
+    }
+    throw rejection;
   }
 }
 
@@ -79,5 +105,7 @@ export const files: Files = {
     body.append('file', { uri: uriOf(keptPath(name)), name, type: mimeType });
     return body;
   },
-  saveJson,
+  save,
+  open,
+  clearOpened: () => removeIfThere(OPENED_FOLDER),
 };

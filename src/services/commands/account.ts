@@ -1,4 +1,5 @@
 import { dayOf, endpoints, type Profile } from '@callmark/contract';
+import { Buffer } from 'buffer/index.js';
 import { profileAnswered } from '../../redux/reducers/cache';
 import { selectLanguage } from '../../redux/selectors/preferences';
 import { selectProfile } from '../../redux/selectors/session';
@@ -38,8 +39,11 @@ export function createAccount({ api, store, device }: Context): AccountService {
     async exportData() {
       const data = await api.call(endpoints.exportData, {});
       const day = dayOf(data.exportedAt, data.agency.timezone);
-      const json = JSON.stringify(data, null, 2);
-      return device.files.saveJson(`callmark-${day}.json`, json);
+      return device.files.save({
+        name: `callmark-${day}.json`,
+        mimeType: 'application/json',
+        base64: Buffer.from(JSON.stringify(data, null, 2)).toString('base64'),
+      });
     },
 
     createCalendarFeed: async () =>

@@ -190,7 +190,8 @@ describe('the account', () => {
 
   it('saves the export', async ({ app, talent }) => {
     expect(await app.account.exportData()).toBe(true);
-    const [[name, json]] = app.phone.savedJson;
+    const [{ name, base64 }] = app.phone.savedFiles;
+    const json = Buffer.from(base64, 'base64').toString();
     expect(name).toMatch(/^callmark-\d{4}-\d\d-\d\d\.json$/);
     expect(JSON.parse(json).profile.id).toBe(talent.id);
   });

@@ -60,6 +60,10 @@ export function pickFailure(rejection: unknown): PickFailure {
   return PICK_FAILURES[nativeError(rejection).code] ?? 'unreadable';
 }
 
+export function hasNoViewer(rejection: unknown): boolean {
+  return nativeError(rejection).code === 'UNABLE_TO_OPEN_FILE_TYPE';
+}
+
 /**
  * AppAuth has no code for a cancel. Android words it in English; iOS names its
  * error -3 inside a sentence in the phone's language.
