@@ -8,6 +8,7 @@ import { Text } from '../../components/text/Text';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { useSignedIn } from '../../hooks/useSignedIn';
+import { ErasureTerms } from './ErasureTerms';
 import { SignOutChoice } from './SignOutChoice';
 
 interface DeletionSheetProps {
@@ -34,9 +35,8 @@ export function DeletionSheet({
   ) : (
     <Sheet title={t('profile.deletion.askTitle')} onClose={onClose}>
       <Stack gap="lg">
-        <Text color="muted">
-          {t('profile.deletion.askMessage', { agency: agency.name })}
-        </Text>
+        <Text>{t('profile.deletion.askMessage', { agency: agency.name })}</Text>
+        <ErasureTerms />
         <Stack gap="sm">
           <OnlineButton
             variant="danger"

@@ -3,6 +3,7 @@ import Building from 'lucide-react-native/icons/building';
 import Camera from 'lucide-react-native/icons/camera';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 import { IconDisc } from '../../components/badges/IconDisc';
 import { Button } from '../../components/buttons/Button';
@@ -16,6 +17,7 @@ import { Text } from '../../components/text/Text';
 import { useAction } from '../../hooks/useAction';
 import { useDevice } from '../../hooks/useDevice';
 import { useSignedIn } from '../../hooks/useSignedIn';
+import { ErasureTerms } from './ErasureTerms';
 
 const TOPICS = [
   { name: 'location', icon: MapPin },
@@ -23,6 +25,7 @@ const TOPICS = [
   { name: 'agency', icon: Building },
   { name: 'phone', icon: Smartphone },
   { name: 'crashes', icon: Bug },
+  { name: 'erasure', icon: UserX },
 ] as const;
 
 export function PrivacyScreen(): React.JSX.Element {
@@ -46,6 +49,7 @@ export function PrivacyScreen(): React.JSX.Element {
                     agency: agency.name,
                   })}
                 </Text>
+                {name === 'erasure' && <ErasureTerms />}
               </Stack>
             </Row>
           ))}

@@ -88,7 +88,23 @@ export const profile = {
       message:
         'If the app fails, it may report the fault, the kind of phone and your account’s ID, with none of your details.',
     },
+    erasure: {
+      title: 'If you ask to be erased',
+      message: 'You can ask {{agency}} at any time, from your profile.',
+    },
     permissions: 'Manage permissions',
+  },
+  erasure: {
+    kept_zero:
+      'If you have worked, your name, payroll reference, timesheets and payments are kept until you have been paid. Then your name is removed.',
+    kept_one:
+      'If you have worked, your name, payroll reference, timesheets and payments are kept until you have been paid and {{count}} year has passed. Then your name is removed.',
+    kept_other:
+      'If you have worked, your name, payroll reference, timesheets and payments are kept until you have been paid and {{count}} years have passed. Then your name is removed.',
+    undecided:
+      'Held hours and unreviewed claims stay for your agency to decide, without photos, positions or notes.',
+    erased:
+      'Everything else goes at once, including your contact details, photos, documents and form answers.',
   },
   download: {
     title: 'Download my data',
@@ -102,7 +118,7 @@ export const profile = {
     requested: 'Requested on {{date}}',
     askTitle: 'Ask to delete your data?',
     askMessage:
-      'This asks {{agency}} to erase your details, photos, documents, positions and answers, and to close your account. Pay totals are kept without your name. Erasing cannot be undone.',
+      'This asks {{agency}} to erase your data and close your account. Erasing cannot be undone.',
     confirm: 'Request deletion',
     doneTitle: 'Your agency will process this',
     doneMessage:

@@ -89,7 +89,23 @@ export const profile = {
       message:
         'Si la aplicación falla, puede informar del error, del tipo de teléfono y del identificador de tu cuenta, sin tus datos personales.',
     },
+    erasure: {
+      title: 'Si pides el borrado',
+      message: 'Puedes pedírselo a {{agency}} cuando quieras, desde tu perfil.',
+    },
     permissions: 'Gestionar permisos',
+  },
+  erasure: {
+    kept_zero:
+      'Si has trabajado, tu nombre, tu referencia de nómina, tus partes de horas y tus pagos se conservan hasta que hayas cobrado. Después se elimina tu nombre.',
+    kept_one:
+      'Si has trabajado, tu nombre, tu referencia de nómina, tus partes de horas y tus pagos se conservan hasta que hayas cobrado y haya pasado {{count}} año. Después se elimina tu nombre.',
+    kept_other:
+      'Si has trabajado, tu nombre, tu referencia de nómina, tus partes de horas y tus pagos se conservan hasta que hayas cobrado y hayan pasado {{count}} años. Después se elimina tu nombre.',
+    undecided:
+      'Las horas en espera y los gastos sin revisar se quedan para que tu agencia decida, sin fotos, ubicaciones ni notas.',
+    erased:
+      'Todo lo demás se borra de inmediato, incluidos tus datos de contacto, fotos, documentos y respuestas a formularios.',
   },
   download: {
     title: 'Descargar mis datos',
@@ -103,7 +119,7 @@ export const profile = {
     requested: 'Solicitado el {{date}}',
     askTitle: '¿Pedir que borren tus datos?',
     askMessage:
-      'Pedirás a {{agency}} que borre tus datos, fotos, documentos, ubicaciones y respuestas, y que cierre tu cuenta. Los totales pagados se conservan sin tu nombre. El borrado no se puede deshacer.',
+      'Pedirás a {{agency}} que borre tus datos y cierre tu cuenta. El borrado no se puede deshacer.',
     confirm: 'Solicitar el borrado',
     doneTitle: 'Tu agencia lo tramitará',
     doneMessage:
