@@ -1,4 +1,5 @@
 import {
+  DAY_MS,
   dayOf,
   daysBetween,
   MINUTE_MS,
@@ -12,7 +13,9 @@ import { useFormat } from './useFormat';
 const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
 
 interface Measures {
-  /** 45 min, 2 h 15 min, 3 days */
+  /** A stretch of work, to the minute: 45 min, 8 h 27 min, 57 h */
+  length: (ms: number) => string;
+  /** A wait, which is counted in days once it is long: 2 h 15 min, 3 days */
   duration: (ms: number) => string;
   /** 500 m, 1.2 km */
   distance: (metres: number) => string;
@@ -23,21 +26,26 @@ interface Measures {
 export function useMeasures(): Measures {
   const { t } = useTranslation();
   const format = useFormat();
+
+  function length(ms: number): string {
+    const inMinutes = Math.round(ms / MINUTE_MS);
+    const hours = Math.floor(inMinutes / 60);
+    const minutes = inMinutes % 60;
+    return [
+      hours > 0 && t('measures.hours', { hours }),
+      (minutes > 0 || hours === 0) && t('measures.minutes', { minutes }),
+    ]
+      .filter(Boolean)
+      .join(' ');
+  }
+
   return {
-    duration(ms) {
-      const inMinutes = Math.max(1, Math.round(ms / MINUTE_MS));
-      const hours = Math.floor(inMinutes / 60);
-      const minutes = inMinutes % 60;
-      if (hours >= 48) {
-        return t('measures.days', { days: Math.round(hours / 24) });
-      }
-      return [
-        hours > 0 && t('measures.hours', { hours }),
-        minutes > 0 && hours < 24 && t('measures.minutes', { minutes }),
-      ]
-        .filter(Boolean)
-        .join(' ');
-    },
+    length,
+
+    duration: ms =>
+      ms < 2 * DAY_MS
+        ? length(Math.max(MINUTE_MS, ms))
+        : t('measures.days', { days: Math.round(ms / DAY_MS) }),
 
     distance(metres) {
       const whole = Math.round(metres);

@@ -42,6 +42,12 @@ export const selectExpenses = all(selectExpensesById);
 
 export const selectPayments = all(byId('payments'));
 
+export const selectTimesheets = all(byId('timesheets'));
+
+export const selectAdjustments = all(byId('adjustments'));
+
+export const selectPayRules = all(byId('payRules'));
+
 export const selectAvailability = all(byId('availability'));
 
 export const selectTimeOff = all(byId('timeOff'));

@@ -6,7 +6,11 @@ import {
   hasButton,
   inHours,
 } from '../../../test/screens/bookings';
-import { anAttendance, aShift } from '../../../test/screens/records';
+import {
+  anAttendance,
+  aShift,
+  aTimesheet,
+} from '../../../test/screens/records';
 import { pass, renderApp } from '../../../test/screens/render-app';
 
 const ONE_TAP = 'Take photo and check in';
@@ -131,6 +135,25 @@ describe('checking in', () => {
     expect(button(ONE_TAP)).toBeEnabled();
   });
 
+  it('locates by itself on coming back from the settings', async () => {
+    const { phone } = await arrive({ located: { outcome: 'off' } });
+    phone.located = at(51.5);
+    await act(async () => phone.moveTo('foreground'));
+    expect(hasButton(ONE_TAP)).toBe(false);
+
+    await act(async () => phone.moveTo('background'));
+    await act(async () => phone.moveTo('foreground'));
+    expect(button(ONE_TAP)).toBeEnabled();
+  });
+
+  it('uses location that was switched on without leaving the app', async () => {
+    const { user, phone, sent } = await arrive({ located: { outcome: 'off' } });
+    phone.located = at(51.5);
+    await user.press(button('Check in without a position'));
+    await pass(500);
+    expect(sent()).toMatchObject([{ lat: 51.5 }]);
+  });
+
   describe('with the phone back in a pocket before it has a position', () => {
     async function tapAndPocket(found) {
       const position = slowly(found);
@@ -220,7 +243,7 @@ describe('checking in', () => {
     expect(sent()).toMatchObject([{ note: 'Gate C' }]);
   });
 
-  it('shows a refusal on the shift until it is dismissed', async () => {
+  it('shows a refusal on the shift until it is dismissed, which asks first', async () => {
     const { user, server } = await arrive();
     server.refuse(endpoints.checkIn, 'outside_window');
     await user.press(button(ONE_TAP));
@@ -228,7 +251,34 @@ describe('checking in', () => {
     expect(screen.getByText(/Check-in was not open/)).toBeOnTheScreen();
 
     await user.press(button('Dismiss'));
+    expect(screen.getByText('Delete it from this phone?')).toBeOnTheScreen();
+    await user.press(button('Delete'));
+    await pass(500);
     expect(screen.queryByText(/Check-in was not open/)).toBeNull();
+  });
+
+  it('drops a refusal once the hours that it was for are approved', async () => {
+    const { user, server, phone } = await arrive();
+    server.refuse(endpoints.checkIn, 'outside_window');
+    await user.press(button(ONE_TAP));
+    async function approve(daysLater: number) {
+      const { callTime: startAt, endTime: endAt } = inHours(24 * daysLater);
+      server.lists.timesheets = [
+        aTimesheet({
+          shiftId: server.lists.shifts[0].id,
+          decidedBy: 'query',
+          updatedAt: endAt,
+          startAt,
+          endAt,
+        }),
+      ];
+      act(() => phone.moveTo('foreground'));
+      await pass(500);
+      return screen.queryByText(/was not accepted/);
+    }
+    expect(await approve(7)).toBeOnTheScreen();
+    expect(await approve(0)).toBeNull();
+    expect(phone.keptFiles.size).toBe(0);
   });
 
   it('says when it opens to someone who is early', async () => {

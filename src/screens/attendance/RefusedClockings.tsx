@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/buttons/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { Row } from '../../components/layout/Row';
-import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
-import { useServices } from '../../hooks/useServices';
+import { DismissButton } from '../outbox/DismissButton';
 import { useUnsentClockings } from './useUnsentClockings';
 
 interface RefusedClockingsProps {
@@ -15,31 +13,23 @@ export function RefusedClockings({
   shiftId,
 }: RefusedClockingsProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { outbox } = useServices();
   const format = useFormat();
-  const dismiss = useAction(outbox.dismiss);
-  const entries = useUnsentClockings(shiftId);
   return (
     <>
-      {entries.map(({ id, kind, createdAt, refusal }) => (
+      {useUnsentClockings(shiftId).map(entry => (
         <Notice
-          key={id}
-          title={t(`attendance.refused.${kind}`, {
-            time: format.time(createdAt),
+          key={entry.id}
+          title={t(`attendance.refused.${entry.kind}`, {
+            time: format.time(entry.createdAt),
+            date: format.date(entry.createdAt, 'bare'),
           })}
-          message={refusal?.reason}
+          message={entry.refusal?.reason}
         >
           <Row>
-            <Button
-              small
-              variant="secondary"
-              label={t('outbox.dismiss')}
-              onPress={() => dismiss.run(id)}
-            />
+            <DismissButton entry={entry} />
           </Row>
         </Notice>
       ))}
-      <Notice message={dismiss.error} />
     </>
   );
 }

@@ -34,6 +34,9 @@ export function usePosition(allowed: boolean): Position {
         const answer: Located = late ? { outcome: 'no_fix' } : found;
         if (answer.outcome === 'fixed') {
           attempt.staleAt = clock.now() + FRESH_FOR_MS;
+        } else if (answer.outcome === 'off') {
+          // Quick settings can switch it on without the app hearing.
+          attempt.staleAt = 0;
         }
         if (latest.current === attempt) {
           setLocated(answer);
@@ -51,6 +54,23 @@ export function usePosition(allowed: boolean): Position {
       void locate();
     }
   }, [allowed, locate]);
+
+  const needsSettings =
+    located?.outcome === 'off' || located?.outcome === 'denied';
+  useEffect(() => {
+    if (!allowed || !needsSettings) {
+      return undefined;
+    }
+    // Declining Android's own location dialog is a return too, and must not bring it straight back.
+    let hasLeft = false;
+    return device.lifecycle.onChange(phase => {
+      if (phase === 'background') {
+        hasLeft = true;
+      } else if (hasLeft) {
+        void locate();
+      }
+    });
+  }, [allowed, needsSettings, device, locate]);
 
   return {
     located,

@@ -5,6 +5,7 @@ import {
   selectOutbox,
   selectOutboxStatus,
 } from '../../redux/selectors/outbox';
+import { selectTimesheets } from '../../redux/selectors/records';
 import {
   isClocking,
   isCorrection,
@@ -16,6 +17,7 @@ import { requireAccount } from '../session/signed-in';
 import { deliver } from './deliver';
 import type { OutboxStorage } from './outbox-storage';
 import { subjectOf } from './subject';
+import { isSuperseded } from './superseded';
 
 const RETRIES = 3;
 const REREAD_AFTER_MS = 1000;
@@ -27,7 +29,7 @@ export interface OutboxSender {
   /** Resets an entry's count of failures, and sends it again. */
   retry: (id: string) => void;
   retryAll: () => void;
-  /** Removes the entries whose records a sync has brought, and reads storage again if its last read failed. */
+  /** Removes the entries whose records a sync has brought or made needless, and reads storage again if its last read failed. */
   reconcile: () => Promise<void>;
   stop: () => void;
 }
@@ -137,10 +139,12 @@ export function createOutboxSender(
     const { attendance, expenses, documents, formResponses } =
       store.getState().cache;
     const lists = [attendance, expenses, documents, formResponses];
+    const hasArrived = (entry: OutboxEntry): boolean =>
+      lists.some(list => list[entry.id]) && !isCorrection(entry);
+    const timesheets = selectTimesheets(store.getState());
     await Promise.all(
       entries()
-        .filter(({ id }) => lists.some(list => list[id]))
-        .filter(entry => !isCorrection(entry))
+        .filter(entry => hasArrived(entry) || isSuperseded(entry, timesheets))
         .map(entry => outboxStorage.removeAccepted(userId, entry)),
     );
     sendNext();

@@ -95,7 +95,7 @@ export const attendance = {
     reviewed: 'Flagged, and since reviewed',
   },
   refused: {
-    check_in: 'Your check-in at {{time}} was not accepted',
-    check_out: 'Your check-out at {{time}} was not accepted',
+    check_in: 'Your check-in at {{time}} on {{date}} was not accepted',
+    check_out: 'Your check-out at {{time}} on {{date}} was not accepted',
   },
 };

@@ -96,7 +96,7 @@ export const attendance = {
     reviewed: 'Marcado y ya revisado',
   },
   refused: {
-    check_in: 'No se aceptó tu entrada de las {{time}}',
-    check_out: 'No se aceptó tu salida de las {{time}}',
+    check_in: 'No se aceptó tu entrada del {{date}} a las {{time}}',
+    check_out: 'No se aceptó tu salida del {{date}} a las {{time}}',
   },
 };
