@@ -43,6 +43,8 @@ export interface Format {
   /** 18:00–23:00, or 18:00–07:00 (+1) when it ends on a later day. */
   times: (start: Moment, end: Moment) => string;
   money: (amount: string, currency: string) => string;
+  /** Money with up to four decimals: £6.725 */
+  rate: (rate: string, currency: string) => string;
   /** Two decimals, with the language's mark. */
   decimal: (value: string) => string;
 }
@@ -58,6 +60,14 @@ export function createFormat(language: Language, zone: string): Format {
   );
   const digits = { minimumFractionDigits: 2, maximumFractionDigits: 2 };
   const decimalFormat = new Intl.NumberFormat(locale, digits);
+  const rateFormat = memoize(
+    (currency: string) =>
+      new Intl.NumberFormat(locale, {
+        maximumFractionDigits: 4,
+        style: 'currency',
+        currency,
+      }),
+  );
   const moneyFormat = memoize(
     (currency: string) =>
       new Intl.NumberFormat(locale, { ...digits, style: 'currency', currency }),
@@ -86,6 +96,7 @@ export function createFormat(language: Language, zone: string): Format {
       const mark = later > 0 ? ` (+${later})` : '';
       return `${clockOf(start, zone)}–${clockOf(end, zone)}${mark}`;
     },
+    rate: (rate, currency) => rateFormat(currency).format(Number(rate)),
     money: (amount, currency) => moneyFormat(currency).format(Number(amount)),
     decimal: value => decimalFormat.format(Number(value)),
   };

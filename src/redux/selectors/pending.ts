@@ -91,7 +91,7 @@ export const selectShownExpensesById = createSelector(
       date: entry.date,
       note: entry.note,
       receiptKey: '',
-      distance: null,
+      distance: entry.distance,
       editedAt: null,
       similarToId: null,
       status: 'submitted',

@@ -7,7 +7,7 @@ import {
 import * as z from 'zod';
 import type { KeptFile } from '../../device/files';
 
-// These shapes are on people's phones. Change one only with a new stored version.
+// These shapes are on people's phones. A new field needs a default, and any other change a new stored version.
 
 const keptFile = z.object({
   name: z.string(),
@@ -75,6 +75,8 @@ export const outboxEntrySchema = z.discriminatedUnion('kind', [
     currency: z.string(),
     date: z.string(),
     note: z.string(),
+    /** With one, `amount` is the phone's own reckoning, and the server's replaces it. */
+    distance: z.string().nullable().default(null),
     /** A media key, when the receipt is another expense's. */
     receipt: z.union([keptFile, z.string()]),
   }),

@@ -136,7 +136,7 @@ export function createOutbox(
     },
 
     async addExpense({ receipt, ...typed }, replacesEntryId) {
-      const expense = read(expenseSchema, typed);
+      const expense = { distance: null, ...read(expenseSchema, typed) };
       const currency =
         expense.currency ?? requireAccount(store).agency.currency;
       return enqueue(

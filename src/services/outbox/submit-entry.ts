@@ -58,9 +58,9 @@ export async function submitEntry(
     case 'expense': {
       const { shiftId, category, amount, currency, date, note } = entry;
       const expense = { shiftId, category, amount, currency, date, note };
-      const { receipt } = entry;
+      const { receipt, distance } = entry;
       const receiptKey = isKeptFile(receipt) ? keyOf(receipt) : receipt;
-      const body = { ...expense, receiptKey };
+      const body = { ...expense, distance, receiptKey };
       const stored = await api.call(
         endpoints.createExpense,
         { body: { ...body, id } },
