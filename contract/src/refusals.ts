@@ -55,6 +55,8 @@ const CODE_BY_DETAIL = {
   shift_begun: 'wrong_state',
   shift_not_begun: 'wrong_state',
   rate_fixed: 'wrong_state',
+  times_fixed: 'wrong_state',
+  already_booked: 'wrong_state',
   spots_below_filled: 'wrong_state',
   application_decided: 'wrong_state',
   not_a_booking: 'wrong_state',

@@ -61,6 +61,9 @@ const refusals: Record<Cause, string> = {
   shift_not_begun: 'This shift has not begun yet.',
   rate_fixed:
     'The rate cannot change once someone has checked in or queried their hours.',
+  times_fixed:
+    'Work is recorded on this shift, so its new times must overlap the old ones. To postpone it, end it and copy it with its crew.',
+  already_booked: 'This person is already booked on this shift.',
   spots_below_filled: 'Spots cannot go below the number already booked.',
   application_decided: 'This application is no longer waiting for an answer.',
   not_a_booking: 'Only a booking can be cancelled.',
@@ -120,6 +123,8 @@ const faults = {
   end_before_start: 'The end must be after the start.',
   end_date_before_start: 'The end date cannot be before the start date.',
   span_too_long: 'This cannot last longer than 14 days.',
+  too_many_copies:
+    'One copy makes at most 1,000 shifts and 5,000 bookings. Repeat it fewer times.',
   break_too_long: 'The break must be shorter than the time worked.',
   password_too_short: 'Use at least 10 characters.',
   not_a_number: 'Enter a number using digits, such as 12.50.',

@@ -63,6 +63,9 @@ export const es: Wording = {
     shift_not_begun: 'Este turno aún no ha empezado.',
     rate_fixed:
       'La tarifa no puede cambiar cuando alguien ya ha fichado o reclamado sus horas.',
+    times_fixed:
+      'Este turno ya tiene trabajo registrado, así que el nuevo horario debe solaparse con el anterior. Para aplazarlo, termínalo y cópialo con su equipo.',
+    already_booked: 'Esta persona ya tiene reserva en este turno.',
     spots_below_filled: 'No puede haber menos plazas que reservas.',
     application_decided: 'Esta solicitud ya no está pendiente de respuesta.',
     not_a_booking: 'Solo se puede cancelar un turno reservado.',
@@ -120,6 +123,8 @@ export const es: Wording = {
     end_before_start: 'El fin debe ser posterior al inicio.',
     end_date_before_start: 'La fecha final no puede ser anterior a la inicial.',
     span_too_long: 'No puede durar más de 14 días.',
+    too_many_copies:
+      'Una copia crea como máximo 1000 turnos y 5000 reservas. Repítela menos veces.',
     break_too_long: 'El descanso debe ser más corto que el tiempo trabajado.',
     password_too_short: 'Usa al menos 10 caracteres.',
     not_a_number: 'Escribe un número con cifras, como 12,50.',

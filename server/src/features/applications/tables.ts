@@ -1,5 +1,6 @@
 import {
   APPLICATION_STATUSES,
+  BOOKING_CHECKS,
   CANCELLERS,
   type ShiftTerms,
 } from '@callmark/contract';
@@ -31,6 +32,8 @@ export const applications = pgTable(
     reason: text(),
     cancelledAt: instant(),
     cancelledBy: text({ enum: CANCELLERS }),
+    /** The checks that the agency overrode to make this booking. */
+    overriddenChecks: text({ enum: BOOKING_CHECKS }).array(),
   },
   table => [
     ...ownedConstraints('applications', table),

@@ -63,6 +63,8 @@ export const shifts = pgTable(
     autoBook: boolean().notNull().default(false),
     reference: text(),
     cancelReason: text(),
+    /** The applications that were cancelled with the shift have the same instant. */
+    cancelledAt: instant(),
     /** The end as it was planned, if the agency brought it forward while the shift ran. */
     plannedEndTime: instant(),
   },

@@ -1,5 +1,6 @@
 import type { Profile } from '@callmark/contract';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
+import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
 import { found } from '../../platform/refusal';
 import { talent } from './tables';
@@ -15,4 +16,20 @@ export async function lockPerson(
     .where(eq(talent.id, talentId))
     .for('no key update');
   return found(rows);
+}
+
+/** Locks in order of id, and gives the ids of those it locked. With `skipLocked`, it waits for nobody. */
+export async function lockPeople(
+  tx: Database,
+  agencyId: string,
+  talentIds: Iterable<string>,
+  options?: { skipLocked: true },
+): Promise<string[]> {
+  const rows = await tx
+    .select({ id: talent.id })
+    .from(talent)
+    .where(and(eq(talent.agencyId, agencyId), isAnyId(talent.id, talentIds)))
+    .orderBy(talent.id)
+    .for('no key update', options);
+  return rows.map(({ id }) => id);
 }
