@@ -1,4 +1,8 @@
-import { type Application, sumDecimals } from '@callmark/contract';
+import {
+  type Application,
+  similarExpense,
+  sumDecimals,
+} from '@callmark/contract';
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../store/store';
 import { selectShownExpensesById, type ShownExpense } from './pending';
@@ -26,6 +30,45 @@ export function selectExpense(
   return recordIn(selectShownExpensesById(state), id);
 }
 
+/** Those that count, or will once they are sent. */
+const selectClaimedExpenses = createSelector(
+  [selectExpensesNewestFirst],
+  expenses => expenses.filter(({ entry }) => !entry?.refusal),
+);
+
+export function selectLookalike(
+  state: RootState,
+  draft: Parameters<typeof similarExpense>[0],
+): ShownExpense | undefined {
+  return similarExpense(draft, selectClaimedExpenses(state));
+}
+
+/**
+ * What counts instead of an expense: the original of one refused as a duplicate, or the
+ * copy of a rejected one. A copy is known by its receipt, or else by its date and amount.
+ */
+export function selectRelatedExpense(
+  state: RootState,
+  expense: ShownExpense,
+): ShownExpense | undefined {
+  if (expense.entry?.refusal?.code === 'duplicate') {
+    return selectLookalike(state, expense);
+  }
+  if (expense.status !== 'rejected') {
+    return undefined;
+  }
+  const rejectedAt = expense.reviewedAt ?? expense.createdAt;
+  const later = selectClaimedExpenses(state).filter(
+    ({ entry, createdAt }) => entry ?? createdAt > rejectedAt,
+  );
+  return (
+    later.find(
+      ({ entry, receiptKey }) =>
+        (entry?.receipt ?? receiptKey) === expense.receiptKey,
+    ) ?? similarExpense(expense, later)
+  );
+}
+
 export const selectExpensesOfShift = createSelector(
   [selectExpensesNewestFirst, (_state: RootState, shiftId: string) => shiftId],
   (expenses, shiftId) =>
@@ -47,17 +90,14 @@ export const selectShiftsAcceptingExpenses = createSelector(
 
 /** What is not yet paid, by status and then by currency, since currencies cannot be added. */
 export const selectUnpaidExpenseTotals = createSelector(
-  [selectExpensesNewestFirst],
+  [selectClaimedExpenses],
   expenses => {
     const totals = {
       submitted: new Map<string, string>(),
       approved: new Map<string, string>(),
     };
-    for (const { status, currency, amount, entry } of expenses) {
-      if (
-        (status === 'submitted' || status === 'approved') &&
-        !entry?.refusal
-      ) {
+    for (const { status, currency, amount } of expenses) {
+      if (status === 'submitted' || status === 'approved') {
         const total = totals[status];
         total.set(
           currency,

@@ -8,6 +8,7 @@ import type { ShownExpense } from '../../redux/selectors/pending';
 import { selectShift } from '../../redux/selectors/shifts';
 import { CATEGORY_ICONS } from './category-icons';
 import { ExpensePill } from './ExpensePill';
+import { useDistanceWords } from './useDistanceWords';
 
 interface ExpenseCardProps {
   expense: ShownExpense;
@@ -19,6 +20,7 @@ export const ExpenseCard = memo(function ExpenseCardView({
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const format = useFormat();
+  const distanceOf = useDistanceWords();
   const shiftTitle = useAppSelector(
     state => selectShift(state, expense.shiftId ?? '')?.title,
   );
@@ -28,7 +30,11 @@ export const ExpenseCard = memo(function ExpenseCardView({
       icon={CATEGORY_ICONS[expense.category]}
       title={t(`expenses.categories.${expense.category}`)}
       amount={format.money(expense.amount, expense.currency)}
-      detail={[format.day(expense.date), expense.note || shiftTitle]
+      detail={[
+        format.day(expense.date),
+        distanceOf(expense),
+        expense.note || shiftTitle,
+      ]
         .filter(Boolean)
         .join(' · ')}
       status={<ExpensePill status={expense.status} />}

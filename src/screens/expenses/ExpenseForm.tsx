@@ -1,7 +1,6 @@
 import { EXPENSE_CATEGORIES } from '@callmark/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/buttons/ActionButton';
 import { OnlineButton } from '../../components/buttons/OnlineButton';
 import { ReviewerNote } from '../../components/feedback/ReviewerNote';
@@ -10,17 +9,18 @@ import { ChipsField } from '../../components/inputs/ChipsField';
 import { DateTimeField } from '../../components/inputs/DateTimeField';
 import { PhotoField } from '../../components/inputs/PhotoField';
 import { TextField } from '../../components/inputs/TextField';
-import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { Scroll } from '../../components/layout/Scroll';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { DiscardGuard } from '../../components/sheets/DiscardGuard';
 import { useFormat } from '../../hooks/useFormat';
 import { useToast } from '../../hooks/useToast';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../types/routes';
 import { RefusalNotice } from '../outbox/RefusalNotice';
+import { AmountFields } from './AmountFields';
 import { CATEGORY_ICONS } from './category-icons';
-import { CurrencyField } from './CurrencyField';
+import { RelatedExpense } from './RelatedExpense';
 import { ShiftField } from './ShiftField';
 import {
   type ExpenseOrigin,
@@ -35,7 +35,7 @@ export function ExpenseForm(origin: ExpenseOrigin): React.JSX.Element {
   const toast = useToast();
   const format = useFormat();
   const today = useToday();
-  const { bind, submit, unsaved } = useExpenseForm(origin, () => {
+  const { bind, submit, unsaved, doubt } = useExpenseForm(origin, () => {
     toast(t('expenses.saved'));
     if (!navigation.isFocused()) {
       return;
@@ -47,6 +47,7 @@ export function ExpenseForm(origin: ExpenseOrigin): React.JSX.Element {
     }
   });
   const SaveButton = editing && !source?.entry ? OnlineButton : ActionButton;
+  const proof = bind('basis').value === 'distance' ? 'route' : 'receipt';
 
   return (
     <Screen
@@ -57,27 +58,8 @@ export function ExpenseForm(origin: ExpenseOrigin): React.JSX.Element {
     >
       <Scroll>
         <RefusalNotice entry={source?.entry} />
+        {source && <RelatedExpense expense={source} />}
         <ReviewerNote note={source?.reviewerNote ?? null} />
-        <PhotoField
-          {...bind('receipt')}
-          value={receiptOf(bind('receipt').value, source)}
-          label={t('expenses.fields.receipt')}
-          hint={t('expenses.receiptHint')}
-        />
-        <Row top wrap>
-          <View style={styles.amount}>
-            <TextField
-              {...bind('amount')}
-              label={t('expenses.fields.amount')}
-              inputMode="decimal"
-              enterKeyHint="done"
-              placeholder={format.decimal('0')}
-            />
-          </View>
-          <View style={styles.currency}>
-            <CurrencyField {...bind('currency')} />
-          </View>
-        </Row>
         <ChipsField
           {...bind('category')}
           paired
@@ -87,6 +69,19 @@ export function ExpenseForm(origin: ExpenseOrigin): React.JSX.Element {
             label: t(`expenses.categories.${value}`),
             icon: CATEGORY_ICONS[value],
           }))}
+          onChange={category => {
+            if (category !== 'travel') {
+              bind('basis').onChange('amount');
+            }
+            bind('category').onChange(category);
+          }}
+        />
+        <AmountFields bind={bind} />
+        <PhotoField
+          {...bind('receipt')}
+          value={receiptOf(bind('receipt').value, source)}
+          label={t(`expenses.fields.${proof}`)}
+          hint={t(`expenses.photoHints.${proof}`)}
         />
         <DateTimeField
           {...bind('date')}
@@ -103,12 +98,24 @@ export function ExpenseForm(origin: ExpenseOrigin): React.JSX.Element {
           placeholder={t('expenses.notePlaceholder')}
         />
       </Scroll>
+      {doubt && (
+        <ConfirmSheet
+          title={t('expenses.lookalike.title')}
+          message={t('expenses.lookalike.message', {
+            amount: format.money(
+              doubt.lookalike.amount,
+              doubt.lookalike.currency,
+            ),
+            date: format.day(doubt.lookalike.date),
+            category: t(`expenses.categories.${doubt.lookalike.category}`),
+          })}
+          confirmLabel={t('expenses.lookalike.confirm')}
+          cancelLabel={t('common.discard.cancel')}
+          onConfirm={doubt.saveAnyway}
+          onClose={doubt.close}
+        />
+      )}
       <DiscardGuard unsaved={unsaved} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  amount: { flexGrow: 9, flexBasis: 180 },
-  currency: { flexGrow: 1, flexBasis: 132 },
-});

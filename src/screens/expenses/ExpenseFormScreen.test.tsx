@@ -1,8 +1,13 @@
 import { endpoints } from '@callmark/contract';
 import { screen } from '@testing-library/react-native';
-import { bookedOn, hasButton, inHours } from '../../../test/screens/bookings';
+import {
+  bookedOn,
+  button,
+  hasButton,
+  inHours,
+} from '../../../test/screens/bookings';
 import { expectText, openScreen } from '../../../test/screens/open-screen';
-import { anExpense, aShift } from '../../../test/screens/records';
+import { anExpense, aShift, somePayRules } from '../../../test/screens/records';
 import { addExpenseOffline } from '../../../test/screens/unsent-work';
 
 it('names each fault and saves nothing', async () => {
@@ -53,28 +58,96 @@ it('asks before losing a receipt', async () => {
   expectText('Discard your changes?');
 });
 
-it('copies a rejected claim with its receipt, offline and more than once', async () => {
+it('copies a rejected claim with its receipt, offline, and only once', async () => {
   const expense = anExpense({
     status: 'rejected',
-    reviewerNote: 'Split this in two.',
+    reviewerNote: 'Capped at £5.',
   });
   const { server, fill, press, setOnline } = await openScreen({
     at: 'expenses',
     lists: { expenses: [expense] },
   });
   await setOnline(false);
-  for (const amount of ['5', '7.50']) {
-    await press(/Split this in two/);
-    await press('Copy into a new claim');
-    await fill('Amount', amount);
-    await press('Save');
-  }
+  await press(/Capped/);
+  await press('Copy into a new claim');
+  await fill('Amount', '5');
+  await press('Save');
+  await press(/Capped/);
+  expectText('Your new claim', /you have claimed it again/);
+  expect(hasButton(/^Copy/)).toBe(false);
+
   await setOnline(true);
   expect(server.received(endpoints.createExpense)).toMatchObject([
     { amount: '5.00', receiptKey: expense.receiptKey },
-    { amount: '7.50', receiptKey: expense.receiptKey },
   ]);
   expect(server.received(endpoints.uploadMedia)).toEqual([]);
+});
+
+it('asks before saving a claim with the date and amount of another', async () => {
+  const { server, fill, press } = await openScreen({
+    at: 'expenses/claim',
+    lists: { expenses: [anExpense({ date: '2027-06-14' })] },
+  });
+  expect(screen.queryByText('Claim by')).toBeNull();
+  await press('Take photo: Receipt');
+  await fill('Amount', '12,5');
+  await press('Save');
+  expectText(/^You already have a claim for £12.50 on Mon 14 Jun/);
+  await press('Keep editing');
+  expect(server.received(endpoints.createExpense)).toEqual([]);
+
+  server.refuse(endpoints.createExpense, 'duplicate_expense');
+  await press('Save');
+  await press('Save as a separate claim');
+  await press(/This receipt has already been claimed/);
+  expectText('Your first claim', /you can dismiss this one/);
+});
+
+describe('a distance', () => {
+  const payRules = [somePayRules({ mileage: { rate: '0.455', unit: 'mi' } })];
+
+  it('is priced as it is typed, and saved offline', async () => {
+    const { server, choose, fill, pickDate, press, setOnline } =
+      await openScreen({
+        at: 'expenses/claim',
+        lists: { payRules },
+      });
+    await setOnline(false);
+    await choose('Distance');
+    await fill('Distance in miles', '42 km');
+    await press('Save');
+    expectText(/Enter a number/, /Add a photo/);
+    await fill('Distance in miles', '42,5 miles');
+    expectText('£19.34', 'Your agency pays £0.455 a mile.');
+    await press('Take photo: Odometer or route');
+    await pickDate(/^Date/, '2026-12-31');
+    await press('Save');
+    expectText(/no mileage rate for that date/);
+    await pickDate(/^Date/, '2027-06-13');
+    await press('Save');
+    expect(button(/42.5 mi/)).toHaveTextContent(/£19.34/);
+
+    await setOnline(true);
+    expect(server.received(endpoints.createExpense)).toMatchObject([
+      { distance: '42.50', amount: '19.34', currency: 'GBP' },
+    ]);
+  });
+
+  it('gives way to an amount when the claim stops being travel', async () => {
+    const expense = anExpense({ distance: '20.00', amount: '9.10' });
+    const { server, choose, press } = await openScreen({
+      at: `expenses/${expense.id}`,
+      lists: { payRules, expenses: [expense] },
+    });
+    expectText('20 mi');
+    await press('Edit');
+    expect(screen.getByLabelText('Distance in miles')).toHaveDisplayValue('20');
+    await choose('Parking');
+    await press('Save');
+    expect(server.received(endpoints.editExpense)).toMatchObject([
+      { category: 'parking', distance: null, amount: '9.10' },
+    ]);
+  });
 });
 
 it('keeps a refused claim for mending', async () => {

@@ -4,6 +4,7 @@ import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Copy from 'lucide-react-native/icons/copy';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
@@ -15,7 +16,10 @@ import { Attachment } from '../../components/media/Attachment';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
 import { useLeaveWhenGone } from '../../hooks/useLeaveWhenGone';
-import { selectExpense } from '../../redux/selectors/expenses';
+import {
+  selectExpense,
+  selectRelatedExpense,
+} from '../../redux/selectors/expenses';
 import type { ShownExpense } from '../../redux/selectors/pending';
 import { selectShift } from '../../redux/selectors/shifts';
 import type { ScreenProps } from '../../types/routes';
@@ -25,14 +29,19 @@ import { CATEGORY_ICONS } from './category-icons';
 import { ChangeButtons } from './ChangeButtons';
 import { ExpensePill } from './ExpensePill';
 import { MissingExpense } from './MissingExpense';
+import { RelatedExpense } from './RelatedExpense';
+import { useDistanceWords } from './useDistanceWords';
 
-function useFooter(expense: ShownExpense | undefined): ReactNode {
+function useFooter(
+  expense: ShownExpense | undefined,
+  isCopied: boolean,
+): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   if (expense?.entry) {
     return <EntryActions entry={expense.entry} />;
   }
-  if (expense?.status === 'rejected') {
+  if (expense?.status === 'rejected' && !isCopied) {
     return (
       <Button
         icon={Copy}
@@ -56,11 +65,18 @@ export function ExpenseScreen({
   const shift = useAppSelector(state =>
     selectShift(state, expense?.shiftId ?? ''),
   );
-  const footer = useFooter(expense);
+  const distanceOf = useDistanceWords();
+  const isCopied = useAppSelector(
+    state =>
+      expense?.status === 'rejected' &&
+      selectRelatedExpense(state, expense) !== undefined,
+  );
+  const footer = useFooter(expense, isCopied);
   if (!expense) {
     return <MissingExpense />;
   }
   const { entry, status, category } = expense;
+  const distance = distanceOf(expense);
   return (
     <RecordScreen title={t('expenses.expense')} footer={footer}>
       <RecordHeading
@@ -68,15 +84,20 @@ export function ExpenseScreen({
         kind={t(`expenses.categories.${category}`)}
         title={format.money(expense.amount, expense.currency)}
       />
-      <ReviewStatus record={expense} next={t(`expenses.next.${status}`)}>
+      <ReviewStatus
+        record={expense}
+        next={t(`expenses.next.${isCopied ? 'copied' : status}`)}
+      >
         <ExpensePill status={status} />
       </ReviewStatus>
+      <RelatedExpense expense={expense} />
       <Attachment
         source={entry?.receipt ?? expense.receiptKey}
-        label={t('expenses.fields.receipt')}
+        label={t(`expenses.fields.${distance ? 'route' : 'receipt'}`)}
       />
       <RowGroup>
         <ListRow icon={Calendar} title={format.day(expense.date, 'dated')} />
+        {distance ? <ListRow icon={Route} title={distance} /> : null}
         {shift && (
           <ListRow
             icon={BriefcaseBusiness}

@@ -1,19 +1,25 @@
 import {
   dayOf,
-  type Fault,
   hasBegun,
-  newExpenseSchema,
   type Shift,
+  similarExpense,
 } from '@callmark/contract';
 import { useState } from 'react';
-import * as z from 'zod';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import type { MediaSource } from '../../hooks/useMediaUri';
 import { usePastDay } from '../../hooks/usePastDay';
 import { type SchemaForm, useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { useSignedIn } from '../../hooks/useSignedIn';
+import { selectLookalike } from '../../redux/selectors/expenses';
 import type { ShownExpense } from '../../redux/selectors/pending';
+import { selectPayRules } from '../../redux/selectors/records';
 import { isKeptFile } from '../../redux/types/outbox';
+import {
+  expenseSchemaFor,
+  type TypedExpense,
+  type ValidExpense,
+} from './expense-schema';
 
 export interface ExpenseOrigin {
   /** The expense that is edited or copied. */
@@ -22,17 +28,6 @@ export interface ExpenseOrigin {
   /** The shift that a new expense was started from. */
   shift: Shift | undefined;
 }
-
-const expenseSchema = newExpenseSchema
-  .omit({ id: true, receiptKey: true })
-  .extend({
-    receipt: z
-      .custom<MediaSource | null>()
-      .pipe(z.custom<MediaSource>(Boolean, 'receipt_required' satisfies Fault)),
-  });
-
-type TypedExpense = z.input<typeof expenseSchema>;
-type ValidExpense = z.output<typeof expenseSchema>;
 
 /** Stands for the source's receipt, which can move from the phone to the server while the form is open. */
 const UNCHANGED = 'unchanged';
@@ -46,25 +41,39 @@ export function receiptOf<Value>(
     : value;
 }
 
+interface ExpenseForm extends SchemaForm<TypedExpense, ValidExpense> {
+  /** Saving has stopped to ask whether this other expense is the same one. */
+  doubt?: {
+    lookalike: ShownExpense;
+    saveAnyway: () => void;
+    close: () => void;
+  };
+}
+
 export function useExpenseForm(
   { source, editing, shift }: ExpenseOrigin,
   onSaved: () => void,
-): SchemaForm<TypedExpense, ValidExpense> {
-  const { outbox, expenses, clock } = useServices();
+): ExpenseForm {
+  const { outbox, expenses, clock, store } = useServices();
   const { currency, timezone } = useSignedIn().agency;
-
-  const schema = expenseSchema.extend({
-    date: expenseSchema.shape.date.superRefine(usePastDay()),
+  const [lookalike, setLookalike] = useState<ShownExpense>();
+  const edited = editing ? source : undefined;
+  const schema = expenseSchemaFor({
+    currency,
+    payRules: useAppSelector(selectPayRules),
+    checkDay: usePastDay(),
   });
 
   const [initial] = useState((): TypedExpense => {
     if (source) {
-      const { shiftId, category, amount, date, note } = source;
+      const { shiftId, category, amount, date, note, distance } = source;
       return {
         shiftId,
         category,
+        basis: distance ? 'distance' : 'amount',
         amount,
         currency: source.currency,
+        distance: distance ? String(Number(distance)) : '',
         date,
         note,
         receipt: UNCHANGED,
@@ -74,8 +83,10 @@ export function useExpenseForm(
     return {
       shiftId: shift?.id ?? null,
       category: 'travel',
+      basis: 'amount',
       amount: '',
       currency,
+      distance: '',
       date: dayOf(
         shift && hasBegun(shift, now) ? shift.callTime : now,
         timezone,
@@ -85,20 +96,49 @@ export function useExpenseForm(
     };
   });
 
-  return useSchemaForm(
+  const schemaForm = useSchemaForm(
     schema,
     initial,
     async ({ receipt: value, ...expense }) => {
       const receipt = receiptOf(value, source);
-      if (editing && source && !source.entry && !isKeptFile(receipt)) {
-        await expenses.edit(source.id, expense);
+      if (edited && !edited.entry && !isKeptFile(receipt)) {
+        await expenses.edit(edited.id, expense);
       } else {
-        await outbox.addExpense(
-          { ...expense, receipt },
-          editing ? source?.id : undefined,
-        );
+        await outbox.addExpense({ ...expense, receipt }, edited?.id);
       }
     },
     onSaved,
   );
+  const { form, submit } = schemaForm;
+
+  /** An edit that keeps its date and amount is not asked about again. */
+  function findLookalike(): ShownExpense | undefined {
+    const { data } = schema.safeParse(form.getValues());
+    const draft = data && { currency, ...data };
+    return !draft || (edited && similarExpense(draft, [edited]))
+      ? undefined
+      : selectLookalike(store.getState(), draft);
+  }
+
+  return {
+    ...schemaForm,
+    submit: {
+      ...submit,
+      async run() {
+        const found = findLookalike();
+        setLookalike(found);
+        if (!found) {
+          await submit.run();
+        }
+      },
+    },
+    doubt: lookalike && {
+      lookalike,
+      saveAnyway() {
+        // Not awaited, so that the sheet has closed before the screen leaves.
+        void submit.run();
+      },
+      close: () => setLookalike(undefined),
+    },
+  };
 }

@@ -103,7 +103,11 @@ it('remembers when deletion was requested', async () => {
     updatedAt: inMinutes(0),
     deletionRequestedAt: inMinutes(0),
   }));
-  await press('Request data deletion', 'Request deletion');
+  await press('Request data deletion');
+  expect(
+    screen.getByText(/been paid and 6 years have passed/),
+  ).toBeOnTheScreen();
+  await press('Request deletion');
   expect(screen.getByText('Your agency will process this')).toBeOnTheScreen();
   await press('Stay signed in');
   expect(screen.getByText('Requested on 14 Jun 2027')).toBeOnTheScreen();

@@ -25,11 +25,14 @@ export const expenses = {
     submitted: 'You can edit or delete it until your agency reviews it.',
     approved: 'Your agency will add it to a payment.',
     rejected: 'It will not be paid. You can correct a copy and claim again.',
+    copied: 'It will not be paid, and you have claimed it again.',
     paid: 'Your agency has paid it.',
   },
   totals: { submitted: 'Awaiting review', approved: 'To be paid' },
   fields: {
     receipt: 'Receipt',
+    route: 'Odometer or route',
+    basis: 'Claim by',
     amount: 'Amount',
     currency: 'Currency',
     category: 'Category',
@@ -37,7 +40,32 @@ export const expenses = {
     shift: 'Shift',
     note: 'Note',
   },
-  receiptHint: 'Get the total and the date in the picture.',
+  bases: { amount: 'What I paid', distance: 'Distance' },
+  distanceIn: {
+    mi: 'Distance in miles',
+    km: 'Distance in kilometres',
+    unknown: 'Distance',
+  },
+  mileageRate: {
+    mi: 'Your agency pays {{rate}} a mile.',
+    km: 'Your agency pays {{rate}} a kilometre.',
+  },
+  photoHints: {
+    receipt: 'Get the total and the date in the picture.',
+    route: 'The picture should show the distance.',
+  },
+  lookalike: {
+    title: 'Already claimed?',
+    message:
+      'You already have a claim for {{amount}} on {{date}}, under {{category}}. Save this one only if it is a separate expense, such as the fare home.',
+    confirm: 'Save as a separate claim',
+  },
+  related: {
+    original: 'Your first claim',
+    copy: 'Your new claim',
+    advice:
+      'Your first claim stands, so you can dismiss this one. If it was a separate expense, give it its own receipt.',
+  },
   notePlaceholder: 'What was it for?',
   noShift: 'Not for a shift',
   copy: 'Copy into a new claim',

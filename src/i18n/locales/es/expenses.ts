@@ -25,11 +25,14 @@ export const expenses = {
     submitted: 'Puedes editarlo o eliminarlo hasta que tu agencia lo revise.',
     approved: 'Tu agencia lo incluirá en un pago.',
     rejected: 'No se pagará. Puedes corregir una copia y presentarla de nuevo.',
+    copied: 'No se pagará, y ya lo has presentado de nuevo.',
     paid: 'Tu agencia ya lo ha pagado.',
   },
   totals: { submitted: 'En revisión', approved: 'Por cobrar' },
   fields: {
     receipt: 'Recibo',
+    route: 'Cuentakilómetros o ruta',
+    basis: 'Pedir por',
     amount: 'Importe',
     currency: 'Moneda',
     category: 'Categoría',
@@ -37,7 +40,32 @@ export const expenses = {
     shift: 'Turno',
     note: 'Nota',
   },
-  receiptHint: 'Que se vean el total y la fecha.',
+  bases: { amount: 'Lo que pagué', distance: 'Distancia' },
+  distanceIn: {
+    mi: 'Distancia en millas',
+    km: 'Distancia en kilómetros',
+    unknown: 'Distancia',
+  },
+  mileageRate: {
+    mi: 'Tu agencia paga {{rate}} por milla.',
+    km: 'Tu agencia paga {{rate}} por kilómetro.',
+  },
+  photoHints: {
+    receipt: 'Que se vean el total y la fecha.',
+    route: 'Que en la imagen se vea la distancia.',
+  },
+  lookalike: {
+    title: '¿Ya lo has presentado?',
+    message:
+      'Ya tienes un gasto de {{amount}} del {{date}}, en {{category}}. Guarda este solo si es un gasto distinto, como el viaje de vuelta.',
+    confirm: 'Guardar como otro gasto',
+  },
+  related: {
+    original: 'Tu primer gasto',
+    copy: 'Tu nuevo gasto',
+    advice:
+      'El primero sigue en pie, así que puedes descartar este. Si fue un gasto distinto, ponle su propio recibo.',
+  },
   notePlaceholder: '¿Para qué fue?',
   noShift: 'No es de un turno',
   copy: 'Copiar en un gasto nuevo',
