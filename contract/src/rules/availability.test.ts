@@ -1,12 +1,10 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { TIME_OFF_STATUSES } from '../schemas/time-off';
 import {
   isOutsideAvailability,
   leavesShortRest,
   splitAtMidnight,
   whyNotAddSlot,
-  whyNotDeleteTimeOff,
 } from './availability';
 
 const SEEDED = { seed: 1, numRuns: 1000 };
@@ -88,9 +86,3 @@ it.for([
     expect(leavesShortRest(shift(from, to), [shift(18, 23)])).toBe(short);
   },
 );
-
-it('lets only requested time off be deleted', () => {
-  expect(
-    TIME_OFF_STATUSES.filter(status => !whyNotDeleteTimeOff({ status })),
-  ).toEqual(['requested']);
-});

@@ -72,6 +72,8 @@ const detailsSchema = z.discriminatedUnion('kind', [
     endDate: stored.day,
     /** The verdict is on a request to take the days back. */
     takeBack: z.boolean().optional(),
+    /** A booking falls on the approved days, and stands. */
+    stillBooked: z.boolean().optional(),
   }),
   z.object({
     kind: z.literal('hours_reviewed'),

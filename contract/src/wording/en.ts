@@ -233,6 +233,10 @@ const notifications = {
     body: '{label} was rejected.',
   },
   time_off_approved: { title: 'Time off approved', body: '{days}.' },
+  time_off_over_booking: {
+    title: 'Time off approved',
+    body: '{days}. You are still booked to work on those days. Open the shift to drop out.',
+  },
   time_off_rejected: { title: 'Time off rejected', body: '{days}.' },
   hours_approved: {
     title: 'Hours updated',

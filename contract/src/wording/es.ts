@@ -235,6 +235,10 @@ export const es: Wording = {
       body: '{label} se ha rechazado.',
     },
     time_off_approved: { title: 'Días libres aprobados', body: '{days}.' },
+    time_off_over_booking: {
+      title: 'Días libres aprobados',
+      body: '{days}. Sigues teniendo trabajo reservado en esos días. Abre el turno para dejarlo.',
+    },
     time_off_rejected: { title: 'Días libres rechazados', body: '{days}.' },
     hours_approved: {
       title: 'Horas actualizadas',

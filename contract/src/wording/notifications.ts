@@ -129,7 +129,9 @@ function choose(
       ];
     case 'time_off_reviewed':
       return [
-        `${details.takeBack ? 'take_back' : 'time_off'}_${details.verdict}`,
+        details.stillBooked
+          ? 'time_off_over_booking'
+          : `${details.takeBack ? 'take_back' : 'time_off'}_${details.verdict}`,
         { days: format.days(details.startDate, details.endDate) },
       ];
     case 'hours_reviewed':

@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import { documentReviewSchema, documentSchema } from '../../schemas/document';
 import { expenseSchema } from '../../schemas/expense';
 import { reviewSchema } from '../../schemas/fields';
@@ -16,6 +17,11 @@ import {
 import { timeOffSchema } from '../../schemas/time-off';
 import { agencyEndpoint as agency, byId, byKey } from '../endpoint';
 import { byTalent, byTalentAndShift } from '../filters';
+
+const REVIEW =
+  'The person is told. A different verdict or note replaces the last; the same again changes nothing. `seen` is the `updatedAt` that you read, and a stale one is `changed`.';
+const BULK_REVIEW =
+  'As reviewing each alone, in one transaction. `seen` gives each `updatedAt` by id.';
 
 export const paperworkEndpoints = {
   listForms: agency('GET', '/agency/forms', {
@@ -64,15 +70,15 @@ export const paperworkEndpoints = {
     params: byId,
     body: reviewSchema,
     response: expenseSchema,
-    description:
-      'The person is told. A different verdict or note replaces the last; the same again changes nothing. A claim that is on a payment cannot be reviewed again.',
-    refusals: ['wrong_state'],
+    description: `${REVIEW} An expense with \`editedAt\` needs \`seen\`. One that is on a payment cannot be reviewed again, and a rejected one cannot be approved once its receipt has been claimed afresh.`,
+    refusals: ['changed', 'wrong_state', 'duplicate'],
   }),
   reviewExpenses: agency('POST', '/agency/expenses/review', {
     summary: 'Approve or reject many expenses',
     permission: 'expenses',
     body: bulkReviewSchema,
     response: bulkOf(expenseSchema),
+    description: BULK_REVIEW,
   }),
   listDocuments: agency('GET', '/agency/documents', {
     summary: 'List documents',
@@ -86,19 +92,23 @@ export const paperworkEndpoints = {
     params: byId,
     body: documentReviewSchema,
     response: documentSchema,
-    description:
-      'The person is told. A different verdict or note replaces the last; the same again changes nothing.',
+    description: `${REVIEW} Give \`qualificationId\` or \`expiresOn\` to correct what the document proves.`,
+    refusals: ['changed'],
   }),
   reviewDocuments: agency('POST', '/agency/documents/review', {
     summary: 'Approve or reject many documents',
     permission: 'documents',
     body: bulkReviewSchema,
     response: bulkOf(documentSchema),
+    description: BULK_REVIEW,
   }),
   listTimeOff: agency('GET', '/agency/time-off', {
     summary: 'List time off',
     permission: 'people.write',
-    query: byTalent.extend({ status: timeOffSchema.shape.status.optional() }),
+    query: byTalent.extend({
+      status: timeOffSchema.shape.status.optional(),
+      takeBackRequested: z.stringbool().optional(),
+    }),
     response: pageOf(timeOffSchema),
   }),
   reviewTimeOff: agency('POST', '/agency/time-off/:id/review', {
@@ -107,20 +117,23 @@ export const paperworkEndpoints = {
     params: byId,
     body: reviewSchema,
     response: timeOffSchema,
-    description:
-      'Approved time off blocks new bookings, and cancels none. The person is told. A different verdict or note replaces the last; the same again changes nothing.',
+    description: `${REVIEW} Approved time off blocks new bookings. It cancels none, and the person is told when one falls on it. Rejected days cannot be approved once they have been asked for afresh.`,
+    refusals: ['changed', 'overlaps_time_off'],
   }),
   reviewManyTimeOff: agency('POST', '/agency/time-off/review', {
     summary: 'Approve or reject many requests for time off',
     permission: 'people.write',
     body: bulkReviewSchema,
     response: bulkOf(timeOffSchema),
+    description: BULK_REVIEW,
   }),
   answerTakeBack: agency('POST', '/agency/time-off/:id/take-back', {
     summary: 'Answer a request to take back approved time off',
     permission: 'people.write',
     params: byId,
     body: reviewSchema,
-    description: 'Approving deletes the time off.',
+    description:
+      'Approving deletes the time off, and rejecting leaves it approved. The person is told.',
+    refusals: ['changed', 'wrong_state'],
   }),
 };

@@ -41,11 +41,16 @@ export const profileEndpoints = {
     summary: 'Request time off',
     body: newTimeOffSchema,
     response: timeOffSchema,
+    description: 'None of the days may be requested or approved already.',
+    refusals: ['overlaps_time_off'],
   }),
   requestTakeBack: talent('POST', '/time-off/:id/take-back', {
     summary: 'Ask to take back approved time off',
     params: byId,
     response: timeOffSchema,
+    description:
+      'Until its last day. It blocks bookings until the agency agrees. Safe to repeat.',
+    refusals: ['wrong_state'],
   }),
   deleteTimeOff: talent('DELETE', '/time-off/:id', {
     summary: 'Delete a request that is not yet reviewed',
@@ -61,11 +66,14 @@ export const profileEndpoints = {
   deleteDocument: talent('DELETE', '/documents/:id', {
     summary: 'Withdraw a document that is not yet reviewed',
     params: byId,
+    refusals: ['wrong_state'],
   }),
   createDocument: talent('POST', '/documents', {
     summary: 'Add or replace a document',
     body: newDocumentSchema,
     response: documentSchema,
+    description:
+      'A replacement leaves a reviewed document as it is, and takes the place of an unreviewed one. A renewal proves the same qualification unless it names another.',
     refusals: ['unknown_media', 'wrong_state'],
   }),
 };

@@ -1,7 +1,9 @@
 import { HOUR_MS } from '@callmark/contract';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import {
+  escape as escapeText,
   ICalCalendar,
+  ICalEvent,
   type ICalEventData,
   ICalEventStatus,
 } from 'ical-generator';
@@ -31,6 +33,21 @@ export async function replaceFeed(
       set: { secretHash },
     });
   return secret;
+}
+
+export async function endFeed(db: Database, talentId: string): Promise<void> {
+  await db.delete(calendarFeeds).where(eq(calendarFeeds.talentId, talentId));
+}
+
+/** ical-generator leaves out a position on the equator or the Greenwich meridian. */
+class PlacedEvent extends ICalEvent {
+  override toString(): string {
+    const text = super.toString();
+    const geo = this.location()?.geo;
+    return geo && (geo.lat === 0 || geo.lon === 0)
+      ? text.replace(/END:VEVENT\r\n$/, `GEO:${geo.lat};${geo.lon}\r\n$&`)
+      : text;
+  }
 }
 
 /** Calendars get shared, so an event holds no pay, brief, contact or group link. */
@@ -85,10 +102,14 @@ export async function writeFeed(db: Database, secret: string): Promise<string> {
       ),
     )
     .orderBy(shifts.callTime);
-  return new ICalCalendar({
+  // The library neither escapes a calendar's name nor ends its last line.
+  const calendar = new ICalCalendar({
     prodId: { company: 'Callmark', product: 'Shifts' },
-    name: owner.agencyName.replace(/\s+/g, ' '),
+    name: escapeText(owner.agencyName.replace(/\s+/g, ' '), false),
     ttl: HOUR_MS / 1000,
-    events: booked.map(({ shift, sequence }) => eventOf(shift, sequence)),
-  }).toString();
+  });
+  for (const { shift, sequence } of booked) {
+    calendar.createEvent(new PlacedEvent(eventOf(shift, sequence), calendar));
+  }
+  return `${calendar.toString()}\r\n`;
 }

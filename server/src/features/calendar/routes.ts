@@ -1,7 +1,7 @@
 import { endpoints, pathOf } from '@callmark/contract';
 import type { Context } from '../../platform/context';
 import type { Route } from '../../platform/http/route';
-import { replaceFeed, writeFeed } from './feed';
+import { endFeed, replaceFeed, writeFeed } from './feed';
 
 export function calendarRoutes(route: Route, { db, settings }: Context): void {
   route(endpoints.createCalendarFeed, async ({ caller }) => {
@@ -10,6 +10,9 @@ export function calendarRoutes(route: Route, { db, settings }: Context): void {
       url: settings.PUBLIC_URL + pathOf(endpoints.calendarFeed, { secret }),
     };
   });
+  route(endpoints.endCalendarFeed, ({ caller }) =>
+    endFeed(db, caller.talentId),
+  );
   route(endpoints.calendarFeed, async ({ params, response }) => {
     const feed = await writeFeed(db, params.secret);
     response.type('text/calendar').send(feed);

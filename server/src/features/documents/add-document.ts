@@ -4,6 +4,7 @@ import {
   dayOf,
   type endpoints,
   type TalentDocument,
+  whyNotDeleteDocument,
   whyNotReplace,
 } from '@callmark/contract';
 import { and, eq, max } from 'drizzle-orm';
@@ -14,9 +15,11 @@ import { createRecord, readRecord } from '../../platform/lists/records';
 import { found, refuseIf } from '../../platform/refusal';
 import { applications } from '../applications/tables';
 import { requireOwnFiles } from '../media/own-files';
+import { qualificationList } from '../qualifications/records';
 import { shifts } from '../shifts/tables';
 import { documentJsonToday } from './records';
 import { documents } from './tables';
+import { lockOwnDocument, removeDocument } from './withdraw';
 
 async function lastBookedDay(
   tx: Database,
@@ -37,23 +40,42 @@ async function lastBookedDay(
   return endTime && dayOf(endTime, agency.timezone);
 }
 
-/** A replacement leaves the old document as it is, so a valid one stays valid meanwhile. */
+type NewDocument = BodyOf<typeof endpoints.createDocument>;
+
+/**
+ * A reviewed document stays as it is, so a valid one stays valid while its
+ * renewal waits. An unreviewed one is being corrected, and goes.
+ */
+async function replacing(
+  tx: Database,
+  caller: TalentCaller,
+  replacesId: string,
+  document: NewDocument,
+): Promise<NewDocument> {
+  const old = await lockOwnDocument(tx, caller, replacesId);
+  if (!whyNotDeleteDocument(old)) {
+    await removeDocument(tx, old);
+    return { ...document, replacesId: old.replacesId };
+  }
+  const today = dayOf(Date.now(), caller.agency.timezone);
+  refuseIf(whyNotReplace(old, today, await lastBookedDay(tx, caller)));
+  const qualificationId = document.qualificationId ?? old.qualificationId;
+  return { ...document, qualificationId };
+}
+
 export function addDocument(
   db: Database,
   caller: TalentCaller,
-  document: BodyOf<typeof endpoints.createDocument>,
+  sent: NewDocument,
 ): Promise<TalentDocument> {
   const kind = { table: documents, json: documentJsonToday(caller.agency) };
-  return createRecord(db, kind, caller, document.id, async tx => {
-    if (document.replacesId) {
-      refuseIf(
-        whyNotReplace(
-          await readRecord(tx, kind, caller, document.replacesId),
-          dayOf(Date.now(), caller.agency.timezone),
-          await lastBookedDay(tx, caller),
-        ),
-      );
+  return createRecord(db, kind, caller, sent.id, async tx => {
+    if (sent.qualificationId) {
+      await readRecord(tx, qualificationList, caller, sent.qualificationId);
     }
+    const document = sent.replacesId
+      ? await replacing(tx, caller, sent.replacesId, sent)
+      : sent;
     const { mimeType } = found(
       await requireOwnFiles(tx, caller, [document.fileKey], 'file'),
     );

@@ -3,7 +3,8 @@ import { addDays, agencyEndpoints, dayOf, endpoints } from '@callmark/contract';
 import { expect } from 'vitest';
 import { pdf } from '../../../test/files';
 import { it } from '../../../test/fixtures';
-import { reviewOf, shiftOn } from '../../../test/paperwork';
+import { byId, codesOf, reviewOf, shiftOn } from '../../../test/paperwork';
+import { qualifications } from '../qualifications/tables';
 
 const review = reviewOf('Document');
 const inDays = count => addDays(dayOf(Date.now(), 'Europe/London'), count);
@@ -108,5 +109,80 @@ it('names neither a colleague’s document nor their file', async ({
   });
   await expect(add(talent, { fileKey: theirs.fileKey })).rejects.toMatchObject({
     code: 'unknown_media',
+  });
+});
+
+it('names a qualification of the agency’s, which the reviewer can correct and a renewal keeps', async ({
+  server,
+  agency,
+  talent,
+}) => {
+  const [licence, firstAid, foreign] = await server.context.db
+    .insert(qualifications)
+    .values([
+      { agencyId: agency.id, name: 'SIA licence' },
+      { agencyId: agency.id, name: 'First aid' },
+      { agencyId: (await server.addAgency()).id, name: 'SIA licence' },
+    ])
+    .returning();
+  const fields = { qualificationId: firstAid.id, fileName: 'Scan 2.pdf' };
+  const document = await add(talent, fields);
+  const approveAs = ({ id }) =>
+    agency.call(agencyEndpoints.reviewDocument, {
+      ...byId(document),
+      body: { status: 'approved', qualificationId: id, expiresOn: inDays(9) },
+    });
+
+  expect(document).toMatchObject(fields);
+  expect(
+    await codesOf([
+      add(talent, { qualificationId: foreign.id }),
+      approveAs(foreign),
+    ]),
+  ).toEqual(['not_found', 'not_found']);
+  await review(agency, document);
+  expect(await approveAs(licence)).toMatchObject({
+    qualificationId: licence.id,
+    expiresOn: inDays(9),
+  });
+  expect(await add(talent, { replacesId: document.id })).toMatchObject({
+    qualificationId: licence.id,
+  });
+});
+
+it('lets an unreviewed document be corrected or withdrawn, and no other', async ({
+  agency,
+  talent,
+}) => {
+  const withdraw = document =>
+    talent.call(endpoints.deleteDocument, byId(document));
+  const listed = async () => (await talent.call(endpoints.listDocuments)).items;
+  const old = await review(agency, await add(talent), 'rejected');
+  const mistyped = await add(talent, {
+    replacesId: old.id,
+    expiresOn: inDays(-300),
+  });
+  const correction = {
+    id: randomUUID(),
+    replacesId: mistyped.id,
+    fileKey: mistyped.fileKey,
+  };
+
+  const corrected = await add(talent, correction);
+
+  expect(corrected.replacesId).toBe(old.id);
+  expect(await add(talent, correction)).toEqual(corrected);
+  expect(await listed()).toEqual([corrected, old]);
+  expect(await codesOf([withdraw(corrected), withdraw(old)])).toEqual([
+    'ok',
+    'wrong_state',
+  ]);
+  expect(await listed()).toEqual([old]);
+});
+
+it('says that an empty file is empty', async ({ talent }) => {
+  await expect(talent.upload(new Uint8Array())).rejects.toMatchObject({
+    code: 'wrong_type',
+    reason: expect.stringContaining('empty'),
   });
 });

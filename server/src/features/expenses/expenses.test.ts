@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { agencyEndpoints, dayOf, endpoints } from '@callmark/contract';
 import { expect } from 'vitest';
+import { receipt } from '../../../test/actors';
 import { it } from '../../../test/fixtures';
 import { byId, codesOf, reviewOf } from '../../../test/paperwork';
+import { payRules } from '../pay-rules/tables';
+import { expenses } from './tables';
 
 const edit = (talent, expense, body) =>
   talent.call(endpoints.editExpense, { ...byId(expense), body });
@@ -102,6 +105,7 @@ it('edits only the fields that are given and are the owner’s to set', async ({
   ).toEqual({
     ...expense,
     amount: '3.00',
+    editedAt: expect.any(String),
     updatedAt: expect.any(String),
   });
   expect(await edit(talent, expense, {})).toMatchObject({ amount: '3.00' });
@@ -167,4 +171,128 @@ it('treats a colleague’s claim as none', async ({ agency, talent }) => {
     ]),
   ).toEqual(Array(3).fill('not_found'));
   expect(await expensesOf(colleague)).toEqual([]);
+});
+
+it('refuses the same picture, date and amount, however it arrives, until the first is rejected', async ({
+  agency,
+  talent,
+}) => {
+  const picture = await receipt();
+  const claim = async (fields = {}, person = talent) =>
+    person.addExpense({
+      receiptKey: (await person.upload(picture)).key,
+      ...fields,
+    });
+
+  expect(await codesOf([claim(), claim(), claim()])).toEqual([
+    'duplicate',
+    'duplicate',
+    'ok',
+  ]);
+  const [first] = await expensesOf(talent);
+  expect(await claim({ id: first.id })).toEqual(first);
+  const parking = await claim({ amount: '3.00' });
+  await expect(
+    edit(talent, parking, { amount: '12.50' }),
+  ).rejects.toMatchObject({ code: 'duplicate' });
+  await claim({}, await agency.addTalent());
+
+  await reviewOf('Expense')(agency, first, 'rejected');
+  expect(await claim()).toMatchObject({ similarToId: null });
+  await expect(reviewOf('Expense')(agency, first)).rejects.toMatchObject({
+    code: 'duplicate',
+  });
+});
+
+it('marks an expense that only looks like another, for as long as it does', async ({
+  talent,
+}) => {
+  const out = await talent.addExpense();
+  const back = await talent.addExpense();
+  const third = await talent.addExpense();
+  const marks = async () =>
+    (await expensesOf(talent)).map(each => each.similarToId).reverse();
+  expect(await marks()).toEqual([null, out.id, out.id]);
+
+  await remove(talent, out);
+  expect(await marks()).toEqual([null, back.id]);
+  await edit(talent, back, { amount: '3.00' });
+  expect(await marks()).toEqual([null, null]);
+  await edit(talent, back, { amount: '12.50' });
+  expect(await marks()).toEqual([third.id, null]);
+});
+
+it('lets twins that were stored unchecked be edited and approved', async ({
+  server,
+  agency,
+  talent,
+}) => {
+  const first = await talent.addExpense();
+  const twin = { ...first, id: randomUUID(), agencyId: agency.id };
+  await server.context.db.insert(expenses).values(twin);
+
+  const { updatedAt } = await edit(talent, twin, {
+    ...twin,
+    note: 'The way back',
+  });
+
+  expect(
+    await agency.call(agencyEndpoints.reviewExpenses, {
+      body: {
+        status: 'approved',
+        ids: [first.id, twin.id],
+        seen: { [twin.id]: updatedAt },
+      },
+    }),
+  ).toMatchObject({
+    items: Array(2).fill({ status: 'approved' }),
+    skipped: [],
+  });
+});
+
+it('prices a distance at the rate of its date', async ({
+  server,
+  agency,
+  talent,
+}) => {
+  await server.context.db.insert(payRules).values(
+    Object.entries({ '2021-01-01': '0.45', '2021-07-01': '0.555' }).map(
+      ([effectiveFrom, rate]) => ({
+        agencyId: agency.id,
+        effectiveFrom,
+        paidFrom: 'check_in',
+        premiums: [],
+        mileage: { rate, unit: 'mi' },
+      }),
+    ),
+  );
+  const drive = { amount: undefined, distance: '37,5', date: '2021-06-30' };
+
+  const expense = await talent.addExpense(drive);
+  expect(expense).toMatchObject({ distance: '37.50', amount: '16.88' });
+  expect(
+    await talent.addExpense({ ...drive, distance: 10, amount: '99' }),
+  ).toMatchObject({ amount: '4.50' });
+  expect(await edit(talent, expense, { date: '2021-07-01' })).toMatchObject({
+    amount: '20.81',
+  });
+  expect(await edit(talent, expense, { amount: '15' })).toMatchObject({
+    distance: null,
+    amount: '15.00',
+  });
+
+  for (const [fields, field, sentence] of [
+    [{ date: '2020-12-31' }, 'distance', 'no mileage rate'],
+    [{ category: 'meals' }, 'distance', 'travel'],
+    [{ currency: 'EUR' }, 'currency', 'currency'],
+    [{ distance: 0 }, 'distance', 'above 0'],
+    [{ distance: 30_000 }, 'distance', '10,000'],
+    [{ distance: null }, 'amount', 'required'],
+  ]) {
+    await expect(
+      talent.addExpense({ ...drive, ...fields }),
+    ).rejects.toMatchObject({
+      fields: { [field]: expect.stringContaining(sentence) },
+    });
+  }
 });

@@ -35,6 +35,9 @@ async function requireAllowance(db: Database, talentId: string): Promise<void> {
 }
 
 async function clean(file: IncomingFile): Promise<Media> {
+  if (file.size === 0) {
+    throw new Refusal('file_empty');
+  }
   const type = await limitConcurrency(() => fileTypeFromFile(file.path));
   if (!type || !isFileType(type.mime)) {
     throw new Refusal('wrong_type');

@@ -1,7 +1,7 @@
 import { agencyEndpoints, endpoints } from '@callmark/contract';
 import type { Context } from '../../platform/context';
 import type { Route } from '../../platform/http/route';
-import { requestDeletion } from './deletion-request';
+import { requestDeletion, withdrawDeletionRequest } from './deletion-request';
 import { erase } from './erase';
 import { createExport } from './export';
 
@@ -11,6 +11,12 @@ export function privacyRoutes(route: Route, context: Context): void {
   route(endpoints.exportData, ({ caller }) => exportAll(caller));
   route(endpoints.requestDeletion, ({ caller }) =>
     requestDeletion(context.db, caller.talentId),
+  );
+  route(endpoints.withdrawDeletionRequest, ({ caller }) =>
+    withdrawDeletionRequest(context.db, caller, caller.talentId),
+  );
+  route(agencyEndpoints.dismissDeletionRequest, ({ caller, params }) =>
+    withdrawDeletionRequest(context.db, caller, params.id),
   );
   route(agencyEndpoints.eraseTalent, ({ caller, params }) =>
     erase(context, caller, params.id),

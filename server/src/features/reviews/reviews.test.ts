@@ -95,6 +95,23 @@ describe.for([
     ]);
   });
 
+  it('is refused once a colleague has decided otherwise, but can be retried', async ({
+    agency,
+    talent,
+  }) => {
+    const record = await send(talent, agency);
+    const decide = status =>
+      agency.call(agencyEndpoints[`review${kind}`], {
+        ...byId(record),
+        body: { status, seen: record.updatedAt },
+      });
+
+    const approved = await decide('approved');
+
+    expect(await decide('approved')).toEqual(approved);
+    await expect(decide('rejected')).rejects.toMatchObject({ code: 'changed' });
+  });
+
   it('is for the person’s own agency alone', async ({
     server,
     agency,
@@ -161,4 +178,84 @@ it('either pays or rejects a claim when both are asked at once', async ({
 
     expect(rejection).toBe(run.items.length > 0 ? 'wrong_state' : 'ok');
   }
+});
+
+it('approves an edited expense only as the agency last read it, and audits the edit', async ({
+  agency,
+  talent,
+}) => {
+  const read = await talent.addExpense();
+  const edit = () =>
+    talent.call(endpoints.editExpense, {
+      ...byId(read),
+      body: { amount: '125.00', note: 'A taxi home' },
+    });
+  const approve = seen =>
+    agency.call(agencyEndpoints.reviewExpense, {
+      ...byId(read),
+      body: { status: 'approved', seen },
+    });
+  const edited = await edit();
+  expect(await edit()).toEqual(edited);
+
+  expect(await codesOf([approve(undefined), approve(read.updatedAt)])).toEqual([
+    'changed',
+    'changed',
+  ]);
+  expect(await approve(edited.updatedAt)).toMatchObject({
+    status: 'approved',
+    amount: '125.00',
+  });
+  expect(await codesOf([approve(read.updatedAt)])).toEqual(['changed']);
+
+  const { items } = await agency.call(agencyEndpoints.listAudit, {
+    query: { recordId: read.id },
+  });
+  expect(items).toMatchObject([
+    { action: 'expense.reviewed' },
+    { action: 'expense.edited', actor: 'talent' },
+  ]);
+  expect(items[1].changes).toEqual({
+    amount: { from: '12.50', to: '125.00' },
+    noteChanged: { from: null, to: true },
+  });
+});
+
+it('reviews many at once, and says why it left each of the others', async ({
+  server,
+  agency,
+  talent,
+}) => {
+  const paid = await approvedExpense(agency, talent);
+  await runPay(agency);
+  const stranger = await (await server.addAgency()).addTalent();
+  const [plain, colleagues, edited, foreign] = await Promise.all(
+    [talent, await agency.addTalent(), talent, stranger].map((person, index) =>
+      person.addExpense({ amount: `${index + 1}` }),
+    ),
+  );
+  await talent.call(endpoints.editExpense, {
+    ...byId(edited),
+    body: { amount: '30' },
+  });
+
+  const answer = await agency.call(agencyEndpoints.reviewExpenses, {
+    body: {
+      status: 'rejected',
+      reviewerNote: 'No receipt',
+      ids: [colleagues, paid, edited, plain, foreign].map(({ id }) => id),
+    },
+  });
+
+  expect(answer).toMatchObject({
+    items: [colleagues, plain].map(({ id }) => ({ id, status: 'rejected' })),
+    skipped: [
+      { id: paid.id, code: 'wrong_state' },
+      { id: edited.id, code: 'changed' },
+      { id: foreign.id, code: 'not_found' },
+    ],
+  });
+  expect(await toldAbout(talent, plain)).toMatchObject([
+    { body: expect.stringContaining('No receipt') },
+  ]);
 });

@@ -1,69 +1,17 @@
-import {
-  agencyEndpoints,
-  type Expense,
-  type HoursQuery,
-  type TalentDocument,
-  type TimeOff,
-} from '@callmark/contract';
+import { agencyEndpoints, type HoursQuery } from '@callmark/contract';
 import { eq } from 'drizzle-orm';
-import type { AgencyRules } from '../../platform/caller';
 import type { Context } from '../../platform/context';
+import { bulkResult } from '../../platform/http/bulk';
+import { readRecord } from '../../platform/lists/records';
+import { qualificationList } from '../qualifications/records';
 import type { Route } from '../../platform/http/route';
-import { found, Refusal } from '../../platform/refusal';
-import { documentJsonToday } from '../documents/records';
-import { documents } from '../documents/tables';
-import { expenseJson } from '../expenses/records';
-import { expenses } from '../expenses/tables';
+import { found } from '../../platform/refusal';
 import { hoursQueryJson } from '../hours-queries/records';
 import { hoursQueries } from '../hours-queries/tables';
-import { paymentLines } from '../payments/tables';
 import { shifts } from '../shifts/tables';
 import { termsOf } from '../shifts/terms';
-import { timeOffJson } from '../time-off/records';
-import { timeOff } from '../time-off/tables';
-import { review, type Reviewable } from './review';
-
-const expenseReview: Reviewable<Expense> = {
-  name: 'expense',
-  table: expenses,
-  json: expenseJson,
-  async guard(tx, { id }) {
-    if (await tx.$count(paymentLines, eq(paymentLines.expenseId, id))) {
-      throw new Refusal('already_on_payment');
-    }
-  },
-  notificationFor: ({ amount, currency }, outcome) => ({
-    kind: 'expense_reviewed',
-    ...outcome,
-    amount,
-    currency,
-  }),
-};
-
-function documentReview(agency: AgencyRules): Reviewable<TalentDocument> {
-  return {
-    name: 'document',
-    table: documents,
-    json: documentJsonToday(agency),
-    notificationFor: ({ label }, outcome) => ({
-      kind: 'document_reviewed',
-      ...outcome,
-      label,
-    }),
-  };
-}
-
-const timeOffReview: Reviewable<TimeOff> = {
-  name: 'time_off',
-  table: timeOff,
-  json: timeOffJson,
-  notificationFor: ({ startDate, endDate }, outcome) => ({
-    kind: 'time_off_reviewed',
-    ...outcome,
-    startDate,
-    endDate,
-  }),
-};
+import { documentReview, expenseReview, timeOffReview } from './kinds';
+import { reviewAll, review, type Reviewable } from './review';
 
 const hoursQueryReview: Reviewable<HoursQuery> = {
   name: 'hours_query',
@@ -79,10 +27,31 @@ const hoursQueryReview: Reviewable<HoursQuery> = {
 
 export function reviewRoutes(route: Route, { db }: Context): void {
   route(agencyEndpoints.reviewExpense, call => review(db, expenseReview, call));
-  route(agencyEndpoints.reviewDocument, call =>
-    review(db, documentReview(call.caller.agency), call),
+  route(agencyEndpoints.reviewDocument, async call => {
+    const { caller, body } = call;
+    if (body.qualificationId) {
+      await readRecord(db, qualificationList, caller, body.qualificationId);
+    }
+    return review(db, documentReview(caller.agency), call);
+  });
+  route(agencyEndpoints.reviewTimeOff, call =>
+    review(db, timeOffReview(call.caller.agency), call),
   );
-  route(agencyEndpoints.reviewTimeOff, call => review(db, timeOffReview, call));
+
+  route(agencyEndpoints.reviewExpenses, async ({ caller, request, body }) =>
+    bulkResult(request, await reviewAll(db, expenseReview, caller, body)),
+  );
+  route(agencyEndpoints.reviewDocuments, async ({ caller, request, body }) => {
+    const kind = documentReview(caller.agency);
+    return bulkResult(request, await reviewAll(db, kind, caller, body));
+  });
+  route(
+    agencyEndpoints.reviewManyTimeOff,
+    async ({ caller, request, body }) => {
+      const kind = timeOffReview(caller.agency);
+      return bulkResult(request, await reviewAll(db, kind, caller, body));
+    },
+  );
   route(agencyEndpoints.reviewHoursQuery, call =>
     review(db, hoursQueryReview, call),
   );

@@ -1,38 +1,26 @@
-import {
-  agencyEndpoints,
-  endpoints,
-  whyNotDeleteTimeOff,
-} from '@callmark/contract';
-import { eq } from 'drizzle-orm';
+import { agencyEndpoints, endpoints } from '@callmark/contract';
 import type { Context } from '../../platform/context';
-import { ownerOf } from '../../platform/db/scope';
 import type { Route } from '../../platform/http/route';
 import { createList } from '../../platform/lists/list';
-import { createRecord, lockRecord } from '../../platform/lists/records';
-import { refuseIf } from '../../platform/refusal';
-import { timeOffJson, timeOffList } from './records';
-import { timeOff } from './tables';
+import { timeOffList } from './records';
+import { deleteTimeOff, requestTimeOff } from './requests';
+import { answerTakeBack, requestTakeBack } from './take-back';
 
 export function timeOffRoutes(route: Route, { db }: Context): void {
   const list = createList(db, timeOffList);
   route(endpoints.listTimeOff, list);
-  route(agencyEndpoints.listTimeOff, list);
-
   route(endpoints.requestTimeOff, ({ caller, body }) =>
-    createRecord(db, timeOffList, caller, body.id, tx =>
-      tx
-        .insert(timeOff)
-        .values({ ...body, ...ownerOf(caller) })
-        .returning({ record: timeOffJson }),
-    ),
+    requestTimeOff(db, caller, body),
+  );
+  route(endpoints.deleteTimeOff, ({ caller, params }) =>
+    deleteTimeOff(db, caller, params.id),
+  );
+  route(endpoints.requestTakeBack, ({ caller, params }) =>
+    requestTakeBack(db, caller, params.id),
   );
 
-  route(endpoints.deleteTimeOff, ({ caller, params: { id } }) =>
-    db.transaction(async tx => {
-      refuseIf(
-        whyNotDeleteTimeOff(await lockRecord(tx, timeOffList, caller, id)),
-      );
-      await tx.delete(timeOff).where(eq(timeOff.id, id));
-    }),
+  route(agencyEndpoints.listTimeOff, list);
+  route(agencyEndpoints.answerTakeBack, ({ caller, params, body }) =>
+    answerTakeBack(db, caller, params.id, body),
   );
 }
