@@ -19,6 +19,7 @@ export * from './rules/links';
 export * from './rules/memoize';
 export * from './rules/pay';
 export * from './rules/planned-hours';
+export * from './rules/positions';
 export * from './rules/qualifications';
 export * from './rules/shifts';
 export * from './rules/time-off';

@@ -45,6 +45,8 @@ const CODE_BY_DETAIL = {
   sso_failed: 'bad_credentials',
   not_encrypted: 'invalid',
   talent_erased: 'wrong_state',
+  payroll_ref_taken: 'duplicate',
+  venue_name_taken: 'duplicate',
   unreadable_body: 'invalid',
   bad_cursor: 'invalid',
   body_too_large: 'too_large',

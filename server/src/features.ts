@@ -24,6 +24,7 @@ import { paymentRoutes } from './features/payments/routes';
 import { payrollFileRoutes } from './features/payroll-files/routes';
 import { finishErasure } from './features/privacy/erase';
 import { privacyRoutes } from './features/privacy/routes';
+import { publishingRoutes } from './features/publishing/routes';
 import { qualificationRoutes } from './features/qualifications/routes';
 import { reviewRoutes } from './features/reviews/routes';
 import { schedulingRoutes } from './features/scheduling/routes';
@@ -46,6 +47,7 @@ export const ROUTES: ((route: Route, context: Context) => void)[] = [
   notificationRoutes,
   accountRoutes,
   ssoRoutes,
+  publishingRoutes,
   schedulingRoutes,
   membershipRoutes,
   privacyRoutes,

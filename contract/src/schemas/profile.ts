@@ -60,14 +60,23 @@ export const profileChangesSchema = personalDetailsSchema
 const agencyEditable = profileChangesSchema.extend({
   payrollRef: field.nullIfBlank(field.line).optional(),
   weeklyHoursLimit: field.quantityUpTo(168).nullable().optional(),
-  roles: z.array(field.name).max(LIMITS.rolesPerPerson).optional(),
+  roles: z
+    .array(field.name)
+    .max(LIMITS.rolesPerPerson)
+    .overwrite(roles => [
+      ...new Map(roles.map(role => [role.toLowerCase(), role])).values(),
+    ])
+    .optional(),
   email: field.email.optional(),
   bankLast4: field.line
     .regex(/^(\d{4})?$/, field.fault('bad_bank_digits'))
     .optional(),
 });
 
-export const talentChangesSchema = agencyEditable.extend({ seen: field.seen });
+/** Once someone has an account, only they choose whether to hear of new shifts. */
+export const talentChangesSchema = agencyEditable
+  .omit({ newShiftAlerts: true })
+  .extend({ seen: field.seen });
 
 export const newTalentSchema = agencyEditable.extend({
   id: field.clientId,

@@ -49,6 +49,9 @@ const refusals: Record<Cause, string> = {
   sso_not_set_up: 'No agency with that short name uses single sign-on.',
   sso_failed: 'Your agency could not confirm who you are. Try again.',
   not_encrypted: 'This server answers only over https.',
+  payroll_ref_taken:
+    'Someone at this agency already has that payroll reference. They may be deactivated.',
+  venue_name_taken: 'A venue with that name is already saved.',
   talent_erased: 'This person has been erased.',
   unreadable_body: 'The request could not be read.',
   bad_cursor: 'That cursor did not come from this list.',
@@ -148,6 +151,19 @@ const faults = {
   options_required: 'A choice needs at least one option.',
   bad_key: 'Start with a letter, then use letters, digits, - or _.',
   duplicate_key: 'Each field needs its own key.',
+  unknown_field: 'This call takes nothing of this name. Check its spelling.',
+  taken: 'This is already in use.',
+  duplicate_id: 'Each one needs its own id.',
+  not_a_position:
+    'Paste coordinates such as 51.5033, -0.1196, a full Google, Apple or OpenStreetMap link, or a full plus code. An address or a postcode is not enough.',
+  short_map_link:
+    'A short link holds no position. Open it in a browser, then paste the full link from the address bar, or the coordinates.',
+  link_without_pin:
+    'That link marks no exact spot. Drop a pin on the venue, then paste its link or its coordinates.',
+  short_plus_code:
+    'That plus code is a short one. Paste the full code, with eight characters before the +, or the coordinates.',
+  position_out_of_range:
+    'That is not on the map. Latitude comes first, from -90 to 90, then longitude, from -180 to 180.',
   unknown_record: 'No such record belongs here.',
   not_payable: 'This cannot go on the payment.',
   decimal_not_text: 'Send this as a string, such as "12.50".',

@@ -51,6 +51,9 @@ export const es: Wording = {
     sso_not_set_up: 'Ninguna agencia con ese nombre corto usa el acceso único.',
     sso_failed: 'Tu agencia no ha podido confirmar quién eres. Reinténtalo.',
     not_encrypted: 'Este servidor solo responde por https.',
+    payroll_ref_taken:
+      'Alguien de esta agencia ya tiene esa referencia de nómina. Puede que su cuenta esté desactivada.',
+    venue_name_taken: 'Ya hay un recinto guardado con ese nombre.',
     talent_erased: 'Los datos de esta persona se han borrado.',
     unreadable_body: 'No se ha podido leer la petición.',
     bad_cursor: 'Ese cursor no es de esta lista.',
@@ -148,6 +151,20 @@ export const es: Wording = {
     options_required: 'Una elección necesita al menos una opción.',
     bad_key: 'Empieza por una letra y sigue con letras, cifras, - o _.',
     duplicate_key: 'Cada campo necesita su propia clave.',
+    unknown_field:
+      'Esta llamada no admite nada con este nombre. Comprueba cómo se escribe.',
+    taken: 'Ya está en uso.',
+    duplicate_id: 'Cada uno necesita su propio id.',
+    not_a_position:
+      'Pega unas coordenadas como 40.4169, -3.7035, un enlace completo de Google, Apple u OpenStreetMap, o un plus code completo. No basta con una dirección o un código postal.',
+    short_map_link:
+      'Un enlace corto no contiene la ubicación. Ábrelo en un navegador y pega el enlace completo de la barra de direcciones, o las coordenadas.',
+    link_without_pin:
+      'Ese enlace no señala un punto exacto. Marca el recinto en el mapa y pega su enlace o sus coordenadas.',
+    short_plus_code:
+      'Ese plus code es de los cortos. Pega el código completo, con ocho caracteres antes del +, o las coordenadas.',
+    position_out_of_range:
+      'Eso queda fuera del mapa. Primero va la latitud, de -90 a 90, y luego la longitud, de -180 a 180.',
     unknown_record: 'Ese registro no corresponde aquí.',
     not_payable: 'Esto no puede incluirse en el pago.',
     decimal_not_text: 'Envía esto como texto, por ejemplo "12.50".',

@@ -17,11 +17,12 @@ export const peopleEndpoints = {
     permission: 'people.read',
     query: pageQuerySchema.extend({
       status: profileSchema.shape.status.optional(),
-      /** Part of a name, an email or a payroll reference, whatever the case and accents. */
       search: line.optional(),
       deletionRequested: z.stringbool().optional(),
     }),
     response: pageOf(profileSchema),
+    description:
+      'Each word of `search` must be part of the name, the email or the payroll reference, whatever the case and accents.',
   }),
   getTalent: agency('GET', '/agency/talent/:id', {
     summary: "Read a person's profile",
@@ -36,7 +37,7 @@ export const peopleEndpoints = {
     response: invitedProfileSchema,
     description:
       'The person is mailed a code, with which they choose a password in the app. A server with no mail set up answers with `inviteCode` instead.',
-    refusals: ['email_taken'],
+    refusals: ['email_taken', 'duplicate'],
   }),
   editTalent: agency('PATCH', '/agency/talent/:id', {
     summary: "Edit a person's profile",
@@ -44,8 +45,9 @@ export const peopleEndpoints = {
     params: byId,
     body: talentChangesSchema,
     response: profileSchema,
-    description: 'A new email ends the codes that were issued for the old one.',
-    refusals: ['email_taken', 'wrong_state'],
+    description:
+      'A new email ends the codes that were issued for the old one. No two people share a `payrollRef`, whatever its case.',
+    refusals: ['email_taken', 'duplicate', 'changed', 'wrong_state'],
   }),
   inviteTalent: agency('POST', '/agency/talent/:id/invite', {
     summary: 'Invite again, ending any earlier password and sessions',

@@ -17,6 +17,7 @@ export const settingsEndpoints = {
     body: agencyChangesSchema,
     response: agencySchema,
     description: 'The slug and currency are fixed.',
+    refusals: ['changed'],
   }),
   listAudit: agency('GET', '/agency/audit', {
     summary: 'List changes to shifts, bookings, reviews and payments',

@@ -1,11 +1,11 @@
 import { agencyEndpoints } from '@callmark/contract';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { NOW } from '../../platform/db/columns';
 import type { Route } from '../../platform/http/route';
 import { createList } from '../../platform/lists/list';
 import { found } from '../../platform/refusal';
 import { auditList } from '../audit/records';
+import { editAgency } from './edit-agency';
 import { agencyJson } from './records';
 import { agencies } from './tables';
 
@@ -20,12 +20,7 @@ export function agencyRoutes(route: Route, { db }: Context): void {
     return found(rows).record;
   });
 
-  route(agencyEndpoints.editAgency, async ({ caller, body }) => {
-    const rows = await db
-      .update(agencies)
-      .set({ ...body, updatedAt: NOW })
-      .where(eq(agencies.id, caller.agency.id))
-      .returning({ record: agencyJson });
-    return found(rows).record;
-  });
+  route(agencyEndpoints.editAgency, ({ caller, body }) =>
+    editAgency(db, caller, body),
+  );
 }

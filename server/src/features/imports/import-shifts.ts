@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import {
   type FieldFaults,
   newShiftSchema,
@@ -8,8 +7,9 @@ import {
 } from '@callmark/contract';
 import { and, eq, or, sql } from 'drizzle-orm';
 import type { Database } from '../../platform/db/database';
+import { derivedId } from '../../platform/db/derived-id';
 import { forms } from '../forms/tables';
-import { addShifts } from '../scheduling/publish';
+import { addShifts } from '../publishing/add-shifts';
 import { shiftJson } from '../shifts/records';
 import { shifts } from '../shifts/tables';
 import * as cell from './cells';
@@ -67,14 +67,11 @@ export const SHIFT_FORMAT: RowFormat<PlacedShift> = {
 };
 
 /**
- * A version 8 UUID made from the row, which finds the shift again after it has
+ * An id made from the row, which finds the shift again after it has
  * been moved or renamed. Stored shifts depend on it, so it must never change.
  */
 function importedId(agencyId: string, shift: PlacedShift): string {
-  return hash(
-    'sha256',
-    `${agencyId}\n${identityOf(SHIFT_FORMAT, shift)}`,
-  ).replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+  return derivedId(agencyId, identityOf(SHIFT_FORMAT, shift));
 }
 
 async function findShifts(

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { AgencyCaller } from '../../platform/caller';
 import type { Database } from '../../platform/db/database';
 import { lockRecord } from '../../platform/lists/records';
-import { found } from '../../platform/refusal';
+import { found, refuseIfChanged } from '../../platform/refusal';
 import { endCodesOf } from '../accounts/codes';
 import { endSessionsOf } from '../accounts/sessions';
 import { cancelUpcomingApplications } from '../applications/cancel';
@@ -43,11 +43,20 @@ export async function editPerson(
   tx: Database,
   caller: AgencyCaller,
   id: string,
-  changes: BodyOf<typeof agencyEndpoints.editTalent>,
+  { seen, ...changes }: BodyOf<typeof agencyEndpoints.editTalent>,
   delivery: Delivery,
 ): Promise<Profile> {
   const before = await lockRecord(tx, talentList, caller, id);
+  refuseIfChanged(before, seen);
   const profile = await updateProfile(tx, id, changes);
+  const { weeklyHoursLimit } = profile;
+  // Raising the limit would otherwise be a way round an audited override.
+  if (weeklyHoursLimit !== before.weeklyHoursLimit) {
+    const after = { weeklyHoursLimit };
+    await audit(tx, caller, [
+      { action: 'talent.edited', recordId: id, talentId: id, before, after },
+    ]);
+  }
   if (profile.email !== before.email) {
     await endCodesOf(tx, id);
     if (profile.status === 'invited' && delivery === 'by_mail') {

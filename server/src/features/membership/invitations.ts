@@ -1,13 +1,14 @@
 import type { NewTalent, Profile } from '@callmark/contract';
-import { eq } from 'drizzle-orm';
 import type { AgencyCaller } from '../../platform/caller';
 import { batchesOf } from '../../platform/db/batches';
+import { createOnce } from '../../platform/db/create-once';
 import type { Database } from '../../platform/db/database';
-import { readRecord } from '../../platform/lists/records';
-import { found, Refusal } from '../../platform/refusal';
+import { scopedRow } from '../../platform/db/scope';
+import { found } from '../../platform/refusal';
 import { queueCodeMail } from '../accounts/code-mail';
 import { issueCodes } from '../accounts/codes';
-import { profileJson, talentList } from '../talent/records';
+import { refuseTaken } from '../talent/profiles';
+import { profileJson } from '../talent/records';
 import { talent } from '../talent/tables';
 
 /** With no mail set up, the agency gets each code and hands it on. */
@@ -28,7 +29,7 @@ export async function invite(
   return issued.map(({ person, code }) => ({ ...person, inviteCode: code }));
 }
 
-/** Adds and invites any number of people, leaving out those whose id or email is taken. */
+/** Adds and invites any number of people, leaving out those whose id, email or payroll reference is taken. */
 export async function addPeople(
   tx: Database,
   agencyId: string,
@@ -53,18 +54,28 @@ export function addPerson(
   person: NewTalent,
   delivery: Delivery,
 ): Promise<InvitedProfile> {
-  return db.transaction(async tx => {
-    const [added] = await addPeople(tx, caller.agency.id, [person], delivery);
-    if (added) {
-      return added;
-    }
-    if (!person.id || !(await tx.$count(talent, eq(talent.id, person.id)))) {
-      throw new Refusal('email_taken');
-    }
-    const record = await readRecord(tx, talentList, caller, person.id);
+  async function add(tx: Database): Promise<InvitedProfile> {
+    const rows = await tx
+      .insert(talent)
+      .values({ ...person, agencyId: caller.agency.id })
+      .returning({ record: profileJson })
+      .catch(refuseTaken);
+    return found(await invite(tx, [found(rows).record], delivery));
+  }
+
+  async function findAgain(id: string): Promise<{ record: InvitedProfile }[]> {
+    const rows = await db
+      .select({ record: profileJson })
+      .from(talent)
+      .where(scopedRow(talent, caller, id));
+    const stored = rows[0]?.record;
     // A repeat means that the first answer was lost, and its code with it.
-    return delivery === 'by_hand' && record.status === 'invited'
-      ? found(await invite(tx, [record], delivery))
-      : record;
-  });
+    if (delivery === 'by_hand' && stored?.status === 'invited') {
+      const again = await db.transaction(tx => invite(tx, [stored], delivery));
+      return [{ record: found(again) }];
+    }
+    return rows;
+  }
+
+  return createOnce(person.id, () => db.transaction(add), findAgain);
 }

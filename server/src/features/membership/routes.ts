@@ -8,6 +8,7 @@ import type { AgencyRules } from '../../platform/caller';
 import type { Context } from '../../platform/context';
 import type { Route } from '../../platform/http/route';
 import { createList } from '../../platform/lists/list';
+import { readRecord } from '../../platform/lists/records';
 import { refuseField } from '../../platform/refusal';
 import { readAccount, updateProfile } from '../talent/profiles';
 import { talentList } from '../talent/records';
@@ -34,6 +35,9 @@ export function membershipRoutes(route: Route, { db, mailer }: Context): void {
   });
 
   route(agencyEndpoints.listTalent, createList(db, talentList));
+  route(agencyEndpoints.getTalent, ({ caller, params }) =>
+    readRecord(db, talentList, caller, params.id),
+  );
   route(agencyEndpoints.addTalent, ({ caller, body }) => {
     checkBirth(caller.agency, body);
     return addPerson(db, caller, body, delivery);

@@ -1,4 +1,5 @@
 import type { NotificationDetails, NotificationKind } from '@callmark/contract';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -7,7 +8,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant, NOW } from '../../platform/db/columns';
+import { instant, isOneOf, NOW } from '../../platform/db/columns';
 import { sessions } from '../accounts/tables';
 import { ownedColumns, personalConstraints } from '../talent/ownership';
 
@@ -23,8 +24,27 @@ export const notifications = pgTable(
     details: jsonb().$type<NotificationDetails>().notNull(),
     read: boolean().notNull().default(false),
   },
-  table => personalConstraints('notifications', table),
+  table => [
+    ...personalConstraints('notifications', table),
+    index('notifications_by_reading')
+      .on(table.agencyId, table.xid)
+      .where(sql`${table.read}`),
+    index('notifications_by_message')
+      .on(table.recordId)
+      .where(isOneOf(table.kind, ['message'])),
+  ],
 );
+
+export const IS_MESSAGE = isOneOf(notifications.kind, ['message']);
+
+/** Which job's mail carries each notification, so that no other job mails it again. */
+export const mailedNotifications = pgTable('mailed_notifications', {
+  notificationId: uuid()
+    .primaryKey()
+    .references(() => notifications.id, { onDelete: 'cascade' }),
+  /** The notification for which that job was queued. */
+  mailedWith: uuid().notNull(),
+});
 
 export const deviceTokens = pgTable(
   'device_tokens',

@@ -2,12 +2,8 @@ import { agencyEndpoints } from '@callmark/contract';
 import type { Context } from '../../platform/context';
 import type { Route } from '../../platform/http/route';
 import { cancelShift, editShift } from './change-shift';
-import { publishShift } from './publish';
 
 export function schedulingRoutes(route: Route, { db }: Context): void {
-  route(agencyEndpoints.publishShift, ({ caller, body }) =>
-    publishShift(db, caller, body),
-  );
   route(agencyEndpoints.editShift, ({ caller, params, body }) =>
     editShift(db, caller, params.id, body),
   );

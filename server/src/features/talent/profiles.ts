@@ -23,6 +23,20 @@ export async function readAccount(
   );
 }
 
+/** Words a failed write of a profile, if it repeated somebody's email or payroll reference. */
+export function refuseTaken(error: unknown): never {
+  switch (brokenConstraint(error)) {
+    case 'talent_one_email':
+      throw new Refusal('email_taken');
+    case 'talent_one_payroll_ref':
+      throw new Refusal('payroll_ref_taken', {
+        faults: { payrollRef: 'taken' },
+      });
+    default:
+      throw error;
+  }
+}
+
 /** Nothing can be written back into an erased profile. */
 export async function updateProfile(
   db: Database,
@@ -34,11 +48,7 @@ export async function updateProfile(
     .set({ ...changes, updatedAt: NOW })
     .where(and(eq(talent.id, id), ne(talent.status, 'erased')))
     .returning({ record: profileJson })
-    .catch((error: unknown) => {
-      throw brokenConstraint(error) === 'talent_one_email'
-        ? new Refusal('email_taken')
-        : error;
-    });
+    .catch(refuseTaken);
   if (!updated) {
     throw new Refusal('talent_erased');
   }

@@ -32,6 +32,12 @@ export const talent = pgTable(
     weeklyHoursLimit: decimal(),
     roles: text().array().notNull().default([]),
     newShiftAlerts: boolean().notNull().default(true),
+    /** The SQL function `searchable` drops case, accents and apostrophes. */
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`searchable(first_name || ' ' || last_name || ' ' || email || ' ' || coalesce(payroll_ref, ''))`,
+      ),
     passwordHash: text(),
     deletionRequestedAt: instant(),
   },
@@ -40,6 +46,9 @@ export const talent = pgTable(
     uniqueIndex('talent_one_email')
       .on(table.agencyId, table.email)
       .where(isOneOf(table.status, ['invited', 'active'])),
+    uniqueIndex('talent_one_payroll_ref')
+      .on(table.agencyId, sql`lower(${table.payrollRef})`)
+      .where(sql`${table.status} <> 'erased'`),
     index('talent_by_email').on(table.email),
     ...agencyListIndexes('talent', table),
     listIndex(

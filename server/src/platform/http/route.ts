@@ -1,12 +1,10 @@
 import {
   type Endpoint,
-  faultsOf,
   type Method,
   type ParsedOf,
   type ReplyOf,
 } from '@callmark/contract';
 import type { Request, Response, Router } from 'express';
-import type * as z from 'zod';
 import {
   type AgencyCaller,
   type Authenticators,
@@ -17,6 +15,7 @@ import {
 import { Refusal } from '../refusal';
 import { readJson } from './json-body';
 import { type JsonText, toJson } from './json-text';
+import { createValidator, hasJsonBody } from './validate';
 
 interface CallerByAccess {
   public: undefined;
@@ -35,17 +34,6 @@ export type Route = <E extends Endpoint>(
   endpoint: E,
   handle: (call: Call<E>) => Promise<ReplyOf<E> | JsonText<ReplyOf<E>>>,
 ) => void;
-
-const MAX_FAULTS = 100;
-
-function parse(schema: z.ZodType | undefined, read: () => unknown): unknown {
-  const result = schema?.safeParse(read());
-  if (result?.error) {
-    result.error.issues.splice(MAX_FAULTS);
-    throw new Refusal('invalid', { faults: faultsOf(result.error) });
-  }
-  return result?.data;
-}
 
 /** The one wrapper: checks the token and the permission, then validates, then sends what the handler returns. */
 export function createRoute(
@@ -74,18 +62,17 @@ export function createRoute(
 
   return (endpoint, handle) => {
     const method = endpoint.method.toLowerCase() as Lowercase<Method>;
+    const validate = createValidator(endpoint);
     router[method](endpoint.path, async (request, response) => {
       const caller = await identify(endpoint, request);
-      if (endpoint.body) {
+      if (hasJsonBody(endpoint)) {
         await readJson(request, response, caller);
       }
       const reply = await handle({
         caller,
         request,
         response,
-        params: parse(endpoint.params, () => request.params),
-        query: parse(endpoint.query, () => request.query),
-        body: parse(endpoint.body, () => request.body ?? {}),
+        ...validate(request),
       } as Call<typeof endpoint>);
 
       if (endpoint.response) {

@@ -1,0 +1,68 @@
+import type { agencyEndpoints, AgencyEvent, BodyOf } from '@callmark/contract';
+import { eq, inArray } from 'drizzle-orm';
+import type { AgencyCaller } from '../../platform/caller';
+import { NOW } from '../../platform/db/columns';
+import type { Database } from '../../platform/db/database';
+import { lockRecord } from '../../platform/lists/records';
+import { found, refuseIfChanged } from '../../platform/refusal';
+import { audit } from '../audit/audit';
+import { shifts } from '../shifts/tables';
+import { eventJson, eventList } from './records';
+import { events } from './tables';
+
+export async function addEvent(
+  tx: Database,
+  caller: AgencyCaller,
+  { id, ...after }: BodyOf<typeof agencyEndpoints.createEvent>,
+): Promise<AgencyEvent> {
+  const { record } = found(
+    await tx
+      .insert(events)
+      .values({ ...after, id, agencyId: caller.agency.id })
+      .returning({ record: eventJson }),
+  );
+  await audit(tx, caller, [
+    { action: 'event.added', recordId: record.id, after },
+  ]);
+  return record;
+}
+
+/** The name is no part of anyone's terms, so nobody is told. */
+async function renameShifts(tx: Database, event: AgencyEvent): Promise<void> {
+  const inLockOrder = tx
+    .select({ id: shifts.id })
+    .from(shifts)
+    .where(eq(shifts.eventId, event.id))
+    .orderBy(shifts.id)
+    .for('no key update');
+  await tx
+    .update(shifts)
+    .set({ eventName: event.name })
+    .where(inArray(shifts.id, inLockOrder));
+}
+
+export function editEvent(
+  db: Database,
+  caller: AgencyCaller,
+  id: string,
+  { seen, ...after }: BodyOf<typeof agencyEndpoints.editEvent>,
+): Promise<AgencyEvent> {
+  return db.transaction(async tx => {
+    const before = await lockRecord(tx, eventList, caller, id);
+    refuseIfChanged(before, seen);
+    const { record } = found(
+      await tx
+        .update(events)
+        .set({ ...after, updatedAt: NOW })
+        .where(eq(events.id, id))
+        .returning({ record: eventJson }),
+    );
+    if (record.name !== before.name) {
+      await renameShifts(tx, record);
+    }
+    await audit(tx, caller, [
+      { action: 'event.edited', recordId: id, before, after },
+    ]);
+    return record;
+  });
+}
