@@ -3,6 +3,8 @@ export interface TemporaryFile {
   uri: string;
   mimeType: string;
   size: number;
+  /** What a picked PDF was called. */
+  originalName?: string;
 }
 
 /** In the app's own folder. Only the name is stored, since the folder moves when the app updates. */
@@ -10,6 +12,7 @@ export interface KeptFile {
   name: string;
   mimeType: string;
   size: number;
+  originalName?: string;
 }
 
 /** A file in memory, with the name that the person will see. */

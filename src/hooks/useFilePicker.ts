@@ -36,7 +36,8 @@ export function useFilePicker(onKept: (file: KeptFile) => void): FilePicker {
         setRefused(wording.refusal(cause));
         await files.discard(picked.file);
       } else {
-        onKept(await files.keep(picked.file));
+        const { originalName } = picked.file;
+        onKept({ ...(await files.keep(picked.file)), originalName });
       }
     } else if (picked.outcome !== 'cancelled') {
       setRefused(t(`common.file.${picked.outcome}`));

@@ -26,6 +26,7 @@ import { PersonalDetailsScreen } from '../screens/profile/PersonalDetailsScreen'
 import { PrivacyScreen } from '../screens/profile/PrivacyScreen';
 import { ApplicationsScreen } from '../screens/shifts/ApplicationsScreen';
 import { ShiftScreen } from '../screens/shifts/ShiftScreen';
+import { StaleTerms } from '../screens/shifts/terms/StaleTerms';
 import type { Routes } from '../types/routes';
 import { HomeTabs } from './HomeTabs';
 import { linking } from './links';
@@ -55,36 +56,38 @@ export function SignedInStack({
       documentTitle={{ enabled: false }}
     >
       <Toasts>
-        <Stack.Navigator screenOptions={screenOptions}>
-          <Stack.Screen name="Home" component={HomeTabs} />
-          <Stack.Screen name="Shift" component={ShiftScreen} />
-          <Stack.Screen name="Applications" component={ApplicationsScreen} />
-          <Stack.Screen name="Clock" component={ClockScreen} />
-          <Stack.Screen name="Inbox" component={InboxScreen} />
-          <Stack.Screen name="Outbox" component={OutboxScreen} />
-          <Stack.Screen name="Form" component={FormScreen} />
-          <Stack.Screen name="ExpenseList" component={ExpenseListScreen} />
-          <Stack.Screen name="Expense" component={ExpenseScreen} />
-          <Stack.Screen name="ExpenseForm" component={ExpenseFormScreen} />
-          <Stack.Screen name="DocumentList" component={DocumentListScreen} />
-          <Stack.Screen name="Document" component={DocumentScreen} />
-          <Stack.Screen name="DocumentForm" component={DocumentFormScreen} />
-          <Stack.Screen
-            name="PersonalDetails"
-            component={PersonalDetailsScreen}
-          />
-          <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
-          <Stack.Screen name="Privacy" component={PrivacyScreen} />
-          <Stack.Screen name="BookedAhead" component={BookedAheadScreen} />
-          <Stack.Screen name="HoursQuery" component={HoursQueryScreen} />
-          <Stack.Screen name="PaymentList" component={PaymentListScreen} />
-          <Stack.Screen name="Payment" component={PaymentScreen} />
-          <Stack.Screen name="Unpaid" component={UnpaidScreen} />
-          <Stack.Screen name="WorkedShifts" component={WorkedShiftsScreen} />
-          <Stack.Screen name="Availability" component={AvailabilityScreen} />
-          <Stack.Screen name="TimeOffForm" component={TimeOffFormScreen} />
-          <Stack.Screen name="TimeOffList" component={TimeOffListScreen} />
-        </Stack.Navigator>
+        <StaleTerms>
+          <Stack.Navigator screenOptions={screenOptions}>
+            <Stack.Screen name="Home" component={HomeTabs} />
+            <Stack.Screen name="Shift" component={ShiftScreen} />
+            <Stack.Screen name="Applications" component={ApplicationsScreen} />
+            <Stack.Screen name="Clock" component={ClockScreen} />
+            <Stack.Screen name="Inbox" component={InboxScreen} />
+            <Stack.Screen name="Outbox" component={OutboxScreen} />
+            <Stack.Screen name="Form" component={FormScreen} />
+            <Stack.Screen name="ExpenseList" component={ExpenseListScreen} />
+            <Stack.Screen name="Expense" component={ExpenseScreen} />
+            <Stack.Screen name="ExpenseForm" component={ExpenseFormScreen} />
+            <Stack.Screen name="DocumentList" component={DocumentListScreen} />
+            <Stack.Screen name="Document" component={DocumentScreen} />
+            <Stack.Screen name="DocumentForm" component={DocumentFormScreen} />
+            <Stack.Screen
+              name="PersonalDetails"
+              component={PersonalDetailsScreen}
+            />
+            <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="BookedAhead" component={BookedAheadScreen} />
+            <Stack.Screen name="HoursQuery" component={HoursQueryScreen} />
+            <Stack.Screen name="PaymentList" component={PaymentListScreen} />
+            <Stack.Screen name="Payment" component={PaymentScreen} />
+            <Stack.Screen name="Unpaid" component={UnpaidScreen} />
+            <Stack.Screen name="WorkedShifts" component={WorkedShiftsScreen} />
+            <Stack.Screen name="Availability" component={AvailabilityScreen} />
+            <Stack.Screen name="TimeOffForm" component={TimeOffFormScreen} />
+            <Stack.Screen name="TimeOffList" component={TimeOffListScreen} />
+          </Stack.Navigator>
+        </StaleTerms>
         <InboxBanner />
       </Toasts>
     </NavigationContainer>

@@ -5,6 +5,7 @@ import { RefusalError, UnreachableError } from './api/errors';
 import { type Clock, systemClock } from './clock';
 import { type Availability, createAvailability } from './commands/availability';
 import { type Bookings, createBookings } from './commands/bookings';
+import { createDocuments, type Documents } from './commands/documents';
 import { createExpenses, type Expenses } from './commands/expenses';
 import { createStatements, type Statements } from './commands/statements';
 import type { Context } from './context';
@@ -21,6 +22,7 @@ export interface Services extends Engine {
   device: Device;
   clock: Clock;
   bookings: Bookings;
+  documents: Documents;
   expenses: Expenses;
   statements: Statements;
   availability: Availability;
@@ -52,6 +54,7 @@ export function createServices(device: Device, clock = systemClock): Services {
     device,
     clock,
     bookings: createBookings(context, engine.sync),
+    documents: createDocuments(context, engine.sync, engine.outbox),
     expenses: createExpenses(context, engine.sync, engine.outbox),
     statements: createStatements(context),
     availability: createAvailability(context, engine.sync),

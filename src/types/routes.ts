@@ -31,8 +31,9 @@ export type Routes = {
 
   DocumentList: undefined;
   Document: { id: string };
-  /** `id` fixes a refused upload. */
-  DocumentForm: { id?: string; replacesId?: string } | undefined;
+  /** `id` fixes a refused upload, and `qualificationId` starts one that proves it. */
+  DocumentForm:
+    { id?: string; replacesId?: string; qualificationId?: string } | undefined;
 
   BookedAhead: undefined;
   Unpaid: undefined;

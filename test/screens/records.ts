@@ -116,6 +116,25 @@ export const anApplication = maker<'applications'>({
   cancelledBy: null,
 });
 
+export const anOffer = maker<'offers'>({
+  ...owned,
+  shiftId: '',
+  status: 'open',
+});
+
+export const aQualification = maker<'qualifications'>({
+  agencyId: agency.id,
+  createdAt: updatedAt,
+  name: 'SIA licence',
+  requiredOfEveryone: false,
+});
+
+export const aQualificationCheck = maker<'qualificationChecks'>({
+  ...owned,
+  qualificationId: '',
+  expiresOn: null,
+});
+
 export const anAttendance = maker<'attendance'>({
   ...unreviewed,
   shiftId: '',
@@ -243,6 +262,7 @@ export const someTimeOff = maker<'timeOff'>({
 
 export const aDocument = maker<'documents'>({
   ...unreviewed,
+  reviewedAt: updatedAt,
   type: 'id',
   label: 'Passport',
   fileKey: 'passport.jpg',

@@ -149,7 +149,7 @@ export function possibleActions(
       );
       return application
         ? services.bookings.withdraw(application.id)
-        : services.bookings.apply(openShift.id);
+        : services.bookings.apply(openShift);
     },
     readInbox: () =>
       services.inbox.markRead(Object.keys(selectNotificationsById(state))),

@@ -61,5 +61,9 @@ export const pickers: Pickers = {
     source === 'camera'
       ? takePhoto()
       : pick('image/*', file => photograph(URL.createObjectURL(file))),
-  pdf: () => pick('application/pdf', temporaryFile),
+  pdf: () =>
+    pick('application/pdf', file => ({
+      ...temporaryFile(file),
+      originalName: file.name,
+    })),
 };

@@ -25,12 +25,15 @@ interface PhotoFieldProps extends Labelling {
   onChange: (value: KeptFile | null) => void;
   /** A PDF will do as well. */
   orPdf?: boolean;
+  /** Describes the file, while the value is a media key. */
+  stored?: { mimeType: string; fileName: string | null };
 }
 
 export function PhotoField({
   value,
   onChange,
   orPdf,
+  stored,
   ...labelling
 }: PhotoFieldProps): React.JSX.Element {
   const { t } = useTranslation();
@@ -41,6 +44,7 @@ export function PhotoField({
   const [asking, setAsking] = useState(false);
   const { label } = labelling;
   const error = picker.error ?? labelling.error;
+  const described = typeof value === 'string' ? stored : undefined;
 
   function pickFrom(source: FileSource): void {
     Keyboard.dismiss();
@@ -60,7 +64,12 @@ export function PhotoField({
       >
         {value ? (
           <View>
-            <Attachment source={value} label={label} />
+            <Attachment
+              source={value}
+              label={label}
+              mimeType={described?.mimeType}
+              fileName={described?.fileName}
+            />
             <View style={styles.remove}>
               <IconButton
                 icon={X}

@@ -19,6 +19,7 @@ interface AttachmentProps {
   label: string;
   /** Needed with a media key, from which the type cannot be read. */
   mimeType?: string;
+  fileName?: string | null;
 }
 
 /** A receipt, a document or a form's photo, across the screen's width. */
@@ -26,6 +27,7 @@ export function Attachment({
   source,
   label,
   mimeType,
+  fileName,
 }: AttachmentProps): React.JSX.Element {
   const { t } = useTranslation();
   const format = useFormat();
@@ -40,8 +42,8 @@ export function Attachment({
       <Row gap="md">
         <IconDisc steady icon={FileText} tone="info" />
         <Stack grow>
-          <Text variant="strong" maxFontSizeMultiplier={1.3}>
-            {t('common.file.pdfName')}
+          <Text variant="strong" numberOfLines={3} maxFontSizeMultiplier={1.3}>
+            {file?.originalName ?? fileName ?? t('common.file.pdfName')}
           </Text>
           {file && (
             <Text variant="detail" color="muted">

@@ -31,7 +31,9 @@ async function pickPhoto(source: PhotoSource): Promise<TemporaryFile> {
 }
 
 async function pickPdf(): Promise<TemporaryFile> {
-  const [{ uri, type, hasRequestedType }] = await pick({ type: types.pdf });
+  const [{ uri, name, type, hasRequestedType }] = await pick({
+    type: types.pdf,
+  });
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'picked' }],
     destination: 'cachesDirectory',
@@ -39,10 +41,11 @@ async function pickPdf(): Promise<TemporaryFile> {
   if (copy.status === 'error') {
     throw new Error(copy.copyError);
   }
-  return adopt(
+  const file = await adopt(
     copy.localUri,
     hasRequestedType ? 'application/pdf' : (type ?? 'application/octet-stream'),
   );
+  return { ...file, originalName: name ?? undefined };
 }
 
 async function outcomeOf(picking: Promise<TemporaryFile>): Promise<Picked> {

@@ -1,6 +1,8 @@
 import type { Language } from '@callmark/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ThemeChoice } from '../../themes/theme';
+import type { Filters } from '../types/filters';
+import { sessionEnded } from './session';
 
 export type LanguageChoice = 'system' | Language;
 
@@ -12,6 +14,8 @@ interface Preferences {
   agencySlug: string;
   /** The person has answered the app's question about notifications, either way. */
   notificationsAsked: boolean;
+  /** These alone are the person's own, and go when they sign out. */
+  filters: Filters;
 }
 
 const initialState: Preferences = {
@@ -19,6 +23,7 @@ const initialState: Preferences = {
   language: 'system',
   agencySlug: '',
   notificationsAsked: false,
+  filters: {},
 };
 
 const slice = createSlice({
@@ -32,6 +37,12 @@ const slice = createSlice({
       Object.assign(state, payload);
     },
   },
+  extraReducers: builder =>
+    builder.addCase(sessionEnded, (state, { payload }) => {
+      if (!payload.expired) {
+        state.filters = {};
+      }
+    }),
 });
 
 export const preferencesReducer = slice.reducer;

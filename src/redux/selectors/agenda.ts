@@ -25,6 +25,7 @@ function shiftsAt(
 export const selectShiftsAhead = shiftsAt(isOnAgenda);
 export const selectUnfinishedShifts = shiftsAt(stage => stage === 'unfinished');
 export const selectUnansweredShifts = shiftsAt(stage => stage === 'applied');
+export const selectWaitingListShifts = shiftsAt(stage => stage === 'filled');
 export const selectMissedShifts = shiftsAt(stage => stage === 'missed');
 
 /** The shift that matters most just now. One that has run over gives way to another's check-in. */

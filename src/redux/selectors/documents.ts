@@ -6,12 +6,14 @@ import {
   startOfDay,
   type TalentDocument,
   toMs,
+  whyNotDeleteDocument,
   whyNotReplace,
 } from '@callmark/contract';
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../store/store';
 import type { ById } from '../types/cache';
 import { selectShownDocumentsById, type ShownDocument } from './pending';
+import { selectQualificationChecks } from './records';
 import { selectCommitments } from './shifts';
 
 const GROUPS = ['attention', 'current', 'past'] as const;
@@ -62,6 +64,39 @@ function successorsOf(
   return successors;
 }
 
+function outlasts(
+  a: Pick<TalentDocument, 'expiresOn'>,
+  b: Pick<TalentDocument, 'expiresOn'>,
+): boolean {
+  return (
+    b.expiresOn !== null && (a.expiresOn === null || a.expiresOn > b.expiresOn)
+  );
+}
+
+/** A renewal is often uploaded as a new document: it proves the same thing or has the same name, and lasts longer. */
+function renews(next: ShownDocument, old: ShownDocument): boolean {
+  const same =
+    next.qualificationId && old.qualificationId
+      ? next.qualificationId === old.qualificationId
+      : next.type === old.type &&
+        next.label.toLowerCase() === old.label.toLowerCase();
+  return same && outlasts(next, old);
+}
+
+/** Whether the agency has it, and has yet to review it. */
+export function isCorrectable(document: ShownDocument): boolean {
+  return !document.entry && !whyNotDeleteDocument(document);
+}
+
+/** A correction takes the place of an unreviewed document, from the moment that it is saved. */
+function withoutCorrected(byId: ById<ShownDocument>): ShownDocument[] {
+  const all = Object.values(byId);
+  const corrected = new Set(
+    all.map(({ entry }) => entry && !entry.refusal && entry.replacesId),
+  );
+  return all.filter(each => !(corrected.has(each.id) && isCorrectable(each)));
+}
+
 function viewOf(
   document: ShownDocument,
   successor: ShownDocument | undefined,
@@ -104,26 +139,41 @@ function viewOf(
 export const selectDocumentViews = createSelector(
   [
     selectShownDocumentsById,
+    selectQualificationChecks,
     selectLastBookedDay,
     (_state: RootState, today: Day) => today,
   ],
-  (byId, lastBookedDay, today): DocumentView[] => {
-    const documents = Object.values(byId).sort(
+  (byId, checks, lastBookedDay, today): DocumentView[] => {
+    const documents = withoutCorrected(byId).sort(
       (a, b) => toMs(b.createdAt) - toMs(a.createdAt),
     );
     const successors = successorsOf(documents, byId);
-    const approved = successorsOf(
-      documents.filter(each => documentStatusOn(each, today) === 'approved'),
-      byId,
+    const valid = documents.filter(
+      each => documentStatusOn(each, today) === 'approved',
     );
-    const views = documents.map(document =>
-      viewOf(
+    const approved = successorsOf(valid, byId);
+    const views = documents.map((document): DocumentView => {
+      const view = viewOf(
         document,
         approved.get(document.id) ?? successors.get(document.id),
         today,
         lastBookedDay,
-      ),
-    );
+      );
+      if (document.entry || !(view.expiring || view.standing === 'expired')) {
+        return view;
+      }
+      const renewal = valid.find(next => renews(next, document));
+      if (renewal) {
+        return viewOf(document, renewal, today, lastBookedDay);
+      }
+      const renewalSeen = checks.some(
+        check =>
+          check.qualificationId === document.qualificationId &&
+          outlasts(check, document) &&
+          !(check.expiresOn && check.expiresOn < today),
+      );
+      return renewalSeen ? { ...view, group: 'past', expiring: false } : view;
+    });
     return GROUPS.flatMap(group => views.filter(view => view.group === group));
   },
 );

@@ -1,5 +1,14 @@
+import {
+  hasEnded,
+  type InboxNotification,
+  knownDetails,
+  type Shift,
+} from '@callmark/contract';
 import { createSelector } from '@reduxjs/toolkit';
+import type { RootState } from '../store/store';
+import { createListSelector } from './list-selector';
 import { selectNotifications } from './records';
+import { selectCommitments } from './shifts';
 
 export const selectInbox = createSelector([selectNotifications], all =>
   [...all].sort((a, b) => (a.createdAt > b.createdAt ? -1 : 1)),
@@ -8,3 +17,52 @@ export const selectInbox = createSelector([selectNotifications], all =>
 export const selectUnreadIds = createSelector([selectNotifications], all =>
   all.filter(({ read }) => !read).map(({ id }) => id),
 );
+
+/** What the agency wrote to the crew of one shift, or of a whole event. */
+export interface CrewMessage extends Pick<
+  InboxNotification,
+  'id' | 'createdAt' | 'read' | 'shiftId'
+> {
+  eventId: string | null;
+  body: string;
+}
+
+function messageIn(notification: InboxNotification): CrewMessage | undefined {
+  const details = knownDetails(notification);
+  return details?.kind === 'message'
+    ? { ...notification, eventId: details.eventId, body: details.body }
+    : undefined;
+}
+
+const selectMessages = createSelector(
+  [
+    createListSelector([selectInbox], all =>
+      all.filter(({ kind }) => kind === 'message'),
+    ),
+  ],
+  all => all.flatMap(each => messageIn(each) ?? []),
+);
+
+/** The newest first. */
+export const selectMessagesOfShift = createSelector(
+  [selectMessages, (_state: RootState, shift: Shift) => shift],
+  (messages, { id, eventId }) =>
+    messages.filter(
+      message =>
+        message.shiftId === id || (eventId && message.eventId === eventId),
+    ),
+);
+
+/** A message to an event's crew is about the person's next shift there, or else their last. */
+export function selectShiftIdOfNotification(
+  state: RootState,
+  notification: InboxNotification,
+  now: number,
+): string | null {
+  const eventId = messageIn(notification)?.eventId;
+  const atEvent = selectCommitments(state).booked.filter(
+    shift => eventId && shift.eventId === eventId,
+  );
+  const shift = atEvent.find(each => !hasEnded(each, now)) ?? atEvent.at(-1);
+  return shift?.id ?? notification.shiftId;
+}

@@ -12,6 +12,7 @@ import {
   type EntryOf,
   formKey,
   isCorrection,
+  isKeptFile,
   type OutboxEntry,
   type OutboxKind,
 } from '../types/outbox';
@@ -112,9 +113,12 @@ export const selectShownDocumentsById = createSelector(
         expiresOn: entry.expiresOn,
         replacesId: entry.replacesId,
         fileKey: '',
-        qualificationId: null,
-        fileName: null,
-        mimeType: entry.file.mimeType as FileType,
+        qualificationId: entry.qualificationId,
+        fileName: entry.fileName,
+        mimeType: (isKeptFile(entry.file)
+          ? entry.file
+          : records[entry.replacesId ?? '']
+        )?.mimeType as FileType,
         status: 'pending',
         entry,
       }),

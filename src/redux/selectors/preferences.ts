@@ -2,6 +2,7 @@ import type { Language } from '@callmark/contract';
 import type { ThemeChoice } from '../../themes/theme';
 import type { LanguageChoice } from '../reducers/preferences';
 import type { RootState } from '../store/store';
+import type { Filters } from '../types/filters';
 
 export const selectThemeChoice = (state: RootState): ThemeChoice =>
   state.preferences.theme;
@@ -16,3 +17,6 @@ export const selectLanguage = (state: RootState): Language =>
 
 export const selectAgencySlug = (state: RootState): string =>
   state.preferences.agencySlug;
+
+export const selectFilters = (state: RootState): Filters =>
+  state.preferences.filters;

@@ -31,6 +31,12 @@ export const selectShifts = all(selectShiftsById);
 export const selectApplicationsById = byId('applications');
 export const selectApplications = all(selectApplicationsById);
 
+export const selectOffers = all(byId('offers'));
+
+export const selectQualificationsById = byId('qualifications');
+export const selectQualifications = all(selectQualificationsById);
+export const selectQualificationChecks = all(byId('qualificationChecks'));
+
 export const selectAttendance = all(byId('attendance'));
 
 export const selectFormsById = byId('forms');

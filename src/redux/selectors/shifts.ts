@@ -1,15 +1,8 @@
 import {
   type Application,
   type Commitments,
-  HOUR_MS,
   isActive,
-  isOutsideAvailability,
-  leavesShortRest,
-  MIN_REST_HOURS,
   type Shift,
-  toIso,
-  toMs,
-  whyNotBook,
 } from '@callmark/contract';
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../store/store';
@@ -18,7 +11,6 @@ import { createListSelector } from './list-selector';
 import {
   recordIn,
   selectApplications,
-  selectAvailability,
   selectShifts,
   selectShiftsById,
   selectTimeOff,
@@ -30,7 +22,7 @@ export function selectShift(state: RootState, id: string): Shift | undefined {
 }
 
 /** The server writes every instant alike, so they sort as text. */
-function byCallTime(a: Shift, b: Shift): number {
+export function byCallTime(a: Shift, b: Shift): number {
   const earlier =
     a.callTime === b.callTime ? a.id < b.id : a.callTime < b.callTime;
   return earlier ? -1 : 1;
@@ -85,42 +77,4 @@ export const selectCommitments = createSelector(
     timeOff,
     zone: agency?.timezone ?? 'UTC',
   }),
-);
-
-/** Spares the rules from parsing the times of every shift ever worked, for each card. */
-function withinRestOf(shift: Shift, others: readonly Shift[]): Shift[] {
-  const restMs = MIN_REST_HOURS * HOUR_MS;
-  const from = toIso(toMs(shift.callTime) - restMs);
-  const to = toIso(toMs(shift.endTime) + restMs);
-  return others.filter(other => other.endTime > from && other.callTime < to);
-}
-
-export type Hint = 'clash' | 'timeOff' | 'unavailable' | 'shortRest';
-
-/** What is worth knowing before applying. A clash is reported alone. */
-export const selectHints = createSelector(
-  [
-    (_state: RootState, shift: Shift) => shift,
-    selectCommitments,
-    selectAvailability,
-  ],
-  (shift, commitments, slots): Hint[] => {
-    const booked = withinRestOf(shift, commitments.booked);
-    const cause = whyNotBook(
-      shift,
-      { ...commitments, booked },
-      toMs(shift.callTime),
-    );
-    if (cause === 'overlaps_booking' || cause === 'overlaps_time_off') {
-      return [cause === 'overlaps_booking' ? 'clash' : 'timeOff'];
-    }
-    const hints: Hint[] = [];
-    if (isOutsideAvailability(shift, slots, commitments.zone)) {
-      hints.push('unavailable');
-    }
-    if (leavesShortRest(shift, booked)) {
-      hints.push('shortRest');
-    }
-    return hints;
-  },
 );

@@ -27,6 +27,7 @@ export type Stage =
   | ApplicationOutcome
   /** The booking was cancelled, and the shift was not. */
   | 'dropped'
+  | 'no_show'
   | 'confirmed'
   /** "Can't make it" waits for the agency. */
   | 'releasing'
@@ -94,9 +95,10 @@ export const selectStageOf = createSelector(
       if (application.status === 'booked') {
         return bookingStage(shift, application, agency, now);
       }
-      return application.status === 'cancelled'
-        ? 'dropped'
-        : outcomeOf(application, shift, now);
+      if (application.status === 'cancelled') {
+        return application.cancelledBy === 'no_show' ? 'no_show' : 'dropped';
+      }
+      return outcomeOf(application, shift, now);
     },
 );
 

@@ -13,6 +13,7 @@ const keptFile = z.object({
   name: z.string(),
   mimeType: z.string(),
   size: z.number(),
+  originalName: z.string().optional(),
 });
 
 export const draftSchema = z.object({
@@ -86,7 +87,10 @@ export const outboxEntrySchema = z.discriminatedUnion('kind', [
     label: z.string(),
     expiresOn: z.string().nullable(),
     replacesId: z.string().nullable(),
-    file: keptFile,
+    qualificationId: z.string().nullable().default(null),
+    fileName: z.string().nullable().default(null),
+    /** A media key, when the file is that of the document which this corrects. */
+    file: z.union([keptFile, z.string()]),
   }),
 ]);
 
@@ -130,7 +134,7 @@ export function filesOf(each: OutboxEntry): KeptFile[] {
     case 'expense':
       return [each.receipt].filter(isKeptFile);
     case 'document':
-      return [each.file];
+      return [each.file].filter(isKeptFile);
   }
 }
 

@@ -19,6 +19,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
 import { selectIsOnline } from '../../redux/selectors/connection';
 import { BookingsWarning } from './BookingsWarning';
+import { TakeBack } from './TakeBack';
 
 interface TimeOffCardProps {
   timeOff: TimeOff;
@@ -71,6 +72,7 @@ export const TimeOffCard = memo(function TimeOffCardView({
       {status !== 'rejected' && endDate >= today && (
         <BookingsWarning startDate={startDate} endDate={endDate} />
       )}
+      <TakeBack timeOff={timeOff} today={today} />
     </Card>
   );
 });

@@ -1,29 +1,32 @@
-import { type Day, daysBetween, newTimeOffSchema } from '@callmark/contract';
+import { daysBetween } from '@callmark/contract';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OnlineButton } from '../../components/buttons/OnlineButton';
+import { Notice } from '../../components/feedback/Notice';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { DateTimeField } from '../../components/inputs/DateTimeField';
 import { TextField } from '../../components/inputs/TextField';
 import { Screen } from '../../components/layout/Screen';
 import { Scroll } from '../../components/layout/Scroll';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { DiscardGuard } from '../../components/sheets/DiscardGuard';
 import { Text } from '../../components/text/Text';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useServices } from '../../hooks/useServices';
+import { useFormat } from '../../hooks/useFormat';
 import { useToast } from '../../hooks/useToast';
+import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../types/routes';
 import { BookingsWarning } from './BookingsWarning';
+import { useTimeOffForm } from './useTimeOffForm';
 
 export function TimeOffFormScreen({
   navigation,
 }: ScreenProps<'TimeOffForm'>): React.JSX.Element {
   const { t } = useTranslation();
-  const { availability } = useServices();
+  const format = useFormat();
+  const today = useToday();
   const toast = useToast();
-  const { bind, submit, unsaved } = useSchemaForm(
-    newTimeOffSchema,
-    { startDate: '', endDate: '', reason: '' },
-    availability.requestTimeOff,
+  const [askingAboutPast, setAskingAboutPast] = useState(false);
+  const { bind, start, end, overlapped, submit, unsaved } = useTimeOffForm(
     () => {
       toast(t('availability.timeOff.sent'));
       if (navigation.isFocused()) {
@@ -31,21 +34,33 @@ export function TimeOffFormScreen({
       }
     },
   );
-  const start = bind('startDate');
-  const end = bind('endDate');
   const count =
     start.value && end.value ? daysBetween(start.value, end.value) + 1 : 0;
+  const overlaps = overlapped.length > 0;
 
-  function startOn(day: Day): void {
-    start.onChange(day);
-    end.onChange(end.value < day ? day : end.value);
+  async function send(): Promise<void> {
+    if (overlaps) {
+      return;
+    }
+    if (count > 0 && end.value < today) {
+      setAskingAboutPast(true);
+    } else {
+      await submit.run();
+    }
   }
 
   return (
     <Screen
       header={<ScreenHeader title={t('availability.timeOff.request')} />}
       footer={
-        <OnlineButton label={t('availability.timeOff.send')} action={submit} />
+        <OnlineButton
+          label={t('availability.timeOff.send')}
+          action={{
+            ...submit,
+            run: send,
+            error: overlaps ? undefined : submit.error,
+          }}
+        />
       }
     >
       <Scroll>
@@ -54,7 +69,6 @@ export function TimeOffFormScreen({
           mode="date"
           label={t('availability.timeOff.start')}
           {...start}
-          onChange={startOn}
         />
         <DateTimeField
           mode="date"
@@ -64,6 +78,15 @@ export function TimeOffFormScreen({
             count > 0 ? t('availability.timeOff.length', { count }) : undefined
           }
           {...end}
+        />
+        <Notice
+          title={t('availability.timeOff.overlaps')}
+          message={overlapped
+            .map(
+              other =>
+                `${format.days(other.startDate, other.endDate)} · ${t(`availability.timeOff.statuses.${other.status}`)}`,
+            )
+            .join('\n')}
         />
         {count > 0 && (
           <BookingsWarning startDate={start.value} endDate={end.value} />
@@ -75,6 +98,21 @@ export function TimeOffFormScreen({
           {...bind('reason')}
         />
       </Scroll>
+      {askingAboutPast && (
+        <ConfirmSheet
+          title={t('availability.timeOff.inPast.title')}
+          message={t('availability.timeOff.inPast.message', {
+            date: format.day(end.value, 'dated'),
+          })}
+          confirmLabel={t('availability.timeOff.inPast.confirm')}
+          cancelLabel={t('availability.timeOff.inPast.cancel')}
+          onConfirm={() => {
+            setAskingAboutPast(false);
+            return submit.run();
+          }}
+          onClose={() => setAskingAboutPast(false)}
+        />
+      )}
       <DiscardGuard unsaved={unsaved} />
     </Screen>
   );

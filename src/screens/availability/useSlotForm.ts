@@ -12,6 +12,7 @@ import { useWording } from '../../hooks/useWording';
 import { selectSlotsByStart } from '../../redux/selectors/availability';
 import { useWeekdayName } from './useWeekdayName';
 import {
+  areHalves,
   type Hours,
   isSameSpan,
   PRESETS,
@@ -45,6 +46,10 @@ export function useSlotForm(
   const nameOf = useWeekdayName();
   const slots = useAppSelector(selectSlotsByStart);
   const [idsAtOpening] = useState(() => new Set(slots.map(({ id }) => id)));
+  const [otherHalf] = useState(() => {
+    const edited = slots.find(({ id }) => id === subject.id);
+    return edited && slots.find(slot => areHalves(slot, edited));
+  });
   const [weekdays, setWeekdays] = useState(
     WEEK.filter(weekday => weekday === subject.weekday),
   );
@@ -57,17 +62,29 @@ export function useSlotForm(
   const spans = spansFor(weekdays, hours).filter(
     span => !arrived.some(slot => isSameSpan(slot, span)),
   );
-  const clashes = others.filter(slot => whyNotAddSlot(slot, spans));
+  // Overnight hours take the place of both halves of the night that is being edited.
+  const onOtherHalf =
+    otherHalf && slotFault(hours)
+      ? spans.find(span => whyNotAddSlot(span, [otherHalf]))
+      : undefined;
+  const onSubject = spans.find(span => span !== onOtherHalf);
+  const clashes = others.filter(
+    slot =>
+      whyNotAddSlot(slot, spans) && !(onOtherHalf && slot.id === otherHalf?.id),
+  );
 
   const save = useAction(async () => {
     setTried(true);
     if (weekdays.length === 0 || clashes.length > 0) {
       return;
     }
-    for (const [index, span] of spans.entries()) {
-      await (subject.id && index === 0
-        ? availability.editSlot(subject.id, span)
-        : availability.addSlot(span));
+    const replaced = new Map([
+      [onSubject, subject.id],
+      [onOtherHalf, otherHalf?.id],
+    ]);
+    for (const span of spans) {
+      const id = replaced.get(span);
+      await (id ? availability.editSlot(id, span) : availability.addSlot(span));
     }
     onSaved();
   });

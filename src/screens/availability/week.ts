@@ -39,3 +39,17 @@ export function spansFor(
 export function isSameSpan(a: WeeklySpan, b: WeeklySpan): boolean {
   return a.weekday === b.weekday && rangeOf(a) === rangeOf(b);
 }
+
+function runsInto(evening: WeeklySpan, morning: WeeklySpan): boolean {
+  return (
+    morning.weekday === (evening.weekday + 1) % 7 &&
+    evening.end === '24:00' &&
+    morning.start === '00:00' &&
+    morning.end <= evening.start
+  );
+}
+
+/** Whether these are the two parts of hours that were split at midnight. */
+export function areHalves(a: WeeklySpan, b: WeeklySpan): boolean {
+  return runsInto(a, b) || runsInto(b, a);
+}

@@ -1,6 +1,7 @@
 import { DOCUMENT_TYPES, LIMITS } from '@callmark/contract';
 import { useNavigation } from '@react-navigation/native';
 import Tag from 'lucide-react-native/icons/tag';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/buttons/ActionButton';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
@@ -13,39 +14,72 @@ import { Scroll } from '../../components/layout/Scroll';
 import { DiscardGuard } from '../../components/sheets/DiscardGuard';
 import { useToast } from '../../hooks/useToast';
 import { useToday } from '../../hooks/useToday';
+import { isCorrectable } from '../../redux/selectors/documents';
 import type { ScreenProps } from '../../types/routes';
 import { RefusalNotice } from '../outbox/RefusalNotice';
+import { QualificationField } from './QualificationField';
 import { ReplacingNotice } from './ReplacingNotice';
 import { TYPE_ICONS } from './type-icons';
 import { type DocumentOrigin, useDocumentForm } from './useDocumentForm';
 
+function purposeOf({
+  replaced,
+}: DocumentOrigin): 'add' | 'replace' | 'correct' {
+  if (!replaced) {
+    return 'add';
+  }
+  return isCorrectable(replaced.document) ? 'correct' : 'replace';
+}
+
 export function DocumentForm(origin: DocumentOrigin): React.JSX.Element {
-  const { mended, replaced } = origin;
+  const { mended, replaced, wanted } = origin;
+  const [purpose] = useState(purposeOf(origin));
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'DocumentForm'>['navigation']>();
   const toast = useToast();
   const today = useToday();
   const { bind, submit, unsaved } = useDocumentForm(origin, () => {
     toast(t('documents.saved'));
-    if (navigation.isFocused()) {
+    if (navigation.isFocused() && wanted) {
+      navigation.goBack();
+    } else if (navigation.isFocused()) {
       navigation.popTo('DocumentList');
     }
   });
   const type = bind('type');
   const expiry = bind('expiresOn');
+  const label = bind('label');
+  const qualification = bind('qualificationId');
+
+  function expiryHint(): string | undefined {
+    if (expiry.value) {
+      return expiry.value < today ? t('documents.alreadyExpired') : undefined;
+    }
+    return replaced?.document.expiresOn ? t('documents.newExpiry') : undefined;
+  }
 
   return (
     <Screen
-      header={
-        <ScreenHeader
-          title={t(replaced ? 'documents.replace' : 'documents.add')}
+      header={<ScreenHeader title={t(`documents.${purpose}`)} />}
+      footer={
+        <ActionButton
+          label={t(purpose === 'correct' ? 'common.save' : 'documents.upload')}
+          action={submit}
         />
       }
-      footer={<ActionButton label={t('documents.upload')} action={submit} />}
     >
       <Scroll>
         <RefusalNotice entry={mended?.entry} />
-        {replaced && <ReplacingNotice view={replaced} />}
+        {replaced && purpose === 'replace' && (
+          <ReplacingNotice view={replaced} />
+        )}
+        <QualificationField
+          {...qualification}
+          onChange={chosen => {
+            qualification.onChange(chosen?.id ?? null);
+            label.onChange(label.value || (chosen?.name ?? ''));
+          }}
+        />
         <ChipsField
           {...type}
           paired
@@ -59,6 +93,7 @@ export function DocumentForm(origin: DocumentOrigin): React.JSX.Element {
         <PhotoField
           {...bind('file')}
           orPdf
+          stored={origin.source}
           label={t('documents.fields.file')}
           hint={t('documents.fileHint', {
             megabytes: LIMITS.fileBytes / 2 ** 20,
@@ -71,15 +106,11 @@ export function DocumentForm(origin: DocumentOrigin): React.JSX.Element {
           label={t('documents.fields.expiresOn')}
           placeholder={t('documents.expiry.never')}
           max={`${LIMITS.latestYear}-12-31`}
-          hint={
-            expiry.value && expiry.value < today
-              ? t('documents.alreadyExpired')
-              : undefined
-          }
+          hint={expiryHint()}
           onClear={() => expiry.onChange(null)}
         />
         <TextField
-          {...bind('label')}
+          {...label}
           optional
           icon={Tag}
           label={t('documents.fields.label')}

@@ -1,27 +1,48 @@
+import { useState } from 'react';
+import { isCorrectable } from '../../redux/selectors/documents';
 import type { ScreenProps } from '../../types/routes';
 import { DocumentForm } from './DocumentForm';
 import { MissingDocument } from './MissingDocument';
 import { useDocumentViews } from './useDocumentViews';
+import { useQualifications } from './useQualifications';
 
 export function DocumentFormScreen({
   route,
 }: ScreenProps<'DocumentForm'>): React.JSX.Element {
-  const { id, replacesId } = route.params ?? {};
+  const { id, replacesId, qualificationId } = route.params ?? {};
+  const key = id ?? replacesId ?? qualificationId;
   const views = useDocumentViews();
+  const wanted = useQualifications().find(each => each.id === qualificationId);
   const mended = views.find(view => view.id === id)?.document;
-  const replaced = views.find(
-    view => view.id === (replacesId ?? mended?.replacesId),
+  const old = views.find(({ document, group }) =>
+    wanted
+      ? document.qualificationId === wanted.id &&
+        group === 'attention' &&
+        !document.entry
+      : document.id === (replacesId ?? mended?.replacesId),
   );
-  if ((id && !mended) || (replacesId && !replaced)) {
-    return <MissingDocument />;
+
+  // A form that has opened stays, with what was typed, though the document behind it goes.
+  const [opened, setOpened] = useState<string>();
+  if (opened !== key) {
+    if ((id && !mended) || (replacesId && !old)) {
+      return <MissingDocument />;
+    }
+    setOpened(key);
   }
+
   return (
     <DocumentForm
-      key={id ?? replacesId}
-      source={mended ?? replaced?.document}
+      key={key}
+      source={mended ?? old?.document}
       mended={mended}
+      wanted={wanted}
       // If the old document no longer needs replacing, the upload is saved as a new document.
-      replaced={replaced?.group === 'attention' ? replaced : undefined}
+      replaced={
+        old && (old.group === 'attention' || isCorrectable(old.document))
+          ? old
+          : undefined
+      }
     />
   );
 }

@@ -7,13 +7,25 @@ import { HeadedList } from '../../components/layout/HeadedList';
 import { SyncedScreen } from '../../components/layout/SyncedScreen';
 import type { ScreenProps } from '../../types/routes';
 import { DocumentCard } from './DocumentCard';
+import { QualificationRows } from './QualificationRows';
 import { useDocumentViews } from './useDocumentViews';
+import { useQualifications } from './useQualifications';
 
 export function DocumentListScreen({
   navigation,
 }: ScreenProps<'DocumentList'>): React.JSX.Element {
   const { t } = useTranslation();
   const views = useDocumentViews();
+  const qualifications = useQualifications();
+  const required = qualifications.filter(each => each.requiredOfEveryone);
+  const others = qualifications.filter(
+    ({ id, requiredOfEveryone }) =>
+      !requiredOfEveryone &&
+      !views.some(
+        ({ document, group }) =>
+          document.qualificationId === id && group !== 'past',
+      ),
+  );
   return (
     <SyncedScreen
       title={t('documents.title')}
@@ -29,6 +41,22 @@ export function DocumentListScreen({
         data={views}
         headingOf={({ group }) => t(`documents.groups.${group}`)}
         renderRow={view => <DocumentCard view={view} />}
+        ListHeaderComponent={
+          required.length > 0 ? (
+            <QualificationRows
+              title={t('documents.groups.required')}
+              qualifications={required}
+            />
+          ) : null
+        }
+        ListFooterComponent={
+          others.length > 0 ? (
+            <QualificationRows
+              title={t('documents.groups.others')}
+              qualifications={others}
+            />
+          ) : null
+        }
         empty={
           <EmptyState
             icon={FileText}

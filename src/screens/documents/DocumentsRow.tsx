@@ -5,16 +5,25 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/list-items/ListRow';
 import { Icon } from '../../components/text/Icon';
 import { useDocumentViews } from './useDocumentViews';
+import { useQualifications } from './useQualifications';
 
 /** The row in Profile that opens Documents, and says when one needs attention. */
 export function DocumentsRow(): React.JSX.Element {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const needy = useDocumentViews().filter(({ group }) => group === 'attention');
-  const count = needy.length;
-  const need = needy.every(({ expiring }) => expiring)
-    ? 'expiring'
-    : 'attention';
+  const lacking = useQualifications().filter(
+    ({ id, requiredOfEveryone, status }) =>
+      requiredOfEveryone &&
+      status !== 'held' &&
+      status !== 'pending' &&
+      !needy.some(({ document }) => document.qualificationId === id),
+  );
+  const count = needy.length + lacking.length;
+  const need =
+    lacking.length === 0 && needy.every(({ expiring }) => expiring)
+      ? 'expiring'
+      : 'attention';
   return (
     <ListRow
       icon={FileText}

@@ -31,23 +31,30 @@ export function ExpiringDocuments({
   const lapsesTooSoon = (day: Day): boolean =>
     !shift || toMs(shift.endTime) > startOfDay(addDays(day, 1), format.zone);
 
-  return useDocumentViews()
-    .filter(({ expiring, standing }) => expiring || standing === 'expired')
-    .map(view => ({ view, day: view.document.expiresOn ?? '' }))
-    .filter(({ day }) => day >= earliest && lapsesTooSoon(day))
-    .sort((a, b) => daysBetween(b.day, a.day))
-    .slice(0, MAX_HINTS)
-    .map(({ view, day }) => (
-      <ExpiryHint
-        key={view.id}
-        view={view}
-        message={
-          shift && view.expiring
-            ? t('documents.expiry.beforeThisShift', {
-                date: format.day(day, 'bare'),
-              })
-            : undefined
-        }
-      />
-    ));
+  return (
+    useDocumentViews()
+      .filter(
+        ({ group, expiring, standing }) =>
+          group !== 'past' && (expiring || standing === 'expired'),
+      )
+      // A shift says for itself which qualifications it needs.
+      .filter(({ document }) => !(shift && document.qualificationId))
+      .map(view => ({ view, day: view.document.expiresOn ?? '' }))
+      .filter(({ day }) => day >= earliest && lapsesTooSoon(day))
+      .sort((a, b) => daysBetween(b.day, a.day))
+      .slice(0, MAX_HINTS)
+      .map(({ view, day }) => (
+        <ExpiryHint
+          key={view.id}
+          view={view}
+          message={
+            shift && view.expiring
+              ? t('documents.expiry.beforeThisShift', {
+                  date: format.day(day, 'bare'),
+                })
+              : undefined
+          }
+        />
+      ))
+  );
 }

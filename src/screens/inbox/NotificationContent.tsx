@@ -8,9 +8,13 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ReactNode } from 'react';
@@ -32,10 +36,10 @@ const LOOKS: Record<NotificationKind, [Glyph, Tone]> = {
   time_off_reviewed: [TreePalm, 'accent'],
   hours_reviewed: [Clock, 'info'],
   shift_updated: [CalendarClock, 'info'],
-  offered: [CalendarCheck, 'info'],
-  waiting_list: [Clock, 'muted'],
-  new_shifts: [CalendarCheck, 'info'],
-  message: [Bell, 'info'],
+  offered: [CalendarPlus, 'accent'],
+  waiting_list: [Hourglass, 'muted'],
+  new_shifts: [Megaphone, 'info'],
+  message: [MessageSquareText, 'info'],
   no_show: [CalendarX, 'danger'],
   second_clocking: [Clock, 'warning'],
   pay_adjusted: [Banknote, 'info'],

@@ -1,23 +1,30 @@
 import type { InboxNotification } from '@callmark/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useServices } from '../../hooks/useServices';
+import { selectShiftIdOfNotification } from '../../redux/selectors/inbox';
 
 /** Marks a notification read, and goes to what it is about. */
-export function useOpenNotification({
-  id,
-  kind,
-  shiftId,
-  recordId,
-  read,
-}: InboxNotification): () => void {
+export function useOpenNotification(
+  notification: InboxNotification,
+): () => void {
+  const { id, kind, recordId, read } = notification;
   const { navigate } = useNavigation();
-  const { inbox } = useServices();
+  const { inbox, store, clock } = useServices();
   return () => {
     if (!read) {
       inbox.markRead([id]);
     }
+    const shiftId = selectShiftIdOfNotification(
+      store.getState(),
+      notification,
+      clock.now(),
+    );
     if (kind === 'time_off_reviewed') {
       navigate('TimeOffList');
+    } else if (kind === 'new_shifts') {
+      navigate('Home', { screen: 'Open' }, { pop: true });
+    } else if (kind === 'pay_adjusted') {
+      navigate('Unpaid');
     } else if (kind === 'expense_reviewed' && recordId) {
       navigate('Expense', { id: recordId });
     } else if (kind === 'document_reviewed' && recordId) {
@@ -26,6 +33,9 @@ export function useOpenNotification({
       navigate('Payment', { id: recordId });
     } else if (shiftId) {
       navigate('Shift', { id: shiftId });
+    } else {
+      // A banner cuts a long text short, and the inbox shows all of it.
+      navigate('Inbox');
     }
   };
 }

@@ -15,8 +15,10 @@ import { ExpiringDocuments } from '../documents/ExpiringDocuments';
 import { OutstandingForms } from '../forms/OutstandingForms';
 import { RemindersOffer } from '../inbox/RemindersOffer';
 import { Backdrop } from './booked/Backdrop';
+import { FirstSteps } from './booked/FirstSteps';
 import { MissingCheckOut } from './booked/MissingCheckOut';
 import { NextShiftCard } from './booked/NextShiftCard';
+import { OffersLink } from './booked/OffersLink';
 import { ShiftsHeader, useShiftsHeaderHeight } from './booked/ShiftsHeader';
 import { ShiftRow } from './parts/ShiftRow';
 
@@ -48,9 +50,11 @@ export function ShiftsScreen({
             </Backdrop>
             <Stack gap="md">
               {next && <NextShiftCard key={next.shift.id} {...next} />}
+              <OffersLink />
               {unfinished.map(shift => (
                 <MissingCheckOut key={shift.id} shift={shift} />
               ))}
+              <FirstSteps />
               <ExpiringDocuments />
               <OutstandingForms />
               {next && <RemindersOffer />}

@@ -16,6 +16,7 @@ export interface Availability {
   ) => Promise<AvailabilitySlot>;
   deleteSlot: (id: string) => Promise<void>;
   requestTimeOff: (days: BodyInput<'requestTimeOff'>) => Promise<TimeOff>;
+  requestTakeBack: (id: string) => Promise<TimeOff>;
   deleteTimeOff: (id: string) => Promise<void>;
 }
 
@@ -32,6 +33,8 @@ export function createAvailability(context: Context, sync: Sync): Availability {
       slots.remove(id, call(endpoints.deleteSlot, { params: { id } })),
     requestTimeOff: days =>
       timeOff.create(days, body => call(endpoints.requestTimeOff, { body })),
+    requestTakeBack: id =>
+      timeOff.change(call(endpoints.requestTakeBack, { params: { id } })),
     deleteTimeOff: id =>
       timeOff.remove(id, call(endpoints.deleteTimeOff, { params: { id } })),
   };

@@ -34,14 +34,12 @@ describe('bookings', () => {
   }) => {
     const shift = await agency.addShift();
     const mend = app.intercept('POST /applications', losingReply);
-    await expect(app.bookings.apply(shift.id)).rejects.toThrow(
-      UnreachableError,
-    );
+    await expect(app.bookings.apply(shift)).rejects.toThrow(UnreachableError);
     mend();
     await app.sync.refresh();
     await app.bookings.withdraw(app.select(selectApplications)[0].id);
 
-    const { id } = await app.bookings.apply(shift.id);
+    const { id } = await app.bookings.apply(shift);
     expect(app.select(selectApplicationsById)[id].status).toBe('applied');
   });
 
@@ -49,10 +47,12 @@ describe('bookings', () => {
     app,
     agency,
   }) => {
-    const { id } = await agency.addShift();
+    const shift = await agency.addShift();
     await app.sync.refresh();
-    await agency.call(agencyEndpoints.cancelShift, { params: { id } });
-    await expect(app.bookings.apply(id)).rejects.toThrow(
+    await agency.call(agencyEndpoints.cancelShift, {
+      params: { id: shift.id },
+    });
+    await expect(app.bookings.apply(shift)).rejects.toThrow(
       'This shift has been cancelled.',
     );
     await app.idle();
@@ -66,17 +66,17 @@ describe('bookings', () => {
     agency,
     talent,
   }) => {
-    const { application } = await agency.addBooking(talent, {
+    const { application, shift } = await agency.addBooking(talent, {
       callTime: inMinutes(2000),
       endTime: inMinutes(2300),
       spots: 1,
     });
-    await app.bookings.confirm(application.id);
+    await app.bookings.confirm(application.id, shift);
     expect(app.select(selectApplications)).toMatchObject([
       { confirmedAt: expect.any(String) },
     ]);
 
-    await app.bookings.release(application.id, 'Exam');
+    await app.bookings.release(application.id, { reason: 'Exam' });
     await app.idle();
     expect(app.select(selectApplications)).toMatchObject([
       { status: 'cancelled' },

@@ -56,7 +56,7 @@ export interface Outbox {
     replacesEntryId?: string,
   ) => Promise<string>;
   addDocument: (
-    document: z.input<typeof documentSchema> & { file: KeptFile },
+    document: z.input<typeof documentSchema> & { file: KeptFile | string },
     replacesEntryId?: string,
   ) => Promise<string>;
   retry: (id: string) => void;

@@ -30,6 +30,6 @@ export function subjectOf(entry: Contents): string {
         : [receipt, shiftId, category, amount, currency, date, note].join('/');
     }
     case 'document':
-      return entry.file.name;
+      return isKeptFile(entry.file) ? entry.file.name : entry.file;
   }
 }

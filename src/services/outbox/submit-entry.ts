@@ -82,8 +82,18 @@ export async function submitEntry(
 
     case 'document': {
       const { type, label, expiresOn, replacesId } = entry;
-      const fileKey = keyOf(entry.file);
-      const body = { id, type, label, expiresOn, replacesId, fileKey };
+      const { qualificationId, fileName, file } = entry;
+      const fileKey = isKeptFile(file) ? keyOf(file) : file;
+      const body = {
+        id,
+        type,
+        label,
+        expiresOn,
+        replacesId,
+        qualificationId,
+        fileName,
+        fileKey,
+      };
       const record = await api.call(
         endpoints.createDocument,
         { body },

@@ -4,12 +4,14 @@ import {
   type LanguageChoice,
   preferencesChanged,
 } from '../../redux/reducers/preferences';
+import type { Filters } from '../../redux/types/filters';
 import type { ThemeChoice } from '../../themes/theme';
 import type { Context } from '../context';
 
 export interface PreferenceSetters {
   setTheme: (theme: ThemeChoice) => void;
   setLanguage: (language: LanguageChoice) => void;
+  setFilters: (filters: Filters) => void;
 }
 
 export function createPreferences({ store }: Context): PreferenceSetters {
@@ -19,6 +21,9 @@ export function createPreferences({ store }: Context): PreferenceSetters {
     },
     setLanguage(language) {
       store.dispatch(preferencesChanged({ language }));
+    },
+    setFilters(filters) {
+      store.dispatch(preferencesChanged({ filters }));
     },
   };
 }

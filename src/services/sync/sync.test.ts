@@ -128,7 +128,7 @@ it('lets a slow answer undo nothing that a sync has brought since', async ({
   talent,
 }) => {
   const release = app.holdReply('POST /applications');
-  const applying = app.bookings.apply((await agency.addShift()).id);
+  const applying = app.bookings.apply(await agency.addShift());
   await app.idle();
   await agency.book((await talent.call(endpoints.listApplications)).items[0]);
   await app.sync.refresh();

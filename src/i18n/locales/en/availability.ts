@@ -42,6 +42,20 @@ export const availability = {
     covers_other: 'You are booked on {{count}} shifts on these days',
     coversDetail:
       'Time off does not cancel a booking. If you can’t make it, say so on the shift.',
+    overlaps: 'You already have some of these days',
+    inPast: {
+      title: 'These days have passed',
+      message: 'The last of them was {{date}}. Is that what you meant?',
+      confirm: 'Send anyway',
+      cancel: 'Change the dates',
+    },
+    takeBack: {
+      action: 'Ask to take it back',
+      title: 'Free to work after all?',
+      message:
+        'This asks your agency to cancel your time off for {{days}}. It stands until they agree.',
+      asked: 'You asked to take this back. It stands until your agency agrees.',
+    },
     delete: 'Delete request',
     deleteDays: 'Delete the request for {{days}}',
     deleteTitle: 'Delete this request?',

@@ -22,6 +22,9 @@ export const shifts = {
   },
   spotsLeft_one: '{{count}} spot left',
   spotsLeft_other: '{{count}} spots left',
+  noSpots: 'No spots left',
+  begun: 'Already started',
+  booksAtOnce: 'Applying books you at once',
   countdown: {
     startsIn: 'Starts in {{time}}',
     started: 'Started {{time}} ago',
@@ -36,9 +39,10 @@ export const shifts = {
     applied: 'Applied',
     declined: 'Declined',
     withdrawn: 'Withdrawn',
-    filled: 'Shift filled',
+    filled: 'Waiting list',
     ended: 'Shift ended',
     dropped: 'Booking cancelled',
+    no_show: 'No-show',
     booked: 'Booked',
     confirmed: 'Confirmed',
     releasing: 'Asked to drop out',
@@ -49,21 +53,32 @@ export const shifts = {
     worked: 'Worked',
   },
   explained: {
+    offered: 'Accept while a spot is free, and you are booked at once.',
     applied:
       'You are not booked yet. We will tell you as soon as your agency answers.',
     declined: 'Your agency did not book you for this shift.',
-    filled: 'Every spot is taken. Your application stands if one comes free.',
+    filled:
+      'Every spot is taken, so you are on the waiting list. You will hear if one is offered to you.',
     ended: 'This shift ended before your application was answered.',
     cancelled: 'This shift is not going ahead.',
     dropped: 'You are no longer expected at this shift.',
-    releasing: 'You are still booked until your agency agrees.',
+    no_show: 'Your agency has no record of you at this shift.',
     missed: 'You did not check in to this shift.',
   },
   hints: {
-    clash: 'You are booked elsewhere at this time',
-    timeOff: 'During your time off',
-    unavailable: 'Outside your availability',
-    shortRest: 'Leaves under {{hours}} hours’ rest',
+    overlaps_booking: 'You are booked elsewhere at this time',
+    overlaps_time_off: 'During your time off',
+    over_weekly_limit: 'Over your weekly limit of hours',
+    too_many_hours: 'Makes over {{maxDayHours}} hours in a day',
+    outside_availability: 'Outside your availability',
+    short_rest: 'Leaves under {{restHours}} hours’ rest',
+  },
+  needs: {
+    add: 'Needs {{name}}: add yours',
+    renew: 'Needs {{name}}: renew yours',
+    pending: 'Needs {{name}}: yours is being checked',
+    age: 'For ages {{age}} and over',
+    dateOfBirth: 'Ages {{age}}+: add your date of birth',
   },
   apply: {
     action: 'Apply',
@@ -73,14 +88,104 @@ export const shifts = {
     action: 'Withdraw',
     spoken: 'Withdraw from {{title}}',
   },
-  confirm: {
-    action: "I'll be there",
-    done: 'Your agency knows you are coming',
+  accept: {
+    action: 'Accept',
+    spoken: 'Accept {{title}}',
+  },
+  decline: {
+    action: 'Decline',
+    spoken: 'Decline {{title}}',
+    done: 'Offer declined',
+  },
+  offers: {
+    title: 'Offered to you',
+    count_one: 'A shift is offered to you',
+    count_other: '{{count}} shifts are offered to you',
+    hurry: 'Accept while a spot is free',
+    offline: 'Answering needs a connection',
+    booked: 'You are booked',
+    onlyApplied: 'The offer has ended, so you have applied instead',
+  },
+  event: {
+    roles_one: '{{count}} role',
+    roles_other: '{{count}} roles',
+    days: {
+      all: 'Apply for all days',
+      rest: 'Apply for the rest',
+      done: 'You applied for all days',
+    },
+    shifts: {
+      all: 'Apply for all shifts',
+      rest: 'Apply for the rest',
+      done: 'You applied for all shifts',
+    },
+    failed_one: 'One did not go through',
+    failed_other: '{{count}} did not go through',
+  },
+  answers: {
+    confirm: {
+      action: "I'll be there",
+      done: 'Your agency knows you are coming',
+    },
+    accept: { action: 'Accept the new terms', done: 'New terms accepted' },
+    takeBackRelease: {
+      action: 'Take back my request',
+      done: 'Your agency knows you are coming',
+    },
+  },
+  changes: {
+    role: 'Role',
+    time: 'Time',
+    break: 'Unpaid break',
+    venue: 'Venue',
+    pin: 'Map pin',
+    rate: 'Rate',
+    spoken: '{{term}} was {{from}}, and is now {{to}}',
+  },
+  stale: {
+    title_one: 'This shift has changed',
+    title_other: 'These shifts have changed',
+    apply: {
+      message: 'You have not applied yet. Look at what is new first.',
+      action: 'Apply on the new terms',
+    },
+    accept: {
+      message: 'You have not agreed to this yet. Look at what is new first.',
+      action: 'Agree to the new terms',
+    },
+  },
+  newTerms: {
+    pill: 'New terms',
+    review: 'See what changed',
+    title: 'Your agency changed this shift',
+    booked:
+      'You are still booked. If it no longer suits you, you can drop out at once.',
+    applied: 'Your application stands. If it no longer suits you, withdraw it.',
+  },
+  messages: {
+    title: 'Messages from your agency',
+    unread: 'New message',
+    earlier: 'Show earlier messages',
+  },
+  firstSteps: {
+    title: 'Get ready to work',
+    progress: '{{done}} of {{total}} done',
+    document: 'Upload: {{name}}',
+    required: 'Your agency needs it to book you',
+    details: 'Complete your details',
+    detailsWhy: 'Your phone and date of birth',
+    hours: 'Set your usual week',
+    hoursWhy: 'To find the shifts that suit you',
   },
   release: {
     action: "Can't make it",
     reason: 'Reason',
     keep: 'Keep my booking',
+    asked: 'You asked to drop out',
+    stillBooked: 'You are still booked until your agency agrees.',
+    given: 'Your reason: {{reason}}',
+    onNewTerms:
+      'You have not accepted the new terms, so this cancels your booking at once and frees your spot for someone else.',
     cancel: {
       title: 'Cancel your booking?',
       message:
@@ -110,6 +215,9 @@ export const shifts = {
     showAll: 'Show all shifts',
   },
   filters: {
+    suitsMe: 'Suits me',
+    suitsMeDetail:
+      'Only your roles, where you are qualified, free and available',
     dates: 'Dates',
     from: 'From',
     to: 'Until',
@@ -134,6 +242,7 @@ export const shifts = {
   applications: {
     title: 'My applications',
     waiting: '{{waiting}} waiting for an answer',
+    listed: '{{listed}} on a waiting list',
     upcoming: {
       name: 'Upcoming',
       empty: 'No applications for upcoming shifts',
@@ -150,6 +259,7 @@ export const shifts = {
     missingDetail:
       'It may have ended, or may not have synced yet. Refresh to look again.',
     checkInOpens: 'Check-in opens at {{time}}',
+    checkInOpensOn: 'Check-in opens at {{time}} on {{date}}',
     directions: 'Get directions',
     brief: 'Brief',
     team: 'On the day',

@@ -46,6 +46,21 @@ export const availability = {
     covers_other: 'Tienes {{count}} turnos reservados en esos días',
     coversDetail:
       'Los días libres no cancelan una reserva. Si no puedes ir, dilo en el turno.',
+    overlaps: 'Ya has pedido alguno de estos días',
+    inPast: {
+      title: 'Estos días ya han pasado',
+      message: 'El último fue el {{date}}. ¿Es lo que querías?',
+      confirm: 'Enviar igualmente',
+      cancel: 'Cambiar las fechas',
+    },
+    takeBack: {
+      action: 'Pedir anularlos',
+      title: '¿Al final puedes trabajar?',
+      message:
+        'Pedirás a tu agencia que anule tus días libres del {{days}}. Siguen en pie hasta que lo acepte.',
+      asked:
+        'Has pedido anularlos. Siguen en pie hasta que tu agencia lo acepte.',
+    },
     delete: 'Eliminar petición',
     deleteDays: 'Eliminar la petición del {{days}}',
     deleteTitle: '¿Eliminar esta petición?',

@@ -3,6 +3,7 @@ export const documents = {
   document: 'Documento',
   add: 'Subir un documento',
   replace: 'Sustituir documento',
+  correct: 'Editar documento',
   upload: 'Subir',
   saved: 'Documento guardado',
   empty: 'Aún no hay documentos',
@@ -22,8 +23,11 @@ export const documents = {
     rejected: 'Rechazado',
     expired: 'Caducado',
     replaced: 'Sustituido',
+    missing: 'Añadir',
   },
   groups: {
+    required: 'Tu agencia los exige',
+    others: 'Necesarios para algunos turnos',
     attention: 'Requieren atención',
     current: 'Actuales',
     past: 'Versiones anteriores',
@@ -55,6 +59,7 @@ export const documents = {
   replacing: 'Sustituye a «{{name}}».',
   staysValid: 'El anterior sigue siendo válido mientras se revisa este.',
   fields: {
+    qualification: 'Acredita',
     type: 'Tipo',
     label: 'Nombre',
     expiresOn: 'Fecha de caducidad',
@@ -68,5 +73,17 @@ export const documents = {
   },
   fileHint:
     'Una foto o un PDF de hasta {{megabytes}} MB. Que se vean las cuatro esquinas.',
+  proves: 'Acredita: {{name}}',
+  seenByAgency: 'Comprobado por tu agencia',
+  withdraw: {
+    action: 'Retirar',
+    offline: 'Necesitas conexión para retirarlo',
+    title: '¿Retirar este documento?',
+    message: 'Tu agencia dejará de verlo. No se puede deshacer.',
+    confirm: 'Retirar documento',
+    done: 'Documento retirado',
+  },
+  newExpiry:
+    'El anterior tenía fecha de caducidad. Añade la nueva, si la tiene.',
   alreadyExpired: 'Esta fecha ya ha pasado, así que constará como caducado.',
 };

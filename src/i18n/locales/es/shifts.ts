@@ -19,6 +19,9 @@ export const shifts = {
   estimate: { hour: 'Unos {{amount}} brutos', shift: 'Importe fijo, en bruto' },
   spotsLeft_one: 'Queda {{count}} plaza',
   spotsLeft_other: 'Quedan {{count}} plazas',
+  noSpots: 'No quedan plazas',
+  begun: 'Ya ha empezado',
+  booksAtOnce: 'Se reserva al solicitarlo',
   countdown: {
     startsIn: 'Empieza en {{time}}',
     started: 'Empezó hace {{time}}',
@@ -33,9 +36,10 @@ export const shifts = {
     applied: 'Solicitado',
     declined: 'Solicitud rechazada',
     withdrawn: 'Solicitud retirada',
-    filled: 'Turno cubierto',
+    filled: 'Lista de espera',
     ended: 'Turno terminado',
     dropped: 'Reserva cancelada',
+    no_show: 'Ausencia',
     booked: 'Reservado',
     confirmed: 'Confirmado',
     releasing: 'Cancelación pedida',
@@ -46,22 +50,32 @@ export const shifts = {
     worked: 'Trabajado',
   },
   explained: {
+    offered: 'Acepta mientras quede plaza y tendrás la reserva al momento.',
     applied:
       'Aún no tienes reserva. Te avisaremos en cuanto tu agencia responda.',
     declined: 'Tu agencia no te ha reservado este turno.',
     filled:
-      'No quedan plazas. Tu solicitud sigue en pie por si se libera alguna.',
+      'No quedan plazas, así que estás en la lista de espera. Te avisaremos si te proponen una.',
     ended: 'El turno terminó sin que respondieran a tu solicitud.',
     cancelled: 'Este turno se ha cancelado.',
     dropped: 'Ya no te esperan en este turno.',
-    releasing: 'Tu reserva sigue en pie hasta que tu agencia lo acepte.',
+    no_show: 'A tu agencia no le consta que fueras a este turno.',
     missed: 'No fichaste la entrada en este turno.',
   },
   hints: {
-    clash: 'Tienes otro turno a esa hora',
-    timeOff: 'Coincide con tus días libres',
-    unavailable: 'Fuera de tu disponibilidad',
-    shortRest: 'Deja menos de {{hours}} horas de descanso',
+    overlaps_booking: 'Tienes otro turno a esa hora',
+    overlaps_time_off: 'Coincide con tus días libres',
+    over_weekly_limit: 'Supera tu límite semanal de horas',
+    too_many_hours: 'Suma más de {{maxDayHours}} horas en un día',
+    outside_availability: 'Fuera de tu disponibilidad',
+    short_rest: 'Deja menos de {{restHours}} horas de descanso',
+  },
+  needs: {
+    add: 'Requiere {{name}}: sube tu documento',
+    renew: 'Requiere {{name}}: renueva tu documento',
+    pending: 'Requiere {{name}}: tu documento está en revisión',
+    age: 'A partir de {{age}} años',
+    dateOfBirth: 'A partir de {{age}} años: añade tu fecha de nacimiento',
   },
   apply: {
     action: 'Solicitar',
@@ -71,14 +85,102 @@ export const shifts = {
     action: 'Retirar',
     spoken: 'Retirar la solicitud de {{title}}',
   },
-  confirm: {
-    action: 'Allí estaré',
-    done: 'Tu agencia ya sabe que irás',
+  accept: {
+    action: 'Aceptar',
+    spoken: 'Aceptar {{title}}',
+  },
+  decline: {
+    action: 'Rechazar',
+    spoken: 'Rechazar {{title}}',
+    done: 'Propuesta rechazada',
+  },
+  offers: {
+    title: 'Te lo proponen',
+    count_one: 'Te proponen un turno',
+    count_other: 'Te proponen {{count}} turnos',
+    hurry: 'Acepta mientras quede plaza',
+    offline: 'Necesitas conexión para responder',
+    booked: 'Ya tienes la reserva',
+    onlyApplied:
+      'La propuesta ya no sigue en pie, así que queda como solicitud',
+  },
+  event: {
+    roles_one: '{{count}} puesto',
+    roles_other: '{{count}} puestos',
+    days: {
+      all: 'Solicitar todos los días',
+      rest: 'Solicitar el resto',
+      done: 'Has solicitado todos los días',
+    },
+    shifts: {
+      all: 'Solicitar todos los turnos',
+      rest: 'Solicitar el resto',
+      done: 'Has solicitado todos los turnos',
+    },
+    failed_one: 'Uno no se ha podido solicitar',
+    failed_other: '{{count}} no se han podido solicitar',
+  },
+  answers: {
+    confirm: { action: 'Allí estaré', done: 'Tu agencia ya sabe que irás' },
+    accept: { action: 'Aceptar los cambios', done: 'Has aceptado los cambios' },
+    takeBackRelease: {
+      action: 'Retirar mi petición',
+      done: 'Tu agencia ya sabe que irás',
+    },
+  },
+  changes: {
+    role: 'Puesto',
+    time: 'Horario',
+    break: 'Descanso no pagado',
+    venue: 'Recinto',
+    pin: 'Punto en el mapa',
+    rate: 'Tarifa',
+    spoken: '{{term}}: antes {{from}}, ahora {{to}}',
+  },
+  stale: {
+    title_one: 'Este turno ha cambiado',
+    title_other: 'Estos turnos han cambiado',
+    apply: {
+      message: 'Tu solicitud aún no se ha enviado. Mira antes qué ha cambiado.',
+      action: 'Solicitar con los cambios',
+    },
+    accept: {
+      message: 'Aún no has aceptado nada. Mira antes qué ha cambiado.',
+      action: 'Aceptar con los cambios',
+    },
+  },
+  newTerms: {
+    pill: 'Nuevas condiciones',
+    review: 'Ver qué ha cambiado',
+    title: 'Tu agencia ha cambiado este turno',
+    booked:
+      'Tu reserva sigue en pie. Si ya no te conviene, puedes cancelarla al momento.',
+    applied: 'Tu solicitud sigue en pie. Si ya no te conviene, retírala.',
+  },
+  messages: {
+    title: 'Mensajes de tu agencia',
+    unread: 'Mensaje nuevo',
+    earlier: 'Ver mensajes anteriores',
+  },
+  firstSteps: {
+    title: 'Prepárate para trabajar',
+    progress: 'Llevas {{done}} de {{total}}',
+    document: 'Sube: {{name}}',
+    required: 'Tu agencia lo necesita para darte turnos',
+    details: 'Completa tus datos',
+    detailsWhy: 'Tu teléfono y fecha de nacimiento',
+    hours: 'Indica tu semana habitual',
+    hoursWhy: 'Para encontrar turnos que te encajen',
   },
   release: {
     action: 'No puedo ir',
     reason: 'Motivo',
     keep: 'Mantener la reserva',
+    asked: 'Has pedido cancelar',
+    stillBooked: 'Tu reserva sigue en pie hasta que tu agencia lo acepte.',
+    given: 'Tu motivo: {{reason}}',
+    onNewTerms:
+      'No has aceptado las nuevas condiciones, así que tu reserva se cancela al momento y la plaza queda libre.',
     cancel: {
       title: '¿Cancelar tu reserva?',
       message:
@@ -110,6 +212,9 @@ export const shifts = {
     showAll: 'Ver todos los turnos',
   },
   filters: {
+    suitsMe: 'Para mí',
+    suitsMeDetail:
+      'Solo tus puestos, si cumples los requisitos y estás libre y disponible',
     dates: 'Fechas',
     from: 'Desde',
     to: 'Hasta',
@@ -134,6 +239,7 @@ export const shifts = {
   applications: {
     title: 'Mis solicitudes',
     waiting: '{{waiting}} sin respuesta',
+    listed: '{{listed}} en lista de espera',
     upcoming: {
       name: 'Próximas',
       empty: 'No has solicitado ningún turno próximo',
@@ -150,6 +256,7 @@ export const shifts = {
     missingDetail:
       'Puede que haya terminado o que aún no haya llegado a este teléfono. Actualiza para comprobarlo.',
     checkInOpens: 'Podrás fichar desde las {{time}}',
+    checkInOpensOn: 'Podrás fichar desde las {{time}} del {{date}}',
     directions: 'Cómo llegar',
     brief: 'Instrucciones',
     team: 'El día del turno',

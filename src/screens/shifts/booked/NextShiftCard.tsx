@@ -11,6 +11,7 @@ import { Text } from '../../../components/text/Text';
 import type { Stage } from '../../../redux/selectors/stage';
 import { useTheme } from '../../../themes/theme';
 import { Countdown } from '../parts/Countdown';
+import { Flags } from '../parts/Flags';
 import { NextStep } from '../parts/NextStep';
 import { ShiftCard } from '../parts/ShiftCard';
 import { StagePill } from '../parts/StagePill';
@@ -35,11 +36,14 @@ export const NextShiftCard = memo(function NextShiftCardView({
       style={[styles.card, { borderColor: colors.accentFill }]}
     >
       <Row spread wrap>
-        {stage === 'booked' ? (
-          <StatusPill tone="accent" label={t('shifts.next')} />
-        ) : (
-          <StagePill stage={stage} />
-        )}
+        <Row wrap style={styles.pills}>
+          {stage === 'booked' ? (
+            <StatusPill tone="accent" label={t('shifts.next')} />
+          ) : (
+            <StagePill stage={stage} />
+          )}
+          <Flags shift={shift} stage={stage} />
+        </Row>
         <Countdown shift={shift} stage={stage} />
       </Row>
       <Stack gap="lg">
@@ -57,5 +61,6 @@ export const NextShiftCard = memo(function NextShiftCardView({
 });
 
 const styles = StyleSheet.create({
+  pills: { maxWidth: '100%' },
   card: { borderWidth: 1 },
 });

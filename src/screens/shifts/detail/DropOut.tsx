@@ -1,4 +1,4 @@
-import { LIMITS, releasesAtOnce, type Shift } from '@callmark/contract';
+import { LIMITS, type Shift } from '@callmark/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
@@ -8,11 +8,10 @@ import { Stack } from '../../../components/layout/Stack';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { Text } from '../../../components/text/Text';
 import { useAction } from '../../../hooks/useAction';
-import { useNow } from '../../../hooks/useNow';
 import { useServices } from '../../../hooks/useServices';
 import { useSignedIn } from '../../../hooks/useSignedIn';
 import { useToast } from '../../../hooks/useToast';
-import { useBookingToRelease } from '../parts/useBooking';
+import { useBookingToRelease, useNewTerms } from '../parts/useBooking';
 
 interface DropOutProps {
   shift: Shift;
@@ -25,18 +24,32 @@ export function DropOut({ shift }: DropOutProps): React.JSX.Element | null {
   const { agency } = useSignedIn();
   const toast = useToast();
   const toRelease = useBookingToRelease(shift);
-  const effect = releasesAtOnce(shift, agency, useNow()) ? 'cancel' : 'request';
-  const [open, setOpen] = useState(false);
+  const newTerms = useNewTerms(shift);
+  const [opened, setOpened] = useState<{ atOnce: boolean }>();
   const [reason, setReason] = useState('');
+  // A sheet that opened as a request stays one, whatever the agency changes meanwhile.
+  const effect = opened?.atOnce && toRelease?.atOnce ? 'cancel' : 'request';
 
   const release = useAction(async (applicationId: string) => {
-    const { status } = await bookings.release(applicationId, reason);
-    setOpen(false);
+    const requestOnly = effect === 'request';
+    const { status } = await bookings.release(applicationId, {
+      reason,
+      requestOnly,
+    });
+    setOpened(undefined);
     toast(
       t(`shifts.release.${status === 'booked' ? 'request' : 'cancel'}.done`),
     );
   });
 
+  function close(): void {
+    setOpened(undefined);
+    release.reset();
+  }
+
+  if (opened && !toRelease) {
+    close();
+  }
   if (!toRelease) {
     return null;
   }
@@ -46,18 +59,17 @@ export function DropOut({ shift }: DropOutProps): React.JSX.Element | null {
         small
         variant="danger"
         label={t('shifts.release.action')}
-        onPress={() => setOpen(true)}
+        onPress={() => setOpened(toRelease)}
       />
-      {open && (
-        <Sheet
-          title={t(`shifts.release.${effect}.title`)}
-          onClose={() => setOpen(false)}
-        >
+      {opened && (
+        <Sheet title={t(`shifts.release.${effect}.title`)} onClose={close}>
           <Stack gap="lg">
             <Text color="muted">
-              {t(`shifts.release.${effect}.message`, {
-                hours: agency.releaseNoticeHours,
-              })}
+              {newTerms && effect === 'cancel'
+                ? t('shifts.release.onNewTerms')
+                : t(`shifts.release.${effect}.message`, {
+                    hours: agency.releaseNoticeHours,
+                  })}
             </Text>
             <TextField
               optional
@@ -76,7 +88,7 @@ export function DropOut({ shift }: DropOutProps): React.JSX.Element | null {
               <Button
                 variant="secondary"
                 label={t('shifts.release.keep')}
-                onPress={() => setOpen(false)}
+                onPress={close}
               />
             </Stack>
           </Stack>

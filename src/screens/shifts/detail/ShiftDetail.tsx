@@ -1,5 +1,6 @@
 import type { Shift } from '@callmark/contract';
 import { useTranslation } from 'react-i18next';
+import { ContactAgency } from '../../../components/buttons/ContactAgency';
 import { OnlineButton } from '../../../components/buttons/OnlineButton';
 import { Notice } from '../../../components/feedback/Notice';
 import { RecordScreen } from '../../../components/layout/RecordScreen';
@@ -15,11 +16,20 @@ import { ExpiringDocuments } from '../../documents/ExpiringDocuments';
 import { ShiftExpenses } from '../../expenses/ShiftExpenses';
 import { ShiftForms } from '../../forms/ShiftForms';
 import { ShiftHours } from '../../pay/hours/ShiftHours';
+import { Needs } from '../parts/Needs';
 import { NextStep } from '../parts/NextStep';
-import { useApplying } from '../parts/useApplying';
-import { useBookingToConfirm } from '../parts/useBooking';
+import { OfferButtons } from '../parts/OfferButtons';
+import { useApplying, useMove } from '../parts/useApplying';
+import {
+  useBookingToConfirm,
+  useNewTerms,
+  useReleaseRequest,
+} from '../parts/useBooking';
 import { Brief } from './Brief';
 import { DropOut } from './DropOut';
+import { Messages } from './Messages';
+import { NewTerms } from './NewTerms';
+import { ReleaseRequest } from './ReleaseRequest';
 import { Summary } from './Summary';
 import { Team } from './Team';
 import { Terms } from './Terms';
@@ -31,6 +41,9 @@ function useFooter(shift: Shift, stage: Stage): React.JSX.Element | null {
   const toConfirm = useBookingToConfirm(shift);
   if (directionAt(stage) || toConfirm) {
     return <NextStep shift={shift} />;
+  }
+  if (applying.move === 'accept') {
+    return <OfferButtons shift={shift} accept={applying} />;
   }
   if (applying.move) {
     return (
@@ -52,6 +65,10 @@ export function ShiftDetail({ shift }: ShiftDetailProps): React.JSX.Element {
   const { t } = useTranslation();
   const stage = useStage(shift);
   const footer = useFooter(shift, stage);
+  const move = useMove(shift);
+  const newTerms = useNewTerms(shift);
+  const request = useReleaseRequest(shift);
+  const booked = isOnAgenda(stage);
   return (
     <RecordScreen
       // A new key goes back to the top, where a check-in or check-out has just left its receipt.
@@ -60,17 +77,25 @@ export function ShiftDetail({ shift }: ShiftDetailProps): React.JSX.Element {
       footer={footer}
     >
       <Summary shift={shift} stage={stage} />
+      <NewTerms shift={shift} />
+      <ReleaseRequest shift={shift} />
       <RefusedClockings shiftId={shift.id} />
       <AttendanceCard shiftId={shift.id} />
       <ShiftHours shift={shift} />
+      <Messages shift={shift} />
       <Terms shift={shift} stage={stage} />
-      {isOnAgenda(stage) && <ExpiringDocuments shift={shift} />}
-      <Venue shift={shift} />
-      <Brief text={shift.brief} />
-      <ShiftForms shift={shift} />
+      {(move || (booked && stage !== 'working')) && <Needs shifts={[shift]} />}
+      {booked && <ExpiringDocuments shift={shift} />}
       <Team shift={shift} />
+      <Brief text={shift.brief} />
+      <Venue
+        shift={shift}
+        withDirections={shift.status !== 'cancelled' && stage !== 'dropped'}
+      />
+      <ShiftForms shift={shift} />
       <ShiftExpenses shiftId={shift.id} />
-      <DropOut shift={shift} />
+      {!newTerms && <DropOut shift={shift} />}
+      {booked && !request && <ContactAgency />}
     </RecordScreen>
   );
 }

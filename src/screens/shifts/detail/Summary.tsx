@@ -1,24 +1,16 @@
 import type { Shift } from '@callmark/contract';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/feedback/Notice';
+import { StyleSheet } from 'react-native';
+import { StatusPill } from '../../../components/badges/StatusPill';
 import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
 import { Text } from '../../../components/text/Text';
 import { isOnAgenda, type Stage } from '../../../redux/selectors/stage';
 import { Countdown } from '../parts/Countdown';
+import { Flags } from '../parts/Flags';
 import { StagePill } from '../parts/StagePill';
-
-/** The stages that need a sentence of explanation beside their pill. */
-const EXPLAINED = [
-  'applied',
-  'declined',
-  'filled',
-  'ended',
-  'cancelled',
-  'dropped',
-  'releasing',
-  'missed',
-] as const;
+import { useMove } from '../parts/useApplying';
+import { Explanation } from './Explanation';
 
 const LONG_TITLE = 32;
 
@@ -29,26 +21,41 @@ interface SummaryProps {
 
 export function Summary({ shift, stage }: SummaryProps): React.JSX.Element {
   const { t } = useTranslation();
-  const explained = EXPLAINED.find(each => each === stage);
+  const offered = useMove(shift) === 'accept';
+  const { title, eventName } = shift;
   return (
     <Stack gap="md">
       <Row spread wrap>
-        <StagePill stage={stage} />
+        <Row wrap style={styles.pills}>
+          {offered ? (
+            <StatusPill tone="accent" label={t('shifts.offers.title')} />
+          ) : (
+            <StagePill stage={stage} />
+          )}
+          <Flags shift={shift} stage={stage} />
+        </Row>
         {isOnAgenda(stage) && <Countdown shift={shift} stage={stage} />}
       </Row>
       <Stack gap="xs">
+        {eventName && !title.includes(eventName) ? (
+          <Text variant="label" color="muted">
+            {eventName}
+          </Text>
+        ) : null}
         <Text
           role="heading"
           aria-level={2}
-          variant={shift.title.length > LONG_TITLE ? 'title' : 'display'}
+          variant={title.length > LONG_TITLE ? 'title' : 'display'}
         >
-          {shift.title}
+          {title}
         </Text>
-        <Text color="muted">{shift.role}</Text>
+        <Text color="muted">{`${shift.role} · ${shift.venueName}`}</Text>
       </Stack>
-      {explained && (
-        <Notice tone="muted" message={t(`shifts.explained.${explained}`)} />
-      )}
+      <Explanation shift={shift} stage={offered ? 'offered' : stage} />
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  pills: { maxWidth: '100%' },
+});

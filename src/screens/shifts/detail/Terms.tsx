@@ -1,12 +1,16 @@
-import { checkInOpensAt, type Shift } from '@callmark/contract';
+import { checkInOpensAt, dayOf, type Shift } from '@callmark/contract';
 import Banknote from 'lucide-react-native/icons/banknote';
 import LogIn from 'lucide-react-native/icons/log-in';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/layout/Card';
+import { Row } from '../../../components/layout/Row';
+import { Stack } from '../../../components/layout/Stack';
 import { ListRow } from '../../../components/list-items/ListRow';
 import { RowGroup } from '../../../components/list-items/RowGroup';
 import { Fact } from '../../../components/text/Fact';
+import { Icon } from '../../../components/text/Icon';
+import { Text } from '../../../components/text/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSignedIn } from '../../../hooks/useSignedIn';
 import {
@@ -14,10 +18,11 @@ import {
   isOnAgenda,
   type Stage,
 } from '../../../redux/selectors/stage';
+import { Estimate } from '../parts/Estimate';
 import { Hints } from '../parts/Hints';
 import { Timeline } from '../parts/Timeline';
-import { useApplying } from '../parts/useApplying';
-import { useTerms } from '../parts/useTerms';
+import { useMove } from '../parts/useApplying';
+import { useShiftWords } from '../parts/useShiftWords';
 import { ZoneNote } from '../parts/ZoneNote';
 
 interface TermsProps {
@@ -30,28 +35,36 @@ export function Terms({ shift, stage }: TermsProps): React.JSX.Element {
   const { t } = useTranslation();
   const format = useFormat();
   const { agency } = useSignedIn();
-  const { rate, estimate, spots } = useTerms(shift);
-  const onOffer = useApplying(shift).move !== null;
+  const words = useShiftWords();
+  const onOffer = useMove(shift) !== null;
+  const opens = checkInOpensAt(shift, agency);
+  const sameDay =
+    dayOf(opens, format.zone) === dayOf(shift.callTime, format.zone);
   return (
     <RowGroup>
       <Card>
         <Timeline shift={shift} underWay={stage === 'working'} />
         {isOnAgenda(stage) && !directionAt(stage) && (
           <Fact icon={LogIn}>
-            {t('shifts.detail.checkInOpens', {
-              time: format.time(checkInOpensAt(shift, agency)),
+            {t(`shifts.detail.${sameDay ? 'checkInOpens' : 'checkInOpensOn'}`, {
+              time: format.time(opens),
+              date: format.date(opens),
             })}
           </Fact>
         )}
         <ZoneNote at={shift.callTime} />
-        {onOffer && <Hints shift={shift} />}
+        <Hints shift={shift} />
       </Card>
-      <ListRow
-        icon={Banknote}
-        title={rate}
-        detail={onOffer || isOnAgenda(stage) ? estimate : undefined}
-      />
-      {onOffer && <ListRow icon={UsersRound} title={spots} />}
+      <Card>
+        <Row gap="md">
+          <Icon glyph={Banknote} />
+          <Stack grow>
+            <Text>{words.rate(shift)}</Text>
+            {(onOffer || isOnAgenda(stage)) && <Estimate shift={shift} />}
+          </Stack>
+        </Row>
+      </Card>
+      {onOffer && <ListRow icon={UsersRound} title={words.spots(shift)} />}
     </RowGroup>
   );
 }

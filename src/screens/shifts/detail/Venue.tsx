@@ -14,9 +14,13 @@ import { useLink } from '../../../hooks/useLink';
 
 interface VenueProps {
   shift: Shift;
+  withDirections: boolean;
 }
 
-export function Venue({ shift }: VenueProps): React.JSX.Element {
+export function Venue({
+  shift,
+  withDirections,
+}: VenueProps): React.JSX.Element {
   const { t } = useTranslation();
   const { links } = useDevice();
   const { follow, error } = useLink();
@@ -30,15 +34,20 @@ export function Venue({ shift }: VenueProps): React.JSX.Element {
             {shift.venueAddress}
           </Text>
         </Stack>
-        <Button
-          small
-          variant="secondary"
-          icon={Navigation}
-          label={t('shifts.detail.directions')}
-          onPress={() =>
-            follow(links.directions(venueOf(shift)), t('shifts.detail.noMaps'))
-          }
-        />
+        {withDirections && (
+          <Button
+            small
+            variant="secondary"
+            icon={Navigation}
+            label={t('shifts.detail.directions')}
+            onPress={() =>
+              follow(
+                links.directions(venueOf(shift)),
+                t('shifts.detail.noMaps'),
+              )
+            }
+          />
+        )}
         <Notice message={error} />
       </Card>
     </RowGroup>

@@ -6,17 +6,18 @@ import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useToday } from '../../../hooks/useToday';
-import { type Days, presetsOn } from './filters';
+import type { Days, Filters } from '../../../redux/types/filters';
+import { daysOf, PRESETS } from './filters';
 
 interface DaysSheetProps {
-  days: Days;
+  filters: Filters;
   matches: number;
-  onChange: (days: Days) => void;
+  onChange: (filters: Filters) => void;
   onClose: () => void;
 }
 
 export function DaysSheet({
-  days: { from, to },
+  filters,
   matches,
   onChange,
   onClose,
@@ -24,17 +25,21 @@ export function DaysSheet({
   const { t } = useTranslation();
   const today = useToday();
   const title = t('shifts.filters.dates');
+  const { from, to } = daysOf(filters, today);
+  const { role, suitsMe } = filters;
+  const setDays = (days: Days): void =>
+    onChange({ role, suitsMe, from, to, ...days });
   return (
     <Sheet title={title} onClose={onClose}>
       <Stack gap="lg">
         <Row wrap role="radiogroup" aria-label={title}>
-          {presetsOn(today).map(({ name, ...preset }) => (
+          {[undefined, ...PRESETS].map(preset => (
             <Chip
-              key={name}
+              key={preset ?? 'any'}
               role="radio"
-              label={t(`shifts.filters.presets.${name}`)}
-              selected={preset.from === from && preset.to === to}
-              onPress={() => onChange(preset)}
+              label={t(`shifts.filters.presets.${preset ?? 'any'}`)}
+              selected={preset ? preset === filters.preset : !from && !to}
+              onPress={() => onChange({ role, suitsMe, preset })}
             />
           ))}
         </Row>
@@ -44,9 +49,9 @@ export function DaysSheet({
           min={today}
           value={from}
           onChange={day =>
-            onChange({ from: day, to: to && to < day ? day : to })
+            setDays({ from: day, to: to && to < day ? day : to })
           }
-          onClear={() => onChange({ from: undefined })}
+          onClear={() => setDays({ from: undefined })}
         />
         <DateTimeField
           mode="date"
@@ -54,8 +59,8 @@ export function DaysSheet({
           min={from ?? today}
           suggestion={from}
           value={to}
-          onChange={day => onChange({ to: day })}
-          onClear={() => onChange({ to: undefined })}
+          onChange={day => setDays({ to: day })}
+          onClear={() => setDays({ to: undefined })}
         />
         <Button
           label={

@@ -1,6 +1,6 @@
-import type { Shift } from '@callmark/contract';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Calendar from 'lucide-react-native/icons/calendar';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,34 +9,37 @@ import { Chip } from '../../../components/buttons/Chip';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { ChoiceSheet } from '../../../components/sheets/ChoiceSheet';
 import { useFormat } from '../../../hooks/useFormat';
+import { useToday } from '../../../hooks/useToday';
+import type { Filters } from '../../../redux/types/filters';
 import { space } from '../../../themes/metrics';
 import { DaysSheet } from './DaysSheet';
-import { type Days, type Filters, rolesOf } from './filters';
+import { daysOf, type RoleCount } from './filters';
 
-function useDaysLabel({ from, to }: Days): string {
+function useDaysLabel(filters: Filters): string | undefined {
   const { t } = useTranslation();
   const format = useFormat();
+  const { from, to } = daysOf(filters, useToday());
+  if (filters.preset) {
+    return t(`shifts.filters.presets.${filters.preset}`);
+  }
   if (from && to) {
     return format.days(from, to);
   }
   if (from) {
     return t('shifts.filters.fromDay', { day: format.day(from, 'bare') });
   }
-  return to
-    ? t('shifts.filters.toDay', { day: format.day(to, 'bare') })
-    : t('shifts.filters.presets.any');
+  return to && t('shifts.filters.toDay', { day: format.day(to, 'bare') });
 }
 
 interface FilterBarProps {
-  /** Unfiltered. */
-  shifts: readonly Shift[];
+  countRoles: () => RoleCount[];
   matches: number;
   filters: Filters;
   onChange: (filters: Filters) => void;
 }
 
 export function FilterBar({
-  shifts,
+  countRoles,
   matches,
   filters,
   onChange,
@@ -44,18 +47,26 @@ export function FilterBar({
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<'days' | 'role' | null>(null);
   const daysLabel = useDaysLabel(filters);
-  const byDays = Boolean(filters.from ?? filters.to);
+  const byDays = Boolean(daysLabel);
   const byRole = Boolean(filters.role);
+  const suitsMe = Boolean(filters.suitsMe);
   return (
-    <View>
+    <View style={styles.bar}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}
       >
         <Chip
+          role="checkbox"
+          icon={UserRoundCheck}
+          label={t('shifts.filters.suitsMe')}
+          selected={suitsMe}
+          onPress={() => onChange({ ...filters, suitsMe: !suitsMe })}
+        />
+        <Chip
           icon={Calendar}
-          label={daysLabel}
+          label={daysLabel ?? t('shifts.filters.presets.any')}
           selected={byDays}
           onPress={() => setSheet('days')}
         />
@@ -65,20 +76,23 @@ export function FilterBar({
           selected={byRole}
           onPress={() => setSheet('role')}
         />
-        {(byDays || byRole) && (
+      </ScrollView>
+      {(byDays || byRole) && (
+        <View style={styles.clear}>
+          {' '}
           <IconButton
             icon={X}
             fill="field"
             label={t('shifts.filters.clear')}
             onPress={() => onChange({})}
           />
-        )}
-      </ScrollView>
+        </View>
+      )}
       {sheet === 'days' && (
         <DaysSheet
-          days={filters}
+          filters={filters}
           matches={matches}
-          onChange={days => onChange({ ...filters, ...days })}
+          onChange={onChange}
           onClose={() => setSheet(null)}
         />
       )}
@@ -88,7 +102,7 @@ export function FilterBar({
           value={filters.role}
           choices={[
             { value: undefined, label: t('shifts.filters.anyRole') },
-            ...rolesOf(shifts).map(({ role, count }) => ({
+            ...countRoles().map(({ role, count }) => ({
               value: role,
               label: role,
               detail: t('shifts.filters.shifts', { count }),
@@ -103,6 +117,8 @@ export function FilterBar({
 }
 
 const styles = StyleSheet.create({
+  bar: { flexDirection: 'row' },
+  clear: { paddingLeft: space.sm, paddingRight: space.lg },
   chips: {
     gap: space.sm,
     paddingHorizontal: space.lg,

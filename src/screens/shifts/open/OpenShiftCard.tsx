@@ -3,9 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/buttons/Button';
 import { Notice } from '../../../components/feedback/Notice';
 import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
@@ -15,69 +13,82 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useStage } from '../../../hooks/useStage';
 import { space } from '../../../themes/metrics';
 import { useTheme } from '../../../themes/theme';
+import { Estimate } from '../parts/Estimate';
+import { Flags } from '../parts/Flags';
 import { Hints } from '../parts/Hints';
+import { Needs } from '../parts/Needs';
+import { OfferButtons } from '../parts/OfferButtons';
 import { ShiftCard } from '../parts/ShiftCard';
 import { StagePill } from '../parts/StagePill';
 import { useApplying } from '../parts/useApplying';
-import { useTerms } from '../parts/useTerms';
+import { useShiftWords } from '../parts/useShiftWords';
+import { MoveButton } from './MoveButton';
 
 interface OpenShiftCardProps {
   shift: Shift;
-  onRefused: (shiftId: string) => void;
+  /** For a card whose heading is not its day. */
+  dated?: boolean;
 }
 
-function Offer({ shift, onRefused }: OpenShiftCardProps): React.JSX.Element {
-  const { t } = useTranslation();
+function Actions({ shift }: OpenShiftCardProps): React.JSX.Element {
   const { colors } = useTheme();
-  const terms = useTerms(shift);
-  const { move, online, ...action } = useApplying(shift, onRefused);
+  const words = useShiftWords();
+  const applying = useApplying(shift);
+  const offered = applying.move === 'accept';
   return (
-    <Stack gap="md" style={[styles.offer, { borderColor: colors.line }]}>
-      <Row spread wrap>
-        <Stack style={styles.pay}>
-          <Text variant="strong">{terms.rate}</Text>
-          <Text variant="detail" color="muted">
-            {terms.estimate}
-          </Text>
-        </Stack>
-        {move && (
-          <Button
-            small
-            variant={move === 'apply' ? 'primary' : 'secondary'}
-            label={t(`shifts.${move}.action`)}
-            spokenLabel={t(`shifts.${move}.spoken`, { title: shift.title })}
-            disabled={!online}
-            busy={action.busy}
-            onPress={action.run}
-          />
+    <>
+      {applying.move && <Needs shifts={[shift]} />}
+      <Stack gap="md" style={[styles.actions, { borderColor: colors.line }]}>
+        <Row spread wrap>
+          <Stack style={styles.pay}>
+            <Text variant="strong">{words.rate(shift)}</Text>
+            <Estimate shift={shift} />
+          </Stack>
+          {!offered && (
+            <MoveButton
+              variant="primary"
+              applying={applying}
+              title={shift.title}
+            />
+          )}
+        </Row>
+        {offered ? (
+          <OfferButtons small shift={shift} accept={applying} />
+        ) : (
+          <Notice message={applying.error} />
         )}
-      </Row>
-      <Notice message={action.error} />
-    </Stack>
+      </Stack>
+    </>
   );
 }
 
-export const OpenShiftCard = memo(function OpenShiftCardView(
-  props: OpenShiftCardProps,
-): React.JSX.Element {
-  const { shift } = props;
+export const OpenShiftCard = memo(function OpenShiftCardView({
+  shift,
+  dated,
+}: OpenShiftCardProps): React.JSX.Element {
   const format = useFormat();
+  const words = useShiftWords();
   const stage = useStage(shift);
-  const { spots } = useTerms(shift);
   return (
-    <ShiftCard shiftId={shift.id} actions={<Offer {...props} />}>
-      <Row spread wrap>
-        <Text variant="heading" numberOfLines={3}>
+    <ShiftCard shiftId={shift.id} actions={<Actions shift={shift} />}>
+      <Row wrap>
+        <Text variant="heading" numberOfLines={3} style={styles.title}>
           {shift.title}
         </Text>
         {stage !== 'open' && <StagePill stage={stage} />}
+        <Flags shift={shift} stage={stage} />
       </Row>
       <Stack gap="xs">
+        <Fact
+          icon={UsersRound}
+          color="text"
+        >{`${shift.role} · ${words.spots(shift)}`}</Fact>
         <Fact icon={Clock} color="text">
-          {`${format.date(shift.callTime)} · ${format.times(shift.callTime, shift.endTime)}`}
+          {dated
+            ? words.when(shift)
+            : format.times(shift.callTime, shift.endTime)}
         </Fact>
         <Fact icon={MapPin}>{shift.venueName}</Fact>
-        <Fact icon={UsersRound}>{`${shift.role} · ${spots}`}</Fact>
         <Hints shift={shift} />
       </Stack>
     </ShiftCard>
@@ -85,6 +96,7 @@ export const OpenShiftCard = memo(function OpenShiftCardView(
 });
 
 const styles = StyleSheet.create({
-  offer: { paddingTop: space.md, borderTopWidth: StyleSheet.hairlineWidth },
+  title: { flexGrow: 1 },
+  actions: { paddingTop: space.md, borderTopWidth: StyleSheet.hairlineWidth },
   pay: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });

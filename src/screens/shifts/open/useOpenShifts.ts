@@ -1,45 +1,125 @@
-import { type Shift, shiftStatusAt } from '@callmark/contract';
+import { type Shift, toIso } from '@callmark/contract';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useAppSelector } from '../../../hooks/useAppSelector';
-import { useFormat } from '../../../hooks/useFormat';
 import { useNow } from '../../../hooks/useNow';
+import { useServices } from '../../../hooks/useServices';
+import { useSignedIn } from '../../../hooks/useSignedIn';
+import { useToday } from '../../../hooks/useToday';
+import { selectHintsOf } from '../../../redux/selectors/hints';
+import { createListSelector } from '../../../redux/selectors/list-selector';
+import {
+  selectOfferedShifts,
+  selectOpenOffer,
+} from '../../../redux/selectors/offers';
+import { selectFilters } from '../../../redux/selectors/preferences';
 import {
   selectApplicationByShift,
   selectShiftsByCallTime,
 } from '../../../redux/selectors/shifts';
-import { applyFilters, type Filters } from './filters';
+import type { Filters } from '../../../redux/types/filters';
+import { matcherFor, type RoleCount, rolesOf } from './filters';
+import { type OpenRow, rowsOf } from './rows';
+
+/** By shift id: the part of the list that a shift was in when it was tapped. */
+type Kept = ReadonlyMap<string, 'offer' | 'shift'>;
+
+const NONE_KEPT: Kept = new Map();
+
+/** The list that it was given last, for as long as the members are the same. */
+const unchanged = createListSelector([(shifts: Shift[]) => shifts], shifts => [
+  ...shifts,
+]);
 
 interface OpenShifts {
-  all: readonly Shift[];
-  shown: readonly Shift[];
+  /** Offers come first, whatever the filters. */
+  rows: readonly OpenRow[];
+  total: number;
+  matches: number;
+  /** Of the shifts that pass the other filters. */
+  countRoles: () => RoleCount[];
   filters: Filters;
   setFilters: (filters: Filters) => void;
-  /** Keeps a shift listed though it has closed, so that its refusal can be read. */
-  hold: (shiftId: string) => void;
+  /** Until the filters change or the tab is left. */
+  keepListed: (shifts: readonly Shift[]) => void;
 }
 
 export function useOpenShifts(): OpenShifts {
-  const { zone } = useFormat();
+  const { preferences, store, clock } = useServices();
+  const { agency, profile } = useSignedIn();
+  const zone = agency.timezone;
   const now = useNow();
+  const today = useToday();
   const shifts = useAppSelector(selectShiftsByCallTime);
   const applications = useAppSelector(selectApplicationByShift);
-  const [filters, setFilters] = useState<Filters>({});
-  const [heldId, hold] = useState<string>();
-  useFocusEffect(useCallback(() => () => hold(undefined), []));
+  const offered = useAppSelector(state => selectOfferedShifts(state, now));
+  const hintsOf = useAppSelector(selectHintsOf);
+  const filters = useAppSelector(selectFilters);
+  const [kept, setKept] = useState(NONE_KEPT);
+  useFocusEffect(useCallback(() => () => setKept(NONE_KEPT), []));
 
-  const all = useMemo(
-    () =>
-      shifts.filter(
-        shift =>
-          applications[shift.id]?.status !== 'booked' &&
-          (shift.id === heldId || shiftStatusAt(shift, now) === 'open'),
+  const viewer = useMemo(
+    () => ({ today, zone, roles: profile.roles, hintsOf }),
+    [today, zone, profile.roles, hintsOf],
+  );
+
+  const { offers, open } = useMemo(() => {
+    const instant = toIso(now);
+    const isOffer = (shift: Shift): boolean =>
+      offered.includes(shift) || kept.get(shift.id) === 'offer';
+    // A full shift stays for those on its waiting list.
+    const isOpen = ({ id, status, endTime }: Shift): boolean =>
+      endTime >= instant &&
+      (status === 'open'
+        ? applications[id]?.status !== 'booked'
+        : status === 'full' && applications[id]?.status === 'applied');
+    return {
+      offers: shifts.filter(isOffer),
+      open: shifts.filter(
+        shift => (isOpen(shift) || kept.has(shift.id)) && !isOffer(shift),
       ),
-    [shifts, applications, heldId, now],
-  );
-  const shown = useMemo(
-    () => applyFilters(all, filters, zone),
-    [all, filters, zone],
-  );
-  return { all, shown, filters, setFilters, hold };
+    };
+  }, [shifts, applications, offered, kept, now]);
+
+  const shown = useMemo(() => {
+    const matches = matcherFor(filters, viewer);
+    return unchanged(
+      open.filter(shift => kept.has(shift.id) || matches(shift)),
+    );
+  }, [open, kept, filters, viewer]);
+  const shownRows = useMemo(() => rowsOf(shown, zone), [shown, zone]);
+
+  return {
+    rows: useMemo(
+      () =>
+        offers
+          .map((shift): OpenRow => ({ kind: 'offer', id: shift.id, shift }))
+          .concat(shownRows),
+      [offers, shownRows],
+    ),
+    total: open.length,
+    matches: shown.length,
+    countRoles: () =>
+      rolesOf(open.filter(matcherFor({ ...filters, role: undefined }, viewer))),
+    filters,
+    setFilters(next) {
+      setKept(NONE_KEPT);
+      preferences.setFilters(next);
+    },
+    keepListed: useCallback(
+      tapped => {
+        const places = tapped.map(
+          shift =>
+            [
+              shift.id,
+              selectOpenOffer(store.getState(), shift, clock.now())
+                ? 'offer'
+                : 'shift',
+            ] as const,
+        );
+        setKept(earlier => new Map([...places, ...earlier]));
+      },
+      [store, clock],
+    ),
+  };
 }

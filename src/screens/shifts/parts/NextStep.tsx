@@ -7,8 +7,12 @@ import { Button } from '../../../components/buttons/Button';
 import { useSelectorNow } from '../../../hooks/useNow';
 import { useStage } from '../../../hooks/useStage';
 import { directionAt } from '../../../redux/selectors/stage';
-import { ConfirmButton } from './ConfirmButton';
-import { useBookingToConfirm } from './useBooking';
+import { AnswerButton } from './AnswerButton';
+import {
+  useBookingToConfirm,
+  useNewTerms,
+  useReleaseRequest,
+} from './useBooking';
 
 interface NextStepProps {
   shift: Shift;
@@ -16,7 +20,7 @@ interface NextStepProps {
   quiet?: boolean;
 }
 
-/** The one thing to do about a booking just now: confirm, check in or check out. */
+/** The one thing to do about a booking just now: check in or out, look at new terms, take back a request, or confirm. */
 export function NextStep({
   shift,
   quiet,
@@ -27,6 +31,8 @@ export function NextStep({
   const direction = directionAt(stage);
   const early = useSelectorNow((_, now) => isEarlyCheckOut(shift, now));
   const untimely = early || stage === 'unfinished';
+  const newTerms = useNewTerms(shift);
+  const request = useReleaseRequest(shift);
   const toConfirm = useBookingToConfirm(shift);
   const look = quiet && ({ small: true, variant: 'secondary' } as const);
   if (direction) {
@@ -42,7 +48,23 @@ export function NextStep({
       />
     );
   }
-  return toConfirm ? (
-    <ConfirmButton {...look} applicationId={toConfirm.id} />
+  if (newTerms) {
+    return (
+      <Button
+        {...look}
+        label={t('shifts.newTerms.review')}
+        onPress={() => navigation.navigate('Shift', { id: shift.id })}
+      />
+    );
+  }
+  const booking = request ?? toConfirm;
+  return booking ? (
+    <AnswerButton
+      variant={request ? 'secondary' : 'primary'}
+      {...look}
+      answer={request ? 'takeBackRelease' : 'confirm'}
+      applicationId={booking.id}
+      shift={shift}
+    />
   ) : null;
 }

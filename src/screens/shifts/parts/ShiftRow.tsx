@@ -7,6 +7,7 @@ import { Icon } from '../../../components/text/Icon';
 import { Text } from '../../../components/text/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { useStage } from '../../../hooks/useStage';
+import { Flags } from './Flags';
 import { NextStep } from './NextStep';
 import { ShiftCard } from './ShiftCard';
 import { StagePill } from './StagePill';
@@ -37,6 +38,7 @@ export const ShiftRow = memo(function ShiftRowView({
             {!(amongBookings && stage === 'booked') && (
               <StagePill stage={stage} />
             )}
+            <Flags shift={shift} stage={stage} />
           </Row>
           <Stack>
             <Text variant="heading" numberOfLines={2}>

@@ -42,7 +42,7 @@ export function Timeline({
 }: TimelineProps): React.JSX.Element {
   const { t } = useTranslation();
   const { zone, time, date } = useFormat();
-  const { duration } = useMeasures();
+  const { length } = useMeasures();
   const now = useNow();
   const start = toMs(shift.callTime);
   const end = toMs(shift.endTime);
@@ -69,7 +69,7 @@ export function Timeline({
             maxFontSizeMultiplier={1.2}
             centered
           >
-            {duration(end - start)}
+            {length(end - start)}
           </Text>
           <ProgressBar share={underWay ? (now - start) / (end - start) : 0} />
         </Stack>

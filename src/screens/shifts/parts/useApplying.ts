@@ -1,66 +1,62 @@
-import {
-  type Shift,
-  shiftStatusAt,
-  whyNotBook,
-  wordRefusal,
-} from '@callmark/contract';
-import { type Action, useAction } from '../../../hooks/useAction';
-import { useAppSelector } from '../../../hooks/useAppSelector';
-import { useFormat } from '../../../hooks/useFormat';
+import type { Shift } from '@callmark/contract';
+import { createContext, use } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Action } from '../../../hooks/useAction';
 import { useSelectorNow } from '../../../hooks/useNow';
 import { useServices } from '../../../hooks/useServices';
-import { selectIsOnline } from '../../../redux/selectors/connection';
-import {
-  selectApplicationByShift,
-  selectCommitments,
-} from '../../../redux/selectors/shifts';
-import { RefusalError } from '../../../services/api/errors';
+import { useToast } from '../../../hooks/useToast';
+import { type Move, selectMove } from '../../../redux/selectors/moves';
+import { selectOpenOffer } from '../../../redux/selectors/offers';
+import { selectApplicationByShift } from '../../../redux/selectors/shifts';
+import type { Clock } from '../../../services/clock';
+import { useApply } from './useApply';
+import { useShiftAction } from './useShiftAction';
 
-/** Withdraw appears where Apply was, so the button stays busy until a double tap is over. */
 const DOUBLE_TAP_MS = 350;
 
-interface Applying extends Action {
-  /** What `run` does. Null when there is nothing to apply for or withdraw from. */
-  move: 'apply' | 'withdraw' | null;
-  online: boolean;
+/** Asks the list around a card to keep these shifts where they are, so that what came of a tap can be read. */
+export const KeepListedContext = createContext<
+  (shifts: readonly Shift[]) => void
+>(() => {});
+
+/** Another button appears where this one was, so it stays busy until a double tap is over. */
+function outlastDoubleTap(clock: Clock): Promise<void> {
+  return new Promise(resolve => clock.after(DOUBLE_TAP_MS, resolve));
 }
 
-export function useApplying(
-  shift: Shift,
-  onRefused?: (shiftId: string) => void,
-): Applying {
+export function useMove(shift: Shift): Move | null {
+  return useSelectorNow((state, now) => selectMove(state, shift, now));
+}
+
+/** `move` is what `run` does. */
+export function useApplying(shift: Shift): Action & { move: Move | null } {
   const { bookings, store, clock } = useServices();
-  const { language } = useFormat();
-  const status = useSelectorNow((_, now) => shiftStatusAt(shift, now));
-  const online = useAppSelector(selectIsOnline);
-  const application = useAppSelector(
-    state => selectApplicationByShift(state)[shift.id],
-  );
-  const waiting = application?.status === 'applied' && status !== 'completed';
-  const open = application?.status !== 'booked' && status === 'open';
+  const keepListed = use(KeepListedContext);
+  const apply = useApply();
+  const move = useMove(shift);
+  const action = useShiftAction(shift.id, () => {
+    const application = selectApplicationByShift(store.getState())[shift.id];
+    keepListed([shift]);
+    return Promise.all([
+      application && move === 'withdraw'
+        ? bookings.withdraw(application.id)
+        : apply(shift),
+      outlastDoubleTap(clock),
+    ]);
+  });
+  return { ...action, move };
+}
 
-  async function apply(): Promise<void> {
-    // Read at the tap, so that a change to one booking redraws no other card.
-    const commitments = selectCommitments(store.getState());
-    const cause = whyNotBook(shift, commitments, clock.now());
-    if (cause) {
-      throw new RefusalError(wordRefusal(cause, language));
-    }
-    await bookings.apply(shift.id);
-  }
-
-  const action = useAction(async () => {
-    try {
-      await Promise.all([
-        waiting ? bookings.withdraw(application.id) : apply(),
-        new Promise<void>(resolve => clock.after(DOUBLE_TAP_MS, resolve)),
-      ]);
-    } catch (error) {
-      onRefused?.(shift.id);
-      throw error;
+export function useDeclining(shift: Shift): Action {
+  const { t } = useTranslation();
+  const { bookings, store, clock } = useServices();
+  const toast = useToast();
+  return useShiftAction(shift.id, async () => {
+    await outlastDoubleTap(clock);
+    const offer = selectOpenOffer(store.getState(), shift, clock.now());
+    if (offer) {
+      await bookings.declineOffer(offer.id);
+      toast(t('shifts.decline.done'));
     }
   });
-
-  const offer = open ? 'apply' : null;
-  return { ...action, online, move: waiting ? 'withdraw' : offer };
 }

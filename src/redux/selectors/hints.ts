@@ -1,0 +1,100 @@
+import {
+  addDays,
+  type BookingCheck,
+  type BookingWarning,
+  bookingWarnings,
+  clashOf,
+  failedChecks,
+  memoize,
+  type Shift,
+} from '@callmark/contract';
+import { createSelector } from '@reduxjs/toolkit';
+import type { RootState } from '../store/store';
+import { selectCredentials } from './qualifications';
+import { selectAvailability, selectQualifications } from './records';
+import { selectAgency, selectProfile } from './session';
+import {
+  selectApplicationByShift,
+  selectCommitments,
+  selectShift,
+} from './shifts';
+
+/** Something worth knowing before applying. */
+export type Hint =
+  NonNullable<ReturnType<typeof clashOf>> | BookingCheck | BookingWarning;
+
+/** Finds the bookings within so many days of a shift, which spares the rules every shift ever worked. */
+function nearby(
+  booked: readonly Shift[],
+  days: number,
+): (shift: Shift) => Shift[] {
+  const between = memoize((dates: string) => {
+    const from = addDays(dates.slice(0, 10), -days);
+    const to = addDays(dates.slice(10), days + 1);
+    return booked.filter(other => other.endTime > from && other.callTime < to);
+  });
+  return ({ callTime, endTime }) =>
+    between(callTime.slice(0, 10) + endTime.slice(0, 10));
+}
+
+const NONE: readonly Hint[] = [];
+
+/** For a shift that the person is not booked on. Shifts with the same times and needs are judged once. */
+export const selectHintsOf = createSelector(
+  [
+    selectCommitments,
+    selectAvailability,
+    selectCredentials,
+    selectQualifications,
+    selectProfile,
+    selectAgency,
+  ],
+  (
+    commitments,
+    availability,
+    credentials,
+    qualifications,
+    profile,
+    agency,
+  ): ((shift: Shift) => readonly Hint[]) => {
+    if (!profile || !agency) {
+      return () => NONE;
+    }
+    const { dateOfBirth, weeklyHoursLimit } = profile;
+    const policy = { ...agency, qualifications };
+    // No rule but the weekly limit looks further than two days.
+    const bookedNear = nearby(commitments.booked, weeklyHoursLimit ? 8 : 2);
+    const judged = new Map<string, Hint[]>();
+
+    const judge = (shift: Shift): Hint[] => {
+      const booked = bookedNear(shift);
+      const clash = clashOf(shift, { ...commitments, booked });
+      const person = { ...credentials, dateOfBirth, weeklyHoursLimit, booked };
+      return [
+        ...(clash ? [clash] : []),
+        ...failedChecks(shift, person, policy),
+        ...bookingWarnings(shift, { booked, availability }, agency),
+      ];
+    };
+
+    return shift => {
+      const key = `${shift.callTime}${shift.endTime}${shift.breakMin}/${shift.minimumAge}/${shift.qualificationIds}`;
+      const hints = judged.get(key) ?? judge(shift);
+      judged.set(key, hints);
+      return hints;
+    };
+  },
+);
+
+/** Sums up all that an answer about a shift rests on, so that its refusal can go when any of that changes. */
+export function selectSituation(state: RootState, shiftId: string): string {
+  const shift = selectShift(state, shiftId);
+  const application = selectApplicationByShift(state)[shiftId];
+  return [
+    shift?.status,
+    shift?.termsVersion,
+    application?.status,
+    application?.updatedAt,
+    shift && selectHintsOf(state)(shift),
+  ].join();
+}

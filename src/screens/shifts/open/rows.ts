@@ -1,0 +1,119 @@
+import {
+  addDays,
+  type Day,
+  dayOf,
+  memoize,
+  type Shift,
+  startOfDay,
+  toIso,
+} from '@callmark/contract';
+import { groupByRole } from './filters';
+
+/** A season is listed a week at a time, so that it does not bury tomorrow's other shifts. */
+const EVENT_DAYS = 7;
+
+type Shifts = readonly [Shift, ...Shift[]];
+
+export interface EventGroup {
+  /** By call time. */
+  shifts: Shifts;
+  oneDay: boolean;
+}
+
+/** An event's shifts in one role. What they share is said once above them, and the rest on each. */
+export interface RoleGroup {
+  shifts: Shifts;
+  samePlace: boolean;
+  sameRate: boolean;
+}
+
+/** A role's card is cut into its head, a row for each shift and its foot, so that a list draws only what is in view. */
+export type OpenRow = { id: string } & (
+  | { kind: 'offer' | 'shift'; shift: Shift }
+  | { kind: 'event'; event: EventGroup; roleCount: number }
+  | { kind: 'role' | 'applyToAll'; event: EventGroup; group: RoleGroup }
+  | { kind: 'day'; event: EventGroup; group: RoleGroup; shift: Shift }
+);
+
+function roleGroup(shifts: Shifts): RoleGroup {
+  const share = (...fields: (keyof Shift)[]): boolean =>
+    shifts.every(shift =>
+      fields.every(name => shift[name] === shifts[0][name]),
+    );
+  return {
+    shifts,
+    samePlace: share('title', 'venueName'),
+    sameRate: share('payRate', 'payUnit'),
+  };
+}
+
+function eventRows(id: string, event: EventGroup): OpenRow[] {
+  const roles = groupByRole(event.shifts);
+  const rows: OpenRow[] = [{ kind: 'event', id, event, roleCount: roles.size }];
+  for (const [role, shifts] of [...roles].sort(([a], [b]) =>
+    a < b ? -1 : 1,
+  )) {
+    const group = roleGroup(shifts);
+    rows.push({ kind: 'role', id: `${id}/role/${role}`, event, group });
+    for (const shift of shifts) {
+      rows.push({ kind: 'day', id: shift.id, event, group, shift });
+    }
+    rows.push({ kind: 'applyToAll', id: `${id}/all/${role}`, event, group });
+  }
+  return rows;
+}
+
+interface Week {
+  id: string;
+  number: number;
+  firstDay: Day;
+  endsAt: string;
+  shifts: [Shift, ...Shift[]];
+}
+
+/** Takes shifts by call time. An event follows the single shifts of its first day. */
+export function rowsOf(shifts: readonly Shift[], zone: string): OpenRow[] {
+  const startOf = memoize((day: Day) => toIso(startOfDay(day, zone)));
+  const latest = new Map<string, Week>();
+  const listed: (Shift | Week)[] = [];
+  for (const shift of shifts) {
+    const last = shift.eventId ? latest.get(shift.eventId) : undefined;
+    if (last && shift.callTime < last.endsAt) {
+      last.shifts.push(shift);
+    } else if (shift.eventId) {
+      const firstDay = dayOf(shift.callTime, zone);
+      const number = (last?.number ?? 0) + 1;
+      const endsAt = startOf(addDays(firstDay, EVENT_DAYS));
+      const week: Week = {
+        id: `${shift.eventId}/${number}`,
+        number,
+        firstDay,
+        endsAt,
+        shifts: [shift],
+      };
+      latest.set(shift.eventId, week);
+      listed.push(week);
+    } else {
+      listed.push(shift);
+    }
+  }
+
+  return listed
+    .map((each): { at: string; rows: OpenRow[] } => {
+      if ('shifts' in each && each.shifts.length > 1) {
+        const at = startOf(addDays(each.firstDay, 1));
+        const oneDay = each.shifts.every(({ callTime }) => callTime < at);
+        return {
+          at,
+          rows: eventRows(each.id, { shifts: each.shifts, oneDay }),
+        };
+      }
+      const shift = 'shifts' in each ? each.shifts[0] : each;
+      return {
+        at: shift.callTime,
+        rows: [{ kind: 'shift', id: shift.id, shift }],
+      };
+    })
+    .sort((a, b) => Number(a.at > b.at) - Number(a.at < b.at))
+    .flatMap(({ rows }) => rows);
+}
