@@ -85,6 +85,10 @@ const CODE_BY_DETAIL = {
   expense_not_approved: 'wrong_state',
   too_many_uploads: 'too_many',
   query_open: 'already_submitted',
+  needs_times: 'wrong_state',
+  needs_answer: 'wrong_state',
+  work_already_paid: 'wrong_state',
+  never_booked: 'not_booked',
 } as const satisfies Record<string, RefusalCode>;
 
 /** Why something is refused. Each has one code and one sentence a language. */

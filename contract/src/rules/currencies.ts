@@ -12,3 +12,13 @@ export const CURRENCY_CODES: readonly string[] = `
 `
   .trim()
   .split(/\s+/);
+
+/** Those to which ISO 4217 gives no minor unit. */
+const WHOLE_UNITS = new Set(
+  'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' '),
+);
+
+/** The decimals that pay is rounded to. Amounts hold at most two, so a dinar's third is not used. */
+export function decimalPlacesOf(currency: string): number {
+  return WHOLE_UNITS.has(currency) ? 0 : 2;
+}

@@ -4,6 +4,7 @@ import {
   fromHundredths,
   hoursBetween,
   multiplyDecimals,
+  ratioOf,
   subtractDecimals,
   sumDecimals,
   toHundredths,
@@ -37,6 +38,17 @@ it.for([
   ['999.99', '999999999.51', '999989999510.00'],
 ])('multiplies %s by %s to %s', ([a, b, product]) => {
   expect(multiplyDecimals(a, b)).toBe(product);
+});
+
+it.for([
+  [['37.30', '0.4575'], [], 2, '17.06'],
+  [['-0.50', '2.01'], [], 2, '-1.01'],
+  [['-0.01', '0.49'], [], 2, '0.00'],
+  [['7.50', '1163.00'], [], 0, '8723.00'],
+  [['672.50', '0.5'], ['50.00'], 4, '6.725'],
+  [['100'], ['3'], 4, '33.3333'],
+])('rounds %j over %j once, to %i places', ([above, below, places, ratio]) => {
+  expect(ratioOf(above, below, places)).toBe(ratio);
 });
 
 it('multiplies exactly, rounding half up, for any hours and rate', () => {

@@ -6,10 +6,8 @@ import {
   estimatedPay,
   payableHours,
   payFor,
-  queriedEndFault,
   stillOwed,
   whyHeld,
-  whyNotQueryHours,
   whyStillHeld,
 } from './pay';
 
@@ -183,31 +181,6 @@ it('brings the lines to what was earned after each of any corrections', () => {
     }),
     { seed: 1 },
   );
-});
-
-it.for([
-  ['08:59', true, work(null), 'shift_not_begun'],
-  ['09:00', true, work(null), null],
-  ['09:00', false, work(null), 'not_booked'],
-  ['09:00', false, work(), null],
-  ['18:00', true, work({}, query('open')), 'query_open'],
-  ['18:00', true, work({}, query('rejected')), null],
-])(
-  'judges a query at %s (booked: %s, case %#)',
-  ([clock, booked, record, cause]) => {
-    expect(whyNotQueryHours({ ...record, booked }, Date.parse(at(clock)))).toBe(
-      cause,
-    );
-  },
-);
-
-it.for([
-  ['12:00', '16:20', null],
-  ['12:00', '16:21', 'time_in_future'],
-  ['17:52', '18:00', null],
-  ['17:30', '18:00', 'time_in_future'],
-])('at %s, answers a queried end of %s with %s', ([now, end, fault]) => {
-  expect(queriedEndFault(at(end), shift, Date.parse(at(now)))).toBe(fault);
 });
 
 it('stops holding work that was paid by hand, until it is queried', () => {

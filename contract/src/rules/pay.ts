@@ -1,10 +1,8 @@
-import type { Cause } from '../refusals';
 import type { Attendance } from '../schemas/attendance';
 import type { HoursQuery } from '../schemas/hours-query';
 import type { HoldReason, Payment, PaymentLine } from '../schemas/payment';
 import type { Shift } from '../schemas/shift';
-import type { Fault } from '../wording/en';
-import { MINUTE_MS, type Moment, toMs } from './agency-time';
+import { MINUTE_MS, toMs } from './agency-time';
 import {
   hoursBetween,
   multiplyDecimals,
@@ -12,10 +10,9 @@ import {
   sumDecimals,
   toHundredths,
 } from './decimals';
-import { hasBegun, type ShiftTimes } from './shifts';
+import { type ShiftTimes } from './shifts';
 
 const OVERRUN_MS = 30 * MINUTE_MS;
-const ROUNDING_UP_MS = 15 * MINUTE_MS;
 
 export type Rate = Pick<Shift, 'payRate' | 'payUnit'>;
 
@@ -149,28 +146,4 @@ export function whyStillHeld(
     return hold;
   }
   return stillOwed(work, lines) === null ? null : hold;
-}
-
-/** Hours can be queried once a shift has begun, by someone who was ever booked on it or has time on it. */
-export function whyNotQueryHours(
-  work: WorkRecord & { booked: boolean },
-  now: number,
-): Cause | null {
-  if (!work.booked && work.attendance === null && work.queries.length === 0) {
-    return 'not_booked';
-  }
-  if (!hasBegun(work.shift, now)) {
-    return 'shift_not_begun';
-  }
-  return whyHeld(work) === 'open_query' ? 'query_open' : null;
-}
-
-/** Someone who is still on the shift may give its planned end. */
-export function queriedEndFault(
-  endAt: Moment,
-  shift: ShiftTimes,
-  now: number,
-): Fault | null {
-  const latest = Math.max(now + ROUNDING_UP_MS, toMs(shift.endTime));
-  return toMs(endAt) > latest ? 'time_in_future' : null;
 }

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { refusedAttendanceSchema } from './attendance';
 import { assuming } from './conform';
 import * as field from './fields';
 import * as stored from './stored';
@@ -54,6 +55,15 @@ const timesheetLineSchema = z.object({
 });
 export type TimesheetLine = z.infer<typeof timesheetLineSchema>;
 
+/** A clocking that is not the attendance record's. Its `id` is that of its refused attendance. */
+const attemptSchema = z.object({
+  id: stored.id,
+  kind: assuming(refusedAttendanceSchema.shape.kind, 'check_in'),
+  at: stored.instant,
+  /** The code of the rule that refused it, or `duplicate` for a second check-in or check-out. */
+  code: stored.text,
+});
+
 /** What one person's time on one shift is worth. */
 export const timesheetSchema = stored.talentRecord.extend({
   shiftId: stored.id,
@@ -61,6 +71,10 @@ export const timesheetSchema = stored.talentRecord.extend({
   workDate: stored.day,
   status: assuming(z.enum(TIMESHEET_STATUSES), 'held'),
   holdReason: z.enum(HOLD_REASONS).nullable(),
+  /** As clocked. */
+  checkInAt: stored.instant.nullable(),
+  checkOutAt: stored.instant.nullable(),
+  attempts: z.array(attemptSchema),
   /** The paid span. */
   startAt: stored.instant.nullable(),
   endAt: stored.instant.nullable(),
@@ -84,7 +98,9 @@ export const timesheetDecisionSchema = z
     endAt: field.instant.optional(),
     breakMin: field.breakMin.default(0),
     noShow: z.boolean().default(false),
-    note: field.freeText.optional(),
+    /** Whether someone who left early is still due the minimum. Left out, it stays as it was, at first true. */
+    minimum: z.boolean().optional(),
+    note: field.freeText.nullish(),
     seen: field.seen,
   })
   .superRefine(

@@ -99,6 +99,11 @@ const refusals: Record<Cause, string> = {
   expense_not_approved: 'Only an approved claim can be paid.',
   too_many_uploads: 'You have uploaded 2 GB in a day. Try again tomorrow.',
   query_open: 'You already have an open query about this shift.',
+  needs_times: 'This cannot be approved as it stands. Set its times.',
+  needs_answer: 'A query about these hours is open. Approve or reject it.',
+  work_already_paid:
+    'Work from that date onward is already on a payment. Choose a later date.',
+  never_booked: 'This person has neither a booking nor hours on that shift.',
 };
 
 /** What can be wrong with one field. Schemas and rules name these keys. */
@@ -136,6 +141,8 @@ const faults = {
   too_many_decimals: 'Use at most two decimal places.',
   amount_not_positive: 'Enter an amount above 0.',
   amount_negative: 'This cannot be below 0.',
+  amount_zero: 'Enter an amount other than 0.',
+  whole_amount: 'This currency has no decimals. Enter a whole amount.',
   amount_too_large: 'That number is too large.',
   expense_too_large: 'A claim can be at most 10,000.',
   distance_not_travel: 'Only a travel expense can give a distance.',

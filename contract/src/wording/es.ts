@@ -100,6 +100,12 @@ export const es: Wording = {
     expense_not_approved: 'Solo se puede pagar un gasto aprobado.',
     too_many_uploads: 'Has subido 2 GB en un día. Inténtalo de nuevo mañana.',
     query_open: 'Ya tienes una reclamación abierta sobre este turno.',
+    needs_times: 'No se puede aprobar tal como está. Indica su horario.',
+    needs_answer:
+      'Hay una consulta abierta sobre estas horas. Apruébala o recházala.',
+    work_already_paid:
+      'Ya hay trabajo de esa fecha en adelante en un pago. Elige una fecha posterior.',
+    never_booked: 'Esta persona no tiene reserva ni horas en ese turno.',
   },
   faults: {
     required: 'Este dato es obligatorio.',
@@ -136,6 +142,8 @@ export const es: Wording = {
     too_many_decimals: 'Usa dos decimales como máximo.',
     amount_not_positive: 'Escribe un importe mayor que 0.',
     amount_negative: 'No puede ser menor que 0.',
+    amount_zero: 'Escribe un importe distinto de 0.',
+    whole_amount: 'Esta moneda no tiene decimales. Escribe un importe entero.',
     amount_too_large: 'Ese número es demasiado grande.',
     expense_too_large: 'Un gasto puede ser de 10 000 como máximo.',
     distance_not_travel: 'Solo un gasto de viaje puede indicar una distancia.',

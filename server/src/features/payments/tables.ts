@@ -1,4 +1,8 @@
-import { PAY_ELEMENTS, PAYMENT_STATUSES } from '@callmark/contract';
+import {
+  PAY_ELEMENTS,
+  PAYMENT_STATUSES,
+  type TimesheetLine,
+} from '@callmark/contract';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -6,9 +10,11 @@ import {
   date,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { decimal, instant, isOneOf } from '../../platform/db/columns';
@@ -50,13 +56,12 @@ export const paymentLines = pgTable(
       .references(() => payments.id, { onDelete: 'cascade' }),
     position: integer().notNull(),
     shiftId: uuid().references(() => shifts.id),
-    expenseId: uuid()
-      .unique('payment_lines_claim_once')
-      .references(() => expenses.id, { onDelete: 'set null' }),
+    expenseId: uuid().references(() => expenses.id, { onDelete: 'set null' }),
     description: text().notNull(),
     amount: decimal().notNull(),
     hours: decimal(),
     hoursThen: decimal(),
+    covers: jsonb().$type<TimesheetLine[]>(),
     element: text({ enum: PAY_ELEMENTS }),
     name: text(),
     rate: text(),
@@ -64,6 +69,9 @@ export const paymentLines = pgTable(
   },
   table => [
     primaryKey({ columns: [table.paymentId, table.position] }),
-    index('payment_lines_by_shift').on(table.shiftId),
+    index('payment_lines_by_shift').on(table.shiftId, table.paymentId),
+    uniqueIndex('payment_lines_expense_once')
+      .on(table.expenseId)
+      .where(sql`${table.expenseId} is not null`),
   ],
 );
