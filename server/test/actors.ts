@@ -157,29 +157,20 @@ export function actAsAgency(
       };
     },
 
-    /** Books the person on a new shift, which may lie in the past. */
+    /** Books the person on a new shift, which may lie in the past, whatever their hours and qualifications. */
     async addBooking(
       person: ReturnType<typeof actAsTalent>,
       fields?: Partial<NewShift>,
     ) {
-      const { callTime, endTime } = shiftFields(fields);
-      const ended = Date.parse(endTime) < Date.now();
-      const farAhead = {
-        callTime: inMinutes(9e6),
-        endTime: inMinutes(9e6 + 60),
-      };
-      const published = await addShift({
-        ...fields,
-        ...(ended ? farAhead : { callTime, endTime }),
+      const { id } = await addShift(fields);
+      const application = await call(agencyEndpoints.bookDirectly, {
+        body: {
+          talentId: person.id,
+          shiftId: id,
+          override: { reason: 'Agreed with the client' },
+        },
       });
-      const application = await book(await person.apply(published));
-      const params = { id: published.id };
-      const shift = ended
-        ? await call(agencyEndpoints.editShift, {
-            params,
-            body: { callTime, endTime },
-          })
-        : await call(agencyEndpoints.getShift, { params });
+      const shift = await call(agencyEndpoints.getShift, { params: { id } });
       return { shift, application };
     },
   };

@@ -42,9 +42,13 @@ export const newApplicationSchema = termsSeenSchema.extend({
   shiftId: field.id,
 });
 
-export const reasonSchema = z.object({ reason: field.freeText.default('') });
+/** The agency's reason for declining or cancelling, which the person reads. */
+export const reasonSchema = z.object({
+  reason: field.nullIfBlank(field.freeText).default(null),
+});
 
-export const releaseSchema = reasonSchema.extend({
+export const releaseSchema = z.object({
+  reason: field.freeText.default(''),
   /** The person was told that this only asks, so it must not cancel the booking. */
   requestOnly: z.boolean().default(false),
 });

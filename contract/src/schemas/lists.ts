@@ -39,7 +39,7 @@ export type PageQuery = z.output<typeof pageQuerySchema>;
 
 export const idsSchema = z.object({ ids: field.uniqueIds(LIMITS.bulkItems) });
 
-const skippedSchema = refusalSchema
+export const skippedSchema = refusalSchema
   .pick({ code: true, cause: true, reason: true })
   .extend({ id: stored.id });
 export type Skipped = z.infer<typeof skippedSchema>;

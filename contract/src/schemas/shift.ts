@@ -3,6 +3,7 @@ import { LIMITS } from '../limits';
 import { isWhatsAppLink } from '../rules/links';
 import { assuming } from './conform';
 import * as field from './fields';
+import { skippedSchema } from './lists';
 import * as stored from './stored';
 
 export const SHIFT_STATUSES = [
@@ -158,6 +159,12 @@ export const shiftCopySchema = z.object({
   withCrew: z.boolean().default(false),
   /** Puts the copies in a new event of this name. Otherwise each stays in its shift's event. */
   eventName: field.name.optional(),
+});
+
+/** A skipped `id` is a person's, and `shiftId` is the copy on which they could not be booked. */
+export const copiedShiftsSchema = z.object({
+  items: z.array(shiftSchema),
+  skipped: z.array(skippedSchema.extend({ shiftId: stored.id })),
 });
 
 export const rateCorrectionSchema = z.object({

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { BOOKING_CHECKS } from '../../rules/booking-checks';
 import {
   applicationSchema,
   newBookingSchema,
@@ -9,6 +10,14 @@ import { bulkOf, idsSchema, pageOf } from '../../schemas/lists';
 import { newOffersSchema, offerSchema } from '../../schemas/offer';
 import { agencyEndpoint as agency, byId } from '../endpoint';
 import { byTalentAndShift } from '../filters';
+
+const BOOKING_REFUSALS = [
+  'shift_not_open',
+  'overlaps_booking',
+  'overlaps_time_off',
+  ...BOOKING_CHECKS,
+  'wrong_state',
+] as const;
 
 export const bookingsEndpoints = {
   listApplications: agency('GET', '/agency/applications', {
@@ -29,25 +38,25 @@ export const bookingsEndpoints = {
     body: overrideSchema,
     response: applicationSchema,
     description:
-      'Checks the spots, clashes and approved time off again, then tells the person. Safe to repeat.',
-    refusals: [
-      'shift_not_open',
-      'overlaps_booking',
-      'overlaps_time_off',
-      'wrong_state',
-    ],
+      'Checks spots, clashes and approved time off, which nothing overrides. Then checks qualifications, age and hours, which `override` sets aside, with its reason in the audit trail. The person is told. Safe to repeat.',
+    refusals: [...BOOKING_REFUSALS],
   }),
   bookMany: agency('POST', '/agency/applications/book', {
     summary: 'Book many applicants, in the order given',
     permission: 'shifts.write',
     body: idsSchema,
     response: bulkOf(applicationSchema),
+    description:
+      'Each is checked as a single booking is, after those before it have taken their spots and hours. Safe to repeat.',
   }),
   bookDirectly: agency('POST', '/agency/bookings', {
     summary: 'Book someone who has not applied',
     permission: 'shifts.write',
     body: newBookingSchema,
     response: applicationSchema,
+    description:
+      'Checked as an applicant is. The person may be only invited, and the shift may have ended, as for a walk-in. If they have applied, that application is booked.',
+    refusals: ['not_found', ...BOOKING_REFUSALS],
   }),
   decline: agency('POST', '/agency/applications/:id/decline', {
     summary: 'Decline an applicant',
@@ -55,7 +64,8 @@ export const bookingsEndpoints = {
     params: byId,
     body: reasonSchema,
     response: applicationSchema,
-    description: 'Only while it is `applied`. The person is told.',
+    description:
+      'Only while it is `applied`. The person is told, with the `reason`.',
     refusals: ['wrong_state'],
   }),
   declineMany: agency('POST', '/agency/applications/decline', {
@@ -63,6 +73,7 @@ export const bookingsEndpoints = {
     permission: 'shifts.write',
     body: idsSchema.extend(reasonSchema.shape),
     response: bulkOf(applicationSchema),
+    description: 'Each person is told, with the `reason`. Safe to repeat.',
   }),
   keepBooking: agency('POST', '/agency/applications/:id/keep', {
     summary: 'Turn down a request to drop out',
@@ -79,7 +90,8 @@ export const bookingsEndpoints = {
     params: byId,
     body: reasonSchema,
     response: applicationSchema,
-    description: 'Only before the person checks in. They are told.',
+    description:
+      'Only before the person checks in. They are told, with the `reason`. On an auto-booked shift, the spot is offered to the waiting list.',
     refusals: ['wrong_state'],
   }),
   listOffers: agency('GET', '/agency/offers', {
@@ -89,17 +101,24 @@ export const bookingsEndpoints = {
       status: offerSchema.shape.status.optional(),
     }),
     response: pageOf(offerSchema),
+    description:
+      'An open offer becomes `withdrawn` when its shift fills or is cancelled.',
   }),
   makeOffers: agency('POST', '/agency/offers', {
     summary: 'Offer a shift to chosen people',
     permission: 'shifts.write',
     body: newOffersSchema,
     response: bulkOf(offerSchema),
+    description:
+      'Each person is told, unless their offer is open already. Whoever accepts while a spot is free, and passes the checks, is booked at once. `skipped` names each person who is booked already, deactivated, or not free then.',
+    refusals: ['not_found', 'shift_not_open'],
   }),
   withdrawOffer: agency('POST', '/agency/offers/:id/withdraw', {
     summary: 'Withdraw an offer',
     permission: 'shifts.write',
     params: byId,
     response: offerSchema,
+    description: 'Once it has been accepted, cancel the booking instead.',
+    refusals: ['wrong_state'],
   }),
 };

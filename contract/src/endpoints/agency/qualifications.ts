@@ -21,6 +21,9 @@ export const qualificationsEndpoints = {
     permission: 'people.write',
     body: newQualificationSchema,
     response: qualificationSchema,
+    description:
+      'A shift requires it through `qualificationIds`, and every shift does if it is `requiredOfEveryone`. No two may share a name, whatever its case.',
+    refusals: ['duplicate'],
   }),
   editQualification: agency('PATCH', '/agency/qualifications/:id', {
     summary: 'Edit a qualification',
@@ -28,6 +31,9 @@ export const qualificationsEndpoints = {
     params: byId,
     body: qualificationChangesSchema,
     response: qualificationSchema,
+    description:
+      'Requiring it of everyone cancels no booking that has been made.',
+    refusals: ['duplicate', 'changed'],
   }),
   listQualificationChecks: agency('GET', '/agency/qualification-checks', {
     summary: 'List the checks that the agency made itself',
@@ -44,6 +50,9 @@ export const qualificationsEndpoints = {
       params: byId,
       body: newQualificationCheckSchema,
       response: qualificationCheckSchema,
+      description:
+        "It counts as an approved document does, through `expiresOn`, and replaces the person's earlier check of that qualification.",
+      refusals: ['wrong_state'],
     },
   ),
   deleteQualificationCheck: agency(
@@ -53,6 +62,7 @@ export const qualificationsEndpoints = {
       summary: 'Delete a check',
       permission: 'documents',
       params: byId,
+      description: 'It cancels no booking that has been made.',
     },
   ),
 };

@@ -1,6 +1,7 @@
 import { reasonSchema } from '../../schemas/application';
 import { bulkOf, idsSchema, pageOf } from '../../schemas/lists';
 import {
+  copiedShiftsSchema,
   shiftChangesSchema,
   shiftCopySchema,
   shiftSchema,
@@ -23,14 +24,20 @@ export const shiftsEndpoints = {
     response: shiftSchema,
   }),
   editShift: agency('PATCH', '/agency/shifts/:id', {
-    summary: 'Edit a shift, telling booked talent of a new time, venue or rate',
+    summary: 'Edit a shift, and tell the people on it',
     permission: 'shifts.write',
     params: byId,
     body: shiftChangesSchema,
     response: shiftSchema,
     description:
-      'Times may be corrected into the past. The rate is fixed once anyone has checked in or queried their hours, `spots` cannot go below `filled`, and a cancelled shift cannot be edited.',
-    refusals: ['shift_not_open', 'wrong_state'],
+      'A new role, time, break, venue, rate or unit raises `termsVersion`, and tells applicants and booked people. A new title, brief, contact, WhatsApp link or form tells booked people. A move that puts anyone on another booking or approved time off is refused with their `talentIds`, unless `releaseClashes` cancels those bookings. Once work is recorded or paid, the rate is fixed and new times must overlap the old. `spots` cannot go below `filled`, and a cancelled shift cannot be edited.',
+    refusals: [
+      'shift_not_open',
+      'wrong_state',
+      'changed',
+      'overlaps_booking',
+      'overlaps_time_off',
+    ],
   }),
   cancelShift: agency('POST', '/agency/shifts/:id/cancel', {
     summary: 'Cancel a shift and every active application',
@@ -39,7 +46,7 @@ export const shiftsEndpoints = {
     body: reasonSchema,
     response: shiftSchema,
     description:
-      'Everyone who applied or is booked is told. A shift that has ended cannot be cancelled.',
+      'Everyone who applied or is booked is told, with the `reason`. A shift that has ended cannot be cancelled.',
     refusals: ['shift_not_open'],
   }),
   cancelShifts: agency('POST', '/agency/shifts/cancel', {
@@ -47,13 +54,16 @@ export const shiftsEndpoints = {
     permission: 'shifts.write',
     body: idsSchema.extend(reasonSchema.shape),
     response: bulkOf(shiftSchema),
+    description:
+      'Each is cancelled as a single shift is. If the call fails part of the way, send it again to finish.',
   }),
   copyShifts: agency('POST', '/agency/shifts/copy', {
     summary: 'Copy or repeat shifts, with or without their crew',
     permission: 'shifts.write',
     body: shiftCopySchema,
-    response: bulkOf(shiftSchema),
+    response: copiedShiftsSchema,
     description:
-      '`skipped` names each person who could not be booked on a copy.',
+      "Makes at most 1,000 shifts and 5,000 bookings. The crew is checked as for any booking, and `skipped` names each person who could not be booked, with the copy's `shiftId`. A cancelled shift's crew is those who were booked when it was cancelled.",
+    refusals: ['not_found'],
   }),
 };

@@ -1,3 +1,4 @@
+import { BOOKING_CHECKS } from '../../rules/booking-checks';
 import {
   applicationSchema,
   newApplicationSchema,
@@ -49,10 +50,13 @@ export const workEndpoints = {
     summary: 'Apply for a shift',
     body: newApplicationSchema,
     response: applicationSchema,
+    description:
+      'The answer is `booked` if the shift is offered to the person or auto-booked, and they pass its checks.',
     refusals: [
       'not_found',
       'shift_not_open',
       'already_applied',
+      'changed',
       'overlaps_booking',
       'overlaps_time_off',
     ],
@@ -68,13 +72,17 @@ export const workEndpoints = {
     params: byId,
     body: termsSeenSchema,
     response: applicationSchema,
-    refusals: ['not_booked', 'wrong_state'],
+    description:
+      'It also accepts new terms, and takes back a request to drop out.',
+    refusals: ['not_booked', 'changed', 'wrong_state'],
   }),
   releaseBooking: talent('POST', '/applications/:id/release', {
     summary: 'Say "Can\'t make it"',
     params: byId,
     body: releaseSchema,
     response: applicationSchema,
+    description:
+      'With enough notice, or on terms that the person has not accepted, it cancels the booking. Otherwise, and always with `requestOnly`, it asks the agency.',
     refusals: ['not_booked', 'wrong_state'],
   }),
 
@@ -83,12 +91,24 @@ export const workEndpoints = {
     params: byId,
     body: termsSeenSchema,
     response: applicationSchema,
+    description: 'At any time until the shift ends. It also accepts new terms.',
+    refusals: ['not_booked', 'shift_not_open', 'changed'],
   }),
   accept: talent('POST', '/applications/:id/accept', {
     summary: "Accept the shift's current terms, and any offer of it",
     params: byId,
     body: termsSeenSchema,
     response: applicationSchema,
+    description:
+      'An applicant is booked if the shift is offered to them or auto-booked. One who cannot be is refused with the cause, unless they had new terms to accept: then they stay `applied`.',
+    refusals: [
+      'changed',
+      'wrong_state',
+      'shift_not_open',
+      'overlaps_booking',
+      'overlaps_time_off',
+      ...BOOKING_CHECKS,
+    ],
   }),
   listOffers: talent('GET', '/offers', {
     summary: 'List the shifts offered to me',

@@ -13,12 +13,8 @@ import {
 } from '../../../test/bookings';
 import { it } from '../../../test/fixtures';
 import { outcome } from '../../../test/races';
+import { july } from '../../../test/staffing';
 import { talent as people } from '../talent/tables';
-
-const july = (call: string, end: string) => ({
-  callTime: `2151-07-${call}:00Z`,
-  endTime: `2151-07-${end}:00Z`,
-});
 
 const withdraw = (talent, params) =>
   talent.call(endpoints.withdrawApplication, { params });

@@ -1,61 +1,41 @@
-import { and, eq, gt, inArray, not, or, type SQL } from 'drizzle-orm';
+import type { Application } from '@callmark/contract';
+import { and, eq, gt, not, or } from 'drizzle-orm';
 import type { AgencyCaller } from '../../platform/caller';
-import { batchesOf } from '../../platform/db/batches';
+import { isAnyId } from '../../platform/db/any-id';
 import { NOW } from '../../platform/db/columns';
 import type { Database } from '../../platform/db/database';
-import { audit } from '../audit/audit';
-import type { Notice } from '../notifications/notify';
+import { IS_OPEN, offers } from '../offers/tables';
 import { shifts } from '../shifts/tables';
+import { termsOf } from '../shifts/terms';
 import { lockPerson } from '../talent/lock';
-import { IS_CHECKED_IN } from './lock';
+import { addNotice, type LockedRoster, shiftIn } from './locked-roster';
+import { closeOffers } from './offer-status';
+import { IS_CHECKED_IN, lockApplications } from './records';
+import { changeRoster } from './roster';
+import { saveApplications } from './save';
 import { applications, IS_ACTIVE, IS_BOOKED } from './tables';
 
-/** Cancels the active applications among `which`, and frees their spots. Lock their shifts first. */
-export async function cancelApplications(
-  tx: Database,
-  caller: AgencyCaller,
-  which: SQL | undefined,
-): Promise<Omit<Notice, 'details'>[]> {
-  const active = await tx
-    .select({
-      status: applications.status,
-      subject: {
-        recordId: applications.id,
-        shiftId: applications.shiftId,
-        talentId: applications.talentId,
-      },
-    })
-    .from(applications)
-    .where(and(which, IS_ACTIVE))
-    .for('update');
-  const subjects = active.map(({ subject }) => subject);
-  const after = { status: 'cancelled' } as const;
-  const stillBooked = and(eq(applications.shiftId, shifts.id), IS_BOOKED);
+const BY_AGENCY = { status: 'cancelled', cancelledBy: 'agency' } as const;
 
-  for (const batch of batchesOf(subjects)) {
-    const ids = batch.map(({ recordId }) => recordId);
-    await tx
-      .update(applications)
-      .set(after)
-      .where(inArray(applications.id, ids));
+/** Cancels for the agency. Each person is told of the shift on the terms that they had agreed to. */
+export function cancelAndTell(
+  roster: LockedRoster,
+  active: readonly Application[],
+  scope: 'shift' | 'booking',
+  reason: string | null,
+): Promise<Application[]> {
+  for (const each of active) {
+    addNotice(roster, each, {
+      kind: 'shift_cancelled',
+      scope,
+      shift: each.agreedTerms ?? termsOf(shiftIn(roster, each.shiftId)),
+      note: reason,
+    });
   }
-  await tx
-    .update(shifts)
-    .set({ filled: tx.$count(applications, stillBooked) })
-    .where(
-      inArray(shifts.id, [...new Set(subjects.map(each => each.shiftId))]),
-    );
-  await audit(
-    tx,
-    caller,
-    active.map(({ status, subject }) => ({
-      ...subject,
-      action: 'application.cancelled',
-      before: { status },
-      after,
-    })),
-  );
-  return subjects;
+  return saveApplications(roster, active, 'cancelled', {
+    ...BY_AGENCY,
+    reason,
+  });
 }
 
 /** Frees the spots of someone who is leaving. A booking that has begun stays, since it may be owed pay. */
@@ -66,7 +46,7 @@ export async function cancelUpcomingApplications(
 ): Promise<void> {
   await lockPerson(tx, talentId);
   const upcoming = await tx
-    .select({ id: applications.id })
+    .select({ id: applications.id, shiftId: shifts.id })
     .from(shifts)
     .innerJoin(applications, eq(applications.shiftId, shifts.id))
     .where(
@@ -76,14 +56,26 @@ export async function cancelUpcomingApplications(
         gt(shifts.endTime, NOW),
         or(gt(shifts.callTime, NOW), not(IS_BOOKED)),
       ),
-    )
-    .orderBy(shifts.id)
-    .for('no key update', { of: shifts });
-  const theirs = inArray(
-    applications.id,
-    upcoming.map(({ id }) => id),
-  );
-  // Waits for any check-in under way, so that the next statement sees it.
-  await tx.select().from(applications).where(theirs).for('update');
-  await cancelApplications(tx, caller, and(theirs, not(IS_CHECKED_IN)));
+    );
+  const offered = await tx
+    .select({ shiftId: offers.shiftId })
+    .from(offers)
+    .where(and(eq(offers.talentId, talentId), IS_OPEN));
+  const placements = [...upcoming, ...offered].map(({ shiftId }) => ({
+    talentId,
+    shiftId,
+  }));
+  const ids = upcoming.map(({ id }) => id);
+  const theirs = and(isAnyId(applications.id, ids), IS_ACTIVE);
+
+  await changeRoster(tx, caller, placements, async roster => {
+    // Waits for any check-in under way, so that the next statement sees it.
+    await lockApplications(tx, theirs);
+    const unworked = await lockApplications(
+      tx,
+      and(theirs, not(IS_CHECKED_IN)),
+    );
+    await saveApplications(roster, unworked, 'cancelled', BY_AGENCY);
+    await closeOffers(roster, placements, 'withdrawn');
+  });
 }

@@ -1,105 +1,70 @@
-import type { Application, Profile, Shift } from '@callmark/contract';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import type { Application, Shift } from '@callmark/contract';
+import { and, eq } from 'drizzle-orm';
 import type { Caller } from '../../platform/caller';
+import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
-import { scopedRow } from '../../platform/db/scope';
+import { inScope } from '../../platform/db/scope';
 import { found, Refusal } from '../../platform/refusal';
-import { attendance } from '../attendance/tables';
-import { audit } from '../audit/audit';
-import { lockShift } from '../shifts/lock';
-import { shifts } from '../shifts/tables';
-import { lockPerson } from '../talent/lock';
-import { applicationJson } from './records';
+import { type LockedRoster, shiftIn } from './locked-roster';
+import { IS_CHECKED_IN, lockApplications } from './records';
+import { changeRoster } from './roster';
+import { type ApplicationEdits, saveApplications } from './save';
 import { applications } from './tables';
 
-type Edits = Partial<
-  Pick<
-    Application,
-    | 'status'
-    | 'bookedAt'
-    | 'confirmedAt'
-    | 'releaseRequestedAt'
-    | 'releaseReason'
-  >
->;
-
-/** An application with its person and shift, all locked until `tx` ends. */
+/** An application with its person and shift, all locked. */
 export interface LockedApplication {
-  tx: Database;
-  caller: Caller;
+  roster: LockedRoster;
   application: Application;
   shift: Shift;
-  person: Pick<Profile, 'status'>;
   checkedIn: boolean;
 }
 
-export const IS_CHECKED_IN: SQL = sql`exists (
-  select from ${attendance}
-  where ${attendance.shiftId} = ${applications.shiftId}
-    and ${attendance.talentId} = ${applications.talentId})`;
+/** Hands over those of the applications that are in the caller's scope. */
+export function withLockedApplications<Result>(
+  db: Database,
+  caller: Caller,
+  ids: readonly string[],
+  decide: (roster: LockedRoster, locked: Application[]) => Promise<Result>,
+): Promise<Result> {
+  const { id, talentId, shiftId } = applications;
+  const named = and(isAnyId(id, ids), inScope(applications, caller));
+  return db.transaction(async tx =>
+    changeRoster(
+      tx,
+      caller,
+      await tx.select({ talentId, shiftId }).from(applications).where(named),
+      async roster => decide(roster, await lockApplications(tx, named)),
+    ),
+  );
+}
 
 export function withLockedApplication(
   db: Database,
-  caller: Caller,
-  id: string,
+  { caller, params }: { caller: Caller; params: { id: string } },
   decide: (locked: LockedApplication) => Promise<Application>,
 ): Promise<Application> {
-  const row = scopedRow(applications, caller, id);
-  return db.transaction(async tx => {
-    const { talentId, shiftId } = found(
-      await tx.select().from(applications).where(row),
-    );
-    const person = await lockPerson(tx, talentId);
-    const shift = await lockShift(tx, caller, shiftId, 'no key update');
-    const { application } = found(
-      await tx
-        .select({ application: applicationJson })
-        .from(applications)
-        .where(row)
-        .for('update'),
-    );
-    const checkedIn =
-      application.status === 'booked' &&
-      (await tx.$count(applications, and(row, IS_CHECKED_IN))) > 0;
-    return decide({ tx, caller, application, shift, person, checkedIn });
-  });
+  return withLockedApplications(
+    db,
+    caller,
+    [params.id],
+    async (roster, all) => {
+      const application = found(all);
+      const shift = shiftIn(roster, application.shiftId);
+      const arrived = and(eq(applications.id, params.id), IS_CHECKED_IN);
+      const checkedIn =
+        application.status === 'booked' &&
+        (await roster.tx.$count(applications, arrived)) > 0;
+      return decide({ roster, application, shift, checkedIn });
+    },
+  );
 }
 
-/** Stores a decision, with the shift's count of filled spots and the audit trail. */
 export async function saveApplication(
-  { tx, caller, application }: LockedApplication,
+  { roster, application }: LockedApplication,
   verb: string,
-  edits: Edits,
+  edits: ApplicationEdits,
 ): Promise<Application> {
-  const { id, shiftId, talentId } = application;
-  const { saved } = found(
-    await tx
-      .update(applications)
-      .set(edits)
-      .where(eq(applications.id, id))
-      .returning({ saved: applicationJson }),
-  );
-  const spotsTaken =
-    Number(saved.status === 'booked') - Number(application.status === 'booked');
-  if (spotsTaken !== 0) {
-    await tx
-      .update(shifts)
-      .set({ filled: sql`${shifts.filled} + ${spotsTaken}` })
-      .where(eq(shifts.id, shiftId));
-  }
-
-  await audit(tx, caller, [
-    {
-      action: `application.${verb}`,
-      recordId: id,
-      shiftId,
-      talentId,
-      before: application,
-      // The trail outlives erasure, so it keeps none of a person's own words.
-      after: { ...edits, bookedAt: undefined, releaseReason: undefined },
-    },
-  ]);
-  return saved;
+  return found(await saveApplications(roster, [application], verb, edits));
 }
 
 export function requireUndecided({ status }: Application): void {

@@ -1,7 +1,11 @@
 import { type Application, applicationSchema } from '@callmark/contract';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { alias, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import type { Database } from '../../platform/db/database';
 import { jsonOf } from '../../platform/db/json';
 import { type ListSpec, matching } from '../../platform/lists/spec';
+import { attendance } from '../attendance/tables';
+import type { Placement } from './locked-roster';
 import { applications, IS_BOOKED } from './tables';
 
 const AWAITS_RELEASE = sql`${IS_BOOKED} and ${applications.releaseRequestedAt} is not null`;
@@ -16,3 +20,43 @@ export const applicationList: ListSpec<Application> = {
     releaseRequested: sql`(${AWAITS_RELEASE}) = ${sql.placeholder('releaseRequested')}`,
   },
 };
+
+export const IS_CHECKED_IN = sql<boolean>`exists (
+  select from ${attendance}
+  where ${attendance.shiftId} = ${applications.shiftId}
+    and ${attendance.talentId} = ${applications.talentId})`;
+
+const earlier = alias(applications, 'earlier');
+
+/** Whether the agency has declined the person for the shift, or taken them off it. Only the agency undoes that. */
+export function wasTurnedAway(
+  talentId: string | SQLWrapper,
+  shiftId: SQLWrapper,
+): SQL {
+  return sql`exists (select from ${applications} ${earlier}
+    where ${earlier.shiftId} = ${shiftId} and ${earlier.talentId} = ${talentId}
+      and (${earlier.status} = 'declined' or ${earlier.cancelledBy} <> 'talent'))`;
+}
+
+export function isAnyPlacement(
+  table: Record<keyof Placement, AnyPgColumn>,
+  placements: readonly Placement[],
+): SQL {
+  const ids = (name: keyof Placement): SQL =>
+    sql`${sql.param(placements.map(each => each[name]))}::uuid[]`;
+  return sql`(${table.shiftId}, ${table.talentId}) in (select * from unnest(${ids('shiftId')}, ${ids('talentId')}))`;
+}
+
+/** Oldest first. It locks them, which holds off each person's check-in, so lock their shifts first. */
+export async function lockApplications(
+  tx: Database,
+  which: SQL | undefined,
+): Promise<Application[]> {
+  const rows = await tx
+    .select({ record: applicationJson })
+    .from(applications)
+    .where(which)
+    .orderBy(applications.createdAt)
+    .for('update');
+  return rows.map(({ record }) => record);
+}

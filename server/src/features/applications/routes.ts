@@ -1,41 +1,69 @@
 import { agencyEndpoints, endpoints } from '@callmark/contract';
 import type { Context } from '../../platform/context';
+import { bulkResult, onlyItem } from '../../platform/http/bulk';
 import type { Route } from '../../platform/http/route';
 import { createList } from '../../platform/lists/list';
-import { book, cancelBooking, decline, keepBooking } from './agency-decisions';
+import { bookDirectly, cancelBooking, keepBooking } from './agency-decisions';
+import { bookApplicants, declineApplicants } from './answer-applicants';
 import { createApply } from './apply';
 import { withLockedApplication } from './lock';
 import { applicationList } from './records';
-import { confirm, release, withdraw } from './talent-decisions';
+import {
+  accept,
+  confirm,
+  release,
+  takeBackRelease,
+  withdraw,
+} from './talent-decisions';
 
 export function applicationRoutes(route: Route, { db }: Context): void {
   const list = createList(db, applicationList);
 
   route(endpoints.apply, createApply(db));
   route(endpoints.listApplications, list);
-  route(endpoints.withdrawApplication, ({ caller, params }) =>
-    withLockedApplication(db, caller, params.id, withdraw),
+  route(endpoints.withdrawApplication, call =>
+    withLockedApplication(db, call, withdraw),
   );
-  route(endpoints.confirmBooking, ({ caller, params }) =>
-    withLockedApplication(db, caller, params.id, confirm),
+  route(endpoints.confirmBooking, call =>
+    withLockedApplication(db, call, locked => confirm(locked, call.body)),
   );
-  route(endpoints.releaseBooking, ({ caller, params, body }) =>
-    withLockedApplication(db, caller, params.id, locked =>
-      release(locked, body.reason),
+  route(endpoints.accept, call =>
+    withLockedApplication(db, call, locked => accept(locked, call.body)),
+  );
+  route(endpoints.releaseBooking, call =>
+    withLockedApplication(db, call, locked => release(locked, call.body)),
+  );
+  route(endpoints.takeBackRelease, call =>
+    withLockedApplication(db, call, locked =>
+      takeBackRelease(locked, call.body),
     ),
   );
 
   route(agencyEndpoints.listApplications, list);
-  route(agencyEndpoints.book, ({ caller, params }) =>
-    withLockedApplication(db, caller, params.id, book),
+  route(agencyEndpoints.book, async ({ caller, params, body }) =>
+    onlyItem(await bookApplicants(db, caller, [params.id], body.override)),
   );
-  route(agencyEndpoints.decline, ({ caller, params }) =>
-    withLockedApplication(db, caller, params.id, decline),
+  route(agencyEndpoints.bookMany, async ({ caller, request, body }) =>
+    bulkResult(request, await bookApplicants(db, caller, body.ids)),
   );
-  route(agencyEndpoints.keepBooking, ({ caller, params }) =>
-    withLockedApplication(db, caller, params.id, keepBooking),
+  route(agencyEndpoints.bookDirectly, ({ caller, body }) =>
+    bookDirectly(db, caller, body),
   );
-  route(agencyEndpoints.cancelBooking, ({ caller, params }) =>
-    withLockedApplication(db, caller, params.id, cancelBooking),
+  route(agencyEndpoints.decline, async ({ caller, params, body }) =>
+    onlyItem(await declineApplicants(db, caller, [params.id], body.reason)),
+  );
+  route(agencyEndpoints.declineMany, async ({ caller, request, body }) =>
+    bulkResult(
+      request,
+      await declineApplicants(db, caller, body.ids, body.reason),
+    ),
+  );
+  route(agencyEndpoints.keepBooking, call =>
+    withLockedApplication(db, call, keepBooking),
+  );
+  route(agencyEndpoints.cancelBooking, call =>
+    withLockedApplication(db, call, locked =>
+      cancelBooking(locked, call.body.reason),
+    ),
   );
 }

@@ -1,67 +1,142 @@
 import {
   type Application,
-  releasesAtOnce,
+  type BodyOf,
+  type Cause,
+  type endpoints,
+  isActive,
+  releaseEffect,
   toIso,
+  whyClosed,
   whyNotConfirm,
   whyNotRelease,
+  whyNotTakeBackRelease,
 } from '@callmark/contract';
-import { refuseIf } from '../../platform/refusal';
+import { found, refuseIf } from '../../platform/refusal';
+import { refuseIfTermsChanged } from '../shifts/terms';
+import { selectApplyFacts } from './apply-facts';
+import { bookPeople } from './book';
 import {
   type LockedApplication,
   requireUndecided,
   saveApplication,
 } from './lock';
+import { closeOffers } from './offer-status';
 
 // A phone that lost the reply may send any of these again, and gets the same answer.
+
+type TermsSeen = BodyOf<typeof endpoints.accept>;
+
+/** The person will work the shift as it now stands. */
+const COMMITTED = {
+  agreedTerms: null,
+  releaseRequestedAt: null,
+  releaseReason: null,
+};
 
 export async function withdraw(
   locked: LockedApplication,
 ): Promise<Application> {
-  if (locked.application.status === 'withdrawn') {
-    return locked.application;
+  const { roster, application } = locked;
+  if (application.status === 'withdrawn') {
+    return application;
   }
-  requireUndecided(locked.application);
+  requireUndecided(application);
+  await closeOffers(roster, [application], 'declined');
   return saveApplication(locked, 'withdrawn', { status: 'withdrawn' });
 }
 
-/** "I'll be there" also takes back a "Can't make it" that the agency has not answered. */
-export async function confirm(locked: LockedApplication): Promise<Application> {
-  const { application } = locked;
-  if (application.status === 'booked' && application.confirmedAt) {
-    return application;
+/** "I'll be there" also accepts new terms, and takes back a request to drop out. */
+export async function confirm(
+  locked: LockedApplication,
+  { termsVersion }: TermsSeen,
+): Promise<Application> {
+  const { roster, application, shift } = locked;
+  if (application.status === 'booked') {
+    refuseIfTermsChanged(shift, termsVersion);
+    if (application.confirmedAt) {
+      return application;
+    }
   }
-  const now = Date.now();
-  refuseIf(whyNotConfirm(locked, now));
+  refuseIf(whyNotConfirm(locked, roster.now));
   return saveApplication(locked, 'confirmed', {
-    confirmedAt: toIso(now),
-    releaseRequestedAt: null,
-    releaseReason: null,
+    ...COMMITTED,
+    confirmedAt: toIso(roster.now),
   });
+}
+
+/** Books an applicant to whom the shift is offered or auto-booked. Otherwise says why not, if there is a reason. */
+async function takeSpot({
+  roster,
+  application,
+  shift,
+}: LockedApplication): Promise<{ booking?: Application; cause: Cause | null }> {
+  const agencyId = roster.caller.agency.id;
+  const { offered, autoBook } = found(
+    await selectApplyFacts(roster.tx, { ...application, agencyId }),
+  ).value;
+  if (!offered && !autoBook) {
+    return { cause: whyClosed(shift, roster.now) };
+  }
+  const { booked, refused } = await bookPeople(roster, [application]);
+  return { booking: booked[0], cause: refused[0]?.cause ?? null };
+}
+
+/** Accepts any new terms and any offer. New terms are accepted even if the person cannot be booked. */
+export async function accept(
+  locked: LockedApplication,
+  { termsVersion }: TermsSeen,
+): Promise<Application> {
+  const { application, shift } = locked;
+  refuseIf(isActive(application) ? null : 'application_decided');
+  refuseIfTermsChanged(shift, termsVersion);
+  const agreed = application.agreedTerms
+    ? await saveApplication(locked, 'terms_accepted', COMMITTED)
+    : application;
+  if (agreed.status === 'booked') {
+    return agreed;
+  }
+  const { booking, cause } = await takeSpot(locked);
+  refuseIf(application.agreedTerms ? null : cause);
+  return booking ?? agreed;
 }
 
 export async function release(
   locked: LockedApplication,
-  reason: string,
+  { reason, requestOnly }: BodyOf<typeof endpoints.releaseBooking>,
 ): Promise<Application> {
-  const { caller, application, shift } = locked;
+  const { roster, application } = locked;
+  const { caller, now } = roster;
   const { status, releaseRequestedAt, releaseReason } = application;
   if (status === 'cancelled' && releaseRequestedAt) {
     return application;
   }
-  const now = Date.now();
   refuseIf(whyNotRelease(locked, now));
   const request = {
     confirmedAt: null,
     releaseRequestedAt: releaseRequestedAt ?? toIso(now),
     releaseReason: reason,
   };
-  if (releasesAtOnce(shift, caller.agency, now)) {
+  if (!requestOnly && releaseEffect(locked, caller.agency, now) === 'cancel') {
     return saveApplication(locked, 'released', {
       ...request,
       status: 'cancelled',
+      cancelledBy: 'talent',
     });
   }
   return reason === releaseReason
     ? application
     : saveApplication(locked, 'release_requested', request);
+}
+
+export async function takeBackRelease(
+  locked: LockedApplication,
+  { termsVersion }: TermsSeen,
+): Promise<Application> {
+  const { roster, application, shift } = locked;
+  if (application.status === 'booked' && !application.releaseRequestedAt) {
+    return application;
+  }
+  refuseIf(whyNotTakeBackRelease(locked, roster.now));
+  refuseIfTermsChanged(shift, termsVersion);
+  return saveApplication(locked, 'release_taken_back', COMMITTED);
 }

@@ -18,3 +18,5 @@ export const offers = pgTable(
     check('offers_status', isOneOf(table.status, OFFER_STATUSES)),
   ],
 );
+
+export const IS_OPEN = isOneOf(offers.status, ['open']);

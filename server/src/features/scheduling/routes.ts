@@ -1,13 +1,33 @@
 import { agencyEndpoints } from '@callmark/contract';
 import type { Context } from '../../platform/context';
+import { bulkResult, onlyItem } from '../../platform/http/bulk';
 import type { Route } from '../../platform/http/route';
-import { cancelShift, editShift } from './change-shift';
+import { found } from '../../platform/refusal';
+import { withReferences } from '../publishing/references';
+import { cancelShifts } from './cancel-shifts';
+import { copyShifts } from './copy-shifts';
+import { editShifts } from './edit-shifts';
 
 export function schedulingRoutes(route: Route, { db }: Context): void {
-  route(agencyEndpoints.editShift, ({ caller, params, body }) =>
-    editShift(db, caller, params.id, body),
+  route(agencyEndpoints.editShift, ({ caller, params: { id }, body }) =>
+    db.transaction(async tx => {
+      const { releaseClashes, seen, ...given } = body;
+      const changes = await withReferences(tx, caller, given, id);
+      return found(
+        await editShifts(tx, caller, [{ id, changes, releaseClashes, seen }]),
+      );
+    }),
   );
-  route(agencyEndpoints.cancelShift, ({ caller, params }) =>
-    cancelShift(db, caller, params.id),
+  route(agencyEndpoints.cancelShift, async ({ caller, params, body }) =>
+    onlyItem(await cancelShifts(db, caller, [params.id], body.reason)),
+  );
+  route(agencyEndpoints.cancelShifts, async ({ caller, request, body }) =>
+    bulkResult(request, await cancelShifts(db, caller, body.ids, body.reason)),
+  );
+  route(agencyEndpoints.copyShifts, async ({ caller, request, body }) =>
+    bulkResult(
+      request,
+      await db.transaction(tx => copyShifts(tx, caller, body)),
+    ),
   );
 }

@@ -1,26 +1,28 @@
 import type { Shift } from '@callmark/contract';
+import { and } from 'drizzle-orm';
 import type { Caller } from '../../platform/caller';
+import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
-import { scopedRow } from '../../platform/db/scope';
-import { found } from '../../platform/refusal';
+import { inScope } from '../../platform/db/scope';
 import { shiftJson } from './records';
 import { shifts } from './tables';
 
 /**
- * Locks are taken in one order, so that no two calls deadlock: the person, the
- * shift, the application. `no key update` holds off other changes to the shift;
- * `update` also holds off new applications and check-ins.
+ * Locks those of the shifts that are in the caller's scope. Lock people first.
+ * `no key update` holds off other changes and new applications; `update` also
+ * holds off check-ins.
  */
-export async function lockShift(
+export async function lockShifts(
   tx: Database,
   caller: Caller,
-  id: string,
+  ids: readonly string[],
   strength: 'update' | 'no key update',
-): Promise<Shift> {
+): Promise<Shift[]> {
   const rows = await tx
     .select({ record: shiftJson })
     .from(shifts)
-    .where(scopedRow(shifts, caller, id))
+    .where(and(isAnyId(shifts.id, ids), inScope(shifts, caller)))
+    .orderBy(shifts.id)
     .for(strength);
-  return found(rows).record;
+  return rows.map(({ record }) => record);
 }

@@ -1,6 +1,21 @@
-import { type ShiftTerms, shiftTermsSchema } from '@callmark/contract';
+import {
+  type Shift,
+  type ShiftTerms,
+  shiftTermsSchema,
+} from '@callmark/contract';
+import { refuseIf } from '../../platform/refusal';
 
 /** Drops the rest of a shift, which a notification must not carry to someone who is not booked. */
 export function termsOf(shift: ShiftTerms): ShiftTerms {
   return shiftTermsSchema.parse(shift);
+}
+
+/** Nobody agrees to terms other than those that were on their screen. */
+export function refuseIfTermsChanged(
+  shift: Pick<Shift, 'termsVersion'>,
+  seenVersion: number | undefined,
+): void {
+  refuseIf(
+    seenVersion && seenVersion !== shift.termsVersion ? 'changed' : null,
+  );
 }

@@ -1,0 +1,82 @@
+import {
+  type BookingCheck,
+  type Cause,
+  clashOf,
+  failedChecks,
+  type Shift,
+  whyClosed,
+} from '@callmark/contract';
+import { candidateFor, loadCandidates } from './candidates';
+import { type LockedRoster, type Placement, shiftIn } from './locked-roster';
+
+export interface BookingRequest extends Placement {
+  /** Books in spite of any failed checks. */
+  override?: { reason: string };
+  /** The shift may have ended, as for someone who walked in. */
+  walkIn?: boolean;
+}
+
+export interface Verdict<Request> {
+  request: Request;
+  /** Why the person cannot be booked. */
+  cause: Cause | null;
+  /** The checks that failed, where nothing else stood in the way. */
+  failed: BookingCheck[];
+}
+
+function whyNoSpot(shift: Shift, now: number, walkIn = false): Cause | null {
+  const closed = whyClosed(shift, now);
+  if (closed && !(walkIn && closed === 'shift_ended')) {
+    return closed;
+  }
+  return shift.filled < shift.spots ? null : 'shift_full';
+}
+
+/**
+ * The one decision behind every booking, whichever way it came in. It writes
+ * nothing. Judged `in_turn`, each request that passes takes its spot and its
+ * hours from those that follow.
+ */
+export async function decideBookings<Request extends BookingRequest>(
+  roster: LockedRoster,
+  requests: readonly Request[],
+  judged: 'in_turn' | 'each_alone',
+): Promise<Verdict<Request>[]> {
+  if (requests.length === 0) {
+    return [];
+  }
+  const { people, policy } = await loadCandidates(
+    roster.tx,
+    roster.caller.agency,
+    requests.map(({ talentId }) => talentId),
+    [...new Set(requests.map(({ shiftId }) => shiftIn(roster, shiftId)))],
+  );
+  const filling = new Map<string, Shift>();
+
+  return requests.map(request => {
+    const { talentId, shiftId, walkIn, override } = request;
+    const shift = filling.get(shiftId) ?? shiftIn(roster, shiftId);
+    const person = people.get(talentId);
+    if (!person?.hasAccess) {
+      const cause = person ? 'talent_inactive' : 'not_found';
+      return { request, cause, failed: [] };
+    }
+    const candidate = candidateFor(person, shift);
+    const cause = person.booked.some(({ id }) => id === shiftId)
+      ? 'already_booked'
+      : (whyNoSpot(shift, roster.now, walkIn) ??
+        clashOf(shift, { ...candidate, zone: policy.timezone }));
+    if (cause) {
+      return { request, cause, failed: [] };
+    }
+    const failed = failedChecks(shift, candidate, policy);
+    if (failed[0] && !override) {
+      return { request, cause: failed[0], failed };
+    }
+    if (judged === 'in_turn') {
+      person.booked.push(shift);
+      filling.set(shiftId, { ...shift, filled: shift.filled + 1 });
+    }
+    return { request, cause: null, failed };
+  });
+}

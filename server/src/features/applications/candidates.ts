@@ -1,0 +1,120 @@
+import {
+  type BookingPolicy,
+  type Candidate,
+  type Commitments,
+  DAY_MS,
+  type ShiftTimes,
+  toIso,
+  toMs,
+  type WeeklySpan,
+} from '@callmark/contract';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { AgencyRules } from '../../platform/caller';
+import { isAnyId } from '../../platform/db/any-id';
+import type { Database } from '../../platform/db/database';
+import { jsonArray, jsonObject } from '../../platform/db/json';
+import { availability } from '../availability/tables';
+import { documents } from '../documents/tables';
+import { qualificationChecks, qualifications } from '../qualifications/tables';
+import { hasAccess } from '../talent/records';
+import { talent } from '../talent/tables';
+import { type BookedShift, commitmentsJson } from './commitments';
+
+/** All that the contract's booking checks, warnings and weekly hours need to know of a person. */
+export interface CandidateFacts extends Candidate {
+  id: string;
+  hasAccess: boolean;
+  booked: BookedShift[];
+  timeOff: Commitments['timeOff'];
+  availability: WeeklySpan[];
+}
+
+/** No rule looks further from a shift than the rest of its week. */
+const REACH_MS = 8 * DAY_MS;
+
+function reachOf(judged: readonly ShiftTimes[]): { from: string; to: string } {
+  const calls = judged.map(({ callTime }) => toMs(callTime));
+  const ends = judged.map(({ endTime }) => toMs(endTime));
+  return {
+    from: toIso(Math.min(...calls) - REACH_MS),
+    to: toIso(Math.max(...ends) + REACH_MS),
+  };
+}
+
+function ownRows(table: PgTable & { talentId: PgColumn }): SQL {
+  return sql`from ${table} where ${table.talentId} = ${talent.id}`;
+}
+
+function candidateJson(judged: readonly ShiftTimes[]): SQL<CandidateFacts> {
+  const { from, to } = reachOf(judged);
+  const { id, dateOfBirth, weeklyHoursLimit } = talent;
+  const { weekday, start, end } = availability;
+  return jsonObject({
+    id,
+    dateOfBirth,
+    weeklyHoursLimit,
+    hasAccess,
+    ...commitmentsJson(id, sql`${from}::timestamptz`, sql`${to}::timestamptz`),
+    documents: jsonArray(
+      jsonObject({
+        qualificationId: documents.qualificationId,
+        expiresOn: documents.expiresOn,
+        status: documents.status,
+      }),
+      ownRows(documents),
+    ),
+    checks: jsonArray(
+      jsonObject({
+        qualificationId: qualificationChecks.qualificationId,
+        expiresOn: qualificationChecks.expiresOn,
+      }),
+      ownRows(qualificationChecks),
+    ),
+    availability: jsonArray(
+      jsonObject({ weekday, start, end }),
+      ownRows(availability),
+    ),
+  });
+}
+
+/**
+ * Reads what it takes to judge any of these people for any of these shifts, of
+ * which there must be one at least. It locks nothing, and leaves out anyone who
+ * is not the agency's.
+ */
+export async function loadCandidates(
+  db: Database,
+  agency: AgencyRules,
+  talentIds: readonly string[],
+  judged: readonly ShiftTimes[],
+): Promise<{ people: Map<string, CandidateFacts>; policy: BookingPolicy }> {
+  const rows = await db
+    .select({ person: candidateJson(judged) })
+    .from(talent)
+    .where(and(eq(talent.agencyId, agency.id), isAnyId(talent.id, talentIds)));
+  const requirements = await db
+    .select({
+      id: qualifications.id,
+      requiredOfEveryone: qualifications.requiredOfEveryone,
+    })
+    .from(qualifications)
+    .where(eq(qualifications.agencyId, agency.id));
+  return {
+    people: new Map(rows.map(({ person }) => [person.id, person])),
+    policy: { ...agency, qualifications: requirements },
+  };
+}
+
+/** The person as the rules want them for one shift: with their other bookings near it. */
+export function candidateFor(
+  person: CandidateFacts,
+  shift: BookedShift,
+): CandidateFacts {
+  const { from, to } = reachOf([shift]);
+  const booked = person.booked.filter(
+    ({ id, callTime, endTime }) =>
+      id !== shift.id && endTime >= from && callTime <= to,
+  );
+  return { ...person, booked };
+}

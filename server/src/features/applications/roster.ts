@@ -1,0 +1,112 @@
+import type { Shift } from '@callmark/contract';
+import { and, TransactionRollbackError } from 'drizzle-orm';
+import type { Caller } from '../../platform/caller';
+import { isAnyId } from '../../platform/db/any-id';
+import type { Database } from '../../platform/db/database';
+import { notify } from '../notifications/notify';
+import { lockShifts } from '../shifts/lock';
+import { lockPeople } from '../talent/lock';
+import { timesheets } from '../timesheets/tables';
+import type { LockedRoster, Placement } from './locked-roster';
+import { applications, IS_BOOKED } from './tables';
+import { followSpots } from './waiting-list';
+
+// Every change to a shift, or to who is on it, runs in one of the two functions
+// here. They lock people by id, then shifts by id, so that no two calls
+// deadlock. Applications and offers are changed only under their shift's lock.
+
+type RosterChange<Result> = (roster: LockedRoster) => Promise<Result>;
+
+async function runLocked<Result>(
+  tx: Database,
+  caller: Caller,
+  before: readonly Shift[],
+  change: RosterChange<Result>,
+): Promise<Result> {
+  const roster: LockedRoster = {
+    tx,
+    caller,
+    now: Date.now(),
+    shifts: new Map(before.map(shift => [shift.id, shift])),
+    notices: [],
+    toReprice: [],
+  };
+  const result = await change(roster);
+  await followSpots(roster, before);
+  await notify(tx, caller.agency, roster.notices);
+  return result;
+}
+
+/** For a change to these people's places on these shifts. Other people's check-ins carry on meanwhile. */
+export async function changeRoster<Result>(
+  tx: Database,
+  caller: Caller,
+  placements: readonly Placement[],
+  change: RosterChange<Result>,
+): Promise<Result> {
+  const talentIds = placements.map(({ talentId }) => talentId);
+  const shiftIds = placements.map(({ shiftId }) => shiftId);
+  await lockPeople(tx, caller.agency.id, talentIds);
+  const locked = await lockShifts(tx, caller, shiftIds, 'no key update');
+  return runLocked(tx, caller, locked, change);
+}
+
+/** Everyone whose bookings or pay a change to these shifts could touch. */
+async function crewOf(
+  tx: Database,
+  shiftIds: readonly string[],
+): Promise<string[]> {
+  const rows = await tx
+    .select({ id: applications.talentId })
+    .from(applications)
+    .where(and(isAnyId(applications.shiftId, shiftIds), IS_BOOKED))
+    .union(
+      tx
+        .select({ id: timesheets.talentId })
+        .from(timesheets)
+        .where(isAnyId(timesheets.shiftId, shiftIds)),
+    );
+  return rows.map(({ id }) => id);
+}
+
+/**
+ * A crew can grow until its shift is locked, and waiting for a newcomer then
+ * could deadlock. So if one is busy, this gives up its locks and starts again.
+ */
+async function lockWithCrews(
+  tx: Database,
+  caller: Caller,
+  shiftIds: readonly string[],
+): Promise<Shift[]> {
+  const agencyId = caller.agency.id;
+  try {
+    return await tx.transaction(async savepoint => {
+      await lockPeople(savepoint, agencyId, await crewOf(savepoint, shiftIds));
+      const locked = await lockShifts(savepoint, caller, shiftIds, 'update');
+      const crew = await crewOf(
+        savepoint,
+        locked.map(({ id }) => id),
+      );
+      const free = await lockPeople(savepoint, agencyId, crew, {
+        skipLocked: true,
+      });
+      return free.length < crew.length ? savepoint.rollback() : locked;
+    });
+  } catch (error) {
+    if (error instanceof TransactionRollbackError) {
+      return lockWithCrews(tx, caller, shiftIds);
+    }
+    throw error;
+  }
+}
+
+/** For a change to the shifts themselves. It locks their whole crews, and holds off check-ins. */
+export async function changeCrews<Result>(
+  tx: Database,
+  caller: Caller,
+  shiftIds: readonly string[],
+  change: RosterChange<Result>,
+): Promise<Result> {
+  const locked = await lockWithCrews(tx, caller, shiftIds);
+  return runLocked(tx, caller, locked, change);
+}
