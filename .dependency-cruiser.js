@@ -18,6 +18,7 @@ const FEATURES = [
   'talent',
   'mail',
   'accounts',
+  'staff',
   'sso',
   'media',
   'notifications',

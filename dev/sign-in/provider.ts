@@ -13,6 +13,7 @@ import Provider, {
   type Configuration,
 } from 'oidc-provider';
 import type { SsoProvider } from '../../server/src/features/sso/providers';
+import { CLAIM_NAMES, type ClaimsOf, standardClaims } from './claims';
 import { createMemoryStore } from './memory-store';
 import { choicePage, errorPage } from './page';
 import { LINKED_PERSON, type ProviderPerson, UNLINKED_PERSON } from './people';
@@ -28,6 +29,7 @@ const LIFE_S = 900;
 function configure(
   client: ClientMetadata,
   people: ProviderPerson[],
+  claimsOf: ClaimsOf,
 ): Configuration {
   const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
   return {
@@ -35,7 +37,8 @@ function configure(
     clients: [client],
     jwks: { keys: [privateKey.export({ format: 'jwk' })] },
     cookies: { keys: [randomUUID()] },
-    claims: { email: ['email', 'email_verified'] },
+    claims: { email: CLAIM_NAMES },
+    conformIdTokenClaims: false,
     features: { devInteractions: { enabled: false } },
     ttl: {
       AccessToken: LIFE_S,
@@ -49,11 +52,7 @@ function configure(
       return (
         person && {
           accountId: sub,
-          claims: () => ({
-            sub,
-            email: person.email,
-            email_verified: person.emailVerified,
-          }),
+          claims: place => ({ sub, ...claimsOf(person, place) }),
         }
       );
     },
@@ -92,6 +91,7 @@ async function takeChoice(
 export async function startLocalProvider(
   publicUrl: string,
   port = 0,
+  claimsOf = standardClaims,
 ): Promise<LocalProvider> {
   const http = createServer().listen(port, 'localhost');
   await once(http, 'listening');
@@ -103,7 +103,7 @@ export async function startLocalProvider(
     redirect_uris: [publicUrl + endpoints.ssoCallback.path],
     token_endpoint_auth_method: 'client_secret_post',
   } satisfies ClientMetadata;
-  const provider = new Provider(issuer, configure(client, people));
+  const provider = new Provider(issuer, configure(client, people, claimsOf));
   const serveProtocol = provider.callback();
 
   http.on('request', (request, response) => {

@@ -22,7 +22,7 @@ export function createApp(context: Context): Express {
 
   app.use(requireTls(context.settings));
 
-  const route = createRoute(app.router, context.authenticate);
+  const route = createRoute(app.router, context);
   for (const addRoutes of ROUTES) {
     addRoutes(route, context);
   }

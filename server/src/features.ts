@@ -4,6 +4,7 @@ import { adjustmentRoutes } from './features/adjustments/routes';
 import { agencyRoutes } from './features/agencies/routes';
 import { applicationRoutes } from './features/applications/routes';
 import { attendanceRoutes } from './features/attendance/routes';
+import { auditRoutes } from './features/audit/routes';
 import { availabilityRoutes } from './features/availability/routes';
 import { calendarRoutes } from './features/calendar/routes';
 import { documentRoutes } from './features/documents/routes';
@@ -30,6 +31,7 @@ import { reviewRoutes } from './features/reviews/routes';
 import { schedulingRoutes } from './features/scheduling/routes';
 import { shiftRoutes } from './features/shifts/routes';
 import { ssoRoutes } from './features/sso/routes';
+import { staffRoutes } from './features/staff/routes';
 import { syncRoutes } from './features/sync/routes';
 import { timeOffRoutes } from './features/time-off/routes';
 import { timesheetRoutes } from './features/timesheets/routes';
@@ -70,6 +72,8 @@ export const ROUTES: ((route: Route, context: Context) => void)[] = [
   timesheetRoutes,
   adjustmentRoutes,
   agencyRoutes,
+  staffRoutes,
+  auditRoutes,
   healthRoutes,
 ];
 

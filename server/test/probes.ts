@@ -17,6 +17,8 @@ export function samplesFor({ talent, shift, form, photo, records }) {
     photoKey: photo.key,
     receiptKey: photo.key,
     fileKey: photo.key,
+    // Both a shift's role and a staff member's.
+    role: 'supervisor',
     firstName: 'Sam',
     lastName: 'Reid',
     email: `${unique()}@example.test`,

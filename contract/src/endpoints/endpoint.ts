@@ -7,8 +7,8 @@ import type { AgencyPermission, Permission } from './permissions';
 export const APP_VERSION_HEADER = 'callmark-version';
 
 export type Method = 'GET' | 'POST' | 'PATCH' | 'DELETE';
-/** No token, a talent's access token, or an agency's API key. */
-export type Access = 'public' | 'talent' | 'agency';
+/** Nothing, a talent's access token, a staff member's cookie, or either that cookie or the agency's API key. */
+export type Access = 'public' | 'talent' | 'staff' | 'agency';
 
 interface Spec {
   summary: string;
@@ -80,6 +80,14 @@ export function talentEndpoint<S extends Spec>(
   spec: S,
 ): Declared<S, 'talent'> {
   return { ...spec, method, path, access: 'talent', permission: 'own_records' };
+}
+
+export function staffEndpoint<S extends Spec>(
+  method: Method,
+  path: string,
+  spec: S,
+): Declared<S, 'staff'> {
+  return { ...spec, method, path, access: 'staff', permission: 'own_account' };
 }
 
 export function agencyEndpoint<

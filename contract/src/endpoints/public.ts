@@ -36,12 +36,21 @@ export const publicEndpoints = {
   requestPasswordCode: publicEndpoint('POST', '/auth/password-code', {
     summary: 'Mail a single-use code, if the email has an account',
     body: codeRequestSchema,
+    description:
+      'The answer is alike for known and unknown emails. Each may ask five times in 15 minutes.',
+    refusals: ['too_many'],
   }),
   setPassword: publicEndpoint('POST', '/auth/password', {
     summary: 'Accept an invitation or reset a password',
     body: passwordByCodeSchema,
     response: signInResultSchema,
+    description:
+      'Ends other sessions and the calendar feed. For 30 minutes, the same code with the same password signs in again, so a lost reply can be retried.',
     refusals: ['bad_credentials', 'too_many'],
+  }),
+  invitationPage: publicEndpoint('GET', '/invitation', {
+    summary: "The page that leads from an invitation's mail to the app",
+    produces: 'text/html',
   }),
   ssoAuthorize: publicEndpoint('GET', '/auth/sso/authorize', {
     summary: "Start signing in through an agency's provider",

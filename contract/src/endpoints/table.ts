@@ -1,4 +1,5 @@
 import type { ListName } from '../schemas/sync';
+import { accessEndpoints } from './agency/access';
 import { bookingsEndpoints } from './agency/bookings';
 import { eventsEndpoints } from './agency/events';
 import { paperworkEndpoints } from './agency/paperwork';
@@ -12,6 +13,7 @@ import { shiftsEndpoints } from './agency/shifts';
 import { timesheetsEndpoints } from './agency/timesheets';
 import type { Endpoint } from './endpoint';
 import { publicEndpoints } from './public';
+import { staffEndpoints } from './staff';
 import { accountEndpoints } from './talent/account';
 import { moneyEndpoints } from './talent/money';
 import { profileEndpoints } from './talent/profile';
@@ -29,6 +31,7 @@ export const endpoints = {
 /** What an agency's console calls. */
 export const agencyEndpoints = {
   ...settingsEndpoints,
+  ...accessEndpoints,
   ...peopleEndpoints,
   ...privacyEndpoints,
   ...qualificationsEndpoints,
@@ -44,6 +47,7 @@ export const agencyEndpoints = {
 /** The same, under the headings of the OpenAPI document. */
 export const AGENCY_AREAS = {
   Agency: settingsEndpoints,
+  Access: accessEndpoints,
   Talent: peopleEndpoints,
   Privacy: privacyEndpoints,
   Qualifications: qualificationsEndpoints,
@@ -58,6 +62,7 @@ export const AGENCY_AREAS = {
 
 export const ALL_ENDPOINTS: readonly Endpoint[] = [
   ...Object.values(endpoints),
+  ...Object.values(staffEndpoints),
   ...Object.values(agencyEndpoints),
 ];
 

@@ -16,7 +16,14 @@ export type Session = z.infer<typeof sessionSchema>;
 /** Someone with no agency gets no tokens. */
 export const signInResultSchema = z.union([
   sessionSchema,
-  z.object({ agency: z.null(), profile: z.null() }),
+  z.object({
+    agency: z.null(),
+    profile: z.null(),
+    /** Only for someone who was deactivated, and not for someone who was never invited. */
+    closed: z
+      .object({ talentId: stored.id, agencyName: stored.text })
+      .optional(),
+  }),
 ]);
 export type SignInResult = z.infer<typeof signInResultSchema>;
 
@@ -57,6 +64,9 @@ export const deviceTokenSchema = z.object({
   token: field.freeText.min(1, field.fault('required')).max(2000),
   platform: field.name,
 });
+
+/** Opens the app to accept an invitation, given `email` and `code` as its query. */
+export const INVITATION_LINK = 'callmark://invitation';
 
 /** The app's name and address as a client of the server's OAuth code flow. */
 export const SSO_CLIENT = {

@@ -24,6 +24,8 @@ export const agencySchema = stored.record.extend({
   maxDayHours: assuming(z.int(), 16),
   /** How long an erased person's name stays on their pay records. */
   payRecordYears: assuming(z.int(), 6),
+  /** Whether staff must sign in with an authenticator app. */
+  requireAuthenticator: assuming(z.boolean(), false),
 });
 export type Agency = z.infer<typeof agencySchema>;
 
@@ -56,6 +58,7 @@ export const agencyChangesSchema = z
     restHours: z.int().min(0).max(48),
     maxDayHours: z.int().min(1).max(24),
     payRecordYears: z.int().min(0).max(50),
+    requireAuthenticator: z.boolean(),
     seen: field.seen,
   })
   .partial();

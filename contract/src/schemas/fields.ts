@@ -47,12 +47,17 @@ export const id = z.guid().toLowerCase();
 /** A creating call may bring its own id, which makes it safe to repeat. */
 export const clientId = id.optional();
 
+/** Letters of any script, and before the @ every sign that RFC 5322 allows unquoted. */
+const EMAIL =
+  /^(?!\.|.*\.[.@])[\p{L}\p{M}\p{N}.!#$%&'*+/=?^_`{|}~-]+@(?:[\p{L}\p{N}][\p{L}\p{M}\p{N}-]*\.)+\p{L}[\p{L}\p{M}\p{N}-]+$/u;
+
 export const email = z
   .string(fault('bad_email'))
   .trim()
   .toLowerCase()
   .max(254, { ...fault('too_long'), abort: true })
-  .regex(z.regexes.email, fault('bad_email'));
+  .normalize('NFC')
+  .refine(typed => EMAIL.test(typed), fault('bad_email'));
 
 /** A number copied from a contact card brings direction marks and typographic dashes. */
 function asTyped(pasted: string): string {

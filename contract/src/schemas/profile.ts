@@ -31,7 +31,12 @@ export const profileSchema = stored.record.extend({
   roles: z.array(stored.text),
   /** The language of this person's mail. */
   language: assuming(z.enum(LANGUAGES), 'en'),
+  /** False while `language` is only the default, which neither they nor the agency chose. */
+  languageChosen: assuming(z.boolean(), false),
   status: assuming(z.enum(TALENT_STATUSES), 'active'),
+  /** False for someone who has only ever used single sign-on. */
+  hasPassword: assuming(z.boolean(), true),
+  hasCalendarFeed: assuming(z.boolean(), false),
   /** Whether they are told when shifts are published. */
   newShiftAlerts: assuming(z.boolean(), true),
   deletionRequestedAt: stored.instant.nullable(),

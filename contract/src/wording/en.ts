@@ -48,6 +48,29 @@ const refusals: Record<Cause, string> = {
   wrong_password: 'That is not your current password.',
   sso_not_set_up: 'No agency with that short name uses single sign-on.',
   sso_failed: 'Your agency could not confirm who you are. Try again.',
+  sso_no_email:
+    'Your agency’s sign-on gave no email address for you. Ask your agency to add one, or accept your invitation with its code.',
+  sso_email_unverified:
+    'Your agency’s sign-on has not verified your email address. Tell your agency, or accept your invitation with its code.',
+  sso_other_account:
+    'Your email is linked to another sign-on account. Use that one, or ask your agency to invite you again.',
+  account_closed: 'Your agency has closed this account.',
+  too_many_codes:
+    'Five codes have been asked for already. Use one of those, or wait up to 15 minutes to ask again.',
+  totp_required: 'Enter the code from your authenticator app.',
+  bad_totp:
+    'That code is wrong or has been used. Enter the next one from your authenticator app.',
+  authenticator_required:
+    'Your agency requires an authenticator app. Add one to go on.',
+  authenticator_exists:
+    'You already have an authenticator. Remove it to add another.',
+  authenticator_not_started: 'Start adding the authenticator again.',
+  wrong_origin:
+    'This did not come from the console’s own address. Open the console there and try again.',
+  last_owner:
+    'The agency needs an owner. Add another, and let them accept their invitation first.',
+  email_of_former_staff:
+    'A deactivated staff member has that email. Invite them again instead.',
   not_encrypted: 'This server answers only over https.',
   payroll_ref_taken:
     'Someone at this agency already has that payroll reference. They may be deactivated.',
@@ -134,6 +157,10 @@ const faults = {
   too_many_copies:
     'One copy makes at most 1,000 shifts and 5,000 bookings. Repeat it fewer times.',
   break_too_long: 'The break must be shorter than the time worked.',
+  six_digits: 'Enter the six digits from your authenticator app.',
+  wrong_totp:
+    'That code is wrong. Enter the one that the app shows now, and check the phone’s clock.',
+  bad_grace_hours: 'Enter a number of hours from 0 to 720.',
   password_too_short: 'Use at least 10 characters.',
   not_a_number: 'Enter a number using digits, such as 12.50.',
   ambiguous_number:

@@ -50,6 +50,30 @@ export const es: Wording = {
     wrong_password: 'Esa no es tu contraseña actual.',
     sso_not_set_up: 'Ninguna agencia con ese nombre corto usa el acceso único.',
     sso_failed: 'Tu agencia no ha podido confirmar quién eres. Reinténtalo.',
+    sso_no_email:
+      'El acceso único de tu agencia no ha indicado tu correo. Pide a tu agencia que lo añada, o acepta tu invitación con su código.',
+    sso_email_unverified:
+      'El acceso único de tu agencia no ha verificado tu correo. Avisa a tu agencia, o acepta tu invitación con su código.',
+    sso_other_account:
+      'Tu correo está vinculado a otra cuenta de acceso único. Usa esa, o pide a tu agencia que vuelva a invitarte.',
+    account_closed: 'Tu agencia ha cerrado esta cuenta.',
+    too_many_codes:
+      'Ya se han pedido cinco códigos. Usa uno de ellos, o espera hasta 15 minutos para pedir otro.',
+    totp_required: 'Escribe el código de tu aplicación de autenticación.',
+    bad_totp:
+      'El código es incorrecto o ya se ha usado. Escribe el siguiente de tu aplicación de autenticación.',
+    authenticator_required:
+      'Tu agencia exige una aplicación de autenticación. Añade una para continuar.',
+    authenticator_exists:
+      'Ya tienes una aplicación de autenticación. Quítala para añadir otra.',
+    authenticator_not_started:
+      'Empieza de nuevo a añadir la aplicación de autenticación.',
+    wrong_origin:
+      'Esto no viene de la dirección de la consola. Ábrela allí y vuelve a intentarlo.',
+    last_owner:
+      'La agencia necesita un propietario. Añade otro y espera a que acepte su invitación.',
+    email_of_former_staff:
+      'Ese correo es de alguien del equipo que está dado de baja. Vuelve a invitarle.',
     not_encrypted: 'Este servidor solo responde por https.',
     payroll_ref_taken:
       'Alguien de esta agencia ya tiene esa referencia de nómina. Puede que su cuenta esté desactivada.',
@@ -135,6 +159,10 @@ export const es: Wording = {
     too_many_copies:
       'Una copia crea como máximo 1000 turnos y 5000 reservas. Repítela menos veces.',
     break_too_long: 'El descanso debe ser más corto que el tiempo trabajado.',
+    six_digits: 'Escribe las seis cifras de tu aplicación de autenticación.',
+    wrong_totp:
+      'El código es incorrecto. Escribe el que muestra ahora la aplicación y comprueba la hora del teléfono.',
+    bad_grace_hours: 'Escribe un número de horas entre 0 y 720.',
     password_too_short: 'Usa al menos 10 caracteres.',
     not_a_number: 'Escribe un número con cifras, como 12,50.',
     ambiguous_number:

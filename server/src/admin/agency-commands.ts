@@ -1,7 +1,6 @@
-import { newAgencySchema } from '@callmark/contract';
+import { apiKeyReplacementSchema, newAgencySchema } from '@callmark/contract';
 import type { Command } from 'commander';
 import { eq } from 'drizzle-orm';
-import * as z from 'zod';
 import { rotateApiKey } from '../features/agencies/api-keys';
 import { createAgency } from '../features/agencies/create-agency';
 import { agencyJson } from '../features/agencies/records';
@@ -17,13 +16,6 @@ import {
   readOptions,
   run,
 } from './run';
-
-const rotationSchema = z.object({
-  graceHours: z.coerce
-    .number('Enter a number of hours from 0 to 720.')
-    .min(0)
-    .max(720),
-});
 
 async function create(db: Database, options: unknown): Promise<object> {
   const fields = readOptions(newAgencySchema, options);
@@ -46,9 +38,9 @@ async function list(db: Database): Promise<object> {
 }
 
 async function rotate(db: Database, options: AgencyOption): Promise<object> {
-  const { graceHours } = readOptions(rotationSchema, options);
-  const { id } = await namedAgency(db, options);
-  return rotateApiKey(db, id, graceHours);
+  const { graceHours } = readOptions(apiKeyReplacementSchema, options);
+  const agency = await namedAgency(db, options);
+  return rotateApiKey(db, { kind: 'admin', agency }, graceHours);
 }
 
 export function addAgencyCommands(program: Command): void {
@@ -77,7 +69,8 @@ export function addAgencyCommands(program: Command): void {
     .option(
       '--grace-hours <hours>',
       'how long earlier keys go on working; 0 ends them at once',
-      '24',
+      Number,
+      24,
     )
     .action((options: AgencyOption) => run(db => rotate(db, options)));
 }

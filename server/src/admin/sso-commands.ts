@@ -8,6 +8,7 @@ import { AGENCY_OPTION, type AgencyOption, namedAgency, run } from './run';
 interface ProviderOptions extends AgencyOption {
   issuer: string;
   clientId: string;
+  trustEmails: boolean;
 }
 
 /** An argument would show in the process list and the shell's history. */
@@ -32,6 +33,11 @@ export function addSsoCommands(program: Command): void {
     .addOption(AGENCY_OPTION)
     .requiredOption('--issuer <url>', "the provider's issuer")
     .requiredOption('--client-id <id>', 'the id that it gave Callmark')
+    .option(
+      '--trust-emails',
+      "take the emails of the directory's own accounts as verified where it does not say; only if its administrators alone can set them",
+      false,
+    )
     .action((options: ProviderOptions) =>
       run(async (db, { PUBLIC_URL }) => {
         const { id } = await namedAgency(db, options);

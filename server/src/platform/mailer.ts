@@ -12,6 +12,11 @@ export interface Mailer {
 }
 
 const TIMEOUT_MS = 15_000;
+/**
+ * A mail server may scan a message before it acknowledges it, and hanging up then sends it twice.
+ * This stays under the two minutes after which a job counts as abandoned.
+ */
+const ACKNOWLEDGEMENT_MS = 90_000;
 
 /** Null when no mail is set up. */
 export function createMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer | null {
@@ -23,7 +28,7 @@ export function createMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer | null {
       url: SMTP_URL,
       connectionTimeout: TIMEOUT_MS,
       greetingTimeout: TIMEOUT_MS,
-      socketTimeout: TIMEOUT_MS,
+      socketTimeout: ACKNOWLEDGEMENT_MS,
     },
     { from: MAIL_FROM, headers: { 'Auto-Submitted': 'auto-generated' } },
   );

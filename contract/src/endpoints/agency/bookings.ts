@@ -96,7 +96,7 @@ export const bookingsEndpoints = {
   }),
   listOffers: agency('GET', '/agency/offers', {
     summary: 'List offers',
-    permission: 'roster.read',
+    permission: 'shifts.read',
     query: byTalentAndShift.extend({
       status: offerSchema.shape.status.optional(),
     }),

@@ -58,7 +58,7 @@ export const eventsEndpoints = {
   }),
   listEvents: agency('GET', '/agency/events', {
     summary: 'List events',
-    permission: 'shifts.read',
+    permission: 'roster.read',
     query: pageQuerySchema,
     response: pageOf(eventSchema),
   }),
@@ -81,7 +81,7 @@ export const eventsEndpoints = {
   }),
   getEvent: agency('GET', '/agency/events/:id', {
     summary: 'Read an event',
-    permission: 'shifts.read',
+    permission: 'roster.read',
     params: byId,
     response: eventSchema,
   }),

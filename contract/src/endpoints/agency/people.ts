@@ -14,7 +14,7 @@ import { byTalent } from '../filters';
 export const peopleEndpoints = {
   listTalent: agency('GET', '/agency/talent', {
     summary: 'List talent',
-    permission: 'people.read',
+    permission: 'roster.read',
     query: pageQuerySchema.extend({
       status: profileSchema.shape.status.optional(),
       search: line.optional(),
@@ -26,7 +26,7 @@ export const peopleEndpoints = {
   }),
   getTalent: agency('GET', '/agency/talent/:id', {
     summary: "Read a person's profile",
-    permission: 'people.read',
+    permission: 'roster.read',
     params: byId,
     response: profileSchema,
   }),

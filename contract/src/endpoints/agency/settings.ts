@@ -1,6 +1,6 @@
 import { agencyChangesSchema, agencySchema } from '../../schemas/agency';
 import { auditEntrySchema } from '../../schemas/audit';
-import { id } from '../../schemas/fields';
+import { day, id, name } from '../../schemas/fields';
 import { pageOf } from '../../schemas/lists';
 import { agencyEndpoint as agency } from '../endpoint';
 import { byTalentAndShift } from '../filters';
@@ -20,11 +20,19 @@ export const settingsEndpoints = {
     refusals: ['changed'],
   }),
   listAudit: agency('GET', '/agency/audit', {
-    summary: 'List changes to shifts, bookings, reviews and payments',
+    summary: 'List who changed what, and who opened a document, newest first',
     permission: 'agency.manage',
-    query: byTalentAndShift.extend({ recordId: id.optional() }),
+    query: byTalentAndShift.extend({
+      recordId: id.optional(),
+      staffId: id.optional(),
+      actor: auditEntrySchema.shape.actor.optional(),
+      kind: name.optional(),
+      action: name.optional(),
+      from: day.optional(),
+      to: day.optional(),
+    }),
     response: pageOf(auditEntrySchema),
     description:
-      "An entry has an `action`, such as `shift.edited`, and each changed field's old and new value. The `actor` of an import is `admin`.",
+      "An entry has an `action`, such as `shift.edited`, and each changed field's old and new value. `kind` filters by the action's first part, such as `shift`. The `actor` is `agency` for the API key, and `admin` for a command on the server.",
   }),
 };

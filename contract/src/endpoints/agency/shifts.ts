@@ -12,14 +12,14 @@ import { shiftQuerySchema } from '../filters';
 export const shiftsEndpoints = {
   listShifts: agency('GET', '/agency/shifts', {
     summary: 'List shifts by call time',
-    permission: 'shifts.read',
+    permission: 'roster.read',
     query: shiftQuerySchema,
     response: pageOf(shiftSchema),
     description: '`from` and `to` go by the day of the call time.',
   }),
   getShift: agency('GET', '/agency/shifts/:id', {
     summary: 'Read a shift',
-    permission: 'shifts.read',
+    permission: 'roster.read',
     params: byId,
     response: shiftSchema,
   }),

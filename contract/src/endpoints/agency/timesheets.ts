@@ -18,7 +18,7 @@ import { byTalentAndShift } from '../filters';
 export const timesheetsEndpoints = {
   listTimesheets: agency('GET', '/agency/timesheets', {
     summary: 'List timesheets',
-    permission: 'timesheets',
+    permission: 'times',
     query: byTalentAndShift.extend({
       status: timesheetSchema.shape.status.optional(),
       from: day.optional(),
@@ -28,7 +28,7 @@ export const timesheetsEndpoints = {
   }),
   decideTimesheet: agency('POST', '/agency/timesheets', {
     summary: 'Set the paid times, or mark a no-show',
-    permission: 'timesheets',
+    permission: 'times',
     body: timesheetDecisionSchema,
     response: timesheetSchema,
   }),
@@ -81,7 +81,7 @@ export const timesheetsEndpoints = {
   }),
   reviewHoursQuery: agency('POST', '/agency/hours-queries/:id/review', {
     summary: 'Approve or reject a query about hours',
-    permission: 'timesheets',
+    permission: 'hours-queries',
     params: byId,
     body: reviewSchema,
     response: hoursQuerySchema,

@@ -7,6 +7,7 @@ import { createLookup } from '../../platform/db/lookup';
 import { hashSecret } from '../../platform/secrets';
 import { agencyRulesJson } from '../agencies/records';
 import { agencies, apiKeys } from '../agencies/tables';
+import { mustAddAuthenticator, staff, staffSessions } from '../staff/tables';
 import { talent } from '../talent/tables';
 import { sessions, tokenPairs } from './tables';
 
@@ -16,12 +17,21 @@ const TALENT_CALLER = jsonObject({
   talentId: talent.id,
   sessionId: sessions.id,
 });
+const STAFF_CALLER = jsonObject({
+  kind: constant('staff'),
+  agency: agencyRulesJson,
+  staffId: staff.id,
+  sessionId: staffSessions.id,
+  role: staff.role,
+  eventIds: staff.eventIds,
+  mustAddAuthenticator,
+});
 const API_KEY_CALLER = jsonObject({
   kind: constant('api_key'),
   agency: agencyRulesJson,
 });
 
-/** Every call asks the database, so an ended session ends in all processes at once. */
+/** Every call asks the database, so an ended session or a new role applies in all processes at once. */
 export function createAuthenticators(db: Database): Authenticators {
   const byAccessToken = createLookup(
     db,
@@ -39,6 +49,24 @@ export function createAuthenticators(db: Database): Authenticators {
             eq(tokenPairs.accessHash, hash),
             gt(tokenPairs.accessExpiresAt, NOW),
             eq(talent.status, 'active'),
+          ),
+        ),
+  );
+  const byStaffCookie = createLookup(
+    db,
+    'staff_by_cookie',
+    { hash: 'text' },
+    ({ hash }) =>
+      db
+        .select({ value: STAFF_CALLER })
+        .from(staffSessions)
+        .innerJoin(staff, eq(staff.id, staffSessions.staffId))
+        .innerJoin(agencies, eq(agencies.id, staff.agencyId))
+        .where(
+          and(
+            eq(staffSessions.tokenHash, hash),
+            gt(staffSessions.expiresAt, NOW),
+            eq(staff.status, 'active'),
           ),
         ),
   );
@@ -61,6 +89,7 @@ export function createAuthenticators(db: Database): Authenticators {
 
   return {
     talent: token => byAccessToken({ hash: hashSecret(token) }),
+    staff: token => byStaffCookie({ hash: hashSecret(token) }),
     agency: key => byApiKey({ hash: hashSecret(key) }),
   };
 }

@@ -1,12 +1,11 @@
 import { randomInt } from 'node:crypto';
 import { LIMITS } from '@callmark/contract';
-import { and, eq, gt, inArray, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lt, ne, sql } from 'drizzle-orm';
 import { batchesOf } from '../../platform/db/batches';
 import { NOW } from '../../platform/db/columns';
 import type { Database } from '../../platform/db/database';
 import { hashSecret } from '../../platform/secrets';
-import { hasAccess } from '../talent/records';
-import { talent } from '../talent/tables';
+import { ACCOUNT_TABLES, type AccountKind, hasEmail, isOpen } from './accounts';
 import { passwordCodes } from './tables';
 
 /** No letter or digit that can be taken for another. */
@@ -19,6 +18,8 @@ const EXPIRY = {
   reset: sql`now() + make_interval(mins => ${LIMITS.resetCodeMinutes})`,
 };
 export type CodePurpose = keyof typeof EXPIRY;
+
+const OWNER = { talent: 'talentId', staff: 'staffId' } as const;
 
 function newCode(): string {
   return Array.from(
@@ -34,6 +35,7 @@ function hashCode(email: string, code: string): string {
 
 export async function issueCodes<Person extends { id: string; email: string }>(
   tx: Database,
+  kind: AccountKind,
   people: readonly Person[],
   purpose: CodePurpose,
 ): Promise<{ person: Person; code: string }[]> {
@@ -41,7 +43,7 @@ export async function issueCodes<Person extends { id: string; email: string }>(
   for (const batch of batchesOf(issued)) {
     await tx.insert(passwordCodes).values(
       batch.map(({ person, code }) => ({
-        talentId: person.id,
+        [OWNER[kind]]: person.id,
         hash: hashCode(person.email, code),
         expiresAt: EXPIRY[purpose],
       })),
@@ -50,32 +52,41 @@ export async function issueCodes<Person extends { id: string; email: string }>(
   return issued;
 }
 
-/** The account that a code opens. A wrong guess counts against each of the email's codes. */
+interface RightCode {
+  hash: string;
+  accountId: string;
+  agencyId: string;
+}
+
+/** Finds the code and its account. A wrong guess counts against each of the email's codes. */
 export function guessCode(
   db: Database,
+  kind: AccountKind,
   email: string,
   code: string,
-): Promise<{ talentId: string; agencyId: string } | undefined> {
+): Promise<RightCode | undefined> {
+  const table = ACCOUNT_TABLES[kind];
   return db.transaction(async tx => {
     const live = await tx
       .select({
         hash: passwordCodes.hash,
-        talentId: talent.id,
-        agencyId: talent.agencyId,
+        accountId: table.id,
+        agencyId: table.agencyId,
+        email: table.email,
       })
       .from(passwordCodes)
-      .innerJoin(talent, eq(talent.id, passwordCodes.talentId))
+      .innerJoin(table, eq(table.id, passwordCodes[OWNER[kind]]))
       .where(
         and(
-          eq(talent.email, email),
-          hasAccess,
+          hasEmail(kind, email),
+          isOpen(kind),
           gt(passwordCodes.expiresAt, NOW),
           lt(passwordCodes.guesses, WRONG_GUESSES),
         ),
       )
       .orderBy(passwordCodes.hash)
       .for('update', { of: passwordCodes });
-    const match = live.find(({ hash }) => hash === hashCode(email, code));
+    const match = live.find(each => each.hash === hashCode(each.email, code));
     if (!match) {
       const hashes = live.map(({ hash }) => hash);
       await tx
@@ -99,21 +110,43 @@ export async function restoreInvitationGuesses(db: Database): Promise<void> {
     .where(and(gt(passwordCodes.guesses, 0), outlastsAnyReset));
 }
 
-/** Returns whether the code was still there to be ended. */
-export async function endCode(
-  tx: Database,
-  email: string,
-  code: string,
-): Promise<boolean> {
-  const { rowCount } = await tx
-    .delete(passwordCodes)
-    .where(eq(passwordCodes.hash, hashCode(email, code)));
-  return rowCount === 1;
-}
-
 export async function endCodesOf(
   tx: Database,
-  talentId: string,
+  kind: AccountKind,
+  accountId: string,
+  sparedHash?: string,
 ): Promise<void> {
-  await tx.delete(passwordCodes).where(eq(passwordCodes.talentId, talentId));
+  await tx
+    .delete(passwordCodes)
+    .where(
+      and(
+        eq(passwordCodes[OWNER[kind]], accountId),
+        sparedHash ? ne(passwordCodes.hash, sparedHash) : undefined,
+      ),
+    );
+}
+
+/** Marks the code used and ends the account's others. Returns the state that it was in. Lock the account first. */
+export async function spendCode(
+  tx: Database,
+  kind: AccountKind,
+  { hash, accountId }: RightCode,
+): Promise<'unused' | 'used' | 'ended'> {
+  // In the order in which a guess locks them, so that the two cannot deadlock.
+  const codes = await tx
+    .select()
+    .from(passwordCodes)
+    .where(eq(passwordCodes[OWNER[kind]], accountId))
+    .orderBy(passwordCodes.hash)
+    .for('update');
+  const code = codes.find(each => each.hash === hash);
+  if (!code || code.used) {
+    return code ? 'used' : 'ended';
+  }
+  await tx
+    .update(passwordCodes)
+    .set({ used: true, expiresAt: EXPIRY.reset })
+    .where(eq(passwordCodes.hash, hash));
+  await endCodesOf(tx, kind, accountId, hash);
+  return 'unused';
 }

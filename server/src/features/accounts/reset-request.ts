@@ -1,7 +1,6 @@
-import { and, eq } from 'drizzle-orm';
+import { and } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { hasAccess } from '../talent/records';
-import { talent } from '../talent/tables';
+import { ACCOUNT_TABLES, type AccountKind, hasEmail, isOpen } from './accounts';
 import { queueCodeMail } from './code-mail';
 import { minimumDelay } from './minimum-delay';
 import type { RateLimits } from './rate-limits';
@@ -10,15 +9,18 @@ import type { RateLimits } from './rate-limits';
 export async function requestReset(
   { db, mailer }: Context,
   limits: RateLimits,
+  kind: AccountKind,
   email: string,
 ): Promise<void> {
+  const table = ACCOUNT_TABLES[kind];
   const delay = minimumDelay();
-  if (mailer && (await limits.mayRequestCode(email))) {
+  await limits.countCodeRequest(email);
+  if (mailer) {
     const accounts = await db
-      .select({ id: talent.id })
-      .from(talent)
-      .where(and(eq(talent.email, email), hasAccess));
-    await queueCodeMail(db, accounts, 'reset');
+      .select({ id: table.id })
+      .from(table)
+      .where(and(hasEmail(kind, email), isOpen(kind)));
+    await queueCodeMail(db, kind, accounts, 'reset');
   }
   await delay;
 }

@@ -1,17 +1,17 @@
-import type { Session } from '@callmark/contract';
-import { and, eq, gt, inArray, ne, type SQL, sql } from 'drizzle-orm';
+import type { Cause, Session } from '@callmark/contract';
+import { and, eq, gt, inArray, ne, not, type SQL, sql } from 'drizzle-orm';
 import { NOW } from '../../platform/db/columns';
 import type { Database } from '../../platform/db/database';
 import { found, Refusal } from '../../platform/refusal';
 import { hashSecret, newSecret } from '../../platform/secrets';
 import { signal } from '../../platform/signals/signal';
 import { readAccount } from '../talent/profiles';
-import { sessions, tokenPairs } from './tables';
+import { hasAccess } from '../talent/records';
+import { talent } from '../talent/tables';
+import { closedSessions, sessions, tokenPairs } from './tables';
 
 const ACCESS_EXPIRY = sql`now() + interval '15 minutes'`;
 const IDLE_EXPIRY = sql`now() + interval '90 days'`;
-
-export const NOT_INVITED = { agency: null, profile: null } as const;
 
 async function issueTokens(
   tx: Database,
@@ -52,6 +52,15 @@ export async function startSession(
   return issueTokens(tx, found(started), null);
 }
 
+async function whyEnded(tx: Database, refreshHash: string): Promise<Cause> {
+  const [closed] = await tx
+    .select({ id: talent.id })
+    .from(closedSessions)
+    .innerJoin(talent, eq(talent.id, closedSessions.talentId))
+    .where(and(eq(closedSessions.refreshHash, refreshHash), not(hasAccess)));
+  return closed ? 'account_closed' : 'unauthenticated';
+}
+
 /**
  * A refresh token works again if its reply was lost. Using one ends its parent
  * and its siblings, so only it and its own successors remain.
@@ -72,7 +81,7 @@ export function refreshSession(
       !session ||
       !(await tx.$count(tokenPairs, eq(tokenPairs.refreshHash, hash)))
     ) {
-      throw new Refusal('unauthenticated');
+      throw new Refusal(await whyEnded(tx, hash));
     }
     await tx
       .delete(tokenPairs)
@@ -115,5 +124,23 @@ export function endSessionsOf(
       eq(sessions.talentId, talentId),
       sparedSessionId ? ne(sessions.id, sparedSessionId) : undefined,
     ),
+  );
+}
+
+/** Call it before ending the sessions of someone who is being deactivated. */
+export async function noteSessionsClosed(
+  tx: Database,
+  talentId: string,
+): Promise<void> {
+  await tx.insert(closedSessions).select(
+    tx
+      .select({
+        refreshHash: tokenPairs.refreshHash,
+        talentId: sessions.talentId,
+        expiresAt: sessions.expiresAt,
+      })
+      .from(tokenPairs)
+      .innerJoin(sessions, eq(sessions.id, tokenPairs.sessionId))
+      .where(eq(sessions.talentId, talentId)),
   );
 }

@@ -1,5 +1,8 @@
+import { sql } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
+  check,
   index,
   integer,
   pgTable,
@@ -7,6 +10,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, NOW } from '../../platform/db/columns';
+import { staff } from '../staff/tables';
 import { talent } from '../talent/tables';
 
 export const sessions = pgTable(
@@ -39,18 +43,35 @@ export const tokenPairs = pgTable(
   table => [index('token_pairs_by_session').on(table.sessionId)],
 );
 
+/** The refresh tokens that a deactivation ended, so that their phones can be told why. */
+export const closedSessions = pgTable('closed_sessions', {
+  refreshHash: text().primaryKey(),
+  talentId: uuid()
+    .notNull()
+    .references(() => talent.id),
+  expiresAt: instant().notNull(),
+});
+
 /** A person may have several codes, so that asking for a new one leaves the others valid. */
 export const passwordCodes = pgTable(
   'password_codes',
   {
     hash: text().primaryKey(),
-    talentId: uuid()
-      .notNull()
-      .references(() => talent.id),
+    talentId: uuid().references(() => talent.id),
+    staffId: uuid().references(() => staff.id),
     guesses: integer().notNull().default(0),
+    /** A used code is kept a while, to recognise a retry after a lost reply. */
+    used: boolean().notNull().default(false),
     expiresAt: instant().notNull(),
   },
-  table => [index('password_codes_by_talent').on(table.talentId)],
+  table => [
+    index('password_codes_by_talent').on(table.talentId),
+    index('password_codes_by_staff').on(table.staffId),
+    check(
+      'password_codes_one_owner',
+      sql`num_nonnulls(${table.talentId}, ${table.staffId}) = 1`,
+    ),
+  ],
 );
 
 /** rate-limiter-flexible fills these columns by position. */

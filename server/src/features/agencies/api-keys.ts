@@ -1,7 +1,11 @@
-import { eq, sql } from 'drizzle-orm';
+import type { ApiKey, IssuedApiKey } from '@callmark/contract';
+import { and, eq, gt, isNull, max, or, sql } from 'drizzle-orm';
+import type { AgencyCaller } from '../../platform/caller';
+import { NOW } from '../../platform/db/columns';
 import type { Database } from '../../platform/db/database';
 import { found } from '../../platform/refusal';
 import { hashSecret, newSecret } from '../../platform/secrets';
+import { audit } from '../audit/audit';
 import { agencies, apiKeys } from './tables';
 
 export async function issueApiKey(
@@ -13,12 +17,33 @@ export async function issueApiKey(
   return apiKey;
 }
 
+export async function describeApiKey(
+  db: Database,
+  agencyId: string,
+): Promise<ApiKey> {
+  return found(
+    await db
+      .select({
+        createdAt: sql`${max(apiKeys.createdAt)}`.mapWith(apiKeys.createdAt),
+        earlierKeysEndBy: max(apiKeys.expiresAt),
+      })
+      .from(apiKeys)
+      .where(
+        and(
+          eq(apiKeys.agencyId, agencyId),
+          or(isNull(apiKeys.expiresAt), gt(apiKeys.expiresAt, NOW)),
+        ),
+      ),
+  );
+}
+
 /** Earlier keys work through the grace period, or less if they were already due to end. */
 export function rotateApiKey(
   db: Database,
-  agencyId: string,
+  caller: AgencyCaller,
   graceHours: number,
-): Promise<{ apiKey: string; earlierKeysEndBy: string }> {
+): Promise<IssuedApiKey> {
+  const agencyId = caller.agency.id;
   return db.transaction(async tx => {
     const { end } = found(
       await tx
@@ -35,6 +60,11 @@ export function rotateApiKey(
       .update(apiKeys)
       .set({ expiresAt: sql`least(${apiKeys.expiresAt}, ${end})` })
       .where(eq(apiKeys.agencyId, agencyId));
-    return { apiKey: await issueApiKey(tx, agencyId), earlierKeysEndBy: end };
+    const apiKey = await issueApiKey(tx, agencyId);
+    const { createdAt } = await describeApiKey(tx, agencyId);
+    await audit(tx, caller, [
+      { action: 'api_key.replaced', recordId: agencyId, after: { graceHours } },
+    ]);
+    return { apiKey, createdAt, earlierKeysEndBy: end };
   });
 }

@@ -11,6 +11,7 @@ export const agencyRulesJson = jsonOf(
     slug: true,
     phone: true,
     email: true,
+    requireAuthenticator: true,
     updatedAt: true,
   }),
 );

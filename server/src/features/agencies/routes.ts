@@ -2,15 +2,19 @@ import { agencyEndpoints } from '@callmark/contract';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import type { Route } from '../../platform/http/route';
-import { createList } from '../../platform/lists/list';
 import { found } from '../../platform/refusal';
-import { auditList } from '../audit/records';
+import { describeApiKey, rotateApiKey } from './api-keys';
 import { editAgency } from './edit-agency';
 import { agencyJson } from './records';
 import { agencies } from './tables';
 
 export function agencyRoutes(route: Route, { db }: Context): void {
-  route(agencyEndpoints.listAudit, createList(db, auditList));
+  route(agencyEndpoints.getApiKey, ({ caller }) =>
+    describeApiKey(db, caller.agency.id),
+  );
+  route(agencyEndpoints.replaceApiKey, ({ caller, body }) =>
+    rotateApiKey(db, caller, body.graceHours),
+  );
 
   route(agencyEndpoints.getAgency, async ({ caller }) => {
     const rows = await db

@@ -1,4 +1,4 @@
-import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, NOW, recordColumns } from '../../platform/db/columns';
 
 export const agencies = pgTable('agencies', {
@@ -16,6 +16,7 @@ export const agencies = pgTable('agencies', {
   restHours: integer().notNull().default(11),
   maxDayHours: integer().notNull().default(16),
   payRecordYears: integer().notNull().default(6),
+  requireAuthenticator: boolean().notNull().default(false),
 });
 
 export const agencyRecordColumns = {

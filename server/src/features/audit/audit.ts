@@ -37,12 +37,13 @@ export async function audit(
   caller: Caller,
   changes: readonly Change[],
 ): Promise<void> {
-  const { actor } = rightsOf(caller);
+  const { actor, staffId } = rightsOf(caller);
   for (const batch of batchesOf(changes)) {
     const entries = batch.map(
       ({ before = {}, after, action, recordId, shiftId, talentId }) => ({
         agencyId: caller.agency.id,
         actor,
+        staffId,
         action,
         recordId,
         shiftId,

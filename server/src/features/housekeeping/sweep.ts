@@ -3,11 +3,20 @@ import { NOW } from '../../platform/db/columns';
 import { dropFailedJobs, type Task } from '../../platform/jobs/queue';
 import { restoreInvitationGuesses } from '../accounts/codes';
 import { deleteExpiredRateLimits } from '../accounts/rate-limits';
-import { passwordCodes, sessions } from '../accounts/tables';
+import { closedSessions, passwordCodes, sessions } from '../accounts/tables';
 import { apiKeys } from '../agencies/tables';
 import { ssoAttempts, ssoGrants } from '../sso/tables';
+import { staffSessions } from '../staff/tables';
 
-const EXPIRING = [sessions, passwordCodes, apiKeys, ssoAttempts, ssoGrants];
+const EXPIRING = [
+  sessions,
+  closedSessions,
+  staffSessions,
+  passwordCodes,
+  apiKeys,
+  ssoAttempts,
+  ssoGrants,
+];
 
 /** Deletes expired credentials, old counts of attempts, and jobs that have failed for good. */
 export const sweep: Task = {

@@ -1,27 +1,61 @@
 import { open } from 'node:fs/promises';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 import type { Response } from 'express';
-import type { Caller } from '../../platform/caller';
+import { type Caller, rightsOf } from '../../platform/caller';
 import type { Context } from '../../platform/context';
+import type { Database } from '../../platform/db/database';
 import { inScope } from '../../platform/db/scope';
 import { sendStream } from '../../platform/http/send-stream';
-import { found } from '../../platform/refusal';
+import { found, refuseIf } from '../../platform/refusal';
+import { audit } from '../audit/audit';
+import { documents } from '../documents/tables';
 import { pathOfFile } from './disk';
 import { media } from './tables';
+import { mayOpen } from './uses';
 
-/** Talent get their own files, and an agency those of its people. */
+async function auditIfDocument(
+  db: Database,
+  caller: Caller,
+  { talentId, key }: typeof media.$inferSelect,
+): Promise<void> {
+  const opened = await db
+    .select({ recordId: documents.id })
+    .from(documents)
+    .where(and(eq(documents.talentId, talentId), eq(documents.fileKey, key)));
+  await audit(
+    db,
+    caller,
+    opened.map(({ recordId }) => ({
+      action: 'document.opened',
+      recordId,
+      talentId,
+      after: {},
+    })),
+  );
+}
+
 export async function sendFile(
   { db, settings }: Context,
   caller: Caller,
   key: string,
   response: Response,
 ): Promise<void> {
-  const file = found(
+  const { file, allowed } = found(
     await db
-      .select()
+      .select({ file: media, allowed: mayOpen(caller) })
       .from(media)
-      .where(and(eq(media.key, key), inScope(media, caller))),
+      .where(
+        and(
+          eq(media.key, key),
+          eq(media.agencyId, caller.agency.id),
+          or(inScope(media, caller), mayOpen(caller)),
+        ),
+      ),
   );
+  refuseIf(allowed ? null : 'forbidden');
+  if (rightsOf(caller).onlyTalentId === null) {
+    await auditIfDocument(db, caller, file);
+  }
   const handle = await open(pathOfFile(settings.MEDIA_DIR, file));
   // A PDF can hold scripts, which must never run as this origin.
   response.attachment(file.key).set({

@@ -4,31 +4,12 @@ import { DAY_MS, toIso } from '@callmark/contract';
 import { and, eq, gt, inArray, lt, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../platform/db/database';
 import type { Task } from '../../platform/jobs/queue';
-import { attendance, refusedAttendance } from '../attendance/tables';
-import { documents } from '../documents/tables';
-import { expenses } from '../expenses/tables';
-import { formPhotos } from '../forms/tables';
 import { folderOf, incomingFolder, pathOfFile } from './disk';
 import { media } from './tables';
+import { isUnreferenced } from './uses';
 
 const UNREFERENCED_MS = 30 * DAY_MS;
 const KEYS_AT_A_TIME = 500;
-
-/** Every column that refers to a file. Each is also a foreign key, so forgetting one here makes the sweep fail instead of deleting a file. */
-const NAMES = [
-  [attendance.talentId, attendance.checkInPhotoKey],
-  [attendance.talentId, attendance.checkOutPhotoKey],
-  [refusedAttendance.talentId, refusedAttendance.photoKey],
-  [expenses.talentId, expenses.receiptKey],
-  [documents.talentId, documents.fileKey],
-  [formPhotos.talentId, formPhotos.key],
-] as const;
-
-const isUnreferenced: SQL[] = NAMES.map(
-  ([talentId, key]) => sql`not exists (
-    select from ${key.table}
-    where ${talentId} = ${media.talentId} and ${key} = ${media.key})`,
-);
 
 /** What a process left behind when it died during an upload. */
 async function sweepIncoming(mediaDir: string, now: number): Promise<void> {

@@ -5,17 +5,22 @@ import type { Database } from '../../platform/db/database';
 import { lockRecord } from '../../platform/lists/records';
 import { found, refuseIfChanged } from '../../platform/refusal';
 import { endCodesOf } from '../accounts/codes';
-import { endSessionsOf } from '../accounts/sessions';
+import {
+  type Delivery,
+  followNewEmail,
+  invite,
+  type Invited,
+} from '../accounts/invitations';
+import { endSessionsOf, noteSessionsClosed } from '../accounts/sessions';
 import { cancelUpcomingApplications } from '../applications/cancel';
 import { audit } from '../audit/audit';
 import { calendarFeeds } from '../calendar/tables';
 import { ssoGrants, ssoIdentities } from '../sso/tables';
 import { updateProfile } from '../talent/profiles';
 import { talentList } from '../talent/records';
-import { type Delivery, invite, type InvitedProfile } from './invitations';
 
 async function revokeAccess(tx: Database, talentId: string): Promise<void> {
-  await endCodesOf(tx, talentId);
+  await endCodesOf(tx, 'talent', talentId);
   await endSessionsOf(tx, talentId);
   for (const table of [ssoGrants, ssoIdentities, calendarFeeds]) {
     await tx.delete(table).where(eq(table.talentId, talentId));
@@ -28,14 +33,15 @@ export async function reinvite(
   caller: AgencyCaller,
   id: string,
   delivery: Delivery,
-): Promise<InvitedProfile> {
-  await lockRecord(tx, talentList, caller, id);
-  const profile = await updateProfile(tx, id, {
-    status: 'invited',
-    passwordHash: null,
-  });
+): Promise<Invited<Profile>> {
+  const before = await lockRecord(tx, talentList, caller, id);
+  const after = { status: 'invited' } as const;
   await revokeAccess(tx, id);
-  return found(await invite(tx, [profile], delivery));
+  const profile = await updateProfile(tx, id, { ...after, passwordHash: null });
+  await audit(tx, caller, [
+    { action: 'talent.invited', recordId: id, talentId: id, before, after },
+  ]);
+  return found(await invite(tx, 'talent', [profile], delivery));
 }
 
 /** An invitation that went to a mistyped address is ended, and mailed to the right one. */
@@ -58,15 +64,15 @@ export async function editPerson(
     ]);
   }
   if (profile.email !== before.email) {
-    await endCodesOf(tx, id);
-    if (profile.status === 'invited' && delivery === 'by_mail') {
-      await invite(tx, [profile], delivery);
-    }
+    await followNewEmail(tx, 'talent', profile, delivery);
+    await audit(tx, caller, [
+      { action: 'talent.email_changed', recordId: id, talentId: id, after: {} },
+    ]);
   }
   return profile;
 }
 
-/** The password stays, so that signing in with it can say "not invited". */
+/** The password stays, so that signing in with it can say that the account is closed. */
 export async function deactivate(
   tx: Database,
   caller: AgencyCaller,
@@ -77,8 +83,9 @@ export async function deactivate(
     return before;
   }
   const after = { status: 'deactivated' } as const;
-  const profile = await updateProfile(tx, id, after);
+  await noteSessionsClosed(tx, id);
   await revokeAccess(tx, id);
+  const profile = await updateProfile(tx, id, after);
   await cancelUpcomingApplications(tx, caller, id);
   await audit(tx, caller, [
     { action: 'talent.deactivated', recordId: id, talentId: id, before, after },

@@ -1,32 +1,30 @@
 import type { NewTalent, Profile } from '@callmark/contract';
+import { and, desc, eq, or } from 'drizzle-orm';
 import type { AgencyCaller } from '../../platform/caller';
 import { batchesOf } from '../../platform/db/batches';
 import { createOnce } from '../../platform/db/create-once';
 import type { Database } from '../../platform/db/database';
-import { scopedRow } from '../../platform/db/scope';
-import { found } from '../../platform/refusal';
-import { queueCodeMail } from '../accounts/code-mail';
-import { issueCodes } from '../accounts/codes';
-import { refuseTaken } from '../talent/profiles';
-import { profileJson } from '../talent/records';
+import { inScope } from '../../platform/db/scope';
+import { found, refuseIf } from '../../platform/refusal';
+import { hasEmail } from '../accounts/accounts';
+import {
+  type Delivery,
+  invite,
+  type Invited,
+  repeatInvitation,
+} from '../accounts/invitations';
+import { refuseTaken, updateProfile } from '../talent/profiles';
+import { hasAccess, profileJson } from '../talent/records';
 import { talent } from '../talent/tables';
+import { reinvite } from './access';
 
-/** With no mail set up, the agency gets each code and hands it on. */
-export type Delivery = 'by_mail' | 'by_hand';
+export type { Delivery };
 
-export type InvitedProfile = Profile & { inviteCode?: string };
-
-export async function invite(
-  tx: Database,
-  people: Profile[],
-  delivery: Delivery,
-): Promise<InvitedProfile[]> {
-  if (delivery === 'by_mail') {
-    await queueCodeMail(tx, people, 'invitation');
-    return people;
-  }
-  const issued = await issueCodes(tx, people, 'invitation');
-  return issued.map(({ person, code }) => ({ ...person, inviteCode: code }));
+function rowOf(
+  person: NewTalent,
+  agencyId: string,
+): typeof talent.$inferInsert {
+  return { ...person, agencyId, languageChosen: person.language !== undefined };
 }
 
 /** Adds and invites any number of people, leaving out those whose id, email or payroll reference is taken. */
@@ -35,47 +33,93 @@ export async function addPeople(
   agencyId: string,
   people: readonly NewTalent[],
   delivery: Delivery,
-): Promise<InvitedProfile[]> {
+): Promise<Invited<Profile>[]> {
   const added: Profile[] = [];
   for (const batch of batchesOf(people)) {
     const rows = await tx
       .insert(talent)
-      .values(batch.map(person => ({ ...person, agencyId })))
+      .values(batch.map(person => rowOf(person, agencyId)))
       .onConflictDoNothing()
       .returning({ record: profileJson });
     added.push(...rows.map(({ record }) => record));
   }
-  return invite(tx, added, delivery);
+  return invite(tx, 'talent', added, delivery);
 }
 
+/** Whoever has this email at the agency, or else had it last. */
+async function lockHolderOf(
+  tx: Database,
+  caller: AgencyCaller,
+  email: string,
+): Promise<typeof talent.$inferSelect | undefined> {
+  const [holder] = await tx
+    .select()
+    .from(talent)
+    .where(and(inScope(talent, caller), hasEmail('talent', email)))
+    .orderBy(desc(hasAccess), desc(talent.createdAt))
+    .limit(1)
+    .for('no key update');
+  return holder;
+}
+
+/** A leaver who is taken on again is the same person, with their history and any details that are not given anew. */
 export function addPerson(
   db: Database,
   caller: AgencyCaller,
   person: NewTalent,
   delivery: Delivery,
-): Promise<InvitedProfile> {
-  async function add(tx: Database): Promise<InvitedProfile> {
-    const rows = await tx
-      .insert(talent)
-      .values({ ...person, agencyId: caller.agency.id })
-      .returning({ record: profileJson })
-      .catch(refuseTaken);
-    return found(await invite(tx, [found(rows).record], delivery));
-  }
+): Promise<Invited<Profile>> {
+  const { id, ...details } = person;
 
-  async function findAgain(id: string): Promise<{ record: InvitedProfile }[]> {
-    const rows = await db
+  function madeWith(
+    tx: Database,
+    sentId: string,
+  ): Promise<{ record: Profile }[]> {
+    const rehired = and(
+      hasEmail('talent', person.email),
+      eq(talent.rehireId, sentId),
+    );
+    return tx
       .select({ record: profileJson })
       .from(talent)
-      .where(scopedRow(talent, caller, id));
-    const stored = rows[0]?.record;
-    // A repeat means that the first answer was lost, and its code with it.
-    if (delivery === 'by_hand' && stored?.status === 'invited') {
-      const again = await db.transaction(tx => invite(tx, [stored], delivery));
-      return [{ record: found(again) }];
-    }
-    return rows;
+      .where(and(inScope(talent, caller), or(eq(talent.id, sentId), rehired)));
   }
 
-  return createOnce(person.id, () => db.transaction(add), findAgain);
+  async function add(tx: Database): Promise<Invited<Profile>> {
+    const holder = await lockHolderOf(tx, caller, person.email);
+    if (holder) {
+      const isRepeat = id && (await madeWith(tx, id)).length > 0;
+      refuseIf(
+        isRepeat || holder.status !== 'deactivated' ? 'email_taken' : null,
+      );
+      await updateProfile(tx, holder.id, { ...details, rehireId: id });
+      return reinvite(tx, caller, holder.id, delivery);
+    }
+    const rows = await tx
+      .insert(talent)
+      .values(rowOf(person, caller.agency.id))
+      .returning({ record: profileJson })
+      .catch(refuseTaken);
+    return found(await invite(tx, 'talent', [found(rows).record], delivery));
+  }
+
+  async function findAgain(
+    sentId: string,
+  ): Promise<{ record: Invited<Profile> }[]> {
+    const [stored] = await madeWith(db, sentId);
+    return stored
+      ? [
+          {
+            record: await repeatInvitation(
+              db,
+              'talent',
+              stored.record,
+              delivery,
+            ),
+          },
+        ]
+      : [];
+  }
+
+  return createOnce(id, () => db.transaction(add), findAgain);
 }

@@ -13,6 +13,7 @@ import type { Context } from '../../platform/context';
 import { unwrapped } from '../../platform/db/errors';
 import { Refusal, refuseField } from '../../platform/refusal';
 import { hashSecret } from '../../platform/secrets';
+import { settlesEmail, vouchedEmail } from './claims';
 import { issueGrant } from './grants';
 import { type Identity, matchIdentity } from './identities';
 import { discover, providerOf, type SsoProvider } from './providers';
@@ -20,6 +21,16 @@ import { ssoAttempts } from './tables';
 
 // Two code flows, one inside the other: the app's toward this server, and this
 // server's toward the agency's provider. Each has its own state and PKCE.
+
+/** For whoever reads the log, which holds no email. */
+const MISMATCH_ADVICE = {
+  not_invited: 'nobody at the agency has the email that the provider sent',
+  sso_no_email: 'the provider sent no email for this account',
+  sso_email_unverified:
+    'the provider did not say that the email is verified; for Entra, add the optional claim xms_edov or use "sso set --trust-emails"',
+  sso_other_account:
+    "the email is linked to another of the provider's accounts; a new invitation ends that link",
+};
 
 interface WayBack {
   appRedirectUri: string;
@@ -103,19 +114,14 @@ async function askProvider(
   if (!claims) {
     throw new Error('The provider sent no ID token');
   }
-  // OpenID Connect lets a provider keep the email out of the ID token.
-  const { email, email_verified } =
-    'email_verified' in claims
-      ? claims
+  const userInfo =
+    settlesEmail(claims) || !config.serverMetadata().userinfo_endpoint
+      ? null
       : await fetchUserInfo(config, tokens.access_token, claims.sub);
-  const verified = email_verified === true && typeof email === 'string';
   return {
     issuer: claims.iss,
     subject: claims.sub,
-    // Not `toLowerCase`, which turns the Kelvin sign into somebody else's k.
-    verifiedEmail: verified
-      ? email.replace(/[A-Z]/g, c => c.toLowerCase())
-      : null,
+    ...vouchedEmail(claims, userInfo, provider.trustEmails ?? false),
   };
 }
 
@@ -125,7 +131,7 @@ export async function finishSignIn(
   state: string,
   search: string,
 ): Promise<string> {
-  const { db } = context;
+  const { db, log } = context;
   const [attempt] = await db
     .delete(ssoAttempts)
     .where(eq(ssoAttempts.stateHash, hashSecret(state)))
@@ -147,8 +153,14 @@ export async function finishSignIn(
       state,
     });
     const code = await db.transaction(async tx => {
-      const talentId = await matchIdentity(tx, attempt.agencyId, identity);
-      return issueGrant(tx, talentId, attempt.appChallenge);
+      const match = await matchIdentity(tx, attempt.agencyId, identity);
+      if (match.mismatch) {
+        log.warn(
+          { agencyId: attempt.agencyId, cause: match.mismatch },
+          `single sign-on matched nobody: ${MISMATCH_ADVICE[match.mismatch]}`,
+        );
+      }
+      return issueGrant(tx, match, attempt.appChallenge);
     });
     return backToApp(attempt, { code });
   } catch (error) {

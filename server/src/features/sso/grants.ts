@@ -3,21 +3,24 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import { calculatePKCECodeChallenge } from 'openid-client';
 import { NOW } from '../../platform/db/columns';
 import type { Database } from '../../platform/db/database';
-import { Refusal } from '../../platform/refusal';
+import { Refusal, refuseIf } from '../../platform/refusal';
 import { hashSecret, newSecret } from '../../platform/secrets';
-import { NOT_INVITED, startSession } from '../accounts/sessions';
+import { startSession } from '../accounts/sessions';
+import { NOT_INVITED, talentAccounts } from '../accounts/talent-accounts';
+import { readAccount } from '../talent/profiles';
 import { hasAccess } from '../talent/records';
 import { talent } from '../talent/tables';
+import type { Match } from './identities';
 import { ssoGrants } from './tables';
 
 export async function issueGrant(
   tx: Database,
-  talentId: string | null,
+  match: Match,
   appChallenge: string,
 ): Promise<string> {
   const code = newSecret('cmg');
   await tx.insert(ssoGrants).values({
-    talentId,
+    ...match,
     appChallenge,
     codeHash: hashSecret(code),
     expiresAt: sql`now() + interval '2 minutes'`,
@@ -44,8 +47,9 @@ export async function redeemGrant(
   ) {
     throw new Refusal('sso_failed');
   }
-  const { talentId } = grant;
+  const { talentId, mismatch } = grant;
   if (!talentId) {
+    refuseIf(mismatch === 'not_invited' ? null : mismatch);
     return NOT_INVITED;
   }
   return db.transaction(async tx => {
@@ -53,6 +57,10 @@ export async function redeemGrant(
       .update(talent)
       .set({ status: 'active' })
       .where(and(eq(talent.id, talentId), hasAccess));
-    return rowCount ? startSession(tx, talentId) : NOT_INVITED;
+    if (rowCount) {
+      return startSession(tx, talentId);
+    }
+    const { agency } = await readAccount(tx, talentId);
+    return talentAccounts.answerClosed(talentId, agency.name);
   });
 }

@@ -1,27 +1,32 @@
-import { and, eq, ne, or } from 'drizzle-orm';
+import { and, desc, eq, ne, or } from 'drizzle-orm';
 import type { Database } from '../../platform/db/database';
+import { hasEmail } from '../accounts/accounts';
 import { hasAccess } from '../talent/records';
 import { talent } from '../talent/tables';
-import { ssoIdentities } from './tables';
+import type { VouchedEmail } from './claims';
+import { type ssoGrants, ssoIdentities } from './tables';
 
 /** Whom an agency's provider vouches for. */
-export interface Identity {
-  issuer: string;
-  subject: string;
-  verifiedEmail: string | null;
-}
+export type Identity = { issuer: string; subject: string } & VouchedEmail;
+
+/** The agency's person, or why nobody matched. */
+export type Match = Pick<
+  typeof ssoGrants.$inferInsert,
+  'talentId' | 'mismatch'
+>;
 
 /**
- * The agency's person with this identity. The first sign-in matches by verified
- * email; after it, another subject that comes with the same email is a stranger.
+ * The first sign-in matches by verified email; after it, another subject that comes with
+ * the same email is a stranger. A deactivated person is matched, so as to be told, but not linked.
  */
 export async function matchIdentity(
   tx: Database,
   agencyId: string,
-  { issuer, subject, verifiedEmail }: Identity,
-): Promise<string | null> {
+  identity: Identity,
+): Promise<Match> {
+  const { issuer, subject } = identity;
   const [known] = await tx
-    .select()
+    .select({ talentId: ssoIdentities.talentId })
     .from(ssoIdentities)
     .where(
       and(
@@ -30,26 +35,34 @@ export async function matchIdentity(
         eq(ssoIdentities.subject, subject),
       ),
     );
-  if (known || !verifiedEmail) {
-    return known?.talentId ?? null;
+  if (known) {
+    return known;
+  }
+  if (identity.verifiedEmail === null) {
+    return { mismatch: identity.why };
   }
   const [person] = await tx
-    .select({ id: talent.id })
+    .select({ talentId: talent.id, hasAccess })
     .from(talent)
     .where(
       and(
         eq(talent.agencyId, agencyId),
-        eq(talent.email, verifiedEmail),
-        hasAccess,
+        hasEmail('talent', identity.verifiedEmail),
       ),
     )
+    .orderBy(desc(hasAccess), desc(talent.createdAt))
+    .limit(1)
     .for('share');
   if (!person) {
-    return null;
+    return { mismatch: 'not_invited' };
+  }
+  const { talentId } = person;
+  if (!person.hasAccess) {
+    return { talentId };
   }
   const [linked] = await tx
     .insert(ssoIdentities)
-    .values({ talentId: person.id, agencyId, issuer, subject })
+    .values({ talentId, agencyId, issuer, subject })
     .onConflictDoUpdate({
       target: ssoIdentities.talentId,
       set: { issuer, subject },
@@ -58,6 +71,6 @@ export async function matchIdentity(
         eq(ssoIdentities.subject, subject),
       ),
     })
-    .returning();
-  return linked?.talentId ?? null;
+    .returning({ talentId: ssoIdentities.talentId });
+  return linked ?? { mismatch: 'sso_other_account' };
 }

@@ -7,15 +7,21 @@ import {
 import type { Database } from '../../platform/db/database';
 import { isLoopback, SettingsError } from '../../platform/settings';
 import { agencies } from '../agencies/tables';
-import { ssoProviders } from './tables';
+import { ssoIdentities, ssoProviders } from './tables';
 
 export interface SsoProvider {
   issuer: string;
   clientId: string;
   clientSecret: string;
+  /** Takes the directory's own emails as verified, where it does not say. */
+  trustEmails?: boolean;
 }
 
 const TIMEOUT_S = 10;
+
+/** Entra's issuers through which anybody in the world can sign in. */
+const SHARED_ISSUER =
+  /\/(common|organizations|consumers|9188040d-6c67-4c5b-b112-36a304b66dad)(\/|$)/i;
 
 /** openid-client takes only https, which a provider on loopback may do without. */
 export async function discover(provider: SsoProvider): Promise<Configuration> {
@@ -52,18 +58,31 @@ export async function providerOf(
 export async function setSsoProvider(
   db: Database,
   agencyId: string,
-  { issuer, clientId, clientSecret }: SsoProvider,
+  { issuer, clientId, clientSecret, trustEmails = false }: SsoProvider,
 ): Promise<void> {
-  const provider = { issuer, clientId, clientSecret };
+  if (trustEmails && SHARED_ISSUER.test(issuer)) {
+    throw new SettingsError(
+      `--trust-emails: Anybody can sign in through ${issuer}. Give the issuer of the agency's own directory.`,
+    );
+  }
+  const provider = { issuer, clientId, clientSecret, trustEmails };
   await discover(provider).catch((error: Error) => {
     throw new SettingsError(
       `${issuer} is not the https address of an OpenID provider (${error.message})`,
     );
   });
-  await db
-    .insert(ssoProviders)
-    .values({ agencyId, ...provider })
-    .onConflictDoUpdate({ target: ssoProviders.agencyId, set: provider });
+  await db.transaction(async tx => {
+    // Entra gives a person another subject for each client, so everyone is matched by email again.
+    if ((await providerOf(tx, { id: agencyId }))?.clientId !== clientId) {
+      await tx
+        .delete(ssoIdentities)
+        .where(eq(ssoIdentities.agencyId, agencyId));
+    }
+    await tx
+      .insert(ssoProviders)
+      .values({ agencyId, ...provider })
+      .onConflictDoUpdate({ target: ssoProviders.agencyId, set: provider });
+  });
 }
 
 export async function removeSsoProvider(

@@ -1,4 +1,4 @@
-import { pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { boolean, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../platform/db/columns';
 import { agencies, agencyRecordColumns } from '../agencies/tables';
 import { talent } from '../talent/tables';
@@ -10,6 +10,7 @@ export const ssoProviders = pgTable('sso_providers', {
   issuer: text().notNull(),
   clientId: text().notNull(),
   clientSecret: text().notNull(),
+  trustEmails: boolean().notNull().default(false),
 });
 
 /** Who a person is to their agency's provider, from their first sign-in on. */
@@ -48,7 +49,15 @@ export const ssoAttempts = pgTable('sso_attempts', {
 export const ssoGrants = pgTable('sso_grants', {
   codeHash: text().primaryKey(),
   appChallenge: text().notNull(),
-  /** Null for someone whom the agency has not invited. */
+  /** Null when nobody matched, and then `mismatch` says why. */
   talentId: uuid().references(() => talent.id),
+  mismatch: text({
+    enum: [
+      'not_invited',
+      'sso_no_email',
+      'sso_email_unverified',
+      'sso_other_account',
+    ],
+  }),
   expiresAt: instant().notNull(),
 });

@@ -45,7 +45,11 @@ export async function updateProfile(
 ): Promise<Profile> {
   const [updated] = await db
     .update(talent)
-    .set({ ...changes, updatedAt: NOW })
+    .set({
+      ...(changes.language && { languageChosen: true }),
+      ...changes,
+      updatedAt: NOW,
+    })
     .where(and(eq(talent.id, id), ne(talent.status, 'erased')))
     .returning({ record: profileJson })
     .catch(refuseTaken);

@@ -2,10 +2,13 @@ import { type Profile, profileSchema } from '@callmark/contract';
 import { sql } from 'drizzle-orm';
 import { jsonOf } from '../../platform/db/json';
 import { type ListSpec, matching } from '../../platform/lists/spec';
+import { calendarFeeds } from '../calendar/tables';
 import { talent } from './tables';
 
 export const profileJson = jsonOf(talent, profileSchema, {
   authUserId: sql`${talent.id}`,
+  hasPassword: sql`${talent.passwordHash} is not null`,
+  hasCalendarFeed: sql`(select count(*) > 0 from ${calendarFeeds} where ${calendarFeeds.talentId} = ${talent.id})`,
 });
 
 /** Neither deactivated nor erased. */

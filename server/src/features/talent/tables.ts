@@ -9,6 +9,7 @@ import {
   text,
   unique,
   uniqueIndex,
+  uuid,
 } from 'drizzle-orm/pg-core';
 import { decimal, instant, isOneOf } from '../../platform/db/columns';
 import { agencyListIndexes, listIndex } from '../../platform/lists/indexes';
@@ -27,6 +28,7 @@ export const talent = pgTable(
     postcode: text().notNull().default(''),
     bankLast4: text().notNull().default(''),
     language: text({ enum: LANGUAGES }).notNull().default('en'),
+    languageChosen: boolean().notNull().default(false),
     status: text({ enum: TALENT_STATUSES }).notNull().default('invited'),
     payrollRef: text(),
     weeklyHoursLimit: decimal(),
@@ -40,6 +42,8 @@ export const talent = pgTable(
       ),
     passwordHash: text(),
     deletionRequestedAt: instant(),
+    /** The `id` sent by the call that last took them on again, so that its repeat is recognised. */
+    rehireId: uuid(),
   },
   table => [
     unique('talent_in_agency').on(table.id, table.agencyId),

@@ -13,7 +13,7 @@ type ValueOf<From extends Source> = From extends PgColumn
     ? Value
     : never;
 
-function jsonValue(source: Source): SQL {
+export function jsonValue(source: Source): SQL {
   if (is(source, SQL)) {
     return source;
   }

@@ -1,6 +1,7 @@
-import { eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { type Caller, rightsOf, type TalentCaller } from '../caller';
+import { type EventScopedTable, onRosterOf } from './event-scope';
 
 /** The columns that make a new row the caller's. */
 export function ownerOf(caller: TalentCaller): {
@@ -12,15 +13,22 @@ export function ownerOf(caller: TalentCaller): {
 
 type Columns<Name extends string> = Record<Name, AnyPgColumn>;
 
-type ScopedTable = Columns<'agencyId'> & Partial<Columns<'talentId'>>;
+type ScopedTable = EventScopedTable & Partial<Columns<'talentId'>>;
 
-/** The rows of the caller's agency. For talent, only their own, if the table has an owner. */
+/**
+ * The rows that the caller may reach: their agency's; for talent, only their own, if the table has
+ * an owner; for a supervisor, only their events' rosters. What a rule must know whoever asks, such
+ * as pay rules or a person's other shifts, is read by the agency's id instead.
+ */
 export function inScope(table: ScopedTable, caller: Caller): SQL {
-  const ofAgency = eq(table.agencyId, caller.agency.id);
-  const { onlyTalentId } = rightsOf(caller);
-  return onlyTalentId !== null && table.talentId
-    ? sql`${ofAgency} and ${eq(table.talentId, onlyTalentId)}`
-    : ofAgency;
+  const { onlyTalentId, onlyEventIds } = rightsOf(caller);
+  return sql`${and(
+    eq(table.agencyId, caller.agency.id),
+    onlyTalentId !== null && table.talentId
+      ? eq(table.talentId, onlyTalentId)
+      : undefined,
+    onlyEventIds ? onRosterOf(table, onlyEventIds) : undefined,
+  )}`;
 }
 
 /** The row with this id, if it is in the caller's scope. */

@@ -5,21 +5,17 @@ import {
   type ReplyOf,
 } from '@callmark/contract';
 import type { Request, Response, Router } from 'express';
-import {
-  type AgencyCaller,
-  type Authenticators,
-  type Caller,
-  rightsOf,
-  type TalentCaller,
-} from '../caller';
-import { Refusal } from '../refusal';
+import type { AgencyCaller, StaffCaller, TalentCaller } from '../caller';
+import type { Context } from '../context';
+import { createIdentify, visibleJson } from './access';
 import { readJson } from './json-body';
-import { type JsonText, toJson } from './json-text';
+import type { JsonText } from './json-text';
 import { createValidator, hasJsonBody } from './validate';
 
 interface CallerByAccess {
   public: undefined;
   talent: TalentCaller;
+  staff: StaffCaller;
   agency: AgencyCaller;
 }
 
@@ -35,30 +31,9 @@ export type Route = <E extends Endpoint>(
   handle: (call: Call<E>) => Promise<ReplyOf<E> | JsonText<ReplyOf<E>>>,
 ) => void;
 
-/** The one wrapper: checks the token and the permission, then validates, then sends what the handler returns. */
-export function createRoute(
-  router: Router,
-  authenticate: Authenticators,
-): Route {
-  async function identify(
-    { access, permission }: Endpoint,
-    request: Request,
-  ): Promise<Caller | undefined> {
-    if (access === 'public') {
-      return undefined;
-    }
-    const token = /^Bearer +(\S+)$/i.exec(
-      request.headers.authorization ?? '',
-    )?.[1];
-    const caller = token && (await authenticate[access](token));
-    if (!caller) {
-      throw new Refusal('unauthenticated');
-    }
-    if (!rightsOf(caller).allows(permission)) {
-      throw new Refusal('forbidden');
-    }
-    return caller;
-  }
+/** The one wrapper: checks the caller and the permission, then validates, then sends what they may see of the handler's answer. */
+export function createRoute(router: Router, context: Context): Route {
+  const identify = createIdentify(context);
 
   return (endpoint, handle) => {
     const method = endpoint.method.toLowerCase() as Lowercase<Method>;
@@ -77,7 +52,7 @@ export function createRoute(
 
       if (endpoint.response) {
         response.setHeader('Content-Type', 'application/json; charset=utf-8');
-        response.end(toJson(reply));
+        response.end(visibleJson(endpoint, caller, reply));
       } else if (!endpoint.produces) {
         response.status(204).end();
       }

@@ -31,9 +31,10 @@ export function createList<Item>(
 
   return async ({ caller, query }) => {
     const since = readMark(query.updatedSince);
-    const { onlyTalentId } = rightsOf(caller);
+    const { onlyTalentId, onlyEventIds } = rightsOf(caller);
     const statement = statementFor({
       forTalent: onlyTalentId !== null,
+      forEvents: onlyEventIds !== null,
       filters: filterNames.filter(name => query[name] !== undefined),
       since: since !== null,
       after: Boolean(query.cursor),
@@ -46,6 +47,7 @@ export function createList<Item>(
         since: since?.snapshot,
         agencyId: caller.agency.id,
         talentId: onlyTalentId ?? query.talentId,
+        onlyEventIds,
       }),
     );
     return JsonText.object<Page<Item>>({

@@ -1,6 +1,7 @@
 import { and, eq, getTableName, type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';
+import { onRosterOf } from '../db/event-scope';
 import { opaqueParam } from '../db/opaque-param';
 import { afterCursor, cursorOf } from './cursors';
 import { changedSinceMark, DATABASE_EPOCH, type Mark, SNAPSHOT } from './marks';
@@ -10,6 +11,7 @@ import { tombstones } from './tables';
 /** What makes one call's SQL differ from another's. */
 export interface Variant {
   forTalent: boolean;
+  forEvents: boolean;
   filters: string[];
   since: boolean;
   after: boolean;
@@ -31,12 +33,15 @@ const LIMIT = opaqueParam('limit', 'int');
 
 function scopeOf(
   table: { agencyId: AnyPgColumn; xid: AnyPgColumn; talentId?: AnyPgColumn },
-  variant: Pick<Variant, 'forTalent' | 'since'>,
+  variant: Pick<Variant, 'forTalent' | 'forEvents' | 'since'>,
 ): SQL | undefined {
   return and(
     eq(table.agencyId, sql.placeholder('agencyId')),
     variant.forTalent && table.talentId
       ? eq(table.talentId, sql.placeholder('talentId'))
+      : undefined,
+    variant.forEvents
+      ? onRosterOf(table, sql.placeholder('onlyEventIds'))
       : undefined,
     variant.since ? changedSinceMark(table.xid) : undefined,
   );
@@ -96,7 +101,7 @@ function removedIds(spec: ListSpec<unknown>, variant: Variant): SQL {
 
 /** The names of those tables in which something that a person may see has changed since the mark. */
 export function changedTables(tables: ListedTable[]): SQL<string[]> {
-  const variant = { forTalent: true, since: true };
+  const variant = { forTalent: true, forEvents: false, since: true };
   // Counted, since for `exists` PostgreSQL would read the table, expecting an early match.
   const written = tables.map(
     table => sql`select ${sql`${getTableName(table)}`.inlineParams()}

@@ -4,6 +4,9 @@ import {
   endpoints,
   FILE_TYPES,
   refusalSchema,
+  ROLE_PERMISSIONS,
+  STAFF_ROLES,
+  staffEndpoints,
 } from '@callmark/contract';
 import manifest from '../../../package.json' with { type: 'json' };
 import {
@@ -24,12 +27,33 @@ const SECURITY_SCHEMES = {
     scheme: 'bearer',
     description: 'The API key from `agency create` or `agency rotate-key`.',
   },
+  staff: {
+    type: 'apiKey',
+    in: 'cookie',
+    name: '__Host-callmark_staff',
+    description:
+      "The cookie that `/staff/login` sets. A write with it must carry this server's `Origin`.",
+  },
   talent: {
     type: 'http',
     scheme: 'bearer',
     description: "A session's `accessToken`, which lasts 15 minutes.",
   },
 };
+
+const SECURITY = {
+  public: [],
+  talent: [{ talent: [] }],
+  staff: [{ staff: [] }],
+  agency: [{ agency: [] }, { staff: [] }],
+};
+
+function withRoles({ description = '', permission }: Endpoint): string {
+  const roles = STAFF_ROLES.filter(role =>
+    ROLE_PERMISSIONS[role].some(each => each === permission),
+  );
+  return `${description}\n\nRoles: ${roles.join(', ')}.`.trim();
+}
 
 const BINARY = { type: 'string', format: 'binary' };
 
@@ -50,8 +74,14 @@ const OPERATIONS: Operation[] = [
       ...endpoint,
       id,
       tag,
+      description: withRoles(endpoint),
     })),
   ),
+  ...Object.entries<Endpoint>(staffEndpoints).map(([name, endpoint]) => ({
+    ...endpoint,
+    tag: 'Staff',
+    id: `staff${capitalised(name)}`,
+  })),
   ...Object.entries<Endpoint>(endpoints).map(([name, endpoint]) =>
     endpoint.access === 'public'
       ? { ...endpoint, tag: 'Public', id: name }
@@ -107,7 +137,7 @@ function describe(
     tags: [operation.tag],
     summary: operation.summary,
     description: operation.description,
-    security: access === 'public' ? [] : [{ [access]: [] }],
+    security: SECURITY[access],
     parameters: [
       ...parametersOf('path', params),
       ...parametersOf('query', query),

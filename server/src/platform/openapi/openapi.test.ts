@@ -22,7 +22,9 @@ it('describes each endpoint once, with who may call it', async ({ server }) => {
     const operation =
       paths[path.replace(/:(\w+)/g, '{$1}')][method.toLowerCase()];
     expect(operation.security).toEqual(
-      access === 'public' ? [] : [{ [access]: [] }],
+      { public: [], agency: [{ agency: [] }, { staff: [] }] }[access] ?? [
+        { [access]: [] },
+      ],
     );
     return operation.operationId;
   });

@@ -10,7 +10,10 @@ import {
 const MEANINGS: Record<RefusalCode, string> = {
   ...WORDING.en.refusals,
   invalid: 'The request is malformed. `fields` names each fault.',
-  unauthenticated: 'The key or token is missing, wrong or no longer valid.',
+  unauthenticated:
+    'The key, token or cookie is missing, wrong or no longer valid.',
+  forbidden:
+    "The staff member's role does not allow this, they must add an authenticator first, or a write with their cookie lacks this server's `Origin`.",
   not_found: "There is no such record, or it is somebody else's.",
   resync: '`updatedSince` can no longer be honoured. Read the list afresh.',
   wrong_state: "The record's state does not allow this. `reason` says why.",
@@ -25,6 +28,7 @@ function refusalsByShape(endpoint: Endpoint): RefusalCode[] {
   const applies: [RefusalCode, unknown][] = [
     ['invalid', params ?? query ?? body ?? upload],
     ['unauthenticated', access !== 'public'],
+    ['forbidden', access === 'agency' || access === 'staff'],
     ['not_found', params],
     ['resync', query?.shape.updatedSince],
     ['too_large', body ?? upload],
