@@ -466,4 +466,23 @@ describe('the waiting list', () => {
     ]);
     expect(await reread(agency, shift)).toMatchObject({ spots: 2, filled: 2 });
   });
+
+  it('makes room for a walk-in whose hours are recorded, whatever checks they fail', async ({
+    server,
+    agency,
+    talent,
+  }) => {
+    const { shift } = await agency.addBooking(await agency.addTalent(), {
+      ...hoursAhead(-9),
+      spots: 1,
+      minimumAge: 18,
+    });
+    await inTransaction(server, agency, restoreBooking, {
+      talentId: talent.id,
+      shiftId: shift.id,
+    });
+
+    expect(await applicationsOf(talent)).toMatchObject([{ status: 'booked' }]);
+    expect(await reread(agency, shift)).toMatchObject({ spots: 2, filled: 2 });
+  });
 });

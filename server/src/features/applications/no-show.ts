@@ -1,7 +1,8 @@
-import { type Application, overlaps } from '@callmark/contract';
+import { type Application, clashOf } from '@callmark/contract';
 import type { Caller } from '../../platform/caller';
 import type { Database } from '../../platform/db/database';
 import { audit } from '../audit/audit';
+import { bookPeople } from './book';
 import { loadCandidates } from './candidates';
 import {
   type LockedRoster,
@@ -13,6 +14,11 @@ import { isAnyPlacement, lockApplications } from './records';
 import { changeRoster } from './roster';
 import { saveApplications } from './save';
 import { applications } from './tables';
+
+const ALREADY_WORKED = {
+  walkIn: true,
+  override: { reason: 'The agency recorded hours worked on this shift.' },
+};
 
 function withOwnApplications(
   tx: Database,
@@ -43,23 +49,6 @@ export function markNoShow(
   );
 }
 
-/** Whether they have a booking during the shift, on it or on another. */
-async function isBookedThen(
-  roster: LockedRoster,
-  { talentId, shiftId }: Placement,
-): Promise<boolean> {
-  const shift = shiftIn(roster, shiftId);
-  const { agency } = roster.caller;
-  const { people } = await loadCandidates(
-    roster.tx,
-    agency,
-    [talentId],
-    [shift],
-  );
-  const booked = people.get(talentId)?.booked ?? [];
-  return booked.some(other => overlaps(shift, other));
-}
-
 async function addSpotIfFull(roster: LockedRoster, id: string): Promise<void> {
   const before = shiftIn(roster, id);
   if (before.filled >= before.spots) {
@@ -71,33 +60,53 @@ async function addSpotIfFull(roster: LockedRoster, id: string): Promise<void> {
   }
 }
 
+async function undoNoShow(
+  roster: LockedRoster,
+  noShow: Application,
+  own: readonly Application[],
+): Promise<void> {
+  const appliedAgain = own.filter(({ status }) => status === 'applied');
+  await saveApplications(roster, appliedAgain, 'withdrawn', {
+    status: 'withdrawn',
+  });
+  await saveApplications(roster, [noShow], 'restored', {
+    status: 'booked',
+    cancelledBy: null,
+  });
+}
+
 /**
- * Undoes a no-show, for someone who did work after all. If cover has taken the
- * spot, the shift gains one. It does nothing if the shift has been cancelled, or
- * the person has since been booked over those hours.
+ * Gives a booking to someone whose work the agency has recorded. It undoes their
+ * no-show, or books them as a walk-in, with any failed checks in the audit trail.
+ * A full shift gains a spot. Where no booking can stand, as on a cancelled shift
+ * or over another booking, it does nothing.
  */
 export function restoreBooking(
   tx: Database,
   caller: Caller,
-  placement: Placement,
+  { talentId, shiftId }: Placement,
 ): Promise<void> {
+  const placement = { talentId, shiftId };
   return withOwnApplications(tx, caller, placement, async (roster, own) => {
-    const noShow = own.findLast(each => each.cancelledBy === 'no_show');
-    if (
-      !noShow ||
-      shiftIn(roster, noShow.shiftId).status === 'cancelled' ||
-      (await isBookedThen(roster, noShow))
-    ) {
+    const shift = shiftIn(roster, shiftId);
+    const { people } = await loadCandidates(
+      tx,
+      caller.agency,
+      [talentId],
+      [shift],
+    );
+    const person = people.get(talentId);
+    if (!person || shift.status === 'cancelled') {
       return;
     }
-    const appliedAgain = own.filter(({ status }) => status === 'applied');
-    await saveApplications(roster, appliedAgain, 'withdrawn', {
-      status: 'withdrawn',
-    });
-    await addSpotIfFull(roster, noShow.shiftId);
-    await saveApplications(roster, [noShow], 'restored', {
-      status: 'booked',
-      cancelledBy: null,
-    });
+    const clash = clashOf(shift, { ...person, zone: caller.agency.timezone });
+    const noShow = own.findLast(each => each.cancelledBy === 'no_show');
+    if (noShow && clash !== 'overlaps_booking') {
+      await addSpotIfFull(roster, shiftId);
+      await undoNoShow(roster, noShow, own);
+    } else if (!clash && person.hasAccess) {
+      await addSpotIfFull(roster, shiftId);
+      await bookPeople(roster, [{ ...placement, ...ALREADY_WORKED }]);
+    }
   });
 }
