@@ -27,6 +27,7 @@ await build({
   entryPoints: {
     main: 'server/src/main.ts',
     admin: 'server/src/admin/main.ts',
+    'pdf-worker': 'server/src/features/payroll-files/pdf-worker.js',
   },
   outdir: 'server/build',
   bundle: true,

@@ -1,10 +1,11 @@
 import { LIMITS } from '../limits';
 import type { Cause } from '../refusals';
 import type { Expense } from '../schemas/expense';
-import type { PayRules } from '../schemas/pay-rules';
 import type { Fault } from '../wording/en';
 import { type Day, dayOf } from './agency-time';
-import { fromHundredths, toHundredths } from './decimals';
+import { decimalPlacesOf } from './currencies';
+import { multiplyDecimals } from './decimals';
+import { type RuleSet, rulesOn } from './pricing/policy';
 
 /** For an expense's date and a date of birth. "Future" is by the agency's calendar. */
 export function pastDayFault(
@@ -49,13 +50,10 @@ export function similarExpense<
 
 /** Null when the agency pays nothing by distance on that day. */
 export function mileageOn(
-  sets: readonly Pick<PayRules, 'effectiveFrom' | 'mileage'>[],
+  sets: readonly RuleSet[],
   day: Day,
-): PayRules['mileage'] {
-  const [latest] = sets
-    .filter(set => set.effectiveFrom <= day)
-    .sort((a, b) => (a.effectiveFrom < b.effectiveFrom ? 1 : -1));
-  return latest?.mileage ?? null;
+): RuleSet['mileage'] {
+  return rulesOn(sets, day).mileage;
 }
 
 /** Rounded once, half up, to the currency's own unit. */
@@ -64,14 +62,5 @@ export function mileageAmount(
   rate: string,
   currency: string,
 ): string {
-  const { maximumFractionDigits } = new Intl.NumberFormat('en', {
-    style: 'currency',
-    currency,
-  }).resolvedOptions();
-  const unit = maximumFractionDigits === 0 ? 100 : 1;
-  const [whole = '', fraction = ''] = rate.split('.');
-  const millionths =
-    toHundredths(distance) * Number(whole + fraction.padEnd(4, '0'));
-  const step = unit * 10_000;
-  return fromHundredths(Math.floor((millionths + step / 2) / step) * unit);
+  return multiplyDecimals(distance, rate, decimalPlacesOf(currency));
 }

@@ -172,6 +172,9 @@ const faults = {
   whole_amount: 'This currency has no decimals. Enter a whole amount.',
   amount_too_large: 'That number is too large.',
   expense_too_large: 'A claim can be at most 10,000.',
+  bad_company_code: 'Enter your ADP company code: 2 or 3 letters or digits.',
+  choose_currency:
+    'Some of these payments are in another currency. Choose one for this file.',
   distance_not_travel: 'Only a travel expense can give a distance.',
   no_mileage_rate:
     'Your agency has no mileage rate for that date. Enter an amount instead.',

@@ -174,6 +174,10 @@ export const es: Wording = {
     whole_amount: 'Esta moneda no tiene decimales. Escribe un importe entero.',
     amount_too_large: 'Ese número es demasiado grande.',
     expense_too_large: 'Un gasto puede ser de 10 000 como máximo.',
+    bad_company_code:
+      'Escribe tu código de empresa de ADP: 2 o 3 letras o cifras.',
+    choose_currency:
+      'Algunos de estos pagos están en otra moneda. Elige una para este archivo.',
     distance_not_travel: 'Solo un gasto de viaje puede indicar una distancia.',
     no_mileage_rate:
       'Tu agencia no tiene tarifa de kilometraje para esa fecha. Escribe un importe.',

@@ -1,5 +1,4 @@
 import { agencyEndpoints } from '@callmark/contract';
-import { parse } from 'csv-parse/sync';
 import { expect } from 'vitest';
 import { it } from '../../../test/fixtures';
 import {
@@ -11,13 +10,11 @@ import {
   runPay,
   workShift,
 } from '../../../test/paperwork';
-import { addPayments } from '../payments/add-payments';
-
-async function download(agency, query = {}) {
-  const response = await agency.send(agencyEndpoints.exportPayments, { query });
-  const text = Buffer.from(await response.arrayBuffer()).toString();
-  return { response, text, rows: parse(text, { bom: true, columns: true }) };
-}
+import {
+  linesFor,
+  paymentsFile as download,
+  storePayment,
+} from '../../../test/payroll';
 
 it('gives a row for each line, and each gross once', async ({ agency }) => {
   const talent = await agency.addTalent({
@@ -118,25 +115,90 @@ it('takes the list’s filters', async ({ agency, talent }) => {
   ]);
 });
 
-it('gives every payment of a large run once', async ({
+it('gives every payment of a large run once, in order of name', async ({
+  server,
+  agency,
+}) => {
+  const names = ['Álvarez', 'de Souza', 'Okafor', 'Zhang'];
+  for (const lastName of [...names].reverse()) {
+    const talent = await agency.addTalent({ lastName });
+    await Promise.all(
+      Array.from({ length: 60 }, () =>
+        storePayment(server, talent, [{ amount: '1.00' }]),
+      ),
+    );
+  }
+
+  const { rows } = await download(agency);
+
+  expect(rows.map(row => row.lastName)).toEqual(
+    names.flatMap(name => Array(60).fill(name)),
+  );
+  expect(new Set(rows.map(row => row.paymentId)).size).toBe(240);
+});
+
+it('keeps a line break in its cell', async ({ agency, talent }) => {
+  await payByHand(agency, talent, [
+    { description: 'Bonus\nfor June' },
+    { description: 'Tips\rfor May' },
+  ]);
+
+  const { text } = await download(agency);
+
+  expect(text).toContain(',"Bonus\nfor June",');
+  expect(text).toContain(',"Tips\rfor May",');
+});
+
+it('adds what payroll needs after the columns that it always had', async ({
+  server,
+  agency,
+}) => {
+  const talent = await agency.addTalent({ payrollRef: 'E-0042' });
+  const { id: eventId } = await agency.call(agencyEndpoints.createEvent, {
+    body: { name: 'Summer fair', client: 'Acme' },
+  });
+  const shift = await agency.addShift({
+    eventId,
+    callTime: '2127-06-13T23:30:00.000Z',
+    endTime: '2127-06-14T09:30:00.000Z',
+  });
+  await storePayment(
+    server,
+    talent,
+    linesFor(shift, ['overtime', 'Overtime', '10.00', '6.725', '67.25']),
+  );
+
+  const [header, row] = (await download(agency)).text.split('\r\n');
+
+  expect(header).toBe(
+    '\uFEFFlastName,firstName,email,periodStart,periodEnd,payDate,status,paidOn,kind,description,hours,amount,gross,currency,paymentId,talentId,shiftId,expenseId,payrollRef,workDate,role,client,element,rate',
+  );
+  expect(row).toMatch(/,E-0042,2127-06-14,Waiter,Acme,overtime,6\.725$/);
+});
+
+it('gives a difference in hours for a correction that was stored as a new total', async ({
   server,
   agency,
   talent,
 }) => {
-  const draft = {
-    ...JUNE,
-    talentId: talent.id,
-    currency: 'GBP',
-    lines: [{ description: 'Tips', amount: '1.00' }],
-  };
-  await addPayments(
-    server.context.db,
-    { kind: 'admin', agency },
-    Array(1001).fill(draft),
+  const { id: shiftId } = await agency.addShift({ payRate: '12.00' });
+  const colleague = await agency.addTalent({ lastName: 'Zhang' });
+  for (const [person, hours, amount, correction] of [
+    [talent, '8.00', '96.00', false],
+    [colleague, '3.00', '36.00', false],
+    [talent, '7.50', '-6.00', true],
+    [talent, '9.00', '18.00', true],
+  ]) {
+    await storePayment(server, person, [
+      { shiftId, hours, amount, correction },
+    ]);
+  }
+
+  expect((await download(agency)).rows).toMatchObject(
+    ['8.00', '-0.50', '1.50', '3.00'].map(hours => ({
+      hours,
+      element: 'basic',
+      rate: '12.00',
+    })),
   );
-
-  const { rows } = await download(agency);
-
-  expect(rows).toHaveLength(1001);
-  expect(new Set(rows.map(row => row.paymentId)).size).toBe(1001);
 });

@@ -1,0 +1,227 @@
+import {
+  fromHundredths,
+  ratioOf,
+  subtractDecimals,
+  sumDecimals,
+  toHundredths,
+} from '@callmark/contract';
+import { figure, type Layout } from './csv';
+import type { Element, PayLine } from './lines';
+import type { Payee } from './payees';
+import {
+  BASIC,
+  type HoursAtRate,
+  hoursByRate,
+  isExpense,
+  isWages,
+  named,
+  sumOf,
+  type Total,
+  totalsBy,
+} from './totals';
+
+// A payroll package prices the hours that it is given. So each layout gives an
+// hour once, and as amounts only what that arithmetic leaves unpaid.
+
+const OVERTIME = '1.5';
+const DOUBLE_TIME = '2';
+
+const linesOf = ({ payments }: Payee): PayLine[] =>
+  payments.flatMap(payment => payment.lines);
+
+function priceOf(hours: string, rate: string, factor = '1'): string {
+  return ratioOf([hours, rate, factor], [], 2);
+}
+
+/** Takes from an element what the package pays for it by the hour. */
+function less(label: Pick<Total, 'element' | 'name'>, amount: string): Total {
+  const negative = subtractDecimals('0', amount);
+  return { ...label, hours: null, rate: null, amount: negative };
+}
+
+const hasAmount = ({ amount }: Total): boolean => toHundredths(amount) !== 0;
+
+/** For its import of a mix of payments, additions and deductions. Overtime's extra is an addition. */
+export const BRIGHTPAY_LAYOUT: Layout = {
+  fileName: 'payroll-brightpay.csv',
+  bom: true,
+  columns: [
+    'Employee works number',
+    'Employee first name',
+    'Employee surname',
+    'Description',
+    'Rate per hour',
+    'Number of normal hours',
+    'Addition description',
+    'Addition amount',
+    'Expenses',
+  ],
+  rowsOf(payee) {
+    const lines = linesOf(payee);
+    const hourly = hoursByRate(lines);
+    const left = [
+      ...lines.map(named),
+      ...hourly.map(({ worked, rate }) => less(BASIC, priceOf(worked, rate))),
+    ];
+    return [
+      ...hourly.map(({ worked, rate }) => ({
+        Description: BASIC.name,
+        'Rate per hour': figure(rate),
+        'Number of normal hours': figure(worked),
+      })),
+      ...totalsBy(left, 'element', 'name')
+        .filter(hasAmount)
+        .map(total =>
+          isExpense(total)
+            ? { Expenses: figure(total.amount) }
+            : {
+                'Addition description': total.name,
+                'Addition amount': figure(total.amount),
+              },
+        ),
+    ].map(row => ({
+      'Employee works number': payee.payrollRef,
+      'Employee first name': payee.firstName,
+      'Employee surname': payee.lastName,
+      ...row,
+    }));
+  },
+};
+
+/** The employer sets these earnings codes up in ADP. */
+const ADP_CODES: Record<Element, string> = {
+  basic: 'BAS',
+  minimum: 'MIN',
+  premium: 'PRM',
+  overtime: 'OTP',
+  cancellation: 'CAN',
+  adjustment: 'ADJ',
+  holiday: 'HOL',
+  other: 'OTH',
+  expense: 'EXP',
+};
+
+function lessPaidByAdp({ rate, worked, overtime }: HoursAtRate): Total[] {
+  const basic = priceOf(worked, rate);
+  const paid = sumDecimals([
+    priceOf(subtractDecimals(worked, overtime), rate),
+    priceOf(overtime, rate, OVERTIME),
+  ]);
+  return [
+    less(BASIC, basic),
+    less({ element: 'overtime', name: null }, subtractDecimals(paid, basic)),
+  ];
+}
+
+/** `O/T Hours` earn time and a half, so they leave `Reg Hours`. Double time has no column: its extra is an amount. */
+export function adpLayout(companyCode: string): Layout {
+  return {
+    fileName: `PR${companyCode.padEnd(3, '_')}EPI.csv`,
+    bom: false,
+    columns: [
+      'Co Code',
+      'Batch ID',
+      'File #',
+      'Reg Hours',
+      'O/T Hours',
+      'Temp Rate',
+      'Earnings 3 Code',
+      'Earnings 3 Amount',
+      'Employee Name',
+    ],
+    rowsOf(payee) {
+      const lines = linesOf(payee);
+      const hourly = hoursByRate(lines);
+      return [
+        ...hourly.map(({ rate, worked, overtime }) => ({
+          'Reg Hours': figure(subtractDecimals(worked, overtime)),
+          'O/T Hours': figure(overtime) || null,
+          'Temp Rate': figure(rate),
+        })),
+        ...totalsBy([...lines, ...hourly.flatMap(lessPaidByAdp)], 'element')
+          .filter(hasAmount)
+          .map(({ element, amount }) => ({
+            'Earnings 3 Code': ADP_CODES[element],
+            'Earnings 3 Amount': figure(amount),
+          })),
+      ].map(row => ({
+        'Co Code': companyCode,
+        'Batch ID': 'CALLMARK',
+        'File #': payee.payrollRef,
+        'Employee Name': `${payee.firstName} ${payee.lastName}`.trim(),
+        ...row,
+      }));
+    },
+  };
+}
+
+/** Gives no more hours than the wages cover, so that only an overpayment makes a negative bonus. */
+function gustoWages(
+  wages: string,
+  hourly: readonly HoursAtRate[],
+  rate = '0',
+): Record<string, number | null> {
+  const sum = (kind: Exclude<keyof HoursAtRate, 'rate'>): string =>
+    sumDecimals(hourly.map(hours => hours[kind]));
+  let left = wages;
+
+  function take(wanted: string, factor = '1'): number | null {
+    if ([wanted, rate, left].some(each => toHundredths(each) <= 0)) {
+      return 0;
+    }
+    const fits = (hours: string): boolean =>
+      toHundredths(priceOf(hours, rate, factor)) <= toHundredths(left);
+    const nearest = ratioOf([left], [rate, factor], 2);
+    const hours =
+      [wanted, nearest].find(fits) ?? fromHundredths(toHundredths(nearest) - 1);
+    left = subtractDecimals(left, priceOf(hours, rate, factor));
+    return figure(hours);
+  }
+
+  const extra = sumDecimals([sum('overtime'), sum('doubleTime')]);
+  return {
+    double_overtime_hours: take(sum('doubleTime'), DOUBLE_TIME),
+    overtime_hours: take(sum('overtime'), OVERTIME),
+    regular_hours: take(subtractDecimals(sum('worked'), extra)),
+    bonus: figure(left),
+  };
+}
+
+/**
+ * A row a person, with no rate: Gusto uses the one on its own file. A zero
+ * overwrites what an earlier upload entered, where a blank would pay it again.
+ */
+export function gustoLayout(rateOnFile: string | undefined): Layout {
+  return {
+    fileName: 'payroll-gusto.csv',
+    bom: false,
+    columns: [
+      'first_name',
+      'last_name',
+      'regular_hours',
+      'overtime_hours',
+      'double_overtime_hours',
+      'bonus',
+      'reimbursement',
+      'gusto_employee_id',
+      'personal_note',
+    ],
+    rowsOf(payee) {
+      const lines = linesOf(payee);
+      const hourly = hoursByRate(lines);
+      const onlyRate = hourly.length === 1 ? hourly[0]?.rate : undefined;
+      const wages = sumOf(lines.filter(isWages), 'amount');
+      const worked = hourly.map(each => `${each.worked} h @ ${each.rate}`);
+      return [
+        {
+          first_name: payee.firstName,
+          last_name: payee.lastName,
+          ...gustoWages(wages, hourly, rateOnFile ?? onlyRate),
+          reimbursement: figure(sumOf(lines.filter(isExpense), 'amount')),
+          gusto_employee_id: payee.payrollRef,
+          personal_note: [`Total ${wages}`, ...worked].join('; '),
+        },
+      ];
+    },
+  };
+}

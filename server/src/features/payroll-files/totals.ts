@@ -1,0 +1,98 @@
+import { sumDecimals, toHundredths } from '@callmark/contract';
+import { isDoubleTime, type PayLine } from './lines';
+
+export type Total = Pick<
+  PayLine,
+  'element' | 'name' | 'hours' | 'rate' | 'amount'
+>;
+
+/** In the order in which each key first appears. */
+export function groupBy<Item, Key>(
+  items: readonly Item[],
+  keyOf: (item: Item) => Key,
+): Map<Key, [Item, ...Item[]]> {
+  const groups = new Map<Key, [Item, ...Item[]]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(key, [item]);
+    }
+  }
+  return groups;
+}
+
+export function sumOf(
+  lines: readonly Total[],
+  field: 'amount' | 'hours',
+): string {
+  return sumDecimals(lines.flatMap(line => line[field] ?? []));
+}
+
+export const isExpense = ({ element }: Total): boolean => element === 'expense';
+export const isWages = (line: Total): boolean => !isExpense(line);
+
+/** Adds up the lines that agree in these fields, and drops those that cancel out. */
+export function totalsBy(
+  lines: readonly Total[],
+  ...fields: ('element' | 'name' | 'rate')[]
+): Total[] {
+  const groups = groupBy(lines, line =>
+    JSON.stringify(fields.map(field => line[field])),
+  );
+  return Array.from(groups.values(), group => ({
+    ...group[0],
+    hours: group.some(line => line.hours) ? sumOf(group, 'hours') : null,
+    amount: sumOf(group, 'amount'),
+  })).filter(({ hours, amount }) => toHundredths(amount) || Number(hours));
+}
+
+export const BASIC = { element: 'basic', name: 'Basic pay' } as const;
+
+const NAMES: Partial<Record<Total['element'], string>> = {
+  basic: BASIC.name,
+  expense: 'Expenses',
+};
+
+/** A line as payroll names it. */
+export function named(line: PayLine): Total {
+  const name = NAMES[line.element] ?? line.name ?? line.description;
+  return { ...line, name };
+}
+
+export interface HoursAtRate {
+  rate: string;
+  /** All of them, overtime and double time included. */
+  worked: string;
+  overtime: string;
+  doubleTime: string;
+}
+
+/** Hourly work only. An overtime line counts with its shift's basic line, since it holds only the extra. */
+export function hoursByRate(lines: readonly PayLine[]): HoursAtRate[] {
+  const hourly = lines.filter(
+    (line): line is PayLine & { rate: string } =>
+      line.element === 'basic' && line.rate !== null,
+  );
+  const rateOfShift = new Map(hourly.map(line => [line.shiftId, line.rate]));
+  return Array.from(
+    groupBy(hourly, line => line.rate),
+    ([rate, basic]) => {
+      const extra = lines.filter(
+        ({ element, shiftId }) =>
+          element === 'overtime' && rateOfShift.get(shiftId) === rate,
+      );
+      return {
+        rate,
+        worked: sumOf(basic, 'hours'),
+        overtime: sumOf(
+          extra.filter(line => !isDoubleTime(line)),
+          'hours',
+        ),
+        doubleTime: sumOf(extra.filter(isDoubleTime), 'hours'),
+      };
+    },
+  );
+}
