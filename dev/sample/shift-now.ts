@@ -1,7 +1,6 @@
 import {
   fallsOnDays,
   hasEnded,
-  HOUR_MS,
   MINUTE_MS,
   type Shift,
   type ShiftTimes,
@@ -51,18 +50,19 @@ export async function readNextHour(
   };
 }
 
-/** Corrects these shifts' times so that they are over. */
+/** Ends those of the shifts that have begun, and cancels the rest. */
 export async function endAll(
   api: AgencyClient,
   shifts: Shift[],
 ): Promise<void> {
   const end = Date.now() - MINUTE_MS;
   for (const { id, callTime } of shifts) {
-    const start = Math.min(toMs(callTime), end - HOUR_MS);
-    await api.editShift({
-      params: { id },
-      body: { callTime: toIso(start), endTime: toIso(end) },
-    });
+    await (toMs(callTime) < end
+      ? api.editShift({
+          params: { id },
+          body: { endTime: toIso(end), breakMin: 0 },
+        })
+      : api.cancelShift({ params: { id } }));
   }
 }
 

@@ -2,6 +2,7 @@ import { addDays, agencyEndpoints, endpoints } from '@callmark/contract';
 import { inMinutes, type TestAgency, unique } from './actors';
 import { pdf } from './files';
 import { outcomeOf } from './outcomes';
+import { addQualification, offer, recordCheck } from './staffing';
 
 let careers = 0;
 
@@ -86,13 +87,18 @@ export async function addCareer(agency: TestAgency) {
   });
   await talent.call(endpoints.createCalendarFeed);
 
+  const offered = await agency.addShift(later);
+  const qualification = await addQualification(agency);
+
   const records = {
     profile: talent.session.profile,
     booking,
     attendance,
     paidExpense,
     document,
-    application: await talent.apply(await agency.addShift(later)),
+    application: await talent.apply(offered),
+    offer: (await offer(agency, offered, talent)).items[0],
+    qualificationCheck: await recordCheck(agency, talent, qualification),
     expense: await talent.addExpense({ note: trace }),
     response: await talent.call(endpoints.submitForm, {
       body: {
@@ -139,5 +145,5 @@ export async function addCareer(agency: TestAgency) {
     place.lng,
     ...Object.values(details),
   ].map(String);
-  return { talent, trace, traces, photo, form, shift, records };
+  return { talent, trace, traces, photo, form, shift, qualification, records };
 }

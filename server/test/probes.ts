@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { inMinutes, shiftFields, unique } from './actors';
 
@@ -7,7 +6,14 @@ const PARTS = ['params', 'query', 'body'];
 export const nameOf = ({ method, path }) => `${method} ${path}`;
 
 /** A valid value for each field that any endpoint requires. */
-export function samplesFor({ talent, shift, form, photo, records }) {
+export function samplesFor({
+  talent,
+  shift,
+  form,
+  qualification,
+  photo,
+  records,
+}) {
   return {
     ...shiftFields(),
     talentId: talent.id,
@@ -57,7 +63,8 @@ export function samplesFor({ talent, shift, form, photo, records }) {
     reason: 'It was mistyped.',
     effectiveFrom: '2190-01-01',
     talentIds: [talent.id],
-    qualificationId: randomUUID(),
+    qualificationId: qualification.id,
+    daysLater: 7,
     shifts: [shiftFields()],
   };
 }
@@ -90,6 +97,11 @@ export function plainRequest(endpoint, samples) {
       const values = Object.fromEntries(
         required(endpoint[part]).map(field => [field, samples[field]]),
       );
+      // Some fields are required only where another is left out.
+      for (const { path } of endpoint[part].safeParse(values).error?.issues ??
+        []) {
+        values[path[0]] = samples[path[0]];
+      }
       expect(
         endpoint[part].safeParse(values).error,
         `add samples for ${nameOf(endpoint)}`,

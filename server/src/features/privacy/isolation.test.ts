@@ -57,7 +57,11 @@ async function prepareWalk(agency, access, targets) {
 async function expectNoneOf(marks, caller, calls) {
   for (const { endpoint, request } of calls) {
     const response = await caller.send(endpoint, request);
-    const text = await response.text();
+    // A bulk call names each id that it was sent and could not find.
+    const text = (await response.text()).replace(
+      /\{"id":"[^"]+"[^{}]*"code":"not_found"/g,
+      '',
+    );
     const label = `${nameOf(endpoint)} ${JSON.stringify(request)}`;
     const inPath = Object.values(request.params ?? {}).some(value =>
       marks.includes(value),
@@ -109,11 +113,11 @@ it.for([
 ])(
   "lets %s read, change or name nothing of the owner's",
   async ([, access, outsider], { server, agency }) => {
-    const { talent, records, shift, form, photo, traces } =
+    const { talent, records, shift, form, qualification, photo, traces } =
       await addCareer(agency);
     const ids = [
       ...Object.values(records),
-      ...(outsider ? [shift, form] : []),
+      ...(outsider ? [shift, form, qualification] : []),
     ].map(({ id }) => id);
     const { caller, calls } = await prepareWalk(
       outsider ? await server.addAgency() : agency,

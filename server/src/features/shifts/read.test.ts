@@ -94,7 +94,10 @@ it('pages through ties and from past to future, with or without a mark', async (
   const { asOf } = await list(talent);
   const [past, future] = [hoursAhead(-30), hoursAhead(30)];
   for (let count = 0; count < 3; count++) {
-    await agency.addBooking(talent, past);
+    await cancelBooking(
+      agency,
+      (await agency.addBooking(talent, past)).application,
+    );
     await agency.addShift(future);
   }
   const { items } = await list(talent);

@@ -40,8 +40,25 @@ const DESCRIPTIONS: Record<string, string> = {
   'Shift.status':
     'Becoming `completed` when `endTime` passes is no change that `updatedSince` reports.',
   bookedAt: 'When the person was booked. It outlasts a cancellation.',
-  confirmedAt:
-    'When the person said "I\'ll be there". A new time or venue clears it.',
+  confirmedAt: 'When the person said "I\'ll be there". New terms clear it.',
+  'Shift.termsVersion':
+    'Rises when the role, times, break, venue, rate or unit changes.',
+  termsVersion:
+    "The shift's, as it was on screen. A stale one is refused as `changed`.",
+  agreedTerms:
+    'What the person last agreed to, while the shift has new terms that they have not accepted.',
+  cancelledBy:
+    'Who or what cancelled it. Agreeing to a request to drop out counts as the `agency`.',
+  qualificationIds: 'What a person must hold on the day the shift ends.',
+  minimumAge:
+    'On the day of the call time. Someone with no date of birth fails it.',
+  autoBook: 'Whoever applies and passes the checks is booked at once.',
+  override: 'Books in spite of failed checks of qualifications, age and hours.',
+  releaseClashes:
+    'Cancels the bookings that the new times clash with, instead of refusing the edit.',
+  requestOnly:
+    'Only asks, even where the notice given would cancel the booking.',
+  daysLater: "Each copy keeps its times on the agency's clocks.",
   releaseRequestedAt:
     'When the person said "Can\'t make it". If still `booked`, they await your answer.',
 
