@@ -28,7 +28,9 @@ export type PaymentLine = z.infer<typeof paymentLineSchema>;
 
 export type LineKind = 'shift' | 'correction' | 'expense' | 'other';
 
-export function kindOfLine(line: PaymentLine): LineKind {
+export function kindOfLine(
+  line: Pick<PaymentLine, 'shiftId' | 'expenseId' | 'correction'>,
+): LineKind {
   if (line.shiftId) {
     return line.correction ? 'correction' : 'shift';
   }

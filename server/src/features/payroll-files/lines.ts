@@ -18,7 +18,7 @@ import { shifts } from '../shifts/tables';
 export type Element = PayElement | 'expense' | 'other';
 
 /** A payment line with what it pays for. On a correction, the hours are always a difference. */
-export interface PayLine extends Omit<PaymentLine, 'element'> {
+export interface PayLine extends Omit<PaymentLine, 'element' | 'hoursThen'> {
   paymentId: string;
   element: Element;
   /** The one that was worked, or that the expense was for. */
@@ -73,7 +73,6 @@ export function readLines(
       correction: paymentLines.correction,
       name: paymentLines.name,
       amount: paymentLines.amount,
-      hoursThen: paymentLines.hoursThen,
       element,
       hours,
       rate,
