@@ -34,6 +34,7 @@ import { ssoRoutes } from './features/sso/routes';
 import { staffRoutes } from './features/staff/routes';
 import { syncRoutes } from './features/sync/routes';
 import { timeOffRoutes } from './features/time-off/routes';
+import { timesheetSweep } from './features/timesheets/catch-up';
 import { timesheetRoutes } from './features/timesheets/routes';
 import { venueRoutes } from './features/venues/routes';
 import type { Context } from './platform/context';
@@ -83,4 +84,5 @@ export const TASKS: Task<never>[] = [
   finishErasure,
   sweep,
   uploadSweep,
+  timesheetSweep,
 ];

@@ -5,6 +5,7 @@ import { createApp } from './app';
 import { TASKS } from './features';
 import { createAuthenticators } from './features/accounts/authenticate';
 import { type Realtime, startRealtime } from './features/realtime/realtime';
+import { catchUpTimesheets } from './features/timesheets/catch-up';
 import { migrate } from './migrate';
 import type { Context } from './platform/context';
 import { connect, SERVING_TIMEOUTS } from './platform/db/database';
@@ -61,6 +62,8 @@ export async function startServer(
     // A migration may rightly take longer than any request.
     const untimed = connect(settings.DATABASE_URL).pool;
     await migrate(untimed).finally(() => untimed.end());
+    // A migration may leave timesheets for the server to price.
+    await catchUpTimesheets(db);
     realtime = await startRealtime(http, context);
     jobs = await startJobs(context, TASKS);
     await once(http.listen(settings.PORT, settings.HOST, BACKLOG), 'listening');

@@ -70,7 +70,7 @@ export function cancellationLines(
     return [];
   }
 
-  const { payRate, payUnit } = work.shift;
+  const { payRate, payUnit } = { ...work.shift, ...plan };
   const divisors = payUnit === 'shift' ? [planned] : [];
   const sum = ratioOf([hours, payRate], divisors, places);
   const amount = subtractDecimals(sum, totalOf(worked));

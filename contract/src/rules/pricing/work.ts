@@ -42,8 +42,9 @@ export const NOTHING_ACCEPTED: Accepted = {
   byHand: null,
 };
 
-/** The agency's cancellation of a booking, with the shift's times as they then were. */
-export interface CancelledBooking extends ShiftPlan {
+/** The agency's cancellation of a booking, with the times that were lost, and the rate if the shift's new one was never agreed to. */
+export interface CancelledBooking
+  extends ShiftPlan, Partial<Pick<Shift, 'payRate' | 'payUnit'>> {
   at: string;
 }
 

@@ -6,6 +6,7 @@ import type { Database } from '../../platform/db/database';
 import { notify } from '../notifications/notify';
 import { lockShifts } from '../shifts/lock';
 import { lockPeople } from '../talent/lock';
+import { refreshTimesheets } from '../timesheets/refresh';
 import { timesheets } from '../timesheets/tables';
 import type { LockedRoster, Placement } from './locked-roster';
 import { applications, IS_BOOKED } from './tables';
@@ -33,6 +34,7 @@ async function runLocked<Result>(
   };
   const result = await change(roster);
   await followSpots(roster, before);
+  await refreshTimesheets(tx, caller.agency, roster.toReprice);
   await notify(tx, caller.agency, roster.notices);
   return result;
 }
