@@ -1,11 +1,15 @@
 import {
   type Day,
+  DOUBLE_TIME,
+  MINUTE_MS,
   type Payment,
   type Rate,
+  type TimesheetLine,
   toHundredths,
 } from '@callmark/contract';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
+import { useMeasures } from '../../hooks/useMeasures';
 import { useSignedIn } from '../../hooks/useSignedIn';
 import { capitalised } from '../../utils/capitalised';
 
@@ -16,6 +20,10 @@ interface PayWords {
   signed: (amount: string) => string;
   /** 7.33 h */
   hours: (hours: string) => string;
+  /** 7 h 20 min, −45 min */
+  minutes: (minutes: number) => string;
+  /** A premium and an adjustment keep the agency's own words. */
+  lineName: (line: TimesheetLine) => string;
   /** 7.33 h × £12.21 */
   calculation: (rate: Rate, hours: string) => string;
   /** June 2027, as a heading. */
@@ -29,8 +37,18 @@ export function usePayWords(): PayWords {
   const format = useFormat();
   const { currency } = useSignedIn().agency;
   const money = (amount: string): string => format.money(amount, currency);
+  const { length } = useMeasures();
+  const minutes = (count: number): string =>
+    (count < 0 ? '−' : '') + length(Math.abs(count) * MINUTE_MS);
   return {
     money,
+    minutes,
+    lineName({ kind, name }) {
+      if (kind === 'premium' || kind === 'adjustment') {
+        return name;
+      }
+      return t(`pay.lines.${name === DOUBLE_TIME ? 'doubleTime' : kind}`);
+    },
     signed: amount => (toHundredths(amount) > 0 ? '+' : '') + money(amount),
     hours: hours => t('measures.hours', { hours: format.decimal(hours) }),
     calculation: ({ payRate, payUnit }, hours) =>

@@ -45,6 +45,21 @@ export const pay = {
     pending: 'Pending',
     paid: 'Paid',
   },
+  estimate: {
+    whole: 'About {{amount}} before tax',
+    rest: 'About {{amount}} before tax for what is left',
+    flat: 'Flat rate, before tax',
+    break: { hour: '{{length}} unpaid break', shift: '{{length}} break' },
+    includes: 'includes {{extras}}',
+  },
+  lines: {
+    basic: 'Basic pay',
+    minimum: 'Minimum hours top-up',
+    overtime: 'Overtime extra',
+    doubleTime: 'Double time extra',
+    cancellation: 'Cancellation pay',
+    holiday: 'Holiday pay',
+  },
   calculation: {
     hour: '{{hours}} h × {{rate}}',
     shift: '{{hours}} h at a flat {{rate}}',

@@ -49,6 +49,24 @@ export const pay = {
     pending: 'Pendiente',
     paid: 'Pagado',
   },
+  estimate: {
+    whole: 'Unos {{amount}} brutos',
+    rest: 'Unos {{amount}} brutos por lo que queda',
+    flat: 'Importe fijo, en bruto',
+    break: {
+      hour: '{{length}} de descanso no pagado',
+      shift: '{{length}} de descanso',
+    },
+    includes: 'incluye {{extras}}',
+  },
+  lines: {
+    basic: 'Salario base',
+    minimum: 'Complemento de horas mínimas',
+    overtime: 'Recargo por horas extra',
+    doubleTime: 'Recargo por horas dobles',
+    cancellation: 'Compensación por cancelación',
+    holiday: 'Vacaciones',
+  },
   calculation: {
     hour: '{{hours}} h × {{rate}}',
     shift: '{{hours}} h por un fijo de {{rate}}',
