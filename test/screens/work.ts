@@ -1,17 +1,32 @@
 import {
   type Attendance,
+  estimatePay,
+  hoursBetween,
+  msIn,
   type Payment,
   type PaymentLine,
+  type PayRules,
   type Shift,
+  subtractDecimals,
   sumDecimals,
+  type Timesheet,
+  toMs,
 } from '@callmark/contract';
-import { anApplication, anAttendance, aPayment, aShift } from './records';
+import {
+  agency,
+  anApplication,
+  anAttendance,
+  aPayment,
+  aShift,
+  aTimesheet,
+} from './records';
 
 /** A booking on that day, clocked on time: 7 h 20 min at 12.21, which earns 89.50. */
 export function workOn(
   day: string,
   clocked: Partial<Attendance> | null = {},
   terms: Partial<Shift> = {},
+  ruleSets: PayRules[] = [],
 ) {
   const shift = aShift({
     callTime: `${day}T09:00:00.000Z`,
@@ -19,35 +34,77 @@ export function workOn(
     ...terms,
   });
   const shiftId = shift.id;
+  const { checkInAt = shift.callTime, checkOutAt = shift.endTime } =
+    clocked ?? {};
+  const times = { shiftId, checkInAt, checkOutAt };
+  const pay =
+    checkOutAt &&
+    estimatePay(shift, { ...agency, ruleSets }, { checkInAt, checkOutAt });
+  const hours = checkOutAt && hoursBetween(checkInAt, checkOutAt);
   return {
     shift,
     shiftId,
     application: anApplication({ shiftId }),
-    attendance:
+    attendance: clocked && anAttendance({ ...times, hours, ...clocked }),
+    timesheet:
       clocked &&
-      anAttendance({
-        shiftId,
-        checkInAt: shift.callTime,
-        checkOutAt: shift.endTime,
-        hours: '7.33',
-        ...clocked,
+      aTimesheet({
+        ...times,
+        workDate: day,
+        ...(pay ? { ...pay, owed: pay.total } : heldFor('missing_check_out')),
       }),
     /** As a pay run would write it. */
-    line: { shiftId, amount: '89.50', hours: '7.33' },
+    line: {
+      shiftId,
+      element: 'basic',
+      name: 'Basic pay',
+      hours: '7.33',
+      rate: '12.21',
+      amount: '89.50',
+    } as const,
   };
 }
 
-export const NO_CHECK_OUT = { checkOutAt: null, hours: null };
+type TestWork = ReturnType<typeof workOn>;
 
-export const reviewedAs = (reviewedHours: string) => ({
-  reviewedHours,
-  reviewedAt: '2027-06-14T08:30:00.000Z',
+export const NO_CHECK_OUT = { checkOutAt: null };
+
+export const heldFor = (holdReason: Timesheet['holdReason']) =>
+  ({ status: 'held', holdReason }) as const;
+
+export const withSheet = (work: TestWork, fields: Partial<Timesheet>) => ({
+  ...work,
+  timesheet: aTimesheet({
+    shiftId: work.shiftId,
+    ...work.timesheet,
+    ...fields,
+  }),
 });
 
-export const listsOf = (...work: ReturnType<typeof workOn>[]) => ({
+export const settled = (work: TestWork) =>
+  withSheet(work, { status: 'settled', owed: '0.00' });
+
+/** With the hours that the agency set, when so much was already on payments. */
+export function reviewedAs(work: TestWork, hours: string, paid = '0.00') {
+  const startAt = toMs(work.shift.callTime);
+  const times = { startAt, endAt: startAt + msIn(hours), breakMin: 0 };
+  const pay = estimatePay(work.shift, { ...agency, ruleSets: [] }, times);
+  const owed = subtractDecimals(pay.total, paid);
+  const status = owed === '0.00' ? 'settled' : 'ready';
+  return withSheet(work, {
+    ...pay,
+    owed,
+    status,
+    holdReason: null,
+    decidedBy: 'review',
+  });
+}
+
+export const listsOf = (...work: TestWork[]) => ({
   shifts: work.map(({ shift }) => shift),
   applications: work.map(({ application }) => application),
   attendance: work.flatMap(({ attendance }) => attendance ?? []),
+  timesheets: work.flatMap(({ timesheet }) => timesheet ?? []),
 });
 
 export const PAID = {
@@ -68,6 +125,9 @@ export const paymentOf = (
       hours: null,
       hoursThen: null,
       correction: false,
+      element: null,
+      name: null,
+      rate: null,
       ...line,
     })),
     ...fields,

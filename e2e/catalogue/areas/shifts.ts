@@ -35,8 +35,8 @@ export const shifts: Tour = {
       open('Clock', { shiftId: 'laterShift', direction: 'in' }),
     ],
     'check-out-late': [
-      open('Shifts'),
-      press('shifts.unfinished.checkOut'),
+      open('Shift', { id: 'unfinishedShift' }),
+      press('attendance.late.action'),
       press('attendance.out.title'),
     ],
     'check-in-away': [

@@ -1,22 +1,33 @@
 import {
+  type Adjustment,
   DAY_MS,
-  estimatedPay,
   type Expense,
   hasEnded,
-  type HoldReason,
   type Payment,
   type Shift,
   sumDecimals,
 } from '@callmark/contract';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { selectMissedShifts, selectShiftsAhead } from './agenda';
+import { selectExpectedPayOf } from './estimates';
 import { createListSelector, selectNow } from './list-selector';
-import { selectPaymentsNewestFirst, selectUnpaidExpenses } from './payments';
+import {
+  selectPaymentsNewestFirst,
+  selectUnpaidAdjustments,
+  selectUnpaidExpenses,
+} from './payments';
 import { selectAgency } from './session';
 import { selectApplicationByShift } from './shifts';
-import { isOnRecord, selectWorked, selectWorkOn, type Work } from './work';
+import {
+  hasPaidHours,
+  isOnRecord,
+  type Pay,
+  selectAllWork,
+  selectWorkOn,
+  type Work,
+} from './work';
 
-/** For how long a booking with no check-in is pointed out. Its own screen offers a query for good. */
+/** For how long a booking with neither a check-in nor a timesheet is pointed out. Its own screen offers a query for good. */
 const MISSED_SHOWN_MS = 30 * DAY_MS;
 
 /** In the order in which money moves through them. */
@@ -45,44 +56,71 @@ export function totalsOf(amounts: readonly Money[], home: string): Totals {
   return [totalIn(home), ...[...others].sort().map(totalIn)];
 }
 
-export type UnpaidExpense = Expense & { hold: HoldReason | null };
+export type UnpaidExpense = Expense & { hold: 'other_currency' | null };
+
+interface Booking {
+  id: string;
+  shift: Shift;
+  estimate: Pay;
+}
 
 export interface PayCheck {
   totals: Record<Figure, Totals>;
   /** Still to come or under way, soonest first. The rest are newest first. */
-  booked: readonly Shift[];
+  booked: readonly Booking[];
+  /** Leaves out no-shows, and shifts that paid only for being cancelled. */
   worked: readonly Work[];
   /** Owed something, or held. */
   unpaidWork: readonly Work[];
   unpaidExpenses: readonly UnpaidExpense[];
-  /** Recent bookings with nothing on record. */
+  unpaidAdjustments: readonly Adjustment[];
+  /** Bookings that ended with nothing on record. */
   missed: readonly Work[];
   pending: readonly Payment[];
   paid: readonly Payment[];
 }
 
-function hasNoAmount({ hours, lines }: Work): boolean {
-  return hours === null && lines.length === 0;
+/** A shift counts as booked until it has hours of its own or is paid by hand, so never twice. */
+function isStillExpected({ pay, instalments }: Work): boolean {
+  return pay ? pay.hours === null : instalments.length === 0;
 }
 
-/** A shift under way counts as booked until it has an amount of its own, so never twice. */
-const selectBookedAhead = createListSelector(
+function wasWorked(work: Work): boolean {
+  return work.pay
+    ? work.attendance !== null || hasPaidHours(work)
+    : isOnRecord(work);
+}
+
+const selectShiftsBookedAhead = createListSelector(
   [selectShiftsAhead, selectApplicationByShift, selectWorkOn],
   (shifts, applications, workOn) =>
     shifts.filter(
       shift =>
         applications[shift.id]?.status === 'booked' &&
-        hasNoAmount(workOn(shift)),
+        isStillExpected(workOn(shift)),
     ),
 );
 
-const selectLatelyMissed = createListSelector(
+const selectBookedAhead = createSelector(
+  [selectShiftsBookedAhead, selectExpectedPayOf],
+  (shifts, expectedPayOf): Booking[] =>
+    shifts.map(shift => ({
+      id: shift.id,
+      shift,
+      estimate: expectedPayOf(shift),
+    })),
+  { argsMemoize: lruMemoize },
+);
+
+const selectMissed = createListSelector(
   [selectMissedShifts, selectWorkOn, selectNow],
   (shifts, workOn, now) =>
     shifts
-      .filter(shift => !hasEnded(shift, now - MISSED_SHOWN_MS))
       .map(workOn)
       .filter(work => !isOnRecord(work))
+      .filter(
+        ({ hold, shift }) => hold ?? !hasEnded(shift, now - MISSED_SHOWN_MS),
+      )
       .reverse(),
 );
 
@@ -90,13 +128,22 @@ const selectLatelyMissed = createListSelector(
 export const selectPayCheck = createSelector(
   [
     selectBookedAhead,
-    selectLatelyMissed,
-    selectWorked,
+    selectMissed,
+    selectAllWork,
     selectUnpaidExpenses,
+    selectUnpaidAdjustments,
     selectPaymentsNewestFirst,
     selectAgency,
   ],
-  (booked, missed, onRecord, expenses, payments, agency): PayCheck => {
+  (
+    booked,
+    missed,
+    onRecord,
+    expenses,
+    adjustments,
+    payments,
+    agency,
+  ): PayCheck => {
     const home = agency?.currency ?? '';
     const inHome = (amount: string): Money => ({ amount, currency: home });
     const grossOf = (some: Payment[]): Totals =>
@@ -105,10 +152,17 @@ export const selectPayCheck = createSelector(
         home,
       );
 
-    const ahead = new Set(booked);
-    const worked = onRecord.filter(({ shift }) => !ahead.has(shift));
-    const unpaidWork = worked.filter(({ owed, hold }) => owed ?? hold);
-    const owed = unpaidWork.flatMap(work => work.owed ?? []).map(inHome);
+    const ahead = new Set(booked.map(({ id }) => id));
+    const worked = onRecord.filter(
+      work => wasWorked(work) && !ahead.has(work.id),
+    );
+    const unpaidWork = onRecord.filter(
+      ({ id, owed, hold }) => owed ?? (hold && !ahead.has(id)),
+    );
+    const owed = [
+      ...unpaidWork.flatMap(work => work.owed ?? []),
+      ...adjustments.map(({ amount }) => amount),
+    ].map(inHome);
     const pending = payments.filter(({ status }) => status === 'pending');
     const paid = payments.filter(({ status }) => status === 'paid');
 
@@ -116,15 +170,20 @@ export const selectPayCheck = createSelector(
       booked,
       worked,
       unpaidWork,
-      missed,
+      // Offline, or before the server's sweep, no timesheet says so yet.
+      missed: missed.map(work => ({ ...work, hold: 'missing_check_in' })),
       pending,
       paid,
+      unpaidAdjustments: adjustments,
       unpaidExpenses: expenses.map(expense => ({
         ...expense,
         hold: expense.currency === home ? null : 'other_currency',
       })),
       totals: {
-        booked: totalsOf(booked.map(estimatedPay).map(inHome), home),
+        booked: totalsOf(
+          booked.map(({ estimate }) => inHome(estimate.total)),
+          home,
+        ),
         unpaid: totalsOf([...owed, ...expenses], home),
         pending: grossOf(pending),
         paid: grossOf(paid),

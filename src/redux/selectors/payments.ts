@@ -1,7 +1,7 @@
 import type { Payment } from '@callmark/contract';
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../store/store';
-import { selectExpenses, selectPayments } from './records';
+import { selectAdjustments, selectExpenses, selectPayments } from './records';
 
 export function selectPayment(
   state: RootState,
@@ -29,4 +29,13 @@ export const selectUnpaidExpenses = createSelector(
       .filter(({ id, status }) => status === 'approved' && !onPayments.has(id))
       .sort((a, b) => (a.date > b.date ? -1 : 1));
   },
+);
+
+/** On no payment yet, newest first. One that names a shift is left to that shift's timesheet. */
+export const selectUnpaidAdjustments = createSelector(
+  [selectAdjustments],
+  adjustments =>
+    adjustments
+      .filter(({ shiftId, paymentId }) => !shiftId && !paymentId)
+      .sort((a, b) => (a.date > b.date ? -1 : 1)),
 );

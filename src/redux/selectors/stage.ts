@@ -2,21 +2,17 @@ import {
   type Agency,
   type Application,
   type ApplicationOutcome,
-  type Attendance,
   hasEnded,
   HOUR_MS,
-  type HoursQuery,
   outcomeOf,
   type Shift,
   shiftStatusAt,
-  whyHeld,
   whyNotCheckIn,
 } from '@callmark/contract';
 import { createSelector } from '@reduxjs/toolkit';
-import { selectShownAttendanceByShift } from './attendance';
-import { selectHoursQueries } from './records';
 import { selectAgency } from './session';
 import { selectApplicationByShift } from './shifts';
+import { hasPaidHours, selectWorkOn, type Work } from './work';
 
 /** Someone who is still checked in this long after the end has probably forgotten to check out. */
 const MAX_OVERTIME_MS = 4 * HOUR_MS;
@@ -39,22 +35,14 @@ export type Stage =
   | 'unfinished'
   | 'worked';
 
-function workStage(
-  shift: Shift,
-  attendance: Attendance,
-  allQueries: readonly HoursQuery[],
-  now: number,
-): Stage {
-  if (attendance.checkOutAt) {
+function workStage({ shift, attendance, hold }: Work, now: number): Stage {
+  if (attendance?.checkOutAt) {
     return 'worked';
   }
   if (!hasEnded(shift, now - MAX_OVERTIME_MS)) {
     return 'working';
   }
-  const queries = allQueries.filter(query => query.shiftId === shift.id);
-  return whyHeld({ shift, attendance, queries }) === 'missing_check_out'
-    ? 'unfinished'
-    : 'worked';
+  return hold === 'missing_check_out' ? 'unfinished' : 'worked';
 }
 
 function bookingStage(
@@ -76,18 +64,17 @@ function bookingStage(
 }
 
 export const selectStageOf = createSelector(
-  [
-    selectApplicationByShift,
-    selectShownAttendanceByShift,
-    selectHoursQueries,
-    selectAgency,
-  ],
-  (applications, attendances, queries, agency) =>
+  [selectApplicationByShift, selectWorkOn, selectAgency],
+  (applications, workOn, agency) =>
     (shift: Shift, now: number): Stage => {
-      const attendance = attendances[shift.id];
+      const work = workOn(shift);
       const application = applications[shift.id];
-      if (attendance) {
-        return workStage(shift, attendance, queries, now);
+      if (work.attendance) {
+        return workStage(work, now);
+      }
+      // The agency gave the times, as for a walk-in or a dead phone.
+      if (hasPaidHours(work) && hasEnded(shift, now)) {
+        return 'worked';
       }
       if (!application || !agency || shift.status === 'cancelled') {
         return shiftStatusAt(shift, now);

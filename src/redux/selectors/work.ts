@@ -1,38 +1,59 @@
 import {
   type Attendance,
-  type EarlierLine,
-  earnedPay,
-  type HoldReason,
+  estimatePay,
   type HoursQuery,
-  payableHours,
   type Payment,
+  type PayPolicy,
   type Shift,
-  stillOwed,
   sumDecimals,
-  whyStillHeld,
+  type Timesheet,
+  toHundredths,
 } from '@callmark/contract';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import type { ById } from '../types/cache';
 import { selectShownAttendanceByShift } from './attendance';
+import { selectPayPolicy } from './estimates';
 import { createListSelector } from './list-selector';
-import { selectHoursQueries, selectPayments } from './records';
+import {
+  selectHoursQueries,
+  selectPayments,
+  selectTimesheets,
+} from './records';
 import { selectShiftsByCallTime } from './shifts';
 
-interface WorkLine extends EarlierLine {
+export type Pay = Pick<
+  Timesheet,
+  'startAt' | 'endAt' | 'breakMin' | 'hours' | 'lines' | 'total'
+>;
+
+/** `other` is a reason that this release does not know. */
+export type Hold = NonNullable<Timesheet['holdReason']> | 'other';
+
+/** What one payment holds for one shift. */
+interface Instalment {
   payment: Payment;
+  amount: string;
 }
 
-/** One shift: the time on record, what it earned, and how much of that is on payments. */
-export interface Work {
-  id: string;
+/** All that the phone has about a person's time on one shift. */
+interface Records {
   shift: Shift;
   attendance: Attendance | null;
-  /** Oldest first, as are the lines. */
+  timesheet: Timesheet | null;
+  /** Oldest first, as are the instalments. */
   queries: readonly HoursQuery[];
-  lines: readonly WorkLine[];
-  hours: string | null;
-  earned: string | null;
+  instalments: readonly Instalment[];
+}
+
+export interface Work extends Records {
+  id: string;
+  /** Null until there are hours, or something to pay without them. */
+  pay: Pay | null;
+  /** No timesheet knows of the check-out yet, so `pay` is the phone's estimate. */
+  isEstimate: boolean;
+  /** Null when nothing is. */
   owed: string | null;
-  hold: HoldReason | null;
+  hold: Hold | null;
 }
 
 function oldestFirst<Item extends { createdAt: string }>(
@@ -62,81 +83,160 @@ const selectQueriesByShift = createSelector([selectHoursQueries], queries => {
   return byShift;
 });
 
-const selectLinesByShift = createSelector([selectPayments], payments => {
-  const byShift = new Map<string, WorkLine[]>();
+const selectInstalmentsByShift = createSelector([selectPayments], payments => {
+  const byShift = new Map<string, Instalment[]>();
   for (const payment of oldestFirst(payments)) {
-    const { createdAt } = payment;
-    for (const line of payment.lines) {
-      if (line.shiftId) {
-        append(byShift, line.shiftId, { ...line, createdAt, payment });
+    const amounts = new Map<string, string[]>();
+    for (const { shiftId, amount } of payment.lines) {
+      if (shiftId) {
+        append(amounts, shiftId, amount);
       }
     }
+    amounts.forEach((each, shiftId) =>
+      append(byShift, shiftId, { payment, amount: sumDecimals(each) }),
+    );
   }
   return byShift;
 });
 
-/** It remembers each shift's answer, so that a check-in calculates no other shift again. */
-const selectWorkCalculator = createSelector(
-  [selectQueriesByShift, selectLinesByShift],
-  (queriesByShift, linesByShift) =>
-    weakMapMemoize((shift: Shift, attendance: Attendance | null): Work => {
-      const { id } = shift;
-      const queries = queriesByShift.get(id) ?? [];
-      const lines = linesByShift.get(id) ?? [];
-      const record = { shift, attendance, queries };
-      return {
-        id,
-        shift,
-        attendance,
-        queries,
-        lines,
-        hours: payableHours(record),
-        earned: earnedPay(record),
-        owed: stillOwed(record, lines),
-        hold: whyStillHeld(record, lines),
-      };
-    }),
+export const selectTimesheetByShift = createSelector(
+  [selectTimesheets],
+  (timesheets): ById<Timesheet> =>
+    Object.fromEntries(timesheets.map(each => [each.shiftId, each])),
+);
+
+/** The timesheet's reason, unless the phone knows of a query or a clocking that it has yet to reflect. */
+function holdOf({
+  attendance,
+  timesheet,
+  queries,
+  instalments,
+}: Records): Hold | null {
+  if (queries.some(({ status }) => status === 'open')) {
+    return 'open_query';
+  }
+  const hold =
+    timesheet?.status === 'held' ? (timesheet.holdReason ?? 'other') : null;
+  const awaitsClocking = timesheet
+    ? timesheet.status === 'working' ||
+      hold === 'missing_check_in' ||
+      hold === 'missing_check_out'
+    : instalments.length === 0;
+  if (attendance && awaitsClocking) {
+    return attendance.checkOutAt ? null : 'missing_check_out';
+  }
+  return hold;
+}
+
+function estimateOf(
+  { shift, attendance, timesheet, instalments }: Records,
+  policy: PayPolicy,
+): Pay | null {
+  const { checkInAt, checkOutAt } = attendance ?? {};
+  const isPriced = timesheet?.checkOutAt ?? timesheet?.endAt ?? instalments[0];
+  return checkInAt && checkOutAt && !isPriced
+    ? estimatePay(shift, policy, { checkInAt, checkOutAt })
+    : null;
+}
+
+function workOf(records: Records, policy: PayPolicy): Work {
+  const { shift, timesheet } = records;
+  const estimate = estimateOf(records, policy);
+  const owed = estimate?.total ?? timesheet?.owed ?? '0.00';
+  return {
+    ...records,
+    id: shift.id,
+    pay:
+      estimate ?? (timesheet?.hours || timesheet?.lines[0] ? timesheet : null),
+    isEstimate: estimate !== null,
+    owed: toHundredths(owed) === 0 ? null : owed,
+    hold: holdOf(records),
+  };
+}
+
+/** It remembers each shift's answer, so that a check-in draws no other shift's row again. */
+const selectWorkBuilder = createSelector(
+  [selectQueriesByShift, selectInstalmentsByShift, selectPayPolicy],
+  (queriesByShift, instalmentsByShift, policy) =>
+    weakMapMemoize(
+      (
+        shift: Shift,
+        attendance: Attendance | null,
+        timesheet: Timesheet | null,
+      ): Work => {
+        const queries = queriesByShift.get(shift.id) ?? [];
+        const instalments = instalmentsByShift.get(shift.id) ?? [];
+        return workOf(
+          { shift, attendance, timesheet, queries, instalments },
+          policy,
+        );
+      },
+    ),
 );
 
 export const selectWorkOn = createSelector(
-  [selectShownAttendanceByShift, selectWorkCalculator],
-  (attendances, calculate) =>
+  [selectShownAttendanceByShift, selectTimesheetByShift, selectWorkBuilder],
+  (attendances, timesheets, build) =>
     (shift: Shift): Work =>
-      calculate(shift, attendances[shift.id] ?? null),
+      build(shift, attendances[shift.id] ?? null, timesheets[shift.id] ?? null),
 );
 
-export function isOnRecord({ attendance, queries, lines }: Work): boolean {
-  return attendance !== null || queries.length > 0 || lines.length > 0;
+/** Whether there is anything to show, which there is not for a booking that merely ended. */
+export function isOnRecord({
+  attendance,
+  queries,
+  instalments,
+  pay,
+}: Work): boolean {
+  return (
+    attendance !== null ||
+    pay !== null ||
+    queries.length + instalments.length > 0
+  );
 }
 
-/** Every shift with a check-in, a query or a payment line, newest first. */
-export const selectWorked = createListSelector(
+export function hasPaidHours({ pay }: Work): boolean {
+  return toHundredths(pay?.hours ?? '0.00') > 0;
+}
+
+/** Every shift that is on record, newest first. */
+export const selectAllWork = createListSelector(
   [selectShiftsByCallTime, selectWorkOn],
   (shifts, workOn): readonly Work[] =>
     shifts.map(workOn).filter(isOnRecord).reverse(),
 );
 
 /** How far a shift's pay has come. */
-export type PayStatus = Payment['status'] | 'held' | 'unpaid' | 'nothing';
+export type PayStatus =
+  Payment['status'] | 'unsent' | 'held' | 'unpaid' | 'nothing';
 
-export function payStatusOf({ hold, owed, lines }: Work): PayStatus {
+export function payStatusOf({
+  attendance,
+  isEstimate,
+  hold,
+  owed,
+  instalments,
+}: Work): PayStatus {
+  if (isEstimate && attendance?.syncState === 'pending') {
+    return 'unsent';
+  }
   if (hold) {
     return 'held';
   }
   if (owed) {
     return 'unpaid';
   }
-  if (lines.length === 0) {
+  if (instalments.length === 0) {
     return 'nothing';
   }
-  return lines.every(line => line.payment.status === 'paid')
+  return instalments.every(({ payment }) => payment.status === 'paid')
     ? 'paid'
     : 'pending';
 }
 
-/** On payments and still owed. It is what was earned, unless the agency wrote an amount by hand. */
-export function worthOf({ lines, owed, earned }: Work): string | null {
-  return lines.length > 0
-    ? sumDecimals([owed ?? '0.00', ...lines.map(line => line.amount)])
-    : earned;
+/** On payments and still owed. It is the timesheet's total, unless the agency paid more by hand. */
+export function worthOf({ instalments, owed, pay }: Work): string | null {
+  return instalments.length > 0
+    ? sumDecimals([owed ?? '0.00', ...instalments.map(({ amount }) => amount)])
+    : (pay?.total ?? null);
 }

@@ -1,3 +1,4 @@
+import { msIn } from '@callmark/contract';
 import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
@@ -8,9 +9,13 @@ import { Card } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Row';
 import { Text } from '../../components/text/Text';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useFormat } from '../../hooks/useFormat';
+import { useMeasures } from '../../hooks/useMeasures';
 import { selectShownAttendanceByShift } from '../../redux/selectors/attendance';
+import { selectShift } from '../../redux/selectors/shifts';
+import { selectTimesheetByShift } from '../../redux/selectors/work';
 import { ClockingDetails } from './ClockingDetails';
+import { OtherClockings } from './OtherClockings';
+import { PayStart } from './PayStart';
 import { useFlagWords } from './useFlagWords';
 import { useUnsentClockings } from './useUnsentClockings';
 
@@ -23,7 +28,11 @@ export function AttendanceCard({
   shiftId,
 }: AttendanceCardProps): React.JSX.Element | null {
   const { t } = useTranslation();
-  const format = useFormat();
+  const { length } = useMeasures();
+  const shift = useAppSelector(state => selectShift(state, shiftId));
+  const timesheet = useAppSelector(
+    state => selectTimesheetByShift(state)[shiftId],
+  );
   const record = useAppSelector(
     state => selectShownAttendanceByShift(state)[shiftId],
   );
@@ -37,6 +46,9 @@ export function AttendanceCard({
   }
   const checkIn = waiting.find(({ kind }) => kind === 'check_in');
   const checkOut = waiting.find(({ kind }) => kind === 'check_out');
+  // A flag holds its timesheet until somebody has looked.
+  const isReviewed =
+    record.reviewedAt ?? (timesheet?.checkInAt && timesheet.status !== 'held');
 
   return (
     <Card>
@@ -53,7 +65,7 @@ export function AttendanceCard({
         {record.hours ? (
           <Text variant="label">
             {t('attendance.receipt.hours', {
-              hours: format.decimal(record.hours),
+              length: length(msIn(record.hours)),
             })}
           </Text>
         ) : null}
@@ -76,12 +88,12 @@ export function AttendanceCard({
           note={record.checkOutNote}
         />
       ) : null}
+      {shift && !record.checkOutAt && <PayStart shift={shift} />}
+      <OtherClockings shiftId={shiftId} />
       <Notice
         icon={Flag}
-        tone={record.reviewedAt ? 'muted' : 'warning'}
-        title={t(
-          `attendance.receipt.${record.reviewedAt ? 'reviewed' : 'flagged'}`,
-        )}
+        tone={isReviewed ? 'muted' : 'warning'}
+        title={t(`attendance.receipt.${isReviewed ? 'reviewed' : 'flagged'}`)}
         message={reasons}
       />
     </Card>

@@ -19,6 +19,7 @@ import { selectIsOnline } from '../../redux/selectors/connection';
 import { radius, space } from '../../themes/metrics';
 import { useTheme } from '../../themes/theme';
 import { NoteField } from './NoteField';
+import { PayStart } from './PayStart';
 import { PhotoPane } from './PhotoPane';
 import { PositionNotice } from './PositionNotice';
 import { PositionPane } from './PositionPane';
@@ -105,6 +106,7 @@ export function ClockForm({
             />
           </Row>
           <PositionNotice position={position} flags={flags} verdict={verdict} />
+          {arriving && <PayStart shift={shift} />}
           {!online && <Fact icon={CloudOff}>{t('attendance.offline')}</Fact>}
           <NoteField
             invited={flags.length > 0}

@@ -310,7 +310,7 @@ describe('checking out', () => {
 
   it('needs no photo and no signal, and is not flagged far from the venue', async () => {
     await leave(0.25);
-    expect(screen.getByText('4.75 h clocked')).toBeOnTheScreen();
+    expect(screen.getByText('4 h 45 min clocked')).toBeOnTheScreen();
     expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();
     expect(screen.queryByText(/flagged/i)).toBeNull();
   });
@@ -319,7 +319,7 @@ describe('checking out', () => {
     const position = slowly({ outcome: 'no_fix' });
     await leave(0.25, position.answer);
     await position.arriveAfter(9 * HOUR_MS);
-    expect(screen.getByText('4.75 h clocked')).toBeOnTheScreen();
+    expect(screen.getByText('4 h 45 min clocked')).toBeOnTheScreen();
   });
 
   it.each([

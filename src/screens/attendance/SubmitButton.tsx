@@ -85,10 +85,7 @@ export function SubmitButton({
           onClose={() => setAsking(false)}
         >
           {late && (
-            <Button
-              label={t('shifts.unfinished.enterHours')}
-              onPress={queryHours}
-            />
+            <Button label={t('pay.query.titles.finish')} onPress={queryHours} />
           )}
         </ConfirmSheet>
       )}

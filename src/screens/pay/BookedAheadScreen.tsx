@@ -1,11 +1,10 @@
-import { estimatedPay, hoursBetween } from '@callmark/contract';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import type { ScreenProps } from '../../types/routes';
 import { ShiftAmountRow } from './parts/ShiftAmountRow';
-import { Statement } from './parts/Statement';
+import { AmountList } from './parts/AmountList';
 import { Total } from './parts/Total';
 import { usePayCheck } from './usePayCheck';
 
@@ -15,7 +14,7 @@ export function BookedAheadScreen({
   const { t } = useTranslation();
   const { booked, totals } = usePayCheck();
   return (
-    <Statement
+    <AmountList
       title={t('pay.figures.booked.name')}
       summary={
         booked[0] && (
@@ -27,11 +26,11 @@ export function BookedAheadScreen({
         )
       }
       data={booked}
-      renderRow={shift => (
+      renderRow={({ shift, estimate }) => (
         <ShiftAmountRow
           shift={shift}
-          hours={hoursBetween(shift.callTime, shift.endTime)}
-          amount={estimatedPay(shift)}
+          hours={estimate.hours}
+          amount={estimate.total}
         />
       )}
       empty={

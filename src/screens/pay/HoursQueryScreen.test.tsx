@@ -4,7 +4,15 @@ import { button, hasButton } from '../../../test/screens/bookings';
 import { pick } from '../../../test/screens/picker';
 import { anHoursQuery } from '../../../test/screens/records';
 import { pass, renderApp } from '../../../test/screens/render-app';
-import { listsOf, NO_CHECK_OUT, workOn } from '../../../test/screens/work';
+import {
+  listsOf,
+  NO_CHECK_OUT,
+  reviewedAs,
+  withSheet,
+  workOn,
+} from '../../../test/screens/work';
+
+const ANY_QUERY = /^(Query my hours|Enter my hours|Enter finish time)$/;
 
 async function query(work = workOn('2027-06-12', NO_CHECK_OUT)) {
   const app = await renderApp({
@@ -12,11 +20,11 @@ async function query(work = workOn('2027-06-12', NO_CHECK_OUT)) {
     lists: listsOf(work),
   });
   app.server.answer(endpoints.queryHours, anHoursQuery);
-  await app.user.press(button('Query my hours'));
+  await app.user.press(button(ANY_QUERY));
   return {
     ...app,
     async send() {
-      await app.user.press(button('Send query'));
+      await app.user.press(button(/^Send /));
       await pass(500);
       return app.server.received(endpoints.queryHours);
     },
@@ -30,7 +38,9 @@ it("sends an end past midnight in the agency's zone, having shown what it comes 
   await pick('Finished at', '00:30');
   await user.type(breakField(), '30');
   expect(hasButton('End date: 13 Jun 2027')).toBe(true);
-  expect(screen.getByText('14.00 h × £12.21, before tax')).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^Estimated for 14 h of paid time/),
+  ).toBeOnTheScreen();
   expect(screen.getByText('£170.94')).toBeOnTheScreen();
 
   expect(await send()).toMatchObject([
@@ -41,7 +51,28 @@ it("sends an end past midnight in the agency's zone, having shown what it comes 
     },
   ]);
   expect(screen.getByText('Query open')).toBeOnTheScreen();
-  expect(hasButton('Query my hours')).toBe(false);
+  expect(hasButton(ANY_QUERY)).toBe(false);
+});
+
+it('shows no difference until something is changed, whatever the seconds and the overtime', async () => {
+  const times = {
+    checkInAt: '2027-06-12T09:00:05.000Z',
+    checkOutAt: '2027-06-12T16:20:55.000Z',
+  };
+  const work = workOn('2027-06-12', times, { breakMin: 20 });
+  const { send } = await query(withSheet(work, { total: '100.00' }));
+  expect(screen.getByRole('status')).toHaveTextContent(
+    /£100.00.*The same as now/,
+  );
+
+  await pick('Finished at', '18:20');
+  expect(screen.getByRole('status')).toHaveTextContent(
+    /£112.09.*£12.09 more than now/,
+  );
+  await pick('Finished at', '17:20');
+  expect(await send()).toMatchObject([
+    { startAt: times.checkInAt, endAt: times.checkOutAt, breakMin: 20 },
+  ]);
 });
 
 it('asks which is meant of a time that the clocks showed twice', async () => {
@@ -85,14 +116,12 @@ it('drops the fault at the end once the start is mended', async () => {
   expect(screen.queryByText(/must be after the start/)).toBeNull();
 });
 
-it('starts from the time of a check-in that was refused', async () => {
-  const work = workOn('2027-06-14', null, {
-    callTime: '2027-06-14T08:00:00.000Z',
-  });
-  await renderApp({
-    at: `shifts/${work.shiftId}/hours`,
+it('claims hours that were clocked on a shift since moved to next week', async () => {
+  const work = workOn('2027-06-21', null);
+  const { user, server } = await renderApp({
+    at: `shifts/${work.shiftId}`,
     lists: listsOf(work),
-    arrange: ({ server }) => server.refuse(endpoints.checkIn, 'outside_window'),
+    arrange: world => world.server.refuse(endpoints.checkIn, 'outside_window'),
     earlier: async ({ outbox, device }, phone) =>
       outbox.checkIn({
         shiftId: work.shiftId,
@@ -100,19 +129,28 @@ it('starts from the time of a check-in that was refused', async () => {
         photo: await device.files.keep(phone.temporaryFile()),
       }),
   });
+  jest.setSystemTime(new Date('2027-06-14T19:00Z'));
+  await user.press(button('Enter my hours'));
   expect(screen.getByText('No check-in on record')).toBeOnTheScreen();
-  expect(hasButton('Started at: 10:00')).toBe(true);
+  await pick('Finished at', '16:00');
+  await user.press(button('Send to my agency'));
+  await pass(500);
+  expect(server.received(endpoints.queryHours)).toMatchObject([
+    { startAt: '2027-06-14T09:00:00.000Z', endAt: '2027-06-14T15:00:00.000Z' },
+  ]);
 });
 
 it('cannot be sent offline, and says why', async () => {
   const { phone } = await query();
   await act(async () => phone.setOnline(false));
-  expect(button('Send query')).toBeDisabled();
+  expect(button('Send to my agency')).toBeDisabled();
   expect(screen.getByText(/This needs a connection/)).toBeOnTheScreen();
 });
 
 it('shows clocked and payable hours on the shift, and how each query ended', async () => {
-  const work = workOn('2027-06-12');
+  const work = withSheet(reviewedAs(workOn('2027-06-12'), '8.00'), {
+    decidedBy: 'query',
+  });
   const { shiftId } = work;
   const reviewedAt = '2027-06-13T09:00:00.000Z';
   await renderApp({
@@ -136,15 +174,17 @@ it('shows clocked and payable hours on the shift, and how each query ended', asy
     },
   });
   for (const words of [
-    '7.33 h',
-    '£97.68',
+    '7 h 20 min clocked',
+    'Your times, as approved',
+    '+40 min',
+    '8.00 h × £12.21',
     'Query approved',
     'Query rejected',
     'The bar shut at six.',
   ]) {
     expect(screen.getByText(words)).toBeOnTheScreen();
   }
-  expect(screen.getAllByText('8.00 h')).toHaveLength(2);
+  expect(screen.getAllByText('8 h')).toHaveLength(2);
 });
 
 it.each([
@@ -154,7 +194,7 @@ it.each([
   const work = workOn('2027-06-12', null, { status: 'cancelled' });
   Object.assign(work.application, { status: 'cancelled', bookedAt });
   await renderApp({ at: `shifts/${work.shiftId}`, lists: listsOf(work) });
-  expect(hasButton('Query my hours')).toBe(bookedAt !== null);
+  expect(hasButton('Enter my hours')).toBe(bookedAt !== null);
 });
 
 it('takes no query about a shift that has not begun', async () => {

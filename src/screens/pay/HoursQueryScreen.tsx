@@ -15,14 +15,14 @@ import { useQueryable } from './hours/useQueryable';
 function Gate({ shift }: { shift: Shift }): React.JSX.Element {
   const { t } = useTranslation();
   const wording = useWording();
-  const { work, whyNot } = useQueryable(shift);
+  const { work, attempts, whyNot } = useQueryable(shift);
   // Once open, the form stays: neither a sync nor its own answer may take away what was typed.
   const [opened, setOpened] = useState(false);
   if (!whyNot && !opened) {
     setOpened(true);
   }
   return whyNot && !opened ? (
-    <RecordScreen title={t('pay.query.title')}>
+    <RecordScreen title={t('pay.query.titles.query')}>
       <EmptyState
         icon={Clock}
         title={shift.title}
@@ -30,7 +30,7 @@ function Gate({ shift }: { shift: Shift }): React.JSX.Element {
       />
     </RecordScreen>
   ) : (
-    <HoursQueryForm work={work} />
+    <HoursQueryForm work={work} attempts={attempts} />
   );
 }
 

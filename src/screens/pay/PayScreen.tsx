@@ -1,23 +1,26 @@
 import { sumDecimals, toHundredths } from '@callmark/contract';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
-import { IconButton } from '../../components/buttons/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { OnceSynced } from '../../components/feedback/OnceSynced';
 import { Scroll } from '../../components/layout/Scroll';
 import { SyncedScreen } from '../../components/layout/SyncedScreen';
+import { RowGroup } from '../../components/list-items/RowGroup';
 import { useSignedIn } from '../../hooks/useSignedIn';
 import { totalsOf } from '../../redux/selectors/pay-check';
+import { payStatusOf } from '../../redux/selectors/work';
 import type { TabProps } from '../../types/routes';
 import { ExpensesLink } from './check/ExpensesLink';
-import { Figures } from './check/Figures';
-import { History } from './check/History';
+import { FigureRow } from './check/FigureRow';
+import { LatestMonths } from './check/LatestMonths';
+import { LatestPayments } from './check/LatestPayments';
 import { PayChart } from './check/PayChart';
 import { Total } from './parts/Total';
 import { usePayCheck } from './usePayCheck';
 import { usePayWords } from './usePayWords';
+
+const UNCERTAIN = ['held', 'unsent'] as const;
 
 export function PayScreen({ navigation }: TabProps<'Pay'>): React.JSX.Element {
   const { t } = useTranslation();
@@ -26,22 +29,19 @@ export function PayScreen({ navigation }: TabProps<'Pay'>): React.JSX.Element {
   const check = usePayCheck();
   const { totals, ...lists } = check;
   const empty = Object.values(lists).every(list => list.length === 0);
-  const held = sumDecimals(
-    check.unpaidWork.flatMap(({ hold, owed }) => (hold && owed) ?? []),
-  );
+  const caveats = UNCERTAIN.flatMap(status => {
+    const sum = sumDecimals(
+      check.unpaidWork.flatMap(
+        work => (payStatusOf(work) === status && work.owed) || [],
+      ),
+    );
+    return toHundredths(sum) > 0
+      ? t(`pay.caveats.${status}`, { amount: money(sum) })
+      : [];
+  });
 
   return (
-    <SyncedScreen
-      tab
-      title={t('common.tabs.Pay')}
-      action={
-        <IconButton
-          icon={ReceiptText}
-          label={t('pay.expenses.shortcut')}
-          onPress={() => navigation.navigate('ExpenseList')}
-        />
-      }
-    >
+    <SyncedScreen tab title={t('common.tabs.Pay')}>
       <Scroll refreshable>
         {empty ? (
           <OnceSynced>
@@ -62,18 +62,25 @@ export function PayScreen({ navigation }: TabProps<'Pay'>): React.JSX.Element {
             <Total
               label={t('pay.toCome')}
               totals={totalsOf([...totals.unpaid, ...totals.pending], currency)}
-              note={
-                toHundredths(held) > 0
-                  ? t('pay.mayChange', { amount: money(held) })
-                  : undefined
-              }
+              note={caveats.join(' ')}
             />
-            <Figures check={check} />
-            <PayChart check={check} />
+            <RowGroup>
+              <FigureRow check={check} figure="unpaid" />
+              <FigureRow check={check} figure="pending" />
+            </RowGroup>
           </>
         )}
-        <ExpensesLink />
-        <History worked={check.worked} />
+        <LatestPayments check={check} />
+        <RowGroup>
+          <ExpensesLink />
+        </RowGroup>
+        {!empty && (
+          <RowGroup>
+            <FigureRow check={check} figure="booked" />
+          </RowGroup>
+        )}
+        <PayChart check={check} />
+        <LatestMonths worked={check.worked} />
       </Scroll>
     </SyncedScreen>
   );

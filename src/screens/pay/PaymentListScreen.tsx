@@ -10,7 +10,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectPaymentsNewestFirst } from '../../redux/selectors/payments';
 import type { ScreenProps } from '../../types/routes';
 import { PaymentRow } from './parts/PaymentRow';
-import { Statement } from './parts/Statement';
+import { AmountList } from './parts/AmountList';
 import { Total } from './parts/Total';
 import { usePayCheck } from './usePayCheck';
 
@@ -28,7 +28,7 @@ export function PaymentListScreen({
   const yearOf = (payment: Payment): string => payment.periodEnd.slice(0, 4);
 
   return (
-    <Statement
+    <AmountList
       title={t('pay.payments.title')}
       summary={
         <Stack gap="lg">

@@ -2,6 +2,7 @@ import { sumDecimals, toHundredths } from '@callmark/contract';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ContactAgency } from '../../components/buttons/ContactAgency';
 import { SectionHeader } from '../../components/headers/SectionHeader';
 import { MissingRecord } from '../../components/layout/MissingRecord';
 import { Row } from '../../components/layout/Row';
@@ -12,10 +13,11 @@ import { useFormat } from '../../hooks/useFormat';
 import { selectPayment } from '../../redux/selectors/payments';
 import type { ScreenProps } from '../../types/routes';
 import { PayStatusPill } from './parts/PayStatusPill';
-import { Statement } from './parts/Statement';
+import { AmountList } from './parts/AmountList';
 import { Total } from './parts/Total';
 import { type LineItem, lineItemsOf } from './payment/line-items';
 import { LineRow } from './payment/LineRow';
+import { StatementButtons } from './payment/StatementButtons';
 import { usePayWords } from './usePayWords';
 
 export function PaymentScreen({
@@ -27,7 +29,7 @@ export function PaymentScreen({
   const payment = useAppSelector(state =>
     selectPayment(state, route.params.id),
   );
-  const lines = useMemo(() => (payment ? lineItemsOf(payment) : []), [payment]);
+  const items = useMemo(() => (payment ? lineItemsOf(payment) : []), [payment]);
 
   if (!payment) {
     return (
@@ -41,32 +43,38 @@ export function PaymentScreen({
   }
 
   const { gross, currency } = payment;
+  const takesBack = toHundredths(gross) < 0;
   const subtotal = (kind: LineItem['kind']): string =>
     format.money(
       sumDecimals(
-        lines.filter(line => line.kind === kind).map(line => line.amount),
+        items
+          .filter(item => item.kind === kind)
+          .flatMap(({ lines }) => lines.map(line => line.amount)),
       ),
       currency,
     );
   return (
-    <Statement
+    <AmountList
       title={t('pay.payment.title')}
       summary={
-        <Stack gap="sm">
-          <Total
-            label={format.days(payment.periodStart, payment.periodEnd)}
-            totals={[{ amount: gross, currency }]}
-            note={
-              toHundredths(gross) < 0 ? t('pay.payment.negative') : undefined
-            }
-          />
-          <Row wrap>
-            <PayStatusPill standing={payment.status} />
-            <Text variant="detail">{payday(payment)}</Text>
-          </Row>
+        <Stack gap="lg">
+          <Stack gap="sm">
+            <Total
+              label={format.days(payment.periodStart, payment.periodEnd)}
+              totals={[{ amount: gross, currency }]}
+              note={takesBack ? t('pay.payment.negative') : undefined}
+            />
+            <Row wrap>
+              <PayStatusPill standing={payment.status} />
+              <Text variant="detail">{payday(payment)}</Text>
+            </Row>
+            {takesBack && <ContactAgency />}
+          </Stack>
+          <StatementButtons payment={payment} />
         </Stack>
       }
-      data={lines}
+      data={items}
+      initialNumToRender={5}
       groupOf={line => line.kind}
       renderHeading={({ kind }) => (
         <SectionHeader
@@ -74,7 +82,7 @@ export function PaymentScreen({
           detail={subtotal(kind)}
         />
       )}
-      renderRow={line => <LineRow payment={payment} line={line} />}
+      renderRow={item => <LineRow payment={payment} item={item} />}
       empty={null}
     />
   );

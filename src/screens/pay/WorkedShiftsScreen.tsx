@@ -11,7 +11,7 @@ import type { ScreenProps } from '../../types/routes';
 import { firstOfMonth, monthOf, monthWorked } from './months';
 import { PayStatusPill } from './parts/PayStatusPill';
 import { ShiftAmountRow } from './parts/ShiftAmountRow';
-import { Statement } from './parts/Statement';
+import { AmountList } from './parts/AmountList';
 import { usePayCheck } from './usePayCheck';
 import { usePayWords } from './usePayWords';
 
@@ -22,13 +22,12 @@ const WorkedRow = memo(function WorkedRowView({
 }: {
   work: Work;
 }): React.JSX.Element {
-  const { t } = useTranslation();
-  const worth = worthOf(work);
   return (
-    <ShiftAmountRow shift={work.shift} hours={work.hours} amount={worth}>
-      {worth !== work.earned && (
-        <Text variant="detail">{t('pay.worked.byHand')}</Text>
-      )}
+    <ShiftAmountRow
+      shift={work.shift}
+      hours={work.pay?.hours}
+      amount={worthOf(work)}
+    >
       <PayStatusPill standing={payStatusOf(work)} hold={work.hold} />
     </ShiftAmountRow>
   );
@@ -45,7 +44,7 @@ export function WorkedShiftsScreen({
   const only = FIRST_OF_A_MONTH.test(asked) && monthOf(asked, zone);
 
   return (
-    <Statement
+    <AmountList
       title={t('pay.worked.title')}
       data={
         only

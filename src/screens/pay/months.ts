@@ -53,7 +53,7 @@ export function monthWorked(
   return {
     firstDay,
     count: within.length,
-    hours: sumDecimals(within.flatMap(({ hours }) => hours ?? [])),
+    hours: sumDecimals(within.flatMap(({ pay }) => pay?.hours ?? [])),
   };
 }
 

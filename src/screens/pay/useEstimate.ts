@@ -15,8 +15,6 @@ import { capitalised } from '../../utils/capitalised';
 import { usePayWords } from './usePayWords';
 
 interface Estimate {
-  /** As a decimal, for adding up. */
-  total: string;
   /** About £136.63 before tax */
   sentence: string;
   /** 45 min unpaid break · includes holiday pay. Empty when pay is simply hours × rate. */
@@ -56,7 +54,6 @@ export function useEstimate(shift: Shift): Estimate {
   const amount = words.money(total);
 
   return {
-    total,
     sentence:
       isFlat && extras.length === 0
         ? t('pay.estimate.flat')

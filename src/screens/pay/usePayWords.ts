@@ -3,7 +3,7 @@ import {
   DOUBLE_TIME,
   MINUTE_MS,
   type Payment,
-  type Rate,
+  type Shift,
   type TimesheetLine,
   toHundredths,
 } from '@callmark/contract';
@@ -12,20 +12,21 @@ import { useFormat } from '../../hooks/useFormat';
 import { useMeasures } from '../../hooks/useMeasures';
 import { useSignedIn } from '../../hooks/useSignedIn';
 import { capitalised } from '../../utils/capitalised';
+import { minutesIn } from './timesheet/paid-time';
 
 interface PayWords {
   /** In the agency's currency. */
   money: (amount: string) => string;
   /** +£8.18 */
   signed: (amount: string) => string;
-  /** 7.33 h */
+  /** 7 h 20 min, from 7.33 */
   hours: (hours: string) => string;
   /** 7 h 20 min, −45 min */
   minutes: (minutes: number) => string;
   /** A premium and an adjustment keep the agency's own words. */
   lineName: (line: TimesheetLine) => string;
-  /** 7.33 h × £12.21 */
-  calculation: (rate: Rate, hours: string) => string;
+  /** 7.33 h × £12.21, for a line that has hours. */
+  calculation: (line: TimesheetLine, shift: Shift) => string | undefined;
   /** June 2027, as a heading. */
   month: (day: Day) => string;
   /** Due Fri 18 Jun, or once paid, 18 Jun 2027 */
@@ -50,12 +51,18 @@ export function usePayWords(): PayWords {
       return t(`pay.lines.${name === DOUBLE_TIME ? 'doubleTime' : kind}`);
     },
     signed: amount => (toHundredths(amount) > 0 ? '+' : '') + money(amount),
-    hours: hours => t('measures.hours', { hours: format.decimal(hours) }),
-    calculation: ({ payRate, payUnit }, hours) =>
-      t(`pay.calculation.${payUnit}`, {
+    hours: hours => minutes(minutesIn(hours)),
+    calculation({ kind, hours, rate }, { payUnit }) {
+      if (!hours || toHundredths(hours) === 0) {
+        return undefined;
+      }
+      const plainly =
+        kind === 'basic' && payUnit === 'shift' ? 'flat' : 'hours';
+      return t(`pay.calculation.${rate ? 'hourly' : plainly}`, {
         hours: format.decimal(hours),
-        rate: money(payRate),
-      }),
+        rate: rate && format.rate(rate, currency),
+      });
+    },
     month: day => capitalised(format.day(day, 'month')),
     payday({ paidAt, payDate }) {
       if (paidAt) {

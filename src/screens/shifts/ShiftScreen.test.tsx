@@ -126,7 +126,7 @@ it('gives a receipt of what was recorded, and why it was flagged', async () => {
   for (const words of [
     'Checked in at 03:50',
     'Checked out at 09:05',
-    '5.25 h clocked',
+    '5 h 15 min clocked',
     /1.2 km from the venue, outside its 300 m radius. Your phone’s clock/,
   ]) {
     expect(screen.getByText(words)).toBeOnTheScreen();

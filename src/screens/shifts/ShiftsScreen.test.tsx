@@ -71,7 +71,7 @@ it('keeps a running shift on top, with Out at hand', async () => {
 
 it.each([
   ['has just run over', -5.5, 'Check out'],
-  ['was forgotten yesterday', -24, 'Check out now'],
+  ['was forgotten yesterday', -24, 'Enter finish time'],
 ])(
   'lets a check-in go ahead of a shift that %s, and keeps both in reach',
   async (_, hours, label) => {

@@ -83,16 +83,25 @@ export const attendance = {
   late: {
     title: 'Only leaving now?',
     message:
-      'This shift ended {{time}} ago, and checking out records the time now. If you left earlier, query your hours instead.',
+      'This shift ended {{time}} ago, and checking out records the time now. If you left earlier, enter your finish time instead.',
+    action: 'I’m only leaving now',
     cancel: 'Not now',
   },
   receipt: {
     received: 'Your agency has this',
-    hours: '{{hours}} h clocked',
+    hours: '{{length}} clocked',
     distance: '{{distance}} from the venue',
     noPosition: 'No position',
     flagged: 'Flagged for your agency to review',
     reviewed: 'Flagged, and since reviewed',
+  },
+  payStart: {
+    call_time: 'Pay starts at call time, {{time}}',
+    check_in: 'Pay starts at check-in',
+  },
+  second: {
+    check_in: 'Your agency also has a second check-in, at {{time}}.',
+    check_out: 'Your agency also has a second check-out, at {{time}}.',
   },
   refused: {
     check_in: 'Your check-in at {{time}} on {{date}} was not accepted',

@@ -3,25 +3,19 @@ export const pay = {
   emptyDetail:
     'Once you are booked, you can follow each shift here until it is paid.',
   toCome: 'Earned, still to be paid',
-  mayChange: '{{amount}} of this is in review and may change.',
+  caveats: {
+    held: '{{amount}} of this is in review and may change.',
+    unsent: '{{amount}} is an estimate for work that is only on this phone.',
+  },
   beforeTax: 'before tax',
   estimated: 'estimated',
   plus: 'Plus {{amounts}}',
   nextDue: 'Next due {{date}}',
-  lastPaid: 'To date · last on {{date}}',
+  adjustment: 'Adjustment',
   figures: {
-    booked: { name: 'Booked ahead', short: 'Booked', none: 'No shifts booked' },
-    unpaid: {
-      name: 'Awaiting payroll',
-      short: 'Awaiting payroll',
-      none: 'Nothing is waiting',
-    },
-    pending: {
-      name: 'Pending',
-      short: 'Pending',
-      none: 'No payment on its way',
-    },
-    paid: { name: 'Paid', short: 'Paid', none: 'Nothing yet' },
+    booked: { name: 'Booked ahead', none: 'No shifts booked' },
+    unpaid: { name: 'Not on a payment yet', none: 'Nothing is waiting' },
+    pending: { name: 'On its way', none: 'No payment is due' },
   },
   count: {
     shifts_one: '{{count}} shift',
@@ -30,19 +24,28 @@ export const pay = {
     expenses_other: '{{count}} claims',
     payments_one: '{{count}} payment',
     payments_other: '{{count}} payments',
-    held: '{{count}} held',
-    missed: '{{count}} with no check-in',
+    adjustments_one: '{{count}} adjustment',
+    adjustments_other: '{{count}} adjustments',
+    needingTimes_one: '{{count}} shift needs your times',
+    needingTimes_other: '{{count}} shifts need your times',
   },
   chart: {
     title: 'Pay by month worked, before tax',
     total: '{{amount}} before tax',
     nothing: 'Nothing worked or booked',
+    key: {
+      booked: 'Booked',
+      unpaid: 'Not on a payment',
+      pending: 'On its way',
+      paid: 'Paid',
+    },
   },
   standings: {
     nothing: 'Nothing to pay',
     held: 'Held',
-    unpaid: 'Awaiting payroll',
-    pending: 'Pending',
+    unsent: 'Only on this phone',
+    unpaid: 'Not on a payment yet',
+    pending: 'On its way',
     paid: 'Paid',
   },
   estimate: {
@@ -61,10 +64,12 @@ export const pay = {
     holiday: 'Holiday pay',
   },
   calculation: {
-    hour: '{{hours}} h × {{rate}}',
-    shift: '{{hours}} h at a flat {{rate}}',
+    hourly: '{{hours}} h × {{rate}}',
+    flat: '{{hours}} h, flat rate',
+    hours: '{{hours}} h',
   },
-  correction: 'Corrected to {{now}}, less {{earlier}} on earlier payments.',
+  correction:
+    'The shift now comes to {{now}}. Earlier payments held {{earlier}}.',
   expenseNames: {
     travel: 'Travel claim',
     meals: 'Meals claim',
@@ -72,44 +77,59 @@ export const pay = {
     other: 'Claim',
   },
   heldFor: {
+    missing_check_in: 'Held: no check-in',
     missing_check_out: 'Held: no check-out',
     open_query: 'Held: query open',
     flagged: 'Held: check-in flagged',
     overrun: 'Held: ran over',
-    other_currency: 'Held: other currency',
+    overlap: 'Held: overlaps a shift',
+    conflict: 'Held: records differ',
+    left_early: 'Held: ended early',
+    part_paid: 'Held: paid in part',
+    other: 'Held',
   },
   holds: {
-    missed:
+    missing_check_in:
       'No hours count without a check-in. If you worked this shift, tell your agency when.',
     missing_check_out:
       'There is no check-out, so no hours count yet. Tell your agency when you finished.',
     open_query:
-      'Your agency has your query. Pay for this shift is settled once they answer.',
+      'Your agency has your times. Pay for this shift is settled once they answer.',
     flagged:
       'Your check-in was flagged, so your agency reviews it before paying. You don’t need to do anything.',
     overrun:
-      'You clocked over half an hour more than planned, so your agency reviews it before paying. If the times are wrong, query them.',
+      'This ran over half an hour longer than expected, so your agency checks the extra time before paying.',
+    overlap:
+      'These times overlap another of your shifts. Your agency decides which shift they count for, then pays both.',
+    conflict:
+      'Your agency has two accounts of this shift that differ, such as a second check-in. They settle the times before paying.',
+    left_early:
+      'You finished over half an hour early, so your agency decides whether the minimum hours are due before paying.',
+    part_paid:
+      'Your payments for this shift are {{amount}} short of its total. Your agency must approve the rest before it is paid.',
+    other: 'Your agency is checking this shift before paying it.',
     other_currency:
       'This is in another currency, so your agency pays it separately. Ask them if it does not come.',
   },
   booked: {
-    note: 'Estimated from the planned times. You are paid for the hours you work.',
+    note: 'Estimated from the planned times and your agency’s pay rules, without weekly overtime. You are paid for the hours you work.',
     emptyDetail: 'Once you are booked, your expected pay shows here.',
   },
   unpaid: {
-    title: 'Awaiting payroll',
-    label: 'Worked shifts and approved claims',
-    held: 'Held',
-    missed: 'No check-in',
-    ready: 'Ready for payroll',
+    label: 'Shifts, approved claims and adjustments',
+    needsTimes: 'Needs your times',
+    unsent: 'Only on this phone',
+    held: 'Held for your agency to check',
+    ready: 'Ready for a payment',
     emptyDetail:
       'Worked shifts and approved claims stay here until your agency puts them on a payment.',
   },
   payments: {
     title: 'Payments',
     seeAll: 'All payments',
+    toDate: '{{amounts}} paid to date',
     all: { name: 'All', empty: 'No payments yet' },
-    pending: { name: 'Pending', empty: 'No payment is pending' },
+    pending: { name: 'On their way', empty: 'No payment is on its way' },
     paid: { name: 'Paid', empty: 'Nothing has been paid yet' },
     emptyDetail: 'A payment shows here as soon as your agency prepares it.',
   },
@@ -123,26 +143,37 @@ export const pay = {
       shift: 'Shifts',
       correction: 'Corrections',
       expense: 'Expenses',
-      other: 'Other',
+      other: 'Adjustments',
     },
     missing: 'This payment is not available',
     missingDetail:
       'Your agency may have withdrawn it to make another. Anything you are owed still shows under Pay.',
   },
-  discrepancy: {
-    less: '{{difference}} less than your hours come to: {{calculation}} is {{expected}}.',
-    more: '{{difference}} more than your hours come to: {{calculation}} is {{expected}}.',
-    cut: 'Your agency set these hours. That is {{difference}} less than you clocked: {{calculation}} is {{expected}}.',
+  statement: {
+    open: 'Open statement',
+    save: 'Save PDF',
+    saved: 'Statement saved',
+    note: 'The statement shows pay before tax. It is not a payslip.',
+    offline: 'You are offline. The statement needs a connection.',
+    noViewer: 'No app on this phone can open a PDF. Save it instead.',
+  },
+  remarks: {
+    unsent:
+      'Your agency does not have this check-out yet, so the pay is an estimate. It sends by itself when there is a signal.',
+    noShow:
+      'Your agency marked you as a no-show, so no hours are paid. If you were there, query your hours.',
+    cut: 'Your agency set {{length}} less than you clocked. If that is wrong, query your hours.',
+    onTop: 'Your agency added {{amount}} on top of what the hours come to.',
+    byHand: 'Your agency set this amount, {{amount}}, without counting hours.',
     changed:
-      'The hours have changed since. The difference, {{difference}}, goes on a later payment.',
+      'The pay for this shift has changed since. The difference, {{difference}}, goes on a later payment.',
     corrected: 'Corrected later, on the payment for {{period}}.',
     expense: 'You claimed {{amount}}. Ask your agency about the difference.',
   },
   worked: {
     title: 'Worked shifts',
-    byHand: 'Your agency set this amount.',
     seeAll: 'All worked shifts',
-    note: 'Payable hours, and pay before tax.',
+    note: 'Paid time, and pay before tax.',
     empty: 'No worked shifts yet',
     emptyDetail: 'Each shift shows here with its hours once you check out.',
   },
@@ -155,15 +186,29 @@ export const pay = {
   },
   hours: {
     title: 'Hours and pay',
-    clocked: 'Clocked',
-    payable: 'Payable',
-    pay: 'Before tax',
-    none: 'None',
+    steps: {
+      clocked: 'Clocked',
+      agency: 'Times set by your agency',
+      review: 'Hours set by your agency',
+      query: 'Your times, as approved',
+      early: 'Before call time',
+      elsewhere: 'Paid on another shift',
+      break: 'Unpaid break',
+    },
+    paidTime: 'Paid time',
+    holidayShare: '{{percent}}% of the pay above',
+    total: 'Total before tax',
+    estimate: 'Estimate before tax',
+    difference: 'Difference',
     payment: 'Payment, {{period}}',
-    cancelled: 'Worked it anyway? Tell your agency your hours.',
+    workedAnyway: 'Worked it anyway? Tell your agency your hours.',
   },
   query: {
-    title: 'Query my hours',
+    titles: {
+      query: 'Query my hours',
+      finish: 'Enter finish time',
+      enter: 'Enter my hours',
+    },
     clocked: 'Clocked {{times}}',
     noCheckIn: 'No check-in on record',
     noCheckOut: 'Checked in at {{time}}, with no check-out',
@@ -180,10 +225,13 @@ export const pay = {
     notePlaceholder: 'What happened, and who can confirm it',
     noteHint: 'Your agency decides. What you clocked stays on record.',
     ifApproved: 'If approved',
+    basis: 'Estimated for {{length}} of paid time, before tax',
+    same: 'The same as now',
     more: '{{amount}} more than now',
     less: '{{amount}} less than now',
     send: 'Send query',
-    sent: 'Query sent to your agency',
+    sendTimes: 'Send to my agency',
+    sent: 'Sent to your agency',
     withBreak: '{{times}}, {{minutes}} min break',
     statuses: {
       open: 'Query open',

@@ -16,10 +16,6 @@ export const shifts = {
     hour: '{{amount}} an hour',
     shift: '{{amount}} for the shift',
   },
-  estimate: {
-    hour: 'About {{amount}} before tax',
-    shift: 'Flat rate, before tax',
-  },
   spotsLeft_one: '{{count}} spot left',
   spotsLeft_other: '{{count}} spots left',
   noSpots: 'No spots left',
@@ -203,8 +199,6 @@ export const shifts = {
   },
   unfinished: {
     message: '{{date}}. No hours count until your agency knows when you left.',
-    enterHours: 'Query my hours',
-    checkOut: 'Check out now',
   },
   open: {
     title: 'Open shifts',

@@ -84,16 +84,25 @@ export const attendance = {
   late: {
     title: '¿Sales ahora mismo?',
     message:
-      'El turno terminó hace {{time}}, y al fichar se registra la hora actual. Si saliste antes, reclama tus horas.',
+      'El turno terminó hace {{time}}, y al fichar se registra la hora actual. Si saliste antes, indica tu hora de salida.',
+    action: 'Salgo ahora mismo',
     cancel: 'Ahora no',
   },
   receipt: {
     received: 'Recibido por tu agencia',
-    hours: '{{hours}} h fichadas',
+    hours: 'Fichaste {{length}}',
     distance: 'A {{distance}} del recinto',
     noPosition: 'Sin ubicación',
     flagged: 'Marcado para que lo revise tu agencia',
     reviewed: 'Marcado y ya revisado',
+  },
+  payStart: {
+    call_time: 'Cobras desde la hora de citación, las {{time}}',
+    check_in: 'Cobras desde que fichas',
+  },
+  second: {
+    check_in: 'Tu agencia tiene también otra entrada, a las {{time}}.',
+    check_out: 'Tu agencia tiene también otra salida, a las {{time}}.',
   },
   refused: {
     check_in: 'No se aceptó tu entrada del {{date}} a las {{time}}',

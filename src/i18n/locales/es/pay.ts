@@ -3,29 +3,20 @@ export const pay = {
   emptyDetail:
     'Cuando tengas una reserva, podrás seguir aquí cada turno hasta cobrarlo.',
   toCome: 'Ganado y por cobrar',
-  mayChange: 'Incluye {{amount}} por revisar, que puede cambiar.',
+  caveats: {
+    held: 'Incluye {{amount}} por revisar, que puede cambiar.',
+    unsent:
+      'Incluye {{amount}} estimados, de trabajo que solo está en este teléfono.',
+  },
   beforeTax: 'en bruto',
   estimated: 'estimación',
   plus: 'Más {{amounts}}',
   nextDue: 'El próximo, el {{date}}',
-  lastPaid: 'Hasta hoy · último el {{date}}',
+  adjustment: 'Ajuste',
   figures: {
-    booked: {
-      name: 'Reservado',
-      short: 'Reservado',
-      none: 'No hay turnos reservados',
-    },
-    unpaid: {
-      name: 'Sin liquidar',
-      short: 'Sin liquidar',
-      none: 'No hay nada a la espera',
-    },
-    pending: {
-      name: 'Pendiente',
-      short: 'Pendiente',
-      none: 'Ningún pago en camino',
-    },
-    paid: { name: 'Pagado', short: 'Pagado', none: 'Nada todavía' },
+    booked: { name: 'Reservado', none: 'No hay turnos reservados' },
+    unpaid: { name: 'Sin incluir en un pago', none: 'No hay nada a la espera' },
+    pending: { name: 'En camino', none: 'Ningún pago previsto' },
   },
   count: {
     shifts_one: '{{count}} turno',
@@ -34,19 +25,28 @@ export const pay = {
     expenses_other: '{{count}} gastos',
     payments_one: '{{count}} pago',
     payments_other: '{{count}} pagos',
-    held: '{{count}} en espera',
-    missed: '{{count}} sin fichar',
+    adjustments_one: '{{count}} ajuste',
+    adjustments_other: '{{count}} ajustes',
+    needingTimes_one: 'Faltan tus horas de {{count}} turno',
+    needingTimes_other: 'Faltan tus horas de {{count}} turnos',
   },
   chart: {
     title: 'Importe bruto por mes trabajado',
     total: '{{amount}} en bruto',
     nothing: 'Nada trabajado ni reservado',
+    key: {
+      booked: 'Reservado',
+      unpaid: 'Sin incluir',
+      pending: 'En camino',
+      paid: 'Pagado',
+    },
   },
   standings: {
     nothing: 'Nada que cobrar',
     held: 'En espera',
-    unpaid: 'Sin liquidar',
-    pending: 'Pendiente',
+    unsent: 'Solo en este teléfono',
+    unpaid: 'Sin incluir en un pago',
+    pending: 'En camino',
     paid: 'Pagado',
   },
   estimate: {
@@ -68,10 +68,12 @@ export const pay = {
     holiday: 'Vacaciones',
   },
   calculation: {
-    hour: '{{hours}} h × {{rate}}',
-    shift: '{{hours}} h por un fijo de {{rate}}',
+    hourly: '{{hours}} h × {{rate}}',
+    flat: '{{hours}} h, importe fijo',
+    hours: '{{hours}} h',
   },
-  correction: 'Corregido a {{now}}, menos {{earlier}} de pagos anteriores.',
+  correction:
+    'El turno suma ahora {{now}}. Los pagos anteriores incluían {{earlier}}.',
   expenseNames: {
     travel: 'Gasto de transporte',
     meals: 'Gasto de comidas',
@@ -79,44 +81,59 @@ export const pay = {
     other: 'Gasto',
   },
   heldFor: {
+    missing_check_in: 'En espera: falta la entrada',
     missing_check_out: 'En espera: falta la salida',
     open_query: 'En espera: reclamado',
     flagged: 'En espera: entrada marcada',
     overrun: 'En espera: se alargó',
-    other_currency: 'En espera: otra moneda',
+    overlap: 'En espera: se solapa',
+    conflict: 'En espera: datos distintos',
+    left_early: 'En espera: acabó antes',
+    part_paid: 'En espera: pagado en parte',
+    other: 'En espera',
   },
   holds: {
-    missed:
+    missing_check_in:
       'Sin fichar la entrada no cuenta ninguna hora. Si hiciste este turno, di a tu agencia cuándo.',
     missing_check_out:
       'Falta la salida, así que aún no cuenta ninguna hora. Di a tu agencia cuándo terminaste.',
     open_query:
-      'Tu agencia tiene tu reclamación. El turno se liquida cuando responda.',
+      'Tu agencia tiene tus horas. El turno se liquida cuando responda.',
     flagged:
       'Tu entrada quedó marcada, así que tu agencia la revisa antes de pagar. No tienes que hacer nada.',
     overrun:
-      'Fichaste más de media hora por encima de lo previsto, así que tu agencia lo revisa antes de pagar. Si las horas están mal, reclámalas.',
+      'Se alargó más de media hora, así que tu agencia revisa ese tiempo antes de pagar.',
+    overlap:
+      'Estas horas se solapan con otro turno tuyo. Tu agencia decide en cuál cuentan y luego paga los dos.',
+    conflict:
+      'Tu agencia tiene dos datos de este turno que no coinciden, como una segunda entrada. Aclarará las horas antes de pagar.',
+    left_early:
+      'Terminaste más de media hora antes, así que tu agencia decide si te corresponden las horas mínimas antes de pagar.',
+    part_paid:
+      'A tus pagos de este turno les faltan {{amount}} para llegar al total. Tu agencia debe aprobar el resto para pagarlo.',
+    other: 'Tu agencia está revisando este turno antes de pagarlo.',
     other_currency:
       'Está en otra moneda, así que tu agencia lo paga aparte. Pregúntale si no llega.',
   },
   booked: {
-    note: 'Es una estimación según el horario previsto. Cobras las horas que trabajes.',
+    note: 'Es una estimación según el horario previsto y las normas de tu agencia, sin horas extra semanales. Cobras las horas que trabajes.',
     emptyDetail: 'Cuando tengas una reserva, verás aquí lo que puedes ganar.',
   },
   unpaid: {
-    title: 'Sin liquidar',
-    label: 'Turnos trabajados y gastos aprobados',
-    held: 'En espera',
-    missed: 'Sin fichar',
-    ready: 'Listo para liquidar',
+    label: 'Turnos, gastos aprobados y ajustes',
+    needsTimes: 'Faltan tus horas',
+    unsent: 'Solo en este teléfono',
+    held: 'En espera de tu agencia',
+    ready: 'Listo para un pago',
     emptyDetail:
       'Los turnos trabajados y los gastos aprobados se quedan aquí hasta que tu agencia los incluye en un pago.',
   },
   payments: {
     title: 'Pagos',
     seeAll: 'Todos los pagos',
+    toDate: '{{amounts}} cobrados hasta hoy',
     all: { name: 'Todos', empty: 'Aún no hay pagos' },
-    pending: { name: 'Pendientes', empty: 'No hay pagos pendientes' },
+    pending: { name: 'En camino', empty: 'No hay pagos en camino' },
     paid: { name: 'Pagados', empty: 'Aún no has cobrado nada' },
     emptyDetail: 'Cada pago aparece aquí en cuanto tu agencia lo prepara.',
   },
@@ -130,26 +147,37 @@ export const pay = {
       shift: 'Turnos',
       correction: 'Correcciones',
       expense: 'Gastos',
-      other: 'Otros',
+      other: 'Ajustes',
     },
     missing: 'Este pago no está disponible',
     missingDetail:
       'Puede que tu agencia lo haya retirado para hacer otro. Lo que se te deba sigue en Pagos.',
   },
-  discrepancy: {
-    less: '{{difference}} menos de lo que suman tus horas: {{calculation}} son {{expected}}.',
-    more: '{{difference}} más de lo que suman tus horas: {{calculation}} son {{expected}}.',
-    cut: 'Tu agencia fijó estas horas. Son {{difference}} menos de lo que fichaste: {{calculation}} son {{expected}}.',
+  statement: {
+    open: 'Abrir el detalle',
+    save: 'Guardar PDF',
+    saved: 'Detalle guardado',
+    note: 'El detalle del pago va en bruto. No es una nómina.',
+    offline: 'No tienes conexión, y el PDF la necesita.',
+    noViewer: 'Ninguna aplicación de este teléfono abre PDF. Puedes guardarlo.',
+  },
+  remarks: {
+    unsent:
+      'Tu agencia aún no tiene esta salida, así que el importe es una estimación. Se enviará sola cuando haya cobertura.',
+    noShow:
+      'Tu agencia anotó que no te presentaste, así que no se paga ninguna hora. Si estuviste, reclama tus horas.',
+    cut: 'Tu agencia fijó {{length}} menos de lo que fichaste. Si no es correcto, reclama tus horas.',
+    onTop: 'Tu agencia añadió {{amount}} a lo que suman las horas.',
+    byHand: 'Tu agencia fijó este importe, {{amount}}, sin contar horas.',
     changed:
-      'Las horas han cambiado después. La diferencia, {{difference}}, irá en otro pago.',
+      'El importe de este turno ha cambiado después. La diferencia, {{difference}}, irá en otro pago.',
     corrected: 'Se corrigió después, en el pago del {{period}}.',
     expense: 'Pediste {{amount}}. Pregunta a tu agencia por la diferencia.',
   },
   worked: {
     title: 'Turnos trabajados',
-    byHand: 'Tu agencia fijó este importe.',
     seeAll: 'Todos los turnos trabajados',
-    note: 'Horas a pagar e importes en bruto.',
+    note: 'Tiempo pagado e importes en bruto.',
     empty: 'Aún no has trabajado ningún turno',
     emptyDetail:
       'Cada turno aparece aquí con sus horas cuando fichas la salida.',
@@ -163,15 +191,29 @@ export const pay = {
   },
   hours: {
     title: 'Horas y pago',
-    clocked: 'Fichado',
-    payable: 'A pagar',
-    pay: 'En bruto',
-    none: 'Nada',
+    steps: {
+      clocked: 'Fichado',
+      agency: 'Horario fijado por tu agencia',
+      review: 'Horas fijadas por tu agencia',
+      query: 'Tu horario, aprobado',
+      early: 'Antes de la citación',
+      elsewhere: 'Pagado en otro turno',
+      break: 'Descanso no pagado',
+    },
+    paidTime: 'Tiempo pagado',
+    holidayShare: '{{percent}} % de lo anterior',
+    total: 'Total en bruto',
+    estimate: 'Estimación en bruto',
+    difference: 'Diferencia',
     payment: 'Pago, {{period}}',
-    cancelled: '¿Lo trabajaste de todos modos? Dile tus horas a tu agencia.',
+    workedAnyway: '¿Lo trabajaste de todos modos? Dile tus horas a tu agencia.',
   },
   query: {
-    title: 'Reclamar mis horas',
+    titles: {
+      query: 'Reclamar mis horas',
+      finish: 'Indicar hora de salida',
+      enter: 'Indicar mis horas',
+    },
     clocked: 'Fichaste {{times}}',
     noCheckIn: 'No consta la entrada',
     noCheckOut: 'Entrada a las {{time}}, sin salida',
@@ -188,10 +230,13 @@ export const pay = {
     notePlaceholder: 'Qué pasó y quién puede confirmarlo',
     noteHint: 'Decide tu agencia. Lo que fichaste queda registrado.',
     ifApproved: 'Si se aprueba',
+    basis: 'Estimación en bruto por {{length}} de tiempo pagado',
+    same: 'Lo mismo que ahora',
     more: '{{amount}} más que ahora',
     less: '{{amount}} menos que ahora',
     send: 'Enviar reclamación',
-    sent: 'Reclamación enviada a tu agencia',
+    sendTimes: 'Enviar a mi agencia',
+    sent: 'Enviado a tu agencia',
     withBreak: '{{times}}, {{minutes}} min de descanso',
     statuses: {
       open: 'Reclamación abierta',

@@ -16,7 +16,6 @@ export const shifts = {
     hour: '{{amount}} la hora',
     shift: '{{amount}} por el turno',
   },
-  estimate: { hour: 'Unos {{amount}} brutos', shift: 'Importe fijo, en bruto' },
   spotsLeft_one: 'Queda {{count}} plaza',
   spotsLeft_other: 'Quedan {{count}} plazas',
   noSpots: 'No quedan plazas',
@@ -199,8 +198,6 @@ export const shifts = {
   unfinished: {
     message:
       '{{date}}. No cuenta ninguna hora hasta que tu agencia sepa cuándo saliste.',
-    enterHours: 'Reclamar mis horas',
-    checkOut: 'Fichar salida ahora',
   },
   open: {
     title: 'Ofertas',

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/list-items/ListRow';
-import { RowGroup } from '../../../components/list-items/RowGroup';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectExpensesNewestFirst } from '../../../redux/selectors/expenses';
 
@@ -13,17 +12,15 @@ export function ExpensesLink(): React.JSX.Element {
     ({ status, entry }) => status === 'submitted' && !entry?.refusal,
   ).length;
   return (
-    <RowGroup>
-      <ListRow
-        icon={ReceiptText}
-        title={t('pay.expenses.title')}
-        detail={
-          count > 0
-            ? t('pay.expenses.waiting', { count })
-            : t('pay.expenses.invitation')
-        }
-        onPress={() => navigate('ExpenseList')}
-      />
-    </RowGroup>
+    <ListRow
+      icon={ReceiptText}
+      title={t('pay.expenses.title')}
+      detail={
+        count > 0
+          ? t('pay.expenses.waiting', { count })
+          : t('pay.expenses.invitation')
+      }
+      onPress={() => navigate('ExpenseList')}
+    />
   );
 }

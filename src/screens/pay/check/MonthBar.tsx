@@ -34,7 +34,7 @@ export function MonthBar({
   const format = useFormat();
   const { money } = usePayWords();
   const parts = figuresIn(month).map(
-    figure => `${t(`pay.figures.${figure}.short`)} ${money(month[figure])}`,
+    figure => `${t(`pay.chart.key.${figure}`)} ${money(month[figure])}`,
   );
   return (
     <Tappable

@@ -9,7 +9,10 @@ import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useSignedIn } from '../../../hooks/useSignedIn';
 import { useToday } from '../../../hooks/useToday';
 import { FIGURES, type PayCheck } from '../../../redux/selectors/pay-check';
-import { selectExpensesById } from '../../../redux/selectors/records';
+import {
+  selectExpensesById,
+  selectShiftsById,
+} from '../../../redux/selectors/records';
 import { space } from '../../../themes/metrics';
 import { firstOfMonth } from '../months';
 import { usePayWords } from '../usePayWords';
@@ -34,10 +37,11 @@ export function PayChart({ check }: PayChartProps): React.JSX.Element | null {
   const { money, month: monthName } = usePayWords();
   const { agency } = useSignedIn();
   const today = useToday();
+  const shifts = useAppSelector(selectShiftsById);
   const expenses = useAppSelector(selectExpensesById);
   const months = useMemo(
-    () => payByMonth(check, { expenses, agency, today }),
-    [check, expenses, agency, today],
+    () => payByMonth(check, { shifts, expenses, agency, today }),
+    [check, shifts, expenses, agency, today],
   );
   const [chosen, setChosen] = useState(() => firstOfMonth(today));
 
@@ -77,7 +81,7 @@ export function PayChart({ check }: PayChartProps): React.JSX.Element | null {
           <Row key={figure} gap="xs" style={styles.entry}>
             <Swatch figure={figure} width={24} height={12} />
             <Text variant="caption" color="muted">
-              {t(`pay.figures.${figure}.short`)} {money(shown[figure])}
+              {t(`pay.chart.key.${figure}`)} {money(shown[figure])}
             </Text>
           </Row>
         ))}

@@ -1,9 +1,7 @@
 import {
   type Agency,
   type Day,
-  estimatedPay,
   type Payment,
-  type Shift,
   sumDecimals,
   toHundredths,
 } from '@callmark/contract';
@@ -21,7 +19,7 @@ export interface MonthPay extends Record<Figure, string> {
   firstDay: Day;
 }
 
-interface Sources extends Pick<Lists, 'expenses'> {
+interface Sources extends Pick<Lists, 'shifts' | 'expenses'> {
   agency: Pick<Agency, 'currency' | 'timezone'>;
   today: Day;
 }
@@ -33,21 +31,17 @@ interface Sources extends Pick<Lists, 'expenses'> {
  */
 export function payByMonth(
   check: PayCheck,
-  { expenses, agency: { currency, timezone }, today }: Sources,
+  { shifts, expenses, agency: { currency, timezone }, today }: Sources,
 ): MonthPay[] {
   const monthAt = (later: number): Month =>
     monthOf(firstOfMonth(today, later), timezone);
-
-  const callTimes = new Map<string | null, string>(
-    check.worked.map(({ id, shift }) => [id, shift.callTime]),
-  );
 
   function linesIn(month: Month, payments: readonly Payment[]): string[] {
     return payments
       .filter(payment => payment.currency === currency)
       .flatMap(({ lines, periodEnd }) =>
         lines.filter(({ shiftId, expenseId }) => {
-          const callTime = callTimes.get(shiftId);
+          const callTime = shiftId && shifts[shiftId]?.callTime;
           const expense = expenseId ? expenses[expenseId] : undefined;
           return callTime
             ? month.holdsInstant(callTime)
@@ -57,20 +51,23 @@ export function payByMonth(
       .map(line => line.amount);
   }
 
-  function bookedIn(month: Month): Shift[] {
-    return check.booked.filter(shift => month.holdsInstant(shift.callTime));
+  function bookedIn(month: Month): string[] {
+    return check.booked
+      .filter(({ shift }) => month.holdsInstant(shift.callTime))
+      .map(({ estimate }) => estimate.total);
   }
 
   function payIn(month: Month): MonthPay {
     const work = check.unpaidWork.filter(({ shift }) =>
       month.holdsInstant(shift.callTime),
     );
-    const unpaid = check.unpaidExpenses.filter(
-      expense => expense.currency === currency && month.holdsDay(expense.date),
-    );
+    const unpaid = [
+      ...check.unpaidExpenses.filter(expense => expense.currency === currency),
+      ...check.unpaidAdjustments,
+    ].filter(({ date }) => month.holdsDay(date));
     return {
       firstDay: month.firstDay,
-      booked: sumDecimals(bookedIn(month).map(estimatedPay)),
+      booked: sumDecimals(bookedIn(month)),
       unpaid: sumDecimals([
         ...work.flatMap(({ owed }) => owed ?? []),
         ...unpaid.map(({ amount }) => amount),

@@ -12,35 +12,50 @@ import type { Work } from '../../../redux/selectors/work';
 import { MomentField } from './MomentField';
 import { OnRecord } from './OnRecord';
 import { Outcome } from './Outcome';
+import { type Attempt, purposeOf } from './query-times';
 import { useQueryForm } from './useQueryForm';
 
 interface HoursQueryFormProps {
   work: Work;
+  attempts: readonly Attempt[];
 }
 
 export function HoursQueryForm({
   work,
+  attempts,
 }: HoursQueryFormProps): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
-  const { bind, submit, unsaved, hours } = useQueryForm(work, () => {
-    toast(t('pay.query.sent'));
-    navigation.goBack();
-  });
+  const purpose = purposeOf(work);
+  const { bind, submit, unsaved, suggested, times } = useQueryForm(
+    work,
+    attempts,
+    () => {
+      toast(t('pay.query.sent'));
+      navigation.goBack();
+    },
+  );
   const start = bind('startAt');
 
   return (
     <Screen
-      header={<ScreenHeader title={t('pay.query.title')} />}
-      footer={<OnlineButton label={t('pay.query.send')} action={submit} />}
+      header={<ScreenHeader title={t(`pay.query.titles.${purpose}`)} />}
+      footer={
+        <OnlineButton
+          label={t(
+            purpose === 'query' ? 'pay.query.send' : 'pay.query.sendTimes',
+          )}
+          action={submit}
+        />
+      }
     >
       <Scroll>
         <OnRecord work={work} />
-        <MomentField edge="start" near={work.shift.callTime} {...start} />
+        <MomentField edge="start" near={suggested.startAt} {...start} />
         <MomentField
           edge="end"
-          near={work.shift.endTime}
+          near={suggested.endAt}
           after={start.value}
           {...bind('endAt')}
         />
@@ -52,7 +67,7 @@ export function HoursQueryForm({
           inputMode="numeric"
           {...bind('breakMin')}
         />
-        {hours ? <Outcome work={work} hours={hours} /> : null}
+        {times && <Outcome work={work} times={times} />}
         <TextField
           optional
           multiline

@@ -1,4 +1,4 @@
-import { hoursBetween } from '@callmark/contract';
+import { hoursBetween, NO_RULES } from '@callmark/contract';
 import { expect, it } from 'vitest';
 import { anHoursQuery } from '../../../../test/screens/records';
 import { NO_CHECK_OUT, workOn } from '../../../../test/screens/work';
@@ -7,12 +7,16 @@ import { likeliestMoment, readMinutes, suggestedTimes } from './query-times';
 const ZONE = 'Europe/London';
 const at = clock => `2027-06-12T${clock}:00.000Z`;
 
-it('suggests the last query, else what was clocked, tried or planned', () => {
-  const suggest = (clocked, attempts = [], queries = []) =>
+it('suggests what is paid, else the last query, else what was clocked, tried or planned', () => {
+  const suggest = (clocked, attempts = [], queries = [], pay = null) =>
     Object.values(
-      suggestedTimes({ ...workOn('2027-06-12', clocked), queries }, attempts),
+      suggestedTimes(
+        { ...workOn('2027-06-12', clocked), queries, pay },
+        attempts,
+        NO_RULES,
+      ),
     );
-  const tried = (kind, clock) => ({ kind, createdAt: at(clock) });
+  const tried = (kind, clock) => ({ kind, at: at(clock) });
   const query = anHoursQuery({
     startAt: at('08:00'),
     endAt: at('18:00'),
@@ -27,11 +31,29 @@ it('suggests the last query, else what was clocked, tried or planned', () => {
     suggest(null, [tried('check_in', '07:45'), tried('check_out', '15:00')]),
   ).toEqual([at('07:45'), at('15:00'), 0]);
   expect(suggest(null, [tried('check_in', '17:00')])).toEqual([
-    at('09:00'),
-    at('16:20'),
+    at('17:00'),
+    '2027-06-13T00:20:00.000Z',
     0,
   ]);
   expect(suggest({}, [], [query])).toEqual([at('08:00'), at('18:00'), 20]);
+  const pay = { startAt: at('09:30'), endAt: at('15:00'), breakMin: 45 };
+  expect(suggest({}, [], [query], pay)).toEqual(Object.values(pay));
+});
+
+it("suggests the shift's break, and no early start that the rules would not pay", () => {
+  const work = workOn(
+    '2027-06-12',
+    { ...NO_CHECK_OUT, checkInAt: at('08:40') },
+    { breakMin: 45 },
+  );
+  const rules = { ...NO_RULES, paidFrom: 'call_time' };
+  expect(
+    suggestedTimes({ ...work, queries: [], pay: null }, [], rules),
+  ).toEqual({
+    startAt: at('09:00'),
+    endAt: at('16:20'),
+    breakMin: 45,
+  });
 });
 
 it.each([

@@ -1,62 +1,89 @@
 import {
   addDays,
+  breakFault,
   type Day,
+  DAY_MS,
   dayOf,
   type HoursQuery,
   instantAt,
   instantsAt,
+  intervalOf,
   MINUTE_MS,
   type Moment,
+  payStartsAt,
+  type RuleSet,
   toIso,
   toMs,
 } from '@callmark/contract';
 import type { Work } from '../../../redux/selectors/work';
 
-/** A check-in or check-out that is still on the phone, refused or not. */
-interface Attempt {
+/** A check-in or check-out that is not the stored one: unsent, refused or made on a second phone. */
+export interface Attempt {
   kind: 'check_in' | 'check_out';
-  createdAt: string;
+  at: string;
 }
 
-type Times = Pick<HoursQuery, 'startAt' | 'endAt' | 'breakMin'>;
+export type Times = Pick<HoursQuery, 'startAt' | 'endAt' | 'breakMin'>;
 
 /** The form shows no seconds, so it must count none. */
 function toMinute(moment: Moment): string {
   return toIso(Math.floor(toMs(moment) / MINUTE_MS) * MINUTE_MS);
 }
 
-/** The best that is known: the last query, else what was clocked, tried or planned. */
-export function suggestedTimes(
-  {
-    shift,
-    attendance,
-    queries,
-  }: Pick<Work, 'shift' | 'attendance' | 'queries'>,
+/** What the form is for: giving a finish time, giving both times, or disputing those that are paid. */
+export function purposeOf({
+  attendance,
+  pay,
+}: Work): 'finish' | 'enter' | 'query' {
+  if (pay?.hours) {
+    return 'query';
+  }
+  return attendance ? 'finish' : 'enter';
+}
+
+export function paidTimesOf({ pay }: Pick<Work, 'pay'>): Times | null {
+  const { startAt, endAt, breakMin = 0 } = pay ?? {};
+  return startAt && endAt && toMinute(startAt) < toMinute(endAt)
+    ? { startAt, endAt, breakMin }
+    : null;
+}
+
+type Known = Pick<Work, 'shift' | 'attendance' | 'queries' | 'pay'>;
+
+function clockedTimesOf(
+  { shift, attendance }: Known,
   attempts: readonly Attempt[],
 ): Times {
-  const last = queries[queries.length - 1];
   const tried = (kind: Attempt['kind']): string | undefined =>
-    attempts.find(attempt => attempt.kind === kind)?.createdAt;
-  const startAt = toMinute(
-    last?.startAt ??
-      attendance?.checkInAt ??
-      tried('check_in') ??
-      shift.callTime,
-  );
-  const endAt = toMinute(
-    last?.endAt ??
-      attendance?.checkOutAt ??
-      tried('check_out') ??
-      shift.endTime,
-  );
-  const breakMin = last?.breakMin ?? 0;
-  return startAt < endAt
-    ? { startAt, endAt, breakMin }
-    : {
-        startAt: toMinute(shift.callTime),
-        endAt: toMinute(shift.endTime),
-        breakMin,
-      };
+    attempts.find(attempt => attempt.kind === kind)?.at;
+  const { start, end } = intervalOf(shift);
+  const checkOutAt = attendance?.checkOutAt ?? tried('check_out');
+  const startAt = attendance?.checkInAt ?? tried('check_in') ?? shift.callTime;
+  // A check-in that is nowhere near the plan was made before the shift was moved.
+  const wasMoved = toMs(startAt) >= end || start - toMs(startAt) > DAY_MS / 2;
+  const plannedEnd = toIso(wasMoved ? toMs(startAt) + end - start : end);
+  const endAt = checkOutAt && checkOutAt > startAt ? checkOutAt : plannedEnd;
+  const breakMin = breakFault(startAt, endAt, shift.breakMin)
+    ? 0
+    : shift.breakMin;
+  return { startAt, endAt, breakMin };
+}
+
+/** The best that is known: what is paid now, else the last query, else what was clocked, tried or planned. */
+export function suggestedTimes(
+  work: Known,
+  attempts: readonly Attempt[],
+  rules: RuleSet,
+): Times {
+  const { shift, queries } = work;
+  const clocked = clockedTimesOf(work, attempts);
+  // Approved times are paid as they are given, so these leave out an early arrival that the rules would not pay.
+  const payStart = toIso(payStartsAt(shift, rules, clocked.startAt));
+  const { startAt, endAt, breakMin } =
+    paidTimesOf(work) ??
+    queries[queries.length - 1] ??
+    (payStart < clocked.endAt ? { ...clocked, startAt: payStart } : clocked);
+  return { startAt: toMinute(startAt), endAt: toMinute(endAt), breakMin };
 }
 
 export interface TimeContext {

@@ -2,17 +2,25 @@ import {
   hoursBetween,
   newHoursQuerySchema,
   queriedEndFault,
+  rulesForShift,
   type Shift,
   toHundredths,
 } from '@callmark/contract';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
+import { useAppSelector } from '../../../hooks/useAppSelector';
 import { type SchemaForm, useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useServices } from '../../../hooks/useServices';
+import { selectPayPolicy } from '../../../redux/selectors/estimates';
 import type { Work } from '../../../redux/selectors/work';
-import { useUnsentClockings } from '../../attendance/useUnsentClockings';
-import { readMinutes, suggestedTimes } from './query-times';
+import {
+  type Attempt,
+  paidTimesOf,
+  readMinutes,
+  suggestedTimes,
+  type Times,
+} from './query-times';
 
 type Typed = Record<'startAt' | 'endAt' | 'breakMin' | 'note', string>;
 type Query = z.output<typeof newHoursQuerySchema>;
@@ -38,18 +46,41 @@ function schemaFor(shift: Shift, notMinutes: string): z.ZodType<Query, Typed> {
 }
 
 interface QueryForm extends SchemaForm<Typed, Query> {
-  /** What the form comes to as it stands, if it makes sense. */
-  hours: string | null;
+  suggested: Times;
+  /** The times as they stand, if they make sense. */
+  times: Times | null;
 }
 
-export function useQueryForm(work: Work, onSent: () => void): QueryForm {
+export function useQueryForm(
+  work: Work,
+  attempts: readonly Attempt[],
+  onSent: () => void,
+): QueryForm {
   const { t } = useTranslation();
   const { bookings } = useServices();
-  const suggested = suggestedTimes(work, useUnsentClockings(work.id));
+  const policy = useAppSelector(selectPayPolicy);
+  const [{ paid, suggested }] = useState(() => ({
+    paid: paidTimesOf(work),
+    suggested: suggestedTimes(
+      work,
+      attempts,
+      rulesForShift(work.shift, policy),
+    ),
+  }));
+
+  /** Times that were left alone get back their seconds, so that a query with only a note changes no pay. */
+  function exactly<Given extends Times>(given: Given): Given {
+    const isUntouched =
+      given.startAt === suggested.startAt &&
+      given.endAt === suggested.endAt &&
+      given.breakMin === suggested.breakMin;
+    return isUntouched ? { ...given, ...paid } : given;
+  }
+
   const schemaForm = useSchemaForm(
     schemaFor(work.shift, t('pay.query.notMinutes')),
     { ...suggested, breakMin: String(suggested.breakMin || ''), note: '' },
-    bookings.queryHours,
+    query => bookings.queryHours(exactly(query)),
     onSent,
   );
   const { watch, trigger, formState } = schemaForm.form;
@@ -63,9 +94,11 @@ export function useQueryForm(work: Work, onSent: () => void): QueryForm {
   }, [startAt, endAt, breakMin, formState.isSubmitted, trigger]);
 
   const minutes = readMinutes(breakMin);
-  const hours = minutes === null ? null : hoursBetween(startAt, endAt, minutes);
+  const makesSense =
+    minutes !== null && toHundredths(hoursBetween(startAt, endAt, minutes)) > 0;
   return {
     ...schemaForm,
-    hours: hours && toHundredths(hours) > 0 ? hours : null,
+    suggested,
+    times: makesSense ? exactly({ startAt, endAt, breakMin: minutes }) : null,
   };
 }

@@ -1,12 +1,17 @@
-import type { HoldReason } from '@callmark/contract';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 import { STATUS_LOOKS } from '../../../components/badges/status-looks';
 import { StatusPill } from '../../../components/badges/StatusPill';
-import type { PayStatus } from '../../../redux/selectors/work';
+import type { Hold, PayStatus } from '../../../redux/selectors/work';
+
+const LOOKS = {
+  ...STATUS_LOOKS,
+  unsent: { tone: 'warning', icon: Smartphone },
+} as const;
 
 interface PayStatusPillProps {
   standing: PayStatus;
-  hold?: HoldReason | null;
+  hold?: Hold | null;
 }
 
 export function PayStatusPill({
@@ -17,7 +22,7 @@ export function PayStatusPill({
   return (
     <StatusPill
       label={t(hold ? `pay.heldFor.${hold}` : `pay.standings.${standing}`)}
-      {...STATUS_LOOKS[standing]}
+      {...LOOKS[standing]}
     />
   );
 }

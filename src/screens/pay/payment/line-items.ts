@@ -7,21 +7,27 @@ import {
 
 const KINDS: LineKind[] = ['shift', 'correction', 'expense', 'other'];
 
-export interface LineItem extends PaymentLine {
+/** One row of a payment: a line, or all the lines of one shift. */
+export interface LineItem {
   id: string;
   kind: LineKind;
-  /** A shift may take several lines, such as basic pay and overtime. This is its last. */
-  closing: boolean;
+  lines: [PaymentLine, ...PaymentLine[]];
 }
 
 /** By kind, and within a kind in the agency's order. */
 export function lineItemsOf({ lines }: Payment): LineItem[] {
-  const lastLines = new Map(lines.map(line => [line.shiftId, line]));
-  const items = lines.map((line, position) => ({
-    ...line,
-    id: String(position),
-    kind: kindOfLine(line),
-    closing: lastLines.get(line.shiftId) === line,
-  }));
-  return KINDS.flatMap(kind => items.filter(item => item.kind === kind));
+  const items = new Map<string, LineItem>();
+  lines.forEach((line, position) => {
+    const kind = kindOfLine(line);
+    const id = `${kind} ${line.shiftId ?? position}`;
+    const item = items.get(id);
+    if (item) {
+      item.lines.push(line);
+    } else {
+      items.set(id, { id, kind, lines: [line] });
+    }
+  });
+  return KINDS.flatMap(kind =>
+    [...items.values()].filter(item => item.kind === kind),
+  );
 }

@@ -1,11 +1,9 @@
 import type { Shift } from '@callmark/contract';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/buttons/Button';
-import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
 import { Text } from '../../../components/text/Text';
 import { useFormat } from '../../../hooks/useFormat';
+import { QueryButton } from '../../pay/parts/QueryButton';
 import { ShiftCard } from '../parts/ShiftCard';
 import { StagePill } from '../parts/StagePill';
 
@@ -17,31 +15,9 @@ export function MissingCheckOut({
   shift,
 }: MissingCheckOutProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
   const format = useFormat();
-  const shiftId = shift.id;
   return (
-    <ShiftCard
-      shiftId={shiftId}
-      actions={
-        <Row wrap>
-          <Button
-            small
-            grow
-            variant="secondary"
-            label={t('shifts.unfinished.enterHours')}
-            onPress={() => navigate('HoursQuery', { shiftId })}
-          />
-          <Button
-            small
-            grow
-            variant="secondary"
-            label={t('shifts.unfinished.checkOut')}
-            onPress={() => navigate('Clock', { shiftId, direction: 'out' })}
-          />
-        </Row>
-      }
-    >
+    <ShiftCard shiftId={shift.id} actions={<QueryButton shift={shift} />}>
       <StagePill stage="unfinished" />
       <Stack>
         <Text variant="heading" numberOfLines={2}>

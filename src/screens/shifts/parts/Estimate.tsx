@@ -1,22 +1,23 @@
-import { estimatedPay, type Shift } from '@callmark/contract';
-import { useTranslation } from 'react-i18next';
+import type { Shift } from '@callmark/contract';
 import { Text } from '../../../components/text/Text';
-import { useFormat } from '../../../hooks/useFormat';
-import { useSignedIn } from '../../../hooks/useSignedIn';
+import { useEstimate } from '../../pay/useEstimate';
 
 interface EstimateProps {
   shift: Shift;
 }
 
 export function Estimate({ shift }: EstimateProps): React.JSX.Element {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { currency } = useSignedIn().agency;
+  const { sentence, notes } = useEstimate(shift);
   return (
-    <Text variant="detail" color="muted">
-      {t(`shifts.estimate.${shift.payUnit}`, {
-        amount: format.money(estimatedPay(shift), currency),
-      })}
-    </Text>
+    <>
+      <Text variant="detail" color="muted">
+        {sentence}
+      </Text>
+      {notes ? (
+        <Text variant="detail" color="muted">
+          {notes}
+        </Text>
+      ) : null}
+    </>
   );
 }

@@ -7,6 +7,7 @@ import { Button } from '../../../components/buttons/Button';
 import { useSelectorNow } from '../../../hooks/useNow';
 import { useStage } from '../../../hooks/useStage';
 import { directionAt } from '../../../redux/selectors/stage';
+import { QueryButton } from '../../pay/parts/QueryButton';
 import { AnswerButton } from './AnswerButton';
 import {
   useBookingToConfirm,
@@ -30,15 +31,32 @@ export function NextStep({
   const stage = useStage(shift);
   const direction = directionAt(stage);
   const early = useSelectorNow((_, now) => isEarlyCheckOut(shift, now));
-  const untimely = early || stage === 'unfinished';
   const newTerms = useNewTerms(shift);
   const request = useReleaseRequest(shift);
   const toConfirm = useBookingToConfirm(shift);
   const look = quiet && ({ small: true, variant: 'secondary' } as const);
+  if (stage === 'unfinished') {
+    return (
+      <>
+        <QueryButton shift={shift} variant="primary" small={false} />
+        <Button
+          small
+          variant="quiet"
+          label={t('attendance.late.action')}
+          onPress={() =>
+            navigation.navigate('Clock', {
+              shiftId: shift.id,
+              direction: 'out',
+            })
+          }
+        />
+      </>
+    );
+  }
   if (direction) {
     return (
       <Button
-        variant={direction === 'out' && untimely ? 'secondary' : 'primary'}
+        variant={direction === 'out' && early ? 'secondary' : 'primary'}
         {...look}
         icon={direction === 'in' ? LogIn : LogOut}
         label={t(`attendance.${direction}.title`)}

@@ -10,7 +10,7 @@ function Hairline(): React.JSX.Element {
   return <View style={styles.hairline} />;
 }
 
-interface StatementProps<Item> {
+interface AmountListProps<Item> {
   title: string;
   /** Above the rows. */
   summary?: ReactElement;
@@ -24,7 +24,7 @@ interface StatementProps<Item> {
 }
 
 /** A screen of `AmountRow`s of any length, each group of them joined into one card. */
-export function Statement<Item extends { id: string }>({
+export function AmountList<Item extends { id: string }>({
   title,
   summary,
   data,
@@ -32,7 +32,7 @@ export function Statement<Item extends { id: string }>({
   renderHeading,
   renderRow,
   ...list
-}: StatementProps<Item>): React.JSX.Element {
+}: AmountListProps<Item>): React.JSX.Element {
   const { colors } = useTheme();
   const groupAt = (index: number): string | undefined => {
     const item = data[index];
