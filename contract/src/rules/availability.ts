@@ -1,16 +1,7 @@
 import type { Cause } from '../refusals';
 import type { AvailabilitySlot } from '../schemas/availability';
-import {
-  addDays,
-  clockOf,
-  dayOf,
-  HOUR_MS,
-  toMs,
-  weekdayOf,
-} from './agency-time';
+import { addDays, clockOf, dayOf, weekdayOf } from './agency-time';
 import type { ShiftTimes } from './shifts';
-
-export const MIN_REST_HOURS = 11;
 
 export type WeeklySpan = Pick<AvailabilitySlot, 'weekday' | 'start' | 'end'>;
 
@@ -70,18 +61,4 @@ export function isOutsideAvailability(
     }
   }
   return false;
-}
-
-/** Whether a booked shift lies less than 11 hours before or after this one. */
-export function leavesShortRest(
-  shift: ShiftTimes,
-  booked: readonly ShiftTimes[],
-): boolean {
-  return booked.some(other => {
-    const gapMs = Math.max(
-      toMs(shift.callTime) - toMs(other.endTime),
-      toMs(other.callTime) - toMs(shift.endTime),
-    );
-    return gapMs >= 0 && gapMs < MIN_REST_HOURS * HOUR_MS;
-  });
 }

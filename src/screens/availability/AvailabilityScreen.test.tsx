@@ -7,14 +7,14 @@ import { pass, renderApp } from '../../../test/screens/render-app';
 
 const monday = aSlot();
 
-async function show() {
+async function show(availability = [monday]) {
   const app = await renderApp({
     at: 'availability',
-    lists: { availability: [monday] },
+    lists: { availability },
   });
   app.server.answer(endpoints.createSlot, aSlot);
   app.server.answer(endpoints.editSlot, changes => ({
-    ...monday,
+    ...availability.find(({ weekday }) => weekday === changes.weekday),
     ...changes,
     updatedAt: inMinutes(1),
   }));
@@ -69,6 +69,36 @@ it('splits an edited slot at midnight', async () => {
   expect(hasButton('Save')).toBe(false);
   await press('Split at midnight');
   expect(week()).toEqual(['Monday 09:00–24:00', 'Tuesday 00:00–02:00']);
+});
+
+it.each([
+  ['its evening', /^Friday 22:00/, '21:00', '03:00'],
+  ['its morning', /^Saturday 00:00/, '23:00', '05:00'],
+])('edits both halves of a night from %s', async (_, half, start, end) => {
+  const { press, user, server } = await show([
+    aSlot({ weekday: 5, start: '22:00', end: '24:00' }),
+    aSlot({ weekday: 6, start: '00:00', end: '04:00' }),
+  ]);
+  await press(half);
+  await user.press(screen.getByRole('radio', { name: 'Fri' }));
+  await pick('From', start);
+  await pick('Until', end);
+  await press('Split at midnight');
+  expect(server.received(endpoints.editSlot)).toEqual([
+    { weekday: 5, start, end: '24:00' },
+    { weekday: 6, start: '00:00', end },
+  ]);
+});
+
+it('does not take a whole day for the other half of a night', async () => {
+  const { press } = await show([
+    aSlot({ weekday: 5, start: '22:00', end: '24:00' }),
+    aSlot({ weekday: 6, start: '00:00', end: '24:00' }),
+  ]);
+  await press(/^Friday 22:00/);
+  await pick('Until', '03:00');
+  await press('Split at midnight');
+  expect(screen.getByText(/overlaps.*Saturday 00:00–24:00/s)).toBeOnTheScreen();
 });
 
 it('finishes a save that failed part-way, adding nothing twice', async () => {

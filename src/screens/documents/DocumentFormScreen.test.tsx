@@ -1,4 +1,5 @@
 import { endpoints, LIMITS } from '@callmark/contract';
+import { screen } from '@testing-library/react-native';
 import { expectText, openScreen } from '../../../test/screens/open-screen';
 import { aDocument } from '../../../test/screens/records';
 
@@ -10,6 +11,7 @@ it('needs a type and a file', async () => {
 
 it.each([
   [LIMITS.fileBytes + 1, 'application/pdf', /The limit is 10 MB/, 0],
+  [0, 'application/pdf', /empty/, 0],
   [1000, 'application/zip', /Only JPEG, PNG and PDF/, 0],
   [LIMITS.fileBytes, 'application/pdf', '10.00 MB', 1],
 ])('answers %i bytes of %s with %s', async (size, type, words, kept) => {
@@ -56,4 +58,78 @@ it('replaces an expired document, and keeps a refused upload for mending', async
     replacesId: old.id,
   };
   expect(server.received(endpoints.createDocument)).toMatchObject([sent, sent]);
+});
+
+it("keeps a rejected document's expiry and qualification, and sends the new file's name", async () => {
+  const old = aDocument({
+    status: 'rejected',
+    expiresOn: '2028-06-30',
+    qualificationId: aDocument().id,
+  });
+  const { server, phone, press } = await openScreen({
+    at: `documents/${old.id}`,
+    lists: { documents: [old] },
+  });
+  const file = phone.temporaryFile(new Uint8Array(9), 'application/pdf');
+  phone.picks.push({
+    outcome: 'picked',
+    file: { ...file, originalName: 'visa.pdf' },
+  });
+  await press('Replace document');
+  await press('Choose PDF: File');
+  expectText('visa.pdf');
+  await press('Upload');
+  expect(server.received(endpoints.createDocument)).toMatchObject([
+    {
+      expiresOn: '2028-06-30',
+      qualificationId: old.qualificationId,
+      fileName: 'visa.pdf',
+    },
+  ]);
+});
+
+describe('a pending document', () => {
+  const pending = aDocument({
+    status: 'pending',
+    reviewedAt: null,
+    fileKey: 'scan.pdf',
+    mimeType: 'application/pdf',
+    fileName: 'Scan 4.pdf',
+  });
+  const show = () =>
+    openScreen({
+      at: `documents/${pending.id}`,
+      lists: { documents: [pending] },
+    });
+
+  it('is corrected offline, with no second upload of its file', async () => {
+    const { server, press, pickDate, setOnline } = await show();
+    expectText('Scan 4.pdf');
+    await setOnline(false);
+    await press('Edit');
+    await pickDate(/^Expiry date/, '2030-01-31');
+    await press('Save');
+    expect(screen.getAllByText('Passport')).toHaveLength(1);
+
+    await setOnline(true);
+    expect(server.received(endpoints.uploadMedia)).toEqual([]);
+    expect(server.received(endpoints.createDocument)).toMatchObject([
+      {
+        replacesId: pending.id,
+        fileKey: 'scan.pdf',
+        fileName: 'Scan 4.pdf',
+        expiresOn: '2030-01-31',
+      },
+    ]);
+  });
+
+  it('is withdrawn after a question', async () => {
+    const { server, press } = await show();
+    server.answer(endpoints.deleteDocument);
+    await press('Withdraw');
+    expect(server.received(endpoints.deleteDocument)).toEqual([]);
+    await press('Withdraw document');
+    expectText('Document withdrawn');
+    expect(screen.queryByText('Passport')).toBeNull();
+  });
 });

@@ -1,8 +1,14 @@
 import type { TalentDocument } from '@callmark/contract';
 import { screen } from '@testing-library/react-native';
-import { bookedOn, inHours } from '../../../test/screens/bookings';
+import { bookedOn, button, inHours } from '../../../test/screens/bookings';
 import { expectText, openScreen } from '../../../test/screens/open-screen';
-import { aDocument, aShift, inMinutes } from '../../../test/screens/records';
+import {
+  aDocument,
+  aQualification,
+  aQualificationCheck,
+  aShift,
+  inMinutes,
+} from '../../../test/screens/records';
 import { pass } from '../../../test/screens/render-app';
 
 const open = (at: string, ...documents: TalentDocument[]) =>
@@ -107,3 +113,79 @@ it.each(['documents/gone', 'documents/upload?replacesId=gone'])(
     expectText('This document is not available');
   },
 );
+
+const licence = aQualification();
+
+it.each([
+  [
+    'an approved one of the same name',
+    { documents: [aDocument({ label: 'passport' })] },
+    false,
+  ],
+  [
+    'an approved one that proves the same',
+    { documents: [aDocument({ label: 'Card', qualificationId: licence.id })] },
+    false,
+  ],
+  [
+    "the agency's own check",
+    {
+      documents: [],
+      qualificationChecks: [
+        aQualificationCheck({ qualificationId: licence.id }),
+      ],
+    },
+    false,
+  ],
+  [
+    'another paper',
+    { documents: [aDocument({ label: 'Driving licence' })] },
+    true,
+  ],
+])(
+  'beside %s, an expired document needs attention only if it is not renewed',
+  async (_, lists, warns) => {
+    const old = aDocument({
+      expiresOn: '2027-06-01',
+      qualificationId: licence.id,
+    });
+    await openScreen({
+      at: 'documents',
+      lists: { ...lists, documents: [old, ...lists.documents] },
+    });
+    expect(screen.queryByText('Needs attention') !== null).toBe(warns);
+  },
+);
+
+it('lists what the agency requires, and renews an expired one in place', async () => {
+  const required = (name: string) =>
+    aQualification({ name, requiredOfEveryone: true });
+  const [seen, lapsed, lacking] = [
+    'Right to work',
+    'First aid',
+    'DBS check',
+  ].map(required);
+  const { press } = await openScreen({
+    at: 'documents',
+    lists: {
+      qualifications: [seen, lapsed, lacking, licence],
+      qualificationChecks: [aQualificationCheck({ qualificationId: seen.id })],
+      documents: [
+        aDocument({
+          label: 'St John',
+          qualificationId: lapsed.id,
+          expiresOn: '2027-06-13',
+        }),
+      ],
+    },
+  });
+  expectText(
+    'Required by your agency',
+    'Needed for some shifts',
+    'SIA licence',
+  );
+  expect(button(/^Right to work/)).toHaveTextContent(/Checked by your agency/);
+  expect(button(/^DBS check/)).toHaveTextContent(/Add yours/);
+  await press(/^First aid/);
+  expectText('This replaces “St John”.', /Add the new one/);
+});

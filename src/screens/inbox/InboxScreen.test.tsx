@@ -101,6 +101,41 @@ it.each([
   expect(screen.getAllByText(new RegExp(DETAIL))).not.toHaveLength(0);
 });
 
+const eventId = aShift().id;
+const later = aShift({ title: 'Second day', eventId, ...inHours(24) });
+
+it.each([
+  [{ kind: 'new_shifts', count: 3 }, null, 'Open shifts'],
+  [
+    { kind: 'pay_adjusted', description: 'Bonus', ...facts },
+    null,
+    'Awaiting payroll',
+  ],
+  [{ kind: 'message', about: 'Fair', body: 'Hi', eventId }, null, 'Second day'],
+  [
+    { kind: 'message', about: 'Fair', body: 'Hi', eventId: shift.id },
+    null,
+    'Inbox',
+  ],
+  [{ kind: 'offered', shift }, shift.id, shift.title],
+  [{ kind: 'shift_updated', shift, parts: ['brief'] }, shift.id, shift.title],
+])(
+  'leads from notification %# to what it is about',
+  async (details, shiftId, name) => {
+    const { user } = await renderApp({
+      at: 'inbox',
+      lists: {
+        ...bookedOn(aShift({ eventId, ...inHours(-24) }), later, shift),
+        notifications: [
+          aNotification({ kind: details.kind, shiftId, details }),
+        ],
+      },
+    });
+    await user.press(button(/New/));
+    expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+  },
+);
+
 describe('one that arrives while the app is open', () => {
   async function receive() {
     const app = await renderApp({ lists: bookedOn(shift) });

@@ -130,3 +130,17 @@ it('starts the next session at Shifts, whatever link launched the app', async ()
   await press('Sign in');
   expect(screen.getByRole('tab', { name: 'Shifts' })).toBeSelected();
 });
+
+it('turns new-shift alerts off, and leaves them as they were when that fails', async () => {
+  const { user, server } = await openProfile();
+  await user.press(toggle(/New shift alerts/));
+  expect(server.received(endpoints.editProfile)).toEqual([
+    { newShiftAlerts: false },
+  ]);
+  expect(toggle(/New shift alerts/)).not.toBeChecked();
+
+  server.refuse(endpoints.editProfile, 'internal');
+  await user.press(toggle(/New shift alerts/));
+  expect(screen.getByText(/went wrong on our side/)).toBeOnTheScreen();
+  expect(toggle(/New shift alerts/)).not.toBeChecked();
+});

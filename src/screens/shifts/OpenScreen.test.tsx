@@ -40,7 +40,8 @@ it('shows a newly published shift, and all its terms, after a pull', async () =>
   server.lists.shifts = [shift];
   await pull();
   for (const words of [
-    'Mon 14 Jun · 18:00–01:00 (+1)',
+    'Today',
+    '18:00–01:00 (+1)',
     'The Lantern Rooms',
     'Waiter · 1 spot left',
     '£12.21 an hour',
@@ -148,7 +149,7 @@ it('filters by role and by dates', async () => {
 it('says what became of each application', async () => {
   const cases = [
     ['Applied', {}, 'applied'],
-    ['Shift filled', { status: 'full' }, 'applied'],
+    ['Waiting list', { status: 'full' }, 'applied'],
     ['Declined', {}, 'declined'],
     ['Booking cancelled', {}, 'cancelled'],
     ['Cancelled', { status: 'cancelled' }, 'cancelled'],

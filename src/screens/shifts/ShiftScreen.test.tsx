@@ -101,7 +101,7 @@ it.each([
     await pass(500);
 
     expect(server.received(endpoints.releaseBooking)).toEqual([
-      { reason: 'Exam' },
+      { reason: 'Exam', requestOnly: status === 'booked' },
     ]);
     expect(screen.getByText(outcome)).toBeOnTheScreen();
     expect(hasButton("Can't make it")).toBe(false);

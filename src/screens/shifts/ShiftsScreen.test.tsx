@@ -9,7 +9,10 @@ import {
 import {
   anAttendance,
   anHoursQuery,
+  anOffer,
+  aQualification,
   aShift,
+  aSlot,
   inMinutes,
 } from '../../../test/screens/records';
 import { pass, renderApp } from '../../../test/screens/render-app';
@@ -108,6 +111,39 @@ it('confirms a booking with one tap, in its last 48 hours only', async () => {
   await user.press(button("I'll be there"));
   expect(screen.getByText('Confirmed')).toBeOnTheScreen();
   expect(hasButton("I'll be there")).toBe(false);
+});
+
+it('gives a new person their first steps, and ticks off those done', async () => {
+  const { user } = await renderApp({
+    lists: {
+      qualifications: [
+        aQualification({ name: 'Right to work', requiredOfEveryone: true }),
+        aQualification(),
+      ],
+      availability: [aSlot()],
+    },
+  });
+  expect(screen.getByText('1 of 3 done')).toBeOnTheScreen();
+  expect(hasButton(/Set your usual week/)).toBe(false);
+  await user.press(button(/Upload: Right to work/));
+  expect(screen.getByRole('radio', { name: 'Right to work' })).toBeChecked();
+});
+
+it('points someone who has worked to an offer, and to a required document that they lack', async () => {
+  const offered = aShift(inHours(100));
+  const { shifts, applications } = bookedOn(aShift(inHours(72)));
+  const { user } = await renderApp({
+    lists: {
+      applications,
+      shifts: [...shifts, offered],
+      offers: [anOffer({ shiftId: offered.id })],
+      qualifications: [aQualification({ requiredOfEveryone: true })],
+    },
+  });
+  expect(screen.queryByText('Get ready to work')).toBeNull();
+  expect(button(/SIA licence/)).toHaveTextContent(/needs it to book you/);
+  await user.press(button(/A shift is offered to you/));
+  expect(button('Accept Gallery opening')).toBeEnabled();
 });
 
 describe('reminders', () => {

@@ -56,9 +56,9 @@ export function createBookings(context: Context, sync: Sync): Bookings {
   }
 
   const answerWith =
-    (endpoint: typeof endpoints.accept): Answer =>
+    (name: 'accept' | 'confirmBooking' | 'takeBackRelease'): Answer =>
     (id, { termsVersion }) =>
-      change(call(endpoint, { params: { id }, body: { termsVersion } }));
+      change(call(endpoints[name], { params: { id }, body: { termsVersion } }));
 
   return {
     async apply({ id: shiftId, termsVersion }) {
@@ -75,10 +75,9 @@ export function createBookings(context: Context, sync: Sync): Bookings {
     withdraw: id =>
       change(call(endpoints.withdrawApplication, { params: { id } })),
 
-    accept: (id, seen) =>
-      answerWith(endpoints.accept)(id, seen).then(andRefresh),
-    confirm: answerWith(endpoints.confirmBooking),
-    takeBackRelease: answerWith(endpoints.takeBackRelease),
+    accept: (id, seen) => answerWith('accept')(id, seen).then(andRefresh),
+    confirm: answerWith('confirmBooking'),
+    takeBackRelease: answerWith('takeBackRelease'),
 
     release: (id, body) =>
       change(call(endpoints.releaseBooking, { params: { id }, body })).then(

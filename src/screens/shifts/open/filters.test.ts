@@ -1,15 +1,22 @@
 import { expect, it } from 'vitest';
 import { aShift } from '../../../../test/screens/records';
-import { applyFilters, presetsOn, rolesOf } from './filters';
+import { daysOf, matcherFor, rolesOf } from './filters';
+import { rowsOf } from './rows';
 
 const ZONE = 'Europe/London';
+const viewer = {
+  today: '2027-06-13',
+  zone: ZONE,
+  roles: [],
+  hintsOf: () => [],
+};
 
 it("takes a day from midnight to midnight on the agency's clocks", () => {
   const shifts = ['13T22:59', '13T23:00', '14T22:59', '14T23:00'].map(at =>
     aShift({ callTime: `2027-06-${at}:00.000Z` }),
   );
   const days = { from: '2027-06-14', to: '2027-06-14' };
-  expect(applyFilters(shifts, days, ZONE)).toEqual(shifts.slice(1, 3));
+  expect(shifts.filter(matcherFor(days, viewer))).toEqual(shifts.slice(1, 3));
 });
 
 it('counts a role once however it was capitalised', () => {
@@ -20,16 +27,58 @@ it('counts a role once however it was capitalised', () => {
     { role: 'Bar staff', count: 2 },
     { role: 'Host', count: 1 },
   ]);
-  expect(applyFilters(shifts, { role: 'Bar staff' }, ZONE)).toHaveLength(2);
+  expect(shifts.filter(matcherFor({ role: 'Bar staff' }, viewer))).toHaveLength(
+    2,
+  );
 });
 
 it.each(['2027-06-14', '2027-06-19', '2027-06-20'])(
   'means 19 and 20 June by "this weekend" on %s',
   today => {
-    expect(presetsOn(today)).toContainEqual({
-      name: 'weekend',
+    expect(daysOf({ preset: 'weekend' }, today)).toEqual({
       from: '2027-06-19',
       to: '2027-06-20',
     });
   },
 );
+
+it('forgets chosen dates once they have gone by', () => {
+  const days = { from: '2027-06-10', to: '2027-06-13' };
+  expect(daysOf(days, '2027-06-13')).toEqual(days);
+  expect(daysOf(days, '2027-06-14')).toEqual({});
+});
+
+const at = (id: string, when: string, eventId: string | null, role = 'Host') =>
+  aShift({ id, eventId, role, callTime: `2027-06-${when}:00:00.000Z` });
+const outline = (...shifts) =>
+  rowsOf(shifts, ZONE).map(row =>
+    'shift' in row ? `${row.kind} ${row.id}` : row.kind,
+  );
+
+it('lists an event by role, after the single shifts of its first day', () => {
+  expect(
+    outline(
+      at('a', '14T08', 'fair', 'Steward'),
+      at('b', '14T09', 'fair'),
+      at('late', '14T22', null),
+      at('midnight', '14T23', null),
+      at('c', '15T08', 'fair', 'steward'),
+    ),
+  ).toEqual([
+    'shift late',
+    'event',
+    ...['role', 'day b', 'applyToAll'],
+    ...['role', 'day a', 'day c', 'applyToAll'],
+    'shift midnight',
+  ]);
+});
+
+it('lists a season a week at a time, and a lone shift as any other', () => {
+  expect(
+    outline(
+      at('a', '01T08', 'season'),
+      at('b', '07T22', 'season'),
+      at('c', '07T23', 'season'),
+    ),
+  ).toEqual(['event', 'role', 'day a', 'day b', 'applyToAll', 'shift c']);
+});
