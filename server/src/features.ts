@@ -24,6 +24,7 @@ import { payRulesRoutes } from './features/pay-rules/routes';
 import { paymentRoutes } from './features/payments/routes';
 import { payrollFileRoutes } from './features/payroll-files/routes';
 import { finishErasure } from './features/privacy/erase';
+import { erasedNameSweep } from './features/privacy/pay-records';
 import { privacyRoutes } from './features/privacy/routes';
 import { publishingRoutes } from './features/publishing/routes';
 import { qualificationRoutes } from './features/qualifications/routes';
@@ -82,6 +83,7 @@ export const TASKS: Task<never>[] = [
   mailCode,
   mailNotice,
   finishErasure,
+  erasedNameSweep,
   sweep,
   uploadSweep,
   timesheetSweep,

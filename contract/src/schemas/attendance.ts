@@ -22,6 +22,7 @@ export const attendanceSchema = stored.reviewedRecord.extend({
   checkInLng: measure,
   checkInAccuracyM: measure,
   checkInDistanceM: measure,
+  /** Empty once the person is erased. */
   checkInPhotoKey: stored.text,
   checkInNote: stored.text,
   /** When the server heard, which is later after a spell offline. */

@@ -24,6 +24,7 @@ export const expenseSchema = stored.reviewedRecord.extend({
   currency: stored.text,
   date: stored.day,
   note: stored.text,
+  /** Empty once the person is erased. */
   receiptKey: stored.text,
   /** In the unit of the agency's mileage rule, which then sets the amount. */
   distance: stored.decimal.nullable(),

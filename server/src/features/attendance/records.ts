@@ -11,6 +11,7 @@ import { attendance, refusedAttendance } from './tables';
 
 export const attendanceJson = jsonOf(attendance, attendanceSchema, {
   syncState: sql`'synced'`,
+  checkInPhotoKey: sql`coalesce(${attendance.checkInPhotoKey}, '')`,
 });
 
 export const attendanceList: ListSpec<Attendance> = {

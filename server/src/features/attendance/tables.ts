@@ -30,7 +30,7 @@ export const attendance = pgTable(
     checkInLng: doublePrecision(),
     checkInAccuracyM: doublePrecision(),
     checkInDistanceM: integer(),
-    checkInPhotoKey: text().notNull(),
+    checkInPhotoKey: text(),
     checkInNote: text().notNull().default(''),
     checkInReceivedAt: instant().notNull(),
     checkOutAt: instant(),

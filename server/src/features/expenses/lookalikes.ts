@@ -7,10 +7,7 @@ import { digestOf } from '../media/digests';
 import { media } from '../media/tables';
 import { expenses } from './tables';
 
-type Draft = Pick<
-  Expense,
-  'id' | 'talentId' | 'date' | 'amount' | 'currency' | 'receiptKey'
->;
+type Draft = Pick<Expense, 'id' | 'talentId' | 'date' | 'amount' | 'currency'>;
 
 function sameDateAndAmount(
   tx: Database,
@@ -40,7 +37,7 @@ function sameDateAndAmount(
 export async function findLookalike(
   tx: Database,
   mediaDir: string,
-  draft: Draft,
+  draft: Draft & Pick<Expense, 'receiptKey'>,
 ): Promise<string | null> {
   const others = await sameDateAndAmount(tx, draft);
   if (others.length === 0) {
@@ -49,7 +46,9 @@ export async function findLookalike(
   const digest = await digestOf(tx, mediaDir, draft.receiptKey);
   for (const { receiptKey, status } of others) {
     // A rejected one's digest is stored too, for `hasTwin`.
-    const isSame = digest === (await digestOf(tx, mediaDir, receiptKey));
+    const isSame =
+      receiptKey !== null &&
+      digest === (await digestOf(tx, mediaDir, receiptKey));
     if (isSame && status !== 'rejected') {
       throw new Refusal('duplicate_expense');
     }

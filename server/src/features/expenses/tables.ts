@@ -16,7 +16,7 @@ export const expenses = pgTable(
     currency: text().notNull(),
     date: date().notNull(),
     note: text().notNull(),
-    receiptKey: text().notNull(),
+    receiptKey: text(),
     distance: decimal(),
     editedAt: instant(),
     similarToId: uuid(),

@@ -1,6 +1,7 @@
 import { dayOf, kindOfLine, memoize } from '@callmark/contract';
 import { figure, type Layout } from './csv';
-import { groupBy, isExpense, isWages, named, totalsBy } from './totals';
+import { groupBy } from '../../platform/group-by';
+import { isExpense, isWages, named, totalsBy } from './totals';
 
 /** A row for each payment line. Programs read these columns by position, so new ones go last. */
 export function paymentsLayout(zone: string): Layout {

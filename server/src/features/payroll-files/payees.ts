@@ -7,7 +7,7 @@ import { inScope } from '../../platform/db/scope';
 import { payments } from '../payments/tables';
 import { talent } from '../talent/tables';
 import { type PayLine, readLines } from './lines';
-import { groupBy } from './totals';
+import { groupBy } from '../../platform/group-by';
 
 const PAYMENTS_AT_A_TIME = 100;
 

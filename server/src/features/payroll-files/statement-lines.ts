@@ -1,7 +1,8 @@
 import { type Format, toHundredths } from '@callmark/contract';
 import { isDoubleTime, type PayLine } from './lines';
 import { STATEMENT_WORDING } from './statement-wording';
-import { groupBy, isExpense, isWages } from './totals';
+import { groupBy } from '../../platform/group-by';
+import { isExpense, isWages } from './totals';
 
 /** One line of a statement, worded. */
 export type Row = Record<
@@ -61,7 +62,7 @@ export function sectionsOf(
     some.map(line => rowOf(line, format, currency));
   const wages = lines.filter(isWages);
   const worked = [...groupBy(wages, line => line.shiftId).values()]
-    .flatMap(group => (group[0].shift ? { ...group[0].shift, group } : []))
+    .flatMap(group => (group[0]?.shift ? { ...group[0].shift, group } : []))
     .sort((a, b) => Date.parse(a.callTime) - Date.parse(b.callTime));
 
   return [

@@ -107,7 +107,9 @@ function heading(statement: Statement, width: number): Content[] {
 function blocksOf(section: Section, width: number): Content[] {
   const lines: Content[] = [
     { text: printable(section.heading), bold: true },
-    { text: printable(section.detail), style: 'small' },
+    ...(section.detail
+      ? [{ text: printable(section.detail), style: 'small' }]
+      : []),
     ...section.rows.map(row => ({
       columns: rowAcross(width, row),
       marginTop: 2,

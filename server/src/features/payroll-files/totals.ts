@@ -1,28 +1,11 @@
 import { sumDecimals, toHundredths } from '@callmark/contract';
+import { groupBy } from '../../platform/group-by';
 import { isDoubleTime, type PayLine } from './lines';
 
 export type Total = Pick<
   PayLine,
   'element' | 'name' | 'hours' | 'rate' | 'amount'
 >;
-
-/** In the order in which each key first appears. */
-export function groupBy<Item, Key>(
-  items: readonly Item[],
-  keyOf: (item: Item) => Key,
-): Map<Key, [Item, ...Item[]]> {
-  const groups = new Map<Key, [Item, ...Item[]]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) {
-      group.push(item);
-    } else {
-      groups.set(key, [item]);
-    }
-  }
-  return groups;
-}
 
 export function sumOf(
   lines: readonly Total[],
@@ -34,6 +17,12 @@ export function sumOf(
 export const isExpense = ({ element }: Total): boolean => element === 'expense';
 export const isWages = (line: Total): boolean => !isExpense(line);
 
+function added(total: Total, line: Total): Total {
+  const both = [total, line];
+  const hours = (total.hours ?? line.hours) && sumOf(both, 'hours');
+  return { ...total, hours, amount: sumOf(both, 'amount') };
+}
+
 /** Adds up the lines that agree in these fields, and drops those that cancel out. */
 export function totalsBy(
   lines: readonly Total[],
@@ -42,11 +31,9 @@ export function totalsBy(
   const groups = groupBy(lines, line =>
     JSON.stringify(fields.map(field => line[field])),
   );
-  return Array.from(groups.values(), group => ({
-    ...group[0],
-    hours: group.some(line => line.hours) ? sumOf(group, 'hours') : null,
-    amount: sumOf(group, 'amount'),
-  })).filter(({ hours, amount }) => toHundredths(amount) || Number(hours));
+  return Array.from(groups.values(), group => group.reduce(added)).filter(
+    ({ hours, amount }) => toHundredths(amount) || Number(hours),
+  );
 }
 
 export const BASIC = { element: 'basic', name: 'Basic pay' } as const;

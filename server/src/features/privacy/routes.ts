@@ -18,7 +18,7 @@ export function privacyRoutes(route: Route, context: Context): void {
   route(agencyEndpoints.dismissDeletionRequest, ({ caller, params }) =>
     withdrawDeletionRequest(context.db, caller, params.id),
   );
-  route(agencyEndpoints.eraseTalent, ({ caller, params }) =>
-    erase(context, caller, params.id),
+  route(agencyEndpoints.eraseTalent, ({ caller, params, body }) =>
+    erase(context, caller, params.id, body.seen),
   );
 }

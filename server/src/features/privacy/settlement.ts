@@ -16,16 +16,16 @@ function ofTimesheet(table: typeof attendance | typeof hoursQueries): SQL {
 
 /** What the agency has yet to decide or pay for one person. */
 export async function settlementOf(
-  tx: Database,
+  db: Database,
   agency: AgencyRules,
   talentId: string,
 ): Promise<Settlement> {
-  const pending = await tx
+  const pending = await db
     .select({ id: payments.id })
     .from(payments)
     .where(and(eq(payments.talentId, talentId), eq(payments.status, 'pending')))
     .orderBy(payments.createdAt);
-  const held = await tx
+  const held = await db
     .select({
       id: timesheets.id,
       holdReason: timesheets.holdReason,
@@ -49,7 +49,7 @@ export async function settlementOf(
     )
     .orderBy(timesheets.workDate, timesheets.id);
   const { id, shiftId, amount, currency } = expenses;
-  const unreviewed = await tx
+  const unreviewed = await db
     .select({ id, shiftId, amount, currency })
     .from(expenses)
     .where(
