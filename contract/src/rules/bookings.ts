@@ -161,16 +161,7 @@ export function releaseEffect(
   agency: Pick<Agency, 'releaseNoticeHours'>,
   now: number,
 ): 'cancel' | 'request' {
-  return hasNewTerms(booking, now) || releasesAtOnce(booking.shift, agency, now)
-    ? 'cancel'
-    : 'request';
-}
-
-/** With enough notice, dropping out cancels the booking. Later it is only a request. */
-export function releasesAtOnce(
-  shift: ShiftTimes,
-  agency: Pick<Agency, 'releaseNoticeHours'>,
-  now: number,
-): boolean {
-  return toMs(shift.callTime) - now > agency.releaseNoticeHours * HOUR_MS;
+  const noticeMs = toMs(booking.shift.callTime) - now;
+  const inTime = noticeMs > agency.releaseNoticeHours * HOUR_MS;
+  return inTime || hasNewTerms(booking, now) ? 'cancel' : 'request';
 }

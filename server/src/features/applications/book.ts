@@ -3,6 +3,7 @@ import { type Application, type Cause, toIso } from '@callmark/contract';
 import { and, sql } from 'drizzle-orm';
 import { insertRows } from '../../platform/db/insert-rows';
 import { audit } from '../audit/audit';
+import { isAnyPlacement, keyOf } from '../shifts/placements';
 import { termsOf } from '../shifts/terms';
 import {
   type BookingRequest,
@@ -12,12 +13,11 @@ import {
 import {
   addNotice,
   countBookings,
-  keyOf,
   type LockedRoster,
   shiftIn,
 } from './locked-roster';
 import { closeOffers } from './offer-status';
-import { applicationJson, isAnyPlacement, lockApplications } from './records';
+import { applicationJson, lockApplications } from './records';
 import { applications, IS_ACTIVE } from './tables';
 
 /** `id` is the booking's, if the person has not applied. */

@@ -6,8 +6,9 @@ import {
   type Shift,
   whyClosed,
 } from '@callmark/contract';
+import type { Placement } from '../shifts/placements';
 import { candidateFor, loadCandidates } from './candidates';
-import { type LockedRoster, type Placement, shiftIn } from './locked-roster';
+import { type LockedRoster, shiftIn } from './locked-roster';
 
 export interface BookingRequest extends Placement {
   /** Books in spite of any failed checks. */

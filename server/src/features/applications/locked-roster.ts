@@ -1,8 +1,4 @@
-import type {
-  Application,
-  NotificationDetails,
-  Shift,
-} from '@callmark/contract';
+import type { NotificationDetails, Shift } from '@callmark/contract';
 import { and, eq } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { Caller } from '../../platform/caller';
@@ -10,12 +6,10 @@ import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
 import { Refusal } from '../../platform/refusal';
 import type { Notice } from '../notifications/notify';
+import type { Placement } from '../shifts/placements';
 import { shiftJson } from '../shifts/records';
 import { shifts } from '../shifts/tables';
 import { applications, IS_BOOKED } from './tables';
-
-/** One person on one shift. */
-export type Placement = Pick<Application, 'talentId' | 'shiftId'>;
 
 /** Some shifts and people, locked until `tx` ends, and what a change to them has yet to follow up. */
 export interface LockedRoster {
@@ -28,10 +22,6 @@ export interface LockedRoster {
   notices: Notice[];
   /** Their timesheets are worked out afresh when the change is done. */
   toReprice: Placement[];
-}
-
-export function keyOf({ talentId, shiftId }: Placement): string {
-  return `${talentId} ${shiftId}`;
 }
 
 /** A shift outside the caller's scope is never locked, and so is `not_found`. */

@@ -2,15 +2,11 @@ import { type Application, clashOf } from '@callmark/contract';
 import type { Caller } from '../../platform/caller';
 import type { Database } from '../../platform/db/database';
 import { audit } from '../audit/audit';
+import { isAnyPlacement, type Placement } from '../shifts/placements';
 import { bookPeople } from './book';
 import { loadCandidates } from './candidates';
-import {
-  type LockedRoster,
-  type Placement,
-  shiftIn,
-  updateShifts,
-} from './locked-roster';
-import { isAnyPlacement, lockApplications } from './records';
+import { type LockedRoster, shiftIn, updateShifts } from './locked-roster';
+import { lockApplications } from './records';
 import { changeRoster } from './roster';
 import { saveApplications } from './save';
 import { applications } from './tables';

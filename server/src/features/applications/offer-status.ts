@@ -3,14 +3,9 @@ import { and, sql } from 'drizzle-orm';
 import { insertRows } from '../../platform/db/insert-rows';
 import { jsonObject } from '../../platform/db/json';
 import { IS_OPEN, offers } from '../offers/tables';
+import { isAnyPlacement, type Placement } from '../shifts/placements';
 import { termsOf } from '../shifts/terms';
-import {
-  addNotice,
-  type LockedRoster,
-  type Placement,
-  shiftIn,
-} from './locked-roster';
-import { isAnyPlacement } from './records';
+import { addNotice, type LockedRoster, shiftIn } from './locked-roster';
 
 type OpenedOffer = Placement & { id: string };
 

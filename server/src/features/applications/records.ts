@@ -1,11 +1,10 @@
 import { type Application, applicationSchema } from '@callmark/contract';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import { alias, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../platform/db/database';
 import { jsonOf } from '../../platform/db/json';
 import { type ListSpec, matching } from '../../platform/lists/spec';
 import { attendance } from '../attendance/tables';
-import type { Placement } from './locked-roster';
 import { applications, IS_BOOKED } from './tables';
 
 const AWAITS_RELEASE = sql`${IS_BOOKED} and ${applications.releaseRequestedAt} is not null`;
@@ -36,15 +35,6 @@ export function wasTurnedAway(
   return sql`exists (select from ${applications} ${earlier}
     where ${earlier.shiftId} = ${shiftId} and ${earlier.talentId} = ${talentId}
       and (${earlier.status} = 'declined' or ${earlier.cancelledBy} <> 'talent'))`;
-}
-
-export function isAnyPlacement(
-  table: Record<keyof Placement, AnyPgColumn>,
-  placements: readonly Placement[],
-): SQL {
-  const ids = (name: keyof Placement): SQL =>
-    sql`${sql.param(placements.map(each => each[name]))}::uuid[]`;
-  return sql`(${table.shiftId}, ${table.talentId}) in (select * from unnest(${ids('shiftId')}, ${ids('talentId')}))`;
 }
 
 /** Oldest first. It locks them, which holds off each person's check-in, so lock their shifts first. */

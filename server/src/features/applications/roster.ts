@@ -1,14 +1,15 @@
-import type { Shift } from '@callmark/contract';
+import { changesBetween, type Shift } from '@callmark/contract';
 import { and, TransactionRollbackError } from 'drizzle-orm';
 import type { Caller } from '../../platform/caller';
 import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
 import { notify } from '../notifications/notify';
 import { lockShifts } from '../shifts/lock';
+import type { Placement } from '../shifts/placements';
 import { lockPeople } from '../talent/lock';
 import { refreshTimesheets } from '../timesheets/refresh';
 import { timesheets } from '../timesheets/tables';
-import type { LockedRoster, Placement } from './locked-roster';
+import { type LockedRoster, shiftIn } from './locked-roster';
 import { applications, IS_BOOKED } from './tables';
 import { followSpots } from './waiting-list';
 
@@ -17,6 +18,10 @@ import { followSpots } from './waiting-list';
 // deadlock. Applications and offers are changed only under their shift's lock.
 
 type RosterChange<Result> = (roster: LockedRoster) => Promise<Result>;
+
+function peopleIn(placements: readonly Placement[]): Set<string> {
+  return new Set(placements.map(({ talentId }) => talentId));
+}
 
 async function runLocked<Result>(
   tx: Database,
@@ -46,29 +51,27 @@ export async function changeRoster<Result>(
   placements: readonly Placement[],
   change: RosterChange<Result>,
 ): Promise<Result> {
-  const talentIds = placements.map(({ talentId }) => talentId);
   const shiftIds = placements.map(({ shiftId }) => shiftId);
-  await lockPeople(tx, caller.agency.id, talentIds);
+  await lockPeople(tx, caller.agency.id, peopleIn(placements));
   const locked = await lockShifts(tx, caller, shiftIds, 'no key update');
   return runLocked(tx, caller, locked, change);
 }
 
-/** Everyone whose bookings or pay a change to these shifts could touch. */
-async function crewOf(
+/** Everyone whose booking or pay a change to these shifts could touch. */
+function crewOf(
   tx: Database,
   shiftIds: readonly string[],
-): Promise<string[]> {
-  const rows = await tx
-    .select({ id: applications.talentId })
+): Promise<Placement[]> {
+  return tx
+    .select({ talentId: applications.talentId, shiftId: applications.shiftId })
     .from(applications)
     .where(and(isAnyId(applications.shiftId, shiftIds), IS_BOOKED))
     .union(
       tx
-        .select({ id: timesheets.talentId })
+        .select({ talentId: timesheets.talentId, shiftId: timesheets.shiftId })
         .from(timesheets)
         .where(isAnyId(timesheets.shiftId, shiftIds)),
     );
-  return rows.map(({ id }) => id);
 }
 
 /**
@@ -79,20 +82,25 @@ async function lockWithCrews(
   tx: Database,
   caller: Caller,
   shiftIds: readonly string[],
-): Promise<Shift[]> {
+): Promise<{ locked: Shift[]; crew: Placement[] }> {
   const agencyId = caller.agency.id;
   try {
     return await tx.transaction(async savepoint => {
-      await lockPeople(savepoint, agencyId, await crewOf(savepoint, shiftIds));
+      const expected = peopleIn(await crewOf(savepoint, shiftIds));
+      await lockPeople(savepoint, agencyId, expected);
       const locked = await lockShifts(savepoint, caller, shiftIds, 'update');
-      const crew = await crewOf(
-        savepoint,
-        locked.map(({ id }) => id),
-      );
-      const free = await lockPeople(savepoint, agencyId, crew, {
-        skipLocked: true,
-      });
-      return free.length < crew.length ? savepoint.rollback() : locked;
+      const lockedIds = locked.map(({ id }) => id);
+      const crew = await crewOf(savepoint, lockedIds);
+      const newcomers = [...peopleIn(crew)].filter(id => !expected.has(id));
+      if (newcomers.length > 0) {
+        const free = await lockPeople(savepoint, agencyId, newcomers, {
+          skipLocked: true,
+        });
+        if (free.length < newcomers.length) {
+          savepoint.rollback();
+        }
+      }
+      return { locked, crew };
     });
   } catch (error) {
     if (error instanceof TransactionRollbackError) {
@@ -102,13 +110,27 @@ async function lockWithCrews(
   }
 }
 
-/** For a change to the shifts themselves. It locks their whole crews, and holds off check-ins. */
+/**
+ * For a change to the shifts themselves. It locks their whole crews, holds off
+ * check-ins, and prices the crew's work afresh wherever the terms change.
+ */
 export async function changeCrews<Result>(
   tx: Database,
   caller: Caller,
   shiftIds: readonly string[],
   change: RosterChange<Result>,
 ): Promise<Result> {
-  const locked = await lockWithCrews(tx, caller, shiftIds);
-  return runLocked(tx, caller, locked, change);
+  const { locked, crew } = await lockWithCrews(tx, caller, shiftIds);
+  return runLocked(tx, caller, locked, async roster => {
+    const result = await change(roster);
+    const onNewTerms = new Set(
+      locked
+        .filter(was => changesBetween(was, shiftIn(roster, was.id)).length > 0)
+        .map(({ id }) => id),
+    );
+    roster.toReprice = roster.toReprice.concat(
+      crew.filter(({ shiftId }) => onNewTerms.has(shiftId)),
+    );
+    return result;
+  });
 }

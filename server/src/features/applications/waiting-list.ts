@@ -3,14 +3,10 @@ import { and, eq, not, type SQL, sql } from 'drizzle-orm';
 import { isAnyId } from '../../platform/db/any-id';
 import { notifications } from '../notifications/tables';
 import { IS_OPEN, offers } from '../offers/tables';
+import type { Placement } from '../shifts/placements';
 import { termsOf } from '../shifts/terms';
 import { decideBookings } from './booking-decision';
-import {
-  addNotice,
-  type LockedRoster,
-  type Placement,
-  shiftIn,
-} from './locked-roster';
+import { addNotice, type LockedRoster, shiftIn } from './locked-roster';
 import { openOffers } from './offer-status';
 import { wasTurnedAway } from './records';
 import { applications } from './tables';

@@ -6,11 +6,12 @@ import { readRecord } from '../../platform/lists/records';
 import { refuseIf } from '../../platform/refusal';
 import type { LockedRoster } from '../applications/locked-roster';
 import { closeOffers } from '../applications/offer-status';
-import { isAnyPlacement, lockApplications } from '../applications/records';
+import { lockApplications } from '../applications/records';
 import { changeRoster } from '../applications/roster';
 import { saveApplications } from '../applications/save';
 import { applications } from '../applications/tables';
 import { audit } from '../audit/audit';
+import { isAnyPlacement } from '../shifts/placements';
 import { offerList } from './records';
 
 /** Someone who has turned the shift down must not then be booked on it as an applicant. */

@@ -11,9 +11,9 @@ import { refuseIf } from '../../platform/refusal';
 import { decideBookings } from '../applications/booking-decision';
 import { shiftIn } from '../applications/locked-roster';
 import { openOffers } from '../applications/offer-status';
-import { isAnyPlacement } from '../applications/records';
 import { changeRoster } from '../applications/roster';
 import { audit } from '../audit/audit';
+import { isAnyPlacement } from '../shifts/placements';
 import { offerJson } from './records';
 import { offers } from './tables';
 

@@ -18,16 +18,13 @@ import type { BulkOutcome } from '../../platform/http/bulk';
 import { refuseField, refuseIf } from '../../platform/refusal';
 import { bookPeople } from '../applications/book';
 import { decideBookings } from '../applications/booking-decision';
-import {
-  keyOf,
-  type LockedRoster,
-  type Placement,
-} from '../applications/locked-roster';
-import { isAnyPlacement, lockApplications } from '../applications/records';
+import { type LockedRoster } from '../applications/locked-roster';
+import { lockApplications } from '../applications/records';
 import { changeRoster } from '../applications/roster';
 import { applications, IS_BOOKED } from '../applications/tables';
 import { addEvent } from '../events/events';
 import { addShifts } from '../publishing/add-shifts';
+import { isAnyPlacement, keyOf, type Placement } from '../shifts/placements';
 import { shiftJson } from '../shifts/records';
 import { shifts } from '../shifts/tables';
 import { copyOf } from './copy-of';

@@ -24,7 +24,7 @@ import { bookingsToRelease } from './clashes';
 import { requireEditsAllowed, type Revision } from './edit-limits';
 import { keepAgreedTerms, tellOfEdit } from './tell-crew';
 
-export type ShiftChanges = Partial<
+type ShiftChanges = Partial<
   Pick<Shift, Exclude<keyof NewShift, 'id'> | 'eventName'>
 >;
 

@@ -14,7 +14,7 @@ import { termsOf } from '../shifts/terms';
 import type { Revision } from './edit-limits';
 
 /** An active application, and the edit to its shift. */
-export interface Affected extends Revision {
+interface Affected extends Revision {
   application: Application;
 }
 

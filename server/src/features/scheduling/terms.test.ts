@@ -297,6 +297,21 @@ describe('a move', () => {
     },
   );
 
+  it('into the past and back makes a timesheet, and takes it away again', async ({
+    agency,
+    talent,
+  }) => {
+    const { shift } = await agency.addBooking(talent, TUESDAY);
+    async function timesheetsAfter(times) {
+      await editShift(agency, shift, times);
+      return (await talent.call(endpoints.listTimesheets)).items;
+    }
+    expect(await timesheetsAfter(hoursAhead(-9))).toMatchObject([
+      { holdReason: 'missing_check_in' },
+    ]);
+    expect(await timesheetsAfter(TUESDAY)).toEqual([]);
+  });
+
   it('never releases someone who has checked in', async ({
     agency,
     talent,
