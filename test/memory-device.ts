@@ -9,6 +9,7 @@ import type {
   PermissionState,
 } from '../src/device/permissions';
 import type { Picked } from '../src/device/pickers';
+import { createSystemSheets } from '../src/device/system-sheets';
 import type { Biometry, Tokens, Vault } from '../src/device/vault';
 
 /** A small grey JPEG, which the server accepts. */
@@ -54,6 +55,10 @@ function createState() {
     savedFiles: [] as FileContents[],
     openedFiles: [] as FileContents[],
     hasViewer: true,
+    platform: 'test',
+    theme: 'system',
+    punctual: true,
+    systemSheets: createSystemSheets(),
     vault: null as { tokens: Tokens; gated: boolean } | null,
     biometry: null as Biometry | null,
     promptAnswer: 'pass' as 'pass' | 'cancelled' | 'failed' | 'locked_out',
@@ -189,7 +194,13 @@ export function createMemoryDevice({
   const liveWire = () => (state.online ? wire : DEAD_WIRE);
 
   const device: Device = {
-    settings: { apiUrl, version: '1.0.0', platform: 'test' },
+    settings: {
+      apiUrl,
+      version: '1.0.0',
+      get platform() {
+        return state.platform;
+      },
+    },
     locale: {
       languages: () => state.languages,
       timeZone: () => state.timeZone,
@@ -241,6 +252,11 @@ export function createMemoryDevice({
       open,
       directions: ({ lat, lng }) => open(`directions:${lat},${lng}`),
       share: text => open(`share:${text}`),
+      copy: text => open(`copy:${text}`),
+    },
+    systemSheets: state.systemSheets,
+    setTheme(theme) {
+      state.theme = theme;
     },
     browserSignIn: { authorize: async () => state.sso },
     notifications: {
@@ -249,6 +265,10 @@ export function createMemoryDevice({
       },
       async clear() {
         state.reminders = [];
+      },
+      arePunctual: async () => state.punctual,
+      async openAlarmSettings() {
+        state.settingsOpened += 1;
       },
       onOpen: reminderTaps.subscribe,
     },

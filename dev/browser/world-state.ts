@@ -7,12 +7,18 @@ import type { Biometry, Tokens } from '../../src/device/vault';
 
 /** Something that the app asked another app to open. */
 export interface OpenedLink {
-  kind: 'open' | 'directions' | 'share';
+  kind: 'open' | 'directions' | 'share' | 'copy';
   target: string;
 }
 
 /** All that surrounds the app. The stand-ins obey it; the panel and the journeys change it. */
-export interface World extends Record<PermissionName, PermissionState> {
+export interface World extends Record<
+  PermissionName,
+  Exclude<PermissionState, 'switched_off'>
+> {
+  platform: 'android' | 'ios';
+  /** Android's "Alarms and reminders" setting. */
+  exactAlarms: boolean;
   /** `dead_wifi` is connected, and reaches nothing. */
   signal: 'online' | 'offline' | 'dead_wifi';
   uploadsToFail: number;
@@ -36,6 +42,8 @@ export const NEW_WORLD: World = {
   location: 'askable',
   camera: 'askable',
   notifications: 'askable',
+  platform: 'android',
+  exactAlarms: true,
   signal: 'online',
   uploadsToFail: 0,
   position: 'at_venue',

@@ -14,6 +14,7 @@ import type { Pickers } from './pickers';
 import type { PushGateway } from './push-gateway';
 import type { Locale, Settings } from './settings';
 import type { KeyValueStorage } from './storage';
+import type { SystemSheets } from './system-sheets';
 import type { Vault } from './vault';
 
 /** All that the app asks of the phone. An entry point builds one and hands it to `App`. */
@@ -29,6 +30,7 @@ export interface Device {
   permissions: Permissions;
   location: Locator;
   links: Links;
+  systemSheets: SystemSheets;
   browserSignIn: BrowserSignIn;
   notifications: LocalNotifications;
   crashReports: CrashReports;
@@ -38,6 +40,8 @@ export interface Device {
   VenueMap: ComponentType<VenueMapProps> | null;
   /** A random UUID. */
   newId: () => string;
+  /** Gives the system's bars and dialogs the app's theme. */
+  setTheme: (theme: 'system' | 'light' | 'dark') => void;
   hideSplash: () => void;
   push?: PushGateway;
 }

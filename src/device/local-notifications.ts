@@ -14,6 +14,9 @@ export interface LocalNotifications {
   schedule: (reminders: Reminder[], channelName: string) => Promise<void>;
   /** Cancels every reminder, and takes down those already shown. */
   clear: () => Promise<void>;
+  /** False while Android may hold a reminder back, for want of the "Alarms and reminders" setting. */
+  arePunctual: () => Promise<boolean>;
+  openAlarmSettings: () => Promise<void>;
   /** The shift of a tapped reminder, including the one that launched the app. */
   onOpen: Subscribe<string>;
 }

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { PermissionName } from '../device/permissions';
+import type { PermissionName, PermissionState } from '../device/permissions';
 import { useServices } from './useServices';
 
 export interface Permission {
@@ -8,6 +8,11 @@ export interface Permission {
   status: 'granted' | 'unasked' | 'denied' | null;
   /** Shows the system's prompt. `PermissionSheet` calls it, having said why. */
   request: () => Promise<void>;
+}
+
+/** With location switched off nobody has refused, so the app goes on and finds that it is off. */
+function mayGoOn(state: PermissionState): boolean {
+  return state === 'granted' || state === 'switched_off';
 }
 
 /** Follows a permission, also when it changes in the system's settings. */
@@ -20,8 +25,8 @@ export function usePermission(name: PermissionName): Permission {
       const state = await device.permissions.check(name);
       // Android calls a refused permission askable, so a refusal is remembered.
       setStatus(before => {
-        if (state === 'granted') {
-          return state;
+        if (mayGoOn(state)) {
+          return 'granted';
         }
         return state === 'blocked' || before === 'denied'
           ? 'denied'
@@ -42,7 +47,7 @@ export function usePermission(name: PermissionName): Permission {
       const state = await (name === 'notifications'
         ? alerts.allow()
         : device.permissions.request(name));
-      setStatus(state === 'granted' ? state : 'denied');
+      setStatus(mayGoOn(state) ? 'granted' : 'denied');
     },
   };
 }

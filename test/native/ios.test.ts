@@ -95,7 +95,10 @@ it.each(LANGUAGES)('says why it asks for each permission, in %s', language => {
   expect(Object.keys(reasons)).toEqual([
     'NSCameraUsageDescription',
     'NSFaceIDUsageDescription',
+    'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMicrophoneUsageDescription',
+    'NSMotionUsageDescription',
     'NSPhotoLibraryUsageDescription',
     PRECISE_LOCATION_PURPOSE,
   ]);

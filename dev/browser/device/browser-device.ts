@@ -1,8 +1,9 @@
 import { version } from '../../../package.json';
 import type { Device } from '../../../src/device/device';
+import { createSystemSheets } from '../../../src/device/system-sheets';
 import { PREVIEW_PATHS } from '../addresses';
 import { DatePicker } from '../system/DatePicker';
-import { watchWorld } from '../world';
+import { readWorld, watchWorld } from '../world';
 import { createBrowserSignIn } from './browser-sign-in';
 import { Camera } from './Camera';
 import { files } from './files';
@@ -18,7 +19,13 @@ import { vault } from './vault';
 const apiUrl = window.location.origin + PREVIEW_PATHS.api;
 
 export const browserDevice: Device = {
-  settings: { apiUrl, version, platform: 'browser' },
+  settings: {
+    apiUrl,
+    version,
+    get platform() {
+      return readWorld().platform;
+    },
+  },
   locale: {
     languages: () => [...navigator.languages],
     timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
@@ -32,6 +39,7 @@ export const browserDevice: Device = {
   permissions,
   location: locator,
   links,
+  systemSheets: createSystemSheets(),
   browserSignIn: createBrowserSignIn(apiUrl),
   notifications: reminders,
   crashReports: { identify() {}, report: error => console.error(error) },
@@ -39,6 +47,8 @@ export const browserDevice: Device = {
   DatePicker,
   VenueMap: null,
   newId: () => crypto.randomUUID(),
+  // The frame around the phone stands for the system's bars, and keeps the panel's theme.
+  setTheme() {},
   hideSplash() {
     document.body.dataset.launched = 'true';
   },

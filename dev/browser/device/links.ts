@@ -18,4 +18,5 @@ export const links: Links = {
   open: url => record('open', url),
   directions: ({ lat, lng }) => record('directions', `${lat},${lng}`),
   share: text => record('share', text),
+  copy: text => record('copy', text),
 };

@@ -2,6 +2,7 @@ import type { Point } from '@callmark/contract';
 import type { Locator } from '../../../src/device/location';
 import { PREVIEW_PATHS } from '../addresses';
 import { readWorld } from '../world';
+import { permissions } from './permissions';
 
 const METRES_A_DEGREE = 111_195;
 const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/;
@@ -23,8 +24,9 @@ async function venueOnScreen(): Promise<Point | null> {
 
 export const locator: Locator = {
   async locate() {
-    const { location, position } = readWorld();
-    if (location !== 'granted') {
+    const { position } = readWorld();
+    const permission = await permissions.check('location');
+    if (permission === 'askable' || permission === 'blocked') {
       return { outcome: 'denied' };
     }
     if (position === 'no_fix' || position === 'off') {

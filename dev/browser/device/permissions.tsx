@@ -14,11 +14,20 @@ const QUESTIONS: Record<PermissionName, string> = {
   notifications: 'Allow Callmark to send you notifications?',
 };
 
+function stateOf(name: PermissionName): PermissionState {
+  const world = readWorld();
+  return name === 'location' &&
+    world.platform === 'ios' &&
+    world.position === 'off'
+    ? 'switched_off'
+    : world[name];
+}
+
 export const permissions: Permissions = {
-  check: async name => readWorld()[name],
+  check: async name => stateOf(name),
   async request(name) {
-    if (readWorld()[name] === 'askable') {
-      const answer = await ask<PermissionState>({
+    if (stateOf(name) === 'askable') {
+      const answer = await ask<'granted' | 'blocked'>({
         name: 'Permission prompt',
         title: QUESTIONS[name],
         answers: [
@@ -28,7 +37,7 @@ export const permissions: Permissions = {
       });
       changeWorld({ [name]: answer });
     }
-    return readWorld()[name];
+    return stateOf(name);
   },
   async openSettings() {
     changeWorld({ lifecycle: 'background' });

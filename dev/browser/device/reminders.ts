@@ -4,6 +4,11 @@ import { changeWorld, readWorld, watchWorld } from '../world';
 export const reminders: LocalNotifications = {
   schedule: async scheduled => changeWorld({ reminders: scheduled }),
   clear: async () => changeWorld({ reminders: [] }),
+  arePunctual: async () => readWorld().exactAlarms,
+  async openAlarmSettings() {
+    changeWorld({ exactAlarms: true, lifecycle: 'background' });
+    changeWorld({ lifecycle: 'foreground' });
+  },
   onOpen(listener) {
     const take = (shiftId: string | null): void => {
       if (shiftId) {

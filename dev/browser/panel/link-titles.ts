@@ -4,4 +4,5 @@ export const LINK_TITLES: Record<OpenedLink['kind'], string> = {
   open: 'Opened a link',
   directions: 'Asked for directions',
   share: 'Shared',
+  copy: 'Copied',
 };

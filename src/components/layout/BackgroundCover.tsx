@@ -2,21 +2,23 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useDevice } from '../../hooks/useDevice';
+import { useIsLocked } from '../../hooks/useIsLocked';
 import { selectUnlockEnabled } from '../../redux/selectors/session';
 import { useTheme } from '../../themes/theme';
 import { Mark } from '../badges/Mark';
 
-/** Covers a window while the app is in the background, since the app decides whether to lock only on returning. */
+/** Covers a window while the app is locked, and in the background, since the app decides whether to lock only on returning. */
 export function BackgroundCover(): React.JSX.Element | null {
   const { colors } = useTheme();
   const { lifecycle } = useDevice();
   const locks = useAppSelector(selectUnlockEnabled);
+  const locked = useIsLocked();
   const [away, setAway] = useState(false);
   useEffect(
     () => lifecycle.onChange(phase => setAway(phase === 'background')),
     [lifecycle],
   );
-  return away && locks ? (
+  return locked || (away && locks) ? (
     <View
       testID="cover"
       style={[

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useSyncExternalStore } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useDevice } from '../../hooks/useDevice';
 import { useIsLocked } from '../../hooks/useIsLocked';
 import type { Palette } from '../../themes/palettes';
 import { useTheme } from '../../themes/theme';
@@ -22,12 +23,19 @@ export function Overlay({
 }: OverlayProps): React.JSX.Element {
   const { colors } = useTheme();
   const locked = useIsLocked();
+  const { systemSheets } = useDevice();
+  // Told to close while a system sheet is over it, iOS closes that sheet instead
+  // and leaves this window up, empty, taking every tap.
+  const underSystemSheet = useSyncExternalStore(
+    systemSheets.onChange,
+    systemSheets.isOpen,
+  );
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      visible={!locked}
+      visible={!locked || underSystemSheet}
       aria-label={label}
       onRequestClose={onClose}
     >

@@ -36,10 +36,13 @@ export function PermissionSheet({
   onClose,
 }: PermissionSheetProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { permissions } = useDevice();
+  const { permissions, settings } = useDevice();
   const denied = status === 'denied';
   const stage = denied ? 'denied' : 'ask';
   const proceed = useAction(denied ? permissions.openSettings : request);
+  // Apple refuses an explanation that can be dismissed before the system's prompt.
+  const dismissible =
+    settings.platform !== 'ios' || denied || Boolean(proceed.error);
 
   const granted = useEffectEvent(() => onGranted?.());
   useEffect(() => {
@@ -49,7 +52,10 @@ export function PermissionSheet({
   }, [status]);
 
   return (
-    <Sheet title={t(`permissions.${name}.${stage}.title`)} onClose={onClose}>
+    <Sheet
+      title={t(`permissions.${name}.${stage}.title`)}
+      onClose={dismissible ? onClose : null}
+    >
       <Stack gap="lg">
         <Row top gap="lg">
           <IconDisc icon={ICONS[name]} tone={denied ? 'warning' : 'accent'} />
@@ -64,11 +70,13 @@ export function PermissionSheet({
             busy={proceed.busy}
             onPress={proceed.run}
           />
-          <Button
-            variant="secondary"
-            label={t('common.notNow')}
-            onPress={onClose}
-          />
+          {dismissible && (
+            <Button
+              variant="secondary"
+              label={t('common.notNow')}
+              onPress={onClose}
+            />
+          )}
         </Stack>
       </Stack>
     </Sheet>

@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -21,7 +22,8 @@ const DRAG_TO_CLOSE = 80;
 
 interface SheetProps {
   title: string;
-  onClose: () => void;
+  /** Null for a sheet that only its own buttons close. */
+  onClose: (() => void) | null;
   children: ReactNode;
 }
 
@@ -30,6 +32,9 @@ function Panel({ title, onClose, children }: SheetProps): React.JSX.Element {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const offset = useEntrance(DRAG_TO_CLOSE);
+  // Android measures the keyboard only in the activity's window, and a sheet has
+  // its own. So the sheet rises to the top, where no keyboard covers its fields.
+  const [raised, setRaised] = useState(false);
   const drag = usePanGesture({
     runOnJS: true,
     activeOffsetY: space.sm,
@@ -37,16 +42,18 @@ function Panel({ title, onClose, children }: SheetProps): React.JSX.Element {
     onDeactivate({ translationY }) {
       offset.setValue(0);
       if (translationY > DRAG_TO_CLOSE) {
-        onClose();
+        onClose?.();
       }
     },
   });
 
   return (
     <Animated.View
-      onAccessibilityEscape={onClose}
+      onAccessibilityEscape={() => onClose?.()}
+      onFocus={() => setRaised(Platform.OS === 'android')}
       style={[
         styles.panel,
+        raised && styles.raised,
         {
           marginTop: top + space.sm,
           backgroundColor: colors.raised,
@@ -59,12 +66,14 @@ function Panel({ title, onClose, children }: SheetProps): React.JSX.Element {
           <Text role="heading" variant="title" grow>
             {title}
           </Text>
-          <IconButton
-            icon={X}
-            color="muted"
-            label={t('common.close')}
-            onPress={onClose}
-          />
+          {onClose && (
+            <IconButton
+              icon={X}
+              color="muted"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          )}
         </View>
       </GestureDetector>
       <ScrollView
@@ -82,14 +91,15 @@ function Panel({ title, onClose, children }: SheetProps): React.JSX.Element {
 
 /** A bottom sheet, open for as long as it is mounted. */
 export function Sheet(props: SheetProps): React.JSX.Element {
+  const close = (): void => props.onClose?.();
   return (
-    <Overlay label={props.title} ground="scrim" onClose={props.onClose}>
+    <Overlay label={props.title} ground="scrim" onClose={close}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View
           aria-hidden
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={props.onClose}
+          onResponderRelease={close}
         />
         <Panel {...props} />
       </KeyboardAvoidingView>
@@ -104,7 +114,9 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
+  raised: { flexGrow: 1 },
   header: {
+    minHeight: 64,
     flexDirection: 'row',
     alignItems: 'center',
     padding: space.sm,

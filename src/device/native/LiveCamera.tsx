@@ -1,10 +1,12 @@
 import { LIMITS } from '@callmark/contract';
 import { useImperativeHandle, useRef, useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Image } from 'react-native-nitro-image';
 import {
   Camera,
   type CameraPhotoOutput,
   CommonResolutions,
+  type Photo,
   usePhotoOutput,
 } from 'react-native-vision-camera';
 import type { CameraProps } from '../camera';
@@ -15,10 +17,17 @@ import { photoSize } from './logic/photo-size';
 
 const QUALITY_PERCENT = Math.round(LIMITS.photoQuality * 100);
 
-async function capture(output: CameraPhotoOutput): Promise<TemporaryFile> {
-  const photo = await output.capturePhoto({}, {});
-  // Unlike the photo, its image is upright.
+/** The front camera mirrors its viewfinder, and with it the photo. */
+async function uprightImage(photo: Photo): Promise<Image> {
+  const { isMirrored } = photo;
   const image = await photo.toImageAsync().finally(() => photo.dispose());
+  return isMirrored
+    ? image.mirrorHorizontallyAsync().finally(() => image.dispose())
+    : image;
+}
+
+async function capture(output: CameraPhotoOutput): Promise<TemporaryFile> {
+  const image = await uprightImage(await output.capturePhoto({}, {}));
   try {
     const { width, height } = photoSize(image);
     const resized = await image.resizeAsync(width, height);
@@ -54,7 +63,7 @@ export function LiveCamera({
       device={facing}
       outputs={[output]}
       isActive={!inBackground}
-      mirrorMode="off"
+      mirrorMode="auto"
       // Android's default surface cannot be layered or clipped to a shape.
       implementationMode="compatible"
       onStarted={() => {

@@ -1,6 +1,7 @@
 import type { Point } from '@callmark/contract';
-import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle, type LatLng, Marker } from 'react-native-maps';
 import { PALETTES } from '../../themes/palettes';
 import type { VenueMapProps } from '../map';
@@ -10,6 +11,16 @@ const FAINT = '2E';
 
 function coordinate({ lat, lng }: Point): LatLng {
   return { latitude: lat, longitude: lng };
+}
+
+/** How often the person has come back to this screen. */
+function useReturns(): number {
+  const focused = useIsFocused();
+  const [seen, setSeen] = useState({ focused, returns: 0 });
+  if (seen.focused !== focused) {
+    setSeen({ focused, returns: seen.returns + Number(focused) });
+  }
+  return seen.returns;
 }
 
 export function SystemMap({
@@ -23,12 +34,13 @@ export function SystemMap({
   const scheme = dark ? 'dark' : 'light';
   const colors = PALETTES[scheme];
   const region = mapRegion(venue, radiusM, you);
+  const returns = useReturns();
 
   return (
     <View style={StyleSheet.absoluteFill} pointerEvents="none" aria-hidden>
       <MapView
-        // Google's map takes its colours once, when it is made.
-        key={scheme}
+        // Google's map takes its colours once, when it is made, and loses its pin if it is left before it has loaded.
+        key={Platform.OS === 'android' ? `${scheme} ${returns}` : undefined}
         ref={map}
         style={StyleSheet.absoluteFill}
         userInterfaceStyle={scheme}

@@ -15,6 +15,7 @@ import type { FileContents, Files, TemporaryFile } from '../files';
 import { newId } from './ids';
 import { hasNoViewer, pickFailure } from './logic/outcomes';
 import { fileName, pathOf, uriOf } from './logic/paths';
+import { systemSheets } from './system-sheets';
 
 const KEPT_FOLDER = `${DocumentDirectoryPath}/uploads`;
 const OPENED_FOLDER = `${CachesDirectoryPath}/opened`;
@@ -48,12 +49,14 @@ async function save({
   const path = `${CachesDirectoryPath}/${name}`;
   await writeFile(path, base64, 'base64');
   try {
-    const [saved] = await saveDocuments({
-      sourceUris: [uriOf(path)],
-      fileName: name,
-      mimeType,
-      copy: true,
-    });
+    const [saved] = await systemSheets.track(
+      saveDocuments({
+        sourceUris: [uriOf(path)],
+        fileName: name,
+        mimeType,
+        copy: true,
+      }),
+    );
     if (saved.error) {
       throw new Error(saved.error);
     }

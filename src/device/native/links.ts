@@ -1,6 +1,8 @@
+import Clipboard from '@react-native-clipboard/clipboard';
 import { Linking, Platform, Share } from 'react-native';
 import type { Links } from '../links';
 import { directionsLinks } from './logic/addresses';
+import { systemSheets } from './system-sheets';
 
 function succeeds(attempt: Promise<unknown>): Promise<boolean> {
   return attempt.then(
@@ -23,5 +25,6 @@ export const links: Links = {
     }
     return false;
   },
-  share: message => succeeds(Share.share({ message })),
+  share: message => succeeds(systemSheets.track(Share.share({ message }))),
+  copy: text => Clipboard.setString(text),
 };

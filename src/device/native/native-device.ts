@@ -1,5 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { getLocales, getTimeZone } from 'react-native-localize';
 import { version } from '../../../app.json';
@@ -19,11 +19,13 @@ import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { permissions } from './permissions';
 import { pickers } from './pickers';
+import { systemSheets } from './system-sheets';
 import { SystemMap } from './SystemMap';
 import { vault } from './vault';
 
 export function createNativeDevice(apiUrl: string): Device {
   const ios = Platform.OS === 'ios';
+  const storage = createAsyncStorage('callmark');
   return {
     // First, so that it hears of a fault in setting up the rest.
     crashReports: startCrashReports(BUILD_SETTINGS.sentryDsn),
@@ -34,20 +36,23 @@ export function createNativeDevice(apiUrl: string): Device {
     },
     network: createNetwork(apiUrl),
     lifecycle,
-    storage: createAsyncStorage('callmark'),
+    storage,
     vault,
     files,
     pickers,
     permissions,
     location,
     links,
+    systemSheets,
     browserSignIn: createBrowserSignIn(apiUrl),
-    notifications: createNotifications(),
+    notifications: createNotifications(storage),
     Camera: LiveCamera,
     DatePicker: ios ? DateSheet : DateDialog,
     // Google's map crashes the app when it mounts without a key.
     VenueMap: ios || BUILD_SETTINGS.googleMapsKey ? SystemMap : null,
     newId,
+    setTheme: theme =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     hideSplash: () => BootSplash.hide({ fade: true }),
   };
 }

@@ -4,6 +4,7 @@ import notifee, {
   AlarmType,
   AndroidCategory,
   AndroidImportance,
+  AndroidNotificationSetting,
   type Event,
   EventType,
   type Notification,
@@ -11,8 +12,9 @@ import notifee, {
 } from 'react-native-notify-kit';
 import { PALETTES } from '../../themes/palettes';
 import type { LocalNotifications, Reminder } from '../local-notifications';
+import type { KeyValueStorage } from '../storage';
 import { NOTIFICATION_ICON } from './logic/native-names';
-import { literalText, schedulable } from './logic/reminders';
+import { createTapFilter, literalText, schedulable } from './logic/reminders';
 import { createRelay } from './logic/subscriptions';
 
 const CHANNEL = 'reminders';
@@ -23,7 +25,7 @@ function add({ id, at, title, body, shiftId }: Reminder): Promise<string> {
       id,
       title: literalText(title, Platform.OS),
       body: literalText(body, Platform.OS),
-      data: { shiftId },
+      data: { shiftId, at },
       android: {
         channelId: CHANNEL,
         category: AndroidCategory.REMINDER,
@@ -36,27 +38,32 @@ function add({ id, at, title, body, shiftId }: Reminder): Promise<string> {
     {
       type: TriggerType.TIMESTAMP,
       timestamp: at,
-      // Fires while the phone dozes, and needs no exact-alarm permission.
-      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      // Without the permission, the library sets an inexact alarm instead.
+      alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
     },
   );
 }
 
 /** Call this as the bundle loads: a tap can arrive before anything is drawn. */
-export function createNotifications(): LocalNotifications {
+export function createNotifications(
+  storage: KeyValueStorage,
+): LocalNotifications {
   const serially = pLimit(1);
   const taps = createRelay();
+  const isNewTap = createTapFilter(storage);
 
-  function opened(notification?: Notification): void {
-    const shiftId = notification?.data?.shiftId;
-    if (typeof shiftId === 'string') {
-      taps.send(shiftId);
+  async function opened({ id, data }: Notification = {}): Promise<void> {
+    if (
+      typeof data?.shiftId === 'string' &&
+      (await isNewTap(`${id} ${data.at}`))
+    ) {
+      taps.send(data.shiftId);
     }
   }
 
   async function onEvent({ type, detail }: Event): Promise<void> {
     if (type === EventType.PRESS) {
-      opened(detail.notification);
+      await opened(detail.notification);
     }
   }
 
@@ -77,6 +84,11 @@ export function createNotifications(): LocalNotifications {
         await Promise.all(schedulable(reminders, Date.now()).map(add));
       }),
     clear: () => serially(() => notifee.cancelAllNotifications()),
+    arePunctual: async () =>
+      Platform.OS === 'ios' ||
+      (await notifee.getNotificationSettings()).android.alarm !==
+        AndroidNotificationSetting.DISABLED,
+    openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     onOpen: taps.subscribe,
   };
 }

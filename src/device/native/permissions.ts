@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import Geolocation from 'react-native-geolocation-service';
 import {
   checkMultiple,
   checkNotifications,
@@ -8,8 +9,8 @@ import {
   requestMultiple,
   requestNotifications,
 } from 'react-native-permissions';
-import type { Permissions } from '../permissions';
-import { permissionState } from './logic/outcomes';
+import type { Permissions, PermissionState } from '../permissions';
+import { iosLocationState, permissionState } from './logic/outcomes';
 
 const SYSTEM_NAMES: Record<'camera' | 'location', Permission[]> =
   Platform.OS === 'ios'
@@ -26,18 +27,28 @@ const SYSTEM_NAMES: Record<'camera' | 'location', Permission[]> =
         ],
       };
 
+async function stateOf(
+  name: keyof typeof SYSTEM_NAMES,
+  ask: typeof checkMultiple,
+): Promise<PermissionState> {
+  const state = permissionState(Object.values(await ask(SYSTEM_NAMES[name])));
+  return name === 'location' && Platform.OS === 'ios'
+    ? iosLocationState(state, () =>
+        Geolocation.requestAuthorization('whenInUse'),
+      )
+    : state;
+}
+
 export const permissions: Permissions = {
   check: async name =>
-    permissionState(
-      name === 'notifications'
-        ? [(await checkNotifications()).status]
-        : Object.values(await checkMultiple(SYSTEM_NAMES[name])),
-    ),
+    name === 'notifications'
+      ? permissionState([(await checkNotifications()).status])
+      : stateOf(name, checkMultiple),
   request: async name =>
-    permissionState(
-      name === 'notifications'
-        ? [(await requestNotifications(['alert', 'sound'])).status]
-        : Object.values(await requestMultiple(SYSTEM_NAMES[name])),
-    ),
+    name === 'notifications'
+      ? permissionState([
+          (await requestNotifications(['alert', 'sound'])).status,
+        ])
+      : stateOf(name, requestMultiple),
   openSettings: () => openSettings(),
 };

@@ -7,6 +7,7 @@ import type { TemporaryFile } from '../files';
 import type { PhotoSource, Picked, Pickers } from '../pickers';
 import { adopt, removeIfThere } from './files';
 import { pickFailure } from './logic/outcomes';
+import { systemSheets } from './system-sheets';
 
 const PHOTO = {
   mediaType: 'photo',
@@ -50,7 +51,7 @@ async function pickPdf(): Promise<TemporaryFile> {
 
 async function outcomeOf(picking: Promise<TemporaryFile>): Promise<Picked> {
   try {
-    return { outcome: 'picked', file: await picking };
+    return { outcome: 'picked', file: await systemSheets.track(picking) };
   } catch (rejection) {
     return { outcome: pickFailure(rejection) };
   }

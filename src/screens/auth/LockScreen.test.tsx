@@ -94,6 +94,28 @@ it('covers an open sheet too, which is a window of its own', async () => {
   expect(sheet.queryByTestId('cover')).toBeNull();
 });
 
+it('keeps a sheet up, covered, until the system sheet over it has closed', async () => {
+  const { user, phone, leaveFor } = await withUnlockOn();
+  await user.paste(screen.getByLabelText('Address'), '12 Canal Stre');
+  await user.press(button('Back'));
+  const sheet = () =>
+    screen.queryByLabelText('Discard your changes?', {
+      includeHiddenElements: true,
+    });
+  let close;
+  act(() => {
+    void phone.systemSheets.track(new Promise(resolve => (close = resolve)));
+  });
+  phone.promptAnswer = 'failed';
+  await leaveFor(6);
+  expect(
+    within(sheet()).getByTestId('cover', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+
+  await act(async () => close());
+  expect(sheet()).toBeNull();
+});
+
 it('fetches, once unlocked, a picture that it could not ask for behind the lock', async () => {
   const expense = anExpense();
   const { user, phone, server } = await renderApp({

@@ -1,4 +1,6 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Check from 'lucide-react-native/icons/check';
+import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +12,14 @@ import { Text } from '../../components/text/Text';
 import { useDevice } from '../../hooks/useDevice';
 import { useTheme } from '../../themes/theme';
 
+/** Over https a calendar would import today's shifts once. Android has no app for `webcal:`, but Google Calendar's website takes it. */
+function subscriptionLink(url: string, platform: string): string {
+  const webcal = url.replace(/^https?:/, 'webcal:');
+  return platform === 'android'
+    ? `https://calendar.google.com/calendar/render?cid=${encodeURIComponent(webcal)}`
+    : webcal;
+}
+
 interface CalendarLinkProps {
   url: string;
 }
@@ -17,10 +27,10 @@ interface CalendarLinkProps {
 export function CalendarLink({ url }: CalendarLinkProps): React.JSX.Element {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { links } = useDevice();
+  const { links, settings } = useDevice();
   const [taken, setTaken] = useState(true);
-  // Over https a calendar would import today's shifts once, and never follow them.
-  const subscription = url.replace(/^https?:/, 'webcal:');
+  const [copied, setCopied] = useState<string | null>(null);
+  const subscription = subscriptionLink(url, settings.platform);
   return (
     <>
       <Text color="muted">{t('profile.calendar.ready')}</Text>
@@ -37,6 +47,15 @@ export function CalendarLink({ url }: CalendarLinkProps): React.JSX.Element {
           icon={CalendarPlus}
           label={t('profile.calendar.subscribe')}
           onPress={() => links.open(subscription).then(setTaken)}
+        />
+        <Button
+          variant="secondary"
+          icon={copied === url ? Check : Copy}
+          label={t(`profile.calendar.${copied === url ? 'copied' : 'copy'}`)}
+          onPress={() => {
+            links.copy(url);
+            setCopied(url);
+          }}
         />
         <Button
           variant="secondary"

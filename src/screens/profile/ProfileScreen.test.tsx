@@ -78,6 +78,41 @@ it('subscribes to and shares one calendar link, though the sheet is closed betwe
   expect(server.received(endpoints.createCalendarFeed)).toHaveLength(1);
 });
 
+it("sends Android to Google Calendar's website, and copies the link", async () => {
+  const { phone, server, press } = await openProfile();
+  phone.platform = 'android';
+  server.answer(endpoints.createCalendarFeed, () => ({
+    url: 'https://callmark.invalid/c',
+  }));
+  await press('Calendar feed', 'Make a link', 'Add to calendar', 'Copy link');
+  expect(phone.opened).toEqual([
+    'https://calendar.google.com/calendar/render?cid=webcal%3A%2F%2Fcallmark.invalid%2Fc',
+    'copy:https://callmark.invalid/c',
+  ]);
+});
+
+it('offers the alarm setting while reminders may come late', async () => {
+  const { phone, press } = await openProfile();
+  const comeBack = punctual =>
+    act(async () => {
+      phone.punctual = punctual;
+      phone.moveTo('background');
+      phone.moveTo('foreground');
+    });
+  await comeBack(false);
+  await press(/Get reminders on time/);
+  expect(phone.settingsOpened).toBe(1);
+  await comeBack(true);
+  expect(screen.queryByText('Get reminders on time')).toBeNull();
+});
+
+it("gives the system's bars and dialogs the chosen theme", async () => {
+  const { phone, press, user } = await openProfile();
+  await press(/^Theme/);
+  await user.press(screen.getByRole('radio', { name: 'Light' }));
+  expect(phone.theme).toBe('light');
+});
+
 it.each([
   ['Calendar feed', 'Make a link', endpoints.createCalendarFeed],
   ['Download my data', 'Save a copy', endpoints.exportData],

@@ -6,6 +6,7 @@ import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { PermissionSheet } from '../../components/sheets/PermissionSheet';
 import { useDevice } from '../../hooks/useDevice';
 import { usePermission } from '../../hooks/usePermission';
+import { PunctualRemindersRow } from './PunctualRemindersRow';
 
 /** The switch shows the system's permission, which only the system's settings can take back. */
 export function RemindersRow(): React.JSX.Element {
@@ -22,6 +23,7 @@ export function RemindersRow(): React.JSX.Element {
         value={permission.status === 'granted'}
         onChange={on => setTurning(on ? 'on' : 'off')}
       />
+      {permission.status === 'granted' && <PunctualRemindersRow />}
       {turning === 'on' && (
         <PermissionSheet
           permission={permission}

@@ -6,6 +6,7 @@
   <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION" />
   <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" />
   <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
+  <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" />
 
   <uses-permission
     android:name="android.permission.READ_EXTERNAL_STORAGE"
@@ -24,9 +25,6 @@
     tools:node="remove" />
   <uses-permission
     android:name="android.permission.FOREGROUND_SERVICE"
-    tools:node="remove" />
-  <uses-permission
-    android:name="android.permission.SCHEDULE_EXACT_ALARM"
     tools:node="remove" />
 
   <application

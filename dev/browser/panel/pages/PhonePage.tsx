@@ -37,6 +37,14 @@ export function PhonePage(): React.JSX.Element {
   return (
     <>
       <Group title="Phone">
+        <Row title="System">
+          <Segments
+            name="System"
+            value={world.platform}
+            labels={{ android: 'Android', ios: 'iOS' }}
+            onChange={platform => changeInSettings({ platform })}
+          />
+        </Row>
         <Row title="Position">
           <Segments
             name="Position"
@@ -69,6 +77,11 @@ export function PhonePage(): React.JSX.Element {
             />
           </Row>
         ))}
+        <SwitchRow
+          title="Exact alarms"
+          on={world.exactAlarms}
+          onChange={exactAlarms => changeInSettings({ exactAlarms })}
+        />
         <SwitchRow
           title="Text at 200%"
           on={world.largeText}

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import {
   biometryOf,
+  iosLocationState,
   locatedAt,
   locationFailure,
   permissionState,
@@ -113,4 +114,20 @@ it.each([
   [['unavailable'], 'blocked'],
 ])('reads the permissions %o as %s', (statuses, state) => {
   expect(permissionState(statuses)).toBe(state);
+});
+
+it.each([
+  ['blocked', 'disabled', 'switched_off'],
+  ['blocked', 'denied', 'blocked'],
+  ['blocked', 'restricted', 'blocked'],
+])(
+  'takes %s on iOS, which Core Location calls %s, for %s',
+  async (state, answer, expected) => {
+    expect(await iosLocationState(state, async () => answer)).toBe(expected);
+  },
+);
+
+it('never prompts for location while it only checks', async () => {
+  const prompt = () => Promise.reject(new Error('prompted'));
+  expect(await iosLocationState('askable', prompt)).toBe('askable');
 });

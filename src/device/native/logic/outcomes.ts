@@ -1,4 +1,8 @@
-import type { GeoError, GeoPosition } from 'react-native-geolocation-service';
+import type {
+  AuthorizationResult,
+  GeoError,
+  GeoPosition,
+} from 'react-native-geolocation-service';
 import type { PickerErrorCode } from 'react-native-image-crop-picker';
 import type { BIOMETRY_TYPE, ERROR_CODE } from 'react-native-keychain';
 import type { PermissionStatus } from 'react-native-permissions';
@@ -114,4 +118,14 @@ export function permissionState(statuses: PermissionStatus[]): PermissionState {
     return 'granted';
   }
   return statuses.includes('denied') ? 'askable' : 'blocked';
+}
+
+/** iOS reports Location Services being off as a refusal. Once refused, `authorize` tells them apart without a prompt. */
+export async function iosLocationState(
+  state: PermissionState,
+  authorize: () => Promise<AuthorizationResult>,
+): Promise<PermissionState> {
+  return state === 'blocked' && (await authorize()) === 'disabled'
+    ? 'switched_off'
+    : state;
 }

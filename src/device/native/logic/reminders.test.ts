@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { literalText, schedulable } from './reminders';
+import { createTapFilter, literalText, schedulable } from './reminders';
 
 it('keeps the fifty soonest reminders that are still to come', () => {
   const minutes = Array.from({ length: 80 }, (_, index) => 70 - index);
@@ -17,4 +17,19 @@ it("keeps a shift's title from being read as markup on Android", () => {
     'R&amp;B night &lt;VIP>',
   );
   expect(literalText('R&B night <VIP>', 'ios')).toBe('R&B night <VIP>');
+});
+
+it('takes a tap once, across launches and later taps', async () => {
+  const items = new Map();
+  const storage = {
+    getItem: async key => items.get(key) ?? null,
+    setItem: async (key, value) => items.set(key, value),
+  };
+  const first = createTapFilter(storage);
+  expect(await Promise.all(['a', 'a', 'b'].map(first))).toEqual([
+    true,
+    false,
+    true,
+  ]);
+  expect(await createTapFilter(storage)('a')).toBe(false);
 });

@@ -1,4 +1,6 @@
+import pLimit from 'p-limit';
 import type { Reminder } from '../../local-notifications';
+import type { KeyValueStorage } from '../../storage';
 
 /** Under the 64 that iOS keeps. Later reminders are scheduled once these have fired. */
 const MAX_PENDING = 50;
@@ -17,4 +19,27 @@ export function literalText(text: string, os: string): string {
   return os === 'android'
     ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;')
     : text;
+}
+
+const TAPS_KEY = 'notification-taps';
+const TAPS_KEPT = 20;
+
+/** Answers true once for each tap. Android repeats the tap that launched the app whenever Recents reopens it. */
+export function createTapFilter(
+  storage: Pick<KeyValueStorage, 'getItem' | 'setItem'>,
+): (tap: string) => Promise<boolean> {
+  const serially = pLimit(1);
+  return tap =>
+    serially(async () => {
+      const handled = (await storage.getItem(TAPS_KEY))?.split('\n') ?? [];
+      if (handled.includes(tap)) {
+        return false;
+      }
+      await storage.setItem(
+        TAPS_KEY,
+        [tap, ...handled].slice(0, TAPS_KEPT).join('\n'),
+      );
+      return true;
+      // On a full phone, a tap must still open its shift.
+    }).catch(() => true);
 }

@@ -30,6 +30,9 @@ export const profile = {
   language: { title: 'Language', system: 'Same as phone', ownName: 'English' },
   reminders: {
     title: 'Shift reminders',
+    punctual: 'Get reminders on time',
+    mayBeLate:
+      'They can come an hour late until you allow “Alarms and reminders”.',
     offTitle: 'Turn off reminders?',
     offMessage:
       'They come the evening before a shift, when check-in opens and when it is time to check out. To stop them, switch off notifications for Callmark in your phone’s settings.',
@@ -47,6 +50,8 @@ export const profile = {
     ready:
       'Anyone with this link can see when and where you work. It is not saved here, so add it now.',
     subscribe: 'Add to calendar',
+    copy: 'Copy link',
+    copied: 'Copied',
     share: 'Share link',
     replace: 'End this link and make another',
     notTaken:

@@ -30,6 +30,9 @@ export const profile = {
   language: { title: 'Idioma', system: 'El del teléfono', ownName: 'Español' },
   reminders: {
     title: 'Recordatorios',
+    punctual: 'Recibirlos a tiempo',
+    mayBeLate:
+      'Pueden llegar una hora tarde hasta que permitas «Alarmas y recordatorios».',
     offTitle: '¿Desactivar los recordatorios?',
     offMessage:
       'Llegan la tarde anterior al turno, cuando se abre el fichaje y a la hora de salir. Para no recibirlos, desactiva las notificaciones de Callmark en los ajustes del teléfono.',
@@ -47,6 +50,8 @@ export const profile = {
     ready:
       'Quien tenga este enlace verá cuándo y dónde trabajas. No se guarda aquí, así que añádelo ahora.',
     subscribe: 'Añadir al calendario',
+    copy: 'Copiar enlace',
+    copied: 'Copiado',
     share: 'Compartir enlace',
     replace: 'Anular este enlace y crear otro',
     notTaken:

@@ -1,0 +1,3 @@
+import { createSystemSheets } from '../system-sheets';
+
+export const systemSheets = createSystemSheets();
