@@ -1,7 +1,7 @@
-import { decode } from 'pluscodes';
 import type { Fault } from '../wording/en';
 import { readCoordinates } from './coordinates';
 import type { Point } from './distance';
+import { readPlusCode } from './plus-codes';
 
 export type PositionReading =
   { value: Point; fault?: never } | { value?: never; fault: Fault };
@@ -10,9 +10,6 @@ const SHORT_LINK =
   /\b(?:goo\.gl|g\.co|g\.page|share\.google|osm\.org\/go|openstreetmap\.org\/go|maps\.apple\/p|apple\.co|bit\.ly|tinyurl\.com)\//i;
 const MAP_LINK =
   /\b(?:google\.[a-z.]{2,6}|maps\.apple\.com|openstreetmap\.org|osm\.org|plus\.codes)[/?]|^geo:/i;
-
-const PLUS_CODE =
-  /(?:^|[^\dA-Z])([2-9CFGHJMPQRVWX]{4,8})\+([2-9CFGHJMPQRVWX]{2,7})(?![\dA-Z])/;
 
 /** Where links put their pin, most telling first. Of several in one link, the last is the destination. */
 const PINS = [
@@ -58,27 +55,17 @@ function viewOf(link: string): Point | null {
   return Number(zoom) >= MIN_ZOOM ? readCoordinates(`${lat};${lng}`) : null;
 }
 
-function plusCodeOf(text: string): Point | 'short_plus_code' | null {
-  const [, area, spot] = PLUS_CODE.exec(text.toUpperCase()) ?? [];
-  if (!area) {
-    return null;
-  }
-  // Decoding a short code would give a place in some other city.
-  const centre = area.length === 8 && decode(`${area}+${spot}`);
-  return centre
-    ? { lat: centre.latitude, lng: centre.longitude }
-    : 'short_plus_code';
-}
-
 function pointOf(text: string): Point | Fault {
   if (SHORT_LINK.test(text)) {
     return 'short_map_link';
   }
   if (!MAP_LINK.test(text)) {
-    return readCoordinates(text) ?? plusCodeOf(text) ?? 'not_a_position';
+    return readCoordinates(text) ?? readPlusCode(text) ?? 'not_a_position';
   }
   const link = unescaped(text);
-  return pinOf(link) ?? viewOf(link) ?? plusCodeOf(link) ?? 'link_without_pin';
+  return (
+    pinOf(link) ?? viewOf(link) ?? readPlusCode(link) ?? 'link_without_pin'
+  );
 }
 
 /** Reads coordinates, a full Google, Apple or OpenStreetMap link, or a full plus code. Nothing is fetched. */
