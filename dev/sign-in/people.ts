@@ -27,3 +27,12 @@ export const UNLINKED_PERSON: ProviderPerson = {
   emailVerified: true,
   hint: 'Not invited',
 };
+
+/** What an agency gives to invite this person. */
+export function detailsOf({
+  firstName,
+  lastName,
+  email,
+}: ProviderPerson): Pick<ProviderPerson, 'firstName' | 'lastName' | 'email'> {
+  return { firstName, lastName, email };
+}

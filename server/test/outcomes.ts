@@ -5,6 +5,14 @@ export const outcomeOf = (call: Promise<unknown>) =>
     (error: { code?: string }) => error.code ?? Promise.reject(error),
   );
 
+/** As `outcomeOf`, with the refusal's finer cause. */
+export const causeOrOk = (call: Promise<unknown>) =>
+  call.then(
+    () => 'ok',
+    (error: { code?: string; cause?: string }) =>
+      error.code ? error.cause : Promise.reject(error),
+  );
+
 /** Makes the calls all at once, and counts each outcome. */
 export async function race(
   count: number,

@@ -7,6 +7,7 @@ import {
   dayOf,
   endpoints,
   type Session,
+  staffEndpoints,
 } from '@callmark/contract';
 import { parse } from 'csv-parse/sync';
 import { describe, expect, onTestFinished, vi } from 'vitest';
@@ -224,6 +225,27 @@ describe('the admin commands', () => {
       401, 200,
     ]);
     expect(await statusesAfter(rotate)).toEqual([401, 200, 200]);
+  });
+
+  it('add an owner, and invite one who is locked out again', async ({
+    site,
+  }) => {
+    await Promise.all([site.addAgency(), site.start()]);
+    const email = 'dana@example.test';
+    const who = `--agency northlight --email ${email}`;
+    for (const command of [
+      `staff add ${who} --name Dana --role owner`,
+      `staff invite ${who}`,
+    ]) {
+      const { staff, inviteCode: code } = await site.admin(command);
+      expect(
+        await createClient(site.url).call(staffEndpoints.setPassword, {
+          body: { email, code, password: 'a long enough password' },
+        }),
+      ).toMatchObject({
+        staff: { id: staff.id, role: 'owner', status: 'active' },
+      });
+    }
   });
 
   it('set and remove a sign-on provider', async ({ site }) => {

@@ -5,6 +5,9 @@ import * as field from './fields';
 
 it.for([
   ['email', ' Maya.O+crew@Example.TEST ', 'maya.o+crew@example.test'],
+  ['email', 'Ana@PEÑA.example'.normalize('NFD'), 'ana@peña.example'],
+  ['email', 'R&D@example.test', 'r&d@example.test'],
+  ['email', "josé.o'neill@例え.テスト", "josé.o'neill@例え.テスト"],
   ['name', ' Zoë 🎪 ', 'Zoë 🎪'],
   ['freeText', 'Two\nlines\n', 'Two\nlines'],
   ['phone', '+44 (0)7700 900-123', '+44 (0)7700 900-123'],
@@ -31,6 +34,10 @@ it.for([
 
 it.for([
   ['email', 'maya@', 'bad_email'],
+  ['email', 'maya@example', 'bad_email'],
+  ['email', 'maya..o@example.test', 'bad_email'],
+  ['email', 'maya,theo@example.test', 'bad_email'],
+  ['email', 'Maya <maya@example.test>', 'bad_email'],
   ['email', 'maya@example.test\nBcc: x@example.test', 'bad_email'],
   ['name', '  ', 'required'],
   ['name', undefined, 'required'],

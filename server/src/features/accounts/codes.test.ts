@@ -1,18 +1,24 @@
-import { agencyEndpoints, endpoints } from '@callmark/contract';
+import { agencyEndpoints, endpoints, staffEndpoints } from '@callmark/contract';
 import { eq, sql } from 'drizzle-orm';
 import { expect } from 'vitest';
-import { unique } from '../../../test/actors';
+import { actAsTalent, unique } from '../../../test/actors';
 import { codeIn, it } from '../../../test/mail';
 import { outcomeOf, race } from '../../../test/outcomes';
+import { signInStaff } from '../../../test/staff';
 import { sweep } from '../housekeeping/sweep';
 import { passwordCodes } from './tables';
 
-const redeem = (server, { email }, code) =>
+const redeem = (server, { email }, code, password = 'a brand new password') =>
   server.guest.call(endpoints.setPassword, {
-    body: { email, code, password: 'a brand new password' },
+    body: { email, code, password },
   });
 const askForCode = (server, { email }) =>
   server.guest.call(endpoints.requestPasswordCode, { body: { email } });
+
+function linkIn({ text }) {
+  const [page, fragment] = /^http\S+$/m.exec(text)[0].split('#');
+  return { page, ...Object.fromEntries(new URLSearchParams(fragment)) };
+}
 
 async function invite(server, agency, fields = {}) {
   const person = await agency.call(agencyEndpoints.addTalent, {
@@ -47,10 +53,87 @@ it('takes a code once, even when it is sent several times at once', async ({
   agency,
 }) => {
   const { person, code } = await invite(server, agency);
-  expect(await race(4, () => redeem(server, person, code))).toEqual({
+  expect(
+    await race(4, index =>
+      redeem(server, person, code, `password number ${index}`),
+    ),
+  ).toEqual({
     ok: 1,
     bad_credentials: 3,
   });
+});
+
+it('signs in again when the reply to a new password was lost, and changes nothing more', async ({
+  server,
+  agency,
+}) => {
+  const { person, code } = await invite(server, agency);
+  const first = actAsTalent(server.url, await redeem(server, person, code));
+  expect((await redeem(server, person, code)).profile.id).toBe(person.id);
+  expect(
+    await outcomeOf(redeem(server, person, code, 'another password')),
+  ).toBe('bad_credentials');
+
+  await first.call(endpoints.changePassword, {
+    body: { current: 'a brand new password', password: 'a later password' },
+  });
+  expect(await outcomeOf(redeem(server, person, code))).toBe('bad_credentials');
+});
+
+it('links an invitation to a page that is never sent its email or code', async ({
+  server,
+  agency,
+}) => {
+  const email = 'r&d+crew@example.test';
+  const { code } = await invite(server, agency, { email });
+  const link = linkIn((await server.mailTo(email))[0]);
+  expect(link).toEqual({ page: `${server.url}/invitation`, email, code });
+
+  const page = await fetch(link.page, { headers: { 'accept-language': 'es' } });
+  expect(await page.text()).toMatch(/Abrir Callmark.*callmark:\/\/invitation/s);
+});
+
+it('words a new code for an invitation as one', async ({ server, agency }) => {
+  const { person } = await invite(server, agency);
+  await askForCode(server, person);
+  const mail = (await server.mailTo(person.email)).at(-1);
+  expect(mail.subject).toBe('Your new invitation code for Northlight Events');
+  expect(mail.text).toContain('for 30 minutes');
+  expect(mail.text).not.toMatch(/password/i);
+  expect(await outcomeOf(redeem(server, person, linkIn(mail).code))).toBe('ok');
+});
+
+it('invites staff with a link to the console, and resets only their staff account', async ({
+  server,
+  agency,
+  talent,
+}) => {
+  const { email } = talent.login;
+  const booker = await signInStaff(
+    agency,
+    'booker',
+    { email },
+    server.mailedCode,
+  );
+  await server.guest.call(staffEndpoints.requestPasswordCode, {
+    body: { email },
+  });
+  const [, invitation, reset, ...others] = await server.mailTo(email);
+  expect(others).toEqual([]);
+  expect(linkIn(invitation)).toEqual({
+    page: `${server.url}/console/invitation`,
+    email,
+    code: codeIn(invitation),
+  });
+  expect(reset.text).toMatch(/^Hello Dana Whitlock,.*in the Callmark console/s);
+
+  await server.guest.call(staffEndpoints.setPassword, {
+    body: { email, code: codeIn(reset), password: 'a brand new password' },
+  });
+  expect(await outcomeOf(booker.call(staffEndpoints.getMe))).toBe(
+    'unauthenticated',
+  );
+  expect(await outcomeOf(talent.call(endpoints.getProfile))).toBe('ok');
 });
 
 it('takes a code only with its own email', async ({
@@ -125,14 +208,23 @@ it('ends a reset code after 30 minutes and an invitation after 14 days', async (
   }
 });
 
-it("keeps an invitation good through a stranger's reset requests, and mails five of them", async ({
+it("mails five codes, which leave the invitation good, and tells any email's sixth to wait", async ({
   server,
   agency,
 }) => {
   const { person, code } = await invite(server, agency);
-  for (let count = 0; count < 7; count++) {
-    await askForCode(server, person);
+  const stranger = { email: `${unique()}@example.test` };
+  for (let count = 0; count < 5; count++) {
+    await Promise.all([person, stranger].map(each => askForCode(server, each)));
     await server.mailTo(person.email);
+  }
+  for (const { email } of [person, stranger]) {
+    const sixth = await server.guest.send(endpoints.requestPasswordCode, {
+      body: { email },
+    });
+    expect(sixth.status).toBe(429);
+    expect(Number(sixth.headers.get('retry-after'))).toBeGreaterThan(0);
+    expect(await sixth.json()).toMatchObject({ cause: 'too_many_codes' });
   }
   expect(await server.mailTo(person.email)).toHaveLength(1 + 5);
   expect(await outcomeOf(redeem(server, person, code))).toBe('ok');
@@ -158,6 +250,27 @@ it('changes nothing until a reset code is used, and then ends every session and 
   expect(await outcomeOf(redeem(server, login, earlier))).toBe(
     'bad_credentials',
   );
+});
+
+it('shows a calendar link as live until it is ended, which a reset does too', async ({
+  server,
+  talent,
+}) => {
+  const read = () => talent.call(endpoints.getProfile);
+  await talent.call(endpoints.createCalendarFeed);
+  const live = await read();
+  await talent.call(endpoints.endCalendarFeed);
+  const ended = await read();
+  expect([live.hasCalendarFeed, ended.hasCalendarFeed]).toEqual([true, false]);
+  expect(live.updatedAt > talent.session.profile.updatedAt).toBe(true);
+  expect(ended.updatedAt > live.updatedAt).toBe(true);
+
+  const { url } = await talent.call(endpoints.createCalendarFeed);
+  await askForCode(server, talent.login);
+  const code = await server.mailedCode(talent.login.email);
+  const { profile } = await redeem(server, talent.login, code);
+  expect(profile.hasCalendarFeed).toBe(false);
+  expect((await fetch(url)).status).toBe(404);
 });
 
 it('accepts a request for an unknown or deactivated email, and mails nothing', async ({

@@ -20,6 +20,24 @@ it('reads an email as people type it', async ({ server, talent }) => {
 });
 
 it.for([
+  ['ana@peña.example', 'ANA@PEÑA.example'.normalize('NFD')],
+  ['eva@peña.example', 'eva@xn--pea-8ma.example'],
+  ['leo@xn--pea-8ma.example', 'leo@peña.example'],
+  ['r&d@example.test', 'R&D@example.test'],
+])(
+  'takes the email %s, and knows %s as the same',
+  async ([email, typed], { server, agency }) => {
+    const { id, login } = await agency.addTalent({ email });
+    expect(
+      (await signIn(server, { ...login, email: typed })).profile,
+    ).toMatchObject({ id, email });
+    expect(await outcomeOf(agency.addTalent({ email: typed }))).toBe(
+      'email_taken',
+    );
+  },
+);
+
+it.for([
   ['NFC', 'NFD'],
   ['NFD', 'NFC'],
 ])(
@@ -85,6 +103,42 @@ it('counts no right password, and lets none clear the count', async ({
     bad_credentials: 1,
     too_many: 1,
   });
+});
+
+it("gives a reset account ten fresh guesses, and the email's other accounts none", async ({
+  server,
+  agency,
+  talent,
+}) => {
+  const { email } = talent.login;
+  const elsewhere = await (await server.addAgency()).addTalent({ email });
+  await race(10, () => guess(server, talent.login));
+  const { inviteCode: code } = await agency.call(agencyEndpoints.inviteTalent, {
+    params: { id: talent.id },
+  });
+  const login = { email, password: 'a brand new password' };
+  await server.guest.call(endpoints.setPassword, { body: { ...login, code } });
+
+  expect(await outcomeOf(signIn(server, login))).toBe('ok');
+  expect(await outcomeOf(signIn(server, elsewhere.login))).not.toBe('ok');
+  expect(await race(10, () => guess(server, login))).toEqual({
+    bad_credentials: 9,
+    too_many: 1,
+  });
+  expect(await outcomeOf(signIn(server, login))).toBe('too_many');
+});
+
+it('takes a change of password again when its reply was lost', async ({
+  server,
+  talent,
+}) => {
+  const { email, password: current } = talent.login;
+  const body = { current, password: 'a longer, better one' };
+  await talent.call(endpoints.changePassword, { body });
+  await talent.call(endpoints.changePassword, { body });
+  expect(
+    await outcomeOf(signIn(server, { email, password: body.password })),
+  ).toBe('ok');
 });
 
 it('counts guesses at the current password too', async ({ talent }) => {

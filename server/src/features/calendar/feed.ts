@@ -14,9 +14,15 @@ import { agencies } from '../agencies/tables';
 import { applications, IS_BOOKED } from '../applications/tables';
 import { notifications } from '../notifications/tables';
 import { shifts } from '../shifts/tables';
+import { updateProfile } from '../talent/profiles';
 import { hasAccess } from '../talent/records';
 import { talent } from '../talent/tables';
 import { calendarFeeds } from './tables';
+
+/** The profile says whether a feed is live, so it changes with the feed. */
+function touchProfile(tx: Database, talentId: string): Promise<unknown> {
+  return updateProfile(tx, talentId, {});
+}
 
 /** Returns the new feed's secret. */
 export async function replaceFeed(
@@ -25,18 +31,24 @@ export async function replaceFeed(
 ): Promise<string> {
   const secret = newSecret('cmc');
   const secretHash = hashSecret(secret);
-  await db
-    .insert(calendarFeeds)
-    .values({ talentId, secretHash })
-    .onConflictDoUpdate({
-      target: calendarFeeds.talentId,
-      set: { secretHash },
-    });
+  await db.transaction(async tx => {
+    await touchProfile(tx, talentId);
+    await tx
+      .insert(calendarFeeds)
+      .values({ talentId, secretHash })
+      .onConflictDoUpdate({
+        target: calendarFeeds.talentId,
+        set: { secretHash },
+      });
+  });
   return secret;
 }
 
-export async function endFeed(db: Database, talentId: string): Promise<void> {
-  await db.delete(calendarFeeds).where(eq(calendarFeeds.talentId, talentId));
+export function endFeed(db: Database, talentId: string): Promise<void> {
+  return db.transaction(async tx => {
+    await touchProfile(tx, talentId);
+    await tx.delete(calendarFeeds).where(eq(calendarFeeds.talentId, talentId));
+  });
 }
 
 /** ical-generator leaves out a position on the equator or the Greenwich meridian. */

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { agencyEndpoints, endpoints } from '@callmark/contract';
 import { expect } from 'vitest';
+import { actAsTalent } from '../../../test/actors';
 import { it } from '../../../test/fixtures';
 import { outcomeOf, race } from '../../../test/outcomes';
 import { addPeople } from './invitations';
@@ -52,6 +53,7 @@ it("lets talent edit their details, but not what is the agency's to set", async 
   expect(await talent.call(endpoints.getProfile)).toEqual({
     ...talent.session.profile,
     ...changes,
+    languageChosen: true,
     updatedAt: expect.any(String),
   });
 });
@@ -98,7 +100,7 @@ it('gives an email to one current person at an agency', async ({
   ).toBe('email_taken');
 
   await act(agency, 'deactivateTalent', sam);
-  expect(await outcomeOf(add(agency, SAM))).toBe('ok');
+  await act(agency, 'editTalent', talent, { email: SAM.email });
   expect(await outcomeOf(act(agency, 'inviteTalent', sam))).toBe('email_taken');
 });
 
@@ -119,7 +121,7 @@ it('ends the password, sessions and earlier codes with a new invitation', async 
   expect(await outcomeOf(accept(server, latest))).toBe('ok');
 });
 
-it('tells a deactivated person that they are not invited, until they are again', async ({
+it('tells a deactivated person and their phone that the account is closed, until they are invited again', async ({
   server,
   agency,
   talent,
@@ -127,16 +129,94 @@ it('tells a deactivated person that they are not invited, until they are again',
   await act(agency, 'deactivateTalent', talent);
   expect(
     await server.guest.call(endpoints.login, { body: talent.login }),
-  ).toEqual({ agency: null, profile: null });
+  ).toEqual({
+    agency: null,
+    profile: null,
+    closed: { talentId: talent.id, agencyName: agency.name },
+  });
+  const refresh = () =>
+    talent.call(endpoints.refresh, { body: talent.session });
+  await expect(refresh()).rejects.toMatchObject({
+    status: 401,
+    cause: 'account_closed',
+  });
 
   const { profile } = await accept(
     server,
     await act(agency, 'inviteTalent', talent),
   );
   expect(profile).toMatchObject({ id: talent.id, status: 'active' });
+  await expect(refresh()).rejects.toMatchObject({ cause: 'unauthenticated' });
   expect(await outcomeOf(talent.call(endpoints.getProfile))).toBe(
     'unauthenticated',
   );
+});
+
+it('takes a leaver on again as the same person, with their history', async ({
+  server,
+  agency,
+}) => {
+  const leaver = await agency.addTalent({
+    ...SAM,
+    language: 'es',
+    payrollRef: 'P-7',
+  });
+  const expense = await leaver.addExpense();
+  await act(agency, 'deactivateTalent', leaver);
+
+  const body = { ...SAM, lastName: 'Reid-Vidal', id: randomUUID() };
+  expect(await race(3, () => add(agency, body))).toEqual({ ok: 3 });
+  const returned = actAsTalent(
+    server.url,
+    await accept(server, await add(agency, body)),
+  );
+  expect(await returned.call(endpoints.exportData)).toMatchObject({
+    profile: {
+      id: leaver.id,
+      lastName: 'Reid-Vidal',
+      language: 'es',
+      payrollRef: 'P-7',
+    },
+    expenses: [{ id: expense.id }],
+  });
+  expect((await agency.call(agencyEndpoints.listTalent)).items).toHaveLength(1);
+
+  // A late repeat of either call that added them lets nobody back in.
+  await act(agency, 'deactivateTalent', leaver);
+  for (const id of [body.id, leaver.id]) {
+    expect((await add(agency, { ...body, id })).status).toBe('deactivated');
+  }
+});
+
+it('takes a person with one name', async ({ server, agency }) => {
+  const person = await add(agency, { firstName: 'Suharto', email: SAM.email });
+  expect((await accept(server, person)).profile).toMatchObject({
+    firstName: 'Suharto',
+    lastName: '',
+  });
+});
+
+it("keeps a person's language whatever their phone's, and says whether anybody chose it", async ({
+  server,
+  agency,
+  talent,
+}) => {
+  const spanish = await agency.addTalent({ language: 'es' });
+  const signIn = async ({ login }, language) =>
+    (
+      await server.guest.call(endpoints.login, {
+        body: login,
+        headers: { 'accept-language': language },
+      })
+    ).profile;
+  expect(await signIn(spanish, 'en')).toMatchObject({
+    language: 'es',
+    languageChosen: true,
+  });
+  expect(await signIn(talent, 'es')).toMatchObject({
+    language: 'en',
+    languageChosen: false,
+  });
 });
 
 it('ends an unused invitation on deactivation', async ({ server, agency }) => {

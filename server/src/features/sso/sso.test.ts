@@ -1,12 +1,16 @@
 import { hash, randomBytes } from 'node:crypto';
 import { agencyEndpoints, endpoints, SSO_CLIENT } from '@callmark/contract';
 import { sql } from 'drizzle-orm';
-import { expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import { followSignIn } from '../../../../dev/sign-in/follow';
-import { LINKED_PERSON, UNLINKED_PERSON } from '../../../../dev/sign-in/people';
+import {
+  detailsOf,
+  LINKED_PERSON,
+  UNLINKED_PERSON,
+} from '../../../../dev/sign-in/people';
 import { startLocalProvider } from '../../../../dev/sign-in/provider';
 import { it as withServer } from '../../../test/fixtures';
-import { outcomeOf } from '../../../test/outcomes';
+import { causeOrOk, outcomeOf } from '../../../test/outcomes';
 import { removeSsoProvider, setSsoProvider } from './providers';
 import { ssoGrants } from './tables';
 
@@ -24,7 +28,7 @@ const it = withServer.extend({
   async invited({ agency, provider }, provide) {
     await provide(
       await agency.call(agencyEndpoints.addTalent, {
-        body: provider.people[0],
+        body: detailsOf(provider.people[0]),
       }),
     );
   },
@@ -65,6 +69,7 @@ it('signs in an invited person by verified email, in any letter case', async ({
   expect((await collect(agency, back)).profile).toMatchObject({
     id: invited.id,
     status: 'active',
+    hasPassword: false,
   });
 });
 
@@ -77,7 +82,9 @@ it('then follows the subject, and not the email', async ({
   provider.people[0] = { ...LINKED_PERSON, email: 'new-name@example.test' };
   provider.people[1] = { ...UNLINKED_PERSON, email: invited.email };
   expect((await signIn(agency)).profile.id).toBe(invited.id);
-  expect(await signIn(agency, UNLINKED_PERSON)).toEqual(NOT_INVITED);
+  expect(await causeOrOk(signIn(agency, UNLINKED_PERSON))).toBe(
+    'sso_other_account',
+  );
 });
 
 it('matches by email again under a new provider', async ({
@@ -108,7 +115,7 @@ it('does not trust an unverified email', async ({
     email: invited.email,
     emailVerified: false,
   };
-  expect(await signIn(agency)).toEqual(NOT_INVITED);
+  expect(await causeOrOk(signIn(agency))).toBe('sso_email_unverified');
 });
 
 it("signs in nobody else, another agency's talent included", async ({
@@ -131,7 +138,10 @@ it('stops at deactivation, even halfway through', async ({
     params: { id: invited.id },
   });
   expect(await outcomeOf(collect(agency, back))).toBe('bad_credentials');
-  expect(await signIn(agency)).toEqual(NOT_INVITED);
+  expect(await signIn(agency)).toEqual({
+    ...NOT_INVITED,
+    closed: { talentId: invited.id, agencyName: agency.name },
+  });
 });
 
 it("takes a code once, in time, and only with the app's verifier", async ({
@@ -197,4 +207,133 @@ it('tells the app when the provider refuses or is down', async ({
   await expect(
     setSsoProvider(server.context.db, agency.id, provider),
   ).rejects.toThrow('is not the https address of an OpenID provider');
+});
+
+describe('providers shaped as their makers document them', () => {
+  const email = 'Priya@Northlight.test';
+  const tid = '3f1c9a52-6d0e-4b7a-9c21-58e4d7a0b613';
+  const guest = { idp: 'https://sts.windows.net/another-directory/' };
+
+  // Each gives the claims of the ID token and of the user info.
+  const entra = claims => [{ tid, email, ...claims }, { email }];
+  const google = claims =>
+    Array(2).fill({ email, hd: 'northlight.test', ...claims });
+  const okta = claims => [
+    { email, idp: '00o1a2b3c4' },
+    { email, ...claims },
+  ];
+  const UNVERIFIED = 'sso_email_unverified';
+
+  const withShapedProvider = withServer.extend({
+    shaped: [
+      async ({ server }, provide) => {
+        const shaped = { claims: [] };
+        const provider = await startLocalProvider(
+          server.url,
+          0,
+          (_person, place) =>
+            place === 'id_token' ? shaped.claims[0] : shaped.claims[1],
+        );
+        await provide(Object.assign(shaped, { provider }));
+        await provider.close();
+      },
+      { scope: 'file' },
+    ],
+  });
+
+  withShapedProvider.for([
+    ['Entra with xms_edov', entra({ xms_edov: true }), false, 'ok'],
+    ['Entra as it comes', entra(), false, UNVERIFIED],
+    ['Entra as it comes, trusted', entra(), true, 'ok'],
+    ["Entra's guest, trusted", entra(guest), true, UNVERIFIED],
+    [
+      "Entra's verified guest",
+      entra({ ...guest, xms_edov: true }),
+      false,
+      'ok',
+    ],
+    ['Entra saying no, trusted', entra({ xms_edov: false }), true, UNVERIFIED],
+    ['Entra with no mailbox', [{ tid }, {}], true, 'sso_no_email'],
+    ['Google', google({ email_verified: true }), false, 'ok'],
+    ['Google with "true"', google({ email_verified: 'true' }), false, 'ok'],
+    [
+      'Google with "false"',
+      google({ email_verified: 'false' }),
+      true,
+      UNVERIFIED,
+    ],
+    ["Okta's thin token", okta({ email_verified: true }), false, 'ok'],
+    [
+      'Okta saying no, trusted',
+      okta({ email_verified: false }),
+      true,
+      UNVERIFIED,
+    ],
+  ])(
+    '%s',
+    async (
+      [, claims, trustEmails, outcome],
+      { server, agency, shaped, onTestFinished },
+    ) => {
+      const warn = vi.spyOn(server.context.log, 'warn');
+      onTestFinished(() => warn.mockRestore());
+      shaped.claims = claims;
+      await setSsoProvider(server.context.db, agency.id, {
+        ...shaped.provider,
+        trustEmails,
+      });
+      await agency.call(agencyEndpoints.addTalent, {
+        body: { firstName: 'Priya', email },
+      });
+
+      const back = await browse(agency);
+      if (outcome === 'ok') {
+        expect((await collect(agency, back)).profile.status).toBe('active');
+      } else {
+        expect(await causeOrOk(collect(agency, back))).toBe(outcome);
+        expect(warn.mock.calls).toEqual([
+          [
+            { agencyId: agency.id, cause: outcome },
+            expect.stringContaining('matched nobody'),
+          ],
+        ]);
+      }
+    },
+  );
+
+  it('matches by email again under a new client, to which Entra gives new subjects', async ({
+    server,
+    agency,
+    provider,
+    invited,
+  }) => {
+    const { db } = server.context;
+    await signIn(agency);
+    provider.people[0] = { ...LINKED_PERSON, subject: 'pairwise' };
+    await setSsoProvider(db, agency.id, provider);
+    expect(await causeOrOk(signIn(agency, provider.people[0]))).toBe(
+      'sso_other_account',
+    );
+
+    await setSsoProvider(db, agency.id, { ...provider, clientId: 'earlier' });
+    await setSsoProvider(db, agency.id, provider);
+    expect((await signIn(agency, provider.people[0])).profile.id).toBe(
+      invited.id,
+    );
+  });
+
+  it('trusts no issuer that is open to every directory', async ({
+    server,
+    agency,
+    provider,
+  }) => {
+    const issuer = `${provider.issuer}/common/v2.0`;
+    await expect(
+      setSsoProvider(server.context.db, agency.id, {
+        ...provider,
+        issuer,
+        trustEmails: true,
+      }),
+    ).rejects.toThrow('Anybody can sign in');
+  });
 });

@@ -6,7 +6,7 @@ import { unique } from '../../../test/actors';
 import { createClient } from '../../../test/client';
 import { it } from '../../../test/fixtures';
 import { freePort, startTestServer } from '../../../test/harness';
-import { outcomeOf, race } from '../../../test/outcomes';
+import { causeOrOk, outcomeOf, race } from '../../../test/outcomes';
 import { interleave } from '../../../test/races';
 import {
   actAsStaff,
@@ -18,11 +18,6 @@ import { staffSessions } from './tables';
 
 const NEW_PASSWORD = 'a brand new password';
 
-const causeOf = call =>
-  call.then(
-    () => 'ok',
-    error => error.cause ?? Promise.reject(error),
-  );
 const act = (caller, action, { id }, body?) =>
   caller.call(agencyEndpoints[action], { params: { id }, body });
 const login = (server, body) =>
@@ -32,7 +27,7 @@ const secondSession = async (server, member) =>
     server.url,
     await server.guest.send(staffEndpoints.login, { body: member.login }),
   );
-const useSession = member => causeOf(member.call(agencyEndpoints.getAgency));
+const tryCall = member => causeOrOk(member.call(agencyEndpoints.getAgency));
 
 describe('a session', () => {
   it('is a strict cookie that no script can read, and that signing out ends', async ({
@@ -57,8 +52,8 @@ describe('a session', () => {
     expect(await race(2, () => other.call(staffEndpoints.logout))).toEqual({
       ok: 2,
     });
-    expect(await useSession(other)).toBe('unauthenticated');
-    expect(await useSession(booker)).toBe('ok');
+    expect(await tryCall(other)).toBe('unauthenticated');
+    expect(await tryCall(booker)).toBe('ok');
   });
 
   it('is Secure off loopback', async ({ server, agency }) => {
@@ -88,14 +83,14 @@ describe('a session', () => {
         staffEndpoints.editMe,
         staffEndpoints.logout,
       ]) {
-        expect(await causeOf(call(write, { headers }))).toBe('wrong_origin');
+        expect(await causeOrOk(call(write, { headers }))).toBe('wrong_origin');
       }
-      expect(await causeOf(call(agencyEndpoints.getAgency, { headers }))).toBe(
-        'ok',
-      );
+      expect(
+        await causeOrOk(call(agencyEndpoints.getAgency, { headers })),
+      ).toBe('ok');
     }
     const fromElsewhere = { body: owner.login, headers: { origin: 'null' } };
-    expect(await causeOf(call(staffEndpoints.login, fromElsewhere))).toBe(
+    expect(await causeOrOk(call(staffEndpoints.login, fromElsewhere))).toBe(
       'wrong_origin',
     );
   });
@@ -110,7 +105,7 @@ describe('a session', () => {
         .update(staffSessions)
         .set({ expiresAt: sql`expires_at - make_interval(days => ${days})` })
         .where(eq(staffSessions.staffId, booker.id));
-      expect(await useSession(booker)).toBe(outcome);
+      expect(await tryCall(booker)).toBe(outcome);
     }
   });
 
@@ -119,13 +114,13 @@ describe('a session', () => {
     agency,
   }) => {
     const member = await signInStaff(agency, 'booker');
-    const readPay = () => causeOf(member.call(agencyEndpoints.listPayments));
+    const readPay = () => causeOrOk(member.call(agencyEndpoints.listPayments));
     expect(await readPay()).toBe('forbidden');
     await act(agency, 'editStaff', member, { role: 'payroll' });
     expect(await readPay()).toBe('ok');
     await act(agency, 'deactivateStaff', member);
     expect(await readPay()).toBe('unauthenticated');
-    expect(await causeOf(login(server, member.login))).toBe('account_closed');
+    expect(await causeOrOk(login(server, member.login))).toBe('account_closed');
   });
 
   it('outlives its own change of password, which ends the others', async ({
@@ -137,9 +132,11 @@ describe('a session', () => {
     await member.call(staffEndpoints.changePassword, {
       body: { current: member.login.password, password: NEW_PASSWORD },
     });
-    expect(await useSession(member)).toBe('ok');
-    expect(await useSession(other)).toBe('unauthenticated');
-    expect(await causeOf(login(server, member.login))).toBe('bad_credentials');
+    expect(await tryCall(member)).toBe('ok');
+    expect(await tryCall(other)).toBe('unauthenticated');
+    expect(await causeOrOk(login(server, member.login))).toBe(
+      'bad_credentials',
+    );
   });
 });
 
@@ -165,7 +162,7 @@ describe('an account', () => {
     const { inviteCode: code } = await act(agency, 'inviteTalent', talent);
     const body = { email, code, password: NEW_PASSWORD };
     expect(
-      await causeOf(server.guest.call(staffEndpoints.setPassword, { body })),
+      await causeOrOk(server.guest.call(staffEndpoints.setPassword, { body })),
     ).toBe('bad_code');
   });
 
@@ -175,11 +172,11 @@ describe('an account', () => {
       agency.call(agencyEndpoints.addStaff, { body: { ...body, ...fields } });
     const id = randomUUID();
     expect(await race(3, () => add({ id }))).toEqual({ ok: 3 });
-    expect(await causeOf(add({ email: ' Ravi@Example.test' }))).toBe(
+    expect(await causeOrOk(add({ email: ' Ravi@Example.test' }))).toBe(
       'email_taken',
     );
     await act(agency, 'deactivateStaff', { id });
-    expect(await causeOf(add({}))).toBe('email_of_former_staff');
+    expect(await causeOrOk(add({}))).toBe('email_of_former_staff');
     expect((await agency.call(agencyEndpoints.listStaff)).items).toMatchObject([
       { id, status: 'deactivated' },
     ]);
@@ -192,11 +189,11 @@ describe('an account', () => {
     const member = await signInStaff(agency, 'supervisor');
     const outsider = await signInStaff(await server.addAgency(), 'owner');
     for (const action of ['editStaff', 'inviteStaff', 'deactivateStaff']) {
-      expect(await causeOf(act(outsider, action, member))).toBe('not_found');
+      expect(await causeOrOk(act(outsider, action, member))).toBe('not_found');
     }
     await member.call(staffEndpoints.editMe, { body: { language: 'es' } });
     const seen = member.account.staff.updatedAt;
-    expect(await causeOf(act(agency, 'editStaff', member, { seen }))).toBe(
+    expect(await causeOrOk(act(agency, 'editStaff', member, { seen }))).toBe(
       'changed',
     );
     await expect(
@@ -213,13 +210,13 @@ describe('the last owner', () => {
     await agency.call(agencyEndpoints.addStaff, {
       body: { name: 'Ravi', email: `${unique()}@example.test`, role: 'owner' },
     });
-    expect(await causeOf(act(agency, 'deactivateStaff', owner))).toBe(
+    expect(await causeOrOk(act(agency, 'deactivateStaff', owner))).toBe(
       'last_owner',
     );
     const stepDown = () => act(owner, 'editStaff', owner, { role: 'booker' });
-    expect(await causeOf(stepDown())).toBe('last_owner');
+    expect(await causeOrOk(stepDown())).toBe('last_owner');
     await signInStaff(agency, 'owner');
-    expect(await causeOf(stepDown())).toBe('ok');
+    expect(await causeOrOk(stepDown())).toBe('ok');
   });
 
   it('survives two owners who remove each other at once', async ({
@@ -266,9 +263,9 @@ describe('an authenticator', () => {
 
     const typed = authenticatorCode(secret).replace(/^.../, '$& ');
     expect((await confirm(typed)).staff.hasAuthenticator).toBe(true);
-    expect(await causeOf(confirm(typed))).toBe('ok');
-    expect(await useSession(other)).toBe('unauthenticated');
-    expect(await causeOf(start())).toBe('authenticator_exists');
+    expect(await causeOrOk(confirm(typed))).toBe('ok');
+    expect(await tryCall(other)).toBe('unauthenticated');
+    expect(await causeOrOk(start())).toBe('authenticator_exists');
   });
 
   it('is asked for after the password, and takes each code once', async ({
@@ -278,11 +275,11 @@ describe('an authenticator', () => {
     const member = await signInStaff(agency, 'payroll');
     const { first, next } = await addAuthenticator(member);
     const signIn = fields => login(server, { ...member.login, ...fields });
-    expect(await causeOf(signIn({ password: 'a slip', totp: next }))).toBe(
+    expect(await causeOrOk(signIn({ password: 'a slip', totp: next }))).toBe(
       'bad_credentials',
     );
-    expect(await causeOf(signIn({}))).toBe('totp_required');
-    expect(await causeOf(signIn({ totp: first }))).toBe('bad_totp');
+    expect(await causeOrOk(signIn({}))).toBe('totp_required');
+    expect(await causeOrOk(signIn({ totp: first }))).toBe('bad_totp');
     expect(await race(4, () => signIn({ totp: next }))).toEqual({
       ok: 1,
       bad_credentials: 3,
@@ -306,9 +303,9 @@ describe('an authenticator', () => {
       server.guest.call(staffEndpoints.setPassword, {
         body: { email, code, totp, password: NEW_PASSWORD },
       });
-    expect(await causeOf(reset(undefined))).toBe('totp_required');
+    expect(await causeOrOk(reset(undefined))).toBe('totp_required');
     expect(await race(9, () => reset(first))).toEqual({ bad_credentials: 9 });
-    expect(await useSession(member)).toBe('ok');
+    expect(await tryCall(member)).toBe('ok');
 
     expect((await reset(next)).staff.hasAuthenticator).toBe(true);
     const totp = authenticatorCode(secret, 9);
@@ -326,14 +323,14 @@ describe('an authenticator', () => {
     await agency.call(agencyEndpoints.editAgency, {
       body: { requireAuthenticator: true },
     });
-    expect(await useSession(member)).toBe('authenticator_required');
-    expect(await useSession(agency)).toBe('ok');
+    expect(await tryCall(member)).toBe('authenticator_required');
+    expect(await tryCall(agency)).toBe('ok');
     await addAuthenticator(member);
-    expect(await useSession(member)).toBe('ok');
+    expect(await tryCall(member)).toBe('ok');
 
     const remove = password =>
       member.call(staffEndpoints.removeAuthenticator, { body: { password } });
-    expect(await causeOf(remove('a guess'))).toBe('wrong_password');
+    expect(await causeOrOk(remove('a guess'))).toBe('wrong_password');
     expect(await remove(member.login.password)).toMatchObject({
       staff: { hasAuthenticator: false },
       mustAddAuthenticator: true,
@@ -348,7 +345,7 @@ describe('an authenticator', () => {
       'inviteStaff',
       member,
     );
-    expect(await useSession(member)).toBe('unauthenticated');
+    expect(await tryCall(member)).toBe('unauthenticated');
     expect(
       await server.guest.call(staffEndpoints.setPassword, {
         body: { email, code, password: NEW_PASSWORD },
@@ -368,7 +365,7 @@ it('replaces the API key, with or without a grace period', async ({
 
   const { apiKey, ...described } = await replace({});
   expect(await read()).toEqual(described);
-  expect(await useSession(agency)).toBe('ok');
+  expect(await tryCall(agency)).toBe('ok');
 
   const latest = await replace({ graceHours: 0 });
   expect(await read()).toEqual({
@@ -378,7 +375,7 @@ it('replaces the API key, with or without a grace period', async ({
   expect(
     await Promise.all(
       [agency.token, apiKey, latest.apiKey].map(key =>
-        useSession(createClient(server.url, key)),
+        tryCall(createClient(server.url, key)),
       ),
     ),
   ).toEqual(['unauthenticated', 'unauthenticated', 'ok']);

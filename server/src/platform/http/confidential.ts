@@ -19,12 +19,12 @@ function isDecimal(schema: z.ZodString): boolean {
   return schema.safeParse('12.50').success && !schema.safeParse('text').success;
 }
 
-function openFields({ shape }: z.ZodObject): z.ZodObject {
+function openFields({ shape }: z.ZodObject): z.ZodObject | null {
   const fields = Object.entries(shape)
     .filter(([name]) => !CONFIDENTIAL_FIELDS.has(name))
     .map(([name, field]) => [name, openPart(field, name)])
     .filter(([, field]) => field);
-  return z.object(Object.fromEntries(fields));
+  return fields.length > 0 ? z.object(Object.fromEntries(fields)) : null;
 }
 
 /** What may be shown of a field, or null for nothing. A type that could hold anything shows nothing. */
@@ -66,7 +66,7 @@ const openSchemas = new WeakMap<z.ZodType, z.ZodType>();
  * receipts, at any depth. Parsing an answer with it drops them, so no handler has to.
  */
 export function withoutConfidential(answer: z.ZodType): z.ZodType {
-  const open = openSchemas.get(answer) ?? openPart(answer, '') ?? z.never();
+  const open = openSchemas.get(answer) ?? openPart(answer, '') ?? z.object({});
   openSchemas.set(answer, open);
   return open;
 }
