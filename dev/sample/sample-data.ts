@@ -5,7 +5,7 @@ import { startSession } from '../../server/src/features/accounts/sessions';
 import { createAgency } from '../../server/src/features/agencies/create-agency';
 import { talent } from '../../server/src/features/talent/tables';
 import type { Context } from '../../server/src/platform/context';
-import { LINKED_PERSON } from '../sign-in/people';
+import { detailsOf, LINKED_PERSON } from '../sign-in/people';
 import { type Actors, enrol } from './actors';
 import { addHistory } from './history';
 import {
@@ -44,7 +44,7 @@ export async function addSampleData({
   await enrol(url, second, COLLEAGUES.twoAgencies);
   const { id } = await enrol(url, agency, COLLEAGUES.unlinked);
   await agency.deactivateTalent({ params: { id } });
-  await agency.addTalent({ body: LINKED_PERSON });
+  await agency.addTalent({ body: detailsOf(LINKED_PERSON) });
 
   const actors: Actors = { agency, lead: lead.api, leadId: lead.id, db };
   await addHistory(actors);

@@ -25,6 +25,20 @@ const it = withServer.extend({
     await provide(provider);
     await provider.close();
   },
+  shaped: [
+    async ({ server }, provide) => {
+      const shaped = { claims: [] };
+      const provider = await startLocalProvider(
+        server.url,
+        0,
+        (_person, place) =>
+          place === 'id_token' ? shaped.claims[0] : shaped.claims[1],
+      );
+      await provide(Object.assign(shaped, { provider }));
+      await provider.close();
+    },
+    { scope: 'file' },
+  ],
   async invited({ agency, provider }, provide) {
     await provide(
       await agency.call(agencyEndpoints.addTalent, {
@@ -224,24 +238,7 @@ describe('providers shaped as their makers document them', () => {
   ];
   const UNVERIFIED = 'sso_email_unverified';
 
-  const withShapedProvider = withServer.extend({
-    shaped: [
-      async ({ server }, provide) => {
-        const shaped = { claims: [] };
-        const provider = await startLocalProvider(
-          server.url,
-          0,
-          (_person, place) =>
-            place === 'id_token' ? shaped.claims[0] : shaped.claims[1],
-        );
-        await provide(Object.assign(shaped, { provider }));
-        await provider.close();
-      },
-      { scope: 'file' },
-    ],
-  });
-
-  withShapedProvider.for([
+  it.for([
     ['Entra with xms_edov', entra({ xms_edov: true }), false, 'ok'],
     ['Entra as it comes', entra(), false, UNVERIFIED],
     ['Entra as it comes, trusted', entra(), true, 'ok'],
