@@ -1,5 +1,5 @@
 import { addDays, agencyEndpoints, dayOf, endpoints } from '@callmark/contract';
-import { reviewOf, shiftOn } from '../server/test/paperwork';
+import { byId, reviewOf, shiftOn } from '../server/test/paperwork';
 import { expect, test } from './support/fixtures';
 import { expectAccessible } from './support/looks';
 
@@ -32,7 +32,7 @@ test('hours that end before they start are split at midnight', async ({
   await expectAccessible(page);
 });
 
-test('time off, once approved, blocks applying', async ({
+test('time off, once approved, blocks applying until it is taken back', async ({
   agency,
   phone,
   openApp,
@@ -58,4 +58,14 @@ test('time off, once approved, blocks applying', async ({
   await expect(
     page.getByText('This shift overlaps approved time off.'),
   ).toBeVisible();
+
+  await phone.launch('/time-off');
+  await page.getByRole('button', { name: 'Ask to take it back' }).click();
+  await page.getByRole('button', { name: 'Send request' }).click();
+  await expect(page.getByText('You asked to take this back')).toBeVisible();
+  await agency.call(agencyEndpoints.answerTakeBack, {
+    ...byId(items[0]),
+    body: { status: 'approved' },
+  });
+  await expect(page.getByText('No time off planned')).toBeVisible();
 });

@@ -90,6 +90,31 @@ test('dropping a booking reopens its shift', async ({
   ).toMatchObject({ status: 'open', filled: 0 });
 });
 
+test('a request to drop out in the last hour shows, and can be taken back', async ({
+  agency,
+  talent,
+  openApp,
+}) => {
+  const { shift } = await agency.addBooking(talent);
+  const requests = async () =>
+    (await agency.call(agencyEndpoints.listApplications)).items.filter(
+      each => each.releaseRequestedAt,
+    );
+  const page = await openApp(`/shifts/${shift.id}`);
+
+  await page.getByRole('button', { name: "Can't make it" }).click();
+  await agency.call(agencyEndpoints.editAgency, {
+    body: { releaseNoticeHours: 0 },
+  });
+  await page.getByRole('button', { name: 'Send request' }).click();
+  await expect(page.getByText('You asked to drop out')).toBeVisible();
+  expect(await requests()).toMatchObject([{ status: 'booked' }]);
+
+  await page.getByRole('button', { name: 'Take back my request' }).click();
+  await expect(page.getByText('You asked to drop out')).toBeHidden();
+  expect(await requests()).toEqual([]);
+});
+
 for (const push of [true, false]) {
   test.describe(push ? 'with a push gateway' : 'with no push gateway', () => {
     test.use({ world: { push } });

@@ -38,8 +38,39 @@ test('a 12 MB PDF is refused for its size, and a 2 MB one shows its progress and
   await expectAccessible(page);
   const { items } = await agency.call(agencyEndpoints.listDocuments, {});
   expect(items).toMatchObject([
-    { status: 'pending', mimeType: 'application/pdf' },
+    {
+      status: 'pending',
+      mimeType: 'application/pdf',
+      fileName: 'certificate.pdf',
+    },
   ]);
+});
+
+test('a pending document is corrected, and then withdrawn', async ({
+  agency,
+  talent,
+  openApp,
+}) => {
+  const { key } = await talent.upload();
+  const { id } = await talent.call(endpoints.createDocument, {
+    body: { type: 'id', label: 'Pasport', fileKey: key },
+  });
+  const documents = async () =>
+    (await agency.call(agencyEndpoints.listDocuments)).items;
+  const page = await openApp(`/documents/${id}`);
+
+  await page.getByRole('button', { name: 'Edit' }).click();
+  await page.getByLabel('Name').fill('Passport');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect
+    .poll(documents)
+    .toMatchObject([{ label: 'Passport', fileKey: key }]);
+
+  await page.getByRole('button', { name: /^Passport.*Pending/ }).click();
+  await page.getByRole('button', { name: 'Withdraw' }).click();
+  await page.getByRole('button', { name: 'Withdraw document' }).click();
+  await expect(page.getByText('No documents yet')).toBeVisible();
+  expect(await documents()).toEqual([]);
 });
 
 test("a rejection's notification opens the document, which is then replaced", async ({

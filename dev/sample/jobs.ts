@@ -45,6 +45,16 @@ const ROLES = {
     brief:
       'Steel toecaps and gloves are a must. Expect lifting in pairs.\n\nMeet at the loading bay. There is no signal in the basement, but you can still check in.',
   },
+  Security: {
+    payRate: '18.50',
+    brief:
+      'Wear your licence where it can be seen. A radio and jacket are provided.\n\nSign in at event control for your post.',
+  },
+  'First aider': {
+    payRate: '17.50',
+    brief:
+      'Bring your certificate. Kit is provided.\n\nYou will work in pairs from the medical tent.',
+  },
 };
 
 function job(
@@ -106,6 +116,34 @@ export const JOBS = {
     payUnit: 'shift',
     payRate: '45.00',
     spots: 2,
+  }),
+};
+
+export const FESTIVAL = 'Fields Festival';
+
+export const FESTIVAL_JOBS = {
+  bars: job(FESTIVAL, 'Bartender', 'victoriaPark', '13:00', 10, {
+    spots: 24,
+    minimumAge: 18,
+    breakMin: 45,
+  }),
+  build: job(FESTIVAL, 'Event crew', 'victoriaPark', '07:00', 5, {
+    spots: 10,
+    autoBook: true,
+  }),
+  firstAid: job(FESTIVAL, 'First aider', 'victoriaPark', '12:00', 10, {
+    spots: 4,
+    breakMin: 45,
+  }),
+  guests: job(FESTIVAL, 'Host', 'victoriaPark', '12:00', 6, { spots: 1 }),
+  security: job(FESTIVAL, 'Security', 'victoriaPark', '11:30', 12, {
+    spots: 16,
+    minimumAge: 18,
+    breakMin: 60,
+  }),
+  gates: job(FESTIVAL, 'Steward', 'victoriaPark', '11:00', 8, {
+    spots: 30,
+    breakMin: 30,
   }),
 };
 

@@ -14,6 +14,7 @@ export const AGENCY: NewAgency = {
   slug: 'northlight',
   ...IN_LONDON,
 };
+export const OFFICE = { phone: '020 7946 0100', email: 'crew@northlight.test' };
 export const SECOND_AGENCY: NewAgency = {
   name: 'Harbour Hospitality',
   slug: 'harbour',
@@ -33,6 +34,7 @@ export const LEAD: NewTalent = {
   addressLine: '27 Albion Grove, London',
   postcode: 'N16 8RE',
   bankLast4: '4821',
+  roles: ['Bartender', 'Waiting staff', 'Host', 'Steward', 'Event crew'],
 };
 
 export const COLLEAGUES = {

@@ -4,10 +4,12 @@ import { type Actors, inDays, uploadDrawing } from './actors';
 import { asIfOn } from './backdate';
 import type { Verdict } from './expenses';
 import { LEAD } from './people';
+import { qualificationId, type SampleQualification } from './qualifications';
 
 interface SampleDocument extends Pick<TalentDocument, 'type' | 'label'> {
   daysOld: number;
   daysLeft?: number;
+  proves?: SampleQualification;
   verdict?: Verdict;
 }
 
@@ -24,6 +26,7 @@ const PAPERS: SampleDocument[] = [
   {
     type: 'right_to_work',
     label: 'Share code letter',
+    proves: 'rightToWork',
     daysOld: 160,
     verdict: APPROVED,
   },
@@ -37,6 +40,7 @@ const PAPERS: SampleDocument[] = [
   {
     type: 'certification',
     label: 'Emergency First Aid',
+    proves: 'firstAid',
     daysOld: 150,
     daysLeft: -12,
     verdict: APPROVED,
@@ -84,7 +88,7 @@ const TIME_OFF: [
 
 async function addDocument(
   { agency, lead }: Actors,
-  { type, label, daysLeft, verdict }: SampleDocument,
+  { type, label, daysLeft, proves, verdict }: SampleDocument,
 ): Promise<void> {
   const holder = `${LEAD.firstName} ${LEAD.lastName}`;
   const fileKey = await uploadDrawing(
@@ -93,7 +97,13 @@ async function addDocument(
   );
   const expiresOn = daysLeft ? inDays(daysLeft) : null;
   const params = await lead.createDocument({
-    body: { type, label, fileKey, expiresOn },
+    body: {
+      type,
+      label,
+      fileKey,
+      expiresOn,
+      qualificationId: proves && (await qualificationId(agency, proves)),
+    },
   });
   if (verdict) {
     await agency.reviewDocument({ params, body: verdict });

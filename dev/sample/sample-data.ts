@@ -7,17 +7,20 @@ import { talent } from '../../server/src/features/talent/tables';
 import type { Context } from '../../server/src/platform/context';
 import { detailsOf, LINKED_PERSON } from '../sign-in/people';
 import { type Actors, enrol } from './actors';
+import { staffFestival } from './festival';
 import { addHistory } from './history';
 import {
   AGENCY,
   COLLEAGUES,
   LEAD,
   LOGINS,
+  OFFICE,
   PASSWORD,
   type Sample,
   SECOND_AGENCY,
 } from './people';
 import { fillProfile } from './profile';
+import { recordRightToWork } from './qualifications';
 import {
   addOutcomes,
   publishCurrentShifts,
@@ -33,6 +36,7 @@ export async function addSampleData({
   const url = settings.PUBLIC_URL;
   const { apiKey, agency: made } = await createAgency(db, AGENCY);
   const agency = agencyClient(url, apiKey);
+  await agency.editAgency({ body: OFFICE });
   const second = agencyClient(
     url,
     (await createAgency(db, SECOND_AGENCY)).apiKey,
@@ -44,13 +48,20 @@ export async function addSampleData({
   await enrol(url, second, COLLEAGUES.twoAgencies);
   const { id } = await enrol(url, agency, COLLEAGUES.unlinked);
   await agency.deactivateTalent({ params: { id } });
+<<<<<<< Updated upstream
   await agency.addTalent({ body: detailsOf(LINKED_PERSON) });
+=======
+  const { firstName, lastName, email } = LINKED_PERSON;
+  await agency.addTalent({ body: { firstName, lastName, email } });
+>>>>>>> Stashed changes
 
   const actors: Actors = { agency, lead: lead.api, leadId: lead.id, db };
   await addHistory(actors);
   await fillProfile(actors);
+  await recordRightToWork(agency, rival);
   await publishFortnight(actors);
   await addOutcomes(actors, rival.api);
+  await staffFestival(actors, rival.api);
   await publishCurrentShifts(actors);
   return { agencyId: made.id, apiKey, leadId: lead.id };
 }

@@ -7,6 +7,7 @@ import {
 import { type Actors, inDays } from './actors';
 import { asIfOn } from './backdate';
 import { apply, book, publish } from './bookings';
+import { publishFestival } from './festival';
 import { type Job, JOBS } from './jobs';
 import { endAll, makeRoom, publishForNow, readNextHour } from './shift-now';
 
@@ -78,6 +79,7 @@ export async function publishFortnight(actors: Actors): Promise<void> {
   for (const [days, job] of OPEN) {
     await publish(agency, job, inDays(days), forms);
   }
+  await publishFestival(agency);
   await asIfOn(db, inDays(-1), async () => {
     for (const [days, job] of BOOKED) {
       const shift = await publish(agency, job, inDays(days), forms);

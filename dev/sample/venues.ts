@@ -69,4 +69,10 @@ export const VENUES = {
     51.5082,
     -0.0595,
   ),
+  victoriaPark: venue(
+    'Victoria Park',
+    'Grove Road, London E3 5TB',
+    51.5362,
+    -0.0403,
+  ),
 };

@@ -1,6 +1,6 @@
 import { MINUTE_MS, type Session, toMs } from '@callmark/contract';
 import { agencyClient, talentClient } from '@callmark/contract/client';
-import { JOBS } from '../../dev/sample/jobs';
+import { FESTIVAL_JOBS, JOBS } from '../../dev/sample/jobs';
 import { LEAD, PASSWORD } from '../../dev/sample/people';
 import { addSampleData } from '../../dev/sample/sample-data';
 import { startTestServer, type TestServer } from '../../server/test/harness';
@@ -10,6 +10,8 @@ const LENGTHEN_NAMES = `
   update talent set first_name = first_name || '-Alexandrina', last_name = last_name || ' Featherstonehaugh';
   update shifts set title = title || ' and international partners’ anniversary reception',
     role = role || ' (senior, licensed)', venue_name = venue_name || ' Conference and Exhibition Centre';
+  update events set name = name || ' and international partners’ anniversary reception';
+  update qualifications set name = name || ' (door supervisor, front line)';
   update forms set name = name || ' and health and safety declaration';
   update documents set label = label || ' (certified copy, with translation)'`;
 
@@ -37,6 +39,10 @@ export async function prepareSample(server: TestServer, longNames: boolean) {
     doing(job).find(({ id }) => !attended.has(id))!;
   const last = (job: keyof typeof JOBS) =>
     doing(job).findLast(({ id }) => attended.has(id))!;
+  const atFestival = (job: keyof typeof FESTIVAL_JOBS) =>
+    shifts.filter(
+      ({ eventId, role }) => eventId && role === FESTIVAL_JOBS[job].terms.role,
+    );
   const thatIs = (
     { items }: { items: { id: string; status: string }[] },
     wanted: string,
@@ -59,11 +65,19 @@ export async function prepareSample(server: TestServer, longNames: boolean) {
     flaggedShift: last('conference').id,
     queriedShift: last('tasting').id,
     unfinishedShift: last('concert').id,
+    festivalShift: atFestival('bars')[0].id,
+    offeredShift: atFestival('bars')[1].id,
+    waitingShift: atFestival('guests')[2].id,
+    licensedShift: atFestival('security')[1].id,
+    changedShift: all.applications.items.findLast(
+      ({ agreedTerms, shiftId }) => agreedTerms && !attended.has(shiftId),
+    )!.shiftId,
     uniformForm,
     reportForm,
     submittedExpense: thatIs(all.expenses, 'submitted'),
     rejectedExpense: thatIs(all.expenses, 'rejected'),
     rejectedDocument: thatIs(all.documents, 'rejected'),
+    pendingDocument: thatIs(all.documents, 'pending'),
     pendingPayment: thatIs(all.payments, 'pending'),
     nothing: '00000000-0000-4000-8000-000000000000',
   };

@@ -59,7 +59,7 @@ function sentence(t: TFunction, key: ParseKeys) {
 export const press =
   (
     key: ParseKeys,
-    role: 'button' | 'radio' | 'switch' | 'tab' = 'button',
+    role: 'button' | 'checkbox' | 'radio' | 'switch' | 'tab' = 'button',
   ): Step =>
   ({ page, t }) =>
     page
@@ -118,6 +118,36 @@ export const moveVenue: Step = async ({ page, sample }) => {
   });
   await expect(page.getByRole('alert')).toBeVisible();
 };
+
+/** Brings a heading of a long list to its top. The list draws it only once it is near. */
+export const scrollTo =
+  (name: string): Step =>
+  async ({ page }) => {
+    const heading = page.getByRole('heading', { name }).first();
+    await page.mouse.move(100, 400);
+    await expect(async () => {
+      await page.mouse.wheel(0, 400);
+      await expect(heading).toBeAttached({ timeout: 200 });
+    }).toPass({ intervals: [0] });
+    await heading.evaluate(element => {
+      element.style.scrollMarginTop = '48px';
+      element.scrollIntoView();
+    });
+  };
+
+/** The agency changes a shift just as an application for it is on its way. */
+export const changeUnderApplicant: Step = ({ page, sample }) =>
+  page.route(
+    `**${endpoints.apply.path}`,
+    async route => {
+      await sample.agency.editShift({
+        params: { id: sample.ids.licensedShift },
+        body: { payRate: '17.00', breakMin: 45, venueName: 'Mile End Park' },
+      });
+      await route.fallback();
+    },
+    { times: 1 },
+  );
 
 /** A shift's screen asks the phone for its zone as it draws. */
 export const crash: Step = async hand => {

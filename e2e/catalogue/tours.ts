@@ -1,4 +1,5 @@
 import { empty } from './areas/empty';
+import { events, newcomer } from './areas/events';
 import { pay } from './areas/pay';
 import { profile } from './areas/profile';
 import { shifts } from './areas/shifts';
@@ -9,6 +10,8 @@ import type { Tour } from './steps';
 /** Every screen, sheet and main state of the app. */
 export const TOURS: Record<string, Tour> = {
   shifts,
+  events,
+  newcomer,
   pay,
   profile,
   trouble,
