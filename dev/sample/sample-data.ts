@@ -48,12 +48,7 @@ export async function addSampleData({
   await enrol(url, second, COLLEAGUES.twoAgencies);
   const { id } = await enrol(url, agency, COLLEAGUES.unlinked);
   await agency.deactivateTalent({ params: { id } });
-<<<<<<< Updated upstream
   await agency.addTalent({ body: detailsOf(LINKED_PERSON) });
-=======
-  const { firstName, lastName, email } = LINKED_PERSON;
-  await agency.addTalent({ body: { firstName, lastName, email } });
->>>>>>> Stashed changes
 
   const actors: Actors = { agency, lead: lead.api, leadId: lead.id, db };
   await addHistory(actors);
