@@ -19,6 +19,7 @@ import {
 import { selectAgency } from './session';
 import { selectApplicationByShift } from './shifts';
 import {
+  asUnderWay,
   hasPaidHours,
   isOnRecord,
   type Pay,
@@ -156,9 +157,9 @@ export const selectPayCheck = createSelector(
     const worked = onRecord.filter(
       work => wasWorked(work) && !ahead.has(work.id),
     );
-    const unpaidWork = onRecord.filter(
-      ({ id, owed, hold }) => owed ?? (hold && !ahead.has(id)),
-    );
+    const unpaidWork = onRecord
+      .map(work => (ahead.has(work.id) ? asUnderWay(work) : work))
+      .filter(({ id, owed, hold }) => owed ?? (ahead.has(id) ? hold === 'open_query' : hold));
     const owed = [
       ...unpaidWork.flatMap(work => work.owed ?? []),
       ...adjustments.map(({ amount }) => amount),

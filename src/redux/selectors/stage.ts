@@ -35,14 +35,15 @@ export type Stage =
   | 'unfinished'
   | 'worked';
 
-function workStage({ shift, attendance, hold }: Work, now: number): Stage {
+function workStage({ shift, attendance, pay, hold }: Work, now: number): Stage {
   if (attendance?.checkOutAt) {
     return 'worked';
   }
   if (!hasEnded(shift, now - MAX_OVERTIME_MS)) {
     return 'working';
   }
-  return hold === 'missing_check_out' ? 'unfinished' : 'worked';
+  const hasFinishTime = hold === 'open_query' || pay?.endAt;
+  return hold && !hasFinishTime ? 'unfinished' : 'worked';
 }
 
 function bookingStage(

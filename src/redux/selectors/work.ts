@@ -195,6 +195,11 @@ export function isOnRecord({
   );
 }
 
+/** For a shift that is still going on, where no check-out is missing yet. */
+export function asUnderWay(work: Work): Work {
+  return work.hold === 'missing_check_out' ? { ...work, hold: null } : work;
+}
+
 export function hasPaidHours({ pay }: Work): boolean {
   return toHundredths(pay?.hours ?? '0.00') > 0;
 }

@@ -5,7 +5,7 @@ import { Text } from '../../../components/text/Text';
 import { useSelectorNow } from '../../../hooks/useNow';
 import { useStage } from '../../../hooks/useStage';
 import { isOnAgenda } from '../../../redux/selectors/stage';
-import { isOnRecord } from '../../../redux/selectors/work';
+import { asUnderWay, isOnRecord } from '../../../redux/selectors/work';
 import { QueryButton } from '../parts/QueryButton';
 import { TimesheetCard } from '../timesheet/TimesheetCard';
 import { useQueryable } from './useQueryable';
@@ -28,7 +28,7 @@ export function ShiftHours({
     // A missing finish time is the screen's main action, at its foot.
     return (
       <TimesheetCard
-        work={work}
+        work={isAhead ? asUnderWay(work) : work}
         offersQuery={!whyNot && stage !== 'unfinished'}
       />
     );

@@ -35,10 +35,10 @@ export function purposeOf({
   attendance,
   pay,
 }: Work): 'finish' | 'enter' | 'query' {
-  if (pay?.hours) {
-    return 'query';
+  if (attendance && !attendance.checkOutAt && !pay?.endAt) {
+    return 'finish';
   }
-  return attendance ? 'finish' : 'enter';
+  return attendance || pay?.hours ? 'query' : 'enter';
 }
 
 export function paidTimesOf({ pay }: Pick<Work, 'pay'>): Times | null {

@@ -32,6 +32,7 @@ export function TimesheetCard({
   const { navigate } = useNavigation();
   const format = useFormat();
   const words = usePayWords();
+  const standing = payStatusOf(work);
   const note = timesheet?.note ?? attendance?.reviewerNote ?? null;
 
   return (
@@ -42,7 +43,7 @@ export function TimesheetCard({
             <Text role="heading" aria-level={3} variant="heading">
               {t('pay.hours.title')}
             </Text>
-            <PayStatusPill standing={payStatusOf(work)} />
+            {(pay ?? standing !== 'nothing') && <PayStatusPill standing={standing} />}
           </Row>
           {pay && (pay.endAt ?? pay.lines[0]) ? (
             <Ledger work={work} pay={pay} />
