@@ -2,6 +2,7 @@ import {
   DAY_MS,
   dayOf,
   daysBetween,
+  type Format,
   MINUTE_MS,
   type Moment,
   WORDING,
@@ -13,8 +14,7 @@ import { useFormat } from './useFormat';
 const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
 
 interface Measures {
-  /** A stretch of work, to the minute: 45 min, 8 h 27 min, 57 h */
-  length: (ms: number) => string;
+  length: Format['length'];
   /** A wait, which is counted in days once it is long: 2 h 15 min, 3 days */
   duration: (ms: number) => string;
   /** 500 m, 1.2 km */
@@ -26,19 +26,7 @@ interface Measures {
 export function useMeasures(): Measures {
   const { t } = useTranslation();
   const format = useFormat();
-
-  function length(ms: number): string {
-    const inMinutes = Math.round(ms / MINUTE_MS);
-    const hours = Math.floor(inMinutes / 60);
-    const minutes = inMinutes % 60;
-    return [
-      hours > 0 && t('measures.hours', { hours }),
-      (minutes > 0 || hours === 0) && t('measures.minutes', { minutes }),
-    ]
-      .filter(Boolean)
-      .join(' ');
-  }
-
+  const { length } = format;
   return {
     length,
 

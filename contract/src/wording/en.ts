@@ -293,11 +293,11 @@ const notifications = {
   time_off_rejected: { title: 'Time off rejected', body: '{days}.' },
   hours_approved: {
     title: 'Hours updated',
-    body: 'You will be paid for {hours} h on {shift}, {when}.',
+    body: 'You will be paid for {hours} on {shift}, {when}.',
   },
   hours_rejected: {
     title: 'Hours query rejected',
-    body: 'Your query for {hours} h on {shift}, {when}, was rejected.',
+    body: 'Your query for {hours} on {shift}, {when}, was rejected.',
   },
   payment_adjusted: {
     title: 'Pay adjusted',

@@ -299,11 +299,11 @@ export const es: Wording = {
     time_off_rejected: { title: 'Días libres rechazados', body: '{days}.' },
     hours_approved: {
       title: 'Horas actualizadas',
-      body: 'Cobrarás {hours} h por {shift}, {when}.',
+      body: 'Cobrarás {hours} por {shift}, {when}.',
     },
     hours_rejected: {
       title: 'Reclamación de horas rechazada',
-      body: 'Se ha rechazado tu reclamación de {hours} h en {shift}, {when}.',
+      body: 'Se ha rechazado tu reclamación de {hours} en {shift}, {when}.',
     },
     payment_adjusted: {
       title: 'Pago ajustado',

@@ -54,6 +54,18 @@ it("writes money and hours with each language's marks", () => {
   expect(english().money('1250.00', 'GBP')).toBe('£1,250.00');
   expect(english().money('-80.60', 'GBP')).toBe('-£80.60');
   expect(spanish().money('12.50', 'EUR')).toBe('12,50\u00a0€');
+  expect(english().money('1250.00', 'JPY')).toBe('JP¥1,250');
+  expect(english().rate('6.725', 'GBP')).toBe('£6.725');
+  expect(spanish().number('42.50')).toBe('42,5');
   expect(english().decimal('7.30')).toBe('7.30');
   expect(spanish().decimal('7.30')).toBe('7,30');
+});
+
+it.each([
+  [0, '0 min'],
+  [59.6, '1 h'],
+  [507, '8 h 27 min'],
+  [1845, '30 h 45 min'],
+])('writes %d minutes as %s', (minutes, shown) => {
+  expect(english().length(minutes * 60_000)).toBe(shown);
 });

@@ -3,8 +3,10 @@ import {
   type Day,
   dayOf,
   daysBetween,
+  MINUTE_MS,
   type Moment,
 } from '../rules/agency-time';
+import { decimalPlacesOf } from '../rules/currencies';
 import { memoize } from '../rules/memoize';
 import { type Language, WORDING } from './languages';
 
@@ -42,11 +44,15 @@ export interface Format {
   time: (moment: Moment) => string;
   /** 18:00–23:00, or 18:00–07:00 (+1) when it ends on a later day. */
   times: (start: Moment, end: Moment) => string;
+  /** A stretch of time, to the minute: 45 min, 8 h 27 min, 57 h */
+  length: (ms: number) => string;
   money: (amount: string, currency: string) => string;
   /** Money with up to four decimals: £6.725 */
   rate: (rate: string, currency: string) => string;
   /** Two decimals, with the language's mark. */
   decimal: (value: string) => string;
+  /** Only the decimals that it needs: 42.5 */
+  number: (value: string) => string;
 }
 
 export function createFormat(language: Language, zone: string): Format {
@@ -70,7 +76,12 @@ export function createFormat(language: Language, zone: string): Format {
   );
   const moneyFormat = memoize(
     (currency: string) =>
-      new Intl.NumberFormat(locale, { ...digits, style: 'currency', currency }),
+      new Intl.NumberFormat(locale, {
+        ...digits,
+        minimumFractionDigits: decimalPlacesOf(currency),
+        style: 'currency',
+        currency,
+      }),
   );
 
   // ICU versions disagree on the comma after a weekday.
@@ -96,8 +107,17 @@ export function createFormat(language: Language, zone: string): Format {
       const mark = later > 0 ? ` (+${later})` : '';
       return `${clockOf(start, zone)}–${clockOf(end, zone)}${mark}`;
     },
+    length(ms) {
+      const inMinutes = Math.round(ms / MINUTE_MS);
+      const [hours, minutes] = [Math.floor(inMinutes / 60), inMinutes % 60];
+      if (hours === 0) {
+        return `${minutes} min`;
+      }
+      return minutes > 0 ? `${hours} h ${minutes} min` : `${hours} h`;
+    },
     rate: (rate, currency) => rateFormat(currency).format(Number(rate)),
     money: (amount, currency) => moneyFormat(currency).format(Number(amount)),
     decimal: value => decimalFormat.format(Number(value)),
+    number: value => Number(value).toLocaleString(locale),
   };
 }

@@ -79,7 +79,7 @@ onEachPhone(() => {
       },
     ],
     [
-      'Hours updated | You will be paid for 7.33 h on Gallery opening, Tue 13 Jul, 18:00–23:00.',
+      'Hours updated | You will be paid for 7 h 20 min on Gallery opening, Tue 13 Jul, 18:00–23:00.',
       { kind: 'hours_reviewed', ...approved, shift, hours: '7.33' },
     ],
     [

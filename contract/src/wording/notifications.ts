@@ -1,3 +1,4 @@
+import { msIn } from '../rules/decimals';
 import { changesBetween, type ShiftChange } from '../rules/shifts';
 import {
   type InboxNotification,
@@ -139,7 +140,7 @@ function choose(
         `hours_${details.verdict}`,
         {
           ...shiftValues(details.shift, format),
-          hours: format.decimal(details.hours),
+          hours: format.length(msIn(details.hours)),
         },
       ];
     case 'payment_paid':

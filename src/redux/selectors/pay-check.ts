@@ -159,7 +159,10 @@ export const selectPayCheck = createSelector(
     );
     const unpaidWork = onRecord
       .map(work => (ahead.has(work.id) ? asUnderWay(work) : work))
-      .filter(({ id, owed, hold }) => owed ?? (ahead.has(id) ? hold === 'open_query' : hold));
+      .filter(
+        ({ id, owed, hold }) =>
+          owed ?? (ahead.has(id) ? hold === 'open_query' : hold),
+      );
     const owed = [
       ...unpaidWork.flatMap(work => work.owed ?? []),
       ...adjustments.map(({ amount }) => amount),

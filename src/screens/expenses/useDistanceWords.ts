@@ -1,4 +1,4 @@
-import { type Day, mileageOn, WORDING } from '@callmark/contract';
+import { type Day, mileageOn } from '@callmark/contract';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
 import { selectPayRules } from '../../redux/selectors/records';
@@ -8,11 +8,11 @@ export function useDistanceWords(): (expense: {
   distance: string | null;
   date: Day;
 }) => string | null {
-  const { locale } = WORDING[useFormat().language];
+  const format = useFormat();
   const payRules = useAppSelector(selectPayRules);
   return ({ distance, date }) =>
     distance &&
-    [Number(distance).toLocaleString(locale), mileageOn(payRules, date)?.unit]
+    [format.number(distance), mileageOn(payRules, date)?.unit]
       .filter(Boolean)
       .join(' ');
 }

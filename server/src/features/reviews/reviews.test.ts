@@ -54,7 +54,7 @@ describe.for([
     action: 'hours_query.reviewed',
     news: {
       kind: 'hours_reviewed',
-      body: expect.stringContaining('7.33 h on Gallery opening'),
+      body: expect.stringContaining('7 h 20 min on Gallery opening'),
     },
   },
 ])('a review of $kind', ({ kind, send, action, news }) => {

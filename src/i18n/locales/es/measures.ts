@@ -1,6 +1,5 @@
 export const measures = {
   days: '{{days}} días',
-  hours: '{{hours}} h',
   minutes: '{{minutes}} min',
   metres: '{{metres}} m',
   kilometres: '{{kilometres}} km',

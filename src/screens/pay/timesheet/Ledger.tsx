@@ -1,4 +1,4 @@
-import { rulesForShift, WORDING } from '@callmark/contract';
+import { rulesForShift } from '@callmark/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Stack } from '../../../components/layout/Stack';
@@ -26,11 +26,6 @@ export function Ledger({ work, pay }: LedgerProps): React.JSX.Element {
   const policy = useAppSelector(selectPayPolicy);
   const steps = timeStepsOf(work, policy);
   const { holidayPayPercent } = rulesForShift(work.shift, policy);
-  const holidayShare = t('pay.hours.holidayShare', {
-    percent: Number(holidayPayPercent).toLocaleString(
-      WORDING[format.language].locale,
-    ),
-  });
   const ruled = [styles.ruled, { borderColor: colors.line }];
 
   return (
@@ -64,7 +59,9 @@ export function Ledger({ work, pay }: LedgerProps): React.JSX.Element {
               label={words.lineName(line)}
               detail={
                 line.kind === 'holiday' && holidayPayPercent
-                  ? holidayShare
+                  ? t('pay.hours.holidayShare', {
+                      percent: format.number(holidayPayPercent),
+                    })
                   : words.calculation(line, work.shift)
               }
               value={words.money(line.amount)}

@@ -43,7 +43,9 @@ export function TimesheetCard({
             <Text role="heading" aria-level={3} variant="heading">
               {t('pay.hours.title')}
             </Text>
-            {(pay ?? standing !== 'nothing') && <PayStatusPill standing={standing} />}
+            {(pay ?? standing !== 'nothing') && (
+              <PayStatusPill standing={standing} />
+            )}
           </Row>
           {pay && (pay.endAt ?? pay.lines[0]) ? (
             <Ledger work={work} pay={pay} />
