@@ -29,6 +29,8 @@ export type RealtimeEvent = z.infer<typeof eventSchema>;
 
 export const serverMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
+  /** `/sync` has something new for this person. */
+  z.object({ type: z.literal('changed') }),
   pingSchema,
   eventSchema,
 ]);
@@ -41,4 +43,9 @@ export function eventFor(notification: InboxNotification): RealtimeEvent {
     shiftId: notification.shiftId,
     notification,
   };
+}
+
+/** New shifts are announced to everyone at once, and each phone has its own turn to fetch them. */
+export function callsForSync({ notification }: RealtimeEvent): boolean {
+  return notification.kind !== 'new_shifts';
 }

@@ -17,6 +17,7 @@ import { sweep } from './features/housekeeping/sweep';
 import { uploadSweep } from './features/media/removal';
 import { mediaRoutes } from './features/media/routes';
 import { membershipRoutes } from './features/membership/routes';
+import { messageRoutes } from './features/messages/routes';
 import { mailNotice } from './features/notifications/notice-mail';
 import { notificationRoutes } from './features/notifications/routes';
 import { offerRoutes } from './features/offers/routes';
@@ -26,6 +27,7 @@ import { payrollFileRoutes } from './features/payroll-files/routes';
 import { finishErasure } from './features/privacy/erase';
 import { erasedNameSweep } from './features/privacy/pay-records';
 import { privacyRoutes } from './features/privacy/routes';
+import { announceShifts } from './features/publishing/announce';
 import { publishingRoutes } from './features/publishing/routes';
 import { qualificationRoutes } from './features/qualifications/routes';
 import { reviewRoutes } from './features/reviews/routes';
@@ -68,6 +70,7 @@ export const ROUTES: ((route: Route, context: Context) => void)[] = [
   payrollFileRoutes,
   venueRoutes,
   eventRoutes,
+  messageRoutes,
   qualificationRoutes,
   offerRoutes,
   payRulesRoutes,
@@ -82,6 +85,7 @@ export const ROUTES: ((route: Route, context: Context) => void)[] = [
 export const TASKS: Task<never>[] = [
   mailCode,
   mailNotice,
+  announceShifts,
   finishErasure,
   erasedNameSweep,
   sweep,

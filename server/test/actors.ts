@@ -140,6 +140,8 @@ export function actAsAgency(
         body: {
           firstName: 'Maya',
           lastName: 'Okafor',
+          // An announcement comes seconds after publishing, so it would land in some runs and not others.
+          newShiftAlerts: false,
           email: `${unique()}@example.test`,
           ...fields,
         },

@@ -1,5 +1,6 @@
 import { addDays, agencyEndpoints, endpoints } from '@callmark/contract';
 import { inMinutes, type TestAgency, unique } from './actors';
+import { addEvent, addVenue, sendMessage } from './events';
 import { pdf } from './files';
 import { outcomeOf } from './outcomes';
 import { addQualification, offer, recordCheck } from './staffing';
@@ -90,6 +91,10 @@ export async function addCareer(agency: TestAgency) {
   const offered = await agency.addShift(later);
   const qualification = await addQualification(agency);
 
+  const venue = await addVenue(agency);
+  const event = await addEvent(agency);
+  const message = await sendMessage(agency, { shiftId });
+
   const records = {
     profile: talent.session.profile,
     booking,
@@ -145,5 +150,17 @@ export async function addCareer(agency: TestAgency) {
     place.lng,
     ...Object.values(details),
   ].map(String);
-  return { talent, trace, traces, photo, form, shift, qualification, records };
+  return {
+    talent,
+    trace,
+    traces,
+    photo,
+    form,
+    shift,
+    qualification,
+    venue,
+    event,
+    message,
+    records,
+  };
 }

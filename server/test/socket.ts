@@ -9,6 +9,8 @@ export async function openSocket(url: string) {
   onTestFinished(() => socket.terminate());
   const frames = on(socket, 'message', { close: ['close'] });
   const closed = new Promise<number>(resolve => socket.on('close', resolve));
+  const heard: string[] = [];
+  socket.on('message', frame => heard.push(JSON.parse(String(frame)).type));
   await once(socket, 'open');
 
   async function nextFrame() {
@@ -16,14 +18,15 @@ export async function openSocket(url: string) {
     return value && serverMessageSchema.parse(JSON.parse(value[0]));
   }
 
-  /** The next message other than a heartbeat, or undefined once closed. */
+  /** The next `ready` or event, or undefined once closed. */
   async function next(): ReturnType<typeof nextFrame> {
     const message = await nextFrame();
-    return message?.type === 'ping' ? next() : message;
+    return ['ping', 'changed'].includes(message?.type) ? next() : message;
   }
 
   const send = (message: object) => socket.send(JSON.stringify(message));
-  return { socket, closed, send, next, nextFrame };
+  const changes = () => heard.filter(type => type === 'changed').length;
+  return { socket, closed, send, next, nextFrame, changes };
 }
 
 export async function connectPhone({

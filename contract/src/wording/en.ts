@@ -229,11 +229,11 @@ const notifications = {
   },
   shift_updated: {
     title: 'Shift details updated',
-    body: '{shift}, {when}. Changed: {parts}.',
+    body: 'Your agency has updated {parts} for {shift}, {when}.',
   },
   offered: {
     title: 'A shift is on offer to you',
-    body: '{shift} at {venue}, {when}. Accept it while a spot is free.',
+    body: '{shift} ({role}) at {venue}, {when}. Accept it while a spot is free.',
   },
   waiting_list: {
     title: "You're on the waiting list",
@@ -250,7 +250,7 @@ const notifications = {
   message: { title: 'Message from your agency', body: '{about}: {body}' },
   no_show: {
     title: 'Marked as a no-show',
-    body: 'Your agency has no record of you at {shift}, {when}. If you were there, query your hours.',
+    body: 'Your agency has marked you as absent from {shift}, {when}. If you were there, query your hours.',
   },
   second_check_in: {
     title: 'A second check-in',
@@ -313,12 +313,13 @@ const phrases = {
   time: 'The time is now {to} (was {from}).',
   venue: 'The venue is now {to} (was {from}).',
   role: 'The role is now {to} (was {from}).',
-  break: 'The unpaid break is now {to} min (was {from}).',
+  break: 'The unpaid break is now {to} min (was {from} min).',
   title: 'the title',
   brief: 'the brief',
   contact: 'the contact',
   group: 'the WhatsApp group',
   forms: 'the forms',
+  and: 'and',
   pin: 'The map pin for {to} has moved.',
   rate: 'The rate is now {to} (was {from}).',
   hour: '{amount} an hour',

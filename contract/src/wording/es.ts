@@ -232,15 +232,15 @@ export const es: Wording = {
     },
     shift_updated: {
       title: 'Datos del turno actualizados',
-      body: '{shift}, {when}. Ha cambiado: {parts}.',
+      body: 'Tu agencia ha actualizado {parts} de {shift}, {when}.',
     },
     offered: {
       title: 'Te ofrecen un turno',
-      body: '{shift} en {venue}, {when}. Acéptalo mientras queden plazas.',
+      body: '{shift} ({role}) en {venue}, {when}. Acéptalo mientras queden plazas.',
     },
     waiting_list: {
       title: 'Estás en la lista de espera',
-      body: '{shift}, {when}, se ha completado. Te avisaremos si se te ofrece una plaza.',
+      body: '{shift}, {when}, ya no tiene plazas libres. Te avisaremos si se te ofrece una plaza.',
     },
     new_shift: {
       title: 'Un turno nuevo',
@@ -253,7 +253,7 @@ export const es: Wording = {
     message: { title: 'Mensaje de tu agencia', body: '{about}: {body}' },
     no_show: {
       title: 'Consta como ausencia',
-      body: 'Tu agencia no tiene constancia de ti en {shift}, {when}. Si estuviste, reclama tus horas.',
+      body: 'Tu agencia ha anotado que no acudiste a {shift}, {when}. Si estuviste, reclama tus horas.',
     },
     second_check_in: {
       title: 'Una segunda entrada',
@@ -318,12 +318,13 @@ export const es: Wording = {
     time: 'El horario es ahora {to} (antes {from}).',
     venue: 'El recinto es ahora {to} (antes {from}).',
     role: 'El puesto es ahora {to} (antes {from}).',
-    break: 'El descanso no pagado es ahora de {to} min (antes {from}).',
+    break: 'El descanso no pagado es ahora de {to} min (antes {from} min).',
     title: 'el título',
     brief: 'las instrucciones',
     contact: 'el contacto',
     group: 'el grupo de WhatsApp',
     forms: 'los formularios',
+    and: 'y',
     pin: 'La ubicación de {to} ha cambiado en el mapa.',
     rate: 'La tarifa es ahora {to} (antes {from}).',
     hour: '{amount} la hora',

@@ -102,6 +102,77 @@ it('words the same facts in Spanish', () => {
   );
 });
 
+const WHEN = ['Tue 13 Jul, 18:00–23:00', 'mar 13 jul, 18:00–23:00'];
+const waiter = { ...shift, role: 'Waiter', breakMin: 0 };
+
+it.each<[NotificationDetails, string, string]>([
+  [
+    {
+      ...changed({ role: 'Porter', breakMin: 30 }),
+      before: waiter,
+    },
+    'Shift changed | Gallery opening: The role is now Porter (was Waiter). The unpaid break is now 30 min (was 0 min).',
+    'Turno modificado | Gallery opening: El puesto es ahora Porter (antes Waiter). El descanso no pagado es ahora de 30 min (antes 0 min).',
+  ],
+  [
+    { kind: 'shift_cancelled', scope: 'shift', shift, note: 'Storm' },
+    `Shift cancelled | Gallery opening, ${WHEN[0]}, is not going ahead. “Storm”`,
+    `Turno cancelado | Gallery opening, ${WHEN[1]}, se ha cancelado. “Storm”`,
+  ],
+  [
+    { kind: 'declined', shift, note: 'Bar only' },
+    `Not this time | You were not booked for Gallery opening, ${WHEN[0]}. “Bar only”`,
+    `Esta vez no | No te han reservado Gallery opening, ${WHEN[1]}. “Bar only”`,
+  ],
+  [
+    { kind: 'shift_updated', shift, parts: ['brief', 'contact', 'forms'] },
+    `Shift details updated | Your agency has updated the brief, the contact and the forms for Gallery opening, ${WHEN[0]}.`,
+    `Datos del turno actualizados | Tu agencia ha actualizado las instrucciones, el contacto y los formularios de Gallery opening, ${WHEN[1]}.`,
+  ],
+  [
+    { kind: 'offered', shift: waiter },
+    `A shift is on offer to you | Gallery opening (Waiter) at The Lantern Rooms, ${WHEN[0]}. Accept it while a spot is free.`,
+    `Te ofrecen un turno | Gallery opening (Waiter) en The Lantern Rooms, ${WHEN[1]}. Acéptalo mientras queden plazas.`,
+  ],
+  [
+    { kind: 'waiting_list', shift },
+    `You're on the waiting list | Gallery opening, ${WHEN[0]}, has filled. You will hear if a spot is offered to you.`,
+    `Estás en la lista de espera | Gallery opening, ${WHEN[1]}, ya no tiene plazas libres. Te avisaremos si se te ofrece una plaza.`,
+  ],
+  [
+    { kind: 'new_shifts', count: 1 },
+    'A new shift | There is a new shift that you could take.',
+    'Un turno nuevo | Hay un turno nuevo que podrías hacer.',
+  ],
+  [
+    { kind: 'new_shifts', count: 18 },
+    'New shifts | There are 18 new shifts that you could take.',
+    'Turnos nuevos | Hay 18 turnos nuevos que podrías hacer.',
+  ],
+  [
+    { kind: 'message', about: 'Gala', eventId: null, body: 'Gate B' },
+    'Message from your agency | Gala: Gate B',
+    'Mensaje de tu agencia | Gala: Gate B',
+  ],
+  [
+    { kind: 'no_show', shift },
+    `Marked as a no-show | Your agency has marked you as absent from Gallery opening, ${WHEN[0]}. If you were there, query your hours.`,
+    `Consta como ausencia | Tu agencia ha anotado que no acudiste a Gallery opening, ${WHEN[1]}. Si estuviste, reclama tus horas.`,
+  ],
+  [
+    { kind: 'second_clocking', shift, direction: 'out', at: shift.endTime },
+    'A second check-out | Gallery opening already had a check-out. Your agency also has this one, at 23:00.',
+    'Una segunda salida | Gallery opening ya tenía una salida. Tu agencia también tiene esta, de las 23:00.',
+  ],
+  [
+    { kind: 'pay_adjusted', ...money, description: 'Tips' },
+    'An adjustment to your pay | Tips: £89.50 on your next payment.',
+    'Un ajuste en tu pago | Tips: 89,50\u00a0GBP en tu próximo pago.',
+  ],
+])('words $kind in both languages', (details, english, spanish) => {
+  expect([worded(details), worded(details, 'es')]).toEqual([english, spanish]);
+});
+
 it("keeps braces and dollar signs in a shift's title as text", () => {
   const title = '{venue} $& $1';
   expect(worded({ kind: 'booked', shift: { ...shift, title } })).toContain(

@@ -32,6 +32,7 @@ function when(shift: ShiftTerms, format: Format): string {
 function shiftValues(shift: ShiftTerms, format: Format): Values {
   return {
     shift: shift.title,
+    role: shift.role,
     venue: shift.venueName,
     when: when(shift, format),
   };
@@ -61,6 +62,18 @@ function describeChanges(
       }),
     )
     .join(' ');
+}
+
+/** Hermes has no `Intl.ListFormat`. */
+function listParts(
+  { parts }: Extract<NotificationDetails, { kind: 'shift_updated' }>,
+  { language }: Format,
+): string {
+  const { phrases } = WORDING[language];
+  return parts
+    .map(part => phrases[part])
+    .join(', ')
+    .replace(/, (?=[^,]*$)/, ` ${phrases.and} `);
 }
 
 function choose(
@@ -93,9 +106,7 @@ function choose(
         details.kind,
         {
           ...shiftValues(details.shift, format),
-          parts: details.parts
-            .map(part => WORDING[format.language].phrases[part])
-            .join(', '),
+          parts: listParts(details, format),
         },
       ];
     case 'new_shifts':

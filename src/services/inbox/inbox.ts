@@ -1,4 +1,9 @@
-import { endpoints, LIMITS, type RealtimeEvent } from '@callmark/contract';
+import {
+  callsForSync,
+  endpoints,
+  LIMITS,
+  type RealtimeEvent,
+} from '@callmark/contract';
 import { bannerSet } from '../../redux/reducers/banner';
 import {
   notificationsRead,
@@ -54,7 +59,8 @@ export function createInbox(
       store.dispatch(bannerSet(null));
     },
 
-    receive({ notification: record }) {
+    receive(event) {
+      const record = event.notification;
       if (received.has(record.id) || !isCurrentUser(store, record.talentId)) {
         return;
       }
@@ -65,7 +71,9 @@ export function createInbox(
       if (!read && selectSessionStatus(state) === 'signed_in') {
         store.dispatch(bannerSet(record));
       }
-      void sync.refresh();
+      if (callsForSync(event)) {
+        void sync.refresh();
+      }
     },
   };
 }

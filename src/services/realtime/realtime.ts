@@ -15,7 +15,7 @@ const MAX_WAIT_MS = 20_000;
 
 interface RealtimeListener {
   onEvent: (event: RealtimeEvent) => void;
-  /** The socket may have missed events, so the app should sync. */
+  /** Something changed that no event told of, or may have, so the app should sync. */
   onMissedEvents: () => void;
 }
 
@@ -80,7 +80,7 @@ export function createRealtime(
   function handleMessage(text: string): void {
     timeout.set(2 * REALTIME.heartbeatMs, reconnectLater);
     const message = parse(text);
-    if (!message) {
+    if (!message || message.type === 'changed') {
       listener.onMissedEvents();
     } else if (message.type === 'ready') {
       failures = 0;

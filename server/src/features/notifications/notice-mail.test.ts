@@ -1,7 +1,9 @@
 import { agencyEndpoints, endpoints } from '@callmark/contract';
 import { expect } from 'vitest';
 import { inMinutes } from '../../../test/actors';
-import { it, runDelayedJobs, waitingJobs } from '../../../test/mail';
+import { crewOf, editShift } from '../../../test/bookings';
+import { publishMany } from '../../../test/events';
+import { it, jobsDone, runDelayedJobs, waitingJobs } from '../../../test/mail';
 
 const FAR = {
   callTime: '2199-06-13T23:30:00Z',
@@ -41,10 +43,10 @@ it('mails at once within 24 hours, and not at all what was read in time', async 
   talent,
 }) => {
   await agency.addBooking(talent, { title: 'Sooner', ...inHours(23) });
-  await agency.addBooking(talent, { title: 'Later', ...inHours(25) });
   const sooner = [{ subject: expect.stringContaining('Sooner') }];
   expect(await newsFor(server, talent)).toMatchObject(sooner);
 
+  await agency.addBooking(talent, { title: 'Later', ...inHours(25) });
   const { items } = await talent.call(endpoints.listNotifications);
   await talent.call(endpoints.readNotifications, {
     body: { ids: items.map(({ id }) => id) },
@@ -59,6 +61,7 @@ it('mails at once when a shift moves out of the next 24 hours', async ({
   talent,
 }) => {
   const { shift } = await agency.addBooking(talent);
+  await jobsDone(server);
   await agency.call(agencyEndpoints.editShift, {
     params: { id: shift.id },
     body: FAR,
@@ -78,7 +81,40 @@ it("mails a cancellation in the person's language, and not the booking that it o
   expect(await headlines(server, talent)).toEqual(['Turno cancelado']);
 });
 
-it('mails no other kind of notification', async ({
+it('sends each person one mail for a batch, whether it is urgent or not', async ({
+  server,
+  agency,
+}) => {
+  const [soon, later] = await crewOf(agency, 2);
+  const days = await publishMany(agency, [2, 26, 50, 74].map(inHours));
+  const applications = await Promise.all([
+    ...days.map(soon.apply),
+    ...days.slice(1).map(later.apply),
+  ]);
+  for (const application of applications.reverse()) {
+    await agency.book(application);
+  }
+  await runDelayedJobs(server);
+
+  const [mail, ...others] = await newsFor(server, soon);
+  expect(others).toEqual([]);
+  expect(mail.subject).toBe("You're booked: 4 updates on your shifts");
+  expect(mail.text.match(/Gallery opening at/g)).toHaveLength(4);
+  expect(await newsFor(server, later)).toMatchObject([
+    { subject: "You're booked: 3 updates on your shifts" },
+  ]);
+
+  for (const day of days.slice(1)) {
+    await editShift(agency, day, { venueName: 'The Old Dairy' });
+  }
+  await runDelayedJobs(server);
+  expect(await headlines(server, later)).toEqual([
+    "You're booked",
+    'Shift changed',
+  ]);
+});
+
+it('does not mail a declined application', async ({
   server,
   agency,
   talent,

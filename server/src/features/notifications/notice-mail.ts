@@ -1,134 +1,143 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
-  createFormat,
   DAY_MS,
   MINUTE_MS,
+  type Moment,
   type NotificationDetails,
   type ShiftTerms,
+  toIso,
   toMs,
-  wordNotification,
 } from '@callmark/contract';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gte, inArray, ne, notExists, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/db/database';
 import { queue, type Task } from '../../platform/jobs/queue';
 import { agencies } from '../agencies/tables';
-import { applications, IS_BOOKED } from '../applications/tables';
 import { mailTo, recipientColumns } from '../mail/recipient';
-import { MAIL_WORDING } from '../mail/wording';
-import { shifts } from '../shifts/tables';
 import { talent } from '../talent/tables';
-import { notifications } from './tables';
+import { MAILED_KINDS, readStillTrue, wordNews } from './notice-mail-content';
+import { mailedNotifications, notifications } from './tables';
 
+/** What is not urgent is mailed only if it is still unread after this. */
 const UNREAD_MS = 5 * MINUTE_MS;
+/** What is urgent waits this long for the rest of its batch, which may come in several calls. */
+const GATHER_MS = 2000;
 
 interface NoticeMail {
   talentId: string;
   notificationId: string;
-  urgent: boolean;
 }
 
-/** The shift as it is and as it was, if this kind of notification is mailed. */
-function mailedTerms(details: NotificationDetails): ShiftTerms[] {
-  switch (details.kind) {
-    case 'booked':
-    case 'shift_cancelled':
-      return [details.shift];
-    case 'shift_changed':
-      return [details.shift, details.before];
-    default:
-      return [];
-  }
+function isUrgent(details: NotificationDetails, madeAt: Moment): boolean {
+  const now = toMs(madeAt);
+  const isImminent = ({ callTime, endTime }: ShiftTerms): boolean =>
+    toMs(callTime) - now <= DAY_MS && toMs(endTime) > now;
+  return (
+    details.kind === 'message' ||
+    ('shift' in details && isImminent(details.shift)) ||
+    (details.kind === 'shift_changed' && isImminent(details.before))
+  );
 }
 
-function isImminent({ callTime, endTime }: ShiftTerms, now: number): boolean {
-  return toMs(callTime) - now <= DAY_MS && toMs(endTime) > now;
+function isWanted(notice: {
+  details: NotificationDetails;
+  createdAt: string;
+  read: boolean;
+}): boolean {
+  return !notice.read || isUrgent(notice.details, notice.createdAt);
 }
 
 export function queueNoticeMail(
   tx: Database,
-  made: readonly {
-    talentId: string;
-    notificationId: string;
-    details: NotificationDetails;
-  }[],
+  made: readonly (NoticeMail & { details: NotificationDetails })[],
 ): Promise<void> {
-  const now = Date.now();
   const jobs = made
-    .filter(({ details }) => mailedTerms(details).length > 0)
-    .map(({ talentId, notificationId, details }) => {
-      const urgent = mailedTerms(details).some(terms => isImminent(terms, now));
-      return {
-        personId: talentId,
-        payload: { talentId, notificationId, urgent },
-        topic: notificationId,
-        delayMs: urgent ? 0 : UNREAD_MS,
-      };
-    });
+    .filter(({ details }) => MAILED_KINDS.includes(details.kind))
+    .map(({ talentId, notificationId, details }) => ({
+      personId: talentId,
+      payload: { talentId, notificationId },
+      topic: notificationId,
+      delayMs: isUrgent(details, Date.now()) ? 0 : UNREAD_MS,
+    }));
   return queue(tx, mailNotice, jobs);
 }
 
-/** Mail can be late and out of order, so each says how the booking stands when it is sent. */
-async function sendNotice(
+/**
+ * Takes all of the person's news that waits to be mailed, unless another job has taken this one's.
+ * Jobs take rows in one order, so of two that run at once, one gets them all. A retry keeps what it took.
+ */
+async function takeWaitingNews(
+  db: Database,
+  { talentId, notificationId }: NoticeMail,
+  madeAt: string,
+): Promise<void> {
+  const takenByAnother = db
+    .select()
+    .from(mailedNotifications)
+    .where(
+      and(
+        eq(mailedNotifications.notificationId, notificationId),
+        ne(mailedNotifications.mailedWith, notificationId),
+      ),
+    );
+  const waiting = db
+    .select({
+      notificationId: notifications.id,
+      mailedWith: sql<string>`${notificationId}::uuid`.as('mailed_with'),
+    })
+    .from(notifications)
+    .where(
+      and(
+        eq(notifications.talentId, talentId),
+        inArray(notifications.kind, MAILED_KINDS),
+        gte(notifications.createdAt, toIso(toMs(madeAt) - UNREAD_MS)),
+        notExists(takenByAnother),
+      ),
+    )
+    .orderBy(notifications.id);
+  await db.insert(mailedNotifications).select(waiting).onConflictDoNothing();
+}
+
+/** Each notification has a job, and the first of a person's to run mails the news of them all. */
+async function sendNews(
   { db, mailer }: Context,
-  { talentId, notificationId, urgent }: NoticeMail,
+  job: NoticeMail,
 ): Promise<void> {
   if (!mailer) {
     return;
   }
-  const [notice] = await db
+  const [own] = await db
     .select({
       ...recipientColumns,
       zone: agencies.timezone,
       details: notifications.details,
+      createdAt: notifications.createdAt,
       read: notifications.read,
-      shift: shifts,
-      bookingId: applications.id,
+      mailedWith: mailedNotifications.mailedWith,
     })
     .from(notifications)
     .innerJoin(talent, eq(talent.id, notifications.talentId))
     .innerJoin(agencies, eq(agencies.id, notifications.agencyId))
-    .innerJoin(shifts, eq(shifts.id, notifications.shiftId))
     .leftJoin(
-      applications,
-      and(
-        eq(applications.shiftId, shifts.id),
-        eq(applications.talentId, talentId),
-        IS_BOOKED,
-      ),
+      mailedNotifications,
+      eq(mailedNotifications.notificationId, notifications.id),
     )
-    .where(eq(notifications.id, notificationId));
-  if (!notice || (notice.read && !urgent)) {
+    .where(eq(notifications.id, job.notificationId));
+  const isRetry = own?.mailedWith === job.notificationId;
+  if (!own || (!isRetry && (own.mailedWith || !isWanted(own)))) {
     return;
   }
-  const { details, shift, language, zone } = notice;
-  const booked = notice.bookingId !== null;
-  const outdated = booked === (details.kind === 'shift_cancelled');
-  if (outdated) {
-    return;
+  const ageMs = Math.abs(Date.now() - toMs(own.createdAt));
+  await sleep(Math.max(0, GATHER_MS - ageMs));
+  await takeWaitingNews(db, job, own.createdAt);
+  const taken = await readStillTrue(db, job.talentId, job.notificationId);
+  const content = wordNews(taken.filter(isWanted), own.language, own.zone);
+  if (content) {
+    await mailer.send(mailTo(own, content));
   }
-
-  const format = createFormat(language, zone);
-  const wording = MAIL_WORDING[language];
-  const { title, body } = wordNotification(details, format);
-  const day = format.date(shift.callTime);
-  const standing = [
-    wording.bookingNow,
-    `${day}, ${format.times(shift.callTime, shift.endTime)}`,
-    `${shift.venueName}, ${shift.venueAddress}`,
-  ].join('\n');
-  await mailer.send(
-    mailTo(notice, {
-      subject: `${title}: ${shift.title}, ${day}`,
-      paragraphs: [
-        body,
-        ...(booked ? [standing] : []),
-        `${wording.timesIn(zone)} ${wording.openTheApp}`,
-      ],
-    }),
-  );
 }
 
 export const mailNotice: Task<NoticeMail> = {
   name: 'mail_notice',
-  run: sendNotice,
+  run: sendNews,
 };

@@ -14,7 +14,7 @@ import { notifications } from './tables';
 export interface Notice {
   talentId: string;
   shiftId: string | null;
-  recordId: string;
+  recordId: string | null;
   details: NotificationDetails;
 }
 

@@ -113,11 +113,12 @@ it.for([
 ])(
   "lets %s read, change or name nothing of the owner's",
   async ([, access, outsider], { server, agency }) => {
-    const { talent, records, shift, form, qualification, photo, traces } =
-      await addCareer(agency);
+    const career = await addCareer(agency);
+    const { talent, records, photo, traces } = career;
+    const { shift, form, qualification, venue, event, message } = career;
     const ids = [
       ...Object.values(records),
-      ...(outsider ? [shift, form, qualification] : []),
+      ...(outsider ? [shift, form, qualification, venue, event, message] : []),
     ].map(({ id }) => id);
     const { caller, calls } = await prepareWalk(
       outsider ? await server.addAgency() : agency,

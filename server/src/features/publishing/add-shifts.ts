@@ -8,6 +8,7 @@ import { insertRows } from '../../platform/db/insert-rows';
 import { audit } from '../audit/audit';
 import { shiftJson } from '../shifts/records';
 import { shifts } from '../shifts/tables';
+import { queueAnnouncement } from './announce';
 import { readReferences } from './references';
 
 /** Publishes any number of shifts, and answers with them in the same order. A `venueId` overrules the four venue fields. */
@@ -48,6 +49,11 @@ export async function addShifts(
       shiftId: id,
       after: fields,
     })),
+  );
+  await queueAnnouncement(
+    tx,
+    agencyId,
+    added.map(({ id }) => id),
   );
   return added;
 }

@@ -34,8 +34,13 @@ export async function startRealtime(
         if (!caller) {
           phoneSocket.close(CLOSE.unauthenticated);
         } else if (socket.readyState === socket.OPEN) {
-          const { talentId, sessionId } = caller;
-          const phone = { ...phoneSocket, talentId, sessionId };
+          const { agency, talentId, sessionId } = caller;
+          const phone = {
+            ...phoneSocket,
+            agencyId: agency.id,
+            talentId,
+            sessionId,
+          };
           socket.on('close', () => registry.remove(phone));
           await registry.add(phone);
         }
@@ -52,6 +57,7 @@ export async function startRealtime(
 
   return {
     async close() {
+      registry.stop();
       const closed = once(sockets, 'close');
       sockets.close();
       sockets.clients.forEach(socket => socket.close(CLOSE.goingAway));

@@ -1,4 +1,4 @@
-import { eventFor } from '@callmark/contract';
+import { callsForSync, eventFor } from '@callmark/contract';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { unwrapped } from '../../platform/db/errors';
@@ -6,24 +6,26 @@ import type { Signal } from '../../platform/signals/signal';
 import { sessions } from '../accounts/tables';
 import { notificationJson } from '../notifications/records';
 import { notifications } from '../notifications/tables';
-import { CLOSE, type PhoneSocket } from './phone-socket';
+import { watchChanges } from './change-watch';
+import { groupPhonesBy, type Phone } from './phone-groups';
+import { CLOSE } from './phone-socket';
+import { createSyncQueue } from './sync-queue';
 
 const DELIVERY_BATCH = 200;
-
-interface Phone extends PhoneSocket {
-  talentId: string;
-  sessionId: string;
-}
+/** With this many of the pool's connections in use, syncs wait, which leaves the rest for check-ins. */
+const BUSY_CONNECTIONS = 3;
 
 interface SocketRegistry {
   add: (phone: Phone) => Promise<void>;
   remove: (phone: Phone) => void;
   onSignal: (signal: Signal) => void;
   catchUp: () => Promise<void>;
+  stop: () => void;
 }
 
-/** Passes signals on to the phones that are connected to this process. */
-export function createSocketRegistry({ db, log }: Context): SocketRegistry {
+/** Passes signals and changes on to the phones that are connected to this process. */
+export function createSocketRegistry(context: Context): SocketRegistry {
+  const { db, pool, log } = context;
   const ids = sql`any(${sql.placeholder('ids')})`;
   const readSessions = db
     .select({ id: sessions.id })
@@ -39,9 +41,17 @@ export function createSocketRegistry({ db, log }: Context): SocketRegistry {
     )
     .prepare('notifications_to_deliver');
 
-  const phonesByTalent = new Map<string, Phone[]>();
-  const phonesOf = (talentId: string): Phone[] =>
-    phonesByTalent.get(talentId) ?? [];
+  const byAgency = groupPhonesBy('agencyId');
+  const byTalent = groupPhonesBy('talentId');
+  const { phonesOf } = byTalent;
+  const syncs = createSyncQueue(
+    () => pool.totalCount - pool.idleCount >= BUSY_CONNECTIONS,
+  );
+  const watch = watchChanges(context, {
+    agencyIds: byAgency.ids,
+    onAgencyChanged: id => syncs.add(id, byAgency.phonesOf(id)),
+    onPersonChanged: id => syncs.add('own records', phonesOf(id)),
+  });
   const waiting: Extract<Signal, { type: 'notified' }>[] = [];
   let delivering = false;
 
@@ -54,6 +64,7 @@ export function createSocketRegistry({ db, log }: Context): SocketRegistry {
     for (const phone of phones) {
       if (live.has(phone.sessionId)) {
         phone.send({ type: 'ready' });
+        syncs.remove(phone);
       } else {
         phone.close(CLOSE.unauthenticated);
       }
@@ -66,9 +77,13 @@ export function createSocketRegistry({ db, log }: Context): SocketRegistry {
         ids: batch.map(signal => signal.notificationId),
       });
       for (const { record } of rows) {
-        phonesOf(record.talentId).forEach(phone =>
-          phone.send(eventFor(record)),
-        );
+        const event = eventFor(record);
+        for (const phone of phonesOf(record.talentId)) {
+          phone.send(event);
+          if (callsForSync(event)) {
+            syncs.remove(phone);
+          }
+        }
       }
     } catch (error) {
       log.warn({ err: unwrapped(error) }, 'events could not be delivered');
@@ -89,35 +104,31 @@ export function createSocketRegistry({ db, log }: Context): SocketRegistry {
   }
 
   return {
-    add(phone) {
-      phonesByTalent.set(phone.talentId, [...phonesOf(phone.talentId), phone]);
+    async add(phone) {
+      [byAgency, byTalent].forEach(phones => phones.add(phone));
+      await watch.cover();
       // The session may have ended between the check of its token and now.
-      return sendReady([phone]);
+      await sendReady([phone]);
     },
     remove(phone) {
-      const others = phonesOf(phone.talentId).filter(each => each !== phone);
-      if (others.length > 0) {
-        phonesByTalent.set(phone.talentId, others);
-      } else {
-        phonesByTalent.delete(phone.talentId);
-      }
+      [byAgency, byTalent, syncs].forEach(phones => phones.remove(phone));
     },
     onSignal(signal) {
       if (signal.type === 'session_ended') {
         phonesOf(signal.talentId)
           .filter(phone => phone.sessionId === signal.sessionId)
           .forEach(phone => phone.close(CLOSE.unauthenticated));
-      } else if (signal.type === 'outdated') {
-        phonesOf(signal.talentId).forEach(phone =>
-          phone.send({ type: 'ready' }),
-        );
-      } else if (phonesByTalent.has(signal.talentId)) {
+      } else if (
+        signal.type === 'notified' &&
+        phonesOf(signal.talentId).length > 0
+      ) {
         waiting.push(signal);
         if (!delivering) {
           deliverWaiting();
         }
       }
     },
-    catchUp: () => sendReady([...phonesByTalent.values()].flat()),
+    catchUp: () => sendReady(byAgency.ids().flatMap(byAgency.phonesOf)),
+    stop: watch.stop,
   };
 }

@@ -18,6 +18,7 @@ import {
   refuseIfChanged,
 } from '../../platform/refusal';
 import { audit } from '../audit/audit';
+import { moveShifts } from './move-shifts';
 import { venueJson, venueList } from './records';
 import { venues } from './tables';
 
@@ -80,6 +81,7 @@ export function editVenue(
     await audit(tx, caller, [
       { action: 'venue.edited', recordId: id, before, after },
     ]);
+    await moveShifts(tx, caller, before, venue);
     return venue;
   });
 }

@@ -7,8 +7,8 @@ import { Refusal, refuseIf } from '../refusal';
 
 const SMALL_BYTES = 64 * 1024;
 const MAX_BYTES = 2 * 1024 * 1024;
-/** The largest form has 20,600. */
-const MAX_VALUES = 25_000;
+/** The largest form has 20,600, and a thousand shifts sent back whole have 36,000. */
+const MAX_VALUES = 50_000;
 const MAX_DEPTH = 16;
 const LARGE_AT_ONCE = 4;
 

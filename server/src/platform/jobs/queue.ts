@@ -15,7 +15,7 @@ export interface Task<Payload = void> {
 }
 
 interface Job<Payload> {
-  /** The person whom the job is about. */
+  /** The person whom the job is about, or the agency if it is about everyone. */
   personId: string;
   payload: Payload;
   /** Replaces a waiting job of the same task, person and topic. */

@@ -1,0 +1,76 @@
+import { and, getTableName, inArray, type SQL, sql } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import type { Database } from '../../platform/db/database';
+import { changedSinceMark, SNAPSHOT } from '../../platform/lists/marks';
+import { tombstones } from '../../platform/lists/tables';
+import { found } from '../../platform/refusal';
+import { agencies } from '../agencies/tables';
+import { notifications } from '../notifications/tables';
+import { SYNCED_LISTS } from '../sync/lists';
+import { talent } from '../talent/tables';
+
+interface Changes {
+  /** The `since` for next time. */
+  snapshot: string;
+  /** Something changed that everyone at these agencies sees. */
+  agencyIds: string[];
+  /** One of these people's own records changed. */
+  talentIds: string[];
+}
+
+const TABLES = Object.values(SYNCED_LISTS).map(list => list.table);
+
+function changedIn(
+  table: Record<'agencyId' | 'xid', AnyPgColumn>,
+  owner: AnyPgColumn,
+  condition?: SQL,
+): SQL {
+  const watched = sql`${table.agencyId} = any(${sql.placeholder('agencyIds')}::uuid[])`;
+  return sql`select ${owner} from ${owner.table}
+    where ${and(watched, changedSinceMark(table.xid), condition)}`;
+}
+
+const SHARED = [
+  changedIn({ agencyId: agencies.id, xid: agencies.xid }, agencies.id),
+  ...TABLES.filter(table => !table.talentId).map(table =>
+    changedIn(table, table.agencyId),
+  ),
+];
+
+const PERSONAL = [
+  changedIn(talent, talent.id),
+  changedIn(
+    tombstones,
+    tombstones.talentId,
+    inArray(tombstones.tableName, TABLES.map(getTableName)),
+  ),
+  // A new notification goes out as an event of its own.
+  changedIn(notifications, notifications.talentId, sql`${notifications.read}`),
+  ...TABLES.flatMap(table =>
+    table.talentId && table !== notifications
+      ? changedIn(table, table.talentId)
+      : [],
+  ),
+];
+
+const idsOf = (queries: SQL[]): SQL<string[]> =>
+  sql`array(${sql.join(queries, sql` union `)})`;
+
+/**
+ * Finds whose `/sync` has something new since a snapshot. It reads the stamps that triggers
+ * put on every row, so it sees each write, whichever feature or process made it.
+ */
+export function createChangeReader(
+  db: Database,
+): (agencyIds: string[], since: string | null) => Promise<Changes> {
+  const statement = db
+    .select({
+      snapshot: SNAPSHOT,
+      agencyIds: idsOf(SHARED),
+      talentIds: idsOf(PERSONAL),
+    })
+    .from(sql`(select) one_row`)
+    .prepare('changes_for_phones');
+  return async (agencyIds, since) =>
+    found(await statement.execute({ agencyIds, since }));
+}

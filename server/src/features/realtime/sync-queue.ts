@@ -1,0 +1,68 @@
+import type { PhoneSocket } from './phone-socket';
+
+export const SYNC_PACE = {
+  /** At most 400 phones a second. */
+  phonesPerStep: 4,
+  stepMs: 10,
+  /** However busy the server stays, 20 a second. */
+  maxStepsSkipped: 19,
+} as const;
+
+interface SyncQueue {
+  /** Lanes take turns, so that a large agency's change holds up nobody else's. */
+  add: (lane: string, phones: Iterable<PhoneSocket>) => void;
+  /** For a phone that has gone, or is about to sync for another reason. */
+  remove: (phone: PhoneSocket) => void;
+}
+
+/** Tells phones to sync a few at a time, and only as fast as the server is answering. */
+export function createSyncQueue(isBusy: () => boolean): SyncQueue {
+  const due = new Set<PhoneSocket>();
+  const lanes = new Map<string, Set<PhoneSocket>>();
+  let timer: NodeJS.Timeout | undefined;
+  let skipped = 0;
+
+  function tellNext(): void {
+    let told = 0;
+    // A lane that is set again comes round again, after the others.
+    for (const [name, lane] of lanes) {
+      const [phone] = lane;
+      lanes.delete(name);
+      if (!phone) {
+        continue;
+      }
+      lane.delete(phone);
+      lanes.set(name, lane);
+      if (due.delete(phone)) {
+        phone.send({ type: 'changed' });
+        if (++told === SYNC_PACE.phonesPerStep) {
+          return;
+        }
+      }
+    }
+    clearInterval(timer);
+    timer = undefined;
+  }
+
+  function step(): void {
+    if (!isBusy() || ++skipped > SYNC_PACE.maxStepsSkipped) {
+      skipped = 0;
+      tellNext();
+    }
+  }
+
+  return {
+    add(name, phones) {
+      const lane = lanes.get(name) ?? new Set();
+      lanes.set(name, lane);
+      for (const phone of phones) {
+        lane.add(phone);
+        due.add(phone);
+      }
+      timer ??= setInterval(step, SYNC_PACE.stepMs).unref();
+    },
+    remove(phone) {
+      due.delete(phone);
+    },
+  };
+}
