@@ -41,6 +41,7 @@ const FEATURES = [
   'venues',
   'messages',
   'reviews',
+  'timesheet-decisions',
   'adjustments',
   'payments',
   'payroll-files',

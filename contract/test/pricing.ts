@@ -1,13 +1,12 @@
 import {
   addDays,
-  coveredBy,
-  estimatePay,
   instantAt,
   newPayRulesSchema,
   NOTHING_ACCEPTED,
   priceTimesheets,
   spanWithBreak,
   toIso,
+  wagesCoveredBy,
   withDecision,
 } from '../src';
 
@@ -101,9 +100,7 @@ export const paid = (works, rules?) =>
   }));
 
 export function paidByHand(one, amount) {
-  const sheet = sheetOf(one);
-  const { lines } = sheet.hours ? sheet : estimatePay(one.shift, policyOf());
-  const covers = coveredBy(amount, lines);
+  const covers = wagesCoveredBy(amount, price([one])[0], policyOf());
   return {
     ...one,
     paymentLines: [{ element: null, hours: null, amount, covers }],

@@ -37,6 +37,7 @@ import { ssoRoutes } from './features/sso/routes';
 import { staffRoutes } from './features/staff/routes';
 import { syncRoutes } from './features/sync/routes';
 import { timeOffRoutes } from './features/time-off/routes';
+import { timesheetDecisionRoutes } from './features/timesheet-decisions/routes';
 import { timesheetSweep } from './features/timesheets/catch-up';
 import { timesheetRoutes } from './features/timesheets/routes';
 import { venueRoutes } from './features/venues/routes';
@@ -75,6 +76,7 @@ export const ROUTES: ((route: Route, context: Context) => void)[] = [
   offerRoutes,
   payRulesRoutes,
   timesheetRoutes,
+  timesheetDecisionRoutes,
   adjustmentRoutes,
   agencyRoutes,
   staffRoutes,

@@ -3,6 +3,12 @@ import { basename } from 'node:path';
 import { agencyEndpoints, endpoints } from '@callmark/contract';
 import { expect } from 'vitest';
 import { runPay } from '../../server/test/paperwork';
+import {
+  approve,
+  decide,
+  timesheetsOf,
+  timesOf,
+} from '../../server/test/timesheets';
 import { FOLDER, it } from './first-release';
 import answers from './first-release/answers.json';
 
@@ -41,18 +47,48 @@ it('serves every file, byte for byte', async ({ upgraded: { agency } }) => {
   }
 });
 
-it('corrects nothing that the first release paid, and still holds what it held', async ({
+const SUMMER = { periodStart: '2026-06-01', periodEnd: '2026-07-31' };
+
+it('corrects nothing that the first release paid, and holds what it held or paid in part', async ({
   upgraded: { agency },
 }) => {
-  const { items, skipped } = await runPay(agency, {
-    periodStart: '2026-06-01',
-    periodEnd: '2026-07-31',
-  });
+  const { items, skipped } = await runPay(agency, SUMMER);
 
   expect(items).toEqual([]);
   expect(skipped.map(({ date, code }) => [date, code])).toEqual([
+    ['2026-06-12', 'part_paid'],
     ['2026-06-17', 'flagged'],
     ['2026-06-18', 'missing_check_out'],
     ['2026-06-19', 'open_query'],
+  ]);
+  expect(
+    await timesheetsOf(agency, {
+      holdReason: 'missing_check_in',
+      to: '2026-12-31',
+    }),
+  ).toEqual([]);
+});
+
+it('corrects that work once it is next decided', async ({
+  upgraded: { agency },
+}) => {
+  const on = day => timesheetsOf(agency, { from: day, to: day });
+  const [lunch, dinner] = await on('2026-06-03');
+  const [withBonus] = await on('2026-06-11');
+  const [partPaid] = await on('2026-06-12');
+
+  await decide(agency, lunch, timesOf('13:00-19:00', '2026-06-03'));
+  await decide(agency, dinner, timesOf('19:00-00:00', '2026-06-03'));
+  await decide(agency, withBonus, timesOf('10:00-14:05', '2026-06-11'));
+  await approve(agency, partPaid);
+
+  const { items } = await runPay(agency, SUMMER);
+  expect(
+    items.flatMap(({ lines }) => lines.map(line => [line.hours, line.amount])),
+  ).toEqual([
+    ['-0.42', '-5.04'],
+    ['-0.42', '-5.04'],
+    ['0.08', '0.98'],
+    ['8.00', '98.68'],
   ]);
 });

@@ -1,6 +1,7 @@
 import type { Cause } from '../refusals';
 import type { Agency } from '../schemas/agency';
 import type { FlagReason } from '../schemas/attendance';
+import type { Shift } from '../schemas/shift';
 import { MINUTE_MS, type Moment, toMs } from './agency-time';
 import { distanceM, type Point } from './distance';
 import type { ShiftTimes } from './shifts';
@@ -18,16 +19,22 @@ export function checkInOpensAt(
   return toMs(shift.callTime) - agency.checkInWindowMin * MINUTE_MS;
 }
 
-/** `at` is the phone's time of the act, so a late replay is judged as it happened. */
+/**
+ * `at` is the phone's time of the act, so a late replay is judged as it happened. `now`
+ * is the server's, so that putting a phone's clock forward opens no window.
+ */
 export function whyNotCheckIn(
   facts: { shift: ShiftTimes; agency: WindowSetting; booked: boolean },
   at: Moment,
+  now = toMs(at),
 ): Cause | null {
   if (!facts.booked) {
     return 'not_booked';
   }
+  const opensAt = checkInOpensAt(facts.shift, facts.agency);
   const inWindow =
-    toMs(at) >= checkInOpensAt(facts.shift, facts.agency) &&
+    now >= opensAt - CLOCK_TOLERANCE_MS &&
+    toMs(at) >= opensAt &&
     toMs(at) <= toMs(facts.shift.endTime);
   return inWindow ? null : 'outside_window';
 }
@@ -57,6 +64,13 @@ export interface ReportedPosition {
 export interface PositionVerdict {
   distanceM: number | null;
   flagReasons: FlagReason[];
+}
+
+export function checkInRadiusOf(
+  shift: Pick<Shift, 'checkInRadiusM'>,
+  agency: Pick<Agency, 'checkInRadiusM'>,
+): number {
+  return shift.checkInRadiusM ?? agency.checkInRadiusM;
 }
 
 export function judgePosition(

@@ -18,6 +18,8 @@ export const newAdjustmentSchema = z.object({
   talentId: field.id,
   date: field.day,
   description: field.name,
-  amount: field.signedDecimal,
+  amount: field.decimalWhere(hundredths =>
+    hundredths === 0 ? 'amount_zero' : null,
+  ),
   shiftId: field.orNull(field.id),
 });

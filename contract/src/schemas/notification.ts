@@ -58,6 +58,8 @@ const detailsSchema = z.discriminatedUnion('kind', [
     kind: z.literal('pay_adjusted'),
     ...money,
     description: stored.text,
+    /** The agency deleted it before it was paid. */
+    withdrawn: z.boolean().optional(),
   }),
   z.object({ kind: z.literal('expense_reviewed'), ...review, ...money }),
   z.object({

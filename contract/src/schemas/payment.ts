@@ -3,7 +3,7 @@ import { LIMITS } from '../limits';
 import { assuming } from './conform';
 import * as field from './fields';
 import * as stored from './stored';
-import { PAY_ELEMENTS } from './timesheet';
+import { HOLD_REASONS, PAY_ELEMENTS } from './timesheet';
 
 export const PAYMENT_STATUSES = ['pending', 'paid'] as const;
 
@@ -88,45 +88,21 @@ export const newPaymentSchema = payPeriodSchema.safeExtend({
   lines: z.array(newLineSchema).min(1).max(LIMITS.paymentLines),
 });
 
-const holdReasonSchema = z.enum([
-  'missing_check_out',
-  'open_query',
-  'flagged',
-  'overrun',
-  'other_currency',
-]);
-export type HoldReason = z.infer<typeof holdReasonSchema>;
-
 export const payRunSchema = z.object({
   items: z.array(paymentSchema),
   skipped: z.array(
     z.object({
       talentId: stored.id,
       shiftId: stored.id.nullable(),
+      timesheetId: stored.id.nullable(),
       expenseId: stored.id.nullable(),
+      /** What it would pay as it stands. */
+      amount: stored.decimal,
       /** The day of the shift's call time, or of the expense. */
       date: stored.day,
-      code: z.enum([...holdReasonSchema.options, 'earlier_period']),
+      code: z.enum([...HOLD_REASONS, 'other_currency', 'earlier_period']),
       reason: stored.text,
     }),
   ),
 });
 export type PayRun = z.infer<typeof payRunSchema>;
-
-/** What became of an erased person's unpaid work. */
-export const settlementSchema = z.object({
-  /** Pending payments, one a currency, for all that was owed. */
-  paymentIds: z.array(stored.id),
-  undecided: z.array(
-    z.object({
-      code: holdReasonSchema.or(z.literal('unreviewed_claim')),
-      shiftId: stored.id.nullable(),
-      clockedHours: stored.decimal.nullable(),
-      queriedHours: stored.decimal.nullable(),
-      /** What approval would add to earlier payments. Null with no check-out. */
-      amount: stored.decimal.nullable(),
-      currency: stored.text,
-    }),
-  ),
-});
-export type Settlement = z.infer<typeof settlementSchema>;

@@ -264,6 +264,10 @@ const notifications = {
     title: 'An adjustment to your pay',
     body: '{description}: {amount} on your next payment.',
   },
+  adjustment_withdrawn: {
+    title: 'An adjustment was withdrawn',
+    body: '{description}: {amount} will not be on your next payment.',
+  },
   take_back_approved: {
     title: 'Time off taken back',
     body: 'You can be booked again on {days}.',

@@ -267,6 +267,10 @@ export const es: Wording = {
       title: 'Un ajuste en tu pago',
       body: '{description}: {amount} en tu próximo pago.',
     },
+    adjustment_withdrawn: {
+      title: 'Se ha retirado un ajuste',
+      body: '{description}: {amount} ya no irá en tu próximo pago.',
+    },
     take_back_approved: {
       title: 'Días libres anulados',
       body: 'Vuelves a estar disponible: {days}.',

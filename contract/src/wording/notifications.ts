@@ -123,7 +123,7 @@ function choose(
       ];
     case 'pay_adjusted':
       return [
-        details.kind,
+        details.withdrawn ? 'adjustment_withdrawn' : details.kind,
         {
           description: details.description,
           amount: format.money(details.amount, details.currency),

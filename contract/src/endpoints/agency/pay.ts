@@ -30,6 +30,9 @@ export const payEndpoints = {
     permission: 'agency.manage',
     body: newPayRulesSchema,
     response: payRulesSchema,
+    description:
+      'A shift follows the set in force on the day of its call time, and overtime the first set of its week that has any. Unpaid work is priced again. It is refused once work called from `effectiveFrom` onward is on a payment.',
+    refusals: ['wrong_state'],
   }),
   listAdjustments: agency('GET', '/agency/adjustments', {
     summary: 'List adjustments',
@@ -42,11 +45,16 @@ export const payEndpoints = {
     permission: 'payments',
     body: newAdjustmentSchema,
     response: adjustmentSchema,
+    description:
+      'A negative amount deducts. It goes on the first run made from its date onward, or whose period reaches it. One that names a shift is a line of that timesheet instead, and counts toward overtime and holiday pay. The person is told.',
+    refusals: ['not_booked'],
   }),
   deleteAdjustment: agency('DELETE', '/agency/adjustments/:id', {
     summary: 'Delete an adjustment that is on no payment',
     permission: 'payments',
     params: byId,
+    description: 'The person is told.',
+    refusals: ['wrong_state'],
   }),
   runPay: agency('POST', '/agency/pay-runs', {
     summary: "Make pending payments from a period's unpaid hours and claims",
@@ -54,7 +62,7 @@ export const payEndpoints = {
     body: payRunRequestSchema,
     response: payRunSchema,
     description:
-      'Makes one payment a person, and pays nothing twice. Work with a flag, an open query, no check-out or over 30 minutes more than planned is `skipped`: review it, then run its period again. Every later run names it until it is on a payment, as it does anything else still unpaid from before its period (`earlier_period`).',
+      'Makes one payment a person from ready timesheets, adjustments and approved claims, and pays nothing twice. Corrections to paid work go on whichever run comes next, so a gross can be negative. Held timesheets are `skipped`, by this run and every later one, as is anything else still unpaid from before the period (`earlier_period`) unless you give `includeEarlier`.',
   }),
   listPayments: agency('GET', '/agency/payments', {
     summary: 'List payments',
@@ -75,7 +83,7 @@ export const payEndpoints = {
     body: newPaymentSchema,
     response: paymentSchema,
     description:
-      'For what a pay run does not make, such as a bonus or a claim in another currency. A line may name a shift or an approved claim that is on no payment yet. When that shift’s hours are next decided, a run pays the difference, and keeps whatever you added on top of the hours.',
+      'For what a pay run does not make, such as a claim in another currency. A line may name a shift or an approved claim that is on no payment yet. Lines that come to less than the shift’s timesheet hold it as `part_paid`. Whatever they exceed it by is never taken back.',
     refusals: ['wrong_state'],
   }),
   markPaid: agency('POST', '/agency/payments/:id/paid', {
@@ -90,6 +98,8 @@ export const payEndpoints = {
     permission: 'payments',
     body: idsSchema,
     response: bulkOf(paymentSchema),
+    description:
+      'Marks their claims paid too, and tells each person. Safe to repeat.',
   }),
   deletePayment: agency('DELETE', '/agency/payments/:id', {
     summary: 'Delete a pending payment',

@@ -1,8 +1,10 @@
 import type { Cause } from '../../refusals';
-import type { Timesheet } from '../../schemas/timesheet';
+import type { Timesheet, TimesheetLine } from '../../schemas/timesheet';
 import { toMs } from '../agency-time';
 import { msIn } from '../decimals';
-import { paidByHand } from './owed';
+import { estimatePay } from './estimate';
+import { coveredBy, paidByHand } from './owed';
+import type { PayPolicy } from './policy';
 import { spanWithBreak } from './span';
 import type { PricedWork } from './timesheets';
 import {
@@ -84,4 +86,18 @@ export function withApproval<Work extends WorkFacts>(
   return span && undecided && !work.carriedOver
     ? withDecision(approved, { by: 'approval', span })
     : approved;
+}
+
+/** What a sum written by hand for the shift stands for: its lines or, with no hours yet, the planned ones. */
+export function wagesCoveredBy(
+  sum: string,
+  { work, sheet }: PricedWork,
+  policy: PayPolicy,
+): TimesheetLine[] {
+  const known =
+    sheet.hours ?? sheet.lines.some(({ kind }) => kind === 'cancellation');
+  return coveredBy(
+    sum,
+    (known ? sheet : estimatePay(work.shift, policy)).lines,
+  );
 }

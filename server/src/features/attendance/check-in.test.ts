@@ -78,13 +78,22 @@ it("follows the agency's window and radius", async ({ agency, talent }) => {
   });
 });
 
+it('opens no window for a phone whose clock is put forward', async ({
+  agency,
+  talent,
+}) => {
+  const { shift } = await agency.addBooking(talent, hoursAhead(24));
+  const ahead = { at: shift.callTime, sentAt: shift.callTime };
+  expect(await outcome(talent.checkIn(shift, ahead))).toBe('outside_window');
+});
+
 it('answers a repeat with the first record, even if the shift has since moved', async ({
   agency,
   talent,
 }) => {
   const { shift } = await agency.addBooking(talent);
   const first = await talent.checkIn(shift);
-  await editShift(agency, shift, hoursAhead(30));
+  await editShift(agency, shift, hoursAhead(3));
 
   expect(await talent.checkIn(shift, { lat: 0, photoKey: 'lost' })).toEqual(
     first,

@@ -1,32 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import {
-  type Attendance,
-  type CheckIn,
+  checkInRadiusOf,
   isClockSuspect,
   judgePosition,
+  type Shift,
   toIso,
   venueOf,
   whyNotCheckIn,
 } from '@callmark/contract';
 import { and, eq, exists, sql } from 'drizzle-orm';
-import type { TalentCaller } from '../../platform/caller';
 import { createOnce } from '../../platform/db/create-once';
 import type { Database } from '../../platform/db/database';
 import { rowIf } from '../../platform/db/row-if';
 import { ownerOf, scopedRow } from '../../platform/db/scope';
-import { applications, IS_BOOKED } from '../applications/tables';
+import { applications } from '../applications/tables';
 import { requireOwnFiles } from '../media/own-files';
 import { NAMED_SHIFT } from '../shifts/records';
 import { shifts } from '../shifts/tables';
-import { createFactsLoader } from './facts';
+import { createFactsLoader, MAY_CHECK_IN } from './facts';
+import type { Clocking } from './pricing';
 import { attendanceJson } from './records';
 import { storeAndRefuse } from './refused';
+import { keepSecondClocking } from './second-clocking';
 import { attendance } from './tables';
-
-type Handler = (call: {
-  caller: TalentCaller;
-  body: CheckIn;
-}) => Promise<Attendance>;
 
 const COLUMNS = [
   'id',
@@ -44,14 +40,15 @@ const COLUMNS = [
   'flagReasons',
 ] as const;
 
-type Arrival = Pick<typeof attendance.$inferSelect, (typeof COLUMNS)[number]>;
+type Arrival = Pick<typeof attendance.$inferSelect, (typeof COLUMNS)[number]> &
+  Pick<Shift, 'termsVersion'>;
 
 /**
  * A whole crew checks in at once, so there is no transaction, and no lock that
  * one check-in could hold against another. The write only makes sure that the
- * booking still stands.
+ * booking still stands, on the terms that were read.
  */
-export function createCheckIn(db: Database): Handler {
+export function createCheckIn(db: Database): Clocking {
   const loadFacts = createFactsLoader(db);
   const stillBooked = exists(
     db
@@ -62,7 +59,8 @@ export function createCheckIn(db: Database): Handler {
         and(
           NAMED_SHIFT,
           eq(applications.talentId, sql.placeholder('talentId')),
-          IS_BOOKED,
+          eq(shifts.termsVersion, sql.placeholder('termsVersion')),
+          MAY_CHECK_IN,
         ),
       )
       .for('key share'),
@@ -74,28 +72,30 @@ export function createCheckIn(db: Database): Handler {
     .returning({ record: attendanceJson })
     .prepare('check_in');
 
-  const checkIn: Handler = async ({ caller, body }) => {
+  const checkIn: Clocking = async ({ caller, body }) => {
     const now = Date.now();
     const { agency } = caller;
     const { shift, booked, stored } = await loadFacts(caller, body.shiftId);
+    const { distanceM, flagReasons } = judgePosition(body, venueOf(shift), {
+      checkInRadiusM: checkInRadiusOf(shift, agency),
+    });
+    const attempt = { ...body, kind: 'check_in', distanceM } as const;
     if (stored) {
+      if (stored.checkInAt !== body.at && stored.id !== body.id) {
+        await keepSecondClocking(db, caller, attempt);
+      }
       return stored;
     }
     await requireOwnFiles(db, caller, [body.photoKey], 'photo');
-    const { distanceM, flagReasons } = judgePosition(
-      body,
-      venueOf(shift),
-      agency,
-    );
-    const cause = whyNotCheckIn({ shift, agency, booked }, body.at);
+    const cause = whyNotCheckIn({ shift, agency, booked }, body.at, now);
     if (cause || !body.photoKey) {
-      const attempt = { ...body, kind: 'check_in', distanceM } as const;
       return storeAndRefuse(db, caller, attempt, cause ?? 'photo_lost');
     }
     const [made] = await insert.execute({
       ...ownerOf(caller),
       id: body.id ?? randomUUID(),
       shiftId: body.shiftId,
+      termsVersion: shift.termsVersion,
       checkInAt: body.at,
       checkInLat: body.lat,
       checkInLng: body.lng,

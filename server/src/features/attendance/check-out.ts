@@ -1,6 +1,5 @@
 import {
   type Attendance,
-  type CheckOut,
   type FlagReason,
   hoursBetween,
   isClockSuspect,
@@ -10,31 +9,33 @@ import {
   whyNotCheckOut,
 } from '@callmark/contract';
 import { and, eq, isNull } from 'drizzle-orm';
-import type { TalentCaller } from '../../platform/caller';
 import type { Database } from '../../platform/db/database';
 import { requireOwnFiles } from '../media/own-files';
 import { createFactsLoader } from './facts';
+import type { Clocking } from './pricing';
 import { attendanceJson } from './records';
 import { storeAndRefuse } from './refused';
+import { keepSecondClocking } from './second-clocking';
 import { attendance } from './tables';
 
-export function createCheckOut(
-  db: Database,
-): (call: { caller: TalentCaller; body: CheckOut }) => Promise<Attendance> {
+export function createCheckOut(db: Database): Clocking {
   const loadFacts = createFactsLoader(db);
 
   return async function checkOut({ caller, body }): Promise<Attendance> {
     const now = Date.now();
     const { shift, stored } = await loadFacts(caller, body.shiftId);
+    // Where someone leaves from is recorded, but never flagged.
+    const { distanceM } = judgePosition(body, venueOf(shift), caller.agency);
+    const attempt = { ...body, kind: 'check_out', distanceM } as const;
     if (stored?.checkOutAt) {
+      if (stored.checkOutAt !== body.at) {
+        await keepSecondClocking(db, caller, attempt);
+      }
       return stored;
     }
     await requireOwnFiles(db, caller, [body.photoKey], 'photo');
-    // Where someone leaves from is recorded, but never flagged.
-    const { distanceM } = judgePosition(body, venueOf(shift), caller.agency);
     const cause = whyNotCheckOut(stored?.checkInAt ?? null, body.at);
     if (cause || !stored) {
-      const attempt = { ...body, kind: 'check_out', distanceM } as const;
       return storeAndRefuse(db, caller, attempt, cause ?? 'not_checked_in');
     }
     const clockFlags: FlagReason[] = isClockSuspect(body, now) ? ['clock'] : [];

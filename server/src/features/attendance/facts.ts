@@ -4,14 +4,25 @@ import type { TalentCaller } from '../../platform/caller';
 import type { Database } from '../../platform/db/database';
 import { ownerOf } from '../../platform/db/scope';
 import { found } from '../../platform/refusal';
-import { IS_BOOKED } from '../applications/tables';
+import { applications, IS_BOOKED } from '../applications/tables';
 import { hasApplication, NAMED_SHIFT } from '../shifts/records';
 import { shifts } from '../shifts/tables';
 import { attendanceJson } from './records';
 import { attendance } from './tables';
 
+/** Someone who was marked a no-show may have checked in on a phone that was offline. */
+export const MAY_CHECK_IN = sql`(${IS_BOOKED} or ${applications.cancelledBy} = 'no_show')`;
+
 interface Facts {
-  shift: Pick<Shift, 'callTime' | 'endTime' | 'venueLat' | 'venueLng'>;
+  shift: Pick<
+    Shift,
+    | 'callTime'
+    | 'endTime'
+    | 'venueLat'
+    | 'venueLng'
+    | 'checkInRadiusM'
+    | 'termsVersion'
+  >;
   booked: boolean;
   stored: Attendance | null;
 }
@@ -25,11 +36,25 @@ export function createFactsLoader(
     eq(attendance.shiftId, shifts.id),
     eq(attendance.talentId, talentId),
   );
-  const { callTime, endTime, venueLat, venueLng } = shifts;
+  const {
+    callTime,
+    endTime,
+    venueLat,
+    venueLng,
+    checkInRadiusM,
+    termsVersion,
+  } = shifts;
   const statement = db
     .select({
-      shift: { callTime, endTime, venueLat, venueLng },
-      booked: hasApplication(talentId, IS_BOOKED),
+      shift: {
+        callTime,
+        endTime,
+        venueLat,
+        venueLng,
+        checkInRadiusM,
+        termsVersion,
+      },
+      booked: hasApplication(talentId, MAY_CHECK_IN),
       stored: sql<Attendance | null>`(select ${attendanceJson} from ${attendance} where ${theirs})`,
     })
     .from(shifts)

@@ -6,54 +6,35 @@ import {
   queriedEndFault,
   whyNotQueryHours,
 } from '@callmark/contract';
-import { isNotNull } from 'drizzle-orm';
 import type { TalentCaller } from '../../platform/caller';
-import { isOneOf } from '../../platform/db/columns';
 import type { Database } from '../../platform/db/database';
-import { ownerOf, scopedRow } from '../../platform/db/scope';
+import { ownerOf } from '../../platform/db/scope';
 import { createRecord } from '../../platform/lists/records';
-import { found, Refusal, refuseField, refuseIf } from '../../platform/refusal';
-import { applications } from '../applications/tables';
-import { hasApplication } from '../shifts/records';
-import { shifts } from '../shifts/tables';
+import { refuseField, refuseIf } from '../../platform/refusal';
+import { lockWork, refreshTimesheets } from '../timesheets/refresh';
 import { hoursQueryJson, hoursQueryList } from './records';
 import { hoursQueries } from './tables';
-import { workRecordJson } from './work-record';
 
 export function queryHours(
   db: Database,
   caller: TalentCaller,
   query: BodyOf<typeof endpoints.queryHours>,
 ): Promise<HoursQuery> {
+  const placement = { talentId: caller.talentId, shiftId: query.shiftId };
   return createRecord(db, hoursQueryList, caller, query.id, async tx => {
-    const { work, booked } = found(
-      await tx
-        .select({
-          work: workRecordJson(caller.talentId),
-          booked: hasApplication(
-            caller.talentId,
-            isNotNull(applications.bookedAt),
-          ),
-        })
-        .from(shifts)
-        .where(scopedRow(shifts, caller, query.shiftId)),
-    );
+    const { work } = await lockWork(tx, caller.agency, placement);
+    const booked = work.everBooked || work.stored !== null;
+    const attempted = work.attempts.length > 0;
     const now = Date.now();
-    refuseIf(whyNotQueryHours({ ...work, booked }, now));
+    refuseIf(whyNotQueryHours({ ...work, booked, attempted }, now));
     refuseField('endAt', queriedEndFault(query.endAt, work.shift, now));
 
     const hours = hoursBetween(query.startAt, query.endAt, query.breakMin);
     const added = await tx
       .insert(hoursQueries)
       .values({ ...query, ...ownerOf(caller), hours })
-      .onConflictDoNothing({
-        target: [hoursQueries.talentId, hoursQueries.shiftId],
-        where: isOneOf(hoursQueries.status, ['open']),
-      })
       .returning({ record: hoursQueryJson });
-    if (added.length === 0) {
-      throw new Refusal('query_open');
-    }
+    await refreshTimesheets(tx, caller.agency, [placement]);
     return added;
   });
 }

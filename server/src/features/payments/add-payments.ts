@@ -3,18 +3,21 @@ import {
   type Payment,
   type PaymentLine,
   sumDecimals,
+  type TimesheetLine,
+  toIso,
 } from '@callmark/contract';
-import { inArray, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { AgencyCaller, AgencyRules } from '../../platform/caller';
 import { batchesOf } from '../../platform/db/batches';
 import type { Database } from '../../platform/db/database';
-import { signal } from '../../platform/signals/signal';
+import { insertRows, updateRows } from '../../platform/db/insert-rows';
+import { adjustments } from '../adjustments/tables';
 import { audit } from '../audit/audit';
-import { paymentJson } from './records';
+import type { Placement } from '../shifts/placements';
 import { paymentLines, payments } from './tables';
 
 export type DraftLine = Pick<PaymentLine, 'description' | 'amount'> &
-  Partial<PaymentLine>;
+  Partial<PaymentLine> & { covers?: TimesheetLine[] };
 
 interface Draft extends Pick<
   Payment,
@@ -22,6 +25,8 @@ interface Draft extends Pick<
 > {
   id?: string;
   lines: readonly DraftLine[];
+  /** Those that its lines pay. */
+  adjustmentIds: readonly string[];
 }
 
 /**
@@ -38,54 +43,92 @@ export async function lockPayroll(
   );
 }
 
+export function placementsOn({
+  talentId,
+  lines,
+}: Pick<Draft, 'talentId' | 'lines'>): Placement[] {
+  return lines.flatMap(({ shiftId }) => (shiftId ? { talentId, shiftId } : []));
+}
+
 /** The one place where a payment is made, and its gross added up. */
+export function paymentOf(draft: Draft): Payment {
+  const now = toIso(Date.now());
+  return {
+    id: draft.id ?? randomUUID(),
+    talentId: draft.talentId,
+    createdAt: now,
+    updatedAt: now,
+    periodStart: draft.periodStart,
+    periodEnd: draft.periodEnd,
+    gross: sumDecimals(draft.lines.map(line => line.amount)),
+    currency: draft.currency,
+    status: 'pending',
+    payDate: draft.payDate,
+    paidAt: null,
+    lines: draft.lines.map(line => ({
+      shiftId: line.shiftId ?? null,
+      expenseId: line.expenseId ?? null,
+      description: line.description,
+      amount: line.amount,
+      hours: line.hours ?? null,
+      hoursThen: line.hoursThen ?? null,
+      correction: line.correction ?? false,
+      element: line.element ?? null,
+      name: line.name ?? null,
+      rate: line.rate ?? null,
+    })),
+  };
+}
+
+async function addBatch(
+  tx: Database,
+  caller: AgencyCaller,
+  drafts: readonly Draft[],
+): Promise<Payment[]> {
+  const made = drafts.map(draft => ({ draft, payment: paymentOf(draft) }));
+  const rows = made.map(({ payment: { lines: _lines, ...row } }) => ({
+    ...row,
+    agencyId: caller.agency.id,
+  }));
+  await tx.execute(insertRows(payments, rows));
+
+  const lines = made.flatMap(({ draft, payment }) =>
+    draft.lines.map((line, position) => ({
+      paymentId: payment.id,
+      position,
+      correction: false,
+      ...line,
+    })),
+  );
+  await tx.execute(insertRows(paymentLines, lines));
+
+  const adjusted = made.flatMap(({ draft, payment }) =>
+    draft.adjustmentIds.map(id => ({ id, paymentId: payment.id })),
+  );
+  if (adjusted.length > 0) {
+    await tx.execute(updateRows(adjustments, adjusted));
+  }
+  await audit(
+    tx,
+    caller,
+    rows.map(({ id, talentId, gross, currency, periodStart, periodEnd }) => ({
+      action: 'payment.created',
+      recordId: id,
+      talentId,
+      after: { gross, currency, periodStart, periodEnd },
+    })),
+  );
+  return made.map(({ payment }) => payment);
+}
+
 export async function addPayments(
   tx: Database,
   caller: AgencyCaller,
   drafts: readonly Draft[],
-): Promise<{ record: Payment }[]> {
-  const added: { record: Payment }[] = [];
+): Promise<Payment[]> {
+  const added: Payment[] = [];
   for (const batch of batchesOf(drafts)) {
-    const rows = batch.map(draft => ({
-      ...draft,
-      agencyId: caller.agency.id,
-      id: draft.id ?? randomUUID(),
-      gross: sumDecimals(draft.lines.map(line => line.amount)),
-    }));
-    await tx.insert(payments).values(rows);
-
-    const lines = rows.flatMap(row =>
-      row.lines.map((line, position) => ({
-        ...line,
-        position,
-        paymentId: row.id,
-      })),
-    );
-    for (const some of batchesOf(lines)) {
-      await tx.insert(paymentLines).values(some);
-    }
-
-    await audit(
-      tx,
-      caller,
-      rows.map(({ id, talentId, gross, currency, periodStart, periodEnd }) => ({
-        action: 'payment.created',
-        recordId: id,
-        talentId,
-        after: { gross, currency, periodStart, periodEnd },
-      })),
-    );
-    await signal(
-      tx,
-      rows.map(({ talentId }) => ({ type: 'outdated', talentId })),
-    );
-    const ids = rows.map(({ id }) => id);
-    added.push(
-      ...(await tx
-        .select({ record: paymentJson })
-        .from(payments)
-        .where(inArray(payments.id, ids))),
-    );
+    added.push(...(await addBatch(tx, caller, batch)));
   }
   return added;
 }

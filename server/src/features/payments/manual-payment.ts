@@ -1,21 +1,30 @@
 import {
   type agencyEndpoints,
   type BodyOf,
-  payableHours,
   type Payment,
+  sumDecimals,
+  wagesCoveredBy,
 } from '@callmark/contract';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import type { AgencyCaller, AgencyRules } from '../../platform/caller';
 import type { Database } from '../../platform/db/database';
 import { createRecord, readRecord } from '../../platform/lists/records';
 import { Refusal, refuseField } from '../../platform/refusal';
+import { adjustments } from '../adjustments/tables';
 import { expenses } from '../expenses/tables';
-import { workRecordJson } from '../hours-queries/work-record';
-import { shifts } from '../shifts/tables';
+import { isAnyPlacement } from '../shifts/placements';
 import { talentList } from '../talent/records';
-import { addPayments, lockPayroll } from './add-payments';
+import { refreshTimesheets } from '../timesheets/refresh';
+import type { Priced } from '../timesheets/save';
+import { loadPolicy } from '../timesheets/work';
+import {
+  addPayments,
+  type DraftLine,
+  lockPayroll,
+  placementsOn,
+} from './add-payments';
 import { paymentList } from './records';
-import { isExpenseOnPayment, linesForShift } from './unpaid';
+import { paymentLines } from './tables';
 
 type NewPayment = BodyOf<typeof agencyEndpoints.createPayment>;
 type Draft = NewPayment & { currency: string };
@@ -27,36 +36,6 @@ interface Source {
   onPayment: boolean;
 }
 
-function namedBy(draft: Draft, field: 'shiftId' | 'expenseId'): string[] {
-  return draft.lines.flatMap(line => line[field] ?? []);
-}
-
-async function shiftsOf(
-  tx: Database,
-  agency: AgencyRules,
-  draft: Draft,
-): Promise<(Source & { hours: string | null })[]> {
-  const rows = await tx
-    .select({
-      id: shifts.id,
-      work: workRecordJson(draft.talentId),
-      onPayment: sql<boolean>`exists (select ${linesForShift(shifts.id, draft.talentId)})`,
-    })
-    .from(shifts)
-    .where(
-      and(
-        eq(shifts.agencyId, agency.id),
-        inArray(shifts.id, namedBy(draft, 'shiftId')),
-      ),
-    );
-  return rows.map(row => ({
-    ...row,
-    hours: payableHours(row.work),
-    currency: agency.currency,
-    payable: true,
-  }));
-}
-
 /** The lock keeps each expense approved until its line is written. */
 function expensesOf(tx: Database, draft: Draft): Promise<Source[]> {
   return tx
@@ -64,16 +43,20 @@ function expensesOf(tx: Database, draft: Draft): Promise<Source[]> {
       id: expenses.id,
       currency: expenses.currency,
       payable: sql<boolean>`${expenses.status} = 'approved'`,
-      onPayment: sql<boolean>`${isExpenseOnPayment}`,
+      onPayment: sql<boolean>`${isNotNull(paymentLines.expenseId)}`,
     })
     .from(expenses)
+    .leftJoin(paymentLines, eq(paymentLines.expenseId, expenses.id))
     .where(
       and(
         eq(expenses.talentId, draft.talentId),
-        inArray(expenses.id, namedBy(draft, 'expenseId')),
+        inArray(
+          expenses.id,
+          draft.lines.flatMap(line => line.expenseId ?? []),
+        ),
       ),
     )
-    .for('share');
+    .for('share', { of: expenses });
 }
 
 function checkLines(
@@ -111,6 +94,41 @@ function checkLines(
   }
 }
 
+/** Notes with each shift's lines which of its wages they stand for, so that the rest is never taken back. */
+async function withWagesCovered(
+  tx: Database,
+  agency: AgencyRules,
+  draft: Draft,
+  worked: readonly Priced[],
+): Promise<{ lines: DraftLine[]; adjustmentIds: string[] }> {
+  const policy = await loadPolicy(tx, agency);
+  const byShift = new Map(worked.map(each => [each.work.shiftId, each]));
+  const lines = draft.lines.map((line): DraftLine => {
+    const priced = line.shiftId && byShift.get(line.shiftId);
+    if (!priced) {
+      return line;
+    }
+    const all = draft.lines.filter(({ shiftId }) => shiftId === line.shiftId);
+    const sum = sumDecimals(all.map(({ amount }) => amount));
+    const covers =
+      line === all[0] ? wagesCoveredBy(sum, priced, policy) : undefined;
+    return { ...line, hoursThen: priced.sheet.hours, covers };
+  });
+
+  const named = await tx
+    .select()
+    .from(adjustments)
+    .where(isAnyPlacement(adjustments, placementsOn(draft)));
+  const covered = named.filter(({ shiftId, description }) =>
+    lines
+      .find(line => line.shiftId === shiftId)
+      ?.covers?.some(
+        ({ kind, name }) => kind === 'adjustment' && name === description,
+      ),
+  );
+  return { lines, adjustmentIds: covered.map(({ id }) => id) };
+}
+
 /** A payment whose lines and amounts are the agency's own. */
 export function recordPayment(
   db: Database,
@@ -122,14 +140,22 @@ export function recordPayment(
   return createRecord(db, paymentList, caller, draft.id, async tx => {
     await readRecord(tx, talentList, caller, draft.talentId);
     await lockPayroll(tx, agency);
-    const worked = await shiftsOf(tx, agency, draft);
-    checkLines(draft, 'shiftId', worked);
+    const placements = placementsOn(draft);
+    const worked = await refreshTimesheets(tx, agency, placements);
+    checkLines(
+      draft,
+      'shiftId',
+      worked.map(({ work }) => ({
+        id: work.shiftId,
+        currency: agency.currency,
+        payable: true,
+        onPayment: work.paymentLines.length > 0,
+      })),
+    );
     checkLines(draft, 'expenseId', await expensesOf(tx, draft));
-    const hoursOn = new Map(worked.map(({ id, hours }) => [id, hours]));
-    const lines = draft.lines.map(line => ({
-      ...line,
-      hoursThen: line.shiftId && hoursOn.get(line.shiftId),
-    }));
-    return addPayments(tx, caller, [{ ...draft, lines }]);
+    const wages = await withWagesCovered(tx, agency, draft, worked);
+    const added = await addPayments(tx, caller, [{ ...draft, ...wages }]);
+    await refreshTimesheets(tx, agency, placements);
+    return added.map(record => ({ record }));
   });
 }

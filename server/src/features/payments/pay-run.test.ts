@@ -171,7 +171,10 @@ it('pays an approved query for a shift with no check-in', async ({
   talent,
 }) => {
   const { shift } = await agency.addBooking(talent, shiftOn('2021-06-14'));
-  expect(await runPay(agency)).toEqual(NOTHING);
+  expect(await runPay(agency)).toMatchObject({
+    items: [],
+    skipped: [{ code: 'missing_check_in' }],
+  });
 
   await reviewQuery(agency, await queryHours(talent, shift, { breakMin: 20 }));
 
@@ -195,7 +198,7 @@ it('puts the difference on the next run when paid hours are corrected', async ({
       lines: [
         {
           description: 'Gallery opening, Mon 14 Jun (correction)',
-          hours: '8.00',
+          hours: '0.67',
           amount: '8.18',
           correction: true,
         },
@@ -222,13 +225,16 @@ it('makes a negative payment when hours are cut, and does not call that being pa
   ]);
 });
 
-it('lets an amount paid by hand stand until the hours are next decided', async ({
+it('holds a short amount paid by hand until the hours are next decided', async ({
   agency,
   talent,
 }) => {
   const { shift } = await workShift(agency, talent);
   await payByHand(agency, talent, [{ shiftId: shift.id, amount: '80.00' }]);
-  expect(await runPay(agency)).toEqual(NOTHING);
+  expect(await runPay(agency)).toMatchObject({
+    items: [],
+    skipped: [{ code: 'part_paid' }],
+  });
 
   await reviewQuery(agency, await queryHours(talent, shift));
 

@@ -1,156 +1,144 @@
-import {
-  type agencyEndpoints,
-  type BodyOf,
-  createFormat,
-  type Day,
-  dayOf,
-  type Expense,
-  type Format,
-  type HoldReason,
-  memoize,
-  payableHours,
-  type PayRun,
-  stillOwed,
-  whyStillHeld,
-} from '@callmark/contract';
-import type { AgencyCaller } from '../../platform/caller';
+import type { agencyEndpoints, BodyOf, Day, PayRun } from '@callmark/contract';
+import type { AgencyCaller, AgencyRules } from '../../platform/caller';
+import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
-import { addPayments, type DraftLine, lockPayroll } from './add-payments';
+import { groupBy } from '../../platform/group-by';
+import { lockPeople } from '../talent/lock';
+import { catchUpTimesheets, isDue } from '../timesheets/catch-up';
+import { refreshTimesheets } from '../timesheets/refresh';
+import { timesheetQueue, timesheets } from '../timesheets/tables';
+import { addPayments, lockPayroll, paymentOf } from './add-payments';
 import {
-  lockUnpaidExpenses,
-  type UnpaidExpense,
-  unpaidWork,
-  type WorkedShift,
-} from './unpaid';
+  isOutstandingBy,
+  type Outstanding,
+  readOutstanding,
+} from './outstanding';
 
-const SKIP_SENTENCES: Record<PayRun['skipped'][number]['code'], string> = {
-  missing_check_out:
-    'There is no check-out. Review the attendance to set its hours.',
+type Request = BodyOf<typeof agencyEndpoints.runPay>;
+type SkipCode = PayRun['skipped'][number]['code'];
+
+const SKIP_SENTENCES: Record<SkipCode, string> = {
+  missing_check_in: 'There is no check-in. Set the times, or mark a no-show.',
+  missing_check_out: 'There is no check-out. Wait for it, or set the times.',
+  flagged: 'The check-in is flagged. Approve the timesheet, or set its times.',
   open_query: 'A query about these hours is open. Approve or reject it.',
-  flagged: 'The check-in is flagged. Review the attendance to set its hours.',
   overrun:
-    'The clocked time is over half an hour longer than the shift. Review the attendance to set its hours.',
+    'The time is over half an hour longer than was planned or decided. Approve the timesheet, or set its times.',
+  overlap: 'The time overlaps that of another shift. Set the times of either.',
+  conflict:
+    'A check-in or check-out disagrees with what was on record. Set the times, or mark a no-show.',
+  left_early:
+    'The work ended early, below the minimum. Approve the timesheet, and say whether the minimum is due.',
+  part_paid:
+    'Lines written by hand pay only part of this shift. Approve the timesheet to pay the rest.',
   other_currency:
     'The claim is in another currency. Record a payment for it in that currency.',
   earlier_period:
-    'This is still unpaid from before the period. Run pay for a period that includes its date.',
+    'This is still unpaid from before the period. Include earlier work, or run pay for a period that includes its date.',
 };
 
-const EXPENSE_NAMES: Record<Expense['category'], string> = {
-  travel: 'Travel claim',
-  meals: 'Meals claim',
-  parking: 'Parking claim',
-  other: 'Claim',
-};
-
-/** What a run does about one shift or expense: pays it, holds it, or neither when nothing is owed. */
-interface Outcome {
-  talentId: string;
-  shiftId: string | null;
-  expenseId: string | null;
-  line?: DraftLine;
-  hold?: HoldReason;
+function whySkipped(
+  { hold, paidBy, date }: Outstanding,
+  { periodStart, includeEarlier }: Request,
+): SkipCode | null {
+  const overdue = paidBy === 'period' && date < periodStart && !includeEarlier;
+  return hold ?? (overdue ? 'earlier_period' : null);
 }
 
-export function shiftOutcome(
-  { talentId, shiftId, title, work, lines }: WorkedShift,
-  dateOf: (instant: string) => string,
-): Outcome {
-  const subject = { talentId, shiftId, expenseId: null };
-  const amount = stillOwed(work, lines);
-  const correction = lines.length > 0;
-  const hold = whyStillHeld(work, lines);
-  if (hold) {
-    return { ...subject, hold };
-  }
-  if (amount === null) {
-    return subject;
-  }
-  const description = `${title}, ${dateOf(work.shift.callTime)}${correction ? ' (correction)' : ''}`;
-  return {
-    ...subject,
-    line: {
-      description,
-      amount,
-      correction,
-      hours: payableHours(work) ?? '0.00',
-    },
-  };
-}
-
-function expenseOutcome(
-  expense: UnpaidExpense,
-  currency: string,
-  format: Format,
-): Outcome {
-  const subject = {
-    talentId: expense.talentId,
-    shiftId: null,
-    expenseId: expense.id,
-  };
-  if (expense.currency !== currency) {
-    return { ...subject, hold: 'other_currency' };
-  }
-  const description = `${EXPENSE_NAMES[expense.category]}, ${format.day(expense.date)}`;
-  return { ...subject, line: { description, amount: expense.amount } };
+/** Locks everyone whose timesheets a run might pay. Their check-ins carry on, and are priced afterwards. */
+async function lockWorkers(
+  tx: Database,
+  agency: AgencyRules,
+  lastDay: Day,
+): Promise<Set<string>> {
+  await lockPayroll(tx, agency);
+  const workers = await tx
+    .selectDistinct({ id: timesheets.talentId })
+    .from(timesheets)
+    .where(isOutstandingBy(agency, lastDay));
+  const locked = new Set(
+    await lockPeople(
+      tx,
+      agency.id,
+      workers.map(({ id }) => id),
+    ),
+  );
+  // Rules may have changed, or clockings come, while this waited.
+  const queued = await tx
+    .select()
+    .from(timesheetQueue)
+    .where(isDue({ agencyId: agency.id }));
+  await refreshTimesheets(
+    tx,
+    agency,
+    queued.filter(({ talentId }) => locked.has(talentId)),
+  );
+  return locked;
 }
 
 /**
- * Makes one pending payment for each person who is owed something. Whatever is
- * left unpaid up to the period's end is named, by this run and every later one.
+ * Makes one pending payment for each person who is owed something, or who owes.
+ * Whatever is left unpaid up to the period's end is named, by this run and every later one.
  */
-export function runPay(
+export async function runPay(
   db: Database,
   caller: AgencyCaller,
-  period: BodyOf<typeof agencyEndpoints.runPay>,
+  request: Request,
 ): Promise<PayRun> {
   const { agency } = caller;
-  const { currency } = agency;
-  const format = createFormat('en', agency.timezone);
-  const dateOf = memoize((instant: string) => format.date(instant));
-  const dayAt = memoize((instant: string) => dayOf(instant, agency.timezone));
-  // A correction belongs to whichever run comes next.
-  const isOverdue = (line: DraftLine | undefined, date: Day): boolean =>
-    line !== undefined && !line.correction && date < period.periodStart;
+  const { periodStart, periodEnd, payDate, dryRun } = request;
+  await catchUpTimesheets(db, { agencyId: agency.id });
 
   return db.transaction(async tx => {
-    await lockPayroll(tx, agency);
-    const worked = await unpaidWork(tx, agency, period);
-    const expenses = await lockUnpaidExpenses(tx, agency, period);
-
+    const locked = dryRun ? null : await lockWorkers(tx, agency, periodEnd);
     const skipped: PayRun['skipped'] = [];
-    const linesByTalent = new Map<string, DraftLine[]>();
-    for (const { talentId, date, line, hold, ...source } of [
-      ...worked.map(shift => ({
-        ...shiftOutcome(shift, dateOf),
-        date: dayAt(shift.work.shift.callTime),
-      })),
-      ...expenses.map(expense => ({
-        ...expenseOutcome(expense, currency, format),
-        date: expense.date,
-      })),
-    ]) {
-      const code = isOverdue(line, date) ? 'earlier_period' : hold;
+    const due: Outstanding[] = [];
+    for (const item of await readOutstanding(tx, agency, periodEnd)) {
+      const { talentId, shiftId, timesheetId, expenseId, date, amount } = item;
+      const code = whySkipped(item, request);
+      // Work that became payable after the locks were taken belongs to the next run.
+      const tooLate = timesheetId && locked && !locked.has(talentId);
       if (code) {
         const reason = SKIP_SENTENCES[code];
-        skipped.push({ talentId, ...source, date, code, reason });
-      } else if (line) {
-        const lines = linesByTalent.get(talentId) ?? [];
-        lines.push({ ...line, ...source });
-        linesByTalent.set(talentId, lines);
+        skipped.push({
+          talentId,
+          shiftId,
+          timesheetId,
+          expenseId,
+          date,
+          amount,
+          code,
+          reason,
+        });
+      } else if (!tooLate) {
+        due.push(item);
       }
     }
 
-    const added = await addPayments(
-      tx,
-      caller,
-      Array.from(linesByTalent, ([talentId, lines]) => ({
-        ...period,
-        talentId,
-        currency,
-        lines,
-      })),
+    const people = [...groupBy(due, ({ talentId }) => talentId)].filter(
+      ([, items]) => items.some(({ paidBy }) => paidBy !== 'anyway'),
     );
-    return { items: added.map(({ record }) => record), skipped };
+    const drafts = people.map(([talentId, items]) => ({
+      talentId,
+      periodStart,
+      periodEnd,
+      payDate,
+      currency: agency.currency,
+      lines: items.flatMap(({ lines }) => lines),
+      adjustmentIds: items.flatMap(({ adjustmentIds }) => adjustmentIds),
+    }));
+    if (dryRun) {
+      return { items: drafts.map(paymentOf), skipped };
+    }
+
+    const paid = people.flatMap(([, items]) =>
+      items.flatMap(({ timesheetId }) => timesheetId ?? []),
+    );
+    // Paying changes no price, so these need no fresh one.
+    await tx
+      .update(timesheets)
+      .set({ status: 'settled', owed: '0.00', owedLines: [], onPayment: true })
+      .where(isAnyId(timesheets.id, paid));
+    return { items: await addPayments(tx, caller, drafts), skipped };
   });
 }

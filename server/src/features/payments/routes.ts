@@ -1,5 +1,6 @@
 import { agencyEndpoints, endpoints } from '@callmark/contract';
 import type { Context } from '../../platform/context';
+import { bulkResult, onlyItem } from '../../platform/http/bulk';
 import type { Route } from '../../platform/http/route';
 import { createList } from '../../platform/lists/list';
 import { readRecord } from '../../platform/lists/records';
@@ -16,12 +17,18 @@ export function paymentRoutes(route: Route, { db }: Context): void {
   );
 
   route(agencyEndpoints.listPayments, list);
+  route(agencyEndpoints.getPayment, ({ caller, params }) =>
+    readRecord(db, paymentList, caller, params.id),
+  );
   route(agencyEndpoints.createPayment, ({ caller, body }) =>
     recordPayment(db, caller, body),
   );
   route(agencyEndpoints.runPay, ({ caller, body }) => runPay(db, caller, body));
-  route(agencyEndpoints.markPaid, ({ caller, params }) =>
-    markPaid(db, caller, params.id),
+  route(agencyEndpoints.markPaid, async ({ caller, params }) =>
+    onlyItem(await markPaid(db, caller, [params.id])),
+  );
+  route(agencyEndpoints.markManyPaid, async ({ caller, request, body }) =>
+    bulkResult(request, await markPaid(db, caller, body.ids)),
   );
   route(agencyEndpoints.deletePayment, ({ caller, params }) =>
     deletePayment(db, caller, params.id),

@@ -1,29 +1,11 @@
-import { agencyEndpoints, type HoursQuery } from '@callmark/contract';
-import { eq } from 'drizzle-orm';
+import { agencyEndpoints } from '@callmark/contract';
 import type { Context } from '../../platform/context';
 import { bulkResult } from '../../platform/http/bulk';
 import { readRecord } from '../../platform/lists/records';
 import { qualificationList } from '../qualifications/records';
 import type { Route } from '../../platform/http/route';
-import { found } from '../../platform/refusal';
-import { hoursQueryJson } from '../hours-queries/records';
-import { hoursQueries } from '../hours-queries/tables';
-import { shifts } from '../shifts/tables';
-import { termsOf } from '../shifts/terms';
 import { documentReview, expenseReview, timeOffReview } from './kinds';
-import { reviewAll, review, type Reviewable } from './review';
-
-const hoursQueryReview: Reviewable<HoursQuery> = {
-  name: 'hours_query',
-  table: hoursQueries,
-  json: hoursQueryJson,
-  async notificationFor({ shiftId, hours }, outcome, tx) {
-    const shift = termsOf(
-      found(await tx.select().from(shifts).where(eq(shifts.id, shiftId))),
-    );
-    return { kind: 'hours_reviewed', ...outcome, shift, hours };
-  },
-};
+import { reviewAll, review } from './review';
 
 export function reviewRoutes(route: Route, { db }: Context): void {
   route(agencyEndpoints.reviewExpense, call => review(db, expenseReview, call));
@@ -51,8 +33,5 @@ export function reviewRoutes(route: Route, { db }: Context): void {
       const kind = timeOffReview(caller.agency);
       return bulkResult(request, await reviewAll(db, kind, caller, body));
     },
-  );
-  route(agencyEndpoints.reviewHoursQuery, call =>
-    review(db, hoursQueryReview, call),
   );
 }

@@ -5,6 +5,7 @@ import { jsonOf } from '../../platform/db/json';
 import { opaqueParam } from '../../platform/db/opaque-param';
 import { type ListSpec, matching, type Part } from '../../platform/lists/spec';
 import { applications, IS_BOOKED } from '../applications/tables';
+import { timesheets } from '../timesheets/tables';
 import { MAX_SHIFT_LENGTH, shifts } from './tables';
 
 const HAS_ENDED = sql`${shifts.endTime} < now()`;
@@ -68,7 +69,10 @@ export const shiftList: ListSpec<Shift> = {
 
 const TALENT_ID = sql.placeholder('talentId');
 
-const APPLIED_FOR = sql`select ${applications.shiftId} from ${applications} where ${applications.talentId} = ${TALENT_ID}`;
+/** With those on which the agency gave the person hours but could not book them. */
+const APPLIED_FOR = sql`select ${applications.shiftId} from ${applications} where ${applications.talentId} = ${TALENT_ID}
+  union all select ${timesheets.shiftId} from ${timesheets}
+  where ${timesheets.talentId} = ${TALENT_ID} and ${timesheets.decidedBy} is not null`;
 const IS_APPLIED_FOR = sql`${shifts.id} in (${APPLIED_FOR})`;
 
 const OWN_PAST: Part = {

@@ -1,10 +1,11 @@
 import { type Timesheet, timesheetSchema } from '@callmark/contract';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
+import type { Database } from '../../platform/db/database';
 import { jsonOf } from '../../platform/db/json';
 import { type ListSpec, matching } from '../../platform/lists/spec';
 import { timesheets } from './tables';
 
-export const timesheetJson = jsonOf(timesheets, timesheetSchema);
+const timesheetJson = jsonOf(timesheets, timesheetSchema);
 
 export const timesheetList: ListSpec<Timesheet> = {
   table: timesheets,
@@ -15,3 +16,14 @@ export const timesheetList: ListSpec<Timesheet> = {
     to: sql`${timesheets.workDate} <= ${sql.placeholder('to')}`,
   },
 };
+
+export async function readTimesheets(
+  db: Database,
+  which: SQL | undefined,
+): Promise<Timesheet[]> {
+  const rows = await db
+    .select({ record: timesheetJson })
+    .from(timesheets)
+    .where(which);
+  return rows.map(({ record }) => record);
+}

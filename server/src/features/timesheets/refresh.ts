@@ -4,6 +4,7 @@ import { batchesOf } from '../../platform/db/batches';
 import type { Database } from '../../platform/db/database';
 import { insertRows } from '../../platform/db/insert-rows';
 import { groupBy } from '../../platform/group-by';
+import { found } from '../../platform/refusal';
 import {
   isAnyPlacement,
   keyOf,
@@ -89,4 +90,13 @@ export async function refreshTimesheets(
     priced.push(...(await refreshLocked(tx, agency, batch)));
   }
   return priced;
+}
+
+/** Locks the person, and gives their work on the shift as it now stands. */
+export async function lockWork(
+  tx: Database,
+  agency: PayingAgency,
+  placement: Placement,
+): Promise<Priced> {
+  return found(await refreshTimesheets(tx, agency, [placement]));
 }
