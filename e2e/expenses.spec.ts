@@ -175,3 +175,43 @@ test("a rejection's notification opens the claim, which is copied with its recei
     { receiptKey },
   ]);
 });
+
+test('a distance is claimed offline, and the same claim again is questioned and then refused', async ({
+  page,
+  agency,
+  phone,
+  openApp,
+}) => {
+  const press = (name: string | RegExp) =>
+    page.getByRole('button', { name }).last().click();
+  await agency.call(agencyEndpoints.setPayRules, {
+    body: {
+      effectiveFrom: '2021-01-01',
+      mileage: { rate: '0.45', unit: 'mi' },
+    },
+  });
+  async function claim() {
+    await press('New expense');
+    await page.getByRole('radio', { name: 'Distance' }).click();
+    await page.getByLabel('Distance in miles').fill('42,5');
+    await press('Take photo');
+    await expect(page.getByRole('button', { name: 'remove' })).toBeVisible();
+    await press('Save');
+  }
+  await openApp('/expenses');
+  await phone.set({ signal: 'offline' });
+  await claim();
+  await claim();
+  await expectAccessible(page);
+  await press('Save as a separate claim');
+  await expect(page.getByText('Waiting to sync')).toHaveCount(2);
+
+  await phone.set({ signal: 'online' });
+  await press(/This receipt has already been claimed/);
+  await expect(
+    page.getByRole('heading', { name: 'Your first claim' }),
+  ).toBeVisible();
+  expect(await expensesAt(agency)).toMatchObject([
+    { distance: '42.50', amount: '19.13' },
+  ]);
+});

@@ -1,4 +1,4 @@
-export interface AttendanceCard {
+export interface Receipt {
   seller: string;
   item: string;
   amount: string;
@@ -23,12 +23,7 @@ function onTable(width: number, height: number, paper: string): string {
 }
 
 /** A till receipt on a table, as SVG. */
-export function drawReceipt({
-  seller,
-  item,
-  amount,
-  date,
-}: AttendanceCard): string {
+export function drawReceipt({ seller, item, amount, date }: Receipt): string {
   const line = (y: number, label: string): string =>
     `<text x="66" y="${y}" text-anchor="start">${escaped(label)}</text>
      <text x="234" y="${y}" text-anchor="end">£${amount}</text>`;
@@ -66,4 +61,18 @@ export function drawCertificate({ title, holder }: Certificate): string {
     <path d="M76 226q10-26 16-6t14-4 14 2 26-6M70 234h90" fill="none" stroke="#2a2a2e"/>
     <circle cx="306" cy="218" r="20" fill="#c9a145" stroke="#c9a145" stroke-width="6" stroke-dasharray="3 2"/>`,
   );
+}
+
+/** A car's trip meter, as SVG. */
+export function drawOdometer(miles: string): string {
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="900" viewBox="0 0 400 300">
+    <rect width="100%" height="100%" fill="#15171a"/>
+    <g fill="none" stroke="#dfe3e8">
+      <path d="M70 200a130 130 0 0 1 260 0" stroke-width="12" stroke-dasharray="2 18.3"/>
+      <path d="M200 190 92 182" stroke="#e5533d" stroke-width="4" stroke-linecap="round"/>
+    </g>
+    <circle cx="200" cy="190" r="12" fill="#3a3f46"/>
+    <rect x="110" y="222" width="180" height="40" rx="5" fill="#b9c7a8"/>
+    <text x="200" y="249" text-anchor="middle" font-family="monospace" font-size="20" fill="#1d2418">TRIP ${miles} mi</text>
+  </svg>`;
 }

@@ -6,6 +6,7 @@ import type { Database } from '../../server/src/platform/db/database';
 import { AGENCY } from './people';
 
 const STAMPS = {
+  adjustments: ['created_at'],
   applications: ['created_at'],
   documents: ['created_at', 'reviewed_at'],
   expenses: ['created_at', 'reviewed_at'],
@@ -41,7 +42,7 @@ export async function asIfOn(
   }
 }
 
-/** Hides that a shift was booked ahead, moved into the past, and only then worked. */
+/** Hides that a shift was booked and clocked only after its day. */
 export async function asIfWorkedOnTheDay(
   db: Database,
   shiftId: string,

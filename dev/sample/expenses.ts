@@ -1,5 +1,5 @@
 import type { Day, Expense, Review } from '@callmark/contract';
-import { drawReceipt } from '../pictures/papers';
+import { drawOdometer, drawReceipt } from '../pictures/papers';
 import { type Actors, uploadDrawing } from './actors';
 
 interface Purchase extends Pick<Expense, 'category' | 'amount' | 'note'> {
@@ -57,4 +57,23 @@ export async function addExpense(
   if (verdict) {
     await agency.reviewExpense({ params, body: verdict });
   }
+}
+
+export async function addApprovedMileage(
+  { agency, lead }: Actors,
+  shiftId: string,
+  date: Day,
+): Promise<void> {
+  const distance = '23.4';
+  const params = await lead.createExpense({
+    body: {
+      shiftId,
+      date,
+      distance,
+      category: 'travel',
+      note: 'Home to ExCeL and back',
+      receiptKey: await uploadDrawing(lead, drawOdometer(distance)),
+    },
+  });
+  await agency.reviewExpense({ params, body: { status: 'approved' } });
 }

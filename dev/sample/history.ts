@@ -1,20 +1,12 @@
-import {
-  addDays,
-  type Day,
-  MINUTE_MS,
-  type Shift,
-  toIso,
-  toMs,
-  weekdayOf,
-} from '@callmark/contract';
+import { addDays, type Day, type Shift, weekdayOf } from '@callmark/contract';
 import { SELFIE } from '../pictures/scenes';
 import { type Actors, inDays, uploadDrawing } from './actors';
-import { asIfOn, asIfWorkedOnTheDay } from './backdate';
-import { book, publish } from './bookings';
-import { addExpense, EXPENSES } from './expenses';
+import { asIfOn } from './backdate';
+import { addApprovedMileage, addExpense, EXPENSES } from './expenses';
 import { SHIFT_REPORT, UNIFORM_CHECK } from './forms';
-import { type Job, JOBS, timesOn } from './jobs';
-import { AGENCY } from './people';
+import { type Job, JOBS } from './jobs';
+import { addPayRules } from './pay-rules';
+import { minutesAfter, work, type Worker } from './work';
 
 const ROTA = [
   JOBS.awards,
@@ -28,80 +20,43 @@ const ROTA = [
 /** Oldest first. The last fortnight's payment is still pending. */
 const SHIFTS_A_FORTNIGHT = [2, 3, 3, 4, 3, 5, 4, 6, 5, 4];
 
-interface Worker extends Actors {
-  photoKey: string;
-}
-
-interface AttendanceOptions {
-  formIds?: string[];
-  degreesNorth?: number;
-  note?: string;
-  checksOut?: boolean;
-}
-
 function fridayAfter(day: Day): Day {
   return addDays(day, 7 - ((weekdayOf(day) + 2) % 7));
 }
 
-function minutesAfter(time: string, minutes: number): string {
-  return toIso(toMs(time) + minutes * MINUTE_MS);
-}
-
-/** Only a shift ahead can be booked, so it is then corrected into the past and replayed, as from an outbox. */
-async function work(
-  worker: Worker,
-  job: Job,
-  day: Day,
-  {
-    formIds,
-    degreesNorth = 0.0003,
-    note,
-    checksOut = true,
-  }: AttendanceOptions = {},
-): Promise<Shift> {
-  const { agency, lead, db, photoKey } = worker;
-  const ahead = await publish(agency, job, inDays(365), { formIds });
-  await book(worker, ahead);
-  const shift = await agency.editShift({
-    params: ahead,
-    body: timesOn(day, job, AGENCY.timezone),
-  });
-
-  const slackMin = 3 + (Number(day.slice(8)) % 9);
-  const there = {
-    shiftId: shift.id,
-    sentAt: toIso(Date.now()),
-    lat: shift.venueLat + degreesNorth,
-    lng: shift.venueLng,
-    accuracyM: 14,
-  };
-  await lead.checkIn({
+/** The shift is already paid, so the next payment carries a correction. */
+async function addHalfAnHour(
+  { agency, leadId }: Actors,
+  shift: Shift,
+): Promise<void> {
+  await agency.decideTimesheet({
     body: {
-      ...there,
-      at: minutesAfter(shift.callTime, -slackMin),
-      photoKey,
-      note,
+      talentId: leadId,
+      shiftId: shift.id,
+      startAt: shift.callTime,
+      endAt: minutesAfter(shift.endTime, 30),
+      breakMin: shift.breakMin,
+      note: 'The client’s sheet has you clearing up after you checked out.',
     },
   });
-  if (checksOut) {
-    await lead.checkOut({
-      body: { ...there, at: minutesAfter(shift.endTime, slackMin - 2) },
-    });
-  }
-  await asIfWorkedOnTheDay(db, shift.id);
-  return shift;
 }
 
+/** Answers with the fortnight's shifts. */
 async function workFortnight(
   worker: Worker,
   periodStart: Day,
   jobs: Job[],
-): Promise<void> {
+  toCorrect?: Shift,
+): Promise<Shift[]> {
   const { agency, db } = worker;
   const periodEnd = addDays(periodStart, 13);
+  const shifts: Shift[] = [];
   await asIfOn(db, periodStart, async () => {
     for (const [index, job] of jobs.entries()) {
-      await work(worker, job, addDays(periodStart, 2 + 2 * index));
+      shifts.push(await work(worker, job, addDays(periodStart, 2 + 2 * index)));
+    }
+    if (toCorrect) {
+      await addHalfAnHour(worker, toCorrect);
     }
     if (jobs.length > 4) {
       await addExpense(worker, EXPENSES.train, periodStart, {
@@ -114,15 +69,16 @@ async function workFortnight(
   const payDate = fridayAfter(paid ? periodEnd : inDays(0));
   await asIfOn(db, paid ? payDate : periodEnd, async () => {
     const { items } = await agency.runPay({
-      body: { periodStart, periodEnd, payDate },
+      body: { periodStart, periodEnd, payDate, includeEarlier: true },
     });
     await Promise.all(items.map(params => paid && agency.markPaid({ params })));
   });
+  return shifts;
 }
 
 /** Work that is on no payment yet, each shift with something to show. */
 async function workLastFewDays(worker: Worker): Promise<void> {
-  const { agency, lead, db, photoKey } = worker;
+  const { agency, lead, leadId, db, photoKey } = worker;
   const uniform = await agency.createForm({ body: UNIFORM_CHECK });
   const report = await agency.createForm({ body: SHIFT_REPORT });
 
@@ -159,6 +115,7 @@ async function workLastFewDays(worker: Worker): Promise<void> {
     await addExpense(worker, { ...EXPENSES.parking, shiftId: id }, inDays(-4), {
       status: 'approved',
     });
+    await addApprovedMileage(worker, id, inDays(-4));
     await work(worker, JOBS.concert, inDays(-3), { checksOut: false });
   });
 
@@ -171,6 +128,14 @@ async function workLastFewDays(worker: Worker): Promise<void> {
       body: { formId: uniform.id, shiftId: id, answers },
     });
     await addExpense(worker, { ...EXPENSES.cab, shiftId: id }, inDays(-2));
+    await agency.addAdjustment({
+      body: {
+        talentId: leadId,
+        date: inDays(-1),
+        description: 'Referral bonus',
+        amount: '25.00',
+      },
+    });
   });
 }
 
@@ -179,13 +144,17 @@ export async function addHistory(actors: Actors): Promise<void> {
     ...actors,
     photoKey: await uploadDrawing(actors.lead, SELFIE),
   };
+  await addPayRules(actors.agency);
+  let earlier: Shift[] = [];
   const monday = addDays(inDays(-6), 1 - weekdayOf(inDays(-6)));
   for (const [index, count] of SHIFTS_A_FORTNIGHT.entries()) {
     const first = (index * 3) % ROTA.length;
-    await workFortnight(
+    const isLast = index === SHIFTS_A_FORTNIGHT.length - 1;
+    earlier = await workFortnight(
       worker,
       addDays(monday, -14 * (SHIFTS_A_FORTNIGHT.length - index)),
       [...ROTA, ...ROTA].slice(first, first + count),
+      isLast ? earlier.find(({ payUnit }) => payUnit === 'hour') : undefined,
     );
   }
   if (monday < inDays(-7)) {

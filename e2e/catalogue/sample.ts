@@ -72,6 +72,10 @@ export async function prepareSample(server: TestServer, longNames: boolean) {
     changedShift: all.applications.items.findLast(
       ({ agreedTerms, shiftId }) => agreedTerms && !attended.has(shiftId),
     )!.shiftId,
+    correctedShift: all.timesheets.items.find(
+      ({ decidedBy }) => decidedBy === 'agency',
+    )!.shiftId,
+    mileageExpense: all.expenses.items.find(({ distance }) => distance)!.id,
     uniformForm,
     reportForm,
     submittedExpense: thatIs(all.expenses, 'submitted'),

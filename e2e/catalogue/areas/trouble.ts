@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@callmark/contract';
 import { LEAD } from '../../../dev/sample/people';
 import {
   checkIn,
@@ -7,8 +8,12 @@ import {
   refuseSync,
   see,
   set,
+  type Step,
   type Tour,
 } from '../steps';
+
+const workUntilEnd: Step = ({ page, sample }) =>
+  page.clock.setSystemTime(sample.now + 7 * HOUR_MS);
 
 export const trouble: Tour = {
   person: LEAD,
@@ -33,6 +38,13 @@ export const trouble: Tour = {
     'shifts-offline': [open('Shifts')],
     'check-out': [press('attendance.button.out')],
     'check-out-early': [press('attendance.out.title')],
+    'checked-out-offline': [
+      workUntilEnd,
+      press('attendance.checkOutNow'),
+      see('pay.standings.unsent'),
+    ],
+    'unpaid-unsent': [open('Unpaid')],
+    'payment-offline': [open('Payment', { id: 'pendingPayment' })],
     outbox: [open('Outbox')],
     'sign-out-unsent': [open('Profile'), press('profile.signOut.title')],
     'upload-failed': [
