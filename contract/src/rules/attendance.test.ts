@@ -60,7 +60,7 @@ it.each([
   (reported, distanceM, flagReasons) => {
     const venue = venueOf(EVENING);
     const position = { ...venue, accuracyM: 10, mocked: false, ...reported };
-    expect(judgePosition(position, venue, agency)).toEqual({
+    expect(judgePosition(position, EVENING, agency)).toEqual({
       distanceM,
       flagReasons,
     });

@@ -3,7 +3,7 @@ import type { Agency } from '../schemas/agency';
 import type { FlagReason } from '../schemas/attendance';
 import type { Shift } from '../schemas/shift';
 import { MINUTE_MS, type Moment, toMs } from './agency-time';
-import { distanceM, type Point } from './distance';
+import { distanceM, venueOf } from './distance';
 import type { ShiftTimes } from './shifts';
 
 export const MAX_ACCURACY_M = 100;
@@ -75,15 +75,15 @@ export function checkInRadiusOf(
 
 export function judgePosition(
   { lat, lng, accuracyM, mocked }: ReportedPosition,
-  venue: Point,
+  shift: Pick<Shift, 'venueLat' | 'venueLng' | 'checkInRadiusM'>,
   agency: Pick<Agency, 'checkInRadiusM'>,
 ): PositionVerdict {
   if (lat === null || lng === null) {
     return { distanceM: null, flagReasons: ['no_position'] };
   }
-  const distance = distanceM(venue, { lat, lng });
+  const distance = distanceM(venueOf(shift), { lat, lng });
   const flagReasons: FlagReason[] = [];
-  if (distance > agency.checkInRadiusM) {
+  if (distance > checkInRadiusOf(shift, agency)) {
     flagReasons.push('distance');
   }
   if (accuracyM === null || accuracyM > MAX_ACCURACY_M) {

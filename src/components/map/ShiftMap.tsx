@@ -1,4 +1,4 @@
-import { type Shift, venueOf } from '@callmark/contract';
+import { checkInRadiusOf, type Shift, venueOf } from '@callmark/contract';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { VenueMapProps } from '../../device/map';
@@ -38,7 +38,7 @@ export function ShiftMap({
       <Drawing
         {...view}
         venue={venueOf(shift)}
-        radiusM={agency.checkInRadiusM}
+        radiusM={checkInRadiusOf(shift, agency)}
         dark={dark}
       />
     </View>

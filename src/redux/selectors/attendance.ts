@@ -5,7 +5,6 @@ import {
   judgePosition,
   type PositionVerdict,
   type Shift,
-  venueOf,
 } from '@callmark/contract';
 import { createSelector } from '@reduxjs/toolkit';
 import type { ById } from '../types/cache';
@@ -22,7 +21,7 @@ function judge(
   agency: Agency | null,
 ): PositionVerdict {
   return shift && agency
-    ? judgePosition(positionOf(entry), venueOf(shift), agency)
+    ? judgePosition(positionOf(entry), shift, agency)
     : { distanceM: null, flagReasons: [] };
 }
 

@@ -1,4 +1,4 @@
-import { msIn } from '@callmark/contract';
+import { msIn, type Shift } from '@callmark/contract';
 import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,6 @@ import { Text } from '../../components/text/Text';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useMeasures } from '../../hooks/useMeasures';
 import { selectShownAttendanceByShift } from '../../redux/selectors/attendance';
-import { selectShift } from '../../redux/selectors/shifts';
 import { selectTimesheetByShift } from '../../redux/selectors/work';
 import { ClockingDetails } from './ClockingDetails';
 import { OtherClockings } from './OtherClockings';
@@ -20,16 +19,16 @@ import { useFlagWords } from './useFlagWords';
 import { useUnsentClockings } from './useUnsentClockings';
 
 interface AttendanceCardProps {
-  shiftId: string;
+  shift: Shift;
 }
 
 /** The person's own proof: what was recorded, whether the agency has it, and why it was flagged. */
 export function AttendanceCard({
-  shiftId,
+  shift,
 }: AttendanceCardProps): React.JSX.Element | null {
+  const shiftId = shift.id;
   const { t } = useTranslation();
   const { length } = useMeasures();
-  const shift = useAppSelector(state => selectShift(state, shiftId));
   const timesheet = useAppSelector(
     state => selectTimesheetByShift(state)[shiftId],
   );
@@ -38,6 +37,7 @@ export function AttendanceCard({
   );
   const waiting = useUnsentClockings(shiftId).filter(entry => !entry.refusal);
   const reasons = useFlagWords(
+    shift,
     record?.flagReasons ?? [],
     record?.checkInDistanceM ?? null,
   );
@@ -88,7 +88,7 @@ export function AttendanceCard({
           note={record.checkOutNote}
         />
       ) : null}
-      {shift && !record.checkOutAt && <PayStart shift={shift} />}
+      {!record.checkOutAt && <PayStart shift={shift} />}
       <OtherClockings shiftId={shiftId} />
       <Notice
         icon={Flag}

@@ -105,7 +105,12 @@ export function ClockForm({
               optional={!arriving}
             />
           </Row>
-          <PositionNotice position={position} flags={flags} verdict={verdict} />
+          <PositionNotice
+            shift={shift}
+            position={position}
+            flags={flags}
+            verdict={verdict}
+          />
           {arriving && <PayStart shift={shift} />}
           {!online && <Fact icon={CloudOff}>{t('attendance.offline')}</Fact>}
           <NoteField

@@ -98,6 +98,17 @@ describe('checking in', () => {
     expect(screen.getByText('Checked in at 10:00')).toBeOnTheScreen();
   });
 
+  it("goes by the venue's own radius", async () => {
+    const { user, phone } = await arrive({
+      located: at(51.5045),
+      times: { checkInRadiusM: 800 },
+    });
+    expect(screen.queryByText(/flagged/)).toBeNull();
+    phone.located = at(51.509);
+    await user.press(button('Locate again'));
+    expect(screen.getByText(/outside its 800 m radius/)).toBeOnTheScreen();
+  });
+
   it('finds the position again after a wait in the queue', async () => {
     const { user, phone, sent } = await arrive({ located: at(51.5045) });
     phone.located = at(51.5001);

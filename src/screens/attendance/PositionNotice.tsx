@@ -1,4 +1,4 @@
-import type { FlagReason, PositionVerdict } from '@callmark/contract';
+import type { FlagReason, PositionVerdict, Shift } from '@callmark/contract';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { Notice } from '../../components/feedback/Notice';
@@ -9,6 +9,7 @@ import { useFlagWords } from './useFlagWords';
 import type { Position } from './usePosition';
 
 interface PositionNoticeProps {
+  shift: Shift;
   position: Position;
   verdict: PositionVerdict | null;
   flags: readonly FlagReason[];
@@ -16,13 +17,14 @@ interface PositionNoticeProps {
 
 /** What is wrong with the position, if anything, and what to do about it. */
 export function PositionNotice({
+  shift,
   position: { located },
   verdict,
   flags,
 }: PositionNoticeProps): React.JSX.Element | null {
   const { t } = useTranslation();
   const { permissions } = useDevice();
-  const reasons = useFlagWords(flags, verdict?.distanceM ?? null);
+  const reasons = useFlagWords(shift, flags, verdict?.distanceM ?? null);
   useAnnouncement(reasons);
 
   if (!located || located.outcome === 'fixed') {

@@ -1,7 +1,6 @@
 import {
   judgePosition,
   type PositionVerdict,
-  venueOf,
   wordRefusal,
 } from '@callmark/contract';
 import { useRef, useState } from 'react';
@@ -62,7 +61,7 @@ export function useClocking(
   function judge(located: Located | null): PositionVerdict | null {
     const fix = fixOf(located);
     return located && located.outcome !== 'denied'
-      ? judgePosition(positionOf({ fix }), venueOf(shift), agency)
+      ? judgePosition(positionOf({ fix }), shift, agency)
       : null;
   }
   const verdict = judge(position.located);

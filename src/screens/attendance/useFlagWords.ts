@@ -1,10 +1,16 @@
-import { type FlagReason, MAX_ACCURACY_M } from '@callmark/contract';
+import {
+  checkInRadiusOf,
+  type FlagReason,
+  MAX_ACCURACY_M,
+  type Shift,
+} from '@callmark/contract';
 import { useTranslation } from 'react-i18next';
 import { useMeasures } from '../../hooks/useMeasures';
 import { useSignedIn } from '../../hooks/useSignedIn';
 
 /** The same sentences warn of a flag beforehand, and explain it afterwards. */
 export function useFlagWords(
+  shift: Shift,
   reasons: readonly FlagReason[],
   distanceM: number | null,
 ): string {
@@ -15,7 +21,7 @@ export function useFlagWords(
     .map(reason =>
       t(`attendance.flags.${reason}`, {
         distance: distance(distanceM ?? 0),
-        radius: distance(agency.checkInRadiusM),
+        radius: distance(checkInRadiusOf(shift, agency)),
         accuracy: distance(MAX_ACCURACY_M),
       }),
     )

@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import {
-  checkInRadiusOf,
   isClockSuspect,
   judgePosition,
   type Shift,
   toIso,
-  venueOf,
   whyNotCheckIn,
 } from '@callmark/contract';
 import { and, eq, exists, sql } from 'drizzle-orm';
@@ -76,9 +74,7 @@ export function createCheckIn(db: Database): Clocking {
     const now = Date.now();
     const { agency } = caller;
     const { shift, booked, stored } = await loadFacts(caller, body.shiftId);
-    const { distanceM, flagReasons } = judgePosition(body, venueOf(shift), {
-      checkInRadiusM: checkInRadiusOf(shift, agency),
-    });
+    const { distanceM, flagReasons } = judgePosition(body, shift, agency);
     const attempt = { ...body, kind: 'check_in', distanceM } as const;
     if (stored) {
       if (stored.checkInAt !== body.at && stored.id !== body.id) {

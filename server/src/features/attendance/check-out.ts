@@ -5,7 +5,6 @@ import {
   isClockSuspect,
   judgePosition,
   toIso,
-  venueOf,
   whyNotCheckOut,
 } from '@callmark/contract';
 import { and, eq, isNull } from 'drizzle-orm';
@@ -25,7 +24,7 @@ export function createCheckOut(db: Database): Clocking {
     const now = Date.now();
     const { shift, stored } = await loadFacts(caller, body.shiftId);
     // Where someone leaves from is recorded, but never flagged.
-    const { distanceM } = judgePosition(body, venueOf(shift), caller.agency);
+    const { distanceM } = judgePosition(body, shift, caller.agency);
     const attempt = { ...body, kind: 'check_out', distanceM } as const;
     if (stored?.checkOutAt) {
       if (stored.checkOutAt !== body.at) {

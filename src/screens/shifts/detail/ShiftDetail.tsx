@@ -80,7 +80,7 @@ export function ShiftDetail({ shift }: ShiftDetailProps): React.JSX.Element {
       <NewTerms shift={shift} />
       <ReleaseRequest shift={shift} />
       <RefusedClockings shiftId={shift.id} />
-      <AttendanceCard shiftId={shift.id} />
+      <AttendanceCard shift={shift} />
       <ShiftHours shift={shift} />
       <Messages shift={shift} />
       <Terms shift={shift} stage={stage} />
