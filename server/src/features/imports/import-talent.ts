@@ -1,7 +1,8 @@
 import { type NewTalent, newTalentSchema } from '@callmark/contract';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../platform/db/database';
-import { addPeople, type Delivery } from '../membership/invitations';
+import type { Delivery } from '../accounts/invitations';
+import { addPeople } from '../membership/invitations';
 import { hasAccess, profileJson } from '../talent/records';
 import { talent } from '../talent/tables';
 import { birthday, line, oneOf } from './cells';

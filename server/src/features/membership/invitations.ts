@@ -18,8 +18,6 @@ import { hasAccess, profileJson } from '../talent/records';
 import { talent } from '../talent/tables';
 import { reinvite } from './access';
 
-export type { Delivery };
-
 function rowOf(
   person: NewTalent,
   agencyId: string,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { agencyEndpoints, endpoints } from '@callmark/contract';
 import { expect } from 'vitest';
+import { addEvent } from '../../../test/events';
 import { pdf } from '../../../test/files';
 import { it } from '../../../test/fixtures';
 import { nameOf } from '../../../test/probes';
@@ -88,9 +89,7 @@ it('opens a file only to roles that may read a record which names it', async ({
   agency,
   talent,
 }) => {
-  const event = await agency.call(agencyEndpoints.createEvent, {
-    body: { name: 'Spring Fair' },
-  });
+  const event = await addEvent(agency);
   const form = await agency.call(agencyEndpoints.createForm, {
     body: {
       name: 'Debrief',

@@ -3,6 +3,7 @@ import { expect } from 'vitest';
 import { inMinutes } from '../../../test/actors';
 import { addCareer } from '../../../test/career';
 import { dumpDatabase } from '../../../test/dump';
+import { addEvent } from '../../../test/events';
 import { it as withAgency } from '../../../test/fixtures';
 import { jobsDone } from '../../../test/mail';
 import { outcomeOf } from '../../../test/outcomes';
@@ -23,12 +24,9 @@ const HOME = {
 const CONFIDENTIAL_NAME =
   /rate|total|owed|amount|gross|cost|fee|birth|^address|postcode|bank|payroll|^file|receipt/i;
 
-const addEvent = (agency, name) =>
-  agency.call(agencyEndpoints.createEvent, { body: { name } });
-
 const it = withAgency.extend({
   event: async ({ agency }, provide) =>
-    provide(await addEvent(agency, 'Spring Fair')),
+    provide(await addEvent(agency)),
   supervisor: async ({ agency, event }, provide) =>
     provide(await signInStaff(agency, 'supervisor', { eventIds: [event.id] })),
 });
@@ -145,7 +143,7 @@ it("reads, changes and names nothing of another event's", async ({
   supervisor,
 }) => {
   await careerAt(agency, event);
-  const other = await careerAt(agency, await addEvent(agency, 'Summer Ball'));
+  const other = await careerAt(agency, await addEvent(agency));
   const marks = [...other.targets.ids, ...other.traces];
   await jobsDone(server);
   const before = await dumpDatabase(server);

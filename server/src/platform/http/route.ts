@@ -5,8 +5,9 @@ import {
   type ReplyOf,
 } from '@callmark/contract';
 import type { Request, Response, Router } from 'express';
-import type { AgencyCaller, StaffCaller, TalentCaller } from '../caller';
+import { type AgencyCaller, rightsOf, type StaffCaller, type TalentCaller } from '../caller';
 import type { Context } from '../context';
+import { refuseBeyondRosters } from '../db/event-scope';
 import { createIdentify, visibleJson } from './access';
 import { readJson } from './json-body';
 import type { JsonText } from './json-text';
@@ -43,11 +44,16 @@ export function createRoute(router: Router, context: Context): Route {
       if (hasJsonBody(endpoint)) {
         await readJson(request, response, caller);
       }
+      const parts = validate(request);
+      const onlyEventIds = caller && rightsOf(caller).onlyEventIds;
+      if (onlyEventIds && endpoint.body) {
+        await refuseBeyondRosters(context.db, onlyEventIds, parts.body);
+      }
       const reply = await handle({
         caller,
         request,
         response,
-        ...validate(request),
+        ...parts,
       } as Call<typeof endpoint>);
 
       if (endpoint.response) {
