@@ -54,6 +54,7 @@ const CODE_BY_DETAIL = {
   authenticator_exists: 'wrong_state',
   authenticator_not_started: 'wrong_state',
   wrong_origin: 'forbidden',
+  query_for_office: 'wrong_state',
   last_owner: 'wrong_state',
   email_of_former_staff: 'email_taken',
   not_encrypted: 'invalid',

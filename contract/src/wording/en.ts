@@ -67,6 +67,8 @@ const refusals: Record<Cause, string> = {
   authenticator_not_started: 'Start adding the authenticator again.',
   wrong_origin:
     'This did not come from the console’s own address. Open the console there and try again.',
+  query_for_office:
+    'This person has queried these hours, so the office must decide them.',
   last_owner:
     'The agency needs an owner. Add another, and let them accept their invitation first.',
   email_of_former_staff:

@@ -70,6 +70,8 @@ export const es: Wording = {
       'Empieza de nuevo a añadir la aplicación de autenticación.',
     wrong_origin:
       'Esto no viene de la dirección de la consola. Ábrela allí y vuelve a intentarlo.',
+    query_for_office:
+      'Esta persona ha reclamado estas horas, así que debe decidirlas la oficina.',
     last_owner:
       'La agencia necesita un propietario. Añade otro y espera a que acepte su invitación.',
     email_of_former_staff:

@@ -1,4 +1,4 @@
-import { agencyEndpoints } from '@callmark/contract';
+import { agencyEndpoints, endpoints } from '@callmark/contract';
 import { expect } from 'vitest';
 import { inMinutes } from '../../../test/actors';
 import { addCareer } from '../../../test/career';
@@ -6,7 +6,7 @@ import { dumpDatabase } from '../../../test/dump';
 import { addEvent } from '../../../test/events';
 import { it as withAgency } from '../../../test/fixtures';
 import { jobsDone } from '../../../test/mail';
-import { outcomeOf } from '../../../test/outcomes';
+import { causeOrOk, outcomeOf } from '../../../test/outcomes';
 import {
   nameOf,
   plainRequest,
@@ -25,8 +25,7 @@ const CONFIDENTIAL_NAME =
   /rate|total|owed|amount|gross|cost|fee|birth|^address|postcode|bank|payroll|^file|receipt/i;
 
 const it = withAgency.extend({
-  event: async ({ agency }, provide) =>
-    provide(await addEvent(agency)),
+  event: async ({ agency }, provide) => provide(await addEvent(agency)),
   supervisor: async ({ agency, event }, provide) =>
     provide(await signInStaff(agency, 'supervisor', { eventIds: [event.id] })),
 });
@@ -260,8 +259,8 @@ it('sets times and marks no-shows, which are priced by rules and work that they 
     '0.00',
     '96.00',
   ]);
-  expect(await outcomeOf(decide(supervisor, monday, tuesday.times))).not.toBe(
-    'ok',
+  expect(await outcomeOf(decide(supervisor, monday, tuesday.times))).toBe(
+    'overlaps_timesheet',
   );
   expect((await decide(supervisor, monday, monday.times)).hours).toBe('8.00');
 
@@ -271,4 +270,28 @@ it('sets times and marks no-shows, which are priced by rules and work that they 
   expect(await outcomeOf(decide(supervisor, stranger, monday.times))).toBe(
     'not_found',
   );
+});
+
+it('leaves queried hours and the minimum to the office', async ({
+  agency,
+  event,
+  supervisor,
+  talent,
+}) => {
+  const times = { startAt: inMinutes(-300), endAt: inMinutes(-60) };
+  const { shift } = await agency.addBooking(talent, {
+    eventId: event.id,
+    callTime: times.startAt,
+    endTime: times.endAt,
+  });
+  const body = { ...times, shiftId: shift.id };
+  const decide = fields =>
+    causeOrOk(
+      supervisor.call(agencyEndpoints.decideTimesheet, {
+        body: { ...body, ...fields, talentId: talent.id },
+      }),
+    );
+  expect(await decide({ minimum: false })).toBe('forbidden');
+  await talent.call(endpoints.queryHours, { body });
+  expect(await decide({})).toBe('query_for_office');
 });

@@ -11,10 +11,15 @@ import {
   withDecision,
 } from '@callmark/contract';
 import { and, eq } from 'drizzle-orm';
-import type { AgencyCaller } from '../../platform/caller';
+import { type AgencyCaller, rightsOf } from '../../platform/caller';
 import type { Database } from '../../platform/db/database';
 import { readRecord } from '../../platform/lists/records';
-import { found, Refusal, refuseIfChanged } from '../../platform/refusal';
+import {
+  found,
+  Refusal,
+  refuseIf,
+  refuseIfChanged,
+} from '../../platform/refusal';
 import { audit } from '../audit/audit';
 import { hoursQueries } from '../hours-queries/tables';
 import { notify } from '../notifications/notify';
@@ -87,6 +92,11 @@ export function decideTimesheet(
     const wanted = applied(work, decision);
     const onlyNote = !startAt && !noShow;
     const answers = !onlyNote && sheet.holdReason === 'open_query';
+    if (!rightsOf(caller).allows('timesheets')) {
+      // A supervisor gives times, but can neither read a query nor say what is due.
+      refuseIf(answers ? 'query_for_office' : null);
+      refuseIf(decision.minimum === undefined ? null : 'forbidden');
+    }
     if (isDeepStrictEqual(work, wanted) && !answers) {
       return found(stored);
     }

@@ -47,9 +47,7 @@ export function onRosterOf(
   eventIds: string[] | Placeholder,
 ): SQL {
   const rule = ROSTER[getTableName(table.agencyId.table)];
-  return rule
-    ? sql`(${rule(table, uuids(eventIds))})`
-    : sql`false`;
+  return rule ? sql`(${rule(table, uuids(eventIds))})` : sql`false`;
 }
 
 /** The ids under every field called `name` or its plural, at any depth. */
@@ -58,7 +56,9 @@ function idsNamed(name: string, value: unknown): string[] {
     return [];
   }
   return Object.entries(value).flatMap(([field, inner]) =>
-    field === name || field === `${name}s` ? (inner ?? []) : idsNamed(name, inner),
+    field === name || field === `${name}s`
+      ? (inner ?? [])
+      : idsNamed(name, inner),
   );
 }
 
@@ -70,7 +70,8 @@ export async function refuseBeyondRosters(
 ): Promise<void> {
   const own = uuids(eventIds);
   const named = (name: string): SQL => uuids(idsNamed(name, body));
-  const { rowCount } = await db.execute(sql`select where ${named('eventId')} <@ ${own}
+  const { rowCount } =
+    await db.execute(sql`select where ${named('eventId')} <@ ${own}
     and ${named('shiftId')} <@ ${shiftsOf(own)}
     and ${named('talentId')} <@ ${crewOf(own)}`);
   refuseIf(rowCount ? null : 'not_found');

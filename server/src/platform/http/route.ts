@@ -5,7 +5,12 @@ import {
   type ReplyOf,
 } from '@callmark/contract';
 import type { Request, Response, Router } from 'express';
-import { type AgencyCaller, rightsOf, type StaffCaller, type TalentCaller } from '../caller';
+import {
+  type AgencyCaller,
+  rightsOf,
+  type StaffCaller,
+  type TalentCaller,
+} from '../caller';
 import type { Context } from '../context';
 import { refuseBeyondRosters } from '../db/event-scope';
 import { createIdentify, visibleJson } from './access';
