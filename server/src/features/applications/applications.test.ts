@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { agencyEndpoints, endpoints } from '@callmark/contract';
 import { eq } from 'drizzle-orm';
-import { describe, expect } from 'vitest';
+import { describe, expect, onTestFinished } from 'vitest';
 import {
   applicationsOf,
   cancelBooking,
@@ -14,6 +14,7 @@ import {
 import { it } from '../../../test/fixtures';
 import { outcome } from '../../../test/races';
 import { july } from '../../../test/staffing';
+import { SIGNAL_CHANNEL } from '../../platform/signals/signal';
 import { talent as people } from '../talent/tables';
 
 const withdraw = (talent, params) =>
@@ -71,6 +72,24 @@ describe('applying', () => {
     await withdraw(talent, first);
     expect(await outcome(send(talent))).toBe('withdrawn');
     expect(await outcome(send(await agency.addTalent()))).toBe('not_found');
+  });
+
+  it('sends no NOTIFY, which would make applications commit one at a time', async ({
+    server,
+    agency,
+    talent,
+  }) => {
+    const shift = await agency.addShift();
+    const listener = await server.context.pool.connect();
+    onTestFinished(() => listener.release(true));
+    const heard = [];
+    listener.on('notification', ({ payload }) => heard.push(payload));
+    await listener.query(`listen ${SIGNAL_CHANNEL}; listen afterwards`);
+
+    await talent.apply(shift);
+
+    await listener.query("notify afterwards, 'done'");
+    await expect.poll(() => heard).toEqual(['done']);
   });
 
   it('says whether a shift is full, cancelled or over', async ({

@@ -1,10 +1,17 @@
-import type { Commitments, Shift } from '@callmark/contract';
+import {
+  type Cause,
+  type Commitments,
+  type Shift,
+  whyClosed,
+  whyNotApply,
+} from '@callmark/contract';
 import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../../platform/db/database';
 import { jsonObject } from '../../platform/db/json';
 import { IS_OPEN, offers } from '../offers/tables';
 import { hasApplication, shiftStatus } from '../shifts/records';
 import { shifts } from '../shifts/tables';
+import { whyTermsStale } from '../shifts/terms';
 import { commitmentsJson } from './commitments';
 import { wasTurnedAway } from './records';
 import { IS_ACTIVE } from './tables';
@@ -45,4 +52,18 @@ export function selectApplyFacts(
     .select({ value: factsJson(talentId) })
     .from(shifts)
     .where(and(eq(shifts.id, shiftId), eq(shifts.agencyId, agencyId)));
+}
+
+/** A change of terms explains a clash, so it is said first, unless there is nothing left to apply for. */
+export function whyNotApplyAsSeen(
+  facts: ApplyFacts,
+  termsVersion: number | undefined,
+  zone: string,
+): Cause | null {
+  const { shift, hasActiveApplication } = facts;
+  const now = Date.now();
+  const stale = whyTermsStale(shift, termsVersion);
+  return stale && !hasActiveApplication && !whyClosed(shift, now)
+    ? stale
+    : whyNotApply(shift, { ...facts, zone }, now);
 }

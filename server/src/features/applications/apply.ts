@@ -1,70 +1,26 @@
 import { randomUUID } from 'node:crypto';
-import {
-  type Application,
-  type BodyOf,
-  type endpoints,
-  whyClosed,
-  whyNotApply,
-} from '@callmark/contract';
+import type { Application, BodyOf, endpoints } from '@callmark/contract';
 import { and, eq, exists, sql } from 'drizzle-orm';
-import pLimit from 'p-limit';
 import type { TalentCaller } from '../../platform/caller';
 import { createOnce } from '../../platform/db/create-once';
 import type { Database } from '../../platform/db/database';
 import { createLookup } from '../../platform/db/lookup';
 import { rowIf } from '../../platform/db/row-if';
 import { ownerOf, scopedRow } from '../../platform/db/scope';
-import { found, Refusal, refuseIf } from '../../platform/refusal';
+import { Refusal, refuseIf } from '../../platform/refusal';
 import { NAMED_SHIFT } from '../shifts/records';
 import { shifts } from '../shifts/tables';
-import { refuseIfTermsChanged } from '../shifts/terms';
-import { type ApplyFacts, selectApplyFacts } from './apply-facts';
-import { bookPeople } from './book';
+import { createApplyAndBook } from './apply-and-book';
+import { selectApplyFacts, whyNotApplyAsSeen } from './apply-facts';
 import { applicationJson } from './records';
-import { changeRoster } from './roster';
 import { applications, IS_ACTIVE } from './tables';
 
-interface ApplyCall {
+type Apply = (call: {
   caller: TalentCaller;
   body: BodyOf<typeof endpoints.apply>;
-}
-type Apply = (call: ApplyCall) => Promise<Application>;
+}) => Promise<Application>;
 
 const COLUMNS = ['id', 'agencyId', 'talentId', 'shiftId'] as const;
-type NewApplication = Record<(typeof COLUMNS)[number], string>;
-
-/** People who rush for one shift queue behind its lock, and must leave connections free for check-ins. */
-const MAX_BOOKING_CONNECTIONS = 3;
-
-function requireCanApply({ caller, body }: ApplyCall, facts: ApplyFacts): void {
-  const now = Date.now();
-  if (!facts.hasActiveApplication && !whyClosed(facts.shift, now)) {
-    refuseIfTermsChanged(facts.shift, body.termsVersion);
-  }
-  const zone = caller.agency.timezone;
-  refuseIf(whyNotApply(facts.shift, { ...facts, zone }, now));
-}
-
-/** For a shift that is offered or auto-booked. Someone who fails a check stays an applicant. */
-function applyAndBook(
-  tx: Database,
-  call: ApplyCall,
-  values: NewApplication,
-): Promise<Application> {
-  return changeRoster(tx, call.caller, [values], async roster => {
-    const facts = found(await selectApplyFacts(tx, values)).value;
-    requireCanApply(call, facts);
-    const { record } = found(
-      await tx
-        .insert(applications)
-        .values(values)
-        .returning({ record: applicationJson }),
-    );
-    return facts.offered || facts.autoBook
-      ? ((await bookPeople(roster, [record])).booked[0] ?? record)
-      : record;
-  });
-}
 
 /**
  * A plain application is one read and one write, with no transaction. Booking
@@ -72,7 +28,7 @@ function applyAndBook(
  * and a shift that has just closed or changed its terms.
  */
 export function createApply(db: Database): Apply {
-  const limitBookings = pLimit(MAX_BOOKING_CONNECTIONS);
+  const applyAndBook = createApplyAndBook(db);
   const readFacts = createLookup(
     db,
     'apply_facts',
@@ -102,23 +58,23 @@ export function createApply(db: Database): Apply {
     .returning({ record: applicationJson })
     .prepare('apply');
 
-  const apply: Apply = async call => {
-    const { id = randomUUID(), shiftId } = call.body;
-    const values = { id, shiftId, ...ownerOf(call.caller) };
-    const facts = await readFacts(values);
+  const apply: Apply = async ({ caller, body }) => {
+    const { id = randomUUID(), shiftId, termsVersion } = body;
+    const row = { id, shiftId, ...ownerOf(caller) };
+    const facts = await readFacts(row);
     if (!facts) {
       throw new Refusal('not_found');
     }
-    requireCanApply(call, facts);
+    refuseIf(whyNotApplyAsSeen(facts, termsVersion, caller.agency.timezone));
     if (facts.offered || facts.autoBook) {
-      return limitBookings(() =>
-        db.transaction(tx => applyAndBook(tx, call, values)),
-      );
+      return applyAndBook({ caller, row, termsVersion });
     }
-    const { termsVersion } = facts.shift;
-    const [made] = await insert.execute({ ...values, termsVersion });
+    const [made] = await insert.execute({
+      ...row,
+      termsVersion: facts.shift.termsVersion,
+    });
     // Another call changed the facts between the read and the write, so read them again.
-    return made?.record ?? apply(call);
+    return made?.record ?? apply({ caller, body });
   };
 
   return call =>

@@ -371,6 +371,39 @@ describe('auto-booking', () => {
     expect(await causeOf(talent.apply(shift))).toBe('applied');
   });
 
+  it('fills exactly its spots in a rush of double taps, and tells any other applicant that they wait', async ({
+    agency,
+    talent,
+  }) => {
+    const crew = await crewOf(agency, 12);
+    const shift = await agency.addShift({ autoBook: true, spots: 8 });
+    const { id } = await crew[0].apply(await agency.addShift());
+
+    const answers = await Promise.all(
+      [
+        ...[...crew, ...crew].map(each => each.apply(shift)),
+        talent.call(endpoints.apply, { body: { id, shiftId: shift.id } }),
+      ].map(causeOf),
+    );
+
+    expect(['not_found', 'shift_full']).toContain(answers.pop());
+    expect(answers.filter(answer => answer === 'booked')).toHaveLength(8);
+    expect(['booked', 'applied', 'already_applied', 'shift_full']).toEqual(
+      expect.arrayContaining(answers),
+    );
+    expect((await reread(agency, shift)).filled).toBe(8);
+    for (const person of crew) {
+      const own = (await applicationsOf(person)).filter(
+        each => each.shiftId === shift.id,
+      );
+      expect(await toldOf(person)).toEqual(
+        own.map(({ status }) =>
+          status === 'booked' ? status : 'waiting_list',
+        ),
+      );
+    }
+  });
+
   it('does not let someone undo their removal by applying again', async ({
     agency,
     talent,

@@ -12,7 +12,7 @@ import {
   whyNotTakeBackRelease,
 } from '@callmark/contract';
 import { found, refuseIf } from '../../platform/refusal';
-import { refuseIfTermsChanged } from '../shifts/terms';
+import { whyTermsStale } from '../shifts/terms';
 import { selectApplyFacts } from './apply-facts';
 import { bookPeople } from './book';
 import {
@@ -52,7 +52,7 @@ export async function confirm(
 ): Promise<Application> {
   const { roster, application, shift } = locked;
   if (application.status === 'booked') {
-    refuseIfTermsChanged(shift, termsVersion);
+    refuseIf(whyTermsStale(shift, termsVersion));
     if (application.confirmedAt) {
       return application;
     }
@@ -74,8 +74,9 @@ async function takeSpot({
   const { offered, autoBook } = found(
     await selectApplyFacts(roster.tx, { ...application, agencyId }),
   ).value;
-  if (!offered && !autoBook) {
-    return { cause: whyClosed(shift, roster.now) };
+  const closed = whyClosed(shift, roster.now);
+  if (closed || !(offered || autoBook)) {
+    return { cause: closed };
   }
   const { booked, refused } = await bookPeople(roster, [application]);
   return { booking: booked[0], cause: refused[0]?.cause ?? null };
@@ -88,7 +89,7 @@ export async function accept(
 ): Promise<Application> {
   const { application, shift } = locked;
   refuseIf(isActive(application) ? null : 'application_decided');
-  refuseIfTermsChanged(shift, termsVersion);
+  refuseIf(whyTermsStale(shift, termsVersion));
   const agreed = application.agreedTerms
     ? await saveApplication(locked, 'terms_accepted', COMMITTED)
     : application;
@@ -137,6 +138,6 @@ export async function takeBackRelease(
     return application;
   }
   refuseIf(whyNotTakeBackRelease(locked, roster.now));
-  refuseIfTermsChanged(shift, termsVersion);
+  refuseIf(whyTermsStale(shift, termsVersion));
   return saveApplication(locked, 'release_taken_back', COMMITTED);
 }

@@ -1,9 +1,9 @@
 import {
+  type Cause,
   type Shift,
   type ShiftTerms,
   shiftTermsSchema,
 } from '@callmark/contract';
-import { refuseIf } from '../../platform/refusal';
 
 /** Drops the rest of a shift, which a notification must not carry to someone who is not booked. */
 export function termsOf(shift: ShiftTerms): ShiftTerms {
@@ -11,11 +11,9 @@ export function termsOf(shift: ShiftTerms): ShiftTerms {
 }
 
 /** Nobody agrees to terms other than those that were on their screen. */
-export function refuseIfTermsChanged(
+export function whyTermsStale(
   shift: Pick<Shift, 'termsVersion'>,
   seenVersion: number | undefined,
-): void {
-  refuseIf(
-    seenVersion && seenVersion !== shift.termsVersion ? 'changed' : null,
-  );
+): Cause | null {
+  return seenVersion && seenVersion !== shift.termsVersion ? 'changed' : null;
 }
