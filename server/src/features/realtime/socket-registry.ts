@@ -118,10 +118,7 @@ export function createSocketRegistry(context: Context): SocketRegistry {
         phonesOf(signal.talentId)
           .filter(phone => phone.sessionId === signal.sessionId)
           .forEach(phone => phone.close(CLOSE.unauthenticated));
-      } else if (
-        signal.type === 'notified' &&
-        phonesOf(signal.talentId).length > 0
-      ) {
+      } else if (phonesOf(signal.talentId).length > 0) {
         waiting.push(signal);
         if (!delivering) {
           deliverWaiting();

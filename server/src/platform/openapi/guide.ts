@@ -7,8 +7,8 @@ A program calls the paths under \`/agency\` with the agency's API key as a beare
 - A list answers \`{items, removed, next, asOf}\`. Follow \`next\` to read it all. To poll for changes, send the first page's \`asOf\` as \`updatedSince\`; a record may arrive twice. On \`resync\`, read the list afresh.
 - A supervisor reaches only the rosters of their own events. Their answers leave out every amount of money, home address, birth date and bank or payroll detail.
 - A refusal is \`{code, cause, reason, fields?}\`. Act on \`code\` or the finer \`cause\`, and show \`reason\`.
-- A \`PATCH\` changes only the fields that it names. Fields and parameters that a call does not list are ignored.
-- The app also keeps a WebSocket on \`/realtime\`. It sends \`{type: "auth", token}\`, hears \`ready\`, and then \`{type, shiftId, notification}\`, where \`type\` is \`booked\`, \`shift_changed\`, \`shift_cancelled\` or \`review_done\`. Both sides send \`ping\`, and every \`ready\` calls for a sync.
+- A \`PATCH\` changes only the fields that it names. Under \`/agency\`, a field or query parameter that the call does not list is refused as \`invalid\`. The record's own read-only fields are ignored, so it may be sent back whole.
+- The app also keeps a WebSocket on \`/realtime\`. It sends \`{type: "auth", token}\`, hears \`ready\`, and then \`{type, shiftId, notification}\`, where \`type\` is \`booked\`, \`shift_changed\`, \`shift_cancelled\` or \`review_done\`. Both sides send \`ping\`, and every \`ready\` or \`changed\` calls for a sync.
 `.trim();
 
 export const TAGS: Record<

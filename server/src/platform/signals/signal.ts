@@ -6,8 +6,6 @@ export const SIGNAL_CHANNEL = 'callmark';
 /** What one process tells all the others. A payload holds 8,000 bytes, so ids only. */
 export type Signal =
   | { type: 'notified'; talentId: string; notificationId: string }
-  /** Their records changed in a way that is worth no notification. */
-  | { type: 'outdated'; talentId: string }
   | { type: 'session_ended'; talentId: string; sessionId: string };
 
 /**
