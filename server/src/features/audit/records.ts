@@ -57,10 +57,9 @@ export const auditList: ListSpec<AuditEntry> = {
       'talentId',
       'staffId',
       'actor',
+      'action',
     ),
     kind: sql`${KIND} = ${sql.placeholder('kind')}`,
-    // The first half follows from the second, and lets the index by kind serve.
-    action: sql`${KIND} = ${kindOf(opaqueParam('action', 'text'))} and ${eq(auditEntries.action, sql.placeholder('action'))}`,
     madeFrom: sql`${createdAt} >= ${opaqueParam('madeFrom', 'timestamptz')}`,
     madeBefore: sql`${createdAt} < ${opaqueParam('madeBefore', 'timestamptz')}`,
   },

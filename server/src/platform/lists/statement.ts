@@ -71,7 +71,7 @@ function sourcesOf(spec: ListSpec<unknown>, variant: Variant): SQL[] {
   // might otherwise look for them by reading the whole history in order.
   const few = (condition?: SQL): SQL =>
     sql`(select * from ${table} where ${condition} offset 0) ${table}`;
-  if (variant.since) {
+  if (variant.since || variant.forEvents) {
     return [
       sql`select * from ${few(scope)} where ${and(isListed(spec, variant), after)}`,
     ];
