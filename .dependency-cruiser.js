@@ -48,6 +48,7 @@ const FEATURES = [
   'calendar',
   'membership',
   'sync',
+  'changes',
   'realtime',
   'privacy',
   'imports',
@@ -82,6 +83,29 @@ module.exports = {
       { path: '^server/' },
     ),
     forbid('server-apart-from-app', { path: '^server/' }, { path: '^src/' }),
+    forbid(
+      'console-uses-only-the-api',
+      { path: '^console/', pathNot: TESTS },
+      { path: '^(src|server)/', pathNot: '^src/themes/palettes\\.ts$' },
+    ),
+    forbid(
+      'apart-from-console',
+      { path: '^(src|server|contract)/' },
+      { path: '^console/' },
+    ),
+    forbid(
+      'console-features-stand-apart',
+      { path: '^console/src/features/([^/]+)/' },
+      {
+        path: '^console/src/(app|features)/',
+        pathNot: '^console/src/features/$1/',
+      },
+    ),
+    forbid(
+      'console-parts-know-no-feature',
+      { path: '^console/src/(?!app/|features/|main\\.tsx)' },
+      { path: '^console/src/(app|features)/' },
+    ),
     forbid(
       'platform-knows-no-feature',
       { path: '^server/src/platform/', pathNot: TESTS },

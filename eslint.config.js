@@ -104,6 +104,13 @@ module.exports = [
     rules: banned(NOT_ON_A_PHONE),
   },
   {
+    files: ['console/**'],
+    rules: {
+      // A table's cells and a dialog's contents are given as functions.
+      'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
+    },
+  },
+  {
     files: ['App.tsx', 'src/**'],
     ignores: ['src/device/native/**'],
     rules: {

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type Project } from '@playwright/test';
 
 function findChromium(): string {
   const found = (process.env.PATH ?? '')
@@ -38,10 +38,32 @@ export const phoneOptions = {
   timezoneId: 'America/Los_Angeles',
 } as const;
 
+const deskOptions = { viewport: { width: 1440, height: 900 } };
+
+/** Each interface is built only if one of its own tests is to run. */
+export function projectsFor(testMatch: string): Project[] {
+  return [
+    { name: 'phone build', testMatch: 'support/build-preview.setup.ts' },
+    { name: 'console build', testMatch: 'console/support/build.setup.ts' },
+    {
+      name: 'phone',
+      testMatch,
+      testIgnore: 'e2e/console/**',
+      dependencies: ['phone build'],
+    },
+    {
+      name: 'console',
+      testMatch,
+      testDir: 'e2e/console',
+      dependencies: ['console build'],
+      use: deskOptions,
+    },
+  ];
+}
+
 export default defineConfig({
   testDir: 'e2e',
-  testMatch: '*.spec.ts',
-  globalSetup: './e2e/support/build-preview.ts',
+  projects: projectsFor('*.spec.ts'),
   workers: 2,
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
-import journeys from './playwright.config';
+import journeys, { projectsFor } from './playwright.config';
 
 export default defineConfig(journeys, {
-  testMatch: 'catalogue/screenshots.ts',
+  projects: projectsFor('screenshots.ts'),
   fullyParallel: true,
 });

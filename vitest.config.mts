@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{contract,server,src,dev,test,bench}/**/*.test.ts'],
+    include: ['{contract,server,console,src,dev,test,bench}/**/*.test.ts'],
     // A phone, and a server, in another zone than the agency's.
     env: { TZ: 'America/Los_Angeles' },
     // A file may run two servers of 11 connections, and PostgreSQL allows 100 by default.

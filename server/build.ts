@@ -1,7 +1,8 @@
 import { execSync } from 'node:child_process';
 import { cp, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { build } from 'esbuild';
+import { build as buildPages } from 'vite';
 import root from '../package.json';
 import server from './package.json';
 
@@ -35,6 +36,11 @@ await build({
   format: 'esm',
   target: 'node20',
   external: Object.keys(dependencies),
+});
+
+await buildPages({
+  configFile: 'console/vite.config.ts',
+  build: { outDir: resolve('server/build/console') },
 });
 
 for (const path of [

@@ -16,6 +16,7 @@ export interface RequestParts {
   /** `FormData` for an upload, and otherwise a value to send as JSON. */
   body?: unknown;
   headers?: Record<string, string>;
+  signal?: AbortSignal;
 }
 
 export class ApiRefusal extends Error {
@@ -28,7 +29,7 @@ export class ApiRefusal extends Error {
 export function sendRequest(
   { url, token }: { url: string; token?: string },
   endpoint: Pick<Endpoint, 'method' | 'path'>,
-  { params, query = {}, body, headers }: RequestParts = {},
+  { params, query = {}, body, headers, signal }: RequestParts = {},
 ): Promise<Response> {
   const search = new URLSearchParams(
     Object.entries(query)
@@ -39,6 +40,7 @@ export function sendRequest(
   return fetch(`${url}${pathOf(endpoint, params)}?${search}`, {
     method: endpoint.method,
     redirect: 'manual',
+    signal,
     headers: {
       ...(token && { authorization: `Bearer ${token}` }),
       ...(isJson && { 'content-type': 'application/json' }),

@@ -40,6 +40,7 @@ export * from './schemas/application';
 export * from './schemas/attendance';
 export * from './schemas/audit';
 export * from './schemas/availability';
+export * from './schemas/changes';
 export { conformTo } from './schemas/conform';
 export * from './schemas/document';
 export * from './schemas/event';

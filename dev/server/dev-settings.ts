@@ -8,7 +8,7 @@ import { CannotStart } from './cannot-start';
 
 export interface DevSettings {
   server: Settings;
-  ports: { api: number; preview: number; signIn: number };
+  ports: { api: number; preview: number; signIn: number; reloading: number };
   database: string;
   /** The address of PostgreSQL's own database, from which others are made. */
   adminUrl: string;
@@ -21,7 +21,7 @@ const port = z.coerce
   .number(NOT_A_PORT)
   .int(NOT_A_PORT)
   .min(1, NOT_A_PORT)
-  .max(65_533, NOT_A_PORT);
+  .max(65_532, NOT_A_PORT);
 
 const schema = z.object({
   DATABASE_URL: z
@@ -59,7 +59,12 @@ export function readDevSettings(environment: NodeJS.ProcessEnv): DevSettings {
     new URL(`../.data/${data.DEV_DATABASE}`, import.meta.url),
   );
   return {
-    ports: { api: data.PORT, preview: data.PORT + 1, signIn: data.PORT + 2 },
+    ports: {
+      api: data.PORT,
+      preview: data.PORT + 1,
+      signIn: data.PORT + 2,
+      reloading: data.PORT + 3,
+    },
     database: data.DEV_DATABASE,
     adminUrl: urlOf('postgres'),
     folder,

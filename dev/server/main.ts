@@ -1,12 +1,14 @@
 import { join } from 'node:path';
 import { createServer } from 'vite';
 import { setSsoProvider } from '../../server/src/features/sso/providers';
+import { CONSOLE_PATH } from '../../server/src/platform/http/console';
 import { startServer } from '../../server/src/server';
 import { PREVIEW_PATHS } from '../browser/addresses';
 import type { Sample } from '../sample/people';
 import { addSampleData, refreshSampleData } from '../sample/sample-data';
 import { startLocalProvider } from '../sign-in/provider';
 import { CannotStart } from './cannot-start';
+import { startDevConsole } from './console';
 import { keepSample, prepareDatabase } from './dev-database';
 import { type DevSettings, readDevSettings } from './dev-settings';
 import { createMailbox } from './mailbox';
@@ -38,8 +40,10 @@ async function main(): Promise<void> {
 
   const mailbox = createMailbox();
   const address = previewUrl(ports.preview);
+  const devConsole = await startDevConsole(settings);
   const { context, close } = await startServer(settings.server, {
     mailer: mailbox,
+    console: devConsole.handler,
     ssoRedirectUris: [address + PREVIEW_PATHS.ssoReturn],
   });
   const provider = await startLocalProvider(
@@ -54,10 +58,13 @@ async function main(): Promise<void> {
   });
   await preview.listen();
   console.log(`Callmark is ready: ${address}`);
+  console.log(
+    `The agency console: ${settings.server.PUBLIC_URL}${CONSOLE_PATH}`,
+  );
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, async () => {
-      await preview.close();
+      await Promise.all([preview.close(), devConsole.close()]);
       await Promise.all([provider.close(), close()]);
     });
   }

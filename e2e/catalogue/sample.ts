@@ -2,25 +2,12 @@ import { MINUTE_MS, type Session, toMs } from '@callmark/contract';
 import { agencyClient, talentClient } from '@callmark/contract/client';
 import { FESTIVAL_JOBS, JOBS } from '../../dev/sample/jobs';
 import { LEAD, PASSWORD } from '../../dev/sample/people';
-import { addSampleData } from '../../dev/sample/sample-data';
-import { startTestServer, type TestServer } from '../../server/test/harness';
-
-const LENGTHEN_NAMES = `
-  update agencies set name = name || ' and Hospitality Staffing Partners';
-  update talent set first_name = first_name || '-Alexandrina', last_name = last_name || ' Featherstonehaugh';
-  update shifts set title = title || ' and international partners’ anniversary reception',
-    role = role || ' (senior, licensed)', venue_name = venue_name || ' Conference and Exhibition Centre';
-  update events set name = name || ' and international partners’ anniversary reception';
-  update qualifications set name = name || ' (door supervisor, front line)';
-  update forms set name = name || ' and health and safety declaration';
-  update documents set label = label || ' (certified copy, with translation)'`;
+import type { TestServer } from '../../server/test/harness';
+import { addSample } from '../support/sample';
 
 /** Adds the sample data, and finds the records that the scenes open. */
 export async function prepareSample(server: TestServer, longNames: boolean) {
-  const mailless = await startTestServer({ env: server.shared });
-  const { apiKey } = await addSampleData(mailless.context).finally(
-    mailless.close,
-  );
+  const { apiKey, lengthenNames } = await addSample(server);
   const agency = agencyClient(server.url, apiKey);
   const session = await talentClient(server.url).login({
     body: { email: LEAD.email, password: PASSWORD },
@@ -52,7 +39,7 @@ export async function prepareSample(server: TestServer, longNames: boolean) {
   await agency.cancelShift({ params: next('privateView') });
   await agency.cancelShift({ params: next('setUp') });
   if (longNames) {
-    await server.context.pool.query(LENGTHEN_NAMES);
+    await lengthenNames();
   }
 
   const [uniformForm, reportForm] = last('banquet').formIds;

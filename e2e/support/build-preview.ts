@@ -1,20 +1,18 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { build } from 'vite';
 import { viteConfig } from '../../dev/browser/vite.config';
 
-/** Builds what `startEnvironment` serves, and returns a function that removes it. */
+export const PREVIEW_BUILD = resolve('build/preview');
+
+/** Builds what `startEnvironment` serves. */
 export async function buildPreview(mode: 'development' | 'production') {
-  const outDir = await mkdtemp(join(tmpdir(), 'callmark-preview-'));
-  process.env.PREVIEW_BUILD = outDir;
   process.env.NODE_ENV = mode;
   await build({
     ...viteConfig,
     mode,
     define: { ...viteConfig.define, __DEV__: mode === 'development' },
     build: {
-      outDir,
+      outDir: PREVIEW_BUILD,
       emptyOutDir: true,
       minify: false,
       reportCompressedSize: false,
@@ -29,8 +27,4 @@ export async function buildPreview(mode: 'development' | 'production') {
       },
     },
   });
-  return () => rm(outDir, { recursive: true });
 }
-
-/** Once a run of the journeys, with React's warnings left in. */
-export default () => buildPreview('development');

@@ -3,6 +3,7 @@ import { PREVIEW_PATHS } from '../../dev/browser/addresses';
 import { createMailbox } from '../../dev/server/mailbox';
 import { previewConfig, previewUrl } from '../../dev/server/preview';
 import { freePort, startTestServer } from '../../server/test/harness';
+import { PREVIEW_BUILD } from './build-preview';
 import { readMail } from './mail';
 
 /** The real server on a throwaway database, behind the built preview. */
@@ -22,7 +23,7 @@ export async function startEnvironment() {
       mailbox,
     }),
     preview: { port },
-    build: { outDir: process.env.PREVIEW_BUILD },
+    build: { outDir: PREVIEW_BUILD },
   });
 
   return {

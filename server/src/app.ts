@@ -1,8 +1,9 @@
 import compression from 'compression';
-import express, { type Express } from 'express';
+import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import { ROUTES } from './features';
 import type { Context } from './platform/context';
+import { CONSOLE_PATH } from './platform/http/console';
 import { answerError } from './platform/http/errors';
 import { logRequests } from './platform/http/logging';
 import { createRoute } from './platform/http/route';
@@ -10,7 +11,10 @@ import { requireTls } from './platform/http/tls';
 import { openApiRoutes } from './platform/openapi/routes';
 import { Refusal } from './platform/refusal';
 
-export function createApp(context: Context): Express {
+export function createApp(
+  context: Context,
+  consolePages: RequestHandler,
+): Express {
   const app = express();
   app.disable('etag');
   app.use(logRequests(context.log), helmet(), compression());
@@ -27,6 +31,7 @@ export function createApp(context: Context): Express {
     addRoutes(route, context);
   }
   openApiRoutes(app.router, context.settings);
+  app.use(CONSOLE_PATH, consolePages);
 
   app.use(() => {
     throw new Refusal('not_found');

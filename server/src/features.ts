@@ -7,6 +7,7 @@ import { attendanceRoutes } from './features/attendance/routes';
 import { auditRoutes } from './features/audit/routes';
 import { availabilityRoutes } from './features/availability/routes';
 import { calendarRoutes } from './features/calendar/routes';
+import { changeRoutes } from './features/changes/routes';
 import { documentRoutes } from './features/documents/routes';
 import { eventRoutes } from './features/events/routes';
 import { expenseRoutes } from './features/expenses/routes';
@@ -52,6 +53,7 @@ export const ROUTES: ((route: Route, context: Context) => void)[] = [
   applicationRoutes,
   attendanceRoutes,
   notificationRoutes,
+  changeRoutes,
   accountRoutes,
   ssoRoutes,
   publishingRoutes,

@@ -1,5 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import { fileURLToPath } from 'node:url';
+import type { RequestHandler } from 'express';
 import type { DestinationStream } from 'pino';
 import { createApp } from './app';
 import { TASKS } from './features';
@@ -9,6 +11,7 @@ import { catchUpTimesheets } from './features/timesheets/catch-up';
 import { migrate } from './migrate';
 import type { Context } from './platform/context';
 import { connect, SERVING_TIMEOUTS } from './platform/db/database';
+import { serveConsole } from './platform/http/console';
 import { drainable } from './platform/http/drain';
 import { createLogger } from './platform/http/logging';
 import { createListener } from './platform/http/tls';
@@ -21,11 +24,17 @@ const KEEP_ALIVE_MS = 75_000;
 /** After a restart every phone calls at once, and one that finds the queue full waits seconds to try again. */
 const BACKLOG = 4096;
 
+const CONSOLE_BUILD = fileURLToPath(
+  new URL('../build/console', import.meta.url),
+);
+
 /** What an entry point may hand in, in place of what the settings describe. */
 export interface ServerOverrides {
   mailer?: Mailer;
   logDestination?: DestinationStream;
   ssoRedirectUris?: readonly string[];
+  /** Answers everything under `/console`. */
+  console?: RequestHandler;
 }
 
 export interface RunningServer {
@@ -53,7 +62,9 @@ export async function startServer(
     mailer: overrides.mailer ?? createMailer(settings),
     ssoRedirectUris: overrides.ssoRedirectUris ?? [],
   };
-  const http = createListener(settings, createApp(context));
+  const consolePages =
+    overrides.console ?? serveConsole(CONSOLE_BUILD, settings);
+  const http = createListener(settings, createApp(context, consolePages));
   http.keepAliveTimeout = KEEP_ALIVE_MS;
   const drain = drainable(http);
   let realtime: Realtime | undefined;

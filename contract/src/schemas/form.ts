@@ -53,7 +53,9 @@ const editable = z.object({
 });
 
 export const newFormSchema = editable.extend({ id: field.clientId });
-export const formChangesSchema = editable.partial();
+export const formChangesSchema = editable
+  .partial()
+  .extend({ seen: field.seen });
 
 /** A photo's answer is its media key. */
 const answerSchema = z.union([stored.text, z.number(), z.boolean()]);

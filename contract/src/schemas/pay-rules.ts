@@ -64,6 +64,8 @@ const mileageRate = z
 
 export const newPayRulesSchema = z.object({
   id: field.clientId,
+  /** Of the set that this one replaces. */
+  seen: field.seen,
   effectiveFrom: field.day,
   paidFrom: z.enum(PAID_FROM).default('check_in'),
   minimumHours: hoursUpTo(24),

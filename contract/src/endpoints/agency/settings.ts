@@ -1,5 +1,6 @@
 import { agencyChangesSchema, agencySchema } from '../../schemas/agency';
 import { auditEntrySchema } from '../../schemas/audit';
+import { changesQuerySchema, changesSchema } from '../../schemas/changes';
 import { day, id, name } from '../../schemas/fields';
 import { pageOf } from '../../schemas/lists';
 import { agencyEndpoint as agency } from '../endpoint';
@@ -18,6 +19,15 @@ export const settingsEndpoints = {
     response: agencySchema,
     description: 'The slug and currency are fixed.',
     refusals: ['changed'],
+  }),
+  getChanges: agency('GET', '/agency/changes', {
+    summary: 'Ask which kinds of record have changed',
+    permission: 'agency.read',
+    query: changesQuerySchema,
+    response: changesSchema,
+    description:
+      "It is cheap enough to ask every second. Give the last answer's `asOf` as `since`. It tells only of records that the caller may read. With no `since`, or one from before a restore, it names every kind.",
+    refusals: ['resync'],
   }),
   listAudit: agency('GET', '/agency/audit', {
     summary: 'List who changed what, and who opened a document, newest first',

@@ -4,7 +4,7 @@ import type { AgencyCaller } from '../../platform/caller';
 import { NOW } from '../../platform/db/columns';
 import type { Database } from '../../platform/db/database';
 import { lockRecord } from '../../platform/lists/records';
-import { found } from '../../platform/refusal';
+import { found, refuseIfChanged } from '../../platform/refusal';
 import { formJson, formList } from './records';
 import { forms, formVersions } from './tables';
 
@@ -12,7 +12,7 @@ export function editForm(
   db: Database,
   caller: AgencyCaller,
   formId: string,
-  changes: BodyOf<typeof agencyEndpoints.editForm>,
+  { seen, ...changes }: BodyOf<typeof agencyEndpoints.editForm>,
 ): Promise<Form> {
   return db.transaction(async tx => {
     const { updatedAt, name, fields } = await lockRecord(
@@ -21,6 +21,7 @@ export function editForm(
       caller,
       formId,
     );
+    refuseIfChanged({ updatedAt }, seen);
     await tx.insert(formVersions).values({ formId, updatedAt, name, fields });
     const rows = await tx
       .update(forms)

@@ -12,7 +12,7 @@ import { and, eq, gte, or, type SQL, sql } from 'drizzle-orm';
 import type { AgencyCaller, AgencyRules } from '../../platform/caller';
 import type { Database } from '../../platform/db/database';
 import { createRecord } from '../../platform/lists/records';
-import { found, refuseIf } from '../../platform/refusal';
+import { found, refuseIf, refuseIfChanged } from '../../platform/refusal';
 import { applications } from '../applications/tables';
 import { audit } from '../audit/audit';
 import { paymentLines } from '../payments/tables';
@@ -62,7 +62,7 @@ async function queueRepricing(
 export async function setPayRules(
   db: Database,
   caller: AgencyCaller,
-  { id, ...rules }: BodyOf<typeof agencyEndpoints.setPayRules>,
+  { id, seen, ...rules }: BodyOf<typeof agencyEndpoints.setPayRules>,
 ): Promise<PayRules> {
   const { agency } = caller;
   const { effectiveFrom } = rules;
@@ -94,6 +94,7 @@ export async function setPayRules(
       return repeated;
     }
 
+    stored.forEach(({ record: set }) => refuseIfChanged(set, seen));
     await refuseIfPaid(tx, agency, effectiveFrom);
     const saved = await tx
       .insert(payRules)

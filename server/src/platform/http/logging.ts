@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { APP_VERSION_HEADER } from '@callmark/contract';
+import { agencyEndpoints, APP_VERSION_HEADER } from '@callmark/contract';
 import type { Request, RequestHandler, Response } from 'express';
 import { type DestinationStream, type Logger, pino } from 'pino';
 import { pinoHttp } from 'pino-http';
@@ -25,6 +25,12 @@ export function logRequests(logger: Logger): RequestHandler {
     quietReqLogger: true,
     quietResLogger: true,
     wrapSerializers: false,
+    // Each open console asks for changes every second.
+    customLogLevel: (request, { statusCode }) =>
+      request.route?.path === agencyEndpoints.getChanges.path &&
+      statusCode === 200
+        ? 'debug'
+        : 'info',
     genReqId(_request, response) {
       const id = randomUUID();
       response.setHeader('X-Request-Id', id);

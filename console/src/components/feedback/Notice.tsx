@@ -1,0 +1,39 @@
+import { CircleAlert, CircleCheck, Info, TriangleAlert } from 'lucide-react';
+import type { ReactNode } from 'react';
+import type { Tone } from '../../theme/colors';
+import classes from './Notice.module.css';
+
+const ICONS = {
+  muted: Info,
+  info: Info,
+  accent: CircleCheck,
+  warning: TriangleAlert,
+  danger: CircleAlert,
+};
+
+interface NoticeProps {
+  tone?: Tone;
+  title?: string;
+  /** `alert` has a screen reader say it as it appears. */
+  role?: 'alert' | 'status';
+  children?: ReactNode;
+}
+
+/** A remark in the flow of a page or a form. */
+export function Notice({
+  tone = 'muted',
+  title,
+  role,
+  children,
+}: NoticeProps): React.JSX.Element {
+  const Icon = ICONS[tone];
+  return (
+    <div className={classes.notice} data-tone={tone} role={role}>
+      <Icon />
+      <div className={classes.words}>
+        {title && <strong>{title}</strong>}
+        {children}
+      </div>
+    </div>
+  );
+}

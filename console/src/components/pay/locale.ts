@@ -1,0 +1,20 @@
+import { defineTexts } from '../../lib/i18n';
+
+export const useT = defineTexts({
+  en: {
+    basic: 'Basic pay',
+    minimum: 'Minimum hours',
+    overtime: 'Overtime extra',
+    doubleTime: 'Double-time extra',
+    cancellation: 'Cancellation pay',
+    holiday: 'Holiday pay',
+  },
+  es: {
+    basic: 'Salario base',
+    minimum: 'Horas mínimas',
+    overtime: 'Recargo por horas extra',
+    doubleTime: 'Recargo por horas dobles',
+    cancellation: 'Compensación por cancelación',
+    holiday: 'Vacaciones',
+  },
+});

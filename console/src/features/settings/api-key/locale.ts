@@ -1,0 +1,56 @@
+import { defineTexts } from '../../../lib/i18n';
+
+export const useT = defineTexts({
+  en: {
+    title: 'API key',
+    intro:
+      'For your own programs. Anything that this console does, a program with the key can do too.',
+    key: 'Your key',
+    keyHint: 'It acts as an owner, so keep it as secret as a password.',
+    made: 'Made',
+    earlier: 'Earlier key',
+    earlierUntil: 'Works until {{time}}',
+    hidden:
+      'Callmark does not keep the key itself. If it is lost, or someone else has seen it, replace it.',
+    replace: 'Replace key',
+    reference: 'Reference',
+    referenceHint: 'Send the key as a bearer token to this address.',
+    address: 'API address',
+    docs: 'Open the API reference',
+    question: 'Replace the API key?',
+    grace: 'The current key stops working',
+    day: 'In 24 hours',
+    dayHint: 'Time to move your programs to the new one.',
+    now: 'Now',
+    nowHint: 'If it has leaked. Every program that uses it stops.',
+    issued: 'Copy your new key now',
+    issuedHint: 'It is shown only this once.',
+    newKey: 'New API key',
+  },
+  es: {
+    title: 'Clave de API',
+    intro:
+      'Para tus propios programas. Todo lo que hace esta consola puede hacerlo un programa con la clave.',
+    key: 'Tu clave',
+    keyHint: 'Actúa como titular, así que guárdala como una contraseña.',
+    made: 'Creada',
+    earlier: 'Clave anterior',
+    earlierUntil: 'Sirve hasta el {{time}}',
+    hidden:
+      'Callmark no guarda la clave. Si se pierde o alguien más la ha visto, sustitúyela.',
+    replace: 'Sustituir la clave',
+    reference: 'Referencia',
+    referenceHint: 'Envía la clave como token «bearer» a esta dirección.',
+    address: 'Dirección de la API',
+    docs: 'Abrir la referencia de la API',
+    question: '¿Sustituir la clave de API?',
+    grace: 'La clave actual deja de servir',
+    day: 'En 24 horas',
+    dayHint: 'Da tiempo a pasar tus programas a la nueva.',
+    now: 'Ahora',
+    nowHint: 'Si se ha filtrado. Todo programa que la use dejará de funcionar.',
+    issued: 'Copia ahora tu nueva clave',
+    issuedHint: 'Solo se muestra esta vez.',
+    newKey: 'Nueva clave de API',
+  },
+});

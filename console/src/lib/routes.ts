@@ -1,0 +1,17 @@
+import type { Permission } from '@callmark/contract';
+import { createRootRoute, createRoute } from '@tanstack/react-router';
+
+declare module '@tanstack/react-router' {
+  interface StaticDataRouteOption {
+    /** Without it, the frame says that the page is not for this role. */
+    permission?: Permission;
+  }
+}
+
+export const rootRoute = createRootRoute();
+
+/** The parent of every page that is shown in the frame, to someone signed in. */
+export const frameRoute = createRoute({
+  getParentRoute: () => rootRoute,
+  id: 'frame',
+});
