@@ -8,11 +8,13 @@ import { addQualification, offer, recordCheck } from './staffing';
 let careers = 0;
 
 /**
- * Someone with a record of every kind. All text by or about them holds `trace`,
- * and `traces` adds every other value that could point to them.
+ * Someone with a record of every kind. Their name, and the text of their pay records,
+ * hold `name`. All other text by or about them holds `trace`, and `traces` adds every
+ * other value that could point to them. `shared` is the agency's records that are nobody's own.
  */
 export async function addCareer(agency: TestAgency) {
   const trace = `trace${unique()}`;
+  const name = `name${unique()}`;
   const serial = 100 + ++careers;
   const details = {
     phone: `+44 7700 900${serial}`,
@@ -20,8 +22,10 @@ export async function addCareer(agency: TestAgency) {
   };
   const talent = await agency.addTalent({
     ...details,
-    firstName: trace,
-    lastName: trace,
+    firstName: name,
+    lastName: name,
+    payrollRef: name,
+    roles: [trace],
     email: `${trace}@example.test`,
     addressLine: trace,
     postcode: trace,
@@ -44,9 +48,11 @@ export async function addCareer(agency: TestAgency) {
       ],
     },
   });
+  const event = await addEvent(agency, { client: `client${unique()}` });
   const { shift, application: booking } = await agency.addBooking(talent, {
     callTime: inMinutes(-60),
     formIds: [form.id],
+    eventId: event.id,
   });
   const shiftId = shift.id;
   await outcomeOf(talent.checkIn(shift, { ...place, at: inMinutes(-600) }));
@@ -89,11 +95,18 @@ export async function addCareer(agency: TestAgency) {
   await talent.call(endpoints.createCalendarFeed);
 
   const offered = await agency.addShift(later);
-  const qualification = await addQualification(agency);
-
-  const venue = await addVenue(agency);
-  const event = await addEvent(agency);
-  const message = await sendMessage(agency, { shiftId });
+  const shared = {
+    shift,
+    form,
+    venue: await addVenue(agency),
+    event,
+    qualification: await addQualification(agency),
+    message: await sendMessage(agency, { shiftId, body: `Use gate ${unique()}.` }),
+    payRules: await agency.call(agencyEndpoints.setPayRules, {
+      body: { effectiveFrom: addDays('2180-01-01', serial) },
+    }),
+  };
+  const { items: timesheets } = await talent.call(endpoints.listTimesheets);
 
   const records = {
     profile: talent.session.profile,
@@ -103,7 +116,17 @@ export async function addCareer(agency: TestAgency) {
     document,
     application: await talent.apply(offered),
     offer: (await offer(agency, offered, talent)).items[0],
-    qualificationCheck: await recordCheck(agency, talent, qualification),
+    qualificationCheck: await recordCheck(agency, talent, shared.qualification),
+    timesheet: timesheets[0],
+    adjustment: await agency.call(agencyEndpoints.addAdjustment, {
+      body: {
+        talentId: talent.id,
+        shiftId,
+        date: '2027-03-01',
+        description: name,
+        amount: '5.00',
+      },
+    }),
     expense: await talent.addExpense({ note: trace }),
     response: await talent.call(endpoints.submitForm, {
       body: {
@@ -132,8 +155,8 @@ export async function addCareer(agency: TestAgency) {
         periodStart: '2027-03-01',
         periodEnd: '2027-03-07',
         lines: [
-          { description: `Bonus for ${trace}`, amount: '40.00' },
-          { description: trace, amount: '12.50', expenseId: paidExpense.id },
+          { description: `Bonus for ${name}`, amount: '40.00' },
+          { description: name, amount: '12.50', expenseId: paidExpense.id },
         ],
       },
     }),
@@ -145,22 +168,11 @@ export async function addCareer(agency: TestAgency) {
   };
   const traces = [
     trace,
+    name,
     photo.key,
     place.lat,
     place.lng,
     ...Object.values(details),
   ].map(String);
-  return {
-    talent,
-    trace,
-    traces,
-    photo,
-    form,
-    shift,
-    qualification,
-    venue,
-    event,
-    message,
-    records,
-  };
+  return { talent, name, trace, traces, photo, records, shared, ...shared };
 }

@@ -3,6 +3,9 @@ import { inMinutes, shiftFields, unique } from './actors';
 
 const PARTS = ['params', 'query', 'body'];
 
+/** Optional in a schema, but a call does nothing without them. */
+const NEEDED = ['amount', 'startAt', 'endAt'];
+
 export const nameOf = ({ method, path }) => `${method} ${path}`;
 
 /** A valid value for each field that any endpoint requires. */
@@ -81,6 +84,11 @@ function references(field, { ids, key }) {
       [{ ...line, expenseId: id }],
     ]);
   }
+  if (field === 'shifts') {
+    return ['eventId', 'venueId', 'formIds', 'qualificationIds'].flatMap(name =>
+      references(name, { ids }).map(value => [shiftFields({ [name]: value })]),
+    );
+  }
   if (field === 'answers') {
     return [{ stand: key }];
   }
@@ -90,7 +98,8 @@ function references(field, { ids, key }) {
 export function plainRequest(endpoint, samples) {
   const required = ({ shape }) =>
     Object.keys(shape).filter(
-      field => !shape[field].safeParse(undefined).success,
+      field =>
+        NEEDED.includes(field) || !shape[field].safeParse(undefined).success,
     );
   return Object.fromEntries(
     PARTS.filter(part => endpoint[part]).map(part => {

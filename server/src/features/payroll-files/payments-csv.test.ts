@@ -8,6 +8,7 @@ import {
   JUNE,
   payByHand,
   runPay,
+  setHours,
   workShift,
 } from '../../../test/paperwork';
 import {
@@ -201,4 +202,22 @@ it('gives a difference in hours for a correction that was stored as a new total'
       rate: '12.00',
     })),
   );
+});
+
+it('has hours that add up to 7.50 once 8.00 is corrected to that', async ({
+  agency,
+  talent,
+}) => {
+  const { attendance } = await workShift(agency, talent, {
+    payRate: '12.00',
+    endTime: '2021-06-14T17:00:00.000Z',
+  });
+  await runPay(agency);
+  await setHours(agency, attendance, '7.50');
+  await runPay(agency, JULY);
+
+  expect((await download(agency)).rows).toMatchObject([
+    { kind: 'shift', hours: '8.00', rate: '12.00', amount: '96.00' },
+    { kind: 'correction', hours: '-0.50', rate: '12.00', amount: '-6.00' },
+  ]);
 });

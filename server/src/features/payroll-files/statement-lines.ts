@@ -1,4 +1,4 @@
-import { type Format, toHundredths } from '@callmark/contract';
+import { type Format, msIn } from '@callmark/contract';
 import { isDoubleTime, type PayLine } from './lines';
 import { STATEMENT_WORDING } from './statement-wording';
 import { groupBy } from '../../platform/group-by';
@@ -30,12 +30,9 @@ function labelOf(line: PayLine, format: Format): string {
 }
 
 /** 8.45 hours is easily misread, so it is also given as 8 h 27 min. */
-function lengthOf(hours: string): string {
-  const hundredths = toHundredths(hours);
-  const minutes = Math.round((Math.abs(hundredths) * 60) / 100);
-  const parts = [`${Math.floor(minutes / 60)} h`, `${minutes % 60} min`];
-  const length = parts.filter(part => !part.startsWith('0')).join(' ');
-  return length && hundredths < 0 ? `-${length}` : length;
+function lengthOf(hours: string, format: Format): string {
+  const ms = msIn(hours);
+  return `${ms < 0 ? '-' : ''}${format.length(Math.abs(ms))}`;
 }
 
 function rowOf(line: PayLine, format: Format, currency: string): Row {
@@ -44,7 +41,7 @@ function rowOf(line: PayLine, format: Format, currency: string): Row {
   const hours = Number(line.hours) ? line.hours : null;
   return {
     label: line.correction ? `${label} (${correction})` : label,
-    length: hours ? lengthOf(hours) : '',
+    length: hours ? lengthOf(hours, format) : '',
     hours: hours ? format.decimal(hours) : '',
     rate: line.rate ? format.rate(line.rate, currency) : '',
     amount: format.money(line.amount, currency),

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { ALL_ENDPOINTS } from '@callmark/contract';
+import { agencyEndpoints, ALL_ENDPOINTS } from '@callmark/contract';
 import { expect } from 'vitest';
-import { inMinutes } from '../../../test/actors';
+import { inMinutes, unique } from '../../../test/actors';
 import { addCareer } from '../../../test/career';
 import { dumpDatabase } from '../../../test/dump';
 import { it } from '../../../test/fixtures';
@@ -12,7 +12,7 @@ import {
   samplesFor,
   swappedRequests,
 } from '../../../test/probes';
-import { ROUTES } from '..';
+import { ROUTES } from '../../features';
 
 // Walks the endpoint table. Each endpoint is sent a request that suits its
 // caller, and the same with each id or key swapped for each of the owner's.
@@ -28,6 +28,15 @@ async function rowsWith(server, marks) {
     .sort();
 }
 
+const addSupervisor = agency =>
+  agency.call(agencyEndpoints.addStaff, {
+    body: {
+      name: 'Sam Reid',
+      email: `${unique()}@example.test`,
+      role: 'supervisor',
+    },
+  });
+
 async function prepareWalk(agency, access, targets) {
   const own = await addCareer(agency);
   // Nothing is recorded for this shift yet, so a check-in or a form would be taken.
@@ -38,17 +47,28 @@ async function prepareWalk(agency, access, targets) {
   });
   const samples = { ...samplesFor({ ...own, shift }), at: inMinutes(-150) };
 
+  const ownByResource = {
+    expenses: own.records.expense,
+    documents: own.records.document,
+    talent: own.talent,
+    events: own.event,
+    shifts: shift,
+    staff: await addSupervisor(agency),
+  };
+
   const calls = GUARDED.filter(each => each.access === access).flatMap(
     endpoint => {
-      // An edit of one's own record can name somebody else's in its body.
-      const ids =
-        endpoint.method === 'PATCH'
-          ? [own.records.expense.id, shift.id]
-          : [randomUUID()];
-      return ids
-        .map(id => plainRequest(endpoint, { ...samples, id }))
-        .flatMap(plain => [...swappedRequests(endpoint, plain, targets), plain])
-        .map(request => ({ endpoint, request }));
+      // A call on one's own record can name somebody else's in its body.
+      const resource = /([\w-]+)\/:id/.exec(endpoint.path)?.[1];
+      const namesMore = Object.keys(endpoint.body?.shape ?? {}).some(field =>
+        /(Ids?|Key)$/.test(field),
+      );
+      const id =
+        resource && namesMore ? ownByResource[resource]?.id : randomUUID();
+      const plain = plainRequest(endpoint, { ...samples, id });
+      return [...swappedRequests(endpoint, plain, targets), plain].map(
+        request => ({ endpoint, request }),
+      );
     },
   );
   return { calls, caller: access === 'talent' ? own.talent : agency };
@@ -113,19 +133,24 @@ it.for([
 ])(
   "lets %s read, change or name nothing of the owner's",
   async ([, access, outsider], { server, agency }) => {
-    const career = await addCareer(agency);
-    const { talent, records, photo, traces } = career;
-    const { shift, form, qualification, venue, event, message } = career;
+    const { talent, records, shared, photo, traces } = await addCareer(agency);
     const ids = [
       ...Object.values(records),
-      ...(outsider ? [shift, form, qualification, venue, event, message] : []),
+      ...(outsider
+        ? [...Object.values(shared), await addSupervisor(agency)]
+        : []),
     ].map(({ id }) => id);
     const { caller, calls } = await prepareWalk(
       outsider ? await server.addAgency() : agency,
       access,
       { ids, key: photo.key },
     );
-    const contents = [...traces, ...(outsider ? [agency.id] : [])];
+    const contents = [
+      ...traces,
+      shared.event.client,
+      shared.message.body,
+      ...(outsider ? [agency.id] : []),
+    ];
     const marks = [...ids, ...contents];
     const before = await rowsWith(server, marks);
     const bringsId = ({ request }) => Boolean(request.body?.id);

@@ -1,12 +1,10 @@
 import { readdir } from 'node:fs/promises';
 import { agencyEndpoints, endpoints } from '@callmark/contract';
 import { expect } from 'vitest';
-import { inMinutes } from '../../../test/actors';
 import { addCareer } from '../../../test/career';
 import { dumpDatabase } from '../../../test/dump';
 import { it, jobsDone, runDelayedJobs } from '../../../test/mail';
 import { outcomeOf } from '../../../test/outcomes';
-import { payByHand } from '../../../test/paperwork';
 import { rateLimits } from '../accounts/tables';
 import { matchIdentity } from '../sso/identities';
 import { timeOff } from '../time-off/tables';
@@ -26,7 +24,7 @@ async function filesOf({ context }, { id }) {
 }
 
 function insertTimeOff({ context }, { session }, count) {
-  const { id: talentId, agencyId, firstName: reason } = session.profile;
+  const { id: talentId, agencyId, postcode: reason } = session.profile;
   const row = {
     talentId,
     agencyId,
@@ -86,12 +84,12 @@ it("shows a deletion request on the person's earlier profile too, but at no othe
   expect(await whoAsked(other)).toEqual([]);
 });
 
-it('leaves no trace of an erased person in any table, the mail or the files', async ({
+it('leaves nothing of an erased person but their pay records, in any table, the mail or the files', async ({
   server,
   agency,
 }) => {
   const { db } = server.context;
-  const { talent, trace, traces } = await addCareer(agency);
+  const { talent, name, trace, traces } = await addCareer(agency);
   const { email } = talent.login;
   await matchIdentity(db, agency.id, {
     issuer: 'https://sso.example.test',
@@ -106,7 +104,7 @@ it('leaves no trace of an erased person in any table, the mail or the files', as
 
   // A new table of people's records must be filled by `addCareer`, or this proves nothing of it.
   const owned = await db.execute(
-    "select table_name from information_schema.columns where column_name = 'talent_id' and table_name <> all('{sso_grants,tombstones}')",
+    "select table_name from information_schema.columns where column_name = 'talent_id' and table_name <> all('{closed_sessions,sso_grants,tombstones}')",
   );
   expect(await tablesWith(server, [talent.id])).toEqual(
     expect.arrayContaining(owned.rows.map(row => row.table_name)),
@@ -130,11 +128,31 @@ it('leaves no trace of an erased person in any table, the mail or the files', as
   await insertTimeOff(server, talent, 1);
   await db.update(rateLimits).set({ expire: Date.now() });
   await runDelayedJobs(server);
-  expect(await tablesWith(server, traces)).toEqual([]);
-  expect(await tablesWith(server, [talent.id])).toEqual([
-    'audit_entries',
-    'payments',
+  expect(
+    await tablesWith(
+      server,
+      traces.filter(each => each !== name),
+    ),
+  ).toEqual([]);
+  expect(await tablesWith(server, [name])).toEqual([
+    'adjustments',
+    'payment_lines',
     'talent',
+    'timesheets',
+  ]);
+  expect(await tablesWith(server, [talent.id])).toEqual([
+    'adjustments',
+    'applications',
+    'attendance',
+    'audit_entries',
+    'closed_sessions',
+    'expenses',
+    'hours_queries',
+    'payments',
+    'refused_attendance',
+    'talent',
+    'timesheet_queue',
+    'timesheets',
   ]);
   expect(await db.$count(rateLimits)).toBe(0);
   expect(await server.mailTo(email)).toEqual(mailed);
@@ -166,24 +184,16 @@ it("touches neither a colleague nor the same email's account elsewhere", async (
   expect(await theirs()).toEqual(before);
 });
 
-it("keeps pay totals, and tells the agency's console what to forget", async ({
+it("keeps payments, and tells the agency's console what to forget", async ({
   agency,
 }) => {
   const { talent, records } = await addCareer(agency);
   const { asOf } = await agency.call(agencyEndpoints.listDocuments);
   await erase(agency, talent);
 
-  expect((await agency.call(agencyEndpoints.listPayments)).items).toMatchObject(
-    [
-      {
-        gross: '52.50',
-        lines: [
-          { amount: '40.00', description: '' },
-          { amount: '12.50', description: '', expenseId: null },
-        ],
-      },
-    ],
-  );
+  expect((await agency.call(agencyEndpoints.listPayments)).items).toEqual([
+    records.payment,
+  ]);
   expect(
     await agency.call(agencyEndpoints.listDocuments, {
       query: { updatedSince: asOf },
@@ -191,55 +201,30 @@ it("keeps pay totals, and tells the agency's console what to forget", async ({
   ).toMatchObject({ removed: [records.document.id] });
 });
 
-it('puts what is owed on pending payments, and names what was undecided', async ({
+it('lets the person, or the agency for them, withdraw a deletion request until it is carried out', async ({
   agency,
-  talent: colleague,
+  talent,
 }) => {
-  const { talent, shift } = await addCareer(agency);
-  const yesterday = { callTime: inMinutes(-1440), endTime: inMinutes(-1000) };
-  for (const person of [talent, colleague]) {
-    const { shift: worked } = await agency.addBooking(person, yesterday);
-    await person.checkIn(worked, { at: yesterday.callTime });
-    await person.checkOut(worked, { at: yesterday.endTime });
-  }
-  for (const currency of ['GBP', 'EUR']) {
-    const { id } = await talent.addExpense({ amount: '10.00', currency });
-    await agency.call(agencyEndpoints.reviewExpense, {
-      params: { id },
-      body: { status: 'approved' },
+  const params = { id: talent.id };
+  const dismiss = () =>
+    agency.call(agencyEndpoints.dismissDeletionRequest, { params });
+  for (const withdraw of [
+    () => talent.call(endpoints.withdrawDeletionRequest),
+    dismiss,
+  ]) {
+    const { updatedAt: seen } = await talent.call(endpoints.requestDeletion);
+    await withdraw();
+    await withdraw();
+
+    expect(
+      await outcomeOf(
+        agency.call(agencyEndpoints.eraseTalent, { params, body: { seen } }),
+      ),
+    ).toBe('changed');
+    expect(await talent.call(endpoints.getProfile)).toMatchObject({
+      deletionRequestedAt: null,
     });
   }
-
-  await payByHand(agency, talent, [{ shiftId: shift.id, amount: '0.50' }]);
-
-  const erased = await erase(agency, talent);
-  const { paymentIds, undecided } = erased.settlement;
-  const { items } = await agency.call(agencyEndpoints.listPayments);
-  const made = items.filter(({ id }) => paymentIds.includes(id));
-  expect(
-    made
-      .map(({ status, gross, currency }) => `${status} ${gross} ${currency}`)
-      .sort(),
-  ).toEqual(['pending 10.00 EUR', 'pending 99.50 GBP']);
-  expect(undecided).toMatchObject([
-    {
-      code: 'open_query',
-      shiftId: shift.id,
-      queriedHours: '3.00',
-      amount: '36.13',
-      currency: 'GBP',
-    },
-    {
-      code: 'unreviewed_claim',
-      shiftId: null,
-      amount: '12.50',
-      currency: 'GBP',
-    },
-  ]);
-  expect(await erase(agency, talent)).toEqual(erased);
-  expect(
-    await agency.call(agencyEndpoints.markPaid, {
-      params: { id: paymentIds[0] },
-    }),
-  ).toMatchObject({ status: 'paid' });
+  await erase(agency, talent);
+  expect(await outcomeOf(dismiss())).toBe('wrong_state');
 });

@@ -1,6 +1,7 @@
 import {
   type Expense,
   fallsOnDays,
+  type ShiftTimes,
   type TalentDocument,
   type TimeOff,
 } from '@callmark/contract';
@@ -10,6 +11,7 @@ import type { AgencyRules } from '../../platform/caller';
 import { NOW } from '../../platform/db/columns';
 import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
+import { groupBy } from '../../platform/group-by';
 import { applications, IS_BOOKED } from '../applications/tables';
 import { documentJsonToday } from '../documents/records';
 import { documents } from '../documents/tables';
@@ -65,28 +67,25 @@ export function documentReview(
   };
 }
 
-async function isBookedDuring(
+async function bookingsOf(
   tx: Database,
-  days: TimeOff,
-  zone: string,
-): Promise<boolean> {
+  requests: readonly TimeOff[],
+): Promise<Map<string, ShiftTimes[]>> {
+  const { talentId } = applications;
+  const people = requests.map(days => days.talentId);
   const booked = await tx
-    .select({ callTime: shifts.callTime, endTime: shifts.endTime })
+    .select({ talentId, callTime: shifts.callTime, endTime: shifts.endTime })
     .from(applications)
     .innerJoin(shifts, eq(shifts.id, applications.shiftId))
-    .where(
-      and(
-        eq(applications.talentId, days.talentId),
-        IS_BOOKED,
-        gt(shifts.endTime, NOW),
-      ),
-    );
-  return booked.some(shift => fallsOnDays(shift, days, zone));
+    .where(and(isAnyId(talentId, people), IS_BOOKED, gt(shifts.endTime, NOW)));
+  return groupBy(booked, booking => booking.talentId);
 }
 
 const otherDays = alias(timeOff, 'other');
 
+/** Serves one call, since it reads the people's bookings once. */
 export function timeOffReview(agency: AgencyRules): Reviewable<TimeOff> {
+  let bookings: Map<string, ShiftTimes[]> | undefined;
   return {
     name: 'time_off',
     table: timeOff,
@@ -101,14 +100,18 @@ export function timeOffReview(agency: AgencyRules): Reviewable<TimeOff> {
         and ${standsInPlaceOf(timeOff, otherDays, ids)}) then 'days_already_off' end`,
     onRejection: { takeBackRequestedAt: null },
     // Approval cancels no booking, so the person must not take it for leave to stay away.
-    notificationFor: async (days, outcome, tx) => ({
-      kind: 'time_off_reviewed',
-      ...outcome,
-      startDate: days.startDate,
-      endDate: days.endDate,
-      stillBooked:
-        outcome.verdict === 'approved' &&
-        (await isBookedDuring(tx, days, agency.timezone)),
-    }),
+    async notificationFor(days, outcome, tx, all) {
+      bookings ??= await bookingsOf(tx, all);
+      const theirs = bookings.get(days.talentId) ?? [];
+      return {
+        kind: 'time_off_reviewed',
+        ...outcome,
+        startDate: days.startDate,
+        endDate: days.endDate,
+        stillBooked:
+          outcome.verdict === 'approved' &&
+          theirs.some(shift => fallsOnDays(shift, days, agency.timezone)),
+      };
+    },
   };
 }

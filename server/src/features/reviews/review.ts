@@ -41,6 +41,8 @@ export interface Reviewable<Item> extends RecordKind<Item> {
     record: Item,
     outcome: Outcome,
     tx: Database,
+    /** Every record that is being decided with it. */
+    all: readonly Item[],
   ) => NotificationDetails | Promise<NotificationDetails>;
 }
 
@@ -124,7 +126,7 @@ export function reviewAll<Item extends Reviewed>(
 ): Promise<BulkOutcome<Item>> {
   const { ids, seen, ...decision } = request;
   const { reviewerNote: note, ...audited } = decision;
-  const verdict = decision.status;
+  const outcome = { verdict: decision.status, note };
 
   return db.transaction(async tx => {
     const stored = await lockForReview(tx, kind, caller, request);
@@ -144,30 +146,31 @@ export function reviewAll<Item extends Reviewed>(
       }
     }
 
-    const decided = await tx
+    const rows = await tx
       .update(kind.table)
       .set({
         ...decision,
-        ...(verdict === 'rejected' && kind.onRejection),
+        ...(decision.status === 'rejected' && kind.onRejection),
         reviewedAt: sql`clock_timestamp()`,
       })
       .where(isAnyId(kind.table.id, undecided))
       .returning({ record: kind.json });
+    const decided = rows.map(({ record }) => record);
     const notices: Notice[] = [];
-    for (const { record } of decided) {
+    for (const record of decided) {
       items.set(record.id, record);
       notices.push({
         recordId: record.id,
         talentId: record.talentId,
         shiftId: record.shiftId ?? null,
-        details: await kind.notificationFor(record, { verdict, note }, tx),
+        details: await kind.notificationFor(record, outcome, tx, decided),
       });
     }
     await notify(tx, caller.agency, notices);
     await audit(
       tx,
       caller,
-      decided.map(({ record: { id, talentId, shiftId } }) => ({
+      decided.map(({ id, talentId, shiftId }) => ({
         action: `${kind.name}.reviewed`,
         recordId: id,
         talentId,

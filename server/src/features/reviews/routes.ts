@@ -1,11 +1,11 @@
 import { agencyEndpoints } from '@callmark/contract';
 import type { Context } from '../../platform/context';
 import { bulkResult } from '../../platform/http/bulk';
+import type { Route } from '../../platform/http/route';
 import { readRecord } from '../../platform/lists/records';
 import { qualificationList } from '../qualifications/records';
-import type { Route } from '../../platform/http/route';
 import { documentReview, expenseReview, timeOffReview } from './kinds';
-import { reviewAll, review } from './review';
+import { review, reviewAll } from './review';
 
 export function reviewRoutes(route: Route, { db }: Context): void {
   route(agencyEndpoints.reviewExpense, call => review(db, expenseReview, call));
