@@ -101,7 +101,10 @@ export async function addCareer(agency: TestAgency) {
     venue: await addVenue(agency),
     event,
     qualification: await addQualification(agency),
-    message: await sendMessage(agency, { shiftId, body: `Use gate ${unique()}.` }),
+    message: await sendMessage(agency, {
+      shiftId,
+      body: `Use gate ${unique()}.`,
+    }),
     payRules: await agency.call(agencyEndpoints.setPayRules, {
       body: { effectiveFrom: addDays('2180-01-01', serial) },
     }),

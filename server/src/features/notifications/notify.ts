@@ -4,10 +4,13 @@ import {
   type NotificationDetails,
   wordNotification,
 } from '@callmark/contract';
+import { and, eq } from 'drizzle-orm';
 import type { AgencyRules } from '../../platform/caller';
+import { isAnyId } from '../../platform/db/any-id';
 import { batchesOf } from '../../platform/db/batches';
 import type { Database } from '../../platform/db/database';
 import { signal } from '../../platform/signals/signal';
+import { talent } from '../talent/tables';
 import { queueNoticeMail } from './notice-mail';
 import { notifications } from './tables';
 
@@ -20,6 +23,23 @@ export interface Notice {
 
 const englishIn = memoize((zone: string) => createFormat('en', zone));
 
+/** An erased person's pay is still decided and paid, but they have no inbox. */
+async function withoutErased(
+  tx: Database,
+  notices: readonly Notice[],
+): Promise<readonly Notice[]> {
+  if (notices.length === 0) {
+    return notices;
+  }
+  const people = notices.map(({ talentId }) => talentId);
+  const rows = await tx
+    .select({ id: talent.id })
+    .from(talent)
+    .where(and(isAnyId(talent.id, people), eq(talent.status, 'erased')));
+  const erased = new Set(rows.map(({ id }) => id));
+  return notices.filter(({ talentId }) => !erased.has(talentId));
+}
+
 /** Call it in the transaction that makes the change, so that both commit or neither. */
 export async function notify(
   tx: Database,
@@ -27,7 +47,7 @@ export async function notify(
   notices: readonly Notice[],
 ): Promise<void> {
   const format = englishIn(agency.timezone);
-  for (const batch of batchesOf(notices)) {
+  for (const batch of batchesOf(await withoutErased(tx, notices))) {
     const made = await tx
       .insert(notifications)
       .values(

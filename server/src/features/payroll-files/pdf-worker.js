@@ -3,14 +3,11 @@ import pdfmake from 'pdfmake';
 
 // Plain JavaScript, because a worker thread loads its file without the compiler.
 
-const { resolve } = createRequire(import.meta.url);
+const require = createRequire(import.meta.url);
 const FONT = {
-  normal: resolve(
-    '@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf',
-  ),
-  bold: resolve(
-    '@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf',
-  ),
+  normal:
+    require.resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
+  bold: require.resolve('@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf'),
 };
 
 pdfmake.setFonts({ NotoSans: FONT });

@@ -13,6 +13,7 @@ import {
   swappedRequests,
 } from '../../../test/probes';
 import { ROUTES } from '../../features';
+import { groupBy } from '../../platform/group-by';
 
 // Walks the endpoint table. Each endpoint is sent a request that suits its
 // caller, and the same with each id or key swapped for each of the owner's.
@@ -75,7 +76,7 @@ async function prepareWalk(agency, access, targets) {
 }
 
 async function expectNoneOf(marks, caller, calls) {
-  for (const { endpoint, request } of calls) {
+  async function check({ endpoint, request }) {
     const response = await caller.send(endpoint, request);
     // A bulk call names each id that it was sent and could not find.
     const text = (await response.text()).replace(
@@ -93,6 +94,12 @@ async function expectNoneOf(marks, caller, calls) {
     expect(response.status, label).toSatisfy(status =>
       inPath ? status === 404 : status !== 401 && status < 500,
     );
+  }
+
+  // The plain request goes last, since it may use up what the others need.
+  for (const same of groupBy(calls, call => call.endpoint).values()) {
+    await Promise.all(same.slice(0, -1).map(check));
+    await check(same.at(-1));
   }
 }
 

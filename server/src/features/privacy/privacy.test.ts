@@ -71,7 +71,11 @@ it("shows a deletion request on the person's earlier profile too, but at no othe
   ]) {
     await owner.call(agencyEndpoints.deactivateTalent, { params: { id } });
   }
-  const returned = await agency.addTalent({ email });
+  const returned = await agency.addTalent();
+  await agency.call(agencyEndpoints.editTalent, {
+    params: { id: returned.id },
+    body: { email },
+  });
   const { asOf } = await agency.call(agencyEndpoints.listTalent);
   await returned.call(endpoints.requestDeletion);
 
