@@ -125,10 +125,11 @@ export const scrollTo =
   async ({ page }) => {
     const heading = page.getByRole('heading', { name }).first();
     await page.mouse.move(100, 400);
+    await page.mouse.wheel(0, -100_000);
     await expect(async () => {
-      await page.mouse.wheel(0, 400);
-      await expect(heading).toBeAttached({ timeout: 200 });
-    }).toPass({ intervals: [0] });
+      await page.mouse.wheel(0, 300);
+      await expect(heading).toBeInViewport({ timeout: 300 });
+    }).toPass({ intervals: [0], timeout: 20_000 });
     await heading.evaluate(element => {
       element.style.scrollMarginTop = '48px';
       element.scrollIntoView();
