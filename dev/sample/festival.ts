@@ -76,4 +76,10 @@ export async function staffFestival(
   await agency.makeOffers({
     body: { shiftId: dayOf(FESTIVAL_JOBS.bars, 1).id, talentIds: [leadId] },
   });
+  await agency.sendMessage({
+    body: {
+      eventId: booked.eventId,
+      body: 'The crew entrance has moved to St Mark’s Gate, on Cadogan Terrace. Allow 15 minutes for the bag search.',
+    },
+  });
 }

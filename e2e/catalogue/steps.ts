@@ -130,10 +130,16 @@ export const scrollTo =
       await page.mouse.wheel(0, 300);
       await expect(heading).toBeInViewport({ timeout: 300 });
     }).toPass({ intervals: [0], timeout: 20_000 });
-    await heading.evaluate(element => {
-      element.style.scrollMarginTop = '48px';
-      element.scrollIntoView();
-    });
+    // The list ends at the last row that it has drawn, so one scroll may fall short.
+    await expect
+      .poll(() =>
+        heading.evaluate(element => {
+          element.style.scrollMarginTop = '40px';
+          element.scrollIntoView();
+          return element.getBoundingClientRect().top / innerHeight;
+        }),
+      )
+      .toBeLessThan(0.45);
   };
 
 /** The agency changes a shift just as an application for it is on its way. */

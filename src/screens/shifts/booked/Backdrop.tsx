@@ -27,7 +27,7 @@ export function Backdrop({
       <View
         style={[
           styles.top,
-          { paddingTop: headerHeight },
+          { paddingTop: headerHeight + space.sm },
           shift && {
             minHeight: Math.max(height / 3, headerHeight + MIN_MAP),
           },

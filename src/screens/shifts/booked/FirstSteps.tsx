@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import BadgeAlert from 'lucide-react-native/icons/badge-alert';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
+import FileUp from 'lucide-react-native/icons/file-up';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -53,7 +53,7 @@ export function FirstSteps(): ReactNode {
 
   const steps = [
     ...required.map(({ id, name, status }) => ({
-      icon: BadgeCheck,
+      icon: FileUp,
       title: t('shifts.firstSteps.document', { name }),
       detail: t('shifts.firstSteps.required'),
       done: status === 'held' || status === 'pending',

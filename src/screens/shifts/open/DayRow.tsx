@@ -70,7 +70,6 @@ export const DayRow = memo(function DayRowView({
               {stage !== 'open' && <StagePill stage={stage} />}
               <Flags shift={shift} stage={stage} />
             </Row>
-            <Hints shift={shift} />
           </Tappable>
           <MoveButton
             variant={alone ? 'primary' : 'tinted'}
@@ -78,6 +77,7 @@ export const DayRow = memo(function DayRowView({
             title={`${shift.title}, ${shift.role}, ${words.when(shift)}`}
           />
         </View>
+        <Hints shift={shift} />
         <Notice message={applying.error} />
       </Stack>
     </View>
