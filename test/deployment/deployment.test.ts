@@ -73,13 +73,18 @@ describe('the installed server', () => {
     });
 
     const day = dayOf(shift.callTime, agency.timezone);
-    await agency.call(agencyEndpoints.runPay, {
+    const run = await agency.call(agencyEndpoints.runPay, {
       body: { periodStart: day, periodEnd: day },
     });
     const payroll = await agency.send(agencyEndpoints.exportPayments);
     expect(rowsOf(await payroll.text())).toMatchObject([
       { email, hours: '7.33', gross: '89.50', currency: 'GBP' },
     ]);
+    const statement = await talent.send(
+      endpoints.getStatement,
+      byId(run.items[0]!),
+    );
+    expect(await statement.text()).toMatch(/^%PDF-/);
   });
 
   it('is restored from its backup, and a phone that was ahead follows', async ({

@@ -74,6 +74,16 @@ const DESCRIPTIONS: Record<string, string> = {
   checkOutPhotoKey: FILE,
   'RefusedAttendance.photoKey': FILE,
   'Expense.receiptKey': FILE,
+  distance:
+    "In the unit of the agency's mileage rule, which then sets the amount.",
+  editedAt: 'When the person last edited it. A review must then give `seen`.',
+  similarToId:
+    'Another of their expenses with the same date and amount, but another receipt.',
+  takeBackRequestedAt:
+    'Set while a request to take these approved days back awaits an answer.',
+  companyCode: "ADP's code for the employer, which the `adp` layout needs.",
+  hourlyRate:
+    'For the `gusto` layout: the rate that Gusto has on file for everyone.',
   'Document.fileKey': FILE,
   expiresOn: 'The last day on which it is valid.',
   weekday: '0 is Sunday.',
