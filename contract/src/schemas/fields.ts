@@ -47,9 +47,12 @@ export const id = z.guid().toLowerCase();
 /** A creating call may bring its own id, which makes it safe to repeat. */
 export const clientId = id.optional();
 
-/** Letters of any script, and before the @ every sign that RFC 5322 allows unquoted. */
-const EMAIL =
-  /^(?!\.|.*\.[.@])[\p{L}\p{M}\p{N}.!#$%&'*+/=?^_`{|}~-]+@(?:[\p{L}\p{N}][\p{L}\p{M}\p{N}-]*\.)+\p{L}[\p{L}\p{M}\p{N}-]+$/u;
+/** Latin to Greek, and kana to Hangul. The phone's bundler would spell Unicode's own classes out in 50 kB. */
+const LETTER = 'a-z\\u00c0-\\u1fff\\u3040-\\ud7ff';
+/** Every sign that RFC 5322 allows unquoted. */
+const WORD = `[${LETTER}0-9!#$%&'*+/=?^_\`{|}~-]+`;
+const DOMAIN = `(?:[${LETTER}0-9][${LETTER}0-9-]*\\.)+[${LETTER}][${LETTER}0-9-]+`;
+const EMAIL = new RegExp(`^${WORD}(?:\\.${WORD})*@${DOMAIN}$`);
 
 export const email = z
   .string(fault('bad_email'))
@@ -57,7 +60,7 @@ export const email = z
   .toLowerCase()
   .max(254, { ...fault('too_long'), abort: true })
   .normalize('NFC')
-  .refine(typed => EMAIL.test(typed), fault('bad_email'));
+  .regex(EMAIL, fault('bad_email'));
 
 /** A number copied from a contact card brings direction marks and typographic dashes. */
 function asTyped(pasted: string): string {
