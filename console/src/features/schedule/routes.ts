@@ -1,11 +1,15 @@
 import { createRoute, lazyRouteComponent } from '@tanstack/react-router';
 import { frameRoute } from '../../lib/routes';
 
-const scheduleRoute = createRoute({
+const page = {
   getParentRoute: () => frameRoute,
-  path: 'schedule',
-  staticData: { permission: 'shifts.read' },
+  staticData: { permission: 'roster.read' },
   component: lazyRouteComponent(() => import('./SchedulePage'), 'SchedulePage'),
-});
+} as const;
 
-export const scheduleRoutes = [scheduleRoute] as const;
+export const scheduleRoutes = [
+  createRoute({ ...page, path: 'schedule' }),
+  createRoute({ ...page, path: 'events/new' }),
+  createRoute({ ...page, path: 'events/$id' }),
+  createRoute({ ...page, path: 'shifts/$id' }),
+] as const;
