@@ -15,6 +15,7 @@ const STAMPS = {
   notifications: ['created_at'],
   payments: ['created_at', 'paid_at'],
   time_off: ['created_at', 'reviewed_at'],
+  timesheets: ['created_at'],
 };
 
 /** Does something now, then dates what the server stamped to an earlier day, and marks its news read. */

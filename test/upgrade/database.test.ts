@@ -1,7 +1,10 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { agencyEndpoints, endpoints } from '@callmark/contract';
-import { expect } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
+import { actAsAgency } from '../../server/test/actors';
+import { createThrowawayDatabase } from '../../server/test/database';
+import { startTestServer } from '../../server/test/harness';
 import { runPay } from '../../server/test/paperwork';
 import {
   approve,
@@ -9,7 +12,7 @@ import {
   timesheetsOf,
   timesOf,
 } from '../../server/test/timesheets';
-import { FOLDER, it } from './first-release';
+import { FOLDER, it, restore } from './first-release';
 import answers from './first-release/answers.json';
 
 it('answers with every record as the first release did', async ({
@@ -90,5 +93,23 @@ it('corrects that work once it is next decided', async ({
     ['-0.42', '-5.04'],
     ['0.08', '0.98'],
     ['8.00', '98.68'],
+  ]);
+});
+
+it('gives each piece of work one timesheet when two processes start together', async () => {
+  const database = await createThrowawayDatabase();
+  onTestFinished(() => database.drop());
+  await restore(database.url);
+  const env = { DATABASE_URL: database.url };
+  const servers = await Promise.all([1, 2].map(() => startTestServer({ env })));
+  servers.forEach(server => onTestFinished(server.close));
+
+  const sheets = await timesheetsOf(actAsAgency(servers[0].url, answers), {
+    to: '2026-12-31',
+  });
+
+  expect(sheets.map(({ status }) => status).sort()).toEqual([
+    ...Array(4).fill('held'),
+    ...Array(10).fill('settled'),
   ]);
 });

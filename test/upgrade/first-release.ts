@@ -14,7 +14,7 @@ import phone from './first-release/phone.json';
 
 export const FOLDER = 'test/upgrade/first-release';
 
-async function restore(url: string) {
+export async function restore(url: string) {
   const { pool } = connect(url);
   await pool.query(await readFile(`${FOLDER}/database.sql`, 'utf8'));
   // The upgrade happens on the day of the capture, whenever the test runs.

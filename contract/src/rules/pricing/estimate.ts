@@ -16,7 +16,7 @@ import type { PayTerms } from './work';
 export type PayEstimate = SpanFigures & Pick<Timesheet, 'lines' | 'total'>;
 
 /** Times as they are clocked, to which the shift's break and `paidFrom` apply, or as a query or a decision gives them. */
-export type EstimatedTimes =
+type EstimatedTimes =
   | { checkInAt: Moment; checkOutAt: Moment }
   | { startAt: Moment; endAt: Moment; breakMin: number };
 

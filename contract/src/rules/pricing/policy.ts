@@ -44,7 +44,7 @@ export function rulesForShift(
 
 export type OvertimeRule = NonNullable<RuleSet['overtime']>;
 
-export interface OvertimeWeek {
+interface OvertimeWeek {
   rule: OvertimeRule;
   first: Day;
   last: Day;

@@ -99,8 +99,9 @@ export async function loadNeighbourhoods(
   }
 
   while (ranges.size > 0) {
+    const planName = ranges.size === 1 ? 'work_nearby' : undefined;
     const others = groupBy(
-      await loadWork(tx, agency, keysWithin(ranges, changedIds)),
+      await loadWork(tx, agency, keysWithin(ranges, changedIds), planName),
       work => work.talentId,
     );
     for (const [talentId, range] of ranges) {

@@ -5,12 +5,7 @@ import type { Database } from '../../platform/db/database';
 import { insertRows } from '../../platform/db/insert-rows';
 import { groupBy } from '../../platform/group-by';
 import { found } from '../../platform/refusal';
-import {
-  isAnyPlacement,
-  keyOf,
-  type Placement,
-  placementRows,
-} from '../shifts/placements';
+import { isAnyPlacement, keyOf, type Placement } from '../shifts/placements';
 import { shifts } from '../shifts/tables';
 import { lockPeople } from '../talent/lock';
 import { type Priced, saveWork } from './save';
@@ -19,7 +14,10 @@ import { loadWork, type PayingAgency } from './work';
 
 /** Cancellation pay lapses when a booking comes to lie over it, and returns if that is moved away in time. */
 function withCancellationsNear(placements: readonly Placement[]): SQL {
-  return sql`with given as (${placementRows(placements)})
+  // As JSON, whose length the planner cannot see, so that a kept plan is used.
+  const rows = JSON.stringify(placements, ['talentId', 'shiftId']);
+  return sql`with given (talent_id, shift_id) as (
+      select * from json_to_recordset(${rows}) placement ("talentId" uuid, "shiftId" uuid))
     select * from given
     union
     select near.* from (
@@ -46,7 +44,13 @@ async function refreshLocked(
   await tx
     .delete(timesheetQueue)
     .where(isAnyPlacement(timesheetQueue, placements));
-  const works = await loadWork(tx, agency, withCancellationsNear(placements));
+  const planName = placements.length === 1 ? 'work_placed' : undefined;
+  const works = await loadWork(
+    tx,
+    agency,
+    withCancellationsNear(placements),
+    planName,
+  );
   const asked = new Set(placements.map(keyOf));
   const priced = (await saveWork(tx, agency, works, now)).filter(({ work }) =>
     asked.has(keyOf(work)),

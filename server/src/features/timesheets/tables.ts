@@ -73,6 +73,9 @@ export const timesheets = pgTable(
     unique('timesheets_once').on(table.shiftId, table.talentId),
     index('timesheets_by_day').on(table.agencyId, table.workDate),
     index('timesheets_by_reach').on(table.talentId, table.reachTo),
+    index('timesheets_decided')
+      .on(table.talentId, table.shiftId)
+      .where(sql`${table.decidedBy} is not null`),
     index('timesheets_outstanding')
       .on(table.agencyId, table.workDate)
       .where(isOutstanding(table)),

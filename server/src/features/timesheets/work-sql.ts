@@ -1,5 +1,5 @@
 import { type SQL, sql } from 'drizzle-orm';
-import { alias, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import { alias, type AnyPgColumn, PgDialect } from 'drizzle-orm/pg-core';
 import { jsonArray, jsonObject } from '../../platform/db/json';
 import { adjustments } from '../adjustments/tables';
 import { applications, IS_BOOKED } from '../applications/tables';
@@ -88,7 +88,7 @@ const FACTS = {
 const orNull = <Value>(id: AnyPgColumn, json: SQL<Value>): SQL<Value | null> =>
   sql`case when ${id} is not null then ${json} end`;
 
-export const WORK_JSON = jsonObject({
+const ROW = jsonObject({
   facts: jsonObject(FACTS),
   clocked: orNull(
     attendance.id,
@@ -126,7 +126,7 @@ export const WORK_JSON = jsonObject({
 });
 
 /** The limits make each an index lookup, whatever the planner guesses of how many rows are asked for. */
-export const WORK_JOINS = sql`
+const JOINS = sql`
   cross join lateral (select * from ${shifts} where ${shifts.id} = asked.shift_id limit 1) ${shifts}
   left join lateral (select * from ${attendance} where ${isTheirs(attendance)} limit 1) ${attendance} on true
   left join lateral (select * from ${timesheets} where ${isTheirs(timesheets)} limit 1) ${timesheets} on true
@@ -134,3 +134,12 @@ export const WORK_JOINS = sql`
     select * from ${applications}
     where ${isTheirs(applications)} and (${IS_BOOKED} or ${applications.bookedAt} is not null)
     order by ${IS_BOOKED} desc, ${applications.bookedAt} desc limit 1) ${applications} on true`;
+
+/** Every check-in runs this query, and Drizzle takes milliseconds to write it out, so that is done once. */
+function rendered<Value>(part: SQL<Value>): SQL<Value> {
+  const dialect = new PgDialect({ casing: 'snake_case' });
+  return sql`${sql.raw(dialect.sqlToQuery(part.inlineParams()).sql)}`;
+}
+
+export const WORK_JSON = rendered(ROW);
+export const WORK_JOINS = rendered(JOINS);

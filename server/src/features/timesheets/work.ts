@@ -70,16 +70,22 @@ function cancellationOf(
   return { at, callTime, endTime: plannedEndTime ?? endTime, breakMin };
 }
 
-/** `keys` is a query for distinct rows of `talent_id` and `shift_id`. Those of another agency's shifts are left out. */
+/**
+ * `keys` is a query for distinct rows of `talent_id` and `shift_id`. Those of another agency's shifts are left out.
+ * For one person, planning takes far longer than reading, so give a `planName` under which PostgreSQL keeps the plan.
+ */
 export async function loadWork(
   db: Database,
   agency: PayingAgency,
   keys: SQL,
+  planName = '',
 ): Promise<Work[]> {
   const rows = await db
     .select({ row: WORK_JSON })
     .from(sql`(${keys}) asked ${WORK_JOINS}`)
-    .where(eq(shifts.agencyId, agency.id));
+    .where(eq(shifts.agencyId, agency.id))
+    .prepare(planName)
+    .execute();
 
   return rows.map(({ row: { facts, clocked, booking, sheet } }) => {
     const cancellation = sheet?.cancellation ?? null;

@@ -1,22 +1,27 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 
-// Writes whose rows travel as one parameter, since Drizzle takes seconds to
-// build thousands. A field that some rows have is null in the others.
+// Writes whose rows travel as one parameter a column, since Drizzle takes seconds
+// to build thousands. A field that some rows have is null in the others.
 
 function asRecordSet(
   table: PgTable,
   rows: readonly Record<string, unknown>[],
 ): { names: string[]; recordSet: SQL } {
-  const fields = [...new Set(rows.flatMap(row => Object.keys(row)))];
-  const columns = fields.map(field => [field, toSnakeCase(field)] as const);
-  const records = rows.map(row =>
-    Object.fromEntries(columns.map(([field, name]) => [name, row[field]])),
+  const given = Object.entries(getTableColumns(table)).filter(([field]) =>
+    rows.some(row => field in row),
   );
+  const columns = given.map(([field, column]) => {
+    const values = rows.map(({ [field]: value = null }) =>
+      value === null ? null : column.mapToDriverValue(value),
+    );
+    return sql`unnest(${sql.param(values)}::text[])::${sql.raw(column.getSQLType())}
+      as ${sql.identifier(toSnakeCase(field))}`;
+  });
   return {
-    names: columns.map(([, name]) => name),
-    recordSet: sql`json_populate_recordset(null::${table}, ${JSON.stringify(records)})`,
+    names: given.map(([field]) => toSnakeCase(field)),
+    recordSet: sql`(select ${sql.join(columns, sql`, `)}) given`,
   };
 }
 
@@ -40,5 +45,5 @@ export function updateRows<Table extends PgTable & { id: AnyPgColumn }>(
     .map(sql.identifier)
     .map(column => sql`${column} = given.${column}`);
   return sql`update ${table} set ${sql.join(assignments, sql`, `)}
-    from ${recordSet} given where ${table.id} = given.id`;
+    from ${recordSet} where ${table.id} = given.id`;
 }

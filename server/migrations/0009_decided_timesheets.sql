@@ -1,0 +1,1 @@
+CREATE INDEX "timesheets_decided" ON "timesheets" USING btree ("talent_id","shift_id") WHERE "timesheets"."decided_by" is not null;
