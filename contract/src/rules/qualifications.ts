@@ -44,7 +44,7 @@ export function qualificationStatusOn(
 }
 
 /** Those of the agency's qualifications that the shift names, or that everyone needs. */
-export function requiredQualifications<Item extends Requirement>(
+function requiredQualifications<Item extends Requirement>(
   shift: Pick<Shift, 'qualificationIds'>,
   qualifications: readonly Item[],
 ): Item[] {
