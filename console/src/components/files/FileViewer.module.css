@@ -1,7 +1,7 @@
 .viewer {
   position: relative;
   display: flex;
-  flex: none;
+  width: 100%;
   overflow: hidden;
   border: 1px solid var(--line);
   border-radius: 12px;

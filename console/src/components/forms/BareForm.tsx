@@ -1,6 +1,7 @@
 import {
   type ReactNode,
   type SyntheticEvent,
+  useEffect,
   useLayoutEffect,
   useRef,
   useState,
@@ -31,6 +32,13 @@ export function BareForm<Values>({
   const [refusals, setRefusals] = useState(0);
   const [unplaced, setUnplaced] = useState('');
   const { errors, failure } = form;
+
+  // A drawer sets the focus as it opens, which may be before its form has loaded.
+  useEffect(() => {
+    element.current
+      ?.querySelector<HTMLElement>('[role=dialog] [data-autofocus]')
+      ?.focus();
+  }, []);
 
   useLayoutEffect(() => {
     const shown = [

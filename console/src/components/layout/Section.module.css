@@ -3,7 +3,8 @@
   flex-direction: column;
   gap: 12px;
 
-  & + & {
+  & + &,
+  &[data-aside] {
     margin-top: 6px;
     padding-top: 22px;
     border-top: 1px solid var(--line);

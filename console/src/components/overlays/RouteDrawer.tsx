@@ -51,7 +51,7 @@ export function RouteDrawer({
       }}
       onClose={() => isTopmost() && close()}
     >
-      <Drawer.Overlay />
+      <Drawer.Overlay data-faint />
       <Drawer.Content>
         <div className={classes.header}>
           <div className={classes.heading}>

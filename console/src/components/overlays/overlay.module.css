@@ -2,6 +2,11 @@
   background: var(--scrim);
   animation: fade 160ms;
 
+  /* The list stays readable beside its drawer. */
+  &[data-faint] {
+    opacity: 0.55;
+  }
+
   /* What a signed-out person must not read. */
   &[data-opaque] {
     backdrop-filter: blur(14px);

@@ -43,6 +43,7 @@ export const paperworkEndpoints = {
     params: byId,
     body: formChangesSchema,
     response: formSchema,
+    refusals: ['changed'],
   }),
   listFormResponses: agency('GET', '/agency/form-responses', {
     summary: 'List submitted forms',

@@ -32,7 +32,7 @@ export const payEndpoints = {
     response: payRulesSchema,
     description:
       'A shift follows the set in force on the day of its call time, and overtime the first set of its week that has any. Unpaid work is priced again. It is refused once work called from `effectiveFrom` onward is on a payment.',
-    refusals: ['wrong_state'],
+    refusals: ['wrong_state', 'changed'],
   }),
   listAdjustments: agency('GET', '/agency/adjustments', {
     summary: 'List adjustments',

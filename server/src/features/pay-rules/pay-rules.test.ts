@@ -261,3 +261,18 @@ it('previews a run, includes earlier work, and marks many paid', async ({
     skipped: [{ id: talent.id, code: 'not_found' }],
   });
 });
+
+it('refuses to replace a set that has changed since it was seen', async ({
+  agency,
+}) => {
+  const set = fields =>
+    agency.call(agencyEndpoints.setPayRules, {
+      body: { effectiveFrom: '2190-01-01', ...fields },
+    });
+  const { updatedAt: seen } = await set({ minimumHours: 2 });
+
+  await set({ minimumHours: 3, seen });
+  await expect(set({ minimumHours: 4, seen })).rejects.toMatchObject({
+    code: 'changed',
+  });
+});

@@ -15,6 +15,14 @@ import { AuditFilters } from './AuditFilters';
 import { useT } from './locale';
 import { useAuditWording } from './wording';
 
+/** A new record's every field counts as changed, which is too much for a list. */
+function isEdit({ action, changes }: AuditEntry): boolean {
+  return (
+    action.endsWith('.edited') ||
+    Object.values(changes).some(({ from }) => from !== null)
+  );
+}
+
 export function AuditPage(): React.JSX.Element {
   const t = useT();
   const navigate = useNavigate();
@@ -43,7 +51,7 @@ export function AuditPage(): React.JSX.Element {
             {what(entry)}
           </Text>
           <Text size="xs" c="dimmed" truncate>
-            {summary(entry)}
+            {isEdit(entry) && summary(entry)}
           </Text>
         </>
       ),

@@ -26,10 +26,6 @@ const en = {
     added: 'Created the event {{record}}',
     edited: 'Changed the event {{record}}',
   },
-  form: {
-    added: 'Created the form {{record}}',
-    edited: 'Changed the form {{record}}',
-  },
   qualification: {
     added: 'Added the qualification {{record}}',
     edited: 'Changed the qualification {{record}}',
@@ -66,6 +62,7 @@ const en = {
   message: { sent: 'Sent a message to a crew' },
   attendance: { reviewed: 'Set the hours of {{person}} on {{shift}}' },
   timesheet: {
+    noted: 'Wrote a note on the timesheet of {{person}} for {{shift}}',
     decided: 'Set the times of {{person}} on {{shift}}',
     approved: 'Approved the timesheet of {{person}} for {{shift}}',
   },
@@ -125,10 +122,6 @@ const es: typeof en = {
     added: 'Creó el evento {{record}}',
     edited: 'Cambió el evento {{record}}',
   },
-  form: {
-    added: 'Creó el formulario {{record}}',
-    edited: 'Cambió el formulario {{record}}',
-  },
   qualification: {
     added: 'Añadió la acreditación {{record}}',
     edited: 'Cambió la acreditación {{record}}',
@@ -165,6 +158,7 @@ const es: typeof en = {
   message: { sent: 'Envió un mensaje al personal' },
   attendance: { reviewed: 'Fijó las horas de {{person}} en {{shift}}' },
   timesheet: {
+    noted: 'Anotó las horas de {{person}} en {{shift}}',
     decided: 'Fijó el horario de {{person}} en {{shift}}',
     approved: 'Aprobó las horas de {{person}} en {{shift}}',
   },

@@ -1,5 +1,7 @@
 import type { AuditEntry } from '@callmark/contract';
 import { useFormat } from '../../../lib/format';
+import { weekdayName } from '../../../lib/weekdays';
+import { FIELDS } from './field-texts';
 import { useT } from './locale';
 
 interface Change {
@@ -17,6 +19,18 @@ interface AuditWording {
 
 /** An id or a version says nothing to a reader. */
 const UNREADABLE = /(^id|Id|Version)$/;
+
+/** The fields whose values are the API's codes, and not somebody's words. */
+const CODED =
+  /^(status|role|category|payUnit|paidFrom|holdReason|overriddenChecks)$|By$/;
+
+const FIELD_ORDER = Object.keys(FIELDS.en.fields);
+
+function placeOf(field: string): number {
+  return FIELD_ORDER.includes(field)
+    ? FIELD_ORDER.indexOf(field)
+    : FIELD_ORDER.length;
+}
 
 /** `callTime` or `no_show` as words, for what has no sentence of its own. */
 function spelledOut(code: string): string {
@@ -42,7 +56,7 @@ export function useAuditWording(): AuditWording {
     });
   }
 
-  function wordText(text: string): string {
+  function wordText(field: string, text: string): string {
     if (/^\d{4}-\d\d-\d\dT[\d:.]+Z$/.test(text) && Date.parse(text)) {
       return format.dateTime(text);
     }
@@ -52,7 +66,9 @@ export function useAuditWording(): AuditWording {
     if (/^-?\d+\.\d\d$/.test(text)) {
       return format.decimal(text);
     }
-    return /^[a-z_]+$/.test(text) ? lookUp('values', text) : text;
+    return CODED.test(field) && /^[a-z_]+$/.test(text)
+      ? lookUp('values', text)
+      : text;
   }
 
   function wordValue(field: string, value: unknown): string {
@@ -70,10 +86,15 @@ export function useAuditWording(): AuditWording {
         .flatMap(([label, words]) => (words ? `${label} ${words}` : []))
         .join(', ');
     }
+    if (field === 'weekdays' || field === 'weekStartsOn') {
+      return weekdayName(format, Number(value), 'weekday');
+    }
     if (typeof value === 'boolean') {
       return t(value ? 'common.yes' : 'common.no');
     }
-    return typeof value === 'string' ? wordText(value) : String(value ?? '');
+    return typeof value === 'string'
+      ? wordText(field, value)
+      : String(value ?? '');
   }
 
   return {
@@ -99,6 +120,7 @@ export function useAuditWording(): AuditWording {
     changes: ({ changes }) =>
       Object.entries(changes)
         .filter(([field]) => !UNREADABLE.test(field))
+        .sort(([a], [b]) => placeOf(a) - placeOf(b))
         .map(([field, { from, to }]): Change => ({
           label: capitalised(lookUp('fields', field)),
           from: wordValue(field, from),

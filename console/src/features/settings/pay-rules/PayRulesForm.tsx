@@ -15,12 +15,12 @@ import { FieldRow } from '../../../components/layout/FieldRow';
 import { Section } from '../../../components/layout/Section';
 import { useFormat } from '../../../lib/format';
 import { useSession } from '../../../lib/session';
+import { weekdayOptions } from '../../../lib/weekdays';
 import { WithPreview } from '../WithPreview';
 import { useT } from './locale';
 import { PremiumFields } from './PremiumFields';
 import { StartingPoints } from './StartingPoints';
 import { OVERTIME_LIMITS, toBody, toValues } from './values';
-import { weekdayOptions } from './weekdays';
 import { WorkedExample } from './WorkedExample';
 
 interface PayRulesFormProps {

@@ -15,9 +15,9 @@ import { TimeInput } from '../../../components/inputs/TimeInput';
 import { Card } from '../../../components/layout/Card';
 import { Section } from '../../../components/layout/Section';
 import { useFormat } from '../../../lib/format';
+import { weekdayOptions } from '../../../lib/weekdays';
 import { useT } from './locale';
 import type { PremiumValues, RuleValues } from './values';
-import { weekdayOptions } from './weekdays';
 
 const BLANK: PremiumValues = {
   name: '',

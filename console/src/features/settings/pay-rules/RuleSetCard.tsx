@@ -7,9 +7,9 @@ import { StatusPill } from '../../../components/display/StatusPill';
 import { Card } from '../../../components/layout/Card';
 import { useFormat } from '../../../lib/format';
 import { useCan } from '../../../lib/session';
+import { weekdayOptions } from '../../../lib/weekdays';
 import { useT } from './locale';
 import { OVERTIME_LIMITS } from './values';
-import { weekdayOptions } from './weekdays';
 
 const TONES = { coming: 'info', current: 'accent', past: 'muted' } as const;
 

@@ -2,8 +2,14 @@ import type { RuleSet } from '@callmark/contract';
 import { Button, Group, Input } from '@mantine/core';
 import { useState } from 'react';
 import { Notice } from '../../../components/feedback/Notice';
+import { useSession } from '../../../lib/session';
 import { useT } from './locale';
-import { type Place, PLACES, startingPoint } from './starting-points';
+import {
+  CURRENCIES,
+  type Place,
+  PLACES,
+  startingPoint,
+} from './starting-points';
 
 export function StartingPoints({
   onChoose,
@@ -11,11 +17,15 @@ export function StartingPoints({
   onChoose: (rules: Partial<RuleSet>) => void;
 }): React.JSX.Element {
   const t = useT();
+  const { currency } = useSession().agency;
   const [chosen, setChosen] = useState<Place>();
 
   function choose(place: Place): void {
     setChosen(place);
-    onChoose(startingPoint(place, t('start.night')));
+    const rules = startingPoint(place, t('start.night'));
+    onChoose(
+      CURRENCIES[place] === currency ? rules : { ...rules, mileage: null },
+    );
   }
 
   return (
@@ -36,7 +46,9 @@ export function StartingPoints({
       </Input.Wrapper>
       {chosen && (
         <Notice tone="info" role="status" title={t('start.caution')}>
-          {t(`start.${chosen}`)}
+          {t(`start.${chosen}`)}{' '}
+          {CURRENCIES[chosen] === currency &&
+            t(`start.mileage.${CURRENCIES[chosen]}`)}
         </Notice>
       )}
     </>

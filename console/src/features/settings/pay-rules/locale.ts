@@ -17,6 +17,11 @@ export const useT = defineTexts({
     start: {
       label: 'Start from',
       night: 'Night work',
+      mileage: {
+        GBP: 'Mileage is HMRC’s rate from April 2026, for the first 10,000 miles.',
+        USD: 'Mileage is the IRS’s rate of January 2026: check this year’s.',
+        EUR: 'Mileage is the tax-free rate.',
+      },
       caution: 'A starting point, not legal advice',
       places: {
         uk: 'United Kingdom',
@@ -24,12 +29,12 @@ export const useT = defineTexts({
         california: 'California',
         spain: 'Spain',
       },
-      uk: 'Holiday pay is rolled up at 12.07%, as it may be for irregular hours. Mileage is HMRC’s rate from April 2026, for the first 10,000 miles.',
-      us: 'Federal overtime begins after 40 hours a week, and your state may ask for more. Mileage is the IRS’s rate of January 2026: check this year’s.',
+      uk: 'Holiday pay is rolled up at 12.07%, as it may be for irregular hours.',
+      us: 'Federal overtime begins after 40 hours a week, and your state may ask for more.',
       california:
-        'Daily, weekly and seventh-day overtime. Reporting-time pay and missed-break premiums are not included. Mileage is the IRS’s rate of January 2026: check this year’s.',
+        'Daily, weekly and seventh-day overtime. Reporting-time pay and missed-break premiums are not included.',
       spain:
-        'The law defines the night as 22:00 to 06:00. Its premium, like overtime, is set by your collective agreement: 25% is only an example. Mileage is the tax-free rate.',
+        'The law defines the night as 22:00 to 06:00. Its premium, like overtime, is set by your collective agreement: 25% is only an example.',
     },
     effectiveFrom: 'In force from',
     effectiveHint:
@@ -112,6 +117,11 @@ export const useT = defineTexts({
     start: {
       label: 'Partir de',
       night: 'Nocturnidad',
+      mileage: {
+        GBP: 'La tarifa por milla es la de HMRC desde abril de 2026, hasta 10 000 millas.',
+        USD: 'La tarifa por milla es la del IRS de enero de 2026: comprueba la de este año.',
+        EUR: 'El kilometraje es el importe exento de IRPF.',
+      },
       caution: 'Un punto de partida, no asesoramiento legal',
       places: {
         uk: 'Reino Unido',
@@ -119,12 +129,12 @@ export const useT = defineTexts({
         california: 'California',
         spain: 'España',
       },
-      uk: 'Las vacaciones se prorratean al 12,07 %, como se permite con horas irregulares. La tarifa por milla es la de HMRC desde abril de 2026, hasta 10 000 millas.',
-      us: 'Las horas extra federales empiezan tras 40 horas semanales, y tu estado puede exigir más. La tarifa por milla es la del IRS de enero de 2026: comprueba la de este año.',
+      uk: 'Las vacaciones se prorratean al 12,07 %, como se permite con horas irregulares.',
+      us: 'Las horas extra federales empiezan tras 40 horas semanales, y tu estado puede exigir más.',
       california:
-        'Horas extra diarias, semanales y del séptimo día. No incluye el pago por presentarse ni por descansos perdidos. La tarifa por milla es la del IRS de enero de 2026: comprueba la de este año.',
+        'Horas extra diarias, semanales y del séptimo día. No incluye el pago por presentarse ni por descansos perdidos.',
       spain:
-        'La ley fija la noche de 22:00 a 06:00. Su plus, como las horas extra, lo marca tu convenio: el 25 % es solo un ejemplo. El kilometraje es el importe exento de IRPF.',
+        'La ley fija la noche de 22:00 a 06:00. Su plus, como las horas extra, lo marca tu convenio: el 25 % es solo un ejemplo.',
     },
     effectiveFrom: 'Vigentes desde',
     effectiveHint:

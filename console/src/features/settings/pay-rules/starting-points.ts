@@ -3,6 +3,14 @@ import type { RuleSet } from '@callmark/contract';
 export const PLACES = ['uk', 'us', 'california', 'spain'] as const;
 export type Place = (typeof PLACES)[number];
 
+/** The currency of each one's mileage rate. */
+export const CURRENCIES = {
+  uk: 'GBP',
+  us: 'USD',
+  california: 'USD',
+  spain: 'EUR',
+} as const;
+
 /** Overtime under the Fair Labor Standards Act, and the IRS's business mileage rate for 2026. */
 const US = {
   overtime: {
