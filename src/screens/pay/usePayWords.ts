@@ -58,7 +58,8 @@ export function usePayWords(): PayWords {
       }
       const plainly =
         kind === 'basic' && payUnit === 'shift' ? 'flat' : 'hours';
-      return t(`pay.calculation.${rate ? 'hourly' : plainly}`, {
+      const byRate = kind === 'premium' ? 'extra' : 'hourly';
+      return t(`pay.calculation.${rate ? byRate : plainly}`, {
         hours: format.decimal(hours),
         rate: rate && format.rate(rate, currency),
       });

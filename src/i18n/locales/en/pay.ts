@@ -65,6 +65,7 @@ export const pay = {
   },
   calculation: {
     hourly: '{{hours}} h × {{rate}}',
+    extra: '{{hours}} h × {{rate}} extra',
     flat: '{{hours}} h, flat rate',
     hours: '{{hours}} h',
   },
@@ -153,7 +154,7 @@ export const pay = {
     open: 'Open statement',
     save: 'Save PDF',
     saved: 'Statement saved',
-    note: 'The statement shows pay before tax. It is not a payslip.',
+    note: 'The statement is before tax, and not a payslip.',
     offline: 'You are offline. The statement needs a connection.',
     noViewer: 'No app on this phone can open a PDF. Save it instead.',
   },

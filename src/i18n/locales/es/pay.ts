@@ -69,6 +69,7 @@ export const pay = {
   },
   calculation: {
     hourly: '{{hours}} h × {{rate}}',
+    extra: '{{hours}} h × {{rate}} más',
     flat: '{{hours}} h, importe fijo',
     hours: '{{hours}} h',
   },
@@ -157,7 +158,7 @@ export const pay = {
     open: 'Abrir el detalle',
     save: 'Guardar PDF',
     saved: 'Detalle guardado',
-    note: 'El detalle del pago va en bruto. No es una nómina.',
+    note: 'El detalle va en bruto y no es una nómina.',
     offline: 'No tienes conexión, y el PDF la necesita.',
     noViewer: 'Ninguna aplicación de este teléfono abre PDF. Puedes guardarlo.',
   },

@@ -22,17 +22,22 @@ export function LedgerLine({
   variant = 'body',
 }: LedgerLineProps): React.JSX.Element {
   const flexBasis = NARROWEST_LABEL * useFontScale();
+  const color = variant === 'detail' ? 'muted' : 'text';
   return (
     <Row accessible wrap top style={styles.line}>
       <Stack style={[styles.label, { flexBasis }]}>
-        <Text variant={variant}>{label}</Text>
+        <Text variant={variant} color={color}>
+          {label}
+        </Text>
         {detail ? (
           <Text variant="detail" color="muted">
             {detail}
           </Text>
         ) : null}
       </Stack>
-      <Text variant={variant}>{value}</Text>
+      <Text variant={variant} color={color}>
+        {value}
+      </Text>
     </Row>
   );
 }
