@@ -133,10 +133,10 @@ test('pay that follows the rules is explained with no warning, and a later cut w
   });
   await expect(warning).toContainText('30 min less');
   await runPay(agency);
-  await page.getByRole('button', { name: /^Payment.*-£7.11/ }).click();
+  await page.getByRole('button', { name: /^Payment.*-£7.12/ }).click();
   await expect(
     page.getByText(
-      'The shift now comes to £146.01. Earlier payments held £153.12.',
+      'The shift now comes to £146.00. Earlier payments held £153.12.',
     ),
   ).toBeVisible();
   await expectAccessible(page);

@@ -9,6 +9,7 @@ import { Row } from '../../components/layout/Row';
 import { Text } from '../../components/text/Text';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import type { SchemaForm } from '../../hooks/useSchemaForm';
 import { useSignedIn } from '../../hooks/useSignedIn';
 import { selectPayRules } from '../../redux/selectors/records';
@@ -29,11 +30,18 @@ export function AmountFields({
 }: Pick<SchemaForm<TypedExpense, ValidExpense>, 'bind'>): React.JSX.Element {
   const { t } = useTranslation();
   const format = useFormat();
+  const isCompact = useIsCompact();
   const { currency } = useSignedIn().agency;
   const mileage = mileageOn(useAppSelector(selectPayRules), bind('date').value);
   const distance = bind('distance');
   const byDistance = bind('basis').value === 'distance';
   const { amount } = priceDistance(distance.value, mileage, currency);
+  const price = amount && format.money(amount, currency);
+  const rate =
+    mileage &&
+    t(`expenses.mileageRate.${mileage.unit}`, {
+      rate: format.rate(mileage.rate, currency),
+    });
 
   return (
     <>
@@ -56,24 +64,18 @@ export function AmountFields({
           inputMode="decimal"
           enterKeyHint="done"
           placeholder="0"
-          hint={
-            mileage
-              ? t(`expenses.mileageRate.${mileage.unit}`, {
-                  rate: format.rate(mileage.rate, currency),
-                })
-              : undefined
-          }
+          hint={[isCompact && price, rate].filter(Boolean).join('. ')}
           trailing={
-            amount && (
+            !isCompact && price ? (
               <Text
                 aria-live="polite"
                 variant="strong"
                 color="accent"
                 style={styles.price}
               >
-                {format.money(amount, currency)}
+                {price}
               </Text>
-            )
+            ) : null
           }
         />
       ) : (

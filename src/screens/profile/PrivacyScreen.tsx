@@ -40,15 +40,17 @@ export function PrivacyScreen(): React.JSX.Element {
           {TOPICS.map(({ name, icon }) => (
             <Row key={name} top gap="lg">
               <IconDisc icon={icon} tone="accent" />
-              <Stack grow gap="xs">
-                <Text role="heading" aria-level={2} variant="strong">
-                  {t(`profile.privacy.${name}.title`)}
-                </Text>
-                <Text variant="detail" color="muted">
-                  {t(`profile.privacy.${name}.message`, {
-                    agency: agency.name,
-                  })}
-                </Text>
+              <Stack grow gap="md">
+                <Stack gap="xs">
+                  <Text role="heading" aria-level={2} variant="strong">
+                    {t(`profile.privacy.${name}.title`)}
+                  </Text>
+                  <Text variant="detail" color="muted">
+                    {t(`profile.privacy.${name}.message`, {
+                      agency: agency.name,
+                    })}
+                  </Text>
+                </Stack>
                 {name === 'erasure' && <ErasureTerms />}
               </Stack>
             </Row>
