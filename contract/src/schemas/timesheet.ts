@@ -103,15 +103,21 @@ export const timesheetDecisionSchema = z
     note: field.freeText.nullish(),
     seen: field.seen,
   })
-  .superRefine(
-    field.faultAt('endAt', ({ startAt, endAt, noShow, note }) => {
-      if (startAt && endAt) {
-        return noShow ? 'times_or_no_show' : field.spanFault(startAt, endAt);
+  .superRefine((decision, context) => {
+    const { startAt, endAt, noShow, note } = decision;
+    const needsTimes =
+      !noShow && Boolean(startAt ?? endAt ?? note === undefined);
+    for (const name of ['startAt', 'endAt'] as const) {
+      if (Boolean(decision[name]) !== needsTimes) {
+        const message = 'times_or_no_show';
+        context.addIssue({ code: 'custom', message, path: [name] });
       }
-      return startAt || endAt || (!noShow && note === undefined)
-        ? 'times_or_no_show'
-        : null;
-    }),
+    }
+  })
+  .superRefine(
+    field.faultAt('endAt', ({ startAt, endAt }) =>
+      startAt && endAt ? field.spanFault(startAt, endAt) : null,
+    ),
   )
   .superRefine(
     field.faultAt('breakMin', ({ startAt, endAt, breakMin }) =>
