@@ -40,6 +40,7 @@ const FEATURES = [
   'scheduling',
   'venues',
   'messages',
+  'schedule',
   'reviews',
   'timesheet-decisions',
   'adjustments',

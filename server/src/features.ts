@@ -32,6 +32,7 @@ import { announceShifts } from './features/publishing/announce';
 import { publishingRoutes } from './features/publishing/routes';
 import { qualificationRoutes } from './features/qualifications/routes';
 import { reviewRoutes } from './features/reviews/routes';
+import { scheduleRoutes } from './features/schedule/routes';
 import { schedulingRoutes } from './features/scheduling/routes';
 import { shiftRoutes } from './features/shifts/routes';
 import { ssoRoutes } from './features/sso/routes';
@@ -74,6 +75,7 @@ export const ROUTES: ((route: Route, context: Context) => void)[] = [
   venueRoutes,
   eventRoutes,
   messageRoutes,
+  scheduleRoutes,
   qualificationRoutes,
   offerRoutes,
   payRulesRoutes,

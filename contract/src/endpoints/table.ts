@@ -8,6 +8,7 @@ import { payrollFilesEndpoints } from './agency/payroll-files';
 import { peopleEndpoints } from './agency/people';
 import { privacyEndpoints } from './agency/privacy';
 import { qualificationsEndpoints } from './agency/qualifications';
+import { scheduleEndpoints } from './agency/schedule';
 import { settingsEndpoints } from './agency/settings';
 import { shiftsEndpoints } from './agency/shifts';
 import { timesheetsEndpoints } from './agency/timesheets';
@@ -38,6 +39,7 @@ export const agencyEndpoints = {
   ...eventsEndpoints,
   ...shiftsEndpoints,
   ...bookingsEndpoints,
+  ...scheduleEndpoints,
   ...timesheetsEndpoints,
   ...paperworkEndpoints,
   ...payEndpoints,
@@ -54,6 +56,7 @@ export const AGENCY_AREAS = {
   Events: eventsEndpoints,
   Shifts: shiftsEndpoints,
   Bookings: bookingsEndpoints,
+  Schedule: scheduleEndpoints,
   Timesheets: timesheetsEndpoints,
   Paperwork: paperworkEndpoints,
   Pay: payEndpoints,

@@ -24,7 +24,7 @@ export const BOOKING_CHECKS = [
 ] as const;
 export type BookingCheck = (typeof BOOKING_CHECKS)[number];
 
-const BOOKING_WARNINGS = ['outside_availability', 'short_rest'] as const;
+export const BOOKING_WARNINGS = ['outside_availability', 'short_rest'] as const;
 export type BookingWarning = (typeof BOOKING_WARNINGS)[number];
 
 /** What the checks need to know of a person. */

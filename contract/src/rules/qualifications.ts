@@ -44,7 +44,7 @@ export function qualificationStatusOn(
 }
 
 /** Those of the agency's qualifications that the shift names, or that everyone needs. */
-function requiredQualifications<Item extends Requirement>(
+export function requiredQualifications<Item extends Requirement>(
   shift: Pick<Shift, 'qualificationIds'>,
   qualifications: readonly Item[],
 ): Item[] {

@@ -148,6 +148,23 @@ export const shiftChangesSchema = editable.partial().extend({
   seen: field.seen,
 });
 
+/** What the shifts of an event usually have in common. */
+export const sharedChangesSchema = editable
+  .pick({
+    venueId: true,
+    brief: true,
+    contactName: true,
+    contactPhone: true,
+    whatsappLink: true,
+    formIds: true,
+  })
+  .partial()
+  .extend({
+    ids: field.uniqueIds(LIMITS.shiftsAtOnce).min(1),
+    /** By id, each shift's `updatedAt` when it was read. */
+    seen: z.record(field.id, field.instant).default({}),
+  });
+
 export const shiftCopySchema = z.object({
   ids: field.uniqueIds(LIMITS.shiftsAtOnce).min(1),
   /** Makes the call safe to repeat. */
@@ -157,14 +174,16 @@ export const shiftCopySchema = z.object({
   /** So many copies, each `daysLater` after the last. */
   times: z.int().min(1).max(104).default(1),
   withCrew: z.boolean().default(false),
-  /** Puts the copies in a new event of this name. Otherwise each stays in its shift's event. */
+  /** Puts the copies in a new event of this name, for the same client. Otherwise each stays in its shift's event. */
   eventName: field.name.optional(),
 });
 
 /** A skipped `id` is a person's, and `shiftId` is the copy on which they could not be booked. */
 export const copiedShiftsSchema = z.object({
   items: z.array(shiftSchema),
-  skipped: z.array(skippedSchema.extend({ shiftId: stored.id })),
+  skipped: z.array(
+    skippedSchema.extend({ name: stored.text, shiftId: stored.id }),
+  ),
 });
 
 export const rateCorrectionSchema = z.object({

@@ -58,6 +58,15 @@ export const bookingsEndpoints = {
       'Checked as an applicant is. The person may be only invited, and the shift may have ended, as for a walk-in. If they have applied, that application is booked.',
     refusals: ['not_found', ...BOOKING_REFUSALS],
   }),
+  bookManyDirectly: agency('POST', '/agency/bookings/many', {
+    summary: 'Book many people on one shift, in the order given',
+    permission: 'shifts.write',
+    body: z.object(newOffersSchema.shape),
+    response: bulkOf(applicationSchema),
+    description:
+      "Each is checked as a single direct booking is, and a skipped `id` is a person's. Safe to repeat.",
+    refusals: ['not_found'],
+  }),
   decline: agency('POST', '/agency/applications/:id/decline', {
     summary: 'Decline an applicant',
     permission: 'shifts.write',

@@ -2,6 +2,7 @@ import { reasonSchema } from '../../schemas/application';
 import { bulkOf, idsSchema, pageOf } from '../../schemas/lists';
 import {
   copiedShiftsSchema,
+  sharedChangesSchema,
   shiftChangesSchema,
   shiftCopySchema,
   shiftSchema,
@@ -38,6 +39,15 @@ export const shiftsEndpoints = {
       'overlaps_booking',
       'overlaps_time_off',
     ],
+  }),
+  editShifts: agency('POST', '/agency/shifts/edit', {
+    summary: 'Give many shifts one venue, brief, contact or set of forms',
+    permission: 'shifts.write',
+    body: sharedChangesSchema,
+    response: bulkOf(shiftSchema),
+    description:
+      'All or none. Each is edited as a single shift is, and each person gets one mail.',
+    refusals: ['not_found', 'shift_not_open', 'changed'],
   }),
   cancelShift: agency('POST', '/agency/shifts/:id/cancel', {
     summary: 'Cancel a shift and every active application',

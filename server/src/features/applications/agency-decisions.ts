@@ -6,6 +6,7 @@ import {
 } from '@callmark/contract';
 import type { AgencyCaller } from '../../platform/caller';
 import type { Database } from '../../platform/db/database';
+import type { BulkOutcome } from '../../platform/http/bulk';
 import { createRecord } from '../../platform/lists/records';
 import { found, Refusal, refuseIf } from '../../platform/refusal';
 import { termsOf } from '../shifts/terms';
@@ -32,6 +33,25 @@ export function bookDirectly(
       return booked.map(record => ({ record }));
     }),
   );
+}
+
+export function bookManyDirectly(
+  tx: Database,
+  caller: AgencyCaller,
+  { shiftId, talentIds }: BodyOf<typeof agencyEndpoints.bookManyDirectly>,
+): Promise<BulkOutcome<Application>> {
+  const asked = talentIds.map(talentId => ({
+    talentId,
+    shiftId,
+    walkIn: true,
+  }));
+  return changeRoster(tx, caller, asked, async roster => {
+    const { booked, refused } = await bookPeople(roster, asked);
+    return {
+      items: booked,
+      skipped: refused.map(({ talentId, cause }) => ({ id: talentId, cause })),
+    };
+  });
 }
 
 /** Turns down a late request to drop out. */

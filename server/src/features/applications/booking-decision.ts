@@ -1,5 +1,6 @@
 import {
   type BookingCheck,
+  type BookingPolicy,
   type Cause,
   clashOf,
   failedChecks,
@@ -7,7 +8,11 @@ import {
   whyClosed,
 } from '@callmark/contract';
 import type { Placement } from '../shifts/placements';
-import { candidateFor, loadCandidates } from './candidates';
+import {
+  type CandidateFacts,
+  candidateFor,
+  loadCandidates,
+} from './candidates';
 import { type LockedRoster, shiftIn } from './locked-roster';
 
 export interface BookingRequest extends Placement {
@@ -25,6 +30,14 @@ export interface Verdict<Request> {
   failed: BookingCheck[];
 }
 
+/** What `loadCandidates` read, with the shifts and the time. */
+interface BookingFacts {
+  people: ReadonlyMap<string, CandidateFacts>;
+  policy: BookingPolicy;
+  now: number;
+  shiftOf: (id: string) => Shift;
+}
+
 function whyNoSpot(shift: Shift, now: number, walkIn = false): Cause | null {
   const closed = whyClosed(shift, now);
   if (closed && !(walkIn && closed === 'shift_ended')) {
@@ -38,25 +51,16 @@ function whyNoSpot(shift: Shift, now: number, walkIn = false): Cause | null {
  * nothing. Judged `in_turn`, each request that passes takes its spot and its
  * hours from those that follow.
  */
-export async function decideBookings<Request extends BookingRequest>(
-  roster: LockedRoster,
+export function judgeBookings<Request extends BookingRequest>(
+  { people, policy, now, shiftOf }: BookingFacts,
   requests: readonly Request[],
   judged: 'in_turn' | 'each_alone',
-): Promise<Verdict<Request>[]> {
-  if (requests.length === 0) {
-    return [];
-  }
-  const { people, policy } = await loadCandidates(
-    roster.tx,
-    roster.caller.agency,
-    requests.map(({ talentId }) => talentId),
-    [...new Set(requests.map(({ shiftId }) => shiftIn(roster, shiftId)))],
-  );
+): Verdict<Request>[] {
   const filling = new Map<string, Shift>();
 
   return requests.map(request => {
     const { talentId, shiftId, walkIn, override } = request;
-    const shift = filling.get(shiftId) ?? shiftIn(roster, shiftId);
+    const shift = filling.get(shiftId) ?? shiftOf(shiftId);
     const person = people.get(talentId);
     if (!person?.hasAccess) {
       const cause = person ? 'talent_inactive' : 'not_found';
@@ -65,7 +69,7 @@ export async function decideBookings<Request extends BookingRequest>(
     const candidate = candidateFor(person, shift);
     const cause = person.booked.some(({ id }) => id === shiftId)
       ? 'already_booked'
-      : (whyNoSpot(shift, roster.now, walkIn) ??
+      : (whyNoSpot(shift, now, walkIn) ??
         clashOf(shift, { ...candidate, zone: policy.timezone }));
     if (cause) {
       return { request, cause, failed: [] };
@@ -80,4 +84,27 @@ export async function decideBookings<Request extends BookingRequest>(
     }
     return { request, cause: null, failed };
   });
+}
+
+/** `judgeBookings` on facts that the roster's locks keep true. */
+export async function decideBookings<Request extends BookingRequest>(
+  roster: LockedRoster,
+  requests: readonly Request[],
+  judged: 'in_turn' | 'each_alone',
+): Promise<Verdict<Request>[]> {
+  if (requests.length === 0) {
+    return [];
+  }
+  const shiftOf = (id: string): Shift => shiftIn(roster, id);
+  const facts = await loadCandidates(
+    roster.tx,
+    roster.caller.agency,
+    requests.map(({ talentId }) => talentId),
+    [...new Set(requests.map(({ shiftId }) => shiftOf(shiftId)))],
+  );
+  return judgeBookings(
+    { ...facts, now: roster.now, shiftOf },
+    requests,
+    judged,
+  );
 }

@@ -22,7 +22,7 @@ import { talent } from '../talent/tables';
 import { type BookedShift, commitmentsJson } from './commitments';
 
 /** All that the contract's booking checks, warnings and weekly hours need to know of a person. */
-interface CandidateFacts extends Candidate {
+export interface CandidateFacts extends Candidate {
   id: string;
   hasAccess: boolean;
   booked: BookedShift[];

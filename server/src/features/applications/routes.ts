@@ -3,7 +3,12 @@ import type { Context } from '../../platform/context';
 import { bulkResult, onlyItem } from '../../platform/http/bulk';
 import type { Route } from '../../platform/http/route';
 import { createList } from '../../platform/lists/list';
-import { bookDirectly, cancelBooking, keepBooking } from './agency-decisions';
+import {
+  bookDirectly,
+  bookManyDirectly,
+  cancelBooking,
+  keepBooking,
+} from './agency-decisions';
 import { bookApplicants, declineApplicants } from './answer-applicants';
 import { createApply } from './apply';
 import { withLockedApplication } from './lock';
@@ -48,6 +53,12 @@ export function applicationRoutes(route: Route, { db }: Context): void {
   );
   route(agencyEndpoints.bookDirectly, ({ caller, body }) =>
     bookDirectly(db, caller, body),
+  );
+  route(agencyEndpoints.bookManyDirectly, async ({ caller, request, body }) =>
+    bulkResult(
+      request,
+      await db.transaction(tx => bookManyDirectly(tx, caller, body)),
+    ),
   );
   route(agencyEndpoints.decline, async ({ caller, params, body }) =>
     onlyItem(await declineApplicants(db, caller, [params.id], body.reason)),

@@ -7,7 +7,7 @@ import {
   type NewShift,
   type Shift,
 } from '@callmark/contract';
-import { and, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { AgencyCaller } from '../../platform/caller';
 import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
@@ -23,10 +23,13 @@ import { lockApplications } from '../applications/records';
 import { changeRoster } from '../applications/roster';
 import { applications, IS_BOOKED } from '../applications/tables';
 import { addEvent } from '../events/events';
+import { events } from '../events/tables';
 import { addShifts } from '../publishing/add-shifts';
 import { isAnyPlacement, keyOf, type Placement } from '../shifts/placements';
 import { shiftJson } from '../shifts/records';
 import { shifts } from '../shifts/tables';
+import { FULL_NAME } from '../talent/records';
+import { talent } from '../talent/tables';
 import { copyOf } from './copy-of';
 
 type CopyRequest = BodyOf<typeof agencyEndpoints.copyShifts>;
@@ -84,6 +87,19 @@ async function planCopies(
   );
 }
 
+/** The client, if all these shifts are for the same one. */
+async function sharedClient(
+  tx: Database,
+  ids: readonly string[],
+): Promise<string | null | undefined> {
+  const [first, second] = await tx
+    .selectDistinct({ client: events.client })
+    .from(shifts)
+    .leftJoin(events, eq(events.id, shifts.eventId))
+    .where(isAnyId(shifts.id, ids));
+  return second ? null : first?.client;
+}
+
 /** For a repeated call: why those of the crew whom it left out cannot be booked. */
 async function stillRefused(
   roster: LockedRoster,
@@ -107,7 +123,7 @@ export async function copyShifts(
   tx: Database,
   caller: AgencyCaller,
   request: CopyRequest,
-): Promise<BulkOutcome<Shift, { shiftId: string }>> {
+): Promise<BulkOutcome<Shift, { name: string; shiftId: string }>> {
   const callId = derivedId(caller.agency.id, request.id ?? randomUUID());
   // A repeat that arrives while the first call runs waits here, and then finds its copies.
   await tx.execute(
@@ -119,7 +135,12 @@ export async function copyShifts(
   const repeated = (await tx.$count(shifts, isCopy)) > 0;
   if (!repeated) {
     const { eventName: name } = request;
-    const event = name ? await addEvent(tx, caller, { name }) : undefined;
+    const event = name
+      ? await addEvent(tx, caller, {
+          name,
+          client: await sharedClient(tx, request.ids),
+        })
+      : undefined;
     await addShifts(
       tx,
       caller,
@@ -141,10 +162,21 @@ export async function copyShifts(
     .from(shifts)
     .where(isCopy)
     .orderBy(shifts.callTime, shifts.id);
+  const people = await tx
+    .select({ id: talent.id, name: FULL_NAME })
+    .from(talent)
+    .where(
+      isAnyId(
+        talent.id,
+        refused.map(({ talentId }) => talentId),
+      ),
+    );
+  const names = new Map(people.map(({ id, name }) => [id, name]));
   return {
     items: rows.map(({ record }) => record),
     skipped: refused.map(({ talentId, shiftId, cause }) => ({
       id: talentId,
+      name: names.get(talentId) ?? '',
       shiftId,
       cause,
     })),

@@ -30,7 +30,7 @@ function hasRowIn(
   return sql`exists (select from ${table} where ${table.shiftId} = ${shifts.id} and ${condition})`;
 }
 
-const HAS_WORK_ON_RECORD = sql`(${hasRowIn(attendance)} or ${hasRowIn(hoursQueries)}
+export const HAS_WORK_ON_RECORD = sql`(${hasRowIn(attendance)} or ${hasRowIn(hoursQueries)}
   or ${hasRowIn(timesheets, sql`${timesheets.hours} > 0`)} or ${hasRowIn(paymentLines)})`;
 
 export async function requireEditsAllowed(

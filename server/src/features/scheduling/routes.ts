@@ -3,7 +3,7 @@ import type { Context } from '../../platform/context';
 import { bulkResult, onlyItem } from '../../platform/http/bulk';
 import type { Route } from '../../platform/http/route';
 import { found } from '../../platform/refusal';
-import { withReferences } from '../publishing/references';
+import { readReferences, withReferences } from '../publishing/references';
 import { cancelShifts } from './cancel-shifts';
 import { copyShifts } from './copy-shifts';
 import { editShifts } from './edit-shifts';
@@ -16,6 +16,15 @@ export function schedulingRoutes(route: Route, { db }: Context): void {
       return found(
         await editShifts(tx, caller, [{ id, changes, releaseClashes, seen }]),
       );
+    }),
+  );
+  route(agencyEndpoints.editShifts, ({ caller, body }) =>
+    db.transaction(async tx => {
+      const { ids, seen, ...given } = body;
+      const copiedFor = await readReferences(tx, caller, [given]);
+      const changes = { ...given, ...copiedFor(given) };
+      const edits = ids.map(id => ({ id, changes, seen: seen[id] }));
+      return { items: await editShifts(tx, caller, edits), skipped: [] };
     }),
   );
   route(agencyEndpoints.cancelShift, async ({ caller, params, body }) =>

@@ -1,11 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   type Application,
-  changesBetween,
-  hasEnded,
   needsAcceptance,
-  type NotificationDetails,
-  type Shift,
+  newsOfEdit,
 } from '@callmark/contract';
 import { updateRows } from '../../platform/db/insert-rows';
 import { addNotice, type LockedRoster } from '../applications/locked-roster';
@@ -17,20 +14,6 @@ import type { Revision } from './edit-limits';
 interface Affected extends Revision {
   application: Application;
 }
-
-type Part = Extract<
-  NotificationDetails,
-  { kind: 'shift_updated' }
->['parts'][number];
-
-/** What booked people are told of, though it is not among the terms. */
-const PARTS: [Part, (shift: Shift) => unknown][] = [
-  ['title', shift => shift.title],
-  ['brief', shift => shift.brief],
-  ['contact', shift => [shift.contactName, shift.contactPhone]],
-  ['group', shift => shift.whatsappLink],
-  ['forms', shift => new Set(shift.formIds)],
-];
 
 /** An edit that goes back to what the person agreed to leaves them nothing to accept. */
 function withAgreedTerms(affected: Affected): Affected {
@@ -62,14 +45,12 @@ export async function keepAgreedTerms(
   return kept;
 }
 
-/** New terms reach applicants too, unless the shift was over and still is. */
 export function tellOfEdit(
   roster: LockedRoster,
   { application, before, after }: Affected,
 ): void {
-  const booked = application.status === 'booked';
-  const over = [before, after].every(shift => hasEnded(shift, roster.now));
-  if (changesBetween(before, after).length > 0 && (booked || !over)) {
+  const { changes, parts } = newsOfEdit(application, before, after, roster.now);
+  if (changes.length > 0) {
     addNotice(roster, application, {
       kind: 'shift_changed',
       shift: termsOf(after),
@@ -77,10 +58,7 @@ export function tellOfEdit(
       currency: roster.caller.agency.currency,
     });
   }
-  const parts = PARTS.filter(
-    ([, valueOf]) => !isDeepStrictEqual(valueOf(before), valueOf(after)),
-  ).map(([part]) => part);
-  if (booked && parts.length > 0) {
+  if (parts.length > 0) {
     addNotice(roster, application, {
       kind: 'shift_updated',
       shift: termsOf(after),

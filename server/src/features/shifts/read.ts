@@ -16,10 +16,10 @@ import type { ListSpec } from '../../platform/lists/spec';
 import { shiftJson, talentShiftJson } from './records';
 import { shifts } from './tables';
 
-type ShiftList = (call: {
+type ShiftList<Item> = (call: {
   caller: Caller;
   query: ParsedOf<typeof endpoints.listShifts>['query'];
-}) => Promise<JsonText<Page<Shift>>>;
+}) => Promise<JsonText<Page<Item>>>;
 
 export function findShift(
   db: Database,
@@ -35,10 +35,10 @@ export function findShift(
     .where(scopedRow(shifts, caller, id));
 }
 
-export function createShiftList(
+export function createShiftList<Item extends Shift>(
   db: Database,
-  spec: ListSpec<Shift>,
-): ShiftList {
+  spec: ListSpec<Item>,
+): ShiftList<Item> {
   const list = createList(db, spec);
   return ({ caller, query: { status, from, to, ...query } }) => {
     const zone = caller.agency.timezone;

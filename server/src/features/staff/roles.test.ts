@@ -30,6 +30,7 @@ const BY_RESOURCE = {
   venues: ['bp', 'b'],
   events: ['bps', 'b'],
   shifts: ['bps', 'b'],
+  schedule: ['bps'],
   forms: ['bp', 'b'],
   'form-responses': ['b'],
   applications: ['bps', 'b'],
@@ -54,6 +55,11 @@ const EXCEPTIONS = {
   'POST /agency/talent/:id/erase': '',
   'DELETE /agency/talent/:id/deletion-request': '',
   'POST /agency/shifts/:id/correct-rate': 'bp',
+  'GET /agency/shifts/:id/candidates': 'b',
+  'GET /agency/shifts/:id/free-people': 'b',
+  'GET /agency/shifts/:id/booking-plan': 'b',
+  'GET /agency/events/:id/booking-plan': 'b',
+  'GET /agency/forms/:id/answers': 'b',
   'POST /agency/timesheets': 'bps',
 };
 

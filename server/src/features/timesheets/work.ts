@@ -45,7 +45,7 @@ type Booking = Pick<
 >;
 
 /** Once stored, it keeps the times that the person lost, wherever the shift is moved afterwards. */
-function cancellationOf(
+export function cancellationOf(
   booking: Booking,
   shift: Work['shift'],
   stored: CancelledBooking | null,

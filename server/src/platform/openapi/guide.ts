@@ -23,6 +23,8 @@ export const TAGS: Record<
   Events: 'Venues, events, publishing and messages',
   Shifts: 'Changes to published work',
   Bookings: 'Talent apply in the app, and the agency answers',
+  Schedule:
+    'How far events and shifts are staffed, who is on them, and who could be.',
   Timesheets: 'Check-ins, check-outs and what each shift is worth',
   Paperwork: 'Forms, expenses, time off, documents and their files',
   Pay: 'Records of pay. Callmark moves no money and works out no tax',

@@ -1,0 +1,76 @@
+import {
+  type NamedFormResponse,
+  namedFormResponseSchema,
+  type ScheduledShift,
+  scheduledShiftSchema,
+} from '@callmark/contract';
+import { type Placeholder, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { type Caller, rightsOf } from '../../platform/caller';
+import { jsonOf, jsonValue } from '../../platform/db/json';
+import { hasWords } from '../../platform/db/search';
+import { type ListSpec, matching } from '../../platform/lists/spec';
+import { events } from '../events/tables';
+import { formResponses } from '../forms/tables';
+import { shiftList, shiftStatus } from '../shifts/records';
+import { shifts } from '../shifts/tables';
+import { FULL_NAME } from '../talent/records';
+import { talent } from '../talent/tables';
+import { waitingOn } from './fill';
+
+export function seesApplicants(caller: Caller): boolean {
+  return rightsOf(caller).onlyEventIds === null;
+}
+
+function ofEvent<Value>(value: SQL): SQL<Value> {
+  return sql`(select ${value} from ${events} where ${events.id} = ${shifts.eventId})`;
+}
+
+export const CLIENT = ofEvent<string | null>(sql`${events.client}`);
+
+export function shiftMatches(search: string | Placeholder): SQL {
+  const { title, role, venueName, eventName, reference } = shifts;
+  const order = ofEvent(
+    sql`concat_ws(' ', ${events.client}, ${events.reference})`,
+  );
+  return hasWords(
+    sql`searchable(concat_ws(' ', ${title}, ${role}, ${venueName}, ${eventName}, ${reference}, ${order}))`,
+    search,
+  );
+}
+
+export function scheduleList(
+  withApplicants: boolean,
+): ListSpec<ScheduledShift> {
+  return {
+    ...shiftList,
+    json: jsonOf(shifts, scheduledShiftSchema, {
+      ...waitingOn(withApplicants),
+      status: shiftStatus,
+      client: CLIENT,
+    }),
+    filters: {
+      ...shiftList.filters,
+      search: shiftMatches(sql.placeholder('search')),
+    },
+  };
+}
+
+function ofShift(column: PgColumn): SQL {
+  return sql`(select ${jsonValue(column)} from ${shifts} where ${shifts.id} = ${formResponses.shiftId})`;
+}
+
+export const formAnswerList: ListSpec<NamedFormResponse> = {
+  table: formResponses,
+  json: jsonOf(formResponses, namedFormResponseSchema, {
+    status: sql`'submitted'`,
+    name: sql`(select ${FULL_NAME} from ${talent} where ${talent.id} = ${formResponses.talentId})`,
+    role: ofShift(shifts.role),
+    callTime: ofShift(shifts.callTime),
+  }),
+  filters: {
+    ...matching(formResponses, 'formId', 'shiftId'),
+    eventId: sql`${formResponses.shiftId} = any(array(
+      select ${shifts.id} from ${shifts} where ${shifts.eventId} = ${sql.placeholder('eventId')}))`,
+  },
+};
