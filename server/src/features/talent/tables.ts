@@ -54,6 +54,7 @@ export const talent = pgTable(
       .on(table.agencyId, sql`lower(${table.payrollRef})`)
       .where(sql`${table.status} <> 'erased'`),
     index('talent_by_email').on(table.email),
+    index('talent_by_name').on(table.agencyId, table.searchText, table.id),
     ...agencyListIndexes('talent', table),
     listIndex(
       'talent_by_deletion_request',

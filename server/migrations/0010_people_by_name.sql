@@ -1,0 +1,1 @@
+CREATE INDEX "talent_by_name" ON "talent" USING btree ("agency_id","search_text","id");
