@@ -40,6 +40,7 @@ import { staffRoutes } from './features/staff/routes';
 import { syncRoutes } from './features/sync/routes';
 import { timeOffRoutes } from './features/time-off/routes';
 import { timesheetDecisionRoutes } from './features/timesheet-decisions/routes';
+import { timesheetOverviewRoutes } from './features/timesheet-overview/routes';
 import { timesheetSweep } from './features/timesheets/catch-up';
 import { timesheetRoutes } from './features/timesheets/routes';
 import { venueRoutes } from './features/venues/routes';
@@ -81,6 +82,7 @@ export const ROUTES: ((route: Route, context: Context) => void)[] = [
   payRulesRoutes,
   timesheetRoutes,
   timesheetDecisionRoutes,
+  timesheetOverviewRoutes,
   adjustmentRoutes,
   agencyRoutes,
   staffRoutes,

@@ -11,6 +11,7 @@ import { qualificationsEndpoints } from './agency/qualifications';
 import { scheduleEndpoints } from './agency/schedule';
 import { settingsEndpoints } from './agency/settings';
 import { shiftsEndpoints } from './agency/shifts';
+import { timesheetOverviewEndpoints } from './agency/timesheet-overview';
 import { timesheetsEndpoints } from './agency/timesheets';
 import type { Endpoint } from './endpoint';
 import { publicEndpoints } from './public';
@@ -41,6 +42,7 @@ export const agencyEndpoints = {
   ...bookingsEndpoints,
   ...scheduleEndpoints,
   ...timesheetsEndpoints,
+  ...timesheetOverviewEndpoints,
   ...paperworkEndpoints,
   ...payEndpoints,
   ...payrollFilesEndpoints,
@@ -58,6 +60,7 @@ export const AGENCY_AREAS = {
   Bookings: bookingsEndpoints,
   Schedule: scheduleEndpoints,
   Timesheets: timesheetsEndpoints,
+  'Timesheet overview': timesheetOverviewEndpoints,
   Paperwork: paperworkEndpoints,
   Pay: payEndpoints,
   'Payroll files': payrollFilesEndpoints,

@@ -5,6 +5,7 @@ import {
   eventSchema,
   newEventSchema,
 } from '../../schemas/event';
+import { line } from '../../schemas/fields';
 import { clientId, faultAt, id } from '../../schemas/fields';
 import { bulkOf, pageOf, pageQuerySchema } from '../../schemas/lists';
 import { messageSchema, newMessageSchema } from '../../schemas/message';
@@ -59,8 +60,9 @@ export const eventsEndpoints = {
   listEvents: agency('GET', '/agency/events', {
     summary: 'List events',
     permission: 'roster.read',
-    query: pageQuerySchema,
+    query: pageQuerySchema.extend({ search: line.optional() }),
     response: pageOf(eventSchema),
+    description: '`search` looks in the name, the client and the reference.',
   }),
   createEvent: agency('POST', '/agency/events', {
     summary: 'Add an event',

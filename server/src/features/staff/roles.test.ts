@@ -61,6 +61,8 @@ const EXCEPTIONS = {
   'GET /agency/events/:id/booking-plan': 'b',
   'GET /agency/forms/:id/answers': 'b',
   'POST /agency/timesheets': 'bps',
+  'GET /agency/timesheets/overview': 'bp',
+  'GET /agency/timesheets/holds': 'bp',
 };
 
 function othersWhoMayCall(endpoint) {

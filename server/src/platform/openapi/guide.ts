@@ -26,6 +26,7 @@ export const TAGS: Record<
   Schedule:
     'How far events and shifts are staffed, who is on them, and who could be.',
   Timesheets: 'Check-ins, check-outs and what each shift is worth',
+  'Timesheet overview': 'Timesheets with names, and the evidence for each.',
   Paperwork: 'Forms, expenses, time off, documents and their files',
   Pay: 'Records of pay. Callmark moves no money and works out no tax',
   'Payroll files': 'Files for a payroll package, and statements',
