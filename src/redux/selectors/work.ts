@@ -10,15 +10,15 @@ import {
   toHundredths,
 } from '@callmark/contract';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import type { ById } from '../types/cache';
 import { selectShownAttendanceByShift } from './attendance';
+import {
+  type Instalment,
+  selectInstalmentsByShift,
+  selectQueriesByShift,
+  selectTimesheetByShift,
+} from './by-shift';
 import { selectPayPolicy } from './estimates';
 import { createListSelector } from './list-selector';
-import {
-  selectHoursQueries,
-  selectPayments,
-  selectTimesheets,
-} from './records';
 import { selectShiftsByCallTime } from './shifts';
 
 export type Pay = Pick<
@@ -28,12 +28,6 @@ export type Pay = Pick<
 
 /** `other` is a reason that this release does not know. */
 export type Hold = NonNullable<Timesheet['holdReason']> | 'other';
-
-/** What one payment holds for one shift. */
-interface Instalment {
-  payment: Payment;
-  amount: string;
-}
 
 /** All that the phone has about a person's time on one shift. */
 interface Records {
@@ -55,55 +49,6 @@ export interface Work extends Records {
   owed: string | null;
   hold: Hold | null;
 }
-
-function oldestFirst<Item extends { createdAt: string }>(
-  items: readonly Item[],
-): Item[] {
-  return [...items].sort((a, b) => (a.createdAt < b.createdAt ? -1 : 1));
-}
-
-function append<Item>(
-  groups: Map<string, Item[]>,
-  key: string,
-  item: Item,
-): void {
-  const group = groups.get(key);
-  if (group) {
-    group.push(item);
-  } else {
-    groups.set(key, [item]);
-  }
-}
-
-const selectQueriesByShift = createSelector([selectHoursQueries], queries => {
-  const byShift = new Map<string, HoursQuery[]>();
-  for (const query of oldestFirst(queries)) {
-    append(byShift, query.shiftId, query);
-  }
-  return byShift;
-});
-
-const selectInstalmentsByShift = createSelector([selectPayments], payments => {
-  const byShift = new Map<string, Instalment[]>();
-  for (const payment of oldestFirst(payments)) {
-    const amounts = new Map<string, string[]>();
-    for (const { shiftId, amount } of payment.lines) {
-      if (shiftId) {
-        append(amounts, shiftId, amount);
-      }
-    }
-    amounts.forEach((each, shiftId) =>
-      append(byShift, shiftId, { payment, amount: sumDecimals(each) }),
-    );
-  }
-  return byShift;
-});
-
-export const selectTimesheetByShift = createSelector(
-  [selectTimesheets],
-  (timesheets): ById<Timesheet> =>
-    Object.fromEntries(timesheets.map(each => [each.shiftId, each])),
-);
 
 /** The timesheet's reason, unless the phone knows of a query or a clocking that it has yet to reflect. */
 function holdOf({

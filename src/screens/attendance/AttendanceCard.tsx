@@ -11,7 +11,7 @@ import { Text } from '../../components/text/Text';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useMeasures } from '../../hooks/useMeasures';
 import { selectShownAttendanceByShift } from '../../redux/selectors/attendance';
-import { selectTimesheetByShift } from '../../redux/selectors/work';
+import { selectTimesheetByShift } from '../../redux/selectors/by-shift';
 import { ClockingDetails } from './ClockingDetails';
 import { OtherClockings } from './OtherClockings';
 import { PayStart } from './PayStart';

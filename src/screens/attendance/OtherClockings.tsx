@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/feedback/Notice';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
-import { selectTimesheetByShift } from '../../redux/selectors/work';
+import { selectTimesheetByShift } from '../../redux/selectors/by-shift';
 
 interface OtherClockingsProps {
   shiftId: string;
