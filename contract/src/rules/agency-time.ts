@@ -36,10 +36,24 @@ export function toIso(moment: Moment): string {
  * `YYYY-MM-DDTHH:mm` on the zone's clocks. Read from Intl, since date-fns-tz
  * is an hour out when the result falls in the phone's own spring gap.
  */
-function wallClock(moment: Moment, zone: string): string {
+function readClock(moment: Moment, zone: string): string {
   const [month, day, year, hour, minute] =
     digitsIn(zone).format(toMs(moment)).match(/\d+/g) ?? [];
   return `${year}-${month}-${day}T${hour}:${minute}`;
+}
+
+const MAX_READINGS = 10_000;
+const readingsIn = memoize<string, Map<Moment, string>>(() => new Map());
+
+/** Intl is slow, and thousands of shifts share few instants. */
+function wallClock(moment: Moment, zone: string): string {
+  const readings = readingsIn(zone);
+  const reading = readings.get(moment) ?? readClock(moment, zone);
+  if (readings.size >= MAX_READINGS) {
+    readings.clear();
+  }
+  readings.set(moment, reading);
+  return reading;
 }
 
 export function dayOf(moment: Moment, zone: string): Day {

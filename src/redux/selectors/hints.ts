@@ -8,7 +8,7 @@ import {
   memoize,
   type Shift,
 } from '@callmark/contract';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { RootState } from '../store/store';
 import { selectCredentials } from './qualifications';
 import { selectAvailability, selectQualifications } from './records';
@@ -77,12 +77,12 @@ export const selectHintsOf = createSelector(
       ];
     };
 
-    return shift => {
+    return weakMapMemoize((shift: Shift) => {
       const key = `${shift.callTime}${shift.endTime}${shift.breakMin}/${shift.minimumAge}/${shift.qualificationIds}`;
       const hints = judged.get(key) ?? judge(shift);
       judged.set(key, hints);
       return hints;
-    };
+    });
   },
 );
 

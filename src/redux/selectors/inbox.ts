@@ -8,7 +8,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../store/store';
 import { createListSelector } from './list-selector';
 import { selectNotifications } from './records';
-import { selectCommitments } from './shifts';
+import { selectApplicationByShift, selectCommitments } from './shifts';
 
 export const selectInbox = createSelector([selectNotifications], all =>
   [...all].sort((a, b) => (a.createdAt > b.createdAt ? -1 : 1)),
@@ -43,14 +43,20 @@ const selectMessages = createSelector(
   all => all.flatMap(each => messageIn(each) ?? []),
 );
 
-/** The newest first. */
+/** The newest first. An event's messages show on those of its shifts that the person is booked on. */
 export const selectMessagesOfShift = createSelector(
-  [selectMessages, (_state: RootState, shift: Shift) => shift],
-  (messages, { id, eventId }) =>
-    messages.filter(
+  [
+    selectMessages,
+    selectApplicationByShift,
+    (_state: RootState, shift: Shift) => shift,
+  ],
+  (messages, applications, { id, eventId }) => {
+    const inCrew = eventId !== null && applications[id]?.status === 'booked';
+    return messages.filter(
       message =>
-        message.shiftId === id || (eventId && message.eventId === eventId),
-    ),
+        message.shiftId === id || (inCrew && message.eventId === eventId),
+    );
+  },
 );
 
 /** A message to an event's crew is about the person's next shift there, or else their last. */

@@ -31,7 +31,8 @@ export const selectShifts = all(selectShiftsById);
 export const selectApplicationsById = byId('applications');
 export const selectApplications = all(selectApplicationsById);
 
-export const selectOffers = all(byId('offers'));
+export const selectOffersById = byId('offers');
+export const selectOffers = all(selectOffersById);
 
 export const selectQualificationsById = byId('qualifications');
 export const selectQualifications = all(selectQualificationsById);

@@ -19,8 +19,16 @@ import { ZoneNote } from './parts/ZoneNote';
 
 export function OpenScreen(): React.JSX.Element {
   const { t } = useTranslation();
-  const { rows, total, matches, countRoles, filters, setFilters, keepListed } =
-    useOpenShifts();
+  const {
+    rows,
+    total,
+    matches,
+    countRoles,
+    filters,
+    applied,
+    setFilters,
+    keepListed,
+  } = useOpenShifts();
   const online = useAppSelector(selectIsOnline);
   const first = rows.find(row => 'shift' in row)?.shift;
   const noMatch =
@@ -46,7 +54,7 @@ export function OpenScreen(): React.JSX.Element {
       <KeepListedContext value={keepListed}>
         <OpenList
           // Other filters make another list, which starts at its top.
-          key={JSON.stringify(filters)}
+          key={JSON.stringify(applied)}
           data={rows}
           ListHeaderComponent={
             <Stack gap="md">

@@ -142,11 +142,11 @@ export const shifts = {
     title_one: 'This shift has changed',
     title_other: 'These shifts have changed',
     apply: {
-      message: 'You have not applied yet. Look at what is new first.',
+      message: 'You have not applied yet. Check what is new.',
       action: 'Apply on the new terms',
     },
     accept: {
-      message: 'You have not agreed to this yet. Look at what is new first.',
+      message: 'You have not agreed yet. Check what is new.',
       action: 'Agree to the new terms',
     },
   },

@@ -83,8 +83,8 @@ export function ShiftDetail({ shift }: ShiftDetailProps): React.JSX.Element {
       <AttendanceCard shift={shift} />
       <ShiftHours shift={shift} />
       <Messages shift={shift} />
-      <Terms shift={shift} stage={stage} />
       {(move || (booked && stage !== 'working')) && <Needs shifts={[shift]} />}
+      <Terms shift={shift} stage={stage} />
       {booked && <ExpiringDocuments shift={shift} />}
       <Team shift={shift} />
       <Brief text={shift.brief} />

@@ -47,7 +47,7 @@ export const DayRow = memo(function DayRowView({
   const applying = useApplying(shift);
   return (
     <View style={[styles.slice, { backgroundColor: colors.card }]}>
-      <Stack gap="sm" style={[styles.row, { borderColor: colors.line }]}>
+      <Stack gap="xs" style={[styles.row, { borderColor: colors.line }]}>
         <View style={isCompact ? styles.above : styles.beside}>
           <Tappable
             style={styles.face}
@@ -62,7 +62,6 @@ export const DayRow = memo(function DayRowView({
               <Text variant="detail">{`${shift.title} · ${shift.venueName}`}</Text>
             )}
             {withRate && <Text variant="detail">{words.rate(shift)}</Text>}
-            <Estimate shift={shift} />
             <Row wrap style={styles.standing}>
               <Text variant="detail" color="muted">
                 {words.spots(shift)}
@@ -77,6 +76,9 @@ export const DayRow = memo(function DayRowView({
             title={`${shift.title}, ${shift.role}, ${words.when(shift)}`}
           />
         </View>
+        <Stack>
+          <Estimate shift={shift} />
+        </Stack>
         <Hints shift={shift} />
         <Notice message={applying.error} />
       </Stack>

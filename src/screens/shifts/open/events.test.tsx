@@ -10,6 +10,7 @@ import { expectText, openScreen } from '../../../../test/screens/open-screen';
 import {
   aDocument,
   anApplication,
+  aNotification,
   anOffer,
   aQualification,
   aShift,
@@ -115,6 +116,23 @@ describe('an event', () => {
       server.received(endpoints.apply).map(body => body.termsVersion),
     ).toEqual([1, 1, 2, 2]);
     expect(screen.getAllByText('Applied')).toHaveLength(2);
+  });
+
+  it("shows its crew's message only on the day that the person is booked", async () => {
+    const details = {
+      kind: 'message',
+      about: 'Fair',
+      body: 'Hi',
+      eventId: EVENT.eventId,
+    };
+    const { user } = await open({
+      ...bookedOn(bar[0]),
+      shifts: bar,
+      notifications: [aNotification({ kind: 'message', details })],
+    });
+    expect(screen.queryByText('New message')).toBeNull();
+    await user.press(screen.getByRole('tab', { name: 'Shifts' }));
+    expectText('New message');
   });
 
   it('keeps a day that filled for someone on its waiting list', async () => {

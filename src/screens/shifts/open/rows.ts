@@ -47,9 +47,12 @@ function roleGroup(shifts: Shifts): RoleGroup {
   };
 }
 
-function eventRows(id: string, event: EventGroup): OpenRow[] {
+function addEventRows(rows: OpenRow[], week: Week): void {
+  const { id, firstMidnight } = week;
+  const oneDay = week.shifts.every(({ callTime }) => callTime < firstMidnight);
+  const event = { shifts: week.shifts, oneDay };
   const roles = groupByRole(event.shifts);
-  const rows: OpenRow[] = [{ kind: 'event', id, event, roleCount: roles.size }];
+  rows.push({ kind: 'event', id, event, roleCount: roles.size });
   for (const [role, shifts] of [...roles].sort(([a], [b]) =>
     a < b ? -1 : 1,
   )) {
@@ -60,19 +63,18 @@ function eventRows(id: string, event: EventGroup): OpenRow[] {
     }
     rows.push({ kind: 'applyToAll', id: `${id}/all/${role}`, event, group });
   }
-  return rows;
 }
 
 interface Week {
   id: string;
   number: number;
-  firstDay: Day;
+  firstMidnight: string;
   endsAt: string;
   shifts: [Shift, ...Shift[]];
 }
 
-/** Takes shifts by call time. An event follows the single shifts of its first day. */
-export function rowsOf(shifts: readonly Shift[], zone: string): OpenRow[] {
+/** Gathers each event's shifts, at the place of the first. */
+function gather(shifts: readonly Shift[], zone: string): (Shift | Week)[] {
   const startOf = memoize((day: Day) => toIso(startOfDay(day, zone)));
   const latest = new Map<string, Week>();
   const listed: (Shift | Week)[] = [];
@@ -87,7 +89,7 @@ export function rowsOf(shifts: readonly Shift[], zone: string): OpenRow[] {
       const week: Week = {
         id: `${shift.eventId}/${number}`,
         number,
-        firstDay,
+        firstMidnight: startOf(addDays(firstDay, 1)),
         endsAt,
         shifts: [shift],
       };
@@ -97,23 +99,24 @@ export function rowsOf(shifts: readonly Shift[], zone: string): OpenRow[] {
       listed.push(shift);
     }
   }
+  return listed;
+}
 
-  return listed
-    .map((each): { at: string; rows: OpenRow[] } => {
-      if ('shifts' in each && each.shifts.length > 1) {
-        const at = startOf(addDays(each.firstDay, 1));
-        const oneDay = each.shifts.every(({ callTime }) => callTime < at);
-        return {
-          at,
-          rows: eventRows(each.id, { shifts: each.shifts, oneDay }),
-        };
-      }
-      const shift = 'shifts' in each ? each.shifts[0] : each;
-      return {
-        at: shift.callTime,
-        rows: [{ kind: 'shift', id: shift.id, shift }],
-      };
-    })
-    .sort((a, b) => Number(a.at > b.at) - Number(a.at < b.at))
-    .flatMap(({ rows }) => rows);
+/** Takes shifts by call time. An event follows the single shifts of its first day. */
+export function rowsOf(shifts: readonly Shift[], zone: string): OpenRow[] {
+  const rows: OpenRow[] = [];
+  const waiting: Week[] = [];
+  for (const each of gather(shifts, zone)) {
+    const shift = 'shifts' in each ? each.shifts[0] : each;
+    if (waiting[0] && waiting[0].firstMidnight <= shift.callTime) {
+      waiting.splice(0).forEach(week => addEventRows(rows, week));
+    }
+    if ('shifts' in each && each.shifts.length > 1) {
+      waiting.push(each);
+    } else {
+      rows.push({ kind: 'shift', id: shift.id, shift });
+    }
+  }
+  waiting.forEach(week => addEventRows(rows, week));
+  return rows;
 }

@@ -1,6 +1,6 @@
 import { type Shift, toIso } from '@callmark/contract';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useNow } from '../../../hooks/useNow';
 import { useServices } from '../../../hooks/useServices';
@@ -13,6 +13,7 @@ import {
   selectOpenOffer,
 } from '../../../redux/selectors/offers';
 import { selectFilters } from '../../../redux/selectors/preferences';
+import { recordIn, selectOffersById } from '../../../redux/selectors/records';
 import {
   selectApplicationByShift,
   selectShiftsByCallTime,
@@ -21,8 +22,8 @@ import type { Filters } from '../../../redux/types/filters';
 import { matcherFor, type RoleCount, rolesOf } from './filters';
 import { type OpenRow, rowsOf } from './rows';
 
-/** By shift id: the part of the list that a shift was in when it was tapped. */
-type Kept = ReadonlyMap<string, 'offer' | 'shift'>;
+/** By the id of each shift that was tapped: the id of its offer, if it was among the offers. */
+type Kept = ReadonlyMap<string, string | undefined>;
 
 const NONE_KEPT: Kept = new Map();
 
@@ -39,6 +40,8 @@ interface OpenShifts {
   /** Of the shifts that pass the other filters. */
   countRoles: () => RoleCount[];
   filters: Filters;
+  /** Those behind `rows`. */
+  applied: Filters;
   setFilters: (filters: Filters) => void;
   /** Until the filters change or the tab is left. */
   keepListed: (shifts: readonly Shift[]) => void;
@@ -53,8 +56,11 @@ export function useOpenShifts(): OpenShifts {
   const shifts = useAppSelector(selectShiftsByCallTime);
   const applications = useAppSelector(selectApplicationByShift);
   const offered = useAppSelector(state => selectOfferedShifts(state, now));
+  const offersById = useAppSelector(selectOffersById);
   const hintsOf = useAppSelector(selectHintsOf);
   const filters = useAppSelector(selectFilters);
+  // A chip shows its tap first, and the list follows.
+  const applied = useDeferredValue(filters);
   const [kept, setKept] = useState(NONE_KEPT);
   useFocusEffect(useCallback(() => () => setKept(NONE_KEPT), []));
 
@@ -65,8 +71,13 @@ export function useOpenShifts(): OpenShifts {
 
   const { offers, open } = useMemo(() => {
     const instant = toIso(now);
-    const isOffer = (shift: Shift): boolean =>
-      offered.includes(shift) || kept.get(shift.id) === 'offer';
+    const isOffer = (shift: Shift): boolean => {
+      const tapped = recordIn(offersById, kept.get(shift.id));
+      return (
+        offered.includes(shift) ||
+        (tapped !== undefined && tapped.status !== 'declined')
+      );
+    };
     // A full shift stays for those on its waiting list.
     const isOpen = ({ id, status, endTime }: Shift): boolean =>
       endTime >= instant &&
@@ -79,14 +90,14 @@ export function useOpenShifts(): OpenShifts {
         shift => (isOpen(shift) || kept.has(shift.id)) && !isOffer(shift),
       ),
     };
-  }, [shifts, applications, offered, kept, now]);
+  }, [shifts, applications, offered, offersById, kept, now]);
 
   const shown = useMemo(() => {
-    const matches = matcherFor(filters, viewer);
+    const matches = matcherFor(applied, viewer);
     return unchanged(
       open.filter(shift => kept.has(shift.id) || matches(shift)),
     );
-  }, [open, kept, filters, viewer]);
+  }, [open, kept, applied, viewer]);
   const shownRows = useMemo(() => rowsOf(shown, zone), [shown, zone]);
 
   return {
@@ -102,22 +113,22 @@ export function useOpenShifts(): OpenShifts {
     countRoles: () =>
       rolesOf(open.filter(matcherFor({ ...filters, role: undefined }, viewer))),
     filters,
+    applied,
     setFilters(next) {
       setKept(NONE_KEPT);
       preferences.setFilters(next);
     },
     keepListed: useCallback(
       tapped => {
-        const places = tapped.map(
-          shift =>
-            [
-              shift.id,
-              selectOpenOffer(store.getState(), shift, clock.now())
-                ? 'offer'
-                : 'shift',
-            ] as const,
-        );
-        setKept(earlier => new Map([...places, ...earlier]));
+        const state = store.getState();
+        setKept(earlier => {
+          const next = new Map(earlier);
+          for (const shift of tapped) {
+            const offer = selectOpenOffer(state, shift, clock.now());
+            next.set(shift.id, offer?.id ?? earlier.get(shift.id));
+          }
+          return next;
+        });
       },
       [store, clock],
     ),
