@@ -9,7 +9,6 @@
     />
     <meta name="color-scheme" content="light dark" />
     <meta name="robots" content="noindex" />
-    <link rel="icon" href="../assets/mark.svg" />
     <title>Callmark</title>
   </head>
   <body>

@@ -2,6 +2,7 @@ import { MantineProvider } from '@mantine/core';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { RouterProvider } from '@tanstack/react-router';
 import { LucideProvider } from 'lucide-react';
+import mark from '../../../assets/mark.svg';
 import { queryClient } from '../api';
 import { resolveVariables } from '../theme/colors';
 import { theme } from '../theme/theme';
@@ -12,6 +13,7 @@ import { Toasts } from './Toasts';
 export function App(): React.JSX.Element {
   return (
     <QueryClientProvider client={queryClient}>
+      <link rel="icon" href={mark} />
       <MantineProvider
         theme={theme}
         cssVariablesResolver={resolveVariables}
