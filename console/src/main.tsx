@@ -1,4 +1,5 @@
 import './app/configure-zod';
+import '@fontsource-variable/inter/wght.css';
 import './theme/global.css';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';

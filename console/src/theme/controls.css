@@ -34,6 +34,14 @@
   }
 }
 
+.mantine-Input-input {
+  text-overflow: ellipsis;
+}
+
+.mantine-Textarea-input {
+  padding-block: calc((var(--input-height) - 1lh) / 2 - 1px);
+}
+
 .mantine-InputWrapper-label {
   margin-bottom: 5px;
   font-weight: 530;

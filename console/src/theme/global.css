@@ -1,4 +1,3 @@
-@import '@fontsource-variable/inter/wght.css';
 @import '@mantine/core/styles.layer.css';
 @import '@mantine/dates/styles.layer.css';
 @import '@mantine/notifications/styles.layer.css';
@@ -16,6 +15,15 @@
   @media (width < 48em) {
     --gutter: 16px;
   }
+}
+
+/* The build rewrites `light-dark()` for older browsers, and needs these spelled out to do so. */
+:root[data-mantine-color-scheme='light'] {
+  color-scheme: light;
+}
+
+:root[data-mantine-color-scheme='dark'] {
+  color-scheme: dark;
 }
 
 body {

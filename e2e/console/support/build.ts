@@ -11,6 +11,8 @@ export async function buildConsole(mode: 'development' | 'production') {
     build: {
       outDir: CONSOLE_BUILD,
       minify: mode === 'production',
+      // Minifying also rewrites the styles, which tests should see as they are released.
+      cssMinify: true,
       chunkSizeWarningLimit: Infinity,
     },
   });

@@ -75,3 +75,29 @@
   gap: 8px;
   align-items: center;
 }
+
+/* On a phone the description runs under the actions too. */
+@media (width < 48em) {
+  .header {
+    gap: 6px 12px;
+    align-items: center;
+  }
+
+  .heading {
+    display: contents;
+  }
+
+  .title {
+    flex: 1 1 auto;
+    min-width: 0;
+  }
+
+  .parent,
+  .description {
+    width: 100%;
+  }
+
+  .description {
+    order: 1;
+  }
+}

@@ -37,6 +37,7 @@
 }
 
 .drawer {
+  max-width: calc(100% - 16px);
   height: calc(100% - 16px);
   margin: 8px;
   animation: slide 180ms ease-out;

@@ -47,7 +47,7 @@ export function AuditPage(): React.JSX.Element {
       value: what,
       cell: entry => (
         <>
-          <Text inherit truncate>
+          <Text inherit lineClamp={2} textWrap="wrap">
             {what(entry)}
           </Text>
           <Text size="xs" c="dimmed" truncate>
@@ -56,14 +56,14 @@ export function AuditPage(): React.JSX.Element {
         </>
       ),
     },
-    { id: 'who', header: t('who'), value: who, width: 160, hideBelow: 560 },
+    { id: 'who', header: t('who'), value: who, width: 140 },
     {
       id: 'when',
       header: t('when'),
       kind: 'instant',
       value: entry => entry.createdAt,
       width: 156,
-      hideBelow: 420,
+      hideBelow: 520,
     },
     {
       id: 'changes',

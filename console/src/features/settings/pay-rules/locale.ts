@@ -129,12 +129,12 @@ export const useT = defineTexts({
         california: 'California',
         spain: 'España',
       },
-      uk: 'Las vacaciones se prorratean al 12,07 %, como se permite con horas irregulares.',
+      uk: 'Las vacaciones se prorratean al 12,07\u00a0%, como se permite con horas irregulares.',
       us: 'Las horas extra federales empiezan tras 40 horas semanales, y tu estado puede exigir más.',
       california:
         'Horas extra diarias, semanales y del séptimo día. No incluye el pago por presentarse ni por descansos perdidos.',
       spain:
-        'La ley fija la noche de 22:00 a 06:00. Su plus, como las horas extra, lo marca tu convenio: el 25 % es solo un ejemplo.',
+        'La ley fija la noche de 22:00 a 06:00. Su plus, como las horas extra, lo marca tu convenio: el 25\u00a0% es solo un ejemplo.',
     },
     effectiveFrom: 'Vigentes desde',
     effectiveHint:
