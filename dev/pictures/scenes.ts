@@ -43,26 +43,43 @@ const DOORWAY = `
 /** What the rear camera sees, as SVG. */
 export const STAFF_ENTRANCE = scene(DOORWAY);
 
-/** What the front camera sees, as SVG. */
-export const SELFIE = scene(`
+export interface Face {
+  skin: string;
+  shade: string;
+  hair: string;
+  /** With earrings. */
+  bun?: boolean;
+}
+
+export function drawSelfie({ skin, shade, hair, bun }: Face): string {
+  return scene(`
   <g filter="url(#far)" transform="translate(-12 -90) scale(1.45)">${DOORWAY}</g>
-  <circle cx="150" cy="104" r="27" fill="#1c1412"/>
-  <ellipse cx="150" cy="170" rx="58" ry="60" fill="#1c1412"/>
+  <circle cx="150" cy="104" r="${bun ? 27 : 0}" fill="${hair}"/>
+  <ellipse cx="150" cy="170" rx="58" ry="60" fill="${hair}"/>
   <path d="M24 400c2-84 40-112 100-124h52c60 12 98 40 100 124z" fill="#17181d"/>
-  <path d="M128 236h44v42l-22 28-22-28z" fill="#8d583b"/>
+  <path d="M128 236h44v42l-22 28-22-28z" fill="${shade}"/>
   <path d="M127 268l23 38-22 10-15-36zM173 268l-23 38 22 10 15-36z" fill="#282a32"/>
   <path d="M116 286l30 78M184 286l-30 78" stroke="#62c268" stroke-width="6"/>
   <rect x="126" y="360" width="48" height="44" rx="4" fill="#f4f1ea"/>
   <text x="150" y="384" text-anchor="middle" font-size="11" font-weight="700" fill="#17181d">CREW</text>
-  <g fill="#a46a48">
+  <g fill="${skin}">
     <circle cx="102" cy="196" r="9"/><circle cx="198" cy="196" r="9"/>
     <ellipse cx="150" cy="192" rx="48" ry="61"/>
   </g>
-  <path d="M99 186c-4-78 106-78 102 0-10-26-30-38-51-42-21 4-41 16-51 42z" fill="#1c1412"/>
+  <path d="M99 186c-4-78 106-78 102 0-10-26-30-38-51-42-21 4-41 16-51 42z" fill="${hair}"/>
   <g fill="none" stroke-linecap="round" stroke-width="2.5">
     <path d="M120 177q10-6 20-1M160 176q10-5 20 1" stroke="#1c1412"/>
-    <path d="M143 210q7 5 14 0" stroke="#7c4a30"/>
-    <circle cx="101" cy="211" r="6" stroke="#e2bd62"/><circle cx="199" cy="211" r="6" stroke="#e2bd62"/>
+    <path d="M143 210q7 5 14 0" stroke="${shade}"/>
+    <circle cx="101" cy="211" r="${bun ? 6 : 0}" stroke="#e2bd62"/><circle cx="199" cy="211" r="${bun ? 6 : 0}" stroke="#e2bd62"/>
   </g>
   <g fill="#1c1412"><circle cx="131" cy="190" r="4.5"/><circle cx="169" cy="190" r="4.5"/></g>
   <path d="M133 223q17 5 34 0-17 22-34 0z" fill="#fff" stroke="#7d3a34" stroke-width="2.5" stroke-linejoin="round"/>`);
+}
+
+/** What the front camera sees, as SVG. */
+export const SELFIE = drawSelfie({
+  skin: '#a46a48',
+  shade: '#8d583b',
+  hair: '#1c1412',
+  bun: true,
+});

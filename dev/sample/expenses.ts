@@ -42,7 +42,7 @@ export const EXPENSES = {
 } satisfies Record<string, Purchase>;
 
 export async function addExpense(
-  { agency, lead }: Actors,
+  { agency, lead }: Pick<Actors, 'agency' | 'lead'>,
   purchase: Purchase,
   date: Day,
   verdict?: Verdict,

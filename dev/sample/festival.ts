@@ -10,31 +10,13 @@ import { apply, book } from './bookings';
 import { FESTIVAL, FESTIVAL_JOBS, type Job, timesOn } from './jobs';
 import { AGENCY } from './people';
 import { qualificationId } from './qualifications';
-import { VENUES } from './venues';
+import { savedVenueId } from './saved-venues';
 
 const DAYS_AHEAD = [8, 9, 10];
 
-async function parkId(agency: AgencyClient): Promise<string> {
-  const {
-    venueName: name = '',
-    venueAddress: address = '',
-    venueLat: lat,
-    venueLng: lng,
-  } = VENUES.victoriaPark;
-  const known = (await readAllPages(agency.listVenues)).find(
-    venue => venue.name === name,
-  );
-  return (
-    known ??
-    (await agency.createVenue({
-      body: { name, address, lat, lng, checkInRadiusM: 800 },
-    }))
-  ).id;
-}
-
 /** Three days of six roles, as one event at a saved venue. */
 export async function publishFestival(agency: AgencyClient): Promise<void> {
-  const venueId = await parkId(agency);
+  const venueId = await savedVenueId(agency, 'victoriaPark');
   const needs = new Map([
     [FESTIVAL_JOBS.security, [await qualificationId(agency, 'security')]],
     [FESTIVAL_JOBS.firstAid, [await qualificationId(agency, 'firstAid')]],
@@ -62,9 +44,9 @@ export async function staffFestival(
   const { agency, lead, leadId, db } = actors;
   const shifts = await readAllPages(agency.listShifts);
   const dayOf = ({ terms }: Job, index: number): Shift =>
-    shifts.filter(({ eventId, role }) => eventId && role === terms.role)[
-      index
-    ] as Shift;
+    shifts.filter(
+      ({ eventName, role }) => eventName === FESTIVAL && role === terms.role,
+    )[index] as Shift;
 
   const booked = dayOf(FESTIVAL_JOBS.bars, 0);
   await asIfOn(db, inDays(-1), async () => {

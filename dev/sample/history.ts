@@ -1,11 +1,11 @@
-import { addDays, type Day, type Shift, weekdayOf } from '@callmark/contract';
+import { addDays, type Day, type Shift } from '@callmark/contract';
 import { SELFIE } from '../pictures/scenes';
 import { type Actors, inDays, uploadDrawing } from './actors';
 import { asIfOn } from './backdate';
 import { addApprovedMileage, addExpense, EXPENSES } from './expenses';
 import { SHIFT_REPORT, UNIFORM_CHECK } from './forms';
 import { type Job, JOBS } from './jobs';
-import { addPayRules } from './pay-rules';
+import { firstUnpaidMonday, fridayAfter } from './pay-days';
 import { minutesAfter, work, type Worker } from './work';
 
 const ROTA = [
@@ -19,10 +19,6 @@ const ROTA = [
 ];
 /** Oldest first. The last fortnight's payment is still pending. */
 const SHIFTS_A_FORTNIGHT = [2, 3, 3, 4, 3, 5, 4, 6, 5, 4];
-
-function fridayAfter(day: Day): Day {
-  return addDays(day, 7 - ((weekdayOf(day) + 2) % 7));
-}
 
 /** The shift is already paid, so the next payment carries a correction. */
 async function addHalfAnHour(
@@ -144,9 +140,8 @@ export async function addHistory(actors: Actors): Promise<void> {
     ...actors,
     photoKey: await uploadDrawing(actors.lead, SELFIE),
   };
-  await addPayRules(actors.agency);
   let earlier: Shift[] = [];
-  const monday = addDays(inDays(-6), 1 - weekdayOf(inDays(-6)));
+  const monday = firstUnpaidMonday();
   for (const [index, count] of SHIFTS_A_FORTNIGHT.entries()) {
     const first = (index * 3) % ROTA.length;
     const isLast = index === SHIFTS_A_FORTNIGHT.length - 1;

@@ -19,7 +19,7 @@ export interface Job {
   hours: number;
 }
 
-const ROLES = {
+export const ROLES = {
   Bartender: {
     payRate: '15.50',
     brief:
@@ -55,11 +55,22 @@ const ROLES = {
     brief:
       'Bring your certificate. Kit is provided.\n\nYou will work in pairs from the medical tent.',
   },
+  Barista: {
+    payRate: '15.00',
+    brief:
+      'Black shirt and trousers; aprons are provided.\n\nThe machines must be warm and dialled in before the first guests arrive.',
+  },
+  'Kitchen porter': {
+    payRate: '13.90',
+    brief:
+      'Wear non-slip shoes. Gloves and an apron are provided.\n\nReport to the head chef by the goods lift.',
+  },
 };
+export type Role = keyof typeof ROLES;
 
-function job(
+export function job(
   title: string,
-  role: keyof typeof ROLES,
+  role: Role,
   venue: keyof typeof VENUES,
   call: string,
   hours: number,

@@ -1,4 +1,4 @@
-import type { NewAgency, NewTalent } from '@callmark/contract';
+import type { NewAgency, NewTalent, StaffRole } from '@callmark/contract';
 
 /** What the panel needs in order to act as the sample agency. */
 export interface Sample {
@@ -49,6 +49,32 @@ export const LOGINS = [
   { ...COLLEAGUES.twoAgencies, about: 'Works for two agencies' },
   { ...COLLEAGUES.unlinked, about: 'Linked to no agency' },
 ];
+
+export const STAFF: Record<
+  StaffRole,
+  { name: string; email: string; about: string }
+> = {
+  owner: {
+    name: 'Imogen Reid',
+    email: 'owner@northlight.test',
+    about: 'Owner: everything',
+  },
+  booker: {
+    name: 'Hannah Price',
+    email: 'booker@northlight.test',
+    about: 'Booker: people, shifts and timesheets',
+  },
+  payroll: {
+    name: 'Sanjay Mehta',
+    email: 'payroll@northlight.test',
+    about: 'Payroll: timesheets, expenses and payments',
+  },
+  supervisor: {
+    name: 'Callum Brodie',
+    email: 'supervisor@northlight.test',
+    about: 'Supervisor: only today’s event',
+  },
+};
 
 export function newStarter(number: number): NewTalent {
   return {

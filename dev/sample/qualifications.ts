@@ -1,9 +1,10 @@
 import { type AgencyClient, readAllPages } from '@callmark/contract/client';
 
 const QUALIFICATIONS = {
-  rightToWork: { name: 'Right to work', requiredOfEveryone: true },
+  rightToWork: { name: 'Right to work' },
   firstAid: { name: 'First aid' },
   security: { name: 'SIA licence' },
+  foodHygiene: { name: 'Food hygiene' },
 };
 
 export type SampleQualification = keyof typeof QUALIFICATIONS;
@@ -18,6 +19,13 @@ export async function qualificationId(
     ({ name }) => name === body.name,
   );
   return (known ?? (await agency.createQualification({ body }))).id;
+}
+
+export async function requireRightToWork(agency: AgencyClient): Promise<void> {
+  await agency.editQualification({
+    params: { id: await qualificationId(agency, 'rightToWork') },
+    body: { requiredOfEveryone: true },
+  });
 }
 
 export async function recordRightToWork(

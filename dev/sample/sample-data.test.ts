@@ -5,14 +5,16 @@ import {
   outcomeOf,
   PAYMENT_STATUSES,
   type Session,
+  staffEndpoints,
   TIME_OFF_STATUSES,
+  TIMESHEET_STATUSES,
   whyNotCheckIn,
 } from '@callmark/contract';
-import { agencyClient } from '@callmark/contract/client';
+import { agencyClient, readAllPages } from '@callmark/contract/client';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { actAsTalent } from '../../server/test/actors';
 import { startTestServer, type TestServer } from '../../server/test/harness';
-import { COLLEAGUES, LEAD, PASSWORD, type Sample } from './people';
+import { COLLEAGUES, LEAD, PASSWORD, type Sample, STAFF } from './people';
 import { addSampleData, refreshSampleData } from './sample-data';
 import { publishForNow } from './shift-now';
 
@@ -77,6 +79,39 @@ it('has a login with no agency, and one with two', async () => {
   await expect(signIn(COLLEAGUES.twoAgencies)).rejects.toMatchObject({
     code: 'choose_agency',
   });
+});
+
+it('has a console login for each role', async () => {
+  for (const [role, { email }] of Object.entries(STAFF)) {
+    expect(
+      await server.guest.call(staffEndpoints.login, {
+        body: { email, password: PASSWORD },
+      }),
+    ).toMatchObject({ staff: { role } });
+  }
+});
+
+it('gives the console a crew, their work and a trail that names the staff', async () => {
+  const agency = agencyClient(server.url, sample.apiKey);
+  const sheets = await readAllPages(agency.listTimesheets);
+  const trail = await readAllPages(agency.listAudit);
+
+  expect(await readAllPages(agency.listTalent)).toHaveLength(119);
+  expect(statuses({ items: sheets })).toEqual(new Set(TIMESHEET_STATUSES));
+  expect(new Set(sheets.map(({ holdReason }) => holdReason))).toEqual(
+    new Set([
+      null,
+      'flagged',
+      'missing_check_in',
+      'missing_check_out',
+      'open_query',
+      'overrun',
+      'left_early',
+    ]),
+  );
+  expect(new Set(trail.map(({ staffName }) => staffName))).toEqual(
+    new Set([null, ...Object.values(STAFF).map(({ name }) => name)]),
+  );
 });
 
 it('leaves only one shift for the tour to mean', async () => {

@@ -7,8 +7,14 @@ import { talent } from '../../server/src/features/talent/tables';
 import type { Context } from '../../server/src/platform/context';
 import { detailsOf, LINKED_PERSON } from '../sign-in/people';
 import { type Actors, enrol } from './actors';
+import { openOffice } from './crew/office';
+import { addPaperwork } from './crew/paperwork';
+import { addPaidWeeks, addUnpaidWork } from './crew/past';
+import { addToday } from './crew/today';
+import { addUpcomingEvents } from './crew/upcoming';
 import { staffFestival } from './festival';
 import { addHistory } from './history';
+import { addPayRules } from './pay-rules';
 import {
   AGENCY,
   COLLEAGUES,
@@ -20,7 +26,7 @@ import {
   SECOND_AGENCY,
 } from './people';
 import { fillProfile } from './profile';
-import { recordRightToWork } from './qualifications';
+import { recordRightToWork, requireRightToWork } from './qualifications';
 import {
   addOutcomes,
   publishCurrentShifts,
@@ -29,10 +35,12 @@ import {
 
 // Both of these need a running server with no mail, so that the past sends none.
 
-export async function addSampleData({
-  db,
-  settings,
-}: Context): Promise<Sample> {
+/** The rest of the crew fill the console. The app's screens need only the test logins. */
+export async function addSampleData(
+  context: Context,
+  { withCrew = true } = {},
+): Promise<Sample> {
+  const { db, settings } = context;
   const url = settings.PUBLIC_URL;
   const { apiKey, agency: made } = await createAgency(db, AGENCY);
   const agency = agencyClient(url, apiKey);
@@ -51,21 +59,35 @@ export async function addSampleData({
   await agency.addTalent({ body: detailsOf(LINKED_PERSON) });
 
   const actors: Actors = { agency, lead: lead.api, leadId: lead.id, db };
+  await addPayRules(agency);
+  const office = withCrew ? await openOffice(context, made.id) : null;
+  // A pay run takes everybody's work, so these come before hers, which is paid by the fortnight.
+  if (office) {
+    await addPaidWeeks(office);
+  }
   await addHistory(actors);
   await fillProfile(actors);
   await recordRightToWork(agency, rival);
+  await requireRightToWork(agency);
   await publishFortnight(actors);
   await addOutcomes(actors, rival.api);
   await staffFestival(actors, rival.api);
   await publishCurrentShifts(actors);
+  if (office) {
+    await addUnpaidWork(office);
+    await addPaperwork(office);
+    await addUpcomingEvents(office);
+    await addToday(office);
+  }
   return { agencyId: made.id, apiKey, leadId: lead.id };
 }
 
 /** Keeps what has been done since, restores the test passwords, and brings the shifts up to now. */
 export async function refreshSampleData(
-  { db, settings }: Context,
-  { apiKey, leadId }: Sample,
+  context: Context,
+  { agencyId, apiKey, leadId }: Sample,
 ): Promise<void> {
+  const { db, settings } = context;
   const emails = LOGINS.map(({ email }) => email);
   await db
     .update(talent)
@@ -79,6 +101,10 @@ export async function refreshSampleData(
     leadId,
     db,
   };
-  await publishFortnight(actors);
+  const office = await openOffice(context, agencyId);
+  if (await publishFortnight(actors)) {
+    await addUpcomingEvents(office);
+  }
   await publishCurrentShifts(actors);
+  await addToday(office);
 }

@@ -66,14 +66,14 @@ export async function addOutcomes(
   });
 }
 
-/** Publishes the next fortnight, unless much of the last one is still to come. */
-export async function publishFortnight(actors: Actors): Promise<void> {
+/** Publishes the next fortnight, unless much of the last one is still to come. Says whether it did. */
+export async function publishFortnight(actors: Actors): Promise<boolean> {
   const { agency, db } = actors;
   const { items: later } = await agency.listShifts({
     query: { from: inDays(3) },
   });
   if (later.length >= OPEN.length / 2) {
-    return;
+    return false;
   }
   const forms = await allForms(actors);
   for (const [days, job] of OPEN) {
@@ -91,6 +91,7 @@ export async function publishFortnight(actors: Actors): Promise<void> {
       });
     }
   });
+  return true;
 }
 
 /** Leaves a booked shift that is open for check-in and, where it is new, an open one just before it. */

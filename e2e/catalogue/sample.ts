@@ -7,7 +7,9 @@ import { addSample } from '../support/sample';
 
 /** Adds the sample data, and finds the records that the scenes open. */
 export async function prepareSample(server: TestServer, longNames: boolean) {
-  const { apiKey, lengthenNames } = await addSample(server);
+  const { apiKey, lengthenNames } = await addSample(server, {
+    withCrew: false,
+  });
   const agency = agencyClient(server.url, apiKey);
   const session = await talentClient(server.url).login({
     body: { email: LEAD.email, password: PASSWORD },

@@ -12,9 +12,11 @@ const LENGTHEN_NAMES = `
   update documents set label = label || ' (certified copy, with translation)'`;
 
 /** Adds the sample data of `npm run dev`, through a second server that sends no mail. */
-export async function addSample(server: TestServer) {
+export async function addSample(server: TestServer, { withCrew = true } = {}) {
   const mailless = await startTestServer({ env: server.shared });
-  const sample = await addSampleData(mailless.context).finally(mailless.close);
+  const sample = await addSampleData(mailless.context, { withCrew }).finally(
+    mailless.close,
+  );
   return {
     ...sample,
     lengthenNames: () => server.context.pool.query(LENGTHEN_NAMES),

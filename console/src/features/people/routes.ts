@@ -1,11 +1,15 @@
 import { createRoute, lazyRouteComponent } from '@tanstack/react-router';
 import { frameRoute } from '../../lib/routes';
 
-const peopleRoute = createRoute({
+const page = {
   getParentRoute: () => frameRoute,
-  path: 'people',
   staticData: { permission: 'people.read' },
   component: lazyRouteComponent(() => import('./PeoplePage'), 'PeoplePage'),
-});
+} as const;
 
-export const peopleRoutes = [peopleRoute] as const;
+export const peopleRoutes = [
+  createRoute({ ...page, path: 'people' }),
+  createRoute({ ...page, path: 'people/new' }),
+  createRoute({ ...page, path: 'people/$id' }),
+  createRoute({ ...page, path: 'people/$id/erase' }),
+] as const;
