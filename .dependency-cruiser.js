@@ -48,6 +48,8 @@ const FEATURES = [
   'payroll-files',
   'calendar',
   'membership',
+  'day-roster',
+  'to-do',
   'sync',
   'changes',
   'realtime',

@@ -8,6 +8,7 @@ import { auditRoutes } from './features/audit/routes';
 import { availabilityRoutes } from './features/availability/routes';
 import { calendarRoutes } from './features/calendar/routes';
 import { changeRoutes } from './features/changes/routes';
+import { dayRosterRoutes } from './features/day-roster/routes';
 import { documentRoutes } from './features/documents/routes';
 import { eventRoutes } from './features/events/routes';
 import { expenseRoutes } from './features/expenses/routes';
@@ -43,6 +44,7 @@ import { timesheetDecisionRoutes } from './features/timesheet-decisions/routes';
 import { timesheetOverviewRoutes } from './features/timesheet-overview/routes';
 import { timesheetSweep } from './features/timesheets/catch-up';
 import { timesheetRoutes } from './features/timesheets/routes';
+import { toDoRoutes } from './features/to-do/routes';
 import { venueRoutes } from './features/venues/routes';
 import type { Context } from './platform/context';
 import type { Route } from './platform/http/route';
@@ -56,6 +58,8 @@ export const ROUTES: ((route: Route, context: Context) => void)[] = [
   attendanceRoutes,
   notificationRoutes,
   changeRoutes,
+  dayRosterRoutes,
+  toDoRoutes,
   accountRoutes,
   ssoRoutes,
   publishingRoutes,

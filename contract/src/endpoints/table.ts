@@ -13,6 +13,7 @@ import { settingsEndpoints } from './agency/settings';
 import { shiftsEndpoints } from './agency/shifts';
 import { timesheetOverviewEndpoints } from './agency/timesheet-overview';
 import { timesheetsEndpoints } from './agency/timesheets';
+import { todayEndpoints } from './agency/today';
 import type { Endpoint } from './endpoint';
 import { publicEndpoints } from './public';
 import { staffEndpoints } from './staff';
@@ -40,6 +41,7 @@ export const agencyEndpoints = {
   ...eventsEndpoints,
   ...shiftsEndpoints,
   ...bookingsEndpoints,
+  ...todayEndpoints,
   ...scheduleEndpoints,
   ...timesheetsEndpoints,
   ...timesheetOverviewEndpoints,
@@ -58,6 +60,7 @@ export const AGENCY_AREAS = {
   Events: eventsEndpoints,
   Shifts: shiftsEndpoints,
   Bookings: bookingsEndpoints,
+  Today: todayEndpoints,
   Schedule: scheduleEndpoints,
   Timesheets: timesheetsEndpoints,
   'Timesheet overview': timesheetOverviewEndpoints,

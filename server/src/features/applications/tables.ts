@@ -52,6 +52,12 @@ export const applications = pgTable(
       .where(
         sql`${table.status} = 'booked' and ${table.releaseRequestedAt} is not null`,
       ),
+    index('applications_waiting')
+      .on(table.shiftId, table.createdAt, table.id)
+      .where(isOneOf(table.status, ['applied'])),
+    index('applications_dropped_out')
+      .on(table.agencyId, table.cancelledAt)
+      .where(isOneOf(table.cancelledBy, ['talent'])),
     check('applications_status', isOneOf(table.status, APPLICATION_STATUSES)),
   ],
 );

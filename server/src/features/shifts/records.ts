@@ -10,7 +10,7 @@ import { MAX_SHIFT_LENGTH, shifts } from './tables';
 
 const HAS_ENDED = sql`${shifts.endTime} < now()`;
 /** The second half follows from the first, and lets a scan by call time skip the agency's history. */
-const HAS_NOT_ENDED = sql`${shifts.endTime} >= now() and ${shifts.callTime} >= now() - ${MAX_SHIFT_LENGTH}`;
+export const HAS_NOT_ENDED = sql`${shifts.endTime} >= now() and ${shifts.callTime} >= now() - ${MAX_SHIFT_LENGTH}`;
 const IS_COMPLETED = sql`${HAS_ENDED} and not ${shifts.cancelled}`;
 
 /** The contract's `shiftStatusAt`, in SQL so that a list can filter by it. */

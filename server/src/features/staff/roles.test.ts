@@ -37,6 +37,8 @@ const BY_RESOURCE = {
   bookings: ['', 'b'],
   offers: ['bp', 'b'],
   messages: ['bs', 'bs'],
+  roster: ['bps'],
+  'to-do': ['bp'],
 
   attendance: ['bps', 'bp'],
   'refused-attendance': ['bps'],

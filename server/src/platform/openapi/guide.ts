@@ -25,6 +25,7 @@ export const TAGS: Record<
   Bookings: 'Talent apply in the app, and the agency answers',
   Schedule:
     'How far events and shifts are staffed, who is on them, and who could be.',
+  Today: 'What waits for a decision, and who has turned up.',
   Timesheets: 'Check-ins, check-outs and what each shift is worth',
   'Timesheet overview': 'Timesheets with names, and the evidence for each.',
   Paperwork: 'Forms, expenses, time off, documents and their files',

@@ -1,0 +1,3 @@
+CREATE INDEX "applications_waiting" ON "applications" USING btree ("shift_id","created_at","id") WHERE "applications"."status" in ('applied');--> statement-breakpoint
+CREATE INDEX "applications_dropped_out" ON "applications" USING btree ("agency_id","cancelled_at") WHERE "applications"."cancelled_by" in ('talent');--> statement-breakpoint
+CREATE INDEX "time_off_unanswered" ON "time_off" USING btree ("agency_id","created_at","id") WHERE "time_off"."status" = 'requested' or "time_off"."take_back_requested_at" is not null;

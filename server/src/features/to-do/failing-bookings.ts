@@ -1,0 +1,132 @@
+import { and, eq, getTableName, not, type SQL, sql } from 'drizzle-orm';
+import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { AgencyRules } from '../../platform/caller';
+import { isAnyId } from '../../platform/db/any-id';
+import { isOneOf } from '../../platform/db/columns';
+import type { Database } from '../../platform/db/database';
+import {
+  changedSinceMark,
+  DATABASE_EPOCH,
+  type Mark,
+  SNAPSHOT,
+} from '../../platform/lists/marks';
+import { tombstones } from '../../platform/lists/tables';
+import { found } from '../../platform/refusal';
+import { agencies } from '../agencies/tables';
+import { applications, IS_BOOKED } from '../applications/tables';
+import { documents } from '../documents/tables';
+import { qualificationChecks, qualifications } from '../qualifications/tables';
+import { HAS_NOT_ENDED } from '../shifts/records';
+import { shifts } from '../shifts/tables';
+import { talent } from '../talent/tables';
+import { timeOff } from '../time-off/tables';
+import { casesWhere, obstaclesIn } from './cases';
+
+/** The bookings that failed as of a mark, each with its person's id, and the settings by which they were judged. */
+interface Survey extends Mark {
+  settings: string;
+  failing: Map<string, string>;
+}
+
+type Stamped = PgTable & Record<'agencyId' | 'xid', AnyPgColumn>;
+
+/** A column of the agency's rows that were written since the mark. The order keeps PostgreSQL to the index by change. */
+function written(table: Stamped, column: AnyPgColumn, condition?: SQL): SQL {
+  const rows = and(
+    eq(table.agencyId, sql.placeholder('agencyId')),
+    changedSinceMark(table.xid),
+    condition,
+  );
+  return sql`(select ${column} from ${table} where ${rows} order by ${table.xid})`;
+}
+
+/** Everyone of whom something has changed that a booking rule reads. */
+const CHANGED_PEOPLE = sql.join(
+  [
+    written(talent, talent.id),
+    written(documents, documents.talentId),
+    ...[qualificationChecks, timeOff].flatMap(table => [
+      written(table, table.talentId),
+      written(
+        tombstones,
+        tombstones.talentId,
+        eq(tombstones.tableName, getTableName(table)),
+      ),
+    ]),
+    written(
+      applications,
+      applications.talentId,
+      not(isOneOf(applications.status, ['applied'])),
+    ),
+    sql`select ${applications.talentId} from ${applications} where ${IS_BOOKED}
+      and ${applications.shiftId} = any(array${written(shifts, shifts.id)})`,
+  ],
+  sql` union `,
+);
+
+/**
+ * Gives the ids of an agency's bookings that no longer pass. Judging them all takes seconds in a
+ * large agency, so each process keeps its last survey, asks the database whose records have
+ * changed since, and judges only those people again. No feature has to report its changes.
+ */
+export function createFailingBookings(
+  db: Database,
+): (agency: AgencyRules) => Promise<string[]> {
+  const surveys = new Map<string, Promise<Survey | undefined>>();
+  const changes = db
+    .select({
+      epoch: DATABASE_EPOCH,
+      snapshot: SNAPSHOT,
+      people: sql<string[]>`array(${CHANGED_PEOPLE})`,
+      requirements: sql<
+        string[]
+      >`array${written(qualifications, qualifications.id)}`,
+    })
+    .from(agencies)
+    .where(eq(agencies.id, sql.placeholder('agencyId')))
+    .prepare('booking_changes');
+
+  async function survey(agency: AgencyRules, last?: Survey): Promise<Survey> {
+    const { people, requirements, ...mark } = found(
+      await changes.execute({
+        agencyId: agency.id,
+        since: last?.snapshot ?? null,
+      }),
+    );
+    const settings = `${agency.timezone} ${agency.maxDayHours}`;
+    const stands =
+      last?.epoch === mark.epoch &&
+      last.settings === settings &&
+      requirements.length === 0;
+    if (stands && people.length === 0) {
+      return { ...last, ...mark };
+    }
+
+    const changed = new Set(people);
+    const failing = new Map(
+      stands ? [...last.failing].filter(([, who]) => !changed.has(who)) : [],
+    );
+    const bookings = and(
+      IS_BOOKED,
+      HAS_NOT_ENDED,
+      stands ? isAnyId(applications.talentId, people) : undefined,
+    );
+    for await (const each of casesWhere(db, agency, bookings)) {
+      const { clash, failed } = obstaclesIn(each);
+      if (clash || failed.length > 0) {
+        failing.set(each.id, each.person.id);
+      }
+    }
+    return { ...mark, settings, failing };
+  }
+
+  return async agency => {
+    const last = surveys.get(agency.id) ?? Promise.resolve(undefined);
+    const next = last.then(earlier => survey(agency, earlier));
+    surveys.set(
+      agency.id,
+      next.catch(() => last),
+    );
+    return [...(await next).failing.keys()];
+  };
+}
