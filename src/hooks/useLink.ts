@@ -1,12 +1,7 @@
+import { dialLink } from '@callmark/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from './useDevice';
-
-/** In "+44 (0)20…" the bracketed zero is for callers who leave the country code out. */
-function dialLink(phone: string): string {
-  const dialled = phone.includes('+') ? phone.replace('(0)', '') : phone;
-  return `tel:${dialled.replace(/[^\d+]/g, '')}`;
-}
 
 interface Link {
   /** `failure` is what to say when nothing on the phone takes the link. */

@@ -101,6 +101,11 @@
     background: var(--hover);
   }
 
+  &[aria-current] {
+    background: var(--hover);
+    box-shadow: inset 3px 0 var(--accent);
+  }
+
   &[data-selected] {
     background: color-mix(in srgb, var(--accent-tint) 55%, transparent);
   }

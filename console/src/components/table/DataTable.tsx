@@ -25,6 +25,8 @@ interface DataTableProps<Row> {
   empty: ReactNode;
   /** A click on a row, or Enter. */
   onOpen?: (row: Row) => void;
+  /** The row that is open beside the table. It is marked and kept in view, and the arrows open its neighbours. */
+  openId?: string;
   /** Makes rows selectable, and fills the bar that then appears. */
   bulkActions?: (selected: Row[], clear: () => void) => ReactNode;
   /** A column's id, after a `-` for descending. Give it with `onSort` to keep it in the address. */
@@ -85,6 +87,7 @@ export function DataTable<Row>(
             sort={sort}
             onSort={setSort}
             onOpen={onOpen}
+            openId={props.openId}
             loadMore={list.loadMore}
             selection={bulkActions && selection}
           />

@@ -50,6 +50,7 @@ interface TableGridProps<Row> {
   sort: string;
   onSort: (sort: string) => void;
   onOpen: ((row: Row) => void) | undefined;
+  openId: string | undefined;
   loadMore: (() => void) | undefined;
   selection: Selection<Row> | undefined;
 }
@@ -63,6 +64,7 @@ export function TableGrid<Row>({
   sort,
   onSort,
   onOpen,
+  openId,
   loadMore,
   selection,
 }: TableGridProps<Row>): React.JSX.Element {
@@ -85,6 +87,7 @@ export function TableGrid<Row>({
   const isNearEnd =
     (virtualizer.range?.endIndex ?? 0) >= rows.length - LOOKAHEAD;
   const shown = columns.filter(({ hideBelow = 0 }) => width >= hideBelow);
+  const openIndex = openId ? rows.findIndex(row => idOf(row) === openId) : -1;
   const tabStop = drawn.some(({ index }) => index === current)
     ? current
     : virtualizer.range?.startIndex;
@@ -103,12 +106,20 @@ export function TableGrid<Row>({
     }
   }, [isNearEnd, loadMore]);
 
+  useEffect(() => {
+    if (openIndex >= 0) {
+      wantsFocus.current = Boolean(scroller.current?.querySelector('tr:focus'));
+      setCurrent(openIndex);
+      virtualizer.scrollToIndex(openIndex);
+    }
+  }, [openIndex, virtualizer]);
+
   // A far row is drawn only some renders after the key that leads to it.
   useEffect(() => {
     const row =
       wantsFocus.current &&
       scroller.current?.querySelector<HTMLElement>(
-        `tr[data-index="${current}"]`,
+        `tr[data-index="${openIndex < 0 ? current : openIndex}"]`,
       );
     if (row) {
       wantsFocus.current = false;
@@ -129,6 +140,9 @@ export function TableGrid<Row>({
       wantsFocus.current = next !== current;
       setCurrent(next);
       virtualizer.scrollToIndex(next);
+      if (openId) {
+        onOpen?.(rows[next] as Row);
+      }
     }
   }
 
@@ -168,6 +182,7 @@ export function TableGrid<Row>({
                 index={index}
                 columns={shown}
                 isTabStop={index === tabStop}
+                isOpen={index === openIndex}
                 selection={selection}
                 onOpen={onOpen}
                 onFocus={setCurrent}

@@ -12,6 +12,7 @@ interface TableRowProps<Row> {
   index: number;
   columns: Column<Row>[];
   isTabStop: boolean;
+  isOpen: boolean;
   selection: Selection<Row> | undefined;
   onOpen: ((row: Row) => void) | undefined;
   onFocus: (index: number) => void;
@@ -23,6 +24,7 @@ export function TableRow<Row>({
   index,
   columns,
   isTabStop,
+  isOpen,
   selection,
   onOpen,
   onFocus,
@@ -62,6 +64,7 @@ export function TableRow<Row>({
       className={classes.row}
       tabIndex={isTabStop ? 0 : -1}
       aria-rowindex={index + 2}
+      aria-current={isOpen || undefined}
       data-index={index}
       data-opens={onOpen && true}
       data-selected={selection?.has(row) || undefined}

@@ -1,0 +1,125 @@
+import { type Expense, mileageOn } from '@callmark/contract';
+import { SimpleGrid, Stack, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { api } from '../../api';
+import { useFormat } from '../../lib/format';
+import { useAll } from '../../lib/list';
+import { Facts } from '../display/Facts';
+import { Notice } from '../feedback/Notice';
+import { FileViewer } from '../files/FileViewer';
+import { useT } from './locale';
+import { ReviewButtons } from './ReviewButtons';
+
+interface ExpenseReviewProps {
+  expense: Expense;
+  /** Whose it is. */
+  name: string;
+  shift?: ReactNode;
+  /** The one that `similarToId` names, to show beside it. */
+  similar?: Expense | null;
+}
+
+function Mileage({
+  distance,
+  date,
+}: {
+  distance: string;
+  date: string;
+}): string {
+  const t = useT();
+  const format = useFormat();
+  const { data = [] } = useAll(
+    api.listPayRules,
+    {},
+    { dependsOn: ['payRules'] },
+  );
+  const rule = mileageOn(data, date);
+  return rule
+    ? t('expense.mileage', {
+        distance: format.number(distance),
+        unit: rule.unit,
+        rate: format.rate(rule.rate),
+      })
+    : format.number(distance);
+}
+
+/** An expense beside its receipt, with Approve and Reject until it is paid. */
+export function ExpenseReview({
+  expense,
+  name,
+  shift,
+  similar,
+}: ExpenseReviewProps): React.JSX.Element {
+  const t = useT();
+  const format = useFormat();
+  const { amount, currency, date, distance, editedAt } = expense;
+  const receipts = [
+    { fileKey: expense.receiptKey, label: t('expense.receipt') },
+    { fileKey: similar?.receiptKey ?? '', label: t('expense.otherReceipt') },
+  ].filter(({ fileKey }) => fileKey);
+
+  return (
+    <>
+      {editedAt && (
+        <Notice tone="warning">
+          {t('expense.edited', { when: format.dateTime(editedAt) })}
+        </Notice>
+      )}
+      {expense.similarToId && similar !== null && (
+        <Notice tone="warning" title={t('expense.similar')}>
+          {similar &&
+            [
+              t(`expense.categories.${similar.category}`),
+              t(`expense.statuses.${similar.status}`),
+              similar.note,
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+        </Notice>
+      )}
+      <Facts
+        facts={[
+          [
+            t('expense.amount'),
+            <Text key="amount" span size="xl" fw={620}>
+              {format.money(amount, currency)}
+            </Text>,
+          ],
+          [t('expense.category'), t(`expense.categories.${expense.category}`)],
+          [
+            t('expense.distance'),
+            distance && <Mileage distance={distance} date={date} />,
+          ],
+          [t('expense.date'), format.day(date, 'dated')],
+          [t('expense.shift'), shift],
+          [t('expense.note'), expense.note],
+          [t('reason'), expense.reviewerNote],
+        ]}
+      />
+      {!expense.receiptKey && <Notice>{t('expense.erased')}</Notice>}
+      <SimpleGrid cols={{ base: 1, sm: receipts.length }} spacing="sm">
+        {receipts.map(({ fileKey, label }) => (
+          <Stack key={label} gap={6}>
+            {receipts.length > 1 && (
+              <Text size="sm" c="dimmed">
+                {label}
+              </Text>
+            )}
+            <FileViewer
+              fileKey={fileKey}
+              name={`${label}, ${name}`}
+              height={380}
+            />
+          </Stack>
+        ))}
+      </SimpleGrid>
+      {expense.status !== 'paid' && (
+        <ReviewButtons
+          endpoint={api.reviewExpense}
+          record={expense}
+          name={name}
+        />
+      )}
+    </>
+  );
+}
