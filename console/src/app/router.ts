@@ -1,5 +1,6 @@
 import { createRoute, createRouter } from '@tanstack/react-router';
 import { MissingState } from '../components/feedback/MissingState';
+import { importRoutes } from '../features/import/routes';
 import { liveRoutes } from '../features/live/routes';
 import { payrollRoutes } from '../features/payroll/routes';
 import { peopleRoutes } from '../features/people/routes';
@@ -29,6 +30,7 @@ export const router = createRouter({
       ...scheduleRoutes,
       ...liveRoutes,
       ...peopleRoutes,
+      ...importRoutes,
       ...timesheetsRoutes,
       ...payrollRoutes,
       ...settingsRoutes,

@@ -1,0 +1,17 @@
+import { createRoute, lazyRouteComponent } from '@tanstack/react-router';
+import { frameRoute } from '../../lib/routes';
+
+export const importRoutes = [
+  createRoute({
+    getParentRoute: () => frameRoute,
+    path: 'import/people',
+    staticData: { permission: 'people.write' },
+    component: lazyRouteComponent(() => import('./pages'), 'ImportPeoplePage'),
+  }),
+  createRoute({
+    getParentRoute: () => frameRoute,
+    path: 'import/shifts',
+    staticData: { permission: 'shifts.write' },
+    component: lazyRouteComponent(() => import('./pages'), 'ImportShiftsPage'),
+  }),
+] as const;
