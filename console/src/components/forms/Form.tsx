@@ -15,6 +15,8 @@ interface FormProps<Values> {
   form: ApiForm<Values>;
   /** "Save" by default. */
   submitLabel?: string;
+  /** "Cancel" by default, which will not do on a form that cancels something. */
+  cancelLabel?: string;
   /** Submitting cannot be undone. */
   danger?: boolean;
   /** Keeps its drawer or dialog open once it is saved. */
@@ -28,6 +30,7 @@ interface FormProps<Values> {
 export function Form<Values>({
   form,
   submitLabel,
+  cancelLabel,
   danger,
   stayOpen,
   otherActions,
@@ -60,7 +63,7 @@ export function Form<Values>({
         </div>
         {layer && (
           <Button variant="default" onClick={layer.close}>
-            {t('common.cancel')}
+            {cancelLabel ?? t('common.cancel')}
           </Button>
         )}
         <Button

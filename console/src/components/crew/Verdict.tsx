@@ -1,0 +1,37 @@
+import type { BookingCheck, Suitability } from '@callmark/contract';
+import type { Tone } from '../../theme/colors';
+import { StatusPill } from '../display/StatusPill';
+import { useT } from './locale';
+import { TwoLines } from './TwoLines';
+import { useCheckWording } from './wording';
+
+interface VerdictProps {
+  suitability: Suitability;
+  /** Checks that were set aside when the person was booked. */
+  overridden?: BookingCheck[];
+}
+
+function toneOf({ cause, warnings }: Suitability): Tone | null {
+  if (cause) {
+    return cause === 'shift_full' ? 'muted' : 'danger';
+  }
+  return warnings.length > 0 ? 'warning' : null;
+}
+
+/** Whether a person can work a shift. Only an obstacle is coloured. */
+export function Verdict({
+  suitability,
+  overridden = [],
+}: VerdictProps): React.JSX.Element {
+  const t = useT();
+  const [first, ...others] = useCheckWording().findings(suitability);
+  const { failed } = suitability;
+  const isAccepted =
+    failed.length > 0 && failed.every(check => overridden.includes(check));
+  const tone = isAccepted ? 'muted' : toneOf(suitability);
+  return (
+    <TwoLines detail={isAccepted ? t('overridden') : others.join(' · ')}>
+      {tone ? <StatusPill tone={tone}>{first}</StatusPill> : first}
+    </TwoLines>
+  );
+}
