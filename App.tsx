@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -6,23 +6,18 @@ import {
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Appearance } from './src/components/layout/Appearance';
-import type { Device } from './src/device/device';
 import { ServicesContext } from './src/hooks/useServices';
 import { Root } from './src/navigation/Root';
-import { createServices } from './src/services/services';
+import type { Services } from './src/services/services';
 
 interface AppProps {
-  device: Device;
+  /** They outlive the screens: the system also runs the app with none. */
+  services: Services;
 }
 
-export function App({ device }: AppProps): React.JSX.Element {
-  const [services] = useState(() => createServices(device));
-
+export function App({ services }: AppProps): React.JSX.Element {
   useEffect(() => {
     void services.start();
-    return () => {
-      void services.stop();
-    };
   }, [services]);
 
   return (

@@ -1,6 +1,7 @@
 import type { Root } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import { App } from '../../App';
+import { createServices } from '../../src/services/services';
 import { withSocketPush } from '../push/socket-push';
 import { browserDevice } from './device/browser-device';
 import { SystemLayer } from './system/SystemLayer';
@@ -29,7 +30,7 @@ export function start(root: Root): void {
   root.render(
     <>
       <TextSize>
-        <App device={device} />
+        <App services={createServices(device)} />
       </TextSize>
       <SystemLayer />
     </>,

@@ -17,7 +17,7 @@ import type { KeyValueStorage } from './storage';
 import type { SystemSheets } from './system-sheets';
 import type { Vault } from './vault';
 
-/** All that the app asks of the phone. An entry point builds one and hands it to `App`. */
+/** All that the app asks of the phone. An entry point builds one and hands it to `createServices`. */
 export interface Device {
   settings: Settings;
   locale: Locale;

@@ -33,6 +33,9 @@ function withViews(device: Device, phone: MemoryPhone): Device {
   };
 }
 
+let running: Services | undefined;
+afterEach(() => running?.stop());
+
 /** Lets time pass, with all that was waiting on it. */
 export const pass = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
 
@@ -79,13 +82,15 @@ export async function renderApp({
     jest.setSystemTime(NOW);
   }
 
-  const app = (launches: number) => (
+  const newServices = () => createServices(withViews(device, phone));
+  running = newServices();
+  const app = (launches: number, services: Services) => (
     <SafeAreaProvider initialMetrics={METRICS}>
-      <App key={launches} device={withViews(device, phone)} />
+      <App key={launches} services={services} />
     </SafeAreaProvider>
   );
   let launches = 0;
-  const view = render(app(launches));
+  const view = render(app(launches, running));
   await pass(500);
   await pass(500);
 
@@ -94,7 +99,9 @@ export async function renderApp({
     server,
     user: userEvent.setup({ advanceTimers: pass }),
     async relaunch() {
-      view.rerender(app(++launches));
+      running?.stop();
+      running = newServices();
+      view.rerender(app(++launches, running));
       await pass(500);
       await pass(500);
     },

@@ -29,6 +29,8 @@ export interface OutboxSender {
   /** Resets an entry's count of failures, and sends it again. */
   retry: (id: string) => void;
   retryAll: () => void;
+  /** Resolves once nothing is on its way, and nothing more can go without waiting. */
+  settled: () => Promise<void>;
   /** Removes the entries whose records a sync has brought or made needless, and reads storage again if its last read failed. */
   reconcile: () => Promise<void>;
   stop: () => void;
@@ -50,6 +52,7 @@ export function createOutboxSender(
   const { store, clock, api, report } = context;
   const reread = createTimer(clock);
   const sending = new Map<string, OutboxEntry>();
+  const tries = new Set<Promise<void>>();
   const backingOff = new Map<string, () => void>();
 
   const entries = (): readonly OutboxEntry[] => selectOutbox(store.getState());
@@ -81,7 +84,10 @@ export function createOutboxSender(
       other => isClocking(other) || !isClocking(next),
     );
     if (!busy) {
-      send(next).catch(report);
+      const attempt: Promise<void> = send(next)
+        .catch(report)
+        .finally(() => tries.delete(attempt));
+      tries.add(attempt);
     }
   }
 
@@ -162,6 +168,12 @@ export function createOutboxSender(
         )
         .forEach(({ id }) => retry(id));
       sendNext();
+    },
+
+    async settled() {
+      while (tries.size > 0) {
+        await Promise.all(tries);
+      }
     },
 
     stop() {

@@ -61,6 +61,7 @@ export interface Outbox {
   ) => Promise<string>;
   retry: (id: string) => void;
   retryAll: () => void;
+  settled: OutboxSender['settled'];
   /** Deletes an entry and its files. */
   dismiss: (id: string) => Promise<void>;
 }
@@ -154,6 +155,7 @@ export function createOutbox(
 
     retry: sender.retry,
     retryAll: sender.retryAll,
+    settled: sender.settled,
 
     async dismiss(id) {
       await outboxStorage.remove(requireAccount(store).profile.id, id);
