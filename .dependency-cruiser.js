@@ -44,6 +44,7 @@ const FEATURES = [
   'reviews',
   'timesheet-decisions',
   'adjustments',
+  'restores',
   'payments',
   'payroll-files',
   'calendar',

@@ -26,6 +26,7 @@ export const notifications = pgTable(
   },
   table => [
     ...personalConstraints('notifications', table),
+    index('notifications_by_age').on(table.createdAt),
     index('notifications_by_reading')
       .on(table.agencyId, table.xid)
       .where(sql`${table.read}`),
