@@ -59,6 +59,7 @@ export * from './schemas/offer';
 export * from './schemas/outlines';
 export * from './schemas/pay-rules';
 export * from './schemas/payment';
+export * from './schemas/payroll-overview';
 export * from './schemas/profile';
 export * from './schemas/qualification';
 export * from './schemas/schedule';

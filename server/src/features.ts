@@ -26,6 +26,7 @@ import { offerRoutes } from './features/offers/routes';
 import { payRulesRoutes } from './features/pay-rules/routes';
 import { paymentRoutes } from './features/payments/routes';
 import { payrollFileRoutes } from './features/payroll-files/routes';
+import { payrollOverviewRoutes } from './features/payroll-overview/routes';
 import { finishErasure } from './features/privacy/erase';
 import { erasedNameSweep } from './features/privacy/pay-records';
 import { privacyRoutes } from './features/privacy/routes';
@@ -77,6 +78,7 @@ export const ROUTES: ((route: Route, context: Context) => void)[] = [
   reviewRoutes,
   paymentRoutes,
   payrollFileRoutes,
+  payrollOverviewRoutes,
   venueRoutes,
   eventRoutes,
   messageRoutes,

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { day, id, name } from '../schemas/fields';
+import { currency, day, id, name } from '../schemas/fields';
 import { pageQuerySchema } from '../schemas/lists';
 import { paymentSchema } from '../schemas/payment';
 import { SHIFT_STATUSES } from '../schemas/shift';
@@ -25,4 +25,8 @@ export const paymentQuery = byTalent.extend({
 
 export const paymentFileQuery = paymentQuery
   .omit({ limit: true, cursor: true, updatedSince: true })
-  .extend({ decimal: z.enum(['point', 'comma']).optional() });
+  .extend({
+    periodStart: day.optional(),
+    currency: currency.optional(),
+    decimal: z.enum(['point', 'comma']).optional(),
+  });

@@ -5,6 +5,7 @@ import { eventsEndpoints } from './agency/events';
 import { paperworkEndpoints } from './agency/paperwork';
 import { payEndpoints } from './agency/pay';
 import { payrollFilesEndpoints } from './agency/payroll-files';
+import { payrollOverviewEndpoints } from './agency/payroll-overview';
 import { peopleEndpoints } from './agency/people';
 import { privacyEndpoints } from './agency/privacy';
 import { qualificationsEndpoints } from './agency/qualifications';
@@ -48,6 +49,7 @@ export const agencyEndpoints = {
   ...paperworkEndpoints,
   ...payEndpoints,
   ...payrollFilesEndpoints,
+  ...payrollOverviewEndpoints,
 };
 
 /** The same, under the headings of the OpenAPI document. */
@@ -67,6 +69,7 @@ export const AGENCY_AREAS = {
   Paperwork: paperworkEndpoints,
   Pay: payEndpoints,
   'Payroll files': payrollFilesEndpoints,
+  'Payroll overview': payrollOverviewEndpoints,
 };
 
 export const ALL_ENDPOINTS: readonly Endpoint[] = [

@@ -37,6 +37,11 @@ export function kindOfLine(
   return line.expenseId ? 'expense' : 'other';
 }
 
+/** ADP imports a file only under this name. */
+export function adpFileName(companyCode: string): string {
+  return `PR${companyCode.padEnd(3, '_')}EPI.csv`;
+}
+
 export const paymentSchema = stored.talentRecord.extend({
   periodStart: stored.day,
   periodEnd: stored.day,
@@ -66,6 +71,8 @@ export const payRunRequestSchema = payPeriodSchema.safeExtend({
   dryRun: z.boolean().default(false),
   /** Also pays what is ready from before the period. */
   includeEarlier: z.boolean().default(false),
+  /** A preview's. The run is then refused unless it would pay exactly what that showed. */
+  digest: field.line.optional(),
 });
 
 const newLineSchema = z

@@ -62,7 +62,8 @@ export const payEndpoints = {
     body: payRunRequestSchema,
     response: payRunSchema,
     description:
-      'Makes one payment a person from ready timesheets, adjustments and approved claims, and pays nothing twice. Corrections to paid work go on whichever run comes next, so a gross can be negative. Held timesheets are `skipped`, by this run and every later one, as is anything else still unpaid from before the period (`earlier_period`) unless you give `includeEarlier`.',
+      'Makes one payment a person from ready timesheets, adjustments and approved claims, and pays nothing twice. Corrections to paid work go on whichever run comes next, so a gross can be negative. Held timesheets are `skipped`, by this run and every later one, as is anything else still unpaid from before the period (`earlier_period`) unless you give `includeEarlier`. With the `digest` of a preview, it is refused as `changed` unless it would pay exactly that.',
+    refusals: ['changed'],
   }),
   listPayments: agency('GET', '/agency/payments', {
     summary: 'List payments',

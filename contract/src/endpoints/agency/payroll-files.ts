@@ -5,7 +5,6 @@ import { paymentFileQuery } from '../filters';
 
 const payrollQuery = paymentFileQuery.extend({
   layout: z.enum(['standard', 'brightpay', 'adp', 'gusto']).optional(),
-  currency: field.currency.optional(),
   /** ADP's code for the employer. */
   companyCode: field.line
     .toUpperCase()

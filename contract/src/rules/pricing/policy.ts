@@ -50,6 +50,15 @@ interface OvertimeWeek {
   last: Day;
 }
 
+function startOfWeek(day: Day, weekday: number): Day {
+  return addDays(day, -((weekdayOf(day) + 7 - weekday) % 7));
+}
+
+/** Weeks of pay start as those of overtime do, or else on Monday. */
+export function startOfPayWeek(ruleSets: readonly RuleSet[], day: Day): Day {
+  return startOfWeek(day, rulesOn(ruleSets, day).overtime?.weekStartsOn ?? 1);
+}
+
 function wholeWeekOf(
   ruleSets: readonly RuleSet[],
   day: Day,
@@ -58,10 +67,7 @@ function wholeWeekOf(
   for (const set of ruleSets) {
     const { overtime: rule, effectiveFrom: from } = set;
     if (rule && (!earliest || from < earliest.from)) {
-      const first = addDays(
-        day,
-        -((weekdayOf(day) + 7 - rule.weekStartsOn) % 7),
-      );
+      const first = startOfWeek(day, rule.weekStartsOn);
       const last = addDays(first, 6);
       if (from > first ? from <= last : rulesOn(ruleSets, first) === set) {
         earliest = { rule, first, last, from };

@@ -24,6 +24,7 @@ export const expenses = pgTable(
   },
   table => [
     ...ownedConstraints('expenses', table),
+    index('expenses_by_day').on(table.agencyId, table.date),
     index('expenses_by_shift').on(table.shiftId),
     shiftReference('expenses', table),
     mediaReference('expenses', table.talentId, table.receiptKey),

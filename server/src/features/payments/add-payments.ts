@@ -47,7 +47,8 @@ export function placementsOn({
   talentId,
   lines,
 }: Pick<Draft, 'talentId' | 'lines'>): Placement[] {
-  return lines.flatMap(({ shiftId }) => (shiftId ? { talentId, shiftId } : []));
+  const shiftIds = new Set(lines.flatMap(({ shiftId }) => shiftId ?? []));
+  return Array.from(shiftIds, shiftId => ({ talentId, shiftId }));
 }
 
 /** The one place where a payment is made, and its gross added up. */

@@ -8,6 +8,7 @@ import {
   type TimesheetLine,
 } from '@callmark/contract';
 import { and, eq, isNull, lte, notExists, type SQL } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { AgencyRules } from '../../platform/caller';
 import type { Database } from '../../platform/db/database';
 import { groupBy } from '../../platform/group-by';
@@ -29,6 +30,8 @@ export interface Outstanding extends Omit<Skipped, 'code' | 'reason'> {
    * one that pays the person `anyway`, for a correction of hours that comes to nothing.
    */
   paidBy: 'period' | 'next' | 'anyway';
+  shiftTitle: string | null;
+  expense: Pick<Expense, 'category' | 'currency'> | null;
   lines: DraftLine[];
   adjustmentIds: string[];
 }
@@ -52,6 +55,13 @@ export function isOutstandingBy(
     lte(timesheets.workDate, lastDay),
     isOutstanding(timesheets),
   );
+}
+
+function isOf(
+  { talentId }: Record<'talentId', AnyPgColumn>,
+  person: string | undefined,
+): SQL | undefined {
+  return person ? eq(talentId, person) : undefined;
 }
 
 function wageLine(
@@ -82,6 +92,7 @@ async function outstandingWages(
   tx: Database,
   agency: AgencyRules,
   lastDay: Day,
+  onlyOf?: string,
 ): Promise<Outstanding[]> {
   const {
     id,
@@ -108,13 +119,17 @@ async function outstandingWages(
     })
     .from(timesheets)
     .innerJoin(shifts, eq(shifts.id, shiftId))
-    .where(isOutstandingBy(agency, lastDay))
+    .where(and(isOutstandingBy(agency, lastDay), isOf(timesheets, onlyOf)))
     .orderBy(shifts.callTime, shifts.id);
   const unpaid = await tx
     .select()
     .from(adjustments)
     .where(
-      and(eq(adjustments.agencyId, agency.id), isNull(adjustments.paymentId)),
+      and(
+        eq(adjustments.agencyId, agency.id),
+        isNull(adjustments.paymentId),
+        isOf(adjustments, onlyOf),
+      ),
     )
     .orderBy(adjustments.date, adjustments.createdAt, adjustments.id)
     .for('no key update');
@@ -137,6 +152,8 @@ async function outstandingWages(
         hold:
           sheet.status === 'working' ? 'missing_check_out' : sheet.holdReason,
         paidBy: sheet.status === 'settled' ? 'anyway' : whenOwed,
+        shiftTitle: sheet.title,
+        expense: null,
         lines: sheet.owedLines.map(line => wageLine(line, sheet)),
         adjustmentIds: (byWork.get(keyOf(sheet)) ?? []).map(each => each.id),
       };
@@ -152,6 +169,8 @@ async function outstandingWages(
         amount,
         hold: null,
         paidBy: 'next',
+        shiftTitle: null,
+        expense: null,
         lines: [
           { description, amount, element: 'adjustment', name: description },
         ],
@@ -165,6 +184,7 @@ async function outstandingExpenses(
   tx: Database,
   agency: AgencyRules,
   lastDay: Day,
+  onlyOf?: string,
 ): Promise<Outstanding[]> {
   const rows = await tx
     .select()
@@ -174,6 +194,7 @@ async function outstandingExpenses(
         eq(expenses.agencyId, agency.id),
         eq(expenses.status, 'approved'),
         lte(expenses.date, lastDay),
+        isOf(expenses, onlyOf),
         notExists(
           tx
             .select()
@@ -193,6 +214,8 @@ async function outstandingExpenses(
     amount,
     hold: currency === agency.currency ? null : 'other_currency',
     paidBy: 'period',
+    shiftTitle: null,
+    expense: { category, currency },
     lines: [
       {
         expenseId: id,
@@ -204,12 +227,13 @@ async function outstandingExpenses(
   }));
 }
 
-/** Everything up to this day: work in order of call time, then adjustments, then expenses. */
+/** Everything up to this day, of everyone or of one person: work in order of call time, then adjustments, then expenses. */
 export async function readOutstanding(
   tx: Database,
   agency: AgencyRules,
   lastDay: Day,
+  onlyOf?: string,
 ): Promise<Outstanding[]> {
-  const wages = await outstandingWages(tx, agency, lastDay);
-  return wages.concat(await outstandingExpenses(tx, agency, lastDay));
+  const wages = await outstandingWages(tx, agency, lastDay, onlyOf);
+  return wages.concat(await outstandingExpenses(tx, agency, lastDay, onlyOf));
 }

@@ -2,20 +2,16 @@ import type { agencyEndpoints, BodyOf, Day, PayRun } from '@callmark/contract';
 import type { AgencyCaller, AgencyRules } from '../../platform/caller';
 import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
-import { groupBy } from '../../platform/group-by';
+import { refuseIf } from '../../platform/refusal';
 import { lockPeople } from '../talent/lock';
 import { catchUpTimesheets, isDue } from '../timesheets/catch-up';
 import { refreshTimesheets } from '../timesheets/refresh';
 import { timesheetQueue, timesheets } from '../timesheets/tables';
 import { addPayments, lockPayroll, paymentOf } from './add-payments';
-import {
-  isOutstandingBy,
-  type Outstanding,
-  readOutstanding,
-} from './outstanding';
+import { isOutstandingBy, readOutstanding } from './outstanding';
+import { digestOf, planRun, type SkipCode } from './plan';
 
 type Request = BodyOf<typeof agencyEndpoints.runPay>;
-type SkipCode = PayRun['skipped'][number]['code'];
 
 const SKIP_SENTENCES: Record<SkipCode, string> = {
   missing_check_in: 'There is no check-in. Set the times, or mark a no-show.',
@@ -36,14 +32,6 @@ const SKIP_SENTENCES: Record<SkipCode, string> = {
   earlier_period:
     'This is still unpaid from before the period. Include earlier work, or run pay for a period that includes its date.',
 };
-
-function whySkipped(
-  { hold, paidBy, date }: Outstanding,
-  { periodStart, includeEarlier }: Request,
-): SkipCode | null {
-  const overdue = paidBy === 'period' && date < periodStart && !includeEarlier;
-  return hold ?? (overdue ? 'earlier_period' : null);
-}
 
 /** Locks everyone whose timesheets a run might pay. Their check-ins carry on, and are priced afterwards. */
 async function lockWorkers(
@@ -86,38 +74,34 @@ export async function runPay(
   request: Request,
 ): Promise<PayRun> {
   const { agency } = caller;
-  const { periodStart, periodEnd, payDate, dryRun } = request;
+  const { periodStart, periodEnd, payDate, dryRun, digest } = request;
   await catchUpTimesheets(db, { agencyId: agency.id });
 
   return db.transaction(async tx => {
     const locked = dryRun ? null : await lockWorkers(tx, agency, periodEnd);
-    const skipped: PayRun['skipped'] = [];
-    const due: Outstanding[] = [];
-    for (const item of await readOutstanding(tx, agency, periodEnd)) {
-      const { talentId, shiftId, timesheetId, expenseId, date, amount } = item;
-      const code = whySkipped(item, request);
-      // Work that became payable after the locks were taken belongs to the next run.
-      const tooLate = timesheetId && locked && !locked.has(talentId);
-      if (code) {
-        const reason = SKIP_SENTENCES[code];
-        skipped.push({
-          talentId,
-          shiftId,
-          timesheetId,
-          expenseId,
-          date,
-          amount,
-          code,
-          reason,
-        });
-      } else if (!tooLate) {
-        due.push(item);
-      }
-    }
-
-    const people = [...groupBy(due, ({ talentId }) => talentId)].filter(
-      ([, items]) => items.some(({ paidBy }) => paidBy !== 'anyway'),
+    // Work that became payable after the locks were taken belongs to the next run.
+    const inTime = (await readOutstanding(tx, agency, periodEnd)).filter(
+      ({ hold, timesheetId, talentId }) =>
+        hold || !timesheetId || !locked || locked.has(talentId),
     );
+    const plan = planRun(inTime, request);
+    refuseIf(digest && digest !== digestOf(plan) ? 'changed' : null);
+    const skipped = plan.skipped.map(({ item, code }) => {
+      const { talentId, shiftId, timesheetId, expenseId, date, amount } = item;
+      const reason = SKIP_SENTENCES[code];
+      return {
+        talentId,
+        shiftId,
+        timesheetId,
+        expenseId,
+        date,
+        amount,
+        code,
+        reason,
+      };
+    });
+
+    const people = [...plan.due];
     const drafts = people.map(([talentId, items]) => ({
       talentId,
       periodStart,

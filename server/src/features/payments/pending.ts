@@ -6,15 +6,14 @@ import { NOW } from '../../platform/db/columns';
 import type { Database } from '../../platform/db/database';
 import { inScope } from '../../platform/db/scope';
 import type { BulkOutcome } from '../../platform/http/bulk';
-import { lockRecord, readRecord } from '../../platform/lists/records';
-import { Refusal } from '../../platform/refusal';
+import { refuseIf } from '../../platform/refusal';
 import { audit } from '../audit/audit';
 import { expenses } from '../expenses/tables';
 import { type Notice, notify } from '../notifications/notify';
-import { lockPerson } from '../talent/lock';
+import { lockPeople } from '../talent/lock';
 import { refreshTimesheets } from '../timesheets/refresh';
 import { lockPayroll, placementsOn } from './add-payments';
-import { paymentJson, paymentList } from './records';
+import { paymentJson } from './records';
 import { payments } from './tables';
 
 const PAID = { status: 'paid' } as const;
@@ -86,30 +85,49 @@ export function markPaid(
   });
 }
 
-/** What it held is then on no payment, for the next run to find. */
-export function deletePayment(
+/** All or none. What they held is then on no payment, for the next run to find. */
+export function deletePayments(
   db: Database,
   caller: AgencyCaller,
-  id: string,
+  ids: readonly string[],
 ): Promise<void> {
+  const { agency } = caller;
+  const named = and(isAnyId(payments.id, ids), inScope(payments, caller));
   return db.transaction(async tx => {
-    await lockPayroll(tx, caller.agency);
-    const { talentId } = await readRecord(tx, paymentList, caller, id);
-    await lockPerson(tx, talentId);
-    const payment = await lockRecord(tx, paymentList, caller, id);
-    if (payment.status === 'paid') {
-      throw new Refusal('payment_paid');
-    }
-    await tx.delete(payments).where(eq(payments.id, id));
-    await refreshTimesheets(tx, caller.agency, placementsOn(payment));
-    await audit(tx, caller, [
-      {
+    await lockPayroll(tx, agency);
+    const owners = await tx
+      .select({ id: payments.talentId })
+      .from(payments)
+      .where(named);
+    refuseIf(owners.length < ids.length ? 'not_found' : null);
+    await lockPeople(
+      tx,
+      agency.id,
+      owners.map(({ id }) => id),
+    );
+    const rows = await tx
+      .select({ record: paymentJson })
+      .from(payments)
+      .where(named)
+      .orderBy(payments.id)
+      .for('no key update');
+    const deleted = rows.map(({ record }) => record);
+    refuseIf(
+      deleted.some(({ status }) => status === 'paid') ? 'payment_paid' : null,
+    );
+
+    await tx.delete(payments).where(named);
+    await refreshTimesheets(tx, agency, deleted.flatMap(placementsOn));
+    await audit(
+      tx,
+      caller,
+      deleted.map(payment => ({
         action: 'payment.deleted',
-        recordId: id,
-        talentId,
+        recordId: payment.id,
+        talentId: payment.talentId,
         before: payment,
         after: { status: null, gross: null },
-      },
-    ]);
+      })),
+    );
   });
 }

@@ -6,7 +6,7 @@ import { createList } from '../../platform/lists/list';
 import { readRecord } from '../../platform/lists/records';
 import { recordPayment } from './manual-payment';
 import { runPay } from './pay-run';
-import { deletePayment, markPaid } from './pending';
+import { deletePayments, markPaid } from './pending';
 import { paymentList } from './records';
 
 export function paymentRoutes(route: Route, { db }: Context): void {
@@ -31,6 +31,6 @@ export function paymentRoutes(route: Route, { db }: Context): void {
     bulkResult(request, await markPaid(db, caller, body.ids)),
   );
   route(agencyEndpoints.deletePayment, ({ caller, params }) =>
-    deletePayment(db, caller, params.id),
+    deletePayments(db, caller, [params.id]),
   );
 }

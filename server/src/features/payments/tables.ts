@@ -43,6 +43,15 @@ export const payments = pgTable(
       table.id,
       table.periodEnd,
     ),
+    // With all that a period's totals need, so that no row is read for them.
+    index('payments_period_totals').on(
+      table.agencyId,
+      table.periodEnd,
+      table.periodStart,
+      table.currency,
+      table.status,
+      table.gross,
+    ),
     check('payments_period', sql`${table.periodEnd} >= ${table.periodStart}`),
     check('payments_status', isOneOf(table.status, PAYMENT_STATUSES)),
   ],

@@ -1,4 +1,5 @@
 import {
+  adpFileName,
   fromHundredths,
   ratioOf,
   subtractDecimals,
@@ -116,7 +117,7 @@ function lessPaidByAdp({ rate, worked, overtime }: HoursAtRate): Total[] {
 /** `O/T Hours` earn time and a half, so they leave `Reg Hours`. Double time has no column: its extra is an amount. */
 export function adpLayout(companyCode: string): Layout {
   return {
-    fileName: `PR${companyCode.padEnd(3, '_')}EPI.csv`,
+    fileName: adpFileName(companyCode),
     bom: false,
     columns: [
       'Co Code',

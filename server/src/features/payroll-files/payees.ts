@@ -25,7 +25,7 @@ export interface Payee extends Person {
 
 export function isWanted(
   caller: AgencyCaller,
-  { status, talentId, from, to, currency }: FileQuery,
+  { status, talentId, from, to, periodStart, currency }: FileQuery,
 ): SQL | undefined {
   return and(
     inScope(payments, caller),
@@ -33,6 +33,7 @@ export function isWanted(
     talentId ? eq(payments.talentId, talentId) : undefined,
     from ? gte(payments.periodEnd, from) : undefined,
     to ? lte(payments.periodEnd, to) : undefined,
+    periodStart ? eq(payments.periodStart, periodStart) : undefined,
     currency ? eq(payments.currency, currency) : undefined,
   );
 }

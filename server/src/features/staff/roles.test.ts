@@ -51,6 +51,7 @@ const BY_RESOURCE = {
   payments: ['p', 'p'],
   'payments.csv': ['p'],
   'payroll.csv': ['p'],
+  payroll: ['p', 'p'],
 };
 
 const EXCEPTIONS = {

@@ -23,7 +23,7 @@ import { talent } from '../talent/tables';
 import { catchUpTimesheets } from '../timesheets/catch-up';
 import { timesheets } from '../timesheets/tables';
 import { loadPolicy } from '../timesheets/work';
-import { namedTimesheetJson, payeeJson } from './records';
+import { namedTimesheetJson, PAYEE } from './records';
 
 /** Of attempts, and of queries. */
 const MOST_SHOWN = 20;
@@ -58,12 +58,7 @@ async function gather(
 ): Promise<TimesheetEvidence> {
   const { talentId, shiftId } = placement;
   const shift = await readRecord(tx, shiftList, caller, shiftId);
-  const person = await readRecord(
-    tx,
-    { table: talent, json: payeeJson },
-    caller,
-    talentId,
-  );
+  const person = await readRecord(tx, PAYEE, caller, talentId);
   const [stored] = await tx
     .select()
     .from(timesheets)

@@ -11,7 +11,7 @@ import { shifts } from '../shifts/tables';
 import { talent } from '../talent/tables';
 import { timesheets } from '../timesheets/tables';
 
-export const payeeJson = jsonOf(talent, payeeSchema);
+export const PAYEE = { table: talent, json: jsonOf(talent, payeeSchema) };
 export const plannedWorkJson = jsonOf(shifts, plannedWorkSchema);
 
 /** The search text begins with the name, without its case and accents. */
@@ -22,7 +22,7 @@ export const BY_NAME: SortKey = {
 
 /** For timesheets joined with their people and shifts. */
 export const namedTimesheetJson = jsonOf(timesheets, namedTimesheetSchema, {
-  person: payeeJson,
+  person: PAYEE.json,
   shift: plannedWorkJson,
   flagReasons: sql`coalesce((
     select ${attendance.flagReasons} from ${attendance}

@@ -27,10 +27,12 @@ export const TAGS: Record<
     'How far events and shifts are staffed, who is on them, and who could be.',
   Today: 'What waits for a decision, and who has turned up.',
   Timesheets: 'Check-ins, check-outs and what each shift is worth',
-  'Timesheet overview': 'Timesheets with names, and the evidence for each.',
+  'Timesheet overview': 'Timesheets with names, and the evidence for each',
   Paperwork: 'Forms, expenses, time off, documents and their files',
   Pay: 'Records of pay. Callmark moves no money and works out no tax',
   'Payroll files': 'Files for a payroll package, and statements',
+  'Payroll overview':
+    'Previews, periods, payments and costs, with names and totals',
   Staff: "A staff member's own session and account",
   Public: 'Sign-in and health, with no token',
   App: "What the phone calls, with a person's access token",

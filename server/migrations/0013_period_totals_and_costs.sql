@@ -1,0 +1,2 @@
+CREATE INDEX "expenses_by_day" ON "expenses" USING btree ("agency_id","date");--> statement-breakpoint
+CREATE INDEX "payments_period_totals" ON "payments" USING btree ("agency_id","period_end","period_start","currency","status","gross");
