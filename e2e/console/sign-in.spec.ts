@@ -141,7 +141,7 @@ test('shows each role its own pages, and follows a change of role at once', asyn
   await expect(pagesOf(page)).toHaveCount(7);
 
   await become('supervisor');
-  await expect(pagesOf(page)).toHaveText(['Live', 'Settings']);
+  await expect(pagesOf(page)).toHaveText(['Schedule', 'Live', 'Settings']);
   await page.goto('.');
   await expect(page).toHaveURL(/\/live$/);
 });

@@ -29,7 +29,9 @@ export function Frame({ isConnected, isInert }: FrameProps): React.JSX.Element {
   const can = useCan();
   const toDoCount = useToDoCount();
   const main = useRef<HTMLElement>(null);
-  const isAllowed = useMatches().every(
+  const matches = useMatches();
+  const section = matches.at(-1)?.staticData.section;
+  const isAllowed = matches.every(
     ({ staticData: { permission } }) => !permission || can(permission),
   );
 
@@ -60,7 +62,12 @@ export function Frame({ isConnected, isInert }: FrameProps): React.JSX.Element {
         </button>
         <nav className={classes.pages} aria-label={t('navigation')}>
           {usePages().map(({ name, to, label, icon: Icon }) => (
-            <Link key={name} to={to} className={classes.page}>
+            <Link
+              key={name}
+              to={to}
+              className={classes.page}
+              aria-current={to === section || undefined}
+            >
               <Icon />
               {label}
               {name === 'toDo' && toDoCount > 0 && (

@@ -18,7 +18,7 @@ const PAGES = [
     name: 'schedule',
     to: '/schedule',
     icon: CalendarDays,
-    permission: 'shifts.read',
+    permission: 'roster.read',
   },
   { name: 'live', to: '/live', icon: Radio, permission: 'roster.read' },
   { name: 'people', to: '/people', icon: Users, permission: 'people.read' },

@@ -5,6 +5,8 @@ declare module '@tanstack/react-router' {
   interface StaticDataRouteOption {
     /** Without it, the frame says that the page is not for this role. */
     permission?: Permission;
+    /** The page to mark in the navigation, for an address that is not under it. */
+    section?: string;
   }
 }
 

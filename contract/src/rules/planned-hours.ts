@@ -36,7 +36,7 @@ function msWithin(work: readonly Stretch[], [from, to]: Stretch): number {
   );
 }
 
-function mondayOf(day: Day): Day {
+export function mondayOf(day: Day): Day {
   return addDays(day, -((weekdayOf(day) + 6) % 7));
 }
 

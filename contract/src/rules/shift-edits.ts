@@ -1,7 +1,20 @@
 import type { Application } from '../schemas/application';
 import type { NotificationDetails } from '../schemas/notification';
 import type { Shift } from '../schemas/shift';
+import type { Venue } from '../schemas/venue';
 import { changesBetween, hasEnded, type ShiftChange } from './shifts';
+
+/** What a shift keeps a copy of from its saved venue. */
+export function placeOf(
+  venue: Pick<Venue, 'name' | 'address' | 'lat' | 'lng'>,
+): Pick<Shift, 'venueName' | 'venueAddress' | 'venueLat' | 'venueLng'> {
+  return {
+    venueName: venue.name,
+    venueAddress: venue.address,
+    venueLat: venue.lat,
+    venueLng: venue.lng,
+  };
+}
 
 type Part = Extract<
   NotificationDetails,

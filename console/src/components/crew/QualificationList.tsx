@@ -1,5 +1,5 @@
 import type { Suitability } from '@callmark/contract';
-import classes from './crew.module.css';
+import { Remark } from './Remark';
 import { useCheckWording } from './wording';
 
 /** What a person lacks for a shift, then what they hold. */
@@ -9,19 +9,18 @@ export function QualificationList({
   const word = useCheckWording().qualification;
   const held = qualifications.filter(({ status }) => status === 'held');
   return (
-    <span className={classes.lines}>
+    <>
       {qualifications
         .filter(each => !held.includes(each))
         .map(each => (
-          <span
+          <Remark
             key={each.name}
-            className={classes.detail}
-            data-tone={each.status === 'pending' ? 'warning' : 'danger'}
+            tone={each.status === 'pending' ? 'warning' : 'danger'}
           >
             {word(each)}
-          </span>
+          </Remark>
         ))}
-      <span className={classes.detail}>{held.map(word).join(', ')}</span>
-    </span>
+      <Remark>{held.map(word).join(', ')}</Remark>
+    </>
   );
 }

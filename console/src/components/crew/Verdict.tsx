@@ -2,7 +2,7 @@ import type { BookingCheck, Suitability } from '@callmark/contract';
 import type { Tone } from '../../theme/colors';
 import { StatusPill } from '../display/StatusPill';
 import { useT } from './locale';
-import { TwoLines } from './TwoLines';
+import { Remark } from './Remark';
 import { useCheckWording } from './wording';
 
 interface VerdictProps {
@@ -30,8 +30,9 @@ export function Verdict({
     failed.length > 0 && failed.every(check => overridden.includes(check));
   const tone = isAccepted ? 'muted' : toneOf(suitability);
   return (
-    <TwoLines detail={isAccepted ? t('overridden') : others.join(' · ')}>
+    <>
       {tone ? <StatusPill tone={tone}>{first}</StatusPill> : first}
-    </TwoLines>
+      <Remark>{isAccepted ? t('overridden') : others.join(' · ')}</Remark>
+    </>
   );
 }

@@ -3,7 +3,7 @@ import { useFormat } from '../../lib/format';
 import type { Column } from '../table/columns';
 import { useT } from './locale';
 import { QualificationList } from './QualificationList';
-import { TwoLines } from './TwoLines';
+import { TwoLines } from '../display/TwoLines';
 import { Verdict } from './Verdict';
 import { useCheckWording } from './wording';
 

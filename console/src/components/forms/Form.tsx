@@ -21,6 +21,8 @@ interface FormProps<Values> {
   danger?: boolean;
   /** Keeps its drawer or dialog open once it is saved. */
   stayOpen?: boolean;
+  /** Above the buttons, and so always in view: what saving will do. */
+  notice?: ReactNode;
   /** At the start of the footer: Delete, say. */
   otherActions?: ReactNode;
   children: ReactNode;
@@ -33,6 +35,7 @@ export function Form<Values>({
   cancelLabel,
   danger,
   stayOpen,
+  notice,
   otherActions,
   children,
 }: FormProps<Values>): React.JSX.Element {
@@ -52,6 +55,7 @@ export function Form<Values>({
               {isPast ? t('form.kept') : problem}
             </Notice>
           )}
+          {notice}
         </div>
         <div className={classes.other}>
           {otherActions ??

@@ -1,15 +1,129 @@
 import { createRoute, lazyRouteComponent } from '@tanstack/react-router';
 import { frameRoute } from '../../lib/routes';
+import {
+  additionFilters,
+  crewFilters,
+  scheduleFilters,
+  sheetFilters,
+} from './filters';
 
-const page = {
-  getParentRoute: () => frameRoute,
-  staticData: { permission: 'roster.read' },
+const getParentRoute = (): typeof frameRoute => frameRoute;
+const TO_READ = { permission: 'roster.read', section: '/schedule' } as const;
+const TO_WRITE = { ...TO_READ, permission: 'shifts.write' } as const;
+
+const scheduleRoute = createRoute({
+  getParentRoute,
+  path: 'schedule',
+  validateSearch: scheduleFilters,
+  staticData: TO_READ,
   component: lazyRouteComponent(() => import('./SchedulePage'), 'SchedulePage'),
-} as const;
+});
+
+const eventRoute = createRoute({
+  getParentRoute,
+  path: 'events/$id',
+  validateSearch: crewFilters,
+  staticData: TO_READ,
+  component: lazyRouteComponent(() => import('./event/EventPage'), 'EventPage'),
+});
+
+const shiftRoute = createRoute({
+  getParentRoute,
+  path: 'shifts/$id',
+  validateSearch: crewFilters,
+  staticData: TO_READ,
+  component: lazyRouteComponent(() => import('./shift/ShiftPage'), 'ShiftPage'),
+});
 
 export const scheduleRoutes = [
-  createRoute({ ...page, path: 'schedule' }),
-  createRoute({ ...page, path: 'events/new' }),
-  createRoute({ ...page, path: 'events/$id' }),
-  createRoute({ ...page, path: 'shifts/$id' }),
+  scheduleRoute.addChildren([
+    createRoute({
+      getParentRoute: () => scheduleRoute,
+      path: 'new-shift',
+      staticData: TO_WRITE,
+      component: lazyRouteComponent(
+        () => import('./shift/NewShiftDrawer'),
+        'NewShiftDrawer',
+      ),
+    }),
+  ]),
+  createRoute({
+    getParentRoute,
+    path: 'events/new',
+    staticData: TO_WRITE,
+    component: lazyRouteComponent(
+      () => import('./publish/NewEventPage'),
+      'NewEventPage',
+    ),
+  }),
+  eventRoute.addChildren([
+    createRoute({
+      getParentRoute: () => eventRoute,
+      path: 'edit',
+      staticData: TO_WRITE,
+      component: lazyRouteComponent(
+        () => import('./event/EditEventDrawer'),
+        'EditEventDrawer',
+      ),
+    }),
+    createRoute({
+      getParentRoute: () => eventRoute,
+      path: 'details',
+      staticData: TO_WRITE,
+      component: lazyRouteComponent(
+        () => import('./event/DetailsDrawer'),
+        'DetailsDrawer',
+      ),
+    }),
+  ]),
+  createRoute({
+    getParentRoute,
+    path: 'events/$id/add',
+    validateSearch: additionFilters,
+    staticData: TO_WRITE,
+    component: lazyRouteComponent(
+      () => import('./publish/AddShiftsPage'),
+      'AddShiftsPage',
+    ),
+  }),
+  createRoute({
+    getParentRoute,
+    path: 'events/$id/sheet',
+    validateSearch: sheetFilters,
+    staticData: TO_READ,
+    component: lazyRouteComponent(
+      () => import('./sheet/EventSheetPage'),
+      'EventSheetPage',
+    ),
+  }),
+  shiftRoute.addChildren([
+    createRoute({
+      getParentRoute: () => shiftRoute,
+      path: 'edit',
+      staticData: TO_WRITE,
+      component: lazyRouteComponent(
+        () => import('./shift/EditShiftDrawer'),
+        'EditShiftDrawer',
+      ),
+    }),
+    createRoute({
+      getParentRoute: () => shiftRoute,
+      path: 'people',
+      staticData: TO_WRITE,
+      component: lazyRouteComponent(
+        () => import('./shift/PeopleDrawer'),
+        'PeopleDrawer',
+      ),
+    }),
+  ]),
+  createRoute({
+    getParentRoute,
+    path: 'shifts/$id/sheet',
+    validateSearch: sheetFilters,
+    staticData: TO_READ,
+    component: lazyRouteComponent(
+      () => import('./sheet/ShiftSheetPage'),
+      'ShiftSheetPage',
+    ),
+  }),
 ] as const;

@@ -78,7 +78,7 @@ export const eventsEndpoints = {
     body: eventChangesSchema,
     response: eventSchema,
     description:
-      "A new name shows on each of the event's shifts. It changes no terms, and nobody is told.",
+      "A new name shows on each of the event's shifts, and replaces a title that was the old name. It changes no terms, and nobody is told.",
     refusals: ['changed'],
   }),
   getEvent: agency('GET', '/agency/events/:id', {

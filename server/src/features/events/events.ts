@@ -1,5 +1,5 @@
 import type { agencyEndpoints, AgencyEvent, BodyOf } from '@callmark/contract';
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { AgencyCaller } from '../../platform/caller';
 import { NOW } from '../../platform/db/columns';
 import type { Database } from '../../platform/db/database';
@@ -27,7 +27,7 @@ export async function addEvent(
   return record;
 }
 
-/** The name is no part of anyone's terms, so nobody is told. */
+/** The name is no part of anyone's terms, so nobody is told. A title that was the old name follows it. */
 async function renameShifts(tx: Database, event: AgencyEvent): Promise<void> {
   const inLockOrder = tx
     .select({ id: shifts.id })
@@ -37,7 +37,10 @@ async function renameShifts(tx: Database, event: AgencyEvent): Promise<void> {
     .for('no key update');
   await tx
     .update(shifts)
-    .set({ eventName: event.name })
+    .set({
+      eventName: event.name,
+      title: sql`coalesce(nullif(${shifts.title}, ${shifts.eventName}), ${event.name})`,
+    })
     .where(inArray(shifts.id, inLockOrder));
 }
 

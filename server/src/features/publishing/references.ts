@@ -1,4 +1,9 @@
-import type { FieldFaults, NewShift, Shift, Venue } from '@callmark/contract';
+import {
+  type FieldFaults,
+  type NewShift,
+  placeOf,
+  type Shift,
+} from '@callmark/contract';
 import { and } from 'drizzle-orm';
 import type { AgencyCaller } from '../../platform/caller';
 import { isAnyId } from '../../platform/db/any-id';
@@ -22,17 +27,6 @@ type Place = Pick<Shift, (typeof PLACE)[number]>;
 
 /** What a shift keeps a copy of. */
 type Copied = Partial<Place & Pick<Shift, 'eventName' | 'checkInRadiusM'>>;
-
-export function placeOf(
-  venue: Pick<Venue, 'name' | 'address' | 'lat' | 'lng'>,
-): Place {
-  return {
-    venueName: venue.name,
-    venueAddress: venue.address,
-    venueLat: venue.lat,
-    venueLng: venue.lng,
-  };
-}
 
 /** Locked against edits, so that one made meanwhile cannot miss the shift. */
 async function lockOwn<Table extends ListedTable>(

@@ -339,3 +339,21 @@ it("edits an event's shifts together, and keeps the answers to a form that they 
     await agency.call(api.getEvent, { params: { id: items[0].eventId } }),
   ).toMatchObject({ name: 'Again', client: 'Open Air' });
 });
+
+it("carries an event's new name into the titles that were its old one", async ({
+  agency,
+}) => {
+  const event = await addEvent(agency, { name: 'Gala' });
+  const shifts = await publishMany(agency, [
+    { eventId: event.id, title: 'Gala' },
+    { eventId: event.id, title: 'Clear-up', ...TUESDAY },
+  ]);
+  const titled = title => ({ items: [{ title }, { title: 'Clear-up' }] });
+  expect(await copy(agency, shifts, { eventName: 'Ball' })).toMatchObject(
+    titled('Ball'),
+  );
+  await agency.call(api.editEvent, { params: event, body: { name: 'Feast' } });
+  expect(
+    await agency.call(api.getSchedule, { query: { eventId: event.id } }),
+  ).toMatchObject(titled('Feast'));
+});

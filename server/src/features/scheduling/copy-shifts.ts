@@ -52,7 +52,7 @@ const CREW = jsonArray(
 async function planCopies(
   tx: Database,
   caller: AgencyCaller,
-  { ids, times, daysLater, withCrew }: CopyRequest,
+  { ids, times, daysLater, withCrew, eventName }: CopyRequest,
   callId: string,
 ): Promise<Copy[]> {
   const sources = await tx
@@ -74,7 +74,12 @@ async function planCopies(
   return Array.from({ length: times }, (_, index) => index + 1).flatMap(
     repeat =>
       sources.map(({ record, plannedEnd, crew }) => {
-        const source = { ...record, endTime: plannedEnd ?? record.endTime };
+        const isRenamed = eventName && record.title === record.eventName;
+        const source = {
+          ...record,
+          title: isRenamed ? eventName : record.title,
+          endTime: plannedEnd ?? record.endTime,
+        };
         const copy = copyOf(source, repeat * daysLater, caller.agency.timezone);
         const id = derivedId(callId, record.id, repeat);
         return {

@@ -1,9 +1,8 @@
-import type { Venue } from '@callmark/contract';
+import { placeOf, type Venue } from '@callmark/contract';
 import { and, eq, gte, not } from 'drizzle-orm';
 import type { AgencyCaller } from '../../platform/caller';
 import { NOW } from '../../platform/db/columns';
 import type { Database } from '../../platform/db/database';
-import { placeOf } from '../publishing/references';
 import { editShifts } from '../scheduling/edit-shifts';
 import { shifts } from '../shifts/tables';
 

@@ -1,0 +1,3 @@
+.text {
+  white-space: pre-line;
+}

@@ -1,0 +1,36 @@
+import { defineTexts } from '../../../lib/i18n';
+
+export const useT = defineTexts({
+  en: {
+    title: 'Sign-in sheet',
+    print: 'Print',
+    day: 'Day',
+    phones: 'Show phone numbers',
+    number: 'No.',
+    timeIn: 'In',
+    timeOut: 'Out',
+    break: 'Break',
+    signature: 'Signature',
+    booked: '{{filled, number}} of {{spots, number}} booked',
+    approvedBy: 'Approved by',
+    printed: 'As of {{when}}',
+    empty: 'No shift is on this day',
+    emptyDetail: 'Cancelled shifts have no sheet.',
+  },
+  es: {
+    title: 'Hoja de firmas',
+    print: 'Imprimir',
+    day: 'Día',
+    phones: 'Mostrar teléfonos',
+    number: 'N.º',
+    timeIn: 'Entrada',
+    timeOut: 'Salida',
+    break: 'Pausa',
+    signature: 'Firma',
+    booked: '{{filled, number}} de {{spots, number}} plazas cubiertas',
+    approvedBy: 'Conforme',
+    printed: 'A fecha de {{when}}',
+    empty: 'No hay turnos este día',
+    emptyDetail: 'Los turnos cancelados no tienen hoja.',
+  },
+});
