@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { attendanceSchema, refusedAttendanceSchema } from './attendance';
 import { hoursQuerySchema } from './hours-query';
+import { shiftOutlineSchema } from './outlines';
 import { profileSchema } from './profile';
 import { shiftSchema } from './shift';
 import * as stored from './stored';
@@ -16,16 +17,8 @@ export const payeeSchema = profileSchema.pick({
 export type Payee = z.infer<typeof payeeSchema>;
 
 /** A shift as it was planned. */
-export const plannedWorkSchema = shiftSchema.pick({
-  id: true,
-  title: true,
-  role: true,
-  venueName: true,
-  eventId: true,
-  eventName: true,
-  callTime: true,
-  endTime: true,
-  breakMin: true,
+export const plannedWorkSchema = shiftOutlineSchema.extend({
+  breakMin: z.int(),
 });
 
 export const namedTimesheetSchema = timesheetSchema.extend({

@@ -27,7 +27,7 @@ export function CountFilter<Value extends string>({
           data-tone={option.tone}
           onClick={() => onChange(option.value)}
         >
-          {option.label} <b>{option.count}</b>
+          {option.label} {option.count && <b>{option.count}</b>}
         </button>
       ))}
     </div>

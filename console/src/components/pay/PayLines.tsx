@@ -14,20 +14,24 @@ interface PayLinesProps {
   totalLabel: string;
 }
 
+/** A function that names a line in the reader's language, unless the agency named it. */
+export function useLineName(): (line: Pick<Line, 'kind' | 'name'>) => string {
+  const t = useT();
+  return ({ kind, name }) => {
+    if (kind === 'premium' || kind === 'adjustment') {
+      return name;
+    }
+    return t(name === DOUBLE_TIME ? 'doubleTime' : kind);
+  };
+}
+
 /** What some work earns, line by line, over the total. */
 export function PayLines({
   lines,
   totalLabel,
 }: PayLinesProps): React.JSX.Element {
-  const t = useT();
   const format = useFormat();
-
-  function nameOf({ kind, name }: Line): string {
-    if (kind === 'premium' || kind === 'adjustment') {
-      return name;
-    }
-    return t(name === DOUBLE_TIME ? 'doubleTime' : kind);
-  }
+  const nameOf = useLineName();
 
   return (
     <table className={classes.lines}>

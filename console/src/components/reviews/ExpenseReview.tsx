@@ -17,6 +17,8 @@ interface ExpenseReviewProps {
   shift?: ReactNode;
   /** The one that `similarToId` names, to show beside it. */
   similar?: Expense | null;
+  /** Even a pending payment ends its review. */
+  isOnPayment?: boolean;
 }
 
 function Mileage({
@@ -49,6 +51,7 @@ export function ExpenseReview({
   name,
   shift,
   similar,
+  isOnPayment = expense.status === 'paid',
 }: ExpenseReviewProps): React.JSX.Element {
   const t = useT();
   const format = useFormat();
@@ -113,7 +116,7 @@ export function ExpenseReview({
           </Stack>
         ))}
       </SimpleGrid>
-      {expense.status !== 'paid' && (
+      {!isOnPayment && (
         <ReviewButtons
           endpoint={api.reviewExpense}
           record={expense}

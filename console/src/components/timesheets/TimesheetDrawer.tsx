@@ -1,7 +1,7 @@
 import { useParams } from '@tanstack/react-router';
-import { fullName, useFormat } from '../../lib/format';
-import { TextLink } from '../display/links';
+import { fullName } from '../../lib/format';
 import { RouteDrawer } from '../overlays/RouteDrawer';
+import { ShiftLine } from '../reviews/ShiftLine';
 import { useEvidence } from './evidence';
 import { useT } from './locale';
 import { TimesheetDecision } from './TimesheetDecision';
@@ -10,7 +10,6 @@ import { TimesheetStatus } from './TimesheetStatus';
 /** The component of any child route whose path has `$shiftId` and `$talentId`. */
 export function TimesheetDrawer(): React.JSX.Element {
   const t = useT();
-  const format = useFormat();
   const { talentId = '', shiftId = '' } = useParams({ strict: false });
   const { person, shift, timesheet } =
     useEvidence(talentId, shiftId).data ?? {};
@@ -18,21 +17,7 @@ export function TimesheetDrawer(): React.JSX.Element {
     <RouteDrawer
       size="wide"
       title={person ? fullName(person) : t('common.pages.timesheets')}
-      subtitle={
-        shift && (
-          <>
-            <TextLink
-              to="/shifts/$id"
-              params={{ id: shift.id }}
-              c="inherit"
-              underline="always"
-            >
-              {shift.title}
-            </TextLink>
-            {` · ${shift.role} · ${format.date(shift.callTime)}`}
-          </>
-        )
-      }
+      subtitle={shift && <ShiftLine shift={shift} />}
       actions={timesheet && <TimesheetStatus timesheet={timesheet} />}
     >
       <TimesheetDecision talentId={talentId} shiftId={shiftId} />

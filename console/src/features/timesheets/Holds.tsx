@@ -1,8 +1,7 @@
 import { HOLD_REASONS, LIMITS } from '@callmark/contract';
-import { Button, Group, Text } from '@mantine/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { CircleCheck } from 'lucide-react';
 import { api, queryOptions } from '../../api';
+import { CountFilter } from '../../components/inputs/CountFilter';
 import { useT as useTimesheetT } from '../../components/timesheets/locale';
 import { useFilters } from '../../lib/filters';
 import { useFormat } from '../../lib/format';
@@ -14,8 +13,9 @@ export function Holds(): React.JSX.Element {
   const t = useT();
   const words = useTimesheetT();
   const format = useFormat();
-  const [{ status, hold, sort: _sort, ...query }, setFilters] =
-    useFilters(timesheetFilters);
+  const [filters, setFilters] = useFilters(timesheetFilters);
+  const { status, hold, from, to, eventId, shiftId, talentId } = filters;
+  const query = { from, to, eventId, shiftId, talentId };
   const { data } = useQuery({
     ...queryOptions(api.countHolds, { query }, { dependsOn: ['timesheets'] }),
     placeholderData: keepPreviousData,
@@ -23,56 +23,40 @@ export function Holds(): React.JSX.Element {
   const counts = new Map(data?.holds.map(each => [each.reason, each.count]));
   const total = [...counts.values()].reduce((sum, count) => sum + count, 0);
 
-  function chip(label: string, reason?: typeof hold): React.JSX.Element {
-    const isOn = hold === reason && (Boolean(hold) || status === 'held');
-    return (
-      <Button
-        key={reason}
-        size="xs"
-        color="warning"
-        variant={isOn ? 'filled' : 'light'}
-        aria-pressed={isOn}
-        onClick={() =>
-          setFilters({
-            hold: isOn ? null : (reason ?? null),
-            status: isOn || reason ? null : 'held',
-          })
-        }
-      >
-        {label}
-      </Button>
-    );
+  function option<Value>(
+    value: Value,
+    label: string,
+    count = 0,
+  ): { value: Value; label: string; count: string; tone?: 'warning' } {
+    const shown = format.number(Math.min(count, LIMITS.bulkItems));
+    return {
+      value,
+      label,
+      count: data ? `${shown}${data.capped ? '+' : ''}` : '',
+      tone: count > 0 ? 'warning' : undefined,
+    };
   }
 
   return (
-    <Group
-      gap={6}
-      mih={28}
-      role="group"
-      aria-label={t('heldLabel')}
-      data-screen-only
-    >
-      {data && total === 0 && (
-        <>
-          <CircleCheck color="var(--accent)" />
-          <Text size="sm" c="dimmed" mr="xs">
-            {t('noneHeld')}
-          </Text>
-        </>
-      )}
-      {total > 0 &&
-        chip(
-          data?.capped
-            ? t('heldCapped', { limit: LIMITS.bulkItems })
-            : t('held', { count: total }),
-        )}
-      {HOLD_REASONS.filter(reason => counts.has(reason) || reason === hold).map(
-        reason =>
-          chip(
-            `${words(`hold.${reason}`)} · ${format.number(counts.get(reason) ?? 0)}`,
-            reason,
-          ),
-      )}
-    </Group>
+    <CountFilter<NonNullable<typeof hold> | 'held'>
+      label={t('heldLabel')}
+      options={[
+        { value: null, label: t('common.all'), count: '' },
+        option('held' as const, words('status.held'), total),
+        ...HOLD_REASONS.filter(
+          reason => counts.has(reason) || reason === hold,
+        ).map(reason =>
+          option(reason, words(`hold.${reason}`), counts.get(reason)),
+        ),
+      ]}
+      value={hold ?? (status === 'held' ? status : undefined)}
+      onChange={value =>
+        setFilters(
+          value === 'held'
+            ? { status: value, hold: null }
+            : { status: null, hold: value },
+        )
+      }
+    />
   );
 }

@@ -20,8 +20,7 @@ import { TimesheetFilters } from './TimesheetFilters';
 function NoTimesheets(): React.JSX.Element {
   const t = useT();
   const navigate = useNavigate();
-  const [{ sort: _sort, ...filters }, setFilters] =
-    useFilters(timesheetFilters);
+  const [filters, setFilters] = useFilters(timesheetFilters);
   if (filters.hold || filters.status === 'held') {
     return (
       <EmptyState
@@ -38,7 +37,7 @@ function NoTimesheets(): React.JSX.Element {
       />
     );
   }
-  return Object.values(filters).some(Boolean) ? (
+  return Object.values({ ...filters, sort: null }).some(Boolean) ? (
     <NoMatches onClear={() => navigate({ to: '/timesheets' })} />
   ) : (
     <EmptyState icon={Clock} title={t('empty')}>

@@ -1,0 +1,169 @@
+import { addDays, COST_GROUPINGS, type CostRow } from '@callmark/contract';
+import { SegmentedControl } from '@mantine/core';
+import { useQuery } from '@tanstack/react-query';
+import { useNavigate } from '@tanstack/react-router';
+import { ChartColumn } from 'lucide-react';
+import { api, queryOptions } from '../../../api';
+import { TwoLines } from '../../../components/display/TwoLines';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { DayRangeFilter } from '../../../components/inputs/DayRangeFilter';
+import type { Column } from '../../../components/table/columns';
+import { DataTable } from '../../../components/table/DataTable';
+import { useFilters } from '../../../lib/filters';
+import { useFormat } from '../../../lib/format';
+import { listOf } from '../../../lib/list';
+import { costFilters } from '../filters';
+import { useT as usePayrollT } from '../locale';
+import { PayrollPage } from '../PayrollPage';
+import { wordPeriod } from '../period/periods';
+import { useUsualPeriod } from '../period/usual-period';
+import { CostSummary } from './CostSummary';
+import { useT } from './locale';
+
+type Row = CostRow & { label: string };
+
+const USUAL_WEEKS = 12;
+
+function useColumns(by: (typeof COST_GROUPINGS)[number]): Column<Row>[] {
+  const t = useT();
+  const words = usePayrollT();
+  const format = useFormat();
+  const daysOf = (row: Row): string =>
+    wordPeriod({ periodStart: row.firstDay, periodEnd: row.lastDay }, format);
+  const figure = (
+    id: keyof Row,
+    header: string,
+    hideBelow: number,
+    kind: Column<Row>['kind'] = 'money',
+  ): Column<Row> => ({
+    id,
+    header,
+    hideBelow,
+    kind,
+    width: 120,
+    sortable: true,
+    value: row => row[id],
+  });
+  const ofEvents: Column<Row>[] = [
+    {
+      id: 'client',
+      header: t('by.client'),
+      hideBelow: Infinity,
+      value: row => row.client,
+    },
+    { id: 'days', header: t('days'), hideBelow: Infinity, value: daysOf },
+  ];
+  return [
+    {
+      id: 'name',
+      header: t(`by.${by}`),
+      sortable: true,
+      kind: by === 'week' ? 'day' : undefined,
+      value: row => (by === 'week' ? row.key : row.label),
+      cell: row => (
+        <TwoLines
+          detail={
+            by === 'event' &&
+            [row.client, daysOf(row)].filter(Boolean).join(' · ')
+          }
+        >
+          {row.label}
+        </TwoLines>
+      ),
+    },
+    ...(by === 'event' ? ofEvents : []),
+    figure('timesheets', t('timesheets'), 1000, 'number'),
+    figure('hours', words('hours'), 400, 'hours'),
+    figure('wages', words('wages'), 860),
+    figure('expenses', words('expenses'), 700),
+    figure('held', t('held'), 700),
+    figure('total', words('total'), 0),
+  ];
+}
+
+export function CostsPage(): React.JSX.Element {
+  const t = useT();
+  const format = useFormat();
+  const navigate = useNavigate();
+  const { weekStart, isKnown } = useUsualPeriod();
+  const [filters, setFilters] = useFilters(costFilters);
+  const {
+    by = 'week',
+    from = addDays(weekStart, -7 * (USUAL_WEEKS - 1)),
+    to = addDays(weekStart, 6),
+    sort = by === 'week' ? '-name' : '-total',
+  } = filters;
+  const costs = useQuery({
+    // Months of work are not added up again for each check-in, but each minute.
+    ...queryOptions(
+      api.getCosts,
+      { query: { periodStart: from, periodEnd: to, by } },
+      { dependsOn: ['payRules', 'events'] },
+    ),
+    enabled: isKnown,
+  });
+  const rows = costs.data?.rows.map(row => ({
+    ...row,
+    label:
+      by === 'week'
+        ? wordPeriod(
+            { periodStart: row.key, periodEnd: addDays(row.key, 6) },
+            format,
+          )
+        : (row.eventName ?? row.client ?? t(`none.${by}`)),
+  }));
+
+  function openTimesheets({ key, firstDay, lastDay }: Row): void {
+    if (key) {
+      void navigate({
+        to: '/timesheets',
+        search: {
+          from: firstDay,
+          to: lastDay,
+          eventId: by === 'event' ? key : undefined,
+        },
+      });
+    }
+  }
+
+  return (
+    <PayrollPage
+      tab="costs"
+      filters={
+        <>
+          <SegmentedControl<typeof by>
+            aria-label={t('groupBy')}
+            data={COST_GROUPINGS.map(value => ({
+              value,
+              label: t(`by.${value}`),
+            }))}
+            value={by}
+            onChange={value => setFilters({ by: value, sort: null })}
+          />
+          <DayRangeFilter
+            label={t('days')}
+            from={from}
+            to={to}
+            onChange={setFilters}
+          />
+        </>
+      }
+    >
+      {rows && rows.length > 0 && <CostSummary by={by} rows={rows} />}
+      <DataTable
+        label={t(`title.${by}`)}
+        list={listOf(costs, rows)}
+        columns={useColumns(by)}
+        idOf={row => row.key}
+        sort={sort}
+        onSort={order => setFilters({ sort: order })}
+        onOpen={by === 'client' ? undefined : openTimesheets}
+        empty={
+          <EmptyState icon={ChartColumn} title={t('empty')}>
+            {t('emptyDetail')}
+          </EmptyState>
+        }
+      />
+    </PayrollPage>
+  );
+}

@@ -1,0 +1,77 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { api, queryOptions } from '../../../api';
+import { TextLink } from '../../../components/display/links';
+import { Loaded } from '../../../components/feedback/Loaded';
+import { Section } from '../../../components/layout/Section';
+import { listOf } from '../../../lib/list';
+import { PayrollPage } from '../PayrollPage';
+import { PeriodCard } from '../period/PeriodCard';
+import { keyOfPeriod } from '../period/periods';
+import { HeldBack } from './HeldBack';
+import { useT } from './locale';
+import { Payees } from './Payees';
+import { PeriodPicker } from './PeriodPicker';
+import { useReach } from './reach';
+import { RunCard } from './RunCard';
+
+/** A preview reads all that is owed, so it follows timesheets at this pace, and not each check-in at a busy gate. */
+const PREVIEW_EVERY_MS = 10_000;
+
+export function RunPage(): React.JSX.Element {
+  const t = useT();
+  const { query, isKnown } = useReach();
+  const periods = useQuery(
+    queryOptions(
+      api.browsePayPeriods,
+      { query: { status: 'pending' } },
+      { dependsOn: ['payments'] },
+    ),
+  );
+  const preview = useQuery({
+    ...queryOptions(
+      api.previewPay,
+      { query },
+      { dependsOn: ['payments', 'adjustments', 'expenses', 'payRules'] },
+    ),
+    enabled: isKnown,
+    staleTime: 0,
+    refetchInterval: PREVIEW_EVERY_MS,
+    placeholderData: keepPreviousData,
+  });
+  const { held, heldCount = 0, payees = [] } = preview.data ?? {};
+
+  return (
+    <PayrollPage tab="run">
+      <Loaded query={periods}>
+        {({ items: pending, next }) => (
+          <>
+            {pending.map(period => (
+              <PeriodCard key={keyOfPeriod(period)} period={period} withLink />
+            ))}
+            {next && (
+              <TextLink to="/payroll/payments" search={{ status: 'pending' }}>
+                {t('morePending')}
+              </TextLink>
+            )}
+            <Section title={t('title')} description={t('intro')}>
+              <PeriodPicker />
+              <Loaded query={preview}>
+                {data => (
+                  <RunCard
+                    preview={data}
+                    isOutdated={preview.isPlaceholderData}
+                    pending={pending}
+                  />
+                )}
+              </Loaded>
+            </Section>
+            {heldCount > 0 && (
+              <HeldBack list={listOf(preview, held)} count={heldCount} />
+            )}
+            {payees.length > 0 && <Payees list={listOf(preview, payees)} />}
+          </>
+        )}
+      </Loaded>
+    </PayrollPage>
+  );
+}

@@ -1,0 +1,31 @@
+import type { Page } from '@playwright/test';
+import type { Tour } from '../support/catalogue';
+
+const firstOf =
+  (filter: string) =>
+  async ({ page }: { page: Page }) => {
+    await page.goto(`timesheets?${filter}`);
+    await page.getByRole('row').nth(1).click();
+    await page.getByRole('dialog').getByRole('table').first().waitFor();
+  };
+
+export default {
+  role: 'payroll',
+  sample: true,
+  scenes: {
+    list: ({ page }) => page.goto('timesheets'),
+    async selected({ page }) {
+      await page
+        .getByRole('button', { pressed: false, name: /^(Held|Retenido)/ })
+        .click();
+      await page.locator('[data-table]:not([aria-busy])').waitFor();
+      await page.getByRole('checkbox').first().click();
+    },
+    flagged: firstOf('hold=flagged'),
+    queried: firstOf('hold=open_query'),
+    'no-check-out': firstOf('hold=missing_check_out'),
+    paid: firstOf('status=settled&sort=-total'),
+    'no-matches': ({ page }) =>
+      page.goto('timesheets?from=2001-01-01&to=2001-01-07'),
+  },
+} satisfies Tour;
