@@ -10,6 +10,8 @@ export async function prepareSample(server: TestServer, longNames: boolean) {
   const { apiKey, lengthenNames } = await addSample(server, {
     withCrew: false,
   });
+  // News of the sample's shifts would arrive in the middle of a tour.
+  await server.context.pool.query('update talent set new_shift_alerts = false');
   const agency = agencyClient(server.url, apiKey);
   const session = await talentClient(server.url).login({
     body: { email: LEAD.email, password: PASSWORD },
@@ -38,7 +40,10 @@ export async function prepareSample(server: TestServer, longNames: boolean) {
   ) => items.find(({ status }) => status === wanted)!.id;
 
   // These two start within the hour, whatever the hour is.
-  await agency.cancelShift({ params: next('privateView') });
+  await agency.cancelShift({
+    params: next('privateView'),
+    body: { reason: 'The gallery has put the evening off.' },
+  });
   await agency.cancelShift({ params: next('setUp') });
   if (longNames) {
     await lengthenNames();
@@ -57,7 +62,7 @@ export async function prepareSample(server: TestServer, longNames: boolean) {
     festivalShift: atFestival('bars')[0].id,
     offeredShift: atFestival('bars')[1].id,
     waitingShift: atFestival('guests')[2].id,
-    licensedShift: atFestival('security')[1].id,
+    licensedShift: atFestival('firstAid')[1].id,
     changedShift: all.applications.items.findLast(
       ({ agreedTerms, shiftId }) => agreedTerms && !attended.has(shiftId),
     )!.shiftId,

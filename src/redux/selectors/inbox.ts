@@ -19,7 +19,7 @@ export const selectUnreadIds = createSelector([selectNotifications], all =>
 );
 
 /** What the agency wrote to the crew of one shift, or of a whole event. */
-export interface CrewMessage extends Pick<
+interface CrewMessage extends Pick<
   InboxNotification,
   'id' | 'createdAt' | 'read' | 'shiftId'
 > {

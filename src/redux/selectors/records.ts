@@ -34,8 +34,7 @@ export const selectApplications = all(selectApplicationsById);
 export const selectOffersById = byId('offers');
 export const selectOffers = all(selectOffersById);
 
-export const selectQualificationsById = byId('qualifications');
-export const selectQualifications = all(selectQualificationsById);
+export const selectQualifications = all(byId('qualifications'));
 export const selectQualificationChecks = all(byId('qualificationChecks'));
 
 export const selectAttendance = all(byId('attendance'));

@@ -15,7 +15,7 @@ export function EventHeading({
   const { t } = useTranslation();
   return (
     <Stack>
-      <Text role="heading" aria-level={3} variant="title" numberOfLines={3}>
+      <Text role="heading" aria-level={2} variant="title" numberOfLines={3}>
         {shifts[0].eventName ?? shifts[0].title}
       </Text>
       <Text variant="detail" color="muted">

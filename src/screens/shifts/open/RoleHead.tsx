@@ -23,7 +23,7 @@ export const RoleHead = memo(function RoleHeadView({
     <Card style={styles.head}>
       <Stack>
         <Row spread wrap style={styles.headline}>
-          <Text role="heading" aria-level={4} variant="heading">
+          <Text role="heading" aria-level={2} variant="heading">
             {first.role}
           </Text>
           {sameRate && <Text variant="strong">{words.rate(first)}</Text>}

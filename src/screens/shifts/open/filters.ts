@@ -31,7 +31,7 @@ export function daysOf({ preset, from, to }: Filters, today: Day): Days {
 const roleKey = memoize((role: string) => role.toLowerCase());
 
 /** What the filters need to know besides the shifts. */
-export interface Viewer {
+interface Viewer {
   today: Day;
   zone: string;
   /** Empty for any. */
