@@ -109,7 +109,7 @@ it.each([
   [
     { kind: 'pay_adjusted', description: 'Bonus', ...facts },
     null,
-    'Awaiting payroll',
+    'Nothing is waiting',
   ],
   [{ kind: 'message', about: 'Fair', body: 'Hi', eventId }, null, 'Second day'],
   [

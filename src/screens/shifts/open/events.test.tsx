@@ -303,7 +303,7 @@ describe('filters', () => {
     await choose('Today');
     await press('Show 1 shift');
     await press('Any role');
-    await choose(/Waiter.*1 shift/);
+    await choose('1 shift');
     expect(titles()).toEqual(['Job today']);
 
     jest.setSystemTime(NOW + 14 * 3_600_000);
