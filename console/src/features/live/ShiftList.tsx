@@ -1,0 +1,119 @@
+import { hasEnded, type Presence, PRESENCES } from '@callmark/contract';
+import { Fragment } from 'react';
+import { useFormat } from '../../lib/format';
+import { useT } from './locale';
+import { countIn, type RosterShift } from './roster';
+import classes from './ShiftList.module.css';
+
+/** One shift, or the day's shifts of one event. With neither, the whole day. */
+export interface Focus {
+  eventId?: string;
+  shiftId?: string;
+}
+
+interface ShiftListProps {
+  shifts: RosterShift[];
+  chosen?: Focus;
+  /** An event's name can be chosen too. */
+  withEvents?: boolean;
+  onChoose: (focus: Focus) => void;
+}
+
+const ARRIVED: Presence[] = ['in', 'out', 'missing_check_out'];
+const MISSING: Presence[] = ['late', 'missing_check_in'];
+const BOOKED = PRESENCES.filter(presence => presence !== 'no_show');
+
+export function shiftsIn(
+  shifts: RosterShift[],
+  { eventId, shiftId }: Focus,
+): RosterShift[] {
+  return shifts.filter(
+    shift =>
+      (!eventId || shift.eventId === eventId) &&
+      (!shiftId || shift.id === shiftId),
+  );
+}
+
+function Turnout({ shift }: { shift: RosterShift }): React.JSX.Element {
+  const t = useT();
+  const format = useFormat();
+  const { role, callTime, endTime, spots, filled, counts } = shift;
+  const arrived = countIn([shift], ARRIVED);
+  const share = (count: number): string => `${(100 * count) / spots}%`;
+  const toFill = hasEnded(shift, Date.now()) ? 0 : spots - filled;
+  return (
+    <>
+      <span className={classes.line}>
+        <strong>{role}</strong> {format.times(callTime, endTime)}
+      </span>
+      <span className={classes.bar}>
+        <span style={{ width: share(arrived) }} />
+        <span style={{ width: share(countIn([shift], MISSING)) }} />
+      </span>
+      <span className={classes.tally}>
+        {t('arrived', { arrived, booked: countIn([shift], BOOKED) })}
+        {counts.late && (
+          <b data-tone="danger">{t('lateCount', { count: counts.late })}</b>
+        )}
+        {toFill > 0 && (
+          <b data-tone="warning">{t('toFill', { count: toFill })}</b>
+        )}
+      </span>
+    </>
+  );
+}
+
+/** The day's shifts under their events, each with how many have come. Those that are over come last. */
+export function ShiftList({
+  shifts,
+  chosen,
+  withEvents,
+  onChoose,
+}: ShiftListProps): React.JSX.Element {
+  const now = Date.now();
+  const groups = new Map<string, [RosterShift, ...RosterShift[]]>();
+  for (const shift of [
+    ...shifts.filter(each => !hasEnded(each, now)),
+    ...shifts.filter(each => hasEnded(each, now)),
+  ]) {
+    const key = shift.eventId ?? shift.title;
+    if (!groups.get(key)?.push(shift)) {
+      groups.set(key, [shift]);
+    }
+  }
+
+  return (
+    <div className={classes.list}>
+      {[...groups].map(([key, group]) => {
+        const [{ eventId, eventName, title }] = group;
+        return (
+          <Fragment key={key}>
+            {withEvents && eventId ? (
+              <button
+                type="button"
+                className={classes.event}
+                aria-pressed={chosen && chosen.eventId === eventId}
+                onClick={() => onChoose({ eventId })}
+              >
+                {eventName}
+              </button>
+            ) : (
+              <div className={classes.event}>{eventName ?? title}</div>
+            )}
+            {group.map(shift => (
+              <button
+                key={shift.id}
+                type="button"
+                className={classes.shift}
+                aria-pressed={chosen && chosen.shiftId === shift.id}
+                onClick={() => onChoose({ shiftId: shift.id })}
+              >
+                <Turnout shift={shift} />
+              </button>
+            ))}
+          </Fragment>
+        );
+      })}
+    </div>
+  );
+}
