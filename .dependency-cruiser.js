@@ -57,6 +57,8 @@ const FEATURES = [
   'changes',
   'realtime',
   'privacy',
+  'people-overview',
+  'search',
   'imports',
   'housekeeping',
 ];

@@ -76,6 +76,7 @@ const CODE_BY_DETAIL = {
   spots_below_filled: 'wrong_state',
   application_decided: 'wrong_state',
   not_a_booking: 'wrong_state',
+  already_joined: 'wrong_state',
   talent_inactive: 'wrong_state',
   too_early_to_confirm: 'wrong_state',
   already_checked_in: 'wrong_state',

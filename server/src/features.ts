@@ -42,6 +42,8 @@ import { staffRoutes } from './features/staff/routes';
 import { syncRoutes } from './features/sync/routes';
 import { timeOffRoutes } from './features/time-off/routes';
 import { timesheetDecisionRoutes } from './features/timesheet-decisions/routes';
+import { peopleOverviewRoutes } from './features/people-overview/routes';
+import { searchRoutes } from './features/search/routes';
 import { timesheetOverviewRoutes } from './features/timesheet-overview/routes';
 import { timesheetSweep } from './features/timesheets/catch-up';
 import { timesheetRoutes } from './features/timesheets/routes';
@@ -67,6 +69,8 @@ export const ROUTES: ((route: Route, context: Context) => void)[] = [
   schedulingRoutes,
   membershipRoutes,
   privacyRoutes,
+  peopleOverviewRoutes,
+  searchRoutes,
   calendarRoutes,
   mediaRoutes,
   formRoutes,

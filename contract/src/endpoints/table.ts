@@ -7,6 +7,7 @@ import { payEndpoints } from './agency/pay';
 import { payrollFilesEndpoints } from './agency/payroll-files';
 import { payrollOverviewEndpoints } from './agency/payroll-overview';
 import { peopleEndpoints } from './agency/people';
+import { peopleOverviewEndpoints } from './agency/people-overview';
 import { privacyEndpoints } from './agency/privacy';
 import { qualificationsEndpoints } from './agency/qualifications';
 import { scheduleEndpoints } from './agency/schedule';
@@ -37,6 +38,7 @@ export const agencyEndpoints = {
   ...settingsEndpoints,
   ...accessEndpoints,
   ...peopleEndpoints,
+  ...peopleOverviewEndpoints,
   ...privacyEndpoints,
   ...qualificationsEndpoints,
   ...eventsEndpoints,
@@ -57,6 +59,7 @@ export const AGENCY_AREAS = {
   Agency: settingsEndpoints,
   Access: accessEndpoints,
   Talent: peopleEndpoints,
+  'People and search': peopleOverviewEndpoints,
   Privacy: privacyEndpoints,
   Qualifications: qualificationsEndpoints,
   Events: eventsEndpoints,

@@ -3,7 +3,7 @@ import type { Cause } from '../refusals';
 import type { TalentDocument } from '../schemas/document';
 import { type Day, daysBetween } from './agency-time';
 
-const EXPIRING_WITHIN_DAYS = 30;
+export const EXPIRING_WITHIN_DAYS = 30;
 
 type DocumentState = Pick<TalentDocument, 'status' | 'expiresOn'>;
 

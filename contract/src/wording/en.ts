@@ -95,6 +95,7 @@ const refusals: Record<Cause, string> = {
   spots_below_filled: 'Spots cannot go below the number already booked.',
   application_decided: 'This application is no longer waiting for an answer.',
   not_a_booking: 'Only a booking can be cancelled.',
+  already_joined: 'This person has already joined.',
   talent_inactive: 'This person has been deactivated.',
   too_early_to_confirm: 'You can confirm in the last 48 hours before a shift.',
   already_checked_in: 'There is already a check-in for this booking.',

@@ -98,6 +98,7 @@ export const es: Wording = {
     spots_below_filled: 'No puede haber menos plazas que reservas.',
     application_decided: 'Esta solicitud ya no está pendiente de respuesta.',
     not_a_booking: 'Solo se puede cancelar un turno reservado.',
+    already_joined: 'Esta persona ya ha aceptado su invitación.',
     talent_inactive: 'Esta persona está dada de baja.',
     too_early_to_confirm: 'Podrás confirmar en las 48 horas previas al turno.',
     already_checked_in: 'Ya se ha fichado la entrada de este turno.',

@@ -1,4 +1,5 @@
 import { DOCUMENT_TYPES, FILE_TYPES } from '@callmark/contract';
+import { type SQL, sql } from 'drizzle-orm';
 import {
   type AnyPgColumn,
   check,
@@ -9,11 +10,17 @@ import {
 } from 'drizzle-orm/pg-core';
 import { isOneOf } from '../../platform/db/columns';
 import { mediaReference } from '../media/tables';
-import { qualifications } from '../qualifications/tables';
+import { expiryIndexes, qualifications } from '../qualifications/tables';
 import { ownedConstraints, reviewedColumns } from '../talent/ownership';
 
 /** `expired` is derived on reading. */
 const STORED_STATUSES = ['pending', 'approved', 'rejected'] as const;
+
+export function provesQualification(
+  table: Record<'status' | 'qualificationId', AnyPgColumn>,
+): SQL {
+  return sql`${table.status} = 'approved' and ${table.qualificationId} is not null`;
+}
 
 export const documents = pgTable(
   'documents',
@@ -31,6 +38,9 @@ export const documents = pgTable(
   },
   table => [
     ...ownedConstraints('documents', table),
+    ...expiryIndexes('documents', table).map(each =>
+      each.where(provesQualification(table)),
+    ),
     mediaReference('documents', table.talentId, table.fileKey),
     check('documents_status', isOneOf(table.status, STORED_STATUSES)),
   ],

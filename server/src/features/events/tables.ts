@@ -1,5 +1,7 @@
+import { sql } from 'drizzle-orm';
 import { pgTable, text } from 'drizzle-orm/pg-core';
 import { agencyListIndexes } from '../../platform/lists/indexes';
+import { searchIndex } from '../../platform/db/search';
 import { agencyRecordColumns } from '../agencies/tables';
 
 export const events = pgTable(
@@ -9,6 +11,14 @@ export const events = pgTable(
     name: text().notNull(),
     client: text(),
     reference: text(),
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`searchable(name || ' ' || coalesce(client, '') || ' ' || coalesce(reference, ''))`,
+      ),
   },
-  table => [...agencyListIndexes('events', table)],
+  table => [
+    ...agencyListIndexes('events', table),
+    searchIndex('events', table.searchText),
+  ],
 );

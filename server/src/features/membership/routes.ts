@@ -6,6 +6,7 @@ import {
 } from '@callmark/contract';
 import type { AgencyRules } from '../../platform/caller';
 import type { Context } from '../../platform/context';
+import { bulkResult } from '../../platform/http/bulk';
 import type { Route } from '../../platform/http/route';
 import { createList } from '../../platform/lists/list';
 import { readRecord } from '../../platform/lists/records';
@@ -14,6 +15,7 @@ import { readAccount, updateProfile } from '../talent/profiles';
 import { talentList } from '../talent/records';
 import { deactivate, editPerson, reinvite } from './access';
 import { addPerson } from './invitations';
+import { inviteMany } from './invite-many';
 
 function checkBirth(
   { timezone }: AgencyRules,
@@ -50,6 +52,12 @@ export function membershipRoutes(route: Route, { db, mailer }: Context): void {
   });
   route(agencyEndpoints.inviteTalent, ({ caller, params }) =>
     db.transaction(tx => reinvite(tx, caller, params.id, delivery)),
+  );
+  route(agencyEndpoints.inviteMany, async ({ caller, body, request }) =>
+    bulkResult(
+      request,
+      await db.transaction(tx => inviteMany(tx, caller, body.ids, delivery)),
+    ),
   );
   route(agencyEndpoints.deactivateTalent, ({ caller, params }) =>
     db.transaction(tx => deactivate(tx, caller, params.id)),

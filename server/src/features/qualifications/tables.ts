@@ -2,6 +2,9 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
+  type ExtraConfigColumn,
+  index,
+  type IndexBuilder,
   pgTable,
   text,
   uniqueIndex,
@@ -27,6 +30,24 @@ export const qualifications = pgTable(
   ],
 );
 
+/** Hold what proves a qualification by the day it runs out: all the agency's, and each qualification's. */
+export function expiryIndexes(
+  name: string,
+  table: Record<
+    'id' | 'agencyId' | 'qualificationId' | 'expiresOn',
+    ExtraConfigColumn
+  >,
+): IndexBuilder[] {
+  return [
+    index(`${name}_by_expiry`).on(table.agencyId, table.expiresOn, table.id),
+    index(`${name}_by_qualification`).on(
+      table.qualificationId,
+      table.expiresOn,
+      table.id,
+    ),
+  ];
+}
+
 export const qualificationChecks = pgTable(
   'qualification_checks',
   {
@@ -36,5 +57,8 @@ export const qualificationChecks = pgTable(
       .references(() => qualifications.id),
     expiresOn: date(),
   },
-  table => [...ownedConstraints('qualification_checks', table)],
+  table => [
+    ...ownedConstraints('qualification_checks', table),
+    ...expiryIndexes('qualification_checks', table),
+  ],
 );

@@ -15,6 +15,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { decimal, instant, isOneOf } from '../../platform/db/columns';
+import { searchIndex } from '../../platform/db/search';
 import { agencyRecordColumns } from '../agencies/tables';
 import { events } from '../events/tables';
 import { venues } from '../venues/tables';
@@ -62,6 +63,11 @@ export const shifts = pgTable(
     minimumAge: integer(),
     autoBook: boolean().notNull().default(false),
     reference: text(),
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`searchable(title || ' ' || role || ' ' || venue_name || ' ' || coalesce(nullif(event_name, title), '') || ' ' || coalesce(reference, ''))`,
+      ),
     cancelReason: text(),
     /** The applications that were cancelled with the shift have the same instant. */
     cancelledAt: instant(),
@@ -84,6 +90,7 @@ export const shifts = pgTable(
       ),
     ),
     index('shifts_by_event').on(table.eventId, table.callTime),
+    searchIndex('shifts', table.searchText),
     index('shifts_by_change').on(table.agencyId, table.xid),
     check('shifts_span', sql`${table.endTime} > ${table.callTime}`),
     check(

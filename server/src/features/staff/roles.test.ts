@@ -20,6 +20,9 @@ const BY_RESOURCE = {
   'pay-rules': ['bp', ''],
 
   talent: ['bps', 'b'],
+  people: ['bp'],
+  search: ['bps'],
+  'qualification-expiries': ['b'],
   availability: ['bp'],
   'time-off': ['b', 'b'],
   documents: ['b', 'b'],
@@ -56,6 +59,8 @@ const BY_RESOURCE = {
 
 const EXCEPTIONS = {
   'POST /agency/talent/:id/erase': '',
+  'GET /agency/talent/:id/erase-preview': '',
+  'GET /agency/talent/:id/deactivate-preview': 'b',
   'DELETE /agency/talent/:id/deletion-request': '',
   'POST /agency/shifts/:id/correct-rate': 'bp',
   'GET /agency/shifts/:id/candidates': 'b',

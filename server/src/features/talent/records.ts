@@ -1,7 +1,7 @@
 import { type Profile, profileSchema } from '@callmark/contract';
 import { sql } from 'drizzle-orm';
 import { jsonOf } from '../../platform/db/json';
-import { hasWords } from '../../platform/db/search';
+import { hasIndexedWords } from '../../platform/db/search';
 import { type ListSpec, matching } from '../../platform/lists/spec';
 import { calendarFeeds } from '../calendar/tables';
 import { talent } from './tables';
@@ -23,7 +23,7 @@ export const talentList: ListSpec<Profile> = {
   json: profileJson,
   filters: {
     ...matching(talent, 'status'),
-    search: hasWords(talent.searchText, sql.placeholder('search')),
+    search: hasIndexedWords(talent.searchText, sql.placeholder('search')),
     deletionRequested: sql`(${talent.deletionRequestedAt} is not null) = ${sql.placeholder('deletionRequested')}`,
   },
 };

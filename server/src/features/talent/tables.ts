@@ -13,6 +13,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { decimal, instant, isOneOf } from '../../platform/db/columns';
 import { agencyListIndexes, listIndex } from '../../platform/lists/indexes';
+import { searchIndex } from '../../platform/db/search';
 import { agencyRecordColumns } from '../agencies/tables';
 
 export const talent = pgTable(
@@ -53,6 +54,8 @@ export const talent = pgTable(
     uniqueIndex('talent_one_payroll_ref')
       .on(table.agencyId, sql`lower(${table.payrollRef})`)
       .where(sql`${table.status} <> 'erased'`),
+    searchIndex('talent', table.searchText),
+    index('talent_by_role').using('gin', sql`lowercased(${table.roles})`),
     index('talent_by_email').on(table.email),
     index('talent_by_name').on(table.agencyId, table.searchText, table.id),
     ...agencyListIndexes('talent', table),

@@ -18,6 +18,8 @@ export const TAGS: Record<
   Agency: 'Settings and the audit trail',
   Access: 'Staff, their roles and the API key',
   Talent: "The agency's people, and when they can work",
+  'People and search':
+    'What a console shows of people, and one search across people, events, shifts and venues.',
   Privacy: 'Deletion requests and erasure',
   Qualifications: 'Licences and checks that shifts require',
   Events: 'Venues, events, publishing and messages',

@@ -1,0 +1,23 @@
+import * as z from 'zod';
+import { eventSchema } from './event';
+import { personOutlineSchema, shiftOutlineSchema } from './outlines';
+import { profileSchema } from './profile';
+import * as stored from './stored';
+import { venueSchema } from './venue';
+
+export const searchResultsSchema = z.object({
+  people: z.array(
+    personOutlineSchema.extend(
+      profileSchema.pick({ email: true, roles: true, status: true }).shape,
+    ),
+  ),
+  events: z.array(
+    eventSchema.pick({ id: true, name: true, client: true }).extend({
+      firstCallTime: stored.instant.nullable(),
+      lastCallTime: stored.instant.nullable(),
+    }),
+  ),
+  shifts: z.array(shiftOutlineSchema.extend({ cancelled: z.boolean() })),
+  venues: z.array(venueSchema.pick({ id: true, name: true, address: true })),
+});
+export type SearchResults = z.infer<typeof searchResultsSchema>;

@@ -1,0 +1,167 @@
+import {
+  addDays,
+  type agencyEndpoints,
+  type Day,
+  dayOf,
+  EXPIRING_WITHIN_DAYS,
+  type PersonRow,
+  type QueryOf,
+  type SortedPage,
+  standingsOn,
+} from '@callmark/contract';
+import { and, between, eq, ne, not, type SQL, sql } from 'drizzle-orm';
+import { type AgencyCaller, rightsOf } from '../../platform/caller';
+import type { Database } from '../../platform/db/database';
+import { isAmongFirstMatches } from '../../platform/db/first-matches';
+import { jsonArray, jsonObject, jsonValue } from '../../platform/db/json';
+import { inScope } from '../../platform/db/scope';
+import { matchesWords, wordsOf } from '../../platform/db/search';
+import { keysOf, sortedBy, type SortKey } from '../../platform/lists/sorted';
+import { Refusal } from '../../platform/refusal';
+import { documents } from '../documents/tables';
+import { qualificationChecks, qualifications } from '../qualifications/tables';
+import { shifts } from '../shifts/tables';
+import { profileJson } from '../talent/records';
+import { talent } from '../talent/tables';
+import { FROM_THEIR_BOOKED_SHIFTS } from './person-shifts';
+import {
+  isValidOn,
+  lastsLongest,
+  PROOF_TABLES,
+  type ProofTable,
+} from './proofs';
+
+type Query = QueryOf<typeof agencyEndpoints.browsePeople>;
+
+const BY_ID: SortKey = { by: talent.id, type: 'uuid' };
+const BY_AGE: SortKey = { by: talent.createdAt, type: 'timestamptz' };
+
+const ORDERS = {
+  name: [{ by: talent.searchText, type: 'text' }, BY_ID],
+  status: [{ by: talent.status, type: 'text' }, BY_AGE, BY_ID],
+  added: [BY_AGE, BY_ID],
+} satisfies Record<string, SortKey[]>;
+
+const NEXT_CALL_TIME = sql<
+  string | null
+>`(select ${jsonValue(shifts.callTime)} ${FROM_THEIR_BOOKED_SHIFTS}
+  order by ${shifts.callTime} limit 1)`;
+
+const rowJson = jsonObject({
+  profile: profileJson,
+  createdAt: talent.createdAt,
+  nextCallTime: NEXT_CALL_TIME,
+  documents: jsonArray(
+    jsonObject({
+      qualificationId: documents.qualificationId,
+      status: documents.status,
+      expiresOn: documents.expiresOn,
+    }),
+    sql`from ${documents} where ${documents.talentId} = ${talent.id} and ${documents.qualificationId} is not null`,
+  ),
+  checks: jsonArray(
+    jsonObject({
+      qualificationId: qualificationChecks.qualificationId,
+      expiresOn: qualificationChecks.expiresOn,
+    }),
+    sql`from ${qualificationChecks} where ${qualificationChecks.talentId} = ${talent.id}`,
+  ),
+});
+
+function qualificationFilter(
+  caller: AgencyCaller,
+  { qualificationId, expiring }: Query,
+  today: Day,
+): SQL | undefined {
+  function hasProof(that: (proof: ProofTable) => SQL | undefined): SQL {
+    const holders = PROOF_TABLES.map(
+      ([proof, counts]) =>
+        sql`select ${proof.talentId} from ${proof} where ${and(
+          inScope(proof, caller),
+          counts,
+          qualificationId
+            ? eq(proof.qualificationId, qualificationId)
+            : undefined,
+          that(proof),
+        )}`,
+    );
+    return sql`${talent.id} in (${sql.join(holders, sql` union all `)})`;
+  }
+
+  const runsOut = hasProof(proof =>
+    and(
+      between(proof.expiresOn, today, addDays(today, EXPIRING_WITHIN_DAYS)),
+      lastsLongest(proof),
+    ),
+  );
+  if (expiring) {
+    return runsOut;
+  }
+  return and(
+    qualificationId ? hasProof(proof => isValidOn(proof, today)) : undefined,
+    expiring === false ? not(runsOut) : undefined,
+  );
+}
+
+function profileFilter(query: Query): SQL | undefined {
+  const { search = '', status, role, deletionRequested } = query;
+  return and(
+    status ? eq(talent.status, status) : ne(talent.status, 'erased'),
+    matchesWords(talent.searchText, wordsOf(search)),
+    role
+      ? sql`lowercased(${talent.roles}) @> array[lower(${role})]`
+      : undefined,
+    deletionRequested === undefined
+      ? undefined
+      : sql`(${talent.deletionRequestedAt} is not null) = ${deletionRequested}`,
+  );
+}
+
+export async function browsePeople(
+  db: Database,
+  caller: AgencyCaller,
+  query: Query,
+): Promise<SortedPage<PersonRow>> {
+  const today = dayOf(Date.now(), caller.agency.timezone);
+  const seesDocuments = rightsOf(caller).allows('documents');
+  const qualified = qualificationFilter(caller, query, today);
+  if (qualified && !seesDocuments) {
+    throw new Refusal('forbidden');
+  }
+
+  const { place, after, order, limit, pageOf } = sortedBy(
+    keysOf(ORDERS, query.sort),
+    query,
+  );
+  const isOnPage = isAmongFirstMatches(talent, {
+    among: and(inScope(talent, caller), after),
+    order,
+    filter: and(profileFilter(query), qualified),
+    limit,
+  });
+  const { items, next } = pageOf(
+    await db
+      .select({ record: rowJson, place })
+      .from(talent)
+      .where(isOnPage)
+      .orderBy(...order),
+  );
+  const known = seesDocuments
+    ? await db
+        .select()
+        .from(qualifications)
+        .where(inScope(qualifications, caller))
+        .orderBy(qualifications.name)
+    : [];
+  return {
+    items: items.map(
+      ({ profile, createdAt, nextCallTime, ...credentials }) => ({
+        ...profile,
+        createdAt,
+        nextCallTime,
+        qualifications: standingsOn(known, credentials, today),
+      }),
+    ),
+    next,
+  };
+}
