@@ -2,20 +2,33 @@ import type { Storage } from 'redux-persist';
 import * as z from 'zod';
 import type { KeyValueStorage } from '../../device/storage';
 import { coalesce } from '../../utils/concurrency';
+import { type Part, partsOf } from './cache-parts';
 
 const INDEX_KEY = 'cache';
 const PIECE_PREFIX = 'cache/';
 /** At three bytes a character, still under the 2 MB that Android can read back. */
 const PIECE_LENGTH = 500_000;
 
-const indexSchema = z.object({
-  /** For each field of the state: its JSON, or the keys of that JSON's pieces. */
-  fields: z.record(z.string(), z.union([z.string(), z.array(z.string())])),
-});
-type Fields = z.infer<typeof indexSchema>['fields'];
 const INLINE_LENGTH = 2000;
 
+const pieceKeys = z.array(z.string());
+const indexSchema = z.object({
+  /** For each field of the state: its JSON, or the keys of each of its parts. Release 1.0.0 stored a field as one part. */
+  fields: z.record(
+    z.string(),
+    z.union([
+      z.string(),
+      z.array(pieceKeys),
+      pieceKeys.transform(keys => [keys]),
+    ]),
+  ),
+});
+
 type State = Record<string, unknown>;
+
+/** A short value's JSON is in the index itself. */
+type Field = string | Part[];
+type Fields = Record<string, Field>;
 
 interface CacheStorage extends Storage {
   /** Writes whatever an earlier failure left unwritten. False when it fails too. */
@@ -34,37 +47,107 @@ function cut(text: string): string[] {
   return pieces;
 }
 
+function isObject(value: unknown): value is State {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+function partsIn(field: Field | undefined): Part[] {
+  return Array.isArray(field) ? field : [];
+}
+
+function indexOf(fields: Fields): string {
+  const entries = Object.entries(fields).map(([name, field]) => [
+    name,
+    Array.isArray(field) ? field.map(part => part.keys) : field,
+  ]);
+  return JSON.stringify({ fields: Object.fromEntries(entries) });
+}
+
 /**
- * Stores a state of any size, all or nothing. Changed fields go to new keys,
+ * Stores a state of any size, all or nothing. Changed parts go to new keys,
  * and one last write of the index makes them current together, so the sync
- * mark is never ahead of the records.
+ * mark always agrees with the records.
  */
 export function createCacheStorage(storage: KeyValueStorage): CacheStorage {
   let stored: { state: State; fields: Fields } = { state: {}, fields: {} };
   let wanted = stored.state;
 
-  async function readField(field: Fields[string]): Promise<unknown> {
-    const pieces = Array.isArray(field)
-      ? await Promise.all(field.map(key => storage.getItem(key)))
-      : [field];
-    return JSON.parse(z.array(z.string()).parse(pieces).join(''));
+  async function readField(
+    listed: string | string[][],
+  ): Promise<{ value: unknown; field: Field }> {
+    if (!Array.isArray(listed)) {
+      return { value: JSON.parse(listed), field: listed };
+    }
+    const parts = await Promise.all(
+      listed.map(async keys => {
+        const pieces = await Promise.all(keys.map(key => storage.getItem(key)));
+        const json = z.array(z.string()).parse(pieces).join('');
+        const value: State = JSON.parse(json);
+        const ids = Object.keys(value);
+        return { value, part: { ids, keys, length: json.length } };
+      }),
+    );
+    const [first = {}, ...rest] = parts.map(({ value }) => value);
+    return {
+      value: rest.length > 0 ? Object.assign(first, ...rest) : first,
+      field: parts.map(({ part }) => part),
+    };
   }
 
   async function read(): Promise<State> {
-    const index = await storage.getItem(INDEX_KEY);
-    const { fields } = indexSchema.parse(JSON.parse(index ?? ''));
-    const state: State = Object.fromEntries(
-      await Promise.all(
-        Object.entries(fields).map(async ([name, field]) => [
-          name,
-          await readField(field),
-        ]),
-      ),
+    const text = await storage.getItem(INDEX_KEY);
+    const index = indexSchema.parse(JSON.parse(text ?? ''));
+    const state: State = {};
+    const fields: Fields = {};
+    await Promise.all(
+      Object.entries(index.fields).map(async ([name, listed]) => {
+        const { value, field } = await readField(listed);
+        state[name] = value;
+        fields[name] = field;
+      }),
     );
     stored = { state, fields };
     wanted = state;
     return state;
   }
+
+  async function writeField(
+    name: string,
+    value: unknown,
+    newKey: () => string,
+  ): Promise<Field> {
+    const before = stored.state[name];
+    const planned = isObject(value)
+      ? partsOf(value, {
+          list: isObject(before) ? before : {},
+          parts: partsIn(stored.fields[name]),
+        })
+      : [{ ids: [], json: JSON.stringify(value) }];
+    const size = isObject(value) ? Object.keys(value).length : 0;
+
+    const parts: Part[] = [];
+    for (const part of planned) {
+      if ('keys' in part) {
+        parts.push(part);
+        continue;
+      }
+      const { ids, json } = part;
+      if (ids.length === size && json.length <= INLINE_LENGTH) {
+        return json;
+      }
+      const keys: string[] = [];
+      for (const piece of cut(json)) {
+        const key = newKey();
+        await storage.setItem(key, piece);
+        keys.push(key);
+      }
+      parts.push({ ids, keys, length: json.length });
+    }
+    return parts;
+  }
+
+  const remove = (keys: string[]): Promise<unknown> =>
+    Promise.allSettled(keys.map(key => storage.removeItem(key)));
 
   const write = coalesce(async () => {
     const state = wanted;
@@ -74,39 +157,37 @@ export function createCacheStorage(storage: KeyValueStorage): CacheStorage {
     const oldKeys = (await storage.getAllKeys()).filter(key =>
       key.startsWith(PIECE_PREFIX),
     );
-    let serial = Math.max(
+    const lastSerial = Math.max(
       0,
       ...oldKeys.map(key => Number(key.slice(PIECE_PREFIX.length))),
     );
-
-    async function writeField(value: unknown): Promise<Fields[string]> {
-      const json = JSON.stringify(value);
-      if (json.length <= INLINE_LENGTH) {
-        return json;
-      }
-      const keys: string[] = [];
-      for (const piece of cut(json)) {
-        const key = `${PIECE_PREFIX}${++serial}`;
-        await storage.setItem(key, piece);
-        keys.push(key);
-      }
-      return keys;
+    const newKeys: string[] = [];
+    function newKey(): string {
+      const key = `${PIECE_PREFIX}${lastSerial + newKeys.length + 1}`;
+      newKeys.push(key);
+      return key;
     }
 
     const fields: Fields = {};
-    for (const [name, value] of Object.entries(state)) {
-      const unchanged = value === stored.state[name] && stored.fields[name];
-      fields[name] = unchanged || (await writeField(value));
+    try {
+      for (const [name, value] of Object.entries(state)) {
+        const unchanged = value === stored.state[name] && stored.fields[name];
+        fields[name] = unchanged || (await writeField(name, value, newKey));
+      }
+      await storage.setItem(INDEX_KEY, indexOf(fields));
+    } catch (error) {
+      // On a nearly full phone, these would take the room that a check-in needs.
+      await remove(newKeys);
+      throw error;
     }
-    await storage.setItem(INDEX_KEY, JSON.stringify({ fields }));
     stored = { state, fields };
 
-    const inUse = new Set(Object.values(fields).flat());
-    await Promise.allSettled(
-      oldKeys
-        .filter(key => !inUse.has(key))
-        .map(key => storage.removeItem(key)),
+    const inUse = new Set(
+      Object.values(fields)
+        .flatMap(partsIn)
+        .flatMap(part => part.keys),
     );
+    await remove(oldKeys.filter(key => !inUse.has(key)));
   });
 
   const catchUp = (): Promise<boolean> =>
