@@ -1,6 +1,7 @@
 import type { RealtimeEvent } from '@callmark/contract';
 import type { Device } from '../src/device/device';
 import type { FileContents, Files, TemporaryFile } from '../src/device/files';
+import { createKeptFiles } from '../src/device/kept-files';
 import type { Reminder } from '../src/device/local-notifications';
 import type { Located } from '../src/device/location';
 import type { Network } from '../src/device/network';
@@ -50,6 +51,7 @@ function newId() {
 function createState() {
   return {
     storage: new Map<string, string>(),
+    storageFull: false,
     temporaryFiles: new Map<string, Uint8Array>(),
     keptFiles: new Map<string, Uint8Array>(),
     savedFiles: [] as FileContents[],
@@ -93,37 +95,44 @@ function createState() {
 }
 type State = ReturnType<typeof createState>;
 
+export class NoRoomError extends Error {}
+
+function requireRoom(state: State) {
+  if (state.storageFull) {
+    throw new NoRoomError('No space left on device');
+  }
+}
+
 function memoryFiles(state: State): Files {
   const { temporaryFiles, keptFiles, savedFiles, openedFiles } = state;
   return {
-    async keep({ uri, mimeType, size }) {
-      const bytes = temporaryFiles.get(uri);
-      if (!bytes) {
-        throw new Error(`No file at ${uri}`);
-      }
-      const name = newId();
-      temporaryFiles.delete(uri);
-      keptFiles.set(name, bytes);
-      return { name, mimeType, size };
-    },
+    ...createKeptFiles({
+      newName: newId,
+      async moveIn({ uri }, name) {
+        requireRoom(state);
+        keptFiles.set(name, temporaryFiles.get(uri)!);
+        temporaryFiles.delete(uri);
+      },
+      exists: async name => keptFiles.has(name),
+      async remove(name) {
+        keptFiles.delete(name);
+      },
+      uri: async name => `file:///kept/${name}`,
+      async multipart(uri, { name, mimeType }) {
+        const bytes = keptFiles.get(name) ?? temporaryFiles.get(uri)!;
+        const body = new FormData();
+        body.append(
+          'file',
+          new Blob([bytes.slice()], { type: mimeType }),
+          name,
+        );
+        return body;
+      },
+    }),
     async discard({ uri }) {
       temporaryFiles.delete(uri);
     },
     list: async () => [...keptFiles.keys()],
-    exists: async name => keptFiles.has(name),
-    async remove(name) {
-      keptFiles.delete(name);
-    },
-    uri: async name => `file:///kept/${name}`,
-    async multipart({ name, mimeType }) {
-      const body = new FormData();
-      body.append(
-        'file',
-        new Blob([keptFiles.get(name)!.slice()], { type: mimeType }),
-        name,
-      );
-      return body;
-    },
     save: async file => savedFiles.push(file) > 0,
     open: async file => state.hasViewer && openedFiles.push(file) > 0,
     async clearOpened() {
@@ -221,6 +230,7 @@ export function createMemoryDevice({
     storage: {
       getItem: async key => state.storage.get(key) ?? null,
       async setItem(key, value) {
+        requireRoom(state);
         state.storage.set(key, value);
       },
       async removeItem(key) {

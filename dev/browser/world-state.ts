@@ -22,6 +22,7 @@ export interface World extends Record<
   /** `dead_wifi` is connected, and reaches nothing. */
   signal: 'online' | 'offline' | 'dead_wifi';
   uploadsToFail: number;
+  storageFull: boolean;
   position: 'at_venue' | 'away' | 'vague' | 'mocked' | 'no_fix' | 'off';
   biometry: Biometry | null;
   vault: { tokens: Tokens; gated: boolean } | null;
@@ -46,6 +47,7 @@ export const NEW_WORLD: World = {
   exactAlarms: true,
   signal: 'online',
   uploadsToFail: 0,
+  storageFull: false,
   position: 'at_venue',
   biometry: 'face',
   vault: null,

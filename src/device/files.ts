@@ -23,8 +23,10 @@ export interface FileContents {
 }
 
 export interface Files {
-  /** Moves the file into the app's folder under a new, unique name. */
+  /** Moves the file into the app's folder under a new, unique name. On a full phone it stays where it is, and serves until the app closes. */
   keep: (file: TemporaryFile) => Promise<KeptFile>;
+  /** Moves in a file that `keep` had no room for. Rejects if there is still none. */
+  ensureStored: (file: KeptFile) => Promise<void>;
   /** Deletes a file that will not be kept. */
   discard: (file: TemporaryFile) => Promise<void>;
   /** The names of all kept files. */

@@ -2,7 +2,7 @@ import type { TemporaryFile } from './files';
 
 export type Picked =
   | { outcome: 'picked'; file: TemporaryFile }
-  | { outcome: 'cancelled' | 'denied' | 'unreadable' };
+  | { outcome: 'cancelled' | 'denied' | 'unreadable' | 'no_room' };
 
 export type PhotoSource = 'camera' | 'library';
 

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { RefusalError, UnreachableError } from '../services/api/errors';
+import { isExpected } from '../services/api/errors';
 import { useDevice } from './useDevice';
 import { useWording } from './useWording';
 
@@ -40,9 +40,7 @@ export function useAction<Args extends unknown[]>(
     try {
       await act(...args);
     } catch (thrown) {
-      if (!(
-        thrown instanceof RefusalError || thrown instanceof UnreachableError
-      )) {
+      if (!isExpected(thrown)) {
         crashReports.report(thrown);
       }
       setError(wording.failure(thrown));

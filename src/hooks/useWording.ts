@@ -2,7 +2,11 @@ import { type Cause, faultSentence, WORDING } from '@callmark/contract';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectLanguage } from '../redux/selectors/preferences';
-import { RefusalError, UnreachableError } from '../services/api/errors';
+import {
+  RefusalError,
+  StorageFullError,
+  UnreachableError,
+} from '../services/api/errors';
 import { useAppSelector } from './useAppSelector';
 
 interface Wording {
@@ -25,6 +29,9 @@ export function useWording(): Wording {
       failure(error) {
         if (error instanceof RefusalError) {
           return error.refusal.reason;
+        }
+        if (error instanceof StorageFullError) {
+          return t('common.storageFull');
         }
         return t(
           error instanceof UnreachableError

@@ -13,7 +13,7 @@ import { network } from './network';
 import { permissions } from './permissions';
 import { pickers } from './pickers';
 import { reminders } from './reminders';
-import { storage } from './storage';
+import { NoRoomError, storage } from './storage';
 import { vault } from './vault';
 
 const apiUrl = window.location.origin + PREVIEW_PATHS.api;
@@ -42,7 +42,10 @@ export const browserDevice: Device = {
   systemSheets: createSystemSheets(),
   browserSignIn: createBrowserSignIn(apiUrl),
   notifications: reminders,
-  crashReports: { identify() {}, report: error => console.error(error) },
+  crashReports: {
+    identify() {},
+    report: error => error instanceof NoRoomError || console.error(error),
+  },
   Camera,
   DatePicker,
   VenueMap: null,

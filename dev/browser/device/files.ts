@@ -4,6 +4,8 @@ import type {
   Files,
   TemporaryFile,
 } from '../../../src/device/files';
+import { createKeptFiles } from '../../../src/device/kept-files';
+import { requireRoom } from './storage';
 
 const store = createStore('callmark-files', 'files');
 
@@ -37,21 +39,23 @@ async function download({
 }
 
 export const files: Files = {
-  async keep({ uri, mimeType, size }) {
-    const name = crypto.randomUUID();
-    await set(name, await (await fetch(uri)).blob(), store);
-    return { name, mimeType, size };
-  },
+  ...createKeptFiles({
+    newName: () => crypto.randomUUID(),
+    async moveIn({ uri }, name) {
+      requireRoom();
+      await set(name, await (await fetch(uri)).blob(), store);
+    },
+    exists: async name => (await get(name, store)) !== undefined,
+    remove: name => del(name, store),
+    uri: async name => URL.createObjectURL(await read(name)),
+    async multipart(uri) {
+      const body = new FormData();
+      body.append('file', await (await fetch(uri)).blob());
+      return body;
+    },
+  }),
   discard: async ({ uri }) => URL.revokeObjectURL(uri),
   list: () => keys<string>(store),
-  exists: async name => (await get(name, store)) !== undefined,
-  remove: name => del(name, store),
-  uri: async name => URL.createObjectURL(await read(name)),
-  async multipart({ name }) {
-    const body = new FormData();
-    body.append('file', await read(name));
-    return body;
-  },
   save: download,
   // A headless or phone browser has no viewer of its own.
   open: download,

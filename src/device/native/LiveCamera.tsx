@@ -11,7 +11,7 @@ import {
 } from 'react-native-vision-camera';
 import type { CameraProps } from '../camera';
 import type { TemporaryFile } from '../files';
-import { adopt } from './files';
+import { adopt, inMemory } from './files';
 import { isInBackground, lifecycle } from './lifecycle';
 import { photoSize } from './logic/photo-size';
 
@@ -26,15 +26,22 @@ async function uprightImage(photo: Photo): Promise<Image> {
     : image;
 }
 
+async function fileOf(image: Image): Promise<TemporaryFile> {
+  try {
+    const path = await image.saveToTemporaryFileAsync('jpg', QUALITY_PERCENT);
+    return await adopt(path, 'image/jpeg');
+  } catch {
+    const encoded = await image.toEncodedImageDataAsync('jpg', QUALITY_PERCENT);
+    return inMemory(encoded.buffer, 'image/jpeg');
+  }
+}
+
 async function capture(output: CameraPhotoOutput): Promise<TemporaryFile> {
   const image = await uprightImage(await output.capturePhoto({}, {}));
   try {
     const { width, height } = photoSize(image);
     const resized = await image.resizeAsync(width, height);
-    const path = await resized
-      .saveToTemporaryFileAsync('jpg', QUALITY_PERCENT)
-      .finally(() => resized.dispose());
-    return await adopt(path, 'image/jpeg');
+    return await fileOf(resized).finally(() => resized.dispose());
   } finally {
     image.dispose();
   }

@@ -11,7 +11,9 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import { saveDocuments } from '@react-native-documents/picker';
 import { viewDocument } from '@react-native-documents/viewer';
+import { Buffer } from 'buffer/index.js';
 import type { FileContents, Files, TemporaryFile } from '../files';
+import { createKeptFiles } from '../kept-files';
 import { newId } from './ids';
 import { hasNoViewer, pickFailure } from './logic/outcomes';
 import { fileName, pathOf, uriOf } from './logic/paths';
@@ -91,23 +93,34 @@ async function open({
   }
 }
 
+/** A photo that the phone had no room to write. React Native can show and upload it from memory. */
+export function inMemory(bytes: ArrayBuffer, mimeType: string): TemporaryFile {
+  const uri = `data:${mimeType};base64,${Buffer.from(bytes).toString('base64')}`;
+  return { uri, mimeType, size: bytes.byteLength };
+}
+
+async function moveIn({ uri }: TemporaryFile, name: string): Promise<void> {
+  await mkdir(KEPT_FOLDER, { NSURLIsExcludedFromBackupKey: true });
+  await (uri.startsWith('data:')
+    ? writeFile(keptPath(name), uri.slice(uri.indexOf(',') + 1), 'base64')
+    : moveFile(pathOf(uri), keptPath(name)));
+}
+
 export const files: Files = {
-  async keep({ uri, mimeType, size }) {
-    const name = fileName(newId(), mimeType);
-    await mkdir(KEPT_FOLDER, { NSURLIsExcludedFromBackupKey: true });
-    await moveFile(pathOf(uri), keptPath(name));
-    return { name, mimeType, size };
-  },
+  ...createKeptFiles({
+    moveIn,
+    newName: mimeType => fileName(newId(), mimeType),
+    exists: name => exists(keptPath(name)),
+    remove: name => removeIfThere(keptPath(name)),
+    uri: async name => uriOf(keptPath(name)),
+    async multipart(uri, { name, mimeType }) {
+      const body = new FormData();
+      body.append('file', { uri, name, type: mimeType });
+      return body;
+    },
+  }),
   discard: ({ uri }) => removeIfThere(pathOf(uri)),
   list: async () => ((await exists(KEPT_FOLDER)) ? readdir(KEPT_FOLDER) : []),
-  exists: name => exists(keptPath(name)),
-  remove: name => removeIfThere(keptPath(name)),
-  uri: async name => uriOf(keptPath(name)),
-  async multipart({ name, mimeType }) {
-    const body = new FormData();
-    body.append('file', { uri: uriOf(keptPath(name)), name, type: mimeType });
-    return body;
-  },
   save,
   open,
   clearOpened: () => removeIfThere(OPENED_FOLDER),

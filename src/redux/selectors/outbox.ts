@@ -8,6 +8,7 @@ import {
   type OutboxEntry,
   type OutboxStatus,
 } from '../types/outbox';
+import { selectIsOnline } from './connection';
 
 /** In sending order: check-ins and check-outs first, then the oldest. */
 export const selectOutbox = createSelector(
@@ -41,7 +42,12 @@ export function selectOutboxStatus(
   if (!entry) {
     return null;
   }
-  return entry.refusal ? 'refused' : selectDelivery(state, id).status;
+  if (entry.refusal) {
+    return 'refused';
+  }
+  const { status } = selectDelivery(state, id);
+  // An upload outlasts a loss of signal, but is going nowhere meanwhile.
+  return status === 'sending' && !selectIsOnline(state) ? 'waiting' : status;
 }
 
 /** From 0 to 1. */

@@ -101,7 +101,7 @@ export type EntryOf<Kind extends OutboxKind> = Extract<
   { kind: Kind }
 >;
 
-/** `failed` has used its retries. `refused` needs the person to fix or dismiss it. */
+/** `failed` has used its quick retries, and is tried less often. `refused` needs the person to fix or dismiss it. */
 export type OutboxStatus =
   'waiting' | 'sending' | 'retrying' | 'failed' | 'refused';
 

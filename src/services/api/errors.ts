@@ -29,6 +29,22 @@ export class UnreachableError extends Error {
   }
 }
 
+/** The phone could not store something, and nor could it be sent at once. */
+export class StorageFullError extends Error {
+  override readonly name = 'StorageFullError';
+
+  constructor() {
+    super('The phone has no room left.');
+  }
+}
+
+/** The person is told of these, and they are no fault of the app's. */
+export function isExpected(error: unknown): boolean {
+  return [RefusalError, UnreachableError, StorageFullError].some(
+    kind => error instanceof kind,
+  );
+}
+
 export function isRefusal(error: unknown, code: RefusalCode): boolean {
   return error instanceof RefusalError && error.refusal.code === code;
 }

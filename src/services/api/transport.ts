@@ -1,8 +1,8 @@
 import {
   APP_VERSION_HEADER,
   type Endpoint,
+  endpoints,
   isClockSuspect,
-  MINUTE_MS,
   pathOf,
 } from '@callmark/contract';
 import axios, { type AxiosInstance } from 'axios';
@@ -14,13 +14,11 @@ import {
 } from '../../redux/selectors/connection';
 import { selectLanguage } from '../../redux/selectors/preferences';
 import type { AppStore } from '../../redux/store/store';
-import { type Clock, createTimer } from '../clock';
+import { singleFlight } from '../../utils/concurrency';
+import type { Clock } from '../clock';
 import { RefusalError, UnreachableError } from './errors';
 import { readReply } from './read-reply';
-
-const TIMEOUT_MS = 15_000;
-/** A file may take as long as it needs, so long as it keeps moving. */
-const FILE_STALL_MS = 2 * MINUTE_MS;
+import { createSilenceTimers } from './silence';
 
 export interface Parts {
   params?: Record<string, unknown>;
@@ -84,18 +82,19 @@ export function createTransport({
     }
   }
 
-  return {
+  const silenceTimerFor = createSilenceTimers(
+    { store, clock },
+    singleFlight(() => transport.send(endpoints.health, {}).catch(() => {})),
+  );
+
+  const transport: Transport = {
     http,
     async send(endpoint, parts, { onProgress, inconclusive } = {}) {
       const controller = new AbortController();
-      const limitMs =
-        endpoint.upload || endpoint.produces ? FILE_STALL_MS : TIMEOUT_MS;
-      const timeout = createTimer(clock);
-      const restartTimeout = (): void =>
-        timeout.set(limitMs, () => controller.abort());
+      const silence = silenceTimerFor(endpoint, () => controller.abort());
       const moved = ({ progress = 0 }: { progress?: number }): void => {
         if (inFlight.has(controller)) {
-          restartTimeout();
+          silence.moved();
           onProgress?.(progress);
         }
       };
@@ -111,8 +110,8 @@ export function createTransport({
           signal: controller.signal,
           // Each try has the whole time limit, however long a refresh between them takes.
           adapter(config) {
-            restartTimeout();
-            return device.network.adapter(config).finally(timeout.cancel);
+            silence.start();
+            return device.network.adapter(config).finally(silence.stop);
           },
           onUploadProgress: endpoint.upload && moved,
           onDownloadProgress: endpoint.produces ? moved : undefined,
@@ -132,7 +131,7 @@ export function createTransport({
         throw new UnreachableError();
       } finally {
         inFlight.delete(controller);
-        timeout.cancel();
+        silence.stop();
       }
     },
 
@@ -142,4 +141,5 @@ export function createTransport({
       controllers.forEach(controller => controller.abort());
     },
   };
+  return transport;
 }

@@ -33,8 +33,9 @@ export function watchConnection(
 
   function probe(): void {
     if (shouldProbe()) {
-      timer.cancel();
-      void api.call(endpoints.health, {}).catch(report).then(probeLater);
+      // On dead Wi-Fi a probe hangs. The next does not wait for it, and may be answered before it fails.
+      api.call(endpoints.health, {}, { inconclusive: true }).catch(report);
+      probeLater();
     }
   }
 

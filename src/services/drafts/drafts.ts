@@ -50,6 +50,7 @@ export function createDrafts(context: Context): DraftService {
       const draft = draftSchema.parse(typed);
       store.dispatch(draftsPut([draft]));
       await serially(() => itemStore.put(userId, formKey(draft), draft));
+      await Promise.all(photosOf(draft).map(device.files.ensureStored));
     },
 
     async load(userId) {

@@ -1,6 +1,7 @@
 import { endpoints, wordRefusal } from '@callmark/contract';
 import { recordAnswered } from '../../redux/reducers/cache';
 import { deliveryChanged } from '../../redux/reducers/outbox';
+import { selectIsOnline } from '../../redux/selectors/connection';
 import { selectOutboxEntry } from '../../redux/selectors/outbox';
 import { selectLanguage } from '../../redux/selectors/preferences';
 import {
@@ -23,7 +24,7 @@ import { submitEntry } from './submit-entry';
 export type Outcome = 'accepted' | 'refused' | 'failed' | 'interrupted';
 
 /** The server rejected the entry itself, so signing in again will not help. */
-function isEntryRefused(error: unknown): error is RefusalError {
+export function isEntryRefused(error: unknown): error is RefusalError {
   return isFinalRefusal(error) && error.status !== 401;
 }
 
@@ -85,10 +86,6 @@ export async function deliver(
       return 'interrupted';
     }
     const answer = await submitEntry(context, { ...entry, mediaKeys });
-    if (answer.record.talentId !== userId) {
-      // A proxy may have sent this JSON, so the entry must not be deleted on its word.
-      throw new UnreachableError();
-    }
     store.dispatch(recordAnswered(answer));
     await outboxStorage.removeAccepted(userId, entry);
     return 'accepted';
@@ -99,6 +96,9 @@ export async function deliver(
       return 'interrupted';
     }
     if (error instanceof UnreachableError) {
+      if (!selectIsOnline(store.getState())) {
+        return 'interrupted';
+      }
       // A small call tells a failed upload from no signal. It also renews a
       // token whose refusal was lost when the server cut the upload short.
       return api.call(endpoints.getProfile, {}).then(

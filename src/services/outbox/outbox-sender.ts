@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@callmark/contract';
 import { deliveryChanged, UNTRIED } from '../../redux/reducers/outbox';
 import { selectIsOnline } from '../../redux/selectors/connection';
 import {
@@ -16,10 +17,14 @@ import type { Context } from '../context';
 import { requireAccount } from '../session/signed-in';
 import { deliver } from './deliver';
 import type { OutboxStorage } from './outbox-storage';
-import { subjectOf } from './subject';
+import { isCheckInFor, subjectOf } from './subject';
 import { isSuperseded } from './superseded';
 
+/** After these the entry shows as failed, though it is still tried. */
 const RETRIES = 3;
+const MAX_CLOCKING_WAIT_MS = 15_000;
+/** Longer, because each try may send megabytes. */
+const MAX_WAIT_MS = 5 * MINUTE_MS;
 const REREAD_AFTER_MS = 1000;
 
 /** Decides which outbox entry is sent next, and retries those that fail. */
@@ -31,17 +36,12 @@ export interface OutboxSender {
   retryAll: () => void;
   /** Resolves once nothing is on its way, and nothing more can go without waiting. */
   settled: () => Promise<void>;
-  /** Removes the entries whose records a sync has brought or made needless, and reads storage again if its last read failed. */
+  /**
+   * For after a sync. Removes the entries whose records it brought or made needless, and
+   * gives the failed ones a try, since the server is answering. Reads storage again if its last read failed.
+   */
   reconcile: () => Promise<void>;
   stop: () => void;
-}
-
-function isCheckInFor(entry: OutboxEntry, other: OutboxEntry): boolean {
-  return (
-    entry.kind === 'check_out' &&
-    other.kind === 'check_in' &&
-    other.shiftId === entry.shiftId
-  );
 }
 
 export function createOutboxSender(
@@ -56,6 +56,11 @@ export function createOutboxSender(
   const backingOff = new Map<string, () => void>();
 
   const entries = (): readonly OutboxEntry[] => selectOutbox(store.getState());
+
+  const failedIds = (): string[] =>
+    entries()
+      .map(({ id }) => id)
+      .filter(id => selectOutboxStatus(store.getState(), id) === 'failed');
 
   function isReady(
     entry: OutboxEntry,
@@ -98,16 +103,17 @@ export function createOutboxSender(
     sendNext();
   }
 
-  function backOff(id: string, failures: number): void {
+  function backOff(entry: OutboxEntry, failures: number): void {
+    const { id } = entry;
     const status = failures > RETRIES ? 'failed' : 'retrying';
     store.dispatch(deliveryChanged({ id, status, failures }));
-    if (status === 'retrying') {
-      const waitMs = backoffMs(clock, failures);
-      backingOff.set(
-        id,
-        clock.after(waitMs, () => resume(id, failures)),
-      );
-    }
+    const longestMs = isClocking(entry) ? MAX_CLOCKING_WAIT_MS : MAX_WAIT_MS;
+    backingOff.set(
+      id,
+      clock.after(backoffMs(clock, failures, longestMs), () =>
+        resume(id, failures),
+      ),
+    );
     sendNext();
   }
 
@@ -121,7 +127,7 @@ export function createOutboxSender(
 
     const { failures } = selectDelivery(store.getState(), id);
     if (outcome === 'failed' && api.tokens()) {
-      backOff(id, failures + 1);
+      backOff(entry, failures + 1);
     } else if (outcome === 'refused') {
       resume(id, 0);
       onRefused();
@@ -153,6 +159,9 @@ export function createOutboxSender(
         .filter(entry => hasArrived(entry) || isSuperseded(entry, timesheets))
         .map(entry => outboxStorage.removeAccepted(userId, entry)),
     );
+    for (const id of failedIds()) {
+      resume(id, selectDelivery(store.getState(), id).failures);
+    }
     sendNext();
   }
 
@@ -162,11 +171,7 @@ export function createOutboxSender(
     reconcile,
 
     retryAll() {
-      entries()
-        .filter(
-          ({ id }) => selectOutboxStatus(store.getState(), id) === 'failed',
-        )
-        .forEach(({ id }) => retry(id));
+      [...backingOff.keys()].forEach(retry);
       sendNext();
     },
 

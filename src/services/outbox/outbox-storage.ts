@@ -18,7 +18,7 @@ export interface OutboxStorage {
   retryLoad: (userId: string) => Promise<void>;
   /** Storage failed on reading, so an entry that should go first may be missing. After ten failures, sending goes on without it. */
   mayHaveUnreadEntries: () => boolean;
-  /** Adds the entry to the store only after storage has confirmed the write. */
+  /** Adds the entry to the store only after storage has confirmed it and its files. */
   put: (userId: string, entry: OutboxEntry) => Promise<void>;
   remove: (userId: string, id: string) => Promise<void>;
   /** Saves uploaded keys or a refusal. A failed write loses nothing, because sending again would get them again. */
@@ -29,6 +29,8 @@ export interface OutboxStorage {
   ) => Promise<void>;
   /** Removes an entry that the server has accepted, once its record is stored in the cache. */
   removeAccepted: (userId: string, entry: OutboxEntry) => Promise<void>;
+  /** Removes the files of an entry that was never stored, and any stored entry that it replaced. */
+  removeSentDirectly: (userId: string, entry: OutboxEntry) => Promise<void>;
 }
 
 export function createOutboxStorage(context: Context): OutboxStorage {
@@ -78,6 +80,7 @@ export function createOutboxStorage(context: Context): OutboxStorage {
     put: (userId, entry) =>
       serially(async () => {
         const replaced = currentEntry(entry.id);
+        await Promise.all(filesOf(entry).map(device.files.ensureStored));
         await itemStore.put(userId, entry.id, entry);
         show(userId, [entry]);
         await release(userId, replaced);
@@ -113,6 +116,17 @@ export function createOutboxStorage(context: Context): OutboxStorage {
           await itemStore.remove(userId, id);
           await release(userId, entry);
         }
+      }).catch(report),
+
+    removeSentDirectly: (userId, entry) =>
+      serially(async () => {
+        const replaced = currentEntry(entry.id);
+        store.dispatch(entryRemoved(entry.id));
+        if (entry.revision > 0) {
+          await itemStore.remove(userId, entry.id);
+        }
+        await release(userId, replaced);
+        await release(userId, entry);
       }).catch(report),
   };
 }

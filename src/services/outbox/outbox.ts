@@ -25,6 +25,7 @@ import type { Drafts } from '../drafts/drafts';
 import { requireAccount } from '../session/signed-in';
 import type { OutboxSender } from './outbox-sender';
 import type { OutboxStorage } from './outbox-storage';
+import { sendDirectly } from './send-directly';
 import { type Contents, subjectOf } from './subject';
 
 const noteSchema = checkOutSchema.pick({ note: true });
@@ -42,8 +43,8 @@ interface Clocking<Photo> {
 }
 
 /**
- * Each method that adds an entry resolves with the entry's id once it is on disk, and rejects
- * when it is not. `replacesEntryId` is the id of an entry that this replaces: a
+ * Each method that adds an entry resolves with the entry's id once it is on disk or, on a full
+ * phone, on the server. Otherwise it rejects. `replacesEntryId` is the id of an entry that this replaces: a
  * refused one or, since the server lets an expense be edited, any expense.
  */
 export interface Outbox {
@@ -67,14 +68,17 @@ export interface Outbox {
 }
 
 export function createOutbox(
-  { device, store, clock, report }: Context,
+  context: Context,
   {
     outboxStorage,
     sender,
     drafts,
   }: { outboxStorage: OutboxStorage; sender: OutboxSender; drafts: Drafts },
 ): Outbox {
+  const { device, store, clock, report } = context;
   const serially = pLimit(1);
+  /** The ids of entries that were sent directly and may have arrived, by owner and subject. */
+  const unanswered = new Map<string, string>();
 
   function read<Value>(schema: z.ZodType<Value>, typed: unknown): Value {
     const result = schema.safeParse(typed);
@@ -87,35 +91,49 @@ export function createOutbox(
     return result.data;
   }
 
-  function enqueue(
+  async function enqueue(
     contents: Contents & { at?: number; id?: string },
     isReplaced: (queued: OutboxEntry) => boolean = () => false,
   ): Promise<string> {
     const userId = requireAccount(store).profile.id;
     const createdAt = toIso(contents.at ?? clock.now());
-    return serially(async () => {
+    const subject = `${userId}/${subjectOf(contents)}`;
+
+    const { entry, stored } = await serially(async () => {
       const entries = selectOutbox(store.getState());
       const replaced = entries.find(isReplaced);
       const duplicate = entries.find(
         each => !each.refusal && subjectOf(each) === subjectOf(contents),
       );
       if (duplicate && duplicate !== replaced) {
-        return duplicate.id;
+        return { entry: duplicate, stored: true };
       }
       // Under the same id, replacing it is a single write and makes no second record.
-      const id = replaced?.id ?? contents.id ?? device.newId();
-      const entry = {
+      const knownId = replaced?.id ?? contents.id ?? unanswered.get(subject);
+      const made = outboxEntrySchema.parse({
         ...contents,
-        id,
+        id: knownId ?? device.newId(),
         createdAt,
         mediaKeys: replaced?.mediaKeys ?? {},
         refusal: null,
-        revision: replaced || contents.id ? (replaced?.revision ?? 0) + 1 : 0,
-      };
-      await outboxStorage.put(userId, outboxEntrySchema.parse(entry));
-      sender.retry(id);
-      return id;
+        revision: knownId ? (replaced?.revision ?? 0) + 1 : 0,
+      });
+      try {
+        await outboxStorage.put(userId, made);
+      } catch {
+        unanswered.set(subject, made.id);
+        return { entry: made, stored: false };
+      }
+      sender.retry(made.id);
+      return { entry: made, stored: true };
     });
+
+    if (!stored) {
+      await sendDirectly(context, sender, entry);
+      await outboxStorage.removeSentDirectly(userId, entry);
+    }
+    unanswered.delete(subject);
+    return entry.id;
   }
 
   return {

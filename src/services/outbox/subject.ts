@@ -13,6 +13,14 @@ export type Contents = {
   >;
 }[OutboxKind];
 
+export function isCheckInFor(entry: Contents, other: Contents): boolean {
+  return (
+    entry.kind === 'check_out' &&
+    other.kind === 'check_in' &&
+    other.shiftId === entry.shiftId
+  );
+}
+
 /** Two entries with the same subject are duplicates, as after a double tap. */
 export function subjectOf(entry: Contents): string {
   switch (entry.kind) {

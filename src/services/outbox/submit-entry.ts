@@ -7,12 +7,13 @@ import {
   type OutboxEntry,
   positionOf,
 } from '../../redux/types/outbox';
+import { UnreachableError } from '../api/errors';
 import type { Context } from '../context';
+import { isCurrentUser } from '../session/signed-in';
 
 const OPTIONS = { inconclusive: true };
 
-/** Asks the server to make an entry's record, once its files are uploaded. */
-export async function submitEntry(
+async function createRecord(
   { api, clock }: Context,
   entry: OutboxEntry,
 ): Promise<OwnRecord> {
@@ -102,4 +103,17 @@ export async function submitEntry(
       return { list: 'documents', record };
     }
   }
+}
+
+/** Asks the server to make an entry's record, once its files are uploaded. */
+export async function submitEntry(
+  context: Context,
+  entry: OutboxEntry,
+): Promise<OwnRecord> {
+  const answer = await createRecord(context, entry);
+  if (!isCurrentUser(context.store, answer.record.talentId)) {
+    // A proxy may have sent this JSON, so the entry must not be deleted on its word.
+    throw new UnreachableError();
+  }
+  return answer;
 }

@@ -95,6 +95,11 @@ export function PhonePage(): React.JSX.Element {
           }
         />
         <SwitchRow
+          title="Storage full"
+          on={world.storageFull}
+          onChange={storageFull => changeWorld({ storageFull })}
+        />
+        <SwitchRow
           title="Push gateway"
           on={world.push}
           onChange={push => {

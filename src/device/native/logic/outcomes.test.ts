@@ -38,7 +38,8 @@ it.each([
   [{ code: 'E_NO_CAMERA_PERMISSION' }, 'denied'],
   [{ code: 'E_NO_LIBRARY_PERMISSION' }, 'denied'],
   [{ code: 'E_NO_IMAGE_DATA_FOUND' }, 'unreadable'],
-  [new Error('No space left'), 'unreadable'],
+  [{ code: 'E_CANNOT_SAVE_IMAGE' }, 'no_room'],
+  [new Error('write failed: ENOSPC (No space left on device)'), 'no_room'],
   [undefined, 'unreadable'],
 ])("reads a picker's %o as %s", (rejection, outcome) => {
   expect(pickFailure(rejection)).toBe(outcome);

@@ -44,12 +44,13 @@ export function biometryOf(type: `${BIOMETRY_TYPE}` | null): Biometry | null {
   return type === 'TouchID' || type === 'Fingerprint' ? 'fingerprint' : 'face';
 }
 
-type PickFailure = 'cancelled' | 'denied' | 'unreadable';
+type PickFailure = 'cancelled' | 'denied' | 'unreadable' | 'no_room';
 
 const PICK_FAILURES: Record<string, PickFailure> = {
   E_PICKER_CANCELLED: 'cancelled',
   E_NO_CAMERA_PERMISSION: 'denied',
   E_NO_LIBRARY_PERMISSION: 'denied',
+  E_CANNOT_SAVE_IMAGE: 'no_room',
   OPERATION_CANCELED: 'cancelled',
   // A second tap while the first one's picker is opening.
   ASYNC_OP_IN_PROGRESS: 'cancelled',
@@ -60,8 +61,14 @@ const PICK_FAILURES: Record<string, PickFailure> = {
   >
 >;
 
+/** Android has no code for a full phone, but quotes the system's error. */
+const NO_ROOM = /ENOSPC|No space left/;
+
 export function pickFailure(rejection: unknown): PickFailure {
-  return PICK_FAILURES[nativeError(rejection).code] ?? 'unreadable';
+  const { code, message } = nativeError(rejection);
+  return (
+    PICK_FAILURES[code] ?? (NO_ROOM.test(message) ? 'no_room' : 'unreadable')
+  );
 }
 
 export function hasNoViewer(rejection: unknown): boolean {

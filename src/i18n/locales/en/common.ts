@@ -26,6 +26,8 @@ export const common = {
   needsConnection: 'You are offline. This needs a connection.',
   unreachable:
     'Could not reach your agency. Check your connection and try again.',
+  storageFull:
+    'This phone has no room to save this. Free some space or find a signal, then try again. What you entered is still here.',
   unexpected: 'Something went wrong on this phone. Try again.',
   discard: {
     title: 'Discard your changes?',
@@ -44,6 +46,8 @@ export const common = {
     library: 'Choose photo',
     pdf: 'Choose PDF',
     remove: '{{label}}: remove',
+    no_room:
+      'This phone has no room for that file. Free some space, then try again.',
     unreadable: 'That file could not be read. Try another.',
     denied:
       'Callmark is not allowed to open that. Allow it in your settings, then come back.',

@@ -25,7 +25,7 @@ export const outbox = {
     waiting: 'It sends after the ones above.',
     sending: 'On its way to your agency.',
     retrying: 'The last try failed. Trying again in a moment.',
-    failed: 'It is still safe on this phone.',
+    failed: 'It is still safe on this phone, which keeps trying.',
   },
   sendNow: 'Try to send now',
   mend: 'Fix and resend',

@@ -26,6 +26,8 @@ export const common = {
   needsConnection: 'Necesitas conexión para esto.',
   unreachable:
     'No se pudo conectar con tu agencia. Comprueba la conexión y reinténtalo.',
+  storageFull:
+    'No queda espacio en este teléfono para guardarlo. Libera espacio o busca cobertura y vuelve a intentarlo. Tus datos siguen aquí.',
   unexpected: 'Algo ha fallado en este teléfono. Vuelve a intentarlo.',
   discard: {
     title: '¿Descartar los cambios?',
@@ -44,6 +46,8 @@ export const common = {
     library: 'Elegir foto',
     pdf: 'Elegir PDF',
     remove: '{{label}}: quitar',
+    no_room:
+      'No queda espacio en este teléfono para ese archivo. Libera espacio y vuelve a intentarlo.',
     unreadable: 'No se ha podido leer ese archivo. Prueba con otro.',
     denied:
       'Callmark no tiene permiso para abrirlo. Permítelo en los ajustes y vuelve.',

@@ -25,7 +25,7 @@ export const outbox = {
     waiting: 'Se enviará después de los anteriores.',
     sending: 'De camino a tu agencia.',
     retrying: 'El último intento falló. Se reintentará enseguida.',
-    failed: 'Sigue a salvo en este teléfono.',
+    failed: 'Sigue a salvo en este teléfono, que seguirá intentándolo.',
   },
   sendNow: 'Intentar enviar ahora',
   mend: 'Corregir y reenviar',
