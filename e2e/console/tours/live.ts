@@ -1,5 +1,5 @@
 import { useT } from '../../../console/src/features/live/locale';
-import { hoursAhead } from '../../../server/test/bookings';
+import { timesheetsOf } from '../../../server/test/timesheets';
 import type { Tour } from '../support/catalogue';
 
 const pressing =
@@ -13,25 +13,13 @@ const pressing =
 export default {
   sample: true,
   scenes: {
-    async today({ page, agency, named }) {
-      const person = await agency.addTalent({
-        firstName: 'Noor',
-        lastName: named('Rahman'),
-        phone: '07700 900418',
-      });
-      const { shift } = await agency.addBooking(person, {
-        ...hoursAhead(-6, -0.02),
-        spots: 1,
-      });
-      await person.checkIn(shift, { at: shift.callTime });
-      await page.goto('live');
-    },
+    today: ({ page }) => page.goto('live'),
+    'no-show': pressing('noShow'),
+    arrived: ({ page }) => page.goto('live?presence=in'),
     async arrival({ page }) {
-      await page.locator('tbody tr:has(img) strong').last().click();
+      await page.locator('tbody tr:has(img) strong').first().click();
       await page.getByRole('dialog').waitFor();
     },
-    'no-show': pressing('noShow'),
-    'missed-check-out': pressing('checkOut.confirm'),
     'which-shift': pressing('walkIn'),
     async 'walk-in'({ page }) {
       await page
@@ -40,6 +28,13 @@ export default {
         .first()
         .click();
       await page.getByRole('dialog').getByRole('searchbox').waitFor();
+    },
+    async 'missed-check-out'(stage) {
+      const [{ workDate }] = await timesheetsOf(stage.agency, {
+        holdReason: 'missing_check_out',
+      });
+      await stage.page.goto(`live?day=${workDate}`);
+      await pressing('checkOut.confirm')(stage);
     },
     'no-shifts': ({ page }) => page.goto('live?day=2020-01-01'),
   },

@@ -4,9 +4,10 @@ import type { Tour } from '../support/catalogue';
 
 const firstOf =
   kind =>
-  async ({ page }) => {
-    await page.goto(`to-do?kind=${kind}`);
-    await page.locator('section[aria-label] h2').first().waitFor();
+  async ({ page, language }) => {
+    const name = useT.in(language)(`kinds.${kind}`, { count: 2 });
+    await page.getByRole('group').getByRole('button', { name }).click();
+    await page.waitForURL(new RegExp(`to-do/.+${kind}`));
   };
 
 export default {
@@ -19,12 +20,12 @@ export default {
     ...Object.fromEntries(
       TO_DO_KINDS.map(kind => [kind.replace('_', '-'), firstOf(kind)]),
     ),
-    async 'many-selected'({ page }) {
-      await page.goto('to-do?kind=application');
+    async 'many-selected'({ page, language }) {
+      await firstOf('application')({ page, language });
       await page.locator('thead').getByRole('checkbox').click();
     },
     async 'offer-to-everyone'({ page, language }) {
-      await page.goto('to-do?kind=unfilled_shift');
+      await firstOf('unfilled_shift')({ page, language });
       await page
         .getByRole('button', { name: useT.in(language)('unfilled.offer') })
         .click();

@@ -1,7 +1,7 @@
 .row {
   display: flex;
   flex-wrap: wrap;
-  gap: 6px;
+  gap: 6px 4px;
 
   @media (width < 48em) {
     flex-wrap: nowrap;
@@ -15,10 +15,10 @@
 .choice {
   display: flex;
   flex: none;
-  gap: 7px;
+  gap: 6px;
   align-items: center;
   min-height: 32px;
-  padding-inline: 12px;
+  padding-inline: 11px;
   border: 1px solid var(--tint, var(--line));
   border-radius: 999px;
   background: var(--tint, transparent);

@@ -114,5 +114,7 @@ div.board {
 
 .buttons {
   display: flex;
+  align-items: center;
+  justify-content: flex-end;
   gap: 8px;
 }

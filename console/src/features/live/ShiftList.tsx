@@ -1,6 +1,5 @@
 import { hasEnded, type Presence, PRESENCES } from '@callmark/contract';
 import { Fragment } from 'react';
-import { useFormat } from '../../lib/format';
 import { useT } from './locale';
 import { countIn, type RosterShift } from './roster';
 import classes from './ShiftList.module.css';
@@ -36,22 +35,22 @@ export function shiftsIn(
 
 function Turnout({ shift }: { shift: RosterShift }): React.JSX.Element {
   const t = useT();
-  const format = useFormat();
-  const { role, callTime, endTime, spots, filled, counts } = shift;
+  const { role, times, spots, filled, counts } = shift;
   const arrived = countIn([shift], ARRIVED);
+  const booked = countIn([shift], BOOKED);
   const share = (count: number): string => `${(100 * count) / spots}%`;
   const toFill = hasEnded(shift, Date.now()) ? 0 : spots - filled;
   return (
     <>
       <span className={classes.line}>
-        <strong>{role}</strong> {format.times(callTime, endTime)}
+        <strong>{role}</strong> {times}
       </span>
       <span className={classes.bar}>
         <span style={{ width: share(arrived) }} />
         <span style={{ width: share(countIn([shift], MISSING)) }} />
       </span>
       <span className={classes.tally}>
-        {t('arrived', { arrived, booked: countIn([shift], BOOKED) })}
+        {booked > 0 && t('arrived', { arrived, booked })}
         {counts.late && (
           <b data-tone="danger">{t('lateCount', { count: counts.late })}</b>
         )}

@@ -1,30 +1,23 @@
-import { dialLink } from '@callmark/contract';
-import { ActionIcon, Button, Text } from '@mantine/core';
-import { Phone } from 'lucide-react';
+import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Initials } from '../../components/display/Initials';
 import { PhoneLink } from '../../components/display/PhoneLink';
 import { StatusPill } from '../../components/display/StatusPill';
 import { FileThumbnail } from '../../components/files/FileThumbnail';
 import type { Column } from '../../components/table/columns';
-import { fullName, useFormat } from '../../lib/format';
+import { fullName } from '../../lib/format';
 import classes from './LivePage.module.css';
 import { useT } from './locale';
 import { TONES, usePresenceWords } from './presence';
-import { useQuickAction } from './quick-actions';
 import type { CrewRow } from './roster';
+import { DeskButtons, ThumbButtons } from './RowButtons';
 
 const nameOf = ({ person }: CrewRow): string => fullName(person);
 
 /** A table at a desk. On a phone, each person is one cell beside the buttons for a thumb. */
 export function useColumns(isPhone: boolean): Column<CrewRow>[] {
   const t = useT();
-  const format = useFormat();
   const words = usePresenceWords();
-  const quickActionFor = useQuickAction();
-
-  const timesOf = ({ shift }: CrewRow): string =>
-    format.times(shift.callTime, shift.endTime);
 
   function personCell(row: CrewRow, lines: ReactNode): ReactNode {
     const name = nameOf(row);
@@ -69,46 +62,6 @@ export function useColumns(isPhone: boolean): Column<CrewRow>[] {
     );
   }
 
-  function actionsCell(row: CrewRow): ReactNode {
-    const action = quickActionFor(row);
-    const name = nameOf(row);
-    const label = action && `${action.label}: ${name}`;
-    if (!isPhone) {
-      return (
-        action && (
-          <Button
-            size="xs"
-            variant="default"
-            aria-label={label}
-            onClick={action.run}
-          >
-            {action.label}
-          </Button>
-        )
-      );
-    }
-    return (
-      <div className={classes.buttons}>
-        {action && (
-          <ActionIcon variant="default" aria-label={label} onClick={action.run}>
-            <action.icon size={18} />
-          </ActionIcon>
-        )}
-        {row.person.phone && (
-          <ActionIcon
-            component="a"
-            variant="light"
-            color={row.presence === 'late' ? 'accent' : 'muted'}
-            href={dialLink(row.person.phone)}
-            aria-label={t('call', { name })}
-          >
-            <Phone size={18} />
-          </ActionIcon>
-        )}
-      </div>
-    );
-  }
-
   const phoneCell = (row: CrewRow): ReactNode => (
     <div className={classes.person}>
       {personCell(
@@ -119,12 +72,12 @@ export function useColumns(isPhone: boolean): Column<CrewRow>[] {
             {row.presence === 'late' && ` ${row.person.phone}`}
           </small>
           <small>
-            {row.shift.role} · {timesOf(row)} · {row.shift.title}
+            {row.shift.role} · {row.shift.times} · {row.shift.title}
           </small>
           {(row.attendance || words.remark(row).isWarning) && remarkLine(row)}
         </>,
       )}
-      {actionsCell(row)}
+      <ThumbButtons row={row} />
     </div>
   );
 
@@ -155,18 +108,18 @@ export function useColumns(isPhone: boolean): Column<CrewRow>[] {
       header: t('common.status'),
       value: words.status,
       cell: statusCell,
-      width: 160,
+      width: 144,
       hideBelow: atDesk,
     },
     {
       id: 'shift',
       header: t('shift'),
-      value: row => `${row.shift.title}, ${row.shift.role}, ${timesOf(row)}`,
+      value: row => `${row.shift.title}, ${row.shift.role}, ${row.shift.times}`,
       cell: row => (
         <div className={classes.lines}>
-          <span title={row.shift.title}>{row.shift.title}</span>
-          <small>
-            {timesOf(row)} · {row.shift.role}
+          <span title={row.shift.role}>{row.shift.role}</span>
+          <small title={`${row.shift.times} · ${row.shift.title}`}>
+            {row.shift.times} · {row.shift.title}
           </small>
         </div>
       ),
@@ -177,13 +130,14 @@ export function useColumns(isPhone: boolean): Column<CrewRow>[] {
       header: t('remarks.title'),
       value: row => words.remark(row).text,
       cell: row => <div className={classes.remark}>{remarkLine(row)}</div>,
+      width: 144,
       hideBelow: atDesk || 760,
     },
     {
       id: 'actions',
       header: t('common.more'),
-      cell: actionsCell,
-      width: 136,
+      cell: row => <DeskButtons row={row} />,
+      width: 164,
       hideBelow: atDesk,
     },
   ];

@@ -34,6 +34,7 @@ export const useT = defineTexts({
     },
     photoOf: '{{name}}’s arrival photo',
     call: 'Call {{name}}',
+    setTimes: 'Set times',
     noShow: 'No-show',
     offerCover: 'Offer the spot',
     checkOut: {
@@ -99,6 +100,7 @@ export const useT = defineTexts({
     },
     photoOf: 'Foto de llegada de {{name}}',
     call: 'Llamar a {{name}}',
+    setTimes: 'Indicar horas',
     noShow: 'No ha venido',
     offerCover: 'Ofrecer plaza',
     checkOut: {

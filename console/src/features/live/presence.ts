@@ -10,7 +10,7 @@ export const TONES: Record<Presence, Tone> = {
   late: 'danger',
   missing_check_out: 'warning',
   missing_check_in: 'warning',
-  expected: 'info',
+  expected: 'muted',
   in: 'accent',
   out: 'muted',
   no_show: 'muted',

@@ -1,5 +1,7 @@
 import {
+  dayOf,
   type DayRoster,
+  type Format,
   LIMITS,
   type Presence,
   type RosterEntry,
@@ -7,9 +9,13 @@ import {
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { api, call, queryOptions, type Request } from '../../api';
+import { useFormat } from '../../lib/format';
 import { type List, listOf } from '../../lib/list';
 
-export type RosterShift = DayRoster['shifts'][number];
+export type RosterShift = DayRoster['shifts'][number] & {
+  /** With the weekday if it is called on another day, which tells last night's shift from tonight's. */
+  times: string;
+};
 export type CrewRow = RosterEntry & { shift: RosterShift };
 
 type Filters = NonNullable<Request<typeof api.getDayRoster>['query']>;
@@ -18,7 +24,18 @@ const FIRST_ROWS = 50;
 /** People become late with no write to say so. */
 const REFRESH_MS = 15_000;
 
-function rowsOf({ shifts, crew }: DayRoster): CrewRow[] {
+function shiftsOf({ day, shifts }: DayRoster, format: Format): RosterShift[] {
+  return shifts.map(shift => {
+    const { callTime, endTime } = shift;
+    const weekday =
+      dayOf(callTime, format.zone) === day
+        ? ''
+        : `${format.date(callTime, 'weekdayShort')} `;
+    return { ...shift, times: weekday + format.times(callTime, endTime) };
+  });
+}
+
+function rowsOf(crew: RosterEntry[], shifts: RosterShift[]): CrewRow[] {
   const byId = new Map(shifts.map(shift => [shift.id, shift]));
   return crew.flatMap(entry => {
     const shift = byId.get(entry.shiftId);
@@ -40,6 +57,7 @@ export function useRoster(filters: Filters): {
   shifts: RosterShift[];
   list: List<CrewRow>;
 } {
+  const format = useFormat();
   const [scrolled, setScrolled] = useState({ of: '', limit: FIRST_ROWS });
   const of = JSON.stringify(filters);
   const limit = scrolled.of === of ? scrolled.limit : FIRST_ROWS;
@@ -62,10 +80,14 @@ export function useRoster(filters: Filters): {
     refetchInterval: REFRESH_MS,
   });
   const { data, isPlaceholderData } = query;
-  const rows = useMemo(() => data && rowsOf(data), [data]);
+  const shifts = useMemo(
+    () => (data ? shiftsOf(data, format) : []),
+    [data, format],
+  );
+  const rows = useMemo(() => data && rowsOf(data.crew, shifts), [data, shifts]);
 
   return {
-    shifts: data?.shifts ?? [],
+    shifts,
     list: {
       ...listOf(query, rows),
       loadMore:
@@ -74,12 +96,12 @@ export function useRoster(filters: Filters): {
               isPlaceholderData ||
               setScrolled({ of, limit: Math.min(limit * 2, LIMITS.bulkItems) })
           : undefined,
-      readAll: async () =>
-        rowsOf(
-          await call(api.getDayRoster, {
-            query: { ...filters, limit: LIMITS.bulkItems },
-          }),
-        ),
+      async readAll() {
+        const whole = await call(api.getDayRoster, {
+          query: { ...filters, limit: LIMITS.bulkItems },
+        });
+        return rowsOf(whole.crew, shiftsOf(whole, format));
+      },
     },
   };
 }

@@ -50,6 +50,10 @@
   &:not(:empty) {
     padding-top: var(--inset);
   }
+
+  & > div:last-child:has(> button) {
+    border-top: 1px solid var(--line);
+  }
 }
 
 /* A form's buttons stay at the foot of the pane, as the other items' do. */
@@ -62,7 +66,6 @@
     z-index: 3;
     margin: auto calc(-1 * var(--inset)) calc(-1 * var(--inset));
     padding: 14px var(--inset) 16px;
-    border: 0;
     background: var(--raised);
   }
 }

@@ -17,7 +17,7 @@ div.workspace {
 
 .item {
   display: grid;
-  grid-template-columns: auto minmax(40%, 1fr) auto;
+  grid-template: minmax(22px, auto) auto / auto minmax(40%, 1fr) auto;
   gap: 1px 12px;
   align-items: center;
   padding-block: 5px;

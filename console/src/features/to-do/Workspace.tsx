@@ -26,12 +26,15 @@ function ItemCell({
   detail,
   status,
   tone,
-}: Summary): React.JSX.Element {
+  showsKind,
+}: Summary & { showsKind: boolean }): React.JSX.Element {
   return (
     <div className={classes.item}>
       <Icon />
       <span title={title}>{title}</span>
-      <StatusPill tone={tone}>{status}</StatusPill>
+      {(showsKind || tone !== 'muted') && (
+        <StatusPill tone={tone}>{status}</StatusPill>
+      )}
       <small title={detail}>{detail}</small>
     </div>
   );
@@ -57,7 +60,7 @@ export function Workspace({
       id: 'item',
       header: kind ? t(`kinds.${kind}`, { count: 2 }) : t('mostPressing'),
       value: item => summaryOf(item).title,
-      cell: item => <ItemCell {...summaryOf(item)} />,
+      cell: item => <ItemCell {...summaryOf(item)} showsKind={!kind} />,
     },
     {
       id: 'status',

@@ -40,7 +40,14 @@ export function DropOut({
       </Notice>
       <ShiftFacts
         shift={shift}
-        more={[[t('shift.waiting'), t('people', { count: waitingCount })]]}
+        more={[
+          [
+            t('shift.waiting'),
+            t(waitingCount > 0 ? 'people' : 'unfilled.nobodyWaits', {
+              count: waitingCount,
+            }),
+          ],
+        ]}
       />
       <Text size="sm" c="dimmed">
         {t('dropOut.effect')}

@@ -1,4 +1,5 @@
 import type { ToDo } from '@callmark/contract';
+import { Text } from '@mantine/core';
 import { DocumentReview } from '../../../components/reviews/DocumentReview';
 import { ExpenseReview } from '../../../components/reviews/ExpenseReview';
 import { ShiftLine } from '../../../components/reviews/ShiftLine';
@@ -27,7 +28,15 @@ export function ItemDecision({ item }: { item: ToDo }): React.JSX.Element {
     case 'hours_query':
     case 'held_timesheet':
       return (
-        <TimesheetDecision talentId={item.person.id} shiftId={item.shift.id} />
+        <>
+          <Text size="sm">
+            <ShiftLine shift={item.shift} />
+          </Text>
+          <TimesheetDecision
+            talentId={item.person.id}
+            shiftId={item.shift.id}
+          />
+        </>
       );
     case 'expense':
       return (
