@@ -29,6 +29,7 @@ await build({
     main: 'server/src/main.ts',
     admin: 'server/src/admin/main.ts',
     'pdf-worker': 'server/src/features/payroll-files/pdf-worker.js',
+    'workbook-worker': 'server/src/features/imports/files/workbook-worker.js',
   },
   outdir: 'server/build',
   bundle: true,

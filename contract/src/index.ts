@@ -52,6 +52,7 @@ export * from './schemas/expense';
 export { breakFault, type Review, spanFault } from './schemas/fields';
 export * from './schemas/form';
 export * from './schemas/hours-query';
+export * from './schemas/import';
 export * from './schemas/lists';
 export * from './schemas/media';
 export * from './schemas/message';

@@ -64,6 +64,7 @@ const CODE_BY_DETAIL = {
   unreadable_body: 'invalid',
   bad_cursor: 'invalid',
   body_too_large: 'too_large',
+  sheet_too_large: 'too_large',
   image_too_large: 'too_large',
   shift_full: 'shift_not_open',
   shift_cancelled: 'shift_not_open',

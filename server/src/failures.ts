@@ -1,5 +1,4 @@
 import pg from 'pg';
-import { FileFaults } from './features/imports/faults';
 import { isOutage, unwrapped } from './platform/db/errors';
 import {
   readSettings,
@@ -34,11 +33,7 @@ function databaseAdvice(error: unknown, url: string): string | undefined {
 }
 
 function adviceFor(error: unknown, settings?: Settings): string | undefined {
-  if (
-    error instanceof SettingsError ||
-    error instanceof FileFaults ||
-    !settings
-  ) {
+  if (error instanceof SettingsError || !settings) {
     return (error as Error).message;
   }
   const { syscall, code, hostname } = error as Record<string, unknown>;

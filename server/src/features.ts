@@ -16,6 +16,7 @@ import { formRoutes } from './features/forms/routes';
 import { healthRoutes } from './features/health/routes';
 import { hoursQueryRoutes } from './features/hours-queries/routes';
 import { sweep } from './features/housekeeping/sweep';
+import { importRoutes } from './features/imports/routes';
 import { uploadSweep } from './features/media/removal';
 import { mediaRoutes } from './features/media/routes';
 import { membershipRoutes } from './features/membership/routes';
@@ -94,6 +95,7 @@ export const ROUTES: ((route: Route, context: Context) => void)[] = [
   timesheetDecisionRoutes,
   timesheetOverviewRoutes,
   adjustmentRoutes,
+  importRoutes,
   agencyRoutes,
   staffRoutes,
   auditRoutes,

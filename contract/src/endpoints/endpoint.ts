@@ -20,6 +20,8 @@ interface Spec {
   body?: z.ZodType;
   /** The body is multipart, with one part named `file`. */
   upload?: true;
+  /** The upload is a spreadsheet, and may have a second part named `options`, which is JSON. */
+  options?: z.ZodType;
   /** The JSON answer. With neither this nor `produces`, the answer is 204. */
   response?: z.ZodType;
   /** The media type of an answer that is not JSON, or `redirect`. */

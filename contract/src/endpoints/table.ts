@@ -2,6 +2,7 @@ import type { ListName } from '../schemas/sync';
 import { accessEndpoints } from './agency/access';
 import { bookingsEndpoints } from './agency/bookings';
 import { eventsEndpoints } from './agency/events';
+import { importsEndpoints } from './agency/imports';
 import { paperworkEndpoints } from './agency/paperwork';
 import { payEndpoints } from './agency/pay';
 import { payrollFilesEndpoints } from './agency/payroll-files';
@@ -51,6 +52,7 @@ export const agencyEndpoints = {
   ...paperworkEndpoints,
   ...payEndpoints,
   ...payrollFilesEndpoints,
+  ...importsEndpoints,
   ...payrollOverviewEndpoints,
 };
 
@@ -72,6 +74,7 @@ export const AGENCY_AREAS = {
   Paperwork: paperworkEndpoints,
   Pay: payEndpoints,
   'Payroll files': payrollFilesEndpoints,
+  Imports: importsEndpoints,
   'Payroll overview': payrollOverviewEndpoints,
 };
 

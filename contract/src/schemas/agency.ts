@@ -42,6 +42,7 @@ export const newAgencySchema = z.object({
   slug: field.slug,
   timezone,
   currency: field.currency,
+  country: country.optional(),
 });
 export type NewAgency = z.output<typeof newAgencySchema>;
 

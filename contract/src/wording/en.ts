@@ -81,6 +81,7 @@ const refusals: Record<Cause, string> = {
   unreadable_body: 'The request could not be read.',
   bad_cursor: 'That cursor did not come from this list.',
   body_too_large: 'The request is too large.',
+  sheet_too_large: 'The file is over 50 MB. Split it.',
   image_too_large: 'That picture has too many pixels.',
   shift_full: 'This shift is full.',
   shift_cancelled: 'This shift has been cancelled.',

@@ -84,6 +84,7 @@ export const es: Wording = {
     unreadable_body: 'No se ha podido leer la petición.',
     bad_cursor: 'Ese cursor no es de esta lista.',
     body_too_large: 'La petición es demasiado grande.',
+    sheet_too_large: 'El archivo supera los 50 MB. Divídelo.',
     image_too_large: 'La imagen tiene demasiados píxeles.',
     shift_full: 'Este turno está completo.',
     shift_cancelled: 'Este turno se ha cancelado.',

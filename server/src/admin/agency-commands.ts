@@ -55,6 +55,7 @@ export function addAgencyCommands(program: Command): void {
     .requiredOption('--slug <slug>', 'a short name, for commands and sign-on')
     .requiredOption('--timezone <zone>', 'such as Europe/London')
     .requiredOption('--currency <code>', 'such as GBP; it cannot be changed')
+    .option('--country <code>', "such as GB; by default, the time zone's")
     .action((options: unknown) => run(db => create(db, options)));
 
   agency

@@ -2,26 +2,36 @@ import { createReadStream } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { buffer } from 'node:stream/consumers';
-import { type Command, Option } from 'commander';
-import { stringify } from 'csv-stringify/sync';
-import { DATE_ORDERS, type DateOrder } from '../features/imports/days';
-import { FileFaults } from '../features/imports/faults';
-import type { ImportJob } from '../features/imports/import-rows';
-import { importShifts } from '../features/imports/import-shifts';
 import {
-  importTalent,
-  type Invitation,
-} from '../features/imports/import-talent';
+  DATE_ORDERS,
+  type ImportKind,
+  importOptionsSchema,
+  type ImportProgress,
+  type InvitationCode,
+  LIMITS,
+  WORDING,
+} from '@callmark/contract';
+import { type Command, InvalidArgumentError, Option } from 'commander';
+import { stringify } from 'csv-stringify/sync';
+import { runImport } from '../features/imports/run-import';
 import type { Database } from '../platform/db/database';
-import type { Settings } from '../platform/settings';
-import { AGENCY_OPTION, type AgencyOption, namedAgency, run } from './run';
+import { type Settings, SettingsError } from '../platform/settings';
+import { faultLines, summaryOf } from './import-output';
+import {
+  AGENCY_OPTION,
+  type AgencyOption,
+  namedAgency,
+  readOptions,
+  run,
+} from './run';
 
-const MAX_MEGABYTES = 50;
 const PROGRESS_EVERY = 1000;
 
-interface ImportOptions extends AgencyOption {
-  dateOrder?: DateOrder;
-  dryRun?: boolean;
+type Pairs = Record<string, string>;
+
+interface Flags extends AgencyOption {
+  column?: Pairs;
+  set?: Pairs;
   codes?: string;
 }
 
@@ -32,23 +42,24 @@ function asTyped(path: string): string {
 
 function refuseFile(verb: string, path: string): (error: Error) => never {
   return ({ message }) => {
-    throw new FileFaults([`Cannot ${verb} ${path} (${message}).`]);
+    throw new SettingsError(
+      `Cannot ${verb} ${path} (${message}). Nothing was imported.`,
+    );
   };
 }
 
 async function readBytes(file: string): Promise<Buffer> {
-  const limit = MAX_MEGABYTES * 2 ** 20;
   const bytes = await buffer(
-    createReadStream(asTyped(file), { end: limit }),
+    createReadStream(asTyped(file), { end: LIMITS.importBytes }),
   ).catch(refuseFile('read', file));
-  if (bytes.length > limit) {
-    throw new FileFaults([`The file is over ${MAX_MEGABYTES} MB. Split it.`]);
+  if (bytes.length > LIMITS.importBytes) {
+    throw new SettingsError(WORDING.en.refusals.sheet_too_large);
   }
   return bytes;
 }
 
 /** Never over an earlier file, whose codes are stored nowhere else. */
-function saveCodes(file: string, invitations: Invitation[]): Promise<void> {
+function saveCodes(file: string, invitations: InvitationCode[]): Promise<void> {
   const csv = stringify(invitations, {
     header: true,
     bom: true,
@@ -60,67 +71,117 @@ function saveCodes(file: string, invitations: Invitation[]): Promise<void> {
   );
 }
 
-function showProgress(stage: string, done: number, total: number): void {
+function showProgress({ stage, done, total }: ImportProgress): void {
   if (
     total > PROGRESS_EVERY &&
     (done % PROGRESS_EVERY === 0 || done === total)
   ) {
-    console.error(`${stage} ${done} of ${total} rows`);
+    console.error(
+      `${stage === 'saving' ? 'Wrote' : 'Checked'} ${done} of ${total} rows`,
+    );
   }
 }
 
-async function addTalent(
-  tx: Database,
-  job: ImportJob,
-  { codes }: ImportOptions,
+function addPair(pair: string, earlier: Pairs = {}): Pairs {
+  const [, name, value] = /^([^=]+)=(.*)$/s.exec(pair) ?? [];
+  if (!name || !value) {
+    throw new InvalidArgumentError('Write a name, = and a value.');
+  }
+  return { ...earlier, [name]: value };
+}
+
+async function importFile(
+  db: Database,
   { SMTP_URL }: Settings,
+  kind: ImportKind,
+  file: string,
+  { agency, column, set, codes, ...flags }: Flags,
 ): Promise<object> {
-  const delivery = SMTP_URL ? 'by_mail' : 'by_hand';
-  const { invitations, ...report } = await importTalent(tx, job, delivery);
-  if (invitations.length === 0) {
-    return { ...report, delivery };
-  }
-  if (codes) {
-    await saveCodes(codes, invitations);
-  }
-  return { ...report, delivery, ...(codes ? { codes } : { invitations }) };
+  const options = readOptions(importOptionsSchema, {
+    ...flags,
+    columns: column,
+    constants: set,
+  });
+  const job = {
+    kind,
+    options,
+    caller: { kind: 'admin', agency: await namedAgency(db, { agency }) },
+    bytes: await readBytes(file),
+    language: 'en',
+    delivery: SMTP_URL ? 'by_mail' : 'by_hand',
+    listed: Infinity,
+    onProgress: showProgress,
+  } as const;
+
+  // Nobody is added unless their code could be saved.
+  return db.transaction(async tx => {
+    const report = await runImport(tx, job);
+    const { faultCount, invitations } = report;
+    if (faultCount > 0) {
+      throw new SettingsError(faultLines(report));
+    }
+    if (codes && invitations.length > 0) {
+      await saveCodes(codes, invitations);
+    }
+    return {
+      ...summaryOf(report),
+      ...(kind === 'talent' && {
+        delivery: options.inviteLater ? 'later' : job.delivery,
+      }),
+      ...(invitations.length > 0 && (codes ? { codes } : { invitations })),
+    };
+  });
 }
 
-function importCommand(
-  parent: Command,
-  work: (...given: Parameters<typeof addTalent>) => Promise<object>,
-): Command {
+function importCommand(parent: Command, kind: ImportKind): Command {
   return parent
     .command('import')
-    .description('add every new row of a CSV file, or none if any has a fault')
-    .argument('<file>', "a CSV file whose header has the API's field names")
-    .addOption(AGENCY_OPTION)
-    .addOption(
-      new Option('--date-order <order>', 'how to read 01/02/2027').choices(
-        DATE_ORDERS,
-      ),
+    .description(
+      'import every row of a spreadsheet, or none if any has a fault',
     )
-    .option('--dry-run', 'check and count, but add nothing')
-    .action((file: string, options: ImportOptions) =>
-      run(async (db, settings) => {
-        const job = {
-          ...options,
-          agency: await namedAgency(db, options),
-          bytes: await readBytes(file),
-          onProgress: showProgress,
-        };
-        return db.transaction(tx => work(tx, job, options, settings));
-      }),
+    .argument('<file>', 'an .xlsx or CSV file with a header row')
+    .addOption(AGENCY_OPTION)
+    .option(
+      '--update',
+      'also change what is there already; empty cells clear nothing',
+    )
+    .option('--dry-run', 'check and count, but store nothing')
+    .option('--sheet <name>', "which of a workbook's sheets to read")
+    .option(
+      '--encoding <name>',
+      'of a CSV file that is not UTF-8, such as windows-1252',
+    )
+    .addOption(
+      new Option(
+        '--date-order <order>',
+        'how to read 01/02/2027, if no row settles it',
+      ).choices(DATE_ORDERS),
+    )
+    .option(
+      '--column <heading=field>',
+      'what a column holds, or "ignore"; it is remembered',
+      addPair,
+    )
+    .option(
+      '--set <field=value>',
+      'the value in every row of a field with no column',
+      addPair,
+    )
+    .action((file: string, flags: Flags) =>
+      run((db, settings) => importFile(db, settings, kind, file, flags)),
     );
 }
 
 export function addImportCommands(program: Command): void {
   const talent = program.command('talent').description("an agency's people");
-  importCommand(talent, addTalent).option(
-    '--codes <file>',
-    'with no mail set up, save the invitation codes as a new CSV file',
-  );
+  importCommand(talent, 'talent')
+    .option('--rehire', 'take deactivated people in the file on again')
+    .option('--invite-later', 'leave invitations to be sent from the console')
+    .option(
+      '--codes <file>',
+      'with no mail set up, save the invitation codes as a new CSV file',
+    );
 
   const shifts = program.command('shifts').description("an agency's shifts");
-  importCommand(shifts, importShifts);
+  importCommand(shifts, 'shifts');
 }

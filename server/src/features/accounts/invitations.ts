@@ -1,10 +1,13 @@
+import { eq } from 'drizzle-orm';
+import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
 import type { AccountKind } from './accounts';
 import { queueCodeMail } from './code-mail';
 import { endCodesOf, issueCodes } from './codes';
+import { waitingInvitations } from './tables';
 
-/** With no mail set up, the agency gets each code and hands it on. */
-export type Delivery = 'by_mail' | 'by_hand';
+/** With no mail set up, the agency gets each code and hands it on. Talent may also be left until it is ready for them. */
+export type Delivery = 'by_mail' | 'by_hand' | 'later';
 
 interface Invitee {
   id: string;
@@ -14,12 +17,34 @@ interface Invitee {
 
 export type Invited<Person> = Person & { inviteCode?: string };
 
+async function noteWaiting(
+  tx: Database,
+  people: readonly Invitee[],
+  isWaiting: boolean,
+): Promise<void> {
+  const ids = people.map(({ id }) => id);
+  await tx
+    .delete(waitingInvitations)
+    .where(isAnyId(waitingInvitations.talentId, ids));
+  if (isWaiting && ids.length > 0) {
+    await tx
+      .insert(waitingInvitations)
+      .values(ids.map(talentId => ({ talentId })));
+  }
+}
+
 export async function invite<Person extends Invitee>(
   tx: Database,
   kind: AccountKind,
   people: Person[],
   delivery: Delivery,
 ): Promise<Invited<Person>[]> {
+  if (kind === 'talent') {
+    await noteWaiting(tx, people, delivery === 'later');
+  }
+  if (delivery === 'later') {
+    return people;
+  }
   if (delivery === 'by_mail') {
     await queueCodeMail(tx, kind, people, 'invitation');
     return people;
@@ -42,7 +67,7 @@ export async function repeatInvitation<Person extends Invitee>(
   return withCode ?? person;
 }
 
-/** Ends the codes that went to an earlier address. A waiting invitation is mailed to the new one. */
+/** Ends the codes that went to an earlier address. An unanswered invitation is mailed to the new one. */
 export async function followNewEmail(
   tx: Database,
   kind: AccountKind,
@@ -50,7 +75,11 @@ export async function followNewEmail(
   delivery: Delivery,
 ): Promise<void> {
   await endCodesOf(tx, kind, person.id);
-  if (person.status === 'invited' && delivery === 'by_mail') {
+  const isWaiting = await tx.$count(
+    waitingInvitations,
+    eq(waitingInvitations.talentId, person.id),
+  );
+  if (person.status === 'invited' && delivery === 'by_mail' && !isWaiting) {
     await invite(tx, kind, [person], delivery);
   }
 }

@@ -81,3 +81,10 @@ export const rateLimits = pgTable('rate_limits', {
   /** Milliseconds since the epoch. */
   expire: bigint({ mode: 'number' }),
 });
+
+/** People who were added with their invitation left for later. */
+export const waitingInvitations = pgTable('waiting_invitations', {
+  talentId: uuid()
+    .primaryKey()
+    .references(() => talent.id, { onDelete: 'cascade' }),
+});

@@ -10,21 +10,37 @@ import { shifts } from '../shifts/tables';
 import { eventJson, eventList } from './records';
 import { events } from './tables';
 
+type NewEvent = BodyOf<typeof agencyEndpoints.createEvent>;
+
+/** It needs at least one. */
+export async function addEvents(
+  tx: Database,
+  caller: AgencyCaller,
+  wanted: readonly NewEvent[],
+): Promise<AgencyEvent[]> {
+  const rows = await tx
+    .insert(events)
+    .values(wanted.map(event => ({ ...event, agencyId: caller.agency.id })))
+    .returning({ record: eventJson });
+  const added = rows.map(({ record }) => record);
+  await audit(
+    tx,
+    caller,
+    added.map(({ id, name, client, reference }) => ({
+      action: 'event.added',
+      recordId: id,
+      after: { name, client, reference },
+    })),
+  );
+  return added;
+}
+
 export async function addEvent(
   tx: Database,
   caller: AgencyCaller,
-  { id, ...after }: BodyOf<typeof agencyEndpoints.createEvent>,
+  event: NewEvent,
 ): Promise<AgencyEvent> {
-  const { record } = found(
-    await tx
-      .insert(events)
-      .values({ ...after, id, agencyId: caller.agency.id })
-      .returning({ record: eventJson }),
-  );
-  await audit(tx, caller, [
-    { action: 'event.added', recordId: record.id, after },
-  ]);
-  return record;
+  return found(await addEvents(tx, caller, [event]));
 }
 
 /** The name is no part of anyone's terms, so nobody is told. A title that was the old name follows it. */

@@ -1,157 +1,207 @@
-import { faultSentence, type FieldFaults } from '@callmark/contract';
-import type * as z from 'zod';
-import type { Locale, Reader } from './cells';
-import type { CsvRecord } from './csv';
-import { CellFault, type Column, FileFaults, placed } from './faults';
-import { readSheet } from './sheet';
+import { mapInSlices } from '../../platform/slices';
+import { AmbiguousDate } from './cells/days';
+import { clean } from './cells/text';
+import { requireField } from './columns/map-columns';
+import { CellFault, CellWarning, type Remark } from './faults';
+import type { SheetRow } from './files/table';
+import type { Across } from './findings';
+import type { Run } from './job';
+import { isCode } from './wording/word-remark';
 
-/** An `id` column is left alone: in a sheet it is usually the agency's own numbering. */
-type FieldOf<Item> = Exclude<keyof Item & string, 'id'>;
+type Reader = (cell: string, heading: string) => unknown;
 
-export interface RowFormat<Item> {
-  schema: z.ZodType<Item> & { shape: Record<FieldOf<Item>, z.ZodType> };
-  readers: Partial<Record<FieldOf<Item>, Reader>>;
-  /** Faults across fields, which the schema holds back until the rest of the row is right. */
-  check?: (values: Partial<Item>) => FieldFaults;
-  /** Two rows that agree in these, whatever their case, are the same. */
-  identity: readonly FieldOf<Item>[];
+/** Each turns a cell that is not empty into its field's value, or throws a `CellFault`. */
+export type Readers<Values> = {
+  [Field in keyof Values]-?: (
+    cell: string,
+    heading: string,
+  ) => Values[Field] | undefined;
+};
+
+export interface Row<Values> {
+  source: SheetRow;
+  /** A field is missing where the file has no column for it, or its cell is empty. */
+  values: Values;
+  /** The fields whose cell has a fault. */
+  unread?: string[];
 }
 
-interface Row<Item> {
-  line: number;
-  item: Item;
-}
-
-interface Reading extends Locale {
-  onProgress?: (done: number, total: number) => void;
-}
-
-const INVISIBLE = /[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 const NO_VALUE = /^(n\/a|null|[-–—])$/i;
+/** Null is also a surname. */
+const ALWAYS_TEXT = /^((first|last|full|venue)Name|title|role|venueAddress)$/;
+const LINKED = /^(mapLink|whatsappLink)$/;
 const FORMULA_ERROR = /^#(#{2,}|N\/[AD]|[¡¿]?[\p{Lu}/0]+[!?])$/u;
-const QUOTED_LENGTH = 40;
+const MAX_REMEMBERED_CELLS = 2000;
 
-export function identityOf<Item>(
-  { identity }: RowFormat<Item>,
-  item: Pick<Item, FieldOf<Item>>,
-): string {
-  return identity
-    .map(field => String(item[field]).replace(/\s+/g, ' ').toLowerCase())
-    .join('\n');
+function acrossOf({ sheet }: Run, field: string): Across {
+  return sheet.columns.find(column => column.field === field) ?? { field };
 }
 
-function wordRange(issue: z.core.$ZodRawIssue): string | undefined {
-  if (issue.code === 'too_big') {
-    return `The most is ${issue.maximum}.`;
-  }
-  return issue.code === 'too_small'
-    ? `The least is ${issue.minimum}.`
-    : undefined;
-}
-
-/** A fault in a list's item counts as the list's, since both are one cell. */
-function firstByField({ issues }: z.ZodError): FieldFaults {
-  return Object.fromEntries(
-    issues.map(({ path, message }) => [path[0], message]).reverse(),
+export function hasField(run: Run, ...fields: string[]): boolean {
+  return fields.some(
+    field =>
+      acrossOf(run, field).index !== undefined || run.options.constants[field],
   );
 }
 
-function readRow<Item>(
-  { schema, readers, check }: RowFormat<Item>,
-  columns: Map<FieldOf<Item>, Column>,
-  { cells }: CsvRecord,
-  reading: Reading,
-): { item?: Item; faults: FieldFaults } {
-  const values: Record<string, unknown> = {};
-  const unread: FieldFaults = {};
-  for (const [field, { index, required }] of columns) {
-    const cell = (cells[index] ?? '').replace(INVISIBLE, '').normalize().trim();
-    try {
-      if (FORMULA_ERROR.test(cell)) {
-        unread[field] = "This is a spreadsheet's error, not a value.";
-      } else if (cell && (required || !NO_VALUE.test(cell))) {
-        values[field] = readers[field]?.(cell, reading);
-      } else if (required) {
-        unread[field] = 'required';
-      }
-    } catch (error) {
-      if (!(error instanceof CellFault)) {
-        throw error;
-      }
-      unread[field] = error.message;
-    }
+/** Puts the fault in the first of these fields that has a column. */
+export function faultAt(
+  run: Run,
+  row: SheetRow,
+  fields: string[],
+  remark: Remark,
+): void {
+  const field = fields.find(each => hasField(run, each));
+  run.findings.fault(remark, row, field ? acrossOf(run, field) : undefined);
+}
+
+/** Reports a value that any of these fields could give: in its row, or once if the file has none of them. */
+export function reportMissing(
+  run: Run,
+  fields: string[],
+  row?: Row<unknown>,
+): void {
+  const [field = ''] = fields;
+  const name = `field_${field}`;
+  if (!hasField(run, ...fields)) {
+    const values = { field: isCode(name) ? { code: name } : field };
+    run.findings.faultOnce(
+      name,
+      { code: 'missing_column', values },
+      undefined,
+      { field },
+    );
+  } else if (row && !fields.some(each => row.unread?.includes(each))) {
+    faultAt(run, row.source, fields, { code: 'required' });
   }
-  const result = schema.safeParse(values, { error: wordRange });
-  const faults = {
-    ...(result.error && firstByField(result.error)),
-    ...check?.(values as Partial<Item>),
-    ...unread,
+}
+
+/** For a value that several cells make. It reports a `CellFault`, and then answers undefined. */
+export function attempt<Value>(
+  run: Run,
+  row: SheetRow,
+  fields: string[],
+  make: () => Value,
+): Value | undefined {
+  const value = valueOrFault(make);
+  if (value instanceof CellFault) {
+    faultAt(run, row, fields, value);
+    return undefined;
+  }
+  return value;
+}
+
+function valueOrFault<Value>(make: () => Value): Value | CellFault {
+  try {
+    return make();
+  } catch (error) {
+    if (error instanceof CellFault) {
+      return error;
+    }
+    throw error;
+  }
+}
+
+function readCell(
+  read: Reader,
+  field: string,
+  cell: string,
+  heading: string,
+): unknown {
+  if (FORMULA_ERROR.test(cell)) {
+    return new CellFault(
+      cell === '#UNSAVED!' ? 'formula_unsaved' : 'formula_error',
+    );
+  }
+  if (!cell || (NO_VALUE.test(cell) && !ALWAYS_TEXT.test(field))) {
+    return undefined;
+  }
+  return valueOrFault(() => read(cell, heading));
+}
+
+/** Gives a row's value or its `CellFault`. A rota repeats most of its cells, so each is read once. */
+function columnReader(
+  run: Run,
+  field: string,
+  read: Reader,
+): (row: SheetRow) => unknown {
+  const column = run.sheet.columns.find(each => each.field === field);
+  if (!column) {
+    const value = readCell(
+      read,
+      field,
+      clean(run.options.constants[field]),
+      '',
+    );
+    return () => value;
+  }
+  const known = new Map<string, unknown>();
+  const takesLinks = LINKED.test(field);
+  return ({ cells, links }) => {
+    const text = cells[column.index] ?? '';
+    // What is written overrules a link, which a spreadsheet keeps when the cell is typed over.
+    const isLabel = takesLinks && !/\/\/|\d[.,]\d/.test(text);
+    const cell = (isLabel && links?.[column.index]) || text;
+    const value =
+      known.get(cell) ?? readCell(read, field, cell, column.heading);
+    if (known.size < MAX_REMEMBERED_CELLS) {
+      known.set(cell, value);
+    }
+    return value;
   };
-  return { item: result.data, faults };
 }
 
-/** As JSON, so that control characters in a cell are printed as text. */
-function quoting(cell: string, fault: string): string {
-  const shown =
-    cell.length > QUOTED_LENGTH ? `${cell.slice(0, QUOTED_LENGTH)}…` : cell;
-  const sentence = faultSentence(fault, 'en');
-  return shown ? `${JSON.stringify(shown)}. ${sentence}` : sentence;
+function report(
+  { findings }: Run,
+  fault: CellFault,
+  row: SheetRow,
+  across: Across,
+): void {
+  if (fault instanceof CellWarning) {
+    findings.warn(fault, row);
+  } else if (fault instanceof AmbiguousDate) {
+    findings.faultOnce(fault.code, fault, row, across);
+    if (findings.dateChoices.length === 0) {
+      findings.dateChoices = fault.readings;
+    }
+  } else if (across.index === undefined) {
+    findings.faultOnce(`constant ${across.field}`, fault, undefined, across);
+  } else {
+    findings.fault(fault, row, across);
+  }
 }
 
-/** Every row as the API would take it, or `FileFaults` with every fault. */
-export function readRows<Item>(
-  bytes: Uint8Array,
-  format: RowFormat<Item>,
-  reading: Reading,
-): { rows: Row<Item>[]; ignoredColumns: string[] } {
-  const fields = Object.keys(format.readers) as FieldOf<Item>[];
-  const sheet = readSheet(
-    bytes,
-    fields,
-    fields.filter(
-      field => format.schema.shape[field].safeParse(undefined).error,
-    ),
+/** Reads every cell of every row, and reports each that it cannot. */
+export function readRows<Values>(
+  run: Run,
+  readers: Readers<Values>,
+): Promise<Row<Values>[]> {
+  Object.keys(run.options.constants).forEach(field =>
+    requireField(run.kind, field),
   );
-  const rows = new Map<string, Row<Item>>();
+  const fields = Object.entries<Reader>(readers)
+    .filter(([field]) => hasField(run, field))
+    .map(([field, read]) => ({
+      field,
+      valueIn: columnReader(run, field, read),
+    }));
+  const total = run.sheet.rows.length;
 
-  function take(record: CsvRecord): string[] {
-    if (record.cells.slice(sheet.width).some(Boolean)) {
-      return [
-        placed(
-          'This row has more cells than the header. Put a cell that holds the separator in quotation marks.',
-          record,
-        ),
-      ];
+  return mapInSlices(run.sheet.rows, (source, index) => {
+    const values: Record<string, unknown> = {};
+    let unread: string[] | undefined;
+    for (const { field, valueIn } of fields) {
+      const value = valueIn(source);
+      if (value instanceof CellFault) {
+        report(run, value, source, acrossOf(run, field));
+        if (!(value instanceof CellWarning)) {
+          unread = [...(unread ?? []), field];
+        }
+      } else if (value !== undefined) {
+        values[field] = value;
+      }
     }
-    const { item, faults } = readRow(format, sheet.columns, record, reading);
-    const found = [...sheet.columns].flatMap(([field, column]) => {
-      const fault = faults[field];
-      const cell = record.cells[column.index] ?? '';
-      return fault ? [placed(quoting(cell, fault), record, column)] : [];
-    });
-    if (!item || found.length > 0) {
-      return found;
-    }
-    const identity = identityOf(format, item);
-    const twin = rows.get(identity);
-    if (twin) {
-      const shared = format.identity.join(', ');
-      return [
-        placed(`Line ${twin.line} has the same ${shared}. Keep one.`, record),
-      ];
-    }
-    rows.set(identity, { line: record.line, item });
-    return [];
-  }
-
-  const faults = sheet.records
-    .flatMap((record, index) => {
-      reading.onProgress?.(index + 1, sheet.records.length);
-      return take(record);
-    })
-    .concat(sheet.faults);
-  if (faults.length > 0) {
-    throw new FileFaults(faults);
-  }
-  return { rows: [...rows.values()], ignoredColumns: sheet.ignoredColumns };
+    run.onProgress?.({ stage: 'checking', done: index + 1, total });
+    return { source, values: values as Values, unread };
+  });
 }

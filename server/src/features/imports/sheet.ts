@@ -1,98 +1,137 @@
-import { type CsvRecord, readCsv, textOf } from './csv';
-import { type Column, FileFaults, placed } from './faults';
+import { type ImportOptions, LIMITS } from '@callmark/contract';
+import { mapInSlices } from '../../platform/slices';
+import { namesADay } from './cells/days';
+import { clean, folded } from './cells/text';
+import { isKnownHeading, plainHeading } from './columns/headings';
+import {
+  type Column,
+  mapColumns,
+  OWN_NAME,
+  type Vocabulary,
+} from './columns/map-columns';
+import { dataRows, type Sheet } from './data-rows';
+import { FileFault } from './faults';
+import type { SheetRow, Table } from './files/table';
+import type { Findings } from './findings';
 
-const MAX_ROWS = 100_000;
-const HEADER_WITHIN = 50;
-const DELIMITERS = [',', ';', '\t', '|'];
-
-interface Sheet<Field> {
-  columns: Map<Field, Column>;
-  ignoredColumns: string[];
-  /** How many cells the header has. */
-  width: number;
-  records: CsvRecord[];
-  /** What stopped the reading short of the file's end. */
-  faults: string[];
+interface Candidate {
+  table: Table;
+  header: SheetRow;
+  /** How many of its cells are headings that mean something. */
+  known: number;
 }
 
-function plain(heading: string): string {
-  return heading
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[^\p{L}\d]/gu, '');
+function filledCells({ cells }: SheetRow): string[] {
+  return cells
+    .map(cell => clean(cell.slice(0, LIMITS.nameLength)))
+    .filter(Boolean);
 }
 
-/** The delimiter and the line that between them name the most fields. */
-function findHeader(
-  text: string,
-  isField: (heading: string) => unknown,
-): (CsvRecord & { delimiter: string }) | undefined {
-  return DELIMITERS.flatMap(delimiter =>
-    readCsv(text, delimiter, HEADER_WITHIN).records.map(record => ({
-      ...record,
-      delimiter,
-      named: record.cells.filter(isField).length,
-    })),
-  )
-    .filter(({ named }) => named > 0)
-    .sort((a, b) => b.named - a.named)[0];
-}
+/** In each table, the row with the most known headings, or else the widest. The best comes first. */
+async function findHeaders(
+  tables: readonly Table[],
+  { kind, chosen, remembered }: Vocabulary,
+): Promise<Candidate[]> {
+  const own = new Set([
+    ...remembered.keys(),
+    ...Object.keys(chosen)
+      .filter(heading => !heading.startsWith('#'))
+      .map(plainHeading),
+  ]);
+  const isKnown = (cell: string): boolean =>
+    isKnownHeading(kind, cell) || own.has(plainHeading(cell));
+  const bestFirst = (a: Candidate, b: Candidate): number =>
+    b.known - a.known ||
+    (a.known ? 0 : filledCells(b.header).length - filledCells(a.header).length);
 
-export function readSheet<Field extends string>(
-  bytes: Uint8Array,
-  fields: readonly Field[],
-  required: readonly Field[],
-): Sheet<Field> {
-  const text = textOf(bytes);
-  const byHeading = new Map(fields.map(field => [plain(field), field]));
-  const header = findHeader(text, heading => byHeading.get(plain(heading)));
-  if (!header) {
-    throw new FileFaults([
-      `The file has no header: a row near the top must name the columns ${required.join(', ')}.`,
-    ]);
-  }
-
-  const columns = new Map<Field, Column>();
-  const ignoredColumns: string[] = [];
-  const faults: string[] = [];
-  header.cells.forEach((cell, index) => {
-    const column = { index, heading: cell.trim().replace(/\s+/g, ' ') };
-    const field = byHeading.get(plain(cell));
-    if (field && columns.has(field)) {
-      faults.push(placed(`${field} has a column already.`, header, column));
-    } else if (field) {
-      columns.set(field, { ...column, required: required.includes(field) });
-    } else if (column.heading) {
-      ignoredColumns.push(column.heading);
-    }
-  });
-  for (const field of required.filter(each => !columns.has(each))) {
-    faults.push(placed(`The header lacks the column ${field}.`, header));
-  }
-  if (faults.length > 0) {
-    throw new FileFaults(faults);
-  }
-
-  // From the header: csv-parse is slow on each row that is not as wide as its first.
-  const csv = readCsv(text, header.delimiter, MAX_ROWS + 2, header);
-  const below = csv.records.slice(1);
-  if (below.length > MAX_ROWS) {
-    throw new FileFaults([
-      `The file has more than ${MAX_ROWS.toLocaleString('en')} rows. Split it.`,
-    ]);
-  }
-  if (csv.brokenAt) {
-    faults.push(
-      placed(
-        'The quotation marks here do not pair up, so the rest was not read. Within a quoted cell, write " as "".',
-        csv.brokenAt,
-      ),
-    );
-  }
-  // Sheets that were joined end to end repeat their header.
-  const records = below.filter(({ cells }) =>
-    header.cells.some((heading, index) => heading !== (cells[index] ?? '')),
+  const found = await mapInSlices(tables, table =>
+    table.top
+      .map(header => ({
+        table,
+        header,
+        known: new Set(filledCells(header).filter(isKnown)).size,
+      }))
+      .sort(bestFirst)
+      .at(0),
   );
-  const width = header.cells.length;
-  return { columns, ignoredColumns, width, records, faults };
+  return found.sort(bestFirst);
+}
+
+function hasRows({ table, header }: Candidate): boolean {
+  return table.top.at(-1) !== header;
+}
+
+/** The sheet that was asked for, or else the visible one that looks most like the kind of file. */
+async function chooseTable(
+  tables: readonly Table[],
+  name: string | undefined,
+  vocabulary: Vocabulary,
+  findings: Findings,
+): Promise<Candidate | undefined> {
+  const offered = tables.filter(table =>
+    name === undefined
+      ? !table.hidden
+      : folded(table.name ?? '').trim() === folded(name).trim(),
+  );
+  if (name !== undefined && offered.length === 0) {
+    throw new FileFault('unknown_sheet', { sheet: name });
+  }
+  const candidates = await findHeaders(offered, vocabulary);
+  const enough = (candidates[0]?.known ?? 0) / 2;
+  const [best = candidates[0], ...others] = candidates.filter(
+    each => each.table.name !== null && each.known > enough && hasRows(each),
+  );
+  if (others.length > 0) {
+    const values = {
+      sheet: best?.table.name ?? '',
+      others: others.map(({ table }) => table.name).join(', '),
+    };
+    findings.warn({ code: 'other_sheets', values });
+  }
+  return best;
+}
+
+function isGrid({ table, header }: Candidate, columns: Column[]): boolean {
+  const headings = table.top.slice(0, table.top.indexOf(header) + 1);
+  return (
+    !columns.some(
+      ({ field, rank }) =>
+        field === 'date' || (field === 'callTime' && rank <= OWN_NAME),
+    ) && headings.some(row => filledCells(row).filter(namesADay).length >= 2)
+  );
+}
+
+/** Finds the header and what each column holds. If that has faults, the sheet comes without rows. */
+export async function readSheet(
+  tables: readonly Table[],
+  options: ImportOptions,
+  vocabulary: Vocabulary,
+  findings: Findings,
+): Promise<Sheet> {
+  const examples = { code: `${vocabulary.kind}_examples` } as const;
+  const chosen = await chooseTable(tables, options.sheet, vocabulary, findings);
+  if (!chosen) {
+    throw new FileFault('no_header', { examples });
+  }
+  const { table, header } = chosen;
+  const { rows, brokenAt } = await table.rowsBelow(header);
+  if (rows.length > LIMITS.importRows) {
+    throw new FileFault('too_many_rows');
+  }
+
+  const columns = mapColumns(header, rows, vocabulary, findings);
+  if (vocabulary.kind === 'shifts' && isGrid(chosen, columns)) {
+    throw new FileFault('grid');
+  }
+  if (!columns.some(({ field }) => field)) {
+    findings.fault({ code: 'no_header', values: { examples } });
+  }
+  const sheet = { name: table.name, header, columns, rows };
+  if (findings.faults.length > 0) {
+    return { ...sheet, rows: [] };
+  }
+  if (brokenAt) {
+    findings.fault({ code: 'unpaired_quotes' }, brokenAt);
+  }
+  return { ...sheet, rows: await dataRows(sheet, options, findings) };
 }

@@ -1,9 +1,12 @@
 import type { agencyEndpoints, BodyOf, Profile } from '@callmark/contract';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { AgencyCaller } from '../../platform/caller';
+import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
+import { updateRows } from '../../platform/db/insert-rows';
+import { inScope } from '../../platform/db/scope';
 import { lockRecord } from '../../platform/lists/records';
-import { found, refuseIfChanged } from '../../platform/refusal';
+import { found, refuseIf, refuseIfChanged } from '../../platform/refusal';
 import { endCodesOf } from '../accounts/codes';
 import {
   type Delivery,
@@ -12,17 +15,24 @@ import {
   type Invited,
 } from '../accounts/invitations';
 import { endSessionsOf, noteSessionsClosed } from '../accounts/sessions';
+import { waitingInvitations } from '../accounts/tables';
 import { cancelUpcomingApplications } from '../applications/cancel';
-import { audit } from '../audit/audit';
+import { audit, type Change } from '../audit/audit';
 import { calendarFeeds } from '../calendar/tables';
 import { ssoGrants, ssoIdentities } from '../sso/tables';
-import { updateProfile } from '../talent/profiles';
-import { talentList } from '../talent/records';
+import { refuseTaken, updateProfile } from '../talent/profiles';
+import { profileJson, talentList } from '../talent/records';
+import { talent } from '../talent/tables';
 
 async function revokeAccess(tx: Database, talentId: string): Promise<void> {
   await endCodesOf(tx, 'talent', talentId);
   await endSessionsOf(tx, talentId);
-  for (const table of [ssoGrants, ssoIdentities, calendarFeeds]) {
+  for (const table of [
+    ssoGrants,
+    ssoIdentities,
+    calendarFeeds,
+    waitingInvitations,
+  ]) {
     await tx.delete(table).where(eq(table.talentId, talentId));
   }
 }
@@ -44,32 +54,88 @@ export async function reinvite(
   return found(await invite(tx, 'talent', [profile], delivery));
 }
 
+type Changes = Omit<BodyOf<typeof agencyEndpoints.editTalent>, 'seen'>;
+
 /** An invitation that went to a mistyped address is ended, and mailed to the right one. */
+async function followEdits(
+  tx: Database,
+  caller: AgencyCaller,
+  edits: readonly { before: Profile; after: Profile }[],
+  delivery: Delivery,
+): Promise<void> {
+  const trail: Change[] = [];
+  for (const { before, after } of edits) {
+    const about = { recordId: after.id, talentId: after.id };
+    const { weeklyHoursLimit } = after;
+    // Raising the limit would otherwise be a way round an audited override.
+    if (weeklyHoursLimit !== before.weeklyHoursLimit) {
+      trail.push({
+        ...about,
+        action: 'talent.edited',
+        before,
+        after: { weeklyHoursLimit },
+      });
+    }
+    if (after.email !== before.email) {
+      await followNewEmail(tx, 'talent', after, delivery);
+      trail.push({ ...about, action: 'talent.email_changed', after: {} });
+    }
+  }
+  await audit(tx, caller, trail);
+}
+
 export async function editPerson(
   tx: Database,
   caller: AgencyCaller,
   id: string,
-  { seen, ...changes }: BodyOf<typeof agencyEndpoints.editTalent>,
+  { seen, ...changes }: Changes & { seen?: string },
   delivery: Delivery,
 ): Promise<Profile> {
   const before = await lockRecord(tx, talentList, caller, id);
   refuseIfChanged(before, seen);
-  const profile = await updateProfile(tx, id, changes);
-  const { weeklyHoursLimit } = profile;
-  // Raising the limit would otherwise be a way round an audited override.
-  if (weeklyHoursLimit !== before.weeklyHoursLimit) {
-    const after = { weeklyHoursLimit };
-    await audit(tx, caller, [
-      { action: 'talent.edited', recordId: id, talentId: id, before, after },
-    ]);
+  const after = await updateProfile(tx, id, changes);
+  await followEdits(tx, caller, [{ before, after }], delivery);
+  return after;
+}
+
+/** The same for many people, whom the caller has locked, in one statement. */
+export async function editPeople(
+  tx: Database,
+  caller: AgencyCaller,
+  wanted: readonly { id: string; changes: Changes }[],
+  delivery: Delivery,
+): Promise<void> {
+  if (wanted.length === 0) {
+    return;
   }
-  if (profile.email !== before.email) {
-    await followNewEmail(tx, 'talent', profile, delivery);
-    await audit(tx, caller, [
-      { action: 'talent.email_changed', recordId: id, talentId: id, after: {} },
-    ]);
-  }
-  return profile;
+  const changesOf = new Map(wanted.map(({ id, changes }) => [id, changes]));
+  const rows = await tx
+    .select({ before: profileJson })
+    .from(talent)
+    .where(and(inScope(talent, caller), isAnyId(talent.id, changesOf.keys())));
+  refuseIf(rows.length < wanted.length ? 'not_found' : null);
+  const edits = rows.map(({ before }) => {
+    refuseIf(before.status === 'erased' ? 'talent_erased' : null);
+    const changes = changesOf.get(before.id);
+    const languageChosen = before.languageChosen || Boolean(changes?.language);
+    return { before, after: { ...before, ...changes, languageChosen } };
+  });
+  // Each row needs a value for every field that any of them changes.
+  const fields = new Set([
+    'languageChosen',
+    ...wanted.flatMap(({ changes }) => Object.keys(changes)),
+  ]);
+  const update = updateRows(
+    talent,
+    edits.map(({ after }) => ({
+      ...Object.fromEntries(
+        Object.entries(after).filter(([field]) => fields.has(field)),
+      ),
+      id: after.id,
+    })),
+  );
+  await tx.execute(update).catch(refuseTaken);
+  await followEdits(tx, caller, edits, delivery);
 }
 
 /** The password stays, so that signing in with it can say that the account is closed. */

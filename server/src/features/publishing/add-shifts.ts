@@ -11,8 +11,8 @@ import { shifts } from '../shifts/tables';
 import { queueAnnouncement } from './announce';
 import { readReferences } from './references';
 
-/** Publishes any number of shifts, and answers with them in the same order. A `venueId` overrules the four venue fields. */
-export async function addShifts(
+/** Stores any number of shifts without announcing them, and answers with them in the same order. A `venueId` overrules the four venue fields. */
+export async function storeShifts(
   tx: Database,
   caller: AgencyCaller,
   wanted: readonly NewShift[],
@@ -50,9 +50,20 @@ export async function addShifts(
       after: fields,
     })),
   );
+  return added;
+}
+
+/** Stores the shifts and announces them. */
+export async function addShifts(
+  tx: Database,
+  caller: AgencyCaller,
+  wanted: readonly NewShift[],
+  faultPrefix?: (shift: NewShift) => string,
+): Promise<Shift[]> {
+  const added = await storeShifts(tx, caller, wanted, faultPrefix);
   await queueAnnouncement(
     tx,
-    agencyId,
+    caller.agency.id,
     added.map(({ id }) => id),
   );
   return added;

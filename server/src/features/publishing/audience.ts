@@ -12,6 +12,7 @@ import {
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../platform/db/database';
 import { jsonArray, jsonObject } from '../../platform/db/json';
+import { mapInSlices } from '../../platform/slices';
 import { applications, IS_BOOKED } from '../applications/tables';
 import { documents } from '../documents/tables';
 import { notifications } from '../notifications/tables';
@@ -82,7 +83,7 @@ export async function readOpenings(
         sql`${createdAt} > ${NEWS_SINCE}`,
       ),
     );
-  return rows.map(shift => {
+  return mapInSlices(rows, shift => {
     const day = dayOf(shift.callTime, timezone);
     const birthYear = Number(day.slice(0, 4)) - (shift.minimumAge ?? 0);
     return {

@@ -3,8 +3,9 @@ import type {
   BodyOf,
   QualificationCheck,
 } from '@callmark/contract';
-import { and, eq, ne } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { AgencyCaller } from '../../platform/caller';
+import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
 import { scopedRow } from '../../platform/db/scope';
 import {
@@ -19,7 +20,45 @@ import { talentList } from '../talent/records';
 import { qualificationCheckJson, qualificationCheckList } from './records';
 import { qualificationChecks as checks, qualifications } from './tables';
 
-/** It replaces the person's earlier check of that qualification, so that a mistyped expiry can be corrected. */
+/**
+ * For people whom the caller has locked. Each replaces the person's earlier
+ * check of that qualification, so that a mistyped expiry can be corrected.
+ */
+export async function recordChecks(
+  tx: Database,
+  caller: AgencyCaller,
+  wanted: readonly Omit<typeof checks.$inferInsert, 'agencyId'>[],
+): Promise<{ record: QualificationCheck }[]> {
+  if (wanted.length === 0) {
+    return [];
+  }
+  const rows = await tx
+    .insert(checks)
+    .values(wanted.map(check => ({ ...check, agencyId: caller.agency.id })))
+    .returning({ record: qualificationCheckJson });
+  const isMade = isAnyId(
+    checks.id,
+    rows.map(({ record }) => record.id),
+  );
+  const subject = sql`${checks.talentId}, ${checks.qualificationId}`;
+  await tx
+    .delete(checks)
+    .where(
+      sql`not (${isMade}) and (${subject}) in (select ${subject} from ${checks} where ${isMade})`,
+    );
+  await audit(
+    tx,
+    caller,
+    rows.map(({ record: { id, talentId, qualificationId, expiresOn } }) => ({
+      action: 'qualification_check.recorded',
+      recordId: id,
+      talentId,
+      after: { qualificationId, expiresOn },
+    })),
+  );
+  return rows;
+}
+
 export function recordCheck(
   db: Database,
   caller: AgencyCaller,
@@ -35,29 +74,7 @@ export function recordCheck(
     );
     refuseField('qualificationId', known ? null : 'unknown_record');
 
-    const made = await tx
-      .insert(checks)
-      .values({ ...fields, id, talentId, agencyId: caller.agency.id })
-      .returning({ record: qualificationCheckJson });
-    const recordId = found(made).record.id;
-    await tx
-      .delete(checks)
-      .where(
-        and(
-          eq(checks.talentId, talentId),
-          eq(checks.qualificationId, fields.qualificationId),
-          ne(checks.id, recordId),
-        ),
-      );
-    await audit(tx, caller, [
-      {
-        action: 'qualification_check.recorded',
-        recordId,
-        talentId,
-        after: fields,
-      },
-    ]);
-    return made;
+    return recordChecks(tx, caller, [{ ...fields, id, talentId }]);
   });
 }
 

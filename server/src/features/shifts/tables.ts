@@ -91,6 +91,9 @@ export const shifts = pgTable(
     ),
     index('shifts_by_event').on(table.eventId, table.callTime),
     searchIndex('shifts', table.searchText),
+    index('shifts_by_reference')
+      .on(table.agencyId, sql`lower(${table.reference})`)
+      .where(sql`${table.reference} is not null`),
     index('shifts_by_change').on(table.agencyId, table.xid),
     check('shifts_span', sql`${table.endTime} > ${table.callTime}`),
     check(

@@ -29,6 +29,7 @@ const BY_RESOURCE = {
   qualifications: ['bp', 'b'],
   'qualification-checks': ['b', 'b'],
   media: ['bps'],
+  imports: ['b', 'b'],
 
   venues: ['bp', 'b'],
   events: ['bps', 'b'],

@@ -38,6 +38,29 @@ function refuseTakenName(error: unknown): never {
     : error;
 }
 
+/** It needs at least one. */
+export async function addVenues(
+  tx: Database,
+  caller: AgencyCaller,
+  wanted: readonly Omit<typeof venues.$inferInsert, 'agencyId'>[],
+): Promise<{ record: Venue }[]> {
+  const rows = await tx
+    .insert(venues)
+    .values(wanted.map(venue => ({ ...venue, agencyId: caller.agency.id })))
+    .returning({ record: venueJson })
+    .catch(refuseTakenName);
+  await audit(
+    tx,
+    caller,
+    rows.map(({ record: { id, name, address, lat, lng, checkInRadiusM } }) => ({
+      action: 'venue.added',
+      recordId: id,
+      after: { name, address, lat, lng, checkInRadiusM },
+    })),
+  );
+  return rows;
+}
+
 export function createVenue(
   db: Database,
   caller: AgencyCaller,
@@ -48,17 +71,9 @@ export function createVenue(
   if (lat === undefined || lng === undefined) {
     throw new Refusal('invalid', { faults: { mapLink: 'not_a_position' } });
   }
-  return createRecord(db, venueList, caller, id, async tx => {
-    const rows = await tx
-      .insert(venues)
-      .values({ ...after, id, lat, lng, agencyId: caller.agency.id })
-      .returning({ record: venueJson })
-      .catch(refuseTakenName);
-    await audit(tx, caller, [
-      { action: 'venue.added', recordId: found(rows).record.id, after },
-    ]);
-    return rows;
-  });
+  return createRecord(db, venueList, caller, id, tx =>
+    addVenues(tx, caller, [{ ...after, id, lat, lng }]),
+  );
 }
 
 export function editVenue(

@@ -62,7 +62,10 @@ export function createRoute(router: Router, context: Context): Route {
       } as Call<typeof endpoint>);
 
       if (endpoint.response) {
-        response.setHeader('Content-Type', 'application/json; charset=utf-8');
+        // A long call may have sent lines of progress already.
+        if (!response.headersSent) {
+          response.setHeader('Content-Type', 'application/json; charset=utf-8');
+        }
         response.end(visibleJson(endpoint, caller, reply));
       } else if (!endpoint.produces) {
         response.status(204).end();

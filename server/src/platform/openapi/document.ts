@@ -94,9 +94,17 @@ function json(schema: object): object {
 }
 
 function requestBodyOf(
-  { id, body, upload }: Operation,
+  { id, body, upload, options }: Operation,
   inputs: Components,
 ): object | undefined {
+  if (options) {
+    const properties = {
+      file: BINARY,
+      options: inputs.refer(options, `${id}Options`),
+    };
+    const schema = { type: 'object', properties, required: ['file'] };
+    return { required: true, content: { 'multipart/form-data': { schema } } };
+  }
   const content = body
     ? json(inputs.refer(body, `${id}Body`))
     : upload && UPLOAD;

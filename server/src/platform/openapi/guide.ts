@@ -35,6 +35,7 @@ export const TAGS: Record<
   'Payroll files': 'Files for a payroll package, and statements',
   'Payroll overview':
     'Previews, periods, payments and costs, with names and totals',
+  Imports: 'People and shifts from spreadsheets',
   Staff: "A staff member's own session and account",
   Public: 'Sign-in and health, with no token',
   App: "What the phone calls, with a person's access token",

@@ -19,7 +19,7 @@ const MEANINGS: Record<RefusalCode, string> = {
   wrong_state: "The record's state does not allow this. `reason` says why.",
   shift_not_open: 'The shift is full, cancelled or over.',
   too_large:
-    'JSON may be 2 MiB (64 KiB without a token), with 50,000 values, 16 deep. A file may be 10 MiB.',
+    'JSON may be 2 MiB (64 KiB without a token), with 50,000 values, 16 deep. A file may be 10 MiB, or 50 MiB for an import.',
   unavailable: 'The database or the disk is out of reach. Try again.',
 };
 
@@ -32,7 +32,7 @@ function refusalsByShape(endpoint: Endpoint): RefusalCode[] {
     ['not_found', params],
     ['resync', query?.shape.updatedSince],
     ['too_large', body ?? upload],
-    ['wrong_type', upload],
+    ['wrong_type', upload && !endpoint.options],
     ['unavailable', true],
   ];
   return applies.filter(([, reason]) => reason).map(([code]) => code);

@@ -1,0 +1,34 @@
+import { setImmediate } from 'node:timers/promises';
+
+const SLICE_MS = 4;
+
+/** A long loop, which lets other requests be answered every few milliseconds. */
+export async function eachInSlices<Item>(
+  items: Iterable<Item>,
+  visit: (item: Item, index: number) => void,
+): Promise<void> {
+  let index = 0;
+  let until = performance.now() + SLICE_MS;
+  for (const item of items) {
+    visit(item, index++);
+    if (performance.now() > until) {
+      await setImmediate();
+      until = performance.now() + SLICE_MS;
+    }
+  }
+}
+
+/** The same, keeping each result that is not undefined. */
+export async function mapInSlices<Item, Result>(
+  items: Iterable<Item>,
+  map: (item: Item, index: number) => Result | undefined,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  await eachInSlices(items, (item, index) => {
+    const result = map(item, index);
+    if (result !== undefined) {
+      results.push(result);
+    }
+  });
+  return results;
+}
