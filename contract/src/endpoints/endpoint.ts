@@ -84,6 +84,15 @@ export function talentEndpoint<S extends Spec>(
   return { ...spec, method, path, access: 'talent', permission: 'own_records' };
 }
 
+/** A talent endpoint that their background token may also call. */
+export function backgroundEndpoint<S extends Spec>(
+  method: Method,
+  path: string,
+  spec: S,
+): Declared<S, 'talent'> {
+  return { ...spec, method, path, access: 'talent', permission: 'background' };
+}
+
 export function staffEndpoint<S extends Spec>(
   method: Method,
   path: string,

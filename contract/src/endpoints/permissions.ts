@@ -24,9 +24,9 @@ export const AGENCY_PERMISSIONS = [
 ] as const;
 export type AgencyPermission = (typeof AGENCY_PERMISSIONS)[number];
 
-/** Talent have `own_records`, and staff `own_account`. */
+/** Talent have `own_records` and `background`, their background token only the second, and staff `own_account`. */
 export type Permission =
-  'none' | 'own_records' | 'own_account' | AgencyPermission;
+  'none' | 'own_records' | 'background' | 'own_account' | AgencyPermission;
 
 export const STAFF_ROLES = [
   'owner',

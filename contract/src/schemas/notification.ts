@@ -93,6 +93,21 @@ const detailsSchema = z.discriminatedUnion('kind', [
 export type NotificationDetails = z.infer<typeof detailsSchema>;
 export type NotificationKind = NotificationDetails['kind'];
 
+/** What a phone announces while the app is closed: the latest unread notifications of these kinds. */
+export const NEWS: { kinds: NotificationKind[]; days: number; count: number } =
+  {
+    kinds: [
+      'booked',
+      'shift_changed',
+      'shift_updated',
+      'shift_cancelled',
+      'offered',
+      'message',
+    ],
+    days: 7,
+    count: 100,
+  };
+
 export const notificationSchema = stored.talentRecord.extend({
   kind: z.enum(detailsSchema.options.map(option => option.shape.kind.value)),
   shiftId: stored.id.nullable(),

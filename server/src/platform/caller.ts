@@ -17,6 +17,8 @@ export interface TalentCaller {
   agency: AgencyRules;
   talentId: string;
   sessionId: string;
+  /** Set when a locked phone calls, without the access token. */
+  token?: 'background';
 }
 
 /** Someone signed in to the console. */
@@ -39,8 +41,11 @@ interface ProgramCaller {
 export type AgencyCaller = StaffCaller | ProgramCaller;
 export type Caller = TalentCaller | AgencyCaller;
 
+export const BACKGROUND_TOKEN_PREFIX = 'cmb';
+
 export interface Authenticators {
   talent: (accessToken: string) => Promise<TalentCaller | undefined>;
+  background: (token: string) => Promise<TalentCaller | undefined>;
   staff: (sessionToken: string) => Promise<StaffCaller | undefined>;
   agency: (apiKey: string) => Promise<ProgramCaller | undefined>;
 }
@@ -72,7 +77,11 @@ export function rightsOf(caller: Caller): Rights {
   switch (caller.kind) {
     case 'talent':
       return {
-        allows: allowing(['own_records']),
+        allows: allowing(
+          caller.token === 'background'
+            ? ['background']
+            : ['background', 'own_records'],
+        ),
         onlyTalentId: caller.talentId,
         onlyEventIds: null,
         actor: 'talent',

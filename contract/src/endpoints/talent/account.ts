@@ -11,7 +11,11 @@ import {
 } from '../../schemas/notification';
 import { profileChangesSchema, profileSchema } from '../../schemas/profile';
 import { dataExportSchema, syncSchema } from '../../schemas/sync';
-import { byKey, talentEndpoint as talent } from '../endpoint';
+import {
+  backgroundEndpoint as background,
+  byKey,
+  talentEndpoint as talent,
+} from '../endpoint';
 
 export const accountEndpoints = {
   getProfile: talent('GET', '/me', {
@@ -50,6 +54,12 @@ export const accountEndpoints = {
     summary: "Register this session's push token",
     body: deviceTokenSchema,
   }),
+  createBackgroundToken: talent('POST', '/me/background-token', {
+    summary: 'Make a token for use while the app is locked',
+    response: z.object({ token: z.string() }),
+    description:
+      "It can only upload a file, check in and out, submit a form, claim or correct an expense, add a document, and read `/notifications/news`. It ends with this session, and does not prolong it. A session's latest five work.",
+  }),
   sync: talent('GET', '/sync', {
     summary: 'Read the first page of every list at once',
     query: query.pick({ updatedSince: true }),
@@ -61,12 +71,18 @@ export const accountEndpoints = {
     query,
     response: pageOf(notificationSchema),
   }),
+  getNews: background('GET', '/notifications/news', {
+    summary: 'Learn whether there is news',
+    response: z.object({ ids: z.array(z.string()) }),
+    description:
+      "Only the ids of the past week's unread notifications of a booking, change, cancellation, offer or message: the latest 100.",
+  }),
   readNotifications: talent('POST', '/notifications/read', {
     summary: 'Mark notifications read',
     body: readNotificationsSchema,
   }),
 
-  uploadMedia: talent('POST', '/media', {
+  uploadMedia: background('POST', '/media', {
     summary: 'Upload a JPEG, PNG or PDF',
     upload: true,
     response: mediaSchema,

@@ -8,7 +8,11 @@ import { pageOf, pageQuerySchema as query } from '../../schemas/lists';
 import { payRulesSchema } from '../../schemas/pay-rules';
 import { paymentSchema } from '../../schemas/payment';
 import { timesheetSchema } from '../../schemas/timesheet';
-import { byId, talentEndpoint as talent } from '../endpoint';
+import {
+  backgroundEndpoint as background,
+  byId,
+  talentEndpoint as talent,
+} from '../endpoint';
 
 export const moneyEndpoints = {
   listExpenses: talent('GET', '/expenses', {
@@ -16,7 +20,7 @@ export const moneyEndpoints = {
     query,
     response: pageOf(expenseSchema),
   }),
-  createExpense: talent('POST', '/expenses', {
+  createExpense: background('POST', '/expenses', {
     summary: 'Claim an expense',
     body: expenseRequestSchema,
     response: expenseSchema,
@@ -24,7 +28,7 @@ export const moneyEndpoints = {
       'Give an `amount` or, for travel, a `distance`, which is priced at the mileage rate of its date. The same picture, date and amount as an expense that was not rejected is `duplicate`. With another picture it is saved, and `similarToId` names the first.',
     refusals: ['unknown_media', 'wrong_type', 'duplicate'],
   }),
-  editExpense: talent('PATCH', '/expenses/:id', {
+  editExpense: background('PATCH', '/expenses/:id', {
     summary: 'Edit a claim that is not yet reviewed',
     params: byId,
     body: expenseChangesSchema,

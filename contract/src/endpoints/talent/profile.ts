@@ -6,7 +6,11 @@ import {
 import { documentSchema, newDocumentSchema } from '../../schemas/document';
 import { pageOf, pageQuerySchema as query } from '../../schemas/lists';
 import { newTimeOffSchema, timeOffSchema } from '../../schemas/time-off';
-import { byId, talentEndpoint as talent } from '../endpoint';
+import {
+  backgroundEndpoint as background,
+  byId,
+  talentEndpoint as talent,
+} from '../endpoint';
 
 export const profileEndpoints = {
   listAvailability: talent('GET', '/availability', {
@@ -68,7 +72,7 @@ export const profileEndpoints = {
     params: byId,
     refusals: ['wrong_state'],
   }),
-  createDocument: talent('POST', '/documents', {
+  createDocument: background('POST', '/documents', {
     summary: 'Add or replace a document',
     body: newDocumentSchema,
     response: documentSchema,

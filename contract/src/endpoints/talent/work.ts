@@ -26,7 +26,11 @@ import {
   qualificationSchema,
 } from '../../schemas/qualification';
 import { shiftSchema } from '../../schemas/shift';
-import { byId, talentEndpoint as talent } from '../endpoint';
+import {
+  backgroundEndpoint as background,
+  byId,
+  talentEndpoint as talent,
+} from '../endpoint';
 import { shiftQuerySchema } from '../filters';
 
 export const workEndpoints = {
@@ -136,13 +140,13 @@ export const workEndpoints = {
     query,
     response: pageOf(attendanceSchema),
   }),
-  checkIn: talent('POST', '/attendance/check-in', {
+  checkIn: background('POST', '/attendance/check-in', {
     summary: 'Check in',
     body: checkInSchema,
     response: attendanceSchema,
     refusals: ['unknown_media', 'not_booked', 'outside_window'],
   }),
-  checkOut: talent('POST', '/attendance/check-out', {
+  checkOut: background('POST', '/attendance/check-out', {
     summary: 'Check out',
     body: checkOutSchema,
     response: attendanceSchema,
@@ -170,7 +174,7 @@ export const workEndpoints = {
     query,
     response: pageOf(formResponseSchema),
   }),
-  submitForm: talent('POST', '/form-responses', {
+  submitForm: background('POST', '/form-responses', {
     summary: 'Submit a form for a booked shift',
     body: newFormResponseSchema,
     response: formResponseSchema,

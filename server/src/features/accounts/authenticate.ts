@@ -9,14 +9,16 @@ import { agencyRulesJson } from '../agencies/records';
 import { agencies, apiKeys } from '../agencies/tables';
 import { mustAddAuthenticator, staff, staffSessions } from '../staff/tables';
 import { talent } from '../talent/tables';
-import { sessions, tokenPairs } from './tables';
+import { backgroundTokens, sessions, tokenPairs } from './tables';
 
-const TALENT_CALLER = jsonObject({
+const TALENT = {
   kind: constant('talent'),
   agency: agencyRulesJson,
   talentId: talent.id,
   sessionId: sessions.id,
-});
+};
+const TALENT_CALLER = jsonObject(TALENT);
+const LOCKED_CALLER = jsonObject({ ...TALENT, token: constant('background') });
 const STAFF_CALLER = jsonObject({
   kind: constant('staff'),
   agency: agencyRulesJson,
@@ -48,6 +50,25 @@ export function createAuthenticators(db: Database): Authenticators {
           and(
             eq(tokenPairs.accessHash, hash),
             gt(tokenPairs.accessExpiresAt, NOW),
+            eq(talent.status, 'active'),
+          ),
+        ),
+  );
+  const byBackgroundToken = createLookup(
+    db,
+    'talent_by_background_token',
+    { hash: 'text' },
+    ({ hash }) =>
+      db
+        .select({ value: LOCKED_CALLER })
+        .from(backgroundTokens)
+        .innerJoin(sessions, eq(sessions.id, backgroundTokens.sessionId))
+        .innerJoin(talent, eq(talent.id, sessions.talentId))
+        .innerJoin(agencies, eq(agencies.id, talent.agencyId))
+        .where(
+          and(
+            eq(backgroundTokens.hash, hash),
+            gt(sessions.expiresAt, NOW),
             eq(talent.status, 'active'),
           ),
         ),
@@ -89,6 +110,7 @@ export function createAuthenticators(db: Database): Authenticators {
 
   return {
     talent: token => byAccessToken({ hash: hashSecret(token) }),
+    background: token => byBackgroundToken({ hash: hashSecret(token) }),
     staff: token => byStaffCookie({ hash: hashSecret(token) }),
     agency: key => byApiKey({ hash: hashSecret(key) }),
   };

@@ -2,6 +2,7 @@ import { endpoints } from '@callmark/contract';
 import type { Context } from '../../platform/context';
 import { languageOf } from '../../platform/http/errors';
 import type { Route } from '../../platform/http/route';
+import { createBackgroundToken } from './background-tokens';
 import { INVITATION_PAGE_POLICY, invitationPage } from './invitation-page';
 import { changePassword, setPassword } from './passwords';
 import { createRateLimits } from './rate-limits';
@@ -17,6 +18,9 @@ export function accountRoutes(route: Route, context: Context): void {
   route(endpoints.login, ({ body }) => signIn(db, limits, accounts, body));
   route(endpoints.refresh, ({ body }) => refreshSession(db, body.refreshToken));
   route(endpoints.logout, ({ body }) => endSession(db, body.refreshToken));
+  route(endpoints.createBackgroundToken, ({ caller }) =>
+    createBackgroundToken(db, caller),
+  );
   route(endpoints.signInOptions, async () => ({ mailsCodes: mailer !== null }));
   route(endpoints.requestPasswordCode, ({ body }) =>
     requestReset(context, limits, 'talent', body.email),

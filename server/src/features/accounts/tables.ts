@@ -43,6 +43,19 @@ export const tokenPairs = pgTable(
   table => [index('token_pairs_by_session').on(table.sessionId)],
 );
 
+/** A phone keeps one outside its biometric lock, so it may do very little. */
+export const backgroundTokens = pgTable(
+  'background_tokens',
+  {
+    hash: text().primaryKey(),
+    sessionId: uuid()
+      .notNull()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    createdAt: instant().notNull().default(NOW),
+  },
+  table => [index('background_tokens_by_session').on(table.sessionId)],
+);
+
 /** The refresh tokens that a deactivation ended, so that their phones can be told why. */
 export const closedSessions = pgTable('closed_sessions', {
   refreshHash: text().primaryKey(),

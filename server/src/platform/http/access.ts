@@ -1,6 +1,6 @@
 import type { Access, Endpoint } from '@callmark/contract';
 import type { Request } from 'express';
-import { type Caller, rightsOf } from '../caller';
+import { BACKGROUND_TOKEN_PREFIX, type Caller, rightsOf } from '../caller';
 import type { Context } from '../context';
 import { Refusal } from '../refusal';
 import { withoutConfidential } from './confidential';
@@ -47,6 +47,9 @@ export function createIdentify({
     const bearer = /^Bearer +(\S+)$/i.exec(
       request.headers.authorization ?? '',
     )?.[1];
+    if (access === 'talent' && bearer?.startsWith(BACKGROUND_TOKEN_PREFIX)) {
+      return authenticate.background(bearer);
+    }
     if (bearer && access !== 'staff') {
       return authenticate[access](bearer);
     }
