@@ -409,6 +409,7 @@ test('shows a supervisor only their events, with no money, and lets payroll only
   await button(payroll, 'More actions').click();
   await expect(payroll.getByRole('menuitem')).toHaveText([
     'Sign-in sheet',
+    'Timesheets',
     'Correct the rate',
   ]);
   await expect(payroll.getByRole('main')).not.toContainText(/Edit|Add people/);

@@ -40,6 +40,7 @@ const standingSchema = z.enum([
   'checked_in',
   'checked_out',
   'applied',
+  'applied_on_old_terms',
   'waiting_list',
   'unanswered',
   'offered',

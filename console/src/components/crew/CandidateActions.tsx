@@ -1,19 +1,11 @@
-import type { CrewStanding, Shift, ShiftCandidate } from '@callmark/contract';
+import type { Shift, ShiftCandidate } from '@callmark/contract';
 import { api } from '../../api';
 import { useBulk } from '../table/bulk';
 import { BookButton } from './BookButton';
 import { useT } from './locale';
 import { RowButton } from './RowButton';
+import { isBooked } from './standing';
 import { StandingPill } from './StandingPill';
-
-const BOOKED: CrewStanding[] = [
-  'booked',
-  'confirmed',
-  'new_terms',
-  'asks_to_drop_out',
-  'checked_in',
-  'checked_out',
-];
 
 interface CandidateActionsProps {
   shift: Pick<Shift, 'id' | 'status'>;
@@ -28,7 +20,7 @@ export function CandidateActions({
 }: CandidateActionsProps): React.JSX.Element {
   const t = useT();
   const offer = useBulk(api.makeOffers, count => t('offered', { count }));
-  if (standing && BOOKED.includes(standing)) {
+  if (standing && isBooked({ standing })) {
     return <StandingPill standing={standing} />;
   }
   const mayOffer =

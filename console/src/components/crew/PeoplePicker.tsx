@@ -15,6 +15,7 @@ import { DataTable } from '../table/DataTable';
 import { CandidateActions } from './CandidateActions';
 import { useT } from './locale';
 import { nameAmong } from './names';
+import { isBooked } from './standing';
 import { useSuitabilityColumns } from './suitability-columns';
 
 const WEIGHED_BY: QueryMeta = {
@@ -71,7 +72,7 @@ export function PeoplePicker({
         <PersonCell
           name={name}
           detail={[
-            standing && t(`standing.${standing}`),
+            standing && !isBooked({ standing }) && t(`standing.${standing}`),
             isInvited && t('picker.invited'),
             roles.join(', '),
           ]

@@ -9,6 +9,7 @@ const TONES: Partial<Record<CrewStanding, Tone>> = {
   applied: 'info',
   offered: 'info',
   new_terms: 'warning',
+  applied_on_old_terms: 'warning',
   asks_to_drop_out: 'danger',
   no_show: 'danger',
 };

@@ -1,15 +1,29 @@
-import type { BookingCheck, Suitability } from '@callmark/contract';
+import type {
+  BookingCheck,
+  CrewStanding,
+  Suitability,
+} from '@callmark/contract';
 import { useFormat } from '../../lib/format';
 import type { Column } from '../table/columns';
 import { useT } from './locale';
 import { QualificationList } from './QualificationList';
 import { TwoLines } from '../display/TwoLines';
+import { isBooked } from './standing';
 import { Verdict } from './Verdict';
 import { useCheckWording } from './wording';
 
 interface Weighed {
+  standing: CrewStanding | null;
   suitability: Suitability | null;
   overridden?: BookingCheck[];
+}
+
+/** Of someone who is booked, only an obstacle is news. */
+function verdictOn(row: Weighed): Suitability | null {
+  const { cause, warnings = [] } = row.suitability ?? {};
+  return isBooked(row) && !cause && warnings.length === 0
+    ? null
+    : row.suitability;
 }
 
 /** `room` is the width that the table's other columns need. These give way as it runs short. */
@@ -51,12 +65,18 @@ export function useSuitabilityColumns(room: number): Column<Weighed>[] {
       id: 'availability',
       header: t('availability'),
       width: 196,
-      value: ({ suitability }) =>
-        suitability && word.findings(suitability).join(', '),
-      cell: ({ suitability, overridden }) =>
-        suitability && (
-          <Verdict suitability={suitability} overridden={overridden} />
-        ),
+      value(row) {
+        const verdict = verdictOn(row);
+        return verdict && word.findings(verdict).join(', ');
+      },
+      cell(row) {
+        const verdict = verdictOn(row);
+        return (
+          verdict && (
+            <Verdict suitability={verdict} overridden={row.overridden} />
+          )
+        );
+      },
     },
   ];
 }

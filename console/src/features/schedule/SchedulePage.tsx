@@ -1,7 +1,7 @@
 import { addDays, mondayOf } from '@callmark/contract';
 import { Button, SegmentedControl } from '@mantine/core';
 import { Outlet } from '@tanstack/react-router';
-import { CalendarDays, Copy, Plus } from 'lucide-react';
+import { CalendarDays, Copy, Plus, Upload } from 'lucide-react';
 import { api } from '../../api';
 import { LinkButton } from '../../components/display/links';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -78,6 +78,13 @@ export function SchedulePage(): React.JSX.Element {
                 {t('copyWeek')}
               </Button>
             )}
+            <LinkButton
+              to="/import/shifts"
+              variant="default"
+              leftSection={<Upload />}
+            >
+              {t('import')}
+            </LinkButton>
             <LinkButton to="/schedule/new-shift" search variant="default">
               {t('newShift')}
             </LinkButton>

@@ -101,7 +101,7 @@ export function ShiftList({ query, empty }: ShiftListProps): React.JSX.Element {
     {
       id: 'fill',
       header: t('common.status'),
-      width: 140,
+      width: 160,
       value: shift => word.state(fillOf(shift)).words,
       cell: shift => (
         <>

@@ -1,4 +1,5 @@
 import { createRoute, lazyRouteComponent } from '@tanstack/react-router';
+import { api, queryClient, queryOptions } from '../../api';
 import { frameRoute } from '../../lib/routes';
 import {
   additionFilters,
@@ -22,6 +23,11 @@ const scheduleRoute = createRoute({
 const eventRoute = createRoute({
   getParentRoute,
   path: 'events/$id',
+  loader({ params }) {
+    void queryClient.prefetchQuery(
+      queryOptions(api.getEventOverview, { params }),
+    );
+  },
   validateSearch: crewFilters,
   staticData: TO_READ,
   component: lazyRouteComponent(() => import('./event/EventPage'), 'EventPage'),
@@ -30,6 +36,11 @@ const eventRoute = createRoute({
 const shiftRoute = createRoute({
   getParentRoute,
   path: 'shifts/$id',
+  loader({ params }) {
+    void queryClient.prefetchQuery(
+      queryOptions(api.getShiftOverview, { params }),
+    );
+  },
   validateSearch: crewFilters,
   staticData: TO_READ,
   component: lazyRouteComponent(() => import('./shift/ShiftPage'), 'ShiftPage'),

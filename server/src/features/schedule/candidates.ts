@@ -27,6 +27,7 @@ const ORDER = sql`${talent.searchText}, ${talent.id}`;
 const STILL_WANTED: (CrewStanding | null)[] = [
   null,
   'applied',
+  'applied_on_old_terms',
   'waiting_list',
   'unanswered',
   'offered',

@@ -131,6 +131,8 @@ it('says where each of the crew stands, page after page', async ({
   const { items: booked } = await agency.call(api.bookManyDirectly, {
     body: { shiftId: shift.id, talentIds: [ana.id, ben.id, cai.id, dev.id] },
   });
+  const gus = await agency.addTalent({ firstName: 'Gus', lastName: '' });
+  await gus.apply(shift);
   await agency.call(api.editShift, { params: shift, body: { breakMin: 20 } });
   await ana.call(endpoints.confirmBooking, { params: booked[0] });
   await ben.call(endpoints.releaseBooking, {
@@ -154,17 +156,20 @@ it('says where each of the crew stands, page after page', async ({
     ['Cai', 'checked_in', null],
     ['Dev', 'new_terms', null],
   ]);
+  expect(await standings('applied')).toEqual([
+    ['Gus', 'applied_on_old_terms', null],
+  ]);
   expect(await standings('off')).toEqual([['Eli', 'declined', 'Too far']]);
   expect(await standings('offered')).toEqual([['Fay', 'offered', null]]);
   expect(
     await agency.call(api.getShiftOverview, { params: shift }),
   ).toMatchObject({
     shift: { dropOuts: 1 },
-    crew: { booked: 4, applied: 0, offered: 1, off: 1 },
+    crew: { booked: 4, applied: 1, offered: 1, off: 1 },
     isWorked: true,
   });
   expect(await agency.call(api.getFreePeople, { params: shift })).toEqual({
-    talentIds: [fay.id],
+    talentIds: [fay.id, gus.id],
   });
 });
 

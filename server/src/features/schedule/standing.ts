@@ -22,7 +22,7 @@ const OF_APPLICATION = sql<CrewStanding>`case ${applications.status}
     when ${applications.confirmedAt} is not null then 'confirmed'
     else 'booked' end)
   when 'applied' then case ${shiftStatus}
-    when 'open' then case when ${applications.agreedTerms} is null then 'applied' else 'new_terms' end
+    when 'open' then case when ${applications.agreedTerms} is null then 'applied' else 'applied_on_old_terms' end
     when 'full' then 'waiting_list'
     else 'unanswered' end
   when 'cancelled' then case

@@ -5,6 +5,7 @@ import { BookButton } from '../../../components/crew/BookButton';
 import { CancelBookingDialog } from '../../../components/crew/CancelBookingDialog';
 import { DeclineDialog } from '../../../components/crew/DeclineDialog';
 import { RowButton } from '../../../components/crew/RowButton';
+import { hasArrived } from '../../../components/crew/standing';
 import { useOpenDialog } from '../../../components/overlays/dialogs';
 import { useWrite } from '../../../lib/write';
 import { useT } from './locale';
@@ -57,11 +58,7 @@ export function CrewActions({ place, group }: CrewActionsProps): ReactNode {
       </RowButton>
     );
   }
-  if (
-    group !== 'booked' ||
-    standing === 'checked_in' ||
-    standing === 'checked_out'
-  ) {
+  if (group !== 'booked' || hasArrived(place)) {
     return null;
   }
   const hasAsked = standing === 'asks_to_drop_out';

@@ -1,7 +1,7 @@
 import type { EventOverview } from '@callmark/contract';
 import { Button } from '@mantine/core';
 import { Outlet, useNavigate } from '@tanstack/react-router';
-import { Ban, Copy, MapPin, Pencil, Printer } from 'lucide-react';
+import { Ban, Clock, Copy, MapPin, Pencil, Printer } from 'lucide-react';
 import { api } from '../../../api';
 import { LinkButton } from '../../../components/display/links';
 import { StatusPill } from '../../../components/display/StatusPill';
@@ -44,7 +44,8 @@ function Contents({
   const copy = useCopy();
   const cancel = useCancel();
   const dropOuts = useFillWording().dropOuts(fill);
-  const mayWrite = useCan()(api.editEvent);
+  const can = useCan();
+  const mayWrite = can(api.editEvent);
   const params = { id: event.id };
   const subject: Subject = {
     kind: 'event',
@@ -87,6 +88,17 @@ function Contents({
                 isShown: mayWrite && isAhead(fill),
                 onClick: () =>
                   navigate({ to: '/events/$id/details', params, search: true }),
+              },
+              {
+                label: t('common.pages.timesheets'),
+                icon: Clock,
+                isShown:
+                  can('timesheets') && days.some(day => day <= format.today()),
+                onClick: () =>
+                  navigate({
+                    to: '/timesheets',
+                    search: { eventId: event.id },
+                  }),
               },
               {
                 label: t('cancel'),

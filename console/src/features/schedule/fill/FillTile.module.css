@@ -2,7 +2,7 @@
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 1px;
-  max-width: 300px;
+  max-width: 480px;
   padding: 7px 9px;
   border: 1px solid transparent;
   border-radius: 8px;
@@ -32,10 +32,11 @@
 }
 
 .heading {
+  display: -webkit-box;
   overflow: hidden;
   font-weight: 600;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
 }
 
 .line {

@@ -83,7 +83,7 @@ export function RoleRows({
     props: ComponentProps<'button'>,
   ): ReactNode {
     return (
-      <Tooltip label={label}>
+      <Tooltip label={label} withinPortal={false} floatingStrategy="fixed">
         <ActionIcon aria-label={named(label)} {...props}>
           <Icon />
         </ActionIcon>
@@ -135,6 +135,11 @@ export function RoleRows({
             />
           </td>
         ))}
+        {days.length === 0 && (
+          <td>
+            <div className={classes.noDays}>{t('noDays')}</div>
+          </td>
+        )}
         <td className={classes.actions}>
           {action(t('options'), SlidersHorizontal, {
             'aria-expanded': isOpen,
@@ -148,7 +153,7 @@ export function RoleRows({
         </td>
       </tr>
       <tr className={classes.beneath}>
-        <td colSpan={cellLabels.size + 1}>
+        <td colSpan={COLUMNS.length + (days.length || 1) + 1}>
           {[...cellLabels].map(([field, label]) => {
             const { error } = inputs(field);
             return (

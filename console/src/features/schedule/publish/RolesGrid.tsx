@@ -50,6 +50,7 @@ export function RolesGrid({
                   {format.day(day)}
                 </th>
               ))}
+              {days.length === 0 && <th>{labels.spots}</th>}
               <th className={classes.actions}>
                 <VisuallyHidden>{t('actions')}</VisuallyHidden>
               </th>

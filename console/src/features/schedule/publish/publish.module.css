@@ -86,6 +86,13 @@
   text-align: center;
 }
 
+.noDays {
+  padding-inline: 3px 24px;
+  color: var(--muted);
+  font-size: var(--mantine-font-size-sm);
+  white-space: nowrap;
+}
+
 .actions {
   line-height: 0;
   white-space: nowrap;

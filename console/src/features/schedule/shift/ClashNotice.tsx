@@ -3,6 +3,7 @@ import { Checkbox } from '@mantine/core';
 import { type ReactNode, useState } from 'react';
 import { useCancellationPreview } from '../../../components/crew/cancellation-preview';
 import { useT as useCrewT } from '../../../components/crew/locale';
+import { hasArrived } from '../../../components/crew/standing';
 import { Notice } from '../../../components/feedback/Notice';
 import { useFormat } from '../../../lib/format';
 import { useT } from './locale';
@@ -37,9 +38,7 @@ export function ClashNotice({
   if (times !== refused) {
     return otherwise;
   }
-  const hasArrived = places.some(
-    ({ standing }) => standing === 'checked_in' || standing === 'checked_out',
-  );
+  const isTooLate = places.some(hasArrived);
   const pay =
     cost &&
     (cost.owedTo > 0
@@ -51,8 +50,8 @@ export function ClashNotice({
   return (
     <Notice tone="warning" role="alert" title={t('clash.title')}>
       {format.list(places.map(({ name }) => name))}.{' '}
-      {hasArrived && t('clash.checkedIn')}
-      {!hasArrived && (
+      {isTooLate && t('clash.checkedIn')}
+      {!isTooLate && (
         <Checkbox
           mt="xs"
           label={t('clash.release')}

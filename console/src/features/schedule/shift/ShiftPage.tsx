@@ -2,6 +2,7 @@ import { dayOf, hasBegun, type ShiftOverview } from '@callmark/contract';
 import { Outlet, useNavigate } from '@tanstack/react-router';
 import {
   Ban,
+  Clock,
   Coins,
   Copy,
   History,
@@ -56,6 +57,7 @@ function Contents({
   const copy = useCopy();
   const cancel = useCancel();
   const params = { id };
+  const mayHaveHours = isWorked || hasBegun(shift, Date.now());
   const subject: Subject = { kind: 'shift', id, name: `${title}, ${role}` };
 
   const choices = [
@@ -72,10 +74,15 @@ function Contents({
       onClick: () => navigate({ to: '/shifts/$id/sheet', params }),
     },
     {
+      label: t('common.pages.timesheets'),
+      icon: Clock,
+      isShown: can('timesheets') && mayHaveHours,
+      onClick: () => navigate({ to: '/timesheets', search: { shiftId: id } }),
+    },
+    {
       label: t('rate.action'),
       icon: Coins,
-      isShown:
-        can(api.correctRate) && (isWorked || hasBegun(shift, Date.now())),
+      isShown: can(api.correctRate) && mayHaveHours,
       onClick: () =>
         show(t('rate.action'), <RateCorrectionForm shift={shift} />),
     },
