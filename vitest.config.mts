@@ -6,7 +6,7 @@ export default defineConfig({
     include: ['{contract,server,console,src,dev,test,bench}/**/*.test.ts'],
     // A phone, and a server, in another zone than the agency's.
     env: { TZ: 'America/Los_Angeles' },
-    // A file may run two servers of 11 connections, and PostgreSQL allows 100 by default.
+    // A file may run two servers, which seldom fill their 17 connections, and PostgreSQL allows 100 by default.
     maxWorkers: Math.min(3, availableParallelism()),
     testTimeout: 60_000,
     hookTimeout: 120_000,

@@ -65,6 +65,7 @@ export * from './schemas/payroll-overview';
 export * from './schemas/people-overview';
 export * from './schemas/profile';
 export * from './schemas/qualification';
+export * from './schemas/restore';
 export * from './schemas/schedule';
 export * from './schemas/search';
 export * from './schemas/shift';

@@ -15,6 +15,7 @@ export const LIMITS = {
   expenseCents: 10_000_00,
   spanDays: 14,
   pageSize: 500,
+  markDays: 90,
   bulkItems: 5000,
   shiftsAtOnce: 1000,
   importBytes: 50 * 1024 * 1024,

@@ -15,6 +15,7 @@ import { expenseRoutes } from './features/expenses/routes';
 import { formRoutes } from './features/forms/routes';
 import { healthRoutes } from './features/health/routes';
 import { hoursQueryRoutes } from './features/hours-queries/routes';
+import { oldRecordSweep } from './features/housekeeping/old-records';
 import { sweep } from './features/housekeeping/sweep';
 import { importRoutes } from './features/imports/routes';
 import { uploadSweep } from './features/media/removal';
@@ -34,6 +35,7 @@ import { privacyRoutes } from './features/privacy/routes';
 import { announceShifts } from './features/publishing/announce';
 import { publishingRoutes } from './features/publishing/routes';
 import { qualificationRoutes } from './features/qualifications/routes';
+import { restoreRoutes } from './features/restores/routes';
 import { reviewRoutes } from './features/reviews/routes';
 import { scheduleRoutes } from './features/schedule/routes';
 import { schedulingRoutes } from './features/scheduling/routes';
@@ -51,6 +53,7 @@ import { timesheetRoutes } from './features/timesheets/routes';
 import { toDoRoutes } from './features/to-do/routes';
 import { venueRoutes } from './features/venues/routes';
 import type { Context } from './platform/context';
+import { positionNote } from './platform/history/position-file';
 import type { Route } from './platform/http/route';
 import type { Task } from './platform/jobs/queue';
 
@@ -96,6 +99,7 @@ export const ROUTES: ((route: Route, context: Context) => void)[] = [
   timesheetOverviewRoutes,
   adjustmentRoutes,
   importRoutes,
+  restoreRoutes,
   agencyRoutes,
   staffRoutes,
   auditRoutes,
@@ -111,4 +115,6 @@ export const TASKS: Task<never>[] = [
   sweep,
   uploadSweep,
   timesheetSweep,
+  oldRecordSweep,
+  positionNote,
 ];

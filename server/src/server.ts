@@ -9,11 +9,23 @@ import { createAuthenticators } from './features/accounts/authenticate';
 import { type Realtime, startRealtime } from './features/realtime/realtime';
 import { catchUpTimesheets } from './features/timesheets/catch-up';
 import { migrate } from './migrate';
+import { createAdmission, dividePool } from './platform/admission/admission';
 import type { Context } from './platform/context';
-import { connect, SERVING_TIMEOUTS } from './platform/db/database';
+import {
+  type Connection,
+  connect,
+  SERVING_TIMEOUTS,
+} from './platform/db/database';
+import { notePosition } from './platform/history/position-file';
+import { recordRun } from './platform/history/runs';
 import { serveConsole } from './platform/http/console';
 import { drainable } from './platform/http/drain';
 import { createLogger } from './platform/http/logging';
+import {
+  BODY_LIMITS,
+  type BodyLimits,
+  limitSlowBodies,
+} from './platform/http/slow-bodies';
 import { createListener } from './platform/http/tls';
 import { type Jobs, startJobs } from './platform/jobs/runner';
 import { createMailer, type Mailer } from './platform/mailer';
@@ -32,6 +44,7 @@ const CONSOLE_BUILD = fileURLToPath(
 export interface ServerOverrides {
   mailer?: Mailer;
   logDestination?: DestinationStream;
+  bodyLimits?: BodyLimits;
   ssoRedirectUris?: readonly string[];
   /** Answers everything under `/console`. */
   console?: RequestHandler;
@@ -48,17 +61,26 @@ export async function startServer(
   overrides: ServerOverrides = {},
 ): Promise<RunningServer> {
   const log = createLogger(settings.LOG_LEVEL, overrides.logDestination);
-  const { db, pool } = connect(
-    settings.DATABASE_URL,
-    err => log.warn({ err }, 'a database connection dropped'),
-    SERVING_TIMEOUTS,
-  );
+  const sizes = dividePool(settings.DATABASE_POOL_SIZE);
+  const connectPool = (size: number): Connection =>
+    connect(settings.DATABASE_URL, {
+      size,
+      timeouts: SERVING_TIMEOUTS,
+      onDropped: err => log.warn({ err }, 'a database connection dropped'),
+      prepare: recordRun,
+    });
+  const { db, pool } = connectPool(sizes.main);
+  const reserved = connectPool(sizes.reserved);
+  const disconnect = (): Promise<unknown> =>
+    Promise.all([pool.end(), reserved.pool.end()]);
   const context: Context = {
     db,
     pool,
+    reserved,
+    admission: createAdmission(sizes),
     settings,
     log,
-    authenticate: createAuthenticators(db),
+    authenticate: createAuthenticators(reserved.db),
     mailer: overrides.mailer ?? createMailer(settings),
     ssoRedirectUris: overrides.ssoRedirectUris ?? [],
   };
@@ -66,6 +88,7 @@ export async function startServer(
     overrides.console ?? serveConsole(CONSOLE_BUILD, settings);
   const http = createListener(settings, createApp(context, consolePages));
   http.keepAliveTimeout = KEEP_ALIVE_MS;
+  limitSlowBodies(http, overrides.bodyLimits ?? BODY_LIMITS);
   const drain = drainable(http);
   let realtime: Realtime | undefined;
   let jobs: Jobs | undefined;
@@ -73,6 +96,7 @@ export async function startServer(
     // A migration may rightly take longer than any request.
     const untimed = connect(settings.DATABASE_URL).pool;
     await migrate(untimed).finally(() => untimed.end());
+    await notePosition(context);
     // A migration may leave timesheets for the server to price.
     await catchUpTimesheets(db);
     realtime = await startRealtime(http, context);
@@ -80,7 +104,7 @@ export async function startServer(
     await once(http.listen(settings.PORT, settings.HOST, BACKLOG), 'listening');
   } catch (error) {
     await Promise.all([realtime?.close(), jobs?.stop()]);
-    await pool.end();
+    await disconnect();
     throw error;
   }
 
@@ -89,7 +113,7 @@ export async function startServer(
     context,
     async close() {
       await Promise.all([drain(), realtime.close(), jobs.stop()]);
-      await pool.end();
+      await disconnect();
     },
   };
 }

@@ -44,6 +44,7 @@ export function samplesFor({
     endDate: '2191-01-01',
     periodStart: '2000-01-01',
     periodEnd: '2199-01-01',
+    payDate: '2199-01-01',
     category: 'meals',
     amount: '12.50',
     date: '2020-01-01',

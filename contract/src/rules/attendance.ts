@@ -32,11 +32,13 @@ export function whyNotCheckIn(
     return 'not_booked';
   }
   const opensAt = checkInOpensAt(facts.shift, facts.agency);
-  const inWindow =
-    now >= opensAt - CLOCK_TOLERANCE_MS &&
-    toMs(at) >= opensAt &&
-    toMs(at) <= toMs(facts.shift.endTime);
-  return inWindow ? null : 'outside_window';
+  if (toMs(at) < opensAt) {
+    return 'outside_window';
+  }
+  if (now < opensAt - CLOCK_TOLERANCE_MS) {
+    return 'clock_ahead';
+  }
+  return toMs(at) <= toMs(facts.shift.endTime) ? null : 'outside_window';
 }
 
 export function whyNotCheckOut(

@@ -22,6 +22,13 @@ const refusals: Record<Cause, string> = {
   slot_overlap: 'This overlaps another time on the same day.',
   email_taken: 'Someone at this agency already has that email.',
   choose_agency: 'Choose which agency to sign in to.',
+  clock_ahead:
+    'Check-in has not opened yet: this phone’s clock is ahead. Set its date and time, and check in when you arrive.',
+  sync_busy: 'Many phones are updating at once. Yours will follow shortly.',
+  restore_unconfirmed:
+    'Pay runs are stopped, because the records were restored from a backup. Record what you have paid since, and then confirm.',
+  restored_again:
+    'The records have been restored again. Check what you have paid since that backup, and then confirm.',
   resync: 'Everything must be fetched afresh.',
   wrong_state: 'That can no longer be done.',
   changed:

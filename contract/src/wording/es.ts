@@ -24,6 +24,14 @@ export const es: Wording = {
     slot_overlap: 'Coincide con otro horario del mismo día.',
     email_taken: 'Alguien de esta agencia ya tiene ese correo.',
     choose_agency: 'Elige en qué agencia quieres entrar.',
+    clock_ahead:
+      'Aún no se puede fichar: el reloj de este teléfono va adelantado. Ajusta su fecha y hora, y ficha cuando llegues.',
+    sync_busy:
+      'Hay muchos teléfonos actualizándose a la vez. El tuyo lo hará enseguida.',
+    restore_unconfirmed:
+      'No se pueden generar pagos porque los datos se han restaurado de una copia de seguridad. Registra lo que hayas pagado desde entonces y confírmalo.',
+    restored_again:
+      'Los datos se han vuelto a restaurar. Comprueba lo que has pagado desde esa copia y confírmalo.',
     resync: 'Hay que volver a descargarlo todo.',
     wrong_state: 'Eso ya no se puede hacer.',
     changed:

@@ -42,10 +42,18 @@ function addressList(proxies: string[]): BlockList | undefined {
   return proxies.length > 0 ? list : undefined;
 }
 
+const POOL_SIZE_ADVICE = 'must be a whole number from 8 to 500';
+
 const settingsSchema = z.object({
   DATABASE_URL: z
     .string('is required')
     .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address'),
+  DATABASE_POOL_SIZE: z.coerce
+    .number(POOL_SIZE_ADVICE)
+    .int(POOL_SIZE_ADVICE)
+    .min(8, POOL_SIZE_ADVICE)
+    .max(500, POOL_SIZE_ADVICE)
+    .default(16),
   PUBLIC_URL: z
     .url({
       protocol: /^https?$/,

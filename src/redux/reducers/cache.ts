@@ -1,84 +1,33 @@
-import {
-  type Agency,
-  LIST_NAMES,
-  type ListName,
-  type Profile,
-} from '@callmark/contract';
+import { LIST_NAMES, type Profile } from '@callmark/contract';
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type {
   Account,
   AnyRecord,
-  ById,
+  CacheState,
   Lists,
   OwnList,
   OwnRecord,
+  PageResult,
   SyncResult,
 } from '../types/cache';
+import { afterPage, afterSync } from './apply-sync';
 import { conformAgency, conformerOf, conformProfile } from './conform-records';
 import { syncBegan } from './connection';
-import {
-  forgetEndedShifts,
-  keepRead,
-  mergeList,
-  newer,
-  replace,
-} from './merge-records';
+import { keepRead, newer } from './merge-records';
 import { sessionEnded } from './session';
-
-/** The phone's copy of the server's records, for one person. */
-export interface CacheState extends Lists {
-  agency: Agency | null;
-  profile: Profile | null;
-  /** The server's mark for what the lists already hold. */
-  asOf: string | null;
-  lastSyncedAt: number | null;
-  /** Notifications read here, which the server has yet to hear of. */
-  unsentReads: string[];
-  /** Ids of the records that came in answer to a call, since the latest sync began. */
-  answered: ById<true>;
-  /** Ids that a late answer must not bring back. */
-  deleted: ById<true>;
-}
 
 const initialState: CacheState = {
   ...(Object.fromEntries(LIST_NAMES.map(name => [name, {}])) as Lists),
   agency: null,
   profile: null,
   asOf: null,
+  pendingPages: [],
+  unconfirmed: {},
   lastSyncedAt: null,
   unsentReads: [],
   answered: {},
   deleted: {},
 };
-
-function afterSync(cached: CacheState, result: SyncResult): CacheState {
-  const { answered } = cached;
-  const { whole } = result;
-  const profile = conformProfile(result.profile);
-  const deleted = { ...cached.deleted };
-  const next = { ...cached, deleted };
-  const lists: Record<ListName, ById<AnyRecord>> = next;
-  for (const changes of result.changes) {
-    const { list, removed } = changes;
-    const items = changes.items.map(conformerOf(list));
-    lists[list] = mergeList(
-      cached[list],
-      { list, items, removed },
-      { whole, answered },
-    );
-    for (const id of removed) {
-      deleted[id] = true;
-    }
-  }
-  return {
-    ...next,
-    shifts: forgetEndedShifts(next, result.now),
-    agency: replace(cached.agency, conformAgency(result.agency)),
-    profile: (answered[profile.id] ? newer : replace)(cached.profile, profile),
-    asOf: result.asOf,
-    lastSyncedAt: result.now,
-  };
-}
 
 const slice = createSlice({
   name: 'cache',
@@ -98,6 +47,14 @@ const slice = createSlice({
       state.profile?.id === payload.profile.id
         ? afterSync(original(state) ?? state, payload)
         : state,
+
+    pageSynced: (state, { payload }: PayloadAction<PageResult>) =>
+      afterPage(original(state) ?? state, payload),
+
+    markRefused(state) {
+      state.asOf = null;
+      state.pendingPages = [];
+    },
 
     profileAnswered(state, { payload }: PayloadAction<Profile>) {
       if (state.profile?.id === payload.id) {
@@ -150,6 +107,8 @@ export const cacheReducer = slice.reducer;
 export const {
   accountOpened,
   synced,
+  pageSynced,
+  markRefused,
   profileAnswered,
   recordAnswered,
   recordDeleted,

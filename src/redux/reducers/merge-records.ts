@@ -47,7 +47,7 @@ function without<Item>(list: ById<Item>, ids: string[]): ById<Item> {
 export function mergeList(
   cached: ById<AnyRecord>,
   { items, removed }: ListChanges,
-  { whole, answered }: { whole: boolean; answered: ById<true> },
+  answered: ById<true>,
 ): ById<AnyRecord> {
   const changed: Record<string, AnyRecord> = {};
   for (const item of items) {
@@ -62,12 +62,9 @@ export function mergeList(
   }
 
   const sent = new Set(items.map(item => item.id));
-  const missing = whole
-    ? Object.keys(cached).filter(id => !answered[id])
-    : removed.filter(id => cached[id]);
   const kept = without(
     cached,
-    missing.filter(id => !sent.has(id)),
+    removed.filter(id => cached[id] && !sent.has(id)),
   );
   return Object.keys(changed).length > 0 ? { ...kept, ...changed } : kept;
 }
@@ -77,7 +74,11 @@ export function mergeList(
  * So a shift must also have ended by the latest `updatedAt` that the server has sent.
  */
 export function forgetEndedShifts(
-  { shifts, applications }: Pick<Lists, 'shifts' | 'applications'>,
+  {
+    shifts,
+    applications,
+    timesheets,
+  }: Pick<Lists, 'shifts' | 'applications' | 'timesheets'>,
   phoneNow: number,
 ): Lists['shifts'] {
   const all = Object.values(shifts);
@@ -87,7 +88,7 @@ export function forgetEndedShifts(
   );
   const now = Math.min(phoneNow, toMs(stamp));
   const applied = new Set(
-    Object.values(applications).map(each => each.shiftId),
+    Object.values({ ...applications, ...timesheets }).map(each => each.shiftId),
   );
   return without(
     shifts,

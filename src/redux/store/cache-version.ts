@@ -1,12 +1,11 @@
 import { LIST_NAMES } from '@callmark/contract';
 import type { PersistedState } from 'redux-persist';
-import type { CacheState } from '../reducers/cache';
 import {
   conformAgency,
   conformerOf,
   conformProfile,
 } from '../reducers/conform-records';
-import type { AnyRecord } from '../types/cache';
+import type { AnyRecord, CacheState } from '../types/cache';
 
 /** Raise this when a synced schema changes. A test fails until you do. */
 export const CACHE_VERSION = 2;

@@ -9,14 +9,17 @@ export class RefusalError extends Error {
   override readonly name = 'RefusalError';
   readonly refusal: RefusalBody;
   readonly status: number;
+  readonly retryAfterS?: number;
 
   constructor(
     refusal: RefusalBody,
     status: number = STATUS_BY_CODE[refusal.code],
+    retryAfterS?: number,
   ) {
     super(refusal.reason);
     this.refusal = refusal;
     this.status = status;
+    this.retryAfterS = retryAfterS;
   }
 }
 

@@ -56,7 +56,10 @@ export function readReply(
   const { status, headers, data } = response;
   if (status >= 300) {
     const refusal = refusalIn(response);
-    throw refusal ? new RefusalError(refusal, status) : new UnreachableError();
+    const retryAfterS = Number(headers['retry-after']) || undefined;
+    throw refusal
+      ? new RefusalError(refusal, status, retryAfterS)
+      : new UnreachableError();
   }
   if (endpoint.response) {
     const json = jsonOf(data);

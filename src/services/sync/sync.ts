@@ -1,87 +1,82 @@
-import {
-  endpoints,
-  LIST_ENDPOINTS,
-  LIST_NAMES,
-  type ListName,
-  MINUTE_MS,
-  type Page,
-} from '@callmark/contract';
-import { synced } from '../../redux/reducers/cache';
+import { MINUTE_MS } from '@callmark/contract';
+import { markRefused } from '../../redux/reducers/cache';
 import { syncBegan, syncEnded } from '../../redux/reducers/connection';
-import type {
-  AnyRecord,
-  ListChanges,
-  SyncResult,
-} from '../../redux/types/cache';
+import type { CacheState } from '../../redux/types/cache';
 import { coalesce } from '../../utils/concurrency';
-import { isRefusal, UnreachableError } from '../api/errors';
+import { RefusalError, UnreachableError } from '../api/errors';
 import { backoffMs, createTimer } from '../clock';
 import type { Context } from '../context';
+import { readFirstPages, readPendingPage } from './pages';
 
 export interface Sync {
   /** Resolves after a sync that began no earlier than this call. Never rejects. */
   refresh: () => Promise<void>;
 }
 
+function callsForFullSync(error: unknown): boolean {
+  return (
+    error instanceof RefusalError &&
+    (error.refusal.code === 'resync' || error.refusal.cause === 'bad_cursor')
+  );
+}
+
 export function createSync(
-  { api, store, clock, flush, report }: Context,
+  context: Context,
   onSynced: () => void,
 ): Sync & { stop: () => void } {
+  const { api, store, clock, flush, report } = context;
   const retry = createTimer(clock);
+  const comeBack = createTimer(clock);
   let failures = 0;
+  let changesWanted = false;
+  /** The server has no room for a full sync just now. Changes may still be read. */
+  let turnedAway = false;
 
-  async function readToEnd(
-    list: ListName,
-    first: Page<AnyRecord>,
-    updatedSince?: string,
-  ): Promise<ListChanges> {
-    const pages = [first];
-    for (let cursor = first.next; cursor;) {
-      const query = { cursor, updatedSince };
-      const page: Page<AnyRecord> = await api.call(LIST_ENDPOINTS[list], {
-        query,
-      });
-      pages.push(page);
-      cursor = page.next;
+  const cache = (): CacheState => store.getState().cache;
+
+  async function readPages(): Promise<void> {
+    const isDue = cache().asOf ? changesWanted : !turnedAway;
+    changesWanted = false;
+    if (isDue) {
+      await readFirstPages(context);
     }
-    return {
-      list,
-      items: pages.flatMap(page => page.items),
-      removed: pages.flatMap(page => page.removed),
-    };
+    let [page] = cache().pendingPages;
+    while (page && !turnedAway) {
+      await readPendingPage(context, page);
+      // News must not wait for the last page. The run that reads it goes on from here.
+      [page] = changesWanted ? [] : cache().pendingPages;
+    }
   }
 
-  async function fetchSince(updatedSince?: string): Promise<SyncResult> {
-    try {
-      const answer = await api.call(endpoints.sync, {
-        query: { updatedSince },
-      });
-      const changes = await Promise.all(
-        // An earlier server lacks the newer lists.
-        LIST_NAMES.filter(list => list in answer).map(list =>
-          readToEnd(list, answer[list], updatedSince),
-        ),
-      );
-      const { agency, profile, asOf } = answer;
-      const whole = !updatedSince;
-      return { agency, profile, asOf, changes, whole, now: clock.now() };
-    } catch (error) {
-      if (updatedSince && isRefusal(error, 'resync')) {
-        return fetchSince();
-      }
+  function startAfreshIfTold(error: unknown): Promise<void> {
+    if (!callsForFullSync(error)) {
       throw error;
     }
+    store.dispatch(markRefused());
+    return readPages();
   }
 
-  const refresh = coalesce(async () => {
-    retry.cancel();
+  function comeBackIfTold(error: unknown): void {
+    if (!(error instanceof RefusalError && error.retryAfterS)) {
+      throw error;
+    }
+    turnedAway = true;
+    comeBack.set((error.retryAfterS + clock.random()) * 1000, () => {
+      turnedAway = false;
+      void run();
+    });
+  }
+
+  const run = coalesce(async () => {
     if (!api.tokens()) {
       return;
     }
+    // A run that only comes back for pages also does what a failed one left undone.
+    changesWanted ||= failures > 0;
+    retry.cancel();
     store.dispatch(syncBegan());
     try {
-      const result = await fetchSince(store.getState().cache.asOf ?? undefined);
-      store.dispatch(synced(result));
+      await readPages().catch(startAfreshIfTold).catch(comeBackIfTold);
       store.dispatch(syncEnded({ failed: false }));
       failures = 0;
       void flush();
@@ -97,5 +92,17 @@ export function createSync(
     }
   });
 
-  return { refresh, stop: retry.cancel };
+  function refresh(): Promise<void> {
+    changesWanted = true;
+    return run();
+  }
+
+  return {
+    refresh,
+    stop() {
+      retry.cancel();
+      comeBack.cancel();
+      turnedAway = false;
+    },
+  };
 }

@@ -15,6 +15,7 @@ import {
   payRunRequestSchema,
   payRunSchema,
 } from '../../schemas/payment';
+import { paidPeriodSchema, restoreStateSchema } from '../../schemas/restore';
 import { agencyEndpoint as agency, byId } from '../endpoint';
 import { byTalentAndShift, paymentQuery } from '../filters';
 
@@ -62,7 +63,31 @@ export const payEndpoints = {
     body: payRunRequestSchema,
     response: payRunSchema,
     description:
-      'Makes one payment a person from ready timesheets, adjustments and approved claims, and pays nothing twice. Corrections to paid work go on whichever run comes next, so a gross can be negative. Held timesheets are `skipped`, by this run and every later one, as is anything else still unpaid from before the period (`earlier_period`) unless you give `includeEarlier`. With the `digest` of a preview, it is refused as `changed` unless it would pay exactly that.',
+      'Makes one payment a person from ready timesheets, adjustments and approved claims, and pays nothing twice. Corrections to paid work go on whichever run comes next, so a gross can be negative. Held timesheets are `skipped`, by this run and every later one, as is anything else still unpaid from before the period (`earlier_period`) unless you give `includeEarlier`. With the `digest` of a preview, it is refused as `changed` unless it would pay exactly that. After the database is restored from a backup, only `dryRun` works until you confirm the restore.',
+    refusals: ['changed', 'wrong_state'],
+  }),
+  getRestore: agency('GET', '/agency/restore', {
+    summary: 'See whether a restore has stopped pay runs',
+    permission: 'payments',
+    response: restoreStateSchema,
+    description:
+      'A backup lacks the payments made after it, so their wages look unpaid. Record each period that you paid after `backupAt`, mark paid any pending payment that you paid, and then confirm.',
+  }),
+  recordPaidPeriod: agency('POST', '/agency/pay-runs/paid', {
+    summary: 'Record a period as already paid',
+    permission: 'payments',
+    body: paidPeriodSchema,
+    response: payRunSchema,
+    description:
+      'Makes the payments that a run on `payDate` would have made, as paid, and tells nobody. If you paid something that it `skipped`, clear that hold and send this again.',
+    refusals: ['changed'],
+  }),
+  confirmRestore: agency('POST', '/agency/restore/:id/confirm', {
+    summary: 'Confirm that everything paid since the backup is on record',
+    permission: 'payments',
+    params: byId,
+    response: restoreStateSchema,
+    description: 'Pay runs then work again. Safe to repeat.',
     refusals: ['changed'],
   }),
   listPayments: agency('GET', '/agency/payments', {

@@ -62,8 +62,11 @@ export const accountEndpoints = {
   }),
   sync: talent('GET', '/sync', {
     summary: 'Read the first page of every list at once',
-    query: query.pick({ updatedSince: true }),
+    query: query.pick({ updatedSince: true, limit: true }),
     response: syncSchema,
+    description:
+      'Without `updatedSince`, `shifts` also holds the upcoming shifts that you applied for, even beyond `limit`. Only a few such syncs run at once: on `too_many`, wait for `Retry-After` and a little longer, at random.',
+    refusals: ['too_many'],
   }),
 
   listNotifications: talent('GET', '/notifications', {

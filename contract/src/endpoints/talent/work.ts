@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import { BOOKING_CHECKS } from '../../rules/booking-checks';
 import {
   applicationSchema,
@@ -36,8 +37,13 @@ import { shiftQuerySchema } from '../filters';
 export const workEndpoints = {
   listShifts: talent('GET', '/shifts', {
     summary: 'List shifts not yet ended, and those I applied for',
-    query: shiftQuerySchema,
+    query: shiftQuerySchema.extend({
+      scope: z.enum(['own', 'shared']).optional(),
+    }),
     response: pageOf(shiftSchema),
+    description:
+      'To read a long list quickly, read `scope=own`, which is those you applied for, and then `scope=shared`. That is every shift not yet ended, without the contact or WhatsApp link even where you are booked. Its pages may be refused as `too_many`, with `Retry-After`.',
+    refusals: ['too_many'],
   }),
   getShift: talent('GET', '/shifts/:id', {
     summary: 'Read a shift',

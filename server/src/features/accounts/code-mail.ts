@@ -1,7 +1,9 @@
 import { endpoints } from '@callmark/contract';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
+import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
+import { groupBy } from '../../platform/group-by';
 import { queue, type Task } from '../../platform/jobs/queue';
 import { agencies } from '../agencies/tables';
 import { mailTo, recipientColumns } from '../mail/recipient';
@@ -21,25 +23,30 @@ const INVITATION_PATHS = {
   staff: '/console/invitation',
 };
 
-export function queueCodeMail(
+export async function queueCodeMail(
   tx: Database,
   kind: AccountKind,
   people: readonly { id: string }[],
   purpose: CodePurpose,
 ): Promise<void> {
-  // An import's invitations must not hold up mail that someone is waiting for.
-  const priority = purpose === 'invitation' && people.length > 1 ? 1 : 0;
-  return queue(
-    tx,
-    mailCode,
-    people.map(({ id }) => ({
+  const table = ACCOUNT_TABLES[kind];
+  const ids = people.map(({ id }) => id);
+  const accounts = await tx
+    .select({ id: table.id, agencyId: table.agencyId })
+    .from(table)
+    .where(isAnyId(table.id, ids));
+  // An import's invitations must not hold up a single one.
+  const ofInvitations = people.length > 1 ? 'bulk' : 'routine';
+  const urgency = purpose === 'reset' ? 'awaited' : ofInvitations;
+  for (const [agencyId, own] of groupBy(accounts, each => each.agencyId)) {
+    const jobs = own.map(({ id }) => ({
       personId: id,
       payload:
         kind === 'staff' ? { staffId: id, purpose } : { talentId: id, purpose },
       topic: purpose,
-      priority,
-    })),
-  );
+    }));
+    await queue(tx, mailCode, jobs, { urgency, agencyId });
+  }
 }
 
 /**

@@ -12,11 +12,16 @@ import { signIn } from './sign-in';
 import { talentAccounts as accounts } from './talent-accounts';
 
 export function accountRoutes(route: Route, context: Context): void {
-  const { db, pool, mailer } = context;
+  const { db, pool, reserved, admission, mailer } = context;
   const limits = createRateLimits(pool, 'talent');
 
   route(endpoints.login, ({ body }) => signIn(db, limits, accounts, body));
-  route(endpoints.refresh, ({ body }) => refreshSession(db, body.refreshToken));
+  // Most check-ins begin with an expired token.
+  route(endpoints.refresh, ({ body }) =>
+    admission.clockings.run('tokens', () =>
+      refreshSession(reserved.db, body.refreshToken),
+    ),
+  );
   route(endpoints.logout, ({ body }) => endSession(db, body.refreshToken));
   route(endpoints.createBackgroundToken, ({ caller }) =>
     createBackgroundToken(db, caller),

@@ -1,8 +1,8 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Application, Cause } from '@callmark/contract';
 import { sql } from 'drizzle-orm';
-import pLimit from 'p-limit';
 import type { TalentCaller } from '../../platform/caller';
-import type { Database } from '../../platform/db/database';
+import type { Context } from '../../platform/context';
 import { insertRows } from '../../platform/db/insert-rows';
 import { found, Refusal } from '../../platform/refusal';
 import { placementRows } from '../shifts/placements';
@@ -24,9 +24,6 @@ interface Applicant {
 }
 
 type Answer = Application | Cause;
-
-/** These transactions queue behind their shift's lock, and must leave connections free for check-ins. */
-const MAX_CONNECTIONS = 3;
 
 async function whyNotEach(
   { tx, caller: { agency } }: LockedRoster,
@@ -79,20 +76,16 @@ async function answerInOrder(
  * Applies for a shift that is offered or auto-booked, and books at once. Someone who fails a check,
  * or just misses the last spot, stays an applicant. People who rush for one shift share a transaction.
  */
-export function createApplyAndBook(
-  db: Database,
-): (applicant: Applicant) => Promise<Application> {
-  const limit = pLimit(MAX_CONNECTIONS);
+export function createApplyAndBook({
+  db,
+  admission,
+}: Context): (applicant: Applicant) => Promise<Application> {
   const queues = new Map<
     string,
     { applicants: Applicant[]; answers: Promise<Answer[]> }
   >();
 
-  function answerQueue(
-    shiftId: string,
-    applicants: Applicant[],
-  ): Promise<Answer[]> {
-    queues.delete(shiftId);
+  function answerQueue(applicants: Applicant[]): Promise<Answer[]> {
     // The roster needs only their agency and kind of caller, which they share.
     const { caller } = found(applicants);
     const placements = applicants.map(({ row }) => row);
@@ -103,12 +96,31 @@ export function createApplyAndBook(
     );
   }
 
+  async function answerInTurn(
+    shiftId: string,
+    applicants: Applicant[],
+  ): Promise<Answer[]> {
+    function closeQueue(): void {
+      if (queues.get(shiftId)?.applicants === applicants) {
+        queues.delete(shiftId);
+      }
+    }
+    // Lets those whose facts were read together join the queue.
+    await nextTurn();
+    return admission
+      .write(found(applicants).caller, () => {
+        closeQueue();
+        return answerQueue(applicants);
+      })
+      .finally(closeQueue);
+  }
+
   return async applicant => {
     const { shiftId } = applicant.row;
     const applicants = queues.get(shiftId)?.applicants ?? [];
     const place = applicants.push(applicant) - 1;
     const answers =
-      queues.get(shiftId)?.answers ?? limit(answerQueue, shiftId, applicants);
+      queues.get(shiftId)?.answers ?? answerInTurn(shiftId, applicants);
     queues.set(shiftId, { applicants, answers });
 
     const answer = found((await answers).slice(place, place + 1));

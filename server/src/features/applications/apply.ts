@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Application, BodyOf, endpoints } from '@callmark/contract';
 import { and, eq, exists, sql } from 'drizzle-orm';
 import type { TalentCaller } from '../../platform/caller';
+import type { Context } from '../../platform/context';
 import { createOnce } from '../../platform/db/create-once';
 import type { Database } from '../../platform/db/database';
 import { createLookup } from '../../platform/db/lookup';
@@ -22,19 +23,15 @@ type Apply = (call: {
 
 const COLUMNS = ['id', 'agencyId', 'talentId', 'shiftId'] as const;
 
-/**
- * A plain application is one read and one write, with no transaction. Booking
- * checks clashes again, so the write need only exclude a second application,
- * and a shift that has just closed or changed its terms.
- */
-export function createApply(db: Database): Apply {
-  const applyAndBook = createApplyAndBook(db);
-  const readFacts = createLookup(
-    db,
-    'apply_facts',
-    { agencyId: 'uuid', talentId: 'uuid', shiftId: 'uuid' },
-    ids => selectApplyFacts(db, ids),
-  );
+function prepareInsert(
+  db: Database,
+  name: string,
+  options?: { skipLocked: true },
+): {
+  execute: (
+    values: Record<string, unknown>,
+  ) => Promise<{ record: Application }[]>;
+} {
   const unchanged = exists(
     db
       .select({ id: shifts.id })
@@ -46,9 +43,9 @@ export function createApply(db: Database): Apply {
           eq(shifts.termsVersion, sql.placeholder('termsVersion')),
         ),
       )
-      .for('share'),
+      .for('share', options),
   );
-  const insert = db
+  return db
     .insert(applications)
     .select(rowIf(applications, COLUMNS, unchanged))
     .onConflictDoNothing({
@@ -56,7 +53,25 @@ export function createApply(db: Database): Apply {
       where: IS_ACTIVE,
     })
     .returning({ record: applicationJson })
-    .prepare('apply');
+    .prepare(name);
+}
+
+/**
+ * A plain application is one read and one write, with no transaction. Booking
+ * checks clashes again, so the write need only exclude a second application,
+ * and a shift that has just closed or changed its terms.
+ */
+export function createApply(context: Context): Apply {
+  const { db, admission } = context;
+  const applyAndBook = createApplyAndBook(context);
+  const readFacts = createLookup(
+    db,
+    'apply_facts',
+    { agencyId: 'uuid', talentId: 'uuid', shiftId: 'uuid' },
+    ids => selectApplyFacts(db, ids),
+  );
+  const insertAtOnce = prepareInsert(db, 'apply', { skipLocked: true });
+  const insertAfterWaiting = prepareInsert(db, 'apply_after_waiting');
 
   const apply: Apply = async ({ caller, body }) => {
     const { id = randomUUID(), shiftId, termsVersion } = body;
@@ -69,10 +84,15 @@ export function createApply(db: Database): Apply {
     if (facts.offered || facts.autoBook) {
       return applyAndBook({ caller, row, termsVersion });
     }
-    const [made] = await insert.execute({
-      ...row,
-      termsVersion: facts.shift.termsVersion,
-    });
+    const values = { ...row, termsVersion: facts.shift.termsVersion };
+    const atOnce = await insertAtOnce.execute(values);
+    // Only a write that may wait for the shift's lock needs a turn.
+    const [made] =
+      atOnce.length > 0
+        ? atOnce
+        : await admission.write(caller, () =>
+            insertAfterWaiting.execute(values),
+          );
     // Another call changed the facts between the read and the write, so read them again.
     return made?.record ?? apply({ caller, body });
   };

@@ -21,10 +21,11 @@ import {
   withdraw,
 } from './talent-decisions';
 
-export function applicationRoutes(route: Route, { db }: Context): void {
+export function applicationRoutes(route: Route, context: Context): void {
+  const { db } = context;
   const list = createList(db, applicationList);
 
-  route(endpoints.apply, createApply(db));
+  route(endpoints.apply, createApply(context), { takesOwnTurn: true });
   route(endpoints.listApplications, list);
   route(endpoints.withdrawApplication, call =>
     withLockedApplication(db, call, withdraw),

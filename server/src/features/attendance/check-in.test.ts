@@ -84,7 +84,18 @@ it('opens no window for a phone whose clock is put forward', async ({
 }) => {
   const { shift } = await agency.addBooking(talent, hoursAhead(24));
   const ahead = { at: shift.callTime, sentAt: shift.callTime };
-  expect(await outcome(talent.checkIn(shift, ahead))).toBe('outside_window');
+  await expect(talent.checkIn(shift, ahead)).rejects.toMatchObject({
+    code: 'outside_window',
+    cause: 'clock_ahead',
+    reason: expect.stringContaining('Set its date and time'),
+  });
+  const kept = await agency.call(agencyEndpoints.listRefusedAttendance);
+  expect(kept.items).toMatchObject([
+    { at: shift.callTime, photoKey: expect.any(String) },
+  ]);
+
+  await editShift(agency, shift, hoursAhead(0.5));
+  expect(await talent.checkIn(shift)).toMatchObject({ flagged: false });
 });
 
 it('answers a repeat with the first record, even if the shift has since moved', async ({

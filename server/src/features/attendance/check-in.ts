@@ -41,12 +41,19 @@ const COLUMNS = [
 type Arrival = Pick<typeof attendance.$inferSelect, (typeof COLUMNS)[number]> &
   Pick<Shift, 'termsVersion'>;
 
+/** The agency is changing the shift or the booking at this moment. */
+export class BookingLocked extends Error {}
+
 /**
  * A whole crew checks in at once, so there is no transaction, and no lock that
  * one check-in could hold against another. The write only makes sure that the
- * booking still stands, on the terms that were read.
+ * booking still stands, on the terms that were read. With `skipLocked` it throws
+ * `BookingLocked` where it might have to wait for that.
  */
-export function createCheckIn(db: Database): Clocking {
+export function createCheckIn(
+  db: Database,
+  options?: { skipLocked: true },
+): Clocking {
   const loadFacts = createFactsLoader(db);
   const stillBooked = exists(
     db
@@ -61,7 +68,7 @@ export function createCheckIn(db: Database): Clocking {
           MAY_CHECK_IN,
         ),
       )
-      .for('key share'),
+      .for('key share', options),
   );
   const insert = db
     .insert(attendance)
@@ -104,6 +111,9 @@ export function createCheckIn(db: Database): Clocking {
         ? [...flagReasons, 'clock']
         : flagReasons,
     } satisfies Arrival);
+    if (!made && options?.skipLocked) {
+      throw new BookingLocked();
+    }
     // Another call changed the facts between the read and the write, so read them again.
     return made?.record ?? checkIn({ caller, body });
   };

@@ -14,7 +14,10 @@ export type Clocking = (call: {
  * Prices the timesheet after a check-in or check-out, or a refused attempt at one. Storing it has
  * queued that work too, so if a pay run has the person locked, or pricing fails, it is done later.
  */
-export function withPricing({ db, log }: Context, clock: Clocking): Clocking {
+export function withPricing(
+  { db, log }: Pick<Context, 'db' | 'log'>,
+  clock: Clocking,
+): Clocking {
   return async call => {
     const { agency, talentId } = call.caller;
     const placements = [{ talentId, shiftId: call.body.shiftId }];

@@ -2,17 +2,16 @@ import { agencyEndpoints, endpoints } from '@callmark/contract';
 import type { Context } from '../../platform/context';
 import type { Route } from '../../platform/http/route';
 import { createList } from '../../platform/lists/list';
-import { createCheckIn } from './check-in';
-import { createCheckOut } from './check-out';
-import { withPricing } from './pricing';
+import { createClockings } from './clockings';
 import { attendanceList, refusedAttendanceList } from './records';
 
 export function attendanceRoutes(route: Route, context: Context): void {
   const { db } = context;
   const list = createList(db, attendanceList);
+  const { checkIn, checkOut } = createClockings(context);
 
-  route(endpoints.checkIn, withPricing(context, createCheckIn(db)));
-  route(endpoints.checkOut, withPricing(context, createCheckOut(db)));
+  route(endpoints.checkIn, checkIn, { takesOwnTurn: true });
+  route(endpoints.checkOut, checkOut, { takesOwnTurn: true });
   route(endpoints.listAttendance, list);
 
   route(agencyEndpoints.listAttendance, list);

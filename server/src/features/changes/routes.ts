@@ -2,8 +2,7 @@ import { agencyEndpoints, CHANGE_KINDS } from '@callmark/contract';
 import { rightsOf } from '../../platform/caller';
 import type { Context } from '../../platform/context';
 import type { Route } from '../../platform/http/route';
-import { nextMark, readMark } from '../../platform/lists/marks';
-import { found } from '../../platform/refusal';
+import { readSinceOrAfresh } from '../../platform/lists/marks';
 import { SOURCES } from './sources';
 import { prepareChanges } from './statement';
 
@@ -12,15 +11,12 @@ export function changeRoutes(route: Route, { db }: Context): void {
   const onRosters = prepareChanges(db, 'roster');
 
   route(agencyEndpoints.getChanges, async ({ caller, query }) => {
-    const since = readMark(query.since);
     const { allows, onlyEventIds, staffId } = rightsOf(caller);
-    const { changed, ...mark } = found(
-      await (onlyEventIds ? onRosters : inAgency).execute({
-        agencyId: caller.agency.id,
-        eventIds: onlyEventIds,
-        staffId,
-        since: since?.snapshot ?? null,
-      }),
+    const { changed, asOf, afresh } = await readSinceOrAfresh(
+      db,
+      onlyEventIds ? onRosters : inAgency,
+      { agencyId: caller.agency.id, eventIds: onlyEventIds, staffId },
+      query.since,
     );
     const visible = CHANGE_KINDS.filter(
       kind =>
@@ -29,9 +25,6 @@ export function changeRoutes(route: Route, { db }: Context): void {
           kind === 'account' ||
           allows(SOURCES[kind][1].permission)),
     );
-    return {
-      kinds: since?.epoch === mark.epoch ? visible : [...CHANGE_KINDS],
-      asOf: nextMark(null, mark),
-    };
+    return { kinds: afresh ? [...CHANGE_KINDS] : visible, asOf };
   });
 }

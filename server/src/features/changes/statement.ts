@@ -4,12 +4,10 @@ import type { Database } from '../../platform/db/database';
 import { onRosterOf } from '../../platform/db/event-scope';
 import {
   changedSinceMark,
-  DATABASE_EPOCH,
-  type Mark,
-  SNAPSHOT,
+  MARK_COLUMNS,
+  type MarkedStatement,
 } from '../../platform/lists/marks';
 import type { ListedTable } from '../../platform/lists/spec';
-import type { Statement } from '../../platform/lists/statement';
 import { tombstones } from '../../platform/lists/tables';
 import { agencies } from '../agencies/tables';
 import { staff } from '../staff/tables';
@@ -47,7 +45,7 @@ const ACCOUNT_CHANGED = sql`(${changedSinceMark(agencies.xid)}) or ${anyOf(writt
 export function prepareChanges(
   db: Database,
   reach: keyof typeof HAS_CHANGED,
-): Statement<Mark & { changed: string[] }> {
+): MarkedStatement<{ changed: string[] }> {
   const tests = [
     ['account', ACCOUNT_CHANGED] as const,
     ...Object.entries(SOURCES).map(
@@ -59,8 +57,7 @@ export function prepareChanges(
   return db
     .select({
       changed: sql<string[]>`array[${sql.join(tests, sql`, `)}]`,
-      epoch: DATABASE_EPOCH,
-      snapshot: SNAPSHOT,
+      ...MARK_COLUMNS,
     })
     .from(agencies)
     .where(eq(agencies.id, sql.placeholder('agencyId')))

@@ -9,12 +9,12 @@ const TIMEOUT_MS = 2000;
 /** The timeout drops a connection that has gone silent, so that the next probe gets another. */
 const PROBE = { text: 'select 1', query_timeout: TIMEOUT_MS };
 
-export function healthRoutes(route: Route, { pool }: Context): void {
+export function healthRoutes(route: Route, { reserved }: Context): void {
   // Anyone may call, so calls at the same time share one connection.
   let probe: Promise<boolean> | undefined;
 
   route(endpoints.health, async () => {
-    probe ??= pool
+    probe ??= reserved.pool
       .query(PROBE)
       .then(
         () => true,

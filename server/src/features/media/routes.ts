@@ -10,21 +10,25 @@ import { keepUpload } from './upload';
 export function mediaRoutes(route: Route, context: Context): void {
   const receive = createReceiver(context.settings.MEDIA_DIR);
 
-  route(endpoints.uploadMedia, async ({ caller, request, response }) => {
-    try {
-      return await keepUpload(
-        context,
-        caller,
-        await receive(request, response),
-      );
-    } catch (error) {
-      if (!isDiskFault(error)) {
-        throw error;
+  route(
+    endpoints.uploadMedia,
+    async ({ caller, request, response }) => {
+      try {
+        return await keepUpload(
+          context,
+          caller,
+          await receive(request, response),
+        );
+      } catch (error) {
+        if (!isDiskFault(error)) {
+          throw error;
+        }
+        request.log.error({ err: error }, 'the media folder refused a file');
+        throw new Refusal('unavailable');
       }
-      request.log.error({ err: error }, 'the media folder refused a file');
-      throw new Refusal('unavailable');
-    }
-  });
+    },
+    { takesOwnTurn: true },
+  );
 
   for (const endpoint of [endpoints.getMedia, agencyEndpoints.getMedia]) {
     route(endpoint, ({ caller, params, response }) =>

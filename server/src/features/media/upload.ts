@@ -52,17 +52,20 @@ async function clean(file: IncomingFile): Promise<Media> {
   };
 }
 
+/** Any upload may be a check-in's photo, so each uses the reserved connections. */
 export async function keepUpload(
-  { db, settings }: Context,
+  { reserved: { db }, admission: { clockings }, settings }: Context,
   caller: TalentCaller,
   incoming: IncomingFile,
 ): Promise<Media> {
   try {
-    await requireAllowance(db, caller.talentId);
+    await clockings.run(caller.agency.id, () =>
+      requireAllowance(db, caller.talentId),
+    );
     const file = await clean(incoming);
     const row = { ...file, ...ownerOf(caller) };
     // The row goes first: after a crash the sweep finds a row, but not a stray file.
-    await db.insert(media).values(row);
+    await clockings.run(caller.agency.id, () => db.insert(media).values(row));
     await limitConcurrency(
       moveIntoPlace,
       settings.MEDIA_DIR,

@@ -47,8 +47,9 @@ function isWanted(notice: {
   return !notice.read || isUrgent(notice.details, notice.createdAt);
 }
 
-export function queueNoticeMail(
+export async function queueNoticeMail(
   tx: Database,
+  agencyId: string,
   made: readonly (NoticeMail & { details: NotificationDetails })[],
 ): Promise<void> {
   const jobs = made
@@ -59,7 +60,10 @@ export function queueNoticeMail(
       topic: notificationId,
       delayMs: isUrgent(details, Date.now()) ? 0 : UNREAD_MS,
     }));
-  return queue(tx, mailNotice, jobs);
+  const urgent = jobs.filter(job => job.delayMs === 0);
+  const routine = jobs.filter(job => job.delayMs > 0);
+  await queue(tx, mailNotice, urgent, { urgency: 'urgent', agencyId });
+  await queue(tx, mailNotice, routine, { urgency: 'routine', agencyId });
 }
 
 /**

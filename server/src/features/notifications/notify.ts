@@ -71,6 +71,6 @@ export async function notify(
         notificationId,
       })),
     );
-    await queueNoticeMail(tx, made);
+    await queueNoticeMail(tx, agency.id, made);
   }
 }

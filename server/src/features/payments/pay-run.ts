@@ -8,7 +8,11 @@ import { catchUpTimesheets, isDue } from '../timesheets/catch-up';
 import { refreshTimesheets } from '../timesheets/refresh';
 import { timesheetQueue, timesheets } from '../timesheets/tables';
 import { addPayments, lockPayroll, paymentOf } from './add-payments';
-import { isOutstandingBy, readOutstanding } from './outstanding';
+import {
+  isOutstandingBy,
+  type Outstanding,
+  readOutstanding,
+} from './outstanding';
 import { digestOf, planRun, type SkipCode } from './plan';
 
 type Request = BodyOf<typeof agencyEndpoints.runPay>;
@@ -68,61 +72,67 @@ async function lockWorkers(
  * Makes one pending payment for each person who is owed something, or who owes.
  * Whatever is left unpaid up to the period's end is named, by this run and every later one.
  */
+export async function makeRun(
+  tx: Database,
+  caller: AgencyCaller,
+  request: Request,
+  isWanted: (item: Outstanding) => boolean = () => true,
+): Promise<PayRun> {
+  const { agency } = caller;
+  const { periodStart, periodEnd, payDate, dryRun, digest } = request;
+  const locked = dryRun ? null : await lockWorkers(tx, agency, periodEnd);
+  // Work that became payable after the locks were taken belongs to the next run.
+  const inTime = (await readOutstanding(tx, agency, periodEnd)).filter(
+    ({ hold, timesheetId, talentId }) =>
+      hold || !timesheetId || !locked || locked.has(talentId),
+  );
+  const plan = planRun(inTime.filter(isWanted), request);
+  refuseIf(digest && digest !== digestOf(plan) ? 'changed' : null);
+  const skipped = plan.skipped.map(({ item, code }) => {
+    const { talentId, shiftId, timesheetId, expenseId, date, amount } = item;
+    const reason = SKIP_SENTENCES[code];
+    return {
+      talentId,
+      shiftId,
+      timesheetId,
+      expenseId,
+      date,
+      amount,
+      code,
+      reason,
+    };
+  });
+
+  const people = [...plan.due];
+  const drafts = people.map(([talentId, items]) => ({
+    talentId,
+    periodStart,
+    periodEnd,
+    payDate,
+    currency: agency.currency,
+    lines: items.flatMap(({ lines }) => lines),
+    adjustmentIds: items.flatMap(({ adjustmentIds }) => adjustmentIds),
+  }));
+  if (dryRun) {
+    return { items: drafts.map(paymentOf), skipped };
+  }
+
+  const paid = people.flatMap(([, items]) =>
+    items.flatMap(({ timesheetId }) => timesheetId ?? []),
+  );
+  // Paying changes no price, so these need no fresh one.
+  await tx
+    .update(timesheets)
+    .set({ status: 'settled', owed: '0.00', owedLines: [], onPayment: true })
+    .where(isAnyId(timesheets.id, paid));
+  return { items: await addPayments(tx, caller, drafts), skipped };
+}
+
 export async function runPay(
   db: Database,
   caller: AgencyCaller,
   request: Request,
 ): Promise<PayRun> {
-  const { agency } = caller;
-  const { periodStart, periodEnd, payDate, dryRun, digest } = request;
-  await catchUpTimesheets(db, { agencyId: agency.id });
-
-  return db.transaction(async tx => {
-    const locked = dryRun ? null : await lockWorkers(tx, agency, periodEnd);
-    // Work that became payable after the locks were taken belongs to the next run.
-    const inTime = (await readOutstanding(tx, agency, periodEnd)).filter(
-      ({ hold, timesheetId, talentId }) =>
-        hold || !timesheetId || !locked || locked.has(talentId),
-    );
-    const plan = planRun(inTime, request);
-    refuseIf(digest && digest !== digestOf(plan) ? 'changed' : null);
-    const skipped = plan.skipped.map(({ item, code }) => {
-      const { talentId, shiftId, timesheetId, expenseId, date, amount } = item;
-      const reason = SKIP_SENTENCES[code];
-      return {
-        talentId,
-        shiftId,
-        timesheetId,
-        expenseId,
-        date,
-        amount,
-        code,
-        reason,
-      };
-    });
-
-    const people = [...plan.due];
-    const drafts = people.map(([talentId, items]) => ({
-      talentId,
-      periodStart,
-      periodEnd,
-      payDate,
-      currency: agency.currency,
-      lines: items.flatMap(({ lines }) => lines),
-      adjustmentIds: items.flatMap(({ adjustmentIds }) => adjustmentIds),
-    }));
-    if (dryRun) {
-      return { items: drafts.map(paymentOf), skipped };
-    }
-
-    const paid = people.flatMap(([, items]) =>
-      items.flatMap(({ timesheetId }) => timesheetId ?? []),
-    );
-    // Paying changes no price, so these need no fresh one.
-    await tx
-      .update(timesheets)
-      .set({ status: 'settled', owed: '0.00', owedLines: [], onPayment: true })
-      .where(isAnyId(timesheets.id, paid));
-    return { items: await addPayments(tx, caller, drafts), skipped };
-  });
+  await catchUpTimesheets(db, { agencyId: caller.agency.id });
+  return db.transaction(tx => makeRun(tx, caller, request));
 }

@@ -39,6 +39,7 @@ export function markPaid(
   db: Database,
   caller: AgencyCaller,
   ids: readonly string[],
+  { tell } = { tell: true },
 ): Promise<BulkOutcome<Payment>> {
   const named = and(isAnyId(payments.id, ids), inScope(payments, caller));
   return db.transaction(async tx => {
@@ -64,7 +65,7 @@ export function markPaid(
       lines.flatMap(line => line.expenseId ?? []),
     );
     await tx.update(expenses).set(PAID).where(isAnyId(expenses.id, expenseIds));
-    await notify(tx, caller.agency, paid.map(noticeOf));
+    await notify(tx, caller.agency, tell ? paid.map(noticeOf) : []);
     await audit(
       tx,
       caller,

@@ -47,17 +47,17 @@ export function watchChanges(
   const readChanges = createChangeReader(db);
   const settledAgencies = createSettler();
   const settledPeople = createSettler();
-  let since: string | null = null;
+  let since: string | undefined;
   let polling = Promise.resolve();
   let stopped = false;
 
   async function poll(): Promise<void> {
     const agencyIds = audience.agencyIds();
     if (agencyIds.length === 0) {
-      since = null;
+      since = undefined;
     } else if (since) {
       const changes = await readChanges(agencyIds, since);
-      since = changes.snapshot;
+      since = changes.asOf;
       settledPeople(changes.talentIds).forEach(audience.onPersonChanged);
       settledAgencies(changes.agencyIds).forEach(audience.onAgencyChanged);
     }
@@ -76,11 +76,11 @@ export function watchChanges(
 
   return {
     async cover() {
-      // A poll under way moves the snapshot on, but only for the agencies that it began with.
+      // A poll under way moves the mark on, but only for the agencies that it began with.
       await polling;
       if (!since) {
-        const { snapshot } = await readChanges([], null);
-        since ??= snapshot;
+        const { asOf } = await readChanges([]);
+        since ??= asOf;
       }
     },
     stop() {

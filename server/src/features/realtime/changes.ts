@@ -1,9 +1,12 @@
 import { and, getTableName, inArray, type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../../platform/db/database';
-import { changedSinceMark, SNAPSHOT } from '../../platform/lists/marks';
+import {
+  changedSinceMark,
+  MARK_COLUMNS,
+  readSinceOrAfresh,
+} from '../../platform/lists/marks';
 import { tombstones } from '../../platform/lists/tables';
-import { found } from '../../platform/refusal';
 import { agencies } from '../agencies/tables';
 import { notifications } from '../notifications/tables';
 import { SYNCED_LISTS } from '../sync/lists';
@@ -11,7 +14,7 @@ import { talent } from '../talent/tables';
 
 interface Changes {
   /** The `since` for next time. */
-  snapshot: string;
+  asOf: string;
   /** Something changed that everyone at these agencies sees. */
   agencyIds: string[];
   /** One of these people's own records changed. */
@@ -57,20 +60,23 @@ const idsOf = (queries: SQL[]): SQL<string[]> =>
   sql`array(${sql.join(queries, sql` union `)})`;
 
 /**
- * Finds whose `/sync` has something new since a snapshot. It reads the stamps that triggers
+ * Finds whose `/sync` has something new since a mark. It reads the stamps that triggers
  * put on every row, so it sees each write, whichever feature or process made it.
  */
 export function createChangeReader(
   db: Database,
-): (agencyIds: string[], since: string | null) => Promise<Changes> {
+): (agencyIds: string[], since?: string) => Promise<Changes> {
   const statement = db
     .select({
-      snapshot: SNAPSHOT,
+      ...MARK_COLUMNS,
       agencyIds: idsOf(SHARED),
       talentIds: idsOf(PERSONAL),
     })
     .from(sql`(select) one_row`)
     .prepare('changes_for_phones');
-  return async (agencyIds, since) =>
-    found(await statement.execute({ agencyIds, since }));
+  return async (agencyIds, since) => {
+    const row = await readSinceOrAfresh(db, statement, { agencyIds }, since);
+    // After a restore, anything may have changed.
+    return row.afresh ? { ...row, agencyIds } : row;
+  };
 }

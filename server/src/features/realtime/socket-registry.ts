@@ -1,7 +1,9 @@
 import { callsForSync, eventFor } from '@callmark/contract';
 import { sql } from 'drizzle-orm';
+import { LISTENING_CONNECTIONS } from '../../platform/admission/admission';
 import type { Context } from '../../platform/context';
 import { unwrapped } from '../../platform/db/errors';
+import { checkForRestore } from '../../platform/history/position-file';
 import type { Signal } from '../../platform/signals/signal';
 import { sessions } from '../accounts/tables';
 import { notificationJson } from '../notifications/records';
@@ -12,8 +14,8 @@ import { CLOSE } from './phone-socket';
 import { createSyncQueue } from './sync-queue';
 
 const DELIVERY_BATCH = 200;
-/** With this many of the pool's connections in use, syncs wait, which leaves the rest for check-ins. */
-const BUSY_CONNECTIONS = 3;
+/** With this many of the pool's connections in use, phones are told to sync more slowly. */
+const BUSY_CONNECTIONS = LISTENING_CONNECTIONS + 3;
 
 interface SocketRegistry {
   add: (phone: Phone) => Promise<void>;
@@ -55,20 +57,16 @@ export function createSocketRegistry(context: Context): SocketRegistry {
   const waiting: Extract<Signal, { type: 'notified' }>[] = [];
   let delivering = false;
 
-  /** `ready` tells a phone to fetch what it missed, and that it will hear the rest. */
-  async function sendReady(phones: Phone[]): Promise<void> {
+  /** Hangs up on the phones whose sessions have ended, and gives the others. */
+  async function closeEnded(phones: Phone[]): Promise<Phone[]> {
     const rows = await readSessions.execute({
       ids: phones.map(phone => phone.sessionId),
     });
     const live = new Set(rows.map(row => row.id));
-    for (const phone of phones) {
-      if (live.has(phone.sessionId)) {
-        phone.send({ type: 'ready' });
-        syncs.remove(phone);
-      } else {
-        phone.close(CLOSE.unauthenticated);
-      }
-    }
+    phones
+      .filter(phone => !live.has(phone.sessionId))
+      .forEach(phone => phone.close(CLOSE.unauthenticated));
+    return phones.filter(phone => live.has(phone.sessionId));
   }
 
   async function deliver(batch: typeof waiting): Promise<void> {
@@ -108,7 +106,11 @@ export function createSocketRegistry(context: Context): SocketRegistry {
       [byAgency, byTalent].forEach(phones => phones.add(phone));
       await watch.cover();
       // The session may have ended between the check of its token and now.
-      await sendReady([phone]);
+      if ((await closeEnded([phone])).length > 0) {
+        // It tells the phone to fetch what it missed, and that it will hear the rest.
+        phone.send({ type: 'ready' });
+        syncs.remove(phone);
+      }
     },
     remove(phone) {
       [byAgency, byTalent, syncs].forEach(phones => phones.remove(phone));
@@ -125,7 +127,13 @@ export function createSocketRegistry(context: Context): SocketRegistry {
         }
       }
     },
-    catchUp: () => sendReady(byAgency.ids().flatMap(byAgency.phonesOf)),
+    async catchUp() {
+      await checkForRestore(context);
+      const phones = byAgency.ids().flatMap(byAgency.phonesOf);
+      for (const phone of await closeEnded(phones)) {
+        syncs.add(phone.agencyId, [phone], 'ready');
+      }
+    },
     stop: watch.stop,
   };
 }

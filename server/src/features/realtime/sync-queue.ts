@@ -1,23 +1,26 @@
 import type { PhoneSocket } from './phone-socket';
 
 export const SYNC_PACE = {
-  /** At most 400 phones a second. */
-  phonesPerStep: 4,
+  /** At most 500 phones a second. */
+  phonesPerStep: 5,
   stepMs: 10,
-  /** However busy the server stays, 20 a second. */
+  /** However busy the server stays, 25 a second. */
   maxStepsSkipped: 19,
 } as const;
 
+/** Each has a phone sync. */
+type Prompt = 'ready' | 'changed';
+
 interface SyncQueue {
   /** Lanes take turns, so that a large agency's change holds up nobody else's. */
-  add: (lane: string, phones: Iterable<PhoneSocket>) => void;
+  add: (lane: string, phones: Iterable<PhoneSocket>, type?: Prompt) => void;
   /** For a phone that has gone, or is about to sync for another reason. */
   remove: (phone: PhoneSocket) => void;
 }
 
 /** Tells phones to sync a few at a time, and only as fast as the server is answering. */
 export function createSyncQueue(isBusy: () => boolean): SyncQueue {
-  const due = new Set<PhoneSocket>();
+  const due = new Map<PhoneSocket, Prompt>();
   const lanes = new Map<string, Set<PhoneSocket>>();
   let timer: NodeJS.Timeout | undefined;
   let skipped = 0;
@@ -33,8 +36,10 @@ export function createSyncQueue(isBusy: () => boolean): SyncQueue {
       }
       lane.delete(phone);
       lanes.set(name, lane);
-      if (due.delete(phone)) {
-        phone.send({ type: 'changed' });
+      const type = due.get(phone);
+      if (type) {
+        due.delete(phone);
+        phone.send({ type });
         if (++told === SYNC_PACE.phonesPerStep) {
           return;
         }
@@ -52,12 +57,12 @@ export function createSyncQueue(isBusy: () => boolean): SyncQueue {
   }
 
   return {
-    add(name, phones) {
+    add(name, phones, type = 'changed') {
       const lane = lanes.get(name) ?? new Set();
       lanes.set(name, lane);
       for (const phone of phones) {
         lane.add(phone);
-        due.add(phone);
+        due.set(phone, due.get(phone) === 'ready' ? 'ready' : type);
       }
       timer ??= setInterval(step, SYNC_PACE.stepMs).unref();
     },

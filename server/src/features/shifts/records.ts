@@ -38,8 +38,7 @@ export function hasApplication(
 export const shiftJson = jsonOf(shifts, shiftSchema, { status: shiftStatus });
 
 /** A WhatsApp group shows its members' numbers, so it and the contact are for booked talent only. */
-export function talentShiftJson(talentId: string | Placeholder): SQL<Shift> {
-  const booked = hasApplication(talentId, IS_BOOKED);
+function shiftJsonForTalent(booked: SQL): SQL<Shift> {
   const ifBooked = (column: AnyPgColumn): SQL =>
     sql`case when ${column} is not null and ${booked} then ${column} end`;
   return jsonOf(shifts, shiftSchema, {
@@ -49,6 +48,10 @@ export function talentShiftJson(talentId: string | Placeholder): SQL<Shift> {
     contactName: ifBooked(shifts.contactName),
     contactPhone: ifBooked(shifts.contactPhone),
   });
+}
+
+export function talentShiftJson(talentId: string | Placeholder): SQL<Shift> {
+  return shiftJsonForTalent(hasApplication(talentId, IS_BOOKED));
 }
 
 export const shiftList: ListSpec<Shift> = {
@@ -96,4 +99,18 @@ export const talentShiftList: ListSpec<Shift> = {
 export const appliedShiftList: ListSpec<Shift> = {
   ...talentShiftList,
   parts: () => [{ where: IS_APPLIED_FOR, among: APPLIED_FOR }],
+};
+
+export const upcomingOwnShiftList: ListSpec<Shift> = {
+  ...talentShiftList,
+  parts: () => [
+    { where: sql`${HAS_NOT_ENDED} and ${IS_APPLIED_FOR}`, among: APPLIED_FOR },
+  ],
+};
+
+/** The shifts not yet ended, as someone who is booked on none of them sees them. */
+export const sharedShiftList: ListSpec<Shift> = {
+  ...shiftList,
+  json: shiftJsonForTalent(sql`false`),
+  parts: () => [{ where: HAS_NOT_ENDED }],
 };

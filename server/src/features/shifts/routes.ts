@@ -3,10 +3,14 @@ import type { Context } from '../../platform/context';
 import type { Route } from '../../platform/http/route';
 import { found } from '../../platform/refusal';
 import { createShiftList, findShift } from './read';
-import { shiftList, talentShiftList } from './records';
+import { shiftList } from './records';
+import { createTalentShiftList } from './talent-list';
 
-export function shiftRoutes(route: Route, { db }: Context): void {
-  route(endpoints.listShifts, createShiftList(db, talentShiftList));
+export function shiftRoutes(route: Route, context: Context): void {
+  const { db } = context;
+  route(endpoints.listShifts, createTalentShiftList(context), {
+    takesOwnTurn: true,
+  });
   route(agencyEndpoints.listShifts, createShiftList(db, shiftList));
   for (const endpoint of [endpoints.getShift, agencyEndpoints.getShift]) {
     route(

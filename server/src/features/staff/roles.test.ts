@@ -51,6 +51,7 @@ const BY_RESOURCE = {
 
   expenses: ['p', 'p'],
   adjustments: ['p', 'p'],
+  restore: ['p', 'p'],
   'pay-runs': ['', 'p'],
   payments: ['p', 'p'],
   'payments.csv': ['p'],

@@ -6,12 +6,10 @@ import { isOneOf } from '../../platform/db/columns';
 import type { Database } from '../../platform/db/database';
 import {
   changedSinceMark,
-  DATABASE_EPOCH,
-  type Mark,
-  SNAPSHOT,
+  MARK_COLUMNS,
+  readSinceOrAfresh,
 } from '../../platform/lists/marks';
 import { tombstones } from '../../platform/lists/tables';
-import { found } from '../../platform/refusal';
 import { agencies } from '../agencies/tables';
 import { applications, IS_BOOKED } from '../applications/tables';
 import { documents } from '../documents/tables';
@@ -23,7 +21,8 @@ import { timeOff } from '../time-off/tables';
 import { casesWhere, obstaclesIn } from './cases';
 
 /** The bookings that failed as of a mark, each with its person's id, and the settings by which they were judged. */
-interface Survey extends Mark {
+interface Survey {
+  asOf: string;
   settings: string;
   failing: Map<string, string>;
 }
@@ -75,8 +74,7 @@ export function createFailingBookings(
   const surveys = new Map<string, Promise<Survey | undefined>>();
   const changes = db
     .select({
-      epoch: DATABASE_EPOCH,
-      snapshot: SNAPSHOT,
+      ...MARK_COLUMNS,
       people: sql<string[]>`array(${CHANGED_PEOPLE})`,
       requirements: sql<
         string[]
@@ -87,19 +85,17 @@ export function createFailingBookings(
     .prepare('booking_changes');
 
   async function survey(agency: AgencyRules, last?: Survey): Promise<Survey> {
-    const { people, requirements, ...mark } = found(
-      await changes.execute({
-        agencyId: agency.id,
-        since: last?.snapshot ?? null,
-      }),
+    const { people, requirements, asOf, afresh } = await readSinceOrAfresh(
+      db,
+      changes,
+      { agencyId: agency.id },
+      last?.asOf,
     );
     const settings = `${agency.timezone} ${agency.maxDayHours}`;
     const stands =
-      last?.epoch === mark.epoch &&
-      last.settings === settings &&
-      requirements.length === 0;
+      !afresh && last?.settings === settings && requirements.length === 0;
     if (stands && people.length === 0) {
-      return { ...last, ...mark };
+      return { ...last, asOf };
     }
 
     const changed = new Set(people);
@@ -117,7 +113,7 @@ export function createFailingBookings(
         failing.set(each.id, each.person.id);
       }
     }
-    return { ...mark, settings, failing };
+    return { asOf, settings, failing };
   }
 
   return async agency => {

@@ -3,7 +3,7 @@ import pg from 'pg';
 
 /** Drizzle's wrapper quotes the query's parameters, so only what it wraps may be logged. */
 export function unwrapped(error: unknown): unknown {
-  return error instanceof DrizzleQueryError ? error.cause : error;
+  return error instanceof DrizzleQueryError ? unwrapped(error.cause) : error;
 }
 
 /** The name of the constraint that a failed query broke. */
@@ -12,12 +12,12 @@ export function brokenConstraint(error: unknown): string | undefined {
   return cause instanceof pg.DatabaseError ? cause.constraint : undefined;
 }
 
-/** SQLSTATE classes: connection, rollback, resources, operator intervention. */
-const TRANSIENT = /^(08|40|53|57)/;
+/** SQLSTATEs: connection, rollback, resources, still recovering, operator intervention. */
+const TRANSIENT = /^(08|40|53|55000|57)/;
 
 /** Drizzle does not wrap a failure to get a transaction's connection, and pg gives its own no code. */
 const NO_CONNECTION =
-  /^(connect E|getaddrinfo E|read ECONNRESET|Connection terminated|timeout exceeded when trying to connect)/;
+  /^(connect E|getaddrinfo E|read ECONNRESET|Connection terminated|Query read timeout|timeout exceeded when trying to connect)/;
 
 function isLostConnection(error: unknown): boolean {
   // A host name with several addresses fails once for each.

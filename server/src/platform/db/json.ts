@@ -19,7 +19,7 @@ export function jsonValue(source: Source): SQL {
   }
   const type = source.getSQLType();
   if (type.startsWith('timestamp')) {
-    return sql`to_char(${source}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+    return sql`to_char(${source} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
   }
   return type.startsWith('numeric') ? sql`${source}::text` : sql`${source}`;
 }

@@ -14,8 +14,10 @@ import {
 import type { Context } from '../context';
 import { refuseBeyondRosters } from '../db/event-scope';
 import { createIdentify, visibleJson } from './access';
+import { GzippedJson } from './gzipped-json';
 import { readJson } from './json-body';
 import type { JsonText } from './json-text';
+import { allowSlowBody } from './slow-bodies';
 import { createValidator, hasJsonBody } from './validate';
 
 interface CallerByAccess {
@@ -32,41 +34,62 @@ type Call<E extends Endpoint> = ParsedOf<E> & {
   response: Response;
 };
 
+/** Nothing can be left out of a compressed answer, so only talent are sent one. */
+type Reply<E extends Endpoint> =
+  | ReplyOf<E>
+  | JsonText<ReplyOf<E>>
+  | (E['access'] extends 'talent' ? GzippedJson<ReplyOf<E>> : never);
+
+interface RouteOptions {
+  /** The handler asks `admission` itself, for those parts of its work that need a turn. */
+  takesOwnTurn?: true;
+}
+
 export type Route = <E extends Endpoint>(
   endpoint: E,
-  handle: (call: Call<E>) => Promise<ReplyOf<E> | JsonText<ReplyOf<E>>>,
+  handle: (call: Call<E>) => Promise<Reply<E>>,
+  options?: RouteOptions,
 ) => void;
 
-/** The one wrapper: checks the caller and the permission, then validates, then sends what they may see of the handler's answer. */
+/** The one wrapper: checks the caller and the permission, validates, waits for the call's turn, then sends what they may see of the handler's answer. */
 export function createRoute(router: Router, context: Context): Route {
   const identify = createIdentify(context);
 
-  return (endpoint, handle) => {
+  return (endpoint, handle, { takesOwnTurn } = {}) => {
     const method = endpoint.method.toLowerCase() as Lowercase<Method>;
     const validate = createValidator(endpoint);
     router[method](endpoint.path, async (request, response) => {
       const caller = await identify(endpoint, request);
       if (hasJsonBody(endpoint)) {
         await readJson(request, response, caller);
+      } else if (endpoint.upload) {
+        allowSlowBody(request);
       }
       const parts = validate(request);
-      const onlyEventIds = caller && rightsOf(caller).onlyEventIds;
-      if (onlyEventIds && endpoint.body) {
-        await refuseBeyondRosters(context.db, onlyEventIds, parts.body);
+      async function answer(): Promise<unknown> {
+        const onlyEventIds = caller && rightsOf(caller).onlyEventIds;
+        if (onlyEventIds && endpoint.body) {
+          await refuseBeyondRosters(context.db, onlyEventIds, parts.body);
+        }
+        const call = { caller, request, response, ...parts };
+        return handle(call as Call<typeof endpoint>);
       }
-      const reply = await handle({
-        caller,
-        request,
-        response,
-        ...parts,
-      } as Call<typeof endpoint>);
+      const inTurn =
+        !takesOwnTurn && context.admission.turnFor(endpoint, parts.query);
+      const reply = await (caller && inTurn
+        ? inTurn(caller, answer)
+        : answer());
 
       if (endpoint.response) {
         // A long call may have sent lines of progress already.
         if (!response.headersSent) {
           response.setHeader('Content-Type', 'application/json; charset=utf-8');
         }
-        response.end(visibleJson(endpoint, caller, reply));
+        if (reply instanceof GzippedJson) {
+          await reply.send(request, response);
+        } else {
+          response.end(visibleJson(endpoint, caller, reply));
+        }
       } else if (!endpoint.produces) {
         response.status(204).end();
       }

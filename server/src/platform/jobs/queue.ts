@@ -21,8 +21,45 @@ interface Job<Payload> {
   /** Replaces a waiting job of the same task, person and topic. */
   topic?: string;
   delayMs?: number;
-  /** Lower goes first. */
-  priority?: number;
+}
+
+const PLACES = 10_000;
+
+/** Lower goes first. A job with no urgency has priority 0, as those that run by the clock do. */
+const FIRST_PRIORITY = {
+  /** Somebody is watching their inbox for it. */
+  awaited: -2 * PLACES,
+  urgent: -PLACES,
+  routine: 1,
+  bulk: 1 + PLACES,
+};
+
+/** The runner that is kept free for urgent jobs takes none with this flag. */
+export const CAN_WAIT = 'can wait';
+
+interface Line {
+  urgency: keyof typeof FIRST_PRIORITY;
+  agencyId: string;
+}
+
+/** An agency's next job ranks behind its own backlog, and so ahead of the bulk of anyone else's. */
+async function placeIn(
+  tx: Database,
+  line: Line | undefined,
+): Promise<{ flags: string[]; priorityOf: (index: number) => number }> {
+  if (!line) {
+    return { flags: [CAN_WAIT], priorityOf: () => 0 };
+  }
+  const first = FIRST_PRIORITY[line.urgency];
+  const name = `${line.urgency} ${line.agencyId}`;
+  const backlog = await tx.$count(
+    sql`graphile_worker.jobs`,
+    sql`flags ? ${name}`,
+  );
+  return {
+    flags: first < 0 ? [name] : [name, CAN_WAIT],
+    priorityOf: index => first + Math.min(backlog + index, PLACES - 1),
+  };
 }
 
 /** Call it in the transaction that makes the work necessary. */
@@ -30,21 +67,27 @@ export async function queue<Payload>(
   tx: Database,
   { name }: Task<Payload>,
   jobs: readonly Job<NoInfer<Payload>>[],
+  line?: Line,
 ): Promise<void> {
-  for (const batch of batchesOf(jobs)) {
-    const specs = batch.map(
-      ({ personId, payload, topic = '', delayMs = 0, priority }) => ({
-        payload,
-        priority,
-        key: `${personId}/${name}/${topic}`,
-        delay: `${delayMs} ms`,
-      }),
-    );
+  if (jobs.length === 0) {
+    return;
+  }
+  const { flags, priorityOf } = await placeIn(tx, line);
+  const specs = jobs.map(
+    ({ personId, payload, topic = '', delayMs = 0 }, index) => ({
+      payload,
+      flags,
+      priority: priorityOf(index),
+      key: `${personId}/${name}/${topic}`,
+      delay: `${delayMs} ms`,
+    }),
+  );
+  for (const batch of batchesOf(specs)) {
     await tx.execute(sql`
       select count(*) from graphile_worker.add_jobs(array(
-        select (${name}::text, payload, null, now() + delay, null, key, priority, null)::graphile_worker.job_spec
-        from json_to_recordset(${JSON.stringify(specs)}::json)
-          as spec(payload json, delay interval, key text, priority int)))`);
+        select (${name}::text, payload, null, now() + delay, null, key, priority, flags)::graphile_worker.job_spec
+        from json_to_recordset(${JSON.stringify(batch)}::json)
+          as spec(payload json, delay interval, key text, priority int, flags text[])))`);
   }
 }
 

@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Logger, run, type Runner } from 'graphile-worker';
+import { Logger, run, type Runner, type RunnerOptions } from 'graphile-worker';
 import type { Context } from '../context';
 import { unwrapped } from '../db/errors';
-import { freeAbandonedJobs, type Task } from './queue';
+import { CAN_WAIT, freeAbandonedJobs, type Task } from './queue';
 import { askToStop, endOf, releasingOnce, stopIfStuck } from './runner-guards';
 
 const LEVELS = {
@@ -22,6 +22,7 @@ export interface Jobs {
 function startRunner(
   context: Context,
   tasks: readonly Task<never>[],
+  options: Pick<RunnerOptions, 'concurrency' | 'forbiddenFlags'>,
 ): Promise<Runner> {
   const handlers = tasks.map(task => [
     task.name,
@@ -34,7 +35,7 @@ function startRunner(
 
   return run({
     pgPool: releasingOnce(context.pool),
-    concurrency: 4,
+    ...options,
     pollInterval: 5000,
     noHandleSignals: true,
     logger: new Logger(
@@ -51,24 +52,21 @@ function startRunner(
   });
 }
 
-/**
- * Every process runs jobs, and PostgreSQL gives each job to one of them. A
- * runner gives up if it loses the database during a job, so another follows it.
- */
-export async function startJobs(
-  context: Context,
-  tasks: readonly Task<never>[],
+/** A runner gives up if it loses the database during a job, so another follows it. */
+async function keepRunning(
+  { log }: Context,
+  start: () => Promise<Runner>,
 ): Promise<Jobs> {
   const stopping = new AbortController();
   const { signal } = stopping;
-  let runner: Runner | null = await startRunner(context, tasks);
+  let runner: Runner | null = await start();
 
-  async function keepRunning(): Promise<void> {
+  async function runUntilStopped(): Promise<void> {
     while (!signal.aborted) {
       try {
         if (!runner) {
           await sleep(RESTART_MS, null, { signal });
-          runner = await startRunner(context, tasks);
+          runner = await start();
         }
         if (signal.aborted) {
           askToStop(runner);
@@ -76,22 +74,13 @@ export async function startJobs(
         stopIfStuck(runner);
         await endOf(runner);
       } catch (err) {
-        context.log.warn({ err }, 'jobs were interrupted');
+        log.warn({ err: unwrapped(err) }, 'jobs were interrupted');
       }
       askToStop(runner);
       runner = null;
     }
   }
-
-  async function keepFreeing(): Promise<void> {
-    while (!signal.aborted) {
-      await freeAbandonedJobs(context.db).catch((error: unknown) =>
-        context.log.warn({ err: unwrapped(error) }, 'jobs could not be freed'),
-      );
-      await sleep(FREEING_MS, null, { signal });
-    }
-  }
-  const running = Promise.allSettled([keepRunning(), keepFreeing()]);
+  const running = runUntilStopped();
 
   return {
     async stop() {
@@ -100,4 +89,54 @@ export async function startJobs(
       await running;
     },
   };
+}
+
+function keepFreeing({ db, log }: Context): Jobs {
+  const stopping = new AbortController();
+  const { signal } = stopping;
+
+  async function freeUntilStopped(): Promise<void> {
+    while (!signal.aborted) {
+      await freeAbandonedJobs(db).catch((error: unknown) =>
+        log.warn({ err: unwrapped(error) }, 'jobs could not be freed'),
+      );
+      await sleep(FREEING_MS, null, { signal }).catch(() => {});
+    }
+  }
+  const running = freeUntilStopped();
+
+  return {
+    stop() {
+      stopping.abort();
+      return running;
+    },
+  };
+}
+
+/**
+ * Every process runs jobs, and PostgreSQL gives each job to one of them. Two workers
+ * take only urgent ones, which would otherwise wait for a sweep or a slow mail to end.
+ */
+export async function startJobs(
+  context: Context,
+  tasks: readonly Task<never>[],
+): Promise<Jobs> {
+  const parts = [keepFreeing(context)];
+  async function stop(): Promise<void> {
+    await Promise.all(parts.map(part => part.stop()));
+  }
+  const queued = tasks.filter(task => !task.cron);
+  const urgentOnly = { concurrency: 2, forbiddenFlags: [CAN_WAIT] };
+  try {
+    for (const start of [
+      () => startRunner(context, tasks, { concurrency: 4 }),
+      () => startRunner(context, queued, urgentOnly),
+    ]) {
+      parts.push(await keepRunning(context, start));
+    }
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { stop };
 }

@@ -4,7 +4,7 @@ import type { Database } from '../db/database';
 import { onRosterOf } from '../db/event-scope';
 import { opaqueParam } from '../db/opaque-param';
 import { afterCursor, cursorOf } from './cursors';
-import { changedSinceMark, DATABASE_EPOCH, type Mark, SNAPSHOT } from './marks';
+import { changedSinceMark, MARK_COLUMNS, type MarkedStatement } from './marks';
 import type { ListedTable, ListSpec, Part } from './spec';
 import { tombstones } from './tables';
 
@@ -17,16 +17,12 @@ export interface Variant {
   after: boolean;
 }
 
-interface PageRow extends Mark {
+export interface PageRow {
   /** JSON records, joined by commas. */
   items: string;
   /** A JSON array. */
   removed: string;
   next: string | null;
-}
-
-export interface Statement<Row = PageRow> {
-  execute: (values: Record<string, unknown>) => Promise<Row[]>;
 }
 
 const LIMIT = opaqueParam('limit', 'int');
@@ -134,7 +130,7 @@ export function prepareStatement(
   db: Database,
   spec: ListSpec<unknown>,
   variant: Variant,
-): Statement {
+): MarkedStatement<PageRow> {
   const { table, json } = spec;
   const cursor = cursorOf(spec.ascendingBy ?? table.createdAt, table.id);
   return db
@@ -144,8 +140,7 @@ export function prepareStatement(
         string | null
       >`case when count(*) > ${LIMIT} then max(${cursor}) filter (where place = ${LIMIT}) end`,
       removed: sql<string>`${removedIds(spec, variant)}`,
-      epoch: DATABASE_EPOCH,
-      snapshot: SNAPSHOT,
+      ...MARK_COLUMNS,
     })
     .from(numberedRows(spec, variant))
     .prepare(`list_${getTableName(table)}_${++statementCount}`);

@@ -7,7 +7,7 @@ import { type Signal, SIGNAL_CHANNEL } from './signal';
 const PROBE_MS = 10_000;
 const END_TIMEOUT_MS = 1000;
 const FIRST_RETRY_MS = 50;
-const MAX_RETRY_MS = 2_000;
+const MAX_RETRY_MS = 500;
 
 interface SignalHandler {
   onSignal: (signal: Signal) => void;

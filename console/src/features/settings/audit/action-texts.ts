@@ -1,5 +1,8 @@
 const en = {
-  agency: { edited: 'Changed the agency’s settings' },
+  agency: {
+    edited: 'Changed the agency’s settings',
+    restore_confirmed: 'Confirmed what was paid since a backup',
+  },
   api_key: { replaced: 'Replaced the API key' },
   staff: {
     added: 'Invited {{record}} to the console',
@@ -96,7 +99,10 @@ const en = {
 };
 
 const es: typeof en = {
-  agency: { edited: 'Cambió los ajustes de la agencia' },
+  agency: {
+    edited: 'Cambió los ajustes de la agencia',
+    restore_confirmed: 'Confirmó lo pagado desde una copia de seguridad',
+  },
   api_key: { replaced: 'Sustituyó la clave de API' },
   staff: {
     added: 'Invitó a {{record}} a la consola',
