@@ -1,4 +1,5 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
+import { STAFF } from '../dev/sample/people';
 import { test } from './support/dev-command';
 import { expect } from './support/fixtures';
 import { expectAccessible } from './support/looks';
@@ -18,6 +19,14 @@ async function openPreview(page: Page) {
     press: (name: string) =>
       panel.getByRole('button', { name, exact: true }).first().click(),
   };
+}
+
+async function follow(page: Page, link: Locator) {
+  const [tab] = await Promise.all([
+    page.context().waitForEvent('page'),
+    link.click(),
+  ]);
+  return tab;
 }
 
 test('a newcomer signs in, applies, is booked, checks in offline, reconnects and checks out', async ({
@@ -56,13 +65,17 @@ test('a newcomer signs in, applies, is booked, checks in offline, reconnects and
   await tap('Check out now');
   await expect(stepsDone).toHaveCount(6);
 
-  await press('Arrivals');
-  await expect(panel.getByRole('listitem').first()).toContainText(
-    /Last-minute set-up.*24 m away · Out/,
+  const office = await follow(
+    page,
+    panel.getByRole('link', { name: 'Open the console' }),
   );
+  await office.getByRole('searchbox').fill('Maya');
+  await expect(
+    office.getByRole('row', { name: /Maya Okafor.*24\sm/ }),
+  ).toBeVisible();
 });
 
-test('the panel reviews, pays and moves shifts, and the phone hears of each', async ({
+test('the panel answers the phone, which hears of each answer, and opens the console in each role', async ({
   page,
 }) => {
   const { app, panel, tap, press } = await openPreview(page);
@@ -72,15 +85,12 @@ test('the panel reviews, pays and moves shifts, and the phone hears of each', as
     app.getByRole('button', { name: /^Check in to/ }).first(),
   ).toBeVisible();
 
-  for (const [pageName, group, action, news] of [
-    ['Requests', 'Expenses', 'Approve', /£18\.40/],
-    ['Requests', 'Documents', 'Reject', /all four corners/],
-    ['Requests', 'Time off', 'Approve', /Time off approved/],
-    ['Pay', 'Payments', 'Mark paid', /paid/],
-    ['Shifts', 'With people booked', 'Change venue', /Barbican Centre/],
-    ['Shifts', 'With people booked', 'Cancel', /cancelled/],
+  await press('Requests');
+  for (const [group, action, news] of [
+    ['Expenses', 'Approve', /£18\.40/],
+    ['Documents', 'Reject', /all four corners/],
+    ['Time off', 'Approve', /Time off approved/],
   ] as const) {
-    await press(pageName);
     await panel
       .getByRole('region', { name: group })
       .getByRole('button', { name: action })
@@ -89,6 +99,16 @@ test('the panel reviews, pays and moves shifts, and the phone hears of each', as
     await expect(
       app.getByRole('alert').filter({ hasText: news }),
     ).toBeVisible();
+  }
+
+  await press('Logins');
+  for (const { email, name } of Object.values(STAFF)) {
+    const office = await follow(
+      page,
+      panel.getByRole('listitem').filter({ hasText: email }).getByRole('link'),
+    );
+    await office.getByRole('button', { name }).waitFor();
+    await office.close();
   }
 });
 

@@ -7,6 +7,7 @@ export const PREVIEW_PATHS = {
   api: '/api',
   ssoReturn: '/signed-in.html',
   venue: '/world/venue',
+  console: '/world/console',
   mail: '/world/mail',
   sample: '/world/sample',
 } as const;

@@ -76,10 +76,5 @@ export const STAFF: Record<
   },
 };
 
-export function newStarter(number: number): NewTalent {
-  return {
-    firstName: 'Alex',
-    lastName: 'Moreno',
-    email: `alex${number}@crew.test`,
-  };
-}
+/** It begins the payroll reference of each of the crew, who fill the console and are not test logins. */
+export const CREW_PREFIX = 'NL1';

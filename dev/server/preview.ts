@@ -11,6 +11,7 @@ import type { Context } from '../../server/src/platform/context';
 import { PREVIEW_PATHS } from '../browser/addresses';
 import { viteConfig } from '../browser/vite.config';
 import type { Sample } from '../sample/people';
+import { signInToConsole } from './console-sign-in';
 import type { Mailbox } from './mailbox';
 
 interface PreviewOptions {
@@ -37,6 +38,10 @@ function serveWorld(
     });
   }
 
+  middlewares.use(
+    PREVIEW_PATHS.console,
+    signInToConsole(context.settings.PUBLIC_URL),
+  );
   answer(PREVIEW_PATHS.sample, async () => sample);
   answer(PREVIEW_PATHS.mail, async () => mailbox.letters);
   answer(PREVIEW_PATHS.venue, async shiftId => {

@@ -7,6 +7,7 @@ import { Mark } from '../components/display/Mark';
 import { EmptyState } from '../components/feedback/EmptyState';
 import { Page } from '../components/layout/Page';
 import { Search } from '../features/search/Search';
+import { useSections } from '../features/settings/sections';
 import { useToDoCount } from '../features/to-do/count';
 import { usePages } from '../lib/pages';
 import { useCan, useSession } from '../lib/session';
@@ -25,6 +26,7 @@ interface FrameProps {
 /** A sidebar at a desk, a rail on a tablet and a tab bar on a phone, round the page. */
 export function Frame({ isConnected, isInert }: FrameProps): React.JSX.Element {
   const t = useT();
+  const settings = useSections();
   const { agency } = useSession();
   const can = useCan();
   const toDoCount = useToDoCount();
@@ -98,7 +100,7 @@ export function Frame({ isConnected, isInert }: FrameProps): React.JSX.Element {
           </Page>
         )}
       </main>
-      {!isInert && <Search />}
+      {!isInert && <Search otherPages={settings} />}
     </div>
   );
 }

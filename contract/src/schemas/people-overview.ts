@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { applicationSchema } from './application';
+import { shiftCandidateSchema } from './crew';
 import { erasedProfileSchema } from './erasure';
 import { personOutlineSchema, shiftOutlineSchema } from './outlines';
 import { profileSchema } from './profile';
@@ -24,9 +25,12 @@ export const personRowSchema = profileSchema.extend({
 });
 export type PersonRow = z.infer<typeof personRowSchema>;
 
-export const personShiftSchema = applicationSchema.extend({
-  shift: shiftOutlineSchema,
-});
+export const personShiftSchema = applicationSchema
+  .pick({ id: true, status: true })
+  .extend({
+    standing: shiftCandidateSchema.shape.standing.unwrap(),
+    shift: shiftOutlineSchema,
+  });
 export type PersonShift = z.infer<typeof personShiftSchema>;
 
 /** When one person's qualification runs out. Its `id` is that of the document or the check. */

@@ -1,25 +1,17 @@
-import Banknote from 'lucide-react-native/icons/banknote';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Flag from 'lucide-react-native/icons/flag';
 import Inbox from 'lucide-react-native/icons/inbox';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
-import Users from 'lucide-react-native/icons/users';
 import { Fragment, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { changeWorld, useWorld } from '../world';
 import { useAgencyState } from './agency-state';
-import { ArrivalsPage } from './pages/ArrivalsPage';
 import { LoginsPage } from './pages/LoginsPage';
 import { MailPage } from './pages/MailPage';
-import { PayPage } from './pages/PayPage';
-import { PeoplePage } from './pages/PeoplePage';
 import { PhonePage } from './pages/PhonePage';
 import { RequestsPage } from './pages/RequestsPage';
-import { ShiftsPage } from './pages/ShiftsPage';
 import { TourPage } from './pages/TourPage';
 import { Segments } from './parts/Segments';
 import { openRequests } from './requests';
@@ -28,10 +20,6 @@ const PAGES = {
   Tour: { Icon: Flag, Page: TourPage },
   Logins: { Icon: KeyRound, Page: LoginsPage },
   Requests: { Icon: Inbox, Page: RequestsPage },
-  Shifts: { Icon: CalendarDays, Page: ShiftsPage },
-  Arrivals: { Icon: MapPin, Page: ArrivalsPage },
-  Pay: { Icon: Banknote, Page: PayPage },
-  People: { Icon: Users, Page: PeoplePage },
   Phone: { Icon: Smartphone, Page: PhonePage },
   Mail: { Icon: Mail, Page: MailPage },
 };
@@ -39,7 +27,7 @@ type PageName = keyof typeof PAGES;
 
 const GROUPS: Record<string, PageName[]> = {
   Start: ['Tour', 'Logins'],
-  Agency: ['Requests', 'Shifts', 'Arrivals', 'Pay', 'People'],
+  Agency: ['Requests'],
   World: ['Phone', 'Mail'],
 };
 
@@ -50,7 +38,7 @@ export function Panel(): React.JSX.Element {
   const [current, setCurrent] = useState<PageName>('Tour');
   const { Page } = PAGES[current];
   const counts: Partial<Record<PageName, number>> = {
-    Requests: Object.values(openRequests(agencyState)).flat().length,
+    Requests: openRequests(agencyState).flatMap(([, all]) => all).length,
     Mail: agencyState.mail.length,
   };
 

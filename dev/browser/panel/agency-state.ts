@@ -11,7 +11,7 @@ import type { Sample } from '../../sample/people';
 import { PREVIEW_PATHS } from '../addresses';
 import { watchWorld } from '../world';
 import { LINK_TITLES } from './link-titles';
-import { readRecords, type Records } from './records';
+import { createRecordsReader, type Records } from './records';
 
 const POLL_MS = 2000;
 const NOTICE_MS = 5000;
@@ -46,6 +46,7 @@ export function useAgencyState(): AgencyState {
 
 const sample: Sample = await (await fetch(PREVIEW_PATHS.sample)).json();
 const api = agencyClient(PREVIEW_PATHS.api, sample.apiKey);
+const readRecords = createRecordsReader(api, sample.leadId);
 
 function agencyStateOf(records: Records, act: AgencyState['act']): AgencyState {
   const names = new Map(
@@ -83,7 +84,7 @@ export function usePolledAgencyState(): {
 
   useEffect(() => {
     async function poll(): Promise<void> {
-      const read = await readRecords(api).catch(() => null);
+      const read = await readRecords().catch(() => null);
       setAnswering(read !== null);
       if (read) {
         setRecords(keepingNewer(read));
@@ -116,7 +117,7 @@ export function usePolledAgencyState(): {
   const act: AgencyState['act'] = async (work, done) => {
     try {
       await work();
-      setRecords(keepingNewer(await readRecords(api)));
+      setRecords(keepingNewer(await readRecords()));
       setNotice(done ? { tone: 'accent', text: done } : null);
     } catch (error) {
       setNotice({ tone: 'danger', text: (error as Error).message });

@@ -53,8 +53,10 @@ samp {
   padding: 6px 14px;
   border-radius: 16px;
   background: var(--control);
+  color: inherit;
   font-size: 13px;
   font-weight: 600;
+  text-decoration: none;
 
   &:hover {
     filter: contrast(0.88);
@@ -142,14 +144,7 @@ samp {
     overflow-wrap: anywhere;
     white-space: pre-line;
   }
-  &:has([inputmode]) .words {
-    flex-basis: 100%;
-  }
   h3 {
-    display: flex;
-    flex-wrap: wrap;
-    align-items: center;
-    gap: 2px 8px;
     font-size: 14px;
     font-weight: 600;
   }
@@ -162,14 +157,6 @@ samp {
     &:empty {
       display: none;
     }
-  }
-
-  [inputmode] {
-    width: 60px;
-    padding: 0 10px;
-    border: 1px solid var(--line);
-    border-radius: 10px;
-    text-align: right;
   }
 
   [role='switch'] {
@@ -186,12 +173,6 @@ samp {
       background-position: 100%;
     }
   }
-}
-
-.tag {
-  padding: 0 8px;
-  border-radius: 10px;
-  font-size: 12px;
 }
 
 .step,

@@ -1,4 +1,5 @@
 import { outcomeOf, type Review } from '@callmark/contract';
+import { CREW_PREFIX } from '../../sample/people';
 import type { AgencyState } from './agency-state';
 import type { ActionProps } from './parts/Action';
 
@@ -6,7 +7,6 @@ import type { ActionProps } from './parts/Action';
 export interface OpenRequest {
   id: string;
   talentId: string;
-  createdAt: string;
   facts: (string | null | undefined)[];
   mediaKey?: string;
   answers: [yes: ActionProps, ...others: ActionProps[]];
@@ -19,10 +19,11 @@ type ReviewCall = (request: {
 
 function verdicts(
   call: ReviewCall,
-  id: string,
+  { id, updatedAt: seen }: { id: string; updatedAt: string },
   whyNot: string,
 ): OpenRequest['answers'] {
-  const give = (body: Review) => () => call({ params: { id }, body });
+  const give = (body: Review) => () =>
+    call({ params: { id }, body: { ...body, seen } });
   return [
     {
       label: 'Approve',
@@ -37,7 +38,7 @@ function verdicts(
   ];
 }
 
-export function shiftLine(
+function shiftLine(
   { shiftOf, format }: AgencyState,
   shiftId: string | null,
 ): string | undefined {
@@ -45,12 +46,12 @@ export function shiftLine(
   return shift && `${shift.title} · ${format.date(shift.callTime)}`;
 }
 
-export function openRequests(
+function everyonesRequests(
   agencyState: AgencyState,
 ): Record<string, OpenRequest[]> {
   const { api, format } = agencyState;
   return {
-    Applicants: agencyState.applications
+    Applicants: agencyState.applicants
       .filter(application => {
         const shift = agencyState.shiftOf(application.shiftId);
         return (
@@ -70,86 +71,99 @@ export function openRequests(
           },
         ],
       })),
-    'Can’t make it': agencyState.applications
-      .filter(
-        ({ status, releaseRequestedAt }) =>
-          status === 'booked' && releaseRequestedAt,
-      )
-      .map(params => ({
-        ...params,
-        facts: [
-          shiftLine(agencyState, params.shiftId),
-          params.releaseReason,
-          'The booking stands until you release it.',
-        ],
-        answers: [
-          {
-            label: 'Release',
-            done: 'The spot is free again.',
-            run: () => api.cancelBooking({ params }),
-          },
-          {
-            label: 'Keep booked',
-            done: 'The booking stands.',
-            run: () => api.keepBooking({ params }),
-          },
-        ],
-      })),
-    'Hours queries': agencyState.hoursQueries
-      .filter(({ status }) => status === 'open')
-      .map(query => ({
-        ...query,
-        facts: [
-          shiftLine(agencyState, query.shiftId),
-          `${format.times(query.startAt, query.endAt)} less ${query.breakMin} min · ${query.hours} h`,
-          query.note,
-        ],
-        answers: verdicts(
-          api.reviewHoursQuery,
-          query.id,
-          'The venue’s sheet shows the clocked hours.',
-        ),
-      })),
-    Expenses: agencyState.expenses
-      .filter(({ status }) => status === 'submitted')
-      .map(expense => ({
-        ...expense,
-        mediaKey: expense.receiptKey,
-        facts: [
-          `${format.money(expense.amount, expense.currency)} · ${expense.category} · ${format.day(expense.date, 'bare')}`,
-          expense.note,
-        ],
-        answers: verdicts(
-          api.reviewExpense,
-          expense.id,
-          'We need an itemised receipt.',
-        ),
-      })),
-    Documents: agencyState.documents
-      .filter(({ status }) => status === 'pending')
-      .map(paper => ({
-        ...paper,
-        mediaKey: paper.fileKey,
-        facts: [
-          paper.label || paper.type.replaceAll('_', ' '),
-          paper.expiresOn && `Expires ${format.day(paper.expiresOn, 'dated')}`,
-        ],
-        answers: verdicts(
-          api.reviewDocument,
-          paper.id,
-          'Please show all four corners.',
-        ),
-      })),
-    'Time off': agencyState.timeOff
-      .filter(({ status }) => status === 'requested')
-      .map(days => ({
-        ...days,
-        facts: [format.days(days.startDate, days.endDate), days.reason],
-        answers: verdicts(
-          api.reviewTimeOff,
-          days.id,
-          'We are short of people on those days.',
-        ),
-      })),
+    'Can’t make it': agencyState.dropOuts.map(params => ({
+      ...params,
+      facts: [
+        shiftLine(agencyState, params.shiftId),
+        params.releaseReason,
+        'The booking stands until you release it.',
+      ],
+      answers: [
+        {
+          label: 'Release',
+          done: 'The spot is free again.',
+          run: () => api.cancelBooking({ params }),
+        },
+        {
+          label: 'Keep booked',
+          done: 'The booking stands.',
+          run: () => api.keepBooking({ params }),
+        },
+      ],
+    })),
+    'Hours queries': agencyState.hoursQueries.map(query => ({
+      ...query,
+      facts: [
+        shiftLine(agencyState, query.shiftId),
+        `${format.times(query.startAt, query.endAt)} less ${query.breakMin} min · ${query.hours} h`,
+        query.note,
+      ],
+      answers: verdicts(
+        api.reviewHoursQuery,
+        query,
+        'The venue’s sheet shows the clocked hours.',
+      ),
+    })),
+    Expenses: agencyState.expenses.map(expense => ({
+      ...expense,
+      mediaKey: expense.receiptKey,
+      facts: [
+        `${format.money(expense.amount, expense.currency)} · ${expense.category} · ${format.day(expense.date, 'bare')}`,
+        expense.note,
+      ],
+      answers: verdicts(
+        api.reviewExpense,
+        expense,
+        'We need an itemised receipt.',
+      ),
+    })),
+    Documents: agencyState.documents.map(paper => ({
+      ...paper,
+      mediaKey: paper.fileKey,
+      facts: [
+        paper.label || paper.type.replaceAll('_', ' '),
+        paper.expiresOn && `Expires ${format.day(paper.expiresOn, 'dated')}`,
+      ],
+      answers: verdicts(
+        api.reviewDocument,
+        paper,
+        'Please show all four corners.',
+      ),
+    })),
+    'Time off': agencyState.timeOff.map(days => ({
+      ...days,
+      facts: [format.days(days.startDate, days.endDate), days.reason],
+      answers: verdicts(
+        api.reviewTimeOff,
+        days,
+        'We are short of people on those days.',
+      ),
+    })),
+    'Time off to take back': agencyState.takeBacks.map(days => ({
+      ...days,
+      facts: [format.days(days.startDate, days.endDate)],
+      answers: verdicts(
+        api.answerTakeBack,
+        days,
+        'We have already found cover.',
+      ),
+    })),
   };
+}
+
+/** By kind, newest first. The crew's are left for the console's To do. */
+export function openRequests(
+  agencyState: AgencyState,
+): [title: string, OpenRequest[]][] {
+  const crew = new Set(
+    agencyState.talent
+      .filter(({ payrollRef }) => payrollRef?.startsWith(CREW_PREFIX))
+      .map(({ id }) => id),
+  );
+  return Object.entries(everyonesRequests(agencyState)).flatMap(
+    ([title, all]) => {
+      const requests = all.filter(({ talentId }) => !crew.has(talentId));
+      return requests.length > 0 ? [[title, requests]] : [];
+    },
+  );
 }

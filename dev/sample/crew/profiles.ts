@@ -1,6 +1,7 @@
 import type { NewTalent, Profile } from '@callmark/contract';
 import { inDays } from '../actors';
 import type { Role } from '../jobs';
+import { CREW_PREFIX } from '../people';
 
 const NAMES = `
   Amara Nwosu, Tomasz Kowalczyk, Siobhán O’Connell, Rahul Desai, Lucía Fernández, Jack Whitmore,
@@ -83,7 +84,7 @@ function profileOf(
     email: `${mailbox}@crew.test`,
     phone: `07700 900${100 + ((index * 271) % 900)}`,
     roles: inTurn(ROLE_SETS, index),
-    payrollRef: `NL${1001 + index}`,
+    payrollRef: CREW_PREFIX + String(index + 1).padStart(3, '0'),
     ...(status !== 'invited' && {
       dateOfBirth: inDays(-6800 - ((index * 1733) % 8000)),
       addressLine: `${3 + ((index * 37) % 180)} ${street}, London`,

@@ -1,6 +1,6 @@
 import { agencyEndpoints as api } from '@callmark/contract';
 import type { Page } from '@playwright/test';
-import { useT as auditTexts } from '../../../console/src/features/settings/audit/locale';
+import { useT as auditTexts } from '../../../console/src/components/audit/locale';
 import { useT as payTexts } from '../../../console/src/features/settings/pay-rules/locale';
 import type { Tour } from '../support/catalogue';
 

@@ -13,30 +13,46 @@
   font-size: 1rem;
 }
 
-.actionsGroup::before {
-  padding-inline: 12px;
-  font-weight: 530;
-  text-transform: none;
+.results {
+  padding: 6px;
+  border-top: 1px solid var(--line);
 }
 
-.action {
+.list {
+  max-height: min(640px, 100dvh - 200px);
+  overflow-y: auto;
+}
+
+.hit {
+  display: flex;
+  gap: 10px;
+  align-items: center;
   min-height: 40px;
-  padding-inline: 12px;
+  padding: 4px 10px;
   border-radius: 8px;
   color: var(--text);
   font-size: var(--mantine-font-size-md);
+  scroll-margin-top: 32px;
 
   &:hover {
     background: var(--hover);
   }
 
-  &[data-selected] {
+  &[data-combobox-selected] {
     background: var(--muted-tint);
   }
 }
 
-.actionSection,
-.actionDescription {
+.icon {
+  display: grid;
+  flex: 0 0 28px;
+  place-items: center;
   color: var(--muted);
-  opacity: 1;
+}
+
+.note {
+  flex: none;
+  margin-inline-start: auto;
+  color: var(--muted);
+  font-size: var(--mantine-font-size-xs);
 }

@@ -1,30 +1,24 @@
 import { Spotlight } from '@mantine/spotlight';
-import { Search as SearchIcon } from 'lucide-react';
-import { useState } from 'react';
+import { type Destination, Finder } from './Finder';
 import { useT } from './locale';
-import { Results } from './Results';
 import classes from './Search.module.css';
 
-/** The box that Ctrl+K opens. */
-export function Search(): React.JSX.Element {
+/** The box that Ctrl+K opens. `otherPages` are offered, beside the navigation's, once something is typed. */
+export function Search({
+  otherPages,
+}: {
+  otherPages: Destination[];
+}): React.JSX.Element {
   const t = useT();
-  const [query, setQuery] = useState('');
   return (
     <Spotlight.Root
-      query={query}
-      onQueryChange={setQuery}
       tagsToIgnore={[]}
       lockScroll={false}
-      classNames={classes}
+      transitionProps={{ duration: 0 }}
+      classNames={{ overlay: classes.overlay, content: classes.content }}
       attributes={{ content: { 'aria-label': t('common.search') } }}
     >
-      <Spotlight.Search
-        variant="unstyled"
-        aria-label={t('common.search')}
-        placeholder={t('placeholder')}
-        leftSection={<SearchIcon size={18} />}
-      />
-      <Results query={query} />
+      <Finder otherPages={otherPages} />
     </Spotlight.Root>
   );
 }

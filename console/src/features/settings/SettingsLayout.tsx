@@ -22,14 +22,14 @@ export function SettingsLayout(): React.JSX.Element {
           aria-label={t('common.pages.settings')}
           data-screen-only
         >
-          {sections.map(({ name, group, to, icon: Icon }, index) => (
+          {sections.map(({ name, label, group, to, icon: Icon }, index) => (
             <Fragment key={name}>
               {group !== sections[index - 1]?.group && (
                 <p>{t(`groups.${group}`)}</p>
               )}
               <Link to={to}>
                 <Icon />
-                {t(`sections.${name}`)}
+                {label}
               </Link>
             </Fragment>
           ))}

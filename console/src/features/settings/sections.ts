@@ -13,6 +13,7 @@ import {
 } from 'lucide-react';
 import { api } from '../../api';
 import { useCan } from '../../lib/session';
+import { useT } from './locale';
 
 /** Each is for the roles that may make its call. */
 const SECTIONS = [
@@ -87,7 +88,13 @@ const SECTIONS = [
   needs: Endpoint;
 }[];
 
-export function useSections(): (typeof SECTIONS)[number][] {
+export function useSections(): ((typeof SECTIONS)[number] & {
+  label: string;
+})[] {
+  const t = useT();
   const can = useCan();
-  return SECTIONS.filter(({ needs }) => can(needs));
+  return SECTIONS.filter(({ needs }) => can(needs)).map(section => ({
+    ...section,
+    label: t(`sections.${section.name}`),
+  }));
 }

@@ -98,11 +98,7 @@ export const useT = defineTexts({
       effect:
         'Erasing closes their account and removes their contact details, documents, photos and notes at once. It cannot be undone. If they have worked, their name and pay records are kept until they are paid and {{years, number}} years have passed.',
       erase: 'Erase',
-      eraseTitle: 'Erase {{name}}?',
       withdraw: 'Withdraw the request',
-      withdrawTitle: 'Withdraw this request?',
-      withdrawEffect:
-        'Do this only if {{name}} has asked you to. Their data stays, and the audit trail records that you withdrew it.',
     },
   },
   es: {
@@ -201,11 +197,7 @@ export const useT = defineTexts({
       effect:
         'El borrado cierra su cuenta y elimina al instante sus datos de contacto, documentos, fotos y notas. No se puede deshacer. Si ha trabajado, su nombre y sus registros de pago se conservan hasta que cobre y pasen {{years, number}} años.',
       erase: 'Borrar',
-      eraseTitle: '¿Borrar los datos de {{name}}?',
       withdraw: 'Retirar la petición',
-      withdrawTitle: '¿Retirar esta petición?',
-      withdrawEffect:
-        'Hazlo solo si {{name}} te lo ha pedido. Sus datos se conservan, y en el historial constará que la retiraste.',
     },
   },
 });

@@ -6,6 +6,7 @@ import { publishForNow } from '../../../sample/shift-now';
 import { changeWorld, useWorld } from '../../world';
 import { type AgencyState, useAgencyState } from '../agency-state';
 import { Action, type ActionProps } from '../parts/Action';
+import { ConsoleLink } from '../parts/ConsoleLink';
 import { Group } from '../parts/Group';
 import { Row } from '../parts/Row';
 import { signInOnPhone } from '../phone-window';
@@ -36,8 +37,10 @@ function useSteps(): Step[] {
   const shift = tourShift(agencyState);
   const isOurs = (record: { shiftId: string; talentId: string }): boolean =>
     record.shiftId === shift?.id && record.talentId === leadId;
-  const application = agencyState.applications.filter(isActive).find(isOurs);
-  const record = agencyState.attendance.find(isOurs);
+  const application = agencyState.leadsApplications
+    .filter(isActive)
+    .find(isOurs);
+  const record = agencyState.leadsAttendance.find(isOurs);
 
   return [
     {
@@ -60,7 +63,7 @@ function useSteps(): Step[] {
         : {
             label: 'Publish',
             run: () => publishForNow(api, leadId),
-            done: 'Published. Refresh the Open tab.',
+            done: 'Published.',
           },
     },
     {
@@ -98,7 +101,7 @@ function useSteps(): Step[] {
     {
       title: 'Check out',
       fact: record?.checkOutAt
-        ? `Out at ${format.time(record.checkOutAt)}. See the record and its photo in Arrivals.`
+        ? `Out at ${format.time(record.checkOutAt)}.`
         : 'Tap Check out at the foot of the shift.',
       done: Boolean(record?.checkOutAt),
     },
@@ -106,35 +109,64 @@ function useSteps(): Step[] {
 }
 
 export function TourPage(): React.JSX.Element {
+  const { api, leadId } = useAgencyState();
   const steps = useSteps();
   const next = steps.findIndex(({ done }) => !done);
   return (
-    <Group
-      title="A shift in two minutes"
-      hint="The phone runs the real app against the real server. This panel plays the agency and the world around it."
-    >
-      {steps.map(({ title, fact, done, action }, index) => (
+    <>
+      {' '}
+      <Group
+        title="A shift in two minutes"
+        hint="The phone runs the real app against the real server. This panel plays the agency and the world around it."
+      >
+        {steps.map(({ title, fact, done, action }, index) => (
+          <Row
+            key={title}
+            title={title}
+            facts={[fact]}
+            leading={
+              <span
+                className="step"
+                data-next={index === next}
+                data-tone={done ? 'accent' : 'muted'}
+              >
+                {done ? (
+                  <Check
+                    size={14}
+                    strokeWidth={3}
+                    role="img"
+                    aria-label="Done"
+                  />
+                ) : (
+                  index + 1
+                )}
+              </span>
+            }
+          >
+            {action && !done && <Action primary={index === next} {...action} />}
+          </Row>
+        ))}
+      </Group>
+      <Group title="Then">
         <Row
-          key={title}
-          title={title}
-          facts={[fact]}
-          leading={
-            <span
-              className="step"
-              data-next={index === next}
-              data-tone={done ? 'accent' : 'muted'}
-            >
-              {done ? (
-                <Check size={14} strokeWidth={3} role="img" aria-label="Done" />
-              ) : (
-                index + 1
-              )}
-            </span>
-          }
+          title="See it from the office"
+          facts={['The console’s Live page has the check-in and its photo.']}
         >
-          {action && !done && <Action primary={index === next} {...action} />}
+          <ConsoleLink as="owner" page="live">
+            Open the console
+          </ConsoleLink>
         </Row>
-      ))}
-    </Group>
+        {next < 0 && (
+          <Row
+            title="Go round again"
+            facts={[
+              'A new shift starts soon, and ends any that is in its way.',
+            ]}
+          >
+            <Action label="Publish" run={() => publishForNow(api, leadId)} />
+          </Row>
+        )}
+      </Group>
+    </>
   );
 }

@@ -1,6 +1,7 @@
 import {
   type agencyEndpoints,
   type PersonShift,
+  personShiftSchema,
   type QueryOf,
   shiftOutlineSchema,
   type SortedPage,
@@ -9,8 +10,8 @@ import { and, eq, not, sql } from 'drizzle-orm';
 import type { Database } from '../../platform/db/database';
 import { jsonOf } from '../../platform/db/json';
 import { sortedBy } from '../../platform/lists/sorted';
-import { applicationJson } from '../applications/records';
 import { applications, IS_ACTIVE, IS_BOOKED } from '../applications/tables';
+import { OF_APPLICATION } from '../schedule/standing';
 import { shifts } from '../shifts/tables';
 import { talent } from '../talent/tables';
 
@@ -20,6 +21,11 @@ export const FROM_THEIR_BOOKED_SHIFTS = sql`from ${applications},
   where ${applications.talentId} = ${talent.id} and ${IS_BOOKED} and ${shifts.endTime} > now()`;
 
 export const IS_UPCOMING = sql`(${IS_ACTIVE} and ${shifts.endTime} > now())`;
+
+const personShiftJson = jsonOf(applications, personShiftSchema, {
+  standing: OF_APPLICATION,
+  shift: jsonOf(shifts, shiftOutlineSchema),
+});
 
 export async function browsePersonShifts(
   db: Database,
@@ -35,11 +41,7 @@ export async function browsePersonShifts(
     query,
   );
   const rows = await db
-    .select({
-      application: applicationJson,
-      shift: jsonOf(shifts, shiftOutlineSchema),
-      place,
-    })
+    .select({ record: personShiftJson, place })
     .from(applications)
     .innerJoin(shifts, eq(shifts.id, applications.shiftId))
     .where(
@@ -51,10 +53,5 @@ export async function browsePersonShifts(
     )
     .orderBy(...order)
     .limit(limit);
-  return pageOf(
-    rows.map(row => ({
-      record: { ...row.application, shift: row.shift },
-      place: row.place,
-    })),
-  );
+  return pageOf(rows);
 }

@@ -15,7 +15,7 @@ const CLOCKED = sql`(select case when ${attendance.checkOutAt} is null then 'che
 
 // Each of these reads its shift from `shifts`.
 
-const OF_APPLICATION = sql<CrewStanding>`case ${applications.status}
+export const OF_APPLICATION = sql<CrewStanding>`case ${applications.status}
   when 'booked' then coalesce(${CLOCKED}, case
     when ${IS_AHEAD} and ${applications.releaseRequestedAt} is not null then 'asks_to_drop_out'
     when ${IS_AHEAD} and ${applications.agreedTerms} is not null then 'new_terms'

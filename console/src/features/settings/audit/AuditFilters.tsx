@@ -1,13 +1,13 @@
 import { Button } from '@mantine/core';
 import { X } from 'lucide-react';
 import { api } from '../../../api';
+import { useT } from '../../../components/audit/locale';
 import { DayRangeFilter } from '../../../components/inputs/DayRangeFilter';
 import { SelectFilter } from '../../../components/inputs/SelectFilter';
 import { useFilters } from '../../../lib/filters';
 import { useLanguage } from '../../../lib/i18n';
 import { useAll } from '../../../lib/list';
 import { auditFilters, OTHER_ACTORS } from '../filters';
-import { useT } from './locale';
 
 export function AuditFilters(): React.JSX.Element {
   const t = useT();

@@ -1,5 +1,7 @@
 import { useParams } from '@tanstack/react-router';
 import { api } from '../../../api';
+import { useT } from '../../../components/audit/locale';
+import { useAuditWording } from '../../../components/audit/wording';
 import { Facts } from '../../../components/display/Facts';
 import { Loaded } from '../../../components/feedback/Loaded';
 import { MissingState } from '../../../components/feedback/MissingState';
@@ -7,8 +9,6 @@ import { Section } from '../../../components/layout/Section';
 import { RouteDrawer } from '../../../components/overlays/RouteDrawer';
 import { useFormat } from '../../../lib/format';
 import { useAll } from '../../../lib/list';
-import { useT } from './locale';
-import { useAuditWording } from './wording';
 
 /** Everything that has happened to one record, newest first. */
 export function HistoryDrawer(): React.JSX.Element {

@@ -1,19 +1,17 @@
 import type { ToDo } from '@callmark/contract';
 import { List } from '@mantine/core';
-import { api } from '../../../api';
 import { Facts } from '../../../components/display/Facts';
 import { Notice } from '../../../components/feedback/Notice';
-import { useConfirm } from '../../../components/overlays/confirm';
 import { LayerFooter } from '../../../components/overlays/LayerFooter';
+import { useDismissDeletion } from '../../../components/people/dismiss-deletion';
+import { useErase } from '../../../components/people/erase';
 import { DecisionButton } from '../../../components/reviews/DecisionButton';
 import { ShiftLine } from '../../../components/reviews/ShiftLine';
-import { fullName, useFormat } from '../../../lib/format';
+import { useFormat } from '../../../lib/format';
 import { useSession } from '../../../lib/session';
-import { write } from '../../../lib/write';
 import { useT } from '../locale';
 
 export function DeletionRequest({
-  id,
   profile,
   booked,
   openTimesheets,
@@ -21,8 +19,8 @@ export function DeletionRequest({
 }: ToDo<'deletion_request'>): React.JSX.Element {
   const t = useT();
   const format = useFormat();
-  const confirm = useConfirm();
-  const name = fullName(profile);
+  const erase = useErase();
+  const dismiss = useDismissDeletion();
   const askedAt = profile.deletionRequestedAt ?? profile.updatedAt;
   const effect = t('deletion.effect', {
     years: useSession().agency.payRecordYears,
@@ -57,36 +55,13 @@ export function DeletionRequest({
       )}
       <Notice>{effect}</Notice>
       <LayerFooter>
-        <DecisionButton
-          shortcut="D"
-          onDecide={() =>
-            confirm({
-              title: t('deletion.withdrawTitle'),
-              body: t('deletion.withdrawEffect', { name }),
-              confirmLabel: t('deletion.withdraw'),
-              action: () =>
-                write(api.dismissDeletionRequest, { params: { id } }),
-            })
-          }
-        >
+        <DecisionButton shortcut="D" onDecide={() => dismiss(profile)}>
           {t('deletion.withdraw')}
         </DecisionButton>
         <DecisionButton
           shortcut="A"
           color="danger"
-          onDecide={() =>
-            confirm({
-              title: t('deletion.eraseTitle', { name }),
-              body: effect,
-              confirmLabel: t('deletion.erase'),
-              danger: true,
-              action: () =>
-                write(api.eraseTalent, {
-                  params: { id },
-                  body: { seen: profile.updatedAt },
-                }),
-            })
-          }
+          onDecide={() => erase(profile)}
         >
           {t('deletion.erase')}
         </DecisionButton>

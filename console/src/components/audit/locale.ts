@@ -1,4 +1,4 @@
-import { defineTexts } from '../../../lib/i18n';
+import { defineTexts } from '../../lib/i18n';
 import { ACTIONS } from './action-texts';
 import { FIELDS } from './field-texts';
 

@@ -1,6 +1,6 @@
 import type { AuditEntry } from '@callmark/contract';
-import { useFormat } from '../../../lib/format';
-import { weekdayName } from '../../../lib/weekdays';
+import { useFormat } from '../../lib/format';
+import { weekdayName } from '../../lib/weekdays';
 import { FIELDS } from './field-texts';
 import { useT } from './locale';
 

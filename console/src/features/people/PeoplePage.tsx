@@ -1,7 +1,0 @@
-import { Page } from '../../components/layout/Page';
-import { useCommonT } from '../../lib/i18n';
-
-export function PeoplePage(): React.JSX.Element {
-  const t = useCommonT();
-  return <Page title={t('common.pages.people')} />;
-}
