@@ -63,6 +63,7 @@ test('a claim made offline outlasts a reload and four failed uploads, and arrive
   expect((await phone.world()).uploadsToFail).toBeLessThanOrEqual(96);
   expect(await expensesAt(agency)).toEqual([]);
   await expectAccessible(page);
+  // One more failure, in case the app tries by itself before the tap.
   await phone.set({ uploadsToFail: 1 });
   await retry.click();
 

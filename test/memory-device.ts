@@ -2,7 +2,11 @@ import type { RealtimeEvent } from '@callmark/contract';
 import type { Device } from '../src/device/device';
 import type { FileContents, Files, TemporaryFile } from '../src/device/files';
 import { createKeptFiles } from '../src/device/kept-files';
-import type { Reminder } from '../src/device/local-notifications';
+import type {
+  LocalNotification,
+  Reminder,
+  Tapped,
+} from '../src/device/local-notifications';
 import type { Located } from '../src/device/location';
 import type { Network } from '../src/device/network';
 import type {
@@ -89,6 +93,11 @@ function createState() {
     /** Links, `directions:LAT,LNG` and `share:TEXT`. */
     opened: [] as string[],
     reminders: [] as Reminder[],
+    shownNotifications: [] as LocalNotification[],
+    inBackground: false,
+    backgroundTokens: new Map<string, string>(),
+    /** The system gives the app time. */
+    async runInBackground() {},
     crashUser: null as string | null,
     crashes: [] as unknown[],
   };
@@ -180,7 +189,7 @@ export function createMemoryDevice({
   const state = createState();
   const connectivity = channel<boolean>();
   const lifecycle = channel<'foreground' | 'background'>();
-  const reminderTaps = channel<string>();
+  const taps = channel<Tapped>();
   const pushes = channel<RealtimeEvent>();
   const pushToken = newId();
 
@@ -226,7 +235,24 @@ export function createMemoryDevice({
         return connectivity.subscribe(listener);
       },
     },
-    lifecycle: { onChange: lifecycle.subscribe },
+    lifecycle: {
+      isInBackground: () => state.inBackground,
+      onChange: lifecycle.subscribe,
+    },
+    backgroundRuns: {
+      setTask(task) {
+        state.runInBackground = task;
+      },
+    },
+    backgroundTokens: {
+      read: async userId => state.backgroundTokens.get(userId) ?? null,
+      async save(userId, token) {
+        state.backgroundTokens.set(userId, token);
+      },
+      async clear(userId) {
+        state.backgroundTokens.delete(userId);
+      },
+    },
     storage: {
       getItem: async key => state.storage.get(key) ?? null,
       async setItem(key, value) {
@@ -273,14 +299,18 @@ export function createMemoryDevice({
       async schedule(reminders) {
         state.reminders = reminders;
       },
+      async show(notification) {
+        state.shownNotifications.push(notification);
+      },
       async clear() {
         state.reminders = [];
+        state.shownNotifications = [];
       },
       arePunctual: async () => state.punctual,
       async openAlarmSettings() {
         state.settingsOpened += 1;
       },
-      onOpen: reminderTaps.subscribe,
+      onOpen: taps.subscribe,
     },
     crashReports: {
       identify(userId) {
@@ -308,8 +338,11 @@ export function createMemoryDevice({
       state.online = online;
       connectivity.emit(online);
     },
-    moveTo: lifecycle.emit,
-    tapReminder: reminderTaps.emit,
+    moveTo(phase: 'foreground' | 'background') {
+      state.inBackground = phase === 'background';
+      lifecycle.emit(phase);
+    },
+    tapReminder: (shiftId: string) => taps.emit({ id: 'reminder', shiftId }),
     receivePush: pushes.emit,
   });
   return { device, phone };

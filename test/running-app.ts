@@ -125,6 +125,17 @@ export async function startApp(apiUrl: string) {
       return () => Object.assign(device.storage, { [call]: working });
     },
 
+    /** The system ends the app, and later starts it with no screen. Resolves when the app says that it is done. */
+    async runClosed(whileClosed?: () => unknown) {
+      await idle();
+      phone.moveTo('background');
+      app.stop();
+      await idle();
+      await whileClosed?.();
+      Object.assign(app, createServices(device, clock));
+      await phone.runInBackground();
+    },
+
     async relaunch(whileClosed?: () => unknown) {
       app.stop();
       await idle();

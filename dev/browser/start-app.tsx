@@ -7,7 +7,7 @@ import { browserDevice } from './device/browser-device';
 import { SystemLayer } from './system/SystemLayer';
 import { TextSize } from './system/TextSize';
 import { applyTheme } from './theme';
-import { changeWorld, readWorld } from './world';
+import { changeWorld, readWorld, watchWorld } from './world';
 import './system/system.css';
 
 export function start(root: Root): void {
@@ -23,16 +23,33 @@ export function start(root: Root): void {
     },
     true,
   );
-  changeWorld({ lifecycle: 'foreground' });
-  const device = readWorld().push
-    ? withSocketPush(browserDevice)
-    : browserDevice;
-  root.render(
-    <>
-      <TextSize>
-        <App services={createServices(device)} />
-      </TextSize>
-      <SystemLayer />
-    </>,
+  const closed = readWorld().backgroundRun === 'at_launch';
+  changeWorld(
+    closed
+      ? { lifecycle: 'background', backgroundRun: 'running' }
+      : { lifecycle: 'foreground', backgroundRun: 'idle' },
   );
+  const services = createServices(
+    readWorld().push ? withSocketPush(browserDevice) : browserDevice,
+  );
+
+  function draw(screens: boolean): void {
+    root.render(
+      <>
+        {screens && (
+          <TextSize>
+            <App services={services} />
+          </TextSize>
+        )}
+        <SystemLayer />
+      </>,
+    );
+  }
+  draw(!closed);
+  if (closed) {
+    const unwatch = watchWorld('lifecycle', () => {
+      unwatch();
+      draw(true);
+    });
+  }
 }

@@ -1,4 +1,8 @@
-import type { Reminder } from '../../src/device/local-notifications';
+import type {
+  LocalNotification,
+  Reminder,
+  Tapped,
+} from '../../src/device/local-notifications';
 import type {
   PermissionName,
   PermissionState,
@@ -27,14 +31,19 @@ export interface World extends Record<
   biometry: Biometry | null;
   vault: { tokens: Tokens; gated: boolean } | null;
   lifecycle: 'foreground' | 'background';
+  /** With `at_launch`, the next launch is a background run, and draws no screen. */
+  backgroundRun: 'idle' | 'at_launch' | 'running';
+  backgroundTokens: Record<string, string | undefined>;
   /** `unspecified` follows the computer. */
   appearance: 'unspecified' | 'light' | 'dark';
   largeText: boolean;
   /** Whether the next launch hands in a `PushGateway`. A release build has none. */
   push: boolean;
   reminders: Reminder[];
-  /** The shift of a tapped reminder, until the app takes it. */
-  tappedReminder: string | null;
+  /** The notifications on show, newest first. */
+  news: LocalNotification[];
+  /** A tapped notification, until the app takes it. */
+  tapped: Tapped | null;
   /** Newest first. */
   links: OpenedLink[];
 }
@@ -52,11 +61,14 @@ export const NEW_WORLD: World = {
   biometry: 'face',
   vault: null,
   lifecycle: 'foreground',
+  backgroundRun: 'idle',
+  backgroundTokens: {},
   appearance: 'unspecified',
   largeText: false,
   push: true,
   reminders: [],
-  tappedReminder: null,
+  news: [],
+  tapped: null,
   links: [],
 };
 

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { BackgroundRuns, BackgroundTokens } from './background';
 import type { BrowserSignIn } from './browser-sign-in';
 import type { CameraProps } from './camera';
 import type { CrashReports } from './crash-reports';
@@ -23,6 +24,8 @@ export interface Device {
   locale: Locale;
   network: Network;
   lifecycle: Lifecycle;
+  backgroundRuns: BackgroundRuns;
+  backgroundTokens: BackgroundTokens;
   storage: KeyValueStorage;
   vault: Vault;
   files: Files;

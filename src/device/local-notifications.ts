@@ -1,22 +1,31 @@
 import type { Subscribe } from './subscription';
 
-export interface Reminder {
+export interface LocalNotification {
   id: string;
   /** Milliseconds since the epoch. */
   at: number;
   title: string;
   body: string;
+  /** The shift that a tap opens, or null for the inbox. */
+  shiftId: string | null;
+}
+
+export interface Reminder extends LocalNotification {
   shiftId: string;
 }
+
+export type Tapped = Pick<LocalNotification, 'id' | 'shiftId'>;
 
 export interface LocalNotifications {
   /** Makes these the only reminders. `channelName` is what Android's settings call them. */
   schedule: (reminders: Reminder[], channelName: string) => Promise<void>;
-  /** Cancels every reminder, and takes down those already shown. */
+  /** Shows one now, in place of any with the same id. */
+  show: (notification: LocalNotification, channelName: string) => Promise<void>;
+  /** Cancels every reminder, and takes down all that is shown. */
   clear: () => Promise<void>;
   /** False while Android may hold a reminder back, for want of the "Alarms and reminders" setting. */
   arePunctual: () => Promise<boolean>;
   openAlarmSettings: () => Promise<void>;
-  /** The shift of a tapped reminder, including the one that launched the app. */
-  onOpen: Subscribe<string>;
+  /** Each tapped notification, including the one that launched the app. */
+  onOpen: Subscribe<Tapped>;
 }

@@ -22,6 +22,8 @@ export interface Network {
 }
 
 export interface Lifecycle {
+  /** Also true when the system has started the app with no screen. */
+  isInBackground: () => boolean;
   /** A biometric prompt is not `background`. On Android a permission prompt or a picker is. */
   onChange: Subscribe<'foreground' | 'background'>;
 }

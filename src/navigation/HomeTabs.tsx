@@ -3,7 +3,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import { useDeferredValue, useEffect } from 'react';
-import { useDevice } from '../hooks/useDevice';
+import { useServices } from '../hooks/useServices';
 import { PayScreen } from '../screens/pay/PayScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { OpenScreen } from '../screens/shifts/OpenScreen';
@@ -20,11 +20,19 @@ function renderTabBar(props: BottomTabBarProps): React.JSX.Element {
 export function HomeTabs({
   navigation,
 }: ScreenProps<'Home'>): React.JSX.Element {
-  const { notifications } = useDevice();
-  // A tapped reminder opens its shift.
+  const { device, inbox } = useServices();
   useEffect(
-    () => notifications.onOpen(id => navigation.navigate('Shift', { id })),
-    [notifications, navigation],
+    () =>
+      device.notifications.onOpen(({ id, shiftId }) => {
+        // News is shown under the id that it has in the inbox.
+        inbox.markRead([id]);
+        if (shiftId) {
+          navigation.navigate('Shift', { id: shiftId });
+        } else {
+          navigation.navigate('Inbox');
+        }
+      }),
+    [device, inbox, navigation],
   );
   // The other tabs are drawn after the first, in a render that gives way to taps.
   const lazy = useDeferredValue(false, true);

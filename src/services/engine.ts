@@ -1,4 +1,5 @@
 import { selectLanguage } from '../redux/selectors/preferences';
+import { createBackground } from './background/background';
 import { type AccountCommands, createAccount } from './commands/account';
 import { watchConnection } from './connection/connection';
 import type { Context } from './context';
@@ -24,6 +25,8 @@ export interface Engine {
   start: () => Promise<void>;
   /** Stopping is final. To start again, create new services. */
   stop: () => void;
+  /** For when the system gives the started app time. Never rejects. */
+  runInBackground: () => Promise<void>;
   session: SessionCommands;
   unlock: Unlock;
   account: AccountCommands;
@@ -54,6 +57,11 @@ export function createEngine(
   const outboxStorage = createOutboxStorage(context);
   const sender = createOutboxSender(context, outboxStorage, sync.refresh);
   const inbox = createInbox(context, sync);
+  const background = createBackground(context, {
+    sender,
+    sync,
+    updateReminders: reminders.update,
+  });
   const realtime = createRealtime(context, {
     onEvent: inbox.receive,
     onMissedEvents: sync.refresh,
@@ -63,6 +71,7 @@ export function createEngine(
       Promise.all([outboxStorage.load(userId), drafts.load(userId)]),
     onOpened() {
       alerts.forgetRegistration();
+      background.onSessionOpened();
       (stopped ? api.close : catchUp)();
     },
     async onEnded() {
@@ -79,7 +88,9 @@ export function createEngine(
     sender.retryAll();
     sender.reconcile().catch(report);
     void sync.refresh();
-    realtime.connect();
+    if (!device.lifecycle.isInBackground()) {
+      realtime.connect();
+    }
     sessionManager.sendLogouts();
   }
 
@@ -91,6 +102,7 @@ export function createEngine(
       alerts.register,
       account.sendLanguage,
       reminders.update,
+      background.prepare,
     ];
     followUps.forEach(followUp => followUp().catch(report));
   }
@@ -125,6 +137,7 @@ export function createEngine(
     subscriptions = [
       watchConnection(context, catchUp),
       reminders.follow(),
+      background.follow(),
       watch(store, selectLanguage, () => account.sendLanguage().catch(report)),
       device.lifecycle.onChange(onLifecycle),
       ...(device.push ? [device.push.onMessage(inbox.receive)] : []),
@@ -141,6 +154,7 @@ export function createEngine(
       stopNetworkWork();
       void flush();
     },
+    runInBackground: background.run,
     session: createSession(context, sessionManager),
     outbox: createOutbox(context, { outboxStorage, sender, drafts }),
     unlock,

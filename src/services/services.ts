@@ -1,7 +1,7 @@
 import type { Device } from '../device/device';
 import { type AppStore, createAppStore } from '../redux/store/store';
 import { createApi } from './api/api';
-import { RefusalError, UnreachableError } from './api/errors';
+import { isExpected } from './api/errors';
 import { type Clock, systemClock } from './clock';
 import { type Availability, createAvailability } from './commands/availability';
 import { type Bookings, createBookings } from './commands/bookings';
@@ -38,9 +38,7 @@ export function createServices(device: Device, clock = systemClock): Services {
     flush,
     api: createApi({ device, store, clock }),
     report(error) {
-      if (!(
-        error instanceof RefusalError || error instanceof UnreachableError
-      )) {
+      if (!isExpected(error)) {
         device.crashReports.report(error);
       }
     },
@@ -48,6 +46,9 @@ export function createServices(device: Device, clock = systemClock): Services {
   readPhoneLanguage(context);
 
   const engine = createEngine(context, rehydrated);
+  device.backgroundRuns.setTask(() =>
+    engine.start().then(engine.runInBackground).catch(context.report),
+  );
   return {
     ...engine,
     store,

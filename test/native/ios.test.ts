@@ -74,6 +74,13 @@ it('launches the registered component in a scene, behind the splash', () => {
   );
 });
 
+it('asks for background fetch and no other background mode', () => {
+  expect(info).toMatchObject({
+    UIBackgroundModes: ['fetch'],
+    BGTaskSchedulerPermittedIdentifiers: ['com.transistorsoft.fetch'],
+  });
+});
+
 it('takes its own links and the sign-in redirect, and no plain HTTP from afar', () => {
   expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual([
     'callmark',

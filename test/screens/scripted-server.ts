@@ -62,6 +62,7 @@ export function createScriptedServer(lists: Lists) {
   server.answer(endpoints.logout);
   server.answer(endpoints.readNotifications);
   server.answer(endpoints.registerDeviceToken);
+  server.answer(endpoints.createBackgroundToken, () => ({ token: 'cmb_1' }));
   server.answer(endpoints.health, () => ({ status: 'ok' }));
   server.answer(endpoints.editProfile, changes => ({
     ...server.profile,

@@ -4,15 +4,16 @@ import { createSystemSheets } from '../../../src/device/system-sheets';
 import { PREVIEW_PATHS } from '../addresses';
 import { DatePicker } from '../system/DatePicker';
 import { readWorld, watchWorld } from '../world';
+import { backgroundRuns, backgroundTokens } from './background';
 import { createBrowserSignIn } from './browser-sign-in';
 import { Camera } from './Camera';
 import { files } from './files';
 import { links } from './links';
 import { locator } from './locator';
 import { network } from './network';
+import { notifications } from './notifications';
 import { permissions } from './permissions';
 import { pickers } from './pickers';
-import { reminders } from './reminders';
 import { NoRoomError, storage } from './storage';
 import { vault } from './vault';
 
@@ -31,7 +32,12 @@ export const browserDevice: Device = {
     timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
   },
   network,
-  lifecycle: { onChange: listener => watchWorld('lifecycle', listener) },
+  lifecycle: {
+    isInBackground: () => readWorld().lifecycle === 'background',
+    onChange: listener => watchWorld('lifecycle', listener),
+  },
+  backgroundRuns,
+  backgroundTokens,
   storage,
   vault,
   files,
@@ -41,7 +47,7 @@ export const browserDevice: Device = {
   links,
   systemSheets: createSystemSheets(),
   browserSignIn: createBrowserSignIn(apiUrl),
-  notifications: reminders,
+  notifications,
   crashReports: {
     identify() {},
     report: error => error instanceof NoRoomError || console.error(error),

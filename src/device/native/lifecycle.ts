@@ -7,6 +7,7 @@ export function isInBackground(): boolean {
 }
 
 export const lifecycle: Lifecycle = {
+  isInBackground,
   onChange(listener) {
     const tell = onlyChanges(
       listener,

@@ -4,6 +4,8 @@ import BootSplash from 'react-native-bootsplash';
 import { getLocales, getTimeZone } from 'react-native-localize';
 import { version } from '../../../app.json';
 import type { Device } from '../device';
+import { backgroundRuns } from './background';
+import { backgroundTokens } from './background-tokens';
 import { createBrowserSignIn } from './browser-sign-in';
 import { BUILD_SETTINGS } from './build-settings';
 import { startCrashReports } from './crash-reports';
@@ -36,6 +38,8 @@ export function createNativeDevice(apiUrl: string): Device {
     },
     network: createNetwork(apiUrl),
     lifecycle,
+    backgroundRuns,
+    backgroundTokens,
     storage,
     vault,
     files,

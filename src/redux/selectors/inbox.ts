@@ -2,6 +2,7 @@ import {
   hasEnded,
   type InboxNotification,
   knownDetails,
+  NEWS,
   type Shift,
 } from '@callmark/contract';
 import { createSelector } from '@reduxjs/toolkit';
@@ -16,6 +17,14 @@ export const selectInbox = createSelector([selectNotifications], all =>
 
 export const selectUnreadIds = createSelector([selectNotifications], all =>
   all.filter(({ read }) => !read).map(({ id }) => id),
+);
+
+/** The newest first. */
+export const selectUnreadNews = createSelector([selectNotifications], all =>
+  all
+    .filter(({ read, kind }) => !read && NEWS.kinds.includes(kind))
+    .sort((a, b) => (a.createdAt + a.id > b.createdAt + b.id ? -1 : 1))
+    .slice(0, NEWS.count),
 );
 
 /** What the agency wrote to the crew of one shift, or of a whole event. */

@@ -18,7 +18,7 @@ export function UnlockButton({
   promptsAtOnce,
 }: UnlockButtonProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { unlock } = useServices();
+  const { unlock, device } = useServices();
   const { kind, icon } = useBiometry();
   const [failed, setFailed] = useState(false);
   const prompt = useAction(async () => {
@@ -28,10 +28,20 @@ export function UnlockButton({
 
   const promptUnasked = useEffectEvent(prompt.run);
   useEffect(() => {
-    if (promptsAtOnce) {
-      void promptUnasked();
+    if (!promptsAtOnce) {
+      return;
     }
-  }, [promptsAtOnce]);
+    if (!device.lifecycle.isInBackground()) {
+      void promptUnasked();
+      return;
+    }
+    // iOS may draw the screens during a background run, where a prompt would fail.
+    const unsubscribe = device.lifecycle.onChange(() => {
+      unsubscribe();
+      void promptUnasked();
+    });
+    return unsubscribe;
+  }, [promptsAtOnce, device]);
 
   return (
     <Stack gap="sm">

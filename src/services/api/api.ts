@@ -40,26 +40,36 @@ export interface Api {
   /** Null while there is no session to call with. */
   tokens: () => Tokens | null;
   open: (tokens: Tokens, listener: SessionListener) => void;
+  /** Serves the endpoints that allow a background token, until a session is opened. */
+  openLocked: (token: string, onExpired: () => void) => void;
+  canSendOutbox: () => boolean;
   /** Forgets the tokens. No reply to an earlier call gets through after this. */
   close: () => void;
 }
 
-interface OpenSession {
-  tokens: Tokens;
-  /** Its interceptors add this session's token. */
+interface Credential {
+  /** Its interceptors add the token. */
   transport: Transport;
+}
+
+interface OpenSession extends Credential {
+  tokens: Tokens;
 }
 
 export function createApi(context: TransportContext): Api {
   const { device, store } = context;
   const publicTransport = createTransport(context);
   let current: OpenSession | null = null;
+  let locked: Credential | null = null;
+
+  const credentialFor = ({ permission }: Endpoint): Credential | null =>
+    current ?? (permission === 'background' ? locked : null);
 
   const refuse = (cause: 'unauthenticated' | 'unknown_media'): RefusalError =>
     new RefusalError(wordRefusal(cause, selectLanguage(store.getState())));
 
-  function assertCurrent(session: OpenSession | null): asserts session {
-    if (!session || session !== current) {
+  function assertCurrent(session: Credential | null): asserts session {
+    if (!session || (session !== current && session !== locked)) {
       throw refuse('unauthenticated');
     }
   }
@@ -92,7 +102,7 @@ export function createApi(context: TransportContext): Api {
     endpoint: Endpoint,
     parts: Parts,
     options?: SendOptions,
-    session = current,
+    session = credentialFor(endpoint),
   ): Promise<unknown> {
     if (endpoint.access === 'public') {
       return publicTransport.send(endpoint, parts, options);
@@ -111,7 +121,7 @@ export function createApi(context: TransportContext): Api {
     ) => send(endpoint, request as Parts, options) as Promise<ReplyOf<E>>,
 
     async upload(file, options) {
-      const session = current;
+      const session = credentialFor(endpoints.uploadMedia);
       // Android reports a missing file as a network error.
       if (!(await device.files.exists(file.name))) {
         throw refuse('unknown_media');
@@ -142,7 +152,25 @@ export function createApi(context: TransportContext): Api {
       current = session;
     },
 
+    openLocked(token, onExpired) {
+      const credential = { transport: createTransport(context) };
+      addTokenInterceptors(credential.transport.http, {
+        accessToken: () => token,
+        async refresh() {
+          assertCurrent(credential);
+          locked = null;
+          onExpired();
+          throw refuse('unauthenticated');
+        },
+      });
+      locked = credential;
+    },
+
+    canSendOutbox: () => current !== null || locked !== null,
+
     close() {
+      locked?.transport.abortAll();
+      locked = null;
       current?.transport.abortAll();
       current = null;
       publicTransport.abortAll();

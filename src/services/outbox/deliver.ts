@@ -101,7 +101,8 @@ export async function deliver(
       }
       // A small call tells a failed upload from no signal. It also renews a
       // token whose refusal was lost when the server cut the upload short.
-      return api.call(endpoints.getProfile, {}).then(
+      const small = api.tokens() ? endpoints.getProfile : endpoints.getNews;
+      return api.call(small, {}).then(
         () => 'failed',
         cause => (cause instanceof UnreachableError ? 'interrupted' : 'failed'),
       );

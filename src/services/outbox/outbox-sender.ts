@@ -80,7 +80,7 @@ export function createOutboxSender(
 
   function sendNext(): void {
     const next = entries().find(isReady);
-    const connected = api.tokens() && selectIsOnline(store.getState());
+    const connected = api.canSendOutbox() && selectIsOnline(store.getState());
     if (!next || !connected || outboxStorage.mayHaveUnreadEntries()) {
       return;
     }
@@ -126,7 +126,7 @@ export function createOutboxSender(
     );
 
     const { failures } = selectDelivery(store.getState(), id);
-    if (outcome === 'failed' && api.tokens()) {
+    if (outcome === 'failed' && api.canSendOutbox()) {
       backOff(entry, failures + 1);
     } else if (outcome === 'refused') {
       resume(id, 0);

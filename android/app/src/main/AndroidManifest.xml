@@ -26,6 +26,9 @@
   <uses-permission
     android:name="android.permission.FOREGROUND_SERVICE"
     tools:node="remove" />
+  <uses-permission
+    android:name="android.permission.GET_TASKS"
+    tools:node="remove" />
 
   <application
     android:name=".MainApplication"

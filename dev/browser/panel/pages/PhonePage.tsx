@@ -1,7 +1,5 @@
-import type { Reminder } from '../../../../src/device/local-notifications';
 import { changeWorld, useWorld } from '../../world';
 import { PERMISSION_LABELS, type World } from '../../world-state';
-import { useAgencyState } from '../agency-state';
 import { LINK_TITLES } from '../link-titles';
 import { Action } from '../parts/Action';
 import { Group } from '../parts/Group';
@@ -9,6 +7,7 @@ import { Row } from '../parts/Row';
 import { Segments } from '../parts/Segments';
 import { SwitchRow } from '../parts/SwitchRow';
 import { relaunch } from '../phone-window';
+import { PhoneNotifications } from './PhoneNotifications';
 
 const POSITIONS = {
   at_venue: 'At the venue',
@@ -29,10 +28,6 @@ function changeInSettings(changes: Partial<World>): void {
 
 export function PhonePage(): React.JSX.Element {
   const world = useWorld();
-  const { format } = useAgencyState();
-
-  const tap = (reminder: Reminder): void =>
-    changeWorld({ lifecycle: 'foreground', tappedReminder: reminder.shiftId });
 
   return (
     <>
@@ -114,6 +109,21 @@ export function PhonePage(): React.JSX.Element {
           />
           <Action label="Relaunch" run={relaunch} />
         </Row>
+        <Row title="Background run">
+          <Action
+            label="Suspended"
+            run={() =>
+              changeWorld({ lifecycle: 'background', backgroundRun: 'running' })
+            }
+          />
+          <Action
+            label="Closed"
+            run={() => {
+              changeWorld({ backgroundRun: 'at_launch' });
+              relaunch();
+            }}
+          />
+        </Row>
       </Group>
       <Group
         title="Handed to other apps"
@@ -123,23 +133,7 @@ export function PhonePage(): React.JSX.Element {
           <Row key={index} title={LINK_TITLES[kind]} facts={[target]} />
         ))}
       </Group>
-      <Group
-        title="Reminders"
-        empty="None are set. They follow booked shifts, once notifications are granted."
-      >
-        {world.reminders.map(reminder => (
-          <Row
-            key={reminder.id}
-            title={reminder.title}
-            facts={[
-              reminder.body,
-              `Due ${format.date(reminder.at)}, ${format.time(reminder.at)}`,
-            ]}
-          >
-            <Action label="Tap" run={() => tap(reminder)} />
-          </Row>
-        ))}
-      </Group>
+      <PhoneNotifications />
     </>
   );
 }

@@ -1,5 +1,10 @@
 import { expect, it } from 'vitest';
-import { createTapFilter, literalText, schedulable } from './reminders';
+import {
+  createTapFilter,
+  literalText,
+  replaceable,
+  schedulable,
+} from './reminders';
 
 it('keeps the fifty soonest reminders that are still to come', () => {
   const minutes = Array.from({ length: 80 }, (_, index) => 70 - index);
@@ -32,4 +37,16 @@ it('takes a tap once, across launches and later taps', async () => {
     true,
   ]);
   expect(await createTapFilter(storage)('a')).toBe(false);
+});
+
+it('leaves a reminder that is overdue to go off', () => {
+  const pending = [
+    { id: 'overdue', data: { at: 40_000 } },
+    { id: 'later', data: { at: '90000' } },
+    { id: 'from an earlier release', data: {} },
+  ];
+  expect(replaceable(pending, 60_000)).toEqual([
+    'later',
+    'from an earlier release',
+  ]);
 });

@@ -14,6 +14,16 @@ export function schedulable(reminders: Reminder[], now: number): Reminder[] {
     .slice(0, MAX_PENDING);
 }
 
+/** The pending reminders that a new plan replaces. One that is due but that Android is holding back is in no plan, and must still go off. */
+export function replaceable(
+  pending: { id?: string; data?: { at?: unknown } }[],
+  now: number,
+): string[] {
+  return pending.flatMap(({ id, data }) =>
+    !id || Number(data?.at) < now + MIN_LEAD_MS ? [] : id,
+  );
+}
+
 /** On Android the library reads a notification's text as HTML. */
 export function literalText(text: string, os: string): string {
   return os === 'android'

@@ -15,14 +15,14 @@ export function onlyChanges<Value>(
 }
 
 /** Buffers the latest value while there is no listener, and gives it to the first one. */
-export function createRelay(): {
-  send: (value: string) => void;
-  subscribe: Subscribe<string>;
+export function createRelay<Value>(): {
+  send: (value: Value) => void;
+  subscribe: Subscribe<Value>;
 } {
-  const listeners = new Set<(value: string) => void>();
-  let buffered: string | null = null;
+  const listeners = new Set<(value: Value) => void>();
+  let buffered: Value | null = null;
 
-  function send(value: string): void {
+  function send(value: Value): void {
     buffered = listeners.size === 0 ? value : null;
     listeners.forEach(listener => listener(value));
   }

@@ -6,6 +6,12 @@ export const inbox = {
   empty: 'No notifications yet',
   emptyDetail:
     'Bookings, changes to your shifts and your agency’s answers arrive here.',
+  news: {
+    channel: 'News from your agency',
+    many: 'You have {{total}} updates about your shifts.',
+    locked: 'You have news',
+    unlock: 'Unlock Callmark to read it.',
+  },
   reminders: {
     title: 'Turn on shift reminders',
     detail: 'Never miss a shift',

@@ -6,6 +6,12 @@ export const inbox = {
   empty: 'Aún no hay avisos',
   emptyDetail:
     'Aquí llegan las reservas, los cambios en tus turnos y las respuestas de tu agencia.',
+  news: {
+    channel: 'Novedades de tu agencia',
+    many: 'Tienes {{total}} novedades sobre tus turnos.',
+    locked: 'Tienes novedades',
+    unlock: 'Desbloquea Callmark para leerlas.',
+  },
   reminders: {
     title: 'Activa los recordatorios',
     detail: 'Para que no se te pase la hora',
