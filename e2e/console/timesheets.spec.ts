@@ -163,6 +163,10 @@ test('waives a minimum, answers queries, takes a second clocking and marks a no-
     .click();
 
   await row(page, 'Conflict').click();
+  await field(page, 'Note').fill('Asking the client');
+  await button(page, 'Save only the note').click();
+  await expect(button(page, 'Save only the note')).toBeHidden();
+  await expect(page.getByRole('dialog')).toContainText('Conflict');
   await button(page, 'Use 09:45').click();
   await button(page, 'Save times').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
@@ -175,7 +179,7 @@ test('waives a minimum, answers queries, takes a second clocking and marks a no-
     { total: '12.00', note: 'You asked to leave' },
     { total: '84.00', decidedBy: 'query' },
     { total: '0.00', decidedBy: 'no_show', note: null },
-    { total: '75.00', decidedBy: 'agency' },
+    { total: '75.00', decidedBy: 'agency', note: 'Asking the client' },
     { total: '72.00', decidedBy: 'approval' },
   ]);
   expect((await agency.call(api.listHoursQueries)).items).toMatchObject([

@@ -38,6 +38,8 @@ export const payPreviewSchema = z.object({
     }),
   ),
   heldCount: z.int(),
+  /** How many more it leaves out only because the person is still at work. */
+  working: z.int(),
   /** What is ready from before the period, whether or not the run includes it. */
   earlier: sum,
   digest: stored.text,

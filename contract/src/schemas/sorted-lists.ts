@@ -13,7 +13,7 @@ export function sortedPageOf<Item>(
 
 export const sortedQuerySchema = z.object({
   limit: pageQuerySchema.shape.limit,
-  cursor: z.string().max(2000).optional(),
+  cursor: z.string().max(5000).optional(),
 });
 export type SortedQuery = z.output<typeof sortedQuerySchema>;
 

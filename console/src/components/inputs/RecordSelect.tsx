@@ -72,12 +72,6 @@ function RecordSelect({
       autoComplete="off"
       maxLength={100}
       maxDropdownHeight={360}
-      comboboxProps={{
-        withinPortal: false,
-        floatingStrategy: 'fixed',
-        position: 'bottom-start',
-        width: 300,
-      }}
       clearButtonProps={{ 'aria-label': t('common.clear') }}
       nothingFoundMessage={
         found.error
@@ -149,5 +143,11 @@ export function asFilter(
     flex: '0 1 200px',
     'aria-label': label,
     placeholder: allLabel,
+    comboboxProps: {
+      withinPortal: false,
+      floatingStrategy: 'fixed',
+      position: 'bottom-start',
+      width: 300,
+    },
   };
 }

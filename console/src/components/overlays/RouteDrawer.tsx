@@ -1,4 +1,4 @@
-import { ActionIcon, Drawer } from '@mantine/core';
+import { ActionIcon, Drawer, Group } from '@mantine/core';
 import { useNavigate, useParentMatches } from '@tanstack/react-router';
 import { X } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -58,7 +58,9 @@ export function RouteDrawer({
             <Drawer.Title>{title}</Drawer.Title>
             {subtitle && <div className={classes.subtitle}>{subtitle}</div>}
           </div>
-          {actions}
+          <Group gap="xs" mih={32}>
+            {actions}
+          </Group>
           <ActionIcon aria-label={t('common.close')} onClick={close}>
             <X />
           </ActionIcon>

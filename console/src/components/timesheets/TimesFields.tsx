@@ -5,23 +5,22 @@ import {
   type TimesheetEvidence,
   toMs,
 } from '@callmark/contract';
-import { Checkbox, NumberInput, Text, Textarea } from '@mantine/core';
+import { Button, Checkbox, NumberInput, Text, Textarea } from '@mantine/core';
 import { useFormat } from '../../lib/format';
+import { useNow } from '../../lib/now';
 import { useCan } from '../../lib/session';
 import { Notice } from '../feedback/Notice';
-import type { ApiForm } from '../forms/api-form';
 import { DayInput } from '../inputs/DayInput';
 import { TimeInput } from '../inputs/TimeInput';
 import { unitSection } from '../inputs/unit';
-import type { DecisionValues } from './decision';
+import type { Decision } from './decision';
 import { useT } from './locale';
 import { isFarFromPlan, msOverPlan } from './plan';
 import classes from './TimesheetDecision.module.css';
 import type { ReadSpan } from './typed-span';
 
 interface TimesFieldsProps {
-  form: ApiForm<DecisionValues>;
-  span: ReadSpan;
+  decision: Decision;
   evidence: TimesheetEvidence;
 }
 
@@ -31,13 +30,13 @@ function hoursOf({ startAt, endAt, breakMin }: ReadSpan): string | null {
 }
 
 export function TimesFields({
-  form,
-  span,
+  decision: { form, intent, span, saveNoteOnly },
   evidence: { person, shift, queries, minimumHours },
 }: TimesFieldsProps): React.JSX.Element {
   const t = useT();
   const format = useFormat();
   const can = useCan();
+  const isAhead = toMs(span.endAt ?? 0) > useNow();
   const hours = hoursOf(span);
   const overMs = hours ? msOverPlan(shift, hours) : 0;
   const query = queries.find(({ status }) => status === 'open');
@@ -77,6 +76,7 @@ export function TimesFields({
       {query && hours && hours !== query.hours && (
         <Notice tone="warning">{t('form.rejectsQuery')}</Notice>
       )}
+      {isAhead && intent === 'times' && <Notice>{t('form.endsLater')}</Notice>}
       {leftEarly && isShort && can('timesheets') && (
         <Checkbox
           {...form.getInputProps('minimum', { type: 'checkbox' })}
@@ -88,6 +88,17 @@ export function TimesFields({
         description={t('form.noteHint', { name: person.firstName })}
         {...form.getInputProps('note')}
       />
+      {saveNoteOnly && (
+        <Button
+          size="xs"
+          variant="default"
+          mr="auto"
+          disabled={form.isSaving}
+          onClick={saveNoteOnly}
+        >
+          {t('action.noteOnly')}
+        </Button>
+      )}
     </>
   );
 }

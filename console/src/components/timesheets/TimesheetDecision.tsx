@@ -29,10 +29,8 @@ function DecisionForm({
 }): React.JSX.Element {
   const t = useT();
   const { zone } = useFormat();
-  const { form, intent, span, markNoShow, rejectQuery } = useDecision(
-    evidence,
-    onDecided,
-  );
+  const decision = useDecision(evidence, onDecided);
+  const { form, intent, markNoShow, rejectQuery } = decision;
   const hold = evidence.timesheet?.holdReason;
 
   return (
@@ -83,13 +81,11 @@ function DecisionForm({
             }}
           />
           <OtherWork others={evidence.overlapping} />
-        </Stack>
-        <Stack>
-          <Section title={t('form.title')}>
-            <TimesFields form={form} span={span} evidence={evidence} />
-          </Section>
           <Earnings evidence={evidence} />
         </Stack>
+        <Section title={t('form.title')}>
+          <TimesFields decision={decision} evidence={evidence} />
+        </Section>
       </div>
     </Form>
   );

@@ -23,7 +23,7 @@ import {
   typedSpanOf,
 } from './typed-span';
 
-export interface DecisionValues extends TypedSpan {
+interface DecisionValues extends TypedSpan {
   minimum: boolean;
   note: string;
 }
@@ -31,7 +31,7 @@ export interface DecisionValues extends TypedSpan {
 /** What the main button does. */
 type Intent = 'times' | 'note' | 'approve' | 'query';
 
-interface Decision {
+export interface Decision {
   /** Submitting it carries out the `intent`. */
   form: ApiForm<DecisionValues>;
   intent: Intent;
@@ -39,6 +39,8 @@ interface Decision {
   /** Each is missing where it cannot be done. */
   markNoShow?: () => void;
   rejectQuery?: () => void;
+  /** Leaves any hold as it is. */
+  saveNoteOnly?: () => void;
 }
 
 const FIELDS: Record<string, string> = { startAt: 'start', endAt: 'end' };
@@ -82,7 +84,7 @@ export function useDecision(
       return 'times';
     }
     if (query) {
-      return 'query';
+      return values.minimum === minimumDue ? 'query' : 'times';
     }
     if (timesheet.holdReason || values.minimum !== minimumDue) {
       const mayApprove =
@@ -200,6 +202,13 @@ export function useDecision(
     return true;
   }
 
+  async function saveNoteOnly(): Promise<void> {
+    if (await noting.run({ body: { ...placement, note, seen } })) {
+      form.colleague.keepMine();
+      toastDone(t('common.saved'));
+    }
+  }
+
   async function markNoShow(): Promise<void> {
     const paid =
       timesheet?.onPayment &&
@@ -242,6 +251,10 @@ export function useDecision(
     intent,
     span: spanOf(form.values),
     markNoShow: (timesheet || hasOpened) && !isNoShow ? markNoShow : undefined,
+    saveNoteOnly:
+      timesheet && note !== undefined && intent !== 'note'
+        ? saveNoteOnly
+        : undefined,
     rejectQuery: query && (() => answer('rejected')),
   };
 }

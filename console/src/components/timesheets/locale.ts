@@ -111,6 +111,8 @@ export const useT = defineTexts({
       endDay: 'End day',
       breakMin: 'Unpaid break',
       notATime: 'Enter a time, such as 18:30.',
+      endsLater:
+        'This end is still to come. Once saved, these times are paid even if they check out earlier.',
       asPlanned: 'as planned',
       longer: '{{length}} more than planned',
       shorter: '{{length}} less than planned',
@@ -124,7 +126,8 @@ export const useT = defineTexts({
     },
     action: {
       times: 'Save times',
-      note: 'Save note',
+      note: 'Save',
+      noteOnly: 'Save only the note',
       approve: 'Approve',
       query: 'Approve query',
       reject: 'Reject query',
@@ -253,6 +256,8 @@ export const useT = defineTexts({
       endDay: 'Día de fin',
       breakMin: 'Pausa no pagada',
       notATime: 'Introduce una hora, como 18:30.',
+      endsLater:
+        'Este final aún no ha llegado. Al guardarlo, se paga este horario aunque fiche la salida antes.',
       asPlanned: 'lo previsto',
       longer: '{{length}} más de lo previsto',
       shorter: '{{length}} menos de lo previsto',
@@ -266,7 +271,8 @@ export const useT = defineTexts({
     },
     action: {
       times: 'Guardar horario',
-      note: 'Guardar nota',
+      note: 'Guardar',
+      noteOnly: 'Guardar solo la nota',
       approve: 'Aprobar',
       query: 'Aprobar consulta',
       reject: 'Rechazar consulta',

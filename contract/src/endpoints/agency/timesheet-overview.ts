@@ -29,7 +29,7 @@ export const timesheetOverviewEndpoints = {
     }),
     response: sortedPageOf(namedTimesheetSchema),
     description:
-      '`from` and `to` go by `workDate`. An order other than by date reads every match, so narrow a long history first.',
+      '`from` and `to` go by `workDate`. Sorting by `hours` or `total` reads every match, so narrow a long history first.',
   }),
   countHolds: agency('GET', '/agency/timesheets/holds', {
     summary: 'Count held timesheets by reason',

@@ -30,6 +30,8 @@ export interface Outstanding extends Omit<Skipped, 'code' | 'reason'> {
    * one that pays the person `anyway`, for a correction of hours that comes to nothing.
    */
   paidBy: 'period' | 'next' | 'anyway';
+  /** Held only because the shift is still going on. */
+  isRunning?: boolean;
   shiftTitle: string | null;
   expense: Pick<Expense, 'category' | 'currency'> | null;
   lines: DraftLine[];
@@ -152,6 +154,7 @@ async function outstandingWages(
         hold:
           sheet.status === 'working' ? 'missing_check_out' : sheet.holdReason,
         paidBy: sheet.status === 'settled' ? 'anyway' : whenOwed,
+        isRunning: sheet.status === 'working',
         shiftTitle: sheet.title,
         expense: null,
         lines: sheet.owedLines.map(line => wageLine(line, sheet)),

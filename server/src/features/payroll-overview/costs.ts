@@ -63,8 +63,8 @@ export async function readCosts(
     client: sql`lower(${events.client})`,
     event: sql`${events.id}`,
   };
-  const ofEvents = sql`left join ${events} on ${events.id} =
-    (select ${shifts.eventId} from ${shifts} where ${shifts.id} = cost.shift_id)`;
+  const ofEvents = sql`left join ${shifts} on ${shifts.id} = cost.shift_id
+    left join ${events} on ${events.id} = ${shifts.eventId}`;
 
   const { rows } = await db.execute<CostRow>(sql`
     select coalesce(key::text, '') as key, event_name as "eventName", client,

@@ -117,6 +117,18 @@ it('previews by name exactly what the run then pays', async ({
   ]);
 });
 
+it('does not call someone who is still at work held', async ({
+  agency,
+  talent,
+}) => {
+  await talent.checkIn((await agency.addBooking(talent)).shift);
+  expect(await preview(agency, { periodEnd: '2199-01-01' })).toMatchObject({
+    held: [],
+    heldCount: 0,
+    working: 1,
+  });
+});
+
 it('refuses a run whose preview has gone stale, and lets one of two clerks through', async ({
   agency,
   talent,

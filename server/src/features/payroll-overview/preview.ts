@@ -49,7 +49,7 @@ export async function previewPay(
   const outstanding = await readOutstanding(db, agency, query.periodEnd);
   const plan = planRun(outstanding, query);
   const held = plan.skipped.flatMap(({ item, code }) =>
-    code === 'earlier_period' ? [] : { item, code },
+    code === 'earlier_period' || item.isRunning ? [] : { item, code },
   );
   const shown = held.slice(0, HELD_SHOWN);
   const earlier = outstanding.filter(
@@ -106,6 +106,7 @@ export async function previewPay(
         : [];
     }),
     heldCount: held.length,
+    working: outstanding.filter(({ isRunning }) => isRunning).length,
     earlier: { count: earlier.length, amount: amountOf(earlier) },
     digest: digestOf(plan),
   };

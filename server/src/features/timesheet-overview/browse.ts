@@ -57,34 +57,42 @@ export async function browseTimesheets(
   query: QueryOf<typeof agencyEndpoints.browseTimesheets>,
 ): Promise<SortedPage<NamedTimesheet>> {
   const { holdReason, status = holdReason && 'held' } = query;
+  const byName = query.sort.endsWith('name');
   const { place, after, order, limit, pageOf } = sortedBy(
     [
       ...keysOf(ORDERS, query.sort),
-      BY_NAME,
+      ...(query.sort.endsWith('date') ? [BY_NAME] : []),
       { by: timesheets.id, type: 'uuid' },
     ],
     query,
   );
   await catchUpTimesheets(db, { agencyId: caller.agency.id });
+  // Only ids are sorted, and PostgreSQL drops each left join that the order does not need.
+  const onPage = db
+    .select({ id: timesheets.id })
+    .from(timesheets)
+    .leftJoin(talent, eq(talent.id, timesheets.talentId))
+    .leftJoin(shifts, eq(shifts.id, timesheets.shiftId))
+    .where(
+      and(
+        isWanted(caller, query),
+        byName ? inScope(talent, caller) : undefined,
+        status && eq(timesheets.status, status),
+        status && status !== 'settled' ? isOutstanding(timesheets) : undefined,
+        holdReason && eq(timesheets.holdReason, holdReason),
+        after,
+      ),
+    )
+    .orderBy(...order)
+    .limit(limit);
   return pageOf(
     await db
       .select({ record: namedTimesheetJson, place })
       .from(timesheets)
       .innerJoin(talent, eq(talent.id, timesheets.talentId))
       .innerJoin(shifts, eq(shifts.id, timesheets.shiftId))
-      .where(
-        and(
-          isWanted(caller, query),
-          status && eq(timesheets.status, status),
-          status && status !== 'settled'
-            ? isOutstanding(timesheets)
-            : undefined,
-          holdReason && eq(timesheets.holdReason, holdReason),
-          after,
-        ),
-      )
-      .orderBy(...order)
-      .limit(limit),
+      .where(sql`${timesheets.id} = any(array${onPage})`)
+      .orderBy(...order),
   );
 }
 

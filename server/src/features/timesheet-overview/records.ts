@@ -15,10 +15,7 @@ export const PAYEE = { table: talent, json: jsonOf(talent, payeeSchema) };
 export const plannedWorkJson = jsonOf(shifts, plannedWorkSchema);
 
 /** The search text begins with the name, without its case and accents. */
-export const BY_NAME: SortKey = {
-  by: sql`(left(${talent.searchText}, 80) collate "C")`,
-  type: 'text',
-};
+export const BY_NAME: SortKey = { by: talent.searchText, type: 'text' };
 
 /** For timesheets joined with their people and shifts. */
 export const namedTimesheetJson = jsonOf(timesheets, namedTimesheetSchema, {

@@ -35,13 +35,11 @@ export default function CostChart({
   const format = useFormat();
   const series =
     measure === 'hours'
-      ? ([
-          { name: 'hours', label: words('hours'), color: 'var(--accent-fill)' },
-        ] as const)
+      ? ([{ name: 'hours', label: words('hours'), color: 'accent.6' }] as const)
       : ([
-          { name: 'wages', label: words('wages'), color: 'var(--accent-fill)' },
-          { name: 'expenses', label: words('expenses'), color: 'var(--info)' },
-          { name: 'held', label: t('held'), color: 'var(--warning)' },
+          { name: 'wages', label: words('wages'), color: 'accent.6' },
+          { name: 'expenses', label: words('expenses'), color: 'info.6' },
+          { name: 'held', label: t('held'), color: 'warning.6' },
         ] as const);
   const figures = { tickFormatter: (value: number) => format.number(value) };
   const names = {

@@ -97,7 +97,10 @@ export function LineFields({
               clearable
               label={t('byHand.source')}
               placeholder={t('byHand.nothingOnRecord')}
-              description={shiftId && t('byHand.shiftHint')}
+              description={
+                !expenseId &&
+                t(shiftId ? 'byHand.shiftHint' : 'byHand.extraHint')
+              }
               clearButtonProps={{ 'aria-label': t('common.clear') }}
               data={groups}
               value={shiftId ?? expenseId}

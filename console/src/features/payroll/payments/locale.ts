@@ -20,7 +20,7 @@ export const useT = defineTexts({
     byHand: {
       title: 'Write a payment by hand',
       intro:
-        'For what a pay run does not make, such as an advance or an expense in another currency. To add to the next run, use an adjustment.',
+        'For what a pay run does not make, such as a shift paid early or an expense in another currency. To add to the next run, use an adjustment.',
       lines: 'Lines',
       line: 'Line {{number}}',
       source: 'For',
@@ -29,6 +29,8 @@ export const useT = defineTexts({
       expenses: 'Approved expenses',
       shiftHint:
         'If you pay less than the timesheet, the rest is held for your approval. If you pay more, it is never taken back.',
+      extraHint:
+        'This is paid on top of their hours, and no run takes it back.',
       addLine: 'Add a line',
       removeLine: 'Remove line {{number}}',
       save: 'Make the payment',
@@ -54,7 +56,7 @@ export const useT = defineTexts({
     byHand: {
       title: 'Crear un pago manual',
       intro:
-        'Para lo que no sale en una nómina, como un anticipo o un gasto en otra moneda. Para sumar algo a la próxima, usa un ajuste.',
+        'Para lo que no sale en una nómina, como un turno pagado por adelantado o un gasto en otra moneda. Para sumar algo a la próxima, usa un ajuste.',
       lines: 'Líneas',
       line: 'Línea {{number}}',
       source: 'Corresponde a',
@@ -63,6 +65,7 @@ export const useT = defineTexts({
       expenses: 'Gastos aprobados',
       shiftHint:
         'Si pagas menos que el parte de horas, el resto queda retenido hasta que lo apruebes. Si pagas más, nunca se descuenta.',
+      extraHint: 'Se paga además de sus horas, y ninguna nómina lo descuenta.',
       addLine: 'Añadir una línea',
       removeLine: 'Quitar la línea {{number}}',
       save: 'Crear el pago',

@@ -42,7 +42,7 @@ function Failure({ error }: { error: Error }): React.JSX.Element {
 
 /** What a run would pay, and the button that pays exactly that or nothing. */
 export function RunCard({
-  preview: { totals, payees, earlier, digest },
+  preview: { totals, payees, earlier, working, digest },
   isOutdated,
   pending,
 }: RunCardProps): React.JSX.Element {
@@ -112,6 +112,11 @@ export function RunCard({
           checked={includeEarlier}
           onChange={({ target }) => setFilters({ earlier: target.checked })}
         />
+      )}
+      {working > 0 && (
+        <Text size="sm" c="dimmed">
+          {t('working', { count: working })}
+        </Text>
       )}
       {run.error && <Failure error={run.error} />}
       {count > 0 && period.periodEnd >= format.today() && (

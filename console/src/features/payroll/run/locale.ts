@@ -20,6 +20,10 @@ export const useT = defineTexts({
     earlier_one: 'Also pay 1 shift or expense from before {{day}} ({{amount}})',
     earlier_other:
       'Also pay {{count, number}} shifts and expenses from before {{day}} ({{amount}})',
+    working_one:
+      '1 person is still at work, and that shift is left for a later run.',
+    working_other:
+      '{{count, number}} people are still at work, and those shifts are left for a later run.',
     notOver:
       'This period is not over. Work that ends later will go on the next run.',
     joinsPending:
@@ -61,7 +65,7 @@ export const useT = defineTexts({
     presets: {
       lastWeek: 'Semana pasada',
       thisWeek: 'Esta semana',
-      lastFortnight: 'Últimas dos',
+      lastFortnight: 'Dos semanas',
       lastMonth: 'Mes pasado',
       thisMonth: 'Este mes',
     },
@@ -74,6 +78,10 @@ export const useT = defineTexts({
       'Pagar también 1 turno o gasto anterior al {{day}} ({{amount}})',
     earlier_other:
       'Pagar también {{count, number}} turnos y gastos anteriores al {{day}} ({{amount}})',
+    working_one:
+      '1 persona sigue trabajando, y ese turno queda para otra nómina.',
+    working_other:
+      '{{count, number}} personas siguen trabajando, y esos turnos quedan para otra nómina.',
     notOver:
       'Este periodo no ha terminado. El trabajo que acabe más tarde irá en la siguiente nómina.',
     joinsPending:
