@@ -25,3 +25,16 @@
     font-weight: 600;
   }
 }
+
+.notice:has(> .action) {
+  flex-wrap: wrap;
+  align-items: center;
+
+  & > .words {
+    flex-basis: 220px;
+  }
+}
+
+.action {
+  max-width: 100%;
+}

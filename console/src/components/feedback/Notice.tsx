@@ -16,6 +16,8 @@ interface NoticeProps {
   title?: string;
   /** `alert` has a screen reader say it as it appears. */
   role?: 'alert' | 'status';
+  /** What answers it. It stands beside the words where there is room. */
+  action?: ReactNode;
   children?: ReactNode;
 }
 
@@ -24,6 +26,7 @@ export function Notice({
   tone = 'muted',
   title,
   role,
+  action,
   children,
 }: NoticeProps): React.JSX.Element {
   const Icon = ICONS[tone];
@@ -34,6 +37,7 @@ export function Notice({
         {title && <strong>{title}</strong>}
         {children}
       </div>
+      {action && <div className={classes.action}>{action}</div>}
     </div>
   );
 }

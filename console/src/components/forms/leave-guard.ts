@@ -4,8 +4,10 @@ import { useT } from '../locale';
 import { useConfirm } from '../overlays/confirm';
 import { LayerContext } from '../overlays/layer';
 
-/** While there are changes, asks before the page is left, the tab reloaded or the dialog closed. */
-export function useLeaveGuard(hasChanges: () => boolean): void {
+/** While there are changes, asks before the page is left, the tab reloaded or the dialog closed. Its answer asks for any other way out. */
+export function useLeaveGuard(
+  hasChanges: () => boolean,
+): () => Promise<boolean> {
   const t = useT();
   const confirm = useConfirm();
 
@@ -28,4 +30,5 @@ export function useLeaveGuard(hasChanges: () => boolean): void {
       current.pathname !== next.pathname && !(await mayLeave()),
     enableBeforeUnload: hasChanges,
   });
+  return mayLeave;
 }

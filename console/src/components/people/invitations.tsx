@@ -10,7 +10,7 @@ import { LayerFooter } from '../overlays/LayerFooter';
 import { DataTable } from '../table/DataTable';
 import { useT } from './locale';
 
-type Invited = Pick<Profile, 'id' | 'firstName' | 'lastName' | 'email'> & {
+type Invited = Pick<Profile, 'firstName' | 'lastName' | 'email'> & {
   inviteCode?: string;
 };
 
@@ -51,6 +51,7 @@ function InvitationCodes({
       ) : (
         <DataTable<Invited>
           label={t('invitation.codes')}
+          idOf={({ email }) => email}
           list={{
             rows: people,
             error: null,

@@ -21,6 +21,8 @@ interface DataTableProps<Row> {
   list: List<Row>;
   /** The first one's value names the row. */
   columns: Column<Row>[];
+  /** The exported file's, where they differ. */
+  exportColumns?: Column<Row>[];
   /** Shown in place of no rows. */
   empty: ReactNode;
   /** A click on a row, or Enter. */
@@ -100,6 +102,7 @@ export function DataTable<Row>(
             label={label}
             list={list}
             columns={columns}
+            exportColumns={props.exportColumns ?? columns}
             sort={ownSort}
           />
         </>

@@ -11,6 +11,7 @@ interface TableFooterProps<Row> {
   label: string;
   list: List<Row>;
   columns: Column<Row>[];
+  exportColumns: Column<Row>[];
   sort: string;
 }
 
@@ -18,6 +19,7 @@ export function TableFooter<Row>({
   label,
   list,
   columns,
+  exportColumns,
   sort,
 }: TableFooterProps<Row>): React.JSX.Element {
   const t = useT();
@@ -30,7 +32,7 @@ export function TableFooter<Row>({
       list.readAll(),
     ]);
     return toSpreadsheet(
-      columns,
+      exportColumns,
       sortRows(rows, columns, sort, format.language),
       format.zone,
     );

@@ -1,4 +1,4 @@
-import { clockOf, dayOf } from '@callmark/contract';
+import { clockOf, dayOf, HOUR_MS, toMs } from '@callmark/contract';
 import writeExcelFile, {
   type Cell,
 } from 'write-excel-file/universal-single-thread';
@@ -6,7 +6,22 @@ import type { Column, PlainValue } from './columns';
 
 const WIDTH = { min: 10, max: 60, day: 12, instant: 17 };
 
-/** A spreadsheet has no zones, so a time is written as the agency's clocks show it. Text is never a formula. */
+/** A spreadsheet has no zones, so a time is written as the agency's clocks show it, unless they show it twice. */
+function instantCell(instant: string, zone: string): Cell {
+  const clock = clockOf(instant, zone);
+  const isRepeated = [-HOUR_MS, HOUR_MS].some(
+    away => clockOf(toMs(instant) + away, zone) === clock,
+  );
+  return isRepeated
+    ? { type: String, value: instant, format: '@' }
+    : {
+        type: Date,
+        value: new Date(`${dayOf(instant, zone)}T${clock}Z`),
+        format: 'yyyy-mm-dd hh:mm',
+      };
+}
+
+/** Text is never a formula. */
 function cellOf(
   value: PlainValue,
   kind: Column<never>['kind'],
@@ -24,11 +39,7 @@ function cellOf(
     case 'day':
       return { type: Date, value: new Date(text), format: 'yyyy-mm-dd' };
     case 'instant':
-      return {
-        type: Date,
-        value: new Date(`${dayOf(text, zone)}T${clockOf(text, zone)}Z`),
-        format: 'yyyy-mm-dd hh:mm',
-      };
+      return instantCell(text, zone);
     default:
       return { type: String, value: text, format: '@' };
   }

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { api } from '../../api';
 import { Remark } from '../../components/crew/Remark';
 import { TwoLines } from '../../components/display/TwoLines';
+import { useShiftSheet } from '../../components/sheets/sheet-columns';
 import type { Column } from '../../components/table/columns';
 import { DataTable } from '../../components/table/DataTable';
 import { useFormat } from '../../lib/format';
@@ -31,6 +32,7 @@ export function ShiftList({ query, empty }: ShiftListProps): React.JSX.Element {
   const word = useFillWording();
   const copy = useCopy();
   const cancel = useCancel();
+  const sheet = useShiftSheet();
 
   const rate: Column<ScheduledShift> = {
     id: 'rate',
@@ -92,13 +94,6 @@ export function ShiftList({ query, empty }: ShiftListProps): React.JSX.Element {
       cell: shift => word.count(shift),
     },
     {
-      id: 'spots',
-      header: t('list.spots'),
-      kind: 'number',
-      value: shift => shift.spots,
-      hideBelow: Infinity,
-    },
-    {
       id: 'fill',
       header: t('common.status'),
       width: 160,
@@ -136,6 +131,10 @@ export function ShiftList({ query, empty }: ShiftListProps): React.JSX.Element {
       label={t('list.label')}
       list={useList(api.getSchedule, { query }, FILLED_BY)}
       columns={columns}
+      exportColumns={[
+        ...sheet,
+        ...columns.filter(({ id }) => id === 'booked' || id === 'fill'),
+      ]}
       empty={empty}
       onOpen={({ id }) => navigate({ to: '/shifts/$id', params: { id } })}
       bulkActions={can(api.copyShifts) ? bulkActions : undefined}

@@ -1,11 +1,14 @@
 import {
   agencyEndpoints,
+  type ImportKind,
   type ImportProgress,
+  type ImportReport,
   memoize,
   PROGRESS_TYPE,
 } from '@callmark/contract';
 import type { Request, Response } from 'express';
 import pLimit from 'p-limit';
+import type { AgencyCaller } from '../../platform/caller';
 import type { Context } from '../../platform/context';
 import { languageOf } from '../../platform/http/errors';
 import type { Route } from '../../platform/http/route';
@@ -44,42 +47,51 @@ async function withProgress<Result>(
   }).finally(() => clearInterval(timer));
 }
 
-export function importRoutes(route: Route, { db, mailer }: Context): void {
+interface Upload {
+  caller: AgencyCaller;
+  request: Request;
+  response: Response;
+}
+
+export function importRoutes(
+  route: Route,
+  { db, mailer, admission }: Context,
+): void {
   const delivery = mailer ? 'by_mail' : 'by_hand';
   const queueOf = memoize((_agencyId: string) => pLimit(1));
   const amongLarge = pLimit(LARGE_AT_ONCE);
 
-  for (const [kind, endpoint] of [
-    ['talent', agencyEndpoints.importTalent],
-    ['shifts', agencyEndpoints.importShifts],
-  ] as const) {
-    route(endpoint, ({ caller, request, response }) => {
-      const inTurn = queueOf(caller.agency.id);
-      if (inTurn.pendingCount >= MAX_WAITING) {
-        throw new Refusal('too_many', { retryAfterS: 10 });
-      }
-      return inTurn(async () => {
-        refuseIf(request.destroyed ? 'unreadable_body' : null);
-        const upload = await receiveSheet(request, response);
-        const language = languageOf(request);
-        return withProgress(request, response, onProgress => {
-          const job = {
-            ...upload,
-            kind,
-            caller,
-            language,
-            delivery,
-            listed: LISTED,
-            onProgress,
-          } as const;
-          return upload.bytes.length > SMALL_BYTES
-            ? amongLarge(runImport, db, job)
-            : runImport(db, job);
-        });
-      });
+  async function importUpload(
+    kind: ImportKind,
+    { caller, request, response }: Upload,
+  ): Promise<ImportReport> {
+    refuseIf(response.destroyed ? 'unreadable_body' : null);
+    const { bytes, options } = await receiveSheet(request, response);
+    const language = languageOf(request);
+    const job = { kind, caller, bytes, options, language, listed: LISTED };
+    return withProgress(request, response, onProgress => {
+      const run = (): Promise<ImportReport> =>
+        admission.write(caller, () =>
+          runImport(db, { ...job, delivery, onProgress }),
+        );
+      return bytes.length > SMALL_BYTES ? amongLarge(run) : run();
     });
   }
 
+  function inTurn(kind: ImportKind, upload: Upload): Promise<ImportReport> {
+    const queue = queueOf(upload.caller.agency.id);
+    if (queue.pendingCount >= MAX_WAITING) {
+      throw new Refusal('too_many', { retryAfterS: 10 });
+    }
+    return queue(importUpload, kind, upload);
+  }
+
+  route(agencyEndpoints.importTalent, call => inTurn('talent', call), {
+    takesOwnTurn: true,
+  });
+  route(agencyEndpoints.importShifts, call => inTurn('shifts', call), {
+    takesOwnTurn: true,
+  });
   route(agencyEndpoints.countWaitingInvitations, async ({ caller }) => ({
     waiting: await countWaiting(db, caller),
   }));

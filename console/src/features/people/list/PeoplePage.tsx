@@ -8,6 +8,8 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { NoMatches } from '../../../components/feedback/NoMatches';
 import { Page } from '../../../components/layout/Page';
 import { useShowCodes } from '../../../components/people/invitations';
+import { WaitingInvitations } from '../../../components/people/WaitingInvitations';
+import { usePeopleSheet } from '../../../components/sheets/sheet-columns';
 import { useBulk } from '../../../components/table/bulk';
 import { DataTable } from '../../../components/table/DataTable';
 import { useFilters } from '../../../lib/filters';
@@ -79,6 +81,7 @@ export function PeoplePage(): React.JSX.Element {
   const navigate = useNavigate();
   const mayWrite = useCan()(api.addTalent);
   const columns = usePeopleColumns();
+  const sheet = usePeopleSheet();
   const [{ sort = 'name', ...filters }, setFilters] = useFilters(peopleFilters);
   const { concern, search, ...others } = filters;
   const people = useList(
@@ -114,10 +117,17 @@ export function PeoplePage(): React.JSX.Element {
         />
       }
     >
+      {mayWrite && <WaitingInvitations />}
       <DataTable
         label={t('common.pages.people')}
         list={people}
         columns={columns}
+        exportColumns={[
+          ...sheet,
+          ...columns.filter(
+            ({ id }) => id !== 'name' && !sheet.some(each => each.id === id),
+          ),
+        ]}
         sortedByServer
         sort={sort}
         onSort={chosen => setFilters({ sort: chosen as typeof sort })}

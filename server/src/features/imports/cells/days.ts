@@ -51,12 +51,15 @@ function weekdayNamed(word: string): number {
 }
 
 /** How the country writes a date in numbers. */
-const orderIn = memoize((country: string | null): string =>
-  new Intl.DateTimeFormat(new Intl.Locale(`und-${country ?? 'GB'}`).maximize())
+const orderIn = memoize((country: string | null): string => {
+  const { language, region } = new Intl.Locale(
+    `und-${country ?? 'GB'}`,
+  ).maximize();
+  return new Intl.DateTimeFormat(`${language}-${region}`)
     .formatToParts()
     .flatMap(({ type }) => (/^(day|month|year)$/.test(type) ? type[0] : []))
-    .join(''),
-);
+    .join('');
+});
 
 function split(cell: string): { parts: string[]; weekday?: string } {
   const parts =

@@ -25,6 +25,7 @@ export interface Draft extends Row<ShiftValues> {
 }
 
 export const TITLE = ['title', 'event', 'client'];
+export const RATE = ['payRate', 'shiftRate'];
 
 /** What the rows of one shift may leave empty, but not contradict. */
 const SHARED = [

@@ -61,12 +61,17 @@ export function shiftReaders(
     return { amount: checked(shape.payRate, amount), unit };
   }
 
-  function qualificationId(name: string): string {
-    const own = qualifications.find(each => folded(each.name) === folded(name));
-    if (!own) {
-      throw new CellFault('unknown_qualification', { name });
-    }
-    return own.id;
+  const idByName = new Map(
+    qualifications.map(({ id, name }) => [folded(name), id]),
+  );
+  function qualificationIds(cell: string): string[] {
+    return (idByName.has(folded(cell)) ? [cell] : listOf(cell)).map(name => {
+      const id = idByName.get(folded(name));
+      if (!id) {
+        throw new CellFault('unknown_qualification', { name });
+      }
+      return id;
+    });
   }
 
   return {
@@ -96,7 +101,7 @@ export function shiftReaders(
     venueLat: cell => checked(shape.venueLat, numbers.degrees(cell)),
     venueLng: cell => checked(shape.venueLng, numbers.degrees(cell)),
     qualifications: cell =>
-      checked(shape.qualificationIds, listOf(cell).map(qualificationId)),
+      checked(shape.qualificationIds, qualificationIds(cell)),
     minimumAge: cell => checked(shape.minimumAge, numbers.count(cell)),
     brief: cell => checked(shape.brief, cell.replaceAll('\r\n', '\n')),
     contactName: text,

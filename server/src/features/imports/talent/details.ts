@@ -61,17 +61,15 @@ export function changesOf(
   details: Details,
   values: TalentValues,
 ): Details {
-  const { payrollRef, roles, addressLine } = details;
+  const { payrollRef, roles } = details;
   const isSameName =
     values.fullName && nameOf(details) === line(nameOf(stored));
   // A town alone is no replacement for a whole address.
-  const isSameAddress =
-    addressLine === line(stored.addressLine) ||
-    (stored.addressLine && !values.addressLine);
+  const isPartAddress = stored.addressLine && !values.addressLine;
   return changesTo(stored, {
     ...details,
     ...(isSameName && { firstName: undefined, lastName: undefined }),
-    ...(isSameAddress && { addressLine: undefined }),
+    ...(isPartAddress && { addressLine: undefined }),
     ...(payrollRef === withoutZeros(stored.payrollRef ?? '') && {
       payrollRef: undefined,
     }),
