@@ -1,5 +1,5 @@
 import { addDays, mondayOf } from '@callmark/contract';
-import { Button, SegmentedControl } from '@mantine/core';
+import { Button, Group, SegmentedControl } from '@mantine/core';
 import { Outlet } from '@tanstack/react-router';
 import { CalendarDays, Copy, Plus, Upload } from 'lucide-react';
 import { api } from '../../api';
@@ -110,31 +110,33 @@ export function SchedulePage(): React.JSX.Element {
               onChange={day => setFilters({ from: day })}
             />
           )}
-          <SearchInput
-            label={t('search')}
-            value={search}
-            onChange={text => setFilters({ search: text })}
-          />
-          <SelectFilter
-            label={t('role')}
-            allLabel={t('anyRole')}
-            options={useUsualRoles().map(each => ({
-              value: each.role,
-              label: each.role,
-            }))}
-            value={role}
-            onChange={chosen => setFilters({ role: chosen })}
-          />
-          <SelectFilter
-            label={t('common.status')}
-            allLabel={t('anyStatus')}
-            options={STATUSES.map(value => ({
-              value,
-              label: t(`statuses.${value}`),
-            }))}
-            value={status}
-            onChange={chosen => setFilters({ status: chosen })}
-          />
+          <Group gap="xs" wrap="nowrap" justify="flex-end" flex="1 1 480px">
+            <SearchInput
+              label={t('search')}
+              value={search}
+              onChange={text => setFilters({ search: text })}
+            />
+            <SelectFilter
+              label={t('role')}
+              allLabel={t('anyRole')}
+              options={useUsualRoles().map(each => ({
+                value: each.role,
+                label: each.role,
+              }))}
+              value={role}
+              onChange={chosen => setFilters({ role: chosen })}
+            />
+            <SelectFilter
+              label={t('common.status')}
+              allLabel={t('anyStatus')}
+              options={STATUSES.map(value => ({
+                value,
+                label: t(`statuses.${value}`),
+              }))}
+              value={status}
+              onChange={chosen => setFilters({ status: chosen })}
+            />
+          </Group>
         </>
       }
     >

@@ -12,7 +12,7 @@ import type { AgencyCaller } from '../../platform/caller';
 import type { Database } from '../../platform/db/database';
 import { jsonObject } from '../../platform/db/json';
 import { inScope, scopedRow } from '../../platform/db/scope';
-import { hasWords } from '../../platform/db/search';
+import { matchesWords, wordsOf } from '../../platform/db/search';
 import { documents } from '../documents/tables';
 import { qualificationChecks } from '../qualifications/tables';
 import { FULL_NAME, hasAccess } from '../talent/records';
@@ -79,7 +79,7 @@ export async function readCandidates(
       and(
         inScope(talent, caller),
         hasAccess,
-        search ? hasWords(talent.searchText, search) : undefined,
+        matchesWords(talent.searchText, wordsOf(search ?? '')),
         free ? mightSuit(shift) : undefined,
         cursor
           ? sql`(${ORDER}) > ((select ${talent.searchText} from ${talent}

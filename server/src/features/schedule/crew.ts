@@ -14,7 +14,7 @@ import { type AgencyCaller, rightsOf } from '../../platform/caller';
 import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
 import { inScope } from '../../platform/db/scope';
-import { hasWords } from '../../platform/db/search';
+import { matchesWords, wordsOf } from '../../platform/db/search';
 import { applications } from '../applications/tables';
 import { shiftJson } from '../shifts/records';
 import { shifts } from '../shifts/tables';
@@ -116,7 +116,7 @@ export async function readCrew(
         inScope(table, caller),
         where,
         day ? isCalledOn(day, caller.agency.timezone) : undefined,
-        search ? hasWords(talent.searchText, search) : undefined,
+        matchesWords(talent.searchText, wordsOf(search ?? '')),
         cursor
           ? sql`(${order}) > (select ${order} from ${shifts}, ${table}, ${talent}
               where ${and(itsShifts, isItsShift, isItsPerson, eq(table.id, cursor))})`

@@ -14,7 +14,8 @@ import { CrewActions } from './CrewActions';
 import { useT } from './locale';
 import type { Subject } from './subject';
 
-const PERSON_WIDTH = 170;
+/** What a column of names needs. */
+const NAME_WIDTH = 195;
 
 /** A column that would say the same of every row is left to the export. */
 export function useCrewColumns(
@@ -45,7 +46,6 @@ export function useCrewColumns(
     {
       id: 'shift',
       header: t('shift'),
-      width: 192,
       hideBelow: shownIf(kind === 'event'),
       value: place => inOneLine(place.role, whenOf(place, format)),
       cell: place => (
@@ -84,14 +84,14 @@ export function useCrewColumns(
   const actions: Column<CrewPlace> = {
     id: 'actions',
     header: t('actions'),
-    width: group === 'applied' ? 228 : 110 + (hasRequests ? 74 : 0),
+    width: group === 'applied' ? 220 : 110 + (hasRequests ? 74 : 0),
     hideBelow: shownIf(mayAct),
     cell: place => <CrewActions place={place} group={group} />,
   };
   const suitability = useSuitabilityColumns(
     [...facts, actions]
       .filter(({ hideBelow }) => !hideBelow)
-      .reduce((sum, { width }) => sum + (width ?? PERSON_WIDTH), 0),
+      .reduce((sum, { width }) => sum + (width ?? NAME_WIDTH), 0),
   );
   return [
     ...facts,

@@ -5,6 +5,7 @@
 .sheet {
   --rule: var(--line-strong);
 
+  padding-inline-end: 1px;
   font-size: var(--mantine-font-size-sm);
 
   & small {
@@ -71,6 +72,7 @@
   grid-template-columns: 1fr 1fr;
   gap: 12px 32px;
   padding-top: 44px;
+  break-before: avoid;
   break-inside: avoid;
 
   & > span {

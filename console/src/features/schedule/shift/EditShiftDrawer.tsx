@@ -86,7 +86,8 @@ function EditForm({ shift, isWorked }: ShiftOverview): React.JSX.Element {
 
   return (
     <Form
-      form={form}
+      // The notice says more about a clash than its refusal does.
+      form={clashing && booked ? { ...form, failure: undefined } : form}
       notice={
         clashing && booked ? (
           <ClashNotice

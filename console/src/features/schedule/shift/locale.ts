@@ -46,7 +46,7 @@ export const useT = defineTexts({
         'They will be asked to accept the new terms, and may drop out instead.',
     },
     clash: {
-      title: 'These times clash with a booking or time off',
+      title: 'Not saved: these times clash with a booking or time off',
       release: 'Release them from this shift',
       checkedIn:
         'Someone who has checked in cannot be released. Choose other times.',
@@ -76,7 +76,7 @@ export const useT = defineTexts({
     cancelled: 'Este turno se canceló',
     requirements: 'Quién puede hacerlo',
     briefing: 'Lo que se dice al equipo',
-    sameDay: 'Ese día o el siguiente',
+    sameDay: 'Según el horario',
     lasts: 'Dura {{length}}',
     rateFixed: 'Ya se ha trabajado. Usa Corregir la tarifa.',
     facts: {
@@ -107,7 +107,8 @@ export const useT = defineTexts({
         'Se les pedirá que acepten las nuevas condiciones, y podrán darse de baja.',
     },
     clash: {
-      title: 'Este horario choca con otra reserva o con días libres',
+      title:
+        'No se ha guardado: este horario choca con otra reserva o con días libres',
       release: 'Liberarles de este turno',
       checkedIn:
         'No se puede liberar a quien ya ha entrado. Elige otro horario.',
