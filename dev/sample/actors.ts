@@ -7,6 +7,7 @@ import {
 } from '@callmark/contract';
 import {
   type AgencyClient,
+  ApiRefusal,
   type TalentClient,
   talentClient,
   uploadOf,
@@ -26,6 +27,13 @@ export interface Actors {
 
 export function inDays(count: number): Day {
   return addDays(dayOf(Date.now(), AGENCY.timezone), count);
+}
+
+/** By a later start, whatever has been done since may stand in a step's way. */
+export function ignoreRefusal(error: unknown): void {
+  if (!(error instanceof ApiRefusal)) {
+    throw error;
+  }
 }
 
 /** Adds a person, who accepts the invitation. Needs a server with no mail, which hands back the code. */

@@ -17,6 +17,7 @@ const STAMPS = {
   notifications: ['created_at'],
   payments: ['created_at', 'paid_at'],
   qualification_checks: ['created_at'],
+  talent: ['created_at', 'deletion_requested_at'],
   time_off: ['created_at', 'reviewed_at'],
   timesheets: ['created_at'],
 };

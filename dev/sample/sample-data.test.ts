@@ -8,6 +8,7 @@ import {
   staffEndpoints,
   TIME_OFF_STATUSES,
   TIMESHEET_STATUSES,
+  TO_DO_KINDS,
   whyNotCheckIn,
 } from '@callmark/contract';
 import { agencyClient, readAllPages } from '@callmark/contract/client';
@@ -97,6 +98,8 @@ it('gives the console a crew, their work and a trail that names the staff', asyn
   const trail = await readAllPages(agency.listAudit);
 
   expect(await readAllPages(agency.listTalent)).toHaveLength(119);
+  const { counts } = await agency.getToDoCounts({});
+  expect(TO_DO_KINDS.filter(kind => !counts[kind])).toEqual([]);
   expect(statuses({ items: sheets })).toEqual(new Set(TIMESHEET_STATUSES));
   expect(new Set(sheets.map(({ holdReason }) => holdReason))).toEqual(
     new Set([

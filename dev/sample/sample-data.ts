@@ -6,7 +6,8 @@ import { createAgency } from '../../server/src/features/agencies/create-agency';
 import { talent } from '../../server/src/features/talent/tables';
 import type { Context } from '../../server/src/platform/context';
 import { detailsOf, LINKED_PERSON } from '../sign-in/people';
-import { type Actors, enrol } from './actors';
+import { type Actors, enrol, ignoreRefusal, inDays } from './actors';
+import { asIfOn } from './backdate';
 import { openOffice } from './crew/office';
 import { addPaperwork } from './crew/paperwork';
 import { addPaidWeeks, addUnpaidWork } from './crew/past';
@@ -50,7 +51,7 @@ export async function addSampleData(
     (await createAgency(db, SECOND_AGENCY)).apiKey,
   );
 
-  const lead = await enrol(url, agency, LEAD);
+  const lead = await asIfOn(db, inDays(-165), () => enrol(url, agency, LEAD));
   await enrol(url, agency, COLLEAGUES.newcomer);
   const rival = await enrol(url, agency, COLLEAGUES.twoAgencies);
   await enrol(url, second, COLLEAGUES.twoAgencies);
@@ -58,9 +59,14 @@ export async function addSampleData(
   await agency.deactivateTalent({ params: { id } });
   await agency.addTalent({ body: detailsOf(LINKED_PERSON) });
 
-  const actors: Actors = { agency, lead: lead.api, leadId: lead.id, db };
-  await addPayRules(agency);
   const office = withCrew ? await openOffice(context, made.id) : null;
+  const actors: Actors = {
+    agency: office?.owner ?? agency,
+    lead: lead.api,
+    leadId: lead.id,
+    db,
+  };
+  await addPayRules(actors.agency);
   // A pay run takes everybody's work, so these come before hers, which is paid by the fortnight.
   if (office) {
     await addPaidWeeks(office);
@@ -103,8 +109,8 @@ export async function refreshSampleData(
   };
   const office = await openOffice(context, agencyId);
   if (await publishFortnight(actors)) {
-    await addUpcomingEvents(office);
+    await addUpcomingEvents(office).catch(ignoreRefusal);
   }
   await publishCurrentShifts(actors);
-  await addToday(office);
+  await addToday(office).catch(ignoreRefusal);
 }

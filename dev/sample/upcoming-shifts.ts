@@ -1,10 +1,6 @@
 import { MINUTE_MS, type Shift, toIso, toMs } from '@callmark/contract';
-import {
-  ApiRefusal,
-  readAllPages,
-  type TalentClient,
-} from '@callmark/contract/client';
-import { type Actors, inDays } from './actors';
+import { readAllPages, type TalentClient } from '@callmark/contract/client';
+import { type Actors, ignoreRefusal, inDays } from './actors';
 import { asIfOn } from './backdate';
 import { apply, book, publish } from './bookings';
 import { publishFestival } from './festival';
@@ -83,12 +79,7 @@ export async function publishFortnight(actors: Actors): Promise<boolean> {
   await asIfOn(db, inDays(-1), async () => {
     for (const [days, job] of BOOKED) {
       const shift = await publish(agency, job, inDays(days), forms);
-      // By a later start, she may have taken other work or time off on that day.
-      await book(actors, shift).catch(error => {
-        if (!(error instanceof ApiRefusal)) {
-          throw error;
-        }
-      });
+      await book(actors, shift).catch(ignoreRefusal);
     }
   });
   return true;

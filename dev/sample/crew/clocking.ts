@@ -95,6 +95,9 @@ export async function clock(
     const outAt = ifPast(booking.shift.endTime, day.leaves);
     return inAt ? [{ ...booking, ...day, inAt, outAt }] : [];
   });
+  if (arrivals.length === 0) {
+    return;
+  }
 
   const photoKeys = await storePhotos(office, arrivals);
   const rows = arrivals.map((arrival, index) => {

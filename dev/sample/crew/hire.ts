@@ -1,3 +1,4 @@
+import { DAY_MS, toIso } from '@callmark/contract';
 import type { AgencyClient } from '@callmark/contract/client';
 import { availability } from '../../../server/src/features/availability/tables';
 import { qualificationChecks } from '../../../server/src/features/qualifications/tables';
@@ -41,10 +42,15 @@ export async function hireCrew(
   agencyId: string,
   passwordHash: string,
 ): Promise<void> {
-  const people = PROFILES.map(profile => ({
+  const people = PROFILES.map((profile, index) => ({
     ...profile,
     id: crypto.randomUUID(),
     agencyId,
+    createdAt: toIso(
+      Date.now() -
+        DAY_MS *
+          (profile.status === 'invited' ? 1 + (index % 4) : 720 - 5 * index),
+    ),
     passwordHash: profile.status === 'invited' ? null : passwordHash,
   }));
   await db.insert(talent).values(people);

@@ -1,5 +1,5 @@
 import { addDays, dayOf, type Shift } from '@callmark/contract';
-import { inDays } from '../actors';
+import { ignoreRefusal, inDays } from '../actors';
 import { asIfOn } from '../backdate';
 import { apply } from '../bookings';
 import { AGENCY } from '../people';
@@ -26,11 +26,13 @@ const CALENDAR: [EventPlan, daysAhead: number[], filled: number[]][] = [
 
 /** Those at the other end of the queue from the people who were booked. Some may be busy then. */
 function addApplicants(office: Office, shifts: Shift[]): Promise<unknown> {
-  return Promise.allSettled(
+  return Promise.all(
     shifts.flatMap((shift, index) =>
       peopleFor(office, shift)
         .slice(-inTurn([3, 4, 1, 5, 2], index))
-        .map(async ({ id }) => apply(await phoneOf(office, id), shift)),
+        .map(async ({ id }) =>
+          apply(await phoneOf(office, id), shift).catch(ignoreRefusal),
+        ),
     ),
   );
 }
@@ -38,12 +40,15 @@ function addApplicants(office: Office, shifts: Shift[]): Promise<unknown> {
 /** A drop-out in good time, a licence that ends too soon, and time off on a booked day. */
 async function addSetbacks(office: Office, bookings: Booking[]): Promise<void> {
   const { booker } = office;
-  const firstAs = (role: string): Booking =>
-    bookings.find(({ shift }) => shift.role === role) as Booking;
+  const [porter, guard, host] = ['Kitchen porter', 'Security', 'Host'].map(
+    role => bookings.find(({ shift }) => shift.role === role),
+  );
+  if (!porter || !guard || !host) {
+    return;
+  }
   const dayBooked = ({ shift }: Booking): string =>
     dayOf(shift.callTime, AGENCY.timezone);
 
-  const porter = firstAs('Kitchen porter');
   await (
     await phoneOf(office, porter.talentId)
   ).releaseBooking({
@@ -51,7 +56,6 @@ async function addSetbacks(office: Office, bookings: Booking[]): Promise<void> {
     body: { reason: 'My other job has moved my hours.' },
   });
 
-  const guard = firstAs('Security');
   await booker.recordQualificationCheck({
     params: { id: guard.talentId },
     body: {
@@ -60,7 +64,6 @@ async function addSetbacks(office: Office, bookings: Booking[]): Promise<void> {
     },
   });
 
-  const host = firstAs('Host');
   const day = dayBooked(host);
   const params = await (
     await phoneOf(office, host.talentId)

@@ -54,7 +54,7 @@ export const useT = defineTexts({
       timeOff_other: '{{count, number}} requests for time off',
       files_one: '1 photo or other file',
       files_other: '{{count, number}} photos, receipts and other files',
-      rest: 'Their inbox, offers and unworked applications, and every note and check-in position',
+      rest: 'Their inbox, offers, rejected expenses and unworked applications; every note and check-in position; and the details in their audit trail',
       stays: 'Stays as pay records',
       keptName_one:
         'Their name and payroll reference, until all is paid and 1 year has passed since their last work and payment',
@@ -137,7 +137,7 @@ export const useT = defineTexts({
       timeOff_other: '{{count, number}} peticiones de días libres',
       files_one: '1 foto u otro archivo',
       files_other: '{{count, number}} fotos, recibos y otros archivos',
-      rest: 'Sus avisos, sus ofertas y las solicitudes no trabajadas, y todas las notas y ubicaciones de fichaje',
+      rest: 'Sus avisos, ofertas, gastos rechazados y solicitudes no trabajadas; todas las notas y ubicaciones de fichaje; y los detalles de su auditoría',
       stays: 'Se conserva como registro de pago',
       keptName_one:
         'Su nombre y su referencia de nómina, hasta que todo esté pagado y pase 1 año desde su último trabajo y pago',

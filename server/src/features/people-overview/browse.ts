@@ -1,15 +1,12 @@
 import {
-  addDays,
   type agencyEndpoints,
-  type Day,
   dayOf,
-  EXPIRING_WITHIN_DAYS,
   type PersonRow,
   type QueryOf,
   type SortedPage,
   standingsOn,
 } from '@callmark/contract';
-import { and, between, eq, ne, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
 import { type AgencyCaller, rightsOf } from '../../platform/caller';
 import type { Database } from '../../platform/db/database';
 import { isAmongFirstMatches } from '../../platform/db/first-matches';
@@ -24,12 +21,7 @@ import { shifts } from '../shifts/tables';
 import { profileJson } from '../talent/records';
 import { talent } from '../talent/tables';
 import { FROM_THEIR_BOOKED_SHIFTS } from './person-shifts';
-import {
-  isValidOn,
-  lastsLongest,
-  PROOF_TABLES,
-  type ProofTable,
-} from './proofs';
+import { qualificationFilter } from './qualification-filter';
 
 type Query = QueryOf<typeof agencyEndpoints.browsePeople>;
 
@@ -68,41 +60,6 @@ const rowJson = jsonObject({
   ),
 });
 
-function qualificationFilter(
-  caller: AgencyCaller,
-  { qualificationId, expiring }: Query,
-  today: Day,
-): SQL | undefined {
-  function hasProof(that: (proof: ProofTable) => SQL | undefined): SQL {
-    const holders = PROOF_TABLES.map(
-      ([proof, counts]) =>
-        sql`select ${proof.talentId} from ${proof} where ${and(
-          inScope(proof, caller),
-          counts,
-          qualificationId
-            ? eq(proof.qualificationId, qualificationId)
-            : undefined,
-          that(proof),
-        )}`,
-    );
-    return sql`${talent.id} in (${sql.join(holders, sql` union all `)})`;
-  }
-
-  const runsOut = hasProof(proof =>
-    and(
-      between(proof.expiresOn, today, addDays(today, EXPIRING_WITHIN_DAYS)),
-      lastsLongest(proof),
-    ),
-  );
-  if (expiring) {
-    return runsOut;
-  }
-  return and(
-    qualificationId ? hasProof(proof => isValidOn(proof, today)) : undefined,
-    expiring === false ? not(runsOut) : undefined,
-  );
-}
-
 function profileFilter(query: Query): SQL | undefined {
   const { search = '', status, role, deletionRequested } = query;
   return and(
@@ -136,7 +93,8 @@ export async function browsePeople(
   const isOnPage = isAmongFirstMatches(talent, {
     among: and(inScope(talent, caller), after),
     order,
-    filter: and(profileFilter(query), qualified),
+    filter: and(profileFilter(query), qualified?.personByPerson),
+    otherwise: { filter: and(profileFilter(query), qualified?.fromProofs) },
     limit,
   });
   const { items, next } = pageOf(

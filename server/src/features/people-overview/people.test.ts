@@ -134,6 +134,9 @@ it('goes by the longest-lasting proof of a qualification', async ({
     'Lifelong',
     'Renewed',
   ]);
+  expect(
+    await namesOf(agency, { qualificationId: licence.id, expiring: false }),
+  ).toEqual(['Lifelong', 'Renewed']);
   expect(await namesOf(agency, { expiring: true })).toEqual(['Due']);
   expect(
     (await agency.call(api.browsePeople)).items.map(row => row.qualifications),

@@ -1,4 +1,3 @@
-import { type Day } from '@callmark/contract';
 import { type SQL, sql } from 'drizzle-orm';
 import { documents, provesQualification } from '../documents/tables';
 import { qualificationChecks } from '../qualifications/tables';
@@ -23,8 +22,4 @@ export function lastsLongest(proof: ProofTable): SQL {
     where other.talent_id = ${proof.talentId} and other.qualification_id = ${proof.qualificationId}
       and (other.expires_on is null or (other.expires_on, other.id) > (${proof.expiresOn}, ${proof.id}))
     offset 0)`;
-}
-
-export function isValidOn({ expiresOn }: ProofTable, day: Day): SQL {
-  return sql`(${expiresOn} is null or ${expiresOn} >= ${day})`;
 }

@@ -11,8 +11,8 @@ interface Wanted {
   /** Another index must find the rows that pass this. */
   filter: SQL | undefined;
   limit: number;
-  /** A wider choice for when the window has too few, in an order that begins as `order` does. */
-  otherwise?: Pick<Wanted, 'among' | 'order'>;
+  /** What differs once the window has too few: a wider choice in an order that begins alike, or the filter as its index needs it. */
+  otherwise?: Partial<Pick<Wanted, 'among' | 'order' | 'filter'>>;
 }
 
 /**
@@ -22,15 +22,15 @@ interface Wanted {
  */
 export function isAmongFirstMatches(
   table: PgTable & { id: AnyPgColumn },
-  { filter = sql`true`, limit, ...first }: Wanted,
+  { limit, otherwise, ...first }: Wanted,
 ): SQL {
-  const { among, order } = first.otherwise ?? first;
+  const { among, order, filter } = { ...first, ...otherwise };
   return sql`${table.id} = any(array(
     with early as materialized (
       select ${table.id} from (
         select * from ${table} where ${first.among}
         order by ${sql.join(first.order, sql`, `)} limit ${WINDOW}) ${table}
-      where ${filter} limit ${limit})
+      where ${first.filter ?? true} limit ${limit})
     select id from early where (select count(*) from early) = ${limit}
     union all
     (select ${table.id} from (select * from ${table} where ${and(among, filter)} offset 0) ${table}

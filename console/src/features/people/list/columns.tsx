@@ -1,4 +1,4 @@
-import type { PersonRow } from '@callmark/contract';
+import { type PersonRow, toMs } from '@callmark/contract';
 import { Group, Text } from '@mantine/core';
 import { PersonCell } from '../../../components/display/PersonCell';
 import { StatusPill } from '../../../components/display/StatusPill';
@@ -6,6 +6,7 @@ import { useT as usePeopleT } from '../../../components/people/locale';
 import { PersonStatus } from '../../../components/people/PersonStatus';
 import type { Column } from '../../../components/table/columns';
 import { fullName, useFormat } from '../../../lib/format';
+import { useNow } from '../../../lib/now';
 import { useCan } from '../../../lib/session';
 import { useStandingWords } from '../standing';
 import { useT } from './locale';
@@ -41,6 +42,7 @@ export function usePeopleColumns(): Column<PersonRow>[] {
   const peopleT = usePeopleT();
   const format = useFormat();
   const can = useCan();
+  const now = useNow();
   const wordsOf = useStandingWords();
   const nameOf = (person: PersonRow): string =>
     fullName(person) || peopleT('nameless');
@@ -96,7 +98,8 @@ export function usePeopleColumns(): Column<PersonRow>[] {
       header: t('nextShift'),
       kind: 'instant',
       value: ({ nextCallTime }) => nextCallTime,
-      cell: ({ nextCallTime }) => nextCallTime && format.dateTime(nextCallTime),
+      cell: ({ nextCallTime: call }) =>
+        call && (toMs(call) < now ? t('underWay') : format.dateTime(call)),
       width: 148,
       hideBelow: 960,
     },

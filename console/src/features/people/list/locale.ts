@@ -18,6 +18,7 @@ export const useT = defineTexts({
     roles: 'Roles',
     qualifications: 'Qualifications',
     nextShift: 'Next shift',
+    underWay: 'Under way',
     added: 'Added',
     payrollRef: 'Payroll reference',
     invite: 'Invite again',
@@ -31,7 +32,7 @@ export const useT = defineTexts({
       link: 'Expiry dates',
       title: 'Qualifications by expiry',
       intro:
-        'Each person’s longest-lasting proof. Renewed qualifications, and people who have left, are not listed.',
+        'Whatever has been renewed is left out, as are people who have left.',
       which: 'Which to show',
       valid: 'Running out',
       expired: 'Expired',
@@ -66,6 +67,7 @@ export const useT = defineTexts({
     roles: 'Puestos',
     qualifications: 'Acreditaciones',
     nextShift: 'Próximo turno',
+    underWay: 'En curso',
     added: 'Alta',
     payrollRef: 'Referencia de nómina',
     invite: 'Volver a invitar',
@@ -78,8 +80,7 @@ export const useT = defineTexts({
     expiries: {
       link: 'Caducidades',
       title: 'Acreditaciones por caducidad',
-      intro:
-        'El justificante más duradero de cada persona. No aparecen las ya renovadas ni las personas de baja.',
+      intro: 'No aparecen las ya renovadas ni las personas de baja.',
       which: 'Cuáles mostrar',
       valid: 'Por caducar',
       expired: 'Caducadas',

@@ -16,6 +16,10 @@
 .tabs {
   flex: 999 1 540px;
   min-width: 0;
+
+  & [role='tabpanel'] > section + section {
+    border-top: 0;
+  }
 }
 
 .lines {
