@@ -1,5 +1,11 @@
 import { addDays, mondayOf } from '@callmark/contract';
-import { Button, Group, SegmentedControl } from '@mantine/core';
+import {
+  Button,
+  Group,
+  type GroupProps,
+  SegmentedControl,
+  useMatches,
+} from '@mantine/core';
 import { Outlet } from '@tanstack/react-router';
 import { CalendarDays, Copy, Plus, Upload } from 'lucide-react';
 import { api } from '../../api';
@@ -30,6 +36,10 @@ export function SchedulePage(): React.JSX.Element {
   const copy = useCopy();
   const [{ view, from, to, search, role, status }, setFilters] =
     useFilters(scheduleFilters);
+  const filterLayout = useMatches<GroupProps>(
+    { base: {}, sm: { wrap: 'nowrap', justify: 'flex-end' } },
+    { getInitialValueInEffect: false },
+  );
   const narrowing = { search, role, status };
   const isNarrowed = Object.values(narrowing).some(Boolean);
   const monday = mondayOf(from ?? today);
@@ -110,7 +120,7 @@ export function SchedulePage(): React.JSX.Element {
               onChange={day => setFilters({ from: day })}
             />
           )}
-          <Group gap="xs" wrap="nowrap" justify="flex-end" flex="1 1 480px">
+          <Group gap="xs" {...filterLayout} flex="1 1 480px">
             <SearchInput
               label={t('search')}
               value={search}

@@ -22,19 +22,16 @@ export function seesApplicants(caller: Caller): boolean {
   return rightsOf(caller).onlyEventIds === null;
 }
 
-function ofEvent<Value>(value: SQL): SQL<Value> {
-  return sql`(select ${value} from ${events} where ${events.id} = ${shifts.eventId})`;
+function ofEvent(column: PgColumn): SQL<string | null> {
+  return sql`(select ${column} from ${events} where ${events.id} = ${shifts.eventId})`;
 }
 
-export const CLIENT = ofEvent<string | null>(sql`${events.client}`);
+export const CLIENT = ofEvent(events.client);
 
 export function shiftMatches(search: string | Placeholder): SQL {
-  const { title, role, venueName, eventName, reference } = shifts;
-  const order = ofEvent(
-    sql`concat_ws(' ', ${events.client}, ${events.reference})`,
-  );
+  const { searchText } = shifts;
   return hasWords(
-    sql`searchable(concat_ws(' ', ${title}, ${role}, ${venueName}, ${eventName}, ${reference}, ${order}))`,
+    sql`concat_ws(' ', ${searchText}, ${ofEvent(events.searchText)})`,
     search,
   );
 }

@@ -6,6 +6,7 @@ import { StandingPill } from '../../../components/crew/StandingPill';
 import { useSuitabilityColumns } from '../../../components/crew/suitability-columns';
 import { TwoLines } from '../../../components/display/TwoLines';
 import { PersonCell } from '../../../components/display/PersonCell';
+import { PhoneLink } from '../../../components/display/PhoneLink';
 import type { Column } from '../../../components/table/columns';
 import { useFormat } from '../../../lib/format';
 import { useCan } from '../../../lib/session';
@@ -15,7 +16,7 @@ import { useT } from './locale';
 import type { Subject } from './subject';
 
 /** What a column of names needs. */
-const NAME_WIDTH = 195;
+const NAME_WIDTH = 185;
 
 /** A column that would say the same of every row is left to the export. */
 export function useCrewColumns(
@@ -34,7 +35,9 @@ export function useCrewColumns(
       id: group,
       header: t('person'),
       value: ({ name }) => name,
-      cell: ({ name, phone }) => <PersonCell name={name} detail={phone} />,
+      cell: ({ name, phone }) => (
+        <PersonCell name={name} detail={phone && <PhoneLink phone={phone} />} />
+      ),
       sortable: true,
     },
     {

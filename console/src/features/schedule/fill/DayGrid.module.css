@@ -48,6 +48,10 @@
       width: 16%;
       padding-inline: 16px;
       font-weight: 530;
+
+      @media (width < 62em) {
+        width: 120px;
+      }
     }
 
     &[aria-current] {
