@@ -96,10 +96,14 @@ test('marks a no-show and offers the spot to everyone free and qualified in thre
   await expect(rowOf(page, 'Ana Okafor')).toContainText('No-show');
 
   await invite(agency, { dateOfBirth: '1990-01-01' });
+  await page.setViewportSize({ width: 390, height: 844 });
   await press(page, 'Add a walk-in');
   const dialog = page.getByRole('dialog');
   await dialog.getByRole('button', { name: /^Waiter/ }).click();
   await press(dialog, 'Add a spot');
+  await expect(
+    dialog.getByRole('button', { name: 'Book: Sam' }),
+  ).toBeInViewport();
   await rowOf(dialog, 'Sam').getByRole('button', { name: /^Book/ }).click();
   await expect(dialog).toContainText('2 of 2 booked');
   await press(dialog, 'Close');

@@ -1,5 +1,6 @@
 import type { Shift, ShiftCandidate } from '@callmark/contract';
 import { Button, Group, SegmentedControl, Text } from '@mantine/core';
+import { useMediaQuery } from '@mantine/hooks';
 import { UserCheck, Users } from 'lucide-react';
 import { type ReactNode, useEffect, useState } from 'react';
 import { api, type QueryMeta } from '../../api';
@@ -12,6 +13,7 @@ import { SearchInput } from '../inputs/SearchInput';
 import { useBulk } from '../table/bulk';
 import type { Column } from '../table/columns';
 import { DataTable } from '../table/DataTable';
+import { stacked } from '../table/stacked';
 import { CandidateActions } from './CandidateActions';
 import { useT } from './locale';
 import { nameAmong } from './names';
@@ -46,6 +48,7 @@ export function PeoplePicker({
 }: PeoplePickerProps): React.JSX.Element {
   const t = useT();
   const [{ search, free }, setFilters] = useState({ search: '', free: true });
+  const isPhone = useMediaQuery('(width < 48em)');
   const people = useList(
     api.getCandidates,
     { params: { id: shift.id }, query: { search, free: String(free) } },
@@ -186,7 +189,7 @@ export function PeoplePicker({
       <DataTable
         label={t('picker.people')}
         list={people}
-        columns={columns}
+        columns={isPhone ? stacked(columns) : columns}
         empty={emptyState()}
         bulkActions={(chosen, clear) => (
           <>

@@ -9,6 +9,10 @@ interface CountFilterProps<Value> {
   onChange: (value: Value | null) => void;
 }
 
+function reveal(button: HTMLElement | null): void {
+  button?.scrollIntoView({ block: 'nearest', inline: 'center' });
+}
+
 /** A row of choices, each with how many rows it holds. On a phone it scrolls sideways. */
 export function CountFilter<Value extends string>({
   label,
@@ -21,6 +25,7 @@ export function CountFilter<Value extends string>({
       {options.map(option => (
         <button
           key={option.value}
+          ref={option.value === value ? reveal : undefined}
           type="button"
           className={classes.choice}
           aria-pressed={option.value === (value ?? null)}

@@ -81,7 +81,7 @@ export const useT = defineTexts({
       type: 'Tipo',
       sent: 'Enviado',
       proves: 'Acredita',
-      provesNothing: 'Ninguna acreditación',
+      provesNothing: 'Nada',
       expires: 'Válido hasta',
       never: 'No caduca',
       renewal: 'Sustituye a un documento anterior.',

@@ -41,7 +41,11 @@ export function OpenItem(): ReactNode {
       [t('next'), 'J', ChevronDown, openNext],
     ] as const
   ).map(([label, shortcut, Icon, step]) => (
-    <Tooltip key={shortcut} label={`${label} (${shortcut})`}>
+    <Tooltip
+      key={shortcut}
+      disabled={!isBeside}
+      label={`${label} (${shortcut})`}
+    >
       <ActionIcon
         bg="none"
         aria-label={label}

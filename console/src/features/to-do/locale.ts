@@ -93,8 +93,8 @@ export const useT = defineTexts({
       asked: 'Asked',
       timesheets: 'Unpaid timesheets',
       expenses: 'Unpaid expenses',
-      booked_one: 'Erasing cancels 1 booking',
-      booked_other: 'Erasing cancels {{count, number}} bookings',
+      booked_one: 'They are still booked on 1 shift',
+      booked_other: 'They are still booked on {{count, number}} shifts',
       effect:
         'Erasing closes their account and removes their contact details, documents, photos and notes at once. It cannot be undone. If they have worked, their name and pay records are kept until they are paid and {{years, number}} years have passed.',
       erase: 'Erase',
@@ -192,8 +192,8 @@ export const useT = defineTexts({
       asked: 'Solicitado',
       timesheets: 'Turnos sin pagar',
       expenses: 'Gastos sin pagar',
-      booked_one: 'El borrado cancela 1 reserva',
-      booked_other: 'El borrado cancela {{count, number}} reservas',
+      booked_one: 'Aún tiene 1 reserva',
+      booked_other: 'Aún tiene {{count, number}} reservas',
       effect:
         'El borrado cierra su cuenta y elimina al instante sus datos de contacto, documentos, fotos y notas. No se puede deshacer. Si ha trabajado, su nombre y sus registros de pago se conservan hasta que cobre y pasen {{years, number}} años.',
       erase: 'Borrar',

@@ -4,6 +4,9 @@ import type { RefObject } from 'react';
 const TAKES_KEYS =
   'input:not([type=checkbox]), textarea, select, [role=menu], [data-dates-dropdown]';
 
+/** With rows selected, a key might be meant for them or for the open item. */
+const TAKES_OVER = '[aria-modal], [role=toolbar]';
+
 /** Held down, these run along the list. A key that decides must be pressed afresh each time. */
 const REPEATING = ['J', 'K'];
 
@@ -14,7 +17,7 @@ export function useShortcuts(area: RefObject<HTMLElement | null>): void {
     const isForArea =
       (target === document.body || area.current?.contains(target)) &&
       !target.closest(TAKES_KEYS) &&
-      !document.querySelector('[aria-modal]');
+      !document.querySelector(TAKES_OVER);
     const isModified = event.ctrlKey || event.metaKey || event.altKey;
     if (!isForArea || isModified || event.defaultPrevented) {
       return;

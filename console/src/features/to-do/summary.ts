@@ -18,6 +18,7 @@ import {
   UserMinus,
   UserSearch,
 } from 'lucide-react';
+import { useT as useCrewT } from '../../components/crew/locale';
 import { useT as useReviewT } from '../../components/reviews/locale';
 import { useStanding } from '../../components/timesheets/TimesheetStatus';
 import { fullName, useFormat } from '../../lib/format';
@@ -49,6 +50,7 @@ const ICONS: Record<ToDoKind, LucideIcon> = {
 
 export function useSummary(): (item: ToDo) => Summary {
   const t = useT();
+  const crewT = useCrewT();
   const reviewT = useReviewT();
   const format = useFormat();
   const obstaclesTo = useObstacles();
@@ -97,8 +99,10 @@ export function useSummary(): (item: ToDo) => Summary {
       case 'failing_booking':
       case 'application': {
         const [obstacle] = obstaclesTo(item);
-        const tone = item.kind === 'application' ? 'warning' : 'danger';
-        return obstacle ? [obstacle, tone] : undefined;
+        const [warning] = item.suitability.warnings;
+        return obstacle
+          ? [obstacle, 'danger']
+          : warning && [crewT(`checks.${warning}`), 'warning'];
       }
       case 'unfilled_shift': {
         const { spots, filled, callTime } = item.shift;

@@ -35,7 +35,9 @@ export function Checks({
           ))}
         </Notice>
       ) : (
-        <Notice tone="accent" title={t('checks.passes')} />
+        warnings.length === 0 && (
+          <Notice tone="accent" title={t('checks.passes')} />
+        )
       )}
       {warnings.length > 0 && (
         <Notice tone="warning">
