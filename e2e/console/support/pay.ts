@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import {
   addDays,
+  agencyEndpoints,
   dayOf,
   instantAt,
   type NewShift,
@@ -11,6 +12,7 @@ import type { Locator } from '@playwright/test';
 import { sql } from 'drizzle-orm';
 import type { TestAgency } from '../../../server/test/actors';
 import type { TestServer } from '../../../server/test/harness';
+import { actOutRestore } from '../../../server/test/restores';
 
 /** So many days after last week's Monday. */
 export const lastWeek = ({ timezone }: TestAgency, days = 0) =>
@@ -63,4 +65,12 @@ export async function downloadBy(button: Locator) {
     name: file.suggestedFilename(),
     bytes: await readFile(await file.path()),
   };
+}
+
+/** Other tests share the server, so every agency but this one confirms at once. */
+export async function restoreFor(server: TestServer, agency: TestAgency) {
+  await actOutRestore(server);
+  const { restore } = await agency.call(agencyEndpoints.getRestore);
+  await server.context.db.execute(sql`insert into restore_confirmations
+    select id, ${restore?.id} from agencies where id <> ${agency.id}`);
 }

@@ -126,6 +126,9 @@ it('gives up on connections that fall silent, and on the locks that they hold', 
 
   expect(await moving).toBe('unavailable');
   expect(await phone.next()).toEqual({ type: 'ready' });
+  // An event that met an idle, silent connection would close the socket, so use those up.
+  await race(20, () => talent.call(endpoints.listForms));
+  phone.send({ type: 'ping' });
   await insist(move);
   expect(await nextEvent(phone)).toMatchObject({ type: 'shift_changed' });
 });

@@ -1,19 +1,13 @@
 import { agencyEndpoints, endpoints } from '@callmark/contract';
-import { sql } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { inboxOf } from '../../../test/bookings';
 import { it } from '../../../test/fixtures';
 import { eventually } from '../../../test/mail';
 import { causeOrOk } from '../../../test/outcomes';
 import { JUNE, runPay, workShift } from '../../../test/paperwork';
+import { actOutRestore } from '../../../test/restores';
 import { connectPhone } from '../../../test/socket';
 import { adjust, grossOf } from '../../../test/timesheets';
-
-/** Writes the history's row afresh, as loading a dump under a running server does. */
-const reload = ({ context }) =>
-  context.db
-    .execute(sql`with dumped as (delete from database_history returning *)
-    insert into database_history select * from dumped`);
 
 const restoreOf = async agency =>
   (await agency.call(agencyEndpoints.getRestore)).restore;
@@ -27,7 +21,7 @@ it('ends marks and tells phones, though no connection was lost', async ({
 }) => {
   const phone = await connectPhone(talent);
   const query = { updatedSince: (await talent.call(endpoints.sync)).asOf };
-  await reload(server);
+  await actOutRestore(server);
 
   expect(await causeOrOk(talent.call(endpoints.sync, { query }))).toBe(
     'resync',
@@ -40,9 +34,9 @@ it('stops each agency until it has confirmed the latest restore itself', async (
   agency,
 }) => {
   const other = await server.addAgency();
-  await reload(server);
+  await actOutRestore(server);
   const first = await restoreOf(agency);
-  await reload(server);
+  await actOutRestore(server);
   const second = await restoreOf(agency);
 
   expect(await restoreOf(await server.addAgency())).toBeNull();

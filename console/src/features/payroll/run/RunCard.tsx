@@ -16,6 +16,7 @@ import { Figures } from '../Figures';
 import { runFilters } from '../filters';
 import { useT as usePayrollT } from '../locale';
 import { isSamePeriod } from '../period/periods';
+import { RecordPaidButton } from '../restore/RecordPaidButton';
 import { useT } from './locale';
 import { useReach } from './reach';
 
@@ -24,6 +25,8 @@ interface RunCardProps {
   /** It is that of the period which was chosen before. */
   isOutdated: boolean;
   pending: PeriodTotals[];
+  /** After a restore, a period can only be recorded as already paid. */
+  isStopped: boolean;
 }
 
 function Failure({ error }: { error: Error }): React.JSX.Element {
@@ -45,6 +48,7 @@ export function RunCard({
   preview: { totals, payees, earlier, working, digest },
   isOutdated,
   pending,
+  isStopped,
 }: RunCardProps): React.JSX.Element {
   const t = useT();
   const words = usePayrollT();
@@ -75,24 +79,31 @@ export function RunCard({
               [words('hours'), format.decimal(totals.hours)],
             ]}
           />
-          <Group gap="xs" data-screen-only>
-            <DayInput
-              clearable
-              radius="xl"
-              miw={174}
-              aria-label={words('payDate')}
-              placeholder={t('noPayDate')}
-              value={payDate}
-              onChange={setPayDate}
+          {isStopped ? (
+            <RecordPaidButton
+              people={payees.map(({ person }) => person)}
+              loading={isOutdated}
             />
-            <Button
-              variant={pending.length > 0 ? 'default' : 'filled'}
-              loading={run.isPending || isOutdated}
-              onClick={() => run.mutate()}
-            >
-              {t('run', { count })}
-            </Button>
-          </Group>
+          ) : (
+            <Group gap="xs" data-screen-only>
+              <DayInput
+                clearable
+                radius="xl"
+                miw={174}
+                aria-label={words('payDate')}
+                placeholder={t('noPayDate')}
+                value={payDate}
+                onChange={setPayDate}
+              />
+              <Button
+                variant={pending.length > 0 ? 'default' : 'filled'}
+                loading={run.isPending || isOutdated}
+                onClick={() => run.mutate()}
+              >
+                {t('run', { count })}
+              </Button>
+            </Group>
+          )}
         </Group>
       ) : (
         <div>

@@ -7,6 +7,8 @@ import { listOf } from '../../../lib/list';
 import { PayrollPage } from '../PayrollPage';
 import { PeriodCard } from '../period/PeriodCard';
 import { keyOfPeriod } from '../period/periods';
+import { useT as useRestoreT } from '../restore/locale';
+import { RestoreNotice } from '../restore/RestoreNotice';
 import { HeldBack } from './HeldBack';
 import { useT } from './locale';
 import { Payees } from './Payees';
@@ -19,6 +21,13 @@ const PREVIEW_EVERY_MS = 10_000;
 
 export function RunPage(): React.JSX.Element {
   const t = useT();
+  const restoreWords = useRestoreT();
+  // A restore counts as a change of every kind, but a colleague's confirming it as none.
+  const restore = useQuery({
+    ...queryOptions(api.getRestore, {}, { dependsOn: ['payments'] }),
+    refetchInterval: ({ state }) =>
+      state.data?.restore ? PREVIEW_EVERY_MS : false,
+  }).data?.restore;
   const { query, isKnown } = useReach();
   const periods = useQuery(
     queryOptions(
@@ -42,6 +51,7 @@ export function RunPage(): React.JSX.Element {
 
   return (
     <PayrollPage tab="run">
+      {restore && <RestoreNotice restore={restore} />}
       <Loaded query={periods}>
         {({ items: pending, next }) => (
           <>
@@ -53,7 +63,10 @@ export function RunPage(): React.JSX.Element {
                 {t('morePending')}
               </TextLink>
             )}
-            <Section title={t('title')} description={t('intro')}>
+            <Section
+              title={restore ? restoreWords('record.heading') : t('title')}
+              description={restore ? restoreWords('record.intro') : t('intro')}
+            >
               <PeriodPicker />
               <Loaded query={preview}>
                 {data => (
@@ -61,6 +74,7 @@ export function RunPage(): React.JSX.Element {
                     preview={data}
                     isOutdated={preview.isPlaceholderData}
                     pending={pending}
+                    isStopped={Boolean(restore)}
                   />
                 )}
               </Loaded>

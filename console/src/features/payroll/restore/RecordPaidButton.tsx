@@ -1,0 +1,34 @@
+import { Button } from '@mantine/core';
+import { useOpenDialog } from '../../../components/overlays/dialogs';
+import { useReach } from '../run/reach';
+import { useT } from './locale';
+import { RecordPaidDialog } from './RecordPaidDialog';
+
+export function RecordPaidButton({
+  people,
+  loading,
+}: {
+  people: Parameters<typeof RecordPaidDialog>[0]['people'];
+  loading: boolean;
+}): React.JSX.Element {
+  const t = useT();
+  const open = useOpenDialog();
+  const { period, includeEarlier } = useReach();
+  return (
+    <Button
+      loading={loading}
+      data-screen-only
+      onClick={() =>
+        open(close => (
+          <RecordPaidDialog
+            reach={{ ...period, includeEarlier }}
+            people={people}
+            onClose={close}
+          />
+        ))
+      }
+    >
+      {t('record.action')}
+    </Button>
+  );
+}
