@@ -71,7 +71,8 @@ function RecordSelect({
       searchable
       autoComplete="off"
       maxLength={100}
-      maxDropdownHeight={360}
+      withScrollArea={false}
+      styles={{ options: { maxHeight: 360, overflowY: 'auto' } }}
       clearButtonProps={{ 'aria-label': t('common.clear') }}
       nothingFoundMessage={
         found.error
