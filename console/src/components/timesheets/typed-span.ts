@@ -10,7 +10,7 @@ import {
 } from '@callmark/contract';
 import { instantOn, readClock } from '../../lib/typed-time';
 
-export type Span = TimesheetEvidence['suggested'];
+type Span = TimesheetEvidence['suggested'];
 
 /** A day is null until the reader picks one, and meanwhile follows from the time. */
 export interface TypedSpan {
