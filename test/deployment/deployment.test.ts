@@ -16,7 +16,12 @@ import { actAsTalent, shiftFields } from '../../server/test/actors';
 import { createClient } from '../../server/test/client';
 import { freePort } from '../../server/test/harness';
 import { byId } from '../../server/test/paperwork';
-import { peopleRows, sheetOf, shiftRows } from '../../server/test/sheets';
+import {
+  peopleRows,
+  sheetOf,
+  shiftRows,
+  workbookOf,
+} from '../../server/test/sheets';
 import { connectPhone } from '../../server/test/socket';
 import {
   selectExpenses,
@@ -47,14 +52,16 @@ describe('the installed server', () => {
     await site.start();
     const agency = await site.addAgency();
     await writeFile(site.path('people.csv'), sheetOf(peopleRows(300)));
-    await writeFile(site.path('shifts.csv'), sheetOf(shiftRows(50)));
+    const rota = shiftRows(50);
+    const rows = [Object.keys(rota[0]!), ...rota.map(Object.values)];
+    await writeFile(site.path('shifts.xlsx'), await workbookOf({ rows }));
     expect(
       await site.admin(
         'talent import --agency northlight people.csv --codes codes.csv',
       ),
     ).toMatchObject({ added: 300 });
     expect(
-      await site.admin('shifts import --agency northlight shifts.csv'),
+      await site.admin('shifts import --agency northlight shifts.xlsx'),
     ).toMatchObject({ added: 50 });
 
     const codes = rowsOf(await readFile(site.path('codes.csv'), 'utf8'));

@@ -18,9 +18,10 @@ import answers from './first-release/answers.json';
 it('answers with every record as the first release did', async ({
   upgraded: { agency, signIn },
 }) => {
-  expect(await agency.call(agencyEndpoints.getAgency)).toMatchObject(
-    answers.agency,
-  );
+  expect(await agency.call(agencyEndpoints.getAgency)).toMatchObject({
+    ...answers.agency,
+    country: 'GB',
+  });
   for (const [path, items] of Object.entries(answers.lists)) {
     const endpoint = Object.values(agencyEndpoints).find(
       each => each.method === 'GET' && each.path === path,

@@ -76,6 +76,8 @@ export const importOptionsSchema = z.strictObject({
   /** Takes deactivated people on again. */
   rehire: z.boolean().default(false),
   inviteLater: z.boolean().default(false),
+  /** Reads an empty event, title, role, date or venue as the one above it, which is how merged cells are copied. */
+  fillDown: z.boolean().default(false),
   sheet: z.string().max(LIMITS.nameLength).optional(),
   encoding: field.name.optional(),
   dateOrder: z.enum(DATE_ORDERS).optional(),
@@ -83,6 +85,8 @@ export const importOptionsSchema = z.strictObject({
   columns: z.record(field.name, field.freeText).default({}),
   /** By field that has no column: its cell in every row. */
   constants: z.record(field.name, field.freeText).default({}),
+  /** By the file's name for a venue: the name of the saved one that it means. */
+  venues: z.record(field.name, field.name).default({}),
   /** Cells to read in place of the file's. Columns count from 0. */
   corrections: z
     .array(

@@ -183,5 +183,8 @@ export function addImportCommands(program: Command): void {
     );
 
   const shifts = program.command('shifts').description("an agency's shifts");
-  importCommand(shifts, 'shifts');
+  importCommand(shifts, 'shifts').option(
+    '--fill-down',
+    'read an empty event, title, role, date or venue as the one above it',
+  );
 }

@@ -15,8 +15,10 @@ function hintFor({ code, field }: ImportFault, report: ImportReport): string {
         : '';
     case 'missing_column':
       return ` Add one, name one with --column HEADING=${field}, or give every row --set ${field}=VALUE.`;
+    case 'empty_or_merged':
+      return ' --fill-down does that.';
     case 'repeated_column':
-      return ' --column #3=ignore would ignore the third.';
+      return ' --column "#3=ignore" would ignore the third.';
     default:
       return '';
   }

@@ -36,5 +36,7 @@
 }
 
 .action {
+  --field: var(--surface);
+
   max-width: 100%;
 }

@@ -104,6 +104,7 @@ export const useT = defineTexts({
       why_one: 'Check-ins are measured from it. 1 row names it.',
       why_other:
         'Check-ins are measured from it. {{count, number}} rows name it.',
+      sameAs: 'Use a saved venue',
       place: 'Position it',
       placeNamed: 'Position {{name}}',
     },
@@ -111,6 +112,8 @@ export const useT = defineTexts({
       rows_one: 'Row {{rows}}',
       rows_other: 'Rows {{rows}}',
       many: '{{count, number}} rows, from row {{first}}',
+      fillDown:
+        'Fill each empty event, title, role, date and venue from the row above',
       rehire: 'Take deactivated people in this file on again',
     },
     preview: {
@@ -262,6 +265,7 @@ export const useT = defineTexts({
       why_one: 'Los fichajes se miden desde ella. Aparece en 1 fila.',
       why_other:
         'Los fichajes se miden desde ella. Aparece en {{count, number}} filas.',
+      sameAs: 'Usar un lugar guardado',
       place: 'Ubicar',
       placeNamed: 'Ubicar {{name}}',
     },
@@ -269,6 +273,8 @@ export const useT = defineTexts({
       rows_one: 'Fila {{rows}}',
       rows_other: 'Filas {{rows}}',
       many: '{{count, number}} filas, desde la {{first}}',
+      fillDown:
+        'Rellenar cada evento, título, puesto, fecha y lugar vacíos con la fila de arriba',
       rehire: 'Reincorporar a las personas de baja de este archivo',
     },
     preview: {

@@ -16,8 +16,13 @@ export interface Sheet {
 
 const TOTAL = /^(?:grand |sub-?)?total(?:s|es)?\b/i;
 const DITTO = /^(?:["“”〃]|''|ditto|(?:same )?as above|[ií]dem)$/i;
+const OFTEN_MERGED = /^(event|title|role|date|venueName)$/;
 /** A row with any of these is a person or a shift, even for a client called Total. */
 const TELLING = /^(email|date|callTime|times)$/;
+
+export function mayFillDown(field: string): boolean {
+  return OFTEN_MERGED.test(field);
+}
 
 function filled({ cells }: SheetRow): string[] {
   return cells.filter(cell => cell.trim());
@@ -56,14 +61,19 @@ export function dataRows(
   let above: string[] = [];
 
   function tidy(row: SheetRow): void {
+    const fillsDown =
+      options.fillDown && filled(row).length > 1 && !isTotal(row, used);
     for (const { column, text } of corrections.get(row.line) ?? []) {
       row.cells[column] = text;
       row.struck = row.struck?.filter(each => each !== column);
       delete row.links?.[column];
     }
-    for (const { index } of used) {
+    for (const { index, field } of used) {
       const cell = clean(row.cells[index]);
-      row.cells[index] = DITTO.test(cell) ? (above[index] ?? cell) : cell;
+      const isRepeat = cell
+        ? DITTO.test(cell)
+        : fillsDown && mayFillDown(field ?? '');
+      row.cells[index] = isRepeat ? (above[index] ?? cell) : cell;
     }
   }
 

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { agencyEndpoints as api, PROGRESS_TYPE } from '@callmark/contract';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect } from 'vitest';
@@ -34,6 +35,7 @@ describe('a text file', () => {
       'spaced capitals in the header': `${HEADER.replace(/[A-Z]/g, ' $&').toUpperCase()}\n${ROW}`,
       'title and empty rows': `Rota; "June", draft\nRole,Host\n,,\n${HEADER}\n\n,,,\n${ROW}\n \n`,
       'extra columns': `ID,${HEADER},Notes,Day,Postcode,\n17,${ROW},5" heels,Sat,W1B 4DY,`,
+      'its dates above it and beside it': `14/06/2127,20/06/2127\n${HEADER.replace('callTime', 'Start')},Date\n${ROW},Sat 14 Jun`,
       'its header twice': `${CLEAN}${HEADER}`,
       'a total and a note': `${CLEAN}Total,,,,,,,,,,1200\n\nPrinted on Friday`,
       'accents saved apart from their letters': CLEAN.normalize('NFD'),
@@ -105,6 +107,7 @@ describe('a text file', () => {
     [`${NAMES},E-mail`, 'column D (E-mail): "E-mail". Column C holds the same'],
     [`${NAMES},phone\nA,B,a@example.test,4.47701E+11`, 'dropped digits'],
     [`${NAMES},phone\nA,B,a@example.test,-907779`, 'dropped digits'],
+    [`${NAMES},Weekly limit\nA,B,a@example.test,3.8E+01`, 'lost digits'],
     [`${NAMES},bankLast4\nA,B,a@example.test,42`, 'drops leading zeros'],
     [`${NAMES},DOB\nA,B,a@example.test,2198-03-24`, 'in the future'],
     [
@@ -302,13 +305,17 @@ it('refuses what is damaged or too large, and goes on working', async ({
   agency,
 }) => {
   const sound = await workbookOf({ rows: CREW });
-  const inflated = Buffer.from(sound);
-  inflated.writeUInt32LE(2 ** 30, inflated.indexOf('PK\x01\x02') + 24);
+  const inflated = Buffer.from(zipSync({ 'a.xml': randomBytes(400_000) }));
+  inflated.writeUInt32LE(2 ** 28, inflated.indexOf('PK\x01\x02') + 24);
   for (const [file, code] of [
     [sound.subarray(0, 900), 'bad_workbook'],
     [Buffer.from(zipSync({ 'content.xml': strToU8('<a/>') })), 'bad_workbook'],
     [Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'old_workbook'],
     [inflated, 'workbook_too_large'],
+    [
+      await workbookOf({ rows: Array(2000).fill(['x'.repeat(30_000)]) }),
+      'workbook_too_large',
+    ],
     [
       withRows(sound, '<row r="200000"><c r="GR200000"><v>1</v></c></row>'),
       'workbook_too_large',

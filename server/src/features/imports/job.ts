@@ -22,7 +22,7 @@ export interface ImportJob {
   /** Of faults and warnings. */
   language: Language;
   delivery: Delivery;
-  /** The most faults and warnings to list, and the most entries of each outcome. */
+  /** The most to list of what needs attention: faults, warnings, and entries that were not updated. */
   listed: number;
   /** Throwing from it abandons the import. */
   onProgress?: (progress: ImportProgress) => void;

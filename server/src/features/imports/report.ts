@@ -12,6 +12,7 @@ import type { Entry, ImportJob } from './job';
 import { wordRemark } from './wording/word-remark';
 
 const ROWS_A_WARNING = 20;
+const SAMPLE_ENTRIES = 1000;
 
 export const EMPTY_REPORT: ImportReport = {
   imported: false,
@@ -82,7 +83,9 @@ export async function reportEntries(
     all,
     ({ place: { line, row }, outcome, describe, before }) => {
       hash.update(JSON.stringify([line, outcome, before]));
-      if (++counts[outcome] <= listed) {
+      if (
+        ++counts[outcome] <= (outcome === 'differs' ? listed : SAMPLE_ENTRIES)
+      ) {
         entries.push({
           line,
           row,

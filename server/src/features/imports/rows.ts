@@ -2,6 +2,7 @@ import { mapInSlices } from '../../platform/slices';
 import { AmbiguousDate } from './cells/days';
 import { clean } from './cells/text';
 import { requireField } from './columns/map-columns';
+import { mayFillDown } from './data-rows';
 import { CellFault, CellWarning, type Remark } from './faults';
 import type { SheetRow } from './files/table';
 import type { Across } from './findings';
@@ -72,7 +73,13 @@ export function reportMissing(
       { field },
     );
   } else if (row && !fields.some(each => row.unread?.includes(each))) {
-    faultAt(run, row.source, fields, { code: 'required' });
+    const mayBeMerged =
+      !run.options.fillDown &&
+      row.source !== run.sheet.rows[0] &&
+      fields.some(mayFillDown);
+    faultAt(run, row.source, fields, {
+      code: mayBeMerged ? 'empty_or_merged' : 'required',
+    });
   }
 }
 

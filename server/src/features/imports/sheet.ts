@@ -2,11 +2,11 @@ import { type ImportOptions, LIMITS } from '@callmark/contract';
 import { mapInSlices } from '../../platform/slices';
 import { namesADay } from './cells/days';
 import { clean, folded } from './cells/text';
+import { datePartOf } from './cells/times';
 import { isKnownHeading, plainHeading } from './columns/headings';
 import {
   type Column,
   mapColumns,
-  OWN_NAME,
   type Vocabulary,
 } from './columns/map-columns';
 import { dataRows, type Sheet } from './data-rows';
@@ -91,13 +91,16 @@ async function chooseTable(
   return best;
 }
 
+/** Its days are among its headings, and not in a column. */
 function isGrid({ table, header }: Candidate, columns: Column[]): boolean {
   const headings = table.top.slice(0, table.top.indexOf(header) + 1);
+  const hasDates = columns.some(
+    ({ field, samples }) =>
+      field === 'date' || (field === 'callTime' && samples.some(datePartOf)),
+  );
   return (
-    !columns.some(
-      ({ field, rank }) =>
-        field === 'date' || (field === 'callTime' && rank <= OWN_NAME),
-    ) && headings.some(row => filledCells(row).filter(namesADay).length >= 2)
+    !hasDates &&
+    headings.some(row => filledCells(row).filter(namesADay).length >= 2)
   );
 }
 

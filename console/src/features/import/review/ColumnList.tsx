@@ -76,7 +76,7 @@ export function ColumnList(review: Review): React.JSX.Element {
                 <li key={position} data-ignored={field === IGNORE || undefined}>
                   <span className={classes.letter}>{column.letter}</span>
                   <TwoLines
-                    detail={column.samples.join(', ') || t('columns.empty')}
+                    detail={column.samples.join(' · ') || t('columns.empty')}
                   >
                     {heading}
                   </TwoLines>

@@ -1,16 +1,14 @@
 import type { ImportFault } from '@callmark/contract';
 import { Button, Group, Stack } from '@mantine/core';
-import { useState } from 'react';
 import { Notice } from '../../../components/feedback/Notice';
 import { Section } from '../../../components/layout/Section';
-import { Dialog } from '../../../components/overlays/Dialog';
-import { VenueForm } from '../../../components/venues/VenueForm';
 import { useFormat } from '../../../lib/format';
 import { useT } from '../locale';
 import type { Review } from '../use-import';
 import { useWording } from '../wording';
 import { ConstantInput } from './ConstantInput';
 import { FaultyRows } from './FaultyRows';
+import { UnplacedVenue } from './UnplacedVenue';
 
 /** These name a row, but are put right for the whole file. */
 const FILE_WIDE = ['ambiguous_date', 'repeated_column', 'venue_unplaced'];
@@ -74,13 +72,9 @@ function FileFault({
   );
 }
 
-export function Faults({
-  onVenueSaved,
-  ...review
-}: Review & { onVenueSaved: () => void }): React.JSX.Element | null {
+export function Faults(review: Review): React.JSX.Element | null {
   const { faults, faultCount, unplacedVenues } = review.report;
   const t = useT();
-  const [placing, setPlacing] = useState<(typeof unplacedVenues)[number]>();
   const inRows = faults.filter(isInARow);
   if (faultCount === 0) {
     return null;
@@ -102,37 +96,13 @@ export function Faults({
             />
           ))}
         {unplacedVenues.map(venue => (
-          <Notice
-            key={venue.name}
-            tone="danger"
-            title={t('venues.needs', { name: venue.name })}
-            action={
-              <Button
-                size="xs"
-                variant="default"
-                onClick={() => setPlacing(venue)}
-              >
-                {t('venues.place')}
-              </Button>
-            }
-          >
-            {t('venues.why', { count: venue.rows })}
-          </Notice>
+          <UnplacedVenue key={venue.name} {...review} venue={venue} />
         ))}
         {inRows.length > 0 && <FaultyRows {...review} faults={inRows} />}
         {faults.length < faultCount && (
           <Notice>{t('faults.unlisted', { count: faults.length })}</Notice>
         )}
       </Stack>
-      {placing && (
-        <Dialog
-          size="regular"
-          title={t('venues.placeNamed', { name: placing.name })}
-          onClose={() => setPlacing(undefined)}
-        >
-          <VenueForm draft={placing} onSaved={onVenueSaved} />
-        </Dialog>
-      )}
     </Section>
   );
 }

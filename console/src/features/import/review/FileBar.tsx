@@ -82,7 +82,7 @@ export function FileBar({
   onDiscard,
 }: FileBarProps): React.JSX.Element {
   const t = useT();
-  const count = review?.report.rows;
+  const count = review && review.report.rows + review.report.leftOut;
   return (
     <div className={classes.file} inert={disabled}>
       <div className={classes.fileName}>

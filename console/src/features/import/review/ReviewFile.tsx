@@ -71,7 +71,7 @@ export function ReviewFile({
             inert={save.isPending}
           >
             <div className={classes.outcome}>
-              <Faults {...review} onVenueSaved={() => check.refetch()} />
+              <Faults {...review} />
               <Warnings {...review} />
               <Preview {...review} />
             </div>

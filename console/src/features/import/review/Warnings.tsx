@@ -97,6 +97,14 @@ export function Warnings({
           onChange={event => change({ rehire: event.currentTarget.checked })}
         />
       )}
+      {(options.fillDown ||
+        report.faults.some(({ code }) => code === 'empty_or_merged')) && (
+        <Checkbox
+          label={t('warnings.fillDown')}
+          checked={options.fillDown}
+          onChange={event => change({ fillDown: event.currentTarget.checked })}
+        />
+      )}
       {edits > 0 && (
         <Notice
           action={

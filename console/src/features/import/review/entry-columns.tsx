@@ -75,7 +75,7 @@ export function useEntryColumns(
       format.date(callTime, 'dated'),
       format.times(callTime, endTime),
     ],
-    150,
+    136,
   );
   const changes: Column<ImportEntry> = {
     id: 'changes',
@@ -104,7 +104,7 @@ export function useEntryColumns(
       twoLines(
         word.field('spots'),
         ({ spots = '', person }) => [spots, person],
-        110,
+        100,
       ),
       twoLines(
         word.field('payRate'),
@@ -114,7 +114,7 @@ export function useEntryColumns(
         ],
         84,
       ),
-      plain('breakMin', { kind: 'number', width: 104, hideBelow: 780 }),
+      plain('breakMin', { kind: 'number', width: 100, hideBelow: 760 }),
     ];
   }
   return [

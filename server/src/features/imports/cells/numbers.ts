@@ -12,7 +12,15 @@ import { folded, line } from './text';
 
 const SCIENTIFIC = /^-?\d(?:[.,]\d+)?E[+-]\d+$/i;
 
+/** A sheet that shows `1.36E+01` saves only those digits. */
+function refuseRounded(cell: string): void {
+  if (SCIENTIFIC.test(cell)) {
+    throw new CellFault('rounded_number');
+  }
+}
+
 function number(cell: string): number {
+  refuseRounded(cell);
   const reading = readNumber(cell);
   if (reading.fault) {
     throw new CellFault(reading.fault);
@@ -81,6 +89,7 @@ export function rate(
   heading: string,
   currency: string,
 ): { amount: string; unit?: Shift['payUnit'] } {
+  refuseRounded(cell);
   const { rest: amount, unit } = readDecimal(cell).fault
     ? splitUnit(cell)
     : { rest: cell, unit: undefined };
@@ -134,6 +143,7 @@ export function breakLength(cell: string, heading: string): number {
 
 /** `20`, `20 hrs a week` or `37:30`. Undefined for no limit. */
 export function weeklyHours(cell: string): string | undefined {
+  refuseRounded(cell);
   const text = folded(cell).replace(
     / ?(?:(?:per|a|por|a la) |\/ ?|p\/?)(?:w|wk|week|semana)$/,
     '',

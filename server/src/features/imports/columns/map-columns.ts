@@ -141,7 +141,12 @@ function readTogether(columns: Column[]): void {
   ] as const) {
     if (!has(time) && !has('times') && has(day)?.samples.some(datePartOf)) {
       turn(day, time);
+    } else if (has(time)?.samples[0] && has(time)?.samples.every(datePartOf)) {
+      turn(day, null);
     }
+  }
+  if (has('callTime') && has('endTime')) {
+    turn('times', null);
   }
 }
 

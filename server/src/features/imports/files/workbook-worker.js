@@ -12,11 +12,12 @@ const LONGEST_TIME_MS = 8 * DAY_MS;
 
 class Refused extends Error {}
 
-/** A lower bound, which refuses a huge sheet without parsing it. */
-function filledRowsIn(part) {
+/** Counts a piece of markup, which refuses a huge sheet without parsing it. */
+function countOf(markup, part) {
   const xml = Buffer.from(part.buffer, part.byteOffset, part.length);
+  const wanted = Buffer.from(markup);
   let count = 0;
-  for (let at = 0; (at = xml.indexOf('</c></row>', at + 1)) > 0;) {
+  for (let at = 0; (at = xml.indexOf(wanted, at + 1)) > 0;) {
     count++;
   }
   return count;
@@ -26,7 +27,7 @@ function filledRowsIn(part) {
  * The workbook without its pictures or compression. Unzipped bytes lie outside the
  * heap and so escape its cap: here each part gets the size that it declares, and no more.
  */
-function unpacked(bytes, { maxBytes, maxRows }) {
+function unpacked(bytes, { maxBytes, maxRows, maxCells }) {
   let total = 0;
   const parts = unzipSync(bytes, {
     filter({ name, size, originalSize }) {
@@ -38,33 +39,48 @@ function unpacked(bytes, { maxBytes, maxRows }) {
       return isNeeded;
     },
   });
-  if (Object.values(parts).some(part => filledRowsIn(part) > maxRows)) {
-    throw new Refused('too_many_rows');
+  let cells = 0;
+  for (const part of Object.values(parts)) {
+    if (countOf('</c></row>', part) > maxRows) {
+      throw new Refused('too_many_rows');
+    }
+    cells += countOf('<c ', part);
+  }
+  if (cells > maxCells) {
+    throw new Refused('workbook_too_large');
   }
   return zipSync(parts, { level: 0 });
 }
 
-/** A date's UTC digits are the ones that the sheet shows. */
+const twoDigits = number => String(Math.floor(number)).padStart(2, '0');
+
+function clockText(seconds) {
+  const clock = `${twoDigits(seconds / 3600)}:${twoDigits((seconds / 60) % 60)}`;
+  return seconds % 60 ? `${clock}:${twoDigits(seconds % 60)}` : clock;
+}
+
+/** A date's UTC digits are the ones that the sheet shows, though often a millisecond short. */
 function dateText(date, format) {
   const ms = Math.round(date.getTime() / 1000) * 1000;
-  const [day, time] = (new Date(ms).toJSON() ?? '').split('T');
-  if (!time) {
+  const first = FIRST_DAYS.find(day => ms >= day && ms < day + LONGEST_TIME_MS);
+  if (first) {
+    return clockText((ms - first) / 1000);
+  }
+  const midnight = Math.floor(ms / DAY_MS) * DAY_MS;
+  const day = new Date(midnight).toJSON()?.split('T')[0];
+  if (!day) {
     return '#NUM!';
   }
-  const clock = time.slice(0, time.slice(6, 8) === '00' ? 5 : 8);
-  const length = FIRST_DAYS.map(first => ms - first).find(
-    since => since >= 0 && since < LONGEST_TIME_MS,
-  );
-  if (length !== undefined) {
-    const hours = String(Math.floor(length / 3_600_000));
-    return hours.padStart(2, '0') + clock.slice(2);
-  }
-  return clock !== '00:00' || /h/i.test(format) ? `${day} ${clock}` : day;
+  return ms > midnight || /h/i.test(format)
+    ? `${day} ${clockText((ms - midnight) / 1000)}`
+    : day;
 }
 
 /** Every digit that was typed, with the zeros or the currency that its format adds. */
 function numberText(number, format) {
-  const text = String(Number(number.toPrecision(15)));
+  const text = String(
+    Number.isInteger(number) ? number : Number(number.toPrecision(15)),
+  );
   if (/^0[0 \\-]+$/.test(format) && /^\d+$/.test(text)) {
     return text.padStart(format.match(/0/g).length, '0');
   }
@@ -123,16 +139,32 @@ function fillMerges(rows, merges = []) {
   }
 }
 
-/** As JSON in chunks, which the main thread can parse a little at a time. */
-function readSheet(sheet) {
+function rowsOf(sheet) {
   const all = sheet.rows.map((values, index) => readRow(sheet, values, index));
   fillMerges(all, sheet.merges);
-  const rows = all.filter(({ cells }) => cells.length > 0);
+  return all.filter(({ cells }) => cells.length > 0);
+}
+
+/** A workbook stores a repeated text once, so its cells can come to far more than its size. */
+function requireAtMost(maxCharacters, sheets) {
+  let total = 0;
+  for (const { cells, links = {} } of sheets.flat()) {
+    for (const text of [...cells, ...Object.values(links)]) {
+      total += text.length + 1;
+    }
+  }
+  if (total > maxCharacters) {
+    throw new Refused('workbook_too_large');
+  }
+}
+
+/** JSON that the main thread can parse a little at a time. */
+function inChunks(rows) {
   const chunks = [];
   for (let start = 0; start < rows.length; start += ROWS_A_CHUNK) {
     chunks.push(JSON.stringify(rows.slice(start, start + ROWS_A_CHUNK)));
   }
-  return { name: sheet.name, hidden: sheet.hidden || sheet.veryHidden, chunks };
+  return chunks;
 }
 
 export default async function read({ bytes, range, ...limits }) {
@@ -141,7 +173,15 @@ export default async function read({ bytes, range, ...limits }) {
       readStyles: true,
       range,
     });
-    return { sheets: sheets.map(readSheet) };
+    const rows = sheets.map(rowsOf);
+    requireAtMost(limits.maxCharacters, rows);
+    return {
+      sheets: sheets.map(({ name, hidden, veryHidden }, index) => ({
+        name,
+        hidden: hidden || veryHidden,
+        chunks: inChunks(rows[index]),
+      })),
+    };
   } catch (error) {
     if (error instanceof Refused) {
       return { fault: error.message };

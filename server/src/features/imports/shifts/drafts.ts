@@ -80,7 +80,9 @@ export function draftShifts(
     const { title, event, client, role } = row.values;
     const { payRate, payUnit } = payOf(run, row);
     return {
-      ...row,
+      source: row.source,
+      values: row.values,
+      unread: row.unread,
       title: title ?? event ?? client ?? (isUntitled ? role : undefined),
       span: spanOf(row),
       venue: venueOf(row.values),

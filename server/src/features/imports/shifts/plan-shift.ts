@@ -49,6 +49,13 @@ const DEFAULTS = {
   contactPhone: null,
 } satisfies Fields;
 
+function withDefaults(given: Record<string, unknown>): Fields {
+  for (const [field, value] of Object.entries(DEFAULTS)) {
+    given[field] ??= value;
+  }
+  return given;
+}
+
 /** With a row for each person, each row is a spot, unless they all give the shift's own number. */
 function spotsOf({ values: { spots }, rows, crew, stored }: Draft): number {
   const listed = Math.max(rows, crew.length);
@@ -142,8 +149,7 @@ export function planShift(
   const given: Fields = {
     title: stored ? values.title : draft.title,
     role: values.role,
-    ...(span && withSeconds(span, stored)),
-    ...(site && { ...placeOf(site), venueId: site.id ?? null }),
+    venueId: site && (site.id ?? null),
     eventId: event?.id,
     payRate: draft.payRate,
     payUnit: draft.payUnit,
@@ -157,10 +163,10 @@ export function planShift(
     contactPhone: values.contactPhone,
     whatsappLink: values.whatsappLink,
     formIds: values.formIds,
+    ...(span && withSeconds(span, stored)),
+    ...(site && placeOf(site)),
   };
-  const changes = stored
-    ? changesTo(stored, given)
-    : { ...DEFAULTS, ...changesTo({}, given) };
+  const changes = stored ? changesTo(stored, given) : withDefaults(given);
   const eventChanges =
     event && !event.isNew
       ? changesTo(event, {
@@ -194,6 +200,7 @@ export function planShift(
         { ...(stored && termsOf(stored)), spots: given.spots, ...changes },
         event,
       ),
+      reference: values.reference,
       client: values.client,
       eventReference: values.eventReference,
       person: draft.crew.map(({ person }) => nameOf(person)),

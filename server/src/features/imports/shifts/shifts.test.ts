@@ -131,6 +131,29 @@ it('reads a rota with merged cells, headings between days and a venue placed onc
   });
 });
 
+it('fills down what merged cells leave empty in a copy, only when asked', async ({
+  agency,
+}) => {
+  const file = [
+    'Event,Date,Times,Spots',
+    'Regatta,2127-06-14,09:00-17:00,4',
+    ',,18:00-23:00,',
+    'Total,,,5',
+  ];
+  expect(faultsOf(await run(agency, file))).toEqual([
+    '3 empty_or_merged',
+    '3 empty_or_merged',
+  ]);
+  expect(await run(agency, file, { fillDown: true })).toMatchObject({
+    added: 2,
+    newEvents: ['Regatta'],
+  });
+  expect(await shiftsOf(agency)).toMatchObject([
+    { spots: 4 },
+    { spots: 1, title: 'Regatta' },
+  ]);
+});
+
 describe('dates and times', () => {
   it.for([
     [
@@ -213,6 +236,11 @@ describe('a venue', () => {
     expect(await shiftsOf(agency)).toMatchObject(
       Array(3).fill({ venueId: id, venueLat: 51.51, checkInRadiusM: 80 }),
     );
+
+    const renamed = await run(agency, rota('The Royal,,'), {
+      venues: { 'the royal': body.name },
+    });
+    expect(renamed).toMatchObject({ faultCount: 0, unchanged: 1 });
 
     const elsewhere = await run(
       agency,

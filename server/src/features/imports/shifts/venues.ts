@@ -37,7 +37,14 @@ export const VENUE = ['venueName', 'venueAddress', 'venuePostcode'];
 
 export function mentionReader({
   sheet,
+  options,
 }: Run): (values: ShiftValues) => Mention | undefined {
+  const savedNames = new Map(
+    Object.entries(options.venues).map(([written, saved]) => [
+      folded(written),
+      saved,
+    ]),
+  );
   // Under the API's own name, an address is whole.
   const isWhole = sheet.columns.some(
     ({ field, rank }) => field === 'venueAddress' && rank === OWN_NAME,
@@ -58,7 +65,8 @@ export function mentionReader({
     const address = lacksPostcode
       ? `${venueAddress}, ${venuePostcode}`.slice(0, LIMITS.nameLength)
       : (venueAddress ?? venuePostcode);
-    const name = venueName ?? address;
+    const written = venueName ?? address;
+    const name = written && (savedNames.get(folded(written)) ?? written);
     const point =
       lat === undefined || lng === undefined ? mapLink?.value : { lat, lng };
     return name

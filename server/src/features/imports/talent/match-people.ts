@@ -88,7 +88,7 @@ export function matchPeople(
     const faults = findings.faults.length;
     const details = detailsOf(run, row);
     const { stored, rival } = find(directory, details);
-    const match = { ...row, details, stored };
+    const match = { source, values, details, stored };
     if (values.status && stored?.status !== 'deactivated') {
       const code = stored ? 'status_not_applied' : 'left_out_by_status';
       findings.leaveOut({ code, values: { status: values.status } }, source);

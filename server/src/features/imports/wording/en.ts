@@ -40,12 +40,16 @@ export const en = {
   // A row
   too_many_cells:
     'This row has more cells than the header. Put a cell that holds the separator in quotation marks.',
+  empty_or_merged:
+    'This is required. If it is the same as above, as under a merged cell, fill it down.',
   crossed_out: 'This is crossed out. Delete it, or take the line off it.',
   formula_error: "This is a spreadsheet's error, not a value.",
   formula_unsaved:
     'This formula was saved without its result. Open the workbook in a spreadsheet, and save it again.',
   at_most: 'The most is {limit}.',
   at_least: 'The least is {limit}.',
+  rounded_number:
+    'Scientific notation may have lost digits. Format the column as numbers, and save again.',
   not_whole: 'Enter a whole number.',
   ambiguous_count: 'That mark could mean thousands or decimals. Leave it out.',
   foreign_money: 'This agency pays in {currency}.',

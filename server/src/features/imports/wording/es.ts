@@ -40,12 +40,16 @@ export const es: typeof en = {
 
   too_many_cells:
     'Esta fila tiene más celdas que el encabezado. Pon entre comillas las que contengan el separador.',
+  empty_or_merged:
+    'Es obligatorio. Si es igual que arriba, como bajo una celda combinada, rellena hacia abajo.',
   crossed_out: 'Esto está tachado. Bórralo o quita el tachado.',
   formula_error: 'Esto es un error de la hoja de cálculo, no un valor.',
   formula_unsaved:
     'Esta fórmula se guardó sin su resultado. Abre el libro en una hoja de cálculo y vuelve a guardarlo.',
   at_most: 'El máximo es {limit}.',
   at_least: 'El mínimo es {limit}.',
+  rounded_number:
+    'La notación científica puede haber perdido cifras. Da formato de número a la columna y vuelve a guardar.',
   not_whole: 'Introduce un número entero.',
   ambiguous_count: 'Ese signo puede indicar miles o decimales. Quítalo.',
   foreign_money: 'Esta agencia paga en {currency}.',
