@@ -62,7 +62,9 @@ export function dataRows(
 
   function tidy(row: SheetRow): void {
     const fillsDown =
-      options.fillDown && filled(row).length > 1 && !isTotal(row, used);
+      options.fillDown &&
+      used.some(({ index }) => row.cells[index]) &&
+      !isTotal(row, used);
     for (const { column, text } of corrections.get(row.line) ?? []) {
       row.cells[column] = text;
       row.struck = row.struck?.filter(each => each !== column);

@@ -107,6 +107,10 @@ it('leaves nothing of an erased person but their pay records, in any table, the 
   const mailed = await server.mailTo(email);
 
   // A new table of people's records must be filled by `addCareer`, or this proves nothing of it.
+  await server.context.pool.query(
+    'insert into waiting_invitations values ($1)',
+    [talent.id],
+  );
   const owned = await db.execute(
     "select table_name from information_schema.columns where column_name = 'talent_id' and table_name <> all('{closed_sessions,sso_grants,tombstones}')",
   );
