@@ -19,7 +19,7 @@ export interface Job {
   hours: number;
 }
 
-export const ROLES = {
+const ROLES = {
   Bartender: {
     payRate: '15.50',
     brief:

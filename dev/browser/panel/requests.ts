@@ -4,7 +4,7 @@ import type { AgencyState } from './agency-state';
 import type { ActionProps } from './parts/Action';
 
 /** Something that waits for the agency's yes or no. */
-export interface OpenRequest {
+interface OpenRequest {
   id: string;
   talentId: string;
   facts: (string | null | undefined)[];

@@ -27,7 +27,7 @@ function Qualifications({ person }: { person: PersonRow }): React.JSX.Element {
           .filter(each => !fine.includes(each))
           .map(({ id, name, words, tone }) => (
             <StatusPill key={id} tone={tone}>
-              {name} · {words}
+              {words} · {name}
             </StatusPill>
           ))}
       <Text span inherit truncate>

@@ -128,7 +128,7 @@ export function Timesheets(): React.JSX.Element {
       header: t('timesheets.total'),
       kind: 'money',
       value: ({ total }) => total,
-      width: 100,
+      width: 128,
     },
   ];
   return (
