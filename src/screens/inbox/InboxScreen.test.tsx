@@ -8,6 +8,7 @@ import {
 } from '../../../test/screens/bookings';
 import {
   aDocument,
+  anAdjustment,
   anExpense,
   aNotification,
   aPayment,
@@ -109,7 +110,7 @@ it.each([
   [
     { kind: 'pay_adjusted', description: 'Bonus', ...facts },
     null,
-    'Nothing is waiting',
+    'Not on a payment yet',
   ],
   [{ kind: 'message', about: 'Fair', body: 'Hi', eventId }, null, 'Second day'],
   [
@@ -135,6 +136,25 @@ it.each([
     expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
   },
 );
+
+it('leads from an adjustment to the payment that has taken it', async () => {
+  const payment = aPayment({ lines: [line] });
+  const adjustment = anAdjustment({ paymentId: payment.id });
+  const kind = 'pay_adjusted';
+  const details = { kind, description: 'Bonus', ...facts };
+  const { user } = await renderApp({
+    at: 'inbox',
+    lists: {
+      payments: [payment],
+      adjustments: [adjustment],
+      notifications: [
+        aNotification({ kind, recordId: adjustment.id, details }),
+      ],
+    },
+  });
+  await user.press(button(/New/));
+  expect(screen.getAllByText(new RegExp(DETAIL))).not.toHaveLength(0);
+});
 
 describe('one that arrives while the app is open', () => {
   async function receive() {

@@ -2,6 +2,7 @@ import type { InboxNotification } from '@callmark/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useServices } from '../../hooks/useServices';
 import { selectShiftIdOfNotification } from '../../redux/selectors/inbox';
+import { selectAdjustments } from '../../redux/selectors/records';
 
 /** Marks a notification read, and goes to what it is about. */
 export function useOpenNotification(
@@ -10,6 +11,18 @@ export function useOpenNotification(
   const { id, kind, recordId, read } = notification;
   const { navigate } = useNavigation();
   const { inbox, store, clock } = useServices();
+
+  function openAdjustment(): void {
+    const paymentId = selectAdjustments(store.getState()).find(
+      each => each.id === recordId,
+    )?.paymentId;
+    if (paymentId) {
+      navigate('Payment', { id: paymentId });
+    } else {
+      navigate('Unpaid');
+    }
+  }
+
   return () => {
     if (!read) {
       inbox.markRead([id]);
@@ -24,7 +37,7 @@ export function useOpenNotification(
     } else if (kind === 'new_shifts') {
       navigate('Home', { screen: 'Open' }, { pop: true });
     } else if (kind === 'pay_adjusted') {
-      navigate('Unpaid');
+      openAdjustment();
     } else if (kind === 'expense_reviewed' && recordId) {
       navigate('Expense', { id: recordId });
     } else if (kind === 'document_reviewed' && recordId) {

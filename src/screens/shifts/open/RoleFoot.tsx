@@ -88,6 +88,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: 0,
     borderTopRightRadius: 0,
   },
-  bare: { paddingTop: 0, paddingBottom: radius.card, marginTop: -space.sm },
+  bare: { paddingTop: 0, paddingBottom: radius.card },
   done: { minHeight: TARGET, justifyContent: 'center' },
 });
