@@ -1,4 +1,4 @@
-import { Button } from '@mantine/core';
+import { Button, type ButtonProps } from '@mantine/core';
 import { useOpenDialog } from '../../../components/overlays/dialogs';
 import { useReach } from '../run/reach';
 import { useT } from './locale';
@@ -6,17 +6,16 @@ import { RecordPaidDialog } from './RecordPaidDialog';
 
 export function RecordPaidButton({
   people,
-  loading,
-}: {
+  ...button
+}: Pick<ButtonProps, 'loading' | 'variant'> & {
   people: Parameters<typeof RecordPaidDialog>[0]['people'];
-  loading: boolean;
 }): React.JSX.Element {
   const t = useT();
   const open = useOpenDialog();
   const { period, includeEarlier } = useReach();
   return (
     <Button
-      loading={loading}
+      {...button}
       data-screen-only
       onClick={() =>
         open(close => (

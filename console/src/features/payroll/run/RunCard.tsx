@@ -66,6 +66,7 @@ export function RunCard({
     onSuccess: ({ items }) => toastDone(t('ran', { count: items.length })),
   });
   const count = payees.length;
+  const variant = pending.length > 0 ? 'default' : 'filled';
 
   return (
     <Card aria-busy={isOutdated || undefined}>
@@ -81,6 +82,7 @@ export function RunCard({
           />
           {isStopped ? (
             <RecordPaidButton
+              variant={variant}
               people={payees.map(({ person }) => person)}
               loading={isOutdated}
             />
@@ -96,7 +98,7 @@ export function RunCard({
                 onChange={setPayDate}
               />
               <Button
-                variant={pending.length > 0 ? 'default' : 'filled'}
+                variant={variant}
                 loading={run.isPending || isOutdated}
                 onClick={() => run.mutate()}
               >
