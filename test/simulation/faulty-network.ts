@@ -1,6 +1,5 @@
-import { REALTIME, wordRefusal } from '@callmark/contract';
-import type { AxiosAdapter, AxiosResponse } from 'axios';
-import type { Wire } from '../memory-device';
+import { wordRefusal } from '@callmark/contract';
+import type { AxiosAdapter, AxiosProgressEvent, AxiosResponse } from 'axios';
 import { InjectedFault, type World } from './world';
 
 /** Well past the app's timeout, so that a request can land after it was given up on. */
@@ -35,7 +34,7 @@ export function faultyAdapter(world: World, carry: AxiosAdapter): AxiosAdapter {
           onUploadProgress: undefined,
         });
         tell(`${name}: ${copy} got ${response.status}`);
-        return response;
+        return { ...response, config };
       };
 
       /** True when the request or reply gets no further. */
@@ -60,6 +59,10 @@ export function faultyAdapter(world: World, carry: AxiosAdapter): AxiosAdapter {
       if (config.method !== 'get' && dice.chance(odds.repeat)) {
         clock.after(dice.below(MAX_DELAY_MS), () => reachServer('repeat'));
       }
+      if (dice.chance(0.5)) {
+        // The system takes the first bytes of a file whether or not they get anywhere.
+        config.onUploadProgress?.({ progress: 0.5 } as AxiosProgressEvent);
+      }
       if (!waylay('request')) {
         travel(async () => {
           const response = await reachServer('request');
@@ -69,16 +72,4 @@ export function faultyAdapter(world: World, carry: AxiosAdapter): AxiosAdapter {
         });
       }
     });
-}
-
-/** Sends only heartbeats, since a real socket would speak at moments that no seed controls. */
-export function quietSocket({ clock }: World): Wire['openSocket'] {
-  return (_url, { onMessage }) => {
-    let stop = clock.after(0, beat);
-    function beat() {
-      stop = clock.after(REALTIME.heartbeatMs, beat);
-      onMessage('{"type":"ping"}');
-    }
-    return { send() {}, close: () => stop() };
-  };
 }

@@ -69,6 +69,7 @@ export function launch(world: World, device: Device) {
       storage: slowed(device.storage),
       files: slowed(device.files),
       vault: slowed(device.vault),
+      backgroundTokens: slowed(device.backgroundTokens),
       network: {
         ...device.network,
         adapter: config =>
@@ -101,10 +102,12 @@ export function launch(world: World, device: Device) {
     isAlive: () => alive,
     /** redux-persist starts its writes on a real timer, which no seed controls. */
     startWrites() {
-      if (flushed !== services.store.getState().cache) {
+      const changed = flushed !== services.store.getState().cache;
+      if (changed) {
         services.store.dispatch({ type: FLUSH, result() {} });
         flushed = services.store.getState().cache;
       }
+      return changed;
     },
   };
 }

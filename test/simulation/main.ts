@@ -7,7 +7,7 @@ import { type Result, simulate } from './simulate';
 
 const count = z.coerce.number().int().min(1);
 const optionsSchema = z.object({
-  schedules: count.default(10_000),
+  schedules: count.default(20_000),
   /** The first seed. */
   seed: count.default(1),
   processes: count.default(Math.min(4, availableParallelism())),
@@ -31,13 +31,14 @@ async function main() {
       .values,
   );
   const seeds = Array.from({ length: schedules }, (_, index) => seed + index);
-  const totals = { passed: 0, failed: 0, delivered: 0, refused: 0, kills: 0 };
+  const totals = { passed: 0, failed: 0 };
+  const counts: Record<string, number> = {};
 
   function note({ failure, ...result }: Result) {
     totals[failure ? 'failed' : 'passed'] += 1;
-    totals.delivered += result.delivered;
-    totals.refused += result.refused;
-    totals.kills += result.kills;
+    for (const [name, times] of Object.entries(result.counts)) {
+      counts[name] = (counts[name] ?? 0) + times;
+    }
     if (failure) {
       const story = schedules === 1 ? failure.story : [];
       console.log(
@@ -57,7 +58,7 @@ async function main() {
       ),
     ),
   );
-  console.log({ ...totals, seconds: Math.round(process.uptime()) });
+  console.log({ ...totals, ...counts, seconds: Math.round(process.uptime()) });
   if (totals.passed < schedules) {
     console.log('Replay one with: npm run simulate -- --schedules 1 --seed N');
     process.exitCode = 1;

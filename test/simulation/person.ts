@@ -1,4 +1,4 @@
-import { dayOf, isActive, toIso } from '@callmark/contract';
+import { dayOf, isActive, type Shift, toIso } from '@callmark/contract';
 import { jpeg } from '../../server/test/actors';
 import type { KeptFile } from '../../src/device/files';
 import { selectShownAttendanceByShift } from '../../src/redux/selectors/attendance';
@@ -8,7 +8,9 @@ import {
   selectApplications,
   selectExpenses,
   selectNotificationsById,
+  selectShiftsById,
 } from '../../src/redux/selectors/records';
+import { selectUnlockEnabled } from '../../src/redux/selectors/session';
 import { formKey, type OutboxKind } from '../../src/redux/types/outbox';
 import type { Services } from '../../src/services/services';
 import type { MemoryPhone } from '../memory-device';
@@ -38,6 +40,13 @@ export interface Act {
   deletion?: 'asked' | 'done';
 }
 
+/** What the person would say that they did. */
+export interface Memory {
+  acts: Act[];
+  /** The open shift, as it was shown each time that they applied or accepted. */
+  agreed: Shift[];
+}
+
 /** What the person can do, going only by what the app shows them. */
 export function possibleActions(
   { clock, dice, tell }: World,
@@ -46,7 +55,8 @@ export function possibleActions(
     phone,
     services,
     acts,
-  }: { phone: MemoryPhone; services: Services; acts: Act[] },
+    agreed,
+  }: Memory & { phone: MemoryPhone; services: Services },
 ) {
   const { outbox, store } = services;
   const state = store.getState();
@@ -73,7 +83,8 @@ export function possibleActions(
     const file = await services.device.files.keep(photo);
     act.at = toIso(clock.now());
     act.savedAs = await enqueue(act.tag, file);
-    tell(`${act.tag}, a ${kind}, is saved as ${act.savedAs}`);
+    const where = phone.storageFull ? ' on a full phone' : '';
+    tell(`${act.tag}, a ${kind}, is saved as ${act.savedAs}${where}`);
   }
 
   const addExpense = (date: string, mends?: string) =>
@@ -127,6 +138,20 @@ export function possibleActions(
       save('document', (label, file) =>
         outbox.addDocument({ type: 'id', label, file }),
       ),
+    async applyOrAnswer() {
+      const shown = selectShiftsById(state)[openShift.id];
+      const application = selectApplications(state).find(
+        each => each.shiftId === openShift.id && isActive(each),
+      );
+      if (application && !application.agreedTerms) {
+        await services.bookings.withdraw(application.id);
+      } else if (shown) {
+        agreed.push(shown);
+        await (application
+          ? services.bookings.accept(application.id, shown)
+          : services.bookings.apply(shown));
+      }
+    },
   };
 
   const errands = {
@@ -143,14 +168,7 @@ export function possibleActions(
         act.deletion = 'done';
       }
     },
-    applyOrWithdraw() {
-      const application = selectApplications(state).find(
-        each => each.shiftId === openShift.id && isActive(each),
-      );
-      return application
-        ? services.bookings.withdraw(application.id)
-        : services.bookings.apply(openShift);
-    },
+    toggleLock: () => services.unlock.setEnabled(!selectUnlockEnabled(state)),
     readInbox: () =>
       services.inbox.markRead(Object.keys(selectNotificationsById(state))),
     pullToRefresh: services.sync.refresh,

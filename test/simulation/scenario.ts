@@ -5,8 +5,15 @@ import {
   type RealtimeEvent,
 } from '@callmark/contract';
 import type { AxiosAdapter, AxiosResponse } from 'axios';
-import { actAsTalent, inMinutes } from '../../server/test/actors';
+import { eq } from 'drizzle-orm';
+import { applications } from '../../server/src/features/applications/tables';
+import { notifications } from '../../server/src/features/notifications/tables';
+import { shifts } from '../../server/src/features/shifts/tables';
+import { found } from '../../server/src/platform/refusal';
+import { actAsTalent, inMinutes, shiftFields } from '../../server/test/actors';
+import { sendMessage } from '../../server/test/events';
 import type { TestServer } from '../../server/test/harness';
+import { offer } from '../../server/test/staffing';
 import { nodeWire } from '../node-wire';
 import {
   expireAccessTokens,
@@ -20,10 +27,16 @@ export const COLLEAGUE = 'colleague@example.test';
 
 /** An agency of its own on the real server: two people, a booking, an open shift and a form. */
 export async function createScenario(server: TestServer, { dice }: World) {
+  const { db } = server.context;
   const agency = await server.addAgency();
   const addTalent = (email: string) =>
     agency.call(agencyEndpoints.addTalent, {
-      body: { firstName: 'Maya', lastName: 'Okafor', email },
+      body: {
+        firstName: 'Maya',
+        lastName: 'Okafor',
+        email,
+        newShiftAlerts: false,
+      },
     });
   const signIn = (talentId: string) => openSession(server, talentId);
   const lookAs = async (talentId: string) =>
@@ -41,10 +54,21 @@ export async function createScenario(server: TestServer, { dice }: World) {
       ],
     },
   });
-  const shift = await agency.addShift({ formIds: [form.id] });
-  await agency.book(await witness.apply(shift));
+  // Written directly, which costs far less than publishing and booking.
+  async function addShift(fields: Partial<typeof shifts.$inferInsert>) {
+    const row = { ...shiftFields(), ...fields, agencyId: agency.id };
+    return found(await db.insert(shifts).values(row).returning());
+  }
+  const shift = await addShift({ formIds: [form.id], filled: 1 });
+  await db.insert(applications).values({
+    agencyId: agency.id,
+    talentId: owner.id,
+    shiftId: shift.id,
+    status: 'booked',
+    bookedAt: shift.createdAt,
+  });
   const publish = () =>
-    agency.addShift({ callTime: inMinutes(3000), endTime: inMinutes(3300) });
+    addShift({ callTime: inMinutes(3000), endTime: inMinutes(3300) });
   const openShift = await publish();
 
   const params = { id: shift.id };
@@ -52,6 +76,13 @@ export async function createScenario(server: TestServer, { dice }: World) {
     agency.call(agencyEndpoints.editShift, {
       params,
       body: { callTime: inMinutes(minutes), endTime: inMinutes(minutes + 300) },
+    });
+  let rate = Number(openShift.payRate);
+  let moves = 0;
+  const editOpenShift = (body: object) =>
+    agency.call(agencyEndpoints.editShift, {
+      params: { id: openShift.id },
+      body,
     });
   const expiring = (expire: typeof expireSessions) => async () => {
     await expire(server, owner.id);
@@ -61,6 +92,7 @@ export async function createScenario(server: TestServer, { dice }: World) {
   /** Signing in skips the password's hash, which would cost more than all the rest. */
   const carry: AxiosAdapter = async config => {
     if (config.url !== endpoints.login.path) {
+      config.headers.set('Accept-Encoding', 'identity');
       return nodeWire.adapter(config);
     }
     const { email } = JSON.parse(config.data);
@@ -79,6 +111,18 @@ export async function createScenario(server: TestServer, { dice }: World) {
     /** Reads the server as the owner, by a path with no faults. */
     witness: () => witness,
     colleagueWitness: async () => colleague && lookAs(colleague.id),
+    takesBackgroundToken: async (token = '') =>
+      Boolean(await server.context.authenticate.background(token)),
+    offerNewShift: async () => offer(agency, await publish(), owner),
+
+    async notificationIds() {
+      const rows = await db
+        .select({ id: notifications.id })
+        .from(notifications)
+        .where(eq(notifications.talentId, owner.id))
+        .orderBy(notifications.createdAt);
+      return rows.map(({ id }) => id);
+    },
 
     /** What happens on the server while the person uses the app. */
     events: (push: (event: RealtimeEvent) => void) => ({
@@ -93,6 +137,15 @@ export async function createScenario(server: TestServer, { dice }: World) {
           params,
           body: { formIds: [] },
         }),
+      message: () => sendMessage(agency, { shiftId: shift.id }),
+      cutRate: () => editOpenShift({ payRate: `${(rate -= 0.25)}` }),
+      moveOpenShift() {
+        const minutes = 4000 + 60 * ++moves;
+        return editOpenShift({
+          callTime: inMinutes(minutes),
+          endTime: inMinutes(minutes + 300),
+        });
+      },
       async bookApplicant() {
         const { items } = await witness.call(endpoints.listApplications);
         const waiting = items.find(each => each.status === 'applied');

@@ -4,11 +4,18 @@ import { createWorld } from './world';
 
 const AT_ONCE = 6;
 
+/** What is counted, by how its line of a story ends. */
+const COUNTED = {
+  launches: 'launched',
+  outages: 'the database is back',
+  backgroundRuns: 'a background run ended',
+  socketEvents: 'socket: event',
+  sentFromFullPhone: 'on a full phone',
+};
+
 export interface Result {
   seed: number;
-  delivered: number;
-  refused: number;
-  kills: number;
+  counts: Record<string, number>;
   /** What went wrong, and all that led to it. */
   failure?: { reason: string; story: string[] };
 }
@@ -25,13 +32,18 @@ export async function simulate(
     for (const seed of queue) {
       const world = createWorld(seed);
       const { story } = world;
-      const outcome = await runSchedule(server, world).catch(error => ({
-        delivered: 0,
-        refused: 0,
-        failure: { reason: String(error.message), story },
-      }));
-      const kills = story.filter(line => line.endsWith('launched')).length - 1;
-      onResult({ seed, kills, ...outcome });
+      const result: Result = { seed, counts: {} };
+      try {
+        result.counts = await runSchedule(server, world);
+      } catch (error) {
+        result.failure = { reason: String((error as Error).message), story };
+      }
+      for (const [name, ending] of Object.entries(COUNTED)) {
+        result.counts[name] = story.filter(line =>
+          line.endsWith(ending),
+        ).length;
+      }
+      onResult(result);
     }
   }
 

@@ -8,10 +8,10 @@ it('delivers all that it called saved exactly once, or shows it refused, whateve
   await simulate(SEEDS, result => results.push(result));
 
   expect(results.filter(result => result.failure)).toEqual([]);
-  for (const count of ['delivered', 'refused', 'kills'] as const) {
+  for (const name of Object.keys(results[0].counts)) {
     expect(
-      results.some(result => result[count] > 0),
-      count,
+      results.some(({ counts }) => counts[name] > 0),
+      name,
     ).toBe(true);
   }
 }, 300_000);

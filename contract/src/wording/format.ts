@@ -55,7 +55,7 @@ export interface Format {
   number: (value: string) => string;
 }
 
-export function createFormat(language: Language, zone: string): Format {
+function buildFormat(language: Language, zone: string): Format {
   const { locale } = WORDING[language];
   const dayFormat = memoize(
     (style: DayStyle) =>
@@ -120,4 +120,13 @@ export function createFormat(language: Language, zone: string): Format {
     decimal: value => decimalFormat.format(Number(value)),
     number: value => Number(value).toLocaleString(locale),
   };
+}
+
+const formatsIn = memoize((language: Language) =>
+  memoize((zone: string) => buildFormat(language, zone)),
+);
+
+/** `Intl`'s formatters are slow to make, so each language and zone has one set. */
+export function createFormat(language: Language, zone: string): Format {
+  return formatsIn(language)(zone);
 }
