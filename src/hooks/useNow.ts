@@ -31,6 +31,11 @@ export function useNow(): number {
   return now;
 }
 
+/** Callers in the same second give a selector the same argument, and so share its result. */
+function thisSecond(): number {
+  return Math.floor(Date.now() / 1000) * 1000;
+}
+
 /** For a row: it is drawn again when the answer changes, not on every tick. `select` must make no new object. */
 export function useSelectorNow<Value>(
   select: (state: RootState, now: number) => Value,
@@ -44,6 +49,6 @@ export function useSelectorNow<Value>(
     [store, device],
   );
   return useSyncExternalStore(subscribe, () =>
-    select(store.getState(), Date.now()),
+    select(store.getState(), thisSecond()),
   );
 }

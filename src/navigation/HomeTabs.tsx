@@ -3,7 +3,10 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import { useDeferredValue, useEffect } from 'react';
+import { Deferred } from '../components/layout/Deferred';
+import { useAppSelector } from '../hooks/useAppSelector';
 import { useServices } from '../hooks/useServices';
+import { selectLastSyncedAt } from '../redux/selectors/connection';
 import { PayScreen } from '../screens/pay/PayScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { OpenScreen } from '../screens/shifts/OpenScreen';
@@ -35,16 +38,20 @@ export function HomeTabs({
     [device, inbox, navigation],
   );
   // The other tabs are drawn after the first, in a render that gives way to taps.
-  const lazy = useDeferredValue(false, true);
+  // They wait for the first sync, each page of which would make them calculate again.
+  const unsynced = useAppSelector(state => selectLastSyncedAt(state) === null);
+  const lazy = useDeferredValue(unsynced, true);
   return (
-    <Tabs.Navigator
-      tabBar={renderTabBar}
-      screenOptions={{ headerShown: false, lazy }}
-    >
-      <Tabs.Screen name="Shifts" component={ShiftsScreen} />
-      <Tabs.Screen name="Open" component={OpenScreen} />
-      <Tabs.Screen name="Pay" component={PayScreen} />
-      <Tabs.Screen name="Profile" component={ProfileScreen} />
-    </Tabs.Navigator>
+    <Deferred>
+      <Tabs.Navigator
+        tabBar={renderTabBar}
+        screenOptions={{ headerShown: false, lazy }}
+      >
+        <Tabs.Screen name="Shifts" component={ShiftsScreen} />
+        <Tabs.Screen name="Open" component={OpenScreen} />
+        <Tabs.Screen name="Pay" component={PayScreen} />
+        <Tabs.Screen name="Profile" component={ProfileScreen} />
+      </Tabs.Navigator>
+    </Deferred>
   );
 }

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../themes/metrics';
 import { useTheme } from '../../themes/theme';
+import { Deferred } from './Deferred';
 
 interface ScreenProps {
   /** Clears the status bar itself. */
@@ -28,12 +29,15 @@ export function Screen({
       style={[styles.screen, { backgroundColor: colors.page }]}
     >
       {header}
-      {children}
-      {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>
-          {footer}
-        </View>
-      ) : null}
+      {/* The header answers the tap, and lets the screen start to slide in. */}
+      <Deferred>
+        {children}
+        {footer ? (
+          <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>
+            {footer}
+          </View>
+        ) : null}
+      </Deferred>
     </KeyboardAvoidingView>
   );
 }

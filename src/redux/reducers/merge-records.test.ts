@@ -14,6 +14,7 @@ const lists = {
     shift('ahead', '2027-06-20T22:00:00.000Z', '2027-06-11T09:00:00.000Z'),
   ]),
   applications: { one: { shiftId: 'applied for' } },
+  timesheets: {},
 };
 
 it('keeps the very same list while nothing has ended', () => {

@@ -1,4 +1,4 @@
-import { hasEnded, toMs } from '@callmark/contract';
+import { toIso } from '@callmark/contract';
 import isEqual from 'fast-deep-equal';
 import type { AnyRecord, ById, ListChanges, Lists } from '../types/cache';
 
@@ -86,14 +86,19 @@ export function forgetEndedShifts(
     (latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest),
     '',
   );
-  const now = Math.min(phoneNow, toMs(stamp));
+  const now = toIso(phoneNow);
   const applied = new Set(
-    Object.values({ ...applications, ...timesheets }).map(each => each.shiftId),
+    [...Object.values(applications), ...Object.values(timesheets)].map(
+      each => each.shiftId,
+    ),
   );
   return without(
     shifts,
     all
-      .filter(shift => !applied.has(shift.id) && hasEnded(shift, now))
+      .filter(
+        ({ id, endTime }) =>
+          endTime < now && endTime < stamp && !applied.has(id),
+      )
       .map(shift => shift.id),
   );
 }

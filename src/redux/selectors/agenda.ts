@@ -12,13 +12,17 @@ const selectUnworkedShifts = createListSelector(
     shifts.filter(({ id }) => !attendances[id]?.checkOutAt),
 );
 
+const selectStages = createListSelector(
+  [selectUnworkedShifts, selectStageOf, selectNow],
+  (shifts, stageOf, now) =>
+    shifts.map(shift => ({ shift, stage: stageOf(shift, now) })),
+);
+
 function shiftsAt(
   wanted: (stage: Stage) => boolean,
 ): (state: RootState, now: number) => readonly Shift[] {
-  return createListSelector(
-    [selectUnworkedShifts, selectStageOf, selectNow],
-    (shifts, stageOf, now) =>
-      shifts.filter(shift => wanted(stageOf(shift, now))),
+  return createListSelector([selectStages], stages =>
+    stages.filter(({ stage }) => wanted(stage)).map(({ shift }) => shift),
   );
 }
 

@@ -146,7 +146,7 @@ export function asUnderWay(work: Work): Work {
 }
 
 export function hasPaidHours({ pay }: Work): boolean {
-  return toHundredths(pay?.hours ?? '0.00') > 0;
+  return pay?.hours ? toHundredths(pay.hours) > 0 : false;
 }
 
 /** Every shift that is on record, newest first. */

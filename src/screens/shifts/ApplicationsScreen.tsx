@@ -1,6 +1,6 @@
 import { hasEnded } from '@callmark/contract';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { Chip } from '../../components/buttons/Chip';
@@ -23,12 +23,14 @@ export function ApplicationsScreen({
   const now = useNow();
   const shifts = useAppSelector(selectAppliedShifts);
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
+  // A chip shows its tap first, and the list follows.
+  const listed = useDeferredValue(period);
   const title = t('shifts.applications.title');
   return (
     <SyncedScreen title={title}>
       <DayList
         data={
-          period === 'past'
+          listed === 'past'
             ? shifts.filter(shift => hasEnded(shift, now)).reverse()
             : shifts.filter(shift => !hasEnded(shift, now))
         }
@@ -51,7 +53,7 @@ export function ApplicationsScreen({
         empty={
           <EmptyState
             icon={ClipboardList}
-            title={t(`shifts.applications.${period}.empty`)}
+            title={t(`shifts.applications.${listed}.empty`)}
             message={t('shifts.applications.emptyDetail')}
           >
             <Button

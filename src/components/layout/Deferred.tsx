@@ -1,0 +1,13 @@
+import { type ReactNode, startTransition, useEffect, useState } from 'react';
+
+interface DeferredProps {
+  children: ReactNode;
+}
+
+/** Mounts its children after what surrounds it is on the screen, in a render that gives way to taps. */
+export function Deferred({ children }: DeferredProps): ReactNode {
+  // `useDeferredValue` would mount nested ones all in the same render.
+  const [due, setDue] = useState(false);
+  useEffect(() => startTransition(() => setDue(true)), []);
+  return due && children;
+}
