@@ -81,6 +81,17 @@ export async function holdPhone(page: Page, world: Partial<World> = {}) {
       ]);
     },
 
+    /** Closes the app, changes the world, and lets the system run the app with no screen. */
+    async runClosed(changes: Partial<World>) {
+      await page.goto(PREVIEW_PATHS.ssoReturn);
+      await set({ ...changes, backgroundRun: 'at_launch' });
+      await page.goto('/');
+      await page.waitForFunction(
+        key => JSON.parse(localStorage[key]).backgroundRun === 'idle',
+        WORLD_KEY,
+      );
+    },
+
     /** Fills in the sign-in screen and sends it. */
     async signIn({ email, password }: Login) {
       await page.getByLabel('Email', { exact: true }).fill(email);

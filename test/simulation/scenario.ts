@@ -113,7 +113,11 @@ export async function createScenario(server: TestServer, { dice }: World) {
     colleagueWitness: async () => colleague && lookAs(colleague.id),
     takesBackgroundToken: async (token = '') =>
       Boolean(await server.context.authenticate.background(token)),
-    offerNewShift: async () => offer(agency, await publish(), owner),
+    async offerNewShift() {
+      // Clear of every other shift, since an offer that clashes is not made.
+      const times = { callTime: inMinutes(9000), endTime: inMinutes(9300) };
+      await offer(agency, await addShift(times), owner);
+    },
 
     async notificationIds() {
       const rows = await db

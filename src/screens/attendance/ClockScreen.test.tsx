@@ -237,18 +237,18 @@ describe('checking in', () => {
     expect(button(ONE_TAP)).toBeEnabled();
   });
 
-  it('keeps the photo and the note when the phone cannot save', async () => {
+  it('keeps the photo and the note on a full phone, and sends them once it has signal', async () => {
     const { user, phone, sent } = await arrive({ located: at(51.5045) });
     await user.paste(screen.getByLabelText('Note for your agency'), 'Gate C');
-    phone.storage.set = () => {
-      throw new Error('The disk is full');
-    };
+    phone.storageFull = true;
+    act(() => phone.setOnline(false));
     await user.press(button(ONE_TAP));
     await pass(500);
-    expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
+    expect(screen.getByText(/Free some space/)).toBeOnTheScreen();
     expect(hasButton('Retake')).toBe(true);
 
-    delete phone.storage.set;
+    act(() => phone.setOnline(true));
+    await pass(500);
     await user.press(button('Check in'));
     await pass(2000);
     expect(sent()).toMatchObject([{ note: 'Gate C' }]);

@@ -5,10 +5,12 @@ import {
   MINUTE_MS,
   toIso,
 } from '@callmark/contract';
-import { describe, expect } from 'vitest';
+import { describe, expect, onTestFinished } from 'vitest';
 import { inMinutes } from '../../../server/test/actors';
+import { startTestServer } from '../../../server/test/harness';
+import { startRelay } from '../../../server/test/relay';
 import { addExpense, checkIn, it, refusal } from '../../../test/app-fixtures';
-import type { RunningApp } from '../../../test/running-app';
+import { type RunningApp, startApp } from '../../../test/running-app';
 import { selectIsOnline } from '../../redux/selectors/connection';
 import {
   selectOutbox,
@@ -56,6 +58,33 @@ describe('a check-in made while the database is down', () => {
       );
     },
   );
+});
+
+it('sends a check-in once PostgreSQL can be reached again', async ({
+  server,
+  agency,
+  talent,
+}) => {
+  const { shift } = await agency.addBooking(talent);
+  const relay = await startRelay(server.shared.DATABASE_URL);
+  const behindRelay = await startTestServer({
+    env: { ...server.shared, DATABASE_URL: relay.url, LOG_LEVEL: 'silent' },
+  });
+  onTestFinished(behindRelay.close);
+  const app = await startApp(behindRelay.url);
+  await app.signIn(talent);
+
+  relay.become('cut');
+  const id = await checkIn(app, shift);
+  await app.pass(12_000);
+  expect(app.select(selectOutboxStatus, id)).toBe('failed');
+
+  relay.become('up');
+  await app.pass(15_000);
+  app.stop();
+  expect((await talent.call(endpoints.listAttendance)).items).toMatchObject([
+    { id },
+  ]);
 });
 
 it('sends a receipt that keeps failing less and less often', async ({
