@@ -41,13 +41,13 @@ export async function issueCodes<Person extends { id: string; email: string }>(
 ): Promise<{ person: Person; code: string }[]> {
   const issued = people.map(person => ({ person, code: newCode() }));
   for (const batch of batchesOf(issued)) {
-    await tx.insert(passwordCodes).values(
-      batch.map(({ person, code }) => ({
-        [OWNER[kind]]: person.id,
-        hash: hashCode(person.email, code),
-        expiresAt: EXPIRY[purpose],
-      })),
+    const ids = batch.map(({ person }) => person.id);
+    const hashes = batch.map(({ person, code }) =>
+      hashCode(person.email, code),
     );
+    await tx.execute(sql`
+      insert into ${passwordCodes} (${sql.identifier(`${kind}_id`)}, hash, expires_at)
+      select unnest(${sql.param(ids)}::uuid[]), unnest(${sql.param(hashes)}::text[]), ${EXPIRY[purpose]}`);
   }
   return issued;
 }

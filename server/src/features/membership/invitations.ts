@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import type { NewTalent, Profile } from '@callmark/contract';
-import { and, desc, eq, or } from 'drizzle-orm';
+import { and, desc, eq, or, sql } from 'drizzle-orm';
 import type { AgencyCaller } from '../../platform/caller';
 import { batchesOf } from '../../platform/db/batches';
 import { createOnce } from '../../platform/db/create-once';
 import type { Database } from '../../platform/db/database';
+import { insertRows } from '../../platform/db/insert-rows';
 import { inScope } from '../../platform/db/scope';
 import { found, refuseIf } from '../../platform/refusal';
 import { hasEmail } from '../accounts/accounts';
@@ -17,6 +19,17 @@ import { refuseTaken, updateProfile } from '../talent/profiles';
 import { hasAccess, profileJson } from '../talent/records';
 import { talent } from '../talent/tables';
 import { reinvite } from './access';
+
+/** `insertRows` would store null for a field that only some of its rows have. */
+const BLANK = {
+  phone: '',
+  addressLine: '',
+  postcode: '',
+  bankLast4: '',
+  language: 'en',
+  roles: [],
+  newShiftAlerts: true,
+} satisfies Partial<NewTalent>;
 
 function rowOf(
   person: NewTalent,
@@ -34,11 +47,17 @@ export async function addPeople(
 ): Promise<Invited<Profile>[]> {
   const added: Profile[] = [];
   for (const batch of batchesOf(people)) {
-    const rows = await tx
-      .insert(talent)
-      .values(batch.map(person => rowOf(person, agencyId)))
-      .onConflictDoNothing()
-      .returning({ record: profileJson });
+    const insert = insertRows(
+      talent,
+      batch.map(person => ({
+        ...BLANK,
+        ...rowOf(person, agencyId),
+        id: person.id ?? randomUUID(),
+      })),
+    );
+    const { rows } = await tx.execute<{ record: Profile }>(
+      sql`${insert} on conflict do nothing returning ${profileJson} as record`,
+    );
     added.push(...rows.map(({ record }) => record));
   }
   return invite(tx, 'talent', added, delivery);

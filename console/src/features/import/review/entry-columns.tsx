@@ -112,9 +112,9 @@ export function useEntryColumns(
           word.value('payRate', payRate),
           word.value('payUnit', payUnit),
         ],
-        84,
+        104,
       ),
-      plain('breakMin', { kind: 'number', width: 100, hideBelow: 760 }),
+      plain('breakMin', { kind: 'number', width: 124, hideBelow: 800 }),
     ];
   }
   return [

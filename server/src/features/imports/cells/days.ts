@@ -35,7 +35,8 @@ export class AmbiguousDate extends CellFault {
 }
 
 const LOCALES = [enUS, es];
-const FILLER = /(?<=\d)(st|nd|rd|th)\b|\b(of|del?)\b|(?<=\bsep)t\b/g;
+const FILLER =
+  /(?<=\d)(st|nd|rd|th)\b|\b(of|del?)\b|(?<=\bsep)t\b|(?<=\bfeb)r\b/g;
 const MIDNIGHT = /(?:T|,? )(?:0?0:00(?::00(?:\.0+)?)?Z?|12:00(?::00)? ?AM)$/i;
 const MAX_LENGTH = 60;
 
@@ -91,9 +92,9 @@ function dayIn(parts: string[], order: DateOrder, latest = 2099): Day | null {
     .replace('m', month.length > 2 ? 'MMMM' : 'M');
   // date-fns puts a short year at most 49 years after this date.
   const reference = new Date(latest - 49, 0);
-  const date = LOCALES.map(locale =>
-    parse(parts.join(' '), pattern, reference, { locale }),
-  ).find(isValid);
+  const date = (month.length > 2 ? LOCALES : [enUS])
+    .map(locale => parse(parts.join(' '), pattern, reference, { locale }))
+    .find(isValid);
   return date ? lightFormat(date, 'yyyy-MM-dd') : null;
 }
 

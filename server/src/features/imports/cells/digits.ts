@@ -46,9 +46,10 @@ function withPrefix(text: string, country: string | null): string {
 export function phone(cell: string, country: string | null): string {
   const schema = personalDetailsSchema.shape.phone;
   const text = digits(cell);
-  const [first] = schema.safeParse(text).error
-    ? text.split(BETWEEN_PHONES)
-    : [];
+  const [first] =
+    BETWEEN_PHONES.test(text) && schema.safeParse(text).error
+      ? text.split(BETWEEN_PHONES)
+      : [];
   return checked(schema, withPrefix(first?.trim() || text, country));
 }
 
