@@ -49,7 +49,12 @@ export * from './schemas/day-roster';
 export * from './schemas/document';
 export * from './schemas/event';
 export * from './schemas/expense';
-export { breakFault, type Review, spanFault } from './schemas/fields';
+export {
+  breakFault,
+  expenseAmountFault,
+  type Review,
+  spanFault,
+} from './schemas/fields';
 export * from './schemas/form';
 export * from './schemas/hours-query';
 export * from './schemas/import';

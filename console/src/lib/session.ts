@@ -54,7 +54,7 @@ export function useSession(): StaffAccount {
 export function useCan(): (
   needed: Permission | { permission: Permission },
 ) => boolean {
-  const held: Permission[] = useSession().permissions;
+  const granted: Permission[] = useSession().permissions;
   return needed =>
-    held.includes(typeof needed === 'string' ? needed : needed.permission);
+    granted.includes(typeof needed === 'string' ? needed : needed.permission);
 }

@@ -12,7 +12,7 @@ export type Access = 'public' | 'talent' | 'staff' | 'agency';
 
 interface Spec {
   summary: string;
-  /** For the OpenAPI document, as are the refusals beyond those that any call of its shape may get. */
+  /** For the OpenAPI document. So is `refusals`, which lists only those particular to this call. */
   description?: string;
   refusals?: RefusalCode[];
   params?: z.ZodObject;

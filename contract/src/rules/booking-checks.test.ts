@@ -38,12 +38,12 @@ describe('qualifications', () => {
   it.each([
     [[], 'missing'],
     [[{ ...licence('approved'), qualificationId: null }], 'missing'],
-    [[licence('approved', '2027-07-13')], 'held'],
+    [[licence('approved', '2027-07-13')], 'valid'],
     [[licence('approved', '2027-07-12')], 'expired'],
     [[licence('pending', '2027-07-12')], 'expired'],
     [[licence('rejected')], 'rejected'],
     [[licence('approved', '2027-07-12'), licence('pending')], 'pending'],
-    [[licence('rejected'), licence('approved')], 'held'],
+    [[licence('rejected'), licence('approved')], 'valid'],
   ])('with the documents %j, one is %s on 13 July', (documents, status) => {
     expect(
       qualificationStatusOn('sia', { documents, checks: [] }, '2027-07-13'),

@@ -1,4 +1,3 @@
-import { LIMITS } from '../limits';
 import type { Cause } from '../refusals';
 import type { Expense } from '../schemas/expense';
 import type { Fault } from '../wording/en';
@@ -20,13 +19,6 @@ export function whyNotChangeExpense({
   status,
 }: Pick<Expense, 'status'>): Cause | null {
   return status === 'submitted' ? null : 'expense_reviewed';
-}
-
-export function expenseAmountFault(cents: number): Fault | null {
-  if (cents > LIMITS.expenseCents) {
-    return 'expense_too_large';
-  }
-  return cents > 0 ? null : 'amount_not_positive';
 }
 
 type Spending = Pick<Expense, 'date' | 'amount' | 'currency'>;

@@ -1,4 +1,4 @@
-/** For `Intl` formatters, which cost far more to make than to use. */
+/** Keeps every value for good, so the keys must be few, such as zones or days. */
 export function memoize<Key, Value>(
   make: (key: Key) => Value,
 ): (key: Key) => Value {

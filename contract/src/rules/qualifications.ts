@@ -1,7 +1,9 @@
 import type { TalentDocument } from '../schemas/document';
-import type {
-  Qualification,
-  QualificationCheck,
+import {
+  type Qualification,
+  QUALIFICATION_STATUSES,
+  type QualificationCheck,
+  type QualificationStatus,
 } from '../schemas/qualification';
 import type { Shift } from '../schemas/shift';
 import type { Day } from './agency-time';
@@ -18,11 +20,6 @@ export interface Credentials {
 
 export type Requirement = Pick<Qualification, 'id' | 'requiredOfEveryone'>;
 
-const BEST_FIRST = ['held', 'pending', 'expired', 'rejected'] as const;
-
-/** Only `held` passes. `pending` is a document that the agency has yet to review. */
-export type QualificationStatus = (typeof BEST_FIRST)[number] | 'missing';
-
 /** A qualification is valid through its last day. The best of a person's documents and checks counts. */
 export function qualificationStatusOn(
   qualificationId: string,
@@ -34,13 +31,16 @@ export function qualificationStatusOn(
     ...checks.map(check => ({ ...check, status: 'approved' as const })),
   ]
     .filter(proof => proof.qualificationId === qualificationId)
-    .map(({ status, expiresOn }) => {
+    .map(({ status, expiresOn }): QualificationStatus => {
       if (status !== 'rejected' && expiresOn !== null && expiresOn < day) {
         return 'expired';
       }
-      return status === 'approved' ? 'held' : status;
+      return status === 'approved' ? 'valid' : status;
     });
-  return BEST_FIRST.find(status => statuses.includes(status)) ?? 'missing';
+  return (
+    QUALIFICATION_STATUSES.find(status => statuses.includes(status)) ??
+    'missing'
+  );
 }
 
 /** Those of the agency's qualifications that the shift names, or that everyone needs. */
@@ -63,6 +63,7 @@ export function missingQualifications<Item extends Requirement>(
 ): Item[] {
   return requiredQualifications(shift, qualifications).filter(
     ({ id }) =>
-      qualificationStatusOn(id, credentials, lastDayOf(shift, zone)) !== 'held',
+      qualificationStatusOn(id, credentials, lastDayOf(shift, zone)) !==
+      'valid',
   );
 }

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { refusalSchema } from '../refusals';
 import { BOOKING_CHECKS, BOOKING_WARNINGS } from '../rules/booking-checks';
 import { formResponseSchema } from './form';
+import { QUALIFICATION_STATUSES } from './qualification';
 import * as stored from './stored';
 
 /** What the booking decision makes of one person for one shift. Someone booked is judged as if they were not yet. */
@@ -23,7 +24,7 @@ export const suitabilitySchema = z.object({
   qualifications: z.array(
     z.object({
       name: stored.text,
-      status: z.enum(['held', 'pending', 'expired', 'rejected', 'missing']),
+      status: z.enum(QUALIFICATION_STATUSES),
     }),
   ),
 });

@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import { expenseAmountFault } from '../rules/expenses';
 import { assuming } from './conform';
 import * as field from './fields';
 import * as stored from './stored';
@@ -39,7 +38,7 @@ export type Expense = z.infer<typeof expenseSchema>;
 const editable = z.object({
   shiftId: field.id.nullable(),
   category: z.enum(EXPENSE_CATEGORIES, field.fault('not_an_option')),
-  amount: field.decimalWhere(expenseAmountFault),
+  amount: field.decimalWhere(field.expenseAmountFault),
   /** The agency's, when left out. */
   currency: field.currency.optional(),
   date: field.day,

@@ -190,6 +190,13 @@ export function spanFault(start: Moment, end: Moment): Fault | null {
   return length <= 0 ? 'end_before_start' : null;
 }
 
+export function expenseAmountFault(cents: number): Fault | null {
+  if (cents > LIMITS.expenseCents) {
+    return 'expense_too_large';
+  }
+  return cents > 0 ? null : 'amount_not_positive';
+}
+
 export function breakFault(
   start: Moment,
   end: Moment,

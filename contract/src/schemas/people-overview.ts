@@ -4,13 +4,14 @@ import { shiftCandidateSchema } from './crew';
 import { erasedProfileSchema } from './erasure';
 import { personOutlineSchema, shiftOutlineSchema } from './outlines';
 import { profileSchema } from './profile';
+import { QUALIFICATION_STATUSES } from './qualification';
 import * as stored from './stored';
 
 /** How a person stands today with one qualification, whose `id` and `name` these are. */
 const standingSchema = z.object({
   id: stored.id,
   name: stored.text,
-  status: z.enum(['held', 'pending', 'expired', 'rejected', 'missing']),
+  status: z.enum(QUALIFICATION_STATUSES),
   /** The last day of their longest-lasting approved document or check. */
   expiresOn: stored.day.nullable(),
 });

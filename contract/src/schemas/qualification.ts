@@ -2,6 +2,16 @@ import * as z from 'zod';
 import * as field from './fields';
 import * as stored from './stored';
 
+/** Best first, and only `valid` passes. `pending` is a document that the agency has yet to review. */
+export const QUALIFICATION_STATUSES = [
+  'valid',
+  'pending',
+  'expired',
+  'rejected',
+  'missing',
+] as const;
+export type QualificationStatus = (typeof QUALIFICATION_STATUSES)[number];
+
 export const qualificationSchema = stored.agencyRecord.extend({
   name: stored.text,
   requiredOfEveryone: z.boolean(),

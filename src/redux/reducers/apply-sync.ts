@@ -36,7 +36,7 @@ function withoutUnconfirmed(cached: CacheState, list: ListName): CacheState {
   return { ...withChanges(cached, { list, items: [], removed }), unconfirmed };
 }
 
-function settle(cached: CacheState, now: number): CacheState {
+function finishCompletedLists(cached: CacheState, now: number): CacheState {
   const { pendingPages, unconfirmed } = cached;
   const next = LIST_NAMES.filter(
     list => unconfirmed[list] && !pendingPages.some(page => page.list === list),
@@ -69,7 +69,7 @@ export function afterSync(cached: CacheState, result: SyncResult): CacheState {
       : [...before.pendingPages, ...result.pendingPages].sort(
           (a, b) => Number(isShared(a)) - Number(isShared(b)),
         );
-  return settle(
+  return finishCompletedLists(
     {
       ...result.changes.reduce(withChanges, before),
       agency: replace(cached.agency, conformAgency(result.agency)),
@@ -97,7 +97,7 @@ export function afterPage(
   }
   const { list, query } = page;
   const wanted = isShared(page) ? notYetConfirmed(cached, items) : items;
-  return settle(
+  return finishCompletedLists(
     {
       ...withChanges(cached, { list, items: wanted, removed: [] }),
       pendingPages: next

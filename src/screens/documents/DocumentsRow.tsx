@@ -15,7 +15,7 @@ export function DocumentsRow(): React.JSX.Element {
   const lacking = useQualifications().filter(
     ({ id, requiredOfEveryone, status }) =>
       requiredOfEveryone &&
-      status !== 'held' &&
+      status !== 'valid' &&
       status !== 'pending' &&
       !needy.some(({ document }) => document.qualificationId === id),
   );

@@ -20,7 +20,7 @@ function QualificationRow({
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const isCompact = useIsCompact();
-  const standing = status === 'held' ? 'approved' : status;
+  const standing = status === 'valid' ? 'approved' : status;
   const sent = standing === 'approved' || standing === 'pending';
   const proof = useDocumentViews().find(
     view => view.document.qualificationId === id && view.standing === standing,
@@ -38,7 +38,7 @@ function QualificationRow({
       title={name}
       detail={[
         isCompact && label,
-        status === 'held' && !proof && t('documents.seenByAgency'),
+        status === 'valid' && !proof && t('documents.seenByAgency'),
       ]
         .filter(Boolean)
         .join('\n')}

@@ -29,7 +29,7 @@ export function BookButton({
     const reasons = [
       ...word.reasons(suitability),
       ...suitability.qualifications
-        .filter(({ status }) => status !== 'held')
+        .filter(({ status }) => status !== 'valid')
         .map(word.qualification),
     ];
     return (

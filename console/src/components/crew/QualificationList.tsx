@@ -7,11 +7,11 @@ export function QualificationList({
   qualifications,
 }: Pick<Suitability, 'qualifications'>): React.JSX.Element {
   const word = useCheckWording().qualification;
-  const held = qualifications.filter(({ status }) => status === 'held');
+  const valid = qualifications.filter(({ status }) => status === 'valid');
   return (
     <>
       {qualifications
-        .filter(each => !held.includes(each))
+        .filter(each => !valid.includes(each))
         .map(each => (
           <Remark
             key={each.name}
@@ -20,7 +20,7 @@ export function QualificationList({
             {word(each)}
           </Remark>
         ))}
-      <Remark>{held.map(word).join(', ')}</Remark>
+      <Remark>{valid.map(word).join(', ')}</Remark>
     </>
   );
 }

@@ -46,7 +46,7 @@ export const useT = defineTexts({
     weekLimit: 'limit {{hours}}',
     qualifications: 'Qualifications',
     qualification: {
-      held: '{{name}}',
+      valid: '{{name}}',
       pending: '{{name}}: to review',
       expired: '{{name}}: expired by then',
       rejected: '{{name}}: rejected',
@@ -165,7 +165,7 @@ export const useT = defineTexts({
     weekLimit: 'límite {{hours}}',
     qualifications: 'Acreditaciones',
     qualification: {
-      held: '{{name}}',
+      valid: '{{name}}',
       pending: '{{name}}: por revisar',
       expired: '{{name}}: habrá caducado',
       rejected: '{{name}}: rechazada',

@@ -2,7 +2,7 @@ import { defineTexts } from '../../lib/i18n';
 
 export const useT = defineTexts({
   en: {
-    held: 'Valid',
+    valid: 'Valid',
     expiring: 'Ends {{day}}',
     pending: 'To review',
     expired: 'Expired',
@@ -10,7 +10,7 @@ export const useT = defineTexts({
     missing: 'Missing',
   },
   es: {
-    held: 'En vigor',
+    valid: 'En vigor',
     expiring: 'Caduca el {{day}}',
     pending: 'Por revisar',
     expired: 'Caducada',

@@ -4,7 +4,7 @@ import type { Tone } from '../../theme/colors';
 import { useT } from './locale';
 
 const TONES = {
-  held: 'accent',
+  valid: 'accent',
   expiring: 'warning',
   pending: 'warning',
   expired: 'danger',
@@ -22,7 +22,7 @@ export function useStandingWords(): (standing: QualificationStanding) => {
   return standing => {
     const { status, expiresOn } = standing;
     const state =
-      status === 'held' && isExpiring(standing, format.today(), null)
+      status === 'valid' && isExpiring(standing, format.today(), null)
         ? 'expiring'
         : status;
     const day = expiresOn && format.day(expiresOn, 'bare');

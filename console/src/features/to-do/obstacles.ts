@@ -17,7 +17,7 @@ export function useObstacles(): (
       .flatMap(check =>
         check === 'missing_qualification'
           ? qualifications
-              .filter(({ status }) => status !== 'held')
+              .filter(({ status }) => status !== 'valid')
               .map(word.qualification)
           : word.cause(check),
       );

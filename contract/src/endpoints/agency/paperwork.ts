@@ -58,7 +58,7 @@ export const paperworkEndpoints = {
     produces: 'application/octet-stream',
   }),
   listExpenses: agency('GET', '/agency/expenses', {
-    summary: 'List claims',
+    summary: 'List expenses',
     permission: 'expenses',
     query: byTalentAndShift.extend({
       status: expenseSchema.shape.status.optional(),
@@ -66,7 +66,7 @@ export const paperworkEndpoints = {
     response: pageOf(expenseSchema),
   }),
   reviewExpense: agency('POST', '/agency/expenses/:id/review', {
-    summary: 'Approve or reject a claim',
+    summary: 'Approve or reject an expense',
     permission: 'expenses',
     params: byId,
     body: reviewSchema,

@@ -58,12 +58,12 @@ export const payEndpoints = {
     refusals: ['wrong_state'],
   }),
   runPay: agency('POST', '/agency/pay-runs', {
-    summary: "Make pending payments from a period's unpaid hours and claims",
+    summary: "Make pending payments from a period's unpaid hours and expenses",
     permission: 'payments',
     body: payRunRequestSchema,
     response: payRunSchema,
     description:
-      'Makes one payment a person from ready timesheets, adjustments and approved claims, and pays nothing twice. Corrections to paid work go on whichever run comes next, so a gross can be negative. Held timesheets are `skipped`, by this run and every later one, as is anything else still unpaid from before the period (`earlier_period`) unless you give `includeEarlier`. With the `digest` of a preview, it is refused as `changed` unless it would pay exactly that. After the database is restored from a backup, only `dryRun` works until you confirm the restore.',
+      'Makes one payment a person from ready timesheets, adjustments and approved expenses, and pays nothing twice. Corrections to paid work go on whichever run comes next, so a gross can be negative. Held timesheets are `skipped`, by this run and every later one, as is anything else still unpaid from before the period (`earlier_period`) unless you give `includeEarlier`. With the `digest` of a preview, it is refused as `changed` unless it would pay exactly that. After the database is restored from a backup, only `dryRun` works until you confirm the restore.',
     refusals: ['changed', 'wrong_state'],
   }),
   getRestore: agency('GET', '/agency/restore', {
@@ -109,11 +109,11 @@ export const payEndpoints = {
     body: newPaymentSchema,
     response: paymentSchema,
     description:
-      'For what a pay run does not make, such as a claim in another currency. A line may name a shift or an approved claim that is on no payment yet. Lines that come to less than the shift’s timesheet hold it as `part_paid`. Whatever they exceed it by is never taken back.',
+      'For what a pay run does not make, such as an expense in another currency. A line may name a shift or an approved expense that is on no payment yet. Lines that come to less than the shift’s timesheet hold it as `part_paid`. Whatever they exceed it by is never taken back.',
     refusals: ['wrong_state'],
   }),
   markPaid: agency('POST', '/agency/payments/:id/paid', {
-    summary: 'Mark a payment and its claims paid',
+    summary: 'Mark a payment and its expenses paid',
     permission: 'payments',
     params: byId,
     response: paymentSchema,
@@ -125,13 +125,13 @@ export const payEndpoints = {
     body: idsSchema,
     response: bulkOf(paymentSchema),
     description:
-      'Marks their claims paid too, and tells each person. Safe to repeat.',
+      'Marks their expenses paid too, and tells each person. Safe to repeat.',
   }),
   deletePayment: agency('DELETE', '/agency/payments/:id', {
     summary: 'Delete a pending payment',
     permission: 'payments',
     params: byId,
-    description: 'Its shifts and claims become unpaid again.',
+    description: 'Its shifts and expenses become unpaid again.',
     refusals: ['wrong_state'],
   }),
 };

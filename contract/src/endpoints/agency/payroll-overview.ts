@@ -92,7 +92,7 @@ export const payrollOverviewEndpoints = {
       permission: 'payments',
       body: pendingOfPeriod,
       response: counted,
-      description: `Their shifts, adjustments and claims become unpaid again. ${WITH_DIGEST}`,
+      description: `Their shifts, adjustments and expenses become unpaid again. ${WITH_DIGEST}`,
       refusals: ['changed'],
     },
   ),

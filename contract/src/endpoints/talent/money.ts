@@ -16,7 +16,7 @@ import {
 
 export const moneyEndpoints = {
   listExpenses: talent('GET', '/expenses', {
-    summary: 'List my claims',
+    summary: 'List my expenses',
     query,
     response: pageOf(expenseSchema),
   }),
@@ -29,7 +29,7 @@ export const moneyEndpoints = {
     refusals: ['unknown_media', 'wrong_type', 'duplicate'],
   }),
   editExpense: background('PATCH', '/expenses/:id', {
-    summary: 'Edit a claim that is not yet reviewed',
+    summary: 'Edit an expense that is not yet reviewed',
     params: byId,
     body: expenseChangesSchema,
     response: expenseSchema,
@@ -38,7 +38,7 @@ export const moneyEndpoints = {
     refusals: ['unknown_media', 'wrong_type', 'wrong_state', 'duplicate'],
   }),
   deleteExpense: talent('DELETE', '/expenses/:id', {
-    summary: 'Delete a claim that is not yet reviewed',
+    summary: 'Delete an expense that is not yet reviewed',
     params: byId,
     refusals: ['wrong_state'],
   }),

@@ -2,12 +2,12 @@ import type { Timesheet, TimesheetLine } from '../../schemas/timesheet';
 import { dayOf, toIso, toMs } from '../agency-time';
 import { decimalPlacesOf } from '../currencies';
 import { cancellationLines } from './cancellation';
-import { claimOf, paidSpanOf, settleClaims } from './claims';
 import { endedEarly, whyTimeIsHeld } from './holds';
 import { plainLine, type Tariff, workedLines } from './lines';
 import { NO_RULES, type PayPolicy, rulesOn } from './policy';
 import { figuresOf, payStartsAt } from './span';
 import { lastDecisionOn, type PaidSpan, type WorkFacts } from './work';
+import { paidSpanOf, resolveOverlaps, workedTimeOf } from './worked-time';
 
 type Times = Pick<Timesheet, 'startAt' | 'endAt' | 'breakMin' | 'hours'>;
 
@@ -62,20 +62,20 @@ export function draftsOf<Work extends WorkFacts>(
   now: number,
 ): Draft<Work>[] {
   const places = decimalPlacesOf(currency);
-  const claimed = [...works].sort(byCallTime).map(work => {
+  const ordered = [...works].sort(byCallTime).map(work => {
     const workDate = dayOf(work.shift.callTime, zone);
     const tariff: Tariff = work.carriedOver
       ? { rules: NO_RULES, zone, places: 2 }
       : { rules: rulesOn(ruleSets, workDate), zone, places };
-    return { work, workDate, tariff, claim: claimOf(work, tariff.rules) };
+    return { work, workDate, tariff, worked: workedTimeOf(work, tariff.rules) };
   });
-  settleClaims(claimed.map(({ claim }) => claim));
+  resolveOverlaps(ordered.map(({ worked }) => worked));
 
-  return claimed.map(({ work, workDate, tariff, claim }) => {
-    const span = paidSpanOf(claim);
+  return ordered.map(({ work, workDate, tariff, worked }) => {
+    const span = paidSpanOf(worked);
     const times = span ? figuresOf(span) : timesWithoutSpan(work, tariff);
     const lines = linesOf(work, span, times.hours, tariff);
-    const holdReason = whyTimeIsHeld(claim, span, lines, now);
+    const holdReason = whyTimeIsHeld(worked, span, lines, now);
     return { work, workDate, tariff, span, times, lines, holdReason };
   });
 }

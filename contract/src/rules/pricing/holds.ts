@@ -2,7 +2,6 @@ import type { Timesheet, TimesheetLine } from '../../schemas/timesheet';
 import { toMs } from '../agency-time';
 import { toHundredths } from '../decimals';
 import { hasEnded } from '../shifts';
-import type { Claim } from './claims';
 import { intervalOf } from './intervals';
 import { hoursOf } from './lines';
 import { paidByHand, paidLinesOf } from './owed';
@@ -13,6 +12,7 @@ import {
   type PaidSpan,
   type WorkFacts,
 } from './work';
+import type { WorkedTime } from './worked-time';
 
 type Hold = Timesheet['holdReason'];
 
@@ -74,7 +74,7 @@ function whyUndecidedIsHeld(
 
 /** Why somebody must look at the times before they are paid. */
 export function whyTimeIsHeld(
-  { work, clocked, contested }: Claim,
+  { work, clocked, contested }: WorkedTime,
   span: PaidSpan | null,
   lines: readonly TimesheetLine[],
   now: number,

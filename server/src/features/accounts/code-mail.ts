@@ -35,7 +35,7 @@ export async function queueCodeMail(
     .select({ id: table.id, agencyId: table.agencyId })
     .from(table)
     .where(isAnyId(table.id, ids));
-  // An import's invitations must not hold up a single one.
+  // An import's invitations must not delay an invitation sent to one person.
   const ofInvitations = people.length > 1 ? 'bulk' : 'routine';
   const urgency = purpose === 'reset' ? 'awaited' : ofInvitations;
   for (const [agencyId, own] of groupBy(accounts, each => each.agencyId)) {

@@ -19,7 +19,7 @@ const CODE_REQUESTS = 5;
 
 /** These count by email and not by IP address, which a whole venue may share. */
 export interface RateLimits {
-  /** Runs `check`, which answers with those of the accounts that a password opens. None counts as wrong. */
+  /** Runs `check`, which answers with those of the accounts that a password opens. If it opens none, that counts as a wrong guess. */
   guessPassword: <Account extends { id: string }>(
     email: string,
     accounts: Account[],
@@ -72,7 +72,7 @@ export function createRateLimits(pool: pg.Pool, kind: AccountKind): RateLimits {
   const guessKey = (email: string): string =>
     keyOf('guess', asciiSpelling(email));
 
-  /** Those of the accounts that have guesses left at this count of their email's. Past the limit, it refuses if none has. */
+  /** Given the email's count of wrong guesses, returns the accounts that have guesses left. Past the limit, it refuses if none has. */
   async function withGuessesLeft<Account extends { id: string }>(
     accounts: Account[],
     count: RateLimiterRes | null,

@@ -12,7 +12,7 @@ import { saveApplications } from './save';
 
 type Outcome = BulkOutcome<Application>;
 
-/** Gives `answer` those that still wait, in the order of `ids`. One that has this `status` already counts as done. */
+/** Calls `answer` with the unanswered applications, in the order of `ids`. One that has this `status` already counts as done. */
 function answerApplicants(
   db: Database,
   caller: AgencyCaller,

@@ -54,7 +54,7 @@ export function selectApplyFacts(
     .where(and(eq(shifts.id, shiftId), eq(shifts.agencyId, agencyId)));
 }
 
-/** A change of terms explains a clash, so it is said first, unless there is nothing left to apply for. */
+/** New terms may be the cause of a clash, so `changed` comes first, unless the shift is closed or already applied for. */
 export function whyNotApplyAsSeen(
   facts: ApplyFacts,
   termsVersion: number | undefined,

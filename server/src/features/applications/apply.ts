@@ -86,7 +86,7 @@ export function createApply(context: Context): Apply {
     }
     const values = { ...row, termsVersion: facts.shift.termsVersion };
     const atOnce = await insertAtOnce.execute(values);
-    // Only a write that may wait for the shift's lock needs a turn.
+    // Only a write that may wait for the shift's lock goes through the admission queue.
     const [made] =
       atOnce.length > 0
         ? atOnce

@@ -9,14 +9,13 @@ import {
   type WeeklySpan,
 } from '@callmark/contract';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
-import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { AgencyRules } from '../../platform/caller';
 import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
 import { jsonArray, jsonObject } from '../../platform/db/json';
 import { availability } from '../availability/tables';
-import { documents } from '../documents/tables';
-import { qualificationChecks, qualifications } from '../qualifications/tables';
+import { CREDENTIALS } from '../qualifications/credentials';
+import { qualifications } from '../qualifications/tables';
 import { hasAccess } from '../talent/records';
 import { talent } from '../talent/tables';
 import { type BookedShift, commitmentsJson } from './commitments';
@@ -42,10 +41,6 @@ function reachOf(judged: readonly ShiftTimes[]): { from: string; to: string } {
   };
 }
 
-function ownRows(table: PgTable & { talentId: PgColumn }): SQL {
-  return sql`from ${table} where ${table.talentId} = ${talent.id}`;
-}
-
 function candidateJson(judged: readonly ShiftTimes[]): SQL<CandidateFacts> {
   const { from, to } = reachOf(judged);
   const { id, dateOfBirth, weeklyHoursLimit } = talent;
@@ -56,24 +51,10 @@ function candidateJson(judged: readonly ShiftTimes[]): SQL<CandidateFacts> {
     weeklyHoursLimit,
     hasAccess,
     ...commitmentsJson(id, sql`${from}::timestamptz`, sql`${to}::timestamptz`),
-    documents: jsonArray(
-      jsonObject({
-        qualificationId: documents.qualificationId,
-        expiresOn: documents.expiresOn,
-        status: documents.status,
-      }),
-      ownRows(documents),
-    ),
-    checks: jsonArray(
-      jsonObject({
-        qualificationId: qualificationChecks.qualificationId,
-        expiresOn: qualificationChecks.expiresOn,
-      }),
-      ownRows(qualificationChecks),
-    ),
+    ...CREDENTIALS,
     availability: jsonArray(
       jsonObject({ weekday, start, end }),
-      ownRows(availability),
+      sql`from ${availability} where ${availability.talentId} = ${id}`,
     ),
   });
 }

@@ -4,7 +4,7 @@ import type { Caller } from '../../platform/caller';
 import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
 import { inScope } from '../../platform/db/scope';
-import { found, Refusal } from '../../platform/refusal';
+import { found } from '../../platform/refusal';
 import { type LockedRoster, shiftIn } from './locked-roster';
 import { IS_CHECKED_IN, lockApplications } from './records';
 import { changeRoster } from './roster';
@@ -65,10 +65,4 @@ export async function saveApplication(
   edits: ApplicationEdits,
 ): Promise<Application> {
   return found(await saveApplications(roster, [application], verb, edits));
-}
-
-export function requireUndecided({ status }: Application): void {
-  if (status !== 'applied') {
-    throw new Refusal('application_decided');
-  }
 }

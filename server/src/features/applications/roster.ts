@@ -76,7 +76,7 @@ function crewOf(
 
 /**
  * A crew can grow until its shift is locked, and waiting for a newcomer then
- * could deadlock. So if one is busy, this gives up its locks and starts again.
+ * could deadlock. So if a newcomer is locked already, this gives up its locks and starts again.
  */
 async function lockWithCrews(
   tx: Database,

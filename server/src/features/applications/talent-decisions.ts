@@ -15,11 +15,7 @@ import { found, refuseIf } from '../../platform/refusal';
 import { whyTermsStale } from '../shifts/terms';
 import { selectApplyFacts } from './apply-facts';
 import { bookPeople } from './book';
-import {
-  type LockedApplication,
-  requireUndecided,
-  saveApplication,
-} from './lock';
+import { type LockedApplication, saveApplication } from './lock';
 import { closeOffers } from './offer-status';
 
 // A phone that lost the reply may send any of these again, and gets the same answer.
@@ -40,7 +36,7 @@ export async function withdraw(
   if (application.status === 'withdrawn') {
     return application;
   }
-  requireUndecided(application);
+  refuseIf(application.status === 'applied' ? null : 'application_decided');
   await closeOffers(roster, [application], 'declined');
   return saveApplication(locked, 'withdrawn', { status: 'withdrawn' });
 }

@@ -75,8 +75,8 @@ function crewOf(shiftIds: readonly string[]): SQL {
 }
 
 /**
- * Counts everyone on these shifts, which must be in the caller's scope, and words only the first
- * who match. So a gate of thousands costs Node no more than the rows that somebody is looking at.
+ * Counts everyone on these shifts, which must be in the caller's scope, and builds rows only for the first
+ * who match. A crew of thousands then costs Node no more than the rows on screen.
  */
 export async function readCrew(
   db: Database,

@@ -12,7 +12,7 @@ import { events } from './tables';
 
 type NewEvent = BodyOf<typeof agencyEndpoints.createEvent>;
 
-/** It needs at least one. */
+/** The list must not be empty. */
 export async function addEvents(
   tx: Database,
   caller: AgencyCaller,

@@ -10,13 +10,13 @@ import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
 import { type AgencyCaller, rightsOf } from '../../platform/caller';
 import type { Database } from '../../platform/db/database';
 import { isAmongFirstMatches } from '../../platform/db/first-matches';
-import { jsonArray, jsonObject, jsonValue } from '../../platform/db/json';
+import { jsonObject, jsonValue } from '../../platform/db/json';
 import { inScope } from '../../platform/db/scope';
 import { matchesWords, wordsOf } from '../../platform/db/search';
 import { keysOf, sortedBy, type SortKey } from '../../platform/lists/sorted';
 import { Refusal } from '../../platform/refusal';
-import { documents } from '../documents/tables';
-import { qualificationChecks, qualifications } from '../qualifications/tables';
+import { CREDENTIALS } from '../qualifications/credentials';
+import { qualifications } from '../qualifications/tables';
 import { shifts } from '../shifts/tables';
 import { profileJson } from '../talent/records';
 import { talent } from '../talent/tables';
@@ -43,21 +43,7 @@ const rowJson = jsonObject({
   profile: profileJson,
   createdAt: talent.createdAt,
   nextCallTime: NEXT_CALL_TIME,
-  documents: jsonArray(
-    jsonObject({
-      qualificationId: documents.qualificationId,
-      status: documents.status,
-      expiresOn: documents.expiresOn,
-    }),
-    sql`from ${documents} where ${documents.talentId} = ${talent.id} and ${documents.qualificationId} is not null`,
-  ),
-  checks: jsonArray(
-    jsonObject({
-      qualificationId: qualificationChecks.qualificationId,
-      expiresOn: qualificationChecks.expiresOn,
-    }),
-    sql`from ${qualificationChecks} where ${qualificationChecks.talentId} = ${talent.id}`,
-  ),
+  ...CREDENTIALS,
 });
 
 function profileFilter(query: Query): SQL | undefined {

@@ -141,11 +141,11 @@ it('goes by the longest-lasting proof of a qualification', async ({
   expect(
     (await agency.call(api.browsePeople)).items.map(row => row.qualifications),
   ).toMatchObject([
-    [{ name: 'Licence', status: 'held', expiresOn: inDays(0) }],
+    [{ name: 'Licence', status: 'valid', expiresOn: inDays(0) }],
     [{ status: 'expired', expiresOn: inDays(-1) }],
     [{ status: 'expired' }],
-    [{ status: 'held', expiresOn: null }],
-    [{ status: 'held', expiresOn: inDays(31) }],
+    [{ status: 'valid', expiresOn: null }],
+    [{ status: 'valid', expiresOn: inDays(31) }],
   ]);
 
   const expiries = query => agency.call(api.browseExpiries, { query });

@@ -64,7 +64,7 @@ export function qualificationFilter(
     ),
   );
   if (expiring) {
-    // Too few run out in any month for trying people one by one to fill a page.
+    // Few qualifications expire in any month, so checking people one by one would rarely fill a page.
     return { ...runsOut, personByPerson: sql`false` };
   }
 

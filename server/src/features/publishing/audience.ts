@@ -14,10 +14,9 @@ import type { Database } from '../../platform/db/database';
 import { jsonArray, jsonObject } from '../../platform/db/json';
 import { mapInSlices } from '../../platform/slices';
 import { applications, IS_BOOKED } from '../applications/tables';
-import { documents } from '../documents/tables';
 import { notifications } from '../notifications/tables';
 import { offers } from '../offers/tables';
-import { qualificationChecks } from '../qualifications/tables';
+import { CREDENTIALS } from '../qualifications/credentials';
 import { shiftList } from '../shifts/records';
 import { shifts } from '../shifts/tables';
 import { talent } from '../talent/tables';
@@ -37,7 +36,7 @@ interface Span {
   end: number;
 }
 
-/** A new shift, worked out once so that it can be held against thousands of people. */
+/** A new shift, worked out once so that it can be compared with thousands of people. */
 export interface Opening extends Span {
   id: string;
   publishedAt: number;
@@ -122,21 +121,7 @@ const prospectJson: SQL<Prospect> = jsonObject({
     sql`from ${timeOff} where ${timeOff.talentId} = ${talent.id}
       and ${timeOff.status} = 'approved' and ${timeOff.endDate} >= current_date - 1`,
   ),
-  documents: jsonArray(
-    jsonObject({
-      qualificationId: documents.qualificationId,
-      status: documents.status,
-      expiresOn: documents.expiresOn,
-    }),
-    sql`from ${documents} where ${documents.talentId} = ${talent.id} and ${documents.qualificationId} is not null`,
-  ),
-  checks: jsonArray(
-    jsonObject({
-      qualificationId: qualificationChecks.qualificationId,
-      expiresOn: qualificationChecks.expiresOn,
-    }),
-    sql`from ${qualificationChecks} where ${qualificationChecks.talentId} = ${talent.id}`,
-  ),
+  ...CREDENTIALS,
 });
 
 export async function readProspects(
@@ -180,7 +165,7 @@ export function openingsFor(
       (person.dateOfBirth ?? '') <= shift.bornBy &&
       !busy.some(span => span.start < shift.end && shift.start < span.end) &&
       shift.qualificationIds.every(
-        id => qualificationStatusOn(id, person, shift.lastDay) === 'held',
+        id => qualificationStatusOn(id, person, shift.lastDay) === 'valid',
       ),
   );
 }

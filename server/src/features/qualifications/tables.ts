@@ -30,7 +30,7 @@ export const qualifications = pgTable(
   ],
 );
 
-/** Hold what proves a qualification by the day it runs out: all the agency's, and each qualification's. */
+/** Indexes of documents or checks by expiry date: one across the agency, and one for each qualification. */
 export function expiryIndexes(
   name: string,
   table: Record<

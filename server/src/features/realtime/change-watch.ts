@@ -5,7 +5,7 @@ import { createChangeReader } from './changes';
 
 const POLL_MS = 500;
 /** A run of changes that never pauses is passed on after this many polls. */
-const MAX_POLLS_HELD = 8;
+const MAX_POLLS_WAITED = 8;
 
 interface Audience {
   /** The agencies that have a phone on this process. */
@@ -21,7 +21,7 @@ interface ChangeWatch {
 }
 
 /** Takes the ids that changed in each poll, and answers with those whose run of changes is over. */
-export function createSettler(): (changed: readonly string[]) => string[] {
+export function createDebouncer(): (changed: readonly string[]) => string[] {
   const runs = new Map<string, { first: number; last: number }>();
   let poll = 0;
   return changed => {
@@ -29,13 +29,13 @@ export function createSettler(): (changed: readonly string[]) => string[] {
     for (const id of changed) {
       runs.set(id, { first: runs.get(id)?.first ?? poll, last: poll });
     }
-    const settled = [...runs]
+    const due = [...runs]
       .filter(
-        ([, run]) => run.last < poll || poll - run.first >= MAX_POLLS_HELD,
+        ([, run]) => run.last < poll || poll - run.first >= MAX_POLLS_WAITED,
       )
       .map(([id]) => id);
-    settled.forEach(id => runs.delete(id));
-    return settled;
+    due.forEach(id => runs.delete(id));
+    return due;
   };
 }
 
@@ -45,8 +45,8 @@ export function watchChanges(
   audience: Audience,
 ): ChangeWatch {
   const readChanges = createChangeReader(db);
-  const settledAgencies = createSettler();
-  const settledPeople = createSettler();
+  const dueAgencies = createDebouncer();
+  const duePeople = createDebouncer();
   let since: string | undefined;
   let polling = Promise.resolve();
   let stopped = false;
@@ -58,8 +58,8 @@ export function watchChanges(
     } else if (since) {
       const changes = await readChanges(agencyIds, since);
       since = changes.asOf;
-      settledPeople(changes.talentIds).forEach(audience.onPersonChanged);
-      settledAgencies(changes.agencyIds).forEach(audience.onAgencyChanged);
+      duePeople(changes.talentIds).forEach(audience.onPersonChanged);
+      dueAgencies(changes.agencyIds).forEach(audience.onAgencyChanged);
     }
   }
 

@@ -13,7 +13,7 @@ import { SIGNAL_CHANNEL } from '../../platform/signals/signal';
 import { qualifications } from '../qualifications/tables';
 import { SYNCED_LISTS } from '../sync/lists';
 import { talent as people } from '../talent/tables';
-import { createSettler } from './change-watch';
+import { createDebouncer } from './change-watch';
 import { createSyncQueue, SYNC_PACE } from './sync-queue';
 
 const FORM = {
@@ -154,15 +154,15 @@ it('can find the changes to each synced table by an index', async ({
 });
 
 test('passes a run of changes on when it pauses, or has gone on too long', () => {
-  const settle = createSettler();
-  expect([['a'], ['a', 'b'], ['b'], [], []].map(settle)).toEqual([
+  const debounce = createDebouncer();
+  expect([['a'], ['a', 'b'], ['b'], [], []].map(debounce)).toEqual([
     [],
     [],
     ['a'],
     ['b'],
     [],
   ]);
-  expect(Array(20).fill(['a']).flatMap(settle)).toEqual(['a', 'a']);
+  expect(Array(20).fill(['a']).flatMap(debounce)).toEqual(['a', 'a']);
 });
 
 describe('the pace of syncs', () => {

@@ -8,7 +8,7 @@ export const SYNC_PACE = {
   maxStepsSkipped: 19,
 } as const;
 
-/** Each has a phone sync. */
+/** Each of these messages makes a phone sync. */
 type Prompt = 'ready' | 'changed';
 
 interface SyncQueue {
@@ -27,7 +27,7 @@ export function createSyncQueue(isBusy: () => boolean): SyncQueue {
 
   function tellNext(): void {
     let told = 0;
-    // A lane that is set again comes round again, after the others.
+    // Setting a lane again moves it to the end of the map, so this loop reaches it after the others.
     for (const [name, lane] of lanes) {
       const [phone] = lane;
       lanes.delete(name);

@@ -5,10 +5,9 @@ import type { AgencyCaller } from '../../platform/caller';
 import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
 import { inScope } from '../../platform/db/scope';
-import type { BulkOutcome } from '../../platform/http/bulk';
+import { type BulkOutcome, onlyItem } from '../../platform/http/bulk';
 import type { RecordKind } from '../../platform/lists/records';
 import type { ListedTable } from '../../platform/lists/spec';
-import { found, refuseIf } from '../../platform/refusal';
 import { audit } from '../audit/audit';
 import { type Notice, notify } from '../notifications/notify';
 import { lockPeople } from '../talent/lock';
@@ -192,11 +191,6 @@ export async function review<Item extends Reviewed>(
     body,
   }: { caller: AgencyCaller; params: { id: string }; body: Review },
 ): Promise<Item> {
-  const { items, skipped } = await reviewAll(db, kind, caller, {
-    ...body,
-    ids: [id],
-    seen: { [id]: body.seen },
-  });
-  refuseIf(skipped[0]?.cause ?? null);
-  return found(items);
+  const request = { ...body, ids: [id], seen: { [id]: body.seen } };
+  return onlyItem(await reviewAll(db, kind, caller, request));
 }

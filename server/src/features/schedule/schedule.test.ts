@@ -199,7 +199,7 @@ it('gives for each candidate the answer that booking them gets', async ({
   expect(listed.map(({ suitability }) => suitability)).toMatchObject([
     { cause: 'overlaps_time_off', failed: [] },
     { cause: 'overlaps_booking', clash: TUESDAY, weekHours: '6.00' },
-    { cause: null, qualifications: [{ name: licence.name, status: 'held' }] },
+    { cause: null, qualifications: [{ name: licence.name, status: 'valid' }] },
     {
       failed: ['missing_qualification'],
       qualifications: [{ status: 'expired' }],

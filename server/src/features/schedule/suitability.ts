@@ -77,7 +77,7 @@ export async function loadSuitability(
           name,
           status: qualificationStatusOn(id, person, lastDay),
         }))
-        .filter(({ status }, at) => at < required.length || status === 'held'),
+        .filter(({ status }, at) => at < required.length || status === 'valid'),
     };
   };
 }

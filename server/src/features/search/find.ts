@@ -16,7 +16,7 @@ type Finder<Kind extends keyof SearchResults> = (
 ) => SQL<SearchResults[Kind]>;
 
 const OF_EACH_KIND = 5;
-/** So many people are found, of whom the best are given. */
+/** This many matches are read and ranked, and the best of them are returned. */
 const PEOPLE_RANKED = 30;
 
 const { shape } = searchResultsSchema;

@@ -35,7 +35,7 @@ function lowerCased(email: string): string {
  * Whether the ID token says all that the provider will about the email. Okta's leaves
  * `email_verified` to its user info. Entra's user info adds nothing to its token.
  */
-export function settlesEmail(idToken: Claims): boolean {
+export function isEnoughForEmail(idToken: Claims): boolean {
   return (
     'email' in idToken && (verdictIn(idToken) !== null || 'tid' in idToken)
   );

@@ -13,7 +13,7 @@ import type { Context } from '../../platform/context';
 import { unwrapped } from '../../platform/db/errors';
 import { Refusal, refuseField } from '../../platform/refusal';
 import { hashSecret } from '../../platform/secrets';
-import { settlesEmail, vouchedEmail } from './claims';
+import { isEnoughForEmail, vouchedEmail } from './claims';
 import { issueGrant } from './grants';
 import { type Identity, matchIdentity } from './identities';
 import { discover, providerOf, type SsoProvider } from './providers';
@@ -115,7 +115,7 @@ async function askProvider(
     throw new Error('The provider sent no ID token');
   }
   const userInfo =
-    settlesEmail(claims) || !config.serverMetadata().userinfo_endpoint
+    isEnoughForEmail(claims) || !config.serverMetadata().userinfo_endpoint
       ? null
       : await fetchUserInfo(config, tokens.access_token, claims.sub);
   return {

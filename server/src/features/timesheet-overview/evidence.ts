@@ -26,7 +26,7 @@ import { loadPolicy } from '../timesheets/work';
 import { namedTimesheetJson, PAYEE } from './records';
 
 /** Of attempts, and of queries. */
-const MOST_SHOWN = 20;
+const MAX_SHOWN = 20;
 
 function suggestTimes(
   shift: Shift,
@@ -91,14 +91,14 @@ async function gather(
     .from(refusedAttendance)
     .where(isAnyPlacement(refusedAttendance, [placement]))
     .orderBy(refusedAttendance.at)
-    .limit(MOST_SHOWN);
+    .limit(MAX_SHOWN);
   const queries = rightsOf(caller).allows('timesheets')
     ? await tx
         .select({ record: hoursQueryJson })
         .from(hoursQueries)
         .where(isAnyPlacement(hoursQueries, [placement]))
         .orderBy(desc(hoursQueries.createdAt))
-        .limit(MOST_SHOWN)
+        .limit(MAX_SHOWN)
     : [];
   const policy = await loadPolicy(tx, caller.agency);
 

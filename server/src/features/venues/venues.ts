@@ -38,7 +38,7 @@ function refuseTakenName(error: unknown): never {
     : error;
 }
 
-/** It needs at least one. */
+/** The list must not be empty. */
 export async function addVenues(
   tx: Database,
   caller: AgencyCaller,

@@ -1,6 +1,6 @@
 import { Refusal } from '../refusal';
 
-/** As long as a statement may wait for a lock. */
+/** The same as the time that a statement may wait for a lock. */
 const MAX_WAIT_MS = 25_000;
 
 export interface FairQueue {

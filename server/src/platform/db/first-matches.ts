@@ -11,7 +11,7 @@ interface Wanted {
   /** Another index must find the rows that pass this. */
   filter: SQL | undefined;
   limit: number;
-  /** What differs once the window has too few: a wider choice in an order that begins alike, or the filter as its index needs it. */
+  /** Overrides for the second try: more rows to choose from, in an order that begins alike, or the filter written for its index. */
   otherwise?: Partial<Pick<Wanted, 'among' | 'order' | 'filter'>>;
 }
 

@@ -10,7 +10,7 @@ import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useFormat } from '../../../hooks/useFormat';
 import { Text } from '../../../components/text/Text';
 import { selectWorkOn } from '../../../redux/selectors/work';
-import { LedgerLine } from '../parts/LedgerLine';
+import { BreakdownLine } from '../parts/BreakdownLine';
 import { Remark } from '../parts/Remark';
 import { ShiftAmountRow } from '../parts/ShiftAmountRow';
 import { WorkRemark } from '../parts/WorkRemark';
@@ -64,7 +64,7 @@ export function ShiftLines({
         correction={correction}
       >
         {lines.map((line, index) => (
-          <LedgerLine
+          <BreakdownLine
             key={index}
             variant="detail"
             label={[words.lineName(line), words.calculation(line, shift)]

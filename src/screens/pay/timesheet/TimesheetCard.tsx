@@ -14,7 +14,7 @@ import { AmountRow } from '../parts/AmountRow';
 import { PayStatusPill } from '../parts/PayStatusPill';
 import { WorkRemark } from '../parts/WorkRemark';
 import { usePayWords } from '../usePayWords';
-import { Ledger } from './Ledger';
+import { Breakdown } from './Breakdown';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 
 interface TimesheetCardProps {
@@ -48,7 +48,7 @@ export function TimesheetCard({
             )}
           </Row>
           {pay && (pay.endAt ?? pay.lines[0]) ? (
-            <Ledger work={work} pay={pay} />
+            <Breakdown work={work} pay={pay} />
           ) : null}
           {queries.every(({ reviewerNote }) => reviewerNote !== note) && (
             <ReviewerNote note={note} />

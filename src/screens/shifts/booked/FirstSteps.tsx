@@ -56,7 +56,7 @@ export function FirstSteps(): ReactNode {
       icon: FileUp,
       title: t('shifts.firstSteps.document', { name }),
       detail: t('shifts.firstSteps.required'),
-      done: status === 'held' || status === 'pending',
+      done: status === 'valid' || status === 'pending',
       onPress: upload(id),
     })),
     {

@@ -53,7 +53,7 @@ function StandingLine({
       name={name}
       facts={[
         status === 'missing' && t('qualifications.required'),
-        status === 'held'
+        status === 'valid'
           ? t(day ? 'qualifications.until' : 'qualifications.noEnd', { day })
           : day && t('qualifications.ended', { day }),
         check &&

@@ -6,7 +6,7 @@ import { useFontScale } from '../../../themes/text-scaling';
 
 const NARROWEST_LABEL = 104;
 
-interface LedgerLineProps {
+interface BreakdownLineProps {
   label: string;
   /** How the value comes about. */
   detail?: string;
@@ -15,12 +15,12 @@ interface LedgerLineProps {
 }
 
 /** One step of a sum. Without room beside its label, the value drops below it. */
-export function LedgerLine({
+export function BreakdownLine({
   label,
   detail,
   value,
   variant = 'body',
-}: LedgerLineProps): React.JSX.Element {
+}: BreakdownLineProps): React.JSX.Element {
   const flexBasis = NARROWEST_LABEL * useFontScale();
   const color = variant === 'detail' ? 'muted' : 'text';
   return (

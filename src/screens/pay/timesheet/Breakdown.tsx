@@ -8,17 +8,17 @@ import { selectPayPolicy } from '../../../redux/selectors/estimates';
 import type { Pay, Work } from '../../../redux/selectors/work';
 import { space } from '../../../themes/metrics';
 import { useTheme } from '../../../themes/theme';
-import { LedgerLine } from '../parts/LedgerLine';
+import { BreakdownLine } from '../parts/BreakdownLine';
 import { usePayWords } from '../usePayWords';
 import { timeStepsOf } from './paid-time';
 
-interface LedgerProps {
+interface BreakdownProps {
   work: Work;
   pay: Pay;
 }
 
 /** Two sums: from clocked time to paid time, and from paid time to the total. */
-export function Ledger({ work, pay }: LedgerProps): React.JSX.Element {
+export function Breakdown({ work, pay }: BreakdownProps): React.JSX.Element {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormat();
@@ -33,7 +33,7 @@ export function Ledger({ work, pay }: LedgerProps): React.JSX.Element {
       {steps.length > 0 && (
         <Stack gap="sm">
           {steps.map(({ kind, minutes, times }, index) => (
-            <LedgerLine
+            <BreakdownLine
               key={kind}
               label={t(`pay.hours.steps.${kind}`)}
               detail={times && format.times(...times)}
@@ -43,7 +43,7 @@ export function Ledger({ work, pay }: LedgerProps): React.JSX.Element {
             />
           ))}
           <View style={ruled}>
-            <LedgerLine
+            <BreakdownLine
               variant="strong"
               label={t('pay.hours.paidTime')}
               value={words.hours(pay.hours ?? '0.00')}
@@ -54,7 +54,7 @@ export function Ledger({ work, pay }: LedgerProps): React.JSX.Element {
       {pay.lines.length > 0 && (
         <Stack gap="sm">
           {pay.lines.map((line, index) => (
-            <LedgerLine
+            <BreakdownLine
               key={index}
               label={words.lineName(line)}
               detail={
@@ -68,7 +68,7 @@ export function Ledger({ work, pay }: LedgerProps): React.JSX.Element {
             />
           ))}
           <View style={ruled}>
-            <LedgerLine
+            <BreakdownLine
               variant="strong"
               label={t(
                 work.isEstimate ? 'pay.hours.estimate' : 'pay.hours.total',

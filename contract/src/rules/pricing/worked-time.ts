@@ -15,8 +15,8 @@ import {
 } from './span';
 import { lastDecisionOn, type PaidSpan, type WorkFacts } from './work';
 
-/** The time that one shift lays claim to. */
-export interface Claim {
+/** The time that counts as worked on one shift. */
+export interface WorkedTime {
   work: WorkFacts;
   decided: PaidSpan | null;
   /** Time that is only clocked, and so gives way. After a decision, it is what a late check-out adds. */
@@ -25,22 +25,22 @@ export interface Claim {
   contested: boolean;
 }
 
-export function claimOf(work: WorkFacts, rules: RuleSet): Claim {
+export function workedTimeOf(work: WorkFacts, rules: RuleSet): WorkedTime {
   const decision = lastDecisionOn(work);
   const decided = decision?.span ?? null;
-  const claim = { work, decided, clocked: null, contested: false };
+  const time = { work, decided, clocked: null, contested: false };
   const { checkInAt, checkOutAt } = work.attendance ?? {};
   if (!checkInAt || !checkOutAt) {
-    return claim;
+    return time;
   }
   if (work.carriedOver) {
     return decision
-      ? claim
-      : { ...claim, decided: spanWithBreak(checkInAt, checkOutAt, 0) };
+      ? time
+      : { ...time, decided: spanWithBreak(checkInAt, checkOutAt, 0) };
   }
   if (!decision) {
     const clocked = clockedInterval(work.shift, rules, checkInAt, checkOutAt);
-    return { ...claim, clocked };
+    return { ...time, clocked };
   }
   const runsOn =
     decided &&
@@ -48,8 +48,8 @@ export function claimOf(work: WorkFacts, rules: RuleSet): Claim {
     toMs(checkInAt) <= decided.end &&
     toMs(checkOutAt) - decided.end > TOLERANCE_MS;
   return runsOn
-    ? { ...claim, clocked: { start: decided.end, end: toMs(checkOutAt) } }
-    : claim;
+    ? { ...time, clocked: { start: decided.end, end: toMs(checkOutAt) } }
+    : time;
 }
 
 /** What is left of clocked time beside a decided span. Work on both sides of it is left for the agency to divide. */
@@ -73,14 +73,14 @@ function yielded(
   return alsoWorked ? clocked : (worked ?? { ...before, end: before.start });
 }
 
-function giveWay(claim: Claim, { decided }: Claim): void {
-  if (claim.clocked && decided && sharedMs(claim.clocked, decided)) {
-    const planned = intervalOf(claim.work.shift);
-    claim.clocked = yielded(claim.clocked, decided, planned);
+function giveWay(time: WorkedTime, { decided }: WorkedTime): void {
+  if (time.clocked && decided && sharedMs(time.clocked, decided)) {
+    const planned = intervalOf(time.work.shift);
+    time.clocked = yielded(time.clocked, decided, planned);
   }
 }
 
-function divide(earlier: Claim, later: Claim): void {
+function divide(earlier: WorkedTime, later: WorkedTime): void {
   const [first, second] = [earlier.clocked, later.clocked];
   if (!first || !second || !sharedMs(first, second)) {
     return;
@@ -97,20 +97,22 @@ function divide(earlier: Claim, later: Claim): void {
   }
 }
 
-function contest(claim: Claim, other: Claim): void {
+function contest(time: WorkedTime, other: WorkedTime): void {
   const share = (a: Interval | null, b: Interval | null): boolean =>
     a !== null && b !== null && sharedMs(a, b) > 0;
-  claim.contested ||=
-    share(claim.clocked, other.clocked) ||
-    share(claim.clocked, other.decided) ||
-    (share(claim.decided, other.decided) && !other.work.carriedOver);
+  time.contested ||=
+    share(time.clocked, other.clocked) ||
+    share(time.clocked, other.decided) ||
+    (share(time.decided, other.decided) && !other.work.carriedOver);
 }
 
-/** Trims one person's claims, given in order of call time, so that no minute is in two unless they are `contested`. */
-export function settleClaims(claims: readonly Claim[]): void {
-  const eachPair = (step: (earlier: Claim, later: Claim) => void): void =>
-    claims.forEach((earlier, index) =>
-      claims.slice(index + 1).forEach(later => step(earlier, later)),
+/** Trims one person's times, given in order of call time, so that no minute is on two shifts unless they are `contested`. */
+export function resolveOverlaps(times: readonly WorkedTime[]): void {
+  const eachPair = (
+    step: (earlier: WorkedTime, later: WorkedTime) => void,
+  ): void =>
+    times.forEach((earlier, index) =>
+      times.slice(index + 1).forEach(later => step(earlier, later)),
     );
   eachPair((a, b) => {
     giveWay(a, b);
@@ -123,7 +125,11 @@ export function settleClaims(claims: readonly Claim[]): void {
   });
 }
 
-export function paidSpanOf({ work, decided, clocked }: Claim): PaidSpan | null {
+export function paidSpanOf({
+  work,
+  decided,
+  clocked,
+}: WorkedTime): PaidSpan | null {
   if (!decided) {
     return clocked && clockedSpan(clocked, work.shift);
   }
