@@ -6,9 +6,11 @@ export default defineConfig({
     include: ['{contract,server,console,src,dev,test,bench}/**/*.test.ts'],
     // A phone, and a server, in another zone than the agency's.
     env: { TZ: 'America/Los_Angeles' },
-    // A file may run two servers, which seldom fill their 17 connections, and PostgreSQL allows 100 by default.
+    // PostgreSQL allows 100 connections by default, so a file may hold 32.
+    // A server takes up to 17, or 9 with the harness's SMALL_POOL.
     maxWorkers: Math.min(3, availableParallelism()),
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 30_000 } },
   },
 });

@@ -13,7 +13,8 @@ const LENGTHEN_NAMES = `
 
 /** Adds the sample data of `npm run dev`, through a second server that sends no mail. */
 export async function addSample(server: TestServer, { withCrew = true } = {}) {
-  const mailless = await startTestServer({ env: server.shared });
+  const { DATABASE_URL, MEDIA_DIR } = server.shared;
+  const mailless = await startTestServer({ env: { DATABASE_URL, MEDIA_DIR } });
   const sample = await addSampleData(mailless.context, { withCrew }).finally(
     mailless.close,
   );

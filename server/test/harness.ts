@@ -19,6 +19,9 @@ export async function freePort() {
   return port;
 }
 
+/** For a server that runs beside another, so that a file keeps to its share of PostgreSQL's connections. */
+export const SMALL_POOL = { DATABASE_POOL_SIZE: '8' };
+
 interface Options extends ServerOverrides {
   /** Give another server's `shared` to run a second one on its database and files. */
   env?: Record<string, string>;
@@ -52,6 +55,7 @@ export async function startTestServer({
     shared: {
       DATABASE_URL: settings.DATABASE_URL,
       MEDIA_DIR: settings.MEDIA_DIR,
+      ...SMALL_POOL,
     },
     guest: createClient(url),
     async addAgency(fields: Partial<NewAgency> = {}) {

@@ -28,9 +28,7 @@ export async function interleave(
     await tx.execute(sql`lock table ${sql.identifier(table)} in share mode`);
     for (const call of calls) {
       outcomes.push(outcome(call()));
-      await expect
-        .poll(waiting, { timeout: 20_000, interval: 10 })
-        .toBe(outcomes.length);
+      await expect.poll(waiting, { interval: 10 }).toBe(outcomes.length);
     }
   });
   return Promise.all(outcomes);

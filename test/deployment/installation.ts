@@ -17,6 +17,9 @@ const scratchFolder = () => mkdtemp(join(tmpdir(), 'callmark-deployment-'));
 const SOURCES = [
   'contract',
   'server',
+  'console',
+  'assets',
+  'src/themes/palettes.ts',
   '.npmrc',
   'package.json',
   'package-lock.json',

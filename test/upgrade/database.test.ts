@@ -4,7 +4,7 @@ import { agencyEndpoints, endpoints } from '@callmark/contract';
 import { expect, onTestFinished } from 'vitest';
 import { actAsAgency } from '../../server/test/actors';
 import { createThrowawayDatabase } from '../../server/test/database';
-import { startTestServer } from '../../server/test/harness';
+import { SMALL_POOL, startTestServer } from '../../server/test/harness';
 import { runPay } from '../../server/test/paperwork';
 import {
   approve,
@@ -101,7 +101,7 @@ it('gives each piece of work one timesheet when two processes start together', a
   const database = await createThrowawayDatabase();
   onTestFinished(() => database.drop());
   await restore(database.url);
-  const env = { DATABASE_URL: database.url };
+  const env = { DATABASE_URL: database.url, ...SMALL_POOL };
   const servers = await Promise.all([1, 2].map(() => startTestServer({ env })));
   servers.forEach(server => onTestFinished(server.close));
 

@@ -5,7 +5,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { lockPayroll } from '../../src/features/payments/add-payments';
 import { cancelShift, hoursAhead } from '../bookings';
 import { it } from '../fixtures';
-import { startTestServer } from '../harness';
+import { SMALL_POOL, startTestServer } from '../harness';
 import { codeIn, eventually, runDelayedJobs } from '../mail';
 import { race } from '../outcomes';
 import { inviteSeveral } from './smtp';
@@ -102,6 +102,7 @@ async function startMailing() {
   const unanswered = [];
   const mailing = { sent, unanswered, isStalled: _mail => false };
   const server = await startTestServer({
+    env: SMALL_POOL,
     mailedCode: async email =>
       codeIn(await eventually(() => sent.find(({ to }) => to === email))),
     mailer: {

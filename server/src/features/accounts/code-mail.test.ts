@@ -5,7 +5,7 @@ import { simpleParser } from 'mailparser';
 import { generate } from 'selfsigned';
 import { SMTPServer } from 'smtp-server';
 import { it } from 'vitest';
-import { freePort, startTestServer } from '../../../test/harness';
+import { freePort, SMALL_POOL, startTestServer } from '../../../test/harness';
 import {
   codeIn,
   eventually,
@@ -41,6 +41,7 @@ async function inviteThrough(
       SMTP_URL: `smtp://${credentials}127.0.0.1:${port}?${new URLSearchParams(query)}`,
       MAIL_FROM: 'shifts@example.test',
       LOG_LEVEL: 'silent',
+      ...SMALL_POOL,
     },
   });
   onTestFinished(async () => {

@@ -23,6 +23,6 @@ it.each(['cut', 'silent'])(
     });
     relay.become('cut');
     relay.become('up');
-    await expect.poll(health, { timeout: 30_000 }).toEqual({ status: 'ok' });
+    await expect.poll(health).toEqual({ status: 'ok' });
   },
 );

@@ -81,7 +81,6 @@ it('leaves nothing behind when an upload is cut off', async ({
   server,
   talent,
 }) => {
-  const patiently = { timeout: 20_000 };
   const upload = request(`${server.url}/media`, {
     method: 'POST',
     headers: {
@@ -93,11 +92,11 @@ it('leaves nothing behind when an upload is cut off', async ({
     '--edge\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n',
   );
   upload.write(pdf(200_000));
-  await expect.poll(() => incoming(server), patiently).toHaveLength(1);
+  await expect.poll(() => incoming(server)).toHaveLength(1);
 
   upload.destroy();
 
-  await expect.poll(() => incoming(server), patiently).toEqual([]);
+  await expect.poll(() => incoming(server)).toEqual([]);
 });
 
 it('says unavailable while the disk refuses, and recovers by itself', async ({

@@ -114,7 +114,7 @@ it('turns away full syncs in a crowd, but no later page, change or other agency'
     sync(stranger),
     talent.call(endpoints.listShifts, { query: { cursor: shifts.next } }),
   ].map(outcomeOf);
-  await expect.poll(() => turns.mock.calls.length, { timeout: 30_000 }).toBe(2);
+  await expect.poll(() => turns.mock.calls.length).toBe(2);
   disperse();
   expect(await Promise.all(admitted)).toEqual(['ok', 'ok']);
   await Promise.all(crowd);
