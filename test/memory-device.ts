@@ -1,6 +1,11 @@
 import type { RealtimeEvent } from '@callmark/contract';
 import type { Device } from '../src/device/device';
-import type { FileContents, Files, TemporaryFile } from '../src/device/files';
+import type {
+  Downloads,
+  FileContents,
+  Files,
+  TemporaryFile,
+} from '../src/device/files';
 import { createKeptFiles } from '../src/device/kept-files';
 import type {
   LocalNotification,
@@ -16,6 +21,7 @@ import type {
 import type { Picked } from '../src/device/pickers';
 import { createSystemSheets } from '../src/device/system-sheets';
 import type { Biometry, Tokens, Vault } from '../src/device/vault';
+import { fromDataUri, toDataUri } from '../src/utils/data-uri';
 
 /** A small grey JPEG, which the server accepts. */
 export const JPEG = Uint8Array.from(
@@ -58,6 +64,8 @@ function createState() {
     storageFull: false,
     temporaryFiles: new Map<string, Uint8Array>(),
     keptFiles: new Map<string, Uint8Array>(),
+    /** Data URIs, by `USER/KEY`. */
+    downloads: new Map<string, string>(),
     savedFiles: [] as FileContents[],
     openedFiles: [] as FileContents[],
     hasViewer: true,
@@ -112,6 +120,28 @@ function requireRoom(state: State) {
   }
 }
 
+function memoryDownloads(state: State, userId: string): Downloads {
+  const { downloads } = state;
+  const folder = `${userId}/`;
+  const own = () => [...downloads].filter(([path]) => path.startsWith(folder));
+  return {
+    list: async () =>
+      own().map(([path, uri]) => ({
+        key: path.slice(folder.length),
+        size: uri.length,
+      })),
+    find: async key => downloads.get(folder + key) ?? null,
+    async write(key, file) {
+      requireRoom(state);
+      downloads.set(folder + key, toDataUri(file));
+    },
+    async remove(key) {
+      downloads.delete(folder + key);
+    },
+    clear: async () => own().forEach(([path]) => downloads.delete(path)),
+  };
+}
+
 function memoryFiles(state: State): Files {
   const { temporaryFiles, keptFiles, savedFiles, openedFiles } = state;
   return {
@@ -142,6 +172,15 @@ function memoryFiles(state: State): Files {
       temporaryFiles.delete(uri);
     },
     list: async () => [...keptFiles.keys()],
+    async read(uri) {
+      const bytes =
+        keptFiles.get(uri.replace('file:///kept/', '')) ??
+        temporaryFiles.get(uri);
+      return uri.startsWith('data:')
+        ? fromDataUri(uri).base64
+        : btoa(Array.from(bytes!, byte => String.fromCharCode(byte)).join(''));
+    },
+    downloadsOf: userId => memoryDownloads(state, userId),
     save: async file => savedFiles.push(file) > 0,
     open: async file => state.hasViewer && openedFiles.push(file) > 0,
     async clearOpened() {

@@ -95,6 +95,8 @@ const CODE_BY_DETAIL = {
   cannot_take_back: 'wrong_state',
   no_take_back: 'wrong_state',
   duplicate_expense: 'duplicate',
+  expense_not_rejected: 'wrong_state',
+  expense_already_copied: 'wrong_state',
   expense_edited: 'changed',
   document_reviewed: 'wrong_state',
   file_empty: 'wrong_type',

@@ -52,7 +52,7 @@ export const open = (route: string, params: Record<string, string> = {}) =>
 
 /** A sentence of the app, whatever values fill it. */
 function sentence(t: TFunction, key: ParseKeys) {
-  const words = t(key, { skipInterpolation: true }).replace(/[.?()]/g, '\\$&');
+  const words = t(key, { skipInterpolation: true }).replace(/[.?+()]/g, '\\$&');
   return new RegExp(`^${words.replace(/\{\{\w+\}\}/g, '.+')}`);
 }
 

@@ -22,6 +22,17 @@ export interface FileContents {
   base64: string;
 }
 
+/** One person's copies of files that the server holds, by media key. The system neither clears nor backs them up. */
+export interface Downloads {
+  list: () => Promise<{ key: string; size: number }[]>;
+  /** An address that `Image` can show, or null when there is no copy. */
+  find: (key: string) => Promise<string | null>;
+  /** Writes all of the file or none of it. */
+  write: (key: string, file: Omit<FileContents, 'name'>) => Promise<void>;
+  remove: (key: string) => Promise<void>;
+  clear: () => Promise<void>;
+}
+
 export interface Files {
   /** Moves the file into the app's folder under a new, unique name. On a full phone it stays where it is, and serves until the app closes. */
   keep: (file: TemporaryFile) => Promise<KeptFile>;
@@ -36,6 +47,9 @@ export interface Files {
   remove: (name: string) => Promise<void>;
   /** An address that `Image` can show. */
   uri: (name: string) => Promise<string>;
+  /** The base64 of the file at such an address. */
+  read: (uri: string) => Promise<string>;
+  downloadsOf: (userId: string) => Downloads;
   /** A multipart body whose one part, `file`, is this file. */
   multipart: (file: KeptFile) => Promise<FormData>;
   /** Lets the person choose where to save a file. False when they cancel. */

@@ -6,7 +6,10 @@ import { useAppSelector } from './useAppSelector';
 
 const selectFormat = createSelector(
   [selectLanguage, selectAgency],
-  (language, agency) => createFormat(language, agency?.timezone ?? 'UTC'),
+  (language, agency) =>
+    createFormat(language, agency?.timezone ?? 'UTC', {
+      namesOtherYears: true,
+    }),
 );
 
 /** Dates, times and money, in the app's language and the agency's zone. */

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Tappable } from '../components/buttons/Tappable';
@@ -15,17 +16,19 @@ import { useTheme } from '../themes/theme';
 const LOOKS = {
   in: { icon: LogIn, fill: 'accentFill', ink: 'onAccent' },
   out: { icon: LogOut, fill: 'text', ink: 'page' },
-  idle: { icon: MapPin, fill: 'control', ink: 'muted' },
+  idle: { icon: MapPin, fill: 'control', ink: 'text' },
+  none: { icon: Plus, fill: 'control', ink: 'text' },
 } as const;
 
-/** The tab bar's raised button: it checks in, checks out, or else opens the next shift. */
+/** The tab bar's raised button: it checks in, checks out, opens the next shift, or leads to open ones. */
 export function ClockButton(): React.JSX.Element {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
   const { next } = useAgenda();
   const direction = next && directionAt(next.stage);
-  const { icon, fill, ink } = LOOKS[direction ?? 'idle'];
+  const state = next ? (direction ?? 'idle') : 'none';
+  const { icon, fill, ink } = LOOKS[state];
 
   function open(): void {
     if (!next) {
@@ -39,22 +42,14 @@ export function ClockButton(): React.JSX.Element {
 
   return (
     <Tappable
-      aria-label={
-        next
-          ? t(`attendance.button.${direction ?? 'idle'}`, {
-              title: next.shift.title,
-            })
-          : t('attendance.button.none')
-      }
+      aria-label={t(`attendance.button.${state}`, { title: next?.shift.title })}
       style={[styles.button, { backgroundColor: colors[fill] }]}
       onPress={open}
     >
-      <Icon glyph={icon} size={direction ? 20 : 24} color={ink} />
-      {direction && (
-        <Text variant="caption" color={ink} maxFontSizeMultiplier={1.1}>
-          {t(`attendance.${direction}.short`)}
-        </Text>
-      )}
+      <Icon glyph={icon} color={ink} />
+      <Text variant="caption" color={ink} maxFontSizeMultiplier={1}>
+        {t(`attendance.${state}.short`)}
+      </Text>
     </Tappable>
   );
 }

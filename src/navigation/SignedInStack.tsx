@@ -5,6 +5,7 @@ import { ClockScreen } from '../screens/attendance/ClockScreen';
 import { AvailabilityScreen } from '../screens/availability/AvailabilityScreen';
 import { TimeOffFormScreen } from '../screens/availability/TimeOffFormScreen';
 import { TimeOffListScreen } from '../screens/availability/TimeOffListScreen';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { DocumentFormScreen } from '../screens/documents/DocumentFormScreen';
 import { DocumentListScreen } from '../screens/documents/DocumentListScreen';
 import { DocumentScreen } from '../screens/documents/DocumentScreen';
@@ -61,6 +62,7 @@ export function SignedInStack({
             <Stack.Screen name="Home" component={HomeTabs} />
             <Stack.Screen name="Shift" component={ShiftScreen} />
             <Stack.Screen name="Applications" component={ApplicationsScreen} />
+            <Stack.Screen name="Calendar" component={CalendarScreen} />
             <Stack.Screen name="Clock" component={ClockScreen} />
             <Stack.Screen name="Inbox" component={InboxScreen} />
             <Stack.Screen name="Outbox" component={OutboxScreen} />

@@ -22,14 +22,14 @@ const ICONS: Record<keyof TabRoutes, Glyph> = {
 };
 
 const HEIGHT = 64;
-/** How far the round button stands above the bar. */
-const RAISE = 24;
+/** How far the round button stands above the bar. The screen ends above it, so that it covers nothing. */
+const RAISE = 14;
 const DIP_WIDTH = 80;
 
 /** The bar's outline, whose sides and foot lie just off the screen. */
 function outline(width: number, height: number): string {
   const middle = width / 2;
-  return `M-1 1H${middle - 52}q13 0 15 13a38 38 0 0 0 74 0q2 -13 15 -13H${width + 1}V${height + 1}H-1Z`;
+  return `M-1 1H${middle - 49}q13 0 13 15a36 36 0 0 0 72 0q0 -15 13 -15H${width + 1}V${height + 1}H-1Z`;
 }
 
 export function TabBar({
@@ -104,7 +104,7 @@ export function TabBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { marginTop: -RAISE, paddingTop: RAISE, pointerEvents: 'box-none' },
+  bar: { paddingTop: RAISE },
   shape: { position: 'absolute', top: RAISE },
   tabs: { height: HEIGHT, flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },

@@ -11,6 +11,7 @@ const TAB_PATHS: Record<keyof TabRoutes, string> = {
 const STACK_PATHS: Record<Exclude<keyof Routes, 'Home'>, string> = {
   Shift: 'shifts/:id',
   Applications: 'applications',
+  Calendar: 'calendar',
   Clock: 'shifts/:shiftId/check/:direction',
   Inbox: 'inbox',
   Outbox: 'outbox',

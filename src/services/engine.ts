@@ -5,8 +5,10 @@ import { watchConnection } from './connection/connection';
 import type { Context } from './context';
 import { createDrafts, type Drafts } from './drafts/drafts';
 import { type Alerts, createAlerts } from './inbox/alerts';
+import { raiseBanners } from './inbox/banners';
 import { createInbox, type Inbox } from './inbox/inbox';
 import { createMedia, type MediaLoader } from './media/media';
+import { createOfflineFiles } from './media/offline-files';
 import { createOutbox, type Outbox } from './outbox/outbox';
 import { createOutboxSender } from './outbox/outbox-sender';
 import { createOutboxStorage } from './outbox/outbox-storage';
@@ -52,6 +54,7 @@ export function createEngine(
   const account = createAccount(context);
   const alerts = createAlerts(context);
   const media = createMedia(context);
+  const offlineFiles = createOfflineFiles(context);
   const reminders = createReminders(context);
   const drafts = createDrafts(context);
   const outboxStorage = createOutboxStorage(context);
@@ -98,6 +101,7 @@ export function createEngine(
     const followUps = [
       sender.reconcile,
       drafts.tidy,
+      offlineFiles.update,
       inbox.sendReads,
       alerts.register,
       account.sendLanguage,
@@ -136,6 +140,8 @@ export function createEngine(
     }
     subscriptions = [
       watchConnection(context, catchUp),
+      raiseBanners(context),
+      offlineFiles.follow(),
       reminders.follow(),
       background.follow(),
       watch(store, selectLanguage, () => account.sendLanguage().catch(report)),

@@ -18,6 +18,7 @@ export type Routes = {
 
   Shift: { id: string };
   Applications: undefined;
+  Calendar: undefined;
   Clock: { shiftId: string; direction: 'in' | 'out' };
   Inbox: undefined;
   Outbox: undefined;
@@ -45,7 +46,8 @@ export type Routes = {
 
   Availability: undefined;
   TimeOffList: undefined;
-  TimeOffForm: undefined;
+  /** `day` fills in both dates. */
+  TimeOffForm: { day?: string } | undefined;
 
   PersonalDetails: undefined;
   NewPassword: undefined;

@@ -190,6 +190,7 @@ export const anExpense = maker<'expenses'>({
   distance: null,
   editedAt: null,
   similarToId: null,
+  replacesId: null,
   status: 'submitted',
 });
 

@@ -1,9 +1,14 @@
 import type { Cause } from '../refusals';
 import type { Answer, Answers, FormField } from '../schemas/form';
 import type { Fault } from '../wording/en';
+import type { Language } from '../wording/languages';
 import { type Reading, readNumber } from './typed-numbers';
 
-function readAnswer(field: FormField, given: Answer): Reading<Answer> {
+function readAnswer(
+  field: FormField,
+  given: Answer,
+  language?: Language,
+): Reading<Answer> {
   const text = typeof given === 'string' ? given.trim() : null;
   switch (field.type) {
     case 'text':
@@ -11,7 +16,7 @@ function readAnswer(field: FormField, given: Answer): Reading<Answer> {
     case 'number':
       return Number.isFinite(given)
         ? { value: given }
-        : readNumber(String(given));
+        : readNumber(String(given), language);
     case 'boolean':
       return typeof given === 'boolean'
         ? { value: given }
@@ -35,6 +40,7 @@ export interface AnswersReading {
 export function readAnswers(
   fields: readonly FormField[],
   given: Readonly<Record<string, Answer | null | undefined>>,
+  language?: Language,
 ): AnswersReading {
   const reading: AnswersReading = { answers: {}, faults: {} };
   for (const field of fields) {
@@ -46,7 +52,7 @@ export function readAnswers(
       }
       continue;
     }
-    const { value, fault } = readAnswer(field, answer);
+    const { value, fault } = readAnswer(field, answer, language);
     if (fault) {
       reading.faults[field.key] = fault;
     } else {

@@ -59,6 +59,19 @@ it.for([
 });
 
 it.for([
+  ['1.250', 'en', { value: 1.25 }],
+  ['1.250', 'es', { fault: 'ambiguous_number' }],
+  ['-12.500', 'es', { fault: 'ambiguous_number' }],
+  ['1,250', 'es', { fault: 'ambiguous_number' }],
+  ['1.250,5', 'es', { value: 1250.5 }],
+  ['1.250.000', 'es', { value: 1_250_000 }],
+  ['0.125', 'es', { value: 0.125 }],
+  ['3,1410', 'es', { value: 3.141 }],
+])('reads %j, typed in %s, as %j', ([typed, language, reading]) => {
+  expect(readNumber(typed, language)).toEqual(reading);
+});
+
+it.for([
   ['en-GB', 'GBP'],
   ['en-GB', 'USD'],
   ['en-IN', 'INR'],

@@ -1,4 +1,5 @@
 import type { Fault } from '../wording/en';
+import type { Language } from '../wording/languages';
 import { CURRENCY_CODES } from './currencies';
 import { fromHundredths, toHundredths } from './decimals';
 
@@ -12,8 +13,11 @@ const LEADING_CURRENCY = new RegExp(
 );
 const TRAILING_CURRENCY = new RegExp(`${CURRENCY}$`, 'i');
 
-/** `1,250` could mean 1250 or 1.25. */
-const AMBIGUOUS = /^[1-9]\d{0,2},\d{3}$/;
+/** `1,250` could mean 1250 or 1.25. So could `1.250` in Spanish, as Spain and Mexico use the marks in opposite ways. */
+const AMBIGUOUS: Record<Language, RegExp> = {
+  en: /^[1-9]\d{0,2},\d{3}$/,
+  es: /^[1-9]\d{0,2}[.,]\d{3}$/,
+};
 const UNGROUPED = /^(\d*)(?:[.,](\d*))?$/;
 const GROUPED =
   /^([1-9]\d{0,2}([.,'’\s])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/;
@@ -39,7 +43,7 @@ function toAscii(character: string): string {
 }
 
 /** Reads either decimal mark and any grouping, giving plain `-1234.5`. */
-function readDigits(typed: string): Reading<string> {
+function readDigits(typed: string, language: Language = 'en'): Reading<string> {
   const text = typed.trim();
   if (text === '') {
     return { fault: 'required' };
@@ -48,7 +52,7 @@ function readDigits(typed: string): Reading<string> {
     return { fault: 'too_long' };
   }
   const unsigned = text.replace(/^[-+−]\s*/, '').replace(/[^ -~]/g, toAscii);
-  if (AMBIGUOUS.test(unsigned)) {
+  if (AMBIGUOUS[language].test(unsigned)) {
     return { fault: 'ambiguous_number' };
   }
   const match = UNGROUPED.exec(unsigned) ?? GROUPED.exec(unsigned);
@@ -65,8 +69,11 @@ function readDigits(typed: string): Reading<string> {
   };
 }
 
-export function readNumber(typed: string): Reading<number> {
-  const digits = readDigits(typed);
+export function readNumber(
+  typed: string,
+  language?: Language,
+): Reading<number> {
+  const digits = readDigits(typed, language);
   return digits.fault ? digits : { value: Number(digits.value) || 0 };
 }
 

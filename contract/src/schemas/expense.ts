@@ -31,6 +31,8 @@ export const expenseSchema = stored.reviewedRecord.extend({
   editedAt: stored.instant.nullable(),
   /** Another of their expenses with the same date and amount, but another receipt. */
   similarToId: stored.id.nullable(),
+  /** The rejected expense that this one claims again. */
+  replacesId: stored.id.nullable(),
   status: assuming(z.enum(EXPENSE_STATUSES), 'submitted'),
 });
 export type Expense = z.infer<typeof expenseSchema>;
@@ -51,6 +53,7 @@ export const newExpenseSchema = editable.extend({
   id: field.clientId,
   shiftId: field.orNull(field.id),
   note: field.freeText.default(''),
+  replacesId: field.orNull(field.id),
 });
 
 /** With a distance, the server works out the amount. */

@@ -119,7 +119,10 @@ const refusals: Record<Cause, string> = {
     'Only approved time off that is not over can be taken back.',
   no_take_back: 'Nobody has asked to take this time off back.',
   duplicate_expense:
-    'This receipt has already been claimed, with the same date and amount.',
+    'This receipt has already been claimed, with the same date and amount or in a corrected copy.',
+  expense_not_rejected:
+    'The first claim is no longer rejected, so it needs no copy.',
+  expense_already_copied: 'This rejected claim has already been claimed again.',
   expense_edited:
     'This expense has been edited. Read it again, and send its updatedAt as seen.',
   document_reviewed:

@@ -121,7 +121,10 @@ export const es: Wording = {
       'Solo se pueden anular días libres aprobados que no hayan pasado.',
     no_take_back: 'Nadie ha pedido anular estos días libres.',
     duplicate_expense:
-      'Este recibo ya se ha presentado, con la misma fecha y el mismo importe.',
+      'Este recibo ya se ha presentado, con la misma fecha y el mismo importe o en una copia corregida.',
+    expense_not_rejected:
+      'El primer gasto ya no está rechazado, así que no hace falta copiarlo.',
+    expense_already_copied: 'Este gasto rechazado ya se ha vuelto a presentar.',
     expense_edited:
       'Este gasto se ha editado. Léelo de nuevo y envía su updatedAt como seen.',
     document_reviewed:
@@ -178,8 +181,9 @@ export const es: Wording = {
     password_too_short: 'Usa al menos 10 caracteres.',
     not_a_number: 'Escribe un número con cifras, como 12,50.',
     ambiguous_number:
-      'Ese signo puede indicar miles o decimales. Quítalo, como en 1250, o escribe 1,25.',
-    too_many_decimals: 'Usa dos decimales como máximo.',
+      'Ese signo puede indicar miles o decimales. Quítalo, como en 1250, o cambia el número de decimales, como en 1,25.',
+    too_many_decimals:
+      'Usa dos decimales como máximo y escribe los miles sin punto, como en 1250.',
     amount_not_positive: 'Escribe un importe mayor que 0.',
     amount_negative: 'No puede ser menor que 0.',
     amount_zero: 'Escribe un importe distinto de 0.',

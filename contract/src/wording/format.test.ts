@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { LONDON, utc } from '../../test/shifts';
 import { onEachPhone } from '../../test/zones';
 import { createFormat } from './format';
@@ -68,4 +68,31 @@ it.each([
   [1845, '30 h 45 min'],
 ])('writes %d minutes as %s', (minutes, shown) => {
   expect(english().length(minutes * 60_000)).toBe(shown);
+});
+
+it("names any year but the one that it is on the agency's calendar", () => {
+  vi.setSystemTime('2027-12-31T22:59:00Z');
+  onTestFinished(() => {
+    vi.useRealTimers();
+  });
+  const format = createFormat('en', 'Europe/Madrid', { namesOtherYears: true });
+  expect([
+    format.day('2027-03-01'),
+    format.day('2028-03-01'),
+    format.day('2026-03-01', 'long'),
+    format.day('2028-03-01', 'weekday'),
+    format.days('2027-03-01', '2027-03-07'),
+    format.days('2028-03-01', '2028-03-07'),
+    format.days('2027-12-27', '2028-01-02'),
+  ]).toEqual([
+    'Mon 1 Mar',
+    'Wed 1 Mar 2028',
+    'Sunday 1 March 2026',
+    'Wednesday',
+    '1 Mar – 7 Mar',
+    '1 Mar – 7 Mar 2028',
+    '27 Dec 2027 – 2 Jan 2028',
+  ]);
+  vi.setSystemTime('2027-12-31T23:00:00Z');
+  expect(format.day('2028-03-01')).toBe('Wed 1 Mar');
 });

@@ -55,14 +55,21 @@ export interface Format {
   number: (value: string) => string;
 }
 
-function buildFormat(language: Language, zone: string): Format {
+function buildFormat(
+  language: Language,
+  zone: string,
+  namesOtherYears: boolean,
+): Format {
   const { locale } = WORDING[language];
-  const dayFormat = memoize(
-    (style: DayStyle) =>
-      new Intl.DateTimeFormat(locale, {
-        ...DAY_STYLES[style],
-        timeZone: 'UTC',
-      }),
+  const dayFormat = memoize((year: 'numeric' | undefined) =>
+    memoize(
+      (style: DayStyle) =>
+        new Intl.DateTimeFormat(locale, {
+          ...(year && { year }),
+          ...DAY_STYLES[style],
+          timeZone: 'UTC',
+        }),
+    ),
   );
   const digits = { minimumFractionDigits: 2, maximumFractionDigits: 2 };
   const decimalFormat = new Intl.NumberFormat(locale, digits);
@@ -85,20 +92,39 @@ function buildFormat(language: Language, zone: string): Format {
   );
 
   // ICU versions disagree on the comma after a weekday.
-  const day: Format['day'] = (value, style = 'short') =>
-    dayFormat(style)
+  const write = (value: Day, style: DayStyle, year?: 'numeric'): string =>
+    dayFormat(year)(style)
       .format(new Date(`${value}T12:00:00Z`))
       .replace(',', '');
+
+  function isInAnotherYear(value: Day): boolean {
+    if (!namesOtherYears) {
+      return false;
+    }
+    // To the minute, so that the zone's clock is read once for a whole list.
+    const today = dayOf(Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS, zone);
+    return !value.startsWith(today.slice(0, 4));
+  }
+
+  const day: Format['day'] = (value, style = 'short') =>
+    'day' in DAY_STYLES[style] && isInAnotherYear(value)
+      ? write(value, style, 'numeric')
+      : write(value, style);
 
   return {
     language,
     zone,
     day,
     days(first, last) {
-      const style = daysBetween(first, last) < 365 ? 'bare' : 'dated';
-      return [...new Set([first, last])]
-        .map(each => day(each, style))
-        .join(' – ');
+      const needsYear =
+        daysBetween(first, last) >= 365 || [first, last].some(isInAnotherYear);
+      const style = needsYear ? 'dated' : 'bare';
+      const end = write(last, style);
+      const start = write(
+        first,
+        first.startsWith(last.slice(0, 4)) ? 'bare' : style,
+      );
+      return first === last ? end : `${start} – ${end}`;
     },
     date: (moment, style) => day(dayOf(moment, zone), style),
     time: moment => clockOf(moment, zone),
@@ -123,10 +149,23 @@ function buildFormat(language: Language, zone: string): Format {
 }
 
 const formatsIn = memoize((language: Language) =>
-  memoize((zone: string) => buildFormat(language, zone)),
+  memoize((zone: string) =>
+    memoize((namesOtherYears: boolean) =>
+      buildFormat(language, zone, namesOtherYears),
+    ),
+  ),
 );
 
+interface FormatOptions {
+  /** Adds the year to any date that is not in the present one. */
+  namesOtherYears?: boolean;
+}
+
 /** `Intl`'s formatters are slow to make, so each language and zone has one set. */
-export function createFormat(language: Language, zone: string): Format {
-  return formatsIn(language)(zone);
+export function createFormat(
+  language: Language,
+  zone: string,
+  { namesOtherYears = false }: FormatOptions = {},
+): Format {
+  return formatsIn(language)(zone)(namesOtherYears);
 }

@@ -25,6 +25,20 @@ function fill(template: string, values: Values): string {
   );
 }
 
+/** Short enough that a shift's time, which follows at most three names, always fits. */
+const BRIEF_LENGTHS = { name: 32, body: 150 };
+const NAMES = ['shift', 'role', 'venue', 'about', 'description', 'label'];
+
+function shorten(text: string, length: number): string {
+  const characters = [...text];
+  return characters.length > length
+    ? `${characters
+        .slice(0, length - 1)
+        .join('')
+        .trimEnd()}…`
+    : text;
+}
+
 function when(shift: ShiftTerms, format: Format): string {
   return `${format.date(shift.callTime)}, ${format.times(shift.callTime, shift.endTime)}`;
 }
@@ -55,6 +69,7 @@ function describeChanges(
       }),
   };
   return changesBetween(details.before, details.shift)
+    .sort((a, b) => Number(b === 'time') - Number(a === 'time'))
     .map(change =>
       fill(phrases[change], {
         from: value[change](details.before),
@@ -169,8 +184,12 @@ function choose(
 export function wordNotification(
   details: NotificationDetails,
   format: Format,
+  nameLength = Infinity,
 ): NotificationText {
   const [name, values] = choose(details, format);
+  for (const key of NAMES) {
+    values[key] = shorten(values[key] ?? '', nameLength);
+  }
   const { title, body } = WORDING[format.language].notifications[name];
   const note = 'note' in details && details.note ? ` “${details.note}”` : '';
   return { title, body: fill(body, values) + note };
@@ -187,7 +206,24 @@ export function knownDetails({
 export function notificationText(
   notification: InboxNotification,
   format: Format,
+  nameLength?: number,
 ): NotificationText {
   const details = knownDetails(notification);
-  return details ? wordNotification(details, format) : notification;
+  return details ? wordNotification(details, format, nameLength) : notification;
+}
+
+/** For a banner, which cuts long names so as not to cut the time. */
+export function briefNotificationText(
+  notification: InboxNotification,
+  format: Format,
+): NotificationText {
+  const { title, body } = notificationText(
+    notification,
+    format,
+    BRIEF_LENGTHS.name,
+  );
+  return {
+    title,
+    body: shorten(body.replace(/\n+/g, ' '), BRIEF_LENGTHS.body),
+  };
 }

@@ -1,3 +1,4 @@
+import { memoize } from '@callmark/contract';
 import { createStore, del, get, keys, set } from 'idb-keyval';
 import type {
   FileContents,
@@ -5,6 +6,7 @@ import type {
   TemporaryFile,
 } from '../../../src/device/files';
 import { createKeptFiles } from '../../../src/device/kept-files';
+import { downloadsOf } from './downloads';
 import { requireRoom } from './storage';
 
 const store = createStore('callmark-files', 'files');
@@ -56,6 +58,11 @@ export const files: Files = {
   }),
   discard: async ({ uri }) => URL.revokeObjectURL(uri),
   list: () => keys<string>(store),
+  async read(uri) {
+    const bytes = new Uint8Array(await (await fetch(uri)).arrayBuffer());
+    return btoa(Array.from(bytes, byte => String.fromCharCode(byte)).join(''));
+  },
+  downloadsOf: memoize(downloadsOf),
   save: download,
   // A headless or phone browser has no viewer of its own.
   open: download,

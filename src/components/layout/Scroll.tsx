@@ -1,4 +1,5 @@
-import { createContext, type ReactNode, useCallback, useRef } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { createContext, type ReactNode, use, useCallback, useRef } from 'react';
 import {
   RefreshControl,
   ScrollView,
@@ -11,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useRefresh } from '../../hooks/useRefresh';
 import { space } from '../../themes/metrics';
+import { TopOnTabPress } from './TopOnTabPress';
 
 /** A field calls this when it gains an error. Of those that call together, the topmost is scrolled to. */
 export const RevealContext = createContext<(field: View) => void>(() => {});
@@ -33,6 +35,7 @@ export function Scroll({
   const { bottom } = useSafeAreaInsets();
   const refresh = useRefresh();
   const animated = !useReducedMotion();
+  const inTab = use(BottomTabBarHeightContext) !== undefined;
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const revealed = useRef({ y: 0, at: 0 });
@@ -75,6 +78,7 @@ export function Scroll({
       >
         <RevealContext value={reveal}>{children}</RevealContext>
       </View>
+      {inTab && <TopOnTabPress scroller={scroller} />}
     </ScrollView>
   );
 }

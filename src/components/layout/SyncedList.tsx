@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactNode, type RefObject, useRef } from 'react';
 import {
   FlatList,
   type FlatListProps,
@@ -19,18 +20,24 @@ function Separator(): React.JSX.Element {
 interface SyncedListProps<Item> extends FlatListProps<Item> {
   /** An `EmptyState`. */
   empty: ReactNode;
+  ref?: RefObject<FlatList<Item> | null>;
 }
 
 /** A list read from the cache, which pulling syncs. It draws only the rows near the screen. */
 export function SyncedList<Item extends { id: string }>({
   empty,
+  ref,
   contentContainerStyle,
   ...props
 }: SyncedListProps<Item>): React.JSX.Element {
   const { bottom } = useSafeAreaInsets();
   const refresh = useRefresh();
+  const ownRef = useRef<FlatList<Item>>(null);
+  const list = ref ?? ownRef;
+  useScrollToTop(list);
   return (
     <FlatList
+      ref={list}
       // A screenful, which the first frame waits for. A list of taller or shorter rows gives its own.
       initialNumToRender={7}
       windowSize={5}

@@ -5,18 +5,21 @@ import {
   mkdir,
   moveFile,
   readdir,
+  readFile,
   stat,
-  unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { saveDocuments } from '@react-native-documents/picker';
 import { viewDocument } from '@react-native-documents/viewer';
 import { Buffer } from 'buffer/index.js';
+import { fromDataUri, toDataUri } from '../../utils/data-uri';
 import type { FileContents, Files, TemporaryFile } from '../files';
 import { createKeptFiles } from '../kept-files';
+import { downloadsOf } from './downloads';
 import { newId } from './ids';
 import { hasNoViewer, pickFailure } from './logic/outcomes';
 import { fileName, pathOf, uriOf } from './logic/paths';
+import { removeIfThere } from './remove-if-there';
 import { systemSheets } from './system-sheets';
 
 const KEPT_FOLDER = `${DocumentDirectoryPath}/uploads`;
@@ -24,12 +27,6 @@ const OPENED_FOLDER = `${CachesDirectoryPath}/opened`;
 
 function keptPath(name: string): string {
   return `${KEPT_FOLDER}/${name}`;
-}
-
-export async function removeIfThere(path: string): Promise<void> {
-  if (await exists(path)) {
-    await unlink(path);
-  }
 }
 
 /** Takes over a file that a library made, and measures it. */
@@ -95,14 +92,17 @@ async function open({
 
 /** A photo that the phone had no room to write. React Native can show and upload it from memory. */
 export function inMemory(bytes: ArrayBuffer, mimeType: string): TemporaryFile {
-  const uri = `data:${mimeType};base64,${Buffer.from(bytes).toString('base64')}`;
+  const uri = toDataUri({
+    mimeType,
+    base64: Buffer.from(bytes).toString('base64'),
+  });
   return { uri, mimeType, size: bytes.byteLength };
 }
 
 async function moveIn({ uri }: TemporaryFile, name: string): Promise<void> {
   await mkdir(KEPT_FOLDER, { NSURLIsExcludedFromBackupKey: true });
   await (uri.startsWith('data:')
-    ? writeFile(keptPath(name), uri.slice(uri.indexOf(',') + 1), 'base64')
+    ? writeFile(keptPath(name), fromDataUri(uri).base64, 'base64')
     : moveFile(pathOf(uri), keptPath(name)));
 }
 
@@ -121,6 +121,11 @@ export const files: Files = {
   }),
   discard: ({ uri }) => removeIfThere(pathOf(uri)),
   list: async () => ((await exists(KEPT_FOLDER)) ? readdir(KEPT_FOLDER) : []),
+  read: async uri =>
+    uri.startsWith('data:')
+      ? fromDataUri(uri).base64
+      : readFile(pathOf(uri), 'base64'),
+  downloadsOf,
   save,
   open,
   clearOpened: () => removeIfThere(OPENED_FOLDER),

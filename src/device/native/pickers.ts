@@ -5,8 +5,9 @@ import { Platform } from 'react-native';
 import ImagePicker from 'react-native-image-crop-picker';
 import type { TemporaryFile } from '../files';
 import type { PhotoSource, Picked, Pickers } from '../pickers';
-import { adopt, removeIfThere } from './files';
+import { adopt } from './files';
 import { pickFailure } from './logic/outcomes';
+import { removeIfThere } from './remove-if-there';
 import { systemSheets } from './system-sheets';
 
 const PHOTO = {

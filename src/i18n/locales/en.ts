@@ -1,6 +1,7 @@
 import { attendance } from './en/attendance';
 import { auth } from './en/auth';
 import { availability } from './en/availability';
+import { calendar } from './en/calendar';
 import { common } from './en/common';
 import { documents } from './en/documents';
 import { expenses } from './en/expenses';
@@ -19,6 +20,7 @@ export const en = {
   attendance,
   auth,
   availability,
+  calendar,
   common,
   documents,
   expenses,

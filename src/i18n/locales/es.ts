@@ -2,6 +2,7 @@ import type { en } from './en';
 import { attendance } from './es/attendance';
 import { auth } from './es/auth';
 import { availability } from './es/availability';
+import { calendar } from './es/calendar';
 import { common } from './es/common';
 import { documents } from './es/documents';
 import { expenses } from './es/expenses';
@@ -20,6 +21,7 @@ export const es: typeof en = {
   attendance,
   auth,
   availability,
+  calendar,
   common,
   documents,
   expenses,

@@ -2,7 +2,8 @@ import type { InboxNotification } from '@callmark/contract';
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { sessionEnded, sessionLocked } from './session';
 
-type Banner = InboxNotification | null;
+/** `others` counts those that came with it. */
+type Banner = { notification: InboxNotification; others: number } | null;
 
 const slice = createSlice({
   name: 'banner',

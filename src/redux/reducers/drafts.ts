@@ -1,16 +1,16 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { type Draft, formKey } from '../types/outbox';
+import { type AnyDraft, draftKey } from '../types/outbox';
 import { sessionEnded } from './session';
 
-const initialState: Record<string, Draft> = {};
+const initialState: Record<string, AnyDraft> = {};
 
 const slice = createSlice({
   name: 'drafts',
   initialState,
   reducers: {
-    draftsPut(state, { payload }: PayloadAction<Draft[]>) {
+    draftsPut(state, { payload }: PayloadAction<AnyDraft[]>) {
       for (const draft of payload) {
-        state[formKey(draft)] = draft;
+        state[draftKey(draft)] = draft;
       }
     },
     draftRemoved(state, { payload: key }: PayloadAction<string>) {

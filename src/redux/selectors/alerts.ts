@@ -4,7 +4,10 @@ import type { RootState } from '../store/store';
 
 /** The notification that has just arrived, until it is dismissed. */
 export const selectBanner = (state: RootState): InboxNotification | null =>
-  state.banner;
+  state.banner?.notification ?? null;
+
+export const selectOthersInBanner = (state: RootState): number =>
+  state.banner?.others ?? 0;
 
 export const selectNotificationPermission = (
   state: RootState,

@@ -45,7 +45,7 @@ export function selectLookalike(
 
 /**
  * What counts instead of an expense: the original of one refused as a duplicate, or the
- * copy of a rejected one. A copy is known by its receipt, or else by its date and amount.
+ * copy of a rejected one. One that was entered afresh is known by its receipt, or else by its date and amount.
  */
 export function selectRelatedExpense(
   state: RootState,
@@ -58,14 +58,17 @@ export function selectRelatedExpense(
     return undefined;
   }
   const rejectedAt = expense.reviewedAt ?? expense.createdAt;
-  const later = selectClaimedExpenses(state).filter(
+  const claimed = selectClaimedExpenses(state);
+  const later = claimed.filter(
     ({ entry, createdAt }) => entry ?? createdAt > rejectedAt,
   );
   return (
+    claimed.find(({ replacesId }) => replacesId === expense.id) ??
     later.find(
       ({ entry, receiptKey }) =>
         (entry?.receipt ?? receiptKey) === expense.receiptKey,
-    ) ?? similarExpense(expense, later)
+    ) ??
+    similarExpense(expense, later)
   );
 }
 

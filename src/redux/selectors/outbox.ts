@@ -3,12 +3,15 @@ import { type Delivery, UNTRIED } from '../reducers/outbox';
 import type { RootState } from '../store/store';
 import {
   type DraftAnswers,
-  formKey,
+  type DraftId,
+  draftKey,
   isClocking,
   type OutboxEntry,
   type OutboxStatus,
+  type RecordDraft,
 } from '../types/outbox';
 import { selectIsOnline } from './connection';
+import { createListSelector } from './list-selector';
 
 /** In sending order: check-ins and check-outs first, then the oldest. */
 export const selectOutbox = createSelector(
@@ -54,11 +57,17 @@ export function selectOutboxStatus(
 export const selectUploadProgress = (state: RootState, id: string): number =>
   selectDelivery(state, id).progress;
 
-/** By `formKey`. */
+/** By `draftKey`. */
 export const selectDrafts = (state: RootState): RootState['drafts'] =>
   state.drafts;
 
 export const selectDraftAnswers = (
   state: RootState,
-  of: { formId: string; shiftId: string },
-): DraftAnswers | undefined => state.drafts[formKey(of)]?.answers;
+  of: DraftId,
+): DraftAnswers | undefined => state.drafts[draftKey(of)]?.answers;
+
+export const selectRecordDrafts = createListSelector(
+  [selectDrafts],
+  (drafts): RecordDraft[] =>
+    Object.values(drafts).filter(draft => 'kind' in draft),
+);

@@ -95,6 +95,7 @@ export const selectShownExpensesById = createSelector(
       distance: entry.distance,
       editedAt: null,
       similarToId: null,
+      replacesId: entry.replacesId,
       status: 'submitted',
       entry,
     })),

@@ -28,11 +28,23 @@ export type Draft = z.infer<typeof draftSchema>;
 /** By field key, as typed. A photo is a `KeptFile`. */
 export type DraftAnswers = Draft['answers'];
 
-const storedRefusal = refusalSchema.pick({
-  code: true,
-  reason: true,
-  fields: true,
+/** An expense or a document that is being entered. */
+const recordDraftSchema = z.object({
+  kind: z.enum(['expense', 'document']),
+  /** The parameters with which its screen was opened. */
+  params: z.record(z.string(), z.string().optional()),
+  answers: draftSchema.shape.answers,
 });
+export type RecordDraft = z.infer<typeof recordDraftSchema>;
+export type RecordDraftId = Omit<RecordDraft, 'answers'>;
+
+export const anyDraftSchema = z.union([draftSchema, recordDraftSchema]);
+export type AnyDraft = Draft | RecordDraft;
+export type DraftId = Omit<Draft, 'answers'> | RecordDraftId;
+
+const storedRefusal = refusalSchema
+  .pick({ code: true, reason: true, fields: true })
+  .extend({ cause: z.string().optional() });
 export type StoredRefusal = z.infer<typeof storedRefusal>;
 
 const entry = z.object({
@@ -78,6 +90,7 @@ export const outboxEntrySchema = z.discriminatedUnion('kind', [
     note: z.string(),
     /** With one, `amount` is the phone's own reckoning, and the server's replaces it. */
     distance: z.string().nullable().default(null),
+    replacesId: z.string().nullable().default(null),
     /** A media key, when the receipt is another expense's. */
     receipt: z.union([keptFile, z.string()]),
   }),
@@ -120,7 +133,7 @@ export function isKeptFile(answer: DraftAnswers[string]): answer is KeptFile {
   return typeof answer === 'object' && answer !== null;
 }
 
-export function photosOf({ answers }: Draft): KeptFile[] {
+export function photosOf({ answers }: Pick<Draft, 'answers'>): KeptFile[] {
   return Object.values(answers).filter(isKeptFile);
 }
 
@@ -141,6 +154,12 @@ export function filesOf(each: OutboxEntry): KeptFile[] {
 /** A person answers each form once a shift. */
 export function formKey(of: { formId: string; shiftId: string }): string {
   return `${of.shiftId}/${of.formId}`;
+}
+
+export function draftKey(of: DraftId): string {
+  return 'formId' in of
+    ? formKey(of)
+    : `${of.kind}/${JSON.stringify(of.params)}`;
 }
 
 export function positionOf({

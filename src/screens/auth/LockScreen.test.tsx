@@ -117,7 +117,7 @@ it('keeps a sheet up, covered, until the system sheet over it has closed', async
 });
 
 it('fetches, once unlocked, a picture that it could not ask for behind the lock', async () => {
-  const expense = anExpense();
+  const expense = anExpense({ createdAt: '2027-01-04T09:00:00.000Z' });
   const { user, phone, server } = await renderApp({
     at: `expenses/${expense.id}`,
     lists: { expenses: [expense] },

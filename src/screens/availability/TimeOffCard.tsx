@@ -40,7 +40,6 @@ export const TimeOffCard = memo(function TimeOffCardView({
   const length = t('availability.timeOff.length', {
     count: daysBetween(startDate, endDate) + 1,
   });
-  const year = startDate.slice(0, 4);
 
   return (
     <Card>
@@ -53,7 +52,7 @@ export const TimeOffCard = memo(function TimeOffCardView({
               {...STATUS_LOOKS[status]}
             />
             <Text variant="detail" color="muted">
-              {today.startsWith(year) ? length : `${length} · ${year}`}
+              {length}
             </Text>
           </Row>
         </Stack>

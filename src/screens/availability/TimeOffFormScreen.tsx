@@ -20,6 +20,7 @@ import { useTimeOffForm } from './useTimeOffForm';
 
 export function TimeOffFormScreen({
   navigation,
+  route,
 }: ScreenProps<'TimeOffForm'>): React.JSX.Element {
   const { t } = useTranslation();
   const format = useFormat();
@@ -27,6 +28,7 @@ export function TimeOffFormScreen({
   const toast = useToast();
   const [askingAboutPast, setAskingAboutPast] = useState(false);
   const { bind, start, end, overlapped, submit, unsaved } = useTimeOffForm(
+    route.params?.day,
     () => {
       toast(t('availability.timeOff.sent'));
       if (navigation.isFocused()) {

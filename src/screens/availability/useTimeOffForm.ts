@@ -24,13 +24,20 @@ interface TimeOffForm extends SchemaForm<z.input<Schema>, z.output<Schema>> {
   overlapped: TimeOff[];
 }
 
-export function useTimeOffForm(onSaved: () => void): TimeOffForm {
+export function useTimeOffForm(
+  suggested: string | undefined,
+  onSaved: () => void,
+): TimeOffForm {
   const { availability } = useServices();
   const all = useAppSelector(selectTimeOffByStart);
   const [endChosen, setEndChosen] = useState(false);
+  // It may come from a link, and so be no date at all.
+  const first =
+    newTimeOffSchema.safeParse({ startDate: suggested, endDate: suggested })
+      .data?.startDate ?? '';
   const form = useSchemaForm(
     newTimeOffSchema,
-    { startDate: '', endDate: '', reason: '' },
+    { startDate: first, endDate: first, reason: '' },
     availability.requestTimeOff,
     onSaved,
   );

@@ -4,6 +4,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/buttons/ActionButton';
+import { DraftNotice } from '../../components/feedback/DraftNotice';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { ChipsField } from '../../components/inputs/ChipsField';
 import { DateTimeField } from '../../components/inputs/DateTimeField';
@@ -38,7 +39,7 @@ export function DocumentForm(origin: DocumentOrigin): React.JSX.Element {
   const navigation = useNavigation<ScreenProps<'DocumentForm'>['navigation']>();
   const toast = useToast();
   const today = useToday();
-  const { bind, submit, unsaved } = useDocumentForm(origin, () => {
+  const { bind, submit, unsaved, draft } = useDocumentForm(origin, () => {
     toast(t('documents.saved'));
     if (navigation.isFocused() && wanted) {
       navigation.goBack();
@@ -69,6 +70,7 @@ export function DocumentForm(origin: DocumentOrigin): React.JSX.Element {
       }
     >
       <Scroll>
+        <DraftNotice {...draft} />
         <RefusalNotice entry={mended?.entry} />
         {replaced && purpose === 'replace' && (
           <ReplacingNotice view={replaced} />
@@ -118,7 +120,7 @@ export function DocumentForm(origin: DocumentOrigin): React.JSX.Element {
           placeholder={t(`documents.examples.${type.value ?? 'other'}`)}
         />
       </Scroll>
-      <DiscardGuard unsaved={unsaved} />
+      <DiscardGuard unsaved={unsaved} discardDraft={draft.discard} />
     </Screen>
   );
 }

@@ -133,3 +133,23 @@ describe('a pending document', () => {
     expect(screen.queryByText('Passport')).toBeNull();
   });
 });
+
+it('keeps a draft and its PDF over a restart, opens the PDF, and can start again', async () => {
+  const { phone, pickDate, press, relaunch } = await openScreen({
+    at: 'documents/upload',
+  });
+  await press('Choose PDF: File');
+  await pickDate(/^Expiry date/, '2029-06-30');
+  await relaunch();
+  expectText(/30 Jun 2029/);
+  await press(/Open PDF/);
+  expect(atob(phone.openedFiles[0].base64)).toMatch(/^%PDF/);
+  phone.hasViewer = false;
+  await press(/Open PDF/);
+  expectText(/No app on this phone can show a PDF/);
+
+  await press('Start again');
+  await press('Discard');
+  expectText('Does not expire', 'Choose PDF');
+  expect(phone.keptFiles.size).toBe(0);
+});

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useHadDraft } from '../../hooks/useDraftedForm';
 import { isCorrectable } from '../../redux/selectors/documents';
 import type { ScreenProps } from '../../types/routes';
 import { DocumentForm } from './DocumentForm';
@@ -11,6 +12,11 @@ export function DocumentFormScreen({
 }: ScreenProps<'DocumentForm'>): React.JSX.Element {
   const { id, replacesId, qualificationId } = route.params ?? {};
   const key = id ?? replacesId ?? qualificationId;
+  const draftId = {
+    kind: 'document',
+    params: { id, replacesId, qualificationId },
+  } as const;
+  const hadDraft = useHadDraft(draftId);
   const views = useDocumentViews();
   const wanted = useQualifications().find(each => each.id === qualificationId);
   const mended = views.find(view => view.id === id)?.document;
@@ -23,7 +29,7 @@ export function DocumentFormScreen({
   );
 
   // A form that has opened stays, with what was typed, though the document behind it goes.
-  const [opened, setOpened] = useState<string>();
+  const [opened, setOpened] = useState(hadDraft ? key : undefined);
   if (opened !== key) {
     if ((id && !mended) || (replacesId && !old)) {
       return <MissingDocument />;
@@ -34,6 +40,7 @@ export function DocumentFormScreen({
   return (
     <DocumentForm
       key={key}
+      draftId={draftId}
       source={mended ?? old?.document}
       mended={mended}
       wanted={wanted}

@@ -7,17 +7,18 @@ import {
 } from '@callmark/contract';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
+import { type DraftedForm, useDraftedForm } from '../../hooks/useDraftedForm';
 import type { MediaSource } from '../../hooks/useMediaUri';
-import { type SchemaForm, useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import {
   type DocumentView,
   isCorrectable,
 } from '../../redux/selectors/documents';
 import type { ShownDocument } from '../../redux/selectors/pending';
-import { isKeptFile } from '../../redux/types/outbox';
+import { isKeptFile, type RecordDraftId } from '../../redux/types/outbox';
 
 export interface DocumentOrigin {
+  draftId: RecordDraftId;
   /** Gives the type and the name to start from. */
   source: ShownDocument | undefined;
   /** A refused upload, which this one takes the place of. */
@@ -36,9 +37,9 @@ const uploadSchema = newDocumentSchema
   });
 
 export function useDocumentForm(
-  { source, mended, replaced, wanted }: DocumentOrigin,
+  { draftId, source, mended, replaced, wanted }: DocumentOrigin,
   onSaved: () => void,
-): SchemaForm<z.input<typeof uploadSchema>, z.output<typeof uploadSchema>> {
+): DraftedForm<z.input<typeof uploadSchema>, z.output<typeof uploadSchema>> {
   const { t } = useTranslation();
   const { outbox } = useServices();
   const corrected =
@@ -62,7 +63,8 @@ export function useDocumentForm(
     expiresOn: samePaper ? source?.expiresOn : null,
     file: mended?.entry?.file ?? corrected?.fileKey ?? null,
   };
-  return useSchemaForm(
+  return useDraftedForm(
+    draftId,
     uploadSchema,
     initial,
     async upload => {

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/buttons/ActionButton';
 import { OnlineButton } from '../../components/buttons/OnlineButton';
+import { DraftNotice } from '../../components/feedback/DraftNotice';
 import { ReviewerNote } from '../../components/feedback/ReviewerNote';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { ChipsField } from '../../components/inputs/ChipsField';
@@ -35,7 +36,7 @@ export function ExpenseForm(origin: ExpenseOrigin): React.JSX.Element {
   const toast = useToast();
   const format = useFormat();
   const today = useToday();
-  const { bind, submit, unsaved, doubt } = useExpenseForm(origin, () => {
+  const { bind, submit, unsaved, draft, doubt } = useExpenseForm(origin, () => {
     toast(t('expenses.saved'));
     if (!navigation.isFocused()) {
       return;
@@ -57,6 +58,7 @@ export function ExpenseForm(origin: ExpenseOrigin): React.JSX.Element {
       footer={<SaveButton label={t('common.save')} action={submit} />}
     >
       <Scroll>
+        <DraftNotice {...draft} />
         <RefusalNotice entry={source?.entry} />
         {source && <RelatedExpense expense={source} />}
         <ReviewerNote note={source?.reviewerNote ?? null} />
@@ -115,7 +117,7 @@ export function ExpenseForm(origin: ExpenseOrigin): React.JSX.Element {
           onClose={doubt.close}
         />
       )}
-      <DiscardGuard unsaved={unsaved} />
+      <DiscardGuard unsaved={unsaved} discardDraft={draft.discard} />
     </Screen>
   );
 }

@@ -51,11 +51,53 @@ it('starts from a shift with its date, and takes another currency', async () => 
   expect(hasButton('New expense')).toBe(true);
 });
 
-it('asks before losing a receipt', async () => {
-  const { press } = await openScreen({ at: 'expenses/claim' });
+it('asks before losing a receipt, and keeps it for later or deletes it', async () => {
+  const { phone, press } = await openScreen({ at: 'expenses/claim' });
   await press('Take photo: Receipt');
   await press('Back');
   expectText('Discard your changes?');
+  await press('Finish later');
+  await press(/Unfinished expense/);
+  await press('Back');
+  await press('Discard');
+  expect(hasButton(/Unfinished expense/)).toBe(false);
+  expect(phone.keptFiles.size).toBe(0);
+});
+
+it('keeps a draft and its receipt when the system ends the app, until it is saved', async () => {
+  const { server, choose, fill, press, relaunch } = await openScreen({
+    at: 'expenses/claim',
+  });
+  await choose('Meals');
+  await fill('Amount', '8,4');
+  await press('Take photo: Receipt');
+  await relaunch();
+  expectText(/the draft that you left/);
+  await press('Save');
+  expect(server.received(endpoints.createExpense)).toMatchObject([
+    { category: 'meals', amount: '8.40', receiptKey: 'uploaded.jpg' },
+  ]);
+  await relaunch();
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
+});
+
+it('knows a copy that changed everything', async () => {
+  const expense = anExpense({ status: 'rejected', reviewerNote: 'Blurred.' });
+  const { server, fill, pickDate, press } = await openScreen({
+    at: 'expenses',
+    lists: { expenses: [expense] },
+  });
+  server.answer(endpoints.createExpense, anExpense);
+  await press(/Blurred/);
+  await press('Copy into a new claim');
+  await fill('Amount', '5');
+  await pickDate(/^Date/, '2027-06-01');
+  await press('Receipt: remove');
+  await press('Take photo: Receipt');
+  await press('Save');
+  await press(/Blurred/);
+  expectText('Your new claim');
+  expect(hasButton(/^Copy/)).toBe(false);
 });
 
 it('copies a rejected claim with its receipt, offline, and only once', async () => {

@@ -1,6 +1,8 @@
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useHadDraft } from '../../hooks/useDraftedForm';
 import { selectExpense } from '../../redux/selectors/expenses';
 import { selectShift } from '../../redux/selectors/shifts';
+import { draftKey } from '../../redux/types/outbox';
 import type { ScreenProps } from '../../types/routes';
 import { ExpenseForm } from './ExpenseForm';
 import { MissingExpense } from './MissingExpense';
@@ -11,14 +13,18 @@ export function ExpenseFormScreen({
   const { id, copyOf, shiftId } = route.params ?? {};
   const source = useAppSelector(state => selectExpense(state, id ?? copyOf));
   const shift = useAppSelector(state => selectShift(state, shiftId ?? ''));
-  if ((id ?? copyOf) && !source) {
+  const draftId = { kind: 'expense', params: { id, copyOf, shiftId } } as const;
+  // A draft outlives the expense that it began from, as a new one.
+  const hadDraft = useHadDraft(draftId);
+  if ((id ?? copyOf) && !source && !hadDraft) {
     return <MissingExpense />;
   }
   return (
     <ExpenseForm
-      key={source?.id ?? shift?.id}
+      key={`${draftKey(draftId)}/${source?.id ?? shift?.id}`}
+      draftId={draftId}
       source={source}
-      editing={Boolean(id)}
+      editing={Boolean(id && source)}
       shift={shift}
     />
   );

@@ -15,7 +15,7 @@ export const BASES = ['amount', 'distance'] as const;
 const UNIT = /\s*(km|kms|mi|miles?|millas?|kil[oó]met(?:re|er|ro)s?)\.?\s*$/i;
 
 const commonSchema = newExpenseSchema
-  .omit({ id: true, receiptKey: true })
+  .omit({ id: true, receiptKey: true, replacesId: true })
   .extend({
     receipt: z
       .custom<MediaSource | null>()

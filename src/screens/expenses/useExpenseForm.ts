@@ -5,16 +5,17 @@ import {
   similarExpense,
 } from '@callmark/contract';
 import { useState } from 'react';
+import * as z from 'zod';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { type DraftedForm, useDraftedForm } from '../../hooks/useDraftedForm';
 import type { MediaSource } from '../../hooks/useMediaUri';
 import { usePastDay } from '../../hooks/usePastDay';
-import { type SchemaForm, useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { useSignedIn } from '../../hooks/useSignedIn';
 import { selectLookalike } from '../../redux/selectors/expenses';
 import type { ShownExpense } from '../../redux/selectors/pending';
 import { selectPayRules } from '../../redux/selectors/records';
-import { isKeptFile } from '../../redux/types/outbox';
+import { isKeptFile, type RecordDraftId } from '../../redux/types/outbox';
 import {
   expenseSchemaFor,
   type TypedExpense,
@@ -22,6 +23,7 @@ import {
 } from './expense-schema';
 
 export interface ExpenseOrigin {
+  draftId: RecordDraftId;
   /** The expense that is edited or copied. */
   source: ShownExpense | undefined;
   editing: boolean;
@@ -32,16 +34,16 @@ export interface ExpenseOrigin {
 /** Stands for the source's receipt, which can move from the phone to the server while the form is open. */
 const UNCHANGED = 'unchanged';
 
-export function receiptOf<Value>(
-  value: Value,
+export function receiptOf(
+  value: MediaSource | null,
   source: ShownExpense | undefined,
-): Value | MediaSource {
-  return source && value === UNCHANGED
-    ? (source.entry?.receipt ?? source.receiptKey)
+): MediaSource | null {
+  return value === UNCHANGED
+    ? (source?.entry?.receipt ?? source?.receiptKey ?? null)
     : value;
 }
 
-interface ExpenseForm extends SchemaForm<TypedExpense, ValidExpense> {
+interface ExpenseForm extends DraftedForm<TypedExpense, ValidExpense> {
   /** Saving has stopped to ask whether this other expense is the same one. */
   doubt?: {
     lookalike: ShownExpense;
@@ -51,18 +53,27 @@ interface ExpenseForm extends SchemaForm<TypedExpense, ValidExpense> {
 }
 
 export function useExpenseForm(
-  { source, editing, shift }: ExpenseOrigin,
+  { draftId, source, editing, shift }: ExpenseOrigin,
   onSaved: () => void,
 ): ExpenseForm {
   const { outbox, expenses, clock, store } = useServices();
   const { currency, timezone } = useSignedIn().agency;
   const [lookalike, setLookalike] = useState<ShownExpense>();
   const edited = editing ? source : undefined;
-  const schema = expenseSchemaFor({
-    currency,
-    payRules: useAppSelector(selectPayRules),
-    checkDay: usePastDay(),
-  });
+  const replacesId = edited ? edited.replacesId : source?.id;
+  const schema = z
+    .custom<TypedExpense>()
+    .transform((typed): TypedExpense => ({
+      ...typed,
+      receipt: receiptOf(typed.receipt, source),
+    }))
+    .pipe(
+      expenseSchemaFor({
+        currency,
+        payRules: useAppSelector(selectPayRules),
+        checkDay: usePastDay(),
+      }),
+    );
 
   const [initial] = useState((): TypedExpense => {
     if (source) {
@@ -96,15 +107,18 @@ export function useExpenseForm(
     };
   });
 
-  const schemaForm = useSchemaForm(
+  const schemaForm = useDraftedForm(
+    draftId,
     schema,
     initial,
-    async ({ receipt: value, ...expense }) => {
-      const receipt = receiptOf(value, source);
+    async ({ receipt, ...expense }) => {
       if (edited && !edited.entry && !isKeptFile(receipt)) {
         await expenses.edit(edited.id, expense);
       } else {
-        await outbox.addExpense({ ...expense, receipt }, edited?.id);
+        await outbox.addExpense(
+          { ...expense, receipt, replacesId },
+          edited?.id,
+        );
       }
     },
     onSaved,

@@ -209,3 +209,33 @@ it('says when there is no such form', async () => {
   await openScreen({ at: 'shifts/gone/forms/constructor' });
   expectText('This form is not available');
 });
+
+it('asks what 1.250 means in Spanish', async () => {
+  const { phone, server, comeBack, fill, press } = await openForm([
+    field('Guests', 'number'),
+  ]);
+  phone.languages = ['es-ES'];
+  await comeBack();
+  await fill('Guests', '1.250');
+  await press('Enviar');
+  expectText(/puede indicar miles o decimales/);
+  expect(server.received(endpoints.submitForm)).toEqual([]);
+});
+
+it('shows refused answers that cannot be mended, though the form has gone', async () => {
+  const { server, shift, answerAll, editForm, press } = await openForm();
+  server.refuse(endpoints.submitForm, 'form_not_on_shift');
+  await answerAll();
+  await press('Submit');
+  server.lists.shifts = [{ ...shift, formIds: [], updatedAt: inMinutes(0) }];
+  await editForm([]);
+  await press('Back');
+  await press(/1 needs attention/);
+  expect(hasButton('Fix and resend')).toBe(false);
+  await press(/End of shift report/);
+  expectText('Station', 'Bar', 'No', /only on this phone/);
+  expect(hasButton('Till: view at full size')).toBe(true);
+  await press('Dismiss');
+  await press('Delete');
+  expectText('Everything is sent');
+});

@@ -2,12 +2,15 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useTranslation } from 'react-i18next';
 import { MissingRecord } from '../../components/layout/MissingRecord';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useLeaveWhenGone } from '../../hooks/useLeaveWhenGone';
+import { selectUnmendableSubmission } from '../../redux/selectors/mending';
 import { selectShownResponsesByForm } from '../../redux/selectors/pending';
 import { recordIn, selectFormsById } from '../../redux/selectors/records';
 import { selectShift } from '../../redux/selectors/shifts';
 import { formKey } from '../../redux/types/outbox';
 import type { ScreenProps } from '../../types/routes';
 import { FormFill } from './FormFill';
+import { RefusedForm } from './RefusedForm';
 import { SubmittedForm } from './SubmittedForm';
 
 export function FormScreen({
@@ -21,6 +24,19 @@ export function FormScreen({
   const response = useAppSelector(
     state => selectShownResponsesByForm(state)[formKey(params)],
   );
+  const unmendable = useLeaveWhenGone(
+    useAppSelector(state => selectUnmendableSubmission(state, params)),
+  );
+  if (unmendable) {
+    return (
+      <RefusedForm
+        entry={unmendable}
+        form={form}
+        shift={shift}
+        accepted={response?.entry ? undefined : response}
+      />
+    );
+  }
   if (response && !response.entry?.refusal) {
     return <SubmittedForm response={response} shift={shift} />;
   }

@@ -1,6 +1,7 @@
 import {
   faultsOf,
   type FormField,
+  type Language,
   newFormResponseSchema,
   readAnswers,
 } from '@callmark/contract';
@@ -56,6 +57,7 @@ export function fitAnswers(
 export function answerFaults(
   fields: readonly FormField[],
   answers: DraftAnswers,
+  language: Language,
 ): Map<string, string> {
   const given = Object.fromEntries(
     Object.entries(answers).map(([key, answer]) => [
@@ -66,6 +68,6 @@ export function answerFaults(
   const { error } = newFormResponseSchema.shape.answers.safeParse(given);
   return new Map([
     ...Object.entries(error ? faultsOf(error) : {}),
-    ...Object.entries(readAnswers(fields, given).faults),
+    ...Object.entries(readAnswers(fields, given, language).faults),
   ]);
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { type Action, useAction } from '../../hooks/useAction';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useFormat } from '../../hooks/useFormat';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { useWording } from '../../hooks/useWording';
@@ -33,6 +34,7 @@ export function useSubmission(
   const { outbox } = useServices();
   const toast = useToast();
   const wording = useWording();
+  const { language } = useFormat();
   const booked = useAppSelector(
     state => selectApplicationByShift(state)[shift.id]?.status === 'booked',
   );
@@ -42,7 +44,7 @@ export function useSubmission(
   const submit = useAction(async () => {
     Keyboard.dismiss();
     setAttempt(attempt + 1);
-    if (answerFaults(form.fields, answers).size > 0) {
+    if (answerFaults(form.fields, answers, language).size > 0) {
       return;
     }
     await outbox.submitForm({ shiftId: shift.id, formId: form.id, answers });
@@ -57,7 +59,7 @@ export function useSubmission(
     attempt,
     faults:
       attempt > 0 || triedBefore
-        ? answerFaults(form.fields, answers)
+        ? answerFaults(form.fields, answers, language)
         : new Map(),
     barred: cause && wording.refusal(cause),
   };

@@ -1,9 +1,11 @@
 import { type InboxNotification, notificationText } from '@callmark/contract';
+import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StatusPill } from '../../components/badges/StatusPill';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Tappable } from '../../components/buttons/Tappable';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -11,7 +13,10 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useEntrance } from '../../hooks/useEntrance';
 import { useFormat } from '../../hooks/useFormat';
 import { useServices } from '../../hooks/useServices';
-import { selectBanner } from '../../redux/selectors/alerts';
+import {
+  selectBanner,
+  selectOthersInBanner,
+} from '../../redux/selectors/alerts';
 import { HEADER_HEIGHT, radius, space } from '../../themes/metrics';
 import { useTheme } from '../../themes/theme';
 import { NotificationContent } from './NotificationContent';
@@ -29,6 +34,8 @@ function Banner({ notification }: BannerProps): React.JSX.Element {
   const { inbox, clock } = useServices();
   const { top } = useSafeAreaInsets();
   const offset = useEntrance(-space.xl);
+  const { navigate } = useNavigation();
+  const others = useAppSelector(selectOthersInBanner);
   const open = useOpenNotification(notification);
   const { title, body } = notificationText(notification, useFormat());
   useAnnouncement(`${title}. ${body}`);
@@ -51,10 +58,18 @@ function Banner({ notification }: BannerProps): React.JSX.Element {
         style={styles.face}
         onPress={() => {
           inbox.dismissBanner();
-          open();
+          if (others > 0) {
+            navigate('Inbox');
+          } else {
+            open();
+          }
         }}
       >
-        <NotificationContent notification={notification} maxLines={3} />
+        <NotificationContent brief notification={notification}>
+          {others > 0 && (
+            <StatusPill tone="accent" label={t('inbox.others', { others })} />
+          )}
+        </NotificationContent>
       </Tappable>
       <IconButton
         icon={X}
@@ -66,7 +81,7 @@ function Banner({ notification }: BannerProps): React.JSX.Element {
   );
 }
 
-/** A notification that arrives while the app is open. It stays in the inbox after it goes. */
+/** A notification that has just reached the phone. It stays in the inbox after it goes. */
 export function InboxBanner(): React.JSX.Element | null {
   const notification = useAppSelector(selectBanner);
   return (

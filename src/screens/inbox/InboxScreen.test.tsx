@@ -179,3 +179,37 @@ describe('one that arrives while the app is open', () => {
     expect(button('Inbox, 1 unread')).toBeOnTheScreen();
   });
 });
+
+it('raises one banner for what came with no signal, with the new time in it however long the title', async () => {
+  const before = {
+    ...shift,
+    title: 'Worshipful Company of Shipwrights '.repeat(5),
+  };
+  const { user, phone, server } = await renderApp({ at: 'pay' });
+  act(() => phone.setOnline(false));
+  await pass(1000);
+  server.lists.notifications = [
+    aNotification({
+      kind: 'shift_changed',
+      details: {
+        kind: 'shift_changed',
+        before,
+        shift: { ...before, ...inHours(74) },
+        currency: 'GBP',
+      },
+    }),
+    aNotification({
+      kind: 'new_shifts',
+      details: { kind: 'new_shifts', count: 3 },
+      createdAt: inHours(0).callTime,
+    }),
+  ];
+  act(() => phone.setOnline(true));
+  await pass(1000);
+  expect(button(/Shift changed/)).toHaveTextContent(
+    /\+1 more.*…: The time is now Thu 17 Jun, 12:00–17:00/,
+  );
+  await user.press(button(/Shift changed/));
+  await pass(500);
+  expect(hasButton(/New shifts/)).toBe(true);
+});

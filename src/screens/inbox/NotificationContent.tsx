@@ -1,4 +1,5 @@
 import {
+  briefNotificationText,
   type InboxNotification,
   knownDetails,
   type NotificationKind,
@@ -24,6 +25,7 @@ import { Stack } from '../../components/layout/Stack';
 import type { Glyph } from '../../components/text/Icon';
 import { Text } from '../../components/text/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { MAX_SCALE } from '../../themes/metrics';
 import type { Tone } from '../../themes/palettes';
 
 const LOOKS: Record<NotificationKind, [Glyph, Tone]> = {
@@ -50,17 +52,20 @@ const UNKNOWN_LOOK: [Glyph, Tone] = [Bell, 'info'];
 
 interface NotificationContentProps {
   notification: InboxNotification;
-  maxLines?: number;
+  /** For a banner, which must leave most of the screen in view. */
+  brief?: boolean;
   /** At the right of the title. */
   children?: ReactNode;
 }
 
 export function NotificationContent({
   notification,
-  maxLines,
+  brief,
   children,
 }: NotificationContentProps): React.JSX.Element {
-  const { title, body } = notificationText(notification, useFormat());
+  const word = brief ? briefNotificationText : notificationText;
+  const { title, body } = word(notification, useFormat());
+  const scale = brief ? 1.3 : MAX_SCALE;
   const details = knownDetails(notification);
   const [icon, tone] = details ? LOOKS[details.kind] : UNKNOWN_LOOK;
   const rejected =
@@ -70,10 +75,12 @@ export function NotificationContent({
       <IconDisc icon={icon} tone={rejected ? 'danger' : tone} />
       <Stack grow>
         <Row spread wrap gap="xs">
-          <Text variant="strong">{title}</Text>
+          <Text variant="strong" maxFontSizeMultiplier={scale}>
+            {title}
+          </Text>
           {children}
         </Row>
-        <Text variant="detail" color="muted" numberOfLines={maxLines}>
+        <Text variant="detail" color="muted" maxFontSizeMultiplier={scale}>
           {body}
         </Text>
       </Stack>

@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { Row } from '../../components/layout/Row';
-import { isClocking, type OutboxEntry } from '../../redux/types/outbox';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectCanMend } from '../../redux/selectors/mending';
+import type { OutboxEntry } from '../../redux/types/outbox';
 import { DismissButton } from './DismissButton';
 import { useEntry } from './useEntry';
 
@@ -14,11 +16,10 @@ export function EntryActions({ entry }: EntryActionsProps): React.JSX.Element {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { open } = useEntry(entry);
+  const canMend = useAppSelector(state => selectCanMend(state, entry));
   return (
     <Row wrap>
-      {entry.refusal && !isClocking(entry) && (
-        <Button small grow label={t('outbox.mend')} onPress={open} />
-      )}
+      {canMend && <Button small grow label={t('outbox.mend')} onPress={open} />}
       {!entry.refusal && entry.kind === 'expense' && (
         <Button
           small

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
+import { selectCanMend } from '../../redux/selectors/mending';
 import {
   selectFormsById,
   selectShiftsById,
@@ -10,7 +11,7 @@ import type { OutboxEntry } from '../../redux/types/outbox';
 interface EntryView {
   /** What tells it from others of its kind. */
   subject: string | undefined;
-  /** Goes to where it is shown, or where it is fixed once refused. */
+  /** Goes to where it is shown, or to where it is fixed if it can be. */
   open: () => void;
 }
 
@@ -19,7 +20,8 @@ export function useEntry(entry: OutboxEntry): EntryView {
   const format = useFormat();
   const shifts = useAppSelector(selectShiftsById);
   const forms = useAppSelector(selectFormsById);
-  const { id, refusal } = entry;
+  const canMend = useAppSelector(state => selectCanMend(state, entry));
+  const { id } = entry;
   switch (entry.kind) {
     case 'check_in':
     case 'check_out':
@@ -37,7 +39,7 @@ export function useEntry(entry: OutboxEntry): EntryView {
       return {
         subject: format.money(entry.amount, entry.currency),
         open: () =>
-          refusal
+          canMend
             ? navigate('ExpenseForm', { id })
             : navigate('Expense', { id }),
       };
@@ -45,7 +47,7 @@ export function useEntry(entry: OutboxEntry): EntryView {
       return {
         subject: entry.label,
         open: () =>
-          refusal
+          canMend
             ? navigate('DocumentForm', { id })
             : navigate('Document', { id }),
       };

@@ -1,13 +1,6 @@
-import {
-  type Day,
-  dayOf,
-  memoize,
-  type Moment,
-  startOfDay,
-  sumDecimals,
-  toIso,
-} from '@callmark/contract';
+import { type Day, dayOf, type Moment, sumDecimals } from '@callmark/contract';
 import type { Work } from '../../redux/selectors/work';
+import { firstOfMonth, startsIn } from '../../utils/agency-days';
 
 /** A month on the agency's calendar. Its bounds compare as text, so sorting records into it needs no time zone. */
 export interface Month {
@@ -15,16 +8,6 @@ export interface Month {
   holdsDay: (day: Day) => boolean;
   holdsInstant: (instant: string) => boolean;
 }
-
-/** The first day of the month that lies so many months from this day's. */
-export function firstOfMonth(day: Day, later = 0): Day {
-  const [year, month] = [Number(day.slice(0, 4)), Number(day.slice(5, 7))];
-  return toIso(Date.UTC(year, month - 1 + later)).slice(0, 10);
-}
-
-const startsIn = memoize((zone: string) =>
-  memoize((day: Day) => toIso(startOfDay(day, zone))),
-);
 
 export function monthOf(day: Day, zone: string): Month {
   const [firstDay, next] = [firstOfMonth(day), firstOfMonth(day, 1)];

@@ -141,3 +141,15 @@ it.each(['shifts/unknown', 'shifts/constructor', 'shifts/unknown/check/in'])(
     expect(screen.getByText('This shift is not available')).toBeOnTheScreen();
   },
 );
+
+it('gives the year of a shift in another, and the day before when check-in opens then', async () => {
+  const shift = aShift({
+    callTime: '2028-02-01T00:30:00.000Z',
+    endTime: '2028-02-01T06:00:00.000Z',
+  });
+  await renderApp({ at: `shifts/${shift.id}`, lists: bookedOn(shift) });
+  expect(screen.getByText(/1 February 2028/)).toBeOnTheScreen();
+  expect(
+    screen.getByText('Check-in opens at 23:30 on Mon 31 Jan 2028'),
+  ).toBeOnTheScreen();
+});

@@ -14,6 +14,7 @@ import type { TabProps } from '../../types/routes';
 import { ExpiringDocuments } from '../documents/ExpiringDocuments';
 import { OutstandingForms } from '../forms/OutstandingForms';
 import { RemindersOffer } from '../inbox/RemindersOffer';
+import { UnfinishedDrafts } from '../outbox/UnfinishedDrafts';
 import { Backdrop } from './booked/Backdrop';
 import { FirstSteps } from './booked/FirstSteps';
 import { MissingCheckOut } from './booked/MissingCheckOut';
@@ -50,6 +51,7 @@ export function ShiftsScreen({
             </Backdrop>
             <Stack gap="md">
               {next && <NextShiftCard key={next.shift.id} {...next} />}
+              <UnfinishedDrafts />
               <OffersLink />
               {unfinished.map(shift => (
                 <MissingCheckOut key={shift.id} shift={shift} />

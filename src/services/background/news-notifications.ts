@@ -30,7 +30,9 @@ export function notificationsFor(
     const body = t('inbox.news.many', { total: ids.length });
     return [{ ...summary, title: agency.name, body }];
   }
-  const format = createFormat(language, agency.timezone);
+  const format = createFormat(language, agency.timezone, {
+    namesOtherYears: true,
+  });
   return ids
     .flatMap(id => selectNotificationsById(state)[id] ?? [])
     .map(news => {

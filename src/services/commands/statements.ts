@@ -1,5 +1,6 @@
 import { endpoints, type Payment } from '@callmark/contract';
 import type { FileContents } from '../../device/files';
+import { fromDataUri } from '../../utils/data-uri';
 import type { Context } from '../context';
 
 /** A payment's PDF statement. It is fetched each time, so it shows the payment as it now stands. */
@@ -19,7 +20,7 @@ export function createStatements({ api, device }: Context): Statements {
       // A period can have several payments.
       name: `callmark-${periodEnd}-${id.slice(0, 8)}.pdf`,
       mimeType: 'application/pdf',
-      base64: dataUri.slice(dataUri.indexOf(',') + 1),
+      base64: fromDataUri(dataUri).base64,
     };
   }
 

@@ -3,9 +3,10 @@ import { draftRemoved, draftsPut } from '../../redux/reducers/drafts';
 import { selectDrafts } from '../../redux/selectors/outbox';
 import { selectFormResponses } from '../../redux/selectors/records';
 import {
-  type Draft,
-  draftSchema,
-  formKey,
+  type AnyDraft,
+  anyDraftSchema,
+  type DraftId,
+  draftKey,
   photosOf,
 } from '../../redux/types/outbox';
 import type { Context } from '../context';
@@ -15,8 +16,8 @@ import { releaseFiles } from '../storage/kept-files';
 
 export interface Drafts {
   /** In the store at once. Resolves when on disk, and rejects if storage fails. */
-  save: (draft: Draft) => Promise<void>;
-  discard: (of: Omit<Draft, 'answers'>) => Promise<void>;
+  save: (draft: AnyDraft) => Promise<void>;
+  discard: (of: DraftId) => Promise<void>;
 }
 
 interface DraftService extends Drafts {
@@ -32,7 +33,7 @@ export function createDrafts(context: Context): DraftService {
 
   const discard: Drafts['discard'] = async of => {
     const userId = requireAccount(store).profile.id;
-    const key = formKey(of);
+    const key = draftKey(of);
     const draft = selectDrafts(store.getState())[key];
     store.dispatch(draftRemoved(key));
     await serially(() => itemStore.remove(userId, key));
@@ -47,9 +48,9 @@ export function createDrafts(context: Context): DraftService {
     async save(typed) {
       const userId = requireAccount(store).profile.id;
       // A copy, because the store freezes what it holds.
-      const draft = draftSchema.parse(typed);
+      const draft = anyDraftSchema.parse(typed);
       store.dispatch(draftsPut([draft]));
-      await serially(() => itemStore.put(userId, formKey(draft), draft));
+      await serially(() => itemStore.put(userId, draftKey(draft), draft));
       await Promise.all(photosOf(draft).map(device.files.ensureStored));
     },
 
@@ -57,7 +58,7 @@ export function createDrafts(context: Context): DraftService {
       const { items } = await serially(() => itemStore.read(userId));
       if (isCurrentUser(store, userId)) {
         const saved = selectDrafts(store.getState());
-        store.dispatch(draftsPut(items.filter(each => !saved[formKey(each)])));
+        store.dispatch(draftsPut(items.filter(each => !saved[draftKey(each)])));
       }
     },
 
@@ -65,7 +66,7 @@ export function createDrafts(context: Context): DraftService {
       const drafts = selectDrafts(store.getState());
       await Promise.all(
         selectFormResponses(store.getState())
-          .filter(response => drafts[formKey(response)])
+          .filter(response => drafts[draftKey(response)])
           .map(discard),
       );
     },

@@ -1,6 +1,7 @@
 import { endpoints, eventFor } from '@callmark/contract';
 import { expect } from 'vitest';
 import { type TestAgency, type TestTalent } from '../../../server/test/actors';
+import { reviewOf } from '../../../server/test/paperwork';
 import { it, refusal } from '../../../test/app-fixtures';
 import {
   selectBanner,
@@ -44,6 +45,25 @@ it('shows no banner over the lock', async ({ app, agency, talent }) => {
   await app.relaunch();
   app.phone.receivePush(await bookedEvent(agency, talent));
   expect(app.select(selectBanner)).toBeNull();
+});
+
+it('raises no banner for the first sync, and holds one until the app is back in front', async ({
+  app,
+  agency,
+  talent,
+}) => {
+  await app.session.signOut();
+  await agency.addBooking(talent);
+  await app.signIn(talent);
+  expect(app.select(selectBanner)).toBeNull();
+
+  app.phone.moveTo('background');
+  await reviewOf('Expense')(agency, await talent.addExpense());
+  await app.sync.refresh();
+  expect(app.select(selectBanner)).toBeNull();
+  app.phone.moveTo('foreground');
+  await app.idle();
+  expect(app.select(selectBanner)).toMatchObject({ kind: 'expense_reviewed' });
 });
 
 it('marks read offline, and tells the server after a restart', async ({

@@ -11,8 +11,6 @@ import {
   recordAnswered,
 } from '../../redux/reducers/cache';
 import { selectIsOnline } from '../../redux/selectors/connection';
-import { selectNotificationsById } from '../../redux/selectors/records';
-import { selectSessionStatus } from '../../redux/selectors/session';
 import { coalesce } from '../../utils/concurrency';
 import type { Context } from '../context';
 import { isCurrentUser } from '../session/signed-in';
@@ -66,11 +64,6 @@ export function createInbox(
       }
       received.add(record.id);
       store.dispatch(recordAnswered({ list: 'notifications', record }));
-      const state = store.getState();
-      const read = selectNotificationsById(state)[record.id]?.read;
-      if (!read && selectSessionStatus(state) === 'signed_in') {
-        store.dispatch(bannerSet(record));
-      }
       if (callsForSync(event)) {
         void sync.refresh();
       }

@@ -1,17 +1,27 @@
 import type { KeptFile } from '../../device/files';
 import type { Context } from '../context';
+import { requireAccount } from '../session/signed-in';
 
-/** About twenty photos. */
+/** About twenty photos, of those too old to be kept as files. */
 const MAX_CHARACTERS = 8_000_000;
 
 export interface MediaLoader {
   /** An address that `Image` can show, for a media key or a file still on the phone. */
   uri: (source: string | KeptFile) => Promise<string>;
+  /** Shows a PDF in the system's viewer, under this name. False when no app on the phone can. */
+  openPdf: (source: string | KeptFile, name: string) => Promise<boolean>;
+}
+
+/** A name that somebody typed, as one that a file system takes. */
+function pdfFileName(name: string): string {
+  const stem = name.replace(/\.pdf$/i, '').replace(/[\s/\\:*?"<>|%#.]+/g, ' ');
+  return `${[...stem].slice(0, 60).join('').trim() || 'Callmark'}.pdf`;
 }
 
 export function createMedia({
   api,
   device,
+  store,
 }: Context): MediaLoader & { clear: () => void } {
   /** The least recently used comes first. */
   const cache = new Map<string, { uri: Promise<string>; length: number }>();
@@ -41,9 +51,24 @@ export function createMedia({
     }
   }
 
+  const addressOf: MediaLoader['uri'] = async source => {
+    if (typeof source !== 'string') {
+      return device.files.uri(source.name);
+    }
+    const downloads = device.files.downloadsOf(
+      requireAccount(store).profile.id,
+    );
+    return (await downloads.find(source)) ?? load(source);
+  };
+
   return {
-    uri: source =>
-      typeof source === 'string' ? load(source) : device.files.uri(source.name),
+    uri: addressOf,
+    openPdf: async (source, name) =>
+      device.files.open({
+        name: pdfFileName(name),
+        mimeType: 'application/pdf',
+        base64: await device.files.read(await addressOf(source)),
+      }),
     clear: () => cache.clear(),
   };
 }

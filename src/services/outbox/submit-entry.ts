@@ -64,7 +64,7 @@ async function createRecord(
       const body = { ...expense, distance, receiptKey };
       const stored = await api.call(
         endpoints.createExpense,
-        { body: { ...body, id } },
+        { body: { ...body, id, replacesId: entry.replacesId } },
         OPTIONS,
       );
       const differs = Object.entries(body).some(

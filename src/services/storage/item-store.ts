@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import type { KeyValueStorage } from '../../device/storage';
 import {
-  type Draft,
-  draftSchema,
+  type AnyDraft,
+  anyDraftSchema,
   type OutboxEntry,
   outboxEntrySchema,
 } from '../../redux/types/outbox';
@@ -81,5 +81,5 @@ export const outboxItemStore = (
 ): ItemStore<OutboxEntry> =>
   createItemStore(storage, 'outbox', outboxEntrySchema);
 
-export const draftItemStore = (storage: KeyValueStorage): ItemStore<Draft> =>
-  createItemStore(storage, 'draft', draftSchema);
+export const draftItemStore = (storage: KeyValueStorage): ItemStore<AnyDraft> =>
+  createItemStore(storage, 'draft', anyDraftSchema);

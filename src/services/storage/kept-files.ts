@@ -1,7 +1,7 @@
 import type { KeptFile } from '../../device/files';
 import { selectDrafts, selectOutbox } from '../../redux/selectors/outbox';
 import {
-  type Draft,
+  type AnyDraft,
   filesOf,
   type OutboxEntry,
   photosOf,
@@ -12,7 +12,7 @@ import { draftItemStore, outboxItemStore } from './item-store';
 async function removeUnused(
   { device, report }: Context,
   names: string[],
-  users: { entries: readonly OutboxEntry[]; drafts: Draft[] },
+  users: { entries: readonly OutboxEntry[]; drafts: AnyDraft[] },
 ): Promise<void> {
   const inUse = new Set(
     [...users.entries.flatMap(filesOf), ...users.drafts.flatMap(photosOf)].map(

@@ -25,8 +25,8 @@ export const moneyEndpoints = {
     body: expenseRequestSchema,
     response: expenseSchema,
     description:
-      'Give an `amount` or, for travel, a `distance`, which is priced at the mileage rate of its date. The same picture, date and amount as an expense that was not rejected is `duplicate`. With another picture it is saved, and `similarToId` names the first.',
-    refusals: ['unknown_media', 'wrong_type', 'duplicate'],
+      'Give an `amount` or, for travel, a `distance`, which is priced at the mileage rate of its date. The same picture, date and amount as an expense that was not rejected is `duplicate`. With another picture it is saved, and `similarToId` names the first. `replacesId` names a rejected expense that this one claims again, which can be done once.',
+    refusals: ['unknown_media', 'wrong_type', 'duplicate', 'wrong_state'],
   }),
   editExpense: background('PATCH', '/expenses/:id', {
     summary: 'Edit an expense that is not yet reviewed',

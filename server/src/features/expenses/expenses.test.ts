@@ -296,3 +296,27 @@ it('prices a distance at the rate of its date', async ({
     });
   }
 });
+
+it('takes one copy of a rejected expense, and none of any other', async ({
+  agency,
+  talent,
+}) => {
+  const original = await talent.addExpense();
+  const copy = (amount, id?) =>
+    talent.addExpense({ id, amount, replacesId: original.id });
+  await expect(copy('1')).rejects.toMatchObject({ code: 'wrong_state' });
+
+  await reviewOf('Expense')(agency, original, 'rejected', 'Too much.');
+  const id = randomUUID();
+  expect(await copy('2', id)).toMatchObject({ replacesId: original.id });
+  expect(await copy('2', id)).toMatchObject({ id });
+  await expect(copy('3')).rejects.toMatchObject({ code: 'wrong_state' });
+  await expect(reviewOf('Expense')(agency, original)).rejects.toMatchObject({
+    code: 'duplicate',
+  });
+
+  const other = await agency.addTalent();
+  await expect(
+    other.addExpense({ replacesId: original.id }),
+  ).rejects.toMatchObject({ code: 'not_found' });
+});

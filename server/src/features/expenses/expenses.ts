@@ -46,6 +46,18 @@ async function check(
   await requireOwnFiles(tx, caller, [receiptKey], 'photo');
 }
 
+/** Lock the person first. */
+async function checkReplaceable(
+  tx: Database,
+  caller: TalentCaller,
+  id: string,
+): Promise<void> {
+  const { status } = await lockRecord(tx, expenseList, caller, id);
+  refuseIf(status === 'rejected' ? null : 'expense_not_rejected');
+  const copies = await tx.$count(expenses, eq(expenses.replacesId, id));
+  refuseIf(copies > 0 ? 'expense_already_copied' : null);
+}
+
 export function createExpense(
   { db, settings }: Context,
   caller: TalentCaller,
@@ -55,6 +67,9 @@ export function createExpense(
   return createRecord(db, expenseList, caller, expense.id, async tx => {
     await lockPerson(tx, caller.talentId);
     await check(tx, caller, expense);
+    if (expense.replacesId) {
+      await checkReplaceable(tx, caller, expense.replacesId);
+    }
     const amount = await amountOf(tx, caller.agency, { ...expense, currency });
     const draft = { ...expense, ...ownerOf(caller), id, currency, amount };
     const similarToId = await findLookalike(tx, settings.MEDIA_DIR, draft);

@@ -80,13 +80,20 @@ export async function refreshLookalikes(
 
 const twin = alias(expenses, 'twin');
 
-/** Whether another expense for which `counts` holds has the same receipt, date and amount. */
+/** Whether another expense for which `counts` holds is its copy or its original, or has the same receipt, date and amount. */
 export function hasTwin(counts: (other: typeof twin) => SQL): SQL {
   const [own, theirs] = [expenses, twin].map(
     ({ talentId, date, amount, currency, receiptKey }) =>
       sql`(${talentId}, ${date}, ${amount}, ${currency},
         (select ${media.sha256} from ${media} where ${media.key} = ${receiptKey}))`,
   );
-  return sql`exists (select from ${expenses} ${twin}
-    where ${theirs} = ${own} and ${twin.id} <> ${expenses.id} and ${counts(twin)})`;
+  const links = [
+    sql`${theirs} = ${own} and ${twin.id} <> ${expenses.id}`,
+    eq(twin.replacesId, expenses.id),
+    eq(twin.id, expenses.replacesId),
+  ].map(
+    link =>
+      sql`exists (select from ${expenses} ${twin} where ${link} and ${counts(twin)})`,
+  );
+  return sql`(${sql.join(links, sql` or `)})`;
 }

@@ -1,6 +1,14 @@
 import { EXPENSE_CATEGORIES, EXPENSE_STATUSES } from '@callmark/contract';
 import { sql } from 'drizzle-orm';
-import { check, date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  check,
+  date,
+  index,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { decimal, instant, isOneOf } from '../../platform/db/columns';
 import { mediaReference } from '../media/tables';
 import { shiftReference } from '../shifts/tables';
@@ -20,12 +28,16 @@ export const expenses = pgTable(
     distance: decimal(),
     editedAt: instant(),
     similarToId: uuid(),
+    replacesId: uuid(),
     status: text({ enum: EXPENSE_STATUSES }).notNull().default('submitted'),
   },
   table => [
     ...ownedConstraints('expenses', table),
     index('expenses_by_day').on(table.agencyId, table.date),
     index('expenses_by_shift').on(table.shiftId),
+    uniqueIndex('expenses_one_copy')
+      .on(table.replacesId)
+      .where(sql`${table.replacesId} is not null`),
     shiftReference('expenses', table),
     mediaReference('expenses', table.talentId, table.receiptKey),
     check('expenses_amount', sql`${table.amount} between 0.01 and 10000`),

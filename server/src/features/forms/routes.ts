@@ -1,5 +1,6 @@
 import { agencyEndpoints, endpoints } from '@callmark/contract';
 import type { Context } from '../../platform/context';
+import { languageOf } from '../../platform/http/errors';
 import type { Route } from '../../platform/http/route';
 import { createList } from '../../platform/lists/list';
 import { createRecord } from '../../platform/lists/records';
@@ -29,7 +30,7 @@ export function formRoutes(route: Route, { db }: Context): void {
   const listResponses = createList(db, formResponseList);
   route(endpoints.listFormResponses, listResponses);
   route(agencyEndpoints.listFormResponses, listResponses);
-  route(endpoints.submitForm, ({ caller, body }) =>
-    submitForm(db, caller, body),
+  route(endpoints.submitForm, ({ caller, body, request }) =>
+    submitForm(db, caller, body, languageOf(request)),
   );
 }

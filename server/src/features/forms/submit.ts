@@ -4,6 +4,7 @@ import {
   type endpoints,
   type Form,
   type FormResponse,
+  type Language,
   readAnswers,
   whyNotFillForm,
 } from '@callmark/contract';
@@ -41,8 +42,12 @@ async function formToFill(
   return versionOf(tx, form, formUpdatedAt);
 }
 
-function checkedAnswers(form: Form, given: Submission['answers']): Answers {
-  const { answers, faults } = readAnswers(form.fields, given);
+function checkedAnswers(
+  form: Form,
+  given: Submission['answers'],
+  language: Language,
+): Answers {
+  const { answers, faults } = readAnswers(form.fields, given, language);
   const byPath = Object.entries(faults).map(([key, fault]) => [
     `answers.${key}`,
     fault,
@@ -57,10 +62,11 @@ export function submitForm(
   db: Database,
   caller: TalentCaller,
   submission: Submission,
+  language: Language,
 ): Promise<FormResponse> {
   return createRecord(db, formResponseList, caller, submission.id, async tx => {
     const form = await formToFill(tx, caller, submission);
-    const answers = checkedAnswers(form, submission.answers);
+    const answers = checkedAnswers(form, submission.answers, language);
     const photos = await requireOwnFiles(
       tx,
       caller,

@@ -94,7 +94,7 @@ export function wordNews(
   language: Language,
   zone: string,
 ): MailContent | null {
-  const format = createFormat(language, zone);
+  const format = createFormat(language, zone, { namesOtherYears: true });
   const wording = MAIL_WORDING[language];
   const listed = all
     .slice(0, MAX_LISTED)

@@ -23,3 +23,8 @@ const EXTENSIONS: Record<string, string> = {
 export function fileName(id: string, mimeType: string): string {
   return `${id}.${EXTENSIONS[mimeType] ?? 'bin'}`;
 }
+
+/** What `fileName` was given. */
+export function idOf(name: string): string {
+  return name.slice(0, name.lastIndexOf('.'));
+}

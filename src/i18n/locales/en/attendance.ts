@@ -17,6 +17,8 @@ export const attendance = {
     at: 'Checked out at {{time}}',
     photo: 'Leaving photo',
   },
+  idle: { short: 'Next' },
+  none: { short: 'Find' },
   button: {
     in: 'Check in to {{title}}',
     out: 'Check out of {{title}}',

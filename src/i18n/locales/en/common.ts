@@ -35,6 +35,14 @@ export const common = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  draft: {
+    expense: 'Unfinished expense',
+    document: 'Unfinished document',
+    finish: 'Not sent. Tap to finish it',
+    keep: 'Finish later',
+    resumed: 'This is the draft that you left unfinished.',
+    restart: 'Start again',
+  },
   photo: {
     view: '{{label}}: view at full size',
     unavailable: '{{label}}: not available right now',
@@ -52,6 +60,10 @@ export const common = {
     denied:
       'Callmark is not allowed to open that. Allow it in your settings, then come back.',
     pdfName: 'PDF document',
+    open: 'Open PDF',
+    opening: 'Opening…',
+    noViewer:
+      'No app on this phone can show a PDF. Install one, then try again.',
     megabytes: '{{size}} MB',
   },
   lookup: {

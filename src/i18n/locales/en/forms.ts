@@ -27,6 +27,9 @@ export const forms = {
   completed: 'Form completed',
   submittedAt: 'Submitted {{date}}, {{time}}',
   readOnly: 'These answers can no longer be changed.',
+  onlyHere:
+    'These answers are only on this phone, and stay here until you dismiss them.',
+  accepted: 'The answers that your agency has',
   unanswered: 'Not answered',
   missing: 'This form is not available',
   missingDetail: 'Your agency may have removed it. Refresh to look again.',

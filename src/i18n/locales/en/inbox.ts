@@ -2,6 +2,7 @@ export const inbox = {
   title: 'Inbox',
   bell: 'Inbox, {{unread}} unread',
   unread: 'New',
+  others: '+{{others}} more',
   markAllRead: 'Mark all as read',
   empty: 'No notifications yet',
   emptyDetail:

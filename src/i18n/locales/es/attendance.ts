@@ -17,6 +17,8 @@ export const attendance = {
     at: 'Salida a las {{time}}',
     photo: 'Foto de salida',
   },
+  idle: { short: 'Próximo' },
+  none: { short: 'Buscar' },
   button: {
     in: 'Entrar: fichar en {{title}}',
     out: 'Salir: fichar en {{title}}',

@@ -35,6 +35,14 @@ export const common = {
     confirm: 'Descartar',
     cancel: 'Seguir editando',
   },
+  draft: {
+    expense: 'Gasto sin terminar',
+    document: 'Documento sin terminar',
+    finish: 'Sin enviar. Toca para terminarlo',
+    keep: 'Terminar más tarde',
+    resumed: 'Este es el borrador que dejaste sin terminar.',
+    restart: 'Empezar de nuevo',
+  },
   photo: {
     view: '{{label}}: ver a tamaño completo',
     unavailable: '{{label}}: ahora no se puede mostrar',
@@ -52,6 +60,10 @@ export const common = {
     denied:
       'Callmark no tiene permiso para abrirlo. Permítelo en los ajustes y vuelve.',
     pdfName: 'Documento PDF',
+    open: 'Abrir PDF',
+    opening: 'Abriendo…',
+    noViewer:
+      'Ninguna aplicación de este teléfono abre PDF. Instala una y vuelve a intentarlo.',
     megabytes: '{{size}} MB',
   },
   lookup: {

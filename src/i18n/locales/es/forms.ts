@@ -27,6 +27,9 @@ export const forms = {
   completed: 'Formulario completado',
   submittedAt: 'Enviado el {{date}}, {{time}}',
   readOnly: 'Estas respuestas ya no se pueden cambiar.',
+  onlyHere:
+    'Estas respuestas solo están en este teléfono y seguirán aquí hasta que las descartes.',
+  accepted: 'Las respuestas que tiene tu agencia',
   unanswered: 'Sin responder',
   missing: 'Este formulario no está disponible',
   missingDetail:

@@ -2,6 +2,7 @@ export const inbox = {
   title: 'Avisos',
   bell: 'Avisos, {{unread}} sin leer',
   unread: 'Nuevo',
+  others: '+{{others}} más',
   markAllRead: 'Marcar todo como leído',
   empty: 'Aún no hay avisos',
   emptyDetail:

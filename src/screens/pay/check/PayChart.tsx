@@ -14,7 +14,7 @@ import {
   selectShiftsById,
 } from '../../../redux/selectors/records';
 import { space } from '../../../themes/metrics';
-import { firstOfMonth } from '../months';
+import { firstOfMonth } from '../../../utils/agency-days';
 import { usePayWords } from '../usePayWords';
 import { MonthBar } from './MonthBar';
 import { figuresIn, type MonthPay, payByMonth } from './pay-by-month';

@@ -11,7 +11,8 @@ import {
   type PayCheck,
 } from '../../../redux/selectors/pay-check';
 import type { Lists } from '../../../redux/types/cache';
-import { firstOfMonth, type Month, monthOf } from '../months';
+import { firstOfMonth } from '../../../utils/agency-days';
+import { type Month, monthOf } from '../months';
 
 const MONTHS_SHOWN = 6;
 

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Initials } from '../../../components/badges/Initials';
+import { IconButton } from '../../../components/buttons/IconButton';
 import { RefreshButton } from '../../../components/buttons/RefreshButton';
 import { Tappable } from '../../../components/buttons/Tappable';
 import { Row } from '../../../components/layout/Row';
@@ -10,6 +12,7 @@ import { Stack } from '../../../components/layout/Stack';
 import { Text } from '../../../components/text/Text';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useFormat } from '../../../hooks/useFormat';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useNow } from '../../../hooks/useNow';
 import { useSignedIn } from '../../../hooks/useSignedIn';
 import { selectIsOnline } from '../../../redux/selectors/connection';
@@ -36,6 +39,7 @@ export function ShiftsHeader({
   const format = useFormat();
   const now = useNow();
   const online = useAppSelector(selectIsOnline);
+  const isCompact = useIsCompact();
   const height = useShiftsHeaderHeight();
   const opacity = scrolled.interpolate({
     inputRange: [0, HEADER_HEIGHT],
@@ -53,22 +57,25 @@ export function ShiftsHeader({
         ]}
       />
       <Row gap="xs" style={styles.bar}>
-        <Tappable
-          aria-label={t(online ? 'shifts.you.online' : 'shifts.you.offline')}
-          onPress={() => navigation.navigate('Home', { screen: 'Profile' })}
-        >
-          <Initials person={profile} size={TARGET} />
-          <View
-            style={[
-              styles.dot,
-              {
-                backgroundColor: online ? colors.accentFill : colors.warning,
-                borderColor: colors.page,
-              },
-            ]}
-          />
-        </Tappable>
-        <Stack grow style={styles.words}>
+        {!isCompact && (
+          <Tappable
+            style={styles.person}
+            aria-label={t(online ? 'shifts.you.online' : 'shifts.you.offline')}
+            onPress={() => navigation.navigate('Home', { screen: 'Profile' })}
+          >
+            <Initials person={profile} size={TARGET} />
+            <View
+              style={[
+                styles.dot,
+                {
+                  backgroundColor: online ? colors.accentFill : colors.warning,
+                  borderColor: colors.page,
+                },
+              ]}
+            />
+          </Tappable>
+        )}
+        <Stack grow>
           <Text
             role="heading"
             variant="heading"
@@ -86,6 +93,11 @@ export function ShiftsHeader({
             {agency.name}
           </Text>
         </Stack>
+        <IconButton
+          icon={CalendarDays}
+          label={t('calendar.show')}
+          onPress={() => navigation.navigate('Calendar')}
+        />
         <RefreshButton />
         <InboxBell />
       </Row>
@@ -103,7 +115,7 @@ const styles = StyleSheet.create({
   },
   ground: { borderBottomWidth: StyleSheet.hairlineWidth },
   bar: { height: HEADER_HEIGHT, paddingLeft: space.lg, paddingRight: space.sm },
-  words: { paddingLeft: space.sm },
+  person: { marginRight: space.sm },
   dot: {
     position: 'absolute',
     right: -1,

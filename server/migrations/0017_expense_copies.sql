@@ -1,0 +1,2 @@
+ALTER TABLE "expenses" ADD COLUMN "replaces_id" uuid;--> statement-breakpoint
+CREATE UNIQUE INDEX "expenses_one_copy" ON "expenses" USING btree ("replaces_id") WHERE "expenses"."replaces_id" is not null;
