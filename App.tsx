@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -19,12 +19,14 @@ export function App({ services }: AppProps): React.JSX.Element {
   useEffect(() => {
     void services.start();
   }, [services]);
+  const { onShow, shown } = services.agencies;
+  const onScreen = useSyncExternalStore(onShow, shown);
 
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ServicesContext value={services}>
-          <Provider store={services.store}>
+        <ServicesContext value={onScreen}>
+          <Provider store={onScreen.store}>
             <Appearance>
               <Root />
             </Appearance>

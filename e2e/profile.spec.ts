@@ -63,7 +63,7 @@ test('changing the password needs the current one', async ({
   ).toMatchObject({ profile: { id: talent.id } });
 });
 
-test('a deletion request reaches the agency, and lets the person sign out', async ({
+test('a deletion request takes a double tap as one, can be withdrawn, and lets the person sign out', async ({
   page,
   agency,
   talent,
@@ -72,13 +72,23 @@ test('a deletion request reaches the agency, and lets the person sign out', asyn
   const sheet = page.getByRole('dialog');
   await openApp('/profile');
   await page.getByRole('button', { name: 'Request data deletion' }).click();
-  await sheet.getByRole('button', { name: 'Request deletion' }).click();
+  await sheet
+    .getByRole('button', { name: 'Request deletion' })
+    .dblclick({ delay: 60 });
   await expect(page.getByText('Your agency will process this')).toBeVisible();
   await expectAccessible(page);
   expect(await agency.call(agencyEndpoints.listTalent, {})).toMatchObject({
     items: [{ id: talent.id, deletionRequestedAt: expect.any(String) }],
   });
 
+  await sheet.getByRole('button', { name: 'Withdraw my request' }).click();
+  await expect(page.getByText('Request withdrawn')).toBeVisible();
+  expect(await talent.call(endpoints.getProfile, {})).toMatchObject({
+    deletionRequestedAt: null,
+  });
+
+  await page.getByRole('button', { name: 'Request data deletion' }).click();
+  await sheet.getByRole('button', { name: 'Request deletion' }).click();
   await sheet.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByText('Welcome to Callmark')).toBeVisible();
 });
@@ -108,8 +118,9 @@ test("downloading one's data saves a file of one's own records", async ({
   });
 });
 
-test('a calendar link serves the booked shifts until another is made', async ({
+test('a calendar link serves the booked shifts until it is replaced or ended, and shows as live after a restart', async ({
   page,
+  phone,
   agency,
   talent,
   openApp,
@@ -126,4 +137,11 @@ test('a calendar link serves the booked shifts until another is made', async ({
   await page.getByRole('button', { name: 'make another' }).click();
   await expect(link).not.toHaveText(first);
   expect((await fetch(first)).status).toBe(404);
+
+  const second = await link.innerText();
+  await phone.launch('/profile');
+  await page.getByRole('button', { name: 'Your link is live' }).click();
+  await page.getByRole('button', { name: 'End the link' }).click();
+  await expect(page.getByText('Your link is live')).toBeHidden();
+  expect((await fetch(second)).status).toBe(404);
 });

@@ -19,6 +19,7 @@ import type {
   PermissionState,
 } from '../src/device/permissions';
 import type { Picked } from '../src/device/pickers';
+import { SLOTS } from '../src/device/slots';
 import { createSystemSheets } from '../src/device/system-sheets';
 import type { Biometry, Tokens, Vault } from '../src/device/vault';
 import { fromDataUri, toDataUri } from '../src/utils/data-uri';
@@ -57,6 +58,9 @@ function newId() {
   );
 }
 
+/** Tokens that were saved together have the same `item`, and need one prompt. */
+type Stored = { tokens: Tokens; gated: boolean; item?: string } | null;
+
 /** What the phone holds and how it will answer. Tests read and set these freely. */
 function createState() {
   return {
@@ -73,7 +77,8 @@ function createState() {
     theme: 'system',
     punctual: true,
     systemSheets: createSystemSheets(),
-    vault: null as { tokens: Tokens; gated: boolean } | null,
+    vault: null as Stored,
+    secondVault: null as Stored,
     biometry: null as Biometry | null,
     promptAnswer: 'pass' as 'pass' | 'cancelled' | 'failed' | 'locked_out',
     prompts: 0,
@@ -100,8 +105,8 @@ function createState() {
     >,
     /** Links, `directions:LAT,LNG` and `share:TEXT`. */
     opened: [] as string[],
-    reminders: [] as Reminder[],
-    shownNotifications: [] as LocalNotification[],
+    reminders: [] as (Reminder & Tapped)[],
+    shownNotifications: [] as (LocalNotification & Tapped)[],
     inBackground: false,
     backgroundTokens: new Map<string, string>(),
     /** The system gives the app time. */
@@ -190,23 +195,29 @@ function memoryFiles(state: State): Files {
 }
 
 function memoryVault(state: State): Vault {
+  const keys = { first: 'vault', second: 'secondVault' } as const;
   return {
     biometry: async () => state.biometry,
     async save(tokens, { gated }) {
-      state.vault = { tokens, gated };
-    },
-    async open() {
-      if (!state.vault) {
-        return { outcome: 'empty' };
+      const item = newId();
+      for (const slot of SLOTS.filter(each => tokens[each])) {
+        state[keys[slot]] = { tokens: tokens[slot]!, gated, item };
       }
-      const { tokens, gated } = state.vault;
-      state.prompts += Number(gated);
-      return gated && state.promptAnswer !== 'pass'
+    },
+    async open(slots) {
+      const gated = slots
+        .map(slot => state[keys[slot]])
+        .filter(stored => stored?.gated);
+      state.prompts += new Set(gated.map(stored => stored?.item)).size;
+      const tokens = Object.fromEntries(
+        slots.map(slot => [slot, state[keys[slot]]?.tokens]),
+      );
+      return gated.length > 0 && state.promptAnswer !== 'pass'
         ? { outcome: state.promptAnswer }
         : { outcome: 'opened', tokens };
     },
-    async clear() {
-      state.vault = null;
+    async clear(slot) {
+      state[keys[slot]] = null;
     },
   };
 }
@@ -335,15 +346,19 @@ export function createMemoryDevice({
     },
     browserSignIn: { authorize: async () => state.sso },
     notifications: {
-      async schedule(reminders) {
-        state.reminders = reminders;
+      async schedule(slot, reminders) {
+        state.reminders = [
+          ...state.reminders.filter(each => each.slot !== slot),
+          ...reminders.map(each => ({ ...each, slot })),
+        ];
       },
-      async show(notification) {
-        state.shownNotifications.push(notification);
+      async show(slot, notification) {
+        state.shownNotifications.push({ ...notification, slot });
       },
-      async clear() {
-        state.reminders = [];
-        state.shownNotifications = [];
+      async clear(slot) {
+        const stays = (each: Tapped) => each.slot !== slot;
+        state.reminders = state.reminders.filter(stays);
+        state.shownNotifications = state.shownNotifications.filter(stays);
       },
       arePunctual: async () => state.punctual,
       async openAlarmSettings() {
@@ -381,7 +396,9 @@ export function createMemoryDevice({
       state.inBackground = phase === 'background';
       lifecycle.emit(phase);
     },
-    tapReminder: (shiftId: string) => taps.emit({ id: 'reminder', shiftId }),
+    tapReminder: (shiftId: string) =>
+      taps.emit({ id: 'reminder', shiftId, slot: 'first' }),
+    tapNotification: taps.emit,
     receivePush: pushes.emit,
   });
   return { device, phone };

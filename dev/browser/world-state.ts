@@ -30,6 +30,7 @@ export interface World extends Record<
   position: 'at_venue' | 'away' | 'vague' | 'mocked' | 'no_fix' | 'off';
   biometry: Biometry | null;
   vault: { tokens: Tokens; gated: boolean } | null;
+  secondVault: World['vault'];
   lifecycle: 'foreground' | 'background';
   /** With `at_launch`, the next launch is a background run, and draws no screen. */
   backgroundRun: 'idle' | 'at_launch' | 'running';
@@ -39,9 +40,9 @@ export interface World extends Record<
   largeText: boolean;
   /** Whether the next launch hands in a `PushGateway`. A release build has none. */
   push: boolean;
-  reminders: Reminder[];
+  reminders: (Reminder & Tapped)[];
   /** The notifications on show, newest first. */
-  news: LocalNotification[];
+  news: (LocalNotification & Tapped)[];
   /** A tapped notification, until the app takes it. */
   tapped: Tapped | null;
   /** Newest first. */
@@ -60,6 +61,7 @@ export const NEW_WORLD: World = {
   position: 'at_venue',
   biometry: 'face',
   vault: null,
+  secondVault: null,
   lifecycle: 'foreground',
   backgroundRun: 'idle',
   backgroundTokens: {},

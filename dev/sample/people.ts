@@ -47,7 +47,7 @@ export const LOGINS = [
   { ...LEAD, about: 'Months of work, which fill every screen' },
   { ...COLLEAGUES.newcomer, about: 'Just joined, with no work yet' },
   { ...COLLEAGUES.twoAgencies, about: 'Works for two agencies' },
-  { ...COLLEAGUES.unlinked, about: 'Linked to no agency' },
+  { ...COLLEAGUES.unlinked, about: 'Has left, so her account is closed' },
 ];
 
 export const STAFF: Record<

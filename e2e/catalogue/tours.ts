@@ -6,6 +6,7 @@ import { profile } from './areas/profile';
 import { shifts } from './areas/shifts';
 import { signingIn } from './areas/signing-in';
 import { trouble } from './areas/trouble';
+import { twoAgencies } from './areas/two-agencies';
 import type { Tour } from './steps';
 
 /** Every screen, sheet and main state of the app. */
@@ -20,4 +21,5 @@ export const TOURS: Record<string, Tour> = {
   unfinished,
   empty,
   'signing-in': signingIn,
+  'two-agencies': twoAgencies,
 };

@@ -4,9 +4,9 @@ export interface BackgroundRuns {
   setTask: (task: () => Promise<void>) => void;
 }
 
-/** Each person's background token, in the Keychain or Keystore. Reading one never prompts. */
+/** Tokens in the Keychain or Keystore that are read with no prompt: each person's background token, under their id, and those of sessions still to be ended. */
 export interface BackgroundTokens {
-  read: (userId: string) => Promise<string | null>;
-  save: (userId: string, token: string) => Promise<void>;
-  clear: (userId: string) => Promise<void>;
+  read: (name: string) => Promise<string | null>;
+  save: (name: string, token: string) => Promise<void>;
+  clear: (name: string) => Promise<void>;
 }

@@ -1,3 +1,4 @@
+import type { Slot } from './slots';
 import type { Subscribe } from './subscription';
 
 export interface LocalNotification {
@@ -14,15 +15,26 @@ export interface Reminder extends LocalNotification {
   shiftId: string;
 }
 
-export type Tapped = Pick<LocalNotification, 'id' | 'shiftId'>;
+export interface Tapped extends Pick<LocalNotification, 'id' | 'shiftId'> {
+  slot: Slot;
+}
 
+/** Each notification belongs to one slot's agency. */
 export interface LocalNotifications {
-  /** Makes these the only reminders. `channelName` is what Android's settings call them. */
-  schedule: (reminders: Reminder[], channelName: string) => Promise<void>;
+  /** Makes these the slot's only reminders. `channelName` is what Android's settings call them. */
+  schedule: (
+    slot: Slot,
+    reminders: Reminder[],
+    channelName: string,
+  ) => Promise<void>;
   /** Shows one now, in place of any with the same id. */
-  show: (notification: LocalNotification, channelName: string) => Promise<void>;
-  /** Cancels every reminder, and takes down all that is shown. */
-  clear: () => Promise<void>;
+  show: (
+    slot: Slot,
+    notification: LocalNotification,
+    channelName: string,
+  ) => Promise<void>;
+  /** Cancels the slot's reminders, and takes down all that it shows. */
+  clear: (slot: Slot) => Promise<void>;
   /** False while Android may hold a reminder back, for want of the "Alarms and reminders" setting. */
   arePunctual: () => Promise<boolean>;
   openAlarmSettings: () => Promise<void>;

@@ -23,10 +23,10 @@ function renderTabBar(props: BottomTabBarProps): React.JSX.Element {
 export function HomeTabs({
   navigation,
 }: ScreenProps<'Home'>): React.JSX.Element {
-  const { device, inbox } = useServices();
+  const { inbox } = useServices();
   useEffect(
     () =>
-      device.notifications.onOpen(({ id, shiftId }) => {
+      inbox.onTap(({ id, shiftId }) => {
         // News is shown under the id that it has in the inbox.
         inbox.markRead([id]);
         if (shiftId) {
@@ -35,7 +35,7 @@ export function HomeTabs({
           navigation.navigate('Inbox');
         }
       }),
-    [device, inbox, navigation],
+    [inbox, navigation],
   );
   // The other tabs are drawn after the first, in a render that gives way to taps.
   // They wait for the first sync, each page of which would make them calculate again.

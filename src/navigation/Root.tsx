@@ -1,15 +1,19 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { Fragment, type ReactNode, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { BackgroundCover } from '../components/layout/BackgroundCover';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useDevice } from '../hooks/useDevice';
+import { selectHasOtherAgency, selectSlot } from '../redux/selectors/agencies';
 import {
+  selectEndedSession,
   selectProfile,
   selectSessionStatus,
   selectUnlockNeedsPassword,
   selectUnlockOffered,
 } from '../redux/selectors/session';
+import { NoRoomSheet } from '../screens/agencies/NoRoomSheet';
+import { ClosedScreen } from '../screens/auth/ClosedScreen';
 import { LockScreen } from '../screens/auth/LockScreen';
 import { NotInvitedScreen } from '../screens/auth/NotInvitedScreen';
 import { RecoveryScreen } from '../screens/auth/RecoveryScreen';
@@ -18,6 +22,7 @@ import { useTheme } from '../themes/theme';
 import { HiddenWhileLocked } from './HiddenWhileLocked';
 import { SignedInStack } from './SignedInStack';
 import { SignedOutStack } from './SignedOutStack';
+import { useInvitationLink } from './useInvitationLink';
 
 interface SessionGateProps {
   children: ReactNode;
@@ -30,6 +35,10 @@ function SessionGate({ children }: SessionGateProps): React.JSX.Element {
   const needsPassword = useAppSelector(selectUnlockNeedsPassword);
   const offered = useAppSelector(selectUnlockOffered);
   const userId = useAppSelector(state => selectProfile(state)?.id);
+  const ended = useAppSelector(selectEndedSession);
+  const slot = useAppSelector(selectSlot);
+  const hasOther = useAppSelector(selectHasOtherAgency);
+  const [invitation, dropInvitation] = useInvitationLink();
   const started = status !== 'starting';
   const locked = status === 'locked';
   const signedIn = status === 'signed_in';
@@ -41,7 +50,7 @@ function SessionGate({ children }: SessionGateProps): React.JSX.Element {
   }, [started, hideSplash]);
 
   return (
-    <>
+    <Fragment key={slot}>
       {(signedIn || locked) && (
         <HiddenWhileLocked key={userId} locked={locked || offered}>
           {children}
@@ -50,9 +59,18 @@ function SessionGate({ children }: SessionGateProps): React.JSX.Element {
       {signedIn && <BackgroundCover />}
       {signedIn && offered && <UnlockOfferScreen />}
       {locked && !needsPassword && <LockScreen />}
-      {(status === 'signed_out' || needsPassword) && <SignedOutStack />}
+      {(status === 'signed_out' || needsPassword) && (
+        <SignedOutStack
+          invitation={locked ? null : invitation}
+          onInvitationOpened={dropInvitation}
+        />
+      )}
       {status === 'not_invited' && <NotInvitedScreen />}
-    </>
+      {status === 'closed' && ended && <ClosedScreen ended={ended} />}
+      {signedIn && invitation && hasOther && (
+        <NoRoomSheet onClose={dropInvitation} />
+      )}
+    </Fragment>
   );
 }
 

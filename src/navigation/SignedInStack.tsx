@@ -1,6 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Toasts } from '../components/feedback/Toasts';
+import { ClashCheck } from '../screens/agencies/ClashCheck';
+import { Greeting } from '../screens/agencies/Greeting';
 import { ClockScreen } from '../screens/attendance/ClockScreen';
 import { AvailabilityScreen } from '../screens/availability/AvailabilityScreen';
 import { TimeOffFormScreen } from '../screens/availability/TimeOffFormScreen';
@@ -58,38 +60,56 @@ export function SignedInStack({
     >
       <Toasts>
         <StaleTerms>
-          <Stack.Navigator screenOptions={screenOptions}>
-            <Stack.Screen name="Home" component={HomeTabs} />
-            <Stack.Screen name="Shift" component={ShiftScreen} />
-            <Stack.Screen name="Applications" component={ApplicationsScreen} />
-            <Stack.Screen name="Calendar" component={CalendarScreen} />
-            <Stack.Screen name="Clock" component={ClockScreen} />
-            <Stack.Screen name="Inbox" component={InboxScreen} />
-            <Stack.Screen name="Outbox" component={OutboxScreen} />
-            <Stack.Screen name="Form" component={FormScreen} />
-            <Stack.Screen name="ExpenseList" component={ExpenseListScreen} />
-            <Stack.Screen name="Expense" component={ExpenseScreen} />
-            <Stack.Screen name="ExpenseForm" component={ExpenseFormScreen} />
-            <Stack.Screen name="DocumentList" component={DocumentListScreen} />
-            <Stack.Screen name="Document" component={DocumentScreen} />
-            <Stack.Screen name="DocumentForm" component={DocumentFormScreen} />
-            <Stack.Screen
-              name="PersonalDetails"
-              component={PersonalDetailsScreen}
-            />
-            <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
-            <Stack.Screen name="Privacy" component={PrivacyScreen} />
-            <Stack.Screen name="BookedAhead" component={BookedAheadScreen} />
-            <Stack.Screen name="HoursQuery" component={HoursQueryScreen} />
-            <Stack.Screen name="PaymentList" component={PaymentListScreen} />
-            <Stack.Screen name="Payment" component={PaymentScreen} />
-            <Stack.Screen name="Unpaid" component={UnpaidScreen} />
-            <Stack.Screen name="WorkedShifts" component={WorkedShiftsScreen} />
-            <Stack.Screen name="Availability" component={AvailabilityScreen} />
-            <Stack.Screen name="TimeOffForm" component={TimeOffFormScreen} />
-            <Stack.Screen name="TimeOffList" component={TimeOffListScreen} />
-          </Stack.Navigator>
+          <ClashCheck>
+            <Stack.Navigator screenOptions={screenOptions}>
+              <Stack.Screen name="Home" component={HomeTabs} />
+              <Stack.Screen name="Shift" component={ShiftScreen} />
+              <Stack.Screen
+                name="Applications"
+                component={ApplicationsScreen}
+              />
+              <Stack.Screen name="Calendar" component={CalendarScreen} />
+              <Stack.Screen name="Clock" component={ClockScreen} />
+              <Stack.Screen name="Inbox" component={InboxScreen} />
+              <Stack.Screen name="Outbox" component={OutboxScreen} />
+              <Stack.Screen name="Form" component={FormScreen} />
+              <Stack.Screen name="ExpenseList" component={ExpenseListScreen} />
+              <Stack.Screen name="Expense" component={ExpenseScreen} />
+              <Stack.Screen name="ExpenseForm" component={ExpenseFormScreen} />
+              <Stack.Screen
+                name="DocumentList"
+                component={DocumentListScreen}
+              />
+              <Stack.Screen name="Document" component={DocumentScreen} />
+              <Stack.Screen
+                name="DocumentForm"
+                component={DocumentFormScreen}
+              />
+              <Stack.Screen
+                name="PersonalDetails"
+                component={PersonalDetailsScreen}
+              />
+              <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
+              <Stack.Screen name="Privacy" component={PrivacyScreen} />
+              <Stack.Screen name="BookedAhead" component={BookedAheadScreen} />
+              <Stack.Screen name="HoursQuery" component={HoursQueryScreen} />
+              <Stack.Screen name="PaymentList" component={PaymentListScreen} />
+              <Stack.Screen name="Payment" component={PaymentScreen} />
+              <Stack.Screen name="Unpaid" component={UnpaidScreen} />
+              <Stack.Screen
+                name="WorkedShifts"
+                component={WorkedShiftsScreen}
+              />
+              <Stack.Screen
+                name="Availability"
+                component={AvailabilityScreen}
+              />
+              <Stack.Screen name="TimeOffForm" component={TimeOffFormScreen} />
+              <Stack.Screen name="TimeOffList" component={TimeOffListScreen} />
+            </Stack.Navigator>
+          </ClashCheck>
         </StaleTerms>
+        <Greeting />
         <InboxBanner />
       </Toasts>
     </NavigationContainer>

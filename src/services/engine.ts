@@ -1,4 +1,4 @@
-import { selectLanguage } from '../redux/selectors/preferences';
+import { selectUnsentLanguage } from '../redux/selectors/preferences';
 import { createBackground } from './background/background';
 import { type AccountCommands, createAccount } from './commands/account';
 import { watchConnection } from './connection/connection';
@@ -15,20 +15,19 @@ import { createOutboxStorage } from './outbox/outbox-storage';
 import { readPhoneLanguage } from './preferences/preferences';
 import { createRealtime } from './realtime/realtime';
 import { createReminders } from './reminders/reminders';
+import type { Keyring } from './session/keyring';
+import type { Logouts } from './session/logouts';
 import { createSession, type SessionCommands } from './session/session';
 import { createSessionManager } from './session/session-manager';
+import { createSessionStorage } from './session/session-storage';
 import { createUnlock, type Unlock } from './session/unlock';
+import { storageOf } from './slots/slot-storage';
+import type { Occupant, Slots } from './slots/slots';
 import { sweepFiles } from './storage/kept-files';
 import { createSync, type Sync } from './sync/sync';
 import { watch } from './watch';
 
-export interface Engine {
-  /** Reads what is stored, restores or locks the session, and begins syncing. */
-  start: () => Promise<void>;
-  /** Stopping is final. To start again, create new services. */
-  stop: () => void;
-  /** For when the system gives the started app time. Never rejects. */
-  runInBackground: () => Promise<void>;
+export interface EngineServices {
   session: SessionCommands;
   unlock: Unlock;
   account: AccountCommands;
@@ -40,11 +39,20 @@ export interface Engine {
   media: MediaLoader;
 }
 
-/** Creates the services that run in the background, and the events that trigger them. */
+/** What the two slots have in common. */
+interface Shared {
+  slots: Slots;
+  keyring: Keyring;
+  logouts: Logouts;
+}
+
+/** Creates one slot's services that run in the background, and the events that trigger them. */
 export function createEngine(
   context: Context,
-  rehydrated: Promise<void>,
-): Engine {
+  { slot, rehydrated }: Pick<Occupant, 'slot' | 'rehydrated'>,
+  shared: Shared,
+): Occupant & { services: EngineServices } {
+  const { slots, keyring, logouts } = shared;
   const { device, store, api, flush, report } = context;
   let subscriptions: (() => void)[] = [];
   let starting: Promise<void> | undefined;
@@ -69,7 +77,12 @@ export function createEngine(
     onEvent: inbox.receive,
     onMissedEvents: sync.refresh,
   });
-  const sessionManager = createSessionManager(context, {
+  const sessionStorage = createSessionStorage(
+    slot,
+    storageOf(slot, device.storage),
+    keyring,
+  );
+  const sessionManager = createSessionManager(context, sessionStorage, {
     load: userId =>
       Promise.all([outboxStorage.load(userId), drafts.load(userId)]),
     onOpened() {
@@ -77,6 +90,7 @@ export function createEngine(
       background.onSessionOpened();
       (stopped ? api.close : catchUp)();
     },
+    onAbandoned: token => logouts.add(token, context),
     async onEnded() {
       stopNetworkWork();
       media.clear();
@@ -84,7 +98,7 @@ export function createEngine(
       await reminders.clear();
     },
   });
-  const unlock = createUnlock(context, sessionManager);
+  const unlock = createUnlock(context, sessionManager, slots);
 
   /** On sign-in, launch, foreground and reconnect. */
   function catchUp(): void {
@@ -94,7 +108,7 @@ export function createEngine(
     if (!device.lifecycle.isInBackground()) {
       realtime.connect();
     }
-    sessionManager.sendLogouts();
+    void logouts.send(context);
   }
 
   function afterSync(): void {
@@ -132,7 +146,8 @@ export function createEngine(
   async function start(): Promise<void> {
     await Promise.all([
       rehydrated,
-      sweepFiles(context).catch(report),
+      // The second slot may start while a screen holds a file.
+      slot === 'first' && sweepFiles(context).catch(report),
       alerts.readPermission().catch(report),
     ]);
     if (stopped) {
@@ -144,14 +159,22 @@ export function createEngine(
       offlineFiles.follow(),
       reminders.follow(),
       background.follow(),
-      watch(store, selectLanguage, () => account.sendLanguage().catch(report)),
+      watch(store, selectUnsentLanguage, () =>
+        account.sendLanguage().catch(report),
+      ),
       device.lifecycle.onChange(onLifecycle),
       ...(device.push ? [device.push.onMessage(inbox.receive)] : []),
     ];
     await sessionManager.restore();
+    void logouts.send(context);
   }
 
   return {
+    slot,
+    store,
+    rehydrated,
+    sessionManager,
+    takeTap: inbox.takeTap,
     start: () => (starting ??= start()),
     stop() {
       stopped = true;
@@ -160,15 +183,19 @@ export function createEngine(
       stopNetworkWork();
       void flush();
     },
-    runInBackground: background.run,
-    session: createSession(context, sessionManager),
-    outbox: createOutbox(context, { outboxStorage, sender, drafts }),
-    unlock,
-    account,
-    sync,
-    drafts,
-    inbox,
-    alerts,
-    media,
+    async runInBackground() {
+      await Promise.all([background.run(), logouts.send(context)]);
+    },
+    services: {
+      session: createSession(context, sessionManager, shared),
+      outbox: createOutbox(context, { outboxStorage, sender, drafts }),
+      unlock,
+      account,
+      sync,
+      drafts,
+      inbox,
+      alerts,
+      media,
+    },
   };
 }

@@ -8,6 +8,9 @@ export const radius = { card: 12, sheet: 24, pill: 999 } as const;
 /** The smallest size of anything that can be tapped. */
 export const TARGET = 44;
 
+/** The longest that a double tap's second tap comes after its first. */
+export const DOUBLE_TAP_MS = 350;
+
 export const HEADER_HEIGHT = TARGET + space.lg;
 
 /** How far the phone's text size setting may enlarge words. */

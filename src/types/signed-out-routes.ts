@@ -7,6 +7,8 @@ export type SignedOutRoutes = {
   ForgottenPassword: { email: string };
   SetPassword: {
     email: string;
+    /** From an invitation's link. */
+    code?: string;
     purpose: 'invitation' | 'reset' | 'codeInHand';
   };
 };

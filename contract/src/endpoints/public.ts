@@ -27,6 +27,8 @@ export const publicEndpoints = {
   }),
   logout: publicEndpoint('POST', '/auth/logout', {
     summary: 'End a session',
+    description:
+      "`refreshToken` may also be one of the session's background tokens.",
     body: refreshTokenSchema,
   }),
   signInOptions: publicEndpoint('GET', '/auth/options', {

@@ -1,18 +1,16 @@
-import type { Vault, VaultReading } from '../../../src/device/vault';
+import { SLOTS } from '../../../src/device/slots';
+import type { Prompt, Vault, VaultOutcome } from '../../../src/device/vault';
 import { ask } from '../system/ask';
 import { changeWorld, readWorld } from '../world';
 
-async function scan(prompt: {
-  title: string;
-  cancel: string;
-}): Promise<VaultReading['outcome']> {
+const KEYS = { first: 'vault', second: 'secondVault' } as const;
+
+async function scan(prompt: Prompt): Promise<VaultOutcome> {
   const { biometry } = readWorld();
   if (!biometry) {
-    // Removing the enrolment destroys what it guarded.
-    changeWorld({ vault: null });
     return 'empty';
   }
-  return ask<VaultReading['outcome']>({
+  return ask<VaultOutcome>({
     name: 'Biometric prompt',
     title: prompt.title,
     glyph: biometry,
@@ -27,16 +25,22 @@ async function scan(prompt: {
 
 export const vault: Vault = {
   biometry: async () => readWorld().biometry,
-  save: async (tokens, { gated }) => changeWorld({ vault: { tokens, gated } }),
-  async open(prompt) {
-    const stored = readWorld().vault;
-    if (!stored) {
-      return { outcome: 'empty' };
+  async save(tokens, { gated }) {
+    for (const slot of SLOTS.filter(each => tokens[each])) {
+      changeWorld({ [KEYS[slot]]: { tokens: tokens[slot], gated } });
     }
-    const outcome = stored.gated ? await scan(prompt) : 'opened';
-    return outcome === 'opened'
-      ? { outcome, tokens: stored.tokens }
-      : { outcome };
   },
-  clear: async () => changeWorld({ vault: null }),
+  async open(slots, prompt) {
+    const gated = slots.filter(slot => readWorld()[KEYS[slot]]?.gated);
+    const outcome = gated.length > 0 ? await scan(prompt) : 'opened';
+    if (outcome === 'empty') {
+      // Removing the enrolment destroys what it guarded.
+      await Promise.all(gated.map(vault.clear));
+    } else if (outcome !== 'opened') {
+      return { outcome };
+    }
+    const stored = slots.map(slot => [slot, readWorld()[KEYS[slot]]?.tokens]);
+    return { outcome: 'opened', tokens: Object.fromEntries(stored) };
+  },
+  clear: async slot => changeWorld({ [KEYS[slot]]: null }),
 };

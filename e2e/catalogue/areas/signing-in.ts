@@ -1,3 +1,4 @@
+import { endpoints } from '@callmark/contract';
 import { COLLEAGUES, LEAD } from '../../../dev/sample/people';
 import {
   answer,
@@ -10,8 +11,16 @@ import {
   set,
   signIn,
   stallSync,
+  type Step,
   type Tour,
 } from '../steps';
+
+const findNoAgency: Step = ({ page }) =>
+  page.route(
+    `**${endpoints.login.path}`,
+    route => route.fulfill({ json: { agency: null, profile: null } }),
+    { times: 1 },
+  );
 
 export const signingIn: Tour = {
   scenes: {
@@ -27,11 +36,17 @@ export const signingIn: Tour = {
     ],
     'sign-in-errors': [back, press('auth.signIn.submit')],
     'not-invited': [
+      findNoAgency,
       ...signIn(COLLEAGUES.unlinked),
       see('auth.notInvited.title'),
     ],
-    'choose-agency': [
+    closed: [
       press('auth.notInvited.back'),
+      ...signIn(COLLEAGUES.unlinked),
+      see('auth.closed.allSent'),
+    ],
+    'choose-agency': [
+      press('common.done'),
       ...signIn(COLLEAGUES.twoAgencies),
       see('auth.signIn.chooseAgency'),
     ],
@@ -46,6 +61,6 @@ export const signingIn: Tour = {
     'open-loading': [press('common.tabs.Open', 'tab')],
     'open-never-loaded': [set({ signal: 'offline' })],
     locked: [relaunch, answer('Fail'), see('auth.lock.failed')],
-    'locked-password': [press('auth.lock.usePassword')],
+    'locked-password': [press('auth.lock.instead.password')],
   },
 };

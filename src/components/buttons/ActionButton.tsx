@@ -1,5 +1,6 @@
-import type { ComponentProps } from 'react';
+import { type ComponentProps, useEffect, useState } from 'react';
 import type { Action } from '../../hooks/useAction';
+import { DOUBLE_TAP_MS } from '../../themes/metrics';
 import { Notice } from '../feedback/Notice';
 import { Stack } from '../layout/Stack';
 import { Button } from './Button';
@@ -16,10 +17,26 @@ export function ActionButton({
   action,
   ...button
 }: ActionButtonProps): React.JSX.Element {
+  // Taking the last error away moves the button, so it stays until a double tap is over.
+  const [lastError, setLastError] = useState<string>();
+  useEffect(() => {
+    if (lastError) {
+      const timer = setTimeout(() => setLastError(undefined), DOUBLE_TAP_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [lastError]);
+
   return (
     <Stack gap="md">
-      {!button.disabled && <Notice message={action.error} />}
-      <Button {...button} busy={action.busy} onPress={action.run} />
+      {!button.disabled && <Notice message={lastError ?? action.error} />}
+      <Button
+        {...button}
+        busy={action.busy || lastError !== undefined}
+        onPress={() => {
+          setLastError(action.error);
+          void action.run();
+        }}
+      />
     </Stack>
   );
 }

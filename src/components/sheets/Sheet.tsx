@@ -17,10 +17,12 @@ import { useTheme } from '../../themes/theme';
 import { IconButton } from '../buttons/IconButton';
 import { Overlay } from '../layout/Overlay';
 import { Text } from '../text/Text';
+import { TapShield } from './TapShield';
 
 const DRAG_TO_CLOSE = 80;
 
 interface SheetProps {
+  /** A sheet whose buttons change must change this too, which guards them against a double tap. */
   title: string;
   /** Null for a sheet that only its own buttons close. */
   onClose: (() => void) | null;
@@ -102,6 +104,7 @@ export function Sheet(props: SheetProps): React.JSX.Element {
           onResponderRelease={close}
         />
         <Panel {...props} />
+        <TapShield key={props.title} />
       </KeyboardAvoidingView>
     </Overlay>
   );

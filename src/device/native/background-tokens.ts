@@ -7,23 +7,23 @@ import {
 } from 'react-native-keychain';
 import type { BackgroundTokens } from '../background';
 
-function serviceOf(userId: string): string {
-  return `app.callmark.background.${userId}`;
+function serviceOf(name: string): string {
+  return `app.callmark.background.${name}`;
 }
 
 export const backgroundTokens: BackgroundTokens = {
-  async read(userId) {
-    const item = await getGenericPassword({ service: serviceOf(userId) });
+  async read(name) {
+    const item = await getGenericPassword({ service: serviceOf(name) });
     return item ? item.password : null;
   },
-  async save(userId, token) {
+  async save(name, token) {
     await setGenericPassword('background', token, {
-      service: serviceOf(userId),
+      service: serviceOf(name),
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
       storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
     });
   },
-  async clear(userId) {
-    await resetGenericPassword({ service: serviceOf(userId) });
+  async clear(name) {
+    await resetGenericPassword({ service: serviceOf(name) });
   },
 };

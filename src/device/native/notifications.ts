@@ -18,15 +18,17 @@ import type {
   Reminder,
   Tapped,
 } from '../local-notifications';
+import type { Slot } from '../slots';
 import type { KeyValueStorage } from '../storage';
+import { createRelay } from '../subscription';
 import { NOTIFICATION_ICON } from './logic/native-names';
 import {
   createTapFilter,
   literalText,
   replaceable,
   schedulable,
+  slotOf,
 } from './logic/reminders';
-import { createRelay } from './logic/subscriptions';
 
 const CATEGORIES = {
   reminders: AndroidCategory.REMINDER,
@@ -40,6 +42,7 @@ function createChannel(id: Channel, name: string): Promise<string> {
 }
 
 function contentOf(
+  slot: Slot,
   { id, at, title, body, shiftId }: LocalNotification,
   channelId: Channel,
 ): Notification {
@@ -48,7 +51,7 @@ function contentOf(
     id,
     title: literalText(title, Platform.OS),
     body: text,
-    data: { shiftId: shiftId ?? '', at },
+    data: { shiftId: shiftId ?? '', at, slot },
     android: {
       channelId,
       category: CATEGORIES[channelId],
@@ -61,13 +64,25 @@ function contentOf(
   };
 }
 
-function add(reminder: Reminder): Promise<string> {
-  return notifee.createTriggerNotification(contentOf(reminder, 'reminders'), {
-    type: TriggerType.TIMESTAMP,
-    timestamp: reminder.at,
-    // Without the permission, the library sets an inexact alarm instead.
-    alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
-  });
+function add(slot: Slot, reminder: Reminder): Promise<string> {
+  return notifee.createTriggerNotification(
+    contentOf(slot, reminder, 'reminders'),
+    {
+      type: TriggerType.TIMESTAMP,
+      timestamp: reminder.at,
+      // Without the permission, the library sets an inexact alarm instead.
+      alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
+    },
+  );
+}
+
+function ownOf(
+  slot: Slot,
+  all: { notification: Notification }[],
+): Notification[] {
+  return all
+    .map(each => each.notification)
+    .filter(each => slotOf(each) === slot);
 }
 
 /** Call this as the bundle loads: a tap can arrive before anything is drawn. */
@@ -84,7 +99,7 @@ export function createNotifications(
       typeof data?.shiftId === 'string' &&
       (await isNewTap(`${id} ${data.at}`))
     ) {
-      taps.send({ id, shiftId: data.shiftId || null });
+      taps.send({ id, shiftId: data.shiftId || null, slot: slotOf({ data }) });
     }
   }
 
@@ -99,24 +114,32 @@ export function createNotifications(
   void notifee.getInitialNotification().then(tap => opened(tap?.notification));
 
   return {
-    schedule: (reminders, channelName) =>
+    schedule: (slot, reminders, channelName) =>
       serially(async () => {
         await createChannel('reminders', channelName);
         const pending = await notifee.getTriggerNotifications();
         await notifee.cancelTriggerNotifications(
-          replaceable(
-            pending.map(each => each.notification),
-            Date.now(),
-          ),
+          replaceable(ownOf(slot, pending), Date.now()),
         );
-        await Promise.all(schedulable(reminders, Date.now()).map(add));
+        await Promise.all(
+          schedulable(reminders, Date.now()).map(each => add(slot, each)),
+        );
       }),
-    show: (notification, channelName) =>
+    show: (slot, notification, channelName) =>
       serially(async () => {
         await createChannel('news', channelName);
-        await notifee.displayNotification(contentOf(notification, 'news'));
+        await notifee.displayNotification(
+          contentOf(slot, notification, 'news'),
+        );
       }),
-    clear: () => serially(() => notifee.cancelAllNotifications()),
+    clear: slot =>
+      serially(async () => {
+        const own = ownOf(slot, [
+          ...(await notifee.getTriggerNotifications()),
+          ...(await notifee.getDisplayedNotifications()),
+        ]);
+        await notifee.cancelAllNotifications(own.flatMap(({ id }) => id ?? []));
+      }),
     arePunctual: async () =>
       Platform.OS === 'ios' ||
       (await notifee.getNotificationSettings()).android.alarm !==

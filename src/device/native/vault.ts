@@ -10,8 +10,8 @@ import {
   STORAGE_TYPE,
 } from 'react-native-keychain';
 import type { Vault } from '../vault';
+import { indexedVault, type Secrets } from './logic/indexed-vault';
 import { biometryOf } from './logic/outcomes';
-import { type Secrets, twoSlotVault } from './logic/two-slot-vault';
 
 /** Android writes RSA with the public key and so never prompts, as it would for AES. */
 const GATED: SetOptions = {
@@ -37,5 +37,5 @@ const keychain: Secrets = {
 
 export const vault: Vault = {
   biometry: async () => biometryOf(await getSupportedBiometryType()),
-  ...twoSlotVault(keychain, createAsyncStorage('vault-index')),
+  ...indexedVault(keychain, createAsyncStorage('vault-index')),
 };

@@ -1,3 +1,4 @@
+import { agencies } from './en/agencies';
 import { attendance } from './en/attendance';
 import { auth } from './en/auth';
 import { availability } from './en/availability';
@@ -17,6 +18,7 @@ import { shifts } from './en/shifts';
 import { unlockPrompt } from './en/unlock-prompt';
 
 export const en = {
+  agencies,
   attendance,
   auth,
   availability,

@@ -1,4 +1,5 @@
 import type { en } from './en';
+import { agencies } from './es/agencies';
 import { attendance } from './es/attendance';
 import { auth } from './es/auth';
 import { availability } from './es/availability';
@@ -18,6 +19,7 @@ import { shifts } from './es/shifts';
 import { unlockPrompt } from './es/unlock-prompt';
 
 export const es: typeof en = {
+  agencies,
   attendance,
   auth,
   availability,

@@ -4,17 +4,15 @@ import type { ThemeChoice } from '../../themes/theme';
 import type { Filters } from '../types/filters';
 import { sessionEnded } from './session';
 
-export type LanguageChoice = 'system' | Language;
-
-/** These belong to the phone, so they outlive signing out. */
+/** The language and the filters are the person's own. The rest belong to the phone, and outlive signing out. */
 interface Preferences {
   theme: ThemeChoice;
-  language: LanguageChoice;
+  /** A choice that the person's profile does not have yet, or `system` for none. */
+  language: Language | 'system';
   /** The short name last used for single sign-on. */
   agencySlug: string;
   /** The person has answered the app's question about notifications, either way. */
   notificationsAsked: boolean;
-  /** These alone are the person's own, and go when they sign out. */
   filters: Filters;
 }
 
@@ -38,8 +36,9 @@ const slice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(sessionEnded, (state, { payload }) => {
-      if (!payload.expired) {
+    builder.addCase(sessionEnded, (state, { payload: ended }) => {
+      state.language = 'system';
+      if (!ended) {
         state.filters = {};
       }
     }),

@@ -1,13 +1,14 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Biometry } from '../../device/vault';
+import type { EndedSession } from '../types/session';
 
 export type SessionStatus =
-  'starting' | 'signed_out' | 'not_invited' | 'locked' | 'signed_in';
+  'starting' | 'signed_out' | 'not_invited' | 'closed' | 'locked' | 'signed_in';
 
 interface SessionState {
   status: SessionStatus;
-  /** The last session ended without the person asking. */
-  expired: boolean;
+  /** The last session, if it ended without the person asking. */
+  ended: EndedSession | null;
   biometry: Biometry | null;
   unlockEnabled: boolean;
   unlockOffered: boolean;
@@ -17,7 +18,7 @@ interface SessionState {
 
 const initialState: SessionState = {
   status: 'starting',
-  expired: false,
+  ended: null,
   biometry: null,
   unlockEnabled: false,
   unlockOffered: false,
@@ -30,26 +31,26 @@ const slice = createSlice({
   reducers: {
     sessionOpened(state) {
       state.status = 'signed_in';
-      state.expired = false;
+      state.ended = null;
       state.needsPassword = false;
     },
     sessionLocked(state) {
       state.status = 'locked';
     },
-    sessionEnded: (
-      state,
-      { payload }: PayloadAction<{ expired: boolean }>,
-    ) => ({
+    sessionEnded: (state, { payload }: PayloadAction<EndedSession | null>) => ({
       ...initialState,
       status: 'signed_out' as const,
-      expired: payload.expired,
+      ended: payload,
       biometry: state.biometry,
     }),
-    sessionUnreadable(state) {
+    signInShown(state) {
       state.status = 'signed_out';
     },
     foundNotInvited(state) {
       state.status = 'not_invited';
+    },
+    foundClosed(state) {
+      state.status = 'closed';
     },
     biometryRead(state, { payload }: PayloadAction<Biometry | null>) {
       state.biometry = payload;
@@ -72,7 +73,8 @@ export const {
   sessionOpened,
   sessionLocked,
   sessionEnded,
-  sessionUnreadable,
+  signInShown,
+  foundClosed,
   foundNotInvited,
   biometryRead,
   unlockSet,

@@ -6,10 +6,12 @@ import {
   clashOf,
   failedChecks,
   memoize,
+  overlaps,
   type Shift,
 } from '@callmark/contract';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { RootState } from '../store/store';
+import { selectOtherAgency } from './agencies';
 import { selectCredentials } from './qualifications';
 import { selectAvailability, selectQualifications } from './records';
 import { selectAgency, selectProfile } from './session';
@@ -21,7 +23,10 @@ import {
 
 /** Something worth knowing before applying. */
 export type Hint =
-  NonNullable<ReturnType<typeof clashOf>> | BookingCheck | BookingWarning;
+  | NonNullable<ReturnType<typeof clashOf>>
+  | 'overlaps_other_agency'
+  | BookingCheck
+  | BookingWarning;
 
 /** Finds the bookings within so many days of a shift, which spares the rules every shift ever worked. */
 function nearby(
@@ -48,6 +53,7 @@ export const selectHintsOf = createSelector(
     selectQualifications,
     selectProfile,
     selectAgency,
+    (state: RootState) => selectOtherAgency(state)?.booked,
   ],
   (
     commitments,
@@ -56,6 +62,7 @@ export const selectHintsOf = createSelector(
     qualifications,
     profile,
     agency,
+    bookedElsewhere,
   ): ((shift: Shift) => readonly Hint[]) => {
     if (!profile || !agency) {
       return () => NONE;
@@ -64,14 +71,19 @@ export const selectHintsOf = createSelector(
     const policy = { ...agency, qualifications };
     // No rule but the weekly limit looks further than two days.
     const bookedNear = nearby(commitments.booked, weeklyHoursLimit ? 8 : 2);
+    const elsewhereNear = nearby(bookedElsewhere ?? [], 0);
     const judged = new Map<string, Hint[]>();
 
     const judge = (shift: Shift): Hint[] => {
       const booked = bookedNear(shift);
       const clash = clashOf(shift, { ...commitments, booked });
       const person = { ...credentials, dateOfBirth, weeklyHoursLimit, booked };
+      const elsewhere = elsewhereNear(shift).some(other =>
+        overlaps(shift, other),
+      );
       return [
         ...(clash ? [clash] : []),
+        ...(elsewhere ? (['overlaps_other_agency'] as const) : []),
         ...failedChecks(shift, person, policy),
         ...bookingWarnings(shift, { booked, availability }, agency),
       ];

@@ -1,4 +1,5 @@
 import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
+import { SLOTS } from '../../device/slots';
 
 function haveSameMembers(a: unknown[], b: unknown[]): boolean {
   return a.length === b.length && a.every((item, index) => item === b[index]);
@@ -7,7 +8,11 @@ function haveSameMembers(a: unknown[], b: unknown[]): boolean {
 /** Its list keeps its identity until its members change, so nothing is calculated or drawn again. */
 export const createListSelector = createSelectorCreator({
   memoize: lruMemoize,
-  memoizeOptions: { resultEqualityCheck: haveSameMembers },
+  // Each slot's store has a list of its own.
+  memoizeOptions: {
+    resultEqualityCheck: haveSameMembers,
+    maxSize: SLOTS.length,
+  },
   // The default would remember every `now` that it was given.
   argsMemoize: lruMemoize,
 });

@@ -1,19 +1,27 @@
 import type { Language } from '@callmark/contract';
 import type { ThemeChoice } from '../../themes/theme';
-import type { LanguageChoice } from '../reducers/preferences';
 import type { RootState } from '../store/store';
 import type { Filters } from '../types/filters';
 
 export const selectThemeChoice = (state: RootState): ThemeChoice =>
   state.preferences.theme;
 
-export const selectLanguageChoice = (state: RootState): LanguageChoice =>
-  state.preferences.language;
+export const selectUnsentLanguage = ({
+  preferences,
+}: RootState): Language | null =>
+  preferences.language === 'system' ? null : preferences.language;
+
+/** What the person chose, or their agency chose for them. */
+export function selectChosenLanguage(state: RootState): Language | null {
+  const { profile } = state.cache;
+  const stored = profile?.languageChosen ? profile : state.session.ended;
+  return selectUnsentLanguage(state) ?? stored?.language ?? null;
+}
 
 export const selectLanguage = (state: RootState): Language =>
-  state.preferences.language === 'system'
-    ? state.phone.language
-    : state.preferences.language;
+  selectChosenLanguage(state) ??
+  state.agencies.other?.language ??
+  state.phone.language;
 
 export const selectAgencySlug = (state: RootState): string =>
   state.preferences.agencySlug;

@@ -2,6 +2,7 @@ import type { Agency, Profile } from '@callmark/contract';
 import type { Biometry } from '../../device/vault';
 import type { SessionStatus } from '../reducers/session';
 import type { RootState } from '../store/store';
+import type { EndedSession } from '../types/session';
 
 export const selectSessionStatus = (state: RootState): SessionStatus =>
   state.session.status;
@@ -16,8 +17,14 @@ export const selectAgencyHasContact = ({ cache }: RootState): boolean =>
 export const selectProfile = (state: RootState): Profile | null =>
   state.cache.profile;
 
-export const selectSessionExpired = (state: RootState): boolean =>
-  state.session.expired;
+export const selectEndedSession = (state: RootState): EndedSession | null =>
+  state.session.ended;
+
+/** How this person signs in. Someone who has only single sign-on is told of no password. */
+export const selectWayIn = (state: RootState): 'password' | 'sso' =>
+  (selectProfile(state) ?? selectEndedSession(state))?.hasPassword === false
+    ? 'sso'
+    : 'password';
 
 /** Null without a usable enrolment. */
 export const selectBiometry = (state: RootState): Biometry | null =>

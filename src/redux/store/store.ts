@@ -10,6 +10,7 @@ import {
   persistStore,
 } from 'redux-persist';
 import type { KeyValueStorage } from '../../device/storage';
+import { agenciesReducer } from '../reducers/agencies';
 import { bannerReducer } from '../reducers/banner';
 import { cacheReducer } from '../reducers/cache';
 import { connectionReducer } from '../reducers/connection';
@@ -24,6 +25,7 @@ import { createPreferenceStorage } from './preference-storage';
 
 const reducers = {
   session: sessionReducer,
+  agencies: agenciesReducer,
   preferences: preferencesReducer,
   phone: phoneReducer,
   connection: connectionReducer,

@@ -7,19 +7,22 @@ import { Stack } from '../../components/layout/Stack';
 import { space } from '../../themes/metrics';
 
 interface CenteredScreenProps {
+  /** Small buttons, at the top. */
+  bar?: ReactNode;
   children: ReactNode;
   /** At the foot, but scrolling with the rest, so that the keyboard and large text leave room. */
   actions: ReactNode;
 }
 
-/** A screen with no header and no way back. */
+/** A screen with no header. */
 export function CenteredScreen({
+  bar,
   children,
   actions,
 }: CenteredScreenProps): React.JSX.Element {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Screen header={<View style={{ height: top }} />}>
+    <Screen header={<View style={{ paddingTop: top }}>{bar}</View>}>
       <Scroll style={[styles.page, { paddingBottom: bottom + space.md }]}>
         <Stack gap="xl" style={styles.middle}>
           {children}

@@ -13,6 +13,8 @@ interface HeadlineProps {
   /** Shown instead of the logo. */
   icon?: Glyph;
   tone?: Tone;
+  /** Leaves more room for a form. */
+  small?: boolean;
 }
 
 export function Headline({
@@ -20,10 +22,11 @@ export function Headline({
   message,
   icon,
   tone = 'accent',
+  small,
 }: HeadlineProps): React.JSX.Element {
   const { colors } = useTheme();
   return (
-    <Stack gap="sm" style={styles.headline}>
+    <Stack gap="sm" style={!small && styles.headline}>
       <View style={styles.symbol}>
         {icon ? (
           <View
@@ -32,7 +35,7 @@ export function Headline({
             <Icon glyph={icon} size={48} color={tone} />
           </View>
         ) : (
-          <Mark size={80} />
+          <Mark size={small ? 56 : 80} />
         )}
       </View>
       <Text

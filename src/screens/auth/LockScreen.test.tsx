@@ -207,3 +207,24 @@ it("keeps Android's back from the hidden screens, but not from the password's", 
   expect(screen.getByLabelText('First name')).toBeOnTheScreen();
   listen.mockRestore();
 });
+
+it('never speaks of a password to someone who has only single sign-on', async () => {
+  const { user, phone } = await renderApp({
+    at: 'profile',
+    arrange(world) {
+      world.server.profile = { ...profile, hasPassword: false };
+      Object.assign(world.phone, { biometry: 'face', promptAnswer: 'failed' });
+    },
+    earlier: ({ unlock }) => unlock.setEnabled(true),
+  });
+  const talk = () => screen.queryAllByText(/password/i);
+  expect(talk()).toEqual([]);
+  await user.press(button('Use single sign-on instead'));
+  expect(button('Use agency single sign-on')).toBeOnTheScreen();
+  expect(talk()).toEqual([]);
+
+  phone.promptAnswer = 'pass';
+  await user.press(button('Unlock with your face'));
+  expect(screen.getByText('Face unlock')).toBeOnTheScreen();
+  expect(talk()).toEqual([]);
+});

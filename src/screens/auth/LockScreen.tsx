@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
+import { selectWayIn } from '../../redux/selectors/session';
 import { CenteredScreen } from './CenteredScreen';
 import { Headline } from './Headline';
 import { UnlockButton } from './UnlockButton';
@@ -9,6 +11,7 @@ import { UnlockButton } from './UnlockButton';
 export function LockScreen(): React.JSX.Element {
   const { t } = useTranslation();
   const { unlock } = useServices();
+  const way = useAppSelector(selectWayIn);
   return (
     <CenteredScreen
       actions={
@@ -16,7 +19,7 @@ export function LockScreen(): React.JSX.Element {
           <UnlockButton promptsAtOnce />
           <Button
             variant="quiet"
-            label={t('auth.lock.usePassword')}
+            label={t(`auth.lock.instead.${way}`)}
             onPress={unlock.fallBack}
           />
         </>

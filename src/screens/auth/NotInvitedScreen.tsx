@@ -11,7 +11,10 @@ export function NotInvitedScreen(): React.JSX.Element {
   return (
     <CenteredScreen
       actions={
-        <Button label={t('auth.notInvited.back')} onPress={session.signOut} />
+        <Button
+          label={t('auth.notInvited.back')}
+          onPress={session.backToSignIn}
+        />
       }
     >
       <Headline

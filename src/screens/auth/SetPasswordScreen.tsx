@@ -16,6 +16,7 @@ import { useReturnKeys } from '../../hooks/useReturnKeys';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
+import { useUnanswered } from '../../hooks/useUnanswered';
 import type { SignedOutProps } from '../../types/signed-out-routes';
 import { EmailField } from './EmailField';
 
@@ -23,14 +24,15 @@ import { EmailField } from './EmailField';
 export function SetPasswordScreen({
   route,
 }: SignedOutProps<'SetPassword'>): React.JSX.Element {
-  const { email, purpose } = route.params;
+  const { email, code = '', purpose } = route.params;
   const { t } = useTranslation();
   const { session } = useServices();
   const toast = useToast();
+  const [setPassword, maybeSet] = useUnanswered(session.setPassword);
   const { form, bind, submit } = useSchemaForm(
     passwordByCodeSchema,
-    { email, code: '', password: '' },
-    session.setPassword,
+    { email, code, password: '' },
+    setPassword,
   );
   const returnKey = useReturnKeys(['email', 'code', 'password'], submit.run);
   const resend = useAction(async () => {
@@ -45,7 +47,9 @@ export function SetPasswordScreen({
   return (
     <Screen header={<ScreenHeader title={t(`auth.${purpose}.title`)} />}>
       <Scroll>
-        <Text color="muted">{t(`auth.${purpose}.message`)}</Text>
+        <Text color="muted">
+          {t(code ? 'auth.invitation.linked' : `auth.${purpose}.message`)}
+        </Text>
         <EmailField {...bind('email')} {...returnKey('email')} />
         <TextField
           label={t('auth.code.label')}
@@ -63,6 +67,7 @@ export function SetPasswordScreen({
           {...bind('password')}
           {...returnKey('password')}
         />
+        {maybeSet && <Notice tone="warning" message={t('auth.maybeSet')} />}
         <OnlineButton label={t(`auth.${purpose}.submit`)} action={submit} />
         <Notice message={resend.error} />
         <Button

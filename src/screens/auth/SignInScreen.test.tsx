@@ -1,5 +1,6 @@
-import { endpoints } from '@callmark/contract';
+import { endpoints, INVITATION_LINK, wordRefusal } from '@callmark/contract';
 import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { agency, profile } from '../../../test/screens/records';
 import { pass, renderApp } from '../../../test/screens/render-app';
 
@@ -145,4 +146,72 @@ it("takes closing the agency's page calmly, and reports its failure", async () =
   phone.sso = { outcome: 'failed' };
   await press('Continue');
   expect(screen.getByText(/could not confirm who you are/)).toBeOnTheScreen();
+});
+
+it('gives the real reason for a refused sign-on', async () => {
+  const { phone, server, fill, press } = await openSignedOut();
+  phone.sso = { outcome: 'authorized', code: 'code', codeVerifier: 'verifier' };
+  server.refuse(endpoints.ssoToken, 'sso_email_unverified');
+  await press('Use agency single sign-on');
+  await fill('Agency short name', 'northlight');
+  await press('Continue');
+  expect(
+    screen.getByText(wordRefusal('sso_email_unverified', 'en').reason),
+  ).toBeOnTheScreen();
+});
+
+it('offers a choice of language, and names the agency that a password opened', async () => {
+  const { server, user, fill, press } = await openSignedOut();
+  await press('Language: English');
+  await user.press(screen.getByRole('radio', { name: 'Español' }));
+  await fill('Correo electrónico', profile.email);
+  await fill('Contraseña', 'a password');
+  await press('Iniciar sesión');
+  expect(server.received(endpoints.editProfile)).toEqual([{ language: 'es' }]);
+  expect(screen.getByText(/(en|to) Northlight Events$/)).toBeOnTheScreen();
+});
+
+it('says to wait for a sixth code, and not that one was requested', async () => {
+  const { server, fill, press } = await openSignedOut();
+  server.answer(endpoints.signInOptions, () => ({ mailsCodes: true }));
+  server.refuse(endpoints.requestPasswordCode, 'too_many_codes');
+  await fill('Email', profile.email);
+  await press('Accept an invitation');
+  await press('Send me a new code');
+  expect(
+    screen.getByText(wordRefusal('too_many_codes', 'en').reason),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('New code requested')).toBeNull();
+});
+
+it.each([false, true])(
+  "fills in an invitation's link that reaches the running app (signed in: %s)",
+  async signedIn => {
+    const listen = jest.spyOn(Linking, 'addEventListener');
+    listen.mockClear();
+    await renderApp({ signedIn });
+    const url = `${INVITATION_LINK}?email=r%26d%2B1%40pe%C3%B1a.example&code=ABCD2345`;
+    await act(async () =>
+      listen.mock.calls.forEach(([, listener]) => listener({ url })),
+    );
+    await pass(500);
+    await pass(500);
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(
+      'r&d+1@peña.example',
+    );
+    expect(screen.getByLabelText('Code')).toHaveDisplayValue('ABCD2345');
+  },
+);
+
+it('says that a password may be set when no answer comes', async () => {
+  const { server, fill, press } = await openSignedOut();
+  server.answer(endpoints.setPassword, () => {
+    throw new Error('Connection reset');
+  });
+  await fill('Email', profile.email);
+  await press('Accept an invitation');
+  await fill('Code', 'ABCD2345');
+  await fill('New password', 'ten or more');
+  await press('Join your agency');
+  expect(screen.getByText(/may already be set/)).toBeOnTheScreen();
 });

@@ -1,13 +1,15 @@
 import { credentialsSchema, type RefusalBody } from '@callmark/contract';
 import { useState } from 'react';
 import type * as z from 'zod';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { type SchemaForm, useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
+import { selectOtherAgency } from '../../redux/selectors/agencies';
 import { RefusalError } from '../../services/api/errors';
 
 type Credentials = z.infer<typeof credentialsSchema>;
 
-interface SignIn extends SchemaForm<Credentials, Credentials> {
+export interface SignIn extends SchemaForm<Credentials, Credentials> {
   /** The accounts to choose between, once the password has opened several. */
   agencies: RefusalBody['agencies'];
   chooseAgency: (slug: string) => Promise<void>;
@@ -16,6 +18,8 @@ interface SignIn extends SchemaForm<Credentials, Credentials> {
 
 export function useSignIn(): SignIn {
   const { session } = useServices();
+  const other = useAppSelector(selectOtherAgency);
+  const signedInTo = other?.standing === 'signed_in' && other.slug;
   const [agencies, setAgencies] = useState<RefusalBody['agencies']>();
   const signIn = useSchemaForm(
     credentialsSchema,
@@ -31,7 +35,7 @@ export function useSignIn(): SignIn {
 
   return {
     ...signIn,
-    agencies,
+    agencies: agencies?.filter(({ slug }) => slug !== signedInTo),
     closeChoice: () => setAgencies(undefined),
     async chooseAgency(slug) {
       signIn.form.setValue('agency', slug);

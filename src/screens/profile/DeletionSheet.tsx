@@ -8,6 +8,7 @@ import { Text } from '../../components/text/Text';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { useSignedIn } from '../../hooks/useSignedIn';
+import { useToast } from '../../hooks/useToast';
 import { ErasureTerms } from './ErasureTerms';
 import { SignOutChoice } from './SignOutChoice';
 
@@ -23,13 +24,25 @@ export function DeletionSheet({
   const { account } = useServices();
   const { agency, profile } = useSignedIn();
   const request = useAction(account.requestDeletion);
+  const toast = useToast();
+  const withdraw = useAction(async () => {
+    await account.withdrawDeletionRequest();
+    onClose();
+    toast(t('profile.deletion.withdrawn'));
+  });
 
   return profile.deletionRequestedAt ? (
     <Sheet title={t('profile.deletion.doneTitle')} onClose={onClose}>
       <SignOutChoice
         message={t('profile.deletion.doneMessage', { agency: agency.name })}
         onClose={onClose}
-      />
+      >
+        <OnlineButton
+          variant="tinted"
+          label={t('profile.deletion.withdraw')}
+          action={withdraw}
+        />
+      </SignOutChoice>
       <ContactAgency />
     </Sheet>
   ) : (

@@ -15,7 +15,7 @@ export function Identity(): React.JSX.Element {
         <Initials person={profile} size={88} />
       </View>
       <Text variant="title" centered>
-        {profile.firstName} {profile.lastName}
+        {`${profile.firstName} ${profile.lastName}`.trim()}
       </Text>
       <Text color="muted" centered>
         {agency.name}

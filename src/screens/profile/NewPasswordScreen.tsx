@@ -1,6 +1,7 @@
 import { passwordChangeSchema } from '@callmark/contract';
 import { useTranslation } from 'react-i18next';
 import { OnlineButton } from '../../components/buttons/OnlineButton';
+import { Notice } from '../../components/feedback/Notice';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { PasswordField } from '../../components/inputs/PasswordField';
 import { Screen } from '../../components/layout/Screen';
@@ -11,6 +12,7 @@ import { useReturnKeys } from '../../hooks/useReturnKeys';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
+import { useUnanswered } from '../../hooks/useUnanswered';
 import type { ScreenProps } from '../../types/routes';
 
 export function NewPasswordScreen({
@@ -19,10 +21,11 @@ export function NewPasswordScreen({
   const { t } = useTranslation();
   const { account } = useServices();
   const toast = useToast();
+  const [changePassword, maybeSet] = useUnanswered(account.changePassword);
   const { bind, submit, unsaved } = useSchemaForm(
     passwordChangeSchema,
     { current: '', password: '' },
-    account.changePassword,
+    changePassword,
     () => {
       toast(t('profile.password.changed'));
       if (navigation.isFocused()) {
@@ -47,6 +50,7 @@ export function NewPasswordScreen({
           {...bind('password')}
           {...returnKey('password')}
         />
+        {maybeSet && <Notice tone="warning" message={t('auth.maybeSet')} />}
         <OnlineButton label={t('profile.password.submit')} action={submit} />
         <Text variant="detail" color="muted" centered>
           {t('profile.password.forgotten')}

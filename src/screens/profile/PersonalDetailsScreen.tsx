@@ -67,6 +67,7 @@ export function PersonalDetailsScreen({
         />
         <TextField
           {...field('lastName')}
+          optional
           icon={UserRound}
           autoComplete="family-name"
         />

@@ -28,7 +28,12 @@ it('shows the person, their agency and the version', async () => {
 });
 
 it('keeps the chosen theme and language through a relaunch', async () => {
-  const { user, press, relaunch } = await openProfile();
+  const { user, server, press, relaunch } = await openProfile();
+  server.answer(
+    endpoints.editProfile,
+    ({ language }) =>
+      (server.profile = { ...profile, language, languageChosen: true }),
+  );
   await press(/Theme/);
   await user.press(screen.getByRole('radio', { name: 'Dark' }));
   await press(/Language/);

@@ -17,8 +17,10 @@ import { useDevice } from '../../hooks/useDevice';
 import {
   selectAgencyHasContact,
   selectBiometry,
+  selectWayIn,
 } from '../../redux/selectors/session';
 import type { TabProps } from '../../types/routes';
+import { OtherAgencyRow } from '../agencies/OtherAgencyRow';
 import { DocumentsRow } from '../documents/DocumentsRow';
 import { CalendarRow } from './CalendarRow';
 import { DataRows } from './DataRows';
@@ -37,12 +39,16 @@ export function ProfileScreen({
   const { t } = useTranslation();
   const { version } = useDevice().settings;
   const biometry = useAppSelector(selectBiometry);
+  const hasPassword = useAppSelector(selectWayIn) === 'password';
   const hasContact = useAppSelector(selectAgencyHasContact);
   return (
     <Screen header={<ScreenHeader tab title={t('common.tabs.Profile')} />}>
       <ConnectionBanner />
       <Scroll refreshable>
         <Identity />
+        <RowGroup>
+          <OtherAgencyRow />
+        </RowGroup>
         <RowGroup>
           <ListRow
             icon={UserRound}
@@ -75,14 +81,18 @@ export function ProfileScreen({
           <ThemeRow />
           <LanguageRow />
         </RowGroup>
-        <RowGroup title={t('profile.groups.security')}>
-          {biometry && <UnlockRow />}
-          <ListRow
-            icon={KeyRound}
-            title={t('profile.password.title')}
-            onPress={() => navigation.navigate('NewPassword')}
-          />
-        </RowGroup>
+        {(biometry || hasPassword) && (
+          <RowGroup title={t('profile.groups.security')}>
+            {biometry && <UnlockRow />}
+            {hasPassword && (
+              <ListRow
+                icon={KeyRound}
+                title={t('profile.password.title')}
+                onPress={() => navigation.navigate('NewPassword')}
+              />
+            )}
+          </RowGroup>
+        )}
         <DataRows />
         <RowGroup>
           <SignOutRow />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { UnsentWarning } from '../../components/feedback/UnsentWarning';
@@ -11,12 +12,15 @@ import { selectUnsentCount } from '../../redux/selectors/outbox';
 interface SignOutChoiceProps {
   message: string;
   onClose: () => void;
+  /** Another action, offered first. */
+  children?: ReactNode;
 }
 
 /** The body of a sheet that offers to sign out, warning of any work that has not been sent. */
 export function SignOutChoice({
   message,
   onClose,
+  children,
 }: SignOutChoiceProps): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -27,6 +31,7 @@ export function SignOutChoice({
       <Text color="muted">{message}</Text>
       <UnsentWarning />
       <Stack gap="sm">
+        {children}
         {unsent > 0 && (
           <Button
             label={t('profile.signOut.review')}

@@ -8,7 +8,6 @@ import { useSignedIn } from '../../hooks/useSignedIn';
 
 type Details = z.infer<typeof personalDetailsSchema>;
 
-/** Sends only what was changed, so that it undoes nothing that the agency edited meanwhile. */
 export function usePersonalDetails(
   onSaved: () => void,
 ): SchemaForm<Details, Details> {
@@ -22,14 +21,7 @@ export function usePersonalDetails(
   return useSchemaForm(
     schema,
     opened,
-    async details => {
-      const changes = Object.entries(details).filter(
-        ([name, value]) => value !== opened[name as keyof Details],
-      );
-      if (changes.length > 0) {
-        await account.editProfile(Object.fromEntries(changes));
-      }
-    },
+    details => account.saveDetails(opened, details),
     onSaved,
   );
 }

@@ -11,6 +11,7 @@ import { Stack } from '../../components/layout/Stack';
 import { useAgenda } from '../../hooks/useAgenda';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { TabProps } from '../../types/routes';
+import { OtherAgencyPrompt } from '../agencies/OtherAgencyPrompt';
 import { ExpiringDocuments } from '../documents/ExpiringDocuments';
 import { OutstandingForms } from '../forms/OutstandingForms';
 import { RemindersOffer } from '../inbox/RemindersOffer';
@@ -52,6 +53,7 @@ export function ShiftsScreen({
             <Stack gap="md">
               {next && <NextShiftCard key={next.shift.id} {...next} />}
               <UnfinishedDrafts />
+              <OtherAgencyPrompt />
               <OffersLink />
               {unfinished.map(shift => (
                 <MissingCheckOut key={shift.id} shift={shift} />

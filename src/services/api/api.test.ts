@@ -14,7 +14,7 @@ import {
   selectShifts,
 } from '../../redux/selectors/records';
 import {
-  selectSessionExpired,
+  selectEndedSession,
   selectSessionStatus,
 } from '../../redux/selectors/session';
 import { UnreachableError } from './errors';
@@ -63,7 +63,7 @@ describe('tokens', () => {
     await app.idle();
 
     expect(app.select(selectSessionStatus)).toBe('signed_out');
-    expect(app.select(selectSessionExpired)).toBe(true);
+    expect(app.select(selectEndedSession)?.cause).toBe('expired');
     expect(app.phone.vault).toBeNull();
   });
 

@@ -2,6 +2,7 @@ import {
   type Endpoint,
   endpoints,
   type Media,
+  type RefusalBody,
   type ReplyOf,
   type RequestOf,
   type Session,
@@ -24,7 +25,7 @@ import {
 interface SessionListener {
   /** Saves the new tokens, and answers whether it could. */
   onRotated: (tokens: Tokens) => Promise<boolean>;
-  onExpired: () => void;
+  onExpired: (refusal: RefusalBody) => void;
 }
 
 /** Each call rejects with a `RefusalError` or an `UnreachableError`. */
@@ -92,7 +93,7 @@ export function createApi(context: TransportContext): Api {
     } catch (error) {
       assertCurrent(session);
       if (error instanceof RefusalError && error.status === 401) {
-        listener.onExpired();
+        listener.onExpired(error.refusal);
       }
       throw error;
     }

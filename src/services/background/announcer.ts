@@ -1,6 +1,7 @@
 import { DAY_MS, NEWS, toMs } from '@callmark/contract';
 import pLimit from 'p-limit';
 import { translatorFor } from '../../i18n/i18n';
+import { selectIsShown, selectSlot } from '../../redux/selectors/agencies';
 import { selectNotificationPermission } from '../../redux/selectors/alerts';
 import { selectUnreadNews } from '../../redux/selectors/inbox';
 import { selectLanguage } from '../../redux/selectors/preferences';
@@ -11,7 +12,7 @@ import { notificationsFor } from './news-notifications';
 
 const IDS_KEPT = 5 * NEWS.count;
 
-/** Shows each piece of news once as a local notification, unless the app was on the screen when it came. */
+/** Shows each piece of news once as a local notification, unless its agency was on the screen when it came. */
 interface Announcer {
   /** Takes ids, the newest first. By default they are those of the unread news in the cache. */
   announce: (ids?: string[]) => Promise<void>;
@@ -55,14 +56,15 @@ export function createAnnouncer({
     const channel = translatorFor(selectLanguage(state))('inbox.news.channel');
     const account = requireAccount(store);
     for (const each of notificationsFor(ids, state, account, clock.now())) {
-      await device.notifications.show(each, channel);
+      await device.notifications.show(selectSlot(state), each, channel);
     }
   }
 
   return {
     announce(ids = cachedIds()) {
       const userId = selectProfile(store.getState())?.id;
-      const unseen = device.lifecycle.isInBackground();
+      const unseen =
+        device.lifecycle.isInBackground() || !selectIsShown(store.getState());
       return serially(async () => {
         if (!userId || ids.length === 0) {
           return;

@@ -1,6 +1,7 @@
 import { createFormat, notificationText } from '@callmark/contract';
 import type { LocalNotification } from '../../device/local-notifications';
 import { translatorFor } from '../../i18n/i18n';
+import { selectHasOtherAgency } from '../../redux/selectors/agencies';
 import { selectShiftIdOfNotification } from '../../redux/selectors/inbox';
 import { selectLanguage } from '../../redux/selectors/preferences';
 import { selectNotificationsById } from '../../redux/selectors/records';
@@ -33,11 +34,12 @@ export function notificationsFor(
   const format = createFormat(language, agency.timezone, {
     namesOtherYears: true,
   });
+  const from = selectHasOtherAgency(state) ? ` · ${agency.name}` : '';
   return ids
     .flatMap(id => selectNotificationsById(state)[id] ?? [])
     .map(news => {
       const { title, body } = notificationText(news, format);
       const shiftId = selectShiftIdOfNotification(state, news, now);
-      return { id: news.id, at: now, title, body, shiftId };
+      return { id: news.id, at: now, title: title + from, body, shiftId };
     });
 }

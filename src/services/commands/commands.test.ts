@@ -201,18 +201,59 @@ describe('the account', () => {
     expect(await feed.text()).toContain(shift.title);
   });
 
-  it("keeps the language of the person's mail in step with the app's", async ({
+  it("follows the phone's language until the person chooses, and sends only a choice", async ({
     app,
   }) => {
     app.phone.languages = ['fr-FR', 'es-MX', 'en-US'];
-    app.phone.moveTo('foreground');
-    await app.idle();
+    await app.relaunch();
     expect(app.select(selectLanguage)).toBe('es');
-    expect(app.select(selectProfile)?.language).toBe('es');
+    expect(app.count('PATCH /me')).toBe(0);
 
     await app.setOnline(false);
     app.preferences.setLanguage('en');
     await app.relaunch(() => app.setOnline(true));
-    expect(app.select(selectProfile)?.language).toBe('en');
+    expect(app.count('PATCH /me')).toBe(1);
+    expect(app.select(selectProfile)?.languageChosen).toBe(true);
+    expect(app.select(selectLanguage)).toBe('en');
+  });
+
+  it("gives each person their own language, and not the last one's", async ({
+    app,
+    agency,
+  }) => {
+    const languages = () => [
+      app.select(selectLanguage),
+      app.select(selectProfile)?.language,
+    ];
+    app.preferences.setLanguage('es');
+    await app.idle();
+    await app.session.signOut();
+    await app.signIn(await agency.addTalent());
+    expect(languages()).toEqual(['en', 'en']);
+
+    await app.session.signOut();
+    const spanish = await agency.addTalent({ language: 'es' });
+    await app.signIn(spanish);
+    expect(languages()).toEqual(['es', 'es']);
+
+    await app.session.signOut();
+    app.preferences.setLanguage('en');
+    await app.signIn(spanish);
+    expect(languages()).toEqual(['en', 'en']);
+  });
+
+  it('saves the old phone number again after the reply to a new one was lost', async ({
+    app,
+    talent,
+  }) => {
+    const opened = { phone: '07700 900001' };
+    await app.account.editProfile(opened);
+    const mend = app.intercept('PATCH /me', losingReply);
+    await expect(
+      app.account.saveDetails(opened, { phone: '07700 900002' }),
+    ).rejects.toThrow(UnreachableError);
+    mend();
+    await app.account.saveDetails(opened, opened);
+    expect(await talent.call(endpoints.getProfile)).toMatchObject(opened);
   });
 });

@@ -1,5 +1,6 @@
 import { NEWS } from '@callmark/contract';
 import { bannerSet } from '../../redux/reducers/banner';
+import { selectIsShown } from '../../redux/selectors/agencies';
 import { selectLastSyncedAt } from '../../redux/selectors/connection';
 import { selectInbox, selectUnreadIds } from '../../redux/selectors/inbox';
 import { selectNotificationsById } from '../../redux/selectors/records';
@@ -39,6 +40,7 @@ export function raiseBanners({ store, device }: Context): () => void {
     if (
       arrived.size > 0 &&
       selectSessionStatus(latest) === 'signed_in' &&
+      selectIsShown(latest) &&
       !device.lifecycle.isInBackground()
     ) {
       raise();

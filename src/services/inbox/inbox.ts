@@ -4,6 +4,8 @@ import {
   LIMITS,
   type RealtimeEvent,
 } from '@callmark/contract';
+import type { Tapped } from '../../device/local-notifications';
+import { createRelay, type Subscribe } from '../../device/subscription';
 import { bannerSet } from '../../redux/reducers/banner';
 import {
   notificationsRead,
@@ -20,12 +22,15 @@ export interface Inbox {
   /** Takes effect at once. The server hears when it can. */
   markRead: (ids: string[]) => void;
   dismissBanner: () => void;
+  /** Each of this agency's notifications that is tapped. The last waits for a listener. */
+  onTap: Subscribe<Tapped>;
 }
 
 interface InboxService extends Inbox {
   /** The socket and the push gateway both end here. */
   receive: (event: RealtimeEvent) => void;
   sendReads: () => Promise<void>;
+  takeTap: (tapped: Tapped) => void;
 }
 
 export function createInbox(
@@ -33,6 +38,7 @@ export function createInbox(
   sync: Sync,
 ): InboxService {
   const received = new Set<string>();
+  const taps = createRelay<Tapped>();
 
   const sendReads = coalesce(async () => {
     while (selectIsOnline(store.getState())) {
@@ -47,6 +53,8 @@ export function createInbox(
 
   return {
     sendReads,
+    onTap: taps.subscribe,
+    takeTap: taps.send,
 
     markRead(ids) {
       store.dispatch(notificationsRead(ids));

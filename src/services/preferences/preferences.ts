@@ -1,16 +1,14 @@
 import { type Language, LANGUAGES } from '@callmark/contract';
 import { phoneRead } from '../../redux/reducers/phone';
-import {
-  type LanguageChoice,
-  preferencesChanged,
-} from '../../redux/reducers/preferences';
+import { preferencesChanged } from '../../redux/reducers/preferences';
 import type { Filters } from '../../redux/types/filters';
 import type { ThemeChoice } from '../../themes/theme';
 import type { Context } from '../context';
 
 export interface PreferenceSetters {
   setTheme: (theme: ThemeChoice) => void;
-  setLanguage: (language: LanguageChoice) => void;
+  /** It takes effect at once, and becomes the profile's when someone is signed in and online. */
+  setLanguage: (language: Language) => void;
   setFilters: (filters: Filters) => void;
 }
 

@@ -17,7 +17,7 @@ import { translatorFor } from '../../i18n/i18n';
 import type { ById } from '../../redux/types/cache';
 
 const EVENING = '19:00';
-/** At two reminders each, under the 64 that iOS keeps. */
+/** More than the phone will hold reminders for. */
 const MAX_SHIFTS = 30;
 
 export interface ReminderFacts {
@@ -27,6 +27,8 @@ export interface ReminderFacts {
   /** By shift id. */
   attendance: ById<Attendance>;
   language: Language;
+  /** With two agencies on the phone, each reminder names its own. */
+  namesAgency: boolean;
 }
 
 type Occasion = [kind: 'eve' | 'checkIn' | 'checkOut', at: number];
@@ -49,13 +51,14 @@ function occasionsOf(
 export function planReminders(facts: ReminderFacts, now: number): Reminder[] {
   const t = translatorFor(facts.language);
   const format = createFormat(facts.language, facts.agency.timezone);
+  const from = facts.namesAgency ? ` · ${facts.agency.name}` : '';
 
   function remind(shift: Shift, [kind, at]: Occasion): Reminder {
     return {
       id: `${kind}-${shift.id}`,
       at,
       shiftId: shift.id,
-      title: t(`reminders.${kind}.title`),
+      title: t(`reminders.${kind}.title`) + from,
       body: t(`reminders.${kind}.body`, {
         title: shift.title,
         venue: shift.venueName,

@@ -1,6 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import pLimit from 'p-limit';
 import { translatorFor } from '../../i18n/i18n';
+import {
+  selectHasOtherAgency,
+  selectSlot,
+} from '../../redux/selectors/agencies';
 import { selectNotificationPermission } from '../../redux/selectors/alerts';
 import { selectShownAttendanceByShift } from '../../redux/selectors/attendance';
 import { selectLastSyncedAt } from '../../redux/selectors/connection';
@@ -28,6 +32,7 @@ const selectReminderFacts = createSelector(
     selectShiftsById,
     selectShownAttendanceByShift,
     selectLanguage,
+    selectHasOtherAgency,
   ],
   (
     canPlan,
@@ -36,9 +41,10 @@ const selectReminderFacts = createSelector(
     shifts,
     attendance,
     language,
+    namesAgency,
   ): ReminderFacts | null =>
     canPlan && agency
-      ? { agency, applications, shifts, attendance, language }
+      ? { agency, applications, shifts, attendance, language, namesAgency }
       : null,
 );
 
@@ -70,7 +76,11 @@ export function createReminders({
       if (fingerprint !== scheduled) {
         scheduled = null;
         const channel = translatorFor(facts.language)('reminders.channel');
-        await device.notifications.schedule(plan, channel);
+        await device.notifications.schedule(
+          selectSlot(store.getState()),
+          plan,
+          channel,
+        );
         scheduled = fingerprint;
       }
     }).catch(report);
@@ -81,7 +91,7 @@ export function createReminders({
     clear: () =>
       serially(() => {
         scheduled = null;
-        return device.notifications.clear();
+        return device.notifications.clear(selectSlot(store.getState()));
       }),
   };
 }

@@ -1,27 +1,34 @@
-import { endpoints, type Session } from '@callmark/contract';
+import type { Session } from '@callmark/contract';
 import pLimit from 'p-limit';
-import type { Tokens, VaultReading } from '../../device/vault';
-import { translatorFor } from '../../i18n/i18n';
+import type { Tokens, VaultOutcome, VaultReading } from '../../device/vault';
 import { accountOpened } from '../../redux/reducers/cache';
 import {
   biometryRead,
+  foundClosed,
   sessionEnded,
   sessionLocked,
   sessionOpened,
-  sessionUnreadable,
+  signInShown,
   unlockSet,
 } from '../../redux/reducers/session';
-import { selectLanguage } from '../../redux/selectors/preferences';
+import {
+  selectHasOtherAgency,
+  selectOtherAgency,
+  selectSlot,
+} from '../../redux/selectors/agencies';
 import {
   selectBiometry,
   selectProfile,
+  selectSessionStatus,
   selectUnlockEnabled,
 } from '../../redux/selectors/session';
 import type { Account } from '../../redux/types/cache';
-import { isFinalRefusal } from '../api/errors';
+import type { EndedSession } from '../../redux/types/session';
 import type { Context } from '../context';
+import { describeEnding } from './ended-session';
+import { openVault } from './open-vault';
+import type { SessionStorage } from './session-storage';
 import { isCurrentUser, requireAccount } from './signed-in';
-import { createTokenStore } from './token-store';
 
 /** How the rest of the app follows the session. */
 interface SessionHooks {
@@ -30,28 +37,29 @@ interface SessionHooks {
   /** The server can now be called. */
   onOpened: () => void;
   onEnded: () => Promise<unknown>;
+  /** The phone has left a session that the server still has, and that this token ends. */
+  onAbandoned: (token: string) => Promise<void>;
 }
 
-/** Moves the store, the vault and the API client from one session to the next. */
+/** Moves one slot's store, tokens and API client from one session to the next. */
 export interface SessionManager {
   restore: () => Promise<void>;
   begin: (session: Session) => Promise<void>;
-  /** Opens the vault, which prompts when it is gated, and resumes the session. */
-  resume: () => Promise<VaultReading['outcome']>;
-  end: (how: { expired: boolean }) => Promise<void>;
+  /** Resumes the session if this reading of the vault opens it. */
+  resume: (reading: Promise<VaultReading>) => Promise<VaultOutcome>;
+  /** Takes what to say of it, unless the person asked. */
+  end: (ended?: EndedSession | null) => Promise<void>;
   setGated: (gated: boolean) => Promise<void>;
   readBiometry: () => Promise<void>;
-  /** Ends, on the server, the sessions that were left with no signal. */
-  sendLogouts: () => void;
 }
 
 export function createSessionManager(
-  { device, store, api, flush, report }: Context,
+  context: Context,
+  storage: SessionStorage,
   hooks: SessionHooks,
 ): SessionManager {
-  const tokenStore = createTokenStore(device);
+  const { device, store, api, flush, report } = context;
   const serially = pLimit(1);
-  const abandoned = new Set<string>();
   /** The latest tokens. The API client goes on with the older refresh token until these are saved. */
   let newest: Tokens | null = null;
 
@@ -59,7 +67,7 @@ export function createSessionManager(
 
   async function remember(gated: boolean): Promise<void> {
     if (newest) {
-      await tokenStore.save({ ...requireAccount(store), gated }, newest);
+      await storage.save({ ...requireAccount(store), gated }, newest);
     }
   }
 
@@ -77,7 +85,6 @@ export function createSessionManager(
 
   async function load(account: Account): Promise<void> {
     store.dispatch(accountOpened(account));
-    device.crashReports.identify(account.profile.id);
     await hooks.load(account.profile.id);
   }
 
@@ -85,67 +92,69 @@ export function createSessionManager(
     newest = tokens;
     api.open(tokens, {
       onRotated: keep,
-      onExpired() {
-        newest = null;
-        void end({ expired: true });
+      onExpired({ cause }) {
+        const why = cause === 'account_closed' ? 'closed' : 'expired';
+        void forget(describeEnding(store.getState(), why));
       },
     });
     hooks.onOpened();
   }
 
-  function sendLogouts(): void {
-    for (const refreshToken of abandoned) {
-      api.call(endpoints.logout, { body: { refreshToken } }).then(
-        () => abandoned.delete(refreshToken),
-        error => isFinalRefusal(error) && abandoned.delete(refreshToken),
-      );
-    }
-  }
-
   function close(): void {
-    if (newest) {
-      abandoned.add(newest.refreshToken);
-    }
     newest = null;
     api.close();
-    sendLogouts();
   }
 
-  async function end(how: { expired: boolean }): Promise<void> {
+  async function forget(ended: EndedSession | null): Promise<void> {
+    const watching =
+      selectSessionStatus(store.getState()) === 'signed_in' &&
+      !device.lifecycle.isInBackground();
     close();
-    store.dispatch(sessionEnded(how));
-    device.crashReports.identify(null);
+    store.dispatch(sessionEnded(ended));
+    if (ended?.cause === 'closed' && (watching || !ended.gated)) {
+      store.dispatch(foundClosed());
+    }
     await Promise.all(
-      [tokenStore.clear(), hooks.onEnded(), flush()].map(step =>
+      [storage.clear(ended), hooks.onEnded(), flush()].map(step =>
         step.catch(report),
       ),
     );
   }
 
-  async function resume(): Promise<VaultReading['outcome']> {
+  /** While a session's own tokens are behind the prompt, only this can end it. */
+  async function readBackgroundToken(): Promise<string | null | void> {
+    const userId = selectProfile(store.getState())?.id;
+    return userId && device.backgroundTokens.read(userId).catch(report);
+  }
+
+  async function end(ended: EndedSession | null = null): Promise<void> {
+    const token = newest?.refreshToken ?? (await readBackgroundToken());
+    await forget(ended);
+    if (token) {
+      await hooks.onAbandoned(token);
+    }
+  }
+
+  async function resume(opening: Promise<VaultReading>): Promise<VaultOutcome> {
     const userId = requireAccount(store).profile.id;
-    const t = translatorFor(selectLanguage(store.getState()));
-    const reading = await device.vault
-      .open({
-        title: t('unlockPrompt.title'),
-        cancel: t('unlockPrompt.cancel'),
-      })
-      .catch((error): VaultReading => {
-        report(error);
-        return { outcome: 'failed' };
-      });
+    const reading = await opening;
     if (!isCurrentUser(store, userId)) {
       return 'empty';
     }
-    if (reading.outcome === 'opened') {
-      if (!newest) {
-        open(reading.tokens);
-      }
-      store.dispatch(sessionOpened());
-    } else if (reading.outcome === 'empty') {
-      await end({ expired: true });
+    if (reading.outcome !== 'opened') {
+      return reading.outcome;
     }
-    return reading.outcome;
+    const tokens = reading.tokens[selectSlot(store.getState())];
+    if (!tokens) {
+      await end(describeEnding(store.getState(), 'expired'));
+      return 'empty';
+    }
+    if (!newest) {
+      storage.noteOpened(tokens);
+      open(tokens);
+    }
+    store.dispatch(sessionOpened());
+    return 'opened';
   }
 
   async function readBiometry(): Promise<void> {
@@ -154,29 +163,42 @@ export function createSessionManager(
     );
   }
 
+  /** A second agency follows the choice that was made for the first. */
+  function chooseLock(): void {
+    const state = store.getState();
+    const enrolled = selectBiometry(state) !== null;
+    const wanted = isGated() || Boolean(selectOtherAgency(state)?.locks);
+    // iOS hides the enrolment during a lockout, so the offer waits for its return.
+    const offered = wanted
+      ? !enrolled
+      : enrolled && !selectHasOtherAgency(state);
+    store.dispatch(unlockSet({ enabled: enrolled && wanted, offered }));
+  }
+
   return {
     resume,
     end,
     readBiometry,
-    sendLogouts,
 
     async restore() {
       const [label] = await Promise.all([
-        tokenStore.read().catch(report),
+        storage.read().catch(report),
         readBiometry(),
       ]);
       if (label === null) {
         // This also clears tokens that the Keychain kept through an uninstall.
-        return end({ expired: false });
+        return forget(await storage.readEnded());
       }
       if (!label) {
         // The tokens and the cache stay, since the next launch may do better.
-        store.dispatch(sessionUnreadable());
+        store.dispatch(signInShown());
         return;
       }
       await load(label);
       store.dispatch(unlockSet({ enabled: label.gated }));
-      const outcome = label.gated ? null : await resume();
+      const outcome = label.gated
+        ? null
+        : await resume(openVault(context, [selectSlot(store.getState())]));
       if (outcome !== 'opened' && outcome !== 'empty') {
         store.dispatch(sessionLocked());
       }
@@ -184,23 +206,24 @@ export function createSessionManager(
 
     async begin({ agency, profile, accessToken, refreshToken }) {
       const before = selectProfile(store.getState());
-      if (before?.id === profile.id) {
-        close();
-      } else if (before) {
-        await end({ expired: false });
+      const replaced =
+        before?.id === profile.id &&
+        (newest?.refreshToken ?? (await readBackgroundToken()));
+      if (before && before.id !== profile.id) {
+        await end();
       }
+      close();
       await Promise.all([load({ agency, profile }), readBiometry()]);
 
-      const enrolled = selectBiometry(store.getState()) !== null;
-      const enabled = enrolled && isGated();
-      // iOS hides the enrolment during a lockout, so the offer waits for its return.
-      const offered = !enabled && (enrolled || isGated());
-      store.dispatch(unlockSet({ enabled, offered }));
+      chooseLock();
       const tokens = { accessToken, refreshToken };
       await keep(tokens);
       if (isCurrentUser(store, profile.id)) {
         open(tokens);
         store.dispatch(sessionOpened());
+      }
+      if (replaced) {
+        await hooks.onAbandoned(replaced);
       }
     },
 

@@ -1,7 +1,13 @@
 import { agencyEndpoints, endpoints, wordRefusal } from '@callmark/contract';
 import { describe, expect } from 'vitest';
 import { inMinutes, unique } from '../../../server/test/actors';
-import { addExpense, cutOff, it, refusal } from '../../../test/app-fixtures';
+import {
+  addExpense,
+  cutOff,
+  it,
+  losingReply,
+  refusal,
+} from '../../../test/app-fixtures';
 import { expireAccessTokens } from '../../../test/session-shortcuts';
 import {
   selectDrafts,
@@ -66,7 +72,7 @@ describe('signing in', () => {
     expect(newApp.select(selectAgency)?.id).toBe(other.id);
   });
 
-  it('says when no agency has invited the person', async ({
+  it("says that a leaver's account is closed", async ({
     newApp,
     agency,
     talent,
@@ -75,30 +81,39 @@ describe('signing in', () => {
       params: { id: talent.id },
     });
     await newApp.signIn(talent);
-    expect(newApp.select(selectSessionStatus)).toBe('not_invited');
+    expect(newApp.select(selectSessionStatus)).toBe('closed');
 
     await newApp.session.signOut();
     expect(newApp.select(selectSessionStatus)).toBe('signed_out');
   });
 
-  it('accepts an invitation by its code', async ({ newApp, agency }) => {
-    const { email, inviteCode } = await agency.call(agencyEndpoints.addTalent, {
-      body: {
-        firstName: 'Ada',
-        lastName: 'Reyes',
-        email: `${unique()}@example.test`,
-      },
-    });
-    await newApp.session.setPassword({
-      email,
-      code: inviteCode,
-      password: 'three lanterns lit',
-    });
-    expect(newApp.select(selectProfile)).toMatchObject({
-      email,
-      status: 'active',
-    });
-  });
+  it.for(['ana@peña.example', 'r&d@example.test'])(
+    'accepts the invitation of %s, who has one name, though the first reply is lost',
+    async (address, { newApp, agency }) => {
+      const email = unique() + address;
+      const { inviteCode: code } = await agency.call(
+        agencyEndpoints.addTalent,
+        {
+          body: { firstName: 'Ada', email },
+        },
+      );
+      const join = () =>
+        newApp.session.setPassword({
+          email,
+          code,
+          password: 'three lanterns lit',
+        });
+      const mend = newApp.intercept('POST /auth/password', losingReply);
+      await expect(join()).rejects.toThrow('could not be reached');
+      mend();
+      await join();
+      expect(newApp.select(selectProfile)).toMatchObject({
+        email,
+        lastName: '',
+        status: 'active',
+      });
+    },
+  );
 
   it('sends someone to their agency for a code when the server has no mail', async ({
     newApp,
@@ -192,12 +207,14 @@ describe('signing out', () => {
   });
 
   it.for([true, false])(
-    'ends the session on the server once it can (online: %s)',
+    'ends the session on the server once it can, after a relaunch too (online: %s)',
     async (online, { app, server }) => {
       const { refreshToken } = app.phone.vault.tokens;
       await app.setOnline(online);
       await app.session.signOut();
+      await app.relaunch();
       await app.setOnline(true);
+      expect(app.phone.backgroundTokens.size).toBe(0);
       await expect(
         server.guest.call(endpoints.refresh, { body: { refreshToken } }),
       ).rejects.toMatchObject({ status: 401 });

@@ -5,15 +5,20 @@ import {
   wordRefusal,
 } from '@callmark/contract';
 import pLimit from 'p-limit';
+import { otherThan } from '../../device/slots';
 import { preferencesChanged } from '../../redux/reducers/preferences';
-import { foundNotInvited } from '../../redux/reducers/session';
+import { signInShown } from '../../redux/reducers/session';
+import { selectOtherAgency, selectSlot } from '../../redux/selectors/agencies';
 import { selectLanguage } from '../../redux/selectors/preferences';
 import { RefusalError } from '../api/errors';
 import type { BodyInput } from '../commands/body-input';
 import type { Context } from '../context';
+import type { Slots } from '../slots/slots';
+import { admit } from './admit';
+import type { Logouts } from './logouts';
 import type { SessionManager } from './session-manager';
 
-/** Each way of signing in ends with the status `signed_in` or `not_invited`, or rejects. */
+/** Each way of signing in shows a slot whose status is `signed_in`, `not_invited` or `closed`, or rejects. */
 export interface SessionCommands {
   /** The refusal `choose_agency` lists `agencies`: call again with one's slug. */
   signIn: (credentials: BodyInput<'login'>) => Promise<void>;
@@ -23,8 +28,10 @@ export interface SessionCommands {
   requestCode: (email: string) => Promise<void>;
   /** Accepts an invitation or resets a password, and signs in. */
   setPassword: (details: BodyInput<'setPassword'>) => Promise<void>;
-  /** Works offline, and never rejects. Unsent work waits for its owner's return. */
+  /** Leaves this agency, and shows the other if there is one. It works offline, and never rejects. Unsent work waits for its owner's return. */
   signOut: () => Promise<void>;
+  /** From `not_invited` or `closed`. */
+  backToSignIn: () => void;
 }
 
 const SSO_CAUSES = {
@@ -33,28 +40,33 @@ const SSO_CAUSES = {
 } as const;
 
 export function createSession(
-  { api, device, store }: Context,
+  context: Context,
   sessionManager: SessionManager,
+  shared: { slots: Slots; logouts: Logouts },
 ): SessionCommands {
+  const { api, device, store } = context;
   const serially = pLimit(1);
 
   const refuse = (cause: Cause): RefusalError =>
     new RefusalError(wordRefusal(cause, selectLanguage(store.getState())));
 
-  const enter = (result: SignInResult): Promise<void> =>
-    serially(async () => {
-      if (result.profile) {
-        await sessionManager.begin(result);
-      } else {
-        await sessionManager.end({ expired: false });
-        store.dispatch(foundNotInvited());
-      }
-    });
+  const enter = (result: SignInResult, endedOthers = false): Promise<void> =>
+    serially(() => admit(context, shared, result, endedOthers));
 
   return {
     signIn: body => api.call(endpoints.login, { body }).then(enter),
-    setPassword: body => api.call(endpoints.setPassword, { body }).then(enter),
-    signOut: () => serially(() => sessionManager.end({ expired: false })),
+    setPassword: async body =>
+      enter(await api.call(endpoints.setPassword, { body }), true),
+    backToSignIn: () => store.dispatch(signInShown()),
+
+    signOut: () =>
+      serially(async () => {
+        const state = store.getState();
+        if (selectOtherAgency(state)) {
+          await shared.slots.show(otherThan(selectSlot(state)));
+        }
+        await sessionManager.end();
+      }),
 
     async requestCode(email) {
       if (!(await api.call(endpoints.signInOptions, {})).mailsCodes) {

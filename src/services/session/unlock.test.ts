@@ -96,6 +96,22 @@ it('stays on after the password is used instead', async ({ app, talent }) => {
   expect(app.phone.vault?.gated).toBe(true);
 });
 
+it('ends the session that the password replaces, whose tokens it could not read', async ({
+  app,
+  server,
+  talent,
+}) => {
+  await enable(app);
+  await app.idle();
+  const { refreshToken } = app.phone.vault.tokens;
+  await app.relaunch();
+  await app.signIn(talent);
+  await expect(
+    server.guest.call(endpoints.refresh, { body: { refreshToken } }),
+  ).rejects.toMatchObject({ status: 401 });
+  expect(app.phone.prompts).toBe(0);
+});
+
 it('is offered again once a lockout that hid the enrolment is over', async ({
   app,
   talent,

@@ -1,4 +1,7 @@
-import type { LocalNotification } from '../../../../src/device/local-notifications';
+import type {
+  LocalNotification,
+  Tapped,
+} from '../../../../src/device/local-notifications';
 import { changeWorld, useWorld } from '../../world';
 import { useAgencyState } from '../agency-state';
 import { Action } from '../parts/Action';
@@ -10,7 +13,7 @@ export function PhoneNotifications(): React.JSX.Element {
   const { format } = useAgencyState();
 
   function row(
-    { id, shiftId, title, body }: LocalNotification,
+    { id, shiftId, slot, title, body }: LocalNotification & Tapped,
     when: string,
   ): React.JSX.Element {
     return (
@@ -20,7 +23,7 @@ export function PhoneNotifications(): React.JSX.Element {
           run={() =>
             changeWorld({
               lifecycle: 'foreground',
-              tapped: { id, shiftId },
+              tapped: { id, shiftId, slot },
               news: news.filter(other => other.id !== id),
             })
           }

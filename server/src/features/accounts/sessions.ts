@@ -8,7 +8,12 @@ import { signal } from '../../platform/signals/signal';
 import { readAccount } from '../talent/profiles';
 import { hasAccess } from '../talent/records';
 import { talent } from '../talent/tables';
-import { closedSessions, sessions, tokenPairs } from './tables';
+import {
+  backgroundTokens,
+  closedSessions,
+  sessions,
+  tokenPairs,
+} from './tables';
 
 const ACCESS_EXPIRY = sql`now() + interval '15 minutes'`;
 const IDLE_EXPIRY = sql`now() + interval '90 days'`;
@@ -107,10 +112,19 @@ async function endWhere(tx: Database, which: SQL | undefined): Promise<void> {
   );
 }
 
-export function endSession(db: Database, refreshToken: string): Promise<void> {
-  return db.transaction(tx =>
-    endWhere(tx, hasRefreshToken(tx, hashSecret(refreshToken))),
-  );
+/** Takes a refresh token or, from a phone that cannot get past its biometric lock, a background token. */
+export function endSession(db: Database, token: string): Promise<void> {
+  const hash = hashSecret(token);
+  const withBackgroundToken = db
+    .select({ id: backgroundTokens.sessionId })
+    .from(backgroundTokens)
+    .where(eq(backgroundTokens.hash, hash));
+  const withEither = db
+    .select({ id: tokenPairs.sessionId })
+    .from(tokenPairs)
+    .where(eq(tokenPairs.refreshHash, hash))
+    .unionAll(withBackgroundToken);
+  return db.transaction(tx => endWhere(tx, inArray(sessions.id, withEither)));
 }
 
 export function endSessionsOf(

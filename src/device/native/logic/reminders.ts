@@ -1,9 +1,10 @@
 import pLimit from 'p-limit';
 import type { Reminder } from '../../local-notifications';
+import type { Slot } from '../../slots';
 import type { KeyValueStorage } from '../../storage';
 
-/** Under the 64 that iOS keeps. Later reminders are scheduled once these have fired. */
-const MAX_PENDING = 50;
+/** For each slot, so that both stay under the 64 that iOS keeps. Later reminders are scheduled once these have fired. */
+const MAX_PENDING = 30;
 /** The library throws if the time has passed when it checks, so a reminder needs this much lead. */
 const MIN_LEAD_MS = 1000;
 
@@ -12,6 +13,11 @@ export function schedulable(reminders: Reminder[], now: number): Reminder[] {
     .filter(({ at }) => at >= now + MIN_LEAD_MS)
     .sort((a, b) => a.at - b.at)
     .slice(0, MAX_PENDING);
+}
+
+/** A notification that release 1.0.0 scheduled names no slot. */
+export function slotOf({ data }: { data?: { slot?: unknown } }): Slot {
+  return data?.slot === 'second' ? 'second' : 'first';
 }
 
 /** The pending reminders that a new plan replaces. One that is due but that Android is holding back is in no plan, and must still go off. */

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
-import { createRelay, onlyChanges } from './subscriptions';
+import { createRelay } from '../../subscription';
+import { onlyChanges } from './subscriptions';
 
 it('passes on changes and drops repeats', () => {
   const heard = [];

@@ -5,13 +5,23 @@ export const auth = {
   passwordRule: 'At least {{least}} characters.',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
+  maybeSet:
+    'No answer came, so your new password may already be set. Try again with the same one.',
   signIn: {
     welcome: 'Welcome to Callmark',
     welcomeBack: 'Welcome back',
     message: 'Your shifts, hours and pay in one place.',
-    locked: 'Use your password to unlock Callmark.',
+    or: 'Already joined? Sign in below.',
+    locked: {
+      password: 'Use your password to unlock Callmark.',
+      sso: 'Sign in on your agency’s page to unlock Callmark.',
+    },
     expired:
-      'Your session has ended. Sign in again, and anything that was waiting will be sent.',
+      'Your session with {{agency}} has ended. Sign in again to send anything that was waiting.',
+    closed:
+      '{{agency}} has closed your account. Sign in to see anything that was not sent, and to save a copy.',
+    remove: 'Remove this agency',
+    anotherWay: 'Sign in another way',
     submit: 'Sign in',
     forgotten: 'Forgot your password?',
     sso: 'Use agency single sign-on',
@@ -23,6 +33,22 @@ export const auth = {
     message:
       'Accounts come from your agency. Ask them to invite you, or to check which email they have for you.',
     back: 'Back to sign in',
+  },
+  closed: {
+    title: 'Your account is closed',
+    message:
+      '{{agency}} has closed your account. Ask them if you did not expect this.',
+    allSent: 'Nothing on this phone was waiting to be sent.',
+    unsent_one: '{{count}} item was not sent',
+    unsent_other: '{{count}} items were not sent',
+    keep: 'Save a copy, with its times, amounts and photos, and give it to your agency. If they take you on again, this phone sends it when you sign in.',
+    saved: 'Your copy has been saved.',
+    pageTitle: 'Work not sent to {{agency}}',
+    zone: 'Times are in the {{zone}} time zone.',
+    position: 'Position: {{latitude}}, {{longitude}}',
+    expires: 'Expires {{date}}',
+    ticked: { true: 'Yes', false: 'No' },
+    fileLost: 'Its file is no longer on the phone.',
   },
   sso: {
     title: 'Single sign-on',
@@ -41,6 +67,7 @@ export const auth = {
     title: 'Accept your invitation',
     message:
       'Enter the code from your agency’s invitation, and choose a password.',
+    linked: 'Your email and code are filled in. Choose a password to finish.',
     submit: 'Join your agency',
   },
   reset: {
@@ -77,7 +104,10 @@ export const auth = {
     title: 'Callmark is locked',
     message: 'Unlock it to carry on where you left off.',
     failed: 'Still locked. Try again.',
-    usePassword: 'Use password instead',
+    instead: {
+      password: 'Use password instead',
+      sso: 'Use single sign-on instead',
+    },
   },
   recovery: {
     title: 'Something went wrong',

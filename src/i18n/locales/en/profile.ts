@@ -27,7 +27,7 @@ export const profile = {
     light: 'Light',
     dark: 'Dark',
   },
-  language: { title: 'Language', system: 'Same as phone', ownName: 'English' },
+  language: { title: 'Language', ownName: 'English' },
   reminders: {
     title: 'Shift reminders',
     punctual: 'Get reminders on time',
@@ -45,7 +45,12 @@ export const profile = {
     title: 'Calendar feed',
     message:
       'See your booked shifts in your own calendar, through a private link. Calendars can take hours to catch up, so check Callmark for late changes.',
-    endsOld: 'If you have made a link before, it will stop working.',
+    live: 'Your link is live',
+    liveTitle: 'Your calendar link',
+    liveMessage:
+      'Anyone with your link can see when and where you work. It is not saved here, so to add it to another calendar, make a new one.',
+    end: 'End the link',
+    ended: 'Calendar link ended',
     create: 'Make a link',
     ready:
       'Anyone with this link can see when and where you work. It is not saved here, so add it now.',
@@ -127,13 +132,18 @@ export const profile = {
     confirm: 'Request deletion',
     doneTitle: 'Your agency will process this',
     doneMessage:
-      '{{agency}} has your request. Your account and bookings stand until they act on it, so tell them if you change your mind.',
+      '{{agency}} has your request. Your account and bookings stand until they act on it, and until then you can change your mind.',
+    withdraw: 'Withdraw my request',
+    withdrawn: 'Request withdrawn',
   },
   signOut: {
     title: 'Sign out',
     ask: 'Sign out of Callmark?',
     message:
       'Reminders will stop, and you will need a connection to sign in again.',
+    askOne: 'Sign out of {{agency}}?',
+    messageOne:
+      'Its reminders will stop, and you will need a connection to sign in again. You stay signed in to your other agency.',
     unsentTitle_one: '{{count}} item not sent yet',
     unsentTitle_other: '{{count}} items not sent yet',
     unsentMessage:

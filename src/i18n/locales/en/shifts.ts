@@ -63,6 +63,7 @@ export const shifts = {
   },
   hints: {
     overlaps_booking: 'You are booked elsewhere at this time',
+    overlaps_other_agency: 'You are booked with {{agency}} at this time',
     overlaps_time_off: 'During your time off',
     over_weekly_limit: 'Over your weekly limit of hours',
     too_many_hours: 'Makes over {{maxDayHours}} hours in a day',

@@ -1,4 +1,4 @@
 export const unlockPrompt = {
   title: 'Unlock Callmark',
-  cancel: 'Use password',
+  cancel: { password: 'Use password', sso: 'Use single sign-on' },
 };

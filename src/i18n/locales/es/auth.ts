@@ -5,13 +5,23 @@ export const auth = {
   passwordRule: 'Al menos {{least}} caracteres.',
   showPassword: 'Mostrar la contraseña',
   hidePassword: 'Ocultar la contraseña',
+  maybeSet:
+    'No ha llegado respuesta, así que puede que tu nueva contraseña ya esté guardada. Reinténtalo con la misma.',
   signIn: {
     welcome: 'Te damos la bienvenida',
     welcomeBack: 'Hola de nuevo',
     message: 'Tus turnos, horas y pagos en Callmark.',
-    locked: 'Usa tu contraseña para desbloquear Callmark.',
+    or: '¿Ya tienes cuenta? Inicia sesión.',
+    locked: {
+      password: 'Usa tu contraseña para desbloquear Callmark.',
+      sso: 'Entra desde la página de tu agencia para desbloquear Callmark.',
+    },
     expired:
-      'Tu sesión ha terminado. Vuelve a iniciarla y se enviará lo que tengas pendiente.',
+      'Tu sesión con {{agency}} ha terminado. Vuelve a iniciarla para enviar lo que tengas pendiente.',
+    closed:
+      '{{agency}} ha cerrado tu cuenta. Inicia sesión para ver lo que no se envió y guardar una copia.',
+    remove: 'Quitar esta agencia',
+    anotherWay: 'Entrar de otra forma',
     submit: 'Iniciar sesión',
     forgotten: '¿Has olvidado la contraseña?',
     sso: 'Usar el acceso único de tu agencia',
@@ -23,6 +33,22 @@ export const auth = {
     message:
       'Las cuentas las crea tu agencia. Pídele que te invite o que compruebe qué correo tuyo tiene.',
     back: 'Volver al inicio de sesión',
+  },
+  closed: {
+    title: 'Tu cuenta está cerrada',
+    message:
+      '{{agency}} ha cerrado tu cuenta. Si no lo esperabas, habla con la agencia.',
+    allSent: 'No quedaba nada por enviar en este teléfono.',
+    unsent_one: '{{count}} envío se quedó sin hacer',
+    unsent_other: '{{count}} envíos se quedaron sin hacer',
+    keep: 'Guarda una copia, con sus horas, importes y fotos, y dásela a tu agencia. Si vuelve a darte de alta, este teléfono lo enviará cuando entres.',
+    saved: 'Tu copia se ha guardado.',
+    pageTitle: 'Trabajo no enviado a {{agency}}',
+    zone: 'Las horas son de la zona {{zone}}.',
+    position: 'Ubicación: {{latitude}}, {{longitude}}',
+    expires: 'Caduca el {{date}}',
+    ticked: { true: 'Sí', false: 'No' },
+    fileLost: 'Su archivo ya no está en el teléfono.',
   },
   sso: {
     title: 'Acceso único',
@@ -42,6 +68,8 @@ export const auth = {
     title: 'Acepta tu invitación',
     message:
       'Escribe el código de la invitación de tu agencia y elige una contraseña.',
+    linked:
+      'Tu correo y tu código ya están puestos. Elige una contraseña para terminar.',
     submit: 'Unirme a la agencia',
   },
   reset: {
@@ -81,7 +109,7 @@ export const auth = {
     title: 'Callmark está bloqueada',
     message: 'Desbloquéala para seguir donde lo dejaste.',
     failed: 'Sigue bloqueada. Reinténtalo.',
-    usePassword: 'Usar la contraseña',
+    instead: { password: 'Usar la contraseña', sso: 'Usar el acceso único' },
   },
   recovery: {
     title: 'Algo ha fallado',

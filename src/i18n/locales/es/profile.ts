@@ -27,7 +27,7 @@ export const profile = {
     light: 'Claro',
     dark: 'Oscuro',
   },
-  language: { title: 'Idioma', system: 'El del teléfono', ownName: 'Español' },
+  language: { title: 'Idioma', ownName: 'Español' },
   reminders: {
     title: 'Recordatorios',
     punctual: 'Recibirlos a tiempo',
@@ -45,7 +45,12 @@ export const profile = {
     title: 'Tu calendario',
     message:
       'Consulta tus turnos reservados en tu calendario con un enlace privado. Los calendarios pueden tardar horas en actualizarse: mira en Callmark los cambios de última hora.',
-    endsOld: 'Si ya habías creado un enlace, dejará de funcionar.',
+    live: 'Tu enlace está activo',
+    liveTitle: 'Tu enlace de calendario',
+    liveMessage:
+      'Quien tenga tu enlace verá cuándo y dónde trabajas. No se guarda aquí: para añadirlo a otro calendario, crea uno nuevo.',
+    end: 'Anular el enlace',
+    ended: 'Enlace anulado',
     create: 'Crear un enlace',
     ready:
       'Quien tenga este enlace verá cuándo y dónde trabajas. No se guarda aquí, así que añádelo ahora.',
@@ -128,13 +133,18 @@ export const profile = {
     confirm: 'Solicitar el borrado',
     doneTitle: 'Tu agencia lo tramitará',
     doneMessage:
-      '{{agency}} ya tiene tu solicitud. Tu cuenta y tus turnos siguen en pie hasta que la atienda: avisa si cambias de idea.',
+      '{{agency}} ya tiene tu solicitud. Tu cuenta y tus turnos siguen en pie hasta que la atienda, y hasta entonces puedes cambiar de idea.',
+    withdraw: 'Retirar mi solicitud',
+    withdrawn: 'Solicitud retirada',
   },
   signOut: {
     title: 'Cerrar sesión',
     ask: '¿Cerrar la sesión?',
     message:
       'Dejarás de recibir recordatorios y necesitarás conexión para volver a entrar.',
+    askOne: '¿Cerrar la sesión de {{agency}}?',
+    messageOne:
+      'Dejarás de recibir sus recordatorios y necesitarás conexión para volver a entrar. Tu sesión en la otra agencia sigue abierta.',
     unsentTitle_one: '{{count}} envío pendiente',
     unsentTitle_other: '{{count}} envíos pendientes',
     unsentMessage:

@@ -63,6 +63,7 @@ export const shifts = {
   },
   hints: {
     overlaps_booking: 'Tienes otro turno a esa hora',
+    overlaps_other_agency: 'Tienes turno con {{agency}} a esa hora',
     overlaps_time_off: 'Coincide con tus días libres',
     over_weekly_limit: 'Supera tu límite semanal de horas',
     too_many_hours: 'Suma más de {{maxDayHours}} horas en un día',

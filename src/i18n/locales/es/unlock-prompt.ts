@@ -1,4 +1,4 @@
 export const unlockPrompt = {
   title: 'Desbloquear Callmark',
-  cancel: 'Usar contraseña',
+  cancel: { password: 'Usar contraseña', sso: 'Usar acceso único' },
 };

@@ -2,11 +2,12 @@ import type { Shift } from '@callmark/contract';
 import Check from 'lucide-react-native/icons/check';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ComponentProps } from 'react';
+import { type ComponentProps, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OnlineButton } from '../../../components/buttons/OnlineButton';
 import { useServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
+import { ClashCheckContext } from '../../agencies/ClashCheck';
 import { useOnTermsSeen } from '../terms/useOnTermsSeen';
 import { useShiftAction } from './useShiftAction';
 
@@ -32,15 +33,18 @@ export function AnswerButton({
   const { bookings } = useServices();
   const toast = useToast();
   const onTermsSeen = useOnTermsSeen();
+  const goesAhead = use(ClashCheckContext);
 
   async function send(seen: Shift): Promise<void> {
     await bookings[answer](applicationId, seen);
     toast(t(`shifts.answers.${answer}.done`));
   }
 
-  const action = useShiftAction(shift.id, () =>
-    onTermsSeen({ kind: 'accept', seen: shift, send }),
-  );
+  const action = useShiftAction(shift.id, async () => {
+    if (answer !== 'accept' || (await goesAhead(shift, 'accept'))) {
+      await onTermsSeen({ kind: 'accept', seen: shift, send });
+    }
+  });
   return (
     <OnlineButton
       {...look}

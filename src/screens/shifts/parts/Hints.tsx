@@ -8,11 +8,16 @@ import { shallowEqual } from 'react-redux';
 import { Fact } from '../../../components/text/Fact';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useSignedIn } from '../../../hooks/useSignedIn';
+import { selectOtherAgency } from '../../../redux/selectors/agencies';
 import { type Hint, selectHintsOf } from '../../../redux/selectors/hints';
 import { useMove } from './useApplying';
 
 const CLASHES = { overlaps_booking: CalendarX, overlaps_time_off: CalendarX };
-const WARNINGS = { outside_availability: CalendarX, short_rest: Moon };
+const WARNINGS = {
+  overlaps_other_agency: CalendarX,
+  outside_availability: CalendarX,
+  short_rest: Moon,
+};
 const ICONS = {
   ...CLASHES,
   over_weekly_limit: Hourglass,
@@ -37,6 +42,7 @@ export function Hints({ shift }: HintsProps): React.JSX.Element | null {
     state => selectHintsOf(state)(shift),
     shallowEqual,
   );
+  const agency = useAppSelector(state => selectOtherAgency(state)?.name);
   const move = useMove(shift);
   const clash = hints.find(hint => hint in CLASHES);
   const booksAtOnce =
@@ -51,7 +57,7 @@ export function Hints({ shift }: HintsProps): React.JSX.Element | null {
         )}
         {(clash ? [clash] : hints).filter(isAboutTime).map(hint => (
           <Fact key={hint} color="warning" icon={ICONS[hint]}>
-            {t(`shifts.hints.${hint}`, { restHours, maxDayHours })}
+            {t(`shifts.hints.${hint}`, { restHours, maxDayHours, agency })}
           </Fact>
         ))}
       </>

@@ -4,6 +4,7 @@ import {
   whyNotBook,
   wordRefusal,
 } from '@callmark/contract';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
 import { useServices } from '../../../hooks/useServices';
@@ -14,6 +15,7 @@ import {
   selectCommitments,
 } from '../../../redux/selectors/shifts';
 import { RefusalError } from '../../../services/api/errors';
+import { ClashCheckContext } from '../../agencies/ClashCheck';
 import { useOnTermsSeen } from '../terms/useOnTermsSeen';
 
 /** Applies for a shift, or accepts the offer of it. It reads the store at the tap, so that a change to one booking redraws no other card. */
@@ -23,6 +25,7 @@ export function useApply(): (shift: Shift) => Promise<void> {
   const { language } = useFormat();
   const toast = useToast();
   const onTermsSeen = useOnTermsSeen();
+  const goesAhead = use(ClashCheckContext);
 
   async function acceptOffer(shift: Shift): Promise<Application> {
     const earlier = selectApplicationByShift(store.getState())[shift.id];
@@ -34,10 +37,14 @@ export function useApply(): (shift: Shift) => Promise<void> {
       : bookings.accept(application.id, shift);
   }
 
-  return seen => {
+  return async seen => {
     const offered = selectOpenOffer(store.getState(), seen, clock.now());
+    const kind = offered ? 'accept' : 'apply';
+    if (!(await goesAhead(seen, kind))) {
+      return;
+    }
     return onTermsSeen({
-      kind: offered ? 'accept' : 'apply',
+      kind,
       seen,
       async send(shift) {
         const cause = whyNotBook(

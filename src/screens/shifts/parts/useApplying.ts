@@ -9,10 +9,9 @@ import { type Move, selectMove } from '../../../redux/selectors/moves';
 import { selectOpenOffer } from '../../../redux/selectors/offers';
 import { selectApplicationByShift } from '../../../redux/selectors/shifts';
 import type { Clock } from '../../../services/clock';
+import { DOUBLE_TAP_MS } from '../../../themes/metrics';
 import { useApply } from './useApply';
 import { useShiftAction } from './useShiftAction';
-
-const DOUBLE_TAP_MS = 350;
 
 /** Asks the list around a card to keep these shifts where they are, so that what came of a tap can be read. */
 export const KeepListedContext = createContext<

@@ -10,6 +10,7 @@ import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useFormat } from '../../../hooks/useFormat';
 import { selectShiftsById } from '../../../redux/selectors/records';
 import { space } from '../../../themes/metrics';
+import { ClashElsewhere } from '../../agencies/ClashElsewhere';
 import { TermsChanges } from './TermsChanges';
 import { type Agreement, AskAgainContext } from './useOnTermsSeen';
 
@@ -56,6 +57,7 @@ function StaleTermsSheet({
             >{`${seen.role} · ${format.date(seen.callTime)}`}</Text>
           </Stack>
           <TermsChanges before={seen} after={current(seen)} />
+          <ClashElsewhere shift={current(seen)} />
         </Card>
       ))}
     </ConfirmSheet>
