@@ -1,6 +1,7 @@
 import { endpoints } from '@callmark/contract';
 import { expect } from 'vitest';
 import { editShift, hoursAhead } from '../bookings';
+import { SMALL_POOL } from '../harness';
 import { eventually } from '../mail';
 import { outcomeOf, race } from '../outcomes';
 import { codesOf } from '../paperwork';
@@ -112,6 +113,8 @@ it('gives up on connections that fall silent, and on the locks that they hold', 
   const { shift } = await agency.addBooking(talent, hoursAhead(48));
   await site.restart({
     DATABASE_URL: `${site.relay.url}?query_timeout=4000&idle_in_transaction_session_timeout=4000`,
+    // PostgreSQL keeps the silent connections until the file ends.
+    ...SMALL_POOL,
   });
   const phone = await connectPhone(talent);
   const move = () => editShift(agency, shift, { venueName: 'The Annex' });
@@ -126,8 +129,6 @@ it('gives up on connections that fall silent, and on the locks that they hold', 
 
   expect(await moving).toBe('unavailable');
   expect(await phone.next()).toEqual({ type: 'ready' });
-  // An event that met an idle, silent connection would close the socket, so use those up.
-  await race(20, () => talent.call(endpoints.listForms));
   phone.send({ type: 'ping' });
   await insist(move);
   expect(await nextEvent(phone)).toMatchObject({ type: 'shift_changed' });

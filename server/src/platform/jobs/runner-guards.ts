@@ -1,5 +1,6 @@
 import type { Runner } from 'graphile-worker';
 import type pg from 'pg';
+import { isOutage } from '../db/errors';
 
 // What graphile-worker 0.17 gets wrong when it loses the database.
 
@@ -39,27 +40,52 @@ export function stopIfStuck(runner: Runner): void {
   });
 }
 
+function overriding<Target extends object>(
+  target: Target,
+  methods: object,
+): Target {
+  return new Proxy(target, {
+    get: (_, name) =>
+      Reflect.get(Object.hasOwn(methods, name) ? methods : target, name),
+  });
+}
+
+/** A runner gives back a connection that has fallen silent, and the next request to take it would wait in vain. */
+function discardingIfLost(client: pg.PoolClient): pg.PoolClient {
+  let lost = false;
+  return overriding(client, {
+    query: (query: string | pg.QueryConfig, values?: unknown[]) =>
+      client.query(query, values).catch((error: unknown) => {
+        lost ||= isOutage(error);
+        throw error;
+      }),
+    release: () => client.release(lost),
+  });
+}
+
+type UseConnection = Parameters<pg.Pool['connect']>[0];
+
 /**
  * A runner that stops as its `LISTEN` fails releases that connection twice, and
  * the pool's protest would end the process.
  */
-export function releasingOnce(pool: pg.Pool): pg.Pool {
-  function connect(use?: Parameters<pg.Pool['connect']>[0]): unknown {
-    if (!use) {
-      return pool.connect();
-    }
-    let released = false;
-    return pool.connect((error, client, release) =>
-      use(error, client, (fault?: Error) => {
-        if (!released) {
-          released = true;
-          release?.(fault);
-        }
-      }),
-    );
-  }
-  return new Proxy(pool, {
-    get: (target, name) =>
-      name === 'connect' ? connect : Reflect.get(target, name),
+function releasingOnce(use: UseConnection): UseConnection {
+  let released = false;
+  return (error, client, release) =>
+    use(error, client, (fault?: Error) => {
+      if (!released) {
+        released = true;
+        release?.(fault);
+      }
+    });
+}
+
+/** A runner connects with a callback to listen, and with a promise for everything else. */
+export function guardPool(pool: pg.Pool): pg.Pool {
+  return overriding(pool, {
+    connect: (use?: UseConnection) =>
+      use
+        ? pool.connect(releasingOnce(use))
+        : pool.connect().then(discardingIfLost),
   });
 }

@@ -11,6 +11,7 @@ import { migrate } from '../../migrate';
 import { connect } from '../db/database';
 import { createLogger } from '../http/logging';
 import { startJobs } from './runner';
+import { guardPool } from './runner-guards';
 
 it('says that it is unavailable while the database is, and then runs jobs again', async () => {
   const database = await createThrowawayDatabase();
@@ -75,4 +76,22 @@ it('stops without an unhandled error when the database goes while it starts to l
   await stopped;
   await pool.end();
   expect(pool.totalCount).toBe(0);
+});
+
+it('gives no connection back to the pool once it has stopped answering', async () => {
+  const database = await createThrowawayDatabase();
+  onTestFinished(database.drop);
+  const { pool } = connect(database.url);
+  onTestFinished(() => pool.end());
+  async function keptAfter(query) {
+    const client = await guardPool(pool).connect();
+    await expect(client.query(query)).rejects.toThrow();
+    client.release();
+    return pool.totalCount;
+  }
+
+  expect(await keptAfter('select 1 / 0')).toBe(1);
+  expect(
+    await keptAfter({ text: 'select pg_sleep(60)', query_timeout: 1 }),
+  ).toBe(0);
 });

@@ -3,7 +3,7 @@ import { Logger, run, type Runner, type RunnerOptions } from 'graphile-worker';
 import type { Context } from '../context';
 import { unwrapped } from '../db/errors';
 import { CAN_WAIT, freeAbandonedJobs, type Task } from './queue';
-import { askToStop, endOf, releasingOnce, stopIfStuck } from './runner-guards';
+import { askToStop, endOf, guardPool, stopIfStuck } from './runner-guards';
 
 const LEVELS = {
   error: 'error',
@@ -34,7 +34,7 @@ function startRunner(
   ]);
 
   return run({
-    pgPool: releasingOnce(context.pool),
+    pgPool: guardPool(context.pool),
     ...options,
     pollInterval: 5000,
     noHandleSignals: true,
