@@ -11,10 +11,12 @@ it('keeps what it acknowledged, leaves nothing half done, and takes each replay 
   talent,
 }) => {
   const writes = await prepareWrites(agency, talent);
+  // An agency stores two files or clockings at once, so these must not take its turns.
+  const neighbour = await (await site.addAgency()).addTalent();
   const acknowledged = [];
   const uploaders = Array.from({ length: 3 }, async () => {
     for (let size = 100_000; ; size++) {
-      acknowledged.push(await talent.upload(pdf(size)));
+      acknowledged.push(await neighbour.upload(pdf(size)));
     }
   });
   const cutShort = [Promise.allSettled(uploaders)];
@@ -23,14 +25,14 @@ it('keeps what it acknowledged, leaves nothing half done, and takes each replay 
 
   await site.holdingWrites(LAST_TABLES, async () => {
     cutShort.push(Promise.allSettled(writes.send()));
-    await site.untilHeld(uploaders.length + 4);
+    await site.untilHeld(2 + 4);
     await site.server.end('SIGKILL');
   });
   await Promise.all(cutShort);
   await site.restart();
 
   for (const { key, size } of acknowledged) {
-    expect((await download(talent, key))?.equals(pdf(size))).toBe(true);
+    expect((await download(neighbour, key))?.equals(pdf(size))).toBe(true);
   }
   expect(await writes.stored()).toMatchObject({
     filled: 0,

@@ -163,7 +163,7 @@ describe('a review', () => {
       kind: 'hours_reviewed',
       recordId: record.id,
       shiftId: shift.id,
-      body: expect.stringMatching(/4\.75 h.*Half an hour unpaid/),
+      body: expect.stringMatching(/4 h 45 min.*Half an hour unpaid/),
     });
     expect(
       await server.context.db

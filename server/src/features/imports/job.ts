@@ -45,9 +45,7 @@ export interface Entry {
   before: object;
 }
 
-export type Outcome = { entries: Entry[] } & Partial<
-  Omit<ImportReport, 'entries'>
->;
+type Outcome = { entries: Entry[] } & Partial<Omit<ImportReport, 'entries'>>;
 
 /** Reads the rows. Its answer then does the rest, in a transaction that is undone if `findings` has any fault. */
 export type Importer = (

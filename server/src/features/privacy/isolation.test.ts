@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { agencyEndpoints, ALL_ENDPOINTS } from '@callmark/contract';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { inMinutes, unique } from '../../../test/actors';
 import { addCareer } from '../../../test/career';
 import { dumpDatabase } from '../../../test/dump';
@@ -17,6 +17,9 @@ import { groupBy } from '../../platform/group-by';
 
 // Walks the endpoint table. Each endpoint is sent a request that suits its
 // caller, and the same with each id or key swapped for each of the owner's.
+
+// The agency's endpoints alone take over 4,000 requests.
+vi.setConfig({ testTimeout: 240_000 });
 
 const GUARDED = ALL_ENDPOINTS.filter(({ access }) => access !== 'public');
 
