@@ -160,7 +160,7 @@ it('notices each change that makes a booking fail, or pass again', async ({
   });
   const limitTo = weeklyHoursLimit =>
     agency.call(api.editTalent, { params: talent, body: { weeklyHoursLimit } });
-  const after = async change => (await change, failures(agency));
+  const after = change => change.then(() => failures(agency));
   const UNLICENSED = ['missing_qualification'];
 
   expect(await failures(agency)).toEqual([]);
