@@ -21,6 +21,7 @@ const digitsIn = memoize(
       day: '2-digit',
       hour: '2-digit',
       minute: '2-digit',
+      second: '2-digit',
     }),
 );
 
@@ -33,31 +34,44 @@ export function toIso(moment: Moment): string {
 }
 
 /**
- * `YYYY-MM-DDTHH:mm` on the zone's clocks. Read from Intl, since date-fns-tz
+ * How far the zone's clocks are ahead of UTC. Read from Intl, since date-fns-tz
  * is an hour out when the result falls in the phone's own spring gap.
  */
-function readClock(moment: Moment, zone: string): string {
-  const [month, day, year, hour, minute] =
-    digitsIn(zone).format(toMs(moment)).match(/\d+/g) ?? [];
-  return `${year}-${month}-${day}T${hour}:${minute}`;
+function readOffset(ms: number, zone: string): number {
+  const [month, day, year, hour, minute, second] =
+    digitsIn(zone).format(ms).match(/\d+/g) ?? [];
+  const shown = toMs(`${year}-${month}-${day}T${hour}:${minute}:${second}Z`);
+  return shown - Math.floor(ms / 1000) * 1000;
 }
 
-const MAX_READINGS = 10_000;
-const readingsIn = memoize<string, Map<Moment, string>>(() => new Map());
+// Both are keyed by the number of days since the epoch.
+const midnightOffsetsIn = memoize((zone: string) =>
+  memoize((days: number) => readOffset(days * DAY_MS, zone)),
+);
+const dayNumbered = memoize((days: number): Day =>
+  toIso(days * DAY_MS).slice(0, 10),
+);
 
-/** Intl is slow, and thousands of shifts share few instants. */
+function utcDayOf(ms: number): Day {
+  return dayNumbered(Math.floor(ms / DAY_MS));
+}
+
+/** What the zone's clocks show, as if that were UTC. Intl is slow, so only a day on which the clocks change asks it each time. */
+function wallMs(moment: Moment, zone: string): number {
+  const ms = toMs(moment);
+  const days = Math.floor(ms / DAY_MS);
+  const offsetOn = midnightOffsetsIn(zone);
+  const offset = offsetOn(days);
+  return ms + (offset === offsetOn(days + 1) ? offset : readOffset(ms, zone));
+}
+
+/** `YYYY-MM-DDTHH:mm` on the zone's clocks. */
 function wallClock(moment: Moment, zone: string): string {
-  const readings = readingsIn(zone);
-  const reading = readings.get(moment) ?? readClock(moment, zone);
-  if (readings.size >= MAX_READINGS) {
-    readings.clear();
-  }
-  readings.set(moment, reading);
-  return reading;
+  return toIso(wallMs(moment, zone)).slice(0, 16);
 }
 
 export function dayOf(moment: Moment, zone: string): Day {
-  return wallClock(moment, zone).slice(0, 10);
+  return utcDayOf(wallMs(moment, zone));
 }
 
 export function clockOf(moment: Moment, zone: string): string {
@@ -65,7 +79,7 @@ export function clockOf(moment: Moment, zone: string): string {
 }
 
 export function addDays(day: Day, count: number): Day {
-  return toIso(toMs(day) + count * DAY_MS).slice(0, 10);
+  return utcDayOf(toMs(day) + count * DAY_MS);
 }
 
 export function daysBetween(first: Day, last: Day): number {

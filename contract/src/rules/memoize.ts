@@ -4,8 +4,11 @@ export function memoize<Key, Value>(
 ): (key: Key) => Value {
   const made = new Map<Key, Value>();
   return key => {
-    const value = made.get(key) ?? make(key);
-    made.set(key, value);
+    let value = made.get(key);
+    if (value === undefined) {
+      value = make(key);
+      made.set(key, value);
+    }
     return value;
   };
 }

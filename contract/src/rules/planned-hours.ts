@@ -88,6 +88,9 @@ export function exceedsDayHours(
       latest: Math.min(toMs(shift.endTime), toMs(other.endTime)),
     }))
     .filter(({ earliest, latest }) => earliest < latest);
+  if (near.length === 0) {
+    return false;
+  }
   const work = [shift, ...near.map(({ other }) => other)].flatMap(stretchesOf);
   // The fullest 24 hours begin as some work begins, or end as some work ends.
   const starts = work.flatMap(([start, end]) => [start, end - DAY_MS]);

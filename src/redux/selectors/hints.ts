@@ -9,7 +9,7 @@ import {
   overlaps,
   type Shift,
 } from '@callmark/contract';
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../store/store';
 import { selectOtherAgency } from './agencies';
 import { selectCredentials } from './qualifications';
@@ -42,6 +42,25 @@ function nearby(
     between(callTime.slice(0, 10) + endTime.slice(0, 10));
 }
 
+const knownNeeds = new WeakMap<Shift, string>();
+
+/** All that the rules read of a shift. It is kept, since each new booking or document has every shift judged again. */
+function needsOf(shift: Shift): string {
+  let needs = knownNeeds.get(shift);
+  if (!needs) {
+    const { callTime, endTime, breakMin, minimumAge, qualificationIds } = shift;
+    needs = [
+      callTime,
+      endTime,
+      breakMin,
+      minimumAge,
+      ...qualificationIds,
+    ].join();
+    knownNeeds.set(shift, needs);
+  }
+  return needs;
+}
+
 const NONE: readonly Hint[] = [];
 
 /** For a shift that the person is not booked on. Shifts with the same times and needs are judged once. */
@@ -68,6 +87,7 @@ export const selectHintsOf = createSelector(
       return () => NONE;
     }
     const { dateOfBirth, weeklyHoursLimit } = profile;
+    const { documents, checks } = credentials;
     const policy = { ...agency, qualifications };
     // No rule but the weekly limit looks further than two days.
     const bookedNear = nearby(commitments.booked, weeklyHoursLimit ? 8 : 2);
@@ -77,10 +97,16 @@ export const selectHintsOf = createSelector(
     const judge = (shift: Shift): Hint[] => {
       const booked = bookedNear(shift);
       const clash = clashOf(shift, { ...commitments, booked });
-      const person = { ...credentials, dateOfBirth, weeklyHoursLimit, booked };
       const elsewhere = elsewhereNear(shift).some(other =>
         overlaps(shift, other),
       );
+      const person = {
+        documents,
+        checks,
+        dateOfBirth,
+        weeklyHoursLimit,
+        booked,
+      };
       return [
         ...(clash ? [clash] : []),
         ...(elsewhere ? (['overlaps_other_agency'] as const) : []),
@@ -89,12 +115,12 @@ export const selectHintsOf = createSelector(
       ];
     };
 
-    return weakMapMemoize((shift: Shift) => {
-      const key = `${shift.callTime}${shift.endTime}${shift.breakMin}/${shift.minimumAge}/${shift.qualificationIds}`;
+    return shift => {
+      const key = needsOf(shift);
       const hints = judged.get(key) ?? judge(shift);
       judged.set(key, hints);
       return hints;
-    });
+    };
   },
 );
 
