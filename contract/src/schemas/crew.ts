@@ -11,6 +11,8 @@ export const suitabilitySchema = z.object({
   cause: refusalSchema.shape.cause.nullable(),
   /** If there are any, an override books them. */
   failed: z.array(z.enum(BOOKING_CHECKS)),
+  /** For someone booked: those of the failed checks that an override covers. */
+  overridden: z.array(z.enum(BOOKING_CHECKS)),
   warnings: z.array(z.enum(BOOKING_WARNINGS)),
   hasAvailability: z.boolean(),
   /** The booking that is in the way. */
@@ -72,7 +74,6 @@ export const crewPlaceSchema = z.object({
   standing: standingSchema,
   /** Their reason for dropping out, or the agency's for declining or cancelling. */
   reason: stored.text.nullable(),
-  overridden: z.array(z.enum(BOOKING_CHECKS)),
   /** Null for a role that cannot book, in the group `off`, and once the shift is over. */
   suitability: suitabilitySchema.nullable(),
 });

@@ -30,6 +30,8 @@ const detailsSchema = z.discriminatedUnion('kind', [
     shift,
     /** The whole shift, or only this person's booking. */
     scope: z.enum(['shift', 'booking']),
+    /** The shift moved onto another of their bookings, or onto their time off. */
+    moved: z.boolean().optional(),
     note,
   }),
   z.object({

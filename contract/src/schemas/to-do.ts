@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import { BOOKING_CHECKS } from '../rules/booking-checks';
 import { applicationSchema } from './application';
 import { suitabilitySchema } from './crew';
 import { documentSchema } from './document';
@@ -45,11 +44,7 @@ export const toDoSchema = z.discriminatedUnion('kind', [
     application: applicationSchema,
     waitingCount: z.int(),
   }),
-  judged.extend({
-    kind: z.literal('failing_booking'),
-    /** The checks that the agency has set aside already. */
-    overridden: z.array(z.enum(BOOKING_CHECKS)),
-  }),
+  judged.extend({ kind: z.literal('failing_booking') }),
   z.object({
     kind: z.literal('unfilled_shift'),
     id: stored.id,

@@ -98,7 +98,7 @@ const refusals: Record<Cause, string> = {
   rate_fixed:
     'The rate cannot change once someone has checked in or queried their hours.',
   times_fixed:
-    'Work is recorded on this shift, so its new times must overlap the old ones. To postpone it, end it and copy it with its crew.',
+    'Work is recorded on this shift, so its new times must overlap the old ones and stay near its check-ins. To postpone it, end it and copy it with its crew.',
   already_booked: 'This person is already booked on this shift.',
   spots_below_filled: 'Spots cannot go below the number already booked.',
   application_decided: 'This application is no longer waiting for an answer.',
@@ -236,6 +236,10 @@ const notifications = {
   shift_cancelled: {
     title: 'Shift cancelled',
     body: '{shift}, {when}, is not going ahead.',
+  },
+  booking_moved_away: {
+    title: 'Booking cancelled',
+    body: 'You are no longer booked for {shift}, {when}. It has moved to a time when you have another shift or time off.',
   },
   booking_cancelled: {
     title: 'Booking cancelled',

@@ -102,7 +102,7 @@ export const es: Wording = {
     rate_fixed:
       'La tarifa no puede cambiar cuando alguien ya ha fichado o reclamado sus horas.',
     times_fixed:
-      'Este turno ya tiene trabajo registrado, así que el nuevo horario debe solaparse con el anterior. Para aplazarlo, termínalo y cópialo con su equipo.',
+      'Este turno ya tiene trabajo registrado, así que el nuevo horario debe solaparse con el anterior y quedar cerca de sus entradas. Para aplazarlo, termínalo y cópialo con su equipo.',
     already_booked: 'Esta persona ya tiene reserva en este turno.',
     spots_below_filled: 'No puede haber menos plazas que reservas.',
     application_decided: 'Esta solicitud ya no está pendiente de respuesta.',
@@ -241,6 +241,10 @@ export const es: Wording = {
     shift_cancelled: {
       title: 'Turno cancelado',
       body: '{shift}, {when}, se ha cancelado.',
+    },
+    booking_moved_away: {
+      title: 'Reserva cancelada',
+      body: 'Ya no tienes reservado {shift}, {when}. Se ha movido a un momento en el que tienes otro turno o días libres.',
     },
     booking_cancelled: {
       title: 'Reserva cancelada',

@@ -115,7 +115,10 @@ function choose(
         },
       ];
     case 'shift_cancelled':
-      return [`${details.scope}_cancelled`, shiftValues(details.shift, format)];
+      return [
+        details.moved ? 'booking_moved_away' : `${details.scope}_cancelled`,
+        shiftValues(details.shift, format),
+      ];
     case 'shift_updated':
       return [
         details.kind,

@@ -1,4 +1,4 @@
-import type { BookingCheck, Suitability } from '@callmark/contract';
+import type { Suitability } from '@callmark/contract';
 import type { Tone } from '../../theme/colors';
 import { StatusPill } from '../display/StatusPill';
 import { useT } from './locale';
@@ -7,8 +7,6 @@ import { useCheckWording } from './wording';
 
 interface VerdictProps {
   suitability: Suitability;
-  /** Checks that were set aside when the person was booked. */
-  overridden?: BookingCheck[];
 }
 
 function toneOf({ cause, warnings }: Suitability): Tone | null {
@@ -19,13 +17,10 @@ function toneOf({ cause, warnings }: Suitability): Tone | null {
 }
 
 /** Whether a person can work a shift. Only an obstacle is coloured. */
-export function Verdict({
-  suitability,
-  overridden = [],
-}: VerdictProps): React.JSX.Element {
+export function Verdict({ suitability }: VerdictProps): React.JSX.Element {
   const t = useT();
   const [first, ...others] = useCheckWording().findings(suitability);
-  const { failed } = suitability;
+  const { failed, overridden } = suitability;
   const isAccepted =
     failed.length > 0 && failed.every(check => overridden.includes(check));
   const tone = isAccepted ? 'muted' : toneOf(suitability);

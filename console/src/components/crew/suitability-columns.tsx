@@ -1,8 +1,4 @@
-import type {
-  BookingCheck,
-  CrewStanding,
-  Suitability,
-} from '@callmark/contract';
+import type { CrewStanding, Suitability } from '@callmark/contract';
 import { useFormat } from '../../lib/format';
 import type { Column } from '../table/columns';
 import { useT } from './locale';
@@ -15,7 +11,6 @@ import { useCheckWording } from './wording';
 interface Weighed {
   standing: CrewStanding | null;
   suitability: Suitability | null;
-  overridden?: BookingCheck[];
 }
 
 /** Of someone who is booked, only an obstacle is news. */
@@ -71,11 +66,7 @@ export function useSuitabilityColumns(room: number): Column<Weighed>[] {
       },
       cell(row) {
         const verdict = verdictOn(row);
-        return (
-          verdict && (
-            <Verdict suitability={verdict} overridden={row.overridden} />
-          )
-        );
+        return verdict && <Verdict suitability={verdict} />;
       },
     },
   ];

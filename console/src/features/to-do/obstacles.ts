@@ -6,9 +6,8 @@ export function useObstacles(): (
   item: ToDo<'application' | 'failing_booking'>,
 ) => string[] {
   const word = useCheckWording();
-  return ({ suitability, ...item }) => {
-    const { failed, qualifications } = suitability;
-    const overridden = 'overridden' in item ? item.overridden : [];
+  return ({ suitability }) => {
+    const { failed, overridden, qualifications } = suitability;
     if (failed.length === 0) {
       return word.reasons(suitability);
     }

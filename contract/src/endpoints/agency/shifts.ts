@@ -31,7 +31,7 @@ export const shiftsEndpoints = {
     body: shiftChangesSchema,
     response: shiftSchema,
     description:
-      'A new role, time, break, venue, rate or unit raises `termsVersion`, and tells applicants and booked people. A new title, brief, contact, WhatsApp link or form tells booked people. A move that puts anyone on another booking or approved time off is refused with their `talentIds`, unless `releaseClashes` cancels those bookings. Once work is recorded or paid, the rate is fixed and new times must overlap the old. `spots` cannot go below `filled`, and a cancelled shift cannot be edited.',
+      'A new role, time, break, venue, rate or unit raises `termsVersion`, and tells applicants and booked people. A new title, brief, contact, WhatsApp link or form tells booked people. A move that puts anyone on another booking or approved time off is refused with their `talentIds`, unless `releaseClashes` cancels those bookings. Once work is recorded or paid, the rate is fixed and new times must overlap the old, and stay within 12 hours of the first check-in. `spots` cannot go below `filled`, and a cancelled shift cannot be edited.',
     refusals: [
       'shift_not_open',
       'wrong_state',

@@ -91,5 +91,10 @@ export async function cancelBooking(
   if (checkedIn) {
     throw new Refusal('already_checked_in');
   }
-  return found(await cancelAndTell(roster, [application], 'booking', reason));
+  return found(
+    await cancelAndTell(roster, [application], {
+      scope: 'booking',
+      note: reason,
+    }),
+  );
 }

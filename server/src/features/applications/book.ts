@@ -36,7 +36,7 @@ async function storeBookings(
   active: ReadonlyMap<string, Application>,
 ): Promise<Application[]> {
   const { tx, caller } = roster;
-  const bookings = passed.map(({ request, failed }) => {
+  const bookings = passed.map(({ request, needed }) => {
     const before = active.get(keyOf(request));
     const row = {
       id: before?.id ?? request.id ?? randomUUID(),
@@ -45,7 +45,7 @@ async function storeBookings(
       shiftId: request.shiftId,
       status: 'booked' as const,
       bookedAt: toIso(roster.now),
-      overriddenChecks: failed.length > 0 ? failed : null,
+      ...needed,
     };
     return { row, before, override: request.override };
   });

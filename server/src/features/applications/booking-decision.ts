@@ -1,9 +1,7 @@
 import {
-  type BookingCheck,
   type BookingPolicy,
   type Cause,
   clashOf,
-  failedChecks,
   type Shift,
   whyClosed,
 } from '@callmark/contract';
@@ -14,6 +12,7 @@ import {
   loadCandidates,
 } from './candidates';
 import { type LockedRoster, shiftIn } from './locked-roster';
+import { NO_OVERRIDE, type Override, overrideNeeded } from './overrides';
 
 export interface BookingRequest extends Placement {
   /** Books in spite of any failed checks. */
@@ -26,8 +25,8 @@ export interface Verdict<Request> {
   request: Request;
   /** Why the person cannot be booked. */
   cause: Cause | null;
-  /** The checks that failed, where nothing else stood in the way. */
-  failed: BookingCheck[];
+  /** What an override has to set aside, where nothing else stood in the way. */
+  needed: Override;
 }
 
 /** What `loadCandidates` read, with the shifts and the time. */
@@ -64,7 +63,7 @@ export function judgeBookings<Request extends BookingRequest>(
     const person = people.get(talentId);
     if (!person?.hasAccess) {
       const cause = person ? 'talent_inactive' : 'not_found';
-      return { request, cause, failed: [] };
+      return { request, cause, needed: NO_OVERRIDE };
     }
     const candidate = candidateFor(person, shift);
     const cause = person.booked.some(({ id }) => id === shiftId)
@@ -72,17 +71,18 @@ export function judgeBookings<Request extends BookingRequest>(
       : (whyNoSpot(shift, now, walkIn) ??
         clashOf(shift, { ...candidate, zone: policy.timezone }));
     if (cause) {
-      return { request, cause, failed: [] };
+      return { request, cause, needed: NO_OVERRIDE };
     }
-    const failed = failedChecks(shift, candidate, policy);
-    if (failed[0] && !override) {
-      return { request, cause: failed[0], failed };
+    const needed = overrideNeeded(shift, candidate, policy);
+    const [firstFailed] = needed.overriddenChecks ?? [];
+    if (firstFailed && !override) {
+      return { request, cause: firstFailed, needed };
     }
     if (judged === 'in_turn') {
       person.booked.push(shift);
       filling.set(shiftId, { ...shift, filled: shift.filled + 1 });
     }
-    return { request, cause: null, failed };
+    return { request, cause: null, needed };
   });
 }
 

@@ -1,4 +1,4 @@
-import type { Application } from '@callmark/contract';
+import type { Application, NotificationDetails } from '@callmark/contract';
 import { and, eq, gt, not, or } from 'drizzle-orm';
 import type { AgencyCaller } from '../../platform/caller';
 import { isAnyId } from '../../platform/db/any-id';
@@ -15,26 +15,26 @@ import { changeRoster } from './roster';
 import { saveApplications } from './save';
 import { applications, IS_ACTIVE, IS_BOOKED } from './tables';
 
+type Cancellation = Extract<NotificationDetails, { kind: 'shift_cancelled' }>;
+
 const BY_AGENCY = { status: 'cancelled', cancelledBy: 'agency' } as const;
 
 /** Cancels for the agency. Each person is told of the shift on the terms that they had agreed to. */
 export function cancelAndTell(
   roster: LockedRoster,
   active: readonly Application[],
-  scope: 'shift' | 'booking',
-  reason: string | null,
+  why: Omit<Cancellation, 'kind' | 'shift'>,
 ): Promise<Application[]> {
   for (const each of active) {
     addNotice(roster, each, {
       kind: 'shift_cancelled',
-      scope,
+      ...why,
       shift: each.agreedTerms ?? termsOf(shiftIn(roster, each.shiftId)),
-      note: reason,
     });
   }
   return saveApplications(roster, active, 'cancelled', {
     ...BY_AGENCY,
-    reason,
+    reason: why.note,
   });
 }
 

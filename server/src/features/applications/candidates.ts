@@ -1,6 +1,5 @@
 import {
   type BookingPolicy,
-  type Candidate,
   type Commitments,
   DAY_MS,
   type ShiftTimes,
@@ -19,12 +18,12 @@ import { qualifications } from '../qualifications/tables';
 import { hasAccess } from '../talent/records';
 import { talent } from '../talent/tables';
 import { type BookedShift, commitmentsJson } from './commitments';
+import { type CandidateWithOverrides, OVERRIDES } from './overrides';
 
 /** All that the contract's booking checks, warnings and weekly hours need to know of a person. */
-export interface CandidateFacts extends Candidate {
+export interface CandidateFacts extends CandidateWithOverrides {
   id: string;
   hasAccess: boolean;
-  booked: BookedShift[];
   timeOff: Commitments['timeOff'];
   availability: WeeklySpan[];
 }
@@ -52,6 +51,7 @@ function candidateJson(judged: readonly ShiftTimes[]): SQL<CandidateFacts> {
     hasAccess,
     ...commitmentsJson(id, sql`${from}::timestamptz`, sql`${to}::timestamptz`),
     ...CREDENTIALS,
+    overrides: OVERRIDES,
     availability: jsonArray(
       jsonObject({ weekday, start, end }),
       sql`from ${availability} where ${availability.talentId} = ${id}`,

@@ -34,6 +34,8 @@ export const applications = pgTable(
     cancelledBy: text({ enum: CANCELLERS }),
     /** The checks that the agency overrode to make this booking. */
     overriddenChecks: text({ enum: BOOKING_CHECKS }).array(),
+    /** The qualifications that were missing when it did. */
+    overriddenQualificationIds: uuid().array(),
   },
   table => [
     ...ownedConstraints('applications', table),
@@ -47,6 +49,9 @@ export const applications = pgTable(
     index('applications_booked')
       .on(table.talentId, table.shiftId)
       .where(isOneOf(table.status, ['booked'])),
+    index('applications_overridden')
+      .on(table.talentId)
+      .where(sql`${table.overriddenChecks} is not null`),
     index('applications_awaiting_release')
       .on(table.agencyId, table.createdAt, table.id)
       .where(

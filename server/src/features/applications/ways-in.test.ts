@@ -1,7 +1,14 @@
-import { DAY_MS, endpoints, toIso, toMs } from '@callmark/contract';
+import {
+  agencyEndpoints,
+  DAY_MS,
+  endpoints,
+  toIso,
+  toMs,
+} from '@callmark/contract';
 import { expect } from 'vitest';
 import { applicationsOf, editShift, reread } from '../../../test/bookings';
 import { it } from '../../../test/fixtures';
+import { reviewOf } from '../../../test/paperwork';
 import { interleave } from '../../../test/races';
 import {
   accept,
@@ -14,6 +21,7 @@ import {
   july,
   offer,
 } from '../../../test/staffing';
+import { addDocument } from '../../../test/to-do';
 
 const firstOf = ({ skipped }) =>
   skipped[0] ? Promise.reject(skipped[0]) : { status: 'booked' };
@@ -124,6 +132,66 @@ it.for([
         'booked',
         check === 'overlaps_booking' ? check : refusalBy(ways[1], check),
       ]);
+    }
+  },
+);
+
+/** Each gives a call that makes a booking fail the check. */
+const SPOILERS = [
+  [
+    'a rejected licence',
+    'missing_qualification',
+    ({ agency, document }) =>
+      reviewOf('Document')(agency, document, 'rejected'),
+  ],
+  [
+    'a move past its expiry',
+    'missing_qualification',
+    ({ agency, shift }) =>
+      editShift(agency, shift, july('14T09:00', '14T17:00')),
+  ],
+  [
+    'a higher minimum age',
+    'under_age',
+    ({ agency, shift }) => editShift(agency, shift, { minimumAge: 100 }),
+  ],
+  [
+    'a cleared date of birth',
+    'under_age',
+    ({ agency, talent }) =>
+      agency.call(agencyEndpoints.editTalent, {
+        params: talent,
+        body: { dateOfBirth: null },
+      }),
+  ],
+];
+
+it.for(SPOILERS)(
+  'lets no way in beat %s',
+  async ([name, check, spoil], { server, agency, talent }) => {
+    const licence = await addQualification(agency);
+    const document = await addDocument(talent, {
+      qualificationId: licence.id,
+      expiresOn: '2151-07-13',
+    });
+    const dateOfBirth = `${new Date().getFullYear() - 30}-01-01`;
+
+    for (const [way, prepareWay] of Object.entries(WAYS_ONTO_A_SHIFT)) {
+      await reviewOf('Document')(agency, document);
+      await talent.call(endpoints.editProfile, { body: { dateOfBirth } });
+      const shift = await agency.addShift({
+        qualificationIds: [licence.id],
+        minimumAge: 18,
+      });
+      const [, booking] = await interleave(server, 'audit_entries', [
+        () => spoil({ agency, talent, shift, document }),
+        await prepareWay(agency, talent, shift),
+      ]);
+      // Accepting new terms succeeds even when it books nobody.
+      const acceptsTerms = way === 'accept' && name.includes('move');
+      expect(booking, way).toBe(
+        acceptsTerms ? 'applied' : refusalBy(way, check),
+      );
     }
   },
 );

@@ -1,6 +1,11 @@
-import type { agencyEndpoints, BodyOf, Profile } from '@callmark/contract';
+import type {
+  agencyEndpoints,
+  BodyOf,
+  endpoints,
+  Profile,
+} from '@callmark/contract';
 import { and, eq } from 'drizzle-orm';
-import type { AgencyCaller } from '../../platform/caller';
+import type { AgencyCaller, TalentCaller } from '../../platform/caller';
 import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
 import { updateRows } from '../../platform/db/insert-rows';
@@ -56,6 +61,23 @@ export async function reinvite(
 
 type Changes = Omit<BodyOf<typeof agencyEndpoints.editTalent>, 'seen'>;
 
+/** A new date of birth would otherwise be a way round the age check that leaves no trace. */
+function birthDateTrail(
+  before: Profile,
+  { id, dateOfBirth }: Profile,
+): Change[] {
+  return before.dateOfBirth && before.dateOfBirth !== dateOfBirth
+    ? [
+        {
+          action: 'talent.birth_date_changed',
+          recordId: id,
+          talentId: id,
+          after: {},
+        },
+      ]
+    : [];
+}
+
 /** An invitation that went to a mistyped address is ended, and mailed to the right one. */
 async function followEdits(
   tx: Database,
@@ -76,12 +98,24 @@ async function followEdits(
         after: { weeklyHoursLimit },
       });
     }
+    trail.push(...birthDateTrail(before, after));
     if (after.email !== before.email) {
       await followNewEmail(tx, 'talent', after, delivery);
       trail.push({ ...about, action: 'talent.email_changed', after: {} });
     }
   }
   await audit(tx, caller, trail);
+}
+
+export async function editOwnProfile(
+  tx: Database,
+  caller: TalentCaller,
+  changes: BodyOf<typeof endpoints.editProfile>,
+): Promise<Profile> {
+  const before = await lockRecord(tx, talentList, caller, caller.talentId);
+  const after = await updateProfile(tx, caller.talentId, changes);
+  await audit(tx, caller, birthDateTrail(before, after));
+  return after;
 }
 
 export async function editPerson(

@@ -124,3 +124,21 @@ it('finds people by any words of their name, email or payroll reference', async 
   }
   expect(actual).toEqual(expected);
 });
+
+it('audits a changed date of birth, whoever changes it, without the date', async ({
+  agency,
+  talent,
+}) => {
+  for (const dateOfBirth of ['2010-05-01', '2010-05-01', '2000-05-01']) {
+    await talent.call(endpoints.editProfile, { body: { dateOfBirth } });
+  }
+  await edit(agency, talent, { dateOfBirth: '2010-05-01' });
+
+  const { items } = await agency.call(agencyEndpoints.listAudit, {
+    query: { action: 'talent.birth_date_changed' },
+  });
+  expect(items.map(({ actor, changes }) => [actor, changes])).toEqual([
+    ['agency', {}],
+    ['talent', {}],
+  ]);
+});

@@ -11,9 +11,9 @@ import type { Route } from '../../platform/http/route';
 import { createList } from '../../platform/lists/list';
 import { readRecord } from '../../platform/lists/records';
 import { refuseField } from '../../platform/refusal';
-import { readAccount, updateProfile } from '../talent/profiles';
+import { readAccount } from '../talent/profiles';
 import { talentList } from '../talent/records';
-import { deactivate, editPerson, reinvite } from './access';
+import { deactivate, editOwnProfile, editPerson, reinvite } from './access';
 import { addPerson } from './invitations';
 import { inviteMany } from './invite-many';
 
@@ -33,7 +33,7 @@ export function membershipRoutes(route: Route, { db, mailer }: Context): void {
   );
   route(endpoints.editProfile, ({ caller, body }) => {
     checkBirth(caller.agency, body);
-    return updateProfile(db, caller.talentId, body);
+    return db.transaction(tx => editOwnProfile(tx, caller, body));
   });
 
   route(agencyEndpoints.listTalent, createList(db, talentList));

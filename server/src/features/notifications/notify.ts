@@ -2,6 +2,7 @@ import {
   createFormat,
   memoize,
   type NotificationDetails,
+  type NotificationKind,
   wordNotification,
 } from '@callmark/contract';
 import { and, eq } from 'drizzle-orm';
@@ -20,6 +21,9 @@ export interface Notice {
   recordId: string | null;
   details: NotificationDetails;
 }
+
+/** A check-in or check-out makes these, and must send no NOTIFY. The poll for changes finds them instead. */
+export const POLLED_KINDS: NotificationKind[] = ['second_clocking'];
 
 const englishIn = memoize((zone: string) => createFormat('en', zone));
 
@@ -65,11 +69,13 @@ export async function notify(
       });
     await signal(
       tx,
-      made.map(({ talentId, notificationId }) => ({
-        type: 'notified',
-        talentId,
-        notificationId,
-      })),
+      made
+        .filter(({ details }) => !POLLED_KINDS.includes(details.kind))
+        .map(({ talentId, notificationId }) => ({
+          type: 'notified',
+          talentId,
+          notificationId,
+        })),
     );
     await queueNoticeMail(tx, agency.id, made);
   }

@@ -27,8 +27,10 @@ export function makeOffers(
   return changeRoster(tx, caller, asked, async roster => {
     refuseIf(whyClosed(shiftIn(roster, shiftId), roster.now));
     const verdicts = await decideBookings(roster, asked, 'each_alone');
-    const skipped = verdicts.flatMap(({ request, cause, failed }) =>
-      cause && failed.length === 0 ? [{ id: request.talentId, cause }] : [],
+    const skipped = verdicts.flatMap(({ request, cause, needed }) =>
+      cause && !needed.overriddenChecks
+        ? [{ id: request.talentId, cause }]
+        : [],
     );
     const left = new Set(skipped.map(({ id }) => id));
     const offered = asked.filter(({ talentId }) => !left.has(talentId));

@@ -77,6 +77,7 @@ const STEPS = {
       releaseReason: null,
       reason: null,
       overriddenChecks: null,
+      overriddenQualificationIds: null,
     }),
   ],
   attendance: [

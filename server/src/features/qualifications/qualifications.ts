@@ -16,7 +16,7 @@ import { qualifications } from './tables';
 
 function refuseTakenName(error: unknown): never {
   throw brokenConstraint(error) === 'qualifications_one_name'
-    ? new Refusal('duplicate')
+    ? new Refusal('duplicate', { faults: { name: 'taken' } })
     : error;
 }
 

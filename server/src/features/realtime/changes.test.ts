@@ -9,6 +9,7 @@ import { startTestServer } from '../../../test/harness';
 import { eventually } from '../../../test/mail';
 import { byId, payByHand } from '../../../test/paperwork';
 import { connectPhone } from '../../../test/socket';
+import { toldOf } from '../../../test/staffing';
 import { SIGNAL_CHANNEL } from '../../platform/signals/signal';
 import { qualifications } from '../qualifications/tables';
 import { SYNCED_LISTS } from '../sync/lists';
@@ -112,7 +113,7 @@ it('has the phones that show a change sync once, on another process, and no othe
   ).toEqual(scenes.map(({ name, shared }) => [name, 1, Number(shared)]));
 });
 
-it('sends no NOTIFY for an application, a check-in or a check-out', async ({
+it('sends no NOTIFY for an application or any clocking', async ({
   server,
   agency,
   talent,
@@ -132,6 +133,8 @@ it('sends no NOTIFY for an application, a check-in or a check-out', async ({
   await talent.apply(open);
   await talent.checkIn(shift, { at: shift.callTime });
   await talent.checkOut(shift);
+  await talent.checkIn(shift);
+  expect(await toldOf(talent)).toContain('second_clocking');
   await listener.query(`notify ${SIGNAL_CHANNEL}, '{}'`);
   await eventually(() => heard.includes('{}'));
   expect(heard).toEqual(['{}']);

@@ -1,4 +1,4 @@
-import { and, getTableName, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, getTableName, inArray, or, type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../../platform/db/database';
 import {
@@ -8,6 +8,7 @@ import {
 } from '../../platform/lists/marks';
 import { tombstones } from '../../platform/lists/tables';
 import { agencies } from '../agencies/tables';
+import { POLLED_KINDS } from '../notifications/notify';
 import { notifications } from '../notifications/tables';
 import { SYNCED_LISTS } from '../sync/lists';
 import { talent } from '../talent/tables';
@@ -47,8 +48,12 @@ const PERSONAL = [
     tombstones.talentId,
     inArray(tombstones.tableName, TABLES.map(getTableName)),
   ),
-  // A new notification goes out as an event of its own.
-  changedIn(notifications, notifications.talentId, sql`${notifications.read}`),
+  // Any other new notification goes out as an event of its own.
+  changedIn(
+    notifications,
+    notifications.talentId,
+    or(sql`${notifications.read}`, inArray(notifications.kind, POLLED_KINDS)),
+  ),
   ...TABLES.flatMap(table =>
     table.talentId && table !== notifications
       ? changedIn(table, table.talentId)

@@ -26,18 +26,9 @@ import { loadSuitability } from './suitability';
 
 type Endpoint = typeof agencyEndpoints.getEventCrew;
 
-const OF_APPLICATION = {
-  reason: sql<
-    string | null
-  >`nullif(coalesce(${applications.reason}, ${applications.releaseReason}), '')`,
-  overridden: sql<
-    CrewPlace['overridden']
-  >`coalesce(${applications.overriddenChecks}, '{}')`,
-};
-const OF_OFFER: typeof OF_APPLICATION = {
-  reason: sql`null`,
-  overridden: sql`'{}'::text[]`,
-};
+const REASON = sql<
+  string | null
+>`nullif(coalesce(${applications.reason}, ${applications.releaseReason}), '')`;
 
 function isCalledOn(day: Day, zone: string): SQL | undefined {
   return and(
@@ -105,7 +96,7 @@ export async function readCrew(
       callTime: shifts.callTime,
       endTime: shifts.endTime,
       standing,
-      ...(group === 'offered' ? OF_OFFER : OF_APPLICATION),
+      reason: group === 'offered' ? sql<null>`null` : REASON,
     })
     .from(shifts)
     .innerJoin(table, isItsShift)

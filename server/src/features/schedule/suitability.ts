@@ -15,6 +15,7 @@ import type { Database } from '../../platform/db/database';
 import { found } from '../../platform/refusal';
 import { judgeBookings } from '../applications/booking-decision';
 import { candidateFor, loadCandidates } from '../applications/candidates';
+import { coveredChecks } from '../applications/overrides';
 import { qualifications } from '../qualifications/tables';
 
 /** Reads these people once, and gives a function that weighs any of them for any of these shifts. */
@@ -38,11 +39,12 @@ export async function loadSuitability(
   return (talentId, shift) => {
     const person = found([people.get(talentId)].flatMap(each => each ?? []));
     const candidate = candidateFor(person, shift);
+    const isBooked = person.booked.some(({ id }) => id === shift.id);
     // Someone who is booked is judged for the spot that they hold.
-    const asked: Shift = person.booked.some(({ id }) => id === shift.id)
+    const asked: Shift = isBooked
       ? { ...shift, status: 'open', filled: shift.filled - 1 }
       : shift;
-    const { cause, failed } = found(
+    const { cause, needed } = found(
       judgeBookings(
         {
           people: new Map([[talentId, candidate]]),
@@ -60,7 +62,8 @@ export async function loadSuitability(
 
     return {
       cause,
-      failed,
+      failed: needed.overriddenChecks ?? [],
+      overridden: isBooked ? coveredChecks(shift, candidate, policy) : [],
       warnings: bookingWarnings(shift, candidate, agency),
       hasAvailability: person.availability.length > 0,
       clash: clash

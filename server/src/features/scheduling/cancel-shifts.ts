@@ -28,7 +28,7 @@ async function cancelLocked(
     tx,
     and(isAnyId(applications.shiftId, ids), IS_ACTIVE),
   );
-  await cancelAndTell(roster, active, 'shift', reason);
+  await cancelAndTell(roster, active, { scope: 'shift', note: reason });
   const after = { cancelled: true, cancelReason: reason };
   await updateShifts(roster, ids, { ...after, cancelledAt: NOW });
   await audit(

@@ -1,14 +1,17 @@
 import {
   breakFault,
   changesBetween,
+  HOUR_MS,
   overlaps,
   type Shift,
   spanFault,
+  toMs,
 } from '@callmark/contract';
-import { and, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
+import { jsonValue } from '../../platform/db/json';
 import { refuseField, refuseIf } from '../../platform/refusal';
 import { attendance } from '../attendance/tables';
 import { hoursQueries } from '../hours-queries/tables';
@@ -33,16 +36,31 @@ function hasRowIn(
 export const HAS_WORK_ON_RECORD = sql`(${hasRowIn(attendance)} or ${hasRowIn(hoursQueries)}
   or ${hasRowIn(timesheets, sql`${timesheets.hours} > 0`)} or ${hasRowIn(paymentLines)})`;
 
+const FIRST_CHECK_IN = sql<
+  string | null
+>`(select ${jsonValue(attendance.checkInAt)} from ${attendance}
+  where ${eq(attendance.shiftId, shifts.id)} order by ${attendance.checkInAt} limit 1)`;
+
+const NEAR_MS = 12 * HOUR_MS;
+
+/** Two edits that each overlap the last, one to the end and one to the call time, could otherwise reach another day. */
+function leavesBehind({ before, after }: Revision, checkInAt: string): boolean {
+  const isNear = ({ callTime, endTime }: Shift): boolean =>
+    toMs(callTime) - NEAR_MS <= toMs(checkInAt) &&
+    toMs(checkInAt) <= toMs(endTime) + NEAR_MS;
+  return isNear(before) && !isNear(after);
+}
+
 export async function requireEditsAllowed(
   tx: Database,
   revisions: readonly Revision[],
 ): Promise<void> {
   const ids = revisions.map(({ before }) => before.id);
   const rows = await tx
-    .select({ id: shifts.id })
+    .select({ id: shifts.id, checkInAt: FIRST_CHECK_IN })
     .from(shifts)
     .where(and(isAnyId(shifts.id, ids), HAS_WORK_ON_RECORD));
-  const worked = new Set(rows.map(({ id }) => id));
+  const worked = new Map(rows.map(row => [row.id, row]));
 
   for (const { before, after } of revisions) {
     const { callTime, endTime, breakMin } = after;
@@ -50,10 +68,14 @@ export async function requireEditsAllowed(
     refuseField('endTime', spanFault(callTime, endTime));
     refuseField('breakMin', breakFault(callTime, endTime, breakMin));
     refuseIf(after.spots < before.filled ? 'spots_below_filled' : null);
-    if (worked.has(before.id)) {
+    const work = worked.get(before.id);
+    if (work) {
       const newRate = changesBetween(before, after).includes('rate');
       refuseIf(newRate ? 'rate_fixed' : null);
-      refuseIf(overlaps(before, after) ? null : 'times_fixed');
+      const movesAway =
+        !overlaps(before, after) ||
+        (work.checkInAt && leavesBehind({ before, after }, work.checkInAt));
+      refuseIf(movesAway ? 'times_fixed' : null);
     }
   }
 }

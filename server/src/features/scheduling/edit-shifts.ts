@@ -6,7 +6,7 @@ import {
   type NewShift,
   type Shift,
 } from '@callmark/contract';
-import { and, sql } from 'drizzle-orm';
+import { and, isNotNull, sql } from 'drizzle-orm';
 import type { AgencyCaller } from '../../platform/caller';
 import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
@@ -14,6 +14,7 @@ import { updateRows } from '../../platform/db/insert-rows';
 import { refuseIfChanged } from '../../platform/refusal';
 import { cancelAndTell } from '../applications/cancel';
 import { type LockedRoster, shiftIn } from '../applications/locked-roster';
+import { NO_OVERRIDE } from '../applications/overrides';
 import { lockApplications } from '../applications/records';
 import { changeCrews } from '../applications/roster';
 import { applications, IS_ACTIVE } from '../applications/tables';
@@ -98,6 +99,30 @@ async function saveRevisions(
   );
 }
 
+/** An override was given for certain times. Beyond those, the agency must decide again. */
+async function endOverrides(
+  tx: Database,
+  revisions: readonly Revision[],
+): Promise<void> {
+  const moved = revisions
+    .filter(
+      ({ before, after }) =>
+        after.callTime < before.callTime || after.endTime > before.endTime,
+    )
+    .map(({ after }) => after.id);
+  if (moved.length > 0) {
+    await tx
+      .update(applications)
+      .set(NO_OVERRIDE)
+      .where(
+        and(
+          isAnyId(applications.shiftId, moved),
+          isNotNull(applications.overriddenChecks),
+        ),
+      );
+  }
+}
+
 async function followUp(
   roster: LockedRoster,
   revisions: readonly Revision[],
@@ -121,7 +146,11 @@ async function followUp(
       affected.map(({ application }) => application),
     ),
   );
-  await cancelAndTell(roster, [...released], 'booking', null);
+  await cancelAndTell(roster, [...released], {
+    scope: 'booking',
+    note: null,
+    moved: true,
+  });
   for (const each of affected) {
     if (!released.has(each.application)) {
       tellOfEdit(roster, each);
@@ -151,6 +180,7 @@ export function editShifts(
       await requireEditsAllowed(tx, revisions);
       await saveRevisions(roster, revisions);
       await followUp(roster, revisions);
+      await endOverrides(tx, revisions);
     }
     return ids.map(id => shiftIn(roster, id));
   });

@@ -233,8 +233,8 @@ describe('a move', () => {
       { status: 'booked' },
     ]);
     expect(await toldOf(away)).toEqual(['booked', 'shift_cancelled']);
-    expect((await inboxOf(away)).findLast(each => each.shiftId).body).toContain(
-      '13 Jul',
+    expect((await inboxOf(away)).findLast(each => each.shiftId).body).toMatch(
+      /13 Jul.+It has moved to a time when/,
     );
     expect(await toldOf(free)).toEqual(['booked', 'shift_changed']);
   });
@@ -296,6 +296,20 @@ describe('a move', () => {
       );
     },
   );
+
+  it('cannot leave a check-in behind one end at a time', async ({
+    agency,
+    talent,
+  }) => {
+    const { shift } = await agency.addBooking(talent, hoursAhead(-1));
+    await talent.checkIn(shift);
+    const { callTime, endTime } = hoursAhead(23);
+    await editShift(agency, shift, { endTime });
+    expect(await causeOf(editShift(agency, shift, { callTime }))).toBe(
+      'times_fixed',
+    );
+    expect(await causeOf(editShift(agency, shift, hoursAhead(3)))).toBe('open');
+  });
 
   it('into the past and back makes a timesheet, and takes it away again', async ({
     agency,

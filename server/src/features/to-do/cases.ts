@@ -4,7 +4,6 @@ import {
   type Cause,
   clashOf,
   failedChecks,
-  type Shift,
 } from '@callmark/contract';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { AgencyRules } from '../../platform/caller';
@@ -16,7 +15,7 @@ import {
   candidateFor,
   loadCandidates,
 } from '../applications/candidates';
-import type { BookedShift } from '../applications/commitments';
+import { type CheckedShift, coveredChecks } from '../applications/overrides';
 import { applications } from '../applications/tables';
 import { shifts } from '../shifts/tables';
 
@@ -26,8 +25,7 @@ const PEOPLE_AT_A_TIME = 200;
 /** A booking, with all that the rules need in order to judge it. */
 interface Case {
   id: string;
-  overriddenChecks: BookingCheck[] | null;
-  shift: BookedShift & Pick<Shift, 'qualificationIds' | 'minimumAge'>;
+  shift: CheckedShift;
   person: CandidateFacts;
   policy: BookingPolicy;
 }
@@ -44,7 +42,6 @@ export async function* casesWhere(
     .select({
       id: applications.id,
       talentId: applications.talentId,
-      overriddenChecks: applications.overriddenChecks,
       shift: { id, callTime, endTime, breakMin, qualificationIds, minimumAge },
     })
     .from(applications)
@@ -70,16 +67,15 @@ export async function* casesWhere(
 }
 
 /** `failed` leaves out the checks that the agency has set aside. */
-export function obstaclesIn({
-  shift,
-  person,
-  policy,
-  overriddenChecks,
-}: Case): { clash: Cause | null; failed: BookingCheck[] } {
+export function obstaclesIn({ shift, person, policy }: Case): {
+  clash: Cause | null;
+  failed: BookingCheck[];
+} {
+  const covered = coveredChecks(shift, person, policy);
   return {
     clash: clashOf(shift, { ...person, zone: policy.timezone }),
     failed: failedChecks(shift, person, policy).filter(
-      check => !overriddenChecks?.includes(check),
+      check => !covered.includes(check),
     ),
   };
 }

@@ -2,6 +2,7 @@ import type { agencyEndpoints, Application, BodyOf } from '@callmark/contract';
 import { eq } from 'drizzle-orm';
 import { found, refuseIf } from '../../platform/refusal';
 import type { LockedApplication } from '../applications/lock';
+import { overrideNeeded } from '../applications/overrides';
 import { applicationJson } from '../applications/records';
 import { applications } from '../applications/tables';
 import { audit } from '../audit/audit';
@@ -28,21 +29,25 @@ export async function overrideChecks(
     return application;
   }
 
-  const overriddenChecks = [...(booking.overriddenChecks ?? []), ...failed];
+  const { shift, person, policy } = booking;
+  const override = overrideNeeded(shift, person, policy);
   await audit(tx, caller, [
     {
       action: 'application.overridden',
       recordId: id,
       shiftId,
       talentId,
-      before: booking,
-      after: { overriddenChecks, overrideReason: reason },
+      before: person.overrides.find(each => each.shiftId === shiftId),
+      after: {
+        overriddenChecks: override.overriddenChecks,
+        overrideReason: reason,
+      },
     },
   ]);
   return found(
     await tx
       .update(applications)
-      .set({ overriddenChecks })
+      .set(override)
       .where(itself)
       .returning({ record: applicationJson }),
   ).record;

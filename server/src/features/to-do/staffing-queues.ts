@@ -1,6 +1,5 @@
 import {
   agencyEndpoints as api,
-  type BookingCheck,
   type Suitability,
   type ToDo,
 } from '@callmark/contract';
@@ -97,14 +96,7 @@ export const failingBookings: Queue<'failing_booking'> = defineQueue({
         and ${IS_EXPECTED} and ${applications.releaseRequestedAt} is null`,
     ),
   order: SOONEST_SHIFT_FIRST,
-  json: () =>
-    jsonObject({
-      ...APPLICATION,
-      shift: shiftJson,
-      overridden: sql<
-        BookingCheck[]
-      >`coalesce(${applications.overriddenChecks}, '{}')`,
-    }),
+  json: () => jsonObject({ ...APPLICATION, shift: shiftJson }),
   explain: withSuitability,
 });
 

@@ -248,6 +248,52 @@ it('keeps a failing booking for a reason, but only in spite of the checks that w
   expect(await keep()).toBe('overlaps_time_off');
 });
 
+it('lets an override cover only the qualifications and times that it was given for', async ({
+  agency,
+  talent,
+}) => {
+  const [licence, firstAid] = [
+    await addQualification(agency),
+    await addQualification(agency),
+  ];
+  const document = await addDocument(talent, { qualificationId: licence.id });
+  await reviewOf('Document')(agency, document);
+  const { shift, application } = await agency.addBooking(talent, {
+    ...july('13T09:00', '13T17:00'),
+    qualificationIds: [licence.id, firstAid.id],
+  });
+  expect(await failures(agency)).toEqual([]);
+
+  await reviewOf('Document')(agency, document, 'rejected');
+  expect(await toDo(agency, 'failing_booking')).toMatchObject([
+    { suitability: { failed: ['missing_qualification'], overridden: [] } },
+  ]);
+  await agency.call(api.overrideChecks, {
+    ...byId(application),
+    body: { reason: 'Stewarding only' },
+  });
+  await editShift(agency, shift, july('13T10:00', '13T16:00'));
+  expect(await failures(agency)).toEqual([]);
+  await editShift(agency, shift, july('20T10:00', '20T16:00'));
+  expect(await failures(agency)).toEqual(['missing_qualification']);
+});
+
+it('does not count overridden hours against the rest of the week', async ({
+  agency,
+}) => {
+  const talent = await agency.addTalent({ weeklyHoursLimit: '20' });
+  const bookings = [];
+  for (const day of [12, 13, 14]) {
+    bookings.push(
+      await agency.addBooking(talent, july(`${day}T09:00`, `${day}T18:00`)),
+    );
+  }
+  expect(await failures(agency)).toEqual([]);
+
+  await editShift(agency, bookings[0].shift, july('12T09:00', '12T21:00'));
+  expect(await failures(agency)).toEqual(Array(2).fill('over_weekly_limit'));
+});
+
 it('shows an expense beside the one that it looks like', async ({
   agency,
   talent,

@@ -10,7 +10,7 @@ export type Signal =
 
 /**
  * Delivered when the transaction commits. NOTIFY takes a database-wide lock at
- * commit, so check-ins and applications send none.
+ * commit, so check-ins, check-outs and applications that book nobody send none.
  */
 export async function signal(
   tx: Database,

@@ -1,0 +1,2 @@
+ALTER TABLE "applications" ADD COLUMN "overridden_qualification_ids" uuid[];--> statement-breakpoint
+CREATE INDEX "applications_overridden" ON "applications" USING btree ("talent_id") WHERE "applications"."overridden_checks" is not null;
