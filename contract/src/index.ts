@@ -26,7 +26,7 @@ export * from './rules/pricing/decisions';
 export * from './rules/pricing/estimate';
 export * from './rules/pricing/intervals';
 export * from './rules/pricing/policy';
-export { payStartsAt, spanWithBreak } from './rules/pricing/span';
+export { figuresOf, payStartsAt, spanWithBreak } from './rules/pricing/span';
 export * from './rules/pricing/timesheets';
 export * from './rules/pricing/work';
 export * from './rules/shift-edits';

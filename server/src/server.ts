@@ -8,6 +8,7 @@ import { TASKS } from './features';
 import { createAuthenticators } from './features/accounts/authenticate';
 import { type Realtime, startRealtime } from './features/realtime/realtime';
 import { catchUpTimesheets } from './features/timesheets/catch-up';
+import { createPricer } from './features/timesheets/pricer';
 import { migrate } from './migrate';
 import { createAdmission, dividePool } from './platform/admission/admission';
 import type { Context } from './platform/context';
@@ -78,6 +79,7 @@ export async function startServer(
     pool,
     reserved,
     admission: createAdmission(sizes),
+    pricer: createPricer(db, log),
     settings,
     log,
     authenticate: createAuthenticators(reserved.db),
@@ -113,6 +115,7 @@ export async function startServer(
     context,
     async close() {
       await Promise.all([drain(), realtime.close(), jobs.stop()]);
+      await context.pricer.stop();
       await disconnect();
     },
   };

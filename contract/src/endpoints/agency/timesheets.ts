@@ -36,7 +36,7 @@ export const timesheetsEndpoints = {
     body: timesheetDecisionSchema,
     response: timesheetSchema,
     description:
-      'Clears any hold and tells the person. An open query is approved if the times give its hours, and otherwise rejected. A no-show frees the spot, and times book a walk-in. With neither, only the note changes, which the person can read. The same again changes nothing.',
+      'Clears any hold and tells the person. An open query is approved if the times give its hours, and otherwise rejected. A no-show frees the spot, and times book a walk-in. With neither, only the note changes, which the person can read. The same again changes nothing. Where someone worked a shift both before it was moved and on its new date, deciding either gives the earlier hours a shift and timesheet of their own.',
     refusals: ['overlaps_timesheet', 'changed', 'not_booked', 'wrong_state'],
   }),
   approveTimesheets: agency('POST', '/agency/timesheets/approve', {

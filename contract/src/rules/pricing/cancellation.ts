@@ -10,7 +10,7 @@ import {
 import { intervalOf, sharedMs } from './intervals';
 import { hourlyLine, hoursOf, plainLine, type Tariff, totalOf } from './lines';
 import type { RuleSet } from './policy';
-import { lastDecisionOn, type ShiftPlan, type WorkFacts } from './work';
+import { lastDecisionOn, planOf, type ShiftPlan, type WorkFacts } from './work';
 
 const LABEL = { kind: 'cancellation', name: 'Cancellation pay' } as const;
 
@@ -40,11 +40,9 @@ function lostPlan(
   if (wasCancelledLate(work, rules)) {
     return work.cancellation;
   }
-  const endTime = shift.plannedEndTime ?? shift.endTime;
-  const endedEarly = toMs(endTime) > toMs(shift.endTime);
-  return endedEarly && toHundredths(hours ?? '0') > 0
-    ? { ...shift, endTime }
-    : null;
+  const plan = planOf(work);
+  const endedEarly = toMs(plan.endTime) > toMs(shift.endTime);
+  return endedEarly && toHundredths(hours ?? '0') > 0 ? plan : null;
 }
 
 /** Tops what was `worked`, if anything, up to the sum that the rule promises. */

@@ -44,12 +44,16 @@ export function withoutQuery<Work extends WorkFacts>(
     : { ...work, decisions, carriedOver: false };
 }
 
-/** Bare hours run from the start, with no break. */
+/** Bare hours have no break. They run from the start, or from a check-in that came after the whole paid span. */
 export function spanOfHours(
   { work, sheet }: PricedWork,
   hours: string,
 ): PaidSpan {
-  const start = toMs(sheet.startAt ?? sheet.checkInAt ?? work.shift.callTime);
+  const { startAt, endAt, checkInAt } = sheet;
+  const cameLater = checkInAt && endAt && checkInAt > endAt;
+  const start = toMs(
+    cameLater ? checkInAt : (startAt ?? checkInAt ?? work.shift.callTime),
+  );
   return spanWithBreak(start, start + msIn(hours), 0);
 }
 

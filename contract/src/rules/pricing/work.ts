@@ -4,7 +4,7 @@ import type { HoursQuery } from '../../schemas/hours-query';
 import type { PaymentLine } from '../../schemas/payment';
 import type { Shift } from '../../schemas/shift';
 import type { Timesheet, TimesheetLine } from '../../schemas/timesheet';
-import { toMs } from '../agency-time';
+import { HOUR_MS, toMs } from '../agency-time';
 import type { ShiftTimes } from '../shifts';
 import { enclosing, type Interval, intervalOf } from './intervals';
 
@@ -87,6 +87,36 @@ export function lastDecisionOn({
   return decisions[decisions.length - 1];
 }
 
+/** The shift as it was planned, before the agency ended it early. */
+export function planOf({ shift }: Pick<WorkFacts, 'shift'>): ShiftPlan {
+  const { callTime, endTime, plannedEndTime, breakMin } = shift;
+  return { callTime, endTime: plannedEndTime ?? endTime, breakMin };
+}
+
+/** A refused clocking this near a span shows that the person was there for it. */
+const NEAR_MS = 2 * HOUR_MS;
+
+/** Whether these hours were clocked, and refused, on a shift that had been moved to a later time. */
+export function wasBeforeMove(
+  { shift, attendance, attempts }: WorkFacts,
+  span: Interval | null | undefined,
+): boolean {
+  const begins = Math.min(
+    toMs(shift.callTime),
+    toMs(attendance?.checkInAt ?? Infinity),
+  );
+  return (
+    !!span &&
+    span.end < begins &&
+    attempts.some(
+      ({ at, code }) =>
+        code !== 'duplicate' &&
+        span.start - NEAR_MS <= toMs(at) &&
+        toMs(at) <= span.end + NEAR_MS,
+    )
+  );
+}
+
 /** The stored check-in, or a second one that was made before it. */
 export function earliestCheckIn({
   attendance,
@@ -101,10 +131,9 @@ export function earliestCheckIn({
 /** All the time in which this work can bear on the person's other work, overtime aside. */
 export function reachOf(work: WorkFacts): Interval {
   const { shift, attendance, cancellation } = work;
-  const endTime = shift.plannedEndTime ?? shift.endTime;
   return [
     intervalOf(shift),
-    intervalOf({ ...shift, endTime }),
+    intervalOf(planOf(work)),
     cancellation && intervalOf(cancellation),
     attendance && {
       start: toMs(attendance.checkInAt),

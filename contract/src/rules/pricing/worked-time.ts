@@ -13,7 +13,7 @@ import {
   spanWithBreak,
   TOLERANCE_MS,
 } from './span';
-import { lastDecisionOn, type PaidSpan, type WorkFacts } from './work';
+import { lastDecisionOn, type PaidSpan, planOf, type WorkFacts } from './work';
 
 /** The time that counts as worked on one shift. */
 export interface WorkedTime {
@@ -131,7 +131,7 @@ export function paidSpanOf({
   clocked,
 }: WorkedTime): PaidSpan | null {
   if (!decided) {
-    return clocked && clockedSpan(clocked, work.shift);
+    return clocked && clockedSpan(clocked, planOf(work));
   }
   return clocked?.start === decided.end
     ? extendedTo(decided, clocked.end)

@@ -7,18 +7,50 @@ import {
   toIso,
   whyNotCheckOut,
 } from '@callmark/contract';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../../platform/db/database';
 import { requireOwnFiles } from '../media/own-files';
-import { createFactsLoader } from './facts';
-import type { Clocking } from './pricing';
+import { type Clocking, createFactsLoader } from './facts';
 import { attendanceJson } from './records';
 import { storeAndRefuse } from './refused';
 import { keepSecondClocking } from './second-clocking';
 import { attendance } from './tables';
 
+const COLUMNS = [
+  'checkOutAt',
+  'checkOutLat',
+  'checkOutLng',
+  'checkOutAccuracyM',
+  'checkOutDistanceM',
+  'checkOutPhotoKey',
+  'checkOutNote',
+  'checkOutReceivedAt',
+  'hours',
+  'flagReasons',
+] as const;
+
+type Departure = Pick<
+  typeof attendance.$inferSelect,
+  'id' | (typeof COLUMNS)[number]
+>;
+
 export function createCheckOut(db: Database): Clocking {
   const loadFacts = createFactsLoader(db);
+  const update = db
+    .update(attendance)
+    .set(
+      Object.fromEntries(
+        COLUMNS.map(name => [name, sql`${sql.placeholder(name)}`]),
+      ),
+    )
+    .where(
+      and(
+        eq(attendance.id, sql.placeholder('id')),
+        isNull(attendance.checkOutAt),
+      ),
+    )
+    .returning({ record: attendanceJson })
+    .prepare('check_out');
 
   return async function checkOut({ caller, body }): Promise<Attendance> {
     const now = Date.now();
@@ -38,22 +70,19 @@ export function createCheckOut(db: Database): Clocking {
       return storeAndRefuse(db, caller, attempt, cause ?? 'not_checked_in');
     }
     const clockFlags: FlagReason[] = isClockSuspect(body, now) ? ['clock'] : [];
-    const [saved] = await db
-      .update(attendance)
-      .set({
-        checkOutAt: body.at,
-        checkOutLat: body.lat,
-        checkOutLng: body.lng,
-        checkOutAccuracyM: body.accuracyM,
-        checkOutDistanceM: distanceM,
-        checkOutPhotoKey: body.photoKey,
-        checkOutNote: body.note,
-        checkOutReceivedAt: toIso(now),
-        hours: hoursBetween(stored.checkInAt, body.at),
-        flagReasons: [...new Set([...stored.flagReasons, ...clockFlags])],
-      })
-      .where(and(eq(attendance.id, stored.id), isNull(attendance.checkOutAt)))
-      .returning({ record: attendanceJson });
+    const [saved] = await update.execute({
+      id: stored.id,
+      checkOutAt: body.at,
+      checkOutLat: body.lat,
+      checkOutLng: body.lng,
+      checkOutAccuracyM: body.accuracyM,
+      checkOutDistanceM: distanceM,
+      checkOutPhotoKey: body.photoKey,
+      checkOutNote: body.note,
+      checkOutReceivedAt: toIso(now),
+      hours: hoursBetween(stored.checkInAt, body.at),
+      flagReasons: [...new Set([...stored.flagReasons, ...clockFlags])],
+    } satisfies Departure);
     // Another check-out was stored first, so answer with that one.
     return saved?.record ?? checkOut({ caller, body });
   };

@@ -1,41 +1,39 @@
 import type { Context } from '../../platform/context';
 import { BookingLocked, createCheckIn } from './check-in';
 import { createCheckOut } from './check-out';
-import { type Clocking, withPricing } from './pricing';
+import type { Clocking } from './facts';
 
-/** With this many waiting behind it, a clocking leaves its pricing to the queue. */
-const CROWD = 10;
+/**
+ * Both run on the reserved connections. A check-in that must wait for its own shift does so
+ * on another. Neither waits for its timesheet, which a refused attempt changes too.
+ */
+export function createClockings({
+  db,
+  reserved,
+  admission,
+  pricer,
+}: Context): Record<'checkIn' | 'checkOut', Clocking> {
+  const onReserved =
+    (clock: Clocking): Clocking =>
+    call =>
+      admission.clockings.run(call.caller.agency.id, () => clock(call));
+  const thenPriced =
+    (clock: Clocking): Clocking =>
+    call =>
+      clock(call).finally(() => pricer.add(call.caller));
 
-function onReserved(
-  { reserved, admission: { clockings }, log }: Context,
-  clock: Clocking,
-): Clocking {
-  const clockAndPrice = withPricing({ db: reserved.db, log }, clock);
-  return call => {
-    const { id } = call.caller.agency;
-    return clockings.run(id, () =>
-      clockings.waiting(id) < CROWD ? clockAndPrice(call) : clock(call),
-    );
-  };
-}
-
-/** Both run on the reserved connections. A check-in that must wait for its own shift does so on another. */
-export function createClockings(
-  context: Context,
-): Record<'checkIn' | 'checkOut', Clocking> {
-  const { db, reserved, admission } = context;
   const checkInAtOnce = onReserved(
-    context,
     createCheckIn(reserved.db, { skipLocked: true }),
   );
-  const checkInAfterWaiting = withPricing(context, createCheckIn(db));
+  const checkInAfterWaiting = createCheckIn(db);
   return {
-    checkIn: call =>
+    checkIn: thenPriced(call =>
       checkInAtOnce(call).catch((error: unknown) =>
         error instanceof BookingLocked
           ? admission.write(call.caller, () => checkInAfterWaiting(call))
           : Promise.reject(error),
       ),
-    checkOut: onReserved(context, createCheckOut(reserved.db)),
+    ),
+    checkOut: thenPriced(onReserved(createCheckOut(reserved.db))),
   };
 }

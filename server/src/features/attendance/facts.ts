@@ -1,4 +1,4 @@
-import type { Attendance, Shift } from '@callmark/contract';
+import type { Attendance, CheckOut, Shift } from '@callmark/contract';
 import { and, eq, sql } from 'drizzle-orm';
 import type { TalentCaller } from '../../platform/caller';
 import type { Database } from '../../platform/db/database';
@@ -9,6 +9,11 @@ import { hasApplication, NAMED_SHIFT } from '../shifts/records';
 import { shifts } from '../shifts/tables';
 import { attendanceJson } from './records';
 import { attendance } from './tables';
+
+export type Clocking = (call: {
+  caller: TalentCaller;
+  body: CheckOut;
+}) => Promise<Attendance>;
 
 /** Someone who was marked a no-show may have checked in on a phone that was offline. */
 export const MAY_CHECK_IN = sql`(${IS_BOOKED} or ${applications.cancelledBy} = 'no_show')`;

@@ -161,6 +161,21 @@ describe('cancellation pay', () => {
     expect((await totals(agency)).sort()).toEqual(['0.00', '56.00']);
   });
 
+  it.for([
+    [100, 2],
+    [2, 100],
+    [-100, 2],
+  ])(
+    'is due on a shift moved from %i to %i hours ahead, before they accept that',
+    async ([from, to], { agency, talent }) => {
+      await setRules(agency, RULES);
+      const { shift } = await book(agency, talent, from);
+      await editShift(agency, shift, hoursAhead(to, to + 6));
+      await cancelShift(agency, shift);
+      expect(await totals(agency)).toEqual(['56.00']);
+    },
+  );
+
   it('is not due after a request to drop out', async ({ agency, talent }) => {
     await setRules(agency, RULES);
     const { application } = await book(agency, talent, 2);

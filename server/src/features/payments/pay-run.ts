@@ -4,8 +4,8 @@ import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
 import { refuseIf } from '../../platform/refusal';
 import { lockPeople } from '../talent/lock';
-import { catchUpTimesheets, isDue } from '../timesheets/catch-up';
-import { refreshTimesheets } from '../timesheets/refresh';
+import { catchUpTimesheets } from '../timesheets/catch-up';
+import { isDue, refreshTimesheets } from '../timesheets/refresh';
 import { timesheetQueue, timesheets } from '../timesheets/tables';
 import { addPayments, lockPayroll, paymentOf } from './add-payments';
 import {

@@ -1,6 +1,5 @@
 import {
   adpFileName,
-  fromHundredths,
   ratioOf,
   subtractDecimals,
   sumDecimals,
@@ -156,35 +155,31 @@ export function adpLayout(companyCode: string): Layout {
   };
 }
 
-/** Gives no more hours than the wages cover, so that only an overpayment makes a negative bonus. */
+/** The hours are those that were worked, so a deduction or a higher rate on file makes the bonus negative. */
 function gustoWages(
   wages: string,
   hourly: readonly HoursAtRate[],
-  rate = '0',
+  rate: string | undefined,
 ): Record<string, number | null> {
   const sum = (kind: Exclude<keyof HoursAtRate, 'rate'>): string =>
-    sumDecimals(hourly.map(hours => hours[kind]));
-  let left = wages;
-
-  function take(wanted: string, factor = '1'): number | null {
-    if ([wanted, rate, left].some(each => toHundredths(each) <= 0)) {
-      return 0;
-    }
-    const fits = (hours: string): boolean =>
-      toHundredths(priceOf(hours, rate, factor)) <= toHundredths(left);
-    const nearest = ratioOf([left], [rate, factor], 2);
-    const hours =
-      [wanted, nearest].find(fits) ?? fromHundredths(toHundredths(nearest) - 1);
-    left = subtractDecimals(left, priceOf(hours, rate, factor));
-    return figure(hours);
-  }
-
-  const extra = sumDecimals([sum('overtime'), sum('doubleTime')]);
+    sumDecimals(rate ? hourly.map(hours => hours[kind]) : []);
+  const [overtime, doubleTime] = [sum('overtime'), sum('doubleTime')];
+  const regular = subtractDecimals(
+    sum('worked'),
+    sumDecimals([overtime, doubleTime]),
+  );
+  const byTheHour = rate
+    ? [
+        priceOf(regular, rate),
+        priceOf(overtime, rate, OVERTIME),
+        priceOf(doubleTime, rate, DOUBLE_TIME),
+      ]
+    : [];
   return {
-    double_overtime_hours: take(sum('doubleTime'), DOUBLE_TIME),
-    overtime_hours: take(sum('overtime'), OVERTIME),
-    regular_hours: take(subtractDecimals(sum('worked'), extra)),
-    bonus: figure(left),
+    regular_hours: figure(regular),
+    overtime_hours: figure(overtime),
+    double_overtime_hours: figure(doubleTime),
+    bonus: figure(subtractDecimals(wages, sumDecimals(byTheHour))),
   };
 }
 

@@ -126,6 +126,25 @@ it('gives Gusto hours only at a rate that it can be taken to have', async ({
   ]);
 });
 
+it('gives Gusto the hours that were worked, whatever is deducted', async ({
+  server,
+  agency,
+  talent,
+}) => {
+  await storePayment(
+    server,
+    talent,
+    linesFor(
+      await agency.addShift(),
+      ['basic', 'Basic pay', '12.00', '12.00', '144.00'],
+      ['adjustment', 'Lost apron', null, null, '-6.50'],
+    ),
+  );
+  expect((await payrollFile(agency, { layout: 'gusto' })).rows).toMatchObject([
+    { regular_hours: '12.00', bonus: '-6.50' },
+  ]);
+});
+
 it('leaves out what has been paid, and never mixes currencies for a package', async ({
   agency,
   talent,
@@ -191,8 +210,7 @@ it.for([
       times(row.regular_hours, 12.21),
       times(row.overtime_hours, 12.21, 1.5),
       times(row.double_overtime_hours, 12.21, 2),
-      // Only an overpayment may be negative.
-      times(row.regular_hours > 0 ? Math.abs(row.bonus) : row.bonus),
+      times(row.bonus),
       times(row.reimbursement),
     ],
   ],

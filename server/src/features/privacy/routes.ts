@@ -8,7 +8,10 @@ import { createExport } from './export';
 export function privacyRoutes(route: Route, context: Context): void {
   const exportAll = createExport(context.db);
 
-  route(endpoints.exportData, ({ caller }) => exportAll(caller));
+  route(endpoints.exportData, async ({ caller }) => {
+    await context.pricer.catchUp(caller);
+    return exportAll(caller);
+  });
   route(endpoints.requestDeletion, ({ caller }) =>
     requestDeletion(context.db, caller.talentId),
   );

@@ -4,7 +4,10 @@ import {
   hasBegun,
   hasEnded,
   type NewShift,
+  overlaps,
   type Shift,
+  toIso,
+  toMs,
 } from '@callmark/contract';
 import { and, isNotNull, sql } from 'drizzle-orm';
 import type { AgencyCaller } from '../../platform/caller';
@@ -37,7 +40,7 @@ interface ShiftEdit {
   seen?: string;
 }
 
-/** Pay needs the end as it was planned, if the agency brings it forward while the shift runs. */
+/** Pay needs the end as it was planned, if the agency cuts the shift short while it runs. Moving the whole shift is no cut. */
 function plannedEndOf(
   { before, after }: Revision,
   stored: string | null,
@@ -45,9 +48,12 @@ function plannedEndOf(
 ): string | null {
   const running = hasBegun(before, now) && !hasEnded(before, now);
   const planned = stored ?? (running ? before.endTime : null);
-  return planned && hasBegun(after, now) && after.endTime < planned
-    ? planned
-    : null;
+  if (!planned || !hasBegun(after, now) || !overlaps(before, after)) {
+    return null;
+  }
+  const movedUp = Math.max(0, toMs(before.callTime) - toMs(after.callTime));
+  const end = toIso(toMs(planned) - movedUp);
+  return after.endTime < end ? end : null;
 }
 
 async function saveRevisions(

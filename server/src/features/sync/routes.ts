@@ -9,12 +9,16 @@ import { createSyncReader } from './read';
  */
 const MAX_PAGES_WAITING = 100;
 
-export function syncRoutes(route: Route, { db, admission }: Context): void {
+export function syncRoutes(
+  route: Route,
+  { db, admission, pricer }: Context,
+): void {
   const read = createSyncReader(db);
 
   route(
     endpoints.sync,
-    ({ caller, query }) => {
+    async ({ caller, query }) => {
+      await pricer.catchUp(caller);
       if (query.updatedSince) {
         return read({ caller, query });
       }

@@ -5,9 +5,11 @@ import {
   checkInOpensAt,
   hoursBetween,
   type HoursQuery,
+  lastDecisionOn,
   type NotificationDetails,
   spanWithBreak,
   type Timesheet,
+  wasBeforeMove,
   withDecision,
 } from '@callmark/contract';
 import { and, eq } from 'drizzle-orm';
@@ -52,25 +54,35 @@ function applied(work: Work, decision: Decision): Work {
   return noShow ? withDecision(noted, { by: 'no_show', span: null }) : noted;
 }
 
-/** The agency's own times answer an open query: it is approved if they give its hours, and otherwise rejected. */
+/**
+ * The agency's own times answer an open query: it is approved if they give its hours, and otherwise
+ * rejected. Those for one date of a moved shift leave a query about the other open.
+ */
 async function answerOpenQuery(
   tx: Database,
   caller: AgencyCaller,
-  { note, ...placement }: Placement & Pick<Decision, 'note'>,
-  hours: string,
+  decided: Work,
+  { hours, note }: { hours: string; note: string | null },
 ): Promise<HoursQuery | undefined> {
   const [open] = await tx
     .select()
     .from(hoursQueries)
     .where(
       and(
-        isAnyPlacement(hoursQueries, [placement]),
+        isAnyPlacement(hoursQueries, [decided]),
         eq(hoursQueries.status, 'open'),
       ),
     );
-  const status = open?.hours === hours ? 'approved' : 'rejected';
-  const body = { status, reviewerNote: note || null } as const;
-  return open && review(tx, queryReview, { caller, params: open, body });
+  if (
+    !open ||
+    wasBeforeMove(decided, spanWithBreak(open.startAt, open.endAt, 0)) !==
+      wasBeforeMove(decided, lastDecisionOn(decided)?.span)
+  ) {
+    return undefined;
+  }
+  const status = open.hours === hours ? 'approved' : 'rejected';
+  const body = { status, reviewerNote: note } as const;
+  return review(tx, queryReview, { caller, params: open, body });
 }
 
 /** Sets the paid times, marks a no-show, or changes only the note. The same again changes nothing and tells nobody. */
@@ -82,8 +94,8 @@ export function decideTimesheet(
   const { agency } = caller;
   const { talentId, shiftId, startAt, endAt, breakMin, noShow } = decision;
   return db.transaction(async tx => {
-    const read = (): Promise<Timesheet[]> =>
-      readTimesheets(tx, isAnyPlacement(timesheets, [decision]));
+    const read = (placement: Placement = decision): Promise<Timesheet[]> =>
+      readTimesheets(tx, isAnyPlacement(timesheets, [placement]));
     await readRecord(tx, talentList, caller, talentId);
     const shift = termsOf(await readRecord(tx, shiftList, caller, shiftId));
     const before = await lockWork(tx, agency, decision);
@@ -117,19 +129,19 @@ export function decideTimesheet(
 
     const hours =
       startAt && endAt ? hoursBetween(startAt, endAt, breakMin) : '0.00';
+    const note = decision.note || null;
     const query = answers
-      ? await answerOpenQuery(tx, caller, decision, hours)
+      ? await answerOpenQuery(tx, caller, wanted, { hours, note })
       : undefined;
     const queries = work.queries.map(
       each => (each.status === 'open' && query) || each,
     );
     const after = await saveNewTimes(tx, caller, work, { ...wanted, queries });
-    const record = found(await read());
+    const record = found(await read(after.work));
     await audit(tx, caller, [
       timesheetChange('decided', record.id, before, after),
     ]);
 
-    const note = decision.note || null;
     const details: NotificationDetails = noShow
       ? { kind: 'no_show', shift, note }
       : { kind: 'hours_reviewed', verdict: 'approved', shift, note, hours };

@@ -52,6 +52,6 @@ export function reviewQuery(
     } else {
       await saveDecisions(tx, caller, [withoutQuery(work, query.id)]);
     }
-    return query;
+    return read();
   });
 }

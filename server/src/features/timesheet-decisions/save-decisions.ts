@@ -18,6 +18,7 @@ import { shifts } from '../shifts/tables';
 import { type Priced, saveWork } from '../timesheets/save';
 import { timesheets } from '../timesheets/tables';
 import type { Work } from '../timesheets/work';
+import { partAtMove } from './moved-shift';
 
 /**
  * Work that was paid before there were timesheets counts as decided. Where two such spans,
@@ -96,11 +97,16 @@ export async function saveNewTimes(
   if (span) {
     await refuseOverlap(tx, before, span);
   }
-  const priced = found(await saveDecisions(tx, caller, [after]));
+  const parts = await partAtMove(tx, caller, before, after);
+  const priced = await saveDecisions(tx, caller, parts);
   if (!span) {
     await markNoShow(tx, caller, after);
-  } else if (!after.booked && sharedMs(span, intervalOf(after.shift))) {
-    await restoreBooking(tx, caller, after);
+  }
+  for (const work of parts) {
+    const worked = lastDecisionOn(work)?.span;
+    if (worked && !work.booked && sharedMs(worked, intervalOf(work.shift))) {
+      await restoreBooking(tx, caller, work);
+    }
   }
   if (!before.everBooked && !before.stored) {
     // The person's phone may never have had the shift, and fetches only what has changed.
@@ -109,5 +115,5 @@ export async function saveNewTimes(
       .set({ updatedAt: NOW })
       .where(eq(shifts.id, after.shiftId));
   }
-  return priced;
+  return found(priced);
 }

@@ -1,27 +1,13 @@
-import { toIso } from '@callmark/contract';
-import { and, eq, lt, type SQL } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Database } from '../../platform/db/database';
 import { groupBy } from '../../platform/group-by';
 import type { Task } from '../../platform/jobs/queue';
 import { found } from '../../platform/refusal';
 import { agencies } from '../agencies/tables';
-import { refreshTimesheets } from './refresh';
+import { isDue, type QueueScope, refreshTimesheets } from './refresh';
 import { timesheetQueue } from './tables';
 
 const AT_A_TIME = 1000;
-
-interface Scope {
-  agencyId?: string;
-  talentId?: string | null;
-}
-
-export function isDue({ agencyId, talentId }: Scope): SQL | undefined {
-  return and(
-    lt(timesheetQueue.dueAt, toIso(Date.now())),
-    agencyId ? eq(timesheetQueue.agencyId, agencyId) : undefined,
-    talentId ? eq(timesheetQueue.talentId, talentId) : undefined,
-  );
-}
 
 /**
  * Prices the queued work that is due, of everyone or of those in `scope`. It takes a
@@ -29,7 +15,7 @@ export function isDue({ agencyId, talentId }: Scope): SQL | undefined {
  */
 export async function catchUpTimesheets(
   db: Database,
-  scope: Scope = {},
+  scope: QueueScope = {},
 ): Promise<void> {
   const wanted = isDue(scope);
   let due;

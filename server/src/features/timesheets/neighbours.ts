@@ -69,17 +69,31 @@ function neighbourhoodOf(
   return { works, first, last, needed: enclosing(days, overlapping) };
 }
 
-function keysWithin(ranges: Map<string, Interval>, except: string[]): SQL {
+/** Work that is new and has no hours or sums yet, as after a check-in, neither changes other work nor depends on it. */
+function standsAlone(work: Work): boolean {
+  const { decisions, adjustments, paymentLines } = work;
+  return (
+    !work.stored &&
+    !work.attendance?.checkOutAt &&
+    decisions.length + adjustments.length + paymentLines.length === 0
+  );
+}
+
+function keysWithin(
+  ranges: Map<string, Interval>,
+  except: Map<string, Work[]>,
+): SQL {
   const rows = Array.from(ranges, ([id, { start, end }]) => ({
     id,
     since: toIso(start),
     until: toIso(end),
+    known: except.get(id)?.map(({ shiftId }) => shiftId),
   }));
-  return sql`select near.* from json_to_recordset(${JSON.stringify(rows)}) person (id uuid, since timestamptz, until timestamptz),
+  return sql`select near.* from json_to_recordset(${JSON.stringify(rows)}) person (id uuid, since timestamptz, until timestamptz, known uuid[]),
     lateral (
       select ${timesheets.talentId}, ${timesheets.shiftId} from ${timesheets}
       where ${timesheets.talentId} = person.id and ${timesheets.reachTo} > since and ${timesheets.reachFrom} < until
-        and ${timesheets.id} <> all(${sql.param(except)}::uuid[])
+        and ${timesheets.shiftId} <> all(known)
       offset 0) near`;
 }
 
@@ -91,17 +105,21 @@ export async function loadNeighbourhoods(
   changed: readonly Work[],
 ): Promise<Neighbourhood[]> {
   const changedByPerson = groupBy(changed, work => work.talentId);
-  const changedIds = changed.flatMap(({ stored }) => stored?.id ?? []);
   const complete: Neighbourhood[] = [];
   const ranges = new Map<string, Interval>();
   for (const [talentId, own] of changedByPerson) {
-    ranges.set(talentId, neighbourhoodOf(own, [], policy).needed);
+    const alone = neighbourhoodOf(own, [], policy);
+    if (own.every(standsAlone)) {
+      complete.push(alone);
+    } else {
+      ranges.set(talentId, alone.needed);
+    }
   }
 
   while (ranges.size > 0) {
     const planName = ranges.size === 1 ? 'work_nearby' : undefined;
     const others = groupBy(
-      await loadWork(tx, agency, keysWithin(ranges, changedIds), planName),
+      await loadWork(tx, agency, keysWithin(ranges, changedByPerson), planName),
       work => work.talentId,
     );
     for (const [talentId, range] of ranges) {

@@ -1,5 +1,6 @@
-import { hasEnded } from '@callmark/contract';
-import { type SQL, sql } from 'drizzle-orm';
+import { hasEnded, toIso } from '@callmark/contract';
+import { and, eq, lt, or, type SQL, sql } from 'drizzle-orm';
+import { isAnyId } from '../../platform/db/any-id';
 import { batchesOf } from '../../platform/db/batches';
 import type { Database } from '../../platform/db/database';
 import { insertRows } from '../../platform/db/insert-rows';
@@ -11,6 +12,20 @@ import { lockPeople } from '../talent/lock';
 import { type Priced, saveWork } from './save';
 import { timesheetQueue, timesheets } from './tables';
 import { loadWork, type PayingAgency } from './work';
+
+export interface QueueScope {
+  agencyId?: string;
+  talentId?: string | null;
+}
+
+export function isDue({ agencyId, talentId }: QueueScope = {}):
+  SQL | undefined {
+  return and(
+    lt(timesheetQueue.dueAt, toIso(Date.now())),
+    agencyId ? eq(timesheetQueue.agencyId, agencyId) : undefined,
+    talentId ? eq(timesheetQueue.talentId, talentId) : undefined,
+  );
+}
 
 /** Cancellation pay lapses when a booking comes to lie over it, and returns if that is moved away in time. */
 function withCancellationsNear(placements: readonly Placement[]): SQL {
@@ -34,16 +49,20 @@ function withCancellationsNear(placements: readonly Placement[]): SQL {
       offset 0) near`;
 }
 
-async function refreshLocked(
+function only(
+  placements: readonly Placement[],
+  priced: readonly Priced[],
+): Priced[] {
+  const keys = new Set(placements.map(keyOf));
+  return priced.filter(({ work }) => keys.has(keyOf(work)));
+}
+
+async function refreshBatch(
   tx: Database,
   agency: PayingAgency,
   placements: readonly Placement[],
 ): Promise<Priced[]> {
   const now = Date.now();
-  // Before the reading, so that a clocking which that misses stays queued.
-  await tx
-    .delete(timesheetQueue)
-    .where(isAnyPlacement(timesheetQueue, placements));
   const planName = placements.length === 1 ? 'work_placed' : undefined;
   const works = await loadWork(
     tx,
@@ -51,10 +70,7 @@ async function refreshLocked(
     withCancellationsNear(placements),
     planName,
   );
-  const asked = new Set(placements.map(keyOf));
-  const priced = (await saveWork(tx, agency, works, now)).filter(({ work }) =>
-    asked.has(keyOf(work)),
-  );
+  const priced = only(placements, await saveWork(tx, agency, works, now));
 
   const endings = priced
     .map(({ work }) => work)
@@ -73,6 +89,35 @@ async function refreshLocked(
   return priced;
 }
 
+/** Prices this work, and whatever else of these people's is due, since that may share its week. */
+async function refreshLocked(
+  tx: Database,
+  agency: PayingAgency,
+  talentIds: readonly string[],
+  placements: readonly Placement[],
+): Promise<Priced[]> {
+  const { talentId, shiftId } = timesheetQueue;
+  // Before the reading, so that a clocking which that misses stays queued.
+  const queued = await tx
+    .delete(timesheetQueue)
+    .where(
+      and(
+        isAnyId(talentId, talentIds),
+        or(isDue(), isAnyPlacement(timesheetQueue, placements)),
+      ),
+    )
+    .returning({ talentId, shiftId });
+  const all = new Map(
+    [...placements, ...queued].map(each => [keyOf(each), each]),
+  );
+  const byPerson = groupBy(all.values(), each => each.talentId);
+  const priced: Priced[] = [];
+  for (const batch of batchesOf([...byPerson.values()].flat())) {
+    priced.push(...(await refreshBatch(tx, agency, batch)));
+  }
+  return only(placements, priced);
+}
+
 /**
  * Brings the timesheets of this work up to date, with any that it overlaps or shares a week
  * of overtime with. Call it in the transaction that changes a booking, a shift or anything
@@ -82,18 +127,25 @@ export async function refreshTimesheets(
   tx: Database,
   agency: PayingAgency,
   placements: readonly Placement[],
-  options?: { skipLocked: true },
 ): Promise<Priced[]> {
   if (placements.length === 0) {
     return [];
   }
-  const byPerson = groupBy(placements, ({ talentId }) => talentId);
-  const locked = await lockPeople(tx, agency.id, byPerson.keys(), options);
-  const priced: Priced[] = [];
-  for (const batch of batchesOf(locked.flatMap(id => byPerson.get(id) ?? []))) {
-    priced.push(...(await refreshLocked(tx, agency, batch)));
-  }
-  return priced;
+  const people = placements.map(({ talentId }) => talentId);
+  const locked = new Set(await lockPeople(tx, agency.id, people));
+  const theirs = placements.filter(({ talentId }) => locked.has(talentId));
+  return refreshLocked(tx, agency, [...locked], theirs);
+}
+
+/** Prices the queued work of those of these people whom nobody has locked, and gives their ids. */
+export async function refreshUnlocked(
+  tx: Database,
+  agency: PayingAgency,
+  talentIds: readonly string[],
+): Promise<string[]> {
+  const free = await lockPeople(tx, agency.id, talentIds, { skipLocked: true });
+  await refreshLocked(tx, agency, free, []);
+  return free;
 }
 
 /** Locks the person, and gives their work on the shift as it now stands. */

@@ -1,9 +1,11 @@
 import {
   type Application,
   type CancelledBooking,
+  hasEnded,
   type Interval,
   NOTHING_ACCEPTED,
   type PayPolicy,
+  planOf,
   toMs,
   type WorkFacts,
 } from '@callmark/contract';
@@ -62,12 +64,16 @@ export function cancellationOf(
   if (stored?.at === at) {
     return stored;
   }
-  if (agreedTerms) {
-    const { callTime, endTime, breakMin, payRate, payUnit } = agreedTerms;
-    return { at, callTime, endTime, breakMin, payRate, payUnit };
+  const plan = planOf({ shift });
+  if (!agreedTerms) {
+    return { at, ...plan };
   }
-  const { callTime, endTime, plannedEndTime, breakMin } = shift;
-  return { at, callTime, endTime: plannedEndTime ?? endTime, breakMin };
+  // With a change still to accept, they have lost whichever times were to come first.
+  const [{ callTime, endTime, breakMin } = plan] = [agreedTerms, plan]
+    .filter(times => !hasEnded(times, toMs(at)))
+    .sort((a, b) => toMs(a.callTime) - toMs(b.callTime));
+  const { payRate, payUnit } = agreedTerms;
+  return { at, callTime, endTime, breakMin, payRate, payUnit };
 }
 
 /**
