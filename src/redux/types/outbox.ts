@@ -16,7 +16,7 @@ const keptFile = z.object({
   originalName: z.string().optional(),
 });
 
-export const draftSchema = z.object({
+const draftSchema = z.object({
   formId: z.string(),
   shiftId: z.string(),
   answers: z.record(
