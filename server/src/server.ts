@@ -57,6 +57,15 @@ export interface RunningServer {
   close: () => Promise<void>;
 }
 
+async function warmUp(
+  { warmUps, log }: Context,
+  closing: AbortSignal,
+): Promise<void> {
+  for (const work of warmUps) {
+    await work(closing).catch(err => log.warn({ err }, 'a warm-up failed'));
+  }
+}
+
 export async function startServer(
   settings: Settings,
   overrides: ServerOverrides = {},
@@ -85,6 +94,7 @@ export async function startServer(
     authenticate: createAuthenticators(reserved.db),
     mailer: overrides.mailer ?? createMailer(settings),
     ssoRedirectUris: overrides.ssoRedirectUris ?? [],
+    warmUps: [],
   };
   const consolePages =
     overrides.console ?? serveConsole(CONSOLE_BUILD, settings);
@@ -110,12 +120,20 @@ export async function startServer(
     throw error;
   }
 
+  const closing = new AbortController();
+  const warming = warmUp(context, closing.signal);
+
   return {
     port: (http.address() as AddressInfo).port,
     context,
     async close() {
+<<<<<<< Updated upstream
       await Promise.all([drain(), realtime.close(), jobs.stop()]);
       await context.pricer.stop();
+=======
+      closing.abort();
+      await Promise.all([drain(), realtime.close(), jobs.stop(), warming]);
+>>>>>>> Stashed changes
       await disconnect();
     },
   };

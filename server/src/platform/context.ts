@@ -26,4 +26,6 @@ export interface Context extends Connection {
   mailer: Mailer | null;
   /** Where single sign-on may send a person back to, besides the app's own address. */
   ssoRedirectUris: readonly string[];
+  /** Features add work that fills this process's memory. It runs in turn once the server is listening, and should stop at the signal. */
+  warmUps: ((closing: AbortSignal) => Promise<void>)[];
 }

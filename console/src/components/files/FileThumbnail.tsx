@@ -21,7 +21,10 @@ export function FileThumbnail({
   const t = useT();
   const [isOpen, { open, close }] = useDisclosure();
   const { ref, inViewport } = useInViewport<HTMLButtonElement>();
-  const { data: file, isError } = useStoredFile(fileKey, inViewport);
+  const { data: file, isError } = useStoredFile(fileKey, {
+    enabled: inViewport,
+    size: 'thumbnail',
+  });
   const isPhoto = file?.type.startsWith('image/');
   const url = useObjectUrl(isPhoto ? file : undefined);
 

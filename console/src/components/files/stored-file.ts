@@ -5,10 +5,14 @@ import { api, queryOptions } from '../../api';
 /** A file never changes, and opening a document is audited, so it is fetched once. */
 export function useStoredFile(
   key: string,
-  enabled = true,
+  { enabled = true, size }: { enabled?: boolean; size?: 'thumbnail' } = {},
 ): UseQueryResult<Blob> {
   return useQuery({
-    ...queryOptions(api.getMedia, { params: { key } }, { dependsOn: [] }),
+    ...queryOptions(
+      api.getMedia,
+      { params: { key }, query: { size } },
+      { dependsOn: [] },
+    ),
     staleTime: Infinity,
     refetchInterval: false,
     enabled,

@@ -55,6 +55,9 @@ export const paperworkEndpoints = {
     summary: 'Download a photo, receipt or document',
     permission: 'files.read',
     params: byKey,
+    query: z.object({ size: z.enum(['thumbnail']).optional() }),
+    description:
+      'With `size=thumbnail`, a picture comes cropped to a square of 192 pixels. A PDF always comes whole.',
     produces: 'application/octet-stream',
   }),
   listExpenses: agency('GET', '/agency/expenses', {

@@ -11,7 +11,7 @@ export function Attachment({ mediaKey }: AttachmentProps): React.JSX.Element {
   const [file, setFile] = useState<{ url: string; type: string } | null>(null);
 
   useEffect(() => {
-    const loading = api.getMedia({ params: { key: mediaKey } }).then(
+    const loading = api.getMedia({ params: { key: mediaKey }, query: {} }).then(
       blob => ({ url: URL.createObjectURL(blob), type: blob.type }),
       () => null,
     );

@@ -62,8 +62,9 @@ function ofBooking(table: typeof attendance | typeof timesheets): SQL {
 
 /** One row a person and shift: a no-show who is booked again has two applications. */
 function crewOf(shiftIds: readonly string[]): SQL {
+  // The limit keeps PostgreSQL to one lookup a booking, where it might read each person's whole history.
   const joined = (table: typeof attendance | typeof timesheets): SQL =>
-    sql`left join ${table} on ${ofBooking(table)} and ${isAnyId(table.shiftId, shiftIds)}`;
+    sql`left join lateral (select * from ${table} where ${ofBooking(table)} limit 1) ${table} on true`;
   const { id, shiftId, talentId, createdAt } = applications;
   return sql`select distinct on (${shiftId}, ${talentId})
       ${id}, ${shiftId}, ${talentId}, ${shifts.eventId}, ${shifts.callTime},

@@ -1,4 +1,5 @@
 import { open } from 'node:fs/promises';
+import { Readable } from 'node:stream';
 import { and, eq, or } from 'drizzle-orm';
 import type { Response } from 'express';
 import { type Caller, rightsOf } from '../../platform/caller';
@@ -10,6 +11,7 @@ import { found, refuseIf } from '../../platform/refusal';
 import { audit } from '../audit/audit';
 import { documents } from '../documents/tables';
 import { pathOfFile } from './disk';
+import { thumbnailOf } from './images';
 import { media } from './tables';
 import { mayOpen } from './uses';
 
@@ -37,7 +39,7 @@ async function auditIfDocument(
 export async function sendFile(
   { db, settings }: Context,
   caller: Caller,
-  key: string,
+  { key, size }: { key: string; size?: 'thumbnail' },
   response: Response,
 ): Promise<void> {
   const { file, allowed } = found(
@@ -56,12 +58,19 @@ export async function sendFile(
   if (rightsOf(caller).onlyTalentId === null) {
     await auditIfDocument(db, caller, file);
   }
-  const handle = await open(pathOfFile(settings.MEDIA_DIR, file));
+  const path = pathOfFile(settings.MEDIA_DIR, file);
+  const small =
+    size && file.mimeType !== 'application/pdf'
+      ? await thumbnailOf(path)
+      : null;
+  const bytes = small
+    ? Readable.from(small)
+    : (await open(path)).createReadStream();
   // A PDF can hold scripts, which must never run as this origin.
   response.attachment(file.key).set({
     'Content-Type': file.mimeType,
-    'Content-Length': file.size,
+    'Content-Length': small?.length ?? file.size,
     'Content-Security-Policy': "default-src 'none'; sandbox",
   });
-  await sendStream(handle.createReadStream(), response);
+  await sendStream(bytes, response);
 }

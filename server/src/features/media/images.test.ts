@@ -1,8 +1,9 @@
-import { endpoints } from '@callmark/contract';
+import { agencyEndpoints, endpoints } from '@callmark/contract';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { expect } from 'vitest';
 import { jpeg } from '../../../test/actors';
+import { pdf } from '../../../test/files';
 import { it } from '../../../test/fixtures';
 import { withoutMetadata } from './jpeg-segments';
 
@@ -127,4 +128,27 @@ it('never fails or grows on a damaged JPEG, and never passes a cut one', async (
     }),
     { seed: 1, numRuns: 2000 },
   );
+});
+
+it('gives the agency a thumbnail of a picture, and a PDF whole', async ({
+  agency,
+  talent,
+}) => {
+  async function thumbnailOf(bytes) {
+    const response = await agency.send(agencyEndpoints.getMedia, {
+      params: await talent.upload(bytes),
+      query: { size: 'thumbnail' },
+    });
+    return Buffer.from(await response.arrayBuffer());
+  }
+
+  for (const format of ['jpeg', 'png'] as const) {
+    const photo = await picture(800, 600).toFormat(format).toBuffer();
+    expect(await sharp(await thumbnailOf(photo)).metadata()).toMatchObject({
+      format,
+      width: 192,
+      height: 192,
+    });
+  }
+  expect(await thumbnailOf(pdf())).toEqual(pdf());
 });

@@ -12,8 +12,9 @@ const MAX_EDGE_PX = 16_384;
 const MAX_PIXELS = { baselineJpeg: 64_000_000, other: 16_000_000 };
 /** No photo at the app's size and quality is this large, not even one of random noise. */
 const MAX_FINISHED_BYTES = 2_000_000;
+const THUMBNAIL_PX = 192;
 
-// No picture is read twice, so libvips's cache would only hold memory and open files.
+// Few pictures are read twice, so libvips's cache would only hold memory and open files.
 sharp.cache(false);
 
 function refuseUnreadable(): never {
@@ -92,5 +93,14 @@ export async function cleanImage(
   return (
     (await limitConcurrency(stripOnly, file)) ??
     limitEncoding(encodeAfresh, file)
+  );
+}
+
+/** The middle of a stored picture, in its own format. */
+export function thumbnailOf(path: string): Promise<Buffer> {
+  return limitEncoding(() =>
+    sharp(path, { failOn: 'none' })
+      .resize(THUMBNAIL_PX, THUMBNAIL_PX)
+      .toBuffer(),
   );
 }

@@ -30,9 +30,10 @@ export function mediaRoutes(route: Route, context: Context): void {
     { takesOwnTurn: true },
   );
 
-  for (const endpoint of [endpoints.getMedia, agencyEndpoints.getMedia]) {
-    route(endpoint, ({ caller, params, response }) =>
-      sendFile(context, caller, params.key, response),
-    );
-  }
+  route(endpoints.getMedia, ({ caller, params, response }) =>
+    sendFile(context, caller, params, response),
+  );
+  route(agencyEndpoints.getMedia, ({ caller, params, query, response }) =>
+    sendFile(context, caller, { ...params, ...query }, response),
+  );
 }

@@ -8,7 +8,7 @@ import { type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { type Caller, rightsOf } from '../../platform/caller';
 import { jsonOf, jsonValue } from '../../platform/db/json';
-import { hasWords } from '../../platform/db/search';
+import { hasLongestWord, hasWords } from '../../platform/db/search';
 import { type ListSpec, matching } from '../../platform/lists/spec';
 import { events } from '../events/tables';
 import { formResponses } from '../forms/tables';
@@ -28,12 +28,13 @@ function ofEvent(column: PgColumn): SQL<string | null> {
 
 export const CLIENT = ofEvent(events.client);
 
+/** Each word may be the shift's or its event's. The longest is tried first, which spares most shifts a lookup of their event. */
 export function shiftMatches(search: string | Placeholder): SQL {
-  const { searchText } = shifts;
-  return hasWords(
-    sql`concat_ws(' ', ${searchText}, ${ofEvent(events.searchText)})`,
-    search,
-  );
+  const { searchText, eventId } = shifts;
+  const likelyEvents = sql`select ${events.id} from ${events} where ${hasLongestWord(events.searchText, search)}`;
+  const bothTexts = sql`concat_ws(' ', ${searchText}, ${ofEvent(events.searchText)})`;
+  return sql`case when ${hasLongestWord(searchText, search)} or ${eventId} in (${likelyEvents})
+    then ${hasWords(bothTexts, search)} else false end`;
 }
 
 export function scheduleList(

@@ -1,4 +1,12 @@
-import { and, eq, getTableName, not, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableName,
+  inArray,
+  not,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { AgencyRules } from '../../platform/caller';
 import { isAnyId } from '../../platform/db/any-id';
@@ -16,6 +24,7 @@ import { documents } from '../documents/tables';
 import { qualificationChecks, qualifications } from '../qualifications/tables';
 import { HAS_NOT_ENDED } from '../shifts/records';
 import { shifts } from '../shifts/tables';
+import { staff } from '../staff/tables';
 import { talent } from '../talent/tables';
 import { timeOff } from '../time-off/tables';
 import { casesWhere, obstaclesIn } from './cases';
@@ -63,6 +72,18 @@ const CHANGED_PEOPLE = sql.join(
   sql` union `,
 );
 
+const REQUIRED_OF_EVERYONE = sql`select ${qualifications.id} from ${qualifications}
+  where ${qualifications.agencyId} = ${sql.placeholder('agencyId')} and ${qualifications.requiredOfEveryone} order by 1`;
+
+/** Those whose To do somebody may open at any moment. */
+export function agenciesWithStaff(db: Database): Promise<AgencyRules[]> {
+  const employers = db
+    .select({ id: staff.agencyId })
+    .from(staff)
+    .where(eq(staff.status, 'active'));
+  return db.select().from(agencies).where(inArray(agencies.id, employers));
+}
+
 /**
  * Gives the ids of an agency's bookings that no longer pass. Judging them all takes seconds in a
  * large agency, so each process keeps its last survey, asks the database whose records have
@@ -76,24 +97,21 @@ export function createFailingBookings(
     .select({
       ...MARK_COLUMNS,
       people: sql<string[]>`array(${CHANGED_PEOPLE})`,
-      requirements: sql<
-        string[]
-      >`array${written(qualifications, qualifications.id)}`,
+      ofEveryone: sql<string[]>`array(${REQUIRED_OF_EVERYONE})`,
     })
     .from(agencies)
     .where(eq(agencies.id, sql.placeholder('agencyId')))
     .prepare('booking_changes');
 
   async function survey(agency: AgencyRules, last?: Survey): Promise<Survey> {
-    const { people, requirements, asOf, afresh } = await readSinceOrAfresh(
+    const { people, ofEveryone, asOf, afresh } = await readSinceOrAfresh(
       db,
       changes,
       { agencyId: agency.id },
       last?.asOf,
     );
-    const settings = `${agency.timezone} ${agency.maxDayHours}`;
-    const stands =
-      !afresh && last?.settings === settings && requirements.length === 0;
+    const settings = `${agency.timezone} ${agency.maxDayHours} ${ofEveryone.join()}`;
+    const stands = !afresh && last?.settings === settings;
     if (stands && people.length === 0) {
       return { ...last, asOf };
     }

@@ -203,9 +203,10 @@ it('notices each change that makes a booking fail, or pass again', async ({
   expect(await failures(agency)).toEqual([]);
   expect(await after(allow(10))).toEqual(['too_many_hours', 'too_many_hours']);
   expect(await after(allow(16))).toEqual([]);
-  expect(
-    await after(addQualification(agency, { requiredOfEveryone: true })),
-  ).toEqual([...UNLICENSED, ...UNLICENSED]);
+  const permit = await addQualification(agency, { requiredOfEveryone: true });
+  expect(await failures(agency)).toEqual([...UNLICENSED, ...UNLICENSED]);
+  const waiver = { ...byId(permit), body: { requiredOfEveryone: false } };
+  expect(await after(agency.call(api.editQualification, waiver))).toEqual([]);
 });
 
 it('keeps a failing booking for a reason, but only in spite of the checks that were seen', async ({

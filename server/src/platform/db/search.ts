@@ -41,10 +41,17 @@ export function hasWords(text: SQLWrapper, search: string | Placeholder): SQL {
   return sql`${text} like all (array(${patternsOf(search)}))`;
 }
 
-/** The same for a prepared statement, by way of a `searchIndex`, which looks up the longest word. */
+/** A quick test that every match passes, and which a `searchIndex` can answer. */
+export function hasLongestWord(
+  text: SQLWrapper,
+  search: string | Placeholder,
+): SQL {
+  return sql`${text} like (${patternsOf(search)} order by length(word) desc limit 1)`;
+}
+
+/** `hasWords` for a prepared statement, by way of a `searchIndex`. */
 export function hasIndexedWords(text: SQLWrapper, search: Placeholder): SQL {
-  return sql`${text} like (${patternsOf(search)} order by length(word) desc limit 1)
-    and ${hasWords(text, search)}`;
+  return sql`${hasLongestWord(text, search)} and ${hasWords(text, search)}`;
 }
 
 export function wordsOf(search: string): string[] {
