@@ -13,7 +13,7 @@ import {
   type RequestParts,
   sendRequest,
 } from '@callmark/contract/client';
-import { QueryClient, type UseQueryOptions } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 
 /** Every endpoint that the console may call. */
 export const api = { ...agencyEndpoints, ...staffEndpoints };
@@ -32,6 +32,8 @@ export type Reply<E extends Endpoint> = E extends { produces: string }
 export type QueryMeta = {
   /** The kinds of record whose change outdates the answer. By default, any. */
   dependsOn?: readonly ChangeKind[];
+  /** Other people's changes refetch it no sooner than this after its last answer. */
+  restMs?: number;
 };
 
 declare module '@tanstack/react-query' {
@@ -95,14 +97,18 @@ export async function call<E extends Endpoint>(
   throw new ApiRefusal(refusal);
 }
 
+export interface QueryOptions<Data> {
+  queryKey: QueryKey;
+  queryFn: () => Promise<Data>;
+  meta: QueryMeta | undefined;
+}
+
 /** For `useQuery`, and for a route's `loader` to prefetch. */
 export function queryOptions<E extends Endpoint>(
   endpoint: E,
   request: Request<E>,
   meta?: QueryMeta,
-): Pick<UseQueryOptions<Reply<E>>, 'queryKey' | 'meta'> & {
-  queryFn: () => Promise<Reply<E>>;
-} {
+): QueryOptions<Reply<E>> {
   return {
     queryKey: [endpoint.path, request],
     queryFn: () => call(endpoint, request),

@@ -13,6 +13,12 @@ function isOutdatedBy(kinds: ChangeKind[], { meta }: Query): boolean {
   return kinds.some(kind => meta?.dependsOn?.includes(kind) ?? true);
 }
 
+function mayRefetch({ state, meta }: Query): boolean {
+  const isResting =
+    Date.now() < state.dataUpdatedAt + (meta?.restMs ?? -Infinity);
+  return state.fetchStatus === 'idle' && !isResting;
+}
+
 async function refetchChanged(): Promise<null> {
   const since = mark;
   // After a failure, asking with no mark has everything fetched afresh.
@@ -25,9 +31,7 @@ async function refetchChanged(): Promise<null> {
       outdated.add(query);
     }
   }
-  const due = new Set(
-    [...outdated].filter(query => query.state.fetchStatus === 'idle'),
-  );
+  const due = new Set([...outdated].filter(mayRefetch));
   due.forEach(query => outdated.delete(query));
   void queryClient.invalidateQueries({ predicate: query => due.has(query) });
   return null;

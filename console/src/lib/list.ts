@@ -1,12 +1,20 @@
 import { type Endpoint, LIMITS } from '@callmark/contract';
 import {
   keepPreviousData,
+  type QueryKey,
   useInfiniteQuery,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { call, type QueryMeta, type Reply, type Request } from '../api';
+import {
+  call,
+  queryClient,
+  type QueryMeta,
+  type QueryOptions,
+  type Reply,
+  type Request,
+} from '../api';
 
 /** What a `DataTable` shows. */
 export interface List<Row> {
@@ -29,6 +37,20 @@ interface Page<Row> {
 
 export type RowOf<E extends Endpoint> =
   Reply<E> extends Page<infer Row> ? Row : never;
+
+export type ListQuery<E extends Endpoint> = [
+  endpoint: E,
+  request: Request<E>,
+  meta?: QueryMeta,
+];
+
+interface PageOptions<Row> {
+  queryKey: QueryKey;
+  queryFn: (page: { pageParam: string | undefined }) => Promise<Page<Row>>;
+  initialPageParam: string | undefined;
+  getNextPageParam: (page: Page<Row>) => string | null;
+  meta: QueryMeta | undefined;
+}
 
 /** Enough to fill a screen at once. Later pages are as large as the server allows. */
 const FIRST_PAGE = 50;
@@ -62,23 +84,37 @@ async function readAll<E extends Endpoint>(
   return rows;
 }
 
-/** A list of any length, read a page at a time as its table scrolls. */
-export function useList<E extends Endpoint>(
-  endpoint: E,
-  request: Request<E>,
-  meta?: QueryMeta,
-): List<RowOf<E>> {
-  const query = useInfiniteQuery({
+function pageOptions<E extends Endpoint>(
+  ...[endpoint, request, meta]: ListQuery<E>
+): PageOptions<RowOf<E>> {
+  return {
     queryKey: [endpoint.path, request, 'pages'],
     queryFn: ({ pageParam: cursor }) =>
       readPage(endpoint, request, {
         cursor,
         limit: cursor ? LIMITS.pageSize : FIRST_PAGE,
       }),
-    initialPageParam: undefined as string | undefined,
+    initialPageParam: undefined,
     getNextPageParam: page => page.next,
-    placeholderData: keepPreviousData,
     meta,
+  };
+}
+
+/** Fetches the first page that `useList` will want. */
+export function prefetchList<E extends Endpoint>(
+  ...list: ListQuery<E>
+): Promise<void> {
+  return queryClient.prefetchInfiniteQuery(pageOptions(...list));
+}
+
+/** A list of any length, read a page at a time as its table scrolls. */
+export function useList<E extends Endpoint>(
+  ...list: ListQuery<E>
+): List<RowOf<E>> {
+  const [endpoint, request] = list;
+  const query = useInfiniteQuery({
+    ...pageOptions(...list),
+    placeholderData: keepPreviousData,
   });
   const { data, error, hasNextPage, isFetching } = query;
   return {
@@ -94,17 +130,21 @@ export function useList<E extends Endpoint>(
   };
 }
 
-/** The whole of a short list, such as venues or qualifications. */
-export function useAll<E extends Endpoint>(
-  endpoint: E,
-  request: Request<E>,
-  meta?: QueryMeta,
-): UseQueryResult<RowOf<E>[]> {
-  return useQuery({
+export function wholeListOptions<E extends Endpoint>(
+  ...[endpoint, request, meta]: ListQuery<E>
+): QueryOptions<RowOf<E>[]> {
+  return {
     queryKey: [endpoint.path, request, 'all'],
     queryFn: () => readAll(endpoint, request),
     meta,
-  });
+  };
+}
+
+/** The whole of a short list, such as venues or qualifications. */
+export function useAll<E extends Endpoint>(
+  ...list: ListQuery<E>
+): UseQueryResult<RowOf<E>[]> {
+  return useQuery(wholeListOptions(...list));
 }
 
 /** A list whose rows all came in one query's answer. */

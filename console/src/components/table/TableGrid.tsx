@@ -1,13 +1,11 @@
 import { useElementScrollRestoration } from '@tanstack/react-router';
-import {
-  defaultRangeExtractor,
-  type Range,
-  useVirtualizer,
-} from '@tanstack/react-virtual';
+import { useVirtualizer } from '@tanstack/react-virtual';
 import {
   type KeyboardEvent,
+  useDeferredValue,
   useEffect,
   useLayoutEffect,
+  useMemo,
   useRef,
   useState,
 } from 'react';
@@ -22,6 +20,8 @@ const CHECKBOX_WIDTH = 40;
 const MIN_COLUMN_WIDTH = 130;
 /** Up to this many rows are all drawn, so that the browser can find and print them. */
 const ALWAYS_DRAWN = 100;
+/** Of a longer list, this many are drawn on each side of those in view. */
+const OVERSCAN = 12;
 /** The next page is fetched once the last row in view is this near the end. */
 const LOOKAHEAD = 20;
 
@@ -35,12 +35,6 @@ const STEPS: Record<string, number> = {
   End: Infinity,
   Home: -Infinity,
 };
-
-function rowsToDraw(range: Range): number[] {
-  return defaultRangeExtractor(
-    range.count > ALWAYS_DRAWN ? range : { ...range, overscan: ALWAYS_DRAWN },
-  );
-}
 
 interface TableGridProps<Row> {
   label: string;
@@ -73,12 +67,14 @@ export function TableGrid<Row>({
   const [width, setWidth] = useState(0);
   const [current, setCurrent] = useState(0);
   const wantsFocus = useRef(false);
+  // The rows in view are painted before any other is drawn.
+  const isPainted = useDeferredValue(true, false);
+  const outOfView = rows.length > ALWAYS_DRAWN ? OVERSCAN : ALWAYS_DRAWN;
   const virtualizer = useVirtualizer({
     count: rows.length,
     getScrollElement: () => scroller.current,
     estimateSize: () => ROW_HEIGHT,
-    rangeExtractor: rowsToDraw,
-    overscan: 12,
+    overscan: isPainted ? outOfView : 0,
     scrollPaddingEnd: ROW_HEIGHT,
     initialOffset: useElementScrollRestoration({ id: scrollId })?.scrollY,
     useFlushSync: false,
@@ -86,7 +82,10 @@ export function TableGrid<Row>({
   const drawn = virtualizer.getVirtualItems();
   const isNearEnd =
     (virtualizer.range?.endIndex ?? 0) >= rows.length - LOOKAHEAD;
-  const shown = columns.filter(({ hideBelow = 0 }) => width >= hideBelow);
+  const shown = useMemo(
+    () => columns.filter(({ hideBelow = 0 }) => width >= hideBelow),
+    [columns, width],
+  );
   const openIndex = openId ? rows.findIndex(row => idOf(row) === openId) : -1;
   const tabStop = drawn.some(({ index }) => index === current)
     ? current

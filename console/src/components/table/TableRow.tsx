@@ -1,5 +1,5 @@
 import { Checkbox } from '@mantine/core';
-import type { KeyboardEvent, MouseEvent, Ref } from 'react';
+import { type KeyboardEvent, memo, type MouseEvent, type Ref } from 'react';
 import { useFormat } from '../../lib/format';
 import { useT } from '../locale';
 import { type Column, formatValue, isNumeric } from './columns';
@@ -18,7 +18,7 @@ interface TableRowProps<Row> {
   onFocus: (index: number) => void;
 }
 
-export function TableRow<Row>({
+function PlainRow<Row>({
   ref,
   row,
   index,
@@ -104,3 +104,6 @@ export function TableRow<Row>({
     </tr>
   );
 }
+
+/** Scrolling the table or measuring its rows draws none of them again. */
+export const TableRow = memo(PlainRow) as typeof PlainRow;

@@ -1,5 +1,5 @@
 import { hasEnded, type Presence, PRESENCES } from '@callmark/contract';
-import { Fragment } from 'react';
+import { Fragment, useDeferredValue } from 'react';
 import { useT } from './locale';
 import { countIn, type RosterShift } from './roster';
 import classes from './ShiftList.module.css';
@@ -21,6 +21,8 @@ interface ShiftListProps {
 const ARRIVED: Presence[] = ['in', 'out', 'missing_check_out'];
 const MISSING: Presence[] = ['late', 'missing_check_in'];
 const BOOKED = PRESENCES.filter(presence => presence !== 'no_show');
+/** These fill a screen. A large day's other events are drawn after it has been painted. */
+const FIRST_EVENTS = 10;
 
 export function shiftsIn(
   shifts: RosterShift[],
@@ -69,6 +71,7 @@ export function ShiftList({
   withEvents,
   onChoose,
 }: ShiftListProps): React.JSX.Element {
+  const drawn = useDeferredValue(Infinity, FIRST_EVENTS);
   const now = Date.now();
   const groups = new Map<string, [RosterShift, ...RosterShift[]]>();
   for (const shift of [
@@ -83,7 +86,7 @@ export function ShiftList({
 
   return (
     <div className={classes.list}>
-      {[...groups].map(([key, group]) => {
+      {[...groups].slice(0, drawn).map(([key, group]) => {
         const [{ eventId, eventName, title }] = group;
         return (
           <Fragment key={key}>

@@ -8,9 +8,10 @@ import {
 } from '@callmark/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
-import { api, call, queryOptions, type Request } from '../../api';
+import { api, call } from '../../api';
 import { useFormat } from '../../lib/format';
 import { type List, listOf } from '../../lib/list';
+import { type Filters, FIRST_ROWS, rosterQuery } from './query';
 
 export type RosterShift = DayRoster['shifts'][number] & {
   /** With the weekday if it is called on another day, which tells last night's shift from tonight's. */
@@ -18,9 +19,6 @@ export type RosterShift = DayRoster['shifts'][number] & {
 };
 export type CrewRow = RosterEntry & { shift: RosterShift };
 
-type Filters = NonNullable<Request<typeof api.getDayRoster>['query']>;
-
-const FIRST_ROWS = 50;
 /** People become late with no write to say so. */
 const REFRESH_MS = 15_000;
 
@@ -62,19 +60,7 @@ export function useRoster(filters: Filters): {
   const of = JSON.stringify(filters);
   const limit = scrolled.of === of ? scrolled.limit : FIRST_ROWS;
   const query = useQuery({
-    ...queryOptions(
-      api.getDayRoster,
-      { query: { ...filters, limit } },
-      {
-        dependsOn: [
-          'talent',
-          'shifts',
-          'applications',
-          'attendance',
-          'timesheets',
-        ],
-      },
-    ),
+    ...rosterQuery(filters, limit),
     placeholderData: keepPreviousData,
     staleTime: 0,
     refetchInterval: REFRESH_MS,

@@ -1,12 +1,16 @@
 import { createRoute, lazyRouteComponent } from '@tanstack/react-router';
-import { api } from '../../api';
-import { frameRoute } from '../../lib/routes';
+import { api, queryClient } from '../../api';
+import { frameRoute, onIntent } from '../../lib/routes';
 import { liveFilters } from './filters';
+import { rosterQuery } from './query';
 
 const liveRoute = createRoute({
   getParentRoute: () => frameRoute,
   path: 'live',
   validateSearch: liveFilters,
+  loader: onIntent(liveFilters, filters =>
+    queryClient.prefetchQuery(rosterQuery(filters)),
+  ),
   staticData: { permission: api.getDayRoster.permission },
   component: lazyRouteComponent(() => import('./LivePage'), 'LivePage'),
 });

@@ -1,5 +1,5 @@
 import { createRoute, lazyRouteComponent } from '@tanstack/react-router';
-import { frameRoute } from '../../lib/routes';
+import { frameRoute, onIntent } from '../../lib/routes';
 import {
   costFilters,
   expenseFilters,
@@ -7,6 +7,7 @@ import {
   personFilters,
   runFilters,
 } from './filters';
+import { prefetchPreview } from './run/query';
 
 const getParentRoute = (): typeof frameRoute => frameRoute;
 const staticData = { permission: 'payments' } as const;
@@ -16,6 +17,7 @@ const runRoute = createRoute({
   staticData,
   path: 'payroll',
   validateSearch: runFilters,
+  loader: onIntent(runFilters, prefetchPreview),
   component: lazyRouteComponent(() => import('./run/RunPage'), 'RunPage'),
 });
 

@@ -1,12 +1,17 @@
 import { createRoute, lazyRouteComponent } from '@tanstack/react-router';
 import { api } from '../../api';
-import { frameRoute } from '../../lib/routes';
+import { prefetchList } from '../../lib/list';
+import { frameRoute, onIntent } from '../../lib/routes';
 import { expiryFilters, peopleFilters, recordFilters } from './filters';
+import { peopleQuery } from './list/query';
 
 const peopleRoute = createRoute({
   getParentRoute: () => frameRoute,
   path: 'people',
   validateSearch: peopleFilters,
+  loader: onIntent(peopleFilters, filters =>
+    prefetchList(...peopleQuery(filters)),
+  ),
   staticData: { permission: api.browsePeople.permission },
   component: lazyRouteComponent(
     () => import('./list/PeoplePage'),

@@ -1,12 +1,14 @@
+import { dayOf, mondayOf } from '@callmark/contract';
 import { createRoute, lazyRouteComponent } from '@tanstack/react-router';
 import { api, queryClient, queryOptions } from '../../api';
-import { frameRoute } from '../../lib/routes';
+import { frameRoute, onIntent } from '../../lib/routes';
 import {
   additionFilters,
   crewFilters,
   scheduleFilters,
   sheetFilters,
 } from './filters';
+import { weekQuery } from './week/query';
 
 const getParentRoute = (): typeof frameRoute => frameRoute;
 const TO_READ = { permission: 'roster.read', section: '/schedule' } as const;
@@ -16,6 +18,17 @@ const scheduleRoute = createRoute({
   getParentRoute,
   path: 'schedule',
   validateSearch: scheduleFilters,
+  loader: onIntent(
+    scheduleFilters,
+    async ({ view, from, search, role, status }, agency) => {
+      if (!view) {
+        const day = from ?? dayOf(Date.now(), agency.timezone);
+        await queryClient.prefetchQuery(
+          weekQuery({ from: mondayOf(day), search, role, status }),
+        );
+      }
+    },
+  ),
   staticData: TO_READ,
   component: lazyRouteComponent(() => import('./SchedulePage'), 'SchedulePage'),
 });

@@ -1,6 +1,8 @@
 import { createRoute, lazyRouteComponent } from '@tanstack/react-router';
 import { api } from '../../api';
-import { frameRoute } from '../../lib/routes';
+import { prefetchList } from '../../lib/list';
+import { frameRoute, onIntent } from '../../lib/routes';
+import { auditQuery } from './audit/query';
 import { auditFilters, listFilters } from './filters';
 
 const settingsRoute = createRoute({
@@ -62,6 +64,9 @@ const auditRoute = createRoute({
   getParentRoute,
   path: 'audit',
   validateSearch: auditFilters,
+  loader: onIntent(auditFilters, filters =>
+    prefetchList(...auditQuery(filters)),
+  ),
   staticData: { permission: api.listAudit.permission },
   component: lazyRouteComponent(() => import('./audit/AuditPage'), 'AuditPage'),
 });

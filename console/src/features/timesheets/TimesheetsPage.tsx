@@ -15,6 +15,7 @@ import { useColumns } from './columns';
 import { timesheetFilters } from './filters';
 import { Holds } from './Holds';
 import { useT } from './locale';
+import { timesheetsQuery, USUAL_SORT } from './query';
 import { TimesheetFilters } from './TimesheetFilters';
 
 function NoTimesheets(): React.JSX.Element {
@@ -51,13 +52,9 @@ export function TimesheetsPage(): React.JSX.Element {
   const can = useCan();
   const navigate = useNavigate();
   const columns = useColumns();
-  const [{ hold, sort = '-date', ...others }, setFilters] =
-    useFilters(timesheetFilters);
-  const list = useList(
-    api.browseTimesheets,
-    { query: { ...others, sort, holdReason: hold } },
-    { dependsOn: ['timesheets', 'shifts', 'talent'] },
-  );
+  const [filters, setFilters] = useFilters(timesheetFilters);
+  const { sort = USUAL_SORT } = filters;
+  const list = useList(...timesheetsQuery(filters));
 
   return (
     <Page

@@ -1,11 +1,16 @@
 import { createRoute, lazyRouteComponent } from '@tanstack/react-router';
-import { frameRoute } from '../../lib/routes';
+import { prefetchList } from '../../lib/list';
+import { frameRoute, onIntent } from '../../lib/routes';
 import { timesheetFilters } from './filters';
+import { timesheetsQuery } from './query';
 
 const timesheetsRoute = createRoute({
   getParentRoute: () => frameRoute,
   path: 'timesheets',
   validateSearch: timesheetFilters,
+  loader: onIntent(timesheetFilters, filters =>
+    prefetchList(...timesheetsQuery(filters)),
+  ),
   staticData: { permission: 'timesheets' },
   component: lazyRouteComponent(
     () => import('./TimesheetsPage'),

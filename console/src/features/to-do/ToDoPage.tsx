@@ -3,7 +3,6 @@ import { Button } from '@mantine/core';
 import { useNavigate } from '@tanstack/react-router';
 import { CheckCheck, ListChecks } from 'lucide-react';
 import { useState } from 'react';
-import { api } from '../../api';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { CountFilter } from '../../components/inputs/CountFilter';
 import { Page } from '../../components/layout/Page';
@@ -14,9 +13,10 @@ import { useList } from '../../lib/list';
 import { Checklist } from './checklist/Checklist';
 import { useT as useChecklistT } from './checklist/locale';
 import { useChecklist } from './checklist/steps';
-import { TO_DO_SOURCES, useToDoCount, useToDoCounts } from './count';
+import { useToDoCount, useToDoCounts } from './count';
 import { toDoFilters } from './filters';
 import { useT } from './locale';
+import { toDoQuery } from './query';
 import { Workspace } from './Workspace';
 
 const capped = (count = 0): string =>
@@ -27,7 +27,7 @@ export function ToDoPage(): React.JSX.Element {
   const checklistT = useChecklistT();
   const navigate = useNavigate();
   const [{ kind }] = useFilters(toDoFilters);
-  const list = useList(api.getToDo, { query: { kind } }, TO_DO_SOURCES);
+  const list = useList(...toDoQuery({ kind }));
   const { counts, setUp } = useToDoCounts().data ?? {};
   const total = useToDoCount();
   const checklist = useChecklist(setUp);

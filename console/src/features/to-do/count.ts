@@ -22,9 +22,16 @@ export const TO_DO_SOURCES: QueryMeta = {
   ],
 };
 
+/** Every open tab shows the count, and at a busy gate timesheets change each second. */
+const COUNT_EVERY_MS = 5000;
+
 export function useToDoCounts(): UseQueryResult<ToDoCounts> {
   return useQuery({
-    ...queryOptions(api.getToDoCounts, {}, TO_DO_SOURCES),
+    ...queryOptions(
+      api.getToDoCounts,
+      {},
+      { ...TO_DO_SOURCES, restMs: COUNT_EVERY_MS },
+    ),
     enabled: useCan()(api.getToDoCounts),
   });
 }

@@ -1,5 +1,5 @@
 import { LIMITS, type ToDo } from '@callmark/contract';
-import { useNavigate, useParams } from '@tanstack/react-router';
+import { useLocation, useNavigate, useParams } from '@tanstack/react-router';
 import { useCallback, useEffect, useState } from 'react';
 import type { List } from '../../lib/list';
 import { successorOf } from './successor';
@@ -26,6 +26,10 @@ export function useCurrentItem(
 ): CurrentItem {
   const navigate = useNavigate();
   const { id } = useParams({ strict: false });
+  // The page stays on screen while the next one's code loads, and must not take the address back.
+  const isLeaving = useLocation({
+    select: ({ pathname }) => !pathname.includes('/to-do'),
+  });
   const named = rows.find(row => row.id === id);
   const [lastHeld, setLastHeld] = useState(NO_ROWS);
   if (named && lastHeld !== rows) {
@@ -62,10 +66,10 @@ export function useCurrentItem(
     seek?.();
   }, [seek]);
   useEffect(() => {
-    if (isSettled && shownId !== id) {
+    if (isSettled && !isLeaving && shownId !== id) {
       void show(shownId, true);
     }
-  }, [isSettled, shownId, id, show]);
+  }, [isSettled, isLeaving, shownId, id, show]);
 
   const open = (row: ToDo): Promise<void> => show(row.id, id !== undefined);
   function stepBy(offset: number): (() => void) | undefined {

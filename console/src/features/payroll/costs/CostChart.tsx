@@ -23,7 +23,7 @@ function shortened(label: string): string {
     : label;
 }
 
-export default function CostChart({
+export function CostChart({
   title,
   bars,
   measure,

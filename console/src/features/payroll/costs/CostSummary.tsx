@@ -5,17 +5,15 @@ import {
   daysBetween,
   sumDecimals,
 } from '@callmark/contract';
-import { Group, SegmentedControl, Skeleton, Text } from '@mantine/core';
-import { lazy, Suspense } from 'react';
+import { Group, SegmentedControl, Text } from '@mantine/core';
 import { Card } from '../../../components/layout/Card';
 import { useFilters } from '../../../lib/filters';
 import { useFormat } from '../../../lib/format';
 import { Figures } from '../Figures';
 import { costFilters } from '../filters';
 import { useT as usePayrollT } from '../locale';
+import { CostChart } from './CostChart';
 import { useT } from './locale';
-
-const CostChart = lazy(() => import('./CostChart'));
 
 const MOST_RANKED = 10;
 
@@ -81,15 +79,13 @@ export function CostSummary({ by, rows }: CostSummaryProps): React.JSX.Element {
           onChange={value => setFilters({ measure: value })}
         />
       </Group>
-      <Suspense fallback={<Skeleton h={height} aria-busy />}>
-        <CostChart
-          title={t(`title.${by}`)}
-          bars={bars}
-          measure={measure}
-          isRanking={isRanking}
-          height={height}
-        />
-      </Suspense>
+      <CostChart
+        title={t(`title.${by}`)}
+        bars={bars}
+        measure={measure}
+        isRanking={isRanking}
+        height={height}
+      />
       <Text size="xs" c="dimmed">
         {bars.length < rows.length && t('largest', { count: bars.length })}{' '}
         {t('counts')}

@@ -1,10 +1,26 @@
-import { type Day, startOfPayWeek } from '@callmark/contract';
-import { useLocalStorage } from '@mantine/hooks';
-import { api } from '../../../api';
+import {
+  type Agency,
+  type Day,
+  dayOf,
+  startOfPayWeek,
+} from '@callmark/contract';
+import { readLocalStorageValue, useLocalStorage } from '@mantine/hooks';
+import { useQuery } from '@tanstack/react-query';
+import { api, queryClient } from '../../../api';
 import { useFormat } from '../../../lib/format';
-import { useAll } from '../../../lib/list';
+import { wholeListOptions } from '../../../lib/list';
 import { useSession } from '../../../lib/session';
 import { type Period, type Preset, presetsOn } from './periods';
+
+const PAY_RULES = wholeListOptions(
+  api.listPayRules,
+  {},
+  { dependsOn: ['payRules'] },
+);
+const FIRST_PRESET: Preset = 'lastWeek';
+
+const keyOf = (agency: Agency, name: string): string =>
+  `payroll.${agency.id}.${name}`;
 
 /** A choice that this browser keeps for the next visit to this agency. */
 export function useRemembered<Value>(
@@ -12,7 +28,7 @@ export function useRemembered<Value>(
   defaultValue: Value,
 ): [value: Value, remember: (value: Value) => void, forget: () => void] {
   return useLocalStorage<Value>({
-    key: `payroll.${useSession().agency.id}.${name}`,
+    key: keyOf(useSession().agency, name),
     defaultValue,
     getInitialValueInEffect: false,
   });
@@ -30,8 +46,8 @@ interface UsualPeriod {
 
 export function useUsualPeriod(): UsualPeriod {
   const today = useFormat().today();
-  const rules = useAll(api.listPayRules, {}, { dependsOn: ['payRules'] });
-  const [preset, choose] = useRemembered<Preset>('period', 'lastWeek');
+  const rules = useQuery(PAY_RULES);
+  const [preset, choose] = useRemembered('period', FIRST_PRESET);
   const weekStart = startOfPayWeek(rules.data ?? [], today);
   const presets = presetsOn(today, weekStart);
   return {
@@ -41,4 +57,18 @@ export function useUsualPeriod(): UsualPeriod {
     weekStart,
     isKnown: !rules.isPending,
   };
+}
+
+/** The same period, outside React. */
+export async function fetchUsualPeriod(agency: Agency): Promise<Period> {
+  const today = dayOf(Date.now(), agency.timezone);
+  const weekStart = startOfPayWeek(
+    await queryClient.fetchQuery(PAY_RULES),
+    today,
+  );
+  const preset = readLocalStorageValue({
+    key: keyOf(agency, 'period'),
+    defaultValue: FIRST_PRESET,
+  });
+  return presetsOn(today, weekStart)[preset];
 }

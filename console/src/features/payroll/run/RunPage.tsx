@@ -13,6 +13,7 @@ import { HeldBack } from './HeldBack';
 import { useT } from './locale';
 import { Payees } from './Payees';
 import { PeriodPicker } from './PeriodPicker';
+import { previewQuery } from './query';
 import { useReach } from './reach';
 import { RunCard } from './RunCard';
 
@@ -37,11 +38,7 @@ export function RunPage(): React.JSX.Element {
     ),
   );
   const preview = useQuery({
-    ...queryOptions(
-      api.previewPay,
-      { query },
-      { dependsOn: ['payments', 'adjustments', 'expenses', 'payRules'] },
-    ),
+    ...previewQuery(query),
     enabled: isKnown,
     staleTime: 0,
     refetchInterval: PREVIEW_EVERY_MS,

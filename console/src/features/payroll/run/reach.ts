@@ -1,9 +1,12 @@
+import type * as z from 'zod';
 import { useFilters } from '../../../lib/filters';
 import { runFilters } from '../filters';
 import type { Period } from '../period/periods';
 import { useUsualPeriod } from '../period/usual-period';
 
-interface Reach {
+export type RunFilters = z.output<typeof runFilters>;
+
+export interface Reach {
   period: Period;
   includeEarlier: boolean;
   /** The same, as a preview takes it. */
@@ -12,9 +15,10 @@ interface Reach {
 }
 
 /** What the next run covers: what the address says, or else the usual period and all that is ready from before it. */
-export function useReach(): Reach {
-  const usual = useUsualPeriod();
-  const [{ from, to, earlier: includeEarlier = true }] = useFilters(runFilters);
+export function reachOf(
+  { from, to, earlier: includeEarlier = true }: RunFilters,
+  usual: Pick<Reach, 'period' | 'isKnown'>,
+): Reach {
   const chosen = from &&
     to &&
     from <= to && { periodStart: from, periodEnd: to };
@@ -25,4 +29,9 @@ export function useReach(): Reach {
     query: { ...period, includeEarlier: String(includeEarlier) },
     isKnown: Boolean(chosen) || usual.isKnown,
   };
+}
+
+export function useReach(): Reach {
+  const [filters] = useFilters(runFilters);
+  return reachOf(filters, useUsualPeriod());
 }

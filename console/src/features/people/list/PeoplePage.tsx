@@ -1,4 +1,4 @@
-import { LIMITS, type PersonRow } from '@callmark/contract';
+import type { PersonRow } from '@callmark/contract';
 import { Button } from '@mantine/core';
 import { Outlet, useNavigate } from '@tanstack/react-router';
 import { CalendarClock, Plus, Upload, Users } from 'lucide-react';
@@ -20,6 +20,7 @@ import { peopleFilters } from '../filters';
 import { usePeopleColumns } from './columns';
 import { useT } from './locale';
 import { PeopleFilters } from './PeopleFilters';
+import { peopleQuery, USUAL_SORT } from './query';
 
 function InviteButton({
   people,
@@ -82,29 +83,9 @@ export function PeoplePage(): React.JSX.Element {
   const mayWrite = useCan()(api.addTalent);
   const columns = usePeopleColumns();
   const sheet = usePeopleSheet();
-  const [{ sort = 'name', ...filters }, setFilters] = useFilters(peopleFilters);
-  const { concern, search, ...others } = filters;
-  const people = useList(
-    api.browsePeople,
-    {
-      query: {
-        ...others,
-        sort,
-        search: search?.slice(0, LIMITS.nameLength),
-        expiring: concern === 'expiring' ? 'true' : undefined,
-        deletionRequested: concern === 'deletion' ? 'true' : undefined,
-      },
-    },
-    {
-      dependsOn: [
-        'talent',
-        'documents',
-        'qualifications',
-        'qualificationChecks',
-        'shifts',
-      ],
-    },
-  );
+  const [{ sort = USUAL_SORT, ...filters }, setFilters] =
+    useFilters(peopleFilters);
+  const people = useList(...peopleQuery({ ...filters, sort }));
 
   return (
     <Page

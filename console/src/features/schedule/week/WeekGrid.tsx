@@ -1,20 +1,17 @@
-import { addDays, type Day, LIMITS, type WeekRow } from '@callmark/contract';
+import { addDays, type Day, type WeekRow } from '@callmark/contract';
 import { Button, Center } from '@mantine/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { Link } from '@tanstack/react-router';
 import { type ReactNode, useState } from 'react';
-import { api, queryOptions } from '../../../api';
 import { LinkButton } from '../../../components/display/links';
 import { Loaded } from '../../../components/feedback/Loaded';
 import { DayGrid, GridFrame } from '../fill/DayGrid';
 import { FillTile } from '../fill/FillTile';
 import { useFillWording } from '../fill/wording';
 import { useT } from '../locale';
-import { FILLED_BY, inOneLine, isAhead } from '../shift-facts';
+import { inOneLine, isAhead } from '../shift-facts';
 import type { ShiftQuery } from '../WithShifts';
-
-/** The first fills a screen. Each "Show more" takes the next. */
-const ROW_LIMITS = [20, 100, LIMITS.pageSize];
+import { ROW_LIMITS, weekQuery } from './query';
 
 interface WeekGridProps {
   query: Pick<ShiftQuery, 'search' | 'role' | 'status'> & { from: Day };
@@ -25,16 +22,8 @@ export function WeekGrid({ query, empty }: WeekGridProps): React.JSX.Element {
   const t = useT();
   const word = useFillWording();
   const [step, setStep] = useState(0);
-  const options = queryOptions(
-    api.getScheduleWeek,
-    { query: { ...query, limit: ROW_LIMITS[step] } },
-    FILLED_BY,
-  );
   const week = useQuery({
-    queryKey: options.queryKey,
-    meta: options.meta,
-    // The last week stays on screen until the next has come, under its own days.
-    queryFn: async () => ({ ...(await options.queryFn()), monday: query.from }),
+    ...weekQuery(query, step),
     placeholderData: keepPreviousData,
   });
 

@@ -1,6 +1,5 @@
 import { Outlet, useNavigate } from '@tanstack/react-router';
 import { History } from 'lucide-react';
-import { api } from '../../../api';
 import { useAuditColumns } from '../../../components/audit/columns';
 import { useT } from '../../../components/audit/locale';
 import { EmptyState } from '../../../components/feedback/EmptyState';
@@ -9,21 +8,16 @@ import { Page } from '../../../components/layout/Page';
 import { DataTable } from '../../../components/table/DataTable';
 import { useFilters } from '../../../lib/filters';
 import { useList } from '../../../lib/list';
-import { auditFilters, OTHER_ACTORS } from '../filters';
+import { auditFilters } from '../filters';
 import { AuditFilters } from './AuditFilters';
+import { auditQuery } from './query';
 
 export function AuditPage(): React.JSX.Element {
   const t = useT();
   const navigate = useNavigate();
   const columns = useAuditColumns();
   const [filters] = useFilters(auditFilters);
-  const { by, ...others } = filters;
-  const actor = OTHER_ACTORS.find(each => each === by);
-  const entries = useList(
-    api.listAudit,
-    { query: { ...others, actor, staffId: actor ? undefined : by } },
-    { dependsOn: ['audit'] },
-  );
+  const entries = useList(...auditQuery(filters));
 
   return (
     <Page
