@@ -127,13 +127,9 @@ export async function startServer(
     port: (http.address() as AddressInfo).port,
     context,
     async close() {
-<<<<<<< Updated upstream
-      await Promise.all([drain(), realtime.close(), jobs.stop()]);
-      await context.pricer.stop();
-=======
       closing.abort();
       await Promise.all([drain(), realtime.close(), jobs.stop(), warming]);
->>>>>>> Stashed changes
+      await context.pricer.stop();
       await disconnect();
     },
   };
