@@ -237,6 +237,24 @@ describe('a workbook', () => {
   });
 
   it.for([
+    [
+      'the day that it was copied from',
+      formatted(83000.75, 'h:mm'),
+      '14T17:00',
+    ],
+    ['a sum that passes midnight', formatted(1.0625, 'h:mm'), '15T00:30'],
+    ['a number', formatted(17.3, '0.00'), '14T16:30'],
+  ])(
+    'gives the time that a cell shows, though it holds %s',
+    async ([, Finish, end], { agency }) => {
+      const file = await rota({ Start: { value: '14:00' }, Finish });
+      expect(valuesOf(await check(agency, 'shifts', file))).toMatchObject([
+        { endTime: `2127-06-${end}:00.000Z` },
+      ]);
+    },
+  );
+
+  it.for([
     ['foreign_money', { Rate: formatted(13, '[$€-2] #,##0.00') }],
     ['formula_error', { Break: { value: '#DIV/0!', type: 'error' } }],
     ['formula_unsaved', { Break: { value: null, formula: '15*2' } }],
@@ -289,12 +307,12 @@ describe('a workbook', () => {
     ]);
   });
 
-  it('is read in spite of a stray cell in its far corner', async ({
+  it('is read in spite of a stray cell in its far corner, and formats down to it', async ({
     agency,
   }) => {
     const file = withRows(
       await workbookOf({ rows: CREW }),
-      '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>',
+      '<row r="1048576"><c r="Z1048576" s="0"/><c r="XFD1048576"><v>1</v></c></row>',
     );
     expect(await check(agency, 'talent', file)).toMatchObject({
       added: 1,
@@ -340,6 +358,17 @@ it('refuses what is damaged or too large, and goes on working', async ({
   ).rejects.toMatchObject({ code: 'invalid' });
   expect((await importFile(agency, 'talent', sound)).added).toBe(1);
 });
+
+it.for(['worksheets/sheet1', 'sharedStrings'])(
+  'refuses millions of tags in %s before parsing would find them broken',
+  async (part, { agency }) => {
+    const parts = { [`xl/${part}.xml`]: strToU8('<c>'.repeat(4_300_000)) };
+    const file = Buffer.from(zipSync(parts, { level: 0 }));
+    expect(codesOf((await check(agency, 'talent', file)).faults)).toEqual([
+      'workbook_too_large',
+    ]);
+  },
+);
 
 it('remembers the columns of an import that was made, for that agency', async ({
   server,

@@ -1,6 +1,5 @@
-import { Buffer } from 'node:buffer';
-import { unzipSync, zipSync } from 'fflate';
 import { readXlsx } from 'hucre/xlsx';
+import { Refused, requireAtMost, unpack } from './unpack.js';
 
 // Plain JavaScript, because a worker thread loads its file without the compiler.
 
@@ -9,48 +8,7 @@ const DAY_MS = 86_400_000;
 /** A time with no date is counted from a workbook's first day, in either of its calendars. */
 const FIRST_DAYS = ['1904-01-01', '1899-12-31', '1899-12-30'].map(Date.parse);
 const LONGEST_TIME_MS = 8 * DAY_MS;
-
-class Refused extends Error {}
-
-/** Counts a piece of markup, which refuses a huge sheet without parsing it. */
-function countOf(markup, part) {
-  const xml = Buffer.from(part.buffer, part.byteOffset, part.length);
-  const wanted = Buffer.from(markup);
-  let count = 0;
-  for (let at = 0; (at = xml.indexOf(wanted, at + 1)) > 0;) {
-    count++;
-  }
-  return count;
-}
-
-/**
- * The workbook without its pictures or compression. Unzipped bytes lie outside the
- * heap and so escape its cap: here each part gets the size that it declares, and no more.
- */
-function unpacked(bytes, { maxBytes, maxRows, maxCells }) {
-  let total = 0;
-  const parts = unzipSync(bytes, {
-    filter({ name, size, originalSize }) {
-      const isNeeded = /\.(xml|rels)$/i.test(name);
-      total += isNeeded ? Math.max(size, originalSize) : 0;
-      if (total > maxBytes) {
-        throw new Refused('workbook_too_large');
-      }
-      return isNeeded;
-    },
-  });
-  let cells = 0;
-  for (const part of Object.values(parts)) {
-    if (countOf('</c></row>', part) > maxRows) {
-      throw new Refused('too_many_rows');
-    }
-    cells += countOf('<c ', part);
-  }
-  if (cells > maxCells) {
-    throw new Refused('workbook_too_large');
-  }
-  return zipSync(parts, { level: 0 });
-}
+const EMPTY_ROW = { cells: [] };
 
 const twoDigits = number => String(Math.floor(number)).padStart(2, '0');
 
@@ -59,14 +17,24 @@ function clockText(seconds) {
   return seconds % 60 ? `${clock}:${twoDigits(seconds % 60)}` : clock;
 }
 
+/** As `h:mm` does, and neither `d mmm h:mm` nor `[h]:mm`, which counts hours past 24. */
+function showsOnlyTheClock(format) {
+  const codes = format.replace(/\[[^\]]*\]|"[^"]*"/g, '');
+  return /h/i.test(codes) && !/[dy]/i.test(codes) && !/\[h/i.test(format);
+}
+
 /** A date's UTC digits are the ones that the sheet shows, though often a millisecond short. */
 function dateText(date, format) {
   const ms = Math.round(date.getTime() / 1000) * 1000;
+  const midnight = Math.floor(ms / DAY_MS) * DAY_MS;
+  // Such a cell may hide a day that nobody meant: the one that it was copied from.
+  if (showsOnlyTheClock(format)) {
+    return clockText((ms - midnight) / 1000);
+  }
   const first = FIRST_DAYS.find(day => ms >= day && ms < day + LONGEST_TIME_MS);
   if (first) {
     return clockText((ms - first) / 1000);
   }
-  const midnight = Math.floor(ms / DAY_MS) * DAY_MS;
   const day = new Date(midnight).toJSON()?.split('T')[0];
   if (!day) {
     return '#NUM!';
@@ -86,7 +54,9 @@ function numberText(number, format) {
   }
   const [, named, sign] =
     /\[\$([^\]-]+)|([£€¥]|(?<=["\\])\$)/.exec(format) ?? [];
-  return (named ?? sign ?? '') + text;
+  // Half past nine is often typed as the number 9.30.
+  const zero = /\.00(?![0#])/.test(format) && /\.\d$/.test(text) ? '0' : '';
+  return (named ?? sign ?? '') + text + zero;
 }
 
 function cellText(value, cell) {
@@ -97,7 +67,7 @@ function cellText(value, cell) {
   if (typeof value === 'number') {
     return numberText(value, format);
   }
-  return String(value ?? (cell?.formula === undefined ? '' : '#UNSAVED!'));
+  return String(value);
 }
 
 function linkOf({ hyperlink, formula = '' } = {}) {
@@ -107,6 +77,9 @@ function linkOf({ hyperlink, formula = '' } = {}) {
 function readRow(sheet, values, index) {
   const row = { line: index + 1, row: index + 1 };
   row.cells = values.map((value, column) => {
+    if (value === null) {
+      return '';
+    }
     const cell = sheet.cells?.get(`${index},${column}`);
     const link = linkOf(cell);
     if (link) {
@@ -139,23 +112,35 @@ function fillMerges(rows, merges = []) {
   }
 }
 
+function markUnsavedFormulas({ rows, cells = [] }) {
+  for (const [place, { value, formula }] of cells) {
+    if (value === null && formula !== undefined) {
+      const [row, column] = place.split(',');
+      rows[row][column] = '#UNSAVED!';
+    }
+  }
+}
+
 function rowsOf(sheet) {
-  const all = sheet.rows.map((values, index) => readRow(sheet, values, index));
+  markUnsavedFormulas(sheet);
+  const all = sheet.rows.map((values, index) =>
+    values.every(value => value === null)
+      ? EMPTY_ROW
+      : readRow(sheet, values, index),
+  );
   fillMerges(all, sheet.merges);
   return all.filter(({ cells }) => cells.length > 0);
 }
 
 /** A workbook stores a repeated text once, so its cells can come to far more than its size. */
-function requireAtMost(maxCharacters, sheets) {
+function charactersIn(sheets) {
   let total = 0;
   for (const { cells, links = {} } of sheets.flat()) {
     for (const text of [...cells, ...Object.values(links)]) {
       total += text.length + 1;
     }
   }
-  if (total > maxCharacters) {
-    throw new Refused('workbook_too_large');
-  }
+  return total;
 }
 
 /** JSON that the main thread can parse a little at a time. */
@@ -169,12 +154,12 @@ function inChunks(rows) {
 
 export default async function read({ bytes, range, ...limits }) {
   try {
-    const { sheets } = await readXlsx(unpacked(bytes, limits), {
+    const { sheets } = await readXlsx(unpack(bytes, limits), {
       readStyles: true,
       range,
     });
     const rows = sheets.map(rowsOf);
-    requireAtMost(limits.maxCharacters, rows);
+    requireAtMost(limits.maxCharacters, charactersIn(rows));
     return {
       sheets: sheets.map(({ name, hidden, veryHidden }, index) => ({
         name,

@@ -8,8 +8,8 @@ import { type SheetRow, type Table, TOP_ROWS } from './table';
 
 const THREADS = 2;
 const MAX_HEAP_MB = 768;
-const MAX_UNZIPPED_BYTES = 200 * 2 ** 20;
-const MAX_CELLS = 3_000_000;
+const MAX_UNZIPPED_BYTES = 128 * 2 ** 20;
+const MAX_CELLS = 2_000_000;
 const MAX_READ_MS = 60_000;
 const LAST_ROW = 2 ** 20;
 
@@ -35,6 +35,7 @@ async function readInThread(bytes: Uint8Array): Promise<Reply> {
     range: `A1:${letterOf(LIMITS.importColumns - 1)}${LAST_ROW}`,
     maxBytes: MAX_UNZIPPED_BYTES,
     maxCells: MAX_CELLS,
+    maxColumns: LIMITS.importColumns,
     maxCharacters: LIMITS.importBytes,
     maxRows: LIMITS.importRows + TOP_ROWS,
   };
