@@ -2,7 +2,7 @@ import type { ImportOptions } from '@callmark/contract';
 import { groupBy } from '../../platform/group-by';
 import { mapInSlices } from '../../platform/slices';
 import { clean } from './cells/text';
-import type { Column } from './columns/map-columns';
+import type { Column } from './columns/column';
 import type { SheetRow } from './files/table';
 import type { Findings } from './findings';
 
@@ -19,6 +19,8 @@ const DITTO = /^(?:["“”〃]|''|ditto|(?:same )?as above|[ií]dem)$/i;
 const OFTEN_MERGED = /^(event|title|role|date|venueName)$/;
 /** A row with any of these is a person or a shift, even for a client called Total. */
 const TELLING = /^(email|date|callTime|times)$/;
+const DAY_OFF =
+  /^(?:(?:day )?off|rest(?: day)?|hol(?:iday)?s?|vacation|pto|a\/?l|(?:annual )?leave|sick|libre|libra|descanso|vacaciones|baja)$/i;
 
 export function mayFillDown(field: string): boolean {
   return OFTEN_MERGED.test(field);
@@ -45,6 +47,14 @@ function isTotal(row: SheetRow, columns: readonly Column[]): boolean {
       ({ field, index }) =>
         TELLING.test(field ?? '') && /[@\d]/.test(row.cells[index] ?? ''),
     )
+  );
+}
+
+function isDayOff({ cells }: SheetRow, columns: readonly Column[]): boolean {
+  return columns.some(
+    ({ field, index }) =>
+      (field === 'callTime' || field === 'times') &&
+      DAY_OFF.test(cells[index] ?? ''),
   );
 }
 
@@ -109,8 +119,9 @@ export function dataRows(
       return undefined;
     }
     above = cells;
-    if (skipped.has(row.line)) {
-      findings.leaveOut({ code: 'skipped' }, row);
+    const isSkipped = skipped.has(row.line);
+    if (isSkipped || isDayOff(row, used)) {
+      findings.leaveOut({ code: isSkipped ? 'skipped' : 'day_off' }, row);
       return undefined;
     }
     return isReadable(row) ? row : undefined;

@@ -1,12 +1,10 @@
 import { DATE_ORDERS, type DateOrder } from '@callmark/contract';
 import { eachInSlices } from '../../platform/slices';
-import { type Calendar, ordersAllowedBy } from './cells/days';
+import { type Calendar, ISO_DAY, ordersAllowedBy } from './cells/days';
 import { datePartOf } from './cells/times';
 import type { Run } from './job';
 
 const DATED = /^(date|endDate|callTime|endTime|dateOfBirth)$|^qualification:/;
-/** As a workbook's own date cells come. */
-const ISO_DAY = /^\d{4}-(\d\d)-(\d\d)$/;
 
 /** A spreadsheet set to the other order turns 03/07 into 7 March, and leaves 14/06 as text. */
 function mayBeSwapped(dates: readonly string[]): boolean {

@@ -1,6 +1,7 @@
 import { mapInSlices } from '../../platform/slices';
 import { AmbiguousDate } from './cells/days';
 import { clean } from './cells/text';
+import type { Column } from './columns/column';
 import { requireField } from './columns/map-columns';
 import { mayFillDown } from './data-rows';
 import { CellFault, CellWarning, type Remark } from './faults';
@@ -34,8 +35,15 @@ const LINKED = /^(mapLink|whatsappLink)$/;
 const FORMULA_ERROR = /^#(#{2,}|N\/[AD]|[¡¿]?[\p{Lu}/0]+[!?])$/u;
 const MAX_REMEMBERED_CELLS = 2000;
 
-function acrossOf({ sheet }: Run, field: string): Across {
-  return sheet.columns.find(column => column.field === field) ?? { field };
+/** The best comes first. */
+function columnsFor({ sheet }: Run, field: string): Column[] {
+  return sheet.columns
+    .filter(column => column.field === field)
+    .sort((a, b) => a.rank - b.rank);
+}
+
+function acrossOf(run: Run, field: string): Across {
+  return columnsFor(run, field)[0] ?? { field };
 }
 
 export function hasField(run: Run, ...fields: string[]): boolean {
@@ -109,6 +117,10 @@ function valueOrFault<Value>(make: () => Value): Value | CellFault {
   }
 }
 
+function isBlank(cell = ''): boolean {
+  return !cell || NO_VALUE.test(cell);
+}
+
 function readCell(
   read: Reader,
   field: string,
@@ -120,7 +132,7 @@ function readCell(
       cell === '#UNSAVED!' ? 'formula_unsaved' : 'formula_error',
     );
   }
-  if (!cell || (NO_VALUE.test(cell) && !ALWAYS_TEXT.test(field))) {
+  if (!cell || (isBlank(cell) && !ALWAYS_TEXT.test(field))) {
     return undefined;
   }
   return valueOrFault(() => read(cell, heading));
@@ -132,7 +144,8 @@ function columnReader(
   field: string,
   read: Reader,
 ): (row: SheetRow) => unknown {
-  const column = run.sheet.columns.find(each => each.field === field);
+  const columns = columnsFor(run, field);
+  const [column] = columns;
   if (!column) {
     const value = readCell(
       read,
@@ -145,7 +158,8 @@ function columnReader(
   const known = new Map<string, unknown>();
   const takesLinks = LINKED.test(field);
   return ({ cells, links }) => {
-    const text = cells[column.index] ?? '';
+    const filled = columns.find(({ index }) => !isBlank(cells[index]));
+    const text = cells[(filled ?? column).index] ?? '';
     // What is written overrules a link, which a spreadsheet keeps when the cell is typed over.
     const isLabel = takesLinks && !/\/\/|\d[.,]\d/.test(text);
     const cell = (isLabel && links?.[column.index]) || text;

@@ -3,12 +3,9 @@ import { mapInSlices } from '../../platform/slices';
 import { namesADay } from './cells/days';
 import { clean, folded } from './cells/text';
 import { datePartOf } from './cells/times';
+import type { Column } from './columns/column';
 import { isKnownHeading, plainHeading } from './columns/headings';
-import {
-  type Column,
-  mapColumns,
-  type Vocabulary,
-} from './columns/map-columns';
+import { mapColumns, type Vocabulary } from './columns/map-columns';
 import { dataRows, type Sheet } from './data-rows';
 import { FileFault } from './faults';
 import type { SheetRow, Table } from './files/table';

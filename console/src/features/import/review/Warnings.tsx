@@ -8,7 +8,7 @@ import type { Review } from '../use-import';
 
 const NAMED_ROWS = 6;
 /** These only say what was done, and call for no second look. */
-const PLAIN = ['not_data', 'skipped', 'left_out_by_status'];
+const PLAIN = ['not_data', 'skipped', 'day_off', 'left_out_by_status'];
 
 /** What stops nothing, but should be known or chosen first. */
 export function Warnings({

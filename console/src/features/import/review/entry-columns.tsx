@@ -108,13 +108,14 @@ export function useEntryColumns(
       ),
       twoLines(
         word.field('payRate'),
-        ({ payRate = '', payUnit = '' }) => [
-          word.value('payRate', payRate),
-          word.value('payUnit', payUnit),
+        ({ payRate = '', payUnit, breakMin }) => [
+          t(payUnit === 'hour' ? 'preview.perHour' : 'preview.perShift', {
+            rate: word.value('payRate', payRate),
+          }),
+          Number(breakMin) > 0 && t('preview.break', { minutes: breakMin }),
         ],
-        104,
+        164,
       ),
-      plain('breakMin', { kind: 'number', width: 124, hideBelow: 800 }),
     ];
   }
   return [

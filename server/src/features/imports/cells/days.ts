@@ -2,8 +2,10 @@ import {
   DATE_ORDERS,
   type DateOrder,
   type Day,
+  DAY_MS,
   LIMITS,
   memoize,
+  toMs,
   weekdayOf,
 } from '@callmark/contract';
 import type { Day as Weekday } from 'date-fns';
@@ -12,6 +14,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
 import { parse } from 'date-fns/parse';
+import { parseISO } from 'date-fns/parseISO';
 import { CellFault } from '../faults';
 import { folded } from './text';
 
@@ -39,6 +42,10 @@ const FILLER =
   /(?<=\d)(st|nd|rd|th)\b|\b(of|del?)\b|(?<=\bsep)t\b|(?<=\bfeb)r\b/g;
 const MIDNIGHT = /(?:T|,? )(?:0?0:00(?::00(?:\.0+)?)?Z?|12:00(?::00)? ?AM)$/i;
 const MAX_LENGTH = 60;
+/** As a workbook's own date cells come. */
+export const ISO_DAY = /^\d{4}-(\d\d)-(\d\d)$/;
+/** The twelve months in which a date with no year may lie, in days from now. */
+const NEAR = { from: -60, before: 305 };
 
 const WEEKDAYS = Array.from({ length: 7 }, (_, weekday) =>
   LOCALES.map(({ localize }) => folded(localize.day(weekday as Weekday))),
@@ -127,6 +134,9 @@ function preferring(
 }
 
 function readingsOf(cell: string, calendar: Calendar): DayReading[] {
+  if (ISO_DAY.test(cell)) {
+    return isValid(parseISO(cell)) ? [{ order: 'ymd', day: cell }] : [];
+  }
   const { parts, weekday } = split(cell);
   const evident = evidentOrder(parts);
   const usual = orderIn(calendar.country);
@@ -159,6 +169,39 @@ export function lacksYear(cell: string): boolean {
 
 export function isDate(cell: string): boolean {
   return readingsOf(cell, { country: null }).length > 0;
+}
+
+/** Whichever way it is read. */
+export function isPastDate(cell: string): boolean {
+  const readings = readingsOf(cell, { country: null });
+  return (
+    readings.length > 0 &&
+    readings.every(({ day }) => toMs(day) + DAY_MS < Date.now())
+  );
+}
+
+/** `Mon 14 June`, if that weekday and date meet once in the months around now. */
+export function nearDay(
+  cell: string,
+  calendar: Calendar,
+  now = Date.now(),
+): Day | undefined {
+  const year = new Date(now).getUTCFullYear();
+  const { weekday } = split(`${cell} ${year}`);
+  if (!weekday) {
+    return undefined;
+  }
+  const [day, another] = new Set(
+    [year - 1, year, year + 1]
+      .flatMap(each => readingsOf(`${cell} ${each}`, calendar))
+      .map(reading => reading.day)
+      .filter(each => {
+        const away = (toMs(each) - now) / DAY_MS;
+        const isNear = away >= NEAR.from && away < NEAR.before;
+        return isNear && weekdayOf(each) === weekdayNamed(weekday);
+      }),
+  );
+  return another ? undefined : day;
 }
 
 /** As a rota's column is headed: a date, with or without its year, or a weekday. */

@@ -111,6 +111,8 @@ const AS_CLOCK = /^(\d+):([0-5]\d)(?::00)?$/;
 const BARE = /^[\d.,]+$/;
 /** No break is so few minutes, so a lower number is more likely hours. */
 const SHORTEST_BREAK = 5;
+/** In a column of hours, `0.30` may be meant as half of one. */
+const LIKE_MINUTES = /^\d?[.,](15|30?|45)$/;
 
 function minutesIn(text: string): number | undefined {
   const [match, hours = '0', minutes = '0'] =
@@ -118,17 +120,32 @@ function minutesIn(text: string): number | undefined {
   return match ? Math.round(number(hours) * 60) + Number(minutes) : undefined;
 }
 
-/** In minutes, as a bare number is unless its heading says hours. */
-export function breakLength(cell: string, heading: string): number {
+/** `0.5` or `1.25`, which as a break can only be hours. */
+export function isPartHours(cell: string): boolean {
+  return /^\d?[.,](25|50?|75)$/.test(cell);
+}
+
+/** In minutes, as a bare number is unless its heading says hours, or it is small and `amongHours`. */
+export function breakLength(
+  cell: string,
+  heading: string,
+  amongHours = false,
+): number {
   const text = folded(cell).replace(/ ?\(?unpaid\)?$/, '');
   const says = (unit: string): boolean =>
     new RegExp(`(\\b|_|break)${unit}\\b`).test(folded(heading));
   if (/^(no(ne| break)?|nil|ninguno|sin descanso)$/.test(text)) {
     return 0;
   }
+  if (LIKE_MINUTES.test(text)) {
+    throw new CellFault('ambiguous_break');
+  }
   if (BARE.test(text) && !says(HOURS)) {
     const value = number(text);
     const isFew = value > 0 && value < SHORTEST_BREAK && !says(MINUTES);
+    if (isFew && amongHours) {
+      return Math.round(value * 60);
+    }
     if (isFew || !Number.isInteger(value)) {
       throw new CellFault('ambiguous_break');
     }

@@ -23,7 +23,9 @@ export interface WrittenTime {
   /** Without one, the clock is the agency's. */
   offsetMs?: number;
   /** `6` is `bare` and `6:00` is `short`, and both might mean the evening. `06:00` and `18` are `24h`. */
-  style: 'bare' | 'short' | '24h' | '12h';
+  style: 'bare' | 'short' | '24h' | '12h' | 'stored';
+  /** Written like a number, as `17.30` is. */
+  isDotted?: boolean;
 }
 
 const DATE_AND_TIME =
@@ -32,6 +34,11 @@ const CLOCK_AND_ZONE = /^(\d[\d:.]*(?:[ap]m)?) ?([a-z+-].*)?$/;
 const BETWEEN_TIMES = / ?[-–—] ?| (?:to|till?|until|a|hasta) /i;
 const MAX_LENGTH = 100;
 const MAX_OFFSET_MS = 15 * HOUR_MS;
+const MIDNIGHT = /^(?:12 ?)?(?:midnight|medianoche)$/i;
+const DOTTED = /^\d\d?[.,]\d\d$/;
+export const HALF_DAY_MS = 12 * HOUR_MS;
+/** `9-10pm` could as well be a long day. */
+const SHORTEST_EVENING_MS = 3 * HOUR_MS;
 
 /** date-fns's pattern for each shape. Given the pattern alone, it would read `18.5` as 18:05. */
 const CLOCKS: [RegExp, string][] = [
@@ -44,7 +51,8 @@ const CLOCKS: [RegExp, string][] = [
 function withPlainMarks(cell: string): string {
   return folded(cell)
     .replace(/^(?:12 ?)?(?:noon|midday|mediodia)$/, '12pm')
-    .replace(/^(?:12 ?)?(?:midnight|medianoche)$/, '24:00')
+    .replace(MIDNIGHT, '24:00')
+    .replace(/(?<=^\d\d?),/, '.')
     .replace(/(?<=\d) ?([ap])(?:\.? ?m\b\.?|$)/, '$1m')
     .replace(/(?<=\d)h(?=\d)/, ':')
     .replace(/(?<=\d) ?h(?:rs?)?\b\.?/, '')
@@ -119,11 +127,21 @@ export function readTime(cell: string, calendar: Calendar): WrittenTime {
     ms: clockMs(clock),
     day: date ? readDay(date, calendar) : undefined,
     offsetMs: zone ? offsetOf(zone) : undefined,
-    style: styleOf(clock),
+    style: MIDNIGHT.test(time) ? '12h' : styleOf(clock),
+    isDotted: DOTTED.test(text),
   };
 }
 
-/** `18:00–23:00` or `9am to 5pm`. */
+/** `6`, `6:30` or `10:30`, which either clock could show, unlike `06:30` and `18:30`. */
+export function suitsEitherClock({ day, style, ms }: WrittenTime): boolean {
+  const isTenToOne = ms >= 10 * HOUR_MS && ms < 13 * HOUR_MS;
+  return (
+    !day &&
+    (style === 'bare' || style === 'short' || (style === '24h' && isTenToOne))
+  );
+}
+
+/** `18:00–23:00`, `9am to 5pm`, or `6-11pm`, whose start shares the pm. */
 export function readTimes(
   cell: string,
   calendar: Calendar,
@@ -134,7 +152,13 @@ export function readTimes(
   if (!start || !end || more.length > 0) {
     throw new CellFault('not_a_span');
   }
-  return [readTime(start, calendar), readTime(end, calendar)];
+  const [from, to] = [readTime(start, calendar), readTime(end, calendar)];
+  const ms = from.ms + HALF_DAY_MS;
+  const sharesHalf =
+    to.style === '12h' &&
+    suitsEitherClock(from) &&
+    to.ms - ms >= SHORTEST_EVENING_MS;
+  return [sharesHalf ? { ...from, ms, style: '12h' } : from, to];
 }
 
 function offsetText(ms: number): string {

@@ -21,6 +21,8 @@ const HARMLESS_NOTE = new RegExp(
   String.raw`[([] ?(?:in |en )?(?:\p{Sc}(?: ?/ ?h\w*)?|${CURRENCY_CODES.join('|')}|s|min\w*|h|hrs?|hours|horas|24 ?h\w*|[dmyah]+(?:[-/.:][dmyah]+)+|optional|required|opcional|obligatorio) ?[)\]]`,
   'giu',
 );
+/** Without its sign, `€/hora` would be the heading of a time. */
+const MONEY_PER = /^\p{Sc}(?= ?(?:\/|p[eo]r |p\/?h))/iu;
 const EXPIRY =
   /\b(?:(?:fecha )?(?:de )?(?:caducidad|vencimiento)(?: del?(?: la)?)?|caduca|v[aá]lid[oa] hasta|(?:expiry|expiration|exp|renewal)(?: date)?|expires(?: on)?|valid (?:until|to|till))\b\.?/i;
 
@@ -34,6 +36,7 @@ const SUITS: Partial<Record<ImportField, (cell: string) => boolean>> = {
 export function plainHeading(heading: string): string {
   const words = heading
     .replace(HARMLESS_NOTE, '')
+    .replace(MONEY_PER, 'rate ')
     .replace(/(?<=\p{Ll})(?=\p{Lu})|_/gu, ' ');
   return folded(words)
     .replace(/\b(?:number|numero|num|nr)\b|#|\bn\.?°/g, 'no')

@@ -1,25 +1,18 @@
 import {
   IMPORT_FIELDS,
-  type ImportColumn,
   type ImportKind,
   LIMITS,
   QUALIFICATION_COLUMN,
 } from '@callmark/contract';
-import { groupBy } from '../../../platform/group-by';
 import { isDate } from '../cells/days';
 import { clean, line } from '../cells/text';
-import { datePartOf } from '../cells/times';
 import { FileFault } from '../faults';
 import { letterOf } from '../files/letters';
 import type { SheetRow } from '../files/table';
 import type { Findings } from '../findings';
+import { CHOSEN, type Column, IGNORE, REMEMBERED } from './column';
 import { expiringThing, meaningOf, plainHeading } from './headings';
-
-export interface Column extends ImportColumn {
-  index: number;
-  /** Among the columns for one field, the lowest is read. */
-  rank: number;
-}
+import { keepBest, readTogether, warnOfSplitShifts } from './together';
 
 /** What says how to read a file's headings, besides the synonyms. */
 export interface Vocabulary {
@@ -31,10 +24,6 @@ export interface Vocabulary {
   qualifications: readonly string[];
 }
 
-export const IGNORE = 'ignore';
-export const CHOSEN = -2;
-const REMEMBERED = -1;
-export const OWN_NAME = 0;
 const SAMPLES = 3;
 const SAMPLED_ROWS = 200;
 
@@ -115,72 +104,6 @@ function applyChoices(columns: Column[], { kind, chosen }: Vocabulary): void {
   }
 }
 
-/** Some headings mean one thing alone and another in company. */
-function readTogether(columns: Column[]): void {
-  const has = (field: string): Column | undefined =>
-    columns.find(column => column.field === field);
-  function turn(from: string, to: string | null): void {
-    for (const column of columns) {
-      if (column.field === from && column.rank >= OWN_NAME) {
-        column.field = to;
-      }
-    }
-  }
-
-  if (has('lastName')) {
-    turn('fullName', has('firstName') ? null : 'firstName');
-  }
-  // Under the API's own name, an address is whole.
-  if (has('addressLine')?.rank === OWN_NAME) {
-    turn('addressLine2', null);
-    turn('town', null);
-  }
-  for (const [day, time] of [
-    ['date', 'callTime'],
-    ['endDate', 'endTime'],
-  ] as const) {
-    if (!has(time) && !has('times') && has(day)?.samples.some(datePartOf)) {
-      turn(day, time);
-    } else if (has(time)?.samples[0] && has(time)?.samples.every(datePartOf)) {
-      turn(day, null);
-    }
-  }
-  if (has('callTime') && has('endTime')) {
-    turn('times', null);
-  }
-}
-
-function bestFirst(a: Column, b: Column): number {
-  const isIdle = ({ rank, samples }: Column): number =>
-    Number(rank > OWN_NAME && samples.length === 0);
-  return isIdle(a) - isIdle(b) || a.rank - b.rank;
-}
-
-/** Leaves each field one column, and reports any two that it cannot choose between. */
-function keepBest(
-  columns: Column[],
-  header: SheetRow,
-  findings: Findings,
-): void {
-  const phones = columns
-    .filter(({ field }) => field === 'phone')
-    .sort(bestFirst);
-  for (const spare of phones.filter(({ rank }) => rank !== phones[0]?.rank)) {
-    spare.field = 'otherPhone';
-  }
-  const used = columns.filter(({ field }) => field && field !== IGNORE);
-  for (const rivals of groupBy(used, ({ field }) => field).values()) {
-    const [best, ...others] = rivals.sort(bestFirst);
-    for (const other of others) {
-      if (other.rank === best?.rank) {
-        const values = { letter: best.letter };
-        findings.fault({ code: 'repeated_column', values }, header, other);
-      }
-      other.field = null;
-    }
-  }
-}
-
 /** Every column of the sheet, with the field that it is read as. */
 export function mapColumns(
   header: SheetRow,
@@ -192,8 +115,11 @@ export function mapColumns(
     suggest(column, vocabulary),
   );
   applyChoices(columns, vocabulary);
-  readTogether(columns);
+  readTogether(columns, vocabulary.kind);
   keepBest(columns, header, findings);
+  if (vocabulary.kind === 'shifts') {
+    warnOfSplitShifts(columns, findings);
+  }
   return columns.map(column =>
     column.field === IGNORE ? { ...column, field: null } : column,
   );

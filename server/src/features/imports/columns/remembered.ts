@@ -3,8 +3,8 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../../platform/db/database';
 import { groupBy } from '../../../platform/group-by';
 import { importColumns } from '../tables';
+import { CHOSEN, type Column, IGNORE } from './column';
 import { plainHeading } from './headings';
-import { CHOSEN, type Column, IGNORE } from './map-columns';
 
 export async function readRemembered(
   db: Database,

@@ -8,10 +8,25 @@ import {
   type Person,
 } from '../directory';
 import { CellFault } from '../faults';
+import type { ShiftValues } from './readers';
 
 /** What a rota writes for a spot that nobody has yet. */
 const NOBODY =
-  /^(tb[acd]|open( shifts?)?|unassigned|vacant|unfilled|\?+|libre|vacante|sin asignar|por confirmar)$/;
+  /^(tb[acd]|open( ?shifts?)?|un(assigned|allocated|filled)|vacant|empty|\?+|libre|vacante|pendiente|sin asignar|por (confirmar|cubrir))$/;
+const AND = / (?:&|\+|and|y) /i;
+
+/** A row's person, with the last name if that has a column of its own and adds anything. */
+export function personCell({
+  person,
+  lastName,
+}: ShiftValues): string | undefined {
+  if (!person || !lastName) {
+    return person ?? lastName;
+  }
+  const isWhole =
+    /[@,\d]/.test(person) || folded(person).endsWith(` ${folded(lastName)}`);
+  return isWhole ? person : `${person} ${lastName}`;
+}
 
 function peopleCalled(directory: Directory, text: string): Person[] {
   const { byEmail, byPayrollRef, byName } = directory;
@@ -21,7 +36,10 @@ function peopleCalled(directory: Directory, text: string): Person[] {
   if (person) {
     return [person];
   }
-  const namesakes = byName.get(folded(nameOf(splitName(text)))) ?? [];
+  const namesakes =
+    byName.get(folded(text)) ??
+    byName.get(folded(nameOf(splitName(text)))) ??
+    [];
   const current = namesakes.filter(({ status }) => status !== 'deactivated');
   return current.length > 0 ? current : namesakes;
 }
@@ -30,7 +48,7 @@ function peopleCalled(directory: Directory, text: string): Person[] {
 export function peopleIn(directory: Directory, cell: string): Person[] {
   const isOneName =
     !cell.includes('@') && peopleCalled(directory, cell).length > 0;
-  return (isOneName ? [cell] : listOf(cell))
+  return (isOneName ? [cell] : listOf(cell).flatMap(item => item.split(AND)))
     .filter(person => !NOBODY.test(folded(person)))
     .map(person => {
       const [found, namesake] = peopleCalled(directory, person);

@@ -5,7 +5,7 @@ import { type Directory, nameOf, type Person } from '../directory';
 import type { SheetRow } from '../files/table';
 import type { Run } from '../job';
 import { attempt, faultAt, hasField, type Row } from '../rows';
-import { peopleIn } from './crew';
+import { peopleIn, personCell } from './crew';
 import type { ShiftValues } from './readers';
 import type { Span, spanReader } from './spans';
 import { type Mention, mentionReader } from './venues';
@@ -123,7 +123,7 @@ export async function gatherCrews(
 
   await eachInSlices(drafts, draft => {
     const { source, values, title, venue, span, payRate, payUnit } = draft;
-    const { role, reference, event, breakMin, status, person: cell } = values;
+    const { role, reference, event, breakMin, status } = values;
     const likeness = likenessOf({
       title,
       role,
@@ -159,6 +159,7 @@ export async function gatherCrews(
       absorb(run, shift, draft);
     }
 
+    const cell = personCell(values);
     const people =
       cell &&
       !status &&

@@ -28,13 +28,30 @@ function eventNameOf({ values, stored }: EventRow): string | undefined {
   return event ?? (detail && (stored?.eventName ?? title ?? detail));
 }
 
-function agree(a: string | null | undefined, b: string | null): boolean {
-  return !a || !b || a === b || folded(a) === folded(b);
+const ANY = null;
+const NONE = '';
+
+type Details = Omit<NamedEvent, 'id'>;
+type Spelling = (detail: string | null) => (string | null)[];
+
+/** A client or reference agrees with the same one, and with none on either side. */
+const asListed: Spelling = detail => [folded(detail ?? NONE), ANY];
+const asSought: Spelling = detail => (detail ? [folded(detail), NONE] : [ANY]);
+
+function keysOf(
+  { name, client, reference }: Details,
+  spell: Spelling,
+): string[] {
+  return spell(client).flatMap(ofClient =>
+    spell(reference).map(ofReference =>
+      JSON.stringify([folded(name), ofClient, ofReference]),
+    ),
+  );
 }
 
 /**
  * A function that gives a row's event: its shift's own if it has that name, or else the
- * latest of that name whose client and reference agree, or else a new one.
+ * latest of that name whose client and reference agree best, or else a new one.
  */
 export async function loadEvents(
   tx: Database,
@@ -45,11 +62,27 @@ export async function loadEvents(
     return () => undefined;
   }
   const byId = new Map<unknown, NamedEvent>();
-  const byName = new Map<string, Set<NamedEvent>>();
+  const byKey = new Map<string, Set<NamedEvent>>();
   function list(event: NamedEvent): NamedEvent {
-    const key = folded(event.name);
-    byName.set(key, (byName.get(key) ?? new Set<NamedEvent>()).add(event));
+    for (const key of keysOf(event, asListed)) {
+      byKey.set(key, (byKey.get(key) ?? new Set<NamedEvent>()).add(event));
+    }
     return event;
+  }
+
+  /** A new event takes each detail from the first of its rows that has it. */
+  function complete(
+    event: NamedEvent,
+    { client, reference }: Details,
+  ): NamedEvent {
+    const learns = (client && !event.client) || (reference && !event.reference);
+    if (!event.isNew || !learns) {
+      return event;
+    }
+    keysOf(event, asListed).forEach(key => byKey.get(key)?.delete(event));
+    event.client ??= client;
+    event.reference ??= reference;
+    return list(event);
   }
 
   const stored = await tx
@@ -75,20 +108,18 @@ export async function loadEvents(
       return undefined;
     }
     const { client = null, eventReference: reference = null } = row.values;
-    const namesakes = byName.get(folded(name));
     const own = byId.get(row.stored?.eventId);
-    if (own && namesakes?.has(own)) {
+    if (own && folded(own.name) === folded(name)) {
       return own;
     }
-    for (const event of namesakes ?? []) {
-      if (agree(client, event.client) && agree(reference, event.reference)) {
-        if (event.isNew) {
-          event.client ??= client;
-          event.reference ??= reference;
-        }
-        return event;
-      }
-    }
-    return list({ id: randomUUID(), name, client, reference, isNew: true });
+    const details = { name, client, reference };
+    const agreeing = keysOf(details, asSought).flatMap(key => {
+      const [first] = byKey.get(key) ?? [];
+      return first ?? [];
+    });
+    const event = agreeing.find(each => inUse.has(each)) ?? agreeing[0];
+    return event
+      ? complete(event, details)
+      : list({ ...details, id: randomUUID(), isNew: true });
   };
 }

@@ -18,6 +18,22 @@ import { saveShifts } from './save-shifts';
 import { END, spanReader, START } from './spans';
 import { VENUE, Venues } from './venues';
 
+/** In these currencies, a rate from this amount up is more often for a shift than for an hour. */
+const DAY_RATE = { from: 60, currencies: ['GBP', 'EUR', 'USD', 'CAD', 'AUD'] };
+
+function mayBeDayRate(
+  { caller }: Run,
+  { payRate, payUnit, stored }: Draft,
+): boolean {
+  return (
+    !payUnit &&
+    stored?.payUnit !== 'shift' &&
+    stored?.payRate !== payRate &&
+    Number(payRate) >= DAY_RATE.from &&
+    DAY_RATE.currencies.includes(caller.agency.currency)
+  );
+}
+
 async function formIdsOf(tx: Database, agencyId: string): Promise<Set<string>> {
   const rows = await tx
     .select({ id: forms.id })
@@ -46,6 +62,9 @@ function planShifts(
     }
     if (!stored && span && span.endTime < now) {
       run.findings.warn({ code: 'past_shift' }, source);
+    }
+    if (mayBeDayRate(run, draft)) {
+      run.findings.warn({ code: 'high_hourly_rate' }, source);
     }
     return planShift(run, draft, lookups);
   });

@@ -22,6 +22,8 @@ type Nearby = {
 };
 
 const REACH_DAYS = 7;
+/** Each new shift is compared with every one that is kept. */
+const KEPT_A_KEY = 20;
 /** The same day first, then a day either side, and so on. */
 const OFFSETS = Array.from(
   { length: 2 * REACH_DAYS + 1 },
@@ -86,8 +88,9 @@ export async function warnOfMoves(
   const byKey = new Map<string, Nearby[]>();
   await eachInSlices(rows, shift => {
     for (const key of taken.has(shift.id) ? [] : keysOf(shift, [0])) {
-      if (!byKey.get(key)?.push(shift)) {
-        byKey.set(key, [shift]);
+      const others = byKey.get(key) ?? [];
+      if (others.length < KEPT_A_KEY) {
+        byKey.set(key, [...others, shift]);
       }
     }
   });

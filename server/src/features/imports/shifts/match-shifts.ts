@@ -1,11 +1,10 @@
 import type { Shift } from '@callmark/contract';
 import type { Database } from '../../../platform/db/database';
-import { derivedId } from '../../../platform/db/derived-id';
 import { eachInSlices, mapInSlices } from '../../../platform/slices';
-import { folded, line } from '../cells/text';
 import type { Run } from '../job';
 import { faultAt } from '../rows';
 import { type Draft, likenessOf } from './drafts';
+import { everyLookOf, importedId, looksOf } from './keys';
 import { findShifts } from './stored-shifts';
 import type { Venues } from './venues';
 
@@ -18,41 +17,16 @@ interface Keyed {
   id?: string;
 }
 
-/**
- * An id made from the row, which finds the shift again after it has
- * been moved or renamed. Stored shifts depend on it, so it must never change.
- */
-function importedId(
-  agencyId: string,
-  draft: Draft,
-  address?: string,
-): string | undefined {
-  const { title, values, venue, span } = draft;
-  const parts = [
-    title,
-    values.role,
-    venue?.name,
-    address,
-    span?.callTime,
-    span?.endTime,
-  ];
-  return parts.every(Boolean)
-    ? derivedId(
-        agencyId,
-        parts.map(part => line(String(part)).toLowerCase()).join('\n'),
-      )
-    : undefined;
-}
-
 async function indexBy<Item>(
   items: readonly Item[],
-  keyOf: (item: Item) => string | undefined,
+  keysOf: (item: Item) => string[] | string | undefined,
 ): Promise<Map<string | undefined, Item[]>> {
   const index = new Map<string | undefined, Item[]>();
   await eachInSlices(items, item => {
-    const key = keyOf(item);
-    if (key && !index.get(key)?.push(item)) {
-      index.set(key, [item]);
+    for (const key of [keysOf(item)].flat()) {
+      if (key && !index.get(key)?.push(item)) {
+        index.set(key, [item]);
+      }
     }
   });
   return index;
@@ -147,28 +121,31 @@ export async function matchShifts(
   const byReference = await indexBy(stored, ({ reference }) =>
     reference?.toLowerCase(),
   );
-  const byLikeness = await indexBy(stored, shift =>
-    likenessOf({ ...shift, venueName: folded(shift.venueName) }),
-  );
   const taken = new Set<Shift>();
 
   /** A row with a reference takes a shift that has none only if no shift has that reference. */
-  function freeFor({ reference }: Keyed, shifts: Shift[] = []): Shift[] {
-    const wanted = byReference.has(reference) ? reference : undefined;
+  const wantedBy = ({ reference }: Keyed): string | undefined =>
+    reference && (byReference.has(reference) ? reference : '');
+  const soughtBy = (each: Keyed): string =>
+    looksOf(each.likeness, each.address, wantedBy(each));
+  const seekers = stored.length > 0 ? keyed : [];
+  const sought = await indexBy(seekers, soughtBy);
+  const alike = await indexBy(stored, shift =>
+    everyLookOf(shift).filter(looks => sought.has(looks)),
+  );
+
+  function freeFor(each: Keyed, shifts: Shift[] = []): Shift[] {
+    const reference = wantedBy(each);
     return shifts.filter(
       shift =>
         !taken.has(shift) &&
-        (!reference || shift.reference?.toLowerCase() === wanted),
+        (!each.reference ||
+          (shift.reference?.toLowerCase() ?? '') === reference),
     );
   }
 
-  function byLooks(each: Keyed): Shift | undefined {
-    const alike = freeFor(each, byLikeness.get(each.likeness)).filter(
-      ({ venueAddress }) =>
-        !each.address || folded(each.address) === folded(venueAddress),
-    );
-    return closest(each.draft, alike);
-  }
+  const byLooks = (each: Keyed): Shift | undefined =>
+    closest(each.draft, freeFor(each, alike.get(soughtBy(each))));
 
   // Copying a shift copies its reference, so several may have it.
   function byItsReference(each: Keyed): Shift | undefined {
@@ -186,10 +163,8 @@ export async function matchShifts(
   const byItsRow = (each: Keyed): Shift | undefined =>
     freeFor(each, byId.get(each.id))[0];
 
-  for (const find of stored.length > 0
-    ? [byLooks, byItsReference, byItsRow]
-    : []) {
-    await eachInSlices(keyed, each => {
+  for (const find of [byLooks, byItsReference, byItsRow]) {
+    await eachInSlices(seekers, each => {
       each.draft.stored ??= find(each);
       if (each.draft.stored) {
         taken.add(each.draft.stored);

@@ -6,7 +6,7 @@ import {
   readPosition,
   type Shift,
 } from '@callmark/contract';
-import { type Calendar, readDay } from '../cells/days';
+import { type Calendar, nearDay, readDay } from '../cells/days';
 import * as digits from '../cells/digits';
 import * as numbers from '../cells/numbers';
 import { checked, folded, line, listOf } from '../cells/text';
@@ -49,12 +49,20 @@ export type ShiftValues = {
 };
 
 export function shiftReaders(
-  { caller, qualifications }: Run,
+  { caller, qualifications, sheet }: Run,
   calendar: Calendar,
 ): Readers<ShiftValues> {
   const { country, currency } = caller.agency;
   const { shape } = newShiftSchema;
   const text = (cell: string): string => checked(shape.title, line(cell));
+  const day = (cell: string): Day =>
+    nearDay(cell, calendar) ?? readDay(cell, calendar);
+  const breaks = sheet.columns.find(({ field }) => field === 'breakMin');
+  const hasBreaksInHours =
+    breaks &&
+    sheet.rows.some(({ cells }) =>
+      numbers.isPartHours(cells[breaks.index] ?? ''),
+    );
 
   function rate(cell: string, heading: string): Rate {
     const { amount, unit } = numbers.rate(cell, heading, currency);
@@ -81,15 +89,19 @@ export function shiftReaders(
     eventReference: cell => text(digits.code(cell)),
     title: text,
     role: text,
-    date: cell => readDay(cell, calendar),
-    endDate: cell => readDay(cell, calendar),
+    date: day,
+    endDate: day,
     callTime: cell => readTime(cell, calendar),
     endTime: cell => readTime(cell, calendar),
     times: cell => readTimes(cell, calendar),
     breakMin: (cell, heading) =>
-      checked(shape.breakMin, numbers.breakLength(cell, heading)),
+      checked(
+        shape.breakMin,
+        numbers.breakLength(cell, heading, hasBreaksInHours),
+      ),
     spots: cell => checked(shape.spots, numbers.count(cell)),
     person: cell => checked(shape.brief, cell),
+    lastName: text,
     payRate: rate,
     shiftRate: rate,
     payUnit: numbers.payUnit,

@@ -12,7 +12,7 @@ import type { Database } from '../../../platform/db/database';
 import { eachInSlices } from '../../../platform/slices';
 import { venues } from '../../venues/tables';
 import { folded } from '../cells/text';
-import { OWN_NAME } from '../columns/map-columns';
+import { OWN_NAME } from '../columns/column';
 import type { SheetRow } from '../files/table';
 import type { Run } from '../job';
 import { faultAt, type Row } from '../rows';
@@ -102,6 +102,8 @@ export function isSiteOf(site: Site, shift: Shift): boolean {
 export class Venues {
   /** By name, and then by position and address. */
   private readonly inFile = new Map<string, Map<string, Site>>();
+  /** By name and address, the places in the file that a row with no position could mean. */
+  private readonly meant = new Map<string, Site[]>();
   private readonly unplaced = new Map<
     string,
     { mention: Mention; row: SheetRow; rows: number }
@@ -181,13 +183,17 @@ export class Venues {
     if (point || !sites) {
       return this.siteAt(mention) ?? this.saved.get(key);
     }
-    const [site, another] = [...sites.values()].filter(
-      each =>
-        !address ||
-        each.address === each.name ||
-        overlap(each.address, address),
-    );
-    return another ? undefined : site;
+    const written = `${key}\0${address ?? ''}`;
+    const meant =
+      this.meant.get(written) ??
+      [...sites.values()].filter(
+        each =>
+          !address ||
+          each.address === each.name ||
+          overlap(each.address, address),
+      );
+    this.meant.set(written, meant);
+    return meant.length === 1 ? meant[0] : undefined;
   }
 
   /** As `find`, for a row that needs its place: it reports what is wrong or surprising. */

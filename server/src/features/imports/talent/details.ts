@@ -22,12 +22,16 @@ export function detailsOf(
   run: Run,
   { source, values }: Row<TalentValues>,
 ): Details {
-  const { fullName, otherPhone } = values;
+  const { fullName, otherPhone, town, state } = values;
   const lastNames = [
     values.lastName ?? fullName?.lastName,
     values.secondLastName,
   ];
-  const address = [values.addressLine, values.addressLine2, values.town];
+  const address = [
+    values.addressLine,
+    values.addressLine2,
+    ...new Set([town, state]),
+  ];
   return {
     firstName: values.firstName ?? fullName?.firstName,
     lastName: attempt(run, source, ['lastName'], () => joined(lastNames, ' ')),

@@ -34,6 +34,9 @@ function plan(
   if (hasLeft && !rehire) {
     run.findings.warn({ code: 'deactivated' }, source);
   }
+  if (values.fullName?.isGuess && changes.lastName && !values.lastName) {
+    run.findings.warn({ code: 'name_divided' }, source);
+  }
 
   const isRehired = hasLeft && rehire;
   const isApplied = !stored || update || isRehired;

@@ -21,9 +21,10 @@ export interface Match extends Row<TalentValues> {
 
 export const NAME = ['fullName', 'firstName'];
 
-function sharesAName(details: Details, person: Person): boolean {
-  const own = folded(nameOf(person)).split(' ');
-  const given = folded(nameOf(details));
+/** Relatives share a last name, and a wedding changes it along with the email. */
+function sharesAFirstName(details: Details, person: Person): boolean {
+  const own = folded(person.firstName).split(' ');
+  const given = folded(details.firstName ?? '');
   return !given || given.split(' ').some(word => own.includes(word));
 }
 
@@ -44,7 +45,7 @@ function find(
   const isAnother =
     email &&
     asciiSpelling(email) !== asciiSpelling(byRef.email) &&
-    (byEmail || !sharesAName(details, byRef));
+    (byEmail || !sharesAFirstName(details, byRef));
   return isAnother ? { rival: byRef } : { stored: byRef };
 }
 

@@ -7,7 +7,7 @@ import {
 } from '@callmark/contract';
 import { type Calendar, isDate, lacksYear, readDay } from '../cells/days';
 import * as digits from '../cells/digits';
-import { emailIn, splitName } from '../cells/names';
+import { emailIn, type Name, splitName } from '../cells/names';
 import { weeklyHours } from '../cells/numbers';
 import { checked, folded, line, listOf } from '../cells/text';
 import type { Person } from '../directory';
@@ -20,11 +20,12 @@ type Details = {
 };
 
 interface Cells extends Details {
-  fullName: Pick<Person, 'firstName' | 'lastName'>;
+  fullName: Name;
   secondLastName: string;
   otherPhone: string;
   addressLine2: string;
   town: string;
+  state: string;
   status: string;
 }
 
@@ -34,7 +35,10 @@ export type TalentValues = Partial<Cells> & {
 };
 
 type TalentReaders = {
-  [Field in ImportField<'talent'>]: (cell: string) => Cells[Field] | undefined;
+  [Field in ImportField<'talent'>]: (
+    cell: string,
+    heading: string,
+  ) => Cells[Field] | undefined;
 };
 
 /** What Outlook, Apple and databases write for a birthday with no year, or none at all. */
@@ -90,7 +94,7 @@ export function talentReaders(
   const { shape } = newTalentSchema;
   const text = (cell: string): string => checked(shape.firstName, line(cell));
   return {
-    fullName: cell => splitName(text(cell)),
+    fullName: (cell, heading) => splitName(text(cell), heading),
     firstName: text,
     lastName: text,
     secondLastName: text,
@@ -102,6 +106,7 @@ export function talentReaders(
     addressLine: text,
     addressLine2: text,
     town: text,
+    state: text,
     postcode: cell => checked(shape.postcode, digits.postcode(cell, country)),
     payrollRef: cell => text(digits.code(cell)),
     roles: cell => checked(shape.roles, listOf(cell)),

@@ -203,7 +203,7 @@ it("refuses a payroll reference that is somebody else's", async ({
       agency,
       [
         'Payroll no,Name,Email',
-        '0107,Ben Cole,ben@example.test',
+        '0107,Ben van den Berg,ben@example.test',
         '0108,Lotte,lotte@example.test',
       ],
       { update },

@@ -79,6 +79,10 @@ export const en = {
     '"{zone}" is not an offset such as +01:00. Without one, the time is the agency\'s.',
   morning_or_evening:
     'This could be morning or evening. Add am or pm, or use the 24-hour clock.',
+  decimal_hours:
+    'This could be hours and minutes, or a decimal. Write it with a colon, such as 17:30.',
+  run_of_days:
+    'This would be one shift of more than a day. Give each day its own row. If it is one shift, write every finish with its date in one cell.',
   skipped_time:
     'A clock change skips {clock} on that day in {zone}. Write a time that exists.',
   repeated_time:
@@ -118,16 +122,23 @@ export const en = {
     'Only the sheet "{sheet}" was read. These also have rows to import: {others}.',
   hidden_rows: 'Hidden rows were read like the rest.',
   not_data: 'Totals, notes and section headings were left out.',
+  day_off: 'Days off were left out.',
   skipped: 'Left out, as asked.',
-  left_out_by_status: 'Left out, since the status is "{status}".',
+  left_out_by_status: 'Left out because of "{status}".',
   status_not_applied:
-    'Left out, since the status is "{status}". An import cancels no shift and deactivates nobody.',
+    'Left out because of "{status}". An import cancels no shift and deactivates nobody.',
   no_birth_year:
     'No birth date is stored, since the date of birth has no year.',
   deactivated: 'Deactivated people stay so, unless they are taken on again.',
   dates_may_be_swapped:
     'In column {letter}, the spreadsheet made dates of only those cells that could be read either way round. Check that it has not swapped day and month.',
   long_shift: 'The finish is read as the next day, over 16 hours later.',
+  split_shift:
+    'Column {letter} looks like a second shift on the same day, and was not read. Give each shift its own row.',
+  high_hourly_rate:
+    'The rate is read as hourly, and is high for an hour. If it is for the whole shift, add "per shift" or head the column Day rate.',
+  name_divided:
+    'In names of three words or more, two were taken as the last name. To divide one otherwise, write it as "Last name, First name".',
   past_shift: 'New shifts that have already ended.',
   looks_moved:
     'This new shift looks like one that has moved: {title} ({role}), {when}, which stays as it is. Cancel that one, or give shifts a reference and update them.',

@@ -78,6 +78,10 @@ export const es: typeof en = {
     '«{zone}» no es un desfase como +01:00. Sin él, la hora es la de la agencia.',
   morning_or_evening:
     'Puede ser de mañana o de tarde. Usa el reloj de 24 horas, o añade am o pm.',
+  decimal_hours:
+    'Pueden ser horas y minutos, o un decimal. Escríbelo con dos puntos, como 17:30.',
+  run_of_days:
+    'Sería un solo turno de más de un día. Pon cada día en su fila. Si es un solo turno, escribe cada fin con su fecha en una misma celda.',
   skipped_time:
     'Ese día el cambio de hora se salta las {clock} en {zone}. Escribe una hora que exista.',
   repeated_time:
@@ -114,16 +118,23 @@ export const es: typeof en = {
     'Solo se leyó la hoja «{sheet}». Estas también tienen filas que importar: {others}.',
   hidden_rows: 'Las filas ocultas se leyeron como las demás.',
   not_data: 'Se omitieron totales, notas y títulos de sección.',
+  day_off: 'Se omitieron los días libres.',
   skipped: 'Se omite, como se pidió.',
-  left_out_by_status: 'Se omite, porque el estado es «{status}».',
+  left_out_by_status: 'Se omite por «{status}».',
   status_not_applied:
-    'Se omite, porque el estado es «{status}». Una importación no cancela turnos ni desactiva a nadie.',
+    'Se omite por «{status}». Una importación no cancela turnos ni desactiva a nadie.',
   no_birth_year: 'No se guarda la fecha de nacimiento, porque le falta el año.',
   deactivated:
     'Las personas desactivadas siguen así, salvo que se las reincorpore.',
   dates_may_be_swapped:
     'En la columna {letter}, la hoja de cálculo solo convirtió en fechas las celdas que se pueden leer en ambos órdenes. Comprueba que no haya intercambiado el día y el mes.',
   long_shift: 'El fin se lee como del día siguiente, más de 16 horas después.',
+  split_shift:
+    'La columna {letter} parece un segundo turno del mismo día, y no se leyó. Pon cada turno en su fila.',
+  high_hourly_rate:
+    'La tarifa se lee por hora, y es alta para una hora. Si es por el turno entero, añade «por turno» o titula la columna Tarifa por turno.',
+  name_divided:
+    'En los nombres de tres palabras o más, se tomaron dos como apellidos. Para dividir uno de otro modo, escríbelo como «Apellidos, Nombre».',
   past_shift: 'Turnos nuevos que ya han terminado.',
   looks_moved:
     'Este turno nuevo parece uno que se ha movido: {title} ({role}), {when}, que sigue como está. Cancélalo, o da una referencia a los turnos y actualízalos.',
