@@ -67,7 +67,10 @@ export function launch(world: World, device: Device) {
     {
       ...device,
       storage: slowed(device.storage),
-      files: slowed(device.files),
+      files: {
+        ...slowed(device.files),
+        downloadsOf: userId => slowed(device.files.downloadsOf(userId)),
+      },
       vault: slowed(device.vault),
       backgroundTokens: slowed(device.backgroundTokens),
       network: {
