@@ -70,7 +70,7 @@ const dropFormAndMoveVenue: Step = async ({ sample }) => {
 export const calendar: Tour = {
   person: LEAD,
   scenes: {
-    today: [open('Calendar')],
+    today: [open('Calendar'), see('calendar.own')],
     applied: [tapDay('calendar.spoken.applied')],
     'time-off': [tapDay('calendar.spoken.requested')],
     'free-day': [press('calendar.next'), press('calendar.next')],
@@ -92,7 +92,10 @@ export const unfinished: Tour = {
       relaunch,
       see('common.draft.expense'),
     ],
-    'draft-resumed': [press('common.draft.expense')],
+    'draft-resumed': [
+      press('common.draft.expense'),
+      see('common.draft.resumed'),
+    ],
     pdf: [
       back,
       press('common.discard.confirm'),

@@ -61,7 +61,7 @@ it("marks bookings, applications, time off and open work on the agency's days", 
   await choose(/^Sunday 20/);
   expectText('Continues from Sat 19 Jun', 'Festival');
   await press('Next month');
-  expectText('July 2027', '30 Jun – 1 Jul · Requested');
+  expectText('July 2027', '30 Jun – 1 Jul', 'Time off requested');
   expect(hasButton('Ask for this day off')).toBe(false);
   await press(/^Go to today/);
   expectText('Monday 14 June');
@@ -78,7 +78,7 @@ it('asks for a day off, unless it has passed', async () => {
   expect(server.received(endpoints.requestTimeOff)).toMatchObject([
     { startDate: '2027-06-24', endDate: '2027-06-24' },
   ]);
-  expectText('24 Jun · Requested');
+  expectText('24 Jun', 'Time off requested');
 });
 
 it('draws a few of 16,000 shifts, and keeps one in its place when it is applied for', async () => {

@@ -42,8 +42,10 @@ export function DayHeading({
         <Prompt
           icon={TreePalm}
           tone="warning"
-          title={t('availability.timeOff.title')}
-          message={`${format.days(timeOff.startDate, timeOff.endDate)} · ${t(`availability.timeOff.statuses.${timeOff.status}`)}`}
+          title={t(
+            `calendar.timeOff.${timeOff.status === 'requested' ? 'requested' : 'approved'}`,
+          )}
+          message={format.days(timeOff.startDate, timeOff.endDate)}
           onPress={() => navigate('TimeOffList')}
         />
       )}

@@ -65,7 +65,7 @@ export function MonthGrid({
       </View>
       <View aria-hidden style={styles.legend}>
         {MARKS.map(mark => (
-          <Row key={mark} gap="xs">
+          <Row key={mark} gap="xs" style={isCompact && styles.twoAcross}>
             <MarkSymbol mark={mark} />
             <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
               {t(`calendar.marks.${mark}`)}
@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
   week: { flexDirection: 'row' },
   weekdays: { paddingBottom: space.xs },
   day: { flex: 1 },
+  twoAcross: { width: '38%' },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -148,7 +148,7 @@ it('gives the year of a shift in another, and the day before when check-in opens
     endTime: '2028-02-01T06:00:00.000Z',
   });
   await renderApp({ at: `shifts/${shift.id}`, lists: bookedOn(shift) });
-  expect(screen.getByText(/1 February 2028/)).toBeOnTheScreen();
+  expect(screen.getByText('Tue 1 Feb 2028')).toBeOnTheScreen();
   expect(
     screen.getByText('Check-in opens at 23:30 on Mon 31 Jan 2028'),
   ).toBeOnTheScreen();

@@ -21,6 +21,7 @@ export const calendar = {
     timeOff: 'time off',
     requested: 'time off requested',
   },
+  timeOff: { requested: 'Time off requested', approved: 'Time off approved' },
   own: 'Your shifts',
   open: 'Open shifts',
   since: 'Continues from {{date}}',

@@ -21,6 +21,7 @@ export const calendar = {
     timeOff: 'día libre',
     requested: 'día libre solicitado',
   },
+  timeOff: { requested: 'Día libre pedido', approved: 'Día libre aprobado' },
   own: 'Tus turnos',
   open: 'Turnos disponibles',
   since: 'Sigue desde el {{date}}',
