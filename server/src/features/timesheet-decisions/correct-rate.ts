@@ -17,15 +17,17 @@ import { changeCrews } from '../applications/roster';
 import { applications, IS_BOOKED } from '../applications/tables';
 import { audit } from '../audit/audit';
 import { termsOf } from '../shifts/terms';
+import { catchUpTimesheets } from '../timesheets/catch-up';
 import { timesheets } from '../timesheets/tables';
 
 /** Puts a mistyped rate right. Before anyone has worked the shift, an edit does that, and lets people drop out. */
-export function correctRate(
+export async function correctRate(
   db: Database,
   caller: AgencyCaller,
   id: string,
   { payRate, reason }: BodyOf<typeof agencyEndpoints.correctRate>,
 ): Promise<Shift> {
+  await catchUpTimesheets(db, { agencyId: caller.agency.id });
   return db.transaction(tx =>
     changeCrews(tx, caller, [id], async roster => {
       const before = shiftIn(roster, id);

@@ -256,6 +256,10 @@ describe('pay comes out right', () => {
     expect(await outcomeOf(correct(await agency.addShift()))).toBe(
       'wrong_state',
     );
+
+    const { shift: soon } = await agency.addBooking(talent);
+    await talent.checkIn(soon);
+    expect(await outcomeOf(correct(soon))).toBe('ok');
   });
 });
 
