@@ -70,15 +70,37 @@ export function previewUrl(port: number): string {
   return `http://localhost:${port}`;
 }
 
+/** The preview alone, in front of any server. */
+export function barePreviewConfig(
+  port: number,
+  serverPort: number,
+): InlineConfig {
+  return mergeConfig(viteConfig, {
+    customLogger: quietLogger(),
+    server: {
+      host: '127.0.0.1',
+      port,
+      strictPort: true,
+      proxy: {
+        [`${PREVIEW_PATHS.api}/`]: {
+          target: `http://127.0.0.1:${serverPort}`,
+          rewrite: path => path.slice(PREVIEW_PATHS.api.length),
+          ws: true,
+        },
+      },
+    },
+  } satisfies InlineConfig);
+}
+
 /** For Vite's development server, or for its server of a finished build. */
 export function previewConfig(
   port: number,
   surroundings: PreviewOptions,
 ): InlineConfig {
+  const { PORT } = surroundings.context.settings;
   const addRoutes = ({ middlewares }: { middlewares: Connect.Server }): void =>
     serveWorld(middlewares, surroundings);
-  return mergeConfig(viteConfig, {
-    customLogger: quietLogger(),
+  return mergeConfig(barePreviewConfig(port, PORT), {
     plugins: [
       {
         name: 'world',
@@ -86,17 +108,5 @@ export function previewConfig(
         configurePreviewServer: addRoutes,
       },
     ],
-    server: {
-      host: '127.0.0.1',
-      port,
-      strictPort: true,
-      proxy: {
-        [`${PREVIEW_PATHS.api}/`]: {
-          target: `http://127.0.0.1:${surroundings.context.settings.PORT}`,
-          rewrite: path => path.slice(PREVIEW_PATHS.api.length),
-          ws: true,
-        },
-      },
-    },
   } satisfies InlineConfig);
 }
