@@ -35,6 +35,7 @@ const en = {
     atMost: 'Enter {{limit, number}} or less.',
     tooMany: 'There can be at most {{limit, number}}.',
     invalid: 'This is not a valid value.',
+    notATime: 'Enter a time, such as 18:30.',
     skippedTime:
       'The clocks go forward that night, so this time does not exist.',
   },
@@ -92,6 +93,7 @@ const es: typeof en = {
     atMost: 'Introduce {{limit, number}} o menos.',
     tooMany: 'Puede haber {{limit, number}} como máximo.',
     invalid: 'Este valor no es válido.',
+    notATime: 'Introduce una hora, como 18:30.',
     skippedTime: 'Esa noche se adelanta el reloj, así que esta hora no existe.',
   },
   pages: {

@@ -91,3 +91,10 @@ export function fullName(person: {
 }): string {
   return `${person.firstName} ${person.lastName}`.trim();
 }
+
+/** The parts that there are, on one line. */
+export function inOneLine(
+  ...parts: (string | false | null | undefined)[]
+): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -2,6 +2,7 @@ import { faultSentence, faultsOf, type Language } from '@callmark/contract';
 import type * as z from 'zod';
 import { refusalOf } from '../api';
 import { useCommonT, useLanguage } from './i18n';
+import { readClock } from './typed-time';
 
 /** A function that gives any failed call one sentence for the reader. */
 export function useProblem(): (error: unknown) => string {
@@ -50,4 +51,16 @@ export function useFaults(): (
       ]),
     );
   };
+}
+
+/** A function that says why a typed time gave no instant. */
+export function useTimeFault(): (
+  typed: string,
+  instant: string | null,
+) => string | null {
+  const t = useCommonT();
+  return (typed, instant) =>
+    instant
+      ? null
+      : t(`common.faults.${readClock(typed) ? 'skippedTime' : 'notATime'}`);
 }

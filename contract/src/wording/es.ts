@@ -11,7 +11,7 @@ export const es: Wording = {
     not_found: 'No se ha encontrado.',
     shift_not_open: 'Este turno ya no está disponible.',
     already_applied: 'Ya has solicitado este turno.',
-    overlaps_booking: 'Este turno coincide con otro que tienes reservado.',
+    overlaps_booking: 'Este turno coincide con otro que ya está reservado.',
     overlaps_time_off: 'Este turno coincide con días libres aprobados.',
     not_booked: 'No tienes reservado este turno.',
     outside_window: 'A esa hora no se podía fichar la entrada de este turno.',

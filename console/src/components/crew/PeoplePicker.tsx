@@ -4,6 +4,7 @@ import { useMediaQuery } from '@mantine/hooks';
 import { UserCheck, Users } from 'lucide-react';
 import { type ReactNode, useEffect, useState } from 'react';
 import { api, type QueryMeta } from '../../api';
+import { inOneLine } from '../../lib/format';
 import { useList } from '../../lib/list';
 import { PersonCell } from '../display/PersonCell';
 import { EmptyState } from '../feedback/EmptyState';
@@ -74,13 +75,11 @@ export function PeoplePicker({
       cell: ({ name, roles, isInvited, standing }) => (
         <PersonCell
           name={name}
-          detail={[
+          detail={inOneLine(
             standing && !isBooked({ standing }) && t(`standing.${standing}`),
             isInvited && t('picker.invited'),
             roles.join(', '),
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+          )}
         />
       ),
     },

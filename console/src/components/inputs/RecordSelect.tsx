@@ -4,7 +4,7 @@ import { useDebouncedValue, useDisclosure } from '@mantine/hooks';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api, call } from '../../api';
-import { fullName, useFormat } from '../../lib/format';
+import { fullName, inOneLine, useFormat } from '../../lib/format';
 import { useProblem } from '../../lib/problems';
 import { useT } from '../locale';
 import { TwoLines } from '../display/TwoLines';
@@ -118,9 +118,7 @@ export function EventSelect(props: RecordSelectProps): React.JSX.Element {
   const choiceOf = (event: AgencyEvent): Choice => ({
     value: event.id,
     label: event.name,
-    detail: [event.client, format.date(event.createdAt, 'dated')]
-      .filter(Boolean)
-      .join(' · '),
+    detail: inOneLine(event.client, format.date(event.createdAt, 'dated')),
   });
   const source: Source = {
     kind: 'events',

@@ -2,7 +2,7 @@ import { type Expense, mileageOn } from '@callmark/contract';
 import { SimpleGrid, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { api } from '../../api';
-import { useFormat } from '../../lib/format';
+import { inOneLine, useFormat } from '../../lib/format';
 import { useAll } from '../../lib/list';
 import { Facts } from '../display/Facts';
 import { Notice } from '../feedback/Notice';
@@ -71,13 +71,11 @@ export function ExpenseReview({
       {expense.similarToId && similar !== null && (
         <Notice tone="warning" title={t('expense.similar')}>
           {similar &&
-            [
+            inOneLine(
               t(`expense.categories.${similar.category}`),
               t(`expense.statuses.${similar.status}`),
               similar.note,
-            ]
-              .filter(Boolean)
-              .join(' · ')}
+            )}
         </Notice>
       )}
       <Facts

@@ -1,5 +1,5 @@
 import { dayOf, type TimesheetEvidence, toMs } from '@callmark/contract';
-import { useFormat } from '../../lib/format';
+import { inOneLine, useFormat } from '../../lib/format';
 import type { Tone } from '../../theme/colors';
 import { useT } from './locale';
 import { plannedHoursOf } from './plan';
@@ -63,15 +63,13 @@ export function TimesCompared({
   const decidedBy = evidence.timesheet?.decidedBy;
 
   function detailOf({ name, startAt, breakMin }: Row): string {
-    return [
+    return inOneLine(
       startAt &&
         dayOf(startAt, format.zone) !== shiftDay &&
         format.date(startAt),
-      breakMin && t('times.withBreak', { minutes: breakMin }),
+      Boolean(breakMin) && t('times.withBreak', { minutes: breakMin }),
       name === 'paid' && decidedBy && t(`decidedBy.${decidedBy}`),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    );
   }
 
   return (

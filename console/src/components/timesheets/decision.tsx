@@ -8,9 +8,9 @@ import { use } from 'react';
 import { api } from '../../api';
 import { fullName, useFormat } from '../../lib/format';
 import { useNow } from '../../lib/now';
+import { useTimeFault } from '../../lib/problems';
 import { useCan, useSession } from '../../lib/session';
 import { toastDone, toastProblem } from '../../lib/toast';
-import { readClock } from '../../lib/typed-time';
 import { useWrite, write } from '../../lib/write';
 import { type ApiForm, useApiForm } from '../forms/api-form';
 import { useConfirm } from '../overlays/confirm';
@@ -95,13 +95,7 @@ export function useDecision(
     return isPaidSo || newNoteOf(values) !== undefined ? 'note' : 'times';
   }
 
-  function timeFault(clock: string, instant: string | null): string | false {
-    return (
-      !instant &&
-      t(readClock(clock) ? 'common.faults.skippedTime' : 'form.notATime')
-    );
-  }
-
+  const timeFault = useTimeFault();
   const form = useApiForm({
     endpoint: api.decideTimesheet,
     seen,

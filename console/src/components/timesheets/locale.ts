@@ -110,7 +110,6 @@ export const useT = defineTexts({
       end: 'End',
       endDay: 'End day',
       breakMin: 'Unpaid break',
-      notATime: 'Enter a time, such as 18:30.',
       endsLater:
         'This end is still to come. Once saved, these times are paid even if they check out earlier.',
       asPlanned: 'as planned',
@@ -255,7 +254,6 @@ export const useT = defineTexts({
       end: 'Fin',
       endDay: 'Día de fin',
       breakMin: 'Pausa no pagada',
-      notATime: 'Introduce una hora, como 18:30.',
       endsLater:
         'Este final aún no ha llegado. Al guardarlo, se paga este horario aunque fiche la salida antes.',
       asPlanned: 'lo previsto',

@@ -5,7 +5,7 @@ import { PhoneLink } from '../../components/display/PhoneLink';
 import { StatusPill } from '../../components/display/StatusPill';
 import { FileThumbnail } from '../../components/files/FileThumbnail';
 import type { Column } from '../../components/table/columns';
-import { fullName } from '../../lib/format';
+import { fullName, inOneLine } from '../../lib/format';
 import classes from './LivePage.module.css';
 import { useT } from './locale';
 import { TONES, usePresenceWords } from './presence';
@@ -45,6 +45,16 @@ export function useColumns(isPhone: boolean): Column<CrewRow>[] {
   const statusCell = (row: CrewRow): ReactNode => (
     <StatusPill tone={TONES[row.presence]}>{words.status(row)}</StatusPill>
   );
+
+  function shiftCell({ shift }: CrewRow): ReactNode {
+    const name = inOneLine(shift.role, shift.title);
+    return (
+      <div className={classes.lines}>
+        <span title={name}>{name}</span>
+        <small>{shift.times}</small>
+      </div>
+    );
+  }
 
   function remarkLine(row: CrewRow): ReactNode {
     const { text, isWarning } = words.remark(row);
@@ -115,14 +125,7 @@ export function useColumns(isPhone: boolean): Column<CrewRow>[] {
       id: 'shift',
       header: t('shift'),
       value: row => `${row.shift.title}, ${row.shift.role}, ${row.shift.times}`,
-      cell: row => (
-        <div className={classes.lines}>
-          <span title={row.shift.role}>{row.shift.role}</span>
-          <small title={`${row.shift.times} · ${row.shift.title}`}>
-            {row.shift.times} · {row.shift.title}
-          </small>
-        </div>
-      ),
+      cell: shiftCell,
       hideBelow: atDesk,
     },
     {

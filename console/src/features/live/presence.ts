@@ -1,6 +1,6 @@
 import { MINUTE_MS, type Presence, toMs } from '@callmark/contract';
 import { useT as useTimesheetT } from '../../components/timesheets/locale';
-import { useFormat } from '../../lib/format';
+import { inOneLine, useFormat } from '../../lib/format';
 import { useNow } from '../../lib/now';
 import type { Tone } from '../../theme/colors';
 import { useT } from './locale';
@@ -90,7 +90,7 @@ export function usePresenceWords(): PresenceWords {
     remark(row) {
       const warnings = warningsOf(row);
       return {
-        text: [...warnings, ...factsOf(row)].filter(Boolean).join(' · '),
+        text: inOneLine(...warnings, ...factsOf(row)),
         isWarning: warnings.length > 0,
       };
     },

@@ -8,7 +8,7 @@ import { TwoLines } from '../../components/display/TwoLines';
 import { useShiftSheet } from '../../components/sheets/sheet-columns';
 import type { Column } from '../../components/table/columns';
 import { DataTable } from '../../components/table/DataTable';
-import { useFormat } from '../../lib/format';
+import { inOneLine, useFormat } from '../../lib/format';
 import { useList } from '../../lib/list';
 import { useCan } from '../../lib/session';
 import { useCancel } from './cancel/cancel';
@@ -16,7 +16,7 @@ import { useCopy } from './copy/copy';
 import { FillPill } from './fill/FillPill';
 import { useFillWording } from './fill/wording';
 import { useT } from './locale';
-import { FILLED_BY, fillOf, inOneLine } from './shift-facts';
+import { FILLED_BY, fillOf } from './shift-facts';
 import type { ShiftQuery } from './WithShifts';
 
 interface ShiftListProps {

@@ -32,13 +32,6 @@ export function whenOf(
   return `${format.date(callTime)}, ${format.times(callTime, endTime)}`;
 }
 
-/** The parts that there are, on one line. */
-export function inOneLine(
-  ...parts: (string | false | null | undefined)[]
-): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 /** Of an event's days, the first from this one on, or else its last. */
 export function nearestDay(days: readonly Day[], from: Day): Day {
   return days.find(day => day >= from) ?? days.at(-1) ?? from;

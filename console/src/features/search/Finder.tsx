@@ -16,6 +16,7 @@ import { TwoLines } from '../../components/display/TwoLines';
 import { Notice } from '../../components/feedback/Notice';
 import { useLayer } from '../../components/overlays/layer';
 import { matchesSearch } from '../../lib/filters';
+import { inOneLine } from '../../lib/format';
 import { usePages } from '../../lib/pages';
 import { useProblem } from '../../lib/problems';
 import { type Hit, useHits } from './hits';
@@ -34,7 +35,7 @@ function Option({ id, icon, label, facts, note }: Hit): React.JSX.Element {
   return (
     <Combobox.Option value={id} className={classes.hit}>
       <span className={classes.icon}>{icon}</span>
-      <TwoLines detail={facts?.filter(Boolean).join(' · ')}>{label}</TwoLines>
+      <TwoLines detail={facts && inOneLine(...facts)}>{label}</TwoLines>
       <span className={classes.note}>{note}</span>
     </Combobox.Option>
   );

@@ -3,7 +3,7 @@ import { Button } from '@mantine/core';
 import { api } from '../../api';
 import { useBulk } from '../../components/table/bulk';
 import { useStanding } from '../../components/timesheets/TimesheetStatus';
-import { fullName, useFormat } from '../../lib/format';
+import { fullName, inOneLine, useFormat } from '../../lib/format';
 import { useT } from './locale';
 
 interface ApproveButtonsProps {
@@ -38,12 +38,12 @@ export function ApproveButtons({
         const row = byId.get(id);
         return (
           row &&
-          [
+          inOneLine(
             fullName(row.person),
             row.shift.title,
             format.day(row.workDate),
             standing(row),
-          ].join(' · ')
+          )
         );
       },
     );

@@ -21,7 +21,7 @@ import {
 import { useT as useCrewT } from '../../components/crew/locale';
 import { useT as useReviewT } from '../../components/reviews/locale';
 import { useStanding } from '../../components/timesheets/TimesheetStatus';
-import { fullName, useFormat } from '../../lib/format';
+import { fullName, inOneLine, useFormat } from '../../lib/format';
 import type { Tone } from '../../theme/colors';
 import { useT } from './locale';
 import { useObstacles } from './obstacles';
@@ -137,7 +137,7 @@ export function useSummary(): (item: ToDo) => Summary {
     return {
       icon: ICONS[item.kind],
       title: 'person' in item ? fullName(item.person) : item.shift.title,
-      detail: detailsOf(item).filter(Boolean).join(' · '),
+      detail: inOneLine(...detailsOf(item)),
       status,
       tone,
     };

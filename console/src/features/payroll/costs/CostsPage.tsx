@@ -10,7 +10,7 @@ import { DayRangeFilter } from '../../../components/inputs/DayRangeFilter';
 import type { Column } from '../../../components/table/columns';
 import { DataTable } from '../../../components/table/DataTable';
 import { useFilters } from '../../../lib/filters';
-import { useFormat } from '../../../lib/format';
+import { inOneLine, useFormat } from '../../../lib/format';
 import { listOf } from '../../../lib/list';
 import { costFilters } from '../filters';
 import { useT as usePayrollT } from '../locale';
@@ -61,12 +61,7 @@ function useColumns(by: (typeof COST_GROUPINGS)[number]): Column<Row>[] {
       kind: by === 'week' ? 'day' : undefined,
       value: row => (by === 'week' ? row.key : row.label),
       cell: row => (
-        <TwoLines
-          detail={
-            by === 'event' &&
-            [row.client, daysOf(row)].filter(Boolean).join(' · ')
-          }
-        >
+        <TwoLines detail={by === 'event' && inOneLine(row.client, daysOf(row))}>
           {row.label}
         </TwoLines>
       ),

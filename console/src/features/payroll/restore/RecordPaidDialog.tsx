@@ -7,7 +7,7 @@ import { useApiForm } from '../../../components/forms/api-form';
 import { Form } from '../../../components/forms/Form';
 import { DayInput } from '../../../components/inputs/DayInput';
 import { Dialog } from '../../../components/overlays/Dialog';
-import { fullName, useFormat } from '../../../lib/format';
+import { fullName, inOneLine, useFormat } from '../../../lib/format';
 import type { Period } from '../period/periods';
 import { useT } from './locale';
 
@@ -100,9 +100,7 @@ export function RecordPaidDialog({
           nothingFoundMessage={t('common.noMatches')}
           data={people.map(person => ({
             value: person.id,
-            label: [fullName(person), person.payrollRef]
-              .filter(Boolean)
-              .join(' · '),
+            label: inOneLine(fullName(person), person.payrollRef),
           }))}
           {...form.getInputProps('exceptTalentIds')}
         />

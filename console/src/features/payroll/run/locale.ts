@@ -35,7 +35,7 @@ export const useT = defineTexts({
     unanswered: 'No answer came from the server',
     unansweredDetail:
       'If the run went through, its payments appear at the top of this page. Running it again pays nobody twice.',
-    nothing: 'Nothing to pay for this period',
+    nothing: 'Nothing in this period awaits a run',
     nothingDetail:
       'Hours appear here once people have checked out, and expenses once they are approved.',
     whoIsPaid: 'Who is paid',
@@ -93,7 +93,7 @@ export const useT = defineTexts({
     unanswered: 'El servidor no ha respondido',
     unansweredDetail:
       'Si se generó, sus pagos aparecen al principio de esta página. Generarla otra vez no paga a nadie dos veces.',
-    nothing: 'No hay nada que pagar en este periodo',
+    nothing: 'No queda nada por generar en este periodo',
     nothingDetail:
       'Las horas aparecen aquí cuando se ficha la salida, y los gastos cuando se aprueban.',
     whoIsPaid: 'Quién cobra',

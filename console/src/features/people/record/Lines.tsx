@@ -2,6 +2,7 @@ import { Button, Text } from '@mantine/core';
 import { createLink } from '@tanstack/react-router';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { TwoLines } from '../../../components/display/TwoLines';
+import { inOneLine } from '../../../lib/format';
 import { useT } from './locale';
 import classes from './record.module.css';
 
@@ -60,7 +61,7 @@ interface LineProps {
 }
 
 function Words({ name, facts }: Omit<LineProps, 'end'>): React.JSX.Element {
-  return <TwoLines detail={facts.filter(Boolean).join(' · ')}>{name}</TwoLines>;
+  return <TwoLines detail={inOneLine(...facts)}>{name}</TwoLines>;
 }
 
 export function Line({ end, ...words }: LineProps): React.JSX.Element {

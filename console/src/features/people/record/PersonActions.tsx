@@ -1,11 +1,12 @@
-import { ActionIcon, Button, Group, Menu } from '@mantine/core';
-import { Ellipsis, Mail, Pencil, Trash2, UserX } from 'lucide-react';
+import { Button, Group } from '@mantine/core';
+import { Mail, Pencil, Trash2, UserX } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { api } from '../../../api';
 import { LinkButton } from '../../../components/display/links';
 import { Notice } from '../../../components/feedback/Notice';
 import { useConfirm } from '../../../components/overlays/confirm';
 import { useOpenDialog } from '../../../components/overlays/dialogs';
+import { MoreMenu } from '../../../components/overlays/MoreMenu';
 import { DeactivateDialog } from '../../../components/people/DeactivateDialog';
 import { useDismissDeletion } from '../../../components/people/dismiss-deletion';
 import { useErase } from '../../../components/people/erase';
@@ -44,36 +45,33 @@ export function PersonActions(): ReactNode {
 
   return (
     <>
-      <Menu>
-        <Menu.Target>
-          <ActionIcon variant="default" size={34} aria-label={t('common.more')}>
-            <Ellipsis />
-          </ActionIcon>
-        </Menu.Target>
-        <Menu.Dropdown>
-          <Menu.Item leftSection={<Mail />} onClick={reinvite}>
-            {t(
+      <MoreMenu
+        choices={[
+          {
+            label: t(
               status === 'deactivated'
                 ? 'actions.inviteBack'
                 : 'actions.reinvite',
-            )}
-          </Menu.Item>
-          {status !== 'deactivated' && (
-            <Menu.Item leftSection={<UserX />} onClick={deactivate}>
-              {t('actions.deactivate')}
-            </Menu.Item>
-          )}
-          {can(api.eraseTalent) && (
-            <Menu.Item
-              color="danger"
-              leftSection={<Trash2 />}
-              onClick={() => erase(person)}
-            >
-              {t('actions.erase')}
-            </Menu.Item>
-          )}
-        </Menu.Dropdown>
-      </Menu>
+            ),
+            icon: Mail,
+            isShown: true,
+            onClick: reinvite,
+          },
+          {
+            label: t('actions.deactivate'),
+            icon: UserX,
+            isShown: status !== 'deactivated',
+            onClick: deactivate,
+          },
+          {
+            label: t('actions.erase'),
+            icon: Trash2,
+            danger: true,
+            isShown: can(api.eraseTalent),
+            onClick: () => erase(person),
+          },
+        ]}
+      />
       <LinkButton
         from="/people/$id"
         to="/people/$id/edit"

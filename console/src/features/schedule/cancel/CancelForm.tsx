@@ -7,8 +7,8 @@ import { Loaded } from '../../../components/feedback/Loaded';
 import { useApiForm } from '../../../components/forms/api-form';
 import { Form } from '../../../components/forms/Form';
 import { useBulkReport } from '../../../components/table/bulk';
-import { useFormat } from '../../../lib/format';
-import { inOneLine, whenOf } from '../shift-facts';
+import { inOneLine, useFormat } from '../../../lib/format';
+import { whenOf } from '../shift-facts';
 import { useT } from './locale';
 
 export function CancelForm({ shifts }: { shifts: Shift[] }): React.JSX.Element {

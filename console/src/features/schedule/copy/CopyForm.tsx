@@ -18,8 +18,7 @@ import { Form } from '../../../components/forms/Form';
 import { DayInput } from '../../../components/inputs/DayInput';
 import { FieldRow } from '../../../components/layout/FieldRow';
 import { useBulkReport } from '../../../components/table/bulk';
-import { useFormat } from '../../../lib/format';
-import { inOneLine } from '../shift-facts';
+import { inOneLine, useFormat } from '../../../lib/format';
 import { useT } from './locale';
 
 interface CopyFormProps {

@@ -11,9 +11,8 @@ import { Notice } from '../../../components/feedback/Notice';
 import { useApiForm } from '../../../components/forms/api-form';
 import { Form } from '../../../components/forms/Form';
 import { useBulkReport } from '../../../components/table/bulk';
-import { useFormat } from '../../../lib/format';
+import { inOneLine, useFormat } from '../../../lib/format';
 import type { Tone } from '../../../theme/colors';
-import { inOneLine } from '../shift-facts';
 import { useT } from './locale';
 import type { Subject } from './subject';
 

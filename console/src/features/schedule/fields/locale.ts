@@ -38,7 +38,6 @@ export const useT = defineTexts({
     bookedOnly: 'Only booked people see the contact and the group.',
     differs: 'Differs between shifts',
     inSettings: 'Add more in Settings',
-    badTime: 'Enter a time, such as 18:30.',
   },
   es: {
     labels: {
@@ -78,6 +77,5 @@ export const useT = defineTexts({
     bookedOnly: 'Solo quien tiene reserva ve el contacto y el grupo.',
     differs: 'Varía según el turno',
     inSettings: 'Añade más en Ajustes',
-    badTime: 'Introduce una hora, como 18:30.',
   },
 });

@@ -1,6 +1,5 @@
 import type { Day, ShiftTimes } from '@callmark/contract';
-import { instantOn, readClock, spanOn } from '../../../lib/typed-time';
-import { useT } from './locale';
+import { instantOn, spanOn } from '../../../lib/typed-time';
 
 export interface TypedTimes {
   day: Day;
@@ -20,16 +19,4 @@ export function timesOf(
     callTime: start ?? '',
     endTime: (lastDay ? instantOn(lastDay, to, zone) : end) ?? '',
   };
-}
-
-/** A function that says why a typed time gave no instant. */
-export function useTimeFault(): (
-  typed: string,
-  instant: string,
-) => string | null {
-  const t = useT();
-  return (typed, instant) =>
-    instant
-      ? null
-      : t(readClock(typed) ? 'common.faults.skippedTime' : 'badTime');
 }

@@ -17,7 +17,7 @@ export function AddShiftsPage(): React.JSX.Element {
   const title = t(`adding.${adding}`);
   return (
     <LoadedPage title={title} query={useEventOverview()}>
-      {({ event }) => (
+      {({ event, days }) => (
         <Page
           title={title}
           parent={<Trail eventId={event.id} eventName={event.name} />}
@@ -26,6 +26,7 @@ export function AddShiftsPage(): React.JSX.Element {
             {shifts => (
               <PlanForm
                 eventId={event.id}
+                lastDay={days.at(-1)}
                 start={() => planToAdd(adding, event, shifts, zone)}
               />
             )}

@@ -1,6 +1,8 @@
 import {
+  type Day,
   DAY_MS,
   faultSentence,
+  hasEnded,
   MINUTE_MS,
   minutesOf,
   toMs,
@@ -15,9 +17,9 @@ import { Form } from '../../../components/forms/Form';
 import { DayInput } from '../../../components/inputs/DayInput';
 import { Section } from '../../../components/layout/Section';
 import { useFormat } from '../../../lib/format';
+import { useTimeFault } from '../../../lib/problems';
 import { BriefingFields } from '../fields/BriefingFields';
 import { EventFields } from '../fields/EventFields';
-import { useTimeFault } from '../fields/times';
 import { useLabels } from '../fields/values';
 import { VenueField } from '../fields/VenueField';
 import { useT } from './locale';
@@ -28,13 +30,20 @@ import { RolesGrid } from './RolesGrid';
 interface PlanFormProps {
   /** The event to add to. Without one, the form makes it. */
   eventId?: string;
+  /** The event's last day, near which more are likely to be added. */
+  lastDay?: Day;
   start: () => Plan;
 }
 
-export function PlanForm({ eventId, start }: PlanFormProps): React.JSX.Element {
+export function PlanForm({
+  eventId,
+  lastDay,
+  start,
+}: PlanFormProps): React.JSX.Element {
   const t = useT();
   const format = useFormat();
   const { zone } = format;
+  const today = format.today();
   const navigate = useNavigate();
   const timeFault = useTimeFault();
   const [values] = useState(start);
@@ -80,6 +89,9 @@ export function PlanForm({ eventId, start }: PlanFormProps): React.JSX.Element {
     [days, roles, zone],
   );
   const spots = cells.reduce((sum, cell) => sum + cell.spots, 0);
+  const isPartlyOver = cells.some(cell =>
+    cell.endTime ? hasEnded(cell, Date.now()) : cell.day < today,
+  );
   const clockChanges = cells.flatMap(({ row, day, callTime, endTime }) => {
     const lengthMs = toMs(endTime) - toMs(callTime);
     const typedMs = (minutesOf(row.to) - minutesOf(row.from)) * MINUTE_MS;
@@ -118,7 +130,10 @@ export function PlanForm({ eventId, start }: PlanFormProps): React.JSX.Element {
             <DayInput
               type="multiple"
               placeholder={t('pickDays')}
-              description={days.some(day => day < format.today()) && t('past')}
+              defaultDate={
+                days[0] ?? (lastDay && lastDay > today ? lastDay : today)
+              }
+              description={isPartlyOver && t('past')}
               valueFormatter={() => days.map(day => format.day(day)).join(', ')}
               {...form.getInputProps('days')}
               onChange={picked =>

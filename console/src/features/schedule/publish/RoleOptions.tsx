@@ -1,11 +1,11 @@
 import { Textarea } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { api } from '../../../api';
+import { inOneLine } from '../../../lib/format';
 import { useAll } from '../../../lib/list';
 import { SettingsSelect } from '../fields/SettingsSelect';
 import { RequirementFields } from '../fields/RequirementFields';
 import type { Inputs } from '../fields/values';
-import { inOneLine } from '../shift-facts';
 import { useT } from './locale';
 import type { RoleRow } from './plan';
 import classes from './publish.module.css';

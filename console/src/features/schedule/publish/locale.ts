@@ -32,7 +32,7 @@ export const useT = defineTexts({
     spots_one: '1 spot',
     spots_other: '{{count, number}} spots',
     summary: '{{spots}} in all. People can apply as soon as you publish.',
-    past: 'Some of these days have passed, so nobody can apply for them.',
+    past: 'Some of these shifts have ended, so nobody can apply for them.',
     clockChange:
       'The clocks change during {{role}} on {{day}}, so it lasts {{length}}.',
     publish: 'Publish',
@@ -72,7 +72,7 @@ export const useT = defineTexts({
     spots_one: '1 plaza',
     spots_other: '{{count, number}} plazas',
     summary: '{{spots}} en total. Se podrán solicitar en cuanto publiques.',
-    past: 'Algunos de estos días ya han pasado, así que nadie podrá solicitarlos.',
+    past: 'Algunos de estos turnos ya han terminado, así que nadie podrá solicitarlos.',
     clockChange:
       'La hora cambia durante {{role}} el {{day}}, así que dura {{length}}.',
     publish: 'Publicar',

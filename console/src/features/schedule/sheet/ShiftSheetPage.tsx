@@ -1,10 +1,9 @@
 import { dayOf, type Shift } from '@callmark/contract';
 import { api } from '../../../api';
-import { useFormat } from '../../../lib/format';
+import { inOneLine, useFormat } from '../../../lib/format';
 import { useAll } from '../../../lib/list';
 import { LoadedPage } from '../LoadedPage';
 import { useShiftOverview } from '../overview';
-import { inOneLine } from '../shift-facts';
 import { Trail } from '../Trail';
 import { useT } from './locale';
 import { Sheet, SheetPage } from './SheetPage';

@@ -1,6 +1,6 @@
 import type { CrewPlace, Shift } from '@callmark/contract';
-import { useFormat } from '../../../lib/format';
-import { inOneLine, whenOf } from '../shift-facts';
+import { inOneLine, useFormat } from '../../../lib/format';
+import { whenOf } from '../shift-facts';
 import { useT } from './locale';
 import classes from './sheet.module.css';
 

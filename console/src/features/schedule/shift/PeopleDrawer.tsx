@@ -1,9 +1,9 @@
 import { PeoplePicker } from '../../../components/crew/PeoplePicker';
 import { Loaded } from '../../../components/feedback/Loaded';
 import { RouteDrawer } from '../../../components/overlays/RouteDrawer';
-import { useFormat } from '../../../lib/format';
+import { inOneLine, useFormat } from '../../../lib/format';
 import { useShiftOverview } from '../overview';
-import { inOneLine, whenOf } from '../shift-facts';
+import { whenOf } from '../shift-facts';
 import { useT } from './locale';
 
 export function PeopleDrawer(): React.JSX.Element {

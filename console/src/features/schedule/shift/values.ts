@@ -8,7 +8,8 @@ import {
 import type { api } from '../../../api';
 import { differingFields, pickFields } from '../../../components/forms/merge';
 import { useFormat } from '../../../lib/format';
-import { timesOf, type TypedTimes, useTimeFault } from '../fields/times';
+import { useTimeFault } from '../../../lib/problems';
+import { timesOf, type TypedTimes } from '../fields/times';
 import {
   type Count,
   type Details,

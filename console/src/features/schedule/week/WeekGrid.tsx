@@ -5,11 +5,12 @@ import { Link } from '@tanstack/react-router';
 import { type ReactNode, useState } from 'react';
 import { LinkButton } from '../../../components/display/links';
 import { Loaded } from '../../../components/feedback/Loaded';
+import { inOneLine } from '../../../lib/format';
 import { DayGrid, GridFrame } from '../fill/DayGrid';
 import { FillTile } from '../fill/FillTile';
 import { useFillWording } from '../fill/wording';
 import { useT } from '../locale';
-import { inOneLine, isAhead } from '../shift-facts';
+import { isAhead } from '../shift-facts';
 import type { ShiftQuery } from '../WithShifts';
 import { ROW_LIMITS, weekQuery } from './query';
 

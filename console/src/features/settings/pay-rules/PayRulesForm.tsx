@@ -88,11 +88,11 @@ export function PayRulesForm({
           {...form.getInputProps('effectiveFrom')}
         />
         <Section title={t('hours')} description={t('blank')}>
+          <Select
+            data={PAID_FROM.map(value => ({ value, label: t(value) }))}
+            {...form.getInputProps('paidFrom')}
+          />
           <FieldRow>
-            <Select
-              data={PAID_FROM.map(value => ({ value, label: t(value) }))}
-              {...form.getInputProps('paidFrom')}
-            />
             <DecimalInput unit="h" {...form.getInputProps('minimumHours')} />
             <DecimalInput
               unit="%"

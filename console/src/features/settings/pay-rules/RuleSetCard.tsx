@@ -5,7 +5,7 @@ import { Facts } from '../../../components/display/Facts';
 import { LinkButton } from '../../../components/display/links';
 import { StatusPill } from '../../../components/display/StatusPill';
 import { Card } from '../../../components/layout/Card';
-import { useFormat } from '../../../lib/format';
+import { inOneLine, useFormat } from '../../../lib/format';
 import { useCan } from '../../../lib/session';
 import { weekdayOptions } from '../../../lib/weekdays';
 import { useT } from './locale';
@@ -42,7 +42,7 @@ export function RuleSetCard({ set, all }: RuleSetCardProps): React.JSX.Element {
 
   const premiumLines = premiums.map(
     ({ name, percent: extra, from, to, weekdays, dates }) =>
-      [
+      inOneLine(
         `${name} +${percent(extra)}`,
         (from || to) && `${from ?? '00:00'}–${to ?? '24:00'}`,
         [
@@ -52,9 +52,7 @@ export function RuleSetCard({ set, all }: RuleSetCardProps): React.JSX.Element {
           ),
           ...dates.map(date => format.day(date, 'dated')),
         ].join(', '),
-      ]
-        .filter(Boolean)
-        .join(' · '),
+      ),
   );
   const overtimeLines = [
     ...OVERTIME_LIMITS.map(

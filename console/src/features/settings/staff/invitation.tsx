@@ -1,8 +1,9 @@
 import { LIMITS, type Staff } from '@callmark/contract';
-import { Text } from '@mantine/core';
+import { Button, Text } from '@mantine/core';
 import { CopyField } from '../../../components/display/CopyField';
 import { Dialog } from '../../../components/overlays/Dialog';
 import { useOpenDialog } from '../../../components/overlays/dialogs';
+import { LayerFooter } from '../../../components/overlays/LayerFooter';
 import { toastDone } from '../../../lib/toast';
 import { useT } from './locale';
 
@@ -30,6 +31,9 @@ export function useAnnounceInvitation(): (
           label={t('byHand.label')}
           value={`${document.baseURI}invitation#${new URLSearchParams({ email, code })}`}
         />
+        <LayerFooter>
+          <Button onClick={() => close()}>{t('common.done')}</Button>
+        </LayerFooter>
       </Dialog>
     ));
   };

@@ -4,7 +4,7 @@ import { useCheckWording } from '../../../components/crew/wording';
 import { Facts } from '../../../components/display/Facts';
 import { Notice } from '../../../components/feedback/Notice';
 import { Section } from '../../../components/layout/Section';
-import { useFormat } from '../../../lib/format';
+import { inOneLine, useFormat } from '../../../lib/format';
 import { useT } from '../locale';
 import { useObstacles } from '../obstacles';
 import { ShiftFacts } from './ShiftFacts';
@@ -52,10 +52,7 @@ export function Checks({
               t('checks.applied'),
               kind === 'application' && format.relative(application.createdAt),
             ],
-            [
-              t('checks.week'),
-              [format.hours(weekHours), limit].filter(Boolean).join(' · '),
-            ],
+            [t('checks.week'), inOneLine(format.hours(weekHours), limit)],
             [
               crewT('availability'),
               warnings.includes('outside_availability')

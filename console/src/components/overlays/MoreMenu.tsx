@@ -1,6 +1,6 @@
 import { ActionIcon, Menu } from '@mantine/core';
 import { Ellipsis, type LucideIcon } from 'lucide-react';
-import { useT } from './locale';
+import { useT } from '../locale';
 
 interface Choice {
   label: string;
