@@ -4,16 +4,13 @@ import {
   dayOf,
   endpoints,
 } from '@callmark/contract';
-import { serveConsole } from '../../server/src/platform/http/console';
 import { inMinutes } from '../../server/test/actors';
 import { addEvent, addVenue } from '../../server/test/events';
-import { startTestServer } from '../../server/test/harness';
 import {
   addQualification,
   invite,
   recordCheck,
 } from '../../server/test/staffing';
-import { CONSOLE_BUILD } from './support/build';
 import { expect, test } from './support/fixtures';
 
 const inDays = days => addDays(dayOf(Date.now(), 'Europe/London'), days);
@@ -96,6 +93,7 @@ test('a booker adds, finds, edits and deactivates a person, and takes them on ag
 test('with no mail set up, inviting many shows the codes, and leaves alone those who have joined', async ({
   page,
   server,
+  mailless,
   agency,
   signIn,
 }) => {
@@ -103,31 +101,22 @@ test('with no mail set up, inviting many shows the codes, and leaves alone those
   await agency.addTalent();
   const { email } = await invite(agency, { firstName: 'Ana' });
   await invite(agency, { firstName: 'Ben' });
-  const mailless = await startTestServer({
-    env: server.shared,
-    console: serveConsole(CONSOLE_BUILD, { PUBLIC_URL: 'http://127.0.0.1' }),
-  });
-  try {
-    await page.goto(`${mailless.url}/console/people`);
-    await page.getByRole('checkbox', { name: 'Select all' }).check();
-    await press(page, 'Invite again');
-    const codes = page.getByRole('dialog', { name: 'Give each person' });
-    const code = await codes
-      .getByRole('row', { name: 'Ana' })
-      .getByRole('cell')
-      .last()
-      .innerText();
-    expect(
-      await server.guest.call(endpoints.setPassword, {
-        body: { email, code, password: crypto.randomUUID() },
-      }),
-    ).toMatchObject({ profile: { status: 'active' } });
-    await press(codes, 'Done');
-    await expect(page.getByRole('dialog')).toContainText('already joined');
-  } finally {
-    await page.close();
-    await mailless.close();
-  }
+  await page.goto(`${mailless}/people`);
+  await page.getByRole('checkbox', { name: 'Select all' }).check();
+  await press(page, 'Invite again');
+  const codes = page.getByRole('dialog', { name: 'Give each person' });
+  const code = await codes
+    .getByRole('row', { name: 'Ana' })
+    .getByRole('cell')
+    .last()
+    .innerText();
+  expect(
+    await server.guest.call(endpoints.setPassword, {
+      body: { email, code, password: crypto.randomUUID() },
+    }),
+  ).toMatchObject({ profile: { status: 'active' } });
+  await press(codes, 'Done');
+  await expect(page.getByRole('dialog')).toContainText('already joined');
 });
 
 test('a qualification that is running out is renewed from its holder’s record', async ({

@@ -89,7 +89,7 @@ test('opens a link once signed in, at the agency that is chosen', async ({
   await expect(page.getByRole('banner')).toContainText('Harbour Hospitality');
 });
 
-test('makes staff add an authenticator once an owner requires it, and then asks for its code', async ({
+test('makes staff add an authenticator once an owner requires it, asks for its code, and for another if it is removed', async ({
   page,
   signIn,
 }) => {
@@ -113,6 +113,43 @@ test('makes staff add an authenticator once an owner requires it, and then asks 
     .fill(authenticatorCode(secret, 1));
   await page.keyboard.press('Enter');
   await expect(pagesOf(page)).toHaveCount(7);
+
+  await page.goto('settings/account');
+  await page.getByRole('button', { name: 'Remove authenticator' }).click();
+  await page.getByLabel('Current password').fill(login.password);
+  await page.keyboard.press('Enter');
+  await expect(page.locator('h1')).toHaveText('Add an authenticator');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByLabel('Or enter this key')).not.toHaveValue(secret);
+});
+
+test('with no mail set up, gives the owner a link to pass on, and another when it is lost', async ({
+  page,
+  signIn,
+  mailless,
+}) => {
+  await signIn();
+  const given = page.getByRole('dialog', { name: 'Give Ravi Menon this link' });
+  const link = given.getByLabel('Invitation link');
+  await page.goto(`${mailless}/settings/staff/new`);
+  await page.getByRole('textbox', { name: 'Name' }).fill('Ravi Menon');
+  await page.getByLabel('Email').fill(`${unique()}+office@example.test`);
+  await page.getByRole('button', { name: 'Send invitation' }).click();
+  const lost = await link.inputValue();
+  await given.getByRole('button', { name: 'Done' }).click();
+
+  await page.getByRole('cell', { name: 'Ravi Menon' }).click();
+  await page.getByRole('button', { name: 'Invite again' }).click();
+  await page
+    .getByRole('dialog', { name: 'Invite Ravi Menon again?' })
+    .getByRole('button', { name: 'Invite again' })
+    .click();
+  await expect(link).not.toHaveValue(lost);
+
+  await page.goto(await link.inputValue());
+  await page.getByLabel('New password').fill(NEW_PASSWORD);
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('banner')).toContainText('Ravi Menon');
 });
 
 test('shows each role its own pages, and follows a change of role at once', async ({

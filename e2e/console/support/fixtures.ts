@@ -28,6 +28,8 @@ interface Fixtures {
   colleague: (role?: StaffRole, fields?: Partial<NewStaff>) => Promise<Page>;
   /** Fails the API's calls, or those that match, until the result is called. */
   breakServer: (path?: RegExp) => Promise<() => Promise<void>>;
+  /** The console's address on a second server, which shares the database and has no mail set up. */
+  mailless: string;
   /** Console errors and warnings, which include each violation of the content policy. */
   consoleProblems: string[];
 }
@@ -40,6 +42,9 @@ interface WorkerFixtures {
 
 /** Chromium's own line for each call that a test cuts off. */
 const CUT_OFF = /net::ERR_FAILED/;
+
+const servedConsole = () =>
+  serveConsole(CONSOLE_BUILD, { PUBLIC_URL: 'http://127.0.0.1' });
 
 function giveCookie(context: BrowserContext, { headers, url }: TestStaff) {
   const [name, value] = headers.cookie.split('=');
@@ -60,9 +65,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       const server = await startTestServer({
         mailer: mailbox,
         mailedCode: mail.takeCode,
-        console: serveConsole(CONSOLE_BUILD, {
-          PUBLIC_URL: 'http://127.0.0.1',
-        }),
+        console: servedConsole(),
       });
       await provide(server);
       await server.close();
@@ -113,6 +116,16 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       await page.route(isBroken, route => route.abort());
       return () => page.unroute(isBroken);
     }),
+
+  mailless: async ({ server, page }, provide) => {
+    const second = await startTestServer({
+      env: server.shared,
+      console: servedConsole(),
+    });
+    await provide(`${second.url}/console`);
+    await page.close();
+    await second.close();
+  },
 
   consoleProblems: [
     async ({ context }, provide) => {
