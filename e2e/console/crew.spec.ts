@@ -137,11 +137,12 @@ test('renames and moves an event, adds a day, prints its sheet, and copies and c
   await page.getByRole('link', { name: 'Sign-in sheet' }).click();
   await expect(page.getByRole('row', { name: 'Maya Okafor' })).toBeVisible();
   await page.evaluate(() => {
-    onbeforeprint = () => (document.body.dataset.printed = '');
+    window.print = () => (document.body.dataset.printed = '');
   });
   await press(page, 'Print');
   await expect(page.locator('[data-printed]')).toBeAttached();
-  const paper = (await page.pdf({ format: 'A4' })).toString('latin1');
+  const path = test.info().outputPath('sheet.pdf');
+  const paper = (await page.pdf({ format: 'A4', path })).toString('latin1');
   expect(paper.match(/\/Type \/Page\b/g)).toHaveLength(1);
 
   await page.goto('schedule?view=list&from=2151-07-12');

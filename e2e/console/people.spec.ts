@@ -93,7 +93,7 @@ test('a booker adds, finds, edits and deactivates a person, and takes them on ag
 test('with no mail set up, inviting many shows the codes, and leaves alone those who have joined', async ({
   page,
   server,
-  mailless,
+  startMailless,
   agency,
   signIn,
 }) => {
@@ -101,7 +101,7 @@ test('with no mail set up, inviting many shows the codes, and leaves alone those
   await agency.addTalent();
   const { email } = await invite(agency, { firstName: 'Ana' });
   await invite(agency, { firstName: 'Ben' });
-  await page.goto(`${mailless}/people`);
+  await page.goto(`${await startMailless()}/people`);
   await page.getByRole('checkbox', { name: 'Select all' }).check();
   await press(page, 'Invite again');
   const codes = page.getByRole('dialog', { name: 'Give each person' });

@@ -126,12 +126,12 @@ test('makes staff add an authenticator once an owner requires it, asks for its c
 test('with no mail set up, gives the owner a link to pass on, and another when it is lost', async ({
   page,
   signIn,
-  mailless,
+  startMailless,
 }) => {
   await signIn();
   const given = page.getByRole('dialog', { name: 'Give Ravi Menon this link' });
   const link = given.getByLabel('Invitation link');
-  await page.goto(`${mailless}/settings/staff/new`);
+  await page.goto(`${await startMailless()}/settings/staff/new`);
   await page.getByRole('textbox', { name: 'Name' }).fill('Ravi Menon');
   await page.getByLabel('Email').fill(`${unique()}+office@example.test`);
   await page.getByRole('button', { name: 'Send invitation' }).click();

@@ -28,8 +28,8 @@ interface Fixtures {
   colleague: (role?: StaffRole, fields?: Partial<NewStaff>) => Promise<Page>;
   /** Fails the API's calls, or those that match, until the result is called. */
   breakServer: (path?: RegExp) => Promise<() => Promise<void>>;
-  /** The console's address on a second server, which shares the database and has no mail set up. */
-  mailless: string;
+  /** Starts a second server, with no mail, and gives its console's address. It would take the first one's mail jobs, so call it last. */
+  startMailless: () => Promise<string>;
   /** Console errors and warnings, which include each violation of the content policy. */
   consoleProblems: string[];
 }
@@ -117,14 +117,17 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       return () => page.unroute(isBroken);
     }),
 
-  mailless: async ({ server, page }, provide) => {
-    const second = await startTestServer({
-      env: server.shared,
-      console: servedConsole(),
+  startMailless: async ({ server, page }, provide) => {
+    let second: TestServer | undefined;
+    await provide(async () => {
+      second = await startTestServer({
+        env: server.shared,
+        console: servedConsole(),
+      });
+      return `${second.url}/console`;
     });
-    await provide(`${second.url}/console`);
     await page.close();
-    await second.close();
+    await second?.close();
   },
 
   consoleProblems: [
