@@ -116,6 +116,7 @@ test('renames and moves an event, adds a day, prints its sheet, and copies and c
   await edit('name and client');
   await field(dialog, 'Event name').fill('Dock Festival');
   await field(dialog, 'Client').fill('Port of London');
+  await expect(dialog).toContainText('their crew will be told');
   await press(dialog, 'Save');
   await expect(page.locator('h1')).toHaveText('Dock Festival');
 
@@ -166,6 +167,7 @@ test('renames and moves an event, adds a day, prints its sheet, and copies and c
   );
   expect(await toldOf(maya)).toEqual([
     'booked',
+    'shift_updated',
     'shift_changed',
     'shift_cancelled',
     'booked',

@@ -11,7 +11,12 @@ export function Toasts(): React.JSX.Element {
         components: { Notification: { defaultProps: { closeButtonProps } } },
       }}
     >
-      <Notifications position="top-center" containerWidth={380} limit={3} />
+      <Notifications
+        position="top-center"
+        containerWidth={380}
+        limit={3}
+        data-screen-only
+      />
     </MantineThemeProvider>
   );
 }
