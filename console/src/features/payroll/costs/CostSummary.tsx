@@ -5,7 +5,8 @@ import {
   daysBetween,
   sumDecimals,
 } from '@callmark/contract';
-import { Group, SegmentedControl, Text } from '@mantine/core';
+import { Group, SegmentedControl, Skeleton, Text } from '@mantine/core';
+import { useDeferredValue } from 'react';
 import { Card } from '../../../components/layout/Card';
 import { useFilters } from '../../../lib/filters';
 import { useFormat } from '../../../lib/format';
@@ -42,6 +43,8 @@ export function CostSummary({ by, rows }: CostSummaryProps): React.JSX.Element {
   const words = usePayrollT();
   const format = useFormat();
   const [{ measure = 'total' }, setFilters] = useFilters(costFilters);
+  // The chart takes longer to draw than all the figures, which are painted first.
+  const isPainted = useDeferredValue(true, false);
   const sumOf = (
     name: 'total' | 'wages' | 'expenses' | 'held' | 'hours',
   ): string => sumDecimals(rows.map(row => row[name]));
@@ -79,13 +82,17 @@ export function CostSummary({ by, rows }: CostSummaryProps): React.JSX.Element {
           onChange={value => setFilters({ measure: value })}
         />
       </Group>
-      <CostChart
-        title={t(`title.${by}`)}
-        bars={bars}
-        measure={measure}
-        isRanking={isRanking}
-        height={height}
-      />
+      {isPainted ? (
+        <CostChart
+          title={t(`title.${by}`)}
+          bars={bars}
+          measure={measure}
+          isRanking={isRanking}
+          height={height}
+        />
+      ) : (
+        <Skeleton h={height} aria-busy />
+      )}
       <Text size="xs" c="dimmed">
         {bars.length < rows.length && t('largest', { count: bars.length })}{' '}
         {t('counts')}
