@@ -1,7 +1,6 @@
 import type { AgencyEvent } from '@callmark/contract';
 import { api } from '../../../api';
 import { Loaded } from '../../../components/feedback/Loaded';
-import { Notice } from '../../../components/feedback/Notice';
 import { useApiForm } from '../../../components/forms/api-form';
 import { Form } from '../../../components/forms/Form';
 import { RouteDrawer } from '../../../components/overlays/RouteDrawer';
@@ -40,11 +39,6 @@ function EventForm({
   return (
     <Form form={form}>
       <EventFields inputs={form.getInputProps} />
-      {form.values.name !== name && (
-        <Notice tone="info" role="status">
-          {t('tellsName')}
-        </Notice>
-      )}
     </Form>
   );
 }

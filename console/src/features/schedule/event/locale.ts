@@ -19,8 +19,6 @@ export const useT = defineTexts({
     appliesTo_one: 'For the 1 shift that has not ended',
     appliesTo_other: 'For the {{count, number}} shifts that have not ended',
     onlyChanged: 'Only what you change here is changed on the shifts.',
-    tellsName:
-      'Shifts that carry the old name are renamed too, and their crew will be told.',
     tellsCrew: 'Everyone booked on them will be told.',
     tellsAll:
       'Their crew and applicants will be told, and asked to accept the new venue.',
@@ -43,8 +41,6 @@ export const useT = defineTexts({
     appliesTo_one: 'Para el único turno que no ha terminado',
     appliesTo_other: 'Para los {{count, number}} turnos que no han terminado',
     onlyChanged: 'En los turnos solo cambia lo que cambies aquí.',
-    tellsName:
-      'Los turnos que llevan el nombre anterior también cambian, y se avisará a quienes tengan reserva.',
     tellsCrew: 'Se avisará a todas las personas con reserva.',
     tellsAll:
       'Se avisará al equipo y a quienes los han solicitado, y se les pedirá que acepten el nuevo recinto.',
