@@ -22,7 +22,14 @@ export const selectOtherAgency = createSelector(
   ],
   (other, email): OtherAgency | null =>
     other?.standing === 'locked' && other.email !== email
-      ? { ...other, name: null, booked: [], unread: 0, unsent: 0 }
+      ? {
+          ...other,
+          name: null,
+          language: null,
+          booked: [],
+          unread: 0,
+          unsent: 0,
+        }
       : other,
 );
 

@@ -2,6 +2,7 @@ import type { Language } from '@callmark/contract';
 import type { ThemeChoice } from '../../themes/theme';
 import type { RootState } from '../store/store';
 import type { Filters } from '../types/filters';
+import { selectOtherAgency } from './agencies';
 
 export const selectThemeChoice = (state: RootState): ThemeChoice =>
   state.preferences.theme;
@@ -20,7 +21,7 @@ export function selectChosenLanguage(state: RootState): Language | null {
 
 export const selectLanguage = (state: RootState): Language =>
   selectChosenLanguage(state) ??
-  state.agencies.other?.language ??
+  selectOtherAgency(state)?.language ??
   state.phone.language;
 
 export const selectAgencySlug = (state: RootState): string =>

@@ -7,6 +7,7 @@ export const endedSessionSchema = z.object({
   talentId: z.string(),
   personName: z.string(),
   agencyName: z.string(),
+  agencySlug: z.string().optional(),
   timezone: z.string(),
   language: z.enum(LANGUAGES).nullable(),
   hasPassword: z.boolean(),

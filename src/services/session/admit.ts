@@ -60,7 +60,7 @@ function placeFor(
   }
   const held = [here.profile, there.profile];
   const sameAgency = held.some(each => each?.agencyId === agencyId);
-  if (!here.profile) {
+  if (!here.profile && there.profile) {
     return sameAgency ? 'alreadyHere' : 'here';
   }
   if (sameAgency || !held.some(each => each?.email === email)) {

@@ -49,6 +49,7 @@ export function describeEnding(
       talentId: profile.id,
       personName: `${profile.firstName} ${profile.lastName}`.trim(),
       agencyName: agency.name,
+      agencySlug: agency.slug,
       timezone: agency.timezone,
       language: selectChosenLanguage(state),
       hasPassword: profile.hasPassword,

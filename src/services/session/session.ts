@@ -10,7 +10,8 @@ import { preferencesChanged } from '../../redux/reducers/preferences';
 import { signInShown } from '../../redux/reducers/session';
 import { selectOtherAgency, selectSlot } from '../../redux/selectors/agencies';
 import { selectLanguage } from '../../redux/selectors/preferences';
-import { RefusalError } from '../api/errors';
+import { selectEndedSession } from '../../redux/selectors/session';
+import { isRefusal, RefusalError } from '../api/errors';
 import type { BodyInput } from '../commands/body-input';
 import type { Context } from '../context';
 import type { Slots } from '../slots/slots';
@@ -53,8 +54,21 @@ export function createSession(
   const enter = (result: SignInResult, endedOthers = false): Promise<void> =>
     serially(() => admit(context, shared, result, endedOthers));
 
+  /** The server prefers an open account, so one that the screen says is closed is asked for by name first. */
+  function logIn(body: BodyInput<'login'>): Promise<SignInResult> {
+    const at = (agency = body.agency): Promise<SignInResult> =>
+      api.call(endpoints.login, { body: { ...body, agency } });
+    const ended = selectEndedSession(store.getState());
+    if (body.agency || ended?.cause !== 'closed' || !ended.agencySlug) {
+      return at();
+    }
+    return at(ended.agencySlug).catch(error =>
+      isRefusal(error, 'bad_credentials') ? at() : Promise.reject(error),
+    );
+  }
+
   return {
-    signIn: body => api.call(endpoints.login, { body }).then(enter),
+    signIn: body => logIn(body).then(enter),
     setPassword: async body =>
       enter(await api.call(endpoints.setPassword, { body }), true),
     backToSignIn: () => store.dispatch(signInShown()),
