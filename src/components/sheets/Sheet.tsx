@@ -7,6 +7,7 @@ import {
   Platform,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -35,8 +36,9 @@ function Panel({ title, onClose, children }: SheetProps): React.JSX.Element {
   const { top, bottom } = useSafeAreaInsets();
   const offset = useEntrance(DRAG_TO_CLOSE);
   // Android measures the keyboard only in the activity's window, and a sheet has
-  // its own. So the sheet rises to the top, where no keyboard covers its fields.
+  // its own. So the sheet rises to the top, with room to scroll clear of any keyboard.
   const [raised, setRaised] = useState(false);
+  const { height } = useWindowDimensions();
   const drag = usePanGesture({
     runOnJS: true,
     activeOffsetY: space.sm,
@@ -82,7 +84,7 @@ function Panel({ title, onClose, children }: SheetProps): React.JSX.Element {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.body,
-          { paddingBottom: bottom + space.lg },
+          { paddingBottom: raised ? height / 2 : bottom + space.lg },
         ]}
       >
         {children}

@@ -6,7 +6,6 @@ import {
   Camera,
   type CameraPhotoOutput,
   CommonResolutions,
-  type Photo,
   usePhotoOutput,
 } from 'react-native-vision-camera';
 import type { CameraProps } from '../camera';
@@ -14,17 +13,9 @@ import type { TemporaryFile } from '../files';
 import { adopt, inMemory } from './files';
 import { isInBackground, lifecycle } from './lifecycle';
 import { photoSize } from './logic/photo-size';
+import { unmirrored } from './logic/unmirrored';
 
 const QUALITY_PERCENT = Math.round(LIMITS.photoQuality * 100);
-
-/** The front camera mirrors its viewfinder, and with it the photo. */
-async function uprightImage(photo: Photo): Promise<Image> {
-  const { isMirrored } = photo;
-  const image = await photo.toImageAsync().finally(() => photo.dispose());
-  return isMirrored
-    ? image.mirrorHorizontallyAsync().finally(() => image.dispose())
-    : image;
-}
 
 async function fileOf(image: Image): Promise<TemporaryFile> {
   try {
@@ -37,7 +28,7 @@ async function fileOf(image: Image): Promise<TemporaryFile> {
 }
 
 async function capture(output: CameraPhotoOutput): Promise<TemporaryFile> {
-  const image = await uprightImage(await output.capturePhoto({}, {}));
+  const image = await unmirrored(await output.capturePhoto({}, {}));
   try {
     const { width, height } = photoSize(image);
     const resized = await image.resizeAsync(width, height);
