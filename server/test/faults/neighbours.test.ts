@@ -3,6 +3,7 @@ import { agencyEndpoints, endpoints } from '@callmark/contract';
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
 import { lockPayroll } from '../../src/features/payments/add-payments';
+import { inMinutes } from '../actors';
 import { cancelShift, hoursAhead } from '../bookings';
 import { it } from '../fixtures';
 import { SMALL_POOL, startTestServer } from '../harness';
@@ -80,6 +81,37 @@ it('serves other shifts while check-ins and applications wait for shifts that ar
     return { waiting: sent };
   });
   expect(await waiting).toEqual({ ok: 21, already_applied: 19 });
+});
+
+it('takes a check-in while refused, second and closing clockings wait for the agency', async ({
+  server,
+  agency,
+  talent,
+}) => {
+  const { shift } = await agency.addBooking(talent);
+  const { shift: distant } = await agency.addBooking(talent, hoursAhead(48));
+  await talent.checkIn(shift, { at: inMinutes(-1) });
+  const departure = { at: inMinutes(0) };
+  const cases = [
+    ['shifts', () => talent.checkIn(distant), 'outside_window'],
+    ['shifts', () => talent.checkIn(shift), 'ok'],
+    ['attendance', () => talent.checkOut(shift, departure), 'ok'],
+  ] as const;
+
+  for (const [table, clock, outcome] of cases) {
+    const arrive = await prepareArrival(server, agency);
+    const column = table === 'shifts' ? sql`id` : sql`shift_id`;
+    const { waiting } = await server.context.db.transaction(async tx => {
+      await tx.execute(
+        sql`select from ${sql.identifier(table)} where ${column} in ${[shift.id, distant.id]} for update`,
+      );
+      const sent = race(2, clock);
+      await untilLockWaits(server, 2);
+      await arrive();
+      return { waiting: sent };
+    });
+    expect(await waiting).toEqual({ [outcome]: 2 });
+  }
 });
 
 it('takes a check-in while every ordinary connection is in use', async ({

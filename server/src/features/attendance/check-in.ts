@@ -16,6 +16,7 @@ import { requireOwnFiles } from '../media/own-files';
 import { NAMED_SHIFT } from '../shifts/records';
 import { shifts } from '../shifts/tables';
 import { type Clocking, createFactsLoader, MAY_CHECK_IN } from './facts';
+import { type NoWaiting, stopIfNoWaiting } from './may-wait';
 import { attendanceJson } from './records';
 import { storeAndRefuse } from './refused';
 import { keepSecondClocking } from './second-clocking';
@@ -40,19 +41,12 @@ const COLUMNS = [
 type Arrival = Pick<typeof attendance.$inferSelect, (typeof COLUMNS)[number]> &
   Pick<Shift, 'termsVersion'>;
 
-/** The agency is changing the shift or the booking at this moment. */
-export class BookingLocked extends Error {}
-
 /**
  * A whole crew checks in at once, so there is no transaction, and no lock that
  * one check-in could hold against another. The write only makes sure that the
- * booking still stands, on the terms that were read. With `skipLocked` it throws
- * `BookingLocked` where it might have to wait for that.
+ * booking still stands, on the terms that were read.
  */
-export function createCheckIn(
-  db: Database,
-  options?: { skipLocked: true },
-): Clocking {
+export function createCheckIn(db: Database, options?: NoWaiting): Clocking {
   const loadFacts = createFactsLoader(db);
   const stillBooked = exists(
     db
@@ -84,6 +78,7 @@ export function createCheckIn(
     const attempt = { ...body, kind: 'check_in', distanceM } as const;
     if (stored) {
       if (stored.checkInAt !== body.at && stored.id !== body.id) {
+        stopIfNoWaiting(options);
         await keepSecondClocking(db, caller, attempt);
       }
       return stored;
@@ -91,6 +86,7 @@ export function createCheckIn(
     await requireOwnFiles(db, caller, [body.photoKey], 'photo');
     const cause = whyNotCheckIn({ shift, agency, booked }, body.at, now);
     if (cause || !body.photoKey) {
+      stopIfNoWaiting(options);
       return storeAndRefuse(db, caller, attempt, cause ?? 'photo_lost');
     }
     const [made] = await insert.execute({
@@ -110,11 +106,12 @@ export function createCheckIn(
         ? [...flagReasons, 'clock']
         : flagReasons,
     } satisfies Arrival);
-    if (!made && options?.skipLocked) {
-      throw new BookingLocked();
+    if (made) {
+      return made.record;
     }
+    stopIfNoWaiting(options);
     // Another call changed the facts between the read and the write, so read them again.
-    return made?.record ?? checkIn({ caller, body });
+    return checkIn({ caller, body });
   };
 
   return call =>

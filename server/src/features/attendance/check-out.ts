@@ -11,6 +11,7 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../../platform/db/database';
 import { requireOwnFiles } from '../media/own-files';
 import { type Clocking, createFactsLoader } from './facts';
+import { type NoWaiting, stopIfNoWaiting } from './may-wait';
 import { attendanceJson } from './records';
 import { storeAndRefuse } from './refused';
 import { keepSecondClocking } from './second-clocking';
@@ -34,8 +35,18 @@ type Departure = Pick<
   'id' | (typeof COLUMNS)[number]
 >;
 
-export function createCheckOut(db: Database): Clocking {
+export function createCheckOut(db: Database, options?: NoWaiting): Clocking {
   const loadFacts = createFactsLoader(db);
+  const stillOpen = db
+    .select({ id: attendance.id })
+    .from(attendance)
+    .where(
+      and(
+        eq(attendance.id, sql.placeholder('id')),
+        isNull(attendance.checkOutAt),
+      ),
+    )
+    .for('no key update', options);
   const update = db
     .update(attendance)
     .set(
@@ -43,12 +54,7 @@ export function createCheckOut(db: Database): Clocking {
         COLUMNS.map(name => [name, sql`${sql.placeholder(name)}`]),
       ),
     )
-    .where(
-      and(
-        eq(attendance.id, sql.placeholder('id')),
-        isNull(attendance.checkOutAt),
-      ),
-    )
+    .where(eq(attendance.id, stillOpen))
     .returning({ record: attendanceJson })
     .prepare('check_out');
 
@@ -60,6 +66,7 @@ export function createCheckOut(db: Database): Clocking {
     const attempt = { ...body, kind: 'check_out', distanceM } as const;
     if (stored?.checkOutAt) {
       if (stored.checkOutAt !== body.at) {
+        stopIfNoWaiting(options);
         await keepSecondClocking(db, caller, attempt);
       }
       return stored;
@@ -67,6 +74,7 @@ export function createCheckOut(db: Database): Clocking {
     await requireOwnFiles(db, caller, [body.photoKey], 'photo');
     const cause = whyNotCheckOut(stored?.checkInAt ?? null, body.at);
     if (cause || !stored) {
+      stopIfNoWaiting(options);
       return storeAndRefuse(db, caller, attempt, cause ?? 'not_checked_in');
     }
     const clockFlags: FlagReason[] = isClockSuspect(body, now) ? ['clock'] : [];
@@ -83,7 +91,11 @@ export function createCheckOut(db: Database): Clocking {
       hours: hoursBetween(stored.checkInAt, body.at),
       flagReasons: [...new Set([...stored.flagReasons, ...clockFlags])],
     } satisfies Departure);
+    if (saved) {
+      return saved.record;
+    }
+    stopIfNoWaiting(options);
     // Another check-out was stored first, so answer with that one.
-    return saved?.record ?? checkOut({ caller, body });
+    return checkOut({ caller, body });
   };
 }

@@ -1,10 +1,12 @@
 import type { Context } from '../../platform/context';
-import { BookingLocked, createCheckIn } from './check-in';
+import type { Database } from '../../platform/db/database';
+import { createCheckIn } from './check-in';
 import { createCheckOut } from './check-out';
 import type { Clocking } from './facts';
+import { MayWait, type NoWaiting } from './may-wait';
 
 /**
- * Both run on the reserved connections. A check-in that must wait for its own shift does so
+ * Both run on the reserved connections. One that may have to wait for its own shift does so
  * on another. Neither waits for its timesheet, which a refused attempt changes too.
  */
 export function createClockings({
@@ -13,27 +15,24 @@ export function createClockings({
   admission,
   pricer,
 }: Context): Record<'checkIn' | 'checkOut', Clocking> {
-  const onReserved =
-    (clock: Clocking): Clocking =>
-    call =>
-      admission.clockings.run(call.caller.agency.id, () => clock(call));
-  const thenPriced =
-    (clock: Clocking): Clocking =>
-    call =>
-      clock(call).finally(() => pricer.add(call.caller));
+  function admitted(
+    create: (db: Database, options?: NoWaiting) => Clocking,
+  ): Clocking {
+    const atOnce = create(reserved.db, { skipLocked: true });
+    const afterWaiting = create(db);
+    return call =>
+      admission.clockings
+        .run(call.caller.agency.id, () => atOnce(call))
+        .catch((error: unknown) =>
+          error instanceof MayWait
+            ? admission.write(call.caller, () => afterWaiting(call))
+            : Promise.reject(error),
+        )
+        .finally(() => pricer.add(call.caller));
+  }
 
-  const checkInAtOnce = onReserved(
-    createCheckIn(reserved.db, { skipLocked: true }),
-  );
-  const checkInAfterWaiting = createCheckIn(db);
   return {
-    checkIn: thenPriced(call =>
-      checkInAtOnce(call).catch((error: unknown) =>
-        error instanceof BookingLocked
-          ? admission.write(call.caller, () => checkInAfterWaiting(call))
-          : Promise.reject(error),
-      ),
-    ),
-    checkOut: thenPriced(onReserved(createCheckOut(reserved.db))),
+    checkIn: admitted(createCheckIn),
+    checkOut: admitted(createCheckOut),
   };
 }
