@@ -33,6 +33,12 @@ const stopAfterFirstPage = (app, answer) =>
 
 const BUSY = { ...refusal('sync_busy'), headers: { 'retry-after': '7' } };
 
+async function signInWhileBusy(app, talent) {
+  const admit = app.intercept('GET /sync', () => BUSY);
+  await app.signIn(talent);
+  admit();
+}
+
 it('keeps each page, with bookings first, and goes on from a failed one after a relaunch', async ({
   newApp: app,
   talent,
@@ -54,15 +60,25 @@ it('comes back when the server says, plus a little, and calls that no failure', 
   newApp: app,
   talent,
 }) => {
-  const admit = app.intercept('GET /sync', () => BUSY);
-  await app.signIn(talent);
-  admit();
+  await signInWhileBusy(app, talent);
   await app.sync.refresh();
   await app.pass(7000);
   expect(app.count('GET /sync')).toBe(1);
   expect(app.select(selectSyncFailed)).toBe(false);
 
   await app.pass(1000);
+  expect(app.select(selectLastSyncedAt)).not.toBeNull();
+});
+
+it('comes back in a background run, though its timer was stopped', async ({
+  newApp: app,
+  talent,
+}) => {
+  await signInWhileBusy(app, talent);
+  app.phone.moveTo('background');
+  app.clock.jump(60_000);
+  await app.phone.runInBackground();
+
   expect(app.select(selectLastSyncedAt)).not.toBeNull();
 });
 

@@ -29,19 +29,21 @@ export function createSync(
   const comeBack = createTimer(clock);
   let failures = 0;
   let changesWanted = false;
-  /** The server has no room for a full sync just now. Changes may still be read. */
-  let turnedAway = false;
+  /** The server has no room for a full sync until then. Changes may still be read. */
+  let comeBackAt = 0;
 
   const cache = (): CacheState => store.getState().cache;
+  /** Judged by the clock, since Android stops timers in the background. */
+  const isTurnedAway = (): boolean => clock.now() < comeBackAt;
 
   async function readPages(): Promise<void> {
-    const isDue = cache().asOf ? changesWanted : !turnedAway;
+    const isDue = cache().asOf ? changesWanted : !isTurnedAway();
     changesWanted = false;
     if (isDue) {
       await readFirstPages(context);
     }
     let [page] = cache().pendingPages;
-    while (page && !turnedAway) {
+    while (page && !isTurnedAway()) {
       await readPendingPage(context, page);
       // News must not wait for the last page. The run that reads it goes on from here.
       [page] = changesWanted ? [] : cache().pendingPages;
@@ -60,9 +62,10 @@ export function createSync(
     if (!(error instanceof RefusalError && error.retryAfterS)) {
       throw error;
     }
-    turnedAway = true;
-    comeBack.set((error.retryAfterS + clock.random()) * 1000, () => {
-      turnedAway = false;
+    const waitMs = (error.retryAfterS + clock.random()) * 1000;
+    comeBackAt = clock.now() + waitMs;
+    comeBack.set(waitMs, () => {
+      comeBackAt = 0;
       void run();
     });
   }
@@ -102,7 +105,7 @@ export function createSync(
     stop() {
       retry.cancel();
       comeBack.cancel();
-      turnedAway = false;
+      comeBackAt = 0;
     },
   };
 }
