@@ -163,16 +163,18 @@ export function createSessionManager(
     );
   }
 
-  /** A second agency follows the choice that was made for the first. */
-  function chooseLock(): void {
+  /** Saves a new session's tokens. A second agency follows the choice of lock that was made for the first. */
+  async function keepWithLock(tokens: Tokens): Promise<void> {
     const state = store.getState();
     const enrolled = selectBiometry(state) !== null;
-    const wanted = isGated() || Boolean(selectOtherAgency(state)?.locks);
-    // iOS hides the enrolment during a lockout, so the offer waits for its return.
-    const offered = wanted
-      ? !enrolled
-      : enrolled && !selectHasOtherAgency(state);
-    store.dispatch(unlockSet({ enabled: enrolled && wanted, offered }));
+    const enabled = isGated() || Boolean(selectOtherAgency(state)?.locks);
+    const offered = !enabled && enrolled && !selectHasOtherAgency(state);
+    store.dispatch(unlockSet({ enabled, offered }));
+    // iOS hides the enrolment during a lockout, so only the vault's refusal shows that it has gone.
+    if (!(await keep(tokens)) && enabled && !enrolled) {
+      store.dispatch(unlockSet({ enabled: false, offered: true }));
+      await keep(tokens);
+    }
   }
 
   return {
@@ -215,9 +217,8 @@ export function createSessionManager(
       close();
       await Promise.all([load({ agency, profile }), readBiometry()]);
 
-      chooseLock();
       const tokens = { accessToken, refreshToken };
-      await keep(tokens);
+      await keepWithLock(tokens);
       if (isCurrentUser(store, profile.id)) {
         open(tokens);
         store.dispatch(sessionOpened());

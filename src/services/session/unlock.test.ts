@@ -112,15 +112,33 @@ it('ends the session that the password replaces, whose tokens it could not read'
   expect(app.phone.prompts).toBe(0);
 });
 
-it('is offered again once a lockout that hid the enrolment is over', async ({
+it('stays on through a lockout that hides the enrolment', async ({
   app,
   talent,
 }) => {
   await launchLocked(app);
   app.phone.biometry = null;
   await app.signIn(talent);
+  await app.relaunch();
+  expect(app.select(selectSessionStatus)).toBe('locked');
+  expect(app.phone.vault.gated).toBe(true);
+});
+
+it('goes off once the enrolment has gone, and is offered when one returns', async ({
+  app,
+  talent,
+}) => {
+  await launchLocked(app);
+  app.phone.biometry = null;
+  const { save } = app.device.vault;
+  app.device.vault.save = (tokens, options) =>
+    options.gated
+      ? Promise.reject(new Error('None enrolled'))
+      : save(tokens, options);
+  await app.signIn(talent);
   expect(app.select(selectUnlockEnabled)).toBe(false);
   expect(app.select(selectUnlockOffered)).toBe(false);
+  expect(app.phone.vault.gated).toBe(false);
 
   app.phone.biometry = 'face';
   app.phone.moveTo('foreground');
