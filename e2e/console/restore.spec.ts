@@ -23,7 +23,7 @@ test('records a period that a restore lost, and then pays only the person who wa
     page.getByText('Choose the day on which you paid.'),
   ).toBeVisible();
   await page.getByLabel('Paid on').click();
-  await page.locator('[data-today]').click();
+  await page.locator('[aria-current=date]').click();
   await page
     .getByRole('combobox', { name: 'Anyone whom you did not pay' })
     .fill('0002');
