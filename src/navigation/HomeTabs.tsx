@@ -11,6 +11,7 @@ import { PayScreen } from '../screens/pay/PayScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { OpenScreen } from '../screens/shifts/OpenScreen';
 import { ShiftsScreen } from '../screens/shifts/ShiftsScreen';
+import { isAboutRefusal } from '../services/background/refusal-notification';
 import type { ScreenProps, TabRoutes } from '../types/routes';
 import { TabBar } from './TabBar';
 
@@ -26,13 +27,14 @@ export function HomeTabs({
   const { inbox } = useServices();
   useEffect(
     () =>
-      inbox.onTap(({ id, shiftId }) => {
+      inbox.onTap(tapped => {
+        const { id, shiftId } = tapped;
         // News is shown under the id that it has in the inbox.
         inbox.markRead([id]);
         if (shiftId) {
           navigation.navigate('Shift', { id: shiftId });
         } else {
-          navigation.navigate('Inbox');
+          navigation.navigate(isAboutRefusal(tapped) ? 'Outbox' : 'Inbox');
         }
       }),
     [inbox, navigation],

@@ -66,7 +66,10 @@ export function createEngine(
   const reminders = createReminders(context);
   const drafts = createDrafts(context);
   const outboxStorage = createOutboxStorage(context);
-  const sender = createOutboxSender(context, outboxStorage, sync.refresh);
+  const sender = createOutboxSender(context, outboxStorage, () => {
+    background.onRefused();
+    void sync.refresh();
+  });
   const inbox = createInbox(context, sync);
   const background = createBackground(context, {
     sender,

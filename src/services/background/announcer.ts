@@ -1,5 +1,6 @@
 import { DAY_MS, NEWS, toMs } from '@callmark/contract';
 import pLimit from 'p-limit';
+import type { LocalNotification } from '../../device/local-notifications';
 import { translatorFor } from '../../i18n/i18n';
 import { selectIsShown, selectSlot } from '../../redux/selectors/agencies';
 import { selectNotificationPermission } from '../../redux/selectors/alerts';
@@ -9,6 +10,7 @@ import { selectProfile } from '../../redux/selectors/session';
 import type { Context } from '../context';
 import { isCurrentUser, requireAccount } from '../session/signed-in';
 import { notificationsFor } from './news-notifications';
+import { refusalNotification } from './refusal-notification';
 
 const IDS_KEPT = 5 * NEWS.count;
 
@@ -16,6 +18,8 @@ const IDS_KEPT = 5 * NEWS.count;
 interface Announcer {
   /** Takes ids, the newest first. By default they are those of the unread news in the cache. */
   announce: (ids?: string[]) => Promise<void>;
+  /** Says that work was refused, if the app is in the background. */
+  announceRefusal: () => Promise<void>;
   forget: (userId: string) => Promise<void>;
 }
 
@@ -48,14 +52,13 @@ export function createAnnouncer({
     return announced.get(userId) ?? [];
   }
 
-  async function show(ids: string[]): Promise<void> {
+  async function show(notifications: LocalNotification[]): Promise<void> {
     const state = store.getState();
     if (selectNotificationPermission(state) !== 'granted') {
       return;
     }
     const channel = translatorFor(selectLanguage(state))('inbox.news.channel');
-    const account = requireAccount(store);
-    for (const each of notificationsFor(ids, state, account, clock.now())) {
+    for (const each of notifications) {
       await device.notifications.show(selectSlot(state), each, channel);
     }
   }
@@ -76,12 +79,22 @@ export function createAnnouncer({
         }
         // Shown before it is noted, since news that is repeated does less harm than news that is lost.
         if (unseen) {
-          await show(fresh);
+          const account = requireAccount(store);
+          await show(
+            notificationsFor(fresh, store.getState(), account, clock.now()),
+          );
         }
         const after = [...before, ...fresh].slice(-IDS_KEPT);
         announced.set(userId, after);
         await device.storage.setItem(keyOf(userId), after.join('\n'));
       }).catch(report);
+    },
+
+    async announceRefusal() {
+      if (device.lifecycle.isInBackground()) {
+        const notification = refusalNotification(store.getState(), clock.now());
+        await show([notification]).catch(report);
+      }
     },
 
     forget: userId =>

@@ -106,6 +106,25 @@ it("leaves an open form's photo alone, and shares the upload that the screen beg
   expect([...app.phone.keptFiles.keys()]).toEqual([name]);
 });
 
+it('announces a refusal once, unless it came on the screen', async ({
+  app,
+  agency,
+}) => {
+  await checkIn(app, await agency.addShift());
+  await app.idle();
+  await app.setOnline(false);
+  await checkIn(app, await agency.addShift());
+  expect(app.phone.shownNotifications).toEqual([]);
+
+  await app.runClosed(() => app.phone.setOnline(true));
+  expect(app.phone.shownNotifications.splice(0)).toMatchObject([
+    { title: 'Something you sent was not accepted', shiftId: null },
+  ]);
+  await app.runClosed();
+  expect(app.phone.shownNotifications).toEqual([]);
+  expect(app.select(selectOutbox).filter(each => each.refusal)).toHaveLength(2);
+});
+
 describe('with the biometric lock on', () => {
   async function lock(app: RunningApp) {
     app.phone.biometry = 'face';

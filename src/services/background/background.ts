@@ -20,6 +20,7 @@ interface Background {
    */
   run: () => Promise<void>;
   onSessionOpened: () => void;
+  onRefused: () => void;
   /** Gets ready for a run. Call it after each sync. */
   prepare: () => Promise<void>;
   /** Follows news, the lock and signing out. Returns a function that stops it. */
@@ -42,6 +43,7 @@ export function createBackground(
   const { api, store, flush, report } = context;
   const announcer = createAnnouncer(context);
   const token = createBackgroundToken(context);
+  let refusalShown = Promise.resolve();
 
   async function fetchNews(): Promise<void> {
     if (api.tokens()) {
@@ -54,6 +56,10 @@ export function createBackground(
 
   return {
     onSessionOpened: token.outdate,
+
+    onRefused() {
+      refusalShown = announcer.announceRefusal();
+    },
 
     async run() {
       const userId = selectUserId(store.getState());
@@ -68,7 +74,7 @@ export function createBackground(
         fetchNews().catch(report).then(updateReminders),
       ]);
       await sender.settled();
-      await Promise.all([updateReminders(), flush()]);
+      await Promise.all([updateReminders(), flush(), refusalShown]);
     },
 
     async prepare() {

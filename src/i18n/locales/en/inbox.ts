@@ -12,6 +12,8 @@ export const inbox = {
     many: 'You have {{total}} updates about your shifts.',
     locked: 'You have news',
     unlock: 'Unlock Callmark to read it.',
+    refused: 'Something you sent was not accepted',
+    seeWhy: 'Open Callmark to see why.',
   },
   reminders: {
     title: 'Turn on shift reminders',

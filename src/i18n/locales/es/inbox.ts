@@ -12,6 +12,8 @@ export const inbox = {
     many: 'Tienes {{total}} novedades sobre tus turnos.',
     locked: 'Tienes novedades',
     unlock: 'Desbloquea Callmark para leerlas.',
+    refused: 'No se ha aceptado algo que enviaste',
+    seeWhy: 'Abre Callmark para ver el motivo.',
   },
   reminders: {
     title: 'Activa los recordatorios',
