@@ -15,7 +15,8 @@ test('a full phone keeps what was typed, and a closed app sends it and announces
   await page.getByLabel('Amount').fill('12.50');
   await expect(page.getByRole('button', { name: 'remove' })).toBeVisible();
   await press('Save');
-  await expect(page.getByText(/Free some space/)).toBeVisible();
+  await expect(page.getByText(/^Your draft could not be saved/)).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText('Free some space');
 
   await phone.set({ storageFull: false });
   await press('Save');

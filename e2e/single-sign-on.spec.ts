@@ -1,6 +1,7 @@
 import { agencyEndpoints } from '@callmark/contract';
 import type { Page } from '@playwright/test';
 import {
+  detailsOf,
   LINKED_PERSON,
   type ProviderPerson,
   UNLINKED_PERSON,
@@ -14,7 +15,9 @@ const test = base.extend({
   async agency({ agency, server }, provide) {
     const provider = await startLocalProvider(server.url);
     await setSsoProvider(server.context.db, agency.id, provider);
-    await agency.call(agencyEndpoints.addTalent, { body: LINKED_PERSON });
+    await agency.call(agencyEndpoints.addTalent, {
+      body: detailsOf(LINKED_PERSON),
+    });
     await provide(agency);
     await provider.close();
   },
