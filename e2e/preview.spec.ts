@@ -7,10 +7,14 @@ import { expectAccessible } from './support/looks';
 test.slow();
 test.use({ viewport: { width: 1280, height: 720 } });
 
+/** Vite compiles each interface as it is first asked for. */
+const COMPILED = { timeout: 90_000 };
+
 async function openPreview(page: Page) {
   await page.goto('/');
   const app = page.frameLocator('[title=Phone]');
   const panel = page.getByRole('region', { name: 'Panel' });
+  await expect(app.getByText('Welcome to Callmark')).toBeVisible(COMPILED);
   return {
     app,
     panel,
@@ -26,6 +30,7 @@ async function follow(page: Page, link: Locator) {
     page.context().waitForEvent('page'),
     link.click(),
   ]);
+  await expect(tab.getByRole('heading', { level: 1 })).toBeVisible(COMPILED);
   return tab;
 }
 
@@ -84,6 +89,10 @@ test('the panel answers the phone, which hears of each answer, and opens the con
   await expect(
     app.getByRole('button', { name: /^Check in to/ }).first(),
   ).toBeVisible();
+
+  // News of the sample's shifts could take the place of an answer's banner.
+  await app.getByRole('tab', { name: 'Profile' }).click();
+  await app.getByRole('switch', { name: 'New shift alerts' }).click();
 
   await press('Requests');
   for (const [group, action, news] of [

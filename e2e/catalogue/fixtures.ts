@@ -1,11 +1,13 @@
 import type { Language } from '@callmark/contract';
-import type { Page } from '@playwright/test';
-import { PREVIEW_PATHS } from '../../dev/browser/addresses';
+import { expect, type Page } from '@playwright/test';
+import { BODY_TO_COME, PREVIEW_PATHS } from '../../dev/browser/addresses';
 import { AGENCY, PASSWORD } from '../../dev/sample/people';
 import { test as base } from '../support/fixtures';
 import { translatorFor } from './app-source';
 import { prepareSample, type Sample } from './sample';
 import type { Tour } from './steps';
+
+const SCENE_TIMEOUT_MS = 45_000;
 
 /** Sets the phone's clock, and dates the server's replies to agree with it. */
 async function travelTo(page: Page, moment: number) {
@@ -17,6 +19,9 @@ async function travelTo(page: Page, moment: number) {
     await route.fulfill({ response, headers: { ...response.headers(), date } });
   });
 }
+
+const bodyDrawn = (page: Page) =>
+  expect(page.locator(BODY_TO_COME)).toHaveCount(0);
 
 type Walk = (
   tour: Tour,
@@ -37,7 +42,7 @@ export const test = base.extend<
   ],
   walk: ({ page, phone, sample, consoleProblems, locale }, provide) =>
     provide(async ({ person, agency, scenes }, look) => {
-      test.setTimeout(Object.keys(scenes).length * 30_000);
+      test.setTimeout(Object.keys(scenes).length * SCENE_TIMEOUT_MS);
       const t = translatorFor(locale!.slice(0, 2) as Language);
       await page.emulateMedia({ reducedMotion: 'reduce' });
       await travelTo(page, sample.now);
@@ -45,14 +50,21 @@ export const test = base.extend<
         await phone.launchAs({
           login: { email: person.email, agency, password: PASSWORD },
         });
+        await expect(page.getByRole('tablist').first()).toBeVisible();
+        await bodyDrawn(page);
       }
       for (const [scene, steps] of Object.entries(scenes)) {
-        await test.step(scene, async () => {
-          for (const step of steps) {
-            await step({ page, phone, sample, consoleProblems, t });
-          }
-          await look(scene);
-        });
+        await test.step(
+          scene,
+          async () => {
+            for (const step of steps) {
+              await step({ page, phone, sample, consoleProblems, t });
+              await bodyDrawn(page);
+            }
+            await look(scene);
+          },
+          { timeout: SCENE_TIMEOUT_MS },
+        );
       }
       await page.unrouteAll({ behavior: 'ignoreErrors' });
     }),

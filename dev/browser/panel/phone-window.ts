@@ -1,4 +1,4 @@
-import { PHONE_WINDOW } from '../addresses';
+import { BODY_TO_COME, PHONE_WINDOW } from '../addresses';
 
 function phoneWindow(): Window {
   const frame = document.getElementsByName(
@@ -11,8 +11,12 @@ export function relaunch(): void {
   phoneWindow().location.replace('/');
 }
 
+function shows(selector: string): boolean {
+  return phoneWindow().document.querySelector(selector) !== null;
+}
+
 async function launched(): Promise<void> {
-  while (!phoneWindow().document.querySelector('[data-launched]')) {
+  while (!shows('[data-launched] [role=heading]') || shows(BODY_TO_COME)) {
     await new Promise(requestAnimationFrame);
   }
 }

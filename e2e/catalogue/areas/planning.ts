@@ -3,7 +3,6 @@ import type { ParseKeys } from 'i18next';
 import { LEAD } from '../../../dev/sample/people';
 import {
   back,
-  close,
   fill,
   open,
   press,
@@ -20,7 +19,7 @@ const tapDay =
   async ({ page, t }) => {
     const days = page.getByRole('radio', { name: t(mark, { count: 1 }) });
     await expect(page.getByRole('radiogroup')).toBeVisible();
-    while ((await days.count()) === 0) {
+    for (let turns = 0; turns < 3 && (await days.count()) === 0; turns++) {
       await page.getByRole('button', { name: t('calendar.next') }).click();
     }
     await days.last().click();
@@ -122,6 +121,6 @@ export const unfinished: Tour = {
       see('outbox.refused'),
       see('inbox.others'),
     ],
-    'form-refused': [close, press('outbox.kinds.form')],
+    'form-refused': [relaunch, open('Outbox'), press('outbox.kinds.form')],
   },
 };

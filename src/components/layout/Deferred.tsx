@@ -1,4 +1,5 @@
 import { type ReactNode, startTransition, useEffect, useState } from 'react';
+import { View } from 'react-native';
 
 interface DeferredProps {
   children: ReactNode;
@@ -9,5 +10,5 @@ export function Deferred({ children }: DeferredProps): ReactNode {
   // `useDeferredValue` would mount nested ones all in the same render.
   const [due, setDue] = useState(false);
   useEffect(() => startTransition(() => setDue(true)), []);
-  return due && children;
+  return due ? children : <View aria-busy />;
 }
