@@ -20,7 +20,7 @@ import {
 import { createKeyring } from './session/keyring';
 import { createLogouts } from './session/logouts';
 import { storageOf } from './slots/slot-storage';
-import { createSlots, type Occupant } from './slots/slots';
+import { createSlots, type Occupant, type Slots } from './slots/slots';
 import { createUnsentWork, type UnsentWork } from './unsent/unsent-work';
 
 interface Agencies {
@@ -28,7 +28,8 @@ interface Agencies {
   shown: () => Services;
   onShow: (listener: () => void) => () => void;
   /** Shows the other agency or, where there is none, the sign-in that adds one. It needs no network. */
-  showOther: () => Promise<void>;
+  showOther: () => Promise<unknown>;
+  askBeforeSwitching: Slots['askBeforeSwitching'];
   /** The person has been told which agency they have come to. */
   noteGreeted: () => void;
 }
@@ -89,7 +90,8 @@ export function createServices(device: Device, clock = systemClock): Services {
         agencies: {
           shown: () => slots.shown().services,
           onShow: slots.onShow,
-          showOther: () => slots.show(otherThan(slot)),
+          showOther: () => slots.switchTo(otherThan(slot)),
+          askBeforeSwitching: slots.askBeforeSwitching,
           noteGreeted: () => store.dispatch(agenciesChanged({ arrival: null })),
         },
         store,

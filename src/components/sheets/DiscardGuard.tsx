@@ -1,10 +1,7 @@
-import {
-  type NavigationAction,
-  useNavigation,
-  usePreventRemove,
-} from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../../hooks/useServices';
 import { Button } from '../buttons/Button';
 import { DiscardSheet } from './DiscardSheet';
 
@@ -14,32 +11,50 @@ interface DiscardGuardProps {
   discardDraft?: () => Promise<void>;
 }
 
-/** Asks before the back button, the swipe or Android's back loses what was typed. */
+/** Asks before the back button, the swipe, Android's back or a switch of agency loses what was typed. */
 export function DiscardGuard({
   unsaved,
   discardDraft,
 }: DiscardGuardProps): React.JSX.Element | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
+  const { askBeforeSwitching } = useServices().agencies;
+  const [question, setQuestion] = useState<{
+    answer: (leaves: boolean) => void;
+  } | null>(null);
+
+  usePreventRemove(unsaved, ({ data }) =>
+    setQuestion({
+      answer: leaves => leaves && navigation.dispatch(data.action),
+    }),
+  );
+  useEffect(() => {
+    if (unsaved) {
+      return askBeforeSwitching(
+        () => new Promise(answer => setQuestion({ answer })),
+      );
+    }
+  }, [unsaved, askBeforeSwitching]);
+
+  function close(leaves: boolean): void {
+    question?.answer(leaves);
+    setQuestion(null);
+  }
+
   return (
-    leaving && (
+    question && (
       <DiscardSheet
         onConfirm={() => {
-          navigation.dispatch(leaving);
+          question.answer(true);
           return discardDraft?.();
         }}
-        onClose={() => setLeaving(null)}
+        onClose={() => close(false)}
       >
         {discardDraft && (
           <Button
             variant="tinted"
             label={t('common.draft.keep')}
-            onPress={() => {
-              navigation.dispatch(leaving);
-              setLeaving(null);
-            }}
+            onPress={() => close(true)}
           />
         )}
       </DiscardSheet>

@@ -1,11 +1,11 @@
 import { endpoints } from '@callmark/contract';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { pick } from '../../../test/screens/picker';
 import { profile } from '../../../test/screens/records';
 import { pass, renderApp } from '../../../test/screens/render-app';
 
 async function openDetails() {
-  const { user, server } = await renderApp({
+  const { user, server, phone } = await renderApp({
     at: 'profile/details',
     arrange(world) {
       world.server.profile = {
@@ -17,6 +17,7 @@ async function openDetails() {
   });
   return {
     server,
+    phone,
     fill: (label: string, text: string) =>
       user.paste(screen.getByLabelText(label), text),
     async press(name: string) {
@@ -71,4 +72,22 @@ it('keeps what a failed save held, and asks before losing it', async () => {
   await press('Back');
   await press('Discard');
   expect(screen.queryByLabelText('Postcode')).toBeNull();
+});
+
+it("asks before the other agency's notification drops what was typed", async () => {
+  const { phone, fill, press } = await openDetails();
+  async function tap() {
+    await act(async () =>
+      phone.tapNotification({ id: 'news', shiftId: null, slot: 'second' }),
+    );
+    await pass(500);
+  }
+  await fill('Address', '12 Canal Stre');
+  await tap();
+  await press('Keep editing');
+  expect(screen.getByDisplayValue('12 Canal Stre')).toBeOnTheScreen();
+
+  await tap();
+  await press('Discard');
+  expect(screen.queryByDisplayValue('12 Canal Stre')).toBeNull();
 });

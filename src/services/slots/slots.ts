@@ -12,6 +12,8 @@ import { storageOf } from './slot-storage';
 
 const SHOWN_KEY = 'shown-slot';
 
+type Question = () => Promise<boolean>;
+
 /** What runs in one slot, whether or not it is on the screen. */
 export interface Occupant {
   slot: Slot;
@@ -33,6 +35,10 @@ export interface Slots<Each extends Occupant = Occupant> {
   /** Resolves once the slot's occupant has started. */
   open: (slot: Slot) => Promise<Each>;
   show: (slot: Slot, arrival?: 'signedIn') => Promise<void>;
+  /** Shows the slot unless the person chooses to stay with something unsaved. Answers whether it did. */
+  switchTo: (slot: Slot) => Promise<boolean>;
+  /** Has `switchTo` ask first, until the returned function is called. */
+  askBeforeSwitching: (ask: Question) => () => void;
   shown: () => Each;
   onShow: (listener: () => void) => () => void;
 }
@@ -43,6 +49,7 @@ export function createSlots<Each extends Occupant>(
 ): Slots<Each> {
   const occupants = new Map<Slot, Each>();
   const listeners = new Set<() => void>();
+  const questions = new Set<Question>();
   const subscriptions: (() => void)[] = [];
   let shownSlot: Slot = 'first';
   let starting: Promise<void> | undefined;
@@ -106,9 +113,19 @@ export function createSlots<Each extends Occupant>(
     }
   };
 
+  async function switchTo(slot: Slot): Promise<boolean> {
+    const ask = [...questions].pop();
+    if (slot !== shownSlot && ask && !(await ask())) {
+      return false;
+    }
+    await show(slot);
+    return true;
+  }
+
   async function onTap(tapped: Tapped): Promise<void> {
-    await show(tapped.slot);
-    occupantOf(tapped.slot).takeTap(tapped);
+    if (await switchTo(tapped.slot)) {
+      occupantOf(tapped.slot).takeTap(tapped);
+    }
   }
 
   async function start(): Promise<void> {
@@ -130,6 +147,11 @@ export function createSlots<Each extends Occupant>(
     all,
     open,
     show,
+    switchTo,
+    askBeforeSwitching(ask) {
+      questions.add(ask);
+      return () => questions.delete(ask);
+    },
     shown,
     start: () => (starting ??= start()),
     stop() {
