@@ -16,7 +16,7 @@ function shows(selector: string): boolean {
 }
 
 async function launched(): Promise<void> {
-  while (!shows('[data-launched] [role=heading]') || shows(BODY_TO_COME)) {
+  while (!shows('[data-launched] h1') || shows(BODY_TO_COME)) {
     await new Promise(requestAnimationFrame);
   }
 }
