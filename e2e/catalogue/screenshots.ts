@@ -1,7 +1,6 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import sharp from 'sharp';
-import { pictures, saveSideBySide } from '../support/looks';
+import { pictures, saveForReadme, saveSideBySide } from '../support/looks';
 import { test } from './fixtures';
 import { TOURS } from './tours';
 
@@ -62,9 +61,7 @@ for (const [name, tour] of Object.entries(TOURS)) {
       await page.waitForTimeout(DRAW_WAIT_MS);
       const shot = await take(scene, themes);
       if (!variant && IN_README.includes(scene)) {
-        await sharp(shot)
-          .png({ palette: true })
-          .toFile(`docs/screenshots/${scene}.png`);
+        await saveForReadme(scene, shot);
       }
       if (await scrollToEnd(page)) {
         await take(`${scene}.end`, themes.slice(0, 1));

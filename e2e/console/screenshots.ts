@@ -1,6 +1,7 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { clockOf } from '@callmark/contract';
 import { AGENCY } from '../../dev/sample/people';
-import { pictures, saveSideBySide } from '../support/looks';
+import { pictures, saveForReadme, saveSideBySide } from '../support/looks';
 import { test, TOURS } from './support/catalogue';
 
 const { SIZE, THEME, LOCALE, NAMES, SCENE = '' } = process.env;
@@ -14,6 +15,16 @@ const THEMES_BY_SIZE = SIZE
       '1024x768': ['light'],
       '390x844': ['dark'],
     };
+
+const IN_README = {
+  'busy-week/coming-week.1440.dark': 'console-schedule',
+  'live/today.1440.dark': 'console-live',
+};
+
+// The sample's crew are at work now, by the database's clock, so the agency moves to where it is afternoon.
+AGENCY.timezone = Intl.supportedValuesOf('timeZone').find(zone =>
+  /^1[45]/.test(clockOf(Date.now(), zone)),
+)!;
 
 test.use({
   locale: LOCALE ?? 'en-GB',
@@ -38,10 +49,11 @@ for (const [name, tour] of TOURS) {
         const themes = THEME ? [THEME] : usual;
         await page.setViewportSize({ width, height });
         for (const [index, shot] of (await pictures(page, themes)).entries()) {
-          await writeFile(
-            `${folder}/${name}/${scene}.${width}.${themes[index]}.png`,
-            shot,
-          );
+          const picture = `${name}/${scene}.${width}.${themes[index]}`;
+          await writeFile(`${folder}/${picture}.png`, shot);
+          if (!variant && picture in IN_README) {
+            await saveForReadme(IN_README[picture], shot);
+          }
           taken.push(shot);
         }
       }

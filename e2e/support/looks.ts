@@ -45,6 +45,12 @@ export function pictures(page: Page, themes?: string[]) {
   return inEachTheme(page, picture => picture, themes);
 }
 
+export function saveForReadme(name: string, shot: Buffer) {
+  return sharp(shot)
+    .png({ palette: true })
+    .toFile(`docs/screenshots/${name}.png`);
+}
+
 export async function saveSideBySide(
   path: string,
   shots: Buffer[],

@@ -31,6 +31,10 @@ const follow =
   name =>
   ({ page }) =>
     page.getByRole('link', { name }).click();
+const clickFirst =
+  selector =>
+  ({ page }) =>
+    page.locator(selector).first().click();
 const fromMenu = key =>
   inTurn(close, press('button', 'common.more'), press('menuitem', key), dialog);
 
@@ -50,12 +54,15 @@ export default {
     },
     record: stage => openPerson(stage, { search: 'maya okafor' }),
     document: inTurn(follow('Personal licence'), dialog),
+    'time-off': inTurn(close, clickFirst('a[href*="/time-off/"]'), dialog),
+    edit: inTurn(close, clickFirst('a[href*="/edit"]'), dialog),
     check: inTurn(close, press('button', 'check.action'), dialog),
     deactivate: fromMenu('actions.deactivate'),
     erase: fromMenu('actions.erase'),
     'past-shifts': inTurn(close, press('tab', 'tabs.shifts')),
     timesheets: press('tab', 'tabs.timesheets'),
-    pay: press('tab', 'tabs.pay'),
+    timesheet: inTurn(clickFirst('tbody tr[data-index]'), dialog),
+    pay: inTurn(close, press('tab', 'tabs.pay')),
     history: press('tab', 'tabs.history'),
     'deletion-requested': stage =>
       openPerson(stage, { deletionRequested: true }),

@@ -199,6 +199,8 @@ export default {
     event: ({ page }) => page.goto(`events/${shift.eventId}`),
     crew: ({ page }) => page.getByRole('tab').nth(1).click(),
     applicants: ({ page }) => page.getByRole('tab').nth(2).click(),
+    offers: ({ page }) => page.getByRole('tab').nth(3).click(),
+    'not-working': ({ page }) => page.getByRole('tab').nth(4).click(),
     messages: ({ page }) => page.getByRole('tab').nth(5).click(),
     answers: ({ page }) => page.getByRole('tab').nth(6).click(),
     'book-eligible': ({ page, language }) =>
@@ -220,7 +222,12 @@ export default {
       await press(page, t('details'), 'menuitem');
       await page.getByRole('dialog').waitFor();
     },
+    async rename({ page }) {
+      await page.goto(`events/${shift.eventId}/edit`);
+      await page.getByRole('dialog').waitFor();
+    },
     sheet: ({ page }) => page.goto(`events/${shift.eventId}/sheet`),
+    'shift-sheet': ({ page }) => page.goto(`shifts/${shift.id}/sheet`),
     shift: ({ page }) => page.goto(`shifts/${shift.id}`),
     async picker({ page, language }) {
       await page.locator('main a[href*="/people"]').click();
