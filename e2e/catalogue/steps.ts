@@ -79,7 +79,9 @@ export const fill =
 export const see =
   (key: ParseKeys): Step =>
   ({ page, t }) =>
-    expect(page.getByText(sentence(t, key)).last()).toBeVisible();
+    expect(
+      page.getByText(sentence(t, key)).filter({ visible: true }).last(),
+    ).toBeVisible();
 
 export const set =
   (world: Partial<World>): Step =>
