@@ -31,6 +31,8 @@ function answering(known, otherwise) {
 function nativeModules(settings, onError) {
   const methods = {
     ExceptionsManager: { reportException: ({ message }) => onError(message) },
+    IntentAndroid: { getInitialURL: async () => null },
+    LinkingManager: { getInitialURL: async () => null },
     NativeMicrotasksCxx: { queueMicrotask },
     RNCConfigModule: { getConfig: () => ({ config: settings }) },
     RNGetRandomValues: {
