@@ -80,8 +80,20 @@ async function play(world: World, stage: Stage, memory: Memory) {
     await stage.pass(1000);
   }
 
+  // A full phone tries only once, which seldom survives the faults, so it has one try before them.
+  phone.storageFull = dice.chance(0.2);
+  if (phone.storageFull && stage.isOwners()) {
+    const { services } = stage.app();
+    const { work } = possibleActions(world, stage.scenario, {
+      ...memory,
+      phone,
+      services,
+    });
+    oneOf(world, work).catch(stage.shrug);
+    await stage.pass(3000);
+  }
+
   world.beginFaults();
-  phone.storageFull = dice.chance(0.1);
   for (let steps = 8 + dice.below(MAX_STEPS - 7); steps > 0; steps--) {
     if (dice.chance(0.6)) {
       pickUpPhone(world, stage, memory).catch(stage.shrug);

@@ -31,9 +31,9 @@ it('mails a distant booking that is still unread after five minutes', async ({
 
   await runDelayedJobs(server);
   const [mail] = await newsFor(server, talent);
-  expect(mail.subject).toBe("You're booked: Gallery opening, Fri 14 Jun");
+  expect(mail.subject).toBe("You're booked: Gallery opening, Fri 14 Jun 2199");
   expect(mail.text).toContain(
-    'Fri 14 Jun, 00:30–07:00\nThe Lantern Rooms, 14 Wharf Lane, London',
+    'Fri 14 Jun 2199, 00:30–07:00\nThe Lantern Rooms, 14 Wharf Lane, London',
   );
 });
 
