@@ -71,8 +71,10 @@ test("reads a long list as it scrolls, and exports all of it in the agency's tim
 
   await page.getByRole('row').nth(1).press('End');
   await expect(page.getByText('First 550 rows')).toBeVisible();
+  await expect(page.locator('[aria-rowindex="51"]')).toBeFocused();
   await page.keyboard.press('End');
   await expect(page.getByText('620 rows')).toBeVisible();
+  await expect(page.locator('[aria-rowindex="551"]')).toBeFocused();
   await page.keyboard.press('End');
   const last = page.locator('[aria-rowindex="621"]');
   await expect(last).toBeFocused();

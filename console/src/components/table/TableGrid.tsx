@@ -66,7 +66,7 @@ export function TableGrid<Row>({
   const scrollId = columns.map(({ id }) => id).join('-');
   const [width, setWidth] = useState(0);
   const [current, setCurrent] = useState(0);
-  const wantsFocus = useRef(false);
+  const indexToFocus = useRef<number | null>(null);
   // The rows in view are painted before any other is drawn.
   const isPainted = useDeferredValue(true, false);
   const outOfView = rows.length > ALWAYS_DRAWN ? OVERSCAN : ALWAYS_DRAWN;
@@ -107,7 +107,9 @@ export function TableGrid<Row>({
 
   useEffect(() => {
     if (openIndex >= 0) {
-      wantsFocus.current = Boolean(scroller.current?.querySelector('tr:focus'));
+      indexToFocus.current = scroller.current?.querySelector('tr:focus')
+        ? openIndex
+        : null;
       setCurrent(openIndex);
       virtualizer.scrollToIndex(openIndex);
     }
@@ -115,13 +117,12 @@ export function TableGrid<Row>({
 
   // A far row is drawn only some renders after the key that leads to it.
   useEffect(() => {
+    const index = openIndex < 0 ? current : openIndex;
     const row =
-      wantsFocus.current &&
-      scroller.current?.querySelector<HTMLElement>(
-        `tr[data-index="${openIndex < 0 ? current : openIndex}"]`,
-      );
+      indexToFocus.current === index &&
+      scroller.current?.querySelector<HTMLElement>(`tr[data-index="${index}"]`);
     if (row) {
-      wantsFocus.current = false;
+      indexToFocus.current = null;
       row.focus({ preventScroll: true });
     }
   });
@@ -136,7 +137,7 @@ export function TableGrid<Row>({
     ) {
       event.preventDefault();
       const next = Math.max(0, Math.min(current + step, rows.length - 1));
-      wantsFocus.current = next !== current;
+      indexToFocus.current = next === current ? null : next;
       setCurrent(next);
       virtualizer.scrollToIndex(next);
       if (openId) {
