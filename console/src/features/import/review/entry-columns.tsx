@@ -1,7 +1,7 @@
 import { type ImportEntry, type ImportKind } from '@callmark/contract';
 import { TwoLines } from '../../../components/display/TwoLines';
 import type { Column } from '../../../components/table/columns';
-import { useFormat } from '../../../lib/format';
+import { inOneLine, useFormat } from '../../../lib/format';
 import classes from '../import.module.css';
 import { useT } from '../locale';
 import { useWording } from '../wording';
@@ -14,10 +14,6 @@ const IN_OWN_COLUMN = [
   'dateOfBirth',
   'status',
 ];
-
-function inOneLine(...parts: (string | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 /** Each person or shift as it was understood, or what differs from the stored one. */
 export function useEntryColumns(
