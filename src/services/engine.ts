@@ -15,7 +15,7 @@ import { createOutboxStorage } from './outbox/outbox-storage';
 import { readPhoneLanguage } from './preferences/preferences';
 import { createRealtime } from './realtime/realtime';
 import { createReminders } from './reminders/reminders';
-import type { Keyring } from './session/keyring';
+import type { SharedVault } from './session/shared-vault';
 import type { Logouts } from './session/logouts';
 import { createSession, type SessionCommands } from './session/session';
 import { createSessionManager } from './session/session-manager';
@@ -42,7 +42,7 @@ export interface EngineServices {
 /** What the two slots have in common. */
 interface Shared {
   slots: Slots;
-  keyring: Keyring;
+  sharedVault: SharedVault;
   logouts: Logouts;
 }
 
@@ -52,7 +52,7 @@ export function createEngine(
   { slot, rehydrated }: Pick<Occupant, 'slot' | 'rehydrated'>,
   shared: Shared,
 ): Occupant & { services: EngineServices } {
-  const { slots, keyring, logouts } = shared;
+  const { slots, sharedVault, logouts } = shared;
   const { device, store, api, flush, report } = context;
   let subscriptions: (() => void)[] = [];
   let starting: Promise<void> | undefined;
@@ -83,7 +83,7 @@ export function createEngine(
   const sessionStorage = createSessionStorage(
     slot,
     storageOf(slot, device.storage),
-    keyring,
+    sharedVault,
   );
   const sessionManager = createSessionManager(context, sessionStorage, {
     load: userId =>

@@ -17,7 +17,7 @@ import {
   type PreferenceSetters,
   readPhoneLanguage,
 } from './preferences/preferences';
-import { createKeyring } from './session/keyring';
+import { createSharedVault } from './session/shared-vault';
 import { createLogouts } from './session/logouts';
 import { storageOf } from './slots/slot-storage';
 import { createSlots, type Occupant, type Slots } from './slots/slots';
@@ -61,7 +61,7 @@ export function createServices(device: Device, clock = systemClock): Services {
   const slots = createSlots(device, occupy);
   const shared = {
     slots,
-    keyring: createKeyring(device.vault),
+    sharedVault: createSharedVault(device.vault),
     logouts: createLogouts(device.backgroundTokens),
   };
 

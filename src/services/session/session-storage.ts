@@ -8,7 +8,7 @@ import {
   type EndedSession,
   endedSessionSchema,
 } from '../../redux/types/session';
-import type { Keyring } from './keyring';
+import type { SharedVault } from './shared-vault';
 
 const KEY = 'session';
 const ENDED_KEY = 'ended-session';
@@ -53,7 +53,7 @@ export async function isInUse(storage: KeyValueStorage): Promise<boolean> {
 export function createSessionStorage(
   slot: Slot,
   storage: KeyValueStorage,
-  keyring: Keyring,
+  sharedVault: SharedVault,
 ): SessionStorage {
   const serially = pLimit(1);
   let written: SessionInfo | null = null;
@@ -76,26 +76,26 @@ export function createSessionStorage(
       serially(async () => {
         const { gated } = info;
         if (written?.profile.id !== info.profile.id) {
-          await keyring.clear(slot);
+          await sharedVault.clear(slot);
           await writeInfo(info);
           // One that stays is ignored, and is replaced when this session ends.
           await storage.removeItem(ENDED_KEY).catch(() => {});
         } else if (written.gated && !gated) {
           await writeInfo(info);
         }
-        await keyring.save(slot, { tokens, gated });
+        await sharedVault.save(slot, { tokens, gated });
         if (gated && !written?.gated) {
           await writeInfo(info);
         }
       }),
 
     noteOpened: tokens =>
-      keyring.note(slot, { tokens, gated: written?.gated ?? false }),
+      sharedVault.note(slot, { tokens, gated: written?.gated ?? false }),
 
     clear: ended =>
       serially(async () => {
         written = null;
-        await keyring.clear(slot).finally(() => storage.removeItem(KEY));
+        await sharedVault.clear(slot).finally(() => storage.removeItem(KEY));
         await (ended
           ? storage.setItem(ENDED_KEY, JSON.stringify(ended))
           : storage.removeItem(ENDED_KEY));
