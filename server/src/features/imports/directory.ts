@@ -4,6 +4,7 @@ import { isAnyId } from '../../platform/db/any-id';
 import { batchesOf } from '../../platform/db/batches';
 import type { Database } from '../../platform/db/database';
 import { asciiSpelling } from '../accounts/accounts';
+import { loadErased, type WasErased } from '../privacy/erasure-marks';
 import { hasAccess } from '../talent/records';
 import { talent } from '../talent/tables';
 import { folded } from './cells/text';
@@ -38,6 +39,7 @@ export interface Directory {
   byNumber: Map<string, Person[]>;
   /** By the `folded` name. */
   byName: Map<string, Person[]>;
+  wasErased: WasErased;
 }
 
 export function nameOf(person: {
@@ -70,7 +72,7 @@ export async function loadDirectory(
   const columns = Object.fromEntries(
     FIELDS.map(field => [field, all[field]]),
   ) as Pick<typeof all, keyof Person>;
-  const directory: Directory = {
+  const directory: Omit<Directory, 'wasErased'> = {
     byId: new Map(),
     byEmail: new Map(),
     byPayrollRef: new Map(),
@@ -100,7 +102,8 @@ export async function loadDirectory(
       }
     }
   }
-  return directory;
+  // Last, so that someone who is erased meanwhile is in one list or the other.
+  return { ...directory, wasErased: await loadErased(tx, agencyId) };
 }
 
 /** The one person whose payroll reference this is, once it has lost its zeros. */

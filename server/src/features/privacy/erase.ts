@@ -16,6 +16,7 @@ import { lockPerson } from '../talent/lock';
 import { updateProfile } from '../talent/profiles';
 import { talentList } from '../talent/records';
 import { catchUpTimesheets } from '../timesheets/catch-up';
+import { markErased } from './erasure-marks';
 import { blankAuditTrail, removeNameIfDue } from './pay-records';
 import { removePersonalRecords } from './personal-records';
 import { settlementOf } from './settlement';
@@ -55,6 +56,7 @@ export async function erase(
     refuseIfChanged(before, seen);
     await deactivate(tx, caller, talentId);
     const { status } = await updateProfile(tx, talentId, ERASED_PROFILE);
+    await markErased(tx, agency.id, before);
     await removePersonalRecords(tx, talentId);
     await blankAuditTrail(tx, talentId);
     await removeNameIfDue(tx, talentId);

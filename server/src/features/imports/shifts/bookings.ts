@@ -50,7 +50,9 @@ function newcomersTo(
   const listed = new Set(plan.draft.crew.map(({ person }) => person.id));
   const nameById = (id: string): string => nameOf(byId.get(id) ?? {});
 
-  for (const id of [...booked].filter(each => !listed.has(each))) {
+  // An erased person keeps the bookings that they worked.
+  const unlisted = [...booked].filter(id => byId.has(id) && !listed.has(id));
+  for (const id of unlisted) {
     findings.warn(
       { code: 'still_booked', values: { name: nameById(id) } },
       plan.place,

@@ -44,14 +44,29 @@ function peopleCalled(directory: Directory, text: string): Person[] {
   return current.length > 0 ? current : namesakes;
 }
 
+function namesErased({ wasErased }: Directory, text: string): boolean {
+  return text.includes('@')
+    ? wasErased('email', emailIn(text))
+    : wasErased('payrollRef', text) ||
+        wasErased('name', text) ||
+        wasErased('name', nameOf(splitName(text)));
+}
+
 /** The people whom a cell names, each by email, payroll reference or whole name. */
-export function peopleIn(directory: Directory, cell: string): Person[] {
+export function peopleIn(
+  directory: Directory,
+  cell: string,
+): (Person | 'erased')[] {
   const isOneName =
-    !cell.includes('@') && peopleCalled(directory, cell).length > 0;
+    !cell.includes('@') &&
+    (peopleCalled(directory, cell).length > 0 || namesErased(directory, cell));
   return (isOneName ? [cell] : listOf(cell).flatMap(item => item.split(AND)))
     .filter(person => !NOBODY.test(folded(person)))
     .map(person => {
       const [found, namesake] = peopleCalled(directory, person);
+      if (!found && namesErased(directory, person)) {
+        return 'erased';
+      }
       if (!found || namesake) {
         throw new CellFault(found ? 'ambiguous_person' : 'unknown_person', {
           person,

@@ -165,6 +165,10 @@ export async function gatherCrews(
       !status &&
       attempt(run, source, ['person'], () => peopleIn(directory, cell));
     for (const person of people || []) {
+      if (person === 'erased') {
+        run.findings.warn({ code: 'erased_not_booked' }, source);
+        continue;
+      }
       const earlier = placed.get(`${shift.source.row} ${person.id}`);
       if (earlier) {
         faultAt(run, source, ['person'], {

@@ -494,6 +494,22 @@ describe('a row for each person', () => {
     ]).toEqual([[], []]);
   });
 
+  it.for(['CY@example.test', 'Dunn, Cy', '7'])(
+    'leaves open the spot of an erased person, named as %s',
+    async (cy, { agency }) => {
+      await hire(agency);
+      const query = { search: 'dunn' };
+      const [person] = (await agency.call(api.listTalent, { query })).items;
+      await agency.call(api.eraseTalent, byId(person));
+
+      const report = await run(agency, rota('Ada Obi', cy), {
+        columns: { Staff: 'person' },
+      });
+      expect(warningsOf(report)).toEqual(['3 erased_not_booked']);
+      expect(await shiftsOf(agency)).toMatchObject([{ spots: 2, filled: 1 }]);
+    },
+  );
+
   it('neither puts back someone who came off the shift, nor takes anyone off', async ({
     agency,
   }) => {

@@ -49,6 +49,24 @@ function find(
   return isAnother ? { rival: byRef } : { stored: byRef };
 }
 
+/** A payroll reference may have been given out again, so it counts only with the name, if the row has one. */
+function isOfErased(
+  { byEmail, wasErased }: Directory,
+  details: Details,
+  stored?: Person,
+): boolean {
+  const { email = '', payrollRef } = details;
+  if (wasErased('email', email)) {
+    return !byEmail.has(asciiSpelling(email));
+  }
+  const name = nameOf(details);
+  return (
+    !stored &&
+    wasErased('payrollRef', payrollRef) &&
+    (!name || wasErased('name', name))
+  );
+}
+
 /** Finds whom each row is about, by payroll reference and then by email. Rows with a fault are left out. */
 export function matchPeople(
   run: Run,
@@ -93,6 +111,10 @@ export function matchPeople(
     if (values.status && stored?.status !== 'deactivated') {
       const code = stored ? 'status_not_applied' : 'left_out_by_status';
       findings.leaveOut({ code, values: { status: values.status } }, source);
+      return undefined;
+    }
+    if (isOfErased(directory, details, stored)) {
+      findings.leaveOut({ code: 'erased_left_out' }, source);
       return undefined;
     }
 

@@ -258,6 +258,47 @@ it('takes a leaver on again, as the same person, only when asked', async ({
   ]);
 });
 
+it('leaves out someone who was erased, until they are added by hand', async ({
+  server,
+  agency,
+}) => {
+  await run(agency, CREW);
+  const [lotte] = await peopleOf(agency);
+  await agency.call(api.eraseTalent, byId(lotte));
+
+  const header = 'Staff #,Name,Email';
+  for (const file of [
+    CREW,
+    ['Name,Email', 'Lotte Smit,LOTTE@example.test'],
+    [header, '107,"Van den Berg, Lotte",older@example.test'],
+    ['Staff #,Postcode', '0107,LS1 1AA'],
+  ]) {
+    expect(
+      await run(agency, file, { update: true, rehire: true }),
+    ).toMatchObject({
+      imported: true,
+      added: 0,
+      invited: 0,
+      leftOut: 1,
+      warnings: [{ code: 'erased_left_out', rows: [2] }],
+    });
+  }
+  expect(await run(await server.addAgency(), CREW)).toMatchObject({ added: 2 });
+
+  const successor = [header, '0107,Lotte Meyer,meyer@example.test'];
+  expect(await run(agency, successor)).toMatchObject({ added: 1 });
+  expect(await run(agency, CREW, { update: true })).toMatchObject({
+    updated: 0,
+    leftOut: 1,
+  });
+
+  const { firstName, lastName, email } = lotte;
+  await agency.call(api.addTalent, { body: { firstName, lastName, email } });
+  expect(
+    await run(agency, ['Email,Postcode', `${email},LS1 1AA`], { update: true }),
+  ).toMatchObject({ updated: 1, leftOut: 0 });
+});
+
 it("offers an expiry column as a qualification, and reads the agency's own at once", async ({
   agency,
 }) => {

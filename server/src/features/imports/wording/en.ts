@@ -130,6 +130,10 @@ export const en = {
   no_birth_year:
     'No birth date is stored, since the date of birth has no year.',
   deactivated: 'Deactivated people stay so, unless they are taken on again.',
+  erased_left_out:
+    'Left out because their data was erased. Take them out of your sheet too. If they have come back, add them by hand in People.',
+  erased_not_booked:
+    'Someone named here was not booked, because their data was erased. Take them out of your sheet too.',
   dates_may_be_swapped:
     'In column {letter}, the spreadsheet made dates of only those cells that could be read either way round. Check that it has not swapped day and month.',
   long_shift: 'The finish is read as the next day, over 16 hours later.',

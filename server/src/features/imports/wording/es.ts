@@ -126,6 +126,10 @@ export const es: typeof en = {
   no_birth_year: 'No se guarda la fecha de nacimiento, porque le falta el año.',
   deactivated:
     'Las personas desactivadas siguen así, salvo que se las reincorpore.',
+  erased_left_out:
+    'Se omite porque sus datos se borraron. Quita a esa persona también de tu hoja. Si ha vuelto, añádela a mano en Personas.',
+  erased_not_booked:
+    'No se asigna a una persona que figura aquí, porque sus datos se borraron. Quítala también de tu hoja.',
   dates_may_be_swapped:
     'En la columna {letter}, la hoja de cálculo solo convirtió en fechas las celdas que se pueden leer en ambos órdenes. Comprueba que no haya intercambiado el día y el mes.',
   long_shift: 'El fin se lee como del día siguiente, más de 16 horas después.',
