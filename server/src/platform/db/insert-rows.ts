@@ -5,6 +5,21 @@ import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 // Writes whose rows travel as one parameter a column, since Drizzle takes seconds
 // to build thousands. A field that some rows have is null in the others.
 
+/** The value itself if every row has the same, and otherwise a set with one for each row. */
+function asTexts(column: AnyPgColumn, values: readonly unknown[]): SQL {
+  const toDriver = (value: unknown): unknown =>
+    value === null ? null : column.mapToDriverValue(value);
+  const [first] = values;
+  if (values.every(value => value === first)) {
+    return sql`${sql.param(toDriver(first))}::text`;
+  }
+  const texts = values.map(toDriver);
+  // JSON holds no line break, and in an array each of its quotes would need escaping.
+  return column.dataType === 'json'
+    ? sql`unnest(string_to_array(${texts.join('\n')}, chr(10), ''))`
+    : sql`unnest(${sql.param(texts)}::text[])`;
+}
+
 function asRecordSet(
   table: PgTable,
   rows: readonly Record<string, unknown>[],
@@ -13,15 +28,13 @@ function asRecordSet(
     rows.some(row => field in row),
   );
   const columns = given.map(([field, column]) => {
-    const values = rows.map(({ [field]: value = null }) =>
-      value === null ? null : column.mapToDriverValue(value),
-    );
-    return sql`unnest(${sql.param(values)}::text[])::${sql.raw(column.getSQLType())}
+    const values = rows.map(({ [field]: value = null }) => value);
+    return sql`${asTexts(column, values)}::${sql.raw(column.getSQLType())}
       as ${sql.identifier(toSnakeCase(field))}`;
   });
   return {
     names: given.map(([field]) => toSnakeCase(field)),
-    recordSet: sql`(select ${sql.join(columns, sql`, `)}) given`,
+    recordSet: sql`(select generate_series(1, ${rows.length}::int), ${sql.join(columns, sql`, `)}) given`,
   };
 }
 
