@@ -11,11 +11,11 @@ import { useSelection } from './selection';
 import { TableFooter } from './TableFooter';
 import { TableGrid } from './TableGrid';
 
-type Identified<Row> = Row extends { id: string }
-  ? { idOf?: (row: Row) => string }
-  : { idOf: (row: Row) => string };
+type Identified<Row> =
+  | { idOf: (row: Row) => string }
+  | (Row extends { id: string } ? { idOf?: undefined } : never);
 
-interface DataTableProps<Row> {
+export interface DataTableProps<Row> {
   /** Names the table to a screen reader, and the exported file. */
   label: string;
   list: List<Row>;

@@ -1,18 +1,14 @@
 import type { Form } from '@callmark/contract';
-import { Outlet, useNavigate } from '@tanstack/react-router';
-import { ClipboardList, Plus } from 'lucide-react';
+import { ClipboardList } from 'lucide-react';
 import { api } from '../../../api';
-import { LinkButton } from '../../../components/display/links';
 import { EmptyState } from '../../../components/feedback/EmptyState';
-import { Page } from '../../../components/layout/Page';
 import type { Column } from '../../../components/table/columns';
-import { DataTable } from '../../../components/table/DataTable';
 import { useList } from '../../../lib/list';
+import { ListedRecordsPage } from '../ListedRecordsPage';
 import { useT } from './locale';
 
 export function FormsPage(): React.JSX.Element {
   const t = useT();
-  const navigate = useNavigate();
   const columns: Column<Form>[] = [
     {
       id: 'name',
@@ -40,35 +36,16 @@ export function FormsPage(): React.JSX.Element {
   ];
 
   return (
-    <Page
-      title={t('title')}
-      description={t('intro')}
-      layout="table"
-      actions={
-        <LinkButton
-          to="/settings/forms/$id"
-          params={{ id: 'new' }}
-          leftSection={<Plus />}
-        >
-          {t('add')}
-        </LinkButton>
+    <ListedRecordsPage
+      to="/settings/forms/$id"
+      t={t}
+      list={useList(api.listForms, {})}
+      columns={columns}
+      empty={
+        <EmptyState icon={ClipboardList} title={t('empty')}>
+          {t('emptyDetail')}
+        </EmptyState>
       }
-    >
-      <DataTable
-        label={t('title')}
-        list={useList(api.listForms, {})}
-        columns={columns}
-        sort="name"
-        onOpen={({ id }) =>
-          navigate({ to: '/settings/forms/$id', params: { id } })
-        }
-        empty={
-          <EmptyState icon={ClipboardList} title={t('empty')}>
-            {t('emptyDetail')}
-          </EmptyState>
-        }
-      />
-      <Outlet />
-    </Page>
+    />
   );
 }

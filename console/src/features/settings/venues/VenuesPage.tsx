@@ -1,26 +1,22 @@
 import type { Venue } from '@callmark/contract';
 import { Text } from '@mantine/core';
-import { Outlet, useNavigate } from '@tanstack/react-router';
-import { MapPin, Plus } from 'lucide-react';
+import { MapPin } from 'lucide-react';
 import { api } from '../../../api';
-import { LinkButton } from '../../../components/display/links';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { NoMatches } from '../../../components/feedback/NoMatches';
 import { SearchInput } from '../../../components/inputs/SearchInput';
-import { Page } from '../../../components/layout/Page';
 import type { Column } from '../../../components/table/columns';
-import { DataTable } from '../../../components/table/DataTable';
 import { matchesSearch, useFilters } from '../../../lib/filters';
 import { useFormat } from '../../../lib/format';
 import { listOf, useAll } from '../../../lib/list';
 import { useSession } from '../../../lib/session';
 import { listFilters } from '../filters';
+import { ListedRecordsPage } from '../ListedRecordsPage';
 import { useT } from './locale';
 
 export function VenuesPage(): React.JSX.Element {
   const t = useT();
   const format = useFormat();
-  const navigate = useNavigate();
   const { agency } = useSession();
   const [{ search = '', sort = 'name' }, setFilters] = useFilters(listFilters);
   const venues = useAll(api.listVenues, {});
@@ -63,20 +59,9 @@ export function VenuesPage(): React.JSX.Element {
   ];
 
   return (
-    <Page
-      title={t('title')}
-      description={t('intro')}
-      layout="table"
-      actions={
-        <LinkButton
-          to="/settings/venues/$id"
-          params={{ id: 'new' }}
-          search
-          leftSection={<Plus />}
-        >
-          {t('add')}
-        </LinkButton>
-      }
+    <ListedRecordsPage
+      to="/settings/venues/$id"
+      t={t}
       toolbar={
         venues.data?.length !== 0 && (
           <SearchInput
@@ -86,32 +71,24 @@ export function VenuesPage(): React.JSX.Element {
           />
         )
       }
-    >
-      <DataTable
-        label={t('title')}
-        list={listOf(
-          venues,
-          venues.data?.filter(({ name, address }) =>
-            matchesSearch(search, name, address),
-          ),
-        )}
-        columns={columns}
-        sort={sort}
-        onSort={order => setFilters({ sort: order })}
-        onOpen={({ id }) =>
-          navigate({ to: '/settings/venues/$id', params: { id }, search: true })
-        }
-        empty={
-          search ? (
-            <NoMatches onClear={() => setFilters({ search: null })} />
-          ) : (
-            <EmptyState icon={MapPin} title={t('empty')}>
-              {t('emptyDetail')}
-            </EmptyState>
-          )
-        }
-      />
-      <Outlet />
-    </Page>
+      list={listOf(
+        venues,
+        venues.data?.filter(({ name, address }) =>
+          matchesSearch(search, name, address),
+        ),
+      )}
+      columns={columns}
+      sort={sort}
+      onSort={order => setFilters({ sort: order })}
+      empty={
+        search ? (
+          <NoMatches onClear={() => setFilters({ search: null })} />
+        ) : (
+          <EmptyState icon={MapPin} title={t('empty')}>
+            {t('emptyDetail')}
+          </EmptyState>
+        )
+      }
+    />
   );
 }
