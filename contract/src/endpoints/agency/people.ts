@@ -22,7 +22,7 @@ export const peopleEndpoints = {
     }),
     response: pageOf(profileSchema),
     description:
-      'Each word of `search` must be part of the name, the email or the payroll reference, whatever the case and accents.',
+      'Each word of `search` must be part of the name, the email or, unless a supervisor asks, the payroll reference, whatever the case and accents.',
   }),
   getTalent: agency('GET', '/agency/talent/:id', {
     summary: "Read a person's profile",

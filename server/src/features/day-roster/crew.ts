@@ -7,6 +7,7 @@ import {
   rosterEntrySchema,
 } from '@callmark/contract';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
+import type { AgencyCaller } from '../../platform/caller';
 import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
 import { jsonArray, jsonOf } from '../../platform/db/json';
@@ -16,6 +17,7 @@ import { applications, IS_BOOKED } from '../applications/tables';
 import { MAY_CHECK_IN } from '../attendance/facts';
 import { attendance } from '../attendance/tables';
 import { shifts } from '../shifts/tables';
+import { searchTextFor } from '../talent/records';
 import { talent } from '../talent/tables';
 import { timesheets } from '../timesheets/tables';
 import { personOutlineJson } from './outlines';
@@ -81,6 +83,7 @@ function crewOf(shiftIds: readonly string[]): SQL {
  */
 export async function readCrew(
   db: Database,
+  caller: AgencyCaller,
   shiftIds: readonly string[],
   { eventId, shiftId, presence, search, limit }: RosterQuery,
 ): Promise<Crew> {
@@ -93,7 +96,7 @@ export async function readCrew(
     }).map(([column, value]) =>
       value ? eq(sql`crew.${sql.identifier(column)}`, value) : undefined,
     ),
-    search ? hasWords(talent.searchText, search) : undefined,
+    search ? hasWords(searchTextFor(caller), search) : undefined,
   );
   const tallies = jsonArray(
     sql`json_build_object('shiftId', shift_id, 'presence', presence, 'count', count(*))`,

@@ -97,6 +97,7 @@ export async function readDayRoster(
   const ofDay = await shiftsOn(db, caller, day);
   const { tallies, entries } = await readCrew(
     db,
+    caller,
     ofDay.map(({ id }) => id),
     { ...query, limit: limit + 1 },
   );

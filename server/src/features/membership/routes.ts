@@ -2,8 +2,10 @@ import {
   agencyEndpoints,
   type Day,
   endpoints,
+  memoize,
   pastDayFault,
 } from '@callmark/contract';
+import type { SQLWrapper } from 'drizzle-orm';
 import type { AgencyRules } from '../../platform/caller';
 import type { Context } from '../../platform/context';
 import { bulkResult } from '../../platform/http/bulk';
@@ -12,7 +14,11 @@ import { createList } from '../../platform/lists/list';
 import { readRecord } from '../../platform/lists/records';
 import { refuseField } from '../../platform/refusal';
 import { readAccount } from '../talent/profiles';
-import { talentList } from '../talent/records';
+import {
+  searchTextFor,
+  talentList,
+  talentListSearching,
+} from '../talent/records';
 import { deactivate, editOwnProfile, editPerson, reinvite } from './access';
 import { addPerson } from './invitations';
 import { inviteMany } from './invite-many';
@@ -36,7 +42,12 @@ export function membershipRoutes(route: Route, { db, mailer }: Context): void {
     return db.transaction(tx => editOwnProfile(tx, caller, body));
   });
 
-  route(agencyEndpoints.listTalent, createList(db, talentList));
+  const listSearching = memoize((text: SQLWrapper) =>
+    createList(db, talentListSearching(text)),
+  );
+  route(agencyEndpoints.listTalent, call =>
+    listSearching(searchTextFor(call.caller))(call),
+  );
   route(agencyEndpoints.getTalent, ({ caller, params }) =>
     readRecord(db, talentList, caller, params.id),
   );

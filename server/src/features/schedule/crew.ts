@@ -18,7 +18,7 @@ import { matchesWords, wordsOf } from '../../platform/db/search';
 import { applications } from '../applications/tables';
 import { shiftJson } from '../shifts/records';
 import { shifts } from '../shifts/tables';
-import { FULL_NAME } from '../talent/records';
+import { FULL_NAME, searchTextFor } from '../talent/records';
 import { talent } from '../talent/tables';
 import { IS_AHEAD } from './fill';
 import { GROUPS } from './standing';
@@ -107,7 +107,7 @@ export async function readCrew(
         inScope(table, caller),
         where,
         day ? isCalledOn(day, caller.agency.timezone) : undefined,
-        matchesWords(talent.searchText, wordsOf(search ?? '')),
+        matchesWords(searchTextFor(caller), wordsOf(search ?? '')),
         cursor
           ? sql`(${order}) > (select ${order} from ${shifts}, ${table}, ${talent}
               where ${and(itsShifts, isItsShift, isItsPerson, eq(table.id, cursor))})`

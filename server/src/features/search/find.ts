@@ -7,6 +7,7 @@ import { inScope } from '../../platform/db/scope';
 import { matchesWords } from '../../platform/db/search';
 import { events } from '../events/tables';
 import { shifts } from '../shifts/tables';
+import { searchTextFor } from '../talent/records';
 import { talent } from '../talent/tables';
 import { venues } from '../venues/tables';
 
@@ -25,7 +26,7 @@ const { shape } = searchResultsSchema;
 export const findPeople: Finder<'people'> = (caller, words) => {
   const { searchText, id } = talent;
   const among = inScope(talent, caller);
-  const filter = matchesWords(searchText, words);
+  const filter = matchesWords(searchTextFor(caller), words);
   const typed = sql`searchable(${words.join(' ')})`;
   const nextByName = sql`select * from ${talent} where ${among} and ${searchText} >= ${typed}
     order by ${searchText}, ${id} limit ${OF_EACH_KIND}`;
@@ -38,7 +39,7 @@ export const findPeople: Finder<'people'> = (caller, words) => {
   return jsonArray(
     jsonOf(talent, shape.people.element),
     sql`from (
-      with named as (select * from (${nextByName}) ${talent} where starts_with(${searchText}, ${typed}))
+      with named as (select * from (${nextByName}) ${talent} where starts_with(${searchText}, ${typed}) and ${filter})
       select * from named
       union all
       select * from ${talent} where (select count(*) from named) < ${OF_EACH_KIND}

@@ -1,4 +1,4 @@
-import { agencyEndpoints, endpoints } from '@callmark/contract';
+import { agencyEndpoints, dayOf, endpoints } from '@callmark/contract';
 import { expect } from 'vitest';
 import { inMinutes } from '../../../test/actors';
 import { addCareer } from '../../../test/career';
@@ -132,6 +132,41 @@ it('is shown no money, document, home address or birth date in any answer', asyn
     '"recipients"',
   ]) {
     expect(everything).toContain(shown);
+  }
+});
+
+it('finds crew by name, and not by the payroll reference that the office can search', async ({
+  agency,
+  event,
+  supervisor,
+  talent,
+}) => {
+  await agency.call(agencyEndpoints.editTalent, { params: talent, body: HOME });
+  const { shift } = await agency.addBooking(talent, { eventId: event.id });
+  const { firstName, lastName, email } = talent.session.profile;
+  const day = dayOf(shift.callTime, talent.session.agency.timezone);
+  const finds = (caller, search) =>
+    Promise.all(
+      [
+        [agencyEndpoints.search],
+        [agencyEndpoints.listTalent],
+        [agencyEndpoints.getDayRoster, { day }],
+        [agencyEndpoints.getEventCrew, { group: 'booked' }, event],
+        [agencyEndpoints.getShiftCrew, { group: 'booked' }, shift],
+      ].map(async ([endpoint, query, params]) =>
+        JSON.stringify(
+          await caller.call(endpoint, { params, query: { ...query, search } }),
+        ).includes(talent.id),
+      ),
+    );
+
+  expect(await finds(supervisor, lastName)).not.toContain(false);
+  expect(await finds(agency, HOME.payrollRef)).not.toContain(false);
+  for (const search of [
+    HOME.payrollRef,
+    `${firstName} ${lastName} ${email} ${HOME.payrollRef}`,
+  ]) {
+    expect(await finds(supervisor, search), search).not.toContain(true);
   }
 });
 

@@ -1,5 +1,6 @@
 import { type Profile, profileSchema } from '@callmark/contract';
-import { sql } from 'drizzle-orm';
+import { sql, type SQLWrapper } from 'drizzle-orm';
+import { type Caller, rightsOf } from '../../platform/caller';
 import { jsonOf } from '../../platform/db/json';
 import { hasIndexedWords } from '../../platform/db/search';
 import { type ListSpec, matching } from '../../platform/lists/spec';
@@ -18,12 +19,26 @@ export const FULL_NAME = sql<string>`trim(${talent.firstName} || ' ' || ${talent
 /** Neither deactivated nor erased. */
 export const hasAccess = sql<boolean>`(${talent.status} in ('invited', 'active'))`;
 
-export const talentList: ListSpec<Profile> = {
-  table: talent,
-  json: profileJson,
-  filters: {
-    ...matching(talent, 'status'),
-    search: hasIndexedWords(talent.searchText, sql.placeholder('search')),
-    deletionRequested: sql`(${talent.deletionRequestedAt} is not null) = ${sql.placeholder('deletionRequested')}`,
-  },
-};
+/** No index holds this, and none is needed to search a few events' crews. */
+const NAME_AND_EMAIL = sql`searchable(concat_ws(' ', ${talent.firstName}, ${talent.lastName}, ${talent.email}))`;
+
+/** What a search for people reads. A match would give away a payroll reference to someone who may not see it. */
+export function searchTextFor(caller: Caller): SQLWrapper {
+  return rightsOf(caller).allows('confidential')
+    ? talent.searchText
+    : NAME_AND_EMAIL;
+}
+
+export function talentListSearching(text: SQLWrapper): ListSpec<Profile> {
+  return {
+    table: talent,
+    json: profileJson,
+    filters: {
+      ...matching(talent, 'status'),
+      search: hasIndexedWords(text, sql.placeholder('search')),
+      deletionRequested: sql`(${talent.deletionRequestedAt} is not null) = ${sql.placeholder('deletionRequested')}`,
+    },
+  };
+}
+
+export const talentList = talentListSearching(talent.searchText);
