@@ -5,7 +5,7 @@ import type { Venue } from '../schemas/venue';
 import { changesBetween, hasEnded, type ShiftChange } from './shifts';
 
 /** What a shift keeps a copy of from its saved venue. */
-export function placeOf(
+export function venueFieldsOf(
   venue: Pick<Venue, 'name' | 'address' | 'lat' | 'lng'>,
 ): Pick<Shift, 'venueName' | 'venueAddress' | 'venueLat' | 'venueLng'> {
   return {

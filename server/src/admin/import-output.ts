@@ -24,7 +24,7 @@ function hintFor({ code, field }: ImportFault, report: ImportReport): string {
   }
 }
 
-function placeOf(
+function lineAndColumnOf(
   { line, row, column }: ImportFault,
   { columns }: ImportReport,
 ): string {
@@ -47,7 +47,7 @@ export function faultLines(report: ImportReport): string {
   return report.faults
     .map(
       fault =>
-        placeOf(fault, report) +
+        lineAndColumnOf(fault, report) +
         quoted(fault) +
         fault.message +
         hintFor(fault, report),

@@ -26,7 +26,7 @@ const CODED =
 
 const FIELD_ORDER = Object.keys(FIELDS.en.fields);
 
-function placeOf(field: string): number {
+function rankOfField(field: string): number {
   return FIELD_ORDER.includes(field)
     ? FIELD_ORDER.indexOf(field)
     : FIELD_ORDER.length;
@@ -120,7 +120,7 @@ export function useAuditWording(): AuditWording {
     changes: ({ changes }) =>
       Object.entries(changes)
         .filter(([field]) => !UNREADABLE.test(field))
-        .sort(([a], [b]) => placeOf(a) - placeOf(b))
+        .sort(([a], [b]) => rankOfField(a) - rankOfField(b))
         .map(([field, { from, to }]): Change => ({
           label: capitalised(lookUp('fields', field)),
           from: wordValue(field, from),

@@ -1,7 +1,7 @@
 import {
   type FieldFaults,
   type NewShift,
-  placeOf,
+  venueFieldsOf,
   type Shift,
 } from '@callmark/contract';
 import { and } from 'drizzle-orm';
@@ -85,7 +85,10 @@ export async function readReferences(
     }
     const venue = known.venueId.get(shift.venueId);
     return {
-      ...(venue && { ...placeOf(venue), checkInRadiusM: venue.checkInRadiusM }),
+      ...(venue && {
+        ...venueFieldsOf(venue),
+        checkInRadiusM: venue.checkInRadiusM,
+      }),
       ...(shift.eventId !== undefined && {
         eventName: known.eventId.get(shift.eventId)?.name ?? null,
       }),

@@ -1,4 +1,4 @@
-import { placeOf, type Venue } from '@callmark/contract';
+import { venueFieldsOf, type Venue } from '@callmark/contract';
 import { and, eq, gte, not } from 'drizzle-orm';
 import type { AgencyCaller } from '../../platform/caller';
 import { NOW } from '../../platform/db/columns';
@@ -30,7 +30,7 @@ export async function moveShifts(
   const edits = upcoming.map(({ id, radius }) => {
     const hasOwnRadius = radius !== before.checkInRadiusM;
     const checkInRadiusM = hasOwnRadius ? radius : venue.checkInRadiusM;
-    return { id, changes: { ...placeOf(venue), checkInRadiusM } };
+    return { id, changes: { ...venueFieldsOf(venue), checkInRadiusM } };
   });
   if (edits.length > 0) {
     await editShifts(tx, caller, edits);

@@ -5,7 +5,7 @@ import { Fact } from '../../../components/text/Fact';
 import { useDevice } from '../../../hooks/useDevice';
 import { useFormat } from '../../../hooks/useFormat';
 
-function placeOf(zone: string): string {
+function cityOf(zone: string): string {
   return zone.replace(/.*\//, '').replace(/_/g, ' ');
 }
 
@@ -19,6 +19,6 @@ export function ZoneNote({ at }: ZoneNoteProps): React.JSX.Element | null {
   const { zone } = useFormat();
   const { locale } = useDevice();
   return clocksDiffer(at, zone, locale.timeZone()) ? (
-    <Fact icon={Globe}>{t('shifts.zone', { place: placeOf(zone) })}</Fact>
+    <Fact icon={Globe}>{t('shifts.zone', { place: cityOf(zone) })}</Fact>
   ) : null;
 }

@@ -3,7 +3,7 @@ import {
   hasEnded,
   needsAcceptance,
   newsOfEdit,
-  placeOf,
+  venueFieldsOf,
   type Shift,
   shiftChangesSchema,
 } from '@callmark/contract';
@@ -36,7 +36,11 @@ export function ToldNotice({
     return null;
   }
   const venue = venues?.find(({ id }) => id === edits.venueId);
-  const after: Shift = { ...shift, ...edits, ...(venue && placeOf(venue)) };
+  const after: Shift = {
+    ...shift,
+    ...edits,
+    ...(venue && venueFieldsOf(venue)),
+  };
   const now = Date.now();
   const names = (['booked', 'applied'] as const)
     .filter(

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { type NewShift, placeOf } from '@callmark/contract';
+import { type NewShift, venueFieldsOf } from '@callmark/contract';
 import { termsOf } from '../../shifts/terms';
 import { folded } from '../cells/text';
 import { changesTo, valuesBefore } from '../changes';
@@ -164,7 +164,7 @@ export function planShift(
     whatsappLink: values.whatsappLink,
     formIds: values.formIds,
     ...(span && withSeconds(span, stored)),
-    ...(site && placeOf(site)),
+    ...(site && venueFieldsOf(site)),
   };
   const changes = stored ? changesTo(stored, given) : withDefaults(given);
   const eventChanges =
