@@ -5,6 +5,7 @@ import { expect, onTestFinished } from 'vitest';
 import { actAsAgency } from '../../server/test/actors';
 import { createThrowawayDatabase } from '../../server/test/database';
 import { SMALL_POOL, startTestServer } from '../../server/test/harness';
+import { causeOrOk } from '../../server/test/outcomes';
 import { runPay } from '../../server/test/paperwork';
 import {
   approve,
@@ -12,7 +13,7 @@ import {
   timesheetsOf,
   timesOf,
 } from '../../server/test/timesheets';
-import { FOLDER, it, restore } from './first-release';
+import { FOLDER, it, load, upgrade } from './first-release';
 import answers from './first-release/answers.json';
 
 it('answers with every record as the first release did', async ({
@@ -100,7 +101,7 @@ it('corrects that work once it is next decided', async ({
 it('gives each piece of work one timesheet when two processes start together', async () => {
   const database = await createThrowawayDatabase();
   onTestFinished(() => database.drop());
-  await restore(database.url);
+  await load(database.url, 'in place');
   const env = { DATABASE_URL: database.url, ...SMALL_POOL };
   const servers = await Promise.all([1, 2].map(() => startTestServer({ env })));
   servers.forEach(server => onTestFinished(server.close));
@@ -113,4 +114,39 @@ it('gives each piece of work one timesheet when two processes start together', a
     ...Array(4).fill('held'),
     ...Array(10).fill('settled'),
   ]);
+});
+
+const CHANGE_A_BOOKING = `update applications set status = status where id = (select id from applications limit 1)`;
+const MAKE_A_PAYMENT = `update payments set created_at = (select max(updated_at) from applications) + interval '1 second'
+  where id = (select id from payments limit 1)`;
+
+it.for([
+  ['at once', []],
+  ['after the first release has served from it', [CHANGE_A_BOOKING]],
+] as const)(
+  'stops pay runs when a restored backup is upgraded %s',
+  async ([, since]) => {
+    const { agency, close } = await upgrade('from a backup', ...since);
+    onTestFinished(close);
+
+    expect(await causeOrOk(runPay(agency, SUMMER))).toBe('restore_unconfirmed');
+    const { restore } = await agency.call(agencyEndpoints.getRestore);
+    expect(restore.backupAt).toMatch(/^2027-01-07T23:4/);
+    await agency.call(agencyEndpoints.confirmRestore, { params: restore });
+    expect(await causeOrOk(runPay(agency, SUMMER))).toBe('ok');
+  },
+);
+
+it.for([
+  ['that was compacted', 'in place', ['vacuum (full, freeze)']],
+  [
+    'that has paid since its restore',
+    'from a backup',
+    [CHANGE_A_BOOKING, MAKE_A_PAYMENT],
+  ],
+] as const)('keeps pay runs going in a database %s', async ([, as, since]) => {
+  const { agency, close } = await upgrade(as, ...since);
+  onTestFinished(close);
+
+  expect(await causeOrOk(runPay(agency, SUMMER))).toBe('ok');
 });

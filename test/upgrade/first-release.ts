@@ -14,9 +14,23 @@ import phone from './first-release/phone.json';
 
 export const FOLDER = 'test/upgrade/first-release';
 
-export async function restore(url: string) {
+/** Makes each row's stamp agree with its writer again, as in the database that the dump was taken from. */
+const RESTAMP = `do $$
+  declare stamped regclass;
+  begin
+    for stamped in select tgrelid from pg_trigger where tgname = 'stamp' loop
+      execute format('alter table %s disable trigger stamp', stamped);
+      execute format('update %s set xid = pg_current_xact_id()', stamped);
+      execute format('alter table %s enable trigger stamp', stamped);
+    end loop;
+  end $$`;
+
+export async function load(url: string, as: 'in place' | 'from a backup') {
   const { pool } = connect(url);
   await pool.query(await readFile(`${FOLDER}/database.sql`, 'utf8'));
+  if (as === 'in place') {
+    await pool.query(RESTAMP);
+  }
   // The upgrade happens on the day of the capture, whenever the test runs.
   await pool.query(`
     update public.sessions set expires_at = now() + interval '90 days';
@@ -25,9 +39,18 @@ export async function restore(url: string) {
   await pool.end();
 }
 
-async function upgrade() {
+/** The statements stand for what release 1.0.0 did after the capture. */
+export async function upgrade(
+  as: Parameters<typeof load>[1],
+  ...statements: string[]
+) {
   const database = await createThrowawayDatabase();
-  await restore(database.url);
+  await load(database.url, as);
+  const { pool } = connect(database.url);
+  for (const statement of statements) {
+    await pool.query(statement);
+  }
+  await pool.end();
   const server = await startTestServer({ env: { DATABASE_URL: database.url } });
   await cp(`${FOLDER}/media`, server.shared.MEDIA_DIR, { recursive: true });
 
@@ -53,7 +76,7 @@ export const it = test.extend<{
   app: RunningApp;
 }>({
   upgraded: async ({}, provide) => {
-    const upgraded = await upgrade();
+    const upgraded = await upgrade('in place');
     await provide(upgraded);
     await upgraded.close();
   },
