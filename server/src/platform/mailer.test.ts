@@ -12,6 +12,8 @@ import {
   runDelayedJobs,
   waitingJobs,
 } from '../../test/mail';
+import { createMailer } from './mailer';
+import type { Settings } from './settings';
 
 const email = 'zoe@example.test';
 
@@ -27,7 +29,7 @@ async function startSmtp(port, options = {}) {
       done();
     },
     ...options,
-  });
+  }).on('error', () => {});
   await once(smtp.listen(port, '127.0.0.1'), 'listening');
   onTestFinished(() => new Promise(resolve => smtp.close(resolve)));
   return received;
@@ -101,4 +103,39 @@ it("keeps a mail server's reason for refusing, without the address", async () =>
     expect(kept).toContain('has a full mailbox');
     expect(kept).not.toContain(email);
   }
+});
+
+/** This address is not loopback by its name, but leads to the test's own mail server. */
+const sendBeyondLoopback = (port, query = '') =>
+  createMailer({
+    SMTP_URL: `smtp://0.0.0.0:${port}${query}`,
+    MAIL_FROM: 'shifts@example.test',
+  } as Settings).send({ to: email, subject: 'Your code', text: '123456' });
+
+it('sends nothing in the clear beyond loopback, unless the address allows it', async () => {
+  const port = await freePort();
+  const received = await startSmtp(port);
+
+  await expect(sendBeyondLoopback(port)).rejects.toThrow(
+    /no encrypted connection.*\?requireTLS=false/,
+  );
+  expect(received).toEqual([]);
+  await sendBeyondLoopback(port, '?requireTLS=false');
+  expect(received).toHaveLength(1);
+});
+
+it('sends through STARTTLS, and checks the certificate', async () => {
+  const port = await freePort();
+  const secured = [];
+  await startSmtp(port, {
+    disabledCommands: [],
+    onMailFrom(_address, { secure }, done) {
+      secured.push(secure);
+      done();
+    },
+  });
+
+  await expect(sendBeyondLoopback(port)).rejects.toThrow(/certificate/);
+  await sendBeyondLoopback(port, '?tls.rejectUnauthorized=false');
+  expect(secured).toEqual([true]);
 });

@@ -1,5 +1,5 @@
 import { createTransport } from 'nodemailer';
-import type { Settings } from './settings';
+import { isLoopback, type Settings } from './settings';
 
 export interface Mail {
   to: string;
@@ -18,6 +18,23 @@ const TIMEOUT_MS = 15_000;
  */
 const ACKNOWLEDGEMENT_MS = 90_000;
 
+const TLS_ADVICE =
+  'Nothing was sent, since the mail server gave no encrypted connection. Turn on STARTTLS there or use smtps://. For a relay on a network that you trust, add ?requireTLS=false to SMTP_URL.';
+
+/** Mail carries codes that open accounts, so it leaves this machine in the clear only if the address says so. */
+function needsTls({ hostname, searchParams }: URL): boolean {
+  return !isLoopback(hostname) && searchParams.get('requireTLS') !== 'false';
+}
+
+function wordFailure(
+  error: Error & { code?: string; response?: string },
+): string {
+  // A mail server's refusal quotes the address, and this is logged.
+  const reason = error.message.replace(/\S+@\S+/g, '<address>');
+  const refusedTls = error.code === 'ETLS' && error.response;
+  return refusedTls ? `${TLS_ADVICE} (${reason})` : reason;
+}
+
 /** Null when no mail is set up. */
 export function createMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer | null {
   if (!SMTP_URL) {
@@ -26,6 +43,7 @@ export function createMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer | null {
   const transport = createTransport(
     {
       url: SMTP_URL,
+      requireTLS: needsTls(new URL(SMTP_URL)),
       connectionTimeout: TIMEOUT_MS,
       greetingTimeout: TIMEOUT_MS,
       socketTimeout: ACKNOWLEDGEMENT_MS,
@@ -35,8 +53,7 @@ export function createMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer | null {
   return {
     async send(mail) {
       await transport.sendMail(mail).catch((error: Error) => {
-        // A mail server's refusal quotes the address, and this error is logged.
-        throw new Error(error.message.replace(/\S+@\S+/g, '<address>'));
+        throw new Error(wordFailure(error));
       });
     },
   };
