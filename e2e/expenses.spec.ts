@@ -7,7 +7,7 @@ import { expectAccessible } from './support/looks';
 const expensesAt = async (agency: TestAgency) =>
   (await agency.call(agencyEndpoints.listExpenses, {})).items;
 
-test('a claim for 0 is refused, one for 12.50 is submitted, and deleting it removes it', async ({
+test('an expense of 0 is refused, one of 12.50 is submitted, and deleting it removes it', async ({
   page,
   agency,
   openApp,
@@ -30,12 +30,12 @@ test('a claim for 0 is refused, one for 12.50 is submitted, and deleting it remo
   await expectAccessible(page);
 
   await page.getByRole('button', { name: 'Delete' }).click();
-  await page.getByRole('button', { name: 'Delete claim' }).click();
-  await expect(page.getByText('No claims yet')).toBeVisible();
+  await page.getByRole('button', { name: 'Delete expense' }).click();
+  await expect(page.getByText('No expenses yet')).toBeVisible();
   expect(await expensesAt(agency)).toEqual([]);
 });
 
-test('a claim made offline outlasts a reload and four failed uploads, and arrives once with its receipt', async ({
+test('an expense made offline outlasts a reload and four failed uploads, and arrives once with its receipt', async ({
   page,
   agency,
   phone,
@@ -74,7 +74,7 @@ test('a claim made offline outlasts a reload and four failed uploads, and arrive
   await expect(fromServer).toHaveJSProperty('naturalWidth', 1600);
 });
 
-test('a waiting claim is corrected offline, and again as the signal returns under the form', async ({
+test('a waiting expense is corrected offline, and again as the signal returns under the form', async ({
   page,
   agency,
   phone,
@@ -104,7 +104,7 @@ test('a waiting claim is corrected offline, and again as the signal returns unde
   expect(await expensesAt(agency)).toMatchObject([{ amount: '12.80' }]);
 });
 
-test('editing a claim changes its amount and its receipt', async ({
+test('editing an expense changes its amount and its receipt', async ({
   page,
   agency,
   talent,
@@ -149,7 +149,7 @@ test('going back during a slow save asks first, so an edit that then fails is ke
   await expect(page.getByLabel('Amount')).toHaveValue('14');
 });
 
-test("a rejection's notification opens the claim, which is copied with its receipt", async ({
+test("a rejection's notification opens the expense, which is copied with its receipt", async ({
   page,
   agency,
   talent,
@@ -161,12 +161,12 @@ test("a rejection's notification opens the claim, which is copied with its recei
     params: { id },
     body: { status: 'rejected', reviewerNote: 'Fares are capped at £10.' },
   });
-  await page.getByRole('button', { name: 'Claim rejected' }).click();
+  await page.getByRole('button', { name: 'Expense rejected' }).click();
   await expect(
     page.getByText('Fares are capped at £10.', { exact: true }),
   ).toBeVisible();
 
-  await page.getByRole('button', { name: 'Copy into a new claim' }).click();
+  await page.getByRole('button', { name: 'Copy into a new expense' }).click();
   await page.getByLabel('Amount').fill('10');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(
@@ -178,7 +178,7 @@ test("a rejection's notification opens the claim, which is copied with its recei
   ]);
 });
 
-test('a distance is claimed offline, and the same claim again is questioned and then refused', async ({
+test('a distance is claimed offline, and the same expense again is questioned and then refused', async ({
   page,
   agency,
   phone,
@@ -205,13 +205,13 @@ test('a distance is claimed offline, and the same claim again is questioned and 
   await claim();
   await claim();
   await expectAccessible(page);
-  await press('Save as a separate claim');
+  await press('Save as a separate expense');
   await expect(page.getByText('Waiting to sync')).toHaveCount(2);
 
   await phone.set({ signal: 'online' });
   await press(/This receipt has already been claimed/);
   await expect(
-    page.getByRole('heading', { name: 'Your first claim' }),
+    page.getByRole('heading', { name: 'Your first expense' }),
   ).toBeVisible();
   expect(await expensesAt(agency)).toMatchObject([
     { distance: '42.50', amount: '19.13' },

@@ -74,7 +74,7 @@ test("a payment's notification opens it, with its statement", async ({
     page.getByText('£102.00', { exact: true }).filter({ visible: true }),
   ).toBeVisible();
   await expect(
-    page.getByRole('button', { name: /^Travel claim/ }),
+    page.getByRole('button', { name: /^Travel expense/ }),
   ).toContainText('£12.50');
   await expectAccessible(page);
 

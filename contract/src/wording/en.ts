@@ -108,7 +108,7 @@ const refusals: Record<Cause, string> = {
   too_early_to_confirm: 'You can confirm in the last 48 hours before a shift.',
   already_checked_in: 'There is already a check-in for this booking.',
   form_not_on_shift: 'This form is no longer part of the shift.',
-  expense_reviewed: 'This claim has been reviewed and can no longer change.',
+  expense_reviewed: 'This expense has been reviewed and can no longer change.',
   already_on_payment: 'That is already on a payment.',
   payment_paid: 'This payment has already been paid.',
   time_off_reviewed:
@@ -121,8 +121,9 @@ const refusals: Record<Cause, string> = {
   duplicate_expense:
     'This receipt has already been claimed, with the same date and amount or in a corrected copy.',
   expense_not_rejected:
-    'The first claim is no longer rejected, so it needs no copy.',
-  expense_already_copied: 'This rejected claim has already been claimed again.',
+    'The first expense is no longer rejected, so it needs no copy.',
+  expense_already_copied:
+    'This rejected expense has already been claimed again.',
   expense_edited:
     'This expense has been edited. Read it again, and send its updatedAt as seen.',
   document_reviewed:
@@ -133,7 +134,7 @@ const refusals: Record<Cause, string> = {
   image_unreadable: 'That picture is damaged. Take or choose it again.',
   not_a_photo: 'This needs a photo, not a PDF.',
   since_deleted: 'That was saved, and has since been deleted.',
-  expense_not_approved: 'Only an approved claim can be paid.',
+  expense_not_approved: 'Only an approved expense can be paid.',
   too_many_uploads: 'You have uploaded 2 GB in a day. Try again tomorrow.',
   query_open: 'You already have an open query about this shift.',
   needs_times: 'This cannot be approved as it stands. Set its times.',
@@ -185,7 +186,7 @@ const faults = {
   amount_zero: 'Enter an amount other than 0.',
   whole_amount: 'This currency has no decimals. Enter a whole amount.',
   amount_too_large: 'That number is too large.',
-  expense_too_large: 'A claim can be at most 10,000.',
+  expense_too_large: 'An expense can be at most 10,000.',
   bad_company_code: 'Enter your ADP company code: 2 or 3 letters or digits.',
   choose_currency:
     'Some of these payments are in another currency. Choose one for this file.',
@@ -218,7 +219,7 @@ const faults = {
   unknown_record: 'No such record belongs here.',
   not_payable: 'This cannot go on the payment.',
   decimal_not_text: 'Send this as a string, such as "12.50".',
-  line_needs_one_source: 'A line can name a shift or a claim, not both.',
+  line_needs_one_source: 'A line can name a shift or an expense, not both.',
   other_currency: 'A payment holds one currency.',
 };
 
@@ -292,12 +293,12 @@ const notifications = {
   },
   take_back_rejected: { title: 'Your time off stands', body: '{days}.' },
   expense_approved: {
-    title: 'Claim approved',
-    body: 'Your claim for {amount} was approved.',
+    title: 'Expense approved',
+    body: 'Your expense of {amount} was approved.',
   },
   expense_rejected: {
-    title: 'Claim rejected',
-    body: 'Your claim for {amount} was rejected.',
+    title: 'Expense rejected',
+    body: 'Your expense of {amount} was rejected.',
   },
   document_approved: {
     title: 'Document approved',

@@ -57,7 +57,7 @@ onEachPhone(() => {
       changed({ venueLat: 51.6, payRate: '80.00', payUnit: 'shift' }),
     ],
     [
-      'Claim rejected | Your claim for £89.50 was rejected. “No date on it”',
+      'Expense rejected | Your expense of £89.50 was rejected. “No date on it”',
       {
         kind: 'expense_reviewed',
         verdict: 'rejected',

@@ -39,7 +39,7 @@ function subject(): string {
       holder: 'The bearer',
     });
   }
-  if (/expense|claim/i.test(screen)) {
+  if (/expense/i.test(screen)) {
     return drawReceipt({
       seller: 'Lantern Cabs',
       item: 'Fare',

@@ -89,18 +89,18 @@ it('knows a copy that changed everything', async () => {
   });
   server.answer(endpoints.createExpense, anExpense);
   await press(/Blurred/);
-  await press('Copy into a new claim');
+  await press('Copy into a new expense');
   await fill('Amount', '5');
   await pickDate(/^Date/, '2027-06-01');
   await press('Receipt: remove');
   await press('Take photo: Receipt');
   await press('Save');
   await press(/Blurred/);
-  expectText('Your new claim');
+  expectText('Your new expense');
   expect(hasButton(/^Copy/)).toBe(false);
 });
 
-it('copies a rejected claim with its receipt, offline, and only once', async () => {
+it('copies a rejected expense with its receipt, offline, and only once', async () => {
   const expense = anExpense({
     status: 'rejected',
     reviewerNote: 'Capped at £5.',
@@ -111,11 +111,11 @@ it('copies a rejected claim with its receipt, offline, and only once', async () 
   });
   await setOnline(false);
   await press(/Capped/);
-  await press('Copy into a new claim');
+  await press('Copy into a new expense');
   await fill('Amount', '5');
   await press('Save');
   await press(/Capped/);
-  expectText('Your new claim', /you have claimed it again/);
+  expectText('Your new expense', /you have claimed it again/);
   expect(hasButton(/^Copy/)).toBe(false);
 
   await setOnline(true);
@@ -125,7 +125,7 @@ it('copies a rejected claim with its receipt, offline, and only once', async () 
   expect(server.received(endpoints.uploadMedia)).toEqual([]);
 });
 
-it('asks before saving a claim with the date and amount of another', async () => {
+it('asks before saving an expense with the date and amount of another', async () => {
   const { server, fill, press } = await openScreen({
     at: 'expenses/claim',
     lists: { expenses: [anExpense({ date: '2027-06-14' })] },
@@ -134,15 +134,15 @@ it('asks before saving a claim with the date and amount of another', async () =>
   await press('Take photo: Receipt');
   await fill('Amount', '12,5');
   await press('Save');
-  expectText(/^You already have a claim for £12.50 on Mon 14 Jun/);
+  expectText(/^You already have an expense of £12.50 on Mon 14 Jun/);
   await press('Keep editing');
   expect(server.received(endpoints.createExpense)).toEqual([]);
 
   server.refuse(endpoints.createExpense, 'duplicate_expense');
   await press('Save');
-  await press('Save as a separate claim');
+  await press('Save as a separate expense');
   await press(/This receipt has already been claimed/);
-  expectText('Your first claim', /you can dismiss this one/);
+  expectText('Your first expense', /you can dismiss this one/);
 });
 
 describe('a distance', () => {
@@ -175,7 +175,7 @@ describe('a distance', () => {
     ]);
   });
 
-  it('gives way to an amount when the claim stops being travel', async () => {
+  it('gives way to an amount when the expense stops being travel', async () => {
     const expense = anExpense({ distance: '20.00', amount: '9.10' });
     const { server, choose, press } = await openScreen({
       at: `expenses/${expense.id}`,
@@ -192,7 +192,7 @@ describe('a distance', () => {
   });
 });
 
-it('keeps a refused claim for mending', async () => {
+it('keeps a refused expense for mending', async () => {
   const { server, fill, press, setOnline } = await openScreen({
     at: 'expenses',
     earlier: addExpenseOffline,
@@ -213,7 +213,7 @@ it('keeps a refused claim for mending', async () => {
   expect(hasButton(/£9.00/)).toBe(true);
 });
 
-it('edits a submitted claim, and keeps the edit when a review got there first', async () => {
+it('edits a submitted expense, and keeps the edit when a review got there first', async () => {
   const expense = anExpense();
   const { server, fill, press } = await openScreen({
     at: `expenses/${expense.id}`,
@@ -230,7 +230,7 @@ it('edits a submitted claim, and keeps the edit when a review got there first', 
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('14');
 });
 
-it("draws 20 of 2,000 shifts, nearest the claim's date first, and searches them all", async () => {
+it("draws 20 of 2,000 shifts, nearest the expense's date first, and searches them all", async () => {
   const shifts = Array.from({ length: 2000 }, (_, day) =>
     aShift({ title: `Gala ${day}`, ...inHours(-24 * day) }),
   );

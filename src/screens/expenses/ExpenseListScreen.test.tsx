@@ -4,13 +4,13 @@ import { expectText, openScreen } from '../../../test/screens/open-screen';
 import { anExpense } from '../../../test/screens/records';
 import { addExpenseOffline } from '../../../test/screens/unsent-work';
 
-it('says what to do when there are no claims', async () => {
+it('says what to do when there are no expenses', async () => {
   await openScreen({ at: 'expenses' });
-  expectText('No claims yet');
+  expectText('No expenses yet');
   expect(hasButton('New expense')).toBe(true);
 });
 
-it('lists claims by month with their notes, and totals each currency apart', async () => {
+it('lists expenses by month with their notes, and totals each currency apart', async () => {
   const expenses = [
     anExpense({ amount: '0.10' }),
     anExpense({ amount: '0.20' }),
@@ -29,7 +29,7 @@ it('lists claims by month with their notes, and totals each currency apart', asy
   ).toEqual(['June 2027', 'March 2027']);
 });
 
-it('draws only the first screenful of 1,000 claims', async () => {
+it('draws only the first screenful of 1,000 expenses', async () => {
   const expenses = Array.from({ length: 1000 }, () => anExpense());
   await openScreen({ at: 'expenses', lists: { expenses } });
   expectText('£12,500.00');
@@ -37,7 +37,7 @@ it('draws only the first screenful of 1,000 claims', async () => {
 });
 
 it.each(['approved', 'rejected', 'paid'] as const)(
-  'offers no change to a claim that is %s',
+  'offers no change to an expense that is %s',
   async status => {
     const expense = anExpense({ status });
     await openScreen({
@@ -50,7 +50,7 @@ it.each(['approved', 'rejected', 'paid'] as const)(
   },
 );
 
-it('says why a sent claim cannot be changed offline', async () => {
+it('says why a sent expense cannot be changed offline', async () => {
   const expense = anExpense();
   const { setOnline } = await openScreen({
     at: `expenses/${expense.id}`,
@@ -62,7 +62,7 @@ it('says why a sent claim cannot be changed offline', async () => {
   expect(button('Delete')).toBeDisabled();
 });
 
-it('discards an unsent claim with its receipt, and returns to the list', async () => {
+it('discards an unsent expense with its receipt, and returns to the list', async () => {
   const { phone, press } = await openScreen({
     at: 'expenses',
     earlier: addExpenseOffline,
@@ -70,7 +70,7 @@ it('discards an unsent claim with its receipt, and returns to the list', async (
   await press(/Travel/);
   await press('Discard');
   await press('Delete');
-  expectText('No claims yet');
+  expectText('No expenses yet');
   expect(phone.keptFiles.size).toBe(0);
 });
 
@@ -78,6 +78,6 @@ it.each(['expenses/constructor', 'expenses/claim?copyOf=gone'])(
   'says that nothing is at %s',
   async at => {
     await openScreen({ at });
-    expectText('This claim is not available');
+    expectText('This expense is not available');
   },
 );

@@ -11,7 +11,7 @@ interface RelatedExpenseProps {
   expense: ShownExpense;
 }
 
-/** The claim that counts instead of this one, if there is one. */
+/** The expense that counts instead of this one, if there is one. */
 export function RelatedExpense({
   expense,
 }: RelatedExpenseProps): React.JSX.Element | null {

@@ -74,7 +74,7 @@ it('sends a failed upload again on a tap', async () => {
   expect(screen.getByText('Everything is sent')).toBeOnTheScreen();
 });
 
-describe('a refused claim', () => {
+describe('a refused expense', () => {
   const refuse = ({ server }) =>
     server.refuse(endpoints.createExpense, 'invalid', {
       faults: { date: 'date_in_future' },

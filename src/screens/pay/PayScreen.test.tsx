@@ -40,14 +40,14 @@ const figure = name => screen.getAllByRole('button', { name })[0];
 it('starts empty, with one way to expenses', async () => {
   await openScreen({ at: 'pay' });
   expectText('No pay yet');
-  expect(button(/Expenses|claim/i)).toBeOnTheScreen();
+  expect(button(/^Expenses/)).toBeOnTheScreen();
 });
 
 it('shows its figures, then payments, then a chart that reads each month aloud', async () => {
   const { choose } = await openScreen({ at: 'pay', lists });
   expectText('£204.00', '£89.50 of this is in review and may change.');
   expect(figure(/^Not on a payment/)).toHaveTextContent(
-    /£114.50.*2 shifts · 1 claim · 1 adjustment.*Plus €12.50.*1 shift needs your times/,
+    /£114.50.*2 shifts · 1 expense · 1 adjustment.*Plus €12.50.*1 shift needs your times/,
   );
   expect(figure(/^On its way/)).toHaveTextContent(/£89.50Due Fri 18 Jun/);
   expect(figure(/^Booked ahead/)).toHaveTextContent(/£89.50/);

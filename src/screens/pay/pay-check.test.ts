@@ -47,7 +47,7 @@ function payCheckOf(lists, now = NOW) {
   };
 }
 
-it('counts each shift, adjustment and approved claim under exactly one figure', () => {
+it('counts each shift, adjustment and approved expense under exactly one figure', () => {
   const [paid, pending, unpaid] = ['01', '08', '12'].map(day =>
     workOn(`2027-06-${day}`),
   );

@@ -39,10 +39,10 @@ export interface Outstanding extends Omit<Skipped, 'code' | 'reason'> {
 }
 
 const EXPENSE_NAMES: Record<Expense['category'], string> = {
-  travel: 'Travel claim',
-  meals: 'Meals claim',
-  parking: 'Parking claim',
-  other: 'Claim',
+  travel: 'Travel expense',
+  meals: 'Meal expense',
+  parking: 'Parking expense',
+  other: 'Expense',
 };
 
 const english = createFormat('en', 'UTC');

@@ -20,7 +20,7 @@ import {
 const NOTHING = { items: [], skipped: [] };
 const reviewQuery = reviewOf('HoursQuery');
 
-it('makes one pending payment a person, from hours and approved claims', async ({
+it('makes one pending payment a person, from hours and approved expenses', async ({
   server,
   agency,
   talent,
@@ -51,7 +51,7 @@ it('makes one pending payment a person, from hours and approved claims', async (
         },
         {
           expenseId: expense.id,
-          description: 'Travel claim, Mon 14 Jun',
+          description: 'Travel expense, Mon 14 Jun',
           amount: '12.50',
         },
       ],

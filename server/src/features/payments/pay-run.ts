@@ -32,7 +32,7 @@ const SKIP_SENTENCES: Record<SkipCode, string> = {
   part_paid:
     'Lines written by hand pay only part of this shift. Approve the timesheet to pay the rest.',
   other_currency:
-    'The claim is in another currency. Record a payment for it in that currency.',
+    'The expense is in another currency. Record a payment for it in that currency.',
   earlier_period:
     'This is still unpaid from before the period. Include earlier work, or run pay for a period that includes its date.',
 };

@@ -19,7 +19,7 @@ describe.for([
     action: 'expense.reviewed',
     news: {
       kind: 'expense_reviewed',
-      body: 'Your claim for £12.50 was approved.',
+      body: 'Your expense of £12.50 was approved.',
     },
   },
   {
@@ -130,7 +130,7 @@ describe.for([
 
 const reviewExpense = reviewOf('Expense');
 
-it('keeps a claim approved for as long as it is on a payment', async ({
+it('keeps an expense approved for as long as it is on a payment', async ({
   agency,
   talent,
 }) => {
@@ -149,7 +149,7 @@ it('keeps a claim approved for as long as it is on a payment', async ({
   });
 });
 
-it('leaves a paid claim paid when its approval is repeated', async ({
+it('leaves a paid expense paid when its approval is repeated', async ({
   agency,
   talent,
 }) => {
@@ -164,7 +164,7 @@ it('leaves a paid claim paid when its approval is repeated', async ({
   });
 });
 
-it('either pays or rejects a claim when both are asked at once', async ({
+it('either pays or rejects an expense when both are asked at once', async ({
   agency,
   talent,
 }) => {

@@ -112,7 +112,7 @@ export const auth = {
   recovery: {
     title: 'Something went wrong',
     message:
-      'Callmark could not show this screen. Your saved check-ins, forms and claims are safe, and are still being sent.',
+      'Callmark could not show this screen. Your saved check-ins, forms and expenses are safe, and are still being sent.',
     signOut: 'Sign out and start again',
   },
 };

@@ -1,13 +1,13 @@
 export const expenses = {
   title: 'Expenses',
-  expense: 'Claim',
+  expense: 'Expense',
   add: 'New expense',
-  edit: 'Edit claim',
+  edit: 'Edit expense',
   expenseForShift: 'Claim an expense',
-  empty: 'No claims yet',
+  empty: 'No expenses yet',
   emptyDetail:
     'Paid for travel, a meal or parking? Photograph the receipt and claim it back, even without a signal.',
-  missing: 'This claim is not available',
+  missing: 'This expense is not available',
   missingDetail: 'It may have been deleted. Refresh to look again.',
   categories: {
     travel: 'Travel',
@@ -57,23 +57,23 @@ export const expenses = {
   lookalike: {
     title: 'Already claimed?',
     message:
-      'You already have a claim for {{amount}} on {{date}}, under {{category}}. Save this one only if it is a separate expense, such as the fare home.',
-    confirm: 'Save as a separate claim',
+      'You already have an expense of {{amount}} on {{date}}, under {{category}}. Save this one only if it is a separate cost, such as the fare home.',
+    confirm: 'Save as a separate expense',
   },
   related: {
-    original: 'Your first claim',
-    copy: 'Your new claim',
+    original: 'Your first expense',
+    copy: 'Your new expense',
     advice:
-      'Your first claim stands, so you can dismiss this one. If it was a separate expense, give it its own receipt.',
+      'Your first expense stands, so you can dismiss this one. If it was a separate cost, give it its own receipt.',
   },
   notePlaceholder: 'What was it for?',
   noShift: 'Not for a shift',
-  copy: 'Copy into a new claim',
-  saved: 'Claim saved',
+  copy: 'Copy into a new expense',
+  saved: 'Expense saved',
   remove: {
-    title: 'Delete this claim?',
+    title: 'Delete this expense?',
     message: 'Your agency will not pay it. This cannot be undone.',
-    confirm: 'Delete claim',
-    done: 'Claim deleted',
+    confirm: 'Delete expense',
+    done: 'Expense deleted',
   },
 };

@@ -20,8 +20,8 @@ export const pay = {
   count: {
     shifts_one: '{{count}} shift',
     shifts_other: '{{count}} shifts',
-    expenses_one: '{{count}} claim',
-    expenses_other: '{{count}} claims',
+    expenses_one: '{{count}} expense',
+    expenses_other: '{{count}} expenses',
     payments_one: '{{count}} payment',
     payments_other: '{{count}} payments',
     adjustments_one: '{{count}} adjustment',
@@ -72,10 +72,10 @@ export const pay = {
   correction:
     'The shift now comes to {{now}}. Earlier payments held {{earlier}}.',
   expenseNames: {
-    travel: 'Travel claim',
-    meals: 'Meals claim',
-    parking: 'Parking claim',
-    other: 'Claim',
+    travel: 'Travel expense',
+    meals: 'Meal expense',
+    parking: 'Parking expense',
+    other: 'Expense',
   },
   heldFor: {
     missing_check_in: 'Held: no check-in',
@@ -117,13 +117,13 @@ export const pay = {
     emptyDetail: 'Once you are booked, your expected pay shows here.',
   },
   unpaid: {
-    label: 'Shifts, approved claims and adjustments',
+    label: 'Shifts, approved expenses and adjustments',
     needsTimes: 'Needs your times',
     unsent: 'Only on this phone',
     held: 'Held for your agency to check',
     ready: 'Ready for a payment',
     emptyDetail:
-      'Worked shifts and approved claims stay here until your agency puts them on a payment.',
+      'Worked shifts and approved expenses stay here until your agency puts them on a payment.',
   },
   payments: {
     title: 'Payments',
@@ -180,10 +180,9 @@ export const pay = {
   },
   expenses: {
     title: 'Expenses',
-    shortcut: 'My claims',
     invitation: 'Claim travel, meals and parking',
-    waiting_one: '{{count}} claim in review',
-    waiting_other: '{{count}} claims in review',
+    waiting_one: '{{count}} expense in review',
+    waiting_other: '{{count}} expenses in review',
   },
   hours: {
     title: 'Hours and pay',

@@ -86,7 +86,7 @@ export const profile = {
     agency: {
       title: 'Seen by your agency',
       message:
-        '{{agency}} sees your details, availability, check-ins, forms, claims, documents and pay. Colleagues and other agencies do not. It all travels encrypted.',
+        '{{agency}} sees your details, availability, check-ins, forms, expenses, documents and pay. Colleagues and other agencies do not. It all travels encrypted.',
     },
     phone: {
       title: 'Kept on this phone',
@@ -112,14 +112,14 @@ export const profile = {
     kept_other:
       'If you have worked, your name, payroll reference, timesheets and payments are kept until you have been paid and {{count}} years have passed. Then your name is removed.',
     undecided:
-      'Held hours and unreviewed claims stay for your agency to decide, without photos, positions or notes.',
+      'Held hours and unreviewed expenses stay for your agency to decide, without photos, positions or notes.',
     erased:
       'Everything else goes at once, including your contact details, photos, documents and form answers.',
   },
   download: {
     title: 'Download my data',
     message:
-      'Save a copy of your records: details, shifts, check-ins, forms, claims, documents and pay. It is one JSON file, without the photos and PDFs themselves.',
+      'Save a copy of your records: details, shifts, check-ins, forms, expenses, documents and pay. It is one JSON file, without the photos and PDFs themselves.',
     save: 'Save a copy',
     saved: 'Your data has been saved',
   },

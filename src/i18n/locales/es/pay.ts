@@ -185,7 +185,6 @@ export const pay = {
   },
   expenses: {
     title: 'Gastos',
-    shortcut: 'Mis gastos',
     invitation: 'Transporte, comidas y aparcamiento',
     waiting_one: '{{count}} gasto por revisar',
     waiting_other: '{{count}} gastos por revisar',
