@@ -1,5 +1,5 @@
 import { endpoints } from '@callmark/contract';
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { PHONE_WINDOW, PREVIEW_PATHS } from '../../dev/browser/addresses';
 import {
   NEW_WORLD,
@@ -51,7 +51,7 @@ export async function holdPhone(page: Page, world: Partial<World> = {}) {
   /** Kills the app if it is running, and starts it at a link's path. */
   async function launch(path = '/') {
     await page.goto(path);
-    await expect(page.locator('body[data-launched]')).toBeAttached();
+    await page.locator('body[data-launched]').waitFor({ state: 'attached' });
   }
 
   return {
