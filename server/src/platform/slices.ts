@@ -32,3 +32,19 @@ export async function mapInSlices<Item, Result>(
   });
   return results;
 }
+
+/** The same, listing each item under each of its keys. */
+export async function indexInSlices<Item>(
+  items: readonly Item[],
+  keysOf: (item: Item) => string[] | string | undefined,
+): Promise<Map<string | undefined, Item[]>> {
+  const index = new Map<string | undefined, Item[]>();
+  await eachInSlices(items, item => {
+    for (const key of [keysOf(item)].flat()) {
+      if (key && !index.get(key)?.push(item)) {
+        index.set(key, [item]);
+      }
+    }
+  });
+  return index;
+}

@@ -1,51 +1,24 @@
-import type { Shift } from '@callmark/contract';
+import { memoize, type Shift } from '@callmark/contract';
 import type { Database } from '../../../platform/db/database';
-import { eachInSlices, mapInSlices } from '../../../platform/slices';
+import {
+  eachInSlices,
+  indexInSlices,
+  mapInSlices,
+} from '../../../platform/slices';
 import type { Run } from '../job';
 import { faultAt } from '../rows';
 import { type Draft, likenessOf } from './drafts';
-import { everyLookOf, importedId, looksOf } from './keys';
+import { importedId, looksOf } from './keys';
+import { pairAlike } from './pair-alike';
 import { findShifts } from './stored-shifts';
 import type { Venues } from './venues';
 
 /** A draft with everything that it may be found by. */
 interface Keyed {
   draft: Draft;
-  likeness: string;
   address?: string;
   reference?: string;
   id?: string;
-}
-
-async function indexBy<Item>(
-  items: readonly Item[],
-  keysOf: (item: Item) => string[] | string | undefined,
-): Promise<Map<string | undefined, Item[]>> {
-  const index = new Map<string | undefined, Item[]>();
-  await eachInSlices(items, item => {
-    for (const key of [keysOf(item)].flat()) {
-      if (key && !index.get(key)?.push(item)) {
-        index.set(key, [item]);
-      }
-    }
-  });
-  return index;
-}
-
-/** Of shifts that look the same, the one that the row describes best. */
-function closest(
-  { values, payRate }: Draft,
-  shifts: Shift[],
-): Shift | undefined {
-  const score = (shift: Shift): number =>
-    8 * Number((shift.status === 'cancelled') === Boolean(values.status)) +
-    Number(shift.payRate === payRate) +
-    Number(shift.spots === values.spots) +
-    Number(shift.breakMin === values.breakMin) +
-    Number(shift.brief === (values.brief ?? '')) +
-    Number(shift.reference === (values.reference ?? null)) +
-    Number(shift.eventName === (values.event ?? null));
-  return shifts.sort((a, b) => score(b) - score(a))[0];
 }
 
 /** Reports new shifts that the file has twice, and references that it gives to two shifts. */
@@ -56,7 +29,7 @@ async function reportTwins(
 ): Promise<void> {
   // With a row for each person, equal rows are one shift already, and the rest differ in their terms.
   const suspects = hasCrews ? keyed.filter(each => each.reference) : keyed;
-  const twins = await indexBy(suspects, ({ reference, id }) =>
+  const twins = await indexInSlices(suspects, ({ reference, id }) =>
     reference ? `ref ${reference}` : id,
   );
   await eachInSlices(twins.values(), group => {
@@ -90,7 +63,7 @@ export async function matchShifts(
     callTimes: new Set<string>(),
   };
   const keyed = await mapInSlices(drafts, (draft): Keyed => {
-    const { title, values, venue, span } = draft;
+    const { values, venue, span } = draft;
     const address = venue && (venues.find(venue)?.address ?? venue.address);
     const id = importedId(agencyId, draft, address);
     if (id) {
@@ -107,63 +80,70 @@ export async function matchShifts(
       id,
       address: venue?.address && address,
       reference: values.reference?.toLowerCase(),
-      likeness: likenessOf({
-        title,
-        role: values.role,
-        venueName: venue?.key,
-        ...span,
-      }),
     };
   });
 
   const stored = await findShifts(tx, agencyId, keys);
-  const byId = await indexBy(stored, ({ id }) => id);
-  const byReference = await indexBy(stored, ({ reference }) =>
+  const byId = await indexInSlices(stored, ({ id }) => id);
+  const byReference = await indexInSlices(stored, ({ reference }) =>
     reference?.toLowerCase(),
   );
-  const taken = new Set<Shift>();
 
   /** A row with a reference takes a shift that has none only if no shift has that reference. */
   const wantedBy = ({ reference }: Keyed): string | undefined =>
     reference && (byReference.has(reference) ? reference : '');
-  const soughtBy = (each: Keyed): string =>
-    looksOf(each.likeness, each.address, wantedBy(each));
   const seekers = stored.length > 0 ? keyed : [];
-  const sought = await indexBy(seekers, soughtBy);
-  const alike = await indexBy(stored, shift =>
-    everyLookOf(shift).filter(looks => sought.has(looks)),
+  const taken = await pairAlike(
+    await mapInSlices(seekers, each => {
+      const { draft, address } = each;
+      const { title, values, venue, span } = draft;
+      const likeness = likenessOf({
+        title,
+        role: values.role,
+        venueName: venue?.key,
+        ...span,
+      });
+      return { draft, looks: looksOf(likeness, address, wantedBy(each)) };
+    }),
+    stored,
   );
 
-  function freeFor(each: Keyed, shifts: Shift[] = []): Shift[] {
-    const reference = wantedBy(each);
-    return shifts.filter(
-      shift =>
-        !taken.has(shift) &&
-        (!each.reference ||
-          (shift.reference?.toLowerCase() ?? '') === reference),
-    );
-  }
+  // Copying a shift copies its reference, so several may have it. Each list ends with its first.
+  const freeWith = memoize((reference: string | undefined) => {
+    const free = (byReference.get(reference) ?? [])
+      .filter(shift => !taken.has(shift))
+      .reverse();
+    return {
+      live: free.filter(({ status }) => status !== 'cancelled'),
+      cancelled: free.filter(({ status }) => status === 'cancelled'),
+    };
+  });
 
-  const byLooks = (each: Keyed): Shift | undefined =>
-    closest(each.draft, freeFor(each, alike.get(soughtBy(each))));
-
-  // Copying a shift copies its reference, so several may have it.
-  function byItsReference(each: Keyed): Shift | undefined {
-    const free = freeFor(each, byReference.get(each.reference));
-    const live = free.filter(({ status }) => status !== 'cancelled');
+  function byItsReference({ draft, reference }: Keyed): Shift | undefined {
+    if (!byReference.has(reference)) {
+      return undefined;
+    }
+    const { live, cancelled } = freeWith(reference);
     if (live.length > 1) {
-      faultAt(run, each.draft.source, ['reference'], {
+      faultAt(run, draft.source, ['reference'], {
         code: 'ambiguous_reference',
         values: { count: live.length },
       });
     }
-    return live[0] ?? free[0];
+    return live.pop() ?? cancelled.pop();
   }
 
   const byItsRow = (each: Keyed): Shift | undefined =>
-    freeFor(each, byId.get(each.id))[0];
+    byId
+      .get(each.id)
+      ?.find(
+        shift =>
+          !taken.has(shift) &&
+          (!each.reference ||
+            (shift.reference?.toLowerCase() ?? '') === wantedBy(each)),
+      );
 
-  for (const find of [byLooks, byItsReference, byItsRow]) {
+  for (const find of [byItsReference, byItsRow]) {
     await eachInSlices(seekers, each => {
       each.draft.stored ??= find(each);
       if (each.draft.stored) {

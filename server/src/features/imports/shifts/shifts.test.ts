@@ -417,6 +417,26 @@ describe('an update', () => {
     ).toMatchObject({ imported: true, updated: 2 });
   });
 
+  it('gives each of many shifts that look the same to the row that describes it', async ({
+    agency,
+  }) => {
+    const [shift] = shiftRows(1);
+    const shifts = Array.from({ length: 60 }, (_, index) => ({
+      ...shift,
+      brief: `Gate ${index}`,
+    }));
+    await agency.call(api.publishShifts, { body: { shifts } });
+    const file = sheetOf(shifts.with(0, { ...shift, brief: 'Car park' }));
+    const { entries, ...report } = await importFile(
+      agency,
+      'shifts',
+      file,
+      UPDATE,
+    );
+    expect(report).toMatchObject({ added: 0, updated: 1, unchanged: 59 });
+    expect(entries[0].before).toEqual({ brief: 'Gate 0' });
+  });
+
   it('never guesses which shift a shared reference means', async ({
     agency,
   }) => {

@@ -15,11 +15,21 @@ interface Keys {
 const KEYS_AT_ONCE = 5000;
 const SHIFTS_AT_ONCE = 500;
 
-const MATCHES: Record<keyof Keys, SQL> = {
-  ids: sql`${shifts.id} = key::uuid`,
-  references: sql`lower(${shifts.reference}) = lower(key)`,
-  callTimes: sql`${shifts.callTime} >= date_trunc('minute', key::timestamptz)
-    and ${shifts.callTime} < date_trunc('minute', key::timestamptz) + interval '1 minute'`,
+/**
+ * Each compares with a whole list, which PostgreSQL hashes if it uses no index. A join would
+ * read all of the agency's shifts for each key, whenever the planner believed them few.
+ */
+const MATCHES: Record<keyof Keys, (keys: string[]) => SQL> = {
+  ids: ids => isAnyId(shifts.id, ids),
+  references: references =>
+    sql`lower(${shifts.reference}) = any(lowercased(${sql.param(references)}::text[]))
+      and ${shifts.reference} is not null`,
+  callTimes(callTimes) {
+    const minutes = callTimes.map(at => `${at.slice(0, 16)}Z`).sort();
+    return sql`date_trunc('minute', ${shifts.callTime}) = any(${sql.param(minutes)}::timestamptz[])
+      and ${shifts.callTime} >= ${minutes[0]}
+      and ${shifts.callTime} < ${minutes.at(-1)}::timestamptz + interval '1 minute'`;
+  },
 };
 
 /** The agency's shifts that have any of these ids, references or call times. */
@@ -32,11 +42,10 @@ export async function findShifts(
   const ids = new Set<string>();
   for (const kind of Object.keys(MATCHES) as (keyof Keys)[]) {
     for (const batch of batchesOf([...keys[kind]], KEYS_AT_ONCE)) {
-      // `offset 0` keeps it a look-up for each key, whatever the planner believes of the table's size.
-      const { rows } = await tx.execute<{ id: string }>(
-        sql`select found.id from unnest(${sql.param(batch)}::text[]) key,
-          lateral (select ${shifts.id} from ${shifts} where ${and(isOwn, MATCHES[kind])} offset 0) found`,
-      );
+      const rows = await tx
+        .select({ id: shifts.id })
+        .from(shifts)
+        .where(and(isOwn, MATCHES[kind](batch)));
       rows.forEach(({ id }) => ids.add(id));
     }
   }
