@@ -15,6 +15,18 @@ const dependencies = Object.fromEntries(
   ),
 );
 
+/**
+ * These are compiled in too, since Node takes half a second to load their hundreds of
+ * small files. They are still installed, for their licences and for `npm audit`.
+ */
+const SLOW_TO_LOAD = [
+  'date-fns',
+  'drizzle-orm',
+  'hucre',
+  'libphonenumber-js',
+  'zod',
+];
+
 function writeManifest(path: string, fields: object): Promise<void> {
   const manifest = { version: server.version, private: true, ...fields };
   return writeFile(join(FOLDER, path), JSON.stringify(manifest, null, 2));
@@ -36,7 +48,9 @@ await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  external: Object.keys(dependencies),
+  external: Object.keys(dependencies).filter(
+    name => !SLOW_TO_LOAD.includes(name),
+  ),
 });
 
 await buildPages({
