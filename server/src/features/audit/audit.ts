@@ -18,17 +18,14 @@ export interface Change {
 }
 
 function differences(before: object, after: object): AuditEntry['changes'] {
-  const earlier = new Map<string, unknown>(Object.entries(before));
-  return Object.fromEntries(
-    Object.entries(after)
-      .map(
-        ([field, to]) =>
-          [field, { from: earlier.get(field) ?? null, to }] as const,
-      )
-      .filter(
-        ([, { from, to }]) => to !== undefined && !isDeepStrictEqual(from, to),
-      ),
-  );
+  const changes: AuditEntry['changes'] = {};
+  for (const [field, to] of Object.entries(after)) {
+    const from = Reflect.get(before, field) ?? null;
+    if (to !== undefined && !isDeepStrictEqual(from, to)) {
+      changes[field] = { from, to };
+    }
+  }
+  return changes;
 }
 
 /** Call it in the transaction that makes the changes. */

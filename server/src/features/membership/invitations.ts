@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { NewTalent, Profile } from '@callmark/contract';
-import { and, desc, eq, or, sql } from 'drizzle-orm';
+import type { InvitationCode, NewTalent, Profile } from '@callmark/contract';
+import { and, desc, eq, or } from 'drizzle-orm';
 import type { AgencyCaller } from '../../platform/caller';
 import { batchesOf } from '../../platform/db/batches';
 import { createOnce } from '../../platform/db/create-once';
@@ -19,6 +19,7 @@ import { refuseTaken, updateProfile } from '../talent/profiles';
 import { hasAccess, profileJson } from '../talent/records';
 import { talent } from '../talent/tables';
 import { reinvite } from './access';
+import { codesOf } from './waiting-invitations';
 
 /** `insertRows` would store null for a field that only some of its rows have. */
 const BLANK = {
@@ -35,32 +36,26 @@ function rowOf(
   person: NewTalent,
   agencyId: string,
 ): typeof talent.$inferInsert {
-  return { ...person, agencyId, languageChosen: person.language !== undefined };
+  return { agencyId, languageChosen: person.language !== undefined, ...person };
 }
 
-/** Adds and invites any number of people, leaving out those whose id, email or payroll reference is taken. */
+/** Adds and invites any number of people, or refuses if an email or a payroll reference is taken. */
 export async function addPeople(
   tx: Database,
   agencyId: string,
   people: readonly NewTalent[],
   delivery: Delivery,
-): Promise<Invited<Profile>[]> {
-  const added: Profile[] = [];
-  for (const batch of batchesOf(people)) {
-    const insert = insertRows(
-      talent,
-      batch.map(person => ({
-        ...BLANK,
-        ...rowOf(person, agencyId),
-        id: person.id ?? randomUUID(),
-      })),
-    );
-    const { rows } = await tx.execute<{ record: Profile }>(
-      sql`${insert} on conflict do nothing returning ${profileJson} as record`,
-    );
-    added.push(...rows.map(({ record }) => record));
+): Promise<InvitationCode[]> {
+  const rows = people.map(person => ({
+    id: person.id ?? randomUUID(),
+    ...BLANK,
+    ...rowOf(person, agencyId),
+    status: 'invited' as const,
+  }));
+  for (const batch of batchesOf(rows)) {
+    await tx.execute(insertRows(talent, batch)).catch(refuseTaken);
   }
-  return invite(tx, 'talent', added, delivery);
+  return codesOf(await invite(tx, 'talent', rows, delivery));
 }
 
 /** Whoever has this email at the agency, or else had it last. */

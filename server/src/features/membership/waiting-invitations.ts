@@ -28,7 +28,9 @@ export function countWaiting(
 }
 
 /** The codes that the agency must hand on: none when they are mailed. */
-export function codesOf(people: readonly Invited<Profile>[]): InvitationCode[] {
+export function codesOf(
+  people: readonly Invited<Omit<InvitationCode, 'inviteCode'>>[],
+): InvitationCode[] {
   return people.flatMap(({ firstName, lastName, email, phone, inviteCode }) =>
     inviteCode ? [{ firstName, lastName, email, phone, inviteCode }] : [],
   );

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   createFormat,
   memoize,
@@ -10,6 +11,7 @@ import type { AgencyRules } from '../../platform/caller';
 import { isAnyId } from '../../platform/db/any-id';
 import { batchesOf } from '../../platform/db/batches';
 import type { Database } from '../../platform/db/database';
+import { insertRows } from '../../platform/db/insert-rows';
 import { signal } from '../../platform/signals/signal';
 import { talent } from '../talent/tables';
 import { queueNoticeMail } from './notice-mail';
@@ -52,21 +54,19 @@ export async function notify(
 ): Promise<void> {
   const format = englishIn(agency.timezone);
   for (const batch of batchesOf(await withoutErased(tx, notices))) {
-    const made = await tx
-      .insert(notifications)
-      .values(
-        batch.map(notice => ({
-          ...notice,
-          ...wordNotification(notice.details, format),
-          kind: notice.details.kind,
-          agencyId: agency.id,
-        })),
-      )
-      .returning({
-        talentId: notifications.talentId,
-        notificationId: notifications.id,
-        details: notifications.details,
-      });
+    const rows = batch.map(notice => ({
+      id: randomUUID(),
+      agencyId: agency.id,
+      kind: notice.details.kind,
+      ...notice,
+      ...wordNotification(notice.details, format),
+    }));
+    await tx.execute(insertRows(notifications, rows));
+    const made = rows.map(({ id, talentId, details }) => ({
+      talentId,
+      notificationId: id,
+      details,
+    }));
     await signal(
       tx,
       made

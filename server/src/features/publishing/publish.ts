@@ -28,7 +28,10 @@ export function publishShift(
   return createOnce(
     shift.id,
     () =>
-      db.transaction(async tx => found(await addShifts(tx, caller, [shift]))),
+      db.transaction(async tx => {
+        const id = found(await addShifts(tx, caller, [shift]));
+        return found(await findShift(tx, caller, id)).record;
+      }),
     stored => findShift(db, caller, stored),
   );
 }
@@ -75,13 +78,13 @@ export function publishShifts(
     }
     const stored = await findShifts(tx, caller, ids);
     const storedIds = new Set(stored.map(({ id }) => id));
-    const added = await addShifts(
+    await addShifts(
       tx,
       caller,
       wanted.filter(({ id }) => !storedIds.has(id)),
       shift => `shifts.${wanted.findIndex(each => each === shift)}.`,
     );
-    return stored.length > 0 ? findShifts(tx, caller, ids) : added;
+    return findShifts(tx, caller, ids);
   }
 
   return createOnce(

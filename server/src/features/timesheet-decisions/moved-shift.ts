@@ -41,7 +41,7 @@ async function addEarlierShift(
     venueId: null,
     reference: null,
   };
-  const { id: shiftId } = found(await storeShifts(tx, caller, [copy]));
+  const shiftId = found(await storeShifts(tx, caller, [copy]));
   await tx
     .update(hoursQueries)
     .set({ shiftId })

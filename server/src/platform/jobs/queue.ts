@@ -53,8 +53,7 @@ async function placeIn(
   const first = FIRST_PRIORITY[line.urgency];
   const name = `${line.urgency} ${line.agencyId}`;
   const backlog = await tx.$count(
-    sql`graphile_worker.jobs`,
-    sql`flags ? ${name}`,
+    sql`(select from graphile_worker.jobs where flags ? ${name} limit ${PLACES}) waiting`,
   );
   return {
     flags: first < 0 ? [name] : [name, CAN_WAIT],

@@ -23,7 +23,8 @@ const pool = new Piscina<object, Reply>({
   filename: new URL('./workbook-worker.js', import.meta.url).href,
   minThreads: 0,
   maxThreads: THREADS,
-  idleTimeout: 10_000,
+  // A thread keeps the memory that a workbook took until it ends.
+  idleTimeout: 0,
   resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
 });
 /** So that the time limit starts when the reading does. */

@@ -9,15 +9,14 @@ import { addEvents, editEvent } from '../../events/events';
 import { notifications } from '../../notifications/tables';
 import { storeShifts } from '../../publishing/add-shifts';
 import { queueAnnouncement } from '../../publishing/announce';
+import { shifts } from '../../shifts/tables';
 import { lockPeople } from '../../talent/lock';
 import { addVenues } from '../../venues/venues';
 import { isTrial, type Run, WRITE_BATCH } from '../job';
+import { noteGrowth } from '../statistics';
 import { type PlannedBooking, saveBookings } from './bookings';
 import { type RefusedEdit, reportRefused, saveEdits } from './edits';
 import type { PlannedShift } from './plan-shift';
-
-/** Each booking is checked, priced and worded, which costs several times what a new shift does. */
-const BOOKING_BATCH = 100;
 
 function distinctNew<Item extends { isNew?: boolean }>(
   items: (Item | undefined)[],
@@ -133,10 +132,9 @@ export async function saveShifts(
 
   async function inBatches<Item>(
     items: readonly Item[],
-    size: number,
     save: (batch: Item[]) => Promise<unknown>,
   ): Promise<void> {
-    for (const batch of batchesOf(items, size)) {
+    for (const batch of batchesOf(items, WRITE_BATCH)) {
       await save(batch);
       done += batch.length;
       run.onProgress?.({ stage: 'saving', done, total });
@@ -145,13 +143,14 @@ export async function saveShifts(
 
   const made = await saveEventsAndVenues(tx, run, due);
   // New shifts come before the locks on people, which they do not need.
-  await inBatches(added, WRITE_BATCH, batch =>
+  await inBatches(added, batch =>
     storeShifts(
       tx,
       run.caller,
-      batch.map(({ id, changes }) => ({ ...changes, id }) as NewShift),
+      batch.map(({ id, changes }) => ({ id, ...changes }) as NewShift),
     ),
   );
+  await noteGrowth(tx, shifts, added.length);
   await queueAnnouncement(
     tx,
     run.caller.agency.id,
@@ -160,7 +159,7 @@ export async function saveShifts(
 
   await lockEveryone(tx, run, edited, bookings);
   const refused: RefusedEdit[] = [];
-  await inBatches(edited, WRITE_BATCH, async batch =>
+  await inBatches(edited, async batch =>
     refused.push(...(await saveEdits(tx, run, batch))),
   );
   // A move may have clashed only with a shift that had yet to move.
@@ -175,8 +174,6 @@ export async function saveShifts(
     )),
   ]);
 
-  await inBatches(bookings, BOOKING_BATCH, batch =>
-    saveBookings(tx, run, batch),
-  );
+  await inBatches(bookings, batch => saveBookings(tx, run, batch));
   return { ...made, told: await countTold(tx, run) };
 }

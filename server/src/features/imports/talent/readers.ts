@@ -5,7 +5,13 @@ import {
   newTalentSchema,
   pastDayFault,
 } from '@callmark/contract';
-import { type Calendar, isDate, lacksYear, readDay } from '../cells/days';
+import {
+  type Calendar,
+  isDate,
+  ISO_DAY,
+  lacksYear,
+  readDay,
+} from '../cells/days';
 import * as digits from '../cells/digits';
 import { emailIn, type Name, splitName } from '../cells/names';
 import { weeklyHours } from '../cells/numbers';
@@ -45,7 +51,8 @@ type TalentReaders = {
 const PLACEHOLDER_DATE = /^[0/.-]+$|\b(0000|1604|4501)\b/;
 
 function birthday(cell: string, calendar: Calendar, zone: string): Day {
-  if (PLACEHOLDER_DATE.test(cell) || (!isDate(cell) && lacksYear(cell))) {
+  const hasYear = ISO_DAY.test(cell) || isDate(cell) || !lacksYear(cell);
+  if (PLACEHOLDER_DATE.test(cell) || !hasYear) {
     throw new CellWarning('no_birth_year');
   }
   const day = readDay(cell, {

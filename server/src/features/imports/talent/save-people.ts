@@ -1,14 +1,16 @@
 import type { InvitationCode, NewTalent } from '@callmark/contract';
 import { batchesOf } from '../../../platform/db/batches';
 import type { Database } from '../../../platform/db/database';
-import { refuseIf } from '../../../platform/refusal';
+import { Refusal } from '../../../platform/refusal';
 import { editPeople, reinvite } from '../../membership/access';
 import { addPeople } from '../../membership/invitations';
 import { codesOf } from '../../membership/waiting-invitations';
 import { recordChecks } from '../../qualifications/checks';
 import { createQualification } from '../../qualifications/qualifications';
 import { lockPeople } from '../../talent/lock';
+import { talent } from '../../talent/tables';
 import { type Entry, type Run, WRITE_BATCH } from '../job';
+import { noteGrowth } from '../statistics';
 import type { Details } from './details';
 import type { Expiries, ExpiryColumn } from './expiries';
 
@@ -36,11 +38,14 @@ async function saveBatch(
   const fresh = batch
     .filter(({ outcome }) => outcome === 'added')
     .map(({ id, changes }) => ({ id, lastName: '', ...changes }) as NewTalent);
-  const invited = await addPeople(tx, caller.agency.id, fresh, delivery);
-  // A colleague has taken an email or a payroll reference since the file was checked.
-  refuseIf(invited.length < fresh.length ? 'changed' : null);
+  const codes = await addPeople(tx, caller.agency.id, fresh, delivery).catch(
+    error => {
+      // A colleague has taken an email or a payroll reference since the file was checked.
+      throw error instanceof Refusal ? new Refusal('changed') : error;
+    },
+  );
   for (const { id } of batch.filter(({ isRehired }) => isRehired)) {
-    invited.push(await reinvite(tx, caller, id, delivery));
+    codes.push(...codesOf([await reinvite(tx, caller, id, delivery)]));
   }
 
   await recordChecks(
@@ -55,7 +60,7 @@ async function saveBatch(
       }),
     ),
   );
-  return codesOf(invited);
+  return codes;
 }
 
 /** Answers with the codes that the agency must hand on: none when they are mailed. */
@@ -90,5 +95,6 @@ export async function savePeople(
     done += batch.length;
     run.onProgress?.({ stage: 'saving', done, total: due.length });
   }
+  await noteGrowth(tx, talent, due.length - updated.length);
   return codes;
 }
