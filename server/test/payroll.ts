@@ -1,6 +1,7 @@
-import { agencyEndpoints, sumDecimals } from '@callmark/contract';
+import { agencyEndpoints } from '@callmark/contract';
 import { parse } from 'csv-parse/sync';
-import { paymentLines, payments } from '../src/features/payments/tables';
+import { paymentOf, rowOf } from '../src/features/payments/add-payments';
+import { payments } from '../src/features/payments/tables';
 import type { TestAgency, TestTalent } from './actors';
 import type { TestServer } from './harness';
 import { JUNE } from './paperwork';
@@ -25,24 +26,15 @@ export async function storePayment(
   { id: talentId, session: { agency } }: TestTalent,
   lines: { amount: string }[],
 ) {
-  const [payment] = await db
-    .insert(payments)
-    .values({
-      ...JUNE,
-      talentId,
-      agencyId: agency.id,
-      currency: agency.currency,
-      gross: sumDecimals(lines.map(({ amount }) => amount)),
-    })
-    .returning();
-  await db.insert(paymentLines).values(
-    lines.map((line, position) => ({
-      description: 'Gallery opening',
-      ...line,
-      position,
-      paymentId: payment.id,
-    })),
-  );
+  const payment = paymentOf({
+    ...JUNE,
+    talentId,
+    payDate: null,
+    currency: agency.currency,
+    lines: lines.map(line => ({ description: 'Gallery opening', ...line })),
+    adjustmentIds: [],
+  });
+  await db.insert(payments).values(rowOf(agency.id, payment));
   return payment;
 }
 

@@ -6,7 +6,7 @@ import { pdf } from '../files';
 import { runPay, toldAbout, workShift } from '../paperwork';
 
 /** Where each of the writes below ends up, after anything else that it changes. */
-export const LAST_TABLES = 'attendance, media, notifications, payment_lines';
+export const LAST_TABLES = 'attendance, media, notifications, payments';
 
 export async function download(talent: TestTalent, key: string) {
   const reply = await talent.send(endpoints.getMedia, { params: { key } });

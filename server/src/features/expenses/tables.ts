@@ -11,6 +11,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { decimal, instant, isOneOf } from '../../platform/db/columns';
 import { mediaReference } from '../media/tables';
+import { payments } from '../payments/tables';
 import { shiftReference } from '../shifts/tables';
 import { ownedConstraints, reviewedColumns } from '../talent/ownership';
 
@@ -29,12 +30,16 @@ export const expenses = pgTable(
     editedAt: instant(),
     similarToId: uuid(),
     replacesId: uuid(),
+    paymentId: uuid().references(() => payments.id, { onDelete: 'set null' }),
     status: text({ enum: EXPENSE_STATUSES }).notNull().default('submitted'),
   },
   table => [
     ...ownedConstraints('expenses', table),
     index('expenses_by_day').on(table.agencyId, table.date),
     index('expenses_by_shift').on(table.shiftId),
+    index('expenses_by_payment')
+      .on(table.paymentId)
+      .where(sql`${table.paymentId} is not null`),
     uniqueIndex('expenses_one_copy')
       .on(table.replacesId)
       .where(sql`${table.replacesId} is not null`),

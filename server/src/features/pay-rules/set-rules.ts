@@ -15,7 +15,7 @@ import { createRecord } from '../../platform/lists/records';
 import { found, refuseIf, refuseIfChanged } from '../../platform/refusal';
 import { applications } from '../applications/tables';
 import { audit } from '../audit/audit';
-import { paymentLines } from '../payments/tables';
+import { isOnAnyPayment } from '../payments/tables';
 import { shifts } from '../shifts/tables';
 import { talent } from '../talent/tables';
 import { catchUpTimesheets } from '../timesheets/catch-up';
@@ -36,8 +36,7 @@ async function refuseIfPaid(
   const paid = await tx
     .select({ id: shifts.id })
     .from(shifts)
-    .innerJoin(paymentLines, eq(paymentLines.shiftId, shifts.id))
-    .where(isCalledFrom(agency, from))
+    .where(and(isCalledFrom(agency, from), isOnAnyPayment(shifts.id)))
     .limit(1);
   refuseIf(paid.length > 0 ? 'work_already_paid' : null);
 }

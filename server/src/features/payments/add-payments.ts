@@ -6,15 +6,20 @@ import {
   type TimesheetLine,
   toIso,
 } from '@callmark/contract';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import type { AgencyCaller, AgencyRules } from '../../platform/caller';
 import { batchesOf } from '../../platform/db/batches';
 import type { Database } from '../../platform/db/database';
 import { insertRows, updateRows } from '../../platform/db/insert-rows';
+import { mapInSlices } from '../../platform/slices';
 import { adjustments } from '../adjustments/tables';
 import { audit } from '../audit/audit';
+import { expenses } from '../expenses/tables';
 import type { Placement } from '../shifts/placements';
-import { paymentLines, payments } from './tables';
+import { payments } from './tables';
+
+/** Few enough to prepare without holding up other requests. */
+const PAYMENTS_A_BATCH = 250;
 
 export type DraftLine = Pick<PaymentLine, 'description' | 'amount'> &
   Partial<PaymentLine> & { covers?: TimesheetLine[] };
@@ -52,8 +57,7 @@ export function placementsOn({
 }
 
 /** The one place where a payment is made, and its gross added up. */
-export function paymentOf(draft: Draft): Payment {
-  const now = toIso(Date.now());
+export function paymentOf(draft: Draft, now = toIso(Date.now())): Payment {
   return {
     id: draft.id ?? randomUUID(),
     talentId: draft.talentId,
@@ -81,55 +85,83 @@ export function paymentOf(draft: Draft): Payment {
   };
 }
 
-async function addBatch(
+/** A payment with the columns that only the server reads. */
+export function rowOf(
+  agencyId: string,
+  payment: Payment,
+  lines: readonly DraftLine[] = payment.lines,
+): typeof payments.$inferInsert {
+  return {
+    ...payment,
+    agencyId,
+    shiftIds: placementsOn(payment).map(({ shiftId }) => shiftId),
+    covers: lines.some(({ covers }) => covers)
+      ? lines.map(({ covers }) => covers ?? null)
+      : null,
+  };
+}
+
+/** Payments that are ready to store, with the statements that will store them. */
+interface Prepared {
+  items: Payment[];
+  statements: SQL[];
+}
+
+function prepareBatch(agencyId: string, drafts: readonly Draft[]): Prepared {
+  const now = toIso(Date.now());
+  const made = drafts.map(draft => ({ draft, payment: paymentOf(draft, now) }));
+  const rows = made.map(({ draft, payment }) =>
+    rowOf(agencyId, payment, draft.lines),
+  );
+  const link = (
+    table: typeof adjustments | typeof expenses,
+    idsOf: (draft: Draft) => readonly string[],
+  ): SQL[] => {
+    const links = made.flatMap(({ draft, payment }) =>
+      idsOf(draft).map(id => ({ id, paymentId: payment.id })),
+    );
+    return links.length > 0 ? [updateRows(table, links)] : [];
+  };
+  return {
+    items: made.map(({ payment }) => payment),
+    statements: [
+      insertRows(payments, rows),
+      ...link(adjustments, ({ adjustmentIds }) => adjustmentIds),
+      ...link(expenses, ({ lines }) =>
+        lines.flatMap(({ expenseId }) => expenseId ?? []),
+      ),
+    ],
+  };
+}
+
+/** It needs no connection, so the database may do something else meanwhile. */
+export function preparePayments(
+  agency: AgencyRules,
+  drafts: readonly Draft[],
+): Promise<Prepared[]> {
+  return mapInSlices(batchesOf(drafts, PAYMENTS_A_BATCH), batch =>
+    prepareBatch(agency.id, batch),
+  );
+}
+
+export async function storePayments(
   tx: Database,
   caller: AgencyCaller,
-  drafts: readonly Draft[],
+  batches: readonly Prepared[],
 ): Promise<Payment[]> {
-  const made = drafts.map(draft => ({ draft, payment: paymentOf(draft) }));
-  const rows = made.map(({ payment: { lines: _lines, ...row } }) => ({
-    ...row,
-    agencyId: caller.agency.id,
-  }));
-  await tx.execute(insertRows(payments, rows));
-
-  const lines = made.flatMap(({ draft, payment }) =>
-    draft.lines.map((line, position) => ({
-      paymentId: payment.id,
-      position,
-      correction: false,
-      ...line,
-    })),
-  );
-  await tx.execute(insertRows(paymentLines, lines));
-
-  const adjusted = made.flatMap(({ draft, payment }) =>
-    draft.adjustmentIds.map(id => ({ id, paymentId: payment.id })),
-  );
-  if (adjusted.length > 0) {
-    await tx.execute(updateRows(adjustments, adjusted));
+  for (const statement of batches.flatMap(({ statements }) => statements)) {
+    await tx.execute(statement);
   }
+  const added = batches.flatMap(({ items }) => items);
   await audit(
     tx,
     caller,
-    rows.map(({ id, talentId, gross, currency, periodStart, periodEnd }) => ({
+    added.map(({ id, talentId, gross, currency, periodStart, periodEnd }) => ({
       action: 'payment.created',
       recordId: id,
       talentId,
       after: { gross, currency, periodStart, periodEnd },
     })),
   );
-  return made.map(({ payment }) => payment);
-}
-
-export async function addPayments(
-  tx: Database,
-  caller: AgencyCaller,
-  drafts: readonly Draft[],
-): Promise<Payment[]> {
-  const added: Payment[] = [];
-  for (const batch of batchesOf(drafts)) {
-    added.push(...(await addBatch(tx, caller, batch)));
-  }
   return added;
 }

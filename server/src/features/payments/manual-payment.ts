@@ -18,13 +18,13 @@ import { refreshTimesheets } from '../timesheets/refresh';
 import type { Priced } from '../timesheets/save';
 import { loadPolicy } from '../timesheets/work';
 import {
-  addPayments,
   type DraftLine,
   lockPayroll,
   placementsOn,
+  preparePayments,
+  storePayments,
 } from './add-payments';
 import { paymentList } from './records';
-import { paymentLines } from './tables';
 
 type NewPayment = BodyOf<typeof agencyEndpoints.createPayment>;
 type Draft = NewPayment & { currency: string };
@@ -43,10 +43,9 @@ function expensesOf(tx: Database, draft: Draft): Promise<Source[]> {
       id: expenses.id,
       currency: expenses.currency,
       payable: sql<boolean>`${expenses.status} = 'approved'`,
-      onPayment: sql<boolean>`${isNotNull(paymentLines.expenseId)}`,
+      onPayment: sql<boolean>`${isNotNull(expenses.paymentId)}`,
     })
     .from(expenses)
-    .leftJoin(paymentLines, eq(paymentLines.expenseId, expenses.id))
     .where(
       and(
         eq(expenses.talentId, draft.talentId),
@@ -56,7 +55,8 @@ function expensesOf(tx: Database, draft: Draft): Promise<Source[]> {
         ),
       ),
     )
-    .for('share', { of: expenses });
+    .orderBy(expenses.id)
+    .for('no key update');
 }
 
 function checkLines(
@@ -154,7 +154,8 @@ export function recordPayment(
     );
     checkLines(draft, 'expenseId', await expensesOf(tx, draft));
     const wages = await withWagesCovered(tx, agency, draft, worked);
-    const added = await addPayments(tx, caller, [{ ...draft, ...wages }]);
+    const prepared = await preparePayments(agency, [{ ...draft, ...wages }]);
+    const added = await storePayments(tx, caller, prepared);
     await refreshTimesheets(tx, agency, placements);
     return added.map(record => ({ record }));
   });

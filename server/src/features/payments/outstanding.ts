@@ -7,7 +7,7 @@ import {
   type PayRun,
   type TimesheetLine,
 } from '@callmark/contract';
-import { and, eq, isNull, lte, notExists, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, lte, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { AgencyRules } from '../../platform/caller';
 import type { Database } from '../../platform/db/database';
@@ -18,7 +18,6 @@ import { keyOf } from '../shifts/placements';
 import { shifts } from '../shifts/tables';
 import { isOutstanding, timesheets } from '../timesheets/tables';
 import type { DraftLine } from './add-payments';
-import { paymentLines } from './tables';
 
 type Skipped = PayRun['skipped'][number];
 
@@ -198,16 +197,12 @@ async function outstandingExpenses(
         eq(expenses.status, 'approved'),
         lte(expenses.date, lastDay),
         isOf(expenses, onlyOf),
-        notExists(
-          tx
-            .select()
-            .from(paymentLines)
-            .where(eq(paymentLines.expenseId, expenses.id)),
-        ),
+        isNull(expenses.paymentId),
       ),
     )
-    .orderBy(expenses.date, expenses.id)
-    .for('share');
+    .orderBy(expenses.id)
+    .for('no key update');
+  rows.sort((a, b) => a.date.localeCompare(b.date));
   return rows.map(({ id, talentId, category, date, amount, currency }) => ({
     talentId,
     shiftId: null,

@@ -7,7 +7,12 @@ import { lockPeople } from '../talent/lock';
 import { catchUpTimesheets } from '../timesheets/catch-up';
 import { isDue, refreshTimesheets } from '../timesheets/refresh';
 import { timesheetQueue, timesheets } from '../timesheets/tables';
-import { addPayments, lockPayroll, paymentOf } from './add-payments';
+import {
+  lockPayroll,
+  paymentOf,
+  preparePayments,
+  storePayments,
+} from './add-payments';
 import {
   isOutstandingBy,
   type Outstanding,
@@ -114,18 +119,21 @@ export async function makeRun(
     adjustmentIds: items.flatMap(({ adjustmentIds }) => adjustmentIds),
   }));
   if (dryRun) {
-    return { items: drafts.map(paymentOf), skipped };
+    return { items: drafts.map(draft => paymentOf(draft)), skipped };
   }
 
   const paid = people.flatMap(([, items]) =>
     items.flatMap(({ timesheetId }) => timesheetId ?? []),
   );
-  // Paying changes no price, so these need no fresh one.
-  await tx
-    .update(timesheets)
-    .set({ status: 'settled', owed: '0.00', owedLines: [], onPayment: true })
-    .where(isAnyId(timesheets.id, paid));
-  return { items: await addPayments(tx, caller, drafts), skipped };
+  const [prepared] = await Promise.all([
+    preparePayments(agency, drafts),
+    // Paying changes no price, so these need no fresh one.
+    tx
+      .update(timesheets)
+      .set({ status: 'settled', owed: '0.00', owedLines: [], onPayment: true })
+      .where(isAnyId(timesheets.id, paid)),
+  ]);
+  return { items: await storePayments(tx, caller, prepared), skipped };
 }
 
 export async function runPay(

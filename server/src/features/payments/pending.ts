@@ -61,10 +61,10 @@ export function markPaid(
     const byId = new Map(rows.map(({ record }) => [record.id, record]));
 
     const paid = pendingIds.flatMap(id => byId.get(id) ?? []);
-    const expenseIds = paid.flatMap(({ lines }) =>
-      lines.flatMap(line => line.expenseId ?? []),
-    );
-    await tx.update(expenses).set(PAID).where(isAnyId(expenses.id, expenseIds));
+    await tx
+      .update(expenses)
+      .set(PAID)
+      .where(isAnyId(expenses.paymentId, pendingIds));
     await notify(tx, caller.agency, tell ? paid.map(noticeOf) : []);
     await audit(
       tx,

@@ -2,16 +2,9 @@ import { type Payment, paymentSchema } from '@callmark/contract';
 import { sql } from 'drizzle-orm';
 import { jsonOf } from '../../platform/db/json';
 import { type ListSpec, matching } from '../../platform/lists/spec';
-import { paymentLines, payments } from './tables';
+import { payments } from './tables';
 
-const lineJson = jsonOf(paymentLines, paymentSchema.shape.lines.element);
-
-export const paymentJson = jsonOf(payments, paymentSchema, {
-  lines: sql`array(
-    select ${lineJson} from ${paymentLines}
-    where ${paymentLines.paymentId} = ${payments.id}
-    order by ${paymentLines.position})`,
-});
+export const paymentJson = jsonOf(payments, paymentSchema);
 
 export const paymentList: ListSpec<Payment> = {
   table: payments,

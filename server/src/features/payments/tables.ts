@@ -1,25 +1,21 @@
 import {
-  PAY_ELEMENTS,
   PAYMENT_STATUSES,
+  type PaymentLine,
   type TimesheetLine,
 } from '@callmark/contract';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import {
-  boolean,
+  type AnyPgColumn,
   check,
   date,
   index,
-  integer,
+  json,
   jsonb,
   pgTable,
-  primaryKey,
   text,
-  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { decimal, instant, isOneOf } from '../../platform/db/columns';
-import { expenses } from '../expenses/tables';
-import { shifts } from '../shifts/tables';
 import { ownedColumns, ownedConstraints } from '../talent/ownership';
 
 export const payments = pgTable(
@@ -33,6 +29,12 @@ export const payments = pgTable(
     status: text({ enum: PAYMENT_STATUSES }).notNull().default('pending'),
     payDate: date(),
     paidAt: instant(),
+    /** They are written once and read whole, so they are kept as the text that is sent. */
+    lines: json().$type<PaymentLine[]>().notNull(),
+    /** Those that its lines name. */
+    shiftIds: uuid().array().notNull(),
+    /** For each line in order, the wages that it stands for. Null unless some were written by hand for a shift. */
+    covers: jsonb().$type<(TimesheetLine[] | null)[]>(),
   },
   table => [
     ...ownedConstraints('payments', table),
@@ -52,35 +54,15 @@ export const payments = pgTable(
       table.status,
       table.gross,
     ),
+    index('payments_by_shift')
+      .using('gin', table.shiftIds)
+      .with({ fastupdate: false }),
     check('payments_period', sql`${table.periodEnd} >= ${table.periodStart}`),
     check('payments_status', isOneOf(table.status, PAYMENT_STATUSES)),
   ],
 );
 
-export const paymentLines = pgTable(
-  'payment_lines',
-  {
-    paymentId: uuid()
-      .notNull()
-      .references(() => payments.id, { onDelete: 'cascade' }),
-    position: integer().notNull(),
-    shiftId: uuid().references(() => shifts.id),
-    expenseId: uuid().references(() => expenses.id, { onDelete: 'set null' }),
-    description: text().notNull(),
-    amount: decimal().notNull(),
-    hours: decimal(),
-    hoursThen: decimal(),
-    covers: jsonb().$type<TimesheetLine[]>(),
-    element: text({ enum: PAY_ELEMENTS }),
-    name: text(),
-    rate: text(),
-    correction: boolean().notNull().default(false),
-  },
-  table => [
-    primaryKey({ columns: [table.paymentId, table.position] }),
-    index('payment_lines_by_shift').on(table.shiftId, table.paymentId),
-    uniqueIndex('payment_lines_expense_once')
-      .on(table.expenseId)
-      .where(sql`${table.expenseId} is not null`),
-  ],
-);
+export function isOnAnyPayment(shiftId: AnyPgColumn): SQL {
+  // Counted, since for `exists` PostgreSQL would read the table, expecting an early match.
+  return sql`(select count(*) > 0 from ${payments} where ${payments.shiftIds} @> array[${shiftId}])`;
+}

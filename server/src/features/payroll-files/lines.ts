@@ -2,24 +2,23 @@ import {
   DOUBLE_TIME,
   type Expense,
   type PayElement,
+  type Payment,
   type PaymentLine,
   type Shift,
 } from '@callmark/contract';
-import { eq, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { eq } from 'drizzle-orm';
 import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
 import { events } from '../events/tables';
 import { expenses } from '../expenses/tables';
-import { paymentLines, payments } from '../payments/tables';
 import { shifts } from '../shifts/tables';
+import { asBasicPay, isEarlyLine, readEarlierPayments } from './early-lines';
 
 /** `other` is a line written by hand. */
 export type Element = PayElement | 'expense' | 'other';
 
 /** A payment line with what it pays for. On a correction, the hours are always a difference. */
 export interface PayLine extends Omit<PaymentLine, 'element' | 'hoursThen'> {
-  paymentId: string;
   element: Element;
   /** The one that was worked, or that the expense was for. */
   shift: Pick<Shift, 'title' | 'role' | 'venueName' | 'callTime'> | null;
@@ -31,66 +30,74 @@ export function isDoubleTime({ element, name }: PayLine): boolean {
   return element === 'overtime' && name === DOUBLE_TIME;
 }
 
-// A run made before there were timesheets stored neither element nor rate,
-// and its correction holds the shift's new total of hours.
-const isEarlyLine = sql`${paymentLines.element} is null and ${paymentLines.hours} is not null`;
-const earlier = alias(paymentLines, 'earlier');
-const earlierPayment = alias(payments, 'earlier_payment');
-
-const hours = sql<string | null>`case
-  when ${isEarlyLine} and ${paymentLines.correction} then ${paymentLines.hours} - coalesce((
-    select ${earlier.hours} from ${paymentLines} ${earlier}
-    join ${payments} ${earlierPayment} on ${earlierPayment.id} = ${earlier.paymentId}
-    where ${earlier.shiftId} = ${paymentLines.shiftId}
-      and ${earlier.element} is null and ${earlier.hours} is not null
-      and ${earlierPayment.talentId} = ${payments.talentId}
-      and ${earlierPayment.createdAt} < ${payments.createdAt}
-    order by ${earlierPayment.createdAt} desc limit 1), 0)
-  else ${paymentLines.hours} end`;
-
-const rate = sql<string | null>`case
-  when ${isEarlyLine} and ${shifts.payUnit} = 'hour'
-    and abs(${hours} * ${shifts.payRate} - ${paymentLines.amount}) <= 0.01
-  then ${shifts.payRate}::text else ${paymentLines.rate} end`;
-
-const element = sql<Element>`case
-  when ${paymentLines.expenseId} is not null then 'expense'
-  when ${isEarlyLine} then 'basic'
-  else coalesce(${paymentLines.element}, 'other') end`;
-
-/** In each payment's own order. */
-export function readLines(
+async function readExpenses(
   db: Database,
-  paymentIds: readonly string[],
-): Promise<PayLine[]> {
-  const { title, role, venueName, callTime } = shifts;
-  return db
-    .select({
-      paymentId: paymentLines.paymentId,
-      shiftId: paymentLines.shiftId,
-      expenseId: paymentLines.expenseId,
-      description: paymentLines.description,
-      correction: paymentLines.correction,
-      name: paymentLines.name,
-      amount: paymentLines.amount,
-      element,
-      hours,
-      rate,
-      shift: { title, role, venueName, callTime },
-      client: events.client,
-      expense: { category: expenses.category, date: expenses.date },
-    })
-    .from(paymentLines)
-    .innerJoin(payments, eq(payments.id, paymentLines.paymentId))
-    .leftJoin(expenses, eq(expenses.id, paymentLines.expenseId))
-    .leftJoin(
-      shifts,
-      eq(
-        shifts.id,
-        sql`coalesce(${paymentLines.shiftId}, ${expenses.shiftId})`,
-      ),
-    )
+  ids: readonly string[],
+): Promise<Map<string | null, Pick<Expense, 'category' | 'date' | 'shiftId'>>> {
+  const { id, category, date, shiftId } = expenses;
+  const rows = await db
+    .select({ id, category, date, shiftId })
+    .from(expenses)
+    .where(isAnyId(id, ids));
+  return new Map(rows.map(row => [row.id, row]));
+}
+
+type PaidShift = NonNullable<PayLine['shift']> &
+  Pick<PayLine, 'client'> &
+  Pick<Shift, 'payRate' | 'payUnit'>;
+
+async function readShifts(
+  db: Database,
+  ids: readonly string[],
+): Promise<Map<string | null, PaidShift>> {
+  const { id, title, role, venueName, callTime, payRate, payUnit } = shifts;
+  const { client } = events;
+  const rows = await db
+    .select({ id, title, role, venueName, callTime, payRate, payUnit, client })
+    .from(shifts)
     .leftJoin(events, eq(events.id, shifts.eventId))
-    .where(isAnyId(paymentLines.paymentId, paymentIds))
-    .orderBy(paymentLines.paymentId, paymentLines.position);
+    .where(isAnyId(id, ids));
+  return new Map(rows.map(row => [row.id, row]));
+}
+
+type Stored = Pick<Payment, 'talentId' | 'createdAt' | 'lines'>;
+
+/** Looks up what these payments pay for, and answers with a function that gives the lines of any of them. */
+export async function loadPayLines(
+  db: Database,
+  payments: readonly Stored[],
+): Promise<(payment: Stored) => PayLine[]> {
+  const all = payments.flatMap(({ lines }) => lines);
+  const expensesById = await readExpenses(
+    db,
+    all.flatMap(({ expenseId }) => expenseId ?? []),
+  );
+  const shiftsById = await readShifts(
+    db,
+    [...all, ...expensesById.values()].flatMap(({ shiftId }) => shiftId ?? []),
+  );
+  const earlier = await readEarlierPayments(db, payments);
+
+  return payment =>
+    payment.lines.map(line => {
+      const expense = expensesById.get(line.expenseId) ?? null;
+      const shift = shiftsById.get(line.shiftId ?? expense?.shiftId ?? null);
+      return {
+        ...line,
+        element: line.expenseId ? 'expense' : (line.element ?? 'other'),
+        ...(shift &&
+          isEarlyLine(line) &&
+          asBasicPay(line, payment, shift, earlier)),
+        shift: shift ?? null,
+        client: shift?.client ?? null,
+        expense,
+      };
+    });
+}
+
+export async function readLines(
+  db: Database,
+  payment: Stored,
+): Promise<PayLine[]> {
+  return (await loadPayLines(db, [payment]))(payment);
 }

@@ -6,7 +6,7 @@ import type { Database } from '../../platform/db/database';
 import { inScope } from '../../platform/db/scope';
 import { payments } from '../payments/tables';
 import { talent } from '../talent/tables';
-import { type PayLine, readLines } from './lines';
+import { loadPayLines, type PayLine } from './lines';
 import { groupBy } from '../../platform/group-by';
 
 const PAYMENTS_AT_A_TIME = 100;
@@ -20,7 +20,9 @@ type Person = Pick<
 
 /** One person with their payments, oldest first. */
 export interface Payee extends Person {
-  payments: (typeof payments.$inferSelect & { lines: PayLine[] })[];
+  payments: (Omit<typeof payments.$inferSelect, 'lines'> & {
+    lines: PayLine[];
+  })[];
 }
 
 export function isWanted(
@@ -77,13 +79,9 @@ async function withPayments(
     .from(payments)
     .where(and(wanted, isAnyId(payments.talentId, ids)))
     .orderBy(payments.periodEnd, payments.createdAt, payments.id);
-  const lines = await readLines(
-    db,
-    rows.map(({ id }) => id),
-  );
-  const linesByPayment = groupBy(lines, line => line.paymentId);
+  const linesOf = await loadPayLines(db, rows);
   const byPerson = groupBy(
-    rows.map(row => ({ ...row, lines: linesByPayment.get(row.id) ?? [] })),
+    rows.map(row => ({ ...row, lines: linesOf(row) })),
     row => row.talentId,
   );
   return people.map(person => ({

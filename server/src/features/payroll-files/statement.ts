@@ -33,7 +33,7 @@ function datesOf(payment: Payment, format: Format): Labelled[] {
 
 async function statementOf(db: Database, payment: Payment): Promise<Statement> {
   const { agency, profile } = await readAccount(db, payment.talentId);
-  const lines = await readLines(db, [payment.id]);
+  const lines = await readLines(db, payment);
   const { language, payrollRef } = profile;
   const words = STATEMENT_WORDING[language];
   const format = createFormat(language, agency.timezone);

@@ -11,6 +11,7 @@ import type { AgencyCaller } from '../../platform/caller';
 import type { Database } from '../../platform/db/database';
 import { readRecord } from '../../platform/lists/records';
 import { keysOf, sortedBy, type SortKey } from '../../platform/lists/sorted';
+import { paymentList } from '../payments/records';
 import { payments } from '../payments/tables';
 import { readLines } from '../payroll-files/lines';
 import { isWanted } from '../payroll-files/payees';
@@ -56,7 +57,8 @@ export async function readPaymentDetail(
   id: string,
 ): Promise<PaymentDetail> {
   const payment = await readRecord(db, NAMED_PAYMENT, caller, id);
-  const lines = (await readLines(db, [id])).map(line => {
+  const stored = await readRecord(db, paymentList, caller, id);
+  const lines = (await readLines(db, stored)).map(line => {
     const { hours, rate, amount, correction, shiftId, expense } = line;
     const worked = shiftId ? line.shift : null;
     return {

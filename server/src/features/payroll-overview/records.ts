@@ -15,7 +15,7 @@ import { adjustmentList } from '../adjustments/records';
 import { adjustments } from '../adjustments/tables';
 import { expenseList } from '../expenses/records';
 import { expenses } from '../expenses/tables';
-import { paymentLines, payments } from '../payments/tables';
+import { payments } from '../payments/tables';
 import { shifts } from '../shifts/tables';
 import { talent } from '../talent/tables';
 import { PAYEE, plannedWorkJson } from '../timesheet-overview/records';
@@ -28,7 +28,7 @@ function shiftOf({ shiftId }: Record<'shiftId', AnyPgColumn>): SQL {
   return sql`(select ${plannedWorkJson} from ${shifts} where ${eq(shifts.id, shiftId)})`;
 }
 
-function statusOfPayment(id: AnyPgColumn | SQL): SQL {
+function statusOfPayment(id: AnyPgColumn): SQL {
   return sql`(select ${payments.status} from ${payments} where ${eq(payments.id, id)})`;
 }
 
@@ -36,8 +36,9 @@ export const NAMED_PAYMENT: RecordKind<NamedPayment> = {
   table: payments,
   json: jsonOf(payments, namedPaymentSchema, {
     person: personOf(payments),
-    expenses: sql`(select coalesce(sum(${paymentLines.amount}) filter (where ${paymentLines.expenseId} is not null), 0.00)::text
-      from ${paymentLines} where ${eq(paymentLines.paymentId, payments.id)})`,
+    expenses: sql`(select coalesce(sum(line.amount), 0.00)::text
+      from json_to_recordset(${payments.lines}) line ("expenseId" uuid, amount numeric)
+      where line."expenseId" is not null)`,
   }),
 };
 
@@ -50,16 +51,12 @@ export const namedAdjustmentList: ListSpec<NamedAdjustment> = {
   }),
 };
 
-const paymentOfExpense = sql`(select ${paymentLines.paymentId} from ${paymentLines}
-  where ${eq(paymentLines.expenseId, expenses.id)})`;
-
 export const namedExpenseList: ListSpec<NamedExpense> = {
   ...expenseList,
   json: jsonOf(expenses, namedExpenseSchema, {
     receiptKey: sql`coalesce(${expenses.receiptKey}, '')`,
     person: personOf(expenses),
     shift: shiftOf(expenses),
-    paymentId: paymentOfExpense,
-    paymentStatus: statusOfPayment(paymentOfExpense),
+    paymentStatus: statusOfPayment(expenses.paymentId),
   }),
 };

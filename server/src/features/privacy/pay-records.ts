@@ -1,13 +1,14 @@
+import type { TimesheetLine } from '@callmark/contract';
 import { and, eq, inArray, ne, not, type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { NOW } from '../../platform/db/columns';
 import type { Database } from '../../platform/db/database';
+import { updateRows } from '../../platform/db/insert-rows';
 import type { Task } from '../../platform/jobs/queue';
 import { adjustments } from '../adjustments/tables';
 import { agencies } from '../agencies/tables';
 import { auditEntries } from '../audit/tables';
 import { expenses } from '../expenses/tables';
-import { paymentLines, payments } from '../payments/tables';
+import { payments } from '../payments/tables';
 import { lockPerson } from '../talent/lock';
 import { talent } from '../talent/tables';
 import {
@@ -59,10 +60,8 @@ export async function blankAuditTrail(
     .where(eq(auditEntries.talentId, talentId));
 }
 
-function withoutAdjustmentNames(lines: AnyPgColumn): SQL {
-  return sql`coalesce((
-    select jsonb_agg(case when line ->> 'kind' = 'adjustment' then line || '{"name": ""}' else line end order by place)
-    from jsonb_array_elements(${lines}) with ordinality as each (line, place)), ${lines})`;
+function withoutAdjustmentName(line: TimesheetLine): TimesheetLine {
+  return line.kind === 'adjustment' ? { ...line, name: '' } : line;
 }
 
 /** What the agency wrote beside a sum may name the person. */
@@ -74,28 +73,35 @@ async function blankDescriptions(
     .update(adjustments)
     .set({ description: '' })
     .where(eq(adjustments.talentId, talentId));
-  await tx
-    .update(timesheets)
-    .set({ lines: withoutAdjustmentNames(timesheets.lines) })
+
+  const sheets = await tx
+    .select({ id: timesheets.id, lines: timesheets.lines })
+    .from(timesheets)
     .where(eq(timesheets.talentId, talentId));
+  const blankSheets = sheets.map(({ id, lines }) => ({
+    id,
+    lines: lines.map(withoutAdjustmentName),
+  }));
+  if (blankSheets.length > 0) {
+    await tx.execute(updateRows(timesheets, blankSheets));
+  }
+
   const theirs = await tx
-    .update(payments)
-    .set({ updatedAt: NOW })
-    .where(eq(payments.talentId, talentId))
-    .returning({ id: payments.id });
-  await tx
-    .update(paymentLines)
-    .set({
+    .select()
+    .from(payments)
+    .where(eq(payments.talentId, talentId));
+  const blankPayments = theirs.map(({ id, lines, covers }) => ({
+    id,
+    lines: lines.map(line => ({
+      ...line,
       description: '',
-      name: sql`case when ${paymentLines.element} = 'adjustment' then '' else ${paymentLines.name} end`,
-      covers: withoutAdjustmentNames(paymentLines.covers),
-    })
-    .where(
-      inArray(
-        paymentLines.paymentId,
-        theirs.map(({ id }) => id),
-      ),
-    );
+      name: line.element === 'adjustment' ? '' : line.name,
+    })),
+    covers: covers?.map(wages => wages && wages.map(withoutAdjustmentName)),
+  }));
+  if (blankPayments.length > 0) {
+    await tx.execute(updateRows(payments, blankPayments));
+  }
 }
 
 /** The person must be locked. Their row stays, so that the sums have an owner. */

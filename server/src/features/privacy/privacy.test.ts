@@ -144,7 +144,7 @@ it('leaves nothing of an erased person but their pay records, in any table, the 
   ).toEqual([]);
   expect(await tablesWith(server, [name])).toEqual([
     'adjustments',
-    'payment_lines',
+    'payments',
     'talent',
     'timesheets',
   ]);

@@ -18,7 +18,6 @@ import { documents } from '../documents/tables';
 import { hasTwin } from '../expenses/lookalikes';
 import { expenseJson } from '../expenses/records';
 import { expenses } from '../expenses/tables';
-import { paymentLines } from '../payments/tables';
 import { shifts } from '../shifts/tables';
 import { timeOffJson } from '../time-off/records';
 import { timeOff } from '../time-off/tables';
@@ -40,8 +39,7 @@ export const expenseReview: Reviewable<Expense> = {
   table: expenses,
   json: expenseJson,
   whyNot: (verdict, ids) => sql`case
-    when exists (select from ${paymentLines} where ${paymentLines.expenseId} = ${expenses.id})
-      then 'already_on_payment'
+    when ${expenses.paymentId} is not null then 'already_on_payment'
     when ${verdict === 'approved'} and ${hasTwin(twin => standsInPlaceOf(expenses, twin, ids))}
       then 'duplicate_expense' end`,
   notificationFor: ({ amount, currency }, outcome) => ({

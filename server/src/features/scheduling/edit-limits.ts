@@ -15,7 +15,7 @@ import { jsonValue } from '../../platform/db/json';
 import { refuseField, refuseIf } from '../../platform/refusal';
 import { attendance } from '../attendance/tables';
 import { hoursQueries } from '../hours-queries/tables';
-import { paymentLines } from '../payments/tables';
+import { isOnAnyPayment } from '../payments/tables';
 import { shifts } from '../shifts/tables';
 import { timesheets } from '../timesheets/tables';
 
@@ -34,7 +34,7 @@ function hasRowIn(
 }
 
 export const HAS_WORK_ON_RECORD = sql`(${hasRowIn(attendance)} or ${hasRowIn(hoursQueries)}
-  or ${hasRowIn(timesheets, sql`${timesheets.hours} > 0`)} or ${hasRowIn(paymentLines)})`;
+  or ${hasRowIn(timesheets, sql`${timesheets.hours} > 0`)} or ${isOnAnyPayment(shifts.id)})`;
 
 const FIRST_CHECK_IN = sql<
   string | null

@@ -1,3 +1,4 @@
+import type { LineOnPayment } from '@callmark/contract';
 import { type SQL, sql } from 'drizzle-orm';
 import { alias, type AnyPgColumn, PgDialect } from 'drizzle-orm/pg-core';
 import { jsonArray, jsonObject } from '../../platform/db/json';
@@ -5,7 +6,7 @@ import { adjustments } from '../adjustments/tables';
 import { applications, IS_BOOKED } from '../applications/tables';
 import { attendance, refusedAttendance } from '../attendance/tables';
 import { hoursQueries } from '../hours-queries/tables';
-import { paymentLines, payments } from '../payments/tables';
+import { payments } from '../payments/tables';
 import { shifts } from '../shifts/tables';
 import { timesheets } from './tables';
 
@@ -64,24 +65,13 @@ const FACTS = {
     jsonObject(pick(adjustments, 'description', 'amount')),
     sql`from ${adjustments} where ${isTheirs(adjustments)} order by ${adjustments.createdAt}, ${adjustments.id}`,
   ),
-  // Found through the person's payments, since a shift's lines are those of its whole crew.
+  // Found through the person's payments, since a shift's are those of its whole crew.
   paymentLines: jsonArray(
-    jsonObject(
-      pick(
-        paymentLines,
-        'element',
-        'name',
-        'hours',
-        'rate',
-        'amount',
-        'covers',
-      ),
-    ),
-    sql`from ${paymentLines} where ${paymentLines.shiftId} = asked.shift_id
-        and ${paymentLines.paymentId} = any(array(
-          select ${payments.id} from ${payments} where ${payments.talentId} = asked.talent_id))
-      order by (select ${payments.createdAt} from ${payments} where ${payments.id} = ${paymentLines.paymentId}),
-        ${paymentLines.position}`,
+    sql<LineOnPayment>`line::jsonb || jsonb_build_object('covers', ${payments.covers} -> (place::int - 1))`,
+    sql`from ${payments}, json_array_elements(${payments.lines}) with ordinality as each (line, place)
+      where ${payments.talentId} = asked.talent_id and asked.shift_id = any(${payments.shiftIds})
+        and line ->> 'shiftId' = asked.shift_id::text
+      order by ${payments.createdAt}, place`,
   ),
 };
 
