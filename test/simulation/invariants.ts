@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {
+  type Cause,
   endpoints,
   isActive,
   LIST_NAMES,
@@ -9,11 +10,11 @@ import {
 import sharp from 'sharp';
 import { selectOutbox } from '../../src/redux/selectors/outbox';
 import type { RootState } from '../../src/redux/store/store';
-import { filesOf } from '../../src/redux/types/outbox';
+import { filesOf, type OutboxEntry } from '../../src/redux/types/outbox';
 import { type MemoryPhone, NoRoomError } from '../memory-device';
-import { type Act, type Memory, widthOf } from './person';
+import { type Act, FUTURE_DAY, type Memory, widthOf } from './person';
 import type { Scenario } from './scenario';
-import { InjectedFault } from './world';
+import { InjectedFault, type World } from './world';
 
 interface Trace {
   tag: unknown;
@@ -47,11 +48,27 @@ function tracesIn(server: SyncAnswer): Trace[] {
   ];
 }
 
+/** The agency's actions that can lead to each refusal. */
+const REASONS: Partial<Record<Cause, RegExp>> = {
+  outside_window: /moveShiftAway/,
+  not_booked: /cancelShift/,
+  not_checked_in: /moveShiftAway|cancelShift/,
+  form_not_on_shift: /dropForm/,
+};
+
+/** No fault of the network, the database or the phone may end in a refusal. */
+function isRightlyRefused(entry: OutboxEntry, story: string[]) {
+  return entry.kind === 'expense'
+    ? entry.date === FUTURE_DAY
+    : story.some(line => REASONS[entry.refusal!.cause]?.test(line));
+}
+
 const widthIn = async (bytes?: Uint8Array | ArrayBuffer) =>
   bytes && (await sharp(bytes).metadata()).width;
 
 /** Throws unless every promise that the app made was kept. Counts how each one ended. */
 export async function checkInvariants(
+  { story }: World,
   scenario: Scenario,
   {
     acts,
@@ -113,6 +130,10 @@ export async function checkInvariants(
         await widthIn(file),
         widthOf(act.serial),
         `${act.tag} was refused and lost its file`,
+      );
+      assert(
+        isRightlyRefused(entry, story),
+        `${act.tag} was refused without reason: ${entry.refusal?.cause}`,
       );
       tally.refused += 1;
     } else {

@@ -16,7 +16,9 @@ const optionsSchema = z.object({
 async function runShare(seeds: number[], onResult: (result: Result) => void) {
   // The libraries' development checks cost time, and a release has none.
   const env = { ...process.env, NODE_ENV: 'production' };
-  const worker = fork(process.argv[1]!, ['worker'], { env }).on(
+  // Most objects live for a whole schedule, and a small nursery would copy them many times.
+  const execArgv = [...process.execArgv, '--max-semi-space-size=64'];
+  const worker = fork(process.argv[1]!, ['worker'], { env, execArgv }).on(
     'message',
     onResult,
   );

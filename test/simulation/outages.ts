@@ -1,5 +1,6 @@
-import { wordRefusal } from '@callmark/contract';
+import { endpoints, wordRefusal } from '@callmark/contract';
 import type { AxiosAdapter, AxiosResponse } from 'axios';
+import type { Scenario } from './scenario';
 import type { World } from './world';
 
 const LENGTHS_MS = [1000, 12_000, 60_000];
@@ -9,34 +10,50 @@ const UNAVAILABLE = {
   data: JSON.stringify(wordRefusal('unavailable', 'en')),
 };
 
-/** Database outages as a phone meets them. Other schedules share PostgreSQL, so it is not really stopped. */
-export function createOutages({ dice, clock, tell }: World) {
+/**
+ * Database outages as a phone meets them. One that begins at a commit breaks the server's real
+ * connection. Other schedules share PostgreSQL, so the rest of an outage is answered here.
+ */
+export function createOutages(
+  { dice, clock, odds, tell }: World,
+  { cuttingCommits }: Scenario,
+  onRecovery: () => void,
+) {
   let down = false;
-  return {
-    isDown: () => down,
 
-    begin(onRecovery: () => void) {
-      if (!down) {
-        down = true;
-        clock.after(dice.pick(LENGTHS_MS), () => {
-          tell('the database is back');
-          down = false;
-          onRecovery();
-        });
-      }
-    },
+  function begin() {
+    if (!down) {
+      down = true;
+      clock.after(dice.pick(LENGTHS_MS), () => {
+        tell('the database is back');
+        down = false;
+        onRecovery();
+      });
+    }
+  }
+
+  return {
+    begin,
+    isDown: () => down,
 
     around:
       (carry: AxiosAdapter): AxiosAdapter =>
       async config => {
-        if (!down) {
+        if (down) {
+          return { ...UNAVAILABLE, config } as AxiosResponse;
+        }
+        const writes =
+          config.method !== 'get' && config.url !== endpoints.login.path;
+        if (!writes || !dice.chance(odds.cutCommit)) {
           return carry(config);
         }
-        // The connection may be lost just after the commit.
-        if (config.method !== 'get' && dice.chance(0.1)) {
-          await carry(config);
+        const moment = dice.pick(['before', 'after', 'after'] as const);
+        const response = await cuttingCommits(moment, () => carry(config));
+        if (response.status === UNAVAILABLE.status) {
+          tell(`${config.url}: the database is lost ${moment} the commit`);
+          begin();
         }
-        return { ...UNAVAILABLE, config } as AxiosResponse;
+        return response;
       },
   };
 }

@@ -18,6 +18,8 @@ import type { Scenario } from './scenario';
 import type { World } from './world';
 
 export const MAX_STEPS = 20;
+/** The server refuses an expense of this date. */
+export const FUTURE_DAY = '2199-01-01';
 
 /** The server may encode a photo afresh, so each is known by its width. */
 export const widthOf = (serial: number) => 8 + serial;
@@ -132,7 +134,7 @@ export function possibleActions(
       const refused = selectOutbox(state).find(
         each => each.kind === 'expense' && each.refusal,
       );
-      return addExpense(dice.chance(0.15) ? '2199-01-01' : today, refused?.id);
+      return addExpense(dice.chance(0.15) ? FUTURE_DAY : today, refused?.id);
     },
     addDocument: () =>
       save('document', (label, file) =>

@@ -5,14 +5,12 @@ import {
   type RealtimeEvent,
 } from '@callmark/contract';
 import type { AxiosAdapter, AxiosResponse } from 'axios';
-import { eq } from 'drizzle-orm';
 import { applications } from '../../server/src/features/applications/tables';
-import { notifications } from '../../server/src/features/notifications/tables';
 import { shifts } from '../../server/src/features/shifts/tables';
+import { catchUpTimesheets } from '../../server/src/features/timesheets/catch-up';
 import { found } from '../../server/src/platform/refusal';
 import { actAsTalent, inMinutes, shiftFields } from '../../server/test/actors';
 import { sendMessage } from '../../server/test/events';
-import type { TestServer } from '../../server/test/harness';
 import { offer } from '../../server/test/staffing';
 import { nodeWire } from '../node-wire';
 import {
@@ -20,14 +18,16 @@ import {
   expireSessions,
   openSession,
 } from '../session-shortcuts';
+import type { Moment } from './commit-cutter';
+import type { SharedServer } from './shared-server';
 import type { World } from './world';
 
 export const OWNER = 'owner@example.test';
 export const COLLEAGUE = 'colleague@example.test';
 
 /** An agency of its own on the real server: two people, a booking, an open shift and a form. */
-export async function createScenario(server: TestServer, { dice }: World) {
-  const { db } = server.context;
+export async function createScenario(server: SharedServer, { dice }: World) {
+  const { db, pool, authenticate, pricer } = server.context;
   const agency = await server.addAgency();
   const addTalent = (email: string) =>
     agency.call(agencyEndpoints.addTalent, {
@@ -108,11 +108,19 @@ export async function createScenario(server: TestServer, { dice }: World) {
     shift,
     openShift,
     carry,
+    async cuttingCommits<Value>(moment: Moment, during: () => Promise<Value>) {
+      // Pricing runs on real timers, which no seed controls, so it is done before and after.
+      const caller = (await authenticate.talent(witness.token!))!;
+      await pricer.catchUp(caller);
+      const value = await server.cuttingCommits(owner.id, moment, during);
+      await catchUpTimesheets(db, { agencyId: agency.id });
+      return value;
+    },
     /** Reads the server as the owner, by a path with no faults. */
     witness: () => witness,
     colleagueWitness: async () => colleague && lookAs(colleague.id),
     takesBackgroundToken: async (token = '') =>
-      Boolean(await server.context.authenticate.background(token)),
+      Boolean(await authenticate.background(token)),
     async offerNewShift() {
       // Clear of every other shift, since an offer that clashes is not made.
       const times = { callTime: inMinutes(9000), endTime: inMinutes(9300) };
@@ -120,11 +128,11 @@ export async function createScenario(server: TestServer, { dice }: World) {
     },
 
     async notificationIds() {
-      const rows = await db
-        .select({ id: notifications.id })
-        .from(notifications)
-        .where(eq(notifications.talentId, owner.id))
-        .orderBy(notifications.createdAt);
+      const { rows } = await pool.query<{ id: string }>({
+        name: 'notification_ids',
+        text: 'select id from notifications where talent_id = $1 order by created_at',
+        values: [owner.id],
+      });
       return rows.map(({ id }) => id);
     },
 

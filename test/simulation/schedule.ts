@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import type { TestServer } from '../../server/test/harness';
 import { endInPocket, endOnScreen } from './ending';
 import { checkInvariants } from './invariants';
 import { MAX_STEPS, type Memory, possibleActions } from './person';
 import { COLLEAGUE, OWNER } from './scenario';
+import type { SharedServer } from './shared-server';
 import { createStage, type Stage } from './stage';
 import type { World } from './world';
 
@@ -33,19 +33,23 @@ async function pickUpPhone(world: World, stage: Stage, memory: Memory) {
       phone,
       services,
     });
-    await oneOf(world, dice.chance(0.65) ? work : errands);
+    const { clock } = work;
+    await oneOf(
+      world,
+      dice.pick([{ clock }, work, work, work, errands, errands]),
+    );
   } else if (stage.status() === 'signed_in') {
     await oneOf(world, { signOut: services.session.signOut });
   }
 }
 
 function causeMishap(world: World, stage: Stage) {
-  const { phone, outages, sockets } = stage;
+  const { phone, outages } = stage;
   return oneOf(world, {
     toggleSignal: () => phone.setOnline(!phone.online),
     findSignal: () => phone.setOnline(true),
     toggleFullStorage: () => (phone.storageFull = !phone.storageFull),
-    databaseOutage: () => outages.begin(sockets.sayReady),
+    databaseOutage: outages.begin,
     backgroundRun: () =>
       stage.runInBackground({ closed: world.dice.chance(0.5) }),
     foreground: () => phone.moveTo('foreground'),
@@ -114,7 +118,7 @@ async function play(world: World, stage: Stage, memory: Memory) {
 }
 
 /** Runs one seeded sequence of actions and faults. Rejects if an invariant does not hold. */
-export async function runSchedule(server: TestServer, world: World) {
+export async function runSchedule(server: SharedServer, world: World) {
   const stage = await createStage(server, world);
   const { phone, scenario } = stage;
   const memory: Memory = { acts: [], agreed: [] };
@@ -124,6 +128,10 @@ export async function runSchedule(server: TestServer, world: World) {
     stage.app().kill('for good');
     stage.sockets.closeAll();
   }
-  assert.deepEqual(stage.refusedRepeats, [], 'a repeat was refused');
-  return checkInvariants(scenario, { ...memory, phone, state: stage.state() });
+  assert.deepEqual(stage.wrongAnswers, []);
+  return checkInvariants(world, scenario, {
+    ...memory,
+    phone,
+    state: stage.state(),
+  });
 }

@@ -1,16 +1,22 @@
-import { startTestServer } from '../../server/test/harness';
 import { runSchedule } from './schedule';
+import { startSharedServer } from './shared-server';
 import { createWorld } from './world';
 
-const AT_ONCE = 6;
+const AT_ONCE = 20;
 
-/** What is counted, by how its line of a story ends. */
+/** What is counted, by its line in a story. */
 const COUNTED = {
-  launches: 'launched',
-  outages: 'the database is back',
-  backgroundRuns: 'a background run ended',
-  socketEvents: 'socket: event',
-  sentFromFullPhone: 'on a full phone',
+  launches: /launched$/,
+  checkIns: /a check_in, is saved/,
+  checkOuts: /a check_out, is saved/,
+  outages: /the database is back/,
+  sentInOutage: /: post .* got 503/,
+  cutBeforeCommit: /lost before the commit/,
+  cutAfterCommit: /lost after the commit/,
+  backgroundRuns: /a background run ended/,
+  socketEvents: /socket: event/,
+  changedTerms: /: (cutRate|moveOpenShift)$/,
+  sentFromFullPhone: /on a full phone/,
 };
 
 export interface Result {
@@ -25,7 +31,7 @@ export async function simulate(
   seeds: number[],
   onResult: (result: Result) => void,
 ) {
-  const server = await startTestServer();
+  const server = await startSharedServer();
   const queue = seeds.values();
 
   async function work() {
@@ -38,10 +44,8 @@ export async function simulate(
       } catch (error) {
         result.failure = { reason: String((error as Error).message), story };
       }
-      for (const [name, ending] of Object.entries(COUNTED)) {
-        result.counts[name] = story.filter(line =>
-          line.endsWith(ending),
-        ).length;
+      for (const [name, pattern] of Object.entries(COUNTED)) {
+        result.counts[name] = story.filter(line => pattern.test(line)).length;
       }
       onResult(result);
     }

@@ -1,17 +1,17 @@
 import { setImmediate } from 'node:timers/promises';
 import type { AxiosAdapter } from 'axios';
-import type { TestServer } from '../../server/test/harness';
 import {
   selectProfile,
   selectSessionStatus,
 } from '../../src/redux/selectors/session';
 import { isExpected } from '../../src/services/api/errors';
 import { createMemoryDevice, NoRoomError } from '../memory-device';
+import { watchAnswers } from './answer-watch';
 import { faultyAdapter } from './faulty-network';
 import { launch } from './killable-app';
 import { createOutages } from './outages';
-import { watchRepeats } from './repeat-watch';
 import { createScenario } from './scenario';
+import type { SharedServer } from './shared-server';
 import { createSockets } from './sockets';
 import { InjectedFault, type World } from './world';
 
@@ -19,12 +19,12 @@ import { InjectedFault, type World } from './world';
 const UNSYNCED = /^\/(auth|media|me\/background-token)/;
 
 /** One schedule's agency, network and phone, with the app running. */
-export async function createStage(server: TestServer, world: World) {
+export async function createStage(server: SharedServer, world: World) {
   const { clock, tell } = world;
   const scenario = await createScenario(server, world);
-  const outages = createOutages(world);
+  const outages = createOutages(world, scenario, () => sockets.sayReady());
   const sockets = createSockets(world, outages);
-  const { adapter, refusedRepeats } = watchRepeats(scenario.carry);
+  const { adapter, wrongAnswers } = watchAnswers(scenario.carry);
   const carry: AxiosAdapter = config => {
     if (config.method !== 'get' && !UNSYNCED.test(config.url!)) {
       sockets.sayChanged();
@@ -59,7 +59,7 @@ export async function createStage(server: TestServer, world: World) {
     outages,
     sockets,
     phone,
-    refusedRepeats,
+    wrongAnswers,
     state,
     shrug,
     app: () => app,

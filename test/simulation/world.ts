@@ -9,6 +9,7 @@ const NO_FAULTS = {
   failWrite: 0,
   failRead: 0,
   kill: 0,
+  cutCommit: 0,
 };
 
 /** What one schedule's parts share. Everything that happens is a task on its clock. */
@@ -30,6 +31,7 @@ export function createWorld(seed: number) {
     failWrite: dice.pick([0, 0.1, 0.3]),
     failRead: dice.pick([0, 0, 0.1]),
     kill: dice.pick([0, 0.01, 0.03]),
+    cutCommit: dice.pick([0, 0, 0.3]),
   };
 
   return {
