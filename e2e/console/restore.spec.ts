@@ -1,4 +1,5 @@
 import { agencyEndpoints as api } from '@callmark/contract';
+import { actOutSnapshot } from '../../server/test/restores';
 import { expect, test } from './support/fixtures';
 import { addClockedCrew, restoreFor } from './support/pay';
 
@@ -43,4 +44,26 @@ test('records a period that a restore lost, and then pays only the person who wa
     'paid',
     'paid',
   ]);
+});
+
+test('tells a machine that was rolled back between two visits that it lost a pay run', async ({
+  page,
+  server,
+  agency,
+  signIn,
+}) => {
+  await signIn('payroll');
+  await addClockedCrew(server, agency, 1);
+  await page.goto('payroll');
+  const run = page.getByRole('button', { name: 'Run pay for 1 person' });
+  await expect(run).toBeVisible();
+  const rollBack = await actOutSnapshot(server);
+  await run.click();
+  await expect(page.getByText('1 payment made')).toBeVisible();
+  await page.goto('about:blank');
+
+  await rollBack();
+  expect(await agency.call(api.getRestore)).toEqual({ restore: null });
+  await page.goto('payroll');
+  await expect(page.getByText('Pay runs are stopped')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import type { ChangeKind } from '@callmark/contract';
 import { type Query, useQuery } from '@tanstack/react-query';
 import { api, call, isOutage, queryClient } from '../api';
+import { renewKeptMark } from './kept-mark';
 
 const POLL_MS = 1000;
 
@@ -24,6 +25,9 @@ async function refetchChanged(): Promise<null> {
   // After a failure, asking with no mark has everything fetched afresh.
   mark = undefined;
   const { kinds, asOf } = await call(api.getChanges, { query: { since } });
+  if (kinds.includes('payments')) {
+    await renewKeptMark();
+  }
   mark = asOf;
 
   for (const query of queryClient.getQueryCache().getAll()) {

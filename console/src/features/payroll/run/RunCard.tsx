@@ -8,6 +8,7 @@ import { DayInput } from '../../../components/inputs/DayInput';
 import { Card } from '../../../components/layout/Card';
 import { useFilters } from '../../../lib/filters';
 import { useFormat } from '../../../lib/format';
+import { renewKeptMark } from '../../../lib/kept-mark';
 import { useProblem } from '../../../lib/problems';
 import { useSession } from '../../../lib/session';
 import { toastDone } from '../../../lib/toast';
@@ -59,10 +60,15 @@ export function RunCard({
   const [payDate, setPayDate] = useState<Day | null>(null);
   const run = useMutation({
     networkMode: 'always',
-    mutationFn: () =>
-      write(api.runPay, {
+    async mutationFn() {
+      await renewKeptMark();
+      const made = await write(api.runPay, {
         body: { ...period, includeEarlier, payDate, digest },
-      }),
+      });
+      // The run stands even if this fails, and the next poll tries again.
+      await renewKeptMark().catch(() => {});
+      return made;
+    },
     onSuccess: ({ items }) => toastDone(t('ran', { count: items.length })),
   });
   const count = payees.length;
