@@ -115,6 +115,7 @@ test('takes a dropped rota, asks what it cannot know, and updates it later', asy
   await button(page, 'Position it').click();
   await page.getByRole('textbox', { name: 'Address' }).fill('Albert Dock');
   await page.getByRole('textbox', { name: 'Position' }).fill('53.4, -2.99');
+  await expect(page.getByText('This position is so rough')).toBeVisible();
   await page.keyboard.press('Enter');
   await button(page, 'Import').click();
   await expect(page.getByText('Imported: 2 new shifts')).toBeVisible();

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { distanceM } from './distance';
-import { readPosition } from './positions';
+import { isRoughPosition, readPosition } from './positions';
 
 const LONDON_EYE = { lat: 51.5033, lng: -0.1196 };
 const GOOGLE = 'https://www.google.com/maps';
@@ -80,4 +80,15 @@ it.each([
   ['XXXXXXXX+XX', 'position_out_of_range'],
 ])('says what is wrong with %j', (pasted, fault) => {
   expect(readPosition(pasted)).toEqual({ fault });
+});
+
+it.each([
+  ['51.5, -0.1', true],
+  ['53.41, -2.99', true],
+  [`51°31'N 0°07'W`, true],
+  ['51.503, -0.12', false],
+  ['51.5, -0.1196', false],
+  ['9C3XGV3J+85', false],
+])('says whether %j is too rough for a venue', (pasted, isRough) => {
+  expect(isRoughPosition(readPosition(pasted).value)).toBe(isRough);
 });

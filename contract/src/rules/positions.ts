@@ -78,3 +78,12 @@ export function readPosition(pasted: string): PositionReading {
     ? { value: point }
     : { fault: 'position_out_of_range' };
 }
+
+/** Given only to hundredths of a degree or whole minutes, it may be further from the venue than a check-in is allowed to be. */
+export function isRoughPosition({ lat, lng }: Point): boolean {
+  return [100, 60].some(parts =>
+    [lat, lng].every(
+      degrees => Math.abs(degrees - Math.round(degrees * parts) / parts) < 1e-7,
+    ),
+  );
+}

@@ -1,5 +1,6 @@
 import {
   faultSentence,
+  isRoughPosition,
   type PositionReading,
   readPosition,
   type Venue,
@@ -78,6 +79,11 @@ export function VenueForm({
   });
   const { mapLink, checkInRadiusM } = form.values;
   const point = read(mapLink).value;
+  const radiusM = Number(checkInRadiusM) || agencyRadius;
+  const isRough =
+    fix?.text === mapLink
+      ? fix.accuracy > radiusM
+      : point && isRoughPosition(point);
 
   function place({
     latitude,
@@ -106,6 +112,11 @@ export function VenueForm({
           }
           {...form.getInputProps('mapLink')}
         />
+        {isRough && (
+          <Notice tone="warning" role="status">
+            {t('rough')}
+          </Notice>
+        )}
         <Group gap="xs">
           <LocateButton
             onFound={place}
@@ -135,10 +146,7 @@ export function VenueForm({
         {...unitSection('m')}
         {...form.getInputProps('checkInRadiusM')}
       />
-      <VenuePlan
-        point={point}
-        radiusM={Number(checkInRadiusM) || agencyRadius}
-      />
+      <VenuePlan point={point} radiusM={radiusM} />
       {venue &&
         ['name', 'address', 'mapLink'].some(field => form.isDirty(field)) && (
           <Notice tone="info">{t('follows')}</Notice>

@@ -13,6 +13,8 @@ export const useT = defineTexts({
     denied:
       'This browser may not give your position. Allow it in the site’s settings, or paste a link.',
     notLocated: 'Your position could not be found. Paste a link instead.',
+    rough:
+      'This position is so rough that every check-in may be flagged. Paste a map link with a pin, or coordinates to four decimals.',
     check: 'Check on a map',
     radius: 'Check-in radius',
     radiusHint:
@@ -37,6 +39,8 @@ export const useT = defineTexts({
     denied:
       'Este navegador no tiene permiso para dar tu posición. Permítelo en los ajustes del sitio o pega un enlace.',
     notLocated: 'No se pudo obtener tu posición. Pega un enlace.',
+    rough:
+      'Esta posición es tan imprecisa que podrían marcarse todos los fichajes. Pega un enlace de mapa con marcador o unas coordenadas con cuatro decimales.',
     check: 'Comprobar en un mapa',
     radius: 'Radio de fichaje',
     radiusHint:

@@ -88,7 +88,7 @@ describe('a rota', () => {
   const constants = {
     role: 'Host',
     venueName: 'The Dock',
-    mapLink: '53.4, -2.99',
+    mapLink: '53.4052, -2.9967',
     payRate: '13',
   };
 

@@ -19,7 +19,7 @@ const ZONE = 'Europe/London';
 const CONSTANTS = {
   role: 'Bar',
   venueName: 'The Dock',
-  mapLink: '53.4, -2.99',
+  mapLink: '53.4052, -2.9967',
   payRate: '13',
 };
 
@@ -40,6 +40,22 @@ const timesOf = ({ callTime, endTime }) =>
     .map(at => `${dayOf(at, ZONE).slice(5)} ${clockOf(at, ZONE)}`)
     .join(' to ');
 const UPDATE = { update: true };
+
+it('warns once of a new venue whose position is too rough to check in at', async ({
+  agency,
+}) => {
+  const report = await run(
+    agency,
+    [
+      'Date,Start,Finish,Venue,Map link',
+      '14/06/2127,18:00,23:00,Town Hall,"51.5, -0.1"',
+      '15/06/2127,18:00,23:00,Town Hall,"51.5, -0.1"',
+      '16/06/2127,18:00,23:00,The Eye,"51.5033, -0.1196"',
+    ],
+    { constants: { role: 'Bar', payRate: '13' } },
+  );
+  expect(warningsOf(report)).toEqual(['2,3 rough_position']);
+});
 
 it('reads a rota with merged cells, headings between days and a venue placed once', async ({
   agency,
@@ -244,13 +260,13 @@ describe('a venue', () => {
 
     const elsewhere = await run(
       agency,
-      rota('Café Royal,19 West Register St,55.95 -3.19'),
+      rota('Café Royal,19 West Register St,55.9537 -3.1906'),
     );
     expect(warningsOf(elsewhere)).toEqual([
       '2 saved_venue_differs',
       '2 looks_moved',
     ]);
-    expect(elsewhere.entries[0].values.venueLat).toBe('55.95');
+    expect(elsewhere.entries[0].values.venueLat).toBe('55.9537');
   });
 
   it('that stands for several places keeps each on its own shifts', async ({

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   type Fault,
   type ImportReport,
+  isRoughPosition,
   LIMITS,
   type Point,
   type Shift,
@@ -205,6 +206,12 @@ export class Venues {
     const { findings } = this.run;
     const site = this.find(mention);
     const saved = this.saved.get(mention.key);
+    if (site && site !== saved && isRoughPosition(site)) {
+      findings.warn(
+        { code: 'rough_position', values: { name: site.name } },
+        source,
+      );
+    }
     if (site && saved) {
       const values = { name: saved.name, address: saved.address };
       if (site !== saved) {

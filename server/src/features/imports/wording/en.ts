@@ -146,6 +146,8 @@ export const en = {
   past_shift: 'New shifts that have already ended.',
   looks_moved:
     'This new shift looks like one that has moved: {title} ({role}), {when}, which stays as it is. Cancel that one, or give shifts a reference and update them.',
+  rough_position:
+    'The position of {name} is so rough that every check-in may be flagged. Give a map link with a pin, or coordinates to four decimals.',
   saved_venue_used:
     'The saved venue {name} was used, whose address is {address}.',
   saved_venue_differs:

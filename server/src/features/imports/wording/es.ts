@@ -142,6 +142,8 @@ export const es: typeof en = {
   past_shift: 'Turnos nuevos que ya han terminado.',
   looks_moved:
     'Este turno nuevo parece uno que se ha movido: {title} ({role}), {when}, que sigue como está. Cancélalo, o da una referencia a los turnos y actualízalos.',
+  rough_position:
+    'La posición de {name} es tan imprecisa que podrían marcarse todos los fichajes. Indica un enlace de mapa con marcador o unas coordenadas con cuatro decimales.',
   saved_venue_used:
     'Se usó el lugar guardado {name}, cuya dirección es {address}.',
   saved_venue_differs:
