@@ -31,7 +31,7 @@ export const payrollFilesEndpoints = {
     query: payrollQuery,
     produces: 'text/csv',
     description:
-      "Holds the pending payments, unless `status` is `paid`, with expenses apart from wages. A package's layout gives hourly work as hours and all the rest as amounts, so that its own arithmetic comes to the same total. It holds one currency: give `currency` when any payment is not in the agency's. `adp` needs `companyCode`. Gusto pays hours at the rate on its own file: give that as `hourlyRate`, or it is taken to be the one rate that the person worked at, and someone with several gets an amount and no hours. No layout has been tried in its package.",
+      "Holds the pending payments, unless `status` is `paid`, with expenses apart from wages. A package's layout gives hourly work as hours and all the rest as amounts, so that its own arithmetic comes to the same total. It holds one currency: give `currency` when any payment is not in the agency's. `adp` needs `companyCode`. Gusto pays hours at the rate on its own file: give that as `hourlyRate`, or it is taken to be the rate that the person worked at. Someone with several then gets a row for each, whose `title` is the role, followed by the rate if the role has several. No layout has been tried in its package.",
   }),
   getStatement: agency('GET', '/agency/payments/:id/statement.pdf', {
     summary: "Download a payment's statement",

@@ -5,6 +5,7 @@ import {
   sumDecimals,
   toHundredths,
 } from '@callmark/contract';
+import { groupBy } from '../../platform/group-by';
 import { figure, type Layout } from './csv';
 import type { Element, PayLine } from './lines';
 import type { Payee } from './payees';
@@ -155,37 +156,60 @@ export function adpLayout(companyCode: string): Layout {
   };
 }
 
-/** The hours are those that were worked, so a deduction or a higher rate on file makes the bonus negative. */
-function gustoWages(
-  wages: string,
-  hourly: readonly HoursAtRate[],
-  rate: string | undefined,
-): Record<string, number | null> {
+/** What Gusto pays at one of the rates that it holds for a person. */
+interface GustoJob {
+  /** Gusto tells a person's rates apart by it. */
+  title: string | null;
+  rate: string;
+  hourly: readonly HoursAtRate[];
+}
+
+function gustoJobs(
+  lines: readonly PayLine[],
+  rateOnFile: string | undefined,
+): GustoJob[] {
+  const hourly = hoursByRate(lines);
+  if (rateOnFile || hourly.length < 2) {
+    return [
+      { title: null, rate: rateOnFile ?? hourly[0]?.rate ?? '0', hourly },
+    ];
+  }
+  return [...groupBy(lines, line => line.shift?.role ?? '')].flatMap(
+    ([role, inRole]) =>
+      hoursByRate(inRole).map((hours, _, rates) => ({
+        title: rates.length > 1 ? `${role} ${hours.rate}` : role,
+        rate: hours.rate,
+        hourly: [hours],
+      })),
+  );
+}
+
+function gustoHours({
+  hourly,
+}: GustoJob): Record<'regular' | 'overtime' | 'doubleTime', string> {
   const sum = (kind: Exclude<keyof HoursAtRate, 'rate'>): string =>
-    sumDecimals(rate ? hourly.map(hours => hours[kind]) : []);
+    sumDecimals(hourly.map(hours => hours[kind]));
   const [overtime, doubleTime] = [sum('overtime'), sum('doubleTime')];
   const regular = subtractDecimals(
     sum('worked'),
     sumDecimals([overtime, doubleTime]),
   );
-  const byTheHour = rate
-    ? [
-        priceOf(regular, rate),
-        priceOf(overtime, rate, OVERTIME),
-        priceOf(doubleTime, rate, DOUBLE_TIME),
-      ]
-    : [];
-  return {
-    regular_hours: figure(regular),
-    overtime_hours: figure(overtime),
-    double_overtime_hours: figure(doubleTime),
-    bonus: figure(subtractDecimals(wages, sumDecimals(byTheHour))),
-  };
+  return { regular, overtime, doubleTime };
+}
+
+function paidByGusto(job: GustoJob): string[] {
+  const { regular, overtime, doubleTime } = gustoHours(job);
+  return [
+    priceOf(regular, job.rate),
+    priceOf(overtime, job.rate, OVERTIME),
+    priceOf(doubleTime, job.rate, DOUBLE_TIME),
+  ];
 }
 
 /**
- * A row a person, with no rate: Gusto uses the one on its own file. A zero
- * overwrites what an earlier upload entered, where a blank would pay it again.
+ * It has no rates: Gusto uses those on its own file. The hours are those that were worked, so a
+ * deduction or a higher rate on file makes the bonus negative. A zero overwrites what an earlier
+ * upload entered, where a blank would pay it again.
  */
 export function gustoLayout(rateOnFile: string | undefined): Layout {
   return {
@@ -201,23 +225,35 @@ export function gustoLayout(rateOnFile: string | undefined): Layout {
       'reimbursement',
       'gusto_employee_id',
       'personal_note',
+      'title',
     ],
     rowsOf(payee) {
       const lines = linesOf(payee);
-      const hourly = hoursByRate(lines);
-      const onlyRate = hourly.length === 1 ? hourly[0]?.rate : undefined;
+      const jobs = gustoJobs(lines, rateOnFile);
       const wages = sumOf(lines.filter(isWages), 'amount');
-      const worked = hourly.map(each => `${each.worked} h @ ${each.rate}`);
-      return [
-        {
+      const worked = hoursByRate(lines).map(
+        each => `${each.worked} h @ ${each.rate}`,
+      );
+      const amounts = {
+        bonus: figure(
+          subtractDecimals(wages, sumDecimals(jobs.flatMap(paidByGusto))),
+        ),
+        reimbursement: figure(sumOf(lines.filter(isExpense), 'amount')),
+        personal_note: [`Total ${wages}`, ...worked].join('; '),
+      };
+      return jobs.map((job, index) => {
+        const { regular, overtime, doubleTime } = gustoHours(job);
+        return {
           first_name: payee.firstName,
           last_name: payee.lastName,
-          ...gustoWages(wages, hourly, rateOnFile ?? onlyRate),
-          reimbursement: figure(sumOf(lines.filter(isExpense), 'amount')),
           gusto_employee_id: payee.payrollRef,
-          personal_note: [`Total ${wages}`, ...worked].join('; '),
-        },
-      ];
+          title: job.title,
+          regular_hours: figure(regular),
+          overtime_hours: figure(overtime),
+          double_overtime_hours: figure(doubleTime),
+          ...(index === 0 && amounts),
+        };
+      });
     },
   };
 }

@@ -85,7 +85,7 @@ it('gives ADP as an amount only the overtime that time and a half leaves unpaid'
   });
 });
 
-it('gives Gusto hours only at a rate that it can be taken to have', async ({
+it('gives Gusto every hour, under a title for each rate unless it holds one for all', async ({
   server,
   agency,
   fileOf,
@@ -105,6 +105,13 @@ it('gives Gusto hours only at a rate that it can be taken to have', async ({
       '15.00',
       '60.00',
     ]),
+    ...linesFor(await agency.addShift({ role: 'Porter' }), [
+      'basic',
+      'Basic pay',
+      '2.00',
+      '12.00',
+      '24.00',
+    ]),
     ...linesFor(await agency.addShift(), [
       'basic',
       'Basic pay',
@@ -115,14 +122,16 @@ it('gives Gusto hours only at a rate that it can be taken to have', async ({
   ]);
 
   expect((await fileOf({ layout: 'gusto' })).slice(1)).toEqual([
-    'Maya,Okafor,40.00,6.00,0.00,49.00,12.50,0042,Total 637.00; 46.00 h @ 12.00',
-    'Maya,Reid,0.00,0.00,0.00,376.00,0.00,,Total 376.00; 8.00 h @ 12.00; 4.00 h @ 15.00',
+    'Maya,Okafor,40.00,6.00,0.00,49.00,12.50,0042,Total 637.00; 46.00 h @ 12.00,',
+    'Maya,Reid,8.00,0.00,0.00,220.00,0.00,,Total 400.00; 10.00 h @ 12.00; 4.00 h @ 15.00,Waiter 12.00',
+    'Maya,Reid,4.00,0.00,0.00,,,,,Waiter 15.00',
+    'Maya,Reid,2.00,0.00,0.00,,,,,Porter',
   ]);
   expect(
     (await fileOf({ layout: 'gusto', hourlyRate: '10' })).slice(1),
   ).toEqual([
     expect.stringContaining('Okafor,40.00,6.00,0.00,147.00,12.50'),
-    expect.stringContaining('Reid,12.00,0.00,0.00,256.00,0.00'),
+    expect.stringContaining('Reid,14.00,0.00,0.00,260.00,0.00'),
   ]);
 });
 

@@ -31,7 +31,7 @@ export const useT = defineTexts({
           'Map its columns as you import it, and match people on their works number.',
         adp: 'Set up the earnings codes BAS, MIN, PRM, OTP, CAN, ADJ, HOL, OTH and EXP first.',
         gusto:
-          'Gusto pays hours at the rate on its own file, and a zero overwrites what you typed there. A deduction can make the bonus negative: if Gusto refuses that, enter it there as a deduction.',
+          'Gusto pays hours at the rate on its own file, and a zero overwrites what you typed there. Unless you give that rate, someone with several gets a row for each, whose title must match one of their pay rates in Gusto. A deduction can make the bonus negative: if Gusto refuses that, enter it there as a deduction.',
       },
       untried:
         'This layout has never been tried in {{name}}: check the totals after importing it.',
@@ -98,7 +98,7 @@ export const useT = defineTexts({
           'Asigna sus columnas al importarlo e identifica a cada persona por su «works number».',
         adp: 'Crea antes los códigos de devengo BAS, MIN, PRM, OTP, CAN, ADJ, HOL, OTH y EXP.',
         gusto:
-          'Gusto paga las horas a la tarifa que tiene guardada, y un cero sustituye lo que hayas escrito allí. Un descuento puede dejar el bono en negativo: si Gusto lo rechaza, anótalo allí como deducción.',
+          'Gusto paga las horas a la tarifa que tiene guardada, y un cero sustituye lo que hayas escrito allí. Si no indicas esa tarifa, quien tenga varias lleva una fila por cada una, cuyo título debe coincidir con una de sus tarifas en Gusto. Un descuento puede dejar el bono en negativo: si Gusto lo rechaza, anótalo allí como deducción.',
       },
       untried:
         'Este formato nunca se ha probado en {{name}}: comprueba los totales tras importarlo.',
