@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { agencyEndpoints, endpoints } from '@callmark/contract';
+import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from './support/fixtures';
 import { expectAccessible } from './support/looks';
 
@@ -101,6 +102,7 @@ test("downloading one's data saves a file of one's own records", async ({
 }) => {
   const { application } = await agency.addBooking(talent);
   await agency.addBooking(await agency.addTalent());
+  const photo = await talent.upload();
   await openApp('/privacy');
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Back' }).click();
@@ -111,8 +113,10 @@ test("downloading one's data saves a file of one's own records", async ({
     page.getByRole('button', { name: 'Save a copy' }).click(),
   ]);
 
-  expect(file.suggestedFilename()).toMatch(/^callmark-[\d-]{10}\.json$/);
-  expect(JSON.parse(await readFile(await file.path(), 'utf8'))).toMatchObject({
+  expect(file.suggestedFilename()).toMatch(/^callmark-[\d-]{10}\.zip$/);
+  const saved = unzipSync(await readFile(await file.path()));
+  expect(saved[`files/${photo.key}`]).toHaveLength(photo.size);
+  expect(JSON.parse(strFromU8(saved['records.json']))).toMatchObject({
     profile: { email: talent.login.email },
     applications: [{ id: application.id }],
   });

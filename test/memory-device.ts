@@ -187,6 +187,14 @@ function memoryFiles(state: State): Files {
     },
     downloadsOf: userId => memoryDownloads(state, userId),
     save: async file => savedFiles.push(file) > 0,
+    async saveInParts({ write, ...file }) {
+      let bytes = '';
+      await write(async part => {
+        requireRoom(state);
+        bytes += atob(part);
+      });
+      return savedFiles.push({ ...file, base64: btoa(bytes) }) > 0;
+    },
     open: async file => state.hasViewer && openedFiles.push(file) > 0,
     async clearOpened() {
       openedFiles.length = 0;

@@ -22,6 +22,11 @@ export interface FileContents {
   base64: string;
 }
 
+/** A file that is too large for memory. `write` hands over its parts, one at a time. */
+export interface FileInParts extends Omit<FileContents, 'base64'> {
+  write: (append: (base64: string) => Promise<void>) => Promise<void>;
+}
+
 /** One person's copies of files that the server holds, by media key. The system neither clears nor backs them up. */
 export interface Downloads {
   list: () => Promise<{ key: string; size: number }[]>;
@@ -54,6 +59,7 @@ export interface Files {
   multipart: (file: KeptFile) => Promise<FormData>;
   /** Lets the person choose where to save a file. False when they cancel. */
   save: (file: FileContents) => Promise<boolean>;
+  saveInParts: (file: FileInParts) => Promise<boolean>;
   /** Shows a file in the system's viewer. False when no app on the phone can. */
   open: (file: FileContents) => Promise<boolean>;
   /** Deletes the copies that `open` left for the viewer to read. */

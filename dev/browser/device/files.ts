@@ -2,6 +2,7 @@ import { memoize } from '@callmark/contract';
 import { createStore, del, get, keys, set } from 'idb-keyval';
 import type {
   FileContents,
+  FileInParts,
   Files,
   TemporaryFile,
 } from '../../../src/device/files';
@@ -27,18 +28,26 @@ async function read(name: string): Promise<Blob> {
   return blob;
 }
 
-async function download({
+async function downloadInParts({
   name,
   mimeType,
-  base64,
-}: FileContents): Promise<boolean> {
-  const bytes = Uint8Array.from(atob(base64), byte => byte.charCodeAt(0));
+  write,
+}: FileInParts): Promise<boolean> {
+  const parts: Blob[] = [];
+  await write(async base64 => {
+    parts.push(
+      new Blob([Uint8Array.from(atob(base64), byte => byte.charCodeAt(0))]),
+    );
+  });
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+  link.href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
   link.download = name;
   link.click();
   return true;
 }
+
+const download = ({ base64, ...file }: FileContents): Promise<boolean> =>
+  downloadInParts({ ...file, write: append => append(base64) });
 
 export const files: Files = {
   ...createKeptFiles({
@@ -64,6 +73,7 @@ export const files: Files = {
   },
   downloadsOf: memoize(downloadsOf),
   save: download,
+  saveInParts: downloadInParts,
   // A headless or phone browser has no viewer of its own.
   open: download,
   async clearOpened() {},

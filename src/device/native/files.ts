@@ -1,4 +1,5 @@
 import {
+  appendFile,
   CachesDirectoryPath,
   DocumentDirectoryPath,
   exists,
@@ -13,7 +14,7 @@ import { saveDocuments } from '@react-native-documents/picker';
 import { viewDocument } from '@react-native-documents/viewer';
 import { Buffer } from 'buffer/index.js';
 import { fromDataUri, toDataUri } from '../../utils/data-uri';
-import type { FileContents, Files, TemporaryFile } from '../files';
+import type { FileContents, FileInParts, Files, TemporaryFile } from '../files';
 import { createKeptFiles } from '../kept-files';
 import { downloadsOf } from './downloads';
 import { newId } from './ids';
@@ -40,14 +41,15 @@ export async function adopt(
   return { uri: uriOf(path), mimeType, size };
 }
 
-async function save({
+async function saveInParts({
   name,
   mimeType,
-  base64,
-}: FileContents): Promise<boolean> {
+  write,
+}: FileInParts): Promise<boolean> {
   const path = `${CachesDirectoryPath}/${name}`;
-  await writeFile(path, base64, 'base64');
   try {
+    await writeFile(path, '');
+    await write(base64 => appendFile(path, base64, 'base64'));
     const [saved] = await systemSheets.track(
       saveDocuments({
         sourceUris: [uriOf(path)],
@@ -126,7 +128,9 @@ export const files: Files = {
       ? fromDataUri(uri).base64
       : readFile(pathOf(uri), 'base64'),
   downloadsOf,
-  save,
+  saveInParts,
+  save: ({ base64, ...file }) =>
+    saveInParts({ ...file, write: append => append(base64) }),
   open,
   clearOpened: () => removeIfThere(OPENED_FOLDER),
 };

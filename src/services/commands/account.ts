@@ -1,5 +1,4 @@
-import { dayOf, endpoints, type Profile } from '@callmark/contract';
-import { Buffer } from 'buffer/index.js';
+import { endpoints, type Profile } from '@callmark/contract';
 import { profileAnswered } from '../../redux/reducers/cache';
 import { preferencesChanged } from '../../redux/reducers/preferences';
 import { selectUnsentLanguage } from '../../redux/selectors/preferences';
@@ -7,6 +6,7 @@ import { selectProfile } from '../../redux/selectors/session';
 import { coalesce } from '../../utils/concurrency';
 import type { Context } from '../context';
 import type { BodyInput } from './body-input';
+import { saveDataArchive } from './data-archive';
 
 type Details = BodyInput<'editProfile'>;
 
@@ -29,7 +29,8 @@ interface AccountService extends AccountCommands {
   sendLanguage: () => Promise<void>;
 }
 
-export function createAccount({ api, store, device }: Context): AccountService {
+export function createAccount(context: Context): AccountService {
+  const { api, store } = context;
   /** Fields whose last save got no answer, so that the server may hold either value. */
   const unanswered = new Set<string>();
 
@@ -51,6 +52,7 @@ export function createAccount({ api, store, device }: Context): AccountService {
 
   return {
     editProfile,
+    exportData: () => saveDataArchive(context),
     changePassword: body => api.call(endpoints.changePassword, { body }),
     requestDeletion: () => api.call(endpoints.requestDeletion, {}).then(record),
 
@@ -69,16 +71,6 @@ export function createAccount({ api, store, device }: Context): AccountService {
     async withdrawDeletionRequest() {
       await api.call(endpoints.withdrawDeletionRequest, {});
       note({ deletionRequestedAt: null });
-    },
-
-    async exportData() {
-      const data = await api.call(endpoints.exportData, {});
-      const day = dayOf(data.exportedAt, data.agency.timezone);
-      return device.files.save({
-        name: `callmark-${day}.json`,
-        mimeType: 'application/json',
-        base64: Buffer.from(JSON.stringify(data, null, 2)).toString('base64'),
-      });
     },
 
     async createCalendarFeed() {

@@ -1,6 +1,9 @@
+import { rm } from 'node:fs/promises';
 import { agencyEndpoints, endpoints } from '@callmark/contract';
+import { strFromU8, unzipSync } from 'fflate';
 import { describe, expect } from 'vitest';
 import { inMinutes, jpeg } from '../../../server/test/actors';
+import { pdf } from '../../../server/test/files';
 import {
   addExpense,
   cutOff,
@@ -188,12 +191,44 @@ describe('the account', () => {
     );
   });
 
-  it('saves the export', async ({ app, talent }) => {
+  it("saves the person's records and files, and names any that the server has lost", async ({
+    app,
+    server,
+    agency,
+    talent,
+  }) => {
+    const licence = await talent.upload(pdf());
+    const photo = await talent.upload();
+    const lost = await talent.upload();
+    await (await agency.addTalent()).upload();
+    await rm(`${server.shared.MEDIA_DIR}/${talent.id}/${lost.key}`);
+
     expect(await app.account.exportData()).toBe(true);
     const [{ name, base64 }] = app.phone.savedFiles;
-    const json = Buffer.from(base64, 'base64').toString();
-    expect(name).toMatch(/^callmark-\d{4}-\d\d-\d\d\.json$/);
-    expect(JSON.parse(json).profile.id).toBe(talent.id);
+    const saved = unzipSync(Buffer.from(base64, 'base64'));
+    expect(name).toMatch(/^callmark-\d{4}-\d\d-\d\d\.zip$/);
+    expect(Object.keys(saved)).toEqual([
+      'records.json',
+      `files/${licence.key}`,
+      `files/${photo.key}`,
+      'missing-files.txt',
+    ]);
+    expect(JSON.parse(strFromU8(saved['records.json'])).profile.id).toBe(
+      talent.id,
+    );
+    expect([...saved[`files/${licence.key}`]]).toEqual([...pdf()]);
+    expect(strFromU8(saved['missing-files.txt'])).toBe(lost.key);
+  });
+
+  it('saves no part of an export that the signal cut short', async ({
+    app,
+    talent,
+  }) => {
+    const { key } = await talent.upload();
+    app.intercept(`GET /media/${key}`, cutOff);
+
+    await expect(app.account.exportData()).rejects.toThrow(UnreachableError);
+    expect(app.phone.savedFiles).toEqual([]);
   });
 
   it('makes a calendar feed', async ({ app, shift }) => {
@@ -240,6 +275,20 @@ describe('the account', () => {
     app.preferences.setLanguage('en');
     await app.signIn(spanish);
     expect(languages()).toEqual(['en', 'en']);
+  });
+
+  it('keeps a language picked before sign-in through a restart', async ({
+    app,
+    talent,
+  }) => {
+    await app.session.signOut();
+    app.preferences.setLanguage('es');
+    await app.relaunch();
+    await app.relaunch();
+    expect(app.select(selectLanguage)).toBe('es');
+
+    await app.signIn(talent);
+    expect(app.select(selectProfile)?.language).toBe('es');
   });
 
   it('saves the old phone number again after the reply to a new one was lost', async ({

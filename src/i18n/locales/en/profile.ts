@@ -119,7 +119,7 @@ export const profile = {
   download: {
     title: 'Download my data',
     message:
-      'Save a copy of your records: details, shifts, check-ins, forms, expenses, documents and pay. It is one JSON file, without the photos and PDFs themselves.',
+      'Save a copy of your records: details, shifts, check-ins, forms, expenses, documents and pay. It is a ZIP file with your photos and PDFs, so use Wi-Fi if you can.',
     save: 'Save a copy',
     saved: 'Your data has been saved',
   },

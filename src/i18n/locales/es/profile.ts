@@ -120,7 +120,7 @@ export const profile = {
   download: {
     title: 'Descargar mis datos',
     message:
-      'Guarda una copia de tus registros: datos, turnos, fichajes, formularios, gastos, documentos y pagos. Es un archivo JSON, sin las fotos ni los PDF.',
+      'Guarda una copia de tus registros: datos, turnos, fichajes, formularios, gastos, documentos y pagos. Es un archivo ZIP con tus fotos y PDF, así que usa wifi si puedes.',
     save: 'Guardar una copia',
     saved: 'Tus datos se han guardado',
   },
