@@ -4,15 +4,27 @@ import pdfmake from 'pdfmake';
 // Plain JavaScript, because a worker thread loads its file without the compiler.
 
 const require = createRequire(import.meta.url);
-const FONT = {
-  normal:
-    require.resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
-  bold: require.resolve('@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf'),
+const noto = (name, file) => ({
+  normal: require.resolve(
+    `@expo-google-fonts/${name}/400Regular/${file}_400Regular.ttf`,
+  ),
+  bold: require.resolve(
+    `@expo-google-fonts/${name}/600SemiBold/${file}_600SemiBold.ttf`,
+  ),
+});
+const unifont =
+  require.resolve('@fontsource/unifontex/files/unifontex-latin-400-normal.woff');
+const FONTS = {
+  NotoSans: noto('noto-sans', 'NotoSans'),
+  NotoSansArabic: noto('noto-sans-arabic', 'NotoSansArabic'),
+  Unifont: { normal: unifont, bold: unifont },
 };
 
-pdfmake.setFonts({ NotoSans: FONT });
+pdfmake.setFonts(FONTS);
 pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy(path => Object.values(FONT).includes(path));
+pdfmake.setLocalAccessPolicy(path =>
+  Object.values(FONTS).flatMap(Object.values).includes(path),
+);
 pdfmake.setTableLayouts({
   ruled: {
     hLineWidth: index => (index === 0 ? 0 : 0.5),

@@ -1,5 +1,6 @@
 import type { Column, Content } from 'pdfmake/interfaces';
 import type { PdfDefinition } from './pdf';
+import { printable } from './printable';
 import type { Row, Section } from './statement-lines';
 import type { StatementWording } from './statement-wording';
 
@@ -27,17 +28,6 @@ const ACCENT = '#1F7A2E';
 const FIGURE_WIDTHS = { length: 66, hours: 46, rate: 72, amount: 88 };
 const TOTAL_WIDTH = 170;
 const LINES_IN_A_BLOCK = 12;
-
-/** The font has no emoji, and would draw a box for each. */
-function printable(text: string): string {
-  return text
-    .replace(
-      /(?![©®™])\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}|\u200d|\ufe0f/gu,
-      '',
-    )
-    .replace(/[^\S\u00a0]+/g, ' ')
-    .trim();
-}
 
 // Every width is fixed, since a flexible column grows past the page to fit one long word.
 function rowAcross(width: number, row: Row): Column[] {
@@ -86,7 +76,7 @@ function heading(statement: Statement, width: number): Content[] {
     },
     {
       columns: facts.map(([label, value]) => ({
-        stack: [{ text: label, style: 'small' }, printable(value)],
+        stack: [{ text: label, style: 'small' }, { text: printable(value) }],
         width: width / 3,
       })),
       margin: [0, 12, 0, 14],
@@ -150,7 +140,7 @@ function closing(statement: Statement): Content {
       ...subtotals.map(each => ({ columns: sum(each), marginBottom: 3 })),
       { columns: sum([words.total, total]), bold: true, fontSize: 11 },
       {
-        text: `${words.questions} ${agencyContact}`,
+        text: printable(`${words.questions} ${agencyContact}`),
         style: 'small',
         marginTop: 24,
       },

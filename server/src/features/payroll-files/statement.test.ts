@@ -57,6 +57,17 @@ it('explains a payment line by line, in the person’s language', async ({
   expect(spanish).toContain('Salario base 8 h 27 min 8,45');
 });
 
+it.for(['王小明', '김민준', 'محمد عبد الحسن', 'שרה כהן', 'สมชาย'])(
+  'prints the name %s',
+  async (lastName, { agency }) => {
+    const talent = await agency.addTalent({ lastName });
+    const payment = await payByHand(agency, talent, [{ amount: '1.00' }]);
+
+    const [page] = await pagesOf(talent, endpoints, payment);
+    expect(page).toContain(lastName);
+  },
+);
+
 it('runs over many pages and loses no line', async ({ agency, talent }) => {
   const lines = Array.from({ length: 120 }, (_, index) => ({
     description: `Tip ${index}`,
