@@ -1,4 +1,4 @@
-import { selectOutbox } from '../../redux/selectors/outbox';
+import { selectDrafts, selectOutbox } from '../../redux/selectors/outbox';
 import { selectChosenLanguage } from '../../redux/selectors/preferences';
 import {
   selectFormsById,
@@ -16,12 +16,16 @@ import type { Context } from '../context';
 
 export type ClosedAccount = Pick<EndedSession, 'talentId' | 'agencyName'>;
 
-function namesInOutbox(state: RootState): EndedSession['names'] {
+function namesInUnsentWork(state: RootState): EndedSession['names'] {
   const names: EndedSession['names'] = {};
-  for (const entry of selectOutbox(state)) {
+  const drafts = Object.values(selectDrafts(state)).map(draft =>
+    'formId' in draft ? draft : draft.answers,
+  );
+  for (const work of [...selectOutbox(state), ...drafts]) {
     const shift =
-      entry.kind !== 'document' && selectShiftsById(state)[entry.shiftId ?? ''];
-    const form = entry.kind === 'form' && selectFormsById(state)[entry.formId];
+      'shiftId' in work && selectShiftsById(state)[String(work.shiftId)];
+    const form =
+      'formId' in work && selectFormsById(state)[String(work.formId)];
     if (shift) {
       names[shift.id] = shift.title;
     }
@@ -54,7 +58,7 @@ export function describeEnding(
       language: selectChosenLanguage(state),
       hasPassword: profile.hasPassword,
       gated: selectUnlockEnabled(state),
-      names: namesInOutbox(state),
+      names: namesInUnsentWork(state),
     }
   );
 }

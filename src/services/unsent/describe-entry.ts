@@ -2,14 +2,14 @@ import type { Format } from '@callmark/contract';
 import type { KeptFile } from '../../device/files';
 import { translatorFor } from '../../i18n/i18n';
 import {
-  type EntryOf,
+  type Draft,
   filesOf,
   isKeptFile,
   type OutboxEntry,
 } from '../../redux/types/outbox';
 import type { EndedSession } from '../../redux/types/session';
 
-/** An outbox entry in words, for someone who has no app to read it with. */
+/** An outbox entry or a draft in words, for someone who has no app to read it with. */
 export interface UnsentItem {
   id: string;
   title: string;
@@ -18,7 +18,25 @@ export interface UnsentItem {
   files: KeptFile[];
 }
 
-type Words = (string | null | undefined)[];
+export type Words = (string | null | undefined)[];
+
+export function formWords(
+  { formId, shiftId, answers }: Draft,
+  names: EndedSession['names'],
+  { language }: Format,
+): Words {
+  const t = translatorFor(language);
+  const answered = Object.entries(answers).map(([key, answer]) => {
+    const given =
+      typeof answer === 'boolean'
+        ? t(`auth.closed.ticked.${answer}`)
+        : (answer ?? '');
+    return given === '' || isKeptFile(given)
+      ? null
+      : `${names[`${formId}/${key}`] ?? key}: ${given}`;
+  });
+  return [names[formId], names[shiftId], ...answered];
+}
 
 export function describeEntry(
   entry: OutboxEntry,
@@ -26,18 +44,6 @@ export function describeEntry(
   format: Format,
 ): UnsentItem {
   const t = translatorFor(format.language);
-
-  function answersOf({ formId, answers }: EntryOf<'form'>): Words {
-    return Object.entries(answers).map(([key, answer]) => {
-      const given =
-        typeof answer === 'boolean'
-          ? t(`auth.closed.ticked.${answer}`)
-          : (answer ?? '');
-      return given === '' || isKeptFile(given)
-        ? null
-        : `${names[`${formId}/${key}`] ?? key}: ${given}`;
-    });
-  }
 
   /** What tells it from others of its kind comes first. */
   function wordsOf(): Words {
@@ -54,7 +60,7 @@ export function describeEntry(
           entry.note,
         ];
       case 'form':
-        return [names[entry.formId], names[entry.shiftId], ...answersOf(entry)];
+        return formWords(entry, names, format);
       case 'expense':
         return [
           format.money(entry.amount, entry.currency),

@@ -38,6 +38,51 @@ it('tells someone that their account is closed, and saves what was not sent with
   expect(page.split(Buffer.from(JPEG).toString('base64'))).toHaveLength(3);
 });
 
+it('saves drafts too, as they were typed', async ({
+  app,
+  agency,
+  talent,
+  shift,
+}) => {
+  await app.drafts.save({
+    formId: 'gone',
+    shiftId: shift.id,
+    answers: { notes: 'Two crates short' },
+  });
+  await app.drafts.save({
+    kind: 'expense',
+    params: {},
+    answers: {
+      amount: '12,5',
+      currency: 'GBP',
+      date: '2021-06-14',
+      note: 'Night bus',
+      receipt: await app.photo(),
+    },
+  });
+  await app.drafts.save({
+    kind: 'document',
+    params: {},
+    answers: { label: 'Visa', expiresOn: null },
+  });
+  await deactivate(agency, talent);
+  await app.relaunch();
+
+  const ended = app.select(selectEndedSession);
+  expect(await app.unsentWork.list(ended)).toMatchObject([
+    {
+      savedAt: 'Unfinished draft',
+      facts: [shift.title, 'notes: Two crates short'],
+    },
+    { title: 'Expense · 12,5 GBP', facts: ['14 Jun 2021', 'Night bus'] },
+    { title: 'Document · Visa', facts: [] },
+  ]);
+  await app.unsentWork.save(ended);
+  expect(atob(app.phone.savedFiles[0].base64)).toContain(
+    Buffer.from(JPEG).toString('base64'),
+  );
+});
+
 it('asks for the password first where the lock was on', async ({
   app,
   agency,

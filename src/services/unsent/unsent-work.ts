@@ -3,13 +3,14 @@ import { Buffer } from 'buffer/index.js';
 import { selectLanguage } from '../../redux/selectors/preferences';
 import type { EndedSession } from '../../redux/types/session';
 import type { Context } from '../context';
-import { outboxItemStore } from '../storage/item-store';
+import { draftItemStore, outboxItemStore } from '../storage/item-store';
+import { describeDraft } from './describe-draft';
 import { describeEntry, type UnsentItem } from './describe-entry';
 import { unsentPage } from './unsent-page';
 
-/** The outbox of an account that has been closed. It stays on the phone, in case its owner is taken on again. */
+/** The outbox and drafts of an account that has been closed. They stay on the phone, in case their owner is taken on again. */
 export interface UnsentWork {
-  /** The oldest first. Rejects rather than leave anything out. */
+  /** The oldest first, and drafts last. Rejects rather than leave anything out. */
   list: (of: EndedSession) => Promise<UnsentItem[]>;
   /** False when the person cancels saving. */
   save: (of: EndedSession) => Promise<boolean>;
@@ -24,13 +25,15 @@ export function createUnsentWork({
 
   const list: UnsentWork['list'] = async ({ talentId, timezone, names }) => {
     const { items, failed } = await outboxItemStore(storage).read(talentId);
-    if (failed) {
-      throw new Error('The outbox could not be read.');
+    const drafts = await draftItemStore(storage).read(talentId);
+    if (failed || drafts.failed) {
+      throw new Error('The unsent work could not be read.');
     }
     const format = createFormat(selectLanguage(store.getState()), timezone);
     return items
       .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt))
-      .map(entry => describeEntry(entry, names, format));
+      .map(entry => describeEntry(entry, names, format))
+      .concat(drafts.items.map(draft => describeDraft(draft, names, format)));
   };
 
   return {

@@ -48,6 +48,7 @@ export const auth = {
     position: 'Position: {{latitude}}, {{longitude}}',
     expires: 'Expires {{date}}',
     ticked: { true: 'Yes', false: 'No' },
+    draft: 'Unfinished draft',
     fileLost: 'Its file is no longer on the phone.',
   },
   sso: {

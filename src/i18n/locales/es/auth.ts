@@ -48,6 +48,7 @@ export const auth = {
     position: 'Ubicación: {{latitude}}, {{longitude}}',
     expires: 'Caduca el {{date}}',
     ticked: { true: 'Sí', false: 'No' },
+    draft: 'Borrador sin terminar',
     fileLost: 'Su archivo ya no está en el teléfono.',
   },
   sso: {
