@@ -8,6 +8,8 @@ import * as stored from './stored';
 export const sessionSchema = z.object({
   accessToken: stored.text,
   refreshToken: stored.text,
+  /** As `/me/background-token` gives. A sign-in has one, and a refresh does not. */
+  backgroundToken: stored.text.optional(),
   agency: agencySchema,
   profile: profileSchema,
 });

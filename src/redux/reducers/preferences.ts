@@ -37,7 +37,6 @@ const slice = createSlice({
   },
   extraReducers: builder =>
     builder.addCase(sessionEnded, (state, { payload: ended }) => {
-      state.language = 'system';
       if (!ended) {
         state.filters = {};
       }

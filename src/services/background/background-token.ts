@@ -10,7 +10,7 @@ import { isCurrentUser } from '../session/signed-in';
 
 /** The second credential, for when the session's own tokens are behind the biometric prompt. */
 interface BackgroundToken {
-  /** Fetches one for the open session if the lock is on, and deletes it if the lock is off. */
+  /** Fetches one for the open session if the lock is on, in case none was kept from its sign-in. */
   update: () => Promise<void>;
   /** A token ends with its session, so each session that opens gets a new one. */
   outdate: () => void;
@@ -28,8 +28,8 @@ export function createBackgroundToken({
   const { backgroundTokens } = device;
   const serially = pLimit(1);
   let sessionsOpened = 0;
-  /** The session and the choice of lock that the stored token was last updated for. */
-  let settled: string | null = null;
+  /** The session that the stored token was last updated for. */
+  let settled: number | null = null;
 
   function forget(userId: string): Promise<void> {
     settled = null;
@@ -47,16 +47,12 @@ export function createBackgroundToken({
       const state = store.getState();
       const userId = selectProfile(state)?.id;
       const locks = selectUnlockEnabled(state);
-      const wanted = `${sessionsOpened} ${locks}`;
-      if (!userId || !api.tokens() || settled === wanted) {
+      const wanted = sessionsOpened;
+      if (!userId || !locks || !api.tokens() || settled === wanted) {
         return;
       }
-      if (locks) {
-        const { token } = await api.call(endpoints.createBackgroundToken, {});
-        await serially(() => backgroundTokens.save(userId, token));
-      } else {
-        await forget(userId);
-      }
+      const { token } = await api.call(endpoints.createBackgroundToken, {});
+      await serially(() => backgroundTokens.save(userId, token));
       settled = wanted;
     }),
 

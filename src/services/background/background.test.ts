@@ -220,13 +220,28 @@ describe('with the biometric lock on', () => {
     expect(shownFor(app)).toEqual([null]);
   });
 
-  it.for([
-    ['the lock is off', (app: RunningApp) => app.unlock.setEnabled(false)],
-    ['the person signs out', (app: RunningApp) => app.session.signOut()],
-  ])('keeps no token once %s', async ([, end], { app }) => {
+  it('sends work, and can end its session, when the lock was turned on with no signal', async ({
+    app,
+    server,
+    talent,
+  }) => {
+    const { refreshToken } = app.phone.vault.tokens;
+    await app.setOnline(false);
+    await lock(app);
+    await addExpense(app);
+    await app.runClosed(() => app.phone.setOnline(true));
+    expect((await talent.call(endpoints.listExpenses)).items).toHaveLength(1);
+
+    await app.signIn(talent);
+    await expect(
+      server.guest.call(endpoints.refresh, { body: { refreshToken } }),
+    ).rejects.toMatchObject({ status: 401 });
+  });
+
+  it('keeps no token once the person signs out', async ({ app }) => {
     await lock(app);
     expect(app.phone.backgroundTokens.size).toBe(1);
-    await end(app);
+    await app.session.signOut();
     await app.idle();
     expect(app.phone.backgroundTokens.size).toBe(0);
   });

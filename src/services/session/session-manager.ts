@@ -2,6 +2,7 @@ import type { Session } from '@callmark/contract';
 import pLimit from 'p-limit';
 import type { Tokens, VaultOutcome, VaultReading } from '../../device/vault';
 import { accountOpened } from '../../redux/reducers/cache';
+import { preferencesChanged } from '../../redux/reducers/preferences';
 import {
   biometryRead,
   foundClosed,
@@ -110,6 +111,10 @@ export function createSessionManager(
       selectSessionStatus(store.getState()) === 'signed_in' &&
       !device.lifecycle.isInBackground();
     close();
+    // With nobody signed in, a picked language belongs to whoever signs in next.
+    if (selectProfile(store.getState())) {
+      store.dispatch(preferencesChanged({ language: 'system' }));
+    }
     store.dispatch(sessionEnded(ended));
     if (ended?.cause === 'closed' && (watching || !ended.gated)) {
       store.dispatch(foundClosed());
@@ -206,7 +211,13 @@ export function createSessionManager(
       }
     },
 
-    async begin({ agency, profile, accessToken, refreshToken }) {
+    async begin({
+      agency,
+      profile,
+      accessToken,
+      refreshToken,
+      backgroundToken,
+    }) {
       const before = selectProfile(store.getState());
       const replaced =
         before?.id === profile.id &&
@@ -225,6 +236,12 @@ export function createSessionManager(
       }
       if (replaced) {
         await hooks.onAbandoned(replaced);
+      }
+      // The lock may be turned on later, with no signal to fetch one.
+      if (backgroundToken && isCurrentUser(store, profile.id)) {
+        await device.backgroundTokens
+          .save(profile.id, backgroundToken)
+          .catch(report);
       }
     },
 

@@ -12,19 +12,25 @@ import { backgroundTokens } from './tables';
 /** More than one, so that a request which arrives late or twice does not end the token that the phone holds. */
 const KEPT = 5;
 
+export async function issueBackgroundToken(
+  db: Database,
+  sessionId: string,
+): Promise<string> {
+  const token = newSecret(BACKGROUND_TOKEN_PREFIX);
+  await db
+    .insert(backgroundTokens)
+    .values({ hash: hashSecret(token), sessionId });
+  return token;
+}
+
 export async function createBackgroundToken(
   db: Database,
   { sessionId }: TalentCaller,
 ): Promise<{ token: string }> {
-  const token = newSecret(BACKGROUND_TOKEN_PREFIX);
-  try {
-    await db
-      .insert(backgroundTokens)
-      .values({ hash: hashSecret(token), sessionId });
-  } catch (error) {
+  const token = await issueBackgroundToken(db, sessionId).catch(error => {
     // The session ended during this call.
     throw brokenConstraint(error) ? new Refusal('unauthenticated') : error;
-  }
+  });
   const oldest = db
     .select({ hash: backgroundTokens.hash })
     .from(backgroundTokens)

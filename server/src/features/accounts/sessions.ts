@@ -8,6 +8,7 @@ import { signal } from '../../platform/signals/signal';
 import { readAccount } from '../talent/profiles';
 import { hasAccess } from '../talent/records';
 import { talent } from '../talent/tables';
+import { issueBackgroundToken } from './background-tokens';
 import {
   backgroundTokens,
   closedSessions,
@@ -54,7 +55,11 @@ export async function startSession(
     .insert(sessions)
     .values({ talentId, expiresAt: IDLE_EXPIRY })
     .returning();
-  return issueTokens(tx, found(started), null);
+  const session = found(started);
+  return {
+    ...(await issueTokens(tx, session, null)),
+    backgroundToken: await issueBackgroundToken(tx, session.id),
+  };
 }
 
 async function whyEnded(tx: Database, refreshHash: string): Promise<Cause> {
