@@ -21,6 +21,7 @@ const skipped = payRunSchema.shape.skipped.element;
 
 export const payPreviewSchema = z.object({
   totals: payFigures,
+  /** By name, as many as the `limit`. */
   payees: z.array(
     payFigures.extend({
       person: payeeSchema,
@@ -28,6 +29,7 @@ export const payPreviewSchema = z.object({
       corrected: z.boolean(),
     }),
   ),
+  payeeCount: z.int(),
   /** The first 200 of what the run would hold back. */
   held: z.array(
     skipped.omit({ reason: true }).extend({

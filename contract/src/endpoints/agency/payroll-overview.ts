@@ -53,10 +53,12 @@ export const payrollOverviewEndpoints = {
   previewPay: agency('GET', '/agency/payroll/preview', {
     summary: 'See whom a pay run would pay, and what it would hold back',
     permission: 'payments',
-    query: previewQuery,
+    query: previewQuery.safeExtend({
+      limit: z.coerce.number().int().positive().optional(),
+    }),
     response: payPreviewSchema,
     description:
-      'Give its `digest` to `POST /agency/pay-runs`, which is then refused unless it would pay exactly this.',
+      'Give its `digest` to `POST /agency/pay-runs`, which is then refused unless it would pay exactly this. `limit` shortens only the list of payees.',
   }),
   previewPersonsPay: agency('GET', '/agency/payroll/preview/:id', {
     summary: 'See the lines that a pay run would give one person',

@@ -73,6 +73,14 @@ it('previews by name exactly what the run then pays', async ({
     includeEarlier: true,
   });
   expect(earlier.amount).toBe('36.00');
+  expect(
+    await preview(agency, { includeEarlier: true, limit: 1 }),
+  ).toMatchObject({
+    payees: [payees[0]],
+    payeeCount: 2,
+    totals: { gross: '152.50' },
+    digest,
+  });
   const { lines } = await agency.call(api.previewPersonsPay, {
     params: talent,
     query: JUNE,

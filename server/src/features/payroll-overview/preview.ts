@@ -8,7 +8,8 @@ import {
   subtractDecimals,
   sumDecimals,
 } from '@callmark/contract';
-import type { AgencyCaller } from '../../platform/caller';
+import { and, eq } from 'drizzle-orm';
+import type { AgencyCaller, AgencyRules } from '../../platform/caller';
 import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
 import { readRecord } from '../../platform/lists/records';
@@ -39,6 +40,21 @@ function figuresOf(items: readonly Outstanding[]): PayFigures {
   };
 }
 
+function readPeople(
+  db: Database,
+  agency: AgencyRules,
+  ids: string[],
+  limit = ids.length,
+): Promise<PersonsPay['person'][]> {
+  const { id, firstName, lastName, payrollRef } = talent;
+  return db
+    .select({ id, firstName, lastName, payrollRef })
+    .from(talent)
+    .where(and(eq(talent.agencyId, agency.id), isAnyId(id, ids)))
+    .orderBy(BY_NAME.by, id)
+    .limit(limit);
+}
+
 /** The run's own plan, added up by person. */
 export async function previewPay(
   db: Database,
@@ -56,28 +72,24 @@ export async function previewPay(
     item => !item.hold && isEarlier(item, query),
   );
 
-  const { id, firstName, lastName, payrollRef } = talent;
-  const people = await db
-    .select({ id, firstName, lastName, payrollRef })
-    .from(talent)
-    .where(
-      isAnyId(id, [
-        ...plan.due.keys(),
-        ...shown.map(({ item }) => item.talentId),
-      ]),
-    )
-    .orderBy(BY_NAME.by, id);
-  const byId = new Map(people.map(person => [person.id, person]));
+  const [payees, waiting] = await Promise.all([
+    readPeople(db, agency, [...plan.due.keys()], query.limit),
+    readPeople(
+      db,
+      agency,
+      shown.map(({ item }) => item.talentId),
+    ),
+  ]);
+  const byId = new Map(waiting.map(person => [person.id, person]));
 
   return {
     totals: figuresOf([...plan.due.values()].flat()),
-    payees: people.flatMap(person => {
-      const items = plan.due.get(person.id);
-      const corrected = Boolean(
-        items?.some(({ lines }) => lines[0]?.correction),
-      );
-      return items ? { ...figuresOf(items), person, corrected } : [];
+    payees: payees.map(person => {
+      const items = plan.due.get(person.id) ?? [];
+      const corrected = items.some(({ lines }) => lines[0]?.correction);
+      return { person, corrected, ...figuresOf(items) };
     }),
+    payeeCount: plan.due.size,
     held: shown.flatMap(({ item, code }) => {
       const {
         talentId,

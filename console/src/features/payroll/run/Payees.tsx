@@ -1,6 +1,6 @@
 import type { PayPreview } from '@callmark/contract';
 import { useNavigate } from '@tanstack/react-router';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StatusPill } from '../../../components/display/StatusPill';
 import { NoMatches } from '../../../components/feedback/NoMatches';
 import { SearchInput } from '../../../components/inputs/SearchInput';
@@ -23,15 +23,23 @@ export function Payees({ list }: { list: List<Row> }): React.JSX.Element {
   const navigate = useNavigate();
   const [{ sort = 'name' }, setFilters] = useFilters(runFilters);
   const [search, setSearch] = useState('');
-  const rows = useMemo(
-    () =>
-      list.rows?.filter(
-        ({ person }) =>
-          !search ||
+  const isShort = Boolean(list.loadMore);
+  const rows = useMemo(() => {
+    if (!search) {
+      return list.rows;
+    }
+    return isShort
+      ? undefined
+      : list.rows?.filter(({ person }) =>
           matchesSearch(search, fullName(person), person.payrollRef ?? ''),
-      ),
-    [list.rows, search],
-  );
+        );
+  }, [list.rows, search, isShort]);
+
+  useEffect(() => {
+    if (search) {
+      list.loadMore?.();
+    }
+  }, [search, list]);
 
   const owes = (row: Row): boolean => Number(row.gross) < 0;
   function remarkOn(row: Row): string {
@@ -92,6 +100,7 @@ export function Payees({ list }: { list: List<Row> }): React.JSX.Element {
         columns={columns}
         idOf={row => row.person.id}
         sort={sort}
+        sortedByServer={sort === 'name'}
         onSort={order => setFilters({ sort: order })}
         onOpen={({ person: { id } }) =>
           navigate({

@@ -46,7 +46,7 @@ function Failure({ error }: { error: Error }): React.JSX.Element {
 
 /** What a run would pay, and the button that pays exactly that or nothing. */
 export function RunCard({
-  preview: { totals, payees, earlier, working, digest },
+  preview: { totals, payees, payeeCount: count, earlier, working, digest },
   isOutdated,
   pending,
   isStopped,
@@ -71,7 +71,6 @@ export function RunCard({
     },
     onSuccess: ({ items }) => toastDone(t('ran', { count: items.length })),
   });
-  const count = payees.length;
   const variant = pending.length > 0 ? 'default' : 'filled';
 
   return (

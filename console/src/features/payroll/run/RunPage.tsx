@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { api, queryOptions } from '../../../api';
 import { TextLink } from '../../../components/display/links';
 import { Loaded } from '../../../components/feedback/Loaded';
@@ -30,6 +31,7 @@ export function RunPage(): React.JSX.Element {
       state.data?.restore ? PREVIEW_EVERY_MS : false,
   }).data?.restore;
   const { query, isKnown } = useReach();
+  const [wantsEveryone, setWantsEveryone] = useState(false);
   const periods = useQuery(
     queryOptions(
       api.browsePayPeriods,
@@ -38,13 +40,25 @@ export function RunPage(): React.JSX.Element {
     ),
   );
   const preview = useQuery({
-    ...previewQuery(query),
+    // After a restore, anybody may have to be left out of a period.
+    ...previewQuery(query, wantsEveryone || Boolean(restore)),
     enabled: isKnown,
     staleTime: 0,
     refetchInterval: PREVIEW_EVERY_MS,
     placeholderData: keepPreviousData,
   });
-  const { held, heldCount = 0, payees = [] } = preview.data ?? {};
+  const {
+    held,
+    heldCount = 0,
+    payees = [],
+    payeeCount = 0,
+  } = preview.data ?? {};
+  const payeeList = {
+    ...listOf(preview, payees),
+    loadMore:
+      payees.length < payeeCount ? () => setWantsEveryone(true) : undefined,
+    readAll: async () => (await previewQuery(query, true).queryFn()).payees,
+  };
 
   return (
     <PayrollPage tab="run">
@@ -79,7 +93,7 @@ export function RunPage(): React.JSX.Element {
             {heldCount > 0 && (
               <HeldBack list={listOf(preview, held)} count={heldCount} />
             )}
-            {payees.length > 0 && <Payees list={listOf(preview, payees)} />}
+            {payeeCount > 0 && <Payees list={payeeList} />}
           </>
         )}
       </Loaded>

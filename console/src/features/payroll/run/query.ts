@@ -8,10 +8,16 @@ import {
 import { fetchUsualPeriod } from '../period/usual-period';
 import { type Reach, reachOf, type RunFilters } from './reach';
 
-export function previewQuery(query: Reach['query']): QueryOptions<PayPreview> {
+/** Enough to fill a screen. The rest come once somebody scrolls, sorts or searches. */
+const FIRST_PAYEES = 50;
+
+export function previewQuery(
+  query: Reach['query'],
+  withEveryone = false,
+): QueryOptions<PayPreview> {
   return queryOptions(
     api.previewPay,
-    { query },
+    { query: withEveryone ? query : { ...query, limit: FIRST_PAYEES } },
     { dependsOn: ['payments', 'adjustments', 'expenses', 'payRules'] },
   );
 }
