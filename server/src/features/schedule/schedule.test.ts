@@ -218,6 +218,30 @@ it('gives for each candidate the answer that booking them gets', async ({
   }
 });
 
+it('searches the list alike whether or not a coming shift has the word', async ({
+  agency,
+}) => {
+  const event = await addEvent(agency, { name: 'Regatta', client: 'Henley' });
+  const on = day => ({
+    eventId: event.id,
+    callTime: `${day}T09:00:00.000Z`,
+    endTime: `${day}T17:00:00.000Z`,
+  });
+  const past = await publishMany(agency, [on('2021-06-01'), on('2021-06-02')]);
+  await agency.addShift({ title: 'Gala' });
+  const found = async search =>
+    (await everyPage(agency, api.getSchedule, undefined, { search })).map(
+      ({ id }) => id,
+    );
+
+  for (const search of ['regatta', 'henley', 'he re']) {
+    expect(await found(search), search).toEqual(past.map(({ id }) => id));
+  }
+  const coming = await agency.addShift(on('2151-06-01'));
+  expect(await found('henley')).toEqual([...past, coming].map(({ id }) => id));
+  expect(await found('nowhere')).toEqual([]);
+});
+
 it("plans an event's bookings as they are then made", async ({
   agency,
   talent,
