@@ -57,7 +57,13 @@ export const talent = pgTable(
     searchIndex('talent', table.searchText),
     index('talent_by_role').using('gin', sql`lowercased(${table.roles})`),
     index('talent_by_email').on(table.email),
-    index('talent_by_name').on(table.agencyId, table.searchText, table.id),
+    // With the status, so that a search or a filter passes over people without reading their rows.
+    index('talent_by_name').on(
+      table.agencyId,
+      table.searchText,
+      table.id,
+      table.status,
+    ),
     ...agencyListIndexes('talent', table),
     listIndex(
       'talent_by_deletion_request',
