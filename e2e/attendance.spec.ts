@@ -142,6 +142,6 @@ test('checking out records the hours worked', async ({
   await expect(page.getByText('Your agency has this')).toBeVisible();
   const { items } = await agency.call(agencyEndpoints.listAttendance);
   expect(Number(items[0].hours)).toBeCloseTo(3, 1);
-  await expect(page.getByText(/^3 h (\d min )?clocked/)).toBeVisible();
+  await expect(page.getByText(/^3\sh (\d\smin )?clocked/)).toBeVisible();
   await expect(page.getByText('Total before tax')).toBeVisible();
 });

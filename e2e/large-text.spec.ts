@@ -10,7 +10,11 @@ test('text at 200% grows as far as its limit, and decoration gives way to it', a
   await expect(add.locator('svg')).toHaveCount(1);
 
   await phone.set({ largeText: true });
-  await expect(add.getByText('New expense')).toHaveCSS('font-size', '32px');
+  await expect(page.getByText('No expenses yet')).toHaveCSS(
+    'font-size',
+    '34px',
+  );
+  await expect(add.getByText('New expense')).toHaveCSS('font-size', '24px');
   await expect(page.getByRole('heading', { name: 'Expenses' })).toHaveCSS(
     'font-size',
     '28.6px',

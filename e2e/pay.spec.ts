@@ -118,7 +118,7 @@ test('pay that follows the rules is explained with no warning, and a later cut w
     .filter({ visible: true });
 
   await expect(page.locator('body')).toContainText(
-    /11 h 50 minBefore call time−20 minUnpaid break−45 minPaid time10 h 45 min.*10.75 h × £12.71£136.63.*£16.49Total before tax£153.12/,
+    /11\sh 50\sminBefore call time−20\sminUnpaid break−45\sminPaid time10\sh 45\smin.*10.75 h × £12.71£136.63.*£16.49Total before tax£153.12/,
   );
   await expect(warning).toBeHidden();
 
@@ -178,7 +178,7 @@ test('hours clocked offline on a shift that was moved are claimed, and stop aski
   const refusals = page.getByText(/was not accepted$/);
   await expect(refusals).toHaveCount(2);
   await press('Enter my hours');
-  await expect(page.getByText(/^Estimated for (4 h|3 h 59)/)).toBeVisible();
+  await expect(page.getByText(/^Estimated for (4\sh|3\sh 59)/)).toBeVisible();
   await press('Send to my agency');
   await expect(page.getByText('Query open')).toBeVisible();
 

@@ -26,7 +26,9 @@ interface Measures {
 export function useMeasures(): Measures {
   const { t } = useTranslation();
   const format = useFormat();
-  const { length } = format;
+  // A line never breaks between a number and its unit.
+  const length = (ms: number): string =>
+    format.length(ms).replace(/(\d) /g, '$1\u00a0');
   return {
     length,
 

@@ -3,7 +3,13 @@ import type { TextStyle } from 'react-native';
 /** A 4-point grid. */
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
-export const radius = { card: 12, sheet: 24, pill: 999 } as const;
+export const radius = {
+  card: 12,
+  sheet: 24,
+  /** A pill round one line of any size, which does not become an oval round two. */
+  control: 30,
+  pill: 999,
+} as const;
 
 /** The smallest size of anything that can be tapped. */
 export const TARGET = 44;
@@ -15,6 +21,12 @@ export const HEADER_HEIGHT = TARGET + space.lg;
 
 /** How far the phone's text size setting may enlarge words. */
 export const MAX_SCALE = 2;
+
+/** The same for a screen's footer, which must leave room for its body. */
+export const FOOTER_SCALE = 1.5;
+
+/** The same for what lies over a screen, or shares its width. */
+export const TIGHT_SCALE = 1.3;
 
 export const typography = {
   display: {

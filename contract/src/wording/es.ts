@@ -141,7 +141,7 @@ export const es: Wording = {
     query_open: 'Ya tienes una reclamación abierta sobre este turno.',
     needs_times: 'No se puede aprobar tal como está. Indica su horario.',
     needs_answer:
-      'Hay una consulta abierta sobre estas horas. Apruébala o recházala.',
+      'Hay una reclamación abierta sobre estas horas. Apruébala o recházala.',
     work_already_paid:
       'Ya hay trabajo de esa fecha en adelante en un pago. Elige una fecha posterior.',
     never_booked: 'Esta persona no tiene reserva ni horas en ese turno.',
@@ -237,7 +237,7 @@ export const es: Wording = {
       title: 'Esta vez no',
       body: 'No te han reservado {shift}, {when}.',
     },
-    shift_changed: { title: 'Turno modificado', body: '{shift}: {changes}' },
+    shift_changed: { title: 'Turno modificado', body: '{shift}. {changes}' },
     shift_cancelled: {
       title: 'Turno cancelado',
       body: '{shift}, {when}, se ha cancelado.',
@@ -255,12 +255,12 @@ export const es: Wording = {
       body: 'Tu agencia ha actualizado {parts} de {shift}, {when}.',
     },
     offered: {
-      title: 'Te ofrecen un turno',
+      title: 'Te proponen un turno',
       body: '{shift} ({role}) en {venue}, {when}. Acéptalo mientras queden plazas.',
     },
     waiting_list: {
       title: 'Estás en la lista de espera',
-      body: '{shift}, {when}, ya no tiene plazas libres. Te avisaremos si se te ofrece una plaza.',
+      body: '{shift}, {when}, ya no tiene plazas libres. Te avisaremos si te proponen una.',
     },
     new_shift: {
       title: 'Un turno nuevo',

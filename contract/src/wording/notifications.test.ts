@@ -49,7 +49,7 @@ onEachPhone(() => {
       changed(times('07-13 23:30', '07-14 06:00')),
     ],
     [
-      'Shift changed | Gallery opening: The venue is now Harbour Hall, 14 Wharf Lane (was The Lantern Rooms, 14 Wharf Lane).',
+      'Shift changed | Gallery opening: The venue is now Harbour Hall (was The Lantern Rooms).',
       changed({ venueName: 'Harbour Hall' }),
     ],
     [
@@ -112,7 +112,7 @@ it.each<[NotificationDetails, string, string]>([
       before: waiter,
     },
     'Shift changed | Gallery opening: The role is now Porter (was Waiter). The unpaid break is now 30 min (was 0 min).',
-    'Turno modificado | Gallery opening: El puesto es ahora Porter (antes Waiter). El descanso no pagado es ahora de 30 min (antes 0 min).',
+    'Turno modificado | Gallery opening. El puesto es ahora Porter (antes Waiter). El descanso no pagado es ahora de 30 min (antes 0 min).',
   ],
   [
     { kind: 'shift_cancelled', scope: 'shift', shift, note: 'Storm' },
@@ -132,12 +132,12 @@ it.each<[NotificationDetails, string, string]>([
   [
     { kind: 'offered', shift: waiter },
     `A shift is on offer to you | Gallery opening (Waiter) at The Lantern Rooms, ${WHEN[0]}. Accept it while a spot is free.`,
-    `Te ofrecen un turno | Gallery opening (Waiter) en The Lantern Rooms, ${WHEN[1]}. Acéptalo mientras queden plazas.`,
+    `Te proponen un turno | Gallery opening (Waiter) en The Lantern Rooms, ${WHEN[1]}. Acéptalo mientras queden plazas.`,
   ],
   [
     { kind: 'waiting_list', shift },
     `You're on the waiting list | Gallery opening, ${WHEN[0]}, has filled. You will hear if a spot is offered to you.`,
-    `Estás en la lista de espera | Gallery opening, ${WHEN[1]}, ya no tiene plazas libres. Te avisaremos si se te ofrece una plaza.`,
+    `Estás en la lista de espera | Gallery opening, ${WHEN[1]}, ya no tiene plazas libres. Te avisaremos si te proponen una.`,
   ],
   [
     { kind: 'new_shifts', count: 1 },

@@ -61,7 +61,10 @@ function describeChanges(
     role: shift => shift.role,
     time: shift => when(shift, format),
     break: shift => String(shift.breakMin),
-    venue: shift => `${shift.venueName}, ${shift.venueAddress}`,
+    venue: shift =>
+      details.before.venueAddress === details.shift.venueAddress
+        ? shift.venueName
+        : `${shift.venueName}, ${shift.venueAddress}`,
     pin: shift => shift.venueName,
     rate: shift =>
       fill(phrases[shift.payUnit], {

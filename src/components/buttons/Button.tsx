@@ -61,6 +61,7 @@ export function Button({
       style={[
         styles.button,
         small && styles.small,
+        isCompact && styles.compact,
         grow && styles.grow,
         fill && { backgroundColor: colors[fill] },
       ]}
@@ -87,8 +88,9 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.xl,
     paddingVertical: space.sm,
-    borderRadius: radius.pill,
+    borderRadius: radius.control,
   },
   small: { minHeight: TARGET, minWidth: 88, paddingHorizontal: space.lg },
+  compact: { paddingHorizontal: space.lg },
   grow: { flexGrow: 1 },
 });

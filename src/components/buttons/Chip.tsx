@@ -42,7 +42,7 @@ export function Chip({
       ]}
     >
       {icon && <Icon glyph={icon} size={16} color={ink} />}
-      <Text variant="label" color={ink}>
+      <Text variant="label" color={ink} centered>
         {label}
       </Text>
     </Tappable>
@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg - EDGE,
     paddingVertical: space.xs - EDGE,
     borderWidth: EDGE,
-    borderRadius: radius.pill,
+    borderRadius: radius.control,
   },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { radius, space } from '../../themes/metrics';
 import { useTheme } from '../../themes/theme';
 import { Stack } from '../layout/Stack';
@@ -21,8 +22,9 @@ export function EmptyState({
   children,
 }: EmptyStateProps): React.JSX.Element {
   const { colors } = useTheme();
+  const isCramped = useIsCramped();
   return (
-    <View style={styles.empty}>
+    <View style={[styles.empty, isCramped && styles.wide]}>
       <View style={[styles.disc, { backgroundColor: colors.accentTint }]}>
         <Icon glyph={icon} size={32} color="accent" />
       </View>
@@ -49,6 +51,7 @@ const styles = StyleSheet.create({
     gap: space.lg,
     padding: space.xl,
   },
+  wide: { paddingHorizontal: 0 },
   disc: { padding: 20, borderRadius: radius.pill },
   words: { alignSelf: 'stretch' },
 });

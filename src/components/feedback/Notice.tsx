@@ -10,7 +10,8 @@ import type { Tone } from '../../themes/palettes';
 import { useTheme } from '../../themes/theme';
 import { Row } from '../layout/Row';
 import { Stack } from '../layout/Stack';
-import { type Glyph, Icon } from '../text/Icon';
+import type { Glyph } from '../text/Icon';
+import { LeadingIcon } from '../text/LeadingIcon';
 import { Text } from '../text/Text';
 
 const ICONS: Record<Tone, Glyph> = {
@@ -49,7 +50,7 @@ export function Notice({
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}
     >
-      <Icon glyph={icon ?? ICONS[tone]} color={tone} />
+      <LeadingIcon glyph={icon ?? ICONS[tone]} color={tone} />
       <Stack grow gap="sm">
         <Stack>
           {title ? <Text variant="label">{title}</Text> : null}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { ToastContext } from '../../hooks/useToast';
-import { radius, space } from '../../themes/metrics';
+import { radius, space, TIGHT_SCALE } from '../../themes/metrics';
 import { useTheme } from '../../themes/theme';
 import { Row } from '../layout/Row';
 import { Icon } from '../text/Icon';
@@ -40,7 +40,11 @@ export function Toasts({ children }: ToastsProps): React.JSX.Element {
             style={[styles.toast, { backgroundColor: colors.text }]}
           >
             <Icon glyph={CircleCheck} size={18} color="page" />
-            <Text variant="label" color="page">
+            <Text
+              variant="label"
+              color="page"
+              maxFontSizeMultiplier={TIGHT_SCALE}
+            >
               {message}
             </Text>
           </Row>

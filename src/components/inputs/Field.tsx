@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { space } from '../../themes/metrics';
 import { Row } from '../layout/Row';
-import { RevealContext } from '../layout/Scroll';
+import { RevealContext } from '../layout/RevealingScroll';
 import { Fact } from '../text/Fact';
 import { Text } from '../text/Text';
 

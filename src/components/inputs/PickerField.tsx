@@ -6,6 +6,7 @@ import { space } from '../../themes/metrics';
 import { IconButton } from '../buttons/IconButton';
 import { Tappable } from '../buttons/Tappable';
 import { type Glyph, Icon } from '../text/Icon';
+import { LeadingIcon } from '../text/LeadingIcon';
 import { Text } from '../text/Text';
 import { Field, type Labelling } from './Field';
 import { FieldBox } from './FieldBox';
@@ -43,7 +44,7 @@ export function PickerField({
             onPress();
           }}
         >
-          {icon && <Icon glyph={icon} />}
+          {icon && <LeadingIcon glyph={icon} />}
           <Text color={text ? 'text' : 'muted'} style={styles.text}>
             {shown}
           </Text>

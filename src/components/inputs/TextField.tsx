@@ -1,10 +1,14 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { MAX_SCALE, space, typography } from '../../themes/metrics';
+import { useFontScale } from '../../themes/text-scaling';
 import { useTheme } from '../../themes/theme';
-import { type Glyph, Icon } from '../text/Icon';
+import type { Glyph } from '../text/Icon';
+import { LeadingIcon } from '../text/LeadingIcon';
 import { Field, type Labelling } from './Field';
 import { FieldBox } from './FieldBox';
+
+const MULTILINE_HEIGHT = 96;
 
 export interface TextFieldProps
   extends Labelling, Omit<TextInputProps, 'onChange' | 'style'> {
@@ -28,6 +32,7 @@ export function TextField({
   ...input
 }: TextFieldProps): React.JSX.Element {
   const { colors, dark } = useTheme();
+  const scale = Math.min(useFontScale(), MAX_SCALE);
   const [focused, setFocused] = useState(false);
   return (
     <Field
@@ -38,7 +43,7 @@ export function TextField({
       attempt={attempt}
     >
       <FieldBox focused={focused} faulty={Boolean(error)}>
-        {icon && <Icon glyph={icon} />}
+        {icon && <LeadingIcon glyph={icon} />}
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -55,7 +60,10 @@ export function TextField({
           onBlur={() => setFocused(false)}
           style={[
             styles.input,
-            input.multiline && styles.multiline,
+            input.multiline && [
+              styles.multiline,
+              { minHeight: MULTILINE_HEIGHT * scale },
+            ],
             { color: colors.text },
           ]}
         />
@@ -77,5 +85,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  multiline: { textAlignVertical: 'top' },
 });

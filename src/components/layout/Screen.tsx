@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space } from '../../themes/metrics';
+import { FOOTER_SCALE, space } from '../../themes/metrics';
+import { MaxScaleContext } from '../../themes/text-scaling';
 import { useTheme } from '../../themes/theme';
 import { Deferred } from './Deferred';
 
@@ -34,7 +35,7 @@ export function Screen({
         {children}
         {footer ? (
           <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>
-            {footer}
+            <MaxScaleContext value={FOOTER_SCALE}>{footer}</MaxScaleContext>
           </View>
         ) : null}
       </Deferred>

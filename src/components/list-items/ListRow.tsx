@@ -1,10 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { space } from '../../themes/metrics';
 import { Tappable } from '../buttons/Tappable';
 import { Stack } from '../layout/Stack';
 import { type Glyph, Icon } from '../text/Icon';
+import { LeadingIcon } from '../text/LeadingIcon';
 import { Text } from '../text/Text';
 
 interface ListRowProps {
@@ -13,7 +15,7 @@ interface ListRowProps {
   icon?: Glyph;
   danger?: boolean;
   onPress?: () => void;
-  /** A value, pill or switch, at the right. */
+  /** A value, pill or switch, at the right or, under very large text, beneath. */
   children?: ReactNode;
 }
 
@@ -25,9 +27,10 @@ export function ListRow({
   onPress,
   children,
 }: ListRowProps): React.JSX.Element {
+  const isCramped = useIsCramped();
   const content = (
     <>
-      {icon && <Icon glyph={icon} color={danger ? 'danger' : 'muted'} />}
+      {icon && <LeadingIcon glyph={icon} color={danger ? 'danger' : 'muted'} />}
       <Stack grow>
         <Text color={danger ? 'danger' : 'text'}>{title}</Text>
         {detail ? (
@@ -35,8 +38,13 @@ export function ListRow({
             {detail}
           </Text>
         ) : null}
+        {children && isCramped ? (
+          <View style={styles.beneath}>{children}</View>
+        ) : null}
       </Stack>
-      {children ? <View style={styles.trailing}>{children}</View> : null}
+      {children && !isCramped ? (
+        <View style={styles.trailing}>{children}</View>
+      ) : null}
     </>
   );
   return onPress ? (
@@ -58,5 +66,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  beneath: { alignItems: 'flex-start', paddingTop: space.sm },
   trailing: { maxWidth: '50%', alignItems: 'flex-end' },
 });

@@ -4,6 +4,7 @@ import { Card } from '../layout/Card';
 import { Row } from '../layout/Row';
 import { Stack } from '../layout/Stack';
 import { type Glyph, Icon } from '../text/Icon';
+import { LeadingIcon } from '../text/LeadingIcon';
 import { Text } from '../text/Text';
 
 interface PromptProps {
@@ -25,7 +26,7 @@ export function Prompt({
   return (
     <Card onPress={onPress}>
       <Row gap="md">
-        <Icon glyph={icon} color={tone} />
+        <LeadingIcon glyph={icon} color={tone} />
         <Stack grow>
           <Text numberOfLines={2}>{title}</Text>
           <Text variant="detail" color={tone}>

@@ -6,6 +6,7 @@ import { useTheme } from '../../themes/theme';
 import { Tappable } from '../buttons/Tappable';
 import { Stack } from '../layout/Stack';
 import { type Glyph, Icon } from '../text/Icon';
+import { LeadingIcon } from '../text/LeadingIcon';
 import { Text } from '../text/Text';
 import { Sheet } from './Sheet';
 
@@ -57,7 +58,10 @@ export function ChoiceSheet<Value>({
               }}
             >
               {choice.icon && (
-                <Icon glyph={choice.icon} color={chosen ? 'accent' : 'muted'} />
+                <LeadingIcon
+                  glyph={choice.icon}
+                  color={chosen ? 'accent' : 'muted'}
+                />
               )}
               <Stack grow>
                 <Text variant={chosen ? 'strong' : 'body'}>{choice.label}</Text>

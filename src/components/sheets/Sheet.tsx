@@ -5,7 +5,6 @@ import {
   Animated,
   KeyboardAvoidingView,
   Platform,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -13,10 +12,12 @@ import {
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../../hooks/useEntrance';
-import { radius, space } from '../../themes/metrics';
+import { MAX_SCALE, radius, space } from '../../themes/metrics';
+import { MaxScaleContext } from '../../themes/text-scaling';
 import { useTheme } from '../../themes/theme';
 import { IconButton } from '../buttons/IconButton';
 import { Overlay } from '../layout/Overlay';
+import { RevealingScroll } from '../layout/RevealingScroll';
 import { Text } from '../text/Text';
 import { TapShield } from './TapShield';
 
@@ -67,7 +68,7 @@ function Panel({ title, onClose, children }: SheetProps): React.JSX.Element {
     >
       <GestureDetector gesture={drag}>
         <View collapsable={false} style={styles.header}>
-          <Text role="heading" variant="title" grow>
+          <Text role="heading" variant="title" grow style={styles.title}>
             {title}
           </Text>
           {onClose && (
@@ -80,15 +81,16 @@ function Panel({ title, onClose, children }: SheetProps): React.JSX.Element {
           )}
         </View>
       </GestureDetector>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[
+      <RevealingScroll
+        // Each step of a sheet starts at its top.
+        key={title}
+        style={[
           styles.body,
           { paddingBottom: raised ? height / 2 : bottom + space.lg },
         ]}
       >
         {children}
-      </ScrollView>
+      </RevealingScroll>
     </Animated.View>
   );
 }
@@ -105,7 +107,10 @@ export function Sheet(props: SheetProps): React.JSX.Element {
           onStartShouldSetResponder={() => true}
           onResponderRelease={close}
         />
-        <Panel {...props} />
+        {/* It may have been opened from a footer. */}
+        <MaxScaleContext value={MAX_SCALE}>
+          <Panel {...props} />
+        </MaxScaleContext>
         <TapShield key={props.title} />
       </KeyboardAvoidingView>
     </Overlay>
@@ -123,10 +128,11 @@ const styles = StyleSheet.create({
   header: {
     minHeight: 64,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     padding: space.sm,
     paddingTop: space.md,
     paddingLeft: space.lg,
   },
+  title: { paddingVertical: space.sm },
   body: { gap: space.md, paddingHorizontal: space.lg },
 });

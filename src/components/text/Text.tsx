@@ -1,8 +1,12 @@
 import { use } from 'react';
-import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  PixelRatio,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 import { MAX_SCALE, type TextVariant, typography } from '../../themes/metrics';
 import type { Palette } from '../../themes/palettes';
-import { TextScalingContext } from '../../themes/text-scaling';
+import { MaxScaleContext, TextScalingContext } from '../../themes/text-scaling';
 import { useTheme } from '../../themes/theme';
 
 /** Large type grows less than the body, but stays the larger. */
@@ -25,13 +29,31 @@ export function Text({
   centered,
   grow,
   style,
+  numberOfLines,
+  maxFontSizeMultiplier,
   ...props
 }: TextProps): React.JSX.Element {
   const { colors } = useTheme();
-  const { Text: NativeText } = use(TextScalingContext);
+  const { Text: NativeText, scale } = use(TextScalingContext);
+  const maxScale = Math.min(
+    maxFontSizeMultiplier ?? LESSER_SCALES[variant] ?? MAX_SCALE,
+    use(MaxScaleContext),
+  );
+  // Larger words get more lines, so that they are cut off no sooner.
+  const lines =
+    numberOfLines && numberOfLines > 1
+      ? Math.max(
+          numberOfLines,
+          Math.floor(
+            numberOfLines *
+              Math.min(PixelRatio.getFontScale() * scale, maxScale),
+          ),
+        )
+      : numberOfLines;
   return (
     <NativeText
-      maxFontSizeMultiplier={LESSER_SCALES[variant] ?? MAX_SCALE}
+      maxFontSizeMultiplier={maxScale}
+      numberOfLines={lines}
       {...props}
       style={[
         styles.text,

@@ -15,8 +15,10 @@ import { Fact } from '../../components/text/Fact';
 import { Text } from '../../components/text/Text';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { selectIsOnline } from '../../redux/selectors/connection';
-import { radius, space } from '../../themes/metrics';
+import { radius, space, TIGHT_SCALE } from '../../themes/metrics';
+import { MaxScaleContext } from '../../themes/text-scaling';
 import { useTheme } from '../../themes/theme';
 import { NoteField } from './NoteField';
 import { PayStart } from './PayStart';
@@ -41,6 +43,7 @@ export function ClockForm({
   const { colors } = useTheme();
   const navigation = useNavigation();
   const format = useFormat();
+  const isCramped = useIsCramped();
   const online = useAppSelector(selectIsOnline);
   const { lacking, position, fix, verdict, viewfinder, submit, ...form } =
     useClocking(clockAction, onDone);
@@ -64,12 +67,15 @@ export function ClockForm({
     >
       {online && <ConnectionBanner />}
       <Scroll style={styles.body}>
-        <ShiftMap
-          shift={shift}
-          you={fix ?? undefined}
-          covered={{ top: 0, bottom: radius.sheet }}
-          style={styles.map}
-        />
+        {/* Under very large text, the map would push the camera out of view. */}
+        {!isCramped && (
+          <ShiftMap
+            shift={shift}
+            you={fix ?? undefined}
+            covered={{ top: 0, bottom: radius.sheet }}
+            style={styles.map}
+          />
+        )}
         <Stack
           gap="md"
           style={[styles.panel, { backgroundColor: colors.page }]}
@@ -92,18 +98,20 @@ export function ClockForm({
             </Text>
           </Stack>
           <Row wrap gap="md" style={styles.panes}>
-            <PositionPane
-              position={position}
-              looking={lacking?.name !== 'location' && !position.located}
-              fix={fix}
-              distanceM={verdict?.distanceM ?? null}
-              flags={flags}
-            />
-            <PhotoPane
-              viewfinder={viewfinder}
-              allowed={!lacking}
-              optional={!arriving}
-            />
+            <MaxScaleContext value={TIGHT_SCALE}>
+              <PositionPane
+                position={position}
+                looking={lacking?.name !== 'location' && !position.located}
+                fix={fix}
+                distanceM={verdict?.distanceM ?? null}
+                flags={flags}
+              />
+              <PhotoPane
+                viewfinder={viewfinder}
+                allowed={!lacking}
+                optional={!arriving}
+              />
+            </MaxScaleContext>
           </Row>
           <PositionNotice
             shift={shift}
@@ -133,10 +141,9 @@ export function ClockForm({
 
 const styles = StyleSheet.create({
   body: { gap: 0, paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0 },
-  map: { flexGrow: 5, minHeight: 132 },
+  map: { flexGrow: 5, minHeight: 132, marginBottom: -radius.sheet },
   panel: {
     flexGrow: 1,
-    marginTop: -radius.sheet,
     paddingTop: space.lg,
     paddingHorizontal: space.lg,
     borderTopLeftRadius: radius.sheet,

@@ -22,10 +22,15 @@ interface ReadingProps {
 function Reading({ label, value, doubtful }: ReadingProps): React.JSX.Element {
   return (
     <Stack accessible>
-      <Text variant="caption" color="muted" maxFontSizeMultiplier={1.6}>
+      <Text variant="caption" color="muted">
         {label}
       </Text>
-      <Text variant="title" color={doubtful ? 'warning' : 'text'}>
+      <Text
+        variant="title"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        color={doubtful ? 'warning' : 'text'}
+      >
         {value ?? '–'}
       </Text>
     </Stack>
@@ -58,7 +63,7 @@ export function PositionPane({
       {trouble ? (
         <Stack gap="sm" style={[styles.readings, styles.trouble]}>
           <Icon glyph={MapPinOff} size={32} color="warning" />
-          <Text variant="label" maxFontSizeMultiplier={1.3} centered>
+          <Text variant="label" centered>
             {t(`attendance.position.${trouble}.title`)}
           </Text>
         </Stack>

@@ -3,9 +3,9 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
+import { ButtonWarning } from '../../components/feedback/ButtonWarning';
 import { Notice } from '../../components/feedback/Notice';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { Text } from '../../components/text/Text';
 import type { Action } from '../../hooks/useAction';
 import { useMeasures } from '../../hooks/useMeasures';
 import { useNow } from '../../hooks/useNow';
@@ -51,16 +51,7 @@ export function SubmitButton({
   return (
     <>
       <Notice title={t('attendance.notSaved')} message={submit.error} />
-      {flagged && (
-        <Text
-          variant="label"
-          color="warning"
-          maxFontSizeMultiplier={1.3}
-          centered
-        >
-          {t('attendance.willFlag')}
-        </Text>
-      )}
+      {flagged && <ButtonWarning>{t('attendance.willFlag')}</ButtonWarning>}
       <Button
         label={t(
           `attendance.${direction}.${withoutPosition ? 'withoutPosition' : plainly}`,

@@ -52,7 +52,7 @@ export function SlotSheet({
       onClose={onClose}
     >
       <Stack gap="lg">
-        <Field label={daysLabel} error={form.daysError}>
+        <Field label={daysLabel} error={form.daysError} attempt={form.attempt}>
           <Row wrap role={id ? 'radiogroup' : 'group'} aria-label={daysLabel}>
             {WEEK.map(weekday => {
               const selected = form.weekdays.includes(weekday);

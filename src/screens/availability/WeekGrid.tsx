@@ -15,7 +15,9 @@ import { DayTrack, TrackScale } from './DayTrack';
 import { useWeekdayName } from './useWeekdayName';
 import { PRESETS, rangeOf, WEEK } from './week';
 
-const NAME_WIDTH = 52;
+const NAME_WIDTH = 56;
+/** Any larger, and a range of times breaks in two. */
+const TIMES_SCALE = 1.5;
 
 interface WeekGridProps {
   /** By start. */
@@ -64,7 +66,7 @@ export function WeekGrid({
                     style={styles.time}
                     onPress={() => onEdit(slot)}
                   >
-                    <Text variant="label">
+                    <Text variant="label" maxFontSizeMultiplier={TIMES_SCALE}>
                       {rangeOf(slot) === rangeOf(PRESETS.allDay)
                         ? t('availability.presets.allDay')
                         : rangeOf(slot)}
@@ -73,7 +75,11 @@ export function WeekGrid({
                   </Tappable>
                 ))}
                 {own.length === 0 && (
-                  <Text variant="detail" color="muted">
+                  <Text
+                    variant="detail"
+                    color="muted"
+                    maxFontSizeMultiplier={TIMES_SCALE}
+                  >
                     {t('availability.unavailable')}
                   </Text>
                 )}

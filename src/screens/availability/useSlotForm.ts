@@ -29,6 +29,7 @@ interface SlotForm {
   toggle: (weekday: number) => void;
   hours: Hours;
   setHours: (change: Partial<Hours>) => void;
+  attempt: number;
   daysError: string | undefined;
   endError: string | undefined;
   overlap: string | undefined;
@@ -54,7 +55,8 @@ export function useSlotForm(
     WEEK.filter(weekday => weekday === subject.weekday),
   );
   const [hours, setHours] = useState<Hours>({ ...PRESETS.daytime, ...subject });
-  const [tried, setTried] = useState(false);
+  const [attempt, setAttempt] = useState(0);
+  const tried = attempt > 0;
 
   const others = slots.filter(({ id }) => id !== subject.id);
   // Each slot is a call of its own. After a failure part-way, those that arrived are not overlaps.
@@ -74,7 +76,7 @@ export function useSlotForm(
   );
 
   const save = useAction(async () => {
-    setTried(true);
+    setAttempt(attempt + 1);
     if (weekdays.length === 0 || clashes.length > 0) {
       return;
     }
@@ -93,6 +95,7 @@ export function useSlotForm(
     weekdays,
     hours,
     save,
+    attempt,
     toggle: toggled =>
       setWeekdays(
         subject.id

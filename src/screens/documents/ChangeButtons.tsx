@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
+import { ButtonWarning } from '../../components/feedback/ButtonWarning';
 import { Row } from '../../components/layout/Row';
 import { Stack } from '../../components/layout/Stack';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { Text } from '../../components/text/Text';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
@@ -26,9 +26,7 @@ export function ChangeButtons({ id }: ChangeButtonsProps): React.JSX.Element {
   return (
     <Stack gap="sm">
       {!online && (
-        <Text variant="label" color="warning" centered>
-          {t('documents.withdraw.offline')}
-        </Text>
+        <ButtonWarning>{t('documents.withdraw.offline')}</ButtonWarning>
       )}
       <Row wrap>
         <Button

@@ -3,7 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/list-items/ListRow';
-import { Icon } from '../../components/text/Icon';
+import { LeadingIcon } from '../../components/text/LeadingIcon';
 import { useDocumentViews } from './useDocumentViews';
 import { useQualifications } from './useQualifications';
 
@@ -31,7 +31,9 @@ export function DocumentsRow(): React.JSX.Element {
       detail={count > 0 ? t(`documents.${need}`, { count }) : undefined}
       onPress={() => navigate('DocumentList')}
     >
-      {count > 0 && <Icon glyph={TriangleAlert} size={18} color="warning" />}
+      {count > 0 && (
+        <LeadingIcon glyph={TriangleAlert} size={18} color="warning" />
+      )}
     </ListRow>
   );
 }

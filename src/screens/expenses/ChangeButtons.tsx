@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
+import { ButtonWarning } from '../../components/feedback/ButtonWarning';
 import { Row } from '../../components/layout/Row';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { Fact } from '../../components/text/Fact';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
@@ -27,7 +26,7 @@ export function ChangeButtons({ id }: ChangeButtonsProps): React.JSX.Element {
   const [asking, setAsking] = useState(false);
   return (
     <>
-      {!online && <Fact icon={CloudOff}>{t('common.needsConnection')}</Fact>}
+      {!online && <ButtonWarning>{t('common.needsConnection')}</ButtonWarning>}
       <Row wrap>
         <Button
           grow

@@ -8,6 +8,7 @@ import { useState } from 'react';
 import * as z from 'zod';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { type DraftedForm, useDraftedForm } from '../../hooks/useDraftedForm';
+import { useFormat } from '../../hooks/useFormat';
 import type { MediaSource } from '../../hooks/useMediaUri';
 import { usePastDay } from '../../hooks/usePastDay';
 import { useServices } from '../../hooks/useServices';
@@ -75,6 +76,8 @@ export function useExpenseForm(
       }),
     );
 
+  const [, decimalMark = '.'] = useFormat().decimal('0');
+  const typeable = (stored: string): string => stored.replace('.', decimalMark);
   const [initial] = useState((): TypedExpense => {
     if (source) {
       const { shiftId, category, amount, date, note, distance } = source;
@@ -82,9 +85,9 @@ export function useExpenseForm(
         shiftId,
         category,
         basis: distance ? 'distance' : 'amount',
-        amount,
+        amount: typeable(amount),
         currency: source.currency,
-        distance: distance ? String(Number(distance)) : '',
+        distance: distance ? typeable(String(Number(distance))) : '',
         date,
         note,
         receipt: UNCHANGED,

@@ -10,6 +10,7 @@ import { Delivery } from '../../components/feedback/Delivery';
 import { Row } from '../../components/layout/Row';
 import { Stack } from '../../components/layout/Stack';
 import { Icon } from '../../components/text/Icon';
+import { LeadingIcon } from '../../components/text/LeadingIcon';
 import { Text } from '../../components/text/Text';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import {
@@ -45,7 +46,7 @@ export function FormRow({ detail, ...of }: FormRowProps): React.JSX.Element {
   return (
     <>
       <Tappable style={styles.row} onPress={() => navigate('Form', ids)}>
-        <Icon
+        <LeadingIcon
           glyph={formState === 'submitted' ? ClipboardCheck : ClipboardList}
         />
         <Stack grow>

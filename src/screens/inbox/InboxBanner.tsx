@@ -17,7 +17,13 @@ import {
   selectBanner,
   selectOthersInBanner,
 } from '../../redux/selectors/alerts';
-import { HEADER_HEIGHT, radius, space } from '../../themes/metrics';
+import {
+  HEADER_HEIGHT,
+  radius,
+  space,
+  TIGHT_SCALE,
+} from '../../themes/metrics';
+import { MaxScaleContext } from '../../themes/text-scaling';
 import { useTheme } from '../../themes/theme';
 import { NotificationContent } from './NotificationContent';
 import { useOpenNotification } from './useOpenNotification';
@@ -65,11 +71,13 @@ function Banner({ notification }: BannerProps): React.JSX.Element {
           }
         }}
       >
-        <NotificationContent brief notification={notification}>
-          {others > 0 && (
-            <StatusPill tone="accent" label={t('inbox.others', { others })} />
-          )}
-        </NotificationContent>
+        <MaxScaleContext value={TIGHT_SCALE}>
+          <NotificationContent brief notification={notification}>
+            {others > 0 && (
+              <StatusPill tone="accent" label={t('inbox.others', { others })} />
+            )}
+          </NotificationContent>
+        </MaxScaleContext>
       </Tappable>
       <IconButton
         icon={X}

@@ -25,7 +25,6 @@ import { Stack } from '../../components/layout/Stack';
 import type { Glyph } from '../../components/text/Icon';
 import { Text } from '../../components/text/Text';
 import { useFormat } from '../../hooks/useFormat';
-import { MAX_SCALE } from '../../themes/metrics';
 import type { Tone } from '../../themes/palettes';
 
 const LOOKS: Record<NotificationKind, [Glyph, Tone]> = {
@@ -65,7 +64,6 @@ export function NotificationContent({
 }: NotificationContentProps): React.JSX.Element {
   const word = brief ? briefNotificationText : notificationText;
   const { title, body } = word(notification, useFormat());
-  const scale = brief ? 1.3 : MAX_SCALE;
   const details = knownDetails(notification);
   const [icon, tone] = details ? LOOKS[details.kind] : UNKNOWN_LOOK;
   const rejected =
@@ -75,12 +73,10 @@ export function NotificationContent({
       <IconDisc icon={icon} tone={rejected ? 'danger' : tone} />
       <Stack grow>
         <Row spread wrap gap="xs">
-          <Text variant="strong" maxFontSizeMultiplier={scale}>
-            {title}
-          </Text>
+          <Text variant="strong">{title}</Text>
           {children}
         </Row>
-        <Text variant="detail" color="muted" maxFontSizeMultiplier={scale}>
+        <Text variant="detail" color="muted">
           {body}
         </Text>
       </Stack>

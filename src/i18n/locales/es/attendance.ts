@@ -31,7 +31,7 @@ export const attendance = {
   accuracy: 'Precisión',
   locating: 'Buscando',
   relocate: 'Actualizar',
-  offline: 'Se guarda ya y se envía después',
+  offline: 'Sin cobertura, se guarda ahora y se envía después',
   notSaved: 'No se ha guardado, pero no has perdido nada.',
   willFlag: 'Puedes fichar, pero quedará marcado',
   flags: {
@@ -74,7 +74,7 @@ export const attendance = {
   note: {
     add: 'Añadir una nota',
     label: 'Nota para tu agencia',
-    example: 'Estoy en otra puerta',
+    example: 'En otra puerta',
   },
   checkOutNow: 'Fichar salida ahora',
   early: {

@@ -42,8 +42,8 @@ export const availability = {
     reason: 'Motivo',
     send: 'Enviar petición',
     sent: 'Petición enviada a tu agencia',
-    covers_one: 'Tienes un turno reservado en esos días',
-    covers_other: 'Tienes {{count}} turnos reservados en esos días',
+    covers_one: 'Tienes un turno reservado en esas fechas',
+    covers_other: 'Tienes {{count}} turnos reservados en esas fechas',
     coversDetail:
       'Los días libres no cancelan una reserva. Si no puedes ir, dilo en el turno.',
     overlaps: 'Ya has pedido alguno de estos días',
@@ -54,7 +54,7 @@ export const availability = {
       cancel: 'Cambiar las fechas',
     },
     takeBack: {
-      action: 'Pedir anularlos',
+      action: 'Pedir la anulación',
       title: '¿Al final puedes trabajar?',
       message:
         'Pedirás a tu agencia que anule tus días libres del {{days}}. Siguen en pie hasta que lo acepte.',

@@ -16,11 +16,11 @@ export const common = {
   refresh: 'Actualizar',
   loading: 'Cargando',
   openSettings: 'Abrir ajustes',
-  offline: 'Sin conexión — datos de las {{time}}',
-  offlineUnsynced: 'Sin conexión — aún sin datos',
+  offline: 'Sin conexión. Datos de las {{time}}',
+  offlineUnsynced: 'Sin conexión. Aún no hay datos',
   clockWrong:
     'El teléfono no está en hora y tus fichajes se revisarán. Activa la hora automática.',
-  syncFailed: 'No se pudo actualizar — datos guardados',
+  syncFailed: 'No se pudo actualizar. Ves los datos anteriores',
   notLoaded: 'Aún no hay nada que mostrar',
   notLoadedDetail: 'Se cargará en cuanto vuelvas a tener conexión.',
   needsConnection: 'Necesitas conexión para esto.',
@@ -68,7 +68,7 @@ export const common = {
   },
   lookup: {
     search: 'Buscar',
-    none: 'No hay resultados.',
+    none: 'No hay resultados',
   },
   contact: {
     title: 'Contactar con tu agencia',

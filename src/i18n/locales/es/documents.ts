@@ -59,7 +59,7 @@ export const documents = {
   replacing: 'Sustituye a «{{name}}».',
   staysValid: 'El anterior sigue siendo válido mientras se revisa este.',
   fields: {
-    qualification: 'Acredita',
+    qualification: 'Qué acredita',
     type: 'Tipo',
     label: 'Nombre',
     expiresOn: 'Fecha de caducidad',

@@ -32,7 +32,7 @@ export const expenses = {
   fields: {
     receipt: 'Recibo',
     route: 'Cuentakilómetros o ruta',
-    basis: 'Pedir por',
+    basis: 'Calcular por',
     amount: 'Importe',
     currency: 'Moneda',
     category: 'Categoría',
@@ -40,7 +40,7 @@ export const expenses = {
     shift: 'Turno',
     note: 'Nota',
   },
-  bases: { amount: 'Lo que pagué', distance: 'Distancia' },
+  bases: { amount: 'Lo pagado', distance: 'Distancia' },
   distanceIn: {
     mi: 'Distancia en millas',
     km: 'Distancia en kilómetros',

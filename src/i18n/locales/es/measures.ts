@@ -1,8 +1,8 @@
 export const measures = {
   days: '{{days}} días',
-  minutes: '{{minutes}} min',
-  metres: '{{metres}} m',
-  kilometres: '{{kilometres}} km',
+  minutes: '{{minutes}}\u00a0min',
+  metres: '{{metres}}\u00a0m',
+  kilometres: '{{kilometres}}\u00a0km',
   yesterday: 'Ayer',
   today: 'Hoy',
   tomorrow: 'Mañana',

@@ -4,7 +4,7 @@ export const outbox = {
   emptyDetail: 'Lo que guardes sin cobertura espera aquí y se envía solo.',
   waiting: 'Pendiente de sincronizar',
   sending: 'Enviando {{percent}} %',
-  failed: 'Error al subir — toca para reintentar',
+  failed: 'Error al subir. Toca para reintentar',
   refused: 'No aceptado',
   pill: {
     waiting: '{{unsent}} sin enviar',
@@ -20,12 +20,11 @@ export const outbox = {
   },
   savedAt: 'Guardado el {{date}}, {{time}}',
   why: {
-    offline:
-      'A salvo en este teléfono. Se enviará solo cuando vuelva la cobertura.',
+    offline: 'A salvo en este teléfono. Se enviará cuando vuelva la cobertura.',
     waiting: 'Se enviará después de los anteriores.',
     sending: 'De camino a tu agencia.',
     retrying: 'El último intento falló. Se reintentará enseguida.',
-    failed: 'Sigue a salvo en este teléfono, que seguirá intentándolo.',
+    failed: 'Está a salvo en este teléfono, que seguirá intentándolo.',
   },
   sendNow: 'Intentar enviar ahora',
   mend: 'Corregir y reenviar',

@@ -4,7 +4,7 @@ export const pay = {
     'Cuando tengas una reserva, podrás seguir aquí cada turno hasta cobrarlo.',
   toCome: 'Ganado y por cobrar',
   caveats: {
-    held: 'Incluye {{amount}} por revisar, que puede cambiar.',
+    held: 'Incluye {{amount}} por revisar, que pueden cambiar.',
     unsent:
       'Incluye {{amount}} estimados, de trabajo que solo está en este teléfono.',
   },
@@ -68,10 +68,10 @@ export const pay = {
     holiday: 'Vacaciones',
   },
   calculation: {
-    hourly: '{{hours}} h × {{rate}}',
-    extra: '{{hours}} h × {{rate}} más',
-    flat: '{{hours}} h, importe fijo',
-    hours: '{{hours}} h',
+    hourly: '{{hours}}\u00a0h × {{rate}}',
+    extra: '{{hours}}\u00a0h × {{rate}} de recargo',
+    flat: '{{hours}}\u00a0h, importe fijo',
+    hours: '{{hours}}\u00a0h',
   },
   correction:
     'El turno suma ahora {{now}}. Los pagos anteriores incluían {{earlier}}.',
@@ -159,7 +159,7 @@ export const pay = {
     save: 'Guardar PDF',
     saved: 'Detalle guardado',
     note: 'El detalle va en bruto y no es una nómina.',
-    offline: 'No tienes conexión, y el PDF la necesita.',
+    offline: 'Necesitas conexión para ver el detalle.',
     noViewer: 'Ninguna aplicación de este teléfono abre PDF. Puedes guardarlo.',
   },
   remarks: {
@@ -228,7 +228,7 @@ export const pay = {
     notMinutes: 'Escribe minutos enteros, como 30.',
     note: 'Nota',
     notePlaceholder: 'Qué pasó y quién puede confirmarlo',
-    noteHint: 'Decide tu agencia. Lo que fichaste queda registrado.',
+    noteHint: 'Decide tu agencia. Lo que hayas fichado queda registrado.',
     ifApproved: 'Si se aprueba',
     basis: 'Estimación en bruto por {{length}} de tiempo pagado',
     same: 'Lo mismo que ahora',

@@ -1,5 +1,5 @@
 export const shifts = {
-  empty: 'No tienes turnos reservados — mira las ofertas',
+  empty: 'No tienes turnos reservados',
   browse: 'Ver ofertas',
   next: 'Próximo turno',
   mapOf: 'Mapa de {{venue}}',
@@ -56,7 +56,7 @@ export const shifts = {
     filled:
       'No quedan plazas, así que estás en la lista de espera. Te avisaremos si te proponen una.',
     ended: 'El turno terminó sin que respondieran a tu solicitud.',
-    cancelled: 'Este turno se ha cancelado.',
+    cancelled: 'Este turno ya no se hará.',
     dropped: 'Ya no te esperan en este turno.',
     no_show: 'A tu agencia no le consta que fueras a este turno.',
     missed: 'No fichaste la entrada en este turno.',

@@ -8,6 +8,7 @@ import { OutboxPill } from '../../outbox/OutboxPill';
 import { useShiftsHeaderHeight } from './ShiftsHeader';
 
 const MIN_MAP = 104;
+const MAX_HEIGHT = 320;
 
 interface BackdropProps {
   shift: Shift | undefined;
@@ -29,7 +30,10 @@ export function Backdrop({
           styles.top,
           { paddingTop: headerHeight + space.sm },
           shift && {
-            minHeight: Math.max(height / 3, headerHeight + MIN_MAP),
+            minHeight: Math.max(
+              Math.min(height / 3, MAX_HEIGHT),
+              headerHeight + MIN_MAP,
+            ),
           },
         ]}
       >

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Stack } from '../../../components/layout/Stack';
 import { Text } from '../../../components/text/Text';
 import { useFormat } from '../../../hooks/useFormat';
+import { capitalised } from '../../../utils/capitalised';
 import { QueryButton } from '../../pay/parts/QueryButton';
 import { ShiftCard } from '../parts/ShiftCard';
 import { StagePill } from '../parts/StagePill';
@@ -25,7 +26,7 @@ export function MissingCheckOut({
         </Text>
         <Text variant="detail" color="muted">
           {t('shifts.unfinished.message', {
-            date: format.date(shift.callTime),
+            date: capitalised(format.date(shift.callTime)),
           })}
         </Text>
       </Stack>

@@ -18,6 +18,7 @@ import { useSignedIn } from '../../../hooks/useSignedIn';
 import { selectIsOnline } from '../../../redux/selectors/connection';
 import { HEADER_HEIGHT, radius, space, TARGET } from '../../../themes/metrics';
 import { useTheme } from '../../../themes/theme';
+import { capitalised } from '../../../utils/capitalised';
 import { InboxBell } from '../../inbox/InboxBell';
 
 export function useShiftsHeaderHeight(): number {
@@ -82,7 +83,7 @@ export function ShiftsHeader({
             maxFontSizeMultiplier={1.3}
             numberOfLines={1}
           >
-            {format.date(now)}
+            {capitalised(format.date(now))}
           </Text>
           <Text
             variant="detail"

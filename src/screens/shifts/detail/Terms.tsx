@@ -9,7 +9,7 @@ import { Stack } from '../../../components/layout/Stack';
 import { ListRow } from '../../../components/list-items/ListRow';
 import { RowGroup } from '../../../components/list-items/RowGroup';
 import { Fact } from '../../../components/text/Fact';
-import { Icon } from '../../../components/text/Icon';
+import { LeadingIcon } from '../../../components/text/LeadingIcon';
 import { Text } from '../../../components/text/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSignedIn } from '../../../hooks/useSignedIn';
@@ -57,7 +57,7 @@ export function Terms({ shift, stage }: TermsProps): React.JSX.Element {
       </Card>
       <Card>
         <Row gap="md">
-          <Icon glyph={Banknote} />
+          <LeadingIcon glyph={Banknote} />
           <Stack grow>
             <Text>{words.rate(shift)}</Text>
             {(onOffer || isOnAgenda(stage)) && <Estimate shift={shift} />}

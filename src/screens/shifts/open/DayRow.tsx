@@ -45,10 +45,18 @@ export const DayRow = memo(function DayRowView({
   const isCompact = useIsCompact();
   const stage = useStage(shift);
   const applying = useApplying(shift);
+  const button = (
+    <MoveButton
+      variant={alone ? 'primary' : 'tinted'}
+      applying={applying}
+      title={`${shift.title}, ${shift.role}, ${words.when(shift)}`}
+    />
+  );
+
   return (
     <View style={[styles.slice, { backgroundColor: colors.card }]}>
       <Stack gap="xs" style={[styles.row, { borderColor: colors.line }]}>
-        <View style={isCompact ? styles.above : styles.beside}>
+        <View style={styles.beside}>
           <Tappable
             style={styles.face}
             onPress={() => navigate('Shift', { id: shift.id })}
@@ -70,16 +78,13 @@ export const DayRow = memo(function DayRowView({
               <Flags shift={shift} stage={stage} />
             </Row>
           </Tappable>
-          <MoveButton
-            variant={alone ? 'primary' : 'tinted'}
-            applying={applying}
-            title={`${shift.title}, ${shift.role}, ${words.when(shift)}`}
-          />
+          {!isCompact && button}
         </View>
         <Stack>
           <Estimate shift={shift} />
         </Stack>
         <Hints shift={shift} />
+        {isCompact && button}
         <Notice message={applying.error} />
       </Stack>
     </View>
@@ -90,7 +95,6 @@ const styles = StyleSheet.create({
   slice: { paddingHorizontal: space.lg },
   row: { paddingVertical: space.md, borderTopWidth: StyleSheet.hairlineWidth },
   beside: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  above: { gap: space.sm },
   face: { flexGrow: 1, flexShrink: 1 },
   // As tall as a pill, so that applying moves nothing under the thumb.
   standing: { minHeight: space.xl },

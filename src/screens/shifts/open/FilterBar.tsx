@@ -79,7 +79,6 @@ export function FilterBar({
       </ScrollView>
       {(byDays || byRole) && (
         <View style={styles.clear}>
-          {' '}
           <IconButton
             icon={X}
             fill="field"

@@ -1,10 +1,10 @@
 import type { Shift } from '@callmark/contract';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
+import { ButtonWarning } from '../../../components/feedback/ButtonWarning';
 import { Notice } from '../../../components/feedback/Notice';
 import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
-import { Text } from '../../../components/text/Text';
 import type { Action } from '../../../hooks/useAction';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectIsOnline } from '../../../redux/selectors/connection';
@@ -29,9 +29,7 @@ export function OfferButtons({
   return (
     <Stack gap="md">
       {!online && !small && (
-        <Text role="status" variant="label" color="warning" centered>
-          {t('shifts.offers.offline')}
-        </Text>
+        <ButtonWarning>{t('shifts.offers.offline')}</ButtonWarning>
       )}
       <Notice message={decline.error ?? accept.error} />
       <Row wrap>

@@ -19,10 +19,16 @@ interface PairProps {
 function Pair({ variant, left, right }: PairProps): React.JSX.Element {
   return (
     <Row>
-      <Text variant={variant} color="muted">
+      <Text variant={variant} color="muted" maxFontSizeMultiplier={1.5}>
         {left}
       </Text>
-      <Text grow variant={variant} color="muted" style={styles.right}>
+      <Text
+        grow
+        variant={variant}
+        color="muted"
+        maxFontSizeMultiplier={1.5}
+        style={styles.right}
+      >
         {right}
       </Text>
     </Row>
