@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { LIMITS } from '@callmark/contract';
 import { and, eq, gt, inArray, lt, ne, sql } from 'drizzle-orm';
+import { isAnyId } from '../../platform/db/any-id';
 import { batchesOf } from '../../platform/db/batches';
 import { NOW } from '../../platform/db/columns';
 import type { Database } from '../../platform/db/database';
@@ -113,14 +114,14 @@ export async function restoreInvitationGuesses(db: Database): Promise<void> {
 export async function endCodesOf(
   tx: Database,
   kind: AccountKind,
-  accountId: string,
+  accountIds: string[],
   sparedHash?: string,
 ): Promise<void> {
   await tx
     .delete(passwordCodes)
     .where(
       and(
-        eq(passwordCodes[OWNER[kind]], accountId),
+        isAnyId(passwordCodes[OWNER[kind]], accountIds),
         sparedHash ? ne(passwordCodes.hash, sparedHash) : undefined,
       ),
     );
@@ -147,6 +148,6 @@ export async function spendCode(
     .update(passwordCodes)
     .set({ used: true, expiresAt: EXPIRY.reset })
     .where(eq(passwordCodes.hash, hash));
-  await endCodesOf(tx, kind, accountId, hash);
+  await endCodesOf(tx, kind, [accountId], hash);
   return 'unused';
 }

@@ -1,4 +1,3 @@
-import { eq } from 'drizzle-orm';
 import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
 import type { AccountKind } from './accounts';
@@ -68,18 +67,26 @@ export async function repeatInvitation<Person extends Invitee>(
 }
 
 /** Ends the codes that went to an earlier address. An unanswered invitation is mailed to the new one. */
-export async function followNewEmail(
+export async function followNewEmails(
   tx: Database,
   kind: AccountKind,
-  person: Invitee,
+  people: readonly Invitee[],
   delivery: Delivery,
 ): Promise<void> {
-  await endCodesOf(tx, kind, person.id);
-  const isWaiting = await tx.$count(
-    waitingInvitations,
-    eq(waitingInvitations.talentId, person.id),
-  );
-  if (person.status === 'invited' && delivery === 'by_mail' && !isWaiting) {
-    await invite(tx, kind, [person], delivery);
+  if (people.length === 0) {
+    return;
+  }
+  const ids = people.map(({ id }) => id);
+  await endCodesOf(tx, kind, ids);
+  if (delivery === 'by_mail') {
+    const rows = await tx
+      .select()
+      .from(waitingInvitations)
+      .where(isAnyId(waitingInvitations.talentId, ids));
+    const waiting = new Set(rows.map(({ talentId }) => talentId));
+    const unanswered = people.filter(
+      ({ id, status }) => status === 'invited' && !waiting.has(id),
+    );
+    await invite(tx, kind, unanswered, delivery);
   }
 }

@@ -129,7 +129,7 @@ export async function changePassword(
     if (rowCount === 0) {
       throw new Refusal('wrong_password');
     }
-    await endCodesOf(tx, kind, accountId);
+    await endCodesOf(tx, kind, [accountId]);
     await accounts.endSessions(tx, accountId, sessionId);
   });
 }

@@ -15,7 +15,7 @@ import { found, refuseIf, refuseIfChanged } from '../../platform/refusal';
 import { endCodesOf } from '../accounts/codes';
 import {
   type Delivery,
-  followNewEmail,
+  followNewEmails,
   invite,
   type Invited,
 } from '../accounts/invitations';
@@ -30,7 +30,7 @@ import { profileJson, talentList } from '../talent/records';
 import { talent } from '../talent/tables';
 
 async function revokeAccess(tx: Database, talentId: string): Promise<void> {
-  await endCodesOf(tx, 'talent', talentId);
+  await endCodesOf(tx, 'talent', [talentId]);
   await endSessionsOf(tx, talentId);
   for (const table of [
     ssoGrants,
@@ -86,6 +86,7 @@ async function followEdits(
   delivery: Delivery,
 ): Promise<void> {
   const trail: Change[] = [];
+  const readdressed: Profile[] = [];
   for (const { before, after } of edits) {
     const about = { recordId: after.id, talentId: after.id };
     const { weeklyHoursLimit } = after;
@@ -100,10 +101,11 @@ async function followEdits(
     }
     trail.push(...birthDateTrail(before, after));
     if (after.email !== before.email) {
-      await followNewEmail(tx, 'talent', after, delivery);
+      readdressed.push(after);
       trail.push({ ...about, action: 'talent.email_changed', after: {} });
     }
   }
+  await followNewEmails(tx, 'talent', readdressed, delivery);
   await audit(tx, caller, trail);
 }
 

@@ -14,7 +14,7 @@ import { found, refuseIfChanged } from '../../platform/refusal';
 import { endCodesOf } from '../accounts/codes';
 import {
   type Delivery,
-  followNewEmail,
+  followNewEmails,
   invite,
   type Invited,
   repeatInvitation,
@@ -57,7 +57,7 @@ function withStaffMember<Result>(
 }
 
 async function revokeAccess(tx: Database, id: string): Promise<void> {
-  await endCodesOf(tx, 'staff', id);
+  await endCodesOf(tx, 'staff', [id]);
   await endStaffSessionsOf(tx, id);
   await deleteAuthenticator(tx, id);
 }
@@ -106,7 +106,7 @@ export function editStaff(
       eventIds: await eventsFor(tx, caller, role, eventIds),
     });
     if (after.email !== before.email) {
-      await followNewEmail(tx, 'staff', after, delivery);
+      await followNewEmails(tx, 'staff', [after], delivery);
     }
     await auditStaff(tx, caller, 'edited', before, after);
     return after;
