@@ -53,7 +53,7 @@ export type Importer = (
 ) => Promise<(tx: Database) => Promise<Outcome>>;
 
 /** Rows in one statement: few enough that building it holds up no other request. */
-export const WRITE_BATCH = 250;
+export const WRITE_BATCH = 500;
 
 export function outcomeOf(
   { options }: Run,

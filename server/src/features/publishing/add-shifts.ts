@@ -20,25 +20,25 @@ export async function storeShifts(
   const copyFor = await readReferences(tx, caller, wanted);
   const placed = wanted.map(shift => {
     const copied = copyFor(shift, faultPrefix?.(shift));
-    const fields = Object.assign({}, shift, copied, {
-      id: undefined,
+    return Object.assign({ ...shift } as PlacedShift, copied, {
+      id: shift.id ?? randomUUID(),
+      agencyId,
       checkInRadiusM: shift.checkInRadiusM ?? copied.checkInRadiusM ?? null,
-    }) as PlacedShift;
-    return { id: shift.id ?? randomUUID(), fields };
+    });
   });
 
   for (const batch of batchesOf(placed)) {
-    const rows = batch.map(({ id, fields }) => ({ agencyId, ...fields, id }));
-    await tx.execute(insertRows(shifts, rows));
+    await tx.execute(insertRows(shifts, batch));
   }
   await audit(
     tx,
     caller,
-    placed.map(({ id, fields }) => ({
+    // Any other first value is in the shift itself, or in the entry of the edit that replaced it.
+    placed.map(({ id, callTime, endTime, spots, payRate, payUnit }) => ({
       action: 'shift.published',
       recordId: id,
       shiftId: id,
-      after: fields,
+      after: { callTime, endTime, spots, payRate, payUnit },
     })),
   );
   return placed.map(({ id }) => id);

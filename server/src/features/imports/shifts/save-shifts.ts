@@ -18,6 +18,9 @@ import { type PlannedBooking, saveBookings } from './bookings';
 import { type RefusedEdit, reportRefused, saveEdits } from './edits';
 import type { PlannedShift } from './plan-shift';
 
+/** Each edit and booking is checked, priced and worded, which costs several times what a new shift does. */
+const ROSTER_BATCH = 250;
+
 function distinctNew<Item extends { isNew?: boolean }>(
   items: (Item | undefined)[],
 ): Item[] {
@@ -132,9 +135,10 @@ export async function saveShifts(
 
   async function inBatches<Item>(
     items: readonly Item[],
+    size: number,
     save: (batch: Item[]) => Promise<unknown>,
   ): Promise<void> {
-    for (const batch of batchesOf(items, WRITE_BATCH)) {
+    for (const batch of batchesOf(items, size)) {
       await save(batch);
       done += batch.length;
       run.onProgress?.({ stage: 'saving', done, total });
@@ -143,7 +147,7 @@ export async function saveShifts(
 
   const made = await saveEventsAndVenues(tx, run, due);
   // New shifts come before the locks on people, which they do not need.
-  await inBatches(added, batch =>
+  await inBatches(added, WRITE_BATCH, batch =>
     storeShifts(
       tx,
       run.caller,
@@ -159,7 +163,7 @@ export async function saveShifts(
 
   await lockEveryone(tx, run, edited, bookings);
   const refused: RefusedEdit[] = [];
-  await inBatches(edited, async batch =>
+  await inBatches(edited, ROSTER_BATCH, async batch =>
     refused.push(...(await saveEdits(tx, run, batch))),
   );
   // A move may have clashed only with a shift that had yet to move.
@@ -174,6 +178,8 @@ export async function saveShifts(
     )),
   ]);
 
-  await inBatches(bookings, batch => saveBookings(tx, run, batch));
+  await inBatches(bookings, ROSTER_BATCH, batch =>
+    saveBookings(tx, run, batch),
+  );
   return { ...made, told: await countTold(tx, run) };
 }
