@@ -1,6 +1,7 @@
 import { agencyEndpoints } from '@callmark/contract';
 import { parse } from 'csv-parse/sync';
 import { paymentOf, rowOf } from '../src/features/payments/add-payments';
+import { lineOf } from '../src/features/payments/lines';
 import { payments } from '../src/features/payments/tables';
 import type { TestAgency, TestTalent } from './actors';
 import type { TestServer } from './harness';
@@ -31,7 +32,9 @@ export async function storePayment(
     talentId,
     payDate: null,
     currency: agency.currency,
-    lines: lines.map(line => ({ description: 'Gallery opening', ...line })),
+    lines: lines.map(line =>
+      lineOf({ description: 'Gallery opening', ...line }),
+    ),
     adjustmentIds: [],
   });
   await db.insert(payments).values(rowOf(agency.id, payment));

@@ -1,35 +1,23 @@
 import { randomUUID } from 'node:crypto';
-import {
-  type Payment,
-  type PaymentLine,
-  sumDecimals,
-  type TimesheetLine,
-  toIso,
-} from '@callmark/contract';
+import { type Payment, sumDecimals, toIso } from '@callmark/contract';
 import { type SQL, sql } from 'drizzle-orm';
 import type { AgencyCaller, AgencyRules } from '../../platform/caller';
-import { batchesOf } from '../../platform/db/batches';
 import type { Database } from '../../platform/db/database';
 import { insertRows, updateRows } from '../../platform/db/insert-rows';
-import { mapInSlices } from '../../platform/slices';
 import { adjustments } from '../adjustments/tables';
 import { audit } from '../audit/audit';
 import { expenses } from '../expenses/tables';
 import type { Placement } from '../shifts/placements';
 import { payments } from './tables';
 
-/** Few enough to prepare without holding up other requests. */
-const PAYMENTS_A_BATCH = 250;
+type Row = typeof payments.$inferInsert;
 
-export type DraftLine = Pick<PaymentLine, 'description' | 'amount'> &
-  Partial<PaymentLine> & { covers?: TimesheetLine[] };
-
-interface Draft extends Pick<
+export interface Draft extends Pick<
   Payment,
-  'talentId' | 'periodStart' | 'periodEnd' | 'payDate' | 'currency'
+  'talentId' | 'periodStart' | 'periodEnd' | 'payDate' | 'currency' | 'lines'
 > {
   id?: string;
-  lines: readonly DraftLine[];
+  covers?: Row['covers'];
   /** Those that its lines pay. */
   adjustmentIds: readonly string[];
 }
@@ -51,7 +39,10 @@ export async function lockPayroll(
 export function placementsOn({
   talentId,
   lines,
-}: Pick<Draft, 'talentId' | 'lines'>): Placement[] {
+}: {
+  talentId: string;
+  lines: readonly { shiftId: string | null }[];
+}): Placement[] {
   const shiftIds = new Set(lines.flatMap(({ shiftId }) => shiftId ?? []));
   return Array.from(shiftIds, shiftId => ({ talentId, shiftId }));
 }
@@ -70,35 +61,13 @@ export function paymentOf(draft: Draft, now = toIso(Date.now())): Payment {
     status: 'pending',
     payDate: draft.payDate,
     paidAt: null,
-    lines: draft.lines.map(line => ({
-      shiftId: line.shiftId ?? null,
-      expenseId: line.expenseId ?? null,
-      description: line.description,
-      amount: line.amount,
-      hours: line.hours ?? null,
-      hoursThen: line.hoursThen ?? null,
-      correction: line.correction ?? false,
-      element: line.element ?? null,
-      name: line.name ?? null,
-      rate: line.rate ?? null,
-    })),
+    lines: draft.lines,
   };
 }
 
-/** A payment with the columns that only the server reads. */
-export function rowOf(
-  agencyId: string,
-  payment: Payment,
-  lines: readonly DraftLine[] = payment.lines,
-): typeof payments.$inferInsert {
-  return {
-    ...payment,
-    agencyId,
-    shiftIds: placementsOn(payment).map(({ shiftId }) => shiftId),
-    covers: lines.some(({ covers }) => covers)
-      ? lines.map(({ covers }) => covers ?? null)
-      : null,
-  };
+export function rowOf(agencyId: string, payment: Payment): Row {
+  const shiftIds = placementsOn(payment).map(({ shiftId }) => shiftId);
+  return { ...payment, agencyId, shiftIds };
 }
 
 /** Payments that are ready to store, with the statements that will store them. */
@@ -107,12 +76,17 @@ interface Prepared {
   statements: SQL[];
 }
 
-function prepareBatch(agencyId: string, drafts: readonly Draft[]): Prepared {
+/** It needs no connection, so the database may do something else meanwhile. */
+export function preparePayments(
+  agency: AgencyRules,
+  drafts: readonly Draft[],
+): Prepared {
   const now = toIso(Date.now());
   const made = drafts.map(draft => ({ draft, payment: paymentOf(draft, now) }));
-  const rows = made.map(({ draft, payment }) =>
-    rowOf(agencyId, payment, draft.lines),
-  );
+  const rows = made.map(({ draft, payment }) => ({
+    ...rowOf(agency.id, payment),
+    covers: draft.covers,
+  }));
   const link = (
     table: typeof adjustments | typeof expenses,
     idsOf: (draft: Draft) => readonly string[],
@@ -132,16 +106,6 @@ function prepareBatch(agencyId: string, drafts: readonly Draft[]): Prepared {
       ),
     ],
   };
-}
-
-/** It needs no connection, so the database may do something else meanwhile. */
-export function preparePayments(
-  agency: AgencyRules,
-  drafts: readonly Draft[],
-): Promise<Prepared[]> {
-  return mapInSlices(batchesOf(drafts, PAYMENTS_A_BATCH), batch =>
-    prepareBatch(agency.id, batch),
-  );
 }
 
 export async function storePayments(

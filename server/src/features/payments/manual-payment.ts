@@ -18,16 +18,17 @@ import { refreshTimesheets } from '../timesheets/refresh';
 import type { Priced } from '../timesheets/save';
 import { loadPolicy } from '../timesheets/work';
 import {
-  type DraftLine,
+  type Draft,
   lockPayroll,
   placementsOn,
   preparePayments,
   storePayments,
 } from './add-payments';
+import { lineOf } from './lines';
 import { paymentList } from './records';
 
 type NewPayment = BodyOf<typeof agencyEndpoints.createPayment>;
-type Draft = NewPayment & { currency: string };
+type Written = NewPayment & { currency: string };
 
 interface Source {
   id: string;
@@ -37,7 +38,7 @@ interface Source {
 }
 
 /** The lock keeps each expense approved until its line is written. */
-function expensesOf(tx: Database, draft: Draft): Promise<Source[]> {
+function expensesOf(tx: Database, draft: Written): Promise<Source[]> {
   return tx
     .select({
       id: expenses.id,
@@ -60,7 +61,7 @@ function expensesOf(tx: Database, draft: Draft): Promise<Source[]> {
 }
 
 function checkLines(
-  draft: Draft,
+  draft: Written,
   field: 'shiftId' | 'expenseId',
   sources: readonly Source[],
 ): void {
@@ -98,21 +99,26 @@ function checkLines(
 async function withWagesCovered(
   tx: Database,
   agency: AgencyRules,
-  draft: Draft,
+  draft: Written,
   worked: readonly Priced[],
-): Promise<{ lines: DraftLine[]; adjustmentIds: string[] }> {
+): Promise<Pick<Draft, 'lines' | 'covers' | 'adjustmentIds'>> {
   const policy = await loadPolicy(tx, agency);
-  const byShift = new Map(worked.map(each => [each.work.shiftId, each]));
-  const lines = draft.lines.map((line): DraftLine => {
-    const priced = line.shiftId && byShift.get(line.shiftId);
-    if (!priced) {
-      return line;
-    }
-    const all = draft.lines.filter(({ shiftId }) => shiftId === line.shiftId);
-    const sum = sumDecimals(all.map(({ amount }) => amount));
-    const covers =
-      line === all[0] ? wagesCoveredBy(sum, priced, policy) : undefined;
-    return { ...line, hoursThen: priced.sheet.hours, covers };
+  const byShift = new Map<string | null, Priced>(
+    worked.map(each => [each.work.shiftId, each]),
+  );
+  const lines = draft.lines.map(line =>
+    lineOf({ ...line, hoursThen: byShift.get(line.shiftId)?.sheet.hours }),
+  );
+  const covers = lines.map(line => {
+    const priced = byShift.get(line.shiftId);
+    const all = lines.filter(({ shiftId }) => shiftId === line.shiftId);
+    return priced && line === all[0]
+      ? wagesCoveredBy(
+          sumDecimals(all.map(({ amount }) => amount)),
+          priced,
+          policy,
+        )
+      : null;
   });
 
   const named = await tx
@@ -120,13 +126,11 @@ async function withWagesCovered(
     .from(adjustments)
     .where(isAnyPlacement(adjustments, placementsOn(draft)));
   const covered = named.filter(({ shiftId, description }) =>
-    lines
-      .find(line => line.shiftId === shiftId)
-      ?.covers?.some(
-        ({ kind, name }) => kind === 'adjustment' && name === description,
-      ),
+    covers[lines.findIndex(line => line.shiftId === shiftId)]?.some(
+      ({ kind, name }) => kind === 'adjustment' && name === description,
+    ),
   );
-  return { lines, adjustmentIds: covered.map(({ id }) => id) };
+  return { lines, covers, adjustmentIds: covered.map(({ id }) => id) };
 }
 
 /** A payment whose lines and amounts are the agency's own. */
@@ -154,8 +158,8 @@ export function recordPayment(
     );
     checkLines(draft, 'expenseId', await expensesOf(tx, draft));
     const wages = await withWagesCovered(tx, agency, draft, worked);
-    const prepared = await preparePayments(agency, [{ ...draft, ...wages }]);
-    const added = await storePayments(tx, caller, prepared);
+    const prepared = preparePayments(agency, [{ ...draft, ...wages }]);
+    const added = await storePayments(tx, caller, [prepared]);
     await refreshTimesheets(tx, agency, placements);
     return added.map(record => ({ record }));
   });

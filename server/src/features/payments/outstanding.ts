@@ -1,15 +1,14 @@
 import {
-  createFormat,
   type Day,
   dayOf,
   type Expense,
-  memoize,
   type PayRun,
   type TimesheetLine,
 } from '@callmark/contract';
-import { and, eq, isNull, lte, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, lte, type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { AgencyRules } from '../../platform/caller';
+import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
 import { groupBy } from '../../platform/group-by';
 import { adjustments } from '../adjustments/tables';
@@ -17,7 +16,6 @@ import { expenses } from '../expenses/tables';
 import { keyOf } from '../shifts/placements';
 import { shifts } from '../shifts/tables';
 import { isOutstanding, timesheets } from '../timesheets/tables';
-import type { DraftLine } from './add-payments';
 
 type Skipped = PayRun['skipped'][number];
 
@@ -33,19 +31,12 @@ export interface Outstanding extends Omit<Skipped, 'code' | 'reason'> {
   isRunning?: boolean;
   shiftTitle: string | null;
   expense: Pick<Expense, 'category' | 'currency'> | null;
-  lines: DraftLine[];
+  /** What is owed of a timesheet, or an adjustment's one line. An expense has none. */
+  lines: TimesheetLine[];
+  /** Earlier payments hold some of it. */
+  isCorrection: boolean;
   adjustmentIds: string[];
 }
-
-const EXPENSE_NAMES: Record<Expense['category'], string> = {
-  travel: 'Travel expense',
-  meals: 'Meal expense',
-  parking: 'Parking expense',
-  other: 'Expense',
-};
-
-const english = createFormat('en', 'UTC');
-const dayInWords = memoize((day: Day) => english.day(day));
 
 export function isOutstandingBy(
   agency: AgencyRules,
@@ -65,27 +56,38 @@ function isOf(
   return person ? eq(talentId, person) : undefined;
 }
 
-function wageLine(
-  { kind, name, hours, rate, amount }: TimesheetLine,
-  {
-    shiftId,
-    title,
-    date,
-    onPayment,
-  }: { shiftId: string; title: string; date: Day; onPayment: boolean },
-): DraftLine {
-  const part = kind === 'basic' ? '' : `: ${name}`;
-  const description = `${title}, ${dayInWords(date)}${part}${onPayment ? ' (correction)' : ''}`;
-  return {
-    shiftId,
-    description,
-    element: kind,
-    name,
-    hours,
-    rate,
-    amount,
-    correction: onPayment,
-  };
+type Sheet = Pick<
+  typeof timesheets.$inferSelect,
+  | 'id'
+  | 'talentId'
+  | 'shiftId'
+  | 'status'
+  | 'holdReason'
+  | 'owed'
+  | 'owedLines'
+  | 'onPayment'
+> & { date: Day };
+
+/** In order of call time. A shift has a whole crew, so the shifts are read once each and sorted in their place. */
+async function readSheets(
+  tx: Database,
+  wanted: SQL | undefined,
+): Promise<(Sheet & { title: string })[]> {
+  const { rows } = await tx.execute<Sheet>(
+    sql`select ${timesheets.id}, ${timesheets.talentId} "talentId", ${timesheets.shiftId} "shiftId",
+        ${timesheets.status}, ${timesheets.holdReason} "holdReason", ${timesheets.owed},
+        ${timesheets.owedLines} "owedLines", ${timesheets.onPayment} "onPayment", ${timesheets.workDate} date
+      from ${timesheets} where ${wanted}`,
+  );
+  const byShift = groupBy(rows, ({ shiftId }) => shiftId);
+  const worked = await tx
+    .select({ id: shifts.id, title: shifts.title })
+    .from(shifts)
+    .where(isAnyId(shifts.id, byShift.keys()))
+    .orderBy(shifts.callTime, shifts.id);
+  return worked.flatMap(({ id, title }) =>
+    (byShift.get(id) ?? []).map(sheet => Object.assign(sheet, { title })),
+  );
 }
 
 /** An adjustment is due from its date, even in a run for an earlier period. One that names a shift goes with its timesheet. */
@@ -95,33 +97,10 @@ async function outstandingWages(
   lastDay: Day,
   onlyOf?: string,
 ): Promise<Outstanding[]> {
-  const {
-    id,
-    talentId,
-    shiftId,
-    status,
-    holdReason,
-    owed,
-    owedLines,
-    onPayment,
-  } = timesheets;
-  const sheets = await tx
-    .select({
-      id,
-      talentId,
-      shiftId,
-      status,
-      holdReason,
-      owed,
-      owedLines,
-      onPayment,
-      date: timesheets.workDate,
-      title: shifts.title,
-    })
-    .from(timesheets)
-    .innerJoin(shifts, eq(shifts.id, shiftId))
-    .where(and(isOutstandingBy(agency, lastDay), isOf(timesheets, onlyOf)))
-    .orderBy(shifts.callTime, shifts.id);
+  const sheets = await readSheets(
+    tx,
+    and(isOutstandingBy(agency, lastDay), isOf(timesheets, onlyOf)),
+  );
   const unpaid = await tx
     .select()
     .from(adjustments)
@@ -156,7 +135,8 @@ async function outstandingWages(
         isRunning: sheet.status === 'working',
         shiftTitle: sheet.title,
         expense: null,
-        lines: sheet.owedLines.map(line => wageLine(line, sheet)),
+        lines: sheet.owedLines,
+        isCorrection: sheet.onPayment,
         adjustmentIds: (byWork.get(keyOf(sheet)) ?? []).map(each => each.id),
       };
     }),
@@ -174,8 +154,15 @@ async function outstandingWages(
         shiftTitle: null,
         expense: null,
         lines: [
-          { description, amount, element: 'adjustment', name: description },
+          {
+            kind: 'adjustment',
+            name: description,
+            hours: null,
+            rate: null,
+            amount,
+          },
         ],
+        isCorrection: false,
         adjustmentIds: [adjustment.id],
       })),
   ];
@@ -214,13 +201,8 @@ async function outstandingExpenses(
     paidBy: 'period',
     shiftTitle: null,
     expense: { category, currency },
-    lines: [
-      {
-        expenseId: id,
-        amount,
-        description: `${EXPENSE_NAMES[category]}, ${dayInWords(date)}`,
-      },
-    ],
+    lines: [],
+    isCorrection: false,
     adjustmentIds: [],
   }));
 }

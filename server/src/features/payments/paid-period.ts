@@ -20,12 +20,16 @@ export async function recordPaidPeriod(
   await catchUpTimesheets(db, { agencyId: caller.agency.id });
 
   return db.transaction(async tx => {
-    const run = await makeRun(tx, caller, request, wasPaid);
+    const { paymentIds, items, skipped } = await makeRun(
+      tx,
+      caller,
+      request,
+      wasPaid,
+    );
     if (request.dryRun) {
-      return run;
+      return { items: items.parse(), skipped };
     }
-    const ids = run.items.map(({ id }) => id);
-    const { items } = await markPaid(tx, caller, ids, { tell: false });
-    return { ...run, items };
+    const paid = await markPaid(tx, caller, paymentIds, { tell: false });
+    return { items: paid.items, skipped };
   });
 }

@@ -1,18 +1,23 @@
 import type { agencyEndpoints, BodyOf, Day, PayRun } from '@callmark/contract';
 import type { AgencyCaller, AgencyRules } from '../../platform/caller';
 import { isAnyId } from '../../platform/db/any-id';
+import { batchesOf } from '../../platform/db/batches';
 import type { Database } from '../../platform/db/database';
+import { JsonText } from '../../platform/http/json-text';
 import { refuseIf } from '../../platform/refusal';
+import { mapInSlices } from '../../platform/slices';
 import { lockPeople } from '../talent/lock';
 import { catchUpTimesheets } from '../timesheets/catch-up';
 import { isDue, refreshTimesheets } from '../timesheets/refresh';
 import { timesheetQueue, timesheets } from '../timesheets/tables';
 import {
+  type Draft,
   lockPayroll,
   paymentOf,
   preparePayments,
   storePayments,
 } from './add-payments';
+import { linesFor } from './lines';
 import {
   isOutstandingBy,
   type Outstanding,
@@ -21,6 +26,15 @@ import {
 import { digestOf, planRun, type SkipCode } from './plan';
 
 type Request = BodyOf<typeof agencyEndpoints.runPay>;
+
+interface Run extends Pick<PayRun, 'skipped'> {
+  /** Of those that were stored. */
+  paymentIds: string[];
+  items: JsonText<PayRun['items']>;
+}
+
+/** Few enough to prepare without holding up other requests. */
+const PEOPLE_A_BATCH = 200;
 
 const SKIP_SENTENCES: Record<SkipCode, string> = {
   missing_check_in: 'There is no check-in. Set the times, or mark a no-show.',
@@ -73,6 +87,19 @@ async function lockWorkers(
   return locked;
 }
 
+/** Paying changes no price, so these need no fresh one. */
+async function settleTimesheets(
+  tx: Database,
+  paid: readonly Outstanding[],
+): Promise<void> {
+  const ids = paid.flatMap(({ timesheetId }) => timesheetId ?? []);
+  await tx
+    .update(timesheets)
+    .set({ status: 'settled', owed: '0.00', owedLines: [], onPayment: true })
+    .where(isAnyId(timesheets.id, ids))
+    .execute();
+}
+
 /**
  * Makes one pending payment for each person who is owed something, or who owes.
  * Whatever is left unpaid up to the period's end is named, by this run and every later one.
@@ -82,7 +109,7 @@ export async function makeRun(
   caller: AgencyCaller,
   request: Request,
   isWanted: (item: Outstanding) => boolean = () => true,
-): Promise<PayRun> {
+): Promise<Run> {
   const { agency } = caller;
   const { periodStart, periodEnd, payDate, dryRun, digest } = request;
   const locked = dryRun ? null : await lockWorkers(tx, agency, periodEnd);
@@ -108,39 +135,40 @@ export async function makeRun(
     };
   });
 
-  const people = [...plan.due];
-  const drafts = people.map(([talentId, items]) => ({
+  const batches = batchesOf([...plan.due], PEOPLE_A_BATCH);
+  const draftOf = ([talentId, items]: [string, Outstanding[]]): Draft => ({
     talentId,
     periodStart,
     periodEnd,
     payDate,
     currency: agency.currency,
-    lines: items.flatMap(({ lines }) => lines),
+    lines: items.flatMap(linesFor),
     adjustmentIds: items.flatMap(({ adjustmentIds }) => adjustmentIds),
-  }));
+  });
   if (dryRun) {
-    return { items: drafts.map(draft => paymentOf(draft)), skipped };
+    const items = await mapInSlices(plan.due, due => paymentOf(draftOf(due)));
+    return { paymentIds: [], items: await JsonText.list(items), skipped };
   }
 
-  const paid = people.flatMap(([, items]) =>
-    items.flatMap(({ timesheetId }) => timesheetId ?? []),
-  );
-  const [prepared] = await Promise.all([
-    preparePayments(agency, drafts),
-    // Paying changes no price, so these need no fresh one.
-    tx
-      .update(timesheets)
-      .set({ status: 'settled', owed: '0.00', owedLines: [], onPayment: true })
-      .where(isAnyId(timesheets.id, paid)),
+  const [, prepared] = await Promise.all([
+    settleTimesheets(tx, [...plan.due.values()].flat()),
+    mapInSlices(batches, batch => preparePayments(agency, batch.map(draftOf))),
   ]);
-  return { items: await storePayments(tx, caller, prepared), skipped };
+  const [stored, items] = await Promise.all([
+    storePayments(tx, caller, prepared),
+    JsonText.list(prepared.flatMap(batch => batch.items)),
+  ]);
+  return { paymentIds: stored.map(({ id }) => id), items, skipped };
 }
 
 export async function runPay(
   db: Database,
   caller: AgencyCaller,
   request: Request,
-): Promise<PayRun> {
+): Promise<JsonText<PayRun>> {
   await catchUpTimesheets(db, { agencyId: caller.agency.id });
-  return db.transaction(tx => makeRun(tx, caller, request));
+  const { items, skipped } = await db.transaction(tx =>
+    makeRun(tx, caller, request),
+  );
+  return JsonText.object<PayRun>({ items, skipped });
 }

@@ -33,7 +33,7 @@ export const payments = pgTable(
     lines: json().$type<PaymentLine[]>().notNull(),
     /** Those that its lines name. */
     shiftIds: uuid().array().notNull(),
-    /** For each line in order, the wages that it stands for. Null unless some were written by hand for a shift. */
+    /** For each line in order, the wages that it stands for. Null unless the payment was written by hand. */
     covers: jsonb().$type<(TimesheetLine[] | null)[]>(),
   },
   table => [

@@ -5,7 +5,6 @@ import {
   type PayPreview,
   type PersonsPay,
   type QueryOf,
-  subtractDecimals,
   sumDecimals,
 } from '@callmark/contract';
 import { and, eq } from 'drizzle-orm';
@@ -13,6 +12,7 @@ import type { AgencyCaller, AgencyRules } from '../../platform/caller';
 import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
 import { readRecord } from '../../platform/lists/records';
+import { linesFor } from '../payments/lines';
 import { type Outstanding, readOutstanding } from '../payments/outstanding';
 import { digestOf, isEarlier, planRun } from '../payments/plan';
 import { talent } from '../talent/tables';
@@ -29,14 +29,14 @@ function amountOf(items: readonly { amount: string }[]): string {
 
 function figuresOf(items: readonly Outstanding[]): PayFigures {
   const lines = items.flatMap(item => item.lines);
-  const gross = amountOf(lines);
-  const expenses = amountOf(lines.filter(({ expenseId }) => expenseId));
-  const basic = lines.filter(({ element }) => element === 'basic');
+  const wages = amountOf(lines);
+  const expenses = amountOf(items.filter(({ expense }) => expense));
+  const basic = lines.filter(({ kind }) => kind === 'basic');
   return {
     hours: sumDecimals(basic.map(({ hours }) => hours ?? '0')),
-    wages: subtractDecimals(gross, expenses),
+    wages,
     expenses,
-    gross,
+    gross: sumDecimals([wages, expenses]),
   };
 }
 
@@ -86,7 +86,7 @@ export async function previewPay(
     totals: figuresOf([...plan.due.values()].flat()),
     payees: payees.map(person => {
       const items = plan.due.get(person.id) ?? [];
-      const corrected = items.some(({ lines }) => lines[0]?.correction);
+      const corrected = items.some(({ isCorrection }) => isCorrection);
       return { person, corrected, ...figuresOf(items) };
     }),
     payeeCount: plan.due.size,
@@ -124,20 +124,15 @@ export async function previewPay(
   };
 }
 
-function namedLinesOf({
-  lines,
-  shiftId,
-  shiftTitle,
-  expense,
-  date,
-}: Outstanding): NamedPayLine[] {
-  return lines.map(line => ({
+function namedLinesOf(item: Outstanding): NamedPayLine[] {
+  const { shiftId, shiftTitle, expense, date } = item;
+  return linesFor(item).map(line => ({
     kind: line.element ?? 'expense',
     name: line.name ?? line.description,
-    hours: line.hours ?? null,
-    rate: line.rate ?? null,
+    hours: line.hours,
+    rate: line.rate,
     amount: line.amount,
-    correction: line.correction ?? false,
+    correction: line.correction,
     shiftId,
     shiftTitle,
     category: expense?.category ?? null,

@@ -25,10 +25,11 @@ export const reviewedColumns = {
 
 type OwnedColumns = Record<keyof typeof ownedColumns, ExtraConfigColumn>;
 
-/** The owner must be of the row's agency. Their index holds `xid`, so a sync reads no unchanged row. */
+/** The owner must be of the row's agency. Their index holds `xid`, so a sync reads no unchanged row, and any `filters` likewise. */
 export function personalConstraints(
   name: string,
   table: OwnedColumns,
+  ...filters: ExtraConfigColumn[]
 ): PgTableExtraConfigValue[] {
   return [
     foreignKey({
@@ -41,6 +42,7 @@ export function personalConstraints(
       table.createdAt,
       table.id,
       table.xid,
+      ...filters,
     ),
   ];
 }

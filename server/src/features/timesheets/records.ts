@@ -3,7 +3,7 @@ import { type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../platform/db/database';
 import { jsonOf } from '../../platform/db/json';
 import { type ListSpec, matching } from '../../platform/lists/spec';
-import { timesheets } from './tables';
+import { isUnsettled, timesheets } from './tables';
 
 const timesheetJson = jsonOf(timesheets, timesheetSchema);
 
@@ -15,6 +15,14 @@ export const timesheetList: ListSpec<Timesheet> = {
     from: sql`${timesheets.workDate} >= ${sql.placeholder('from')}`,
     to: sql`${timesheets.workDate} <= ${sql.placeholder('to')}`,
   },
+  // Nearly all are settled, so only the others have an index by status.
+  parts: filters =>
+    filters.includes('status')
+      ? [
+          { where: isUnsettled(timesheets) },
+          { where: sql`${sql.placeholder('status')} = 'settled'` },
+        ]
+      : [{ where: sql`true` }],
 };
 
 export async function readTimesheets(

@@ -24,14 +24,19 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { decimal, instant, isOneOf } from '../../platform/db/columns';
+import { agencyListIndexes, listIndex } from '../../platform/lists/indexes';
 import { shiftReference } from '../shifts/tables';
-import { ownedColumns, ownedConstraints } from '../talent/ownership';
+import { ownedColumns, personalConstraints } from '../talent/ownership';
+
+export function isUnsettled(table: Record<'status', AnyPgColumn>): SQL {
+  return sql`${table.status} <> 'settled'`;
+}
 
 /** A settled timesheet may still have hours to correct, as after a change in those of a flat fee. */
 export function isOutstanding(
   table: Record<'status' | 'owedLines', AnyPgColumn>,
 ): SQL {
-  return sql`(${table.status} <> 'settled' or ${table.owedLines} <> '[]')`;
+  return sql`(${isUnsettled(table)} or ${table.owedLines} <> '[]')`;
 }
 
 export const timesheets = pgTable(
@@ -67,12 +72,16 @@ export const timesheets = pgTable(
     reachFrom: instant().notNull(),
     reachTo: instant().notNull(),
   },
+  // A pay run writes each timesheet into each of these indexes, which is most of its time.
   table => [
-    ...ownedConstraints('timesheets', table),
+    ...personalConstraints('timesheets', table, table.reachTo),
+    ...agencyListIndexes('timesheets', { ...table, status: undefined }),
+    listIndex('timesheets_unsettled', table, table.status).where(
+      isUnsettled(table),
+    ),
     shiftReference('timesheets', table),
     unique('timesheets_once').on(table.shiftId, table.talentId),
     index('timesheets_by_day').on(table.agencyId, table.workDate),
-    index('timesheets_by_reach').on(table.talentId, table.reachTo),
     index('timesheets_decided')
       .on(table.talentId, table.shiftId)
       .where(sql`${table.decidedBy} is not null`),

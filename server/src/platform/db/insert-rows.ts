@@ -6,18 +6,22 @@ import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 // to build thousands. A field that some rows have is null in the others.
 
 /** The value itself if every row has the same, and otherwise a set with one for each row. */
-function asTexts(column: AnyPgColumn, values: readonly unknown[]): SQL {
+function cellsOf(column: AnyPgColumn, values: readonly unknown[]): SQL {
+  const type = sql.raw(column.getSQLType());
   const toDriver = (value: unknown): unknown =>
     value === null ? null : column.mapToDriverValue(value);
   const [first] = values;
   if (values.every(value => value === first)) {
-    return sql`${sql.param(toDriver(first))}::text`;
+    return sql`${sql.param(toDriver(first))}::${type}`;
   }
-  const texts = values.map(toDriver);
-  // JSON holds no line break, and in an array each of its quotes would need escaping.
-  return column.dataType === 'json'
-    ? sql`unnest(string_to_array(${texts.join('\n')}, chr(10), ''))`
-    : sql`unnest(${sql.param(texts)}::text[])`;
+  if (column.dataType !== 'json') {
+    return sql`unnest(${sql.param(values.map(toDriver))}::text[])::${type}`;
+  }
+  // In an array of texts, each of JSON's quotes would have to be escaped and read back.
+  const elements = sql`${type}_array_elements(${JSON.stringify(values)}::${type})`;
+  return column.notNull
+    ? elements
+    : sql`nullif(${elements}::text, 'null')::${type}`;
 }
 
 function asRecordSet(
@@ -29,8 +33,7 @@ function asRecordSet(
   );
   const columns = given.map(([field, column]) => {
     const values = rows.map(({ [field]: value = null }) => value);
-    return sql`${asTexts(column, values)}::${sql.raw(column.getSQLType())}
-      as ${sql.identifier(toSnakeCase(field))}`;
+    return sql`${cellsOf(column, values)} as ${sql.identifier(toSnakeCase(field))}`;
   });
   return {
     names: given.map(([field]) => toSnakeCase(field)),

@@ -1,3 +1,5 @@
+import { mapInSlices } from '../slices';
+
 /** A value that is already JSON, and is sent without being parsed. */
 export class JsonText<Value> {
   constructor(readonly text: string) {}
@@ -10,6 +12,12 @@ export class JsonText<Value> {
       ([key, value]) => `"${key}":${toJson(value)}`,
     );
     return new JsonText(`{${pairs.join(',')}}`);
+  }
+
+  /** For a list so long that writing it at one go would hold up other requests. */
+  static async list<Item>(items: Iterable<Item>): Promise<JsonText<Item[]>> {
+    const texts = await mapInSlices(items, toJson);
+    return new JsonText(`[${texts.join(',')}]`);
   }
 
   parse(): Value {
