@@ -35,12 +35,12 @@ export async function moveIntoPlace(
   file: StoredFile,
 ): Promise<void> {
   const folder = folderOf(mediaDir, file.talentId);
-  if (await mkdir(folder, { recursive: true, mode: 0o700 })) {
-    await flush(mediaDir);
-  }
-  await flush(incomingPath);
-  await rename(incomingPath, pathOfFile(mediaDir, file));
-  await flush(folder);
+  const path = pathOfFile(mediaDir, file);
+  const isNew = await mkdir(folder, { recursive: true, mode: 0o700 });
+  // Nobody knows the key yet, so the file may have its name before it is on disk.
+  await rename(incomingPath, path);
+  // Together, they share one commit of the disk's journal.
+  await Promise.all([path, folder, ...(isNew ? [mediaDir] : [])].map(flush));
 }
 
 /** A full, read-only or missing volume: the operating system's refusal, not the caller's fault. */

@@ -1,8 +1,8 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { type FileType, LIMITS } from '@callmark/contract';
 import sharp, { type Metadata } from 'sharp';
 import { Refusal } from '../../platform/refusal';
-import { limitConcurrency, limitEncoding } from './concurrency';
+import { limitEncoding } from './concurrency';
 import { withoutMetadata } from './jpeg-segments';
 import { withoutText } from './png-chunks';
 import type { IncomingFile } from './receive';
@@ -44,56 +44,47 @@ function isFinishedPhoto(image: Metadata, size: number): boolean {
   );
 }
 
-async function dropText({ path }: IncomingFile): Promise<void> {
-  await writeFile(path, withoutText(await readFile(path)));
-}
-
-/** Null when the picture needs more than that. */
-async function stripOnly({ path, size }: IncomingFile): Promise<number | null> {
-  const header = await sharp(path, { limitInputPixels: false })
+/** Rewrites the picture without metadata, and gives its new size. Null when it needs `encodeAfresh` too. */
+export async function stripImage(
+  { path }: IncomingFile,
+  type: FileType,
+  sent: Buffer,
+): Promise<number | null> {
+  const bytes = type === 'image/png' ? withoutText(sent) : sent;
+  const header = await sharp(bytes, { limitInputPixels: false })
     .metadata()
     .catch(refuseUnreadable);
   if (isTooLarge(header)) {
     throw new Refusal('image_too_large');
   }
-  const stripped = isFinishedPhoto(header, size)
-    ? withoutMetadata(await readFile(path))
+  const finished = isFinishedPhoto(header, bytes.length)
+    ? withoutMetadata(bytes)
     : null;
-  if (stripped && stripped.length < size) {
+  const stripped = finished ?? bytes;
+  if (stripped.length < sent.length) {
     await writeFile(path, stripped);
   }
-  return stripped?.length ?? null;
-}
-
-async function encodeAfresh({ path }: IncomingFile): Promise<number> {
-  // Some phones' cameras write JPEGs that decode well, but with a warning.
-  const encoded = await sharp(path, { autoOrient: true, failOn: 'error' })
-    .resize(LIMITS.photoEdgePx, LIMITS.photoEdgePx, {
-      fit: 'inside',
-      withoutEnlargement: true,
-    })
-    .jpeg({ quality: Math.round(LIMITS.photoQuality * 100), force: false })
-    .toBuffer()
-    .catch(refuseUnreadable);
-  await writeFile(path, encoded);
-  return encoded.length;
+  return finished?.length ?? null;
 }
 
 /**
  * Rewrites the picture upright, within the photo limits and without metadata,
  * and gives its new size. A PNG stays a PNG.
  */
-export async function cleanImage(
-  file: IncomingFile,
-  type: FileType,
-): Promise<number> {
-  if (type === 'image/png') {
-    await limitConcurrency(dropText, file);
-  }
-  return (
-    (await limitConcurrency(stripOnly, file)) ??
-    limitEncoding(encodeAfresh, file)
-  );
+export function encodeAfresh({ path }: IncomingFile): Promise<number> {
+  return limitEncoding(async () => {
+    // Some phones' cameras write JPEGs that decode well, but with a warning.
+    const encoded = await sharp(path, { autoOrient: true, failOn: 'error' })
+      .resize(LIMITS.photoEdgePx, LIMITS.photoEdgePx, {
+        fit: 'inside',
+        withoutEnlargement: true,
+      })
+      .jpeg({ quality: Math.round(LIMITS.photoQuality * 100), force: false })
+      .toBuffer()
+      .catch(refuseUnreadable);
+    await writeFile(path, encoded);
+    return encoded.length;
+  });
 }
 
 /** The middle of a stored picture, in its own format. */

@@ -5,20 +5,17 @@ import { Refusal } from '../../platform/refusal';
 import { isDiskFault } from './disk';
 import { sendFile } from './download';
 import { createReceiver } from './receive';
-import { keepUpload } from './upload';
+import { createUploadKeeper } from './upload';
 
 export function mediaRoutes(route: Route, context: Context): void {
   const receive = createReceiver(context.settings.MEDIA_DIR);
+  const keep = createUploadKeeper(context);
 
   route(
     endpoints.uploadMedia,
     async ({ caller, request, response }) => {
       try {
-        return await keepUpload(
-          context,
-          caller,
-          await receive(request, response),
-        );
+        return await keep(caller, await receive(request, response));
       } catch (error) {
         if (!isDiskFault(error)) {
           throw error;
