@@ -2,25 +2,22 @@ import {
   type endpoints,
   LIMITS,
   LIST_NAMES,
+  type ListName,
   type QueryOf,
   type SyncAnswer,
 } from '@callmark/contract';
-import { eq, getTableName, type SQL, sql } from 'drizzle-orm';
+import { eq, getTableName, sql } from 'drizzle-orm';
 import type { TalentCaller } from '../../platform/caller';
 import type { Database } from '../../platform/db/database';
 import { ownerOf } from '../../platform/db/scope';
 import { JsonText } from '../../platform/http/json-text';
+import { createPageReader, pageJson } from '../../platform/lists/list';
+import { MARK_COLUMNS, readSince } from '../../platform/lists/marks';
 import {
-  createPageReader,
-  pageJson,
-  type PageParts,
-} from '../../platform/lists/list';
-import {
-  MARK_COLUMNS,
-  type MarkedStatement,
-  readSince,
-} from '../../platform/lists/marks';
-import { changedTables } from '../../platform/lists/statement';
+  changedTables,
+  firstPageColumn,
+  type PageRow,
+} from '../../platform/lists/statement';
 import { agencyJson } from '../agencies/records';
 import { agencies } from '../agencies/tables';
 import { upcomingOwnShiftList } from '../shifts/records';
@@ -28,55 +25,56 @@ import { profileJson } from '../talent/records';
 import { talent } from '../talent/tables';
 import { SYNCED_LISTS } from './lists';
 
-interface Head extends Pick<SyncAnswer, 'agency' | 'profile'> {
-  /** The tables whose lists are worth reading, or null for all. */
-  changed: string[] | null;
-}
+type Head = Pick<SyncAnswer, 'agency' | 'profile' | 'asOf'>;
 
 interface Call {
   caller: TalentCaller;
   query: QueryOf<typeof endpoints.sync>;
 }
 
-function prepareHead(
-  db: Database,
-  name: string,
-  changed: SQL<Head['changed']>,
-): MarkedStatement<Head> {
-  return db
-    .select({
-      agency: agencyJson,
-      profile: profileJson,
-      changed,
-      ...MARK_COLUMNS,
-    })
-    .from(talent)
-    .innerJoin(agencies, eq(agencies.id, talent.agencyId))
-    .where(eq(talent.id, sql.placeholder('talentId')))
-    .prepare(name);
+type SyncReader = (call: Call) => Promise<JsonText<SyncAnswer>>;
+
+const HEAD = { agency: agencyJson, profile: profileJson, ...MARK_COLUMNS };
+const OWN_AGENCY = eq(agencies.id, talent.agencyId);
+const THE_CALLER = eq(talent.id, sql.placeholder('talentId'));
+const UNCHANGED: PageRow = { items: '', removed: '[]', next: null };
+
+function byList<Each>(make: (name: ListName) => Each): Record<ListName, Each> {
+  return Object.fromEntries(
+    LIST_NAMES.map(name => [name, make(name)]),
+  ) as Record<ListName, Each>;
 }
 
-export function createSyncReader(
-  db: Database,
-): (call: Call) => Promise<JsonText<SyncAnswer>> {
-  const lists = LIST_NAMES.map(name => ({
-    name,
-    table: SYNCED_LISTS[name].table,
-    read: createPageReader(db, SYNCED_LISTS[name]),
-  }));
+function answerWith(
+  { agency, profile, asOf }: Head,
+  pages: Partial<Record<ListName, PageRow>>,
+): JsonText<SyncAnswer> {
+  return JsonText.object<SyncAnswer>({
+    agency,
+    profile,
+    asOf,
+    ...byList(name => pageJson<never>({ asOf, ...(pages[name] ?? UNCHANGED) })),
+  });
+}
+
+/** Reads the first page of every list in one trip. */
+export function createFirstSyncReader(db: Database): SyncReader {
+  const statement = db
+    .select({
+      ...HEAD,
+      pages: byList(name => firstPageColumn(SYNCED_LISTS[name])),
+    })
+    .from(talent)
+    .innerJoin(agencies, OWN_AGENCY)
+    .where(THE_CALLER)
+    .prepare('sync_first');
   const readOwnShifts = createPageReader(db, upcomingOwnShiftList);
-  const firstHead = prepareHead(db, 'sync_first', sql`null`);
-  const laterHead = prepareHead(
-    db,
-    'sync_later',
-    changedTables(lists.map(list => list.table)),
-  );
 
   /** A booking may lie thousands of open shifts down the list. */
   async function withOwnShifts(
-    { caller }: Call,
-    page: PageParts,
-  ): Promise<PageParts> {
+    caller: TalentCaller,
+    page: PageRow,
+  ): Promise<PageRow> {
     if (!page.next) {
       return page;
     }
@@ -85,32 +83,50 @@ export function createSyncReader(
     return items ? { ...page, items: `${page.items},${items}` } : page;
   }
 
-  return async call => {
-    const since = call.query.updatedSince;
-    // The mark is taken before any list is read, so it holds for them all.
-    const { agency, profile, changed, asOf } = await readSince(
-      db,
-      since ? laterHead : firstHead,
-      ownerOf(call.caller),
-      since,
+  return async ({ caller, query: { limit } }) => {
+    const values = Object.assign(
+      { limit, ...ownerOf(caller) },
+      ...LIST_NAMES.map(name => SYNCED_LISTS[name].values?.(caller.agency)),
     );
-    const unchanged = { items: '', removed: '[]', next: null, asOf };
-    const pages = [];
+    const { pages, ...head } = await readSince(
+      db,
+      statement,
+      values,
+      undefined,
+    );
+    const shifts = await withOwnShifts(caller, pages.shifts);
+    return answerWith(head, { ...pages, shifts });
+  };
+}
+
+/** Asks which lists have changed since the mark, and reads only those. */
+export function createLaterSyncReader(db: Database): SyncReader {
+  const readers = byList(name => createPageReader(db, SYNCED_LISTS[name]));
+  const statement = db
+    .select({
+      ...HEAD,
+      changed: changedTables(LIST_NAMES.map(name => SYNCED_LISTS[name].table)),
+    })
+    .from(talent)
+    .innerJoin(agencies, OWN_AGENCY)
+    .where(THE_CALLER)
+    .prepare('sync_later');
+
+  return async call => {
+    // The mark is taken before any list is read, so it holds for them all.
+    const { changed, ...head } = await readSince(
+      db,
+      statement,
+      ownerOf(call.caller),
+      call.query.updatedSince,
+    );
+    const pages: Partial<Record<ListName, PageRow>> = {};
     // One after another, so that a sync holds one connection.
-    for (const { name, table, read } of lists) {
-      const isWanted = !changed || changed.includes(getTableName(table));
-      const page = isWanted ? await read(call) : unchanged;
-      const isFirstOfShifts = name === 'shifts' && !since;
-      pages.push([
-        name,
-        pageJson(isFirstOfShifts ? await withOwnShifts(call, page) : page),
-      ]);
+    for (const name of LIST_NAMES) {
+      if (changed.includes(getTableName(SYNCED_LISTS[name].table))) {
+        pages[name] = await readers[name](call);
+      }
     }
-    return JsonText.object<SyncAnswer>({
-      agency,
-      profile,
-      asOf,
-      ...Object.fromEntries(pages),
-    });
+    return answerWith(head, pages);
   };
 }

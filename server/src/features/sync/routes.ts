@@ -1,7 +1,7 @@
 import { endpoints } from '@callmark/contract';
 import type { Context } from '../../platform/context';
 import type { Route } from '../../platform/http/route';
-import { createSyncReader } from './read';
+import { createFirstSyncReader, createLaterSyncReader } from './read';
 
 /**
  * Each full sync under way has one page waiting, so this bounds their number. Later pages
@@ -13,17 +13,18 @@ export function syncRoutes(
   route: Route,
   { db, admission, pricer }: Context,
 ): void {
-  const read = createSyncReader(db);
+  const readFirst = createFirstSyncReader(db);
+  const readLater = createLaterSyncReader(db);
 
   route(
     endpoints.sync,
     async ({ caller, query }) => {
       await pricer.catchUp(caller);
       if (query.updatedSince) {
-        return read({ caller, query });
+        return readLater({ caller, query });
       }
       admission.refuseIfCrowded(caller, MAX_PAGES_WAITING);
-      return admission.syncPage(caller, () => read({ caller, query }));
+      return admission.syncPage(caller, () => readFirst({ caller, query }));
     },
     { takesOwnTurn: true },
   );

@@ -1,5 +1,6 @@
 import { toIso } from '@callmark/contract';
 import { eq, lte, max, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 import { CURRENT_TRANSACTION } from '../db/columns';
 import type { Database } from '../db/database';
 import { Refusal } from '../refusal';
@@ -125,6 +126,24 @@ function mayBeInTornRecord(wal: number, recoveredWal: number): boolean {
   );
 }
 
+type EndedRun = typeof endedRuns.$inferSelect;
+
+/** After a restart every phone asks about the same run, and the answer holds until the next. */
+const knownEnds = new LRUCache<string, EndedRun[]>({ max: 100 });
+
+async function endOf(
+  db: Database,
+  run: string,
+  now: CurrentPosition,
+): Promise<EndedRun | undefined> {
+  const key = [now.secret, now.run, run].join();
+  const rows =
+    knownEnds.get(key) ??
+    (await db.select().from(endedRuns).where(eq(endedRuns.run, run)));
+  knownEnds.set(key, rows);
+  return rows[0];
+}
+
 /**
  * Finds a position in this history, and gives the first transaction id that may have been used
  * again since. Null means that work may have been lost, and where that is certain it records
@@ -135,10 +154,10 @@ export async function locate(
   earlier: Position,
   now: CurrentPosition,
 ): Promise<{ nextXid: number } | null> {
-  const [end] =
+  const end =
     earlier.run === now.run
-      ? [{ ...now, nextXid: Infinity }]
-      : await db.select().from(endedRuns).where(eq(endedRuns.run, earlier.run));
+      ? { ...now, nextXid: Infinity }
+      : await endOf(db, earlier.run, now);
   if (end && earlier.beat <= end.beat) {
     if (end.wal === null || earlier.wal < end.wal + MIN_COMMIT_BYTES) {
       return { nextXid: Number(end.nextXid) };

@@ -14,7 +14,7 @@ import {
 import type { Context } from '../context';
 import { refuseBeyondRosters } from '../db/event-scope';
 import { createIdentify, visibleJson } from './access';
-import { GzippedJson } from './gzipped-json';
+import { GzippedJson, sendJson } from './gzipped-json';
 import { readJson } from './json-body';
 import type { JsonText } from './json-text';
 import { allowSlowBody } from './slow-bodies';
@@ -88,7 +88,7 @@ export function createRoute(router: Router, context: Context): Route {
         if (reply instanceof GzippedJson) {
           await reply.send(request, response);
         } else {
-          response.end(visibleJson(endpoint, caller, reply));
+          sendJson(request, response, visibleJson(endpoint, caller, reply));
         }
       } else if (!endpoint.produces) {
         response.status(204).end();

@@ -15,7 +15,7 @@ interface ListCall {
 /** Fits `route` as it is: `route(endpoint, createList(db, spec))`. */
 export type List<Item> = (call: ListCall) => Promise<JsonText<Page<Item>>>;
 
-export type PageParts = PageRow & { asOf: string };
+type PageParts = PageRow & { asOf: string };
 
 export function pageJson<Item>(page: PageParts): JsonText<Page<Item>> {
   return JsonText.object<Page<Item>>({

@@ -123,6 +123,40 @@ function numberedRows(spec: ListSpec<unknown>, variant: Variant): SQL {
     ${firstRows}) ${table}`;
 }
 
+/** Aggregates of `numberedRows`. */
+function pageColumns({ table, json, ascendingBy }: ListSpec<unknown>): {
+  items: SQL<string>;
+  next: SQL<string | null>;
+} {
+  const cursor = cursorOf(ascendingBy ?? table.createdAt, table.id);
+  return {
+    items: sql`coalesce(string_agg(${json}::text, ',') filter (where place <= ${LIMIT}), '')`,
+    next: sql`case when count(*) > ${LIMIT} then max(${cursor}) filter (where place = ${LIMIT}) end`,
+  };
+}
+
+/** A person's first page as one column, so that a statement can read many lists. */
+export function firstPageColumn(spec: ListSpec<unknown>): SQL<PageRow> {
+  const { items, next } = pageColumns(spec);
+  const rows = numberedRows(spec, {
+    forTalent: true,
+    forEvents: false,
+    filters: [],
+    since: false,
+    after: false,
+  });
+  return sql`(select concat(${next}, ' ', ${items}) from ${rows})`.mapWith(
+    (text: string): PageRow => {
+      const gap = text.indexOf(' ');
+      return {
+        items: text.slice(gap + 1),
+        removed: '[]',
+        next: text.slice(0, gap) || null,
+      };
+    },
+  );
+}
+
 let statementCount = 0;
 
 /** One statement reads a page and its mark, so that both see the same snapshot. */
@@ -131,17 +165,12 @@ export function prepareStatement(
   spec: ListSpec<unknown>,
   variant: Variant,
 ): MarkedStatement<PageRow> {
-  const { table, json } = spec;
-  const cursor = cursorOf(spec.ascendingBy ?? table.createdAt, table.id);
   return db
     .select({
-      items: sql<string>`coalesce(string_agg(${json}::text, ',') filter (where place <= ${LIMIT}), '')`,
-      next: sql<
-        string | null
-      >`case when count(*) > ${LIMIT} then max(${cursor}) filter (where place = ${LIMIT}) end`,
+      ...pageColumns(spec),
       removed: sql<string>`${removedIds(spec, variant)}`,
       ...MARK_COLUMNS,
     })
     .from(numberedRows(spec, variant))
-    .prepare(`list_${getTableName(table)}_${++statementCount}`);
+    .prepare(`list_${getTableName(spec.table)}_${++statementCount}`);
 }
