@@ -100,6 +100,7 @@ export async function startServer(
     overrides.console ?? serveConsole(CONSOLE_BUILD, settings);
   const http = createListener(settings, createApp(context, consolePages));
   http.keepAliveTimeout = KEEP_ALIVE_MS;
+  http.on('connection', context.admission.noteConnection);
   limitSlowBodies(http, overrides.bodyLimits ?? BODY_LIMITS);
   const drain = drainable(http);
   let realtime: Realtime | undefined;

@@ -22,7 +22,9 @@ export function createClockings({
     const afterWaiting = create(db);
     return call =>
       admission.clockings
-        .run(call.caller.agency.id, () => atOnce(call))
+        .run(call.caller.agency.id, () =>
+          admission.aheadOfFullSyncs(() => atOnce(call)),
+        )
         .catch((error: unknown) =>
           error instanceof MayWait
             ? admission.write(call.caller, () => afterWaiting(call))

@@ -15,7 +15,10 @@ export function mediaRoutes(route: Route, context: Context): void {
     endpoints.uploadMedia,
     async ({ caller, request, response }) => {
       try {
-        return await keep(caller, await receive(request, response));
+        const file = await receive(request, response);
+        return await context.admission.aheadOfFullSyncs(() =>
+          keep(caller, file),
+        );
       } catch (error) {
         if (!isDiskFault(error)) {
           throw error;

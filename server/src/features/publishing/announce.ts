@@ -5,6 +5,7 @@ import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
 import { queue, type Task } from '../../platform/jobs/queue';
 import { found } from '../../platform/refusal';
+import { mapInSlices } from '../../platform/slices';
 import { agencyRulesJson } from '../agencies/records';
 import { agencies } from '../agencies/tables';
 import { type Notice, notify } from '../notifications/notify';
@@ -21,7 +22,7 @@ import {
 const QUIET_MS = 5000;
 /** How long until the person may be told again. Zero or less means now. */
 const WAIT_MS = sql`coalesce(extract(epoch from ${TOLD_AT} + interval '1 hour' - now()) * 1000, 0)::int`;
-/** People times shifts in one step, which keeps the server answering meanwhile. */
+/** People times shifts in one step, which keeps its transaction short. */
 const PAIRS_AT_ONCE = 50_000;
 const MAX_PEOPLE_AT_ONCE = 200;
 
@@ -67,14 +68,14 @@ async function tell(
     tx,
     and(isAnyId(talent.id, talentIds), sql`${WAIT_MS} <= 0`),
   );
-  const notices = people.flatMap((person): Notice[] => {
+  const notices = await mapInSlices(people, (person): Notice | undefined => {
     const [first, ...rest] = openingsFor(person, openings, agency.timezone);
     if (!first) {
-      return [];
+      return undefined;
     }
     const shiftId = rest.length === 0 ? first.id : null;
     const details = { kind: 'new_shifts', count: 1 + rest.length } as const;
-    return [{ talentId: person.id, shiftId, recordId: null, details }];
+    return { talentId: person.id, shiftId, recordId: null, details };
   });
   await notify(tx, agency, notices);
 }

@@ -51,9 +51,12 @@ export async function startRealtime(
     });
   }
 
-  http.on('upgrade', (request, stream, head) =>
-    sockets.handleUpgrade(request, stream, head, answer),
-  );
+  http.on('upgrade', async (request, stream, head) => {
+    // Node has stopped listening for its errors, and ws has yet to start.
+    stream.on('error', () => {});
+    await context.admission.giveWay();
+    sockets.handleUpgrade(request, stream, head, answer);
+  });
 
   return {
     async close() {

@@ -14,8 +14,8 @@ import { CLOSE } from './phone-socket';
 import { createSyncQueue } from './sync-queue';
 
 const DELIVERY_BATCH = 200;
-/** With this many of the pool's connections in use, phones are told to sync more slowly. */
-const BUSY_CONNECTIONS = LISTENING_CONNECTIONS + 3;
+/** With this many of the pool's connections in use, or this many syncs in line, phones are told to sync more slowly. */
+const BUSY = { connections: LISTENING_CONNECTIONS + 3, syncs: 5 };
 
 interface SocketRegistry {
   add: (phone: Phone) => Promise<void>;
@@ -27,7 +27,7 @@ interface SocketRegistry {
 
 /** Passes signals and changes on to the phones that are connected to this process. */
 export function createSocketRegistry(context: Context): SocketRegistry {
-  const { db, pool, log } = context;
+  const { db, pool, admission, log } = context;
   const ids = sql`any(${sql.placeholder('ids')})`;
   const readSessions = db
     .select({ id: sessions.id })
@@ -47,7 +47,9 @@ export function createSocketRegistry(context: Context): SocketRegistry {
   const byTalent = groupPhonesBy('talentId');
   const { phonesOf } = byTalent;
   const syncs = createSyncQueue(
-    () => pool.totalCount - pool.idleCount >= BUSY_CONNECTIONS,
+    () =>
+      pool.totalCount - pool.idleCount >= BUSY.connections ||
+      admission.crowdSize() >= BUSY.syncs,
   );
   const watch = watchChanges(context, {
     agencyIds: byAgency.ids,

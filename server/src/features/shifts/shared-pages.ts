@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import {
   memoize,
   MINUTE_MS,
@@ -137,18 +136,14 @@ export function createSharedPages({
     const shelf = shelfOf(agencyId);
     const key = [agencyId, call.query.limit, call.query.cursor].join();
 
-    async function currentPage(): Promise<KeptPage> {
+    async function currentPage(): Promise<KeptPage['body']> {
       if (shelf.checkedAt <= arrivedAt) {
         await dropOutdated(agencyId, shelf);
       }
-      return pages.get(key) ?? build(key, call);
+      return (pages.get(key) ?? (await build(key, call))).body;
     }
 
     admission.refuseIfCrowded(call.caller, MAX_PAGES_WAITING);
-    return admission.syncPage(call.caller, async () => {
-      // Kept pages wait for nothing, so the whole queue would be sent before any other work.
-      await setImmediate();
-      return (await shelf.serially(currentPage)).body;
-    });
+    return admission.syncPage(call.caller, () => shelf.serially(currentPage));
   };
 }

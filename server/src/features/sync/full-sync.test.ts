@@ -90,6 +90,36 @@ it('never sends a shared page that a change has outdated', async ({
   expect(titlesOn(await sharedPages(talent))).toEqual(['01', 'x3', '45', '6']);
 });
 
+it('asks the database once for all the shared pages that are waiting', async ({
+  server,
+  agency,
+  talent,
+}) => {
+  const { admission, pool } = server.context;
+  const [shift] = await publishDays(agency, 1);
+  await sharedPages(talent);
+  await editShift(agency, shift, { title: 'x' });
+  let open;
+  const opened = new Promise(resolve => (open = resolve));
+  [1, 2].forEach(() => admission.syncPage({ agency }, () => opened));
+  const turns = vi.spyOn(admission, 'syncPage');
+  const queries = vi.spyOn(pool, 'query');
+  onTestFinished(() => {
+    vi.restoreAllMocks();
+  });
+
+  const crowd = Array.from({ length: 10 }, () => sharedPages(talent));
+  await expect.poll(() => turns.mock.calls.length).toBe(10);
+  open();
+
+  expect((await Promise.all(crowd)).flatMap(titlesOn)).toEqual(
+    Array(10).fill('x'),
+  );
+  expect(
+    queries.mock.calls.flatMap(([{ name }]) => name?.match(/\w+_shifts/) ?? []),
+  ).toEqual(['changed_shifts', 'list_shifts']);
+});
+
 it('turns away full syncs in a crowd, but no later page, change or other agency', async ({
   server,
   agency,

@@ -8,6 +8,7 @@ import {
 } from '@callmark/contract';
 import { eq, getTableName, sql } from 'drizzle-orm';
 import type { TalentCaller } from '../../platform/caller';
+import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/db/database';
 import { ownerOf } from '../../platform/db/scope';
 import { JsonText } from '../../platform/http/json-text';
@@ -100,7 +101,7 @@ export function createFirstSyncReader(db: Database): SyncReader {
 }
 
 /** Asks which lists have changed since the mark, and reads only those. */
-export function createLaterSyncReader(db: Database): SyncReader {
+export function createLaterSyncReader({ db, admission }: Context): SyncReader {
   const readers = byList(name => createPageReader(db, SYNCED_LISTS[name]));
   const statement = db
     .select({
@@ -124,7 +125,9 @@ export function createLaterSyncReader(db: Database): SyncReader {
     // One after another, so that a sync holds one connection.
     for (const name of LIST_NAMES) {
       if (changed.includes(getTableName(SYNCED_LISTS[name].table))) {
-        pages[name] = await readers[name](call);
+        pages[name] = await admission.changes(call.caller, () =>
+          readers[name](call),
+        );
       }
     }
     return answerWith(head, pages);

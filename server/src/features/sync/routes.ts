@@ -9,12 +9,10 @@ import { createFirstSyncReader, createLaterSyncReader } from './read';
  */
 const MAX_PAGES_WAITING = 100;
 
-export function syncRoutes(
-  route: Route,
-  { db, admission, pricer }: Context,
-): void {
+export function syncRoutes(route: Route, context: Context): void {
+  const { db, admission, pricer } = context;
   const readFirst = createFirstSyncReader(db);
-  const readLater = createLaterSyncReader(db);
+  const readLater = createLaterSyncReader(context);
 
   route(
     endpoints.sync,
@@ -26,6 +24,6 @@ export function syncRoutes(
       admission.refuseIfCrowded(caller, MAX_PAGES_WAITING);
       return admission.syncPage(caller, () => readFirst({ caller, query }));
     },
-    { takesOwnTurn: true },
+    { takesOwnTurn: true, comesInCrowds: true },
   );
 }

@@ -9,6 +9,8 @@ export interface FairQueue {
   waiting: (key: string) => number;
   /** How many keys have work running or waiting. */
   busyKeys: () => number;
+  /** How many tasks are running or waiting. */
+  size: () => number;
 }
 
 interface Line {
@@ -86,5 +88,10 @@ export function createFairQueue(limits: {
     },
     waiting: key => lines.get(key)?.waiting.size ?? 0,
     busyKeys: () => lines.size,
+    size: () =>
+      [...lines.values()].reduce(
+        (sum, line) => sum + line.waiting.size,
+        running,
+      ),
   };
 }

@@ -43,6 +43,8 @@ type Reply<E extends Endpoint> =
 interface RouteOptions {
   /** The handler asks `admission` itself, for those parts of its work that need a turn. */
   takesOwnTurn?: true;
+  /** Every phone may make this call at once, so even the check of its token gives way to other calls. */
+  comesInCrowds?: true;
 }
 
 export type Route = <E extends Endpoint>(
@@ -55,10 +57,13 @@ export type Route = <E extends Endpoint>(
 export function createRoute(router: Router, context: Context): Route {
   const identify = createIdentify(context);
 
-  return (endpoint, handle, { takesOwnTurn } = {}) => {
+  return (endpoint, handle, { takesOwnTurn, comesInCrowds } = {}) => {
     const method = endpoint.method.toLowerCase() as Lowercase<Method>;
     const validate = createValidator(endpoint);
     router[method](endpoint.path, async (request, response) => {
+      if (comesInCrowds) {
+        await context.admission.giveWay();
+      }
       const caller = await identify(endpoint, request);
       if (hasJsonBody(endpoint)) {
         await readJson(request, response, caller);
