@@ -75,8 +75,12 @@ function atTheVenue(shift: Shift) {
   };
 }
 
-export function actAsTalent(url: string, session: Session) {
-  const client = createClient(url, session.accessToken);
+export function actAsTalent(
+  url: string,
+  session: Session,
+  headers?: Record<string, string>,
+) {
+  const client = createClient(url, session.accessToken, { headers });
   const { call } = client;
   const upload = async (bytes?: Uint8Array) =>
     call(endpoints.uploadMedia, { body: fileForm(bytes ?? (await jpeg())) });

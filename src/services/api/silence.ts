@@ -4,7 +4,7 @@ import type { AppStore } from '../../redux/store/store';
 import { type Clock, createTimer } from '../clock';
 import { watch } from '../watch';
 
-const TIMEOUT_MS = 15_000;
+export const TIMEOUT_MS = 15_000;
 /** A file may take as long as it needs, so long as it keeps moving. */
 const FILE_STALL_MS = 2 * MINUTE_MS;
 const PROBE_AFTER_MS = 4000;
