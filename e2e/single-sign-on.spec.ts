@@ -14,7 +14,7 @@ import { expectAccessible } from './support/looks';
 const test = base.extend({
   async agency({ agency, server }, provide) {
     const provider = await startLocalProvider(server.url);
-    await setSsoProvider(server.context.db, agency.id, provider);
+    await setSsoProvider(server.context, agency.id, provider);
     await agency.call(agencyEndpoints.addTalent, {
       body: detailsOf(LINKED_PERSON),
     });

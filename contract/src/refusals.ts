@@ -51,6 +51,7 @@ const CODE_BY_DETAIL = {
   totp_required: 'bad_credentials',
   bad_totp: 'bad_credentials',
   authenticator_required: 'forbidden',
+  authenticator_unreadable: 'wrong_state',
   authenticator_exists: 'wrong_state',
   authenticator_not_started: 'wrong_state',
   wrong_origin: 'forbidden',

@@ -50,7 +50,7 @@ async function main(): Promise<void> {
     settings.server.PUBLIC_URL,
     ports.signIn,
   );
-  await setSsoProvider(context.db, sample.agencyId, provider);
+  await setSsoProvider(context, sample.agencyId, provider);
 
   const preview = await createServer({
     ...previewConfig(ports.preview, { context, mailbox, sample }),

@@ -43,7 +43,7 @@ export const test = base.extend<Fixtures, { environment: Environment }>({
   talent: async ({ agency }, provide) => provide(await agency.addTalent()),
   provider: async ({ server, agency }, provide) => {
     const provider = await startLocalProvider(server.url);
-    await setSsoProvider(server.context.db, agency.id, provider);
+    await setSsoProvider(server.context, agency.id, provider);
     await provide(provider);
     await provider.close();
   },

@@ -31,6 +31,7 @@ import { createListener } from './platform/http/tls';
 import { type Jobs, startJobs } from './platform/jobs/runner';
 import { createMailer, type Mailer } from './platform/mailer';
 import type { Settings } from './platform/settings';
+import { prepareSecrets } from './stored-secrets';
 
 /** A proxy must be the one to hang up an idle connection, and most do after 60 s. */
 const KEEP_ALIVE_MS = 75_000;
@@ -110,6 +111,7 @@ export async function startServer(
     const untimed = connect(settings.DATABASE_URL).pool;
     await migrate(untimed).finally(() => untimed.end());
     await notePosition(context);
+    await prepareSecrets(context);
     // A migration may leave timesheets for the server to price.
     await catchUpTimesheets(db);
     realtime = await startRealtime(http, context);

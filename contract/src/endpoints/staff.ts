@@ -25,6 +25,7 @@ export const staffEndpoints = {
       'unauthenticated',
       'forbidden',
       'choose_agency',
+      'wrong_state',
       'too_many',
     ],
   }),
@@ -39,7 +40,7 @@ export const staffEndpoints = {
     body: staffPasswordByCodeSchema,
     response: staffAccountSchema,
     description: SETS_COOKIE,
-    refusals: ['bad_credentials', 'forbidden', 'too_many'],
+    refusals: ['bad_credentials', 'forbidden', 'wrong_state', 'too_many'],
   }),
   logout: publicEndpoint('POST', '/staff/logout', {
     summary: 'Sign out of the console',

@@ -69,6 +69,8 @@ const refusals: Record<Cause, string> = {
     'That code is wrong or has been used. Enter the next one from your authenticator app.',
   authenticator_required:
     'Your agency requires an authenticator app. Add one to go on.',
+  authenticator_unreadable:
+    'The server has lost the key to your authenticator. Ask whoever runs it to restore the key, or to invite you again.',
   authenticator_exists:
     'You already have an authenticator. Remove it to add another.',
   authenticator_not_started: 'Start adding the authenticator again.',

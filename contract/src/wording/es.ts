@@ -72,6 +72,8 @@ export const es: Wording = {
       'El código es incorrecto o ya se ha usado. Escribe el siguiente de tu aplicación de autenticación.',
     authenticator_required:
       'Tu agencia exige una aplicación de autenticación. Añade una para continuar.',
+    authenticator_unreadable:
+      'El servidor ha perdido la clave de tu aplicación de autenticación. Pide a quien lo administra que la restaure o que vuelva a invitarte.',
     authenticator_exists:
       'Ya tienes una aplicación de autenticación. Quítala para añadir otra.',
     authenticator_not_started:

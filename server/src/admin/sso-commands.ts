@@ -39,13 +39,16 @@ export function addSsoCommands(program: Command): void {
       false,
     )
     .action((options: ProviderOptions) =>
-      run(async (db, { PUBLIC_URL }) => {
+      run(async (db, settings) => {
         const { id } = await namedAgency(db, options);
         const clientSecret = await readSecret();
-        await setSsoProvider(db, id, { ...options, clientSecret });
+        await setSsoProvider({ db, settings }, id, {
+          ...options,
+          clientSecret,
+        });
         return {
           ssoIssuer: options.issuer,
-          redirectUri: PUBLIC_URL + endpoints.ssoCallback.path,
+          redirectUri: settings.PUBLIC_URL + endpoints.ssoCallback.path,
         };
       }),
     );

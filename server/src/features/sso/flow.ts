@@ -67,7 +67,7 @@ export async function beginSignIn(
   );
   const wayBack = { appRedirectUri: query.redirect_uri, appState: query.state };
   try {
-    const provider = await providerOf(db, { slug: query.agency });
+    const provider = await providerOf(context, { slug: query.agency });
     if (!provider) {
       return backToApp(wayBack, { error: 'sso_not_set_up' });
     }
@@ -143,7 +143,7 @@ export async function finishSignIn(
     throw new Refusal('sso_failed');
   }
   try {
-    const provider = await providerOf(db, { id: attempt.agencyId });
+    const provider = await providerOf(context, { id: attempt.agencyId });
     if (!provider || attempt.expired) {
       return backToApp(attempt, { error: 'sso_failed' });
     }

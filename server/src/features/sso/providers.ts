@@ -1,11 +1,17 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import {
   allowInsecureRequests,
   type Configuration,
   discovery,
 } from 'openid-client';
+import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/db/database';
-import { isLoopback, SettingsError } from '../../platform/settings';
+import { decrypt, encrypt } from '../../platform/encryption';
+import {
+  isLoopback,
+  type Settings,
+  SettingsError,
+} from '../../platform/settings';
 import { agencies } from '../agencies/tables';
 import { ssoIdentities, ssoProviders } from './tables';
 
@@ -39,7 +45,7 @@ export async function discover(provider: SsoProvider): Promise<Configuration> {
 }
 
 export async function providerOf(
-  db: Database,
+  { db, settings }: Context,
   agency: { id: string } | { slug: string },
 ): Promise<typeof ssoProviders.$inferSelect | undefined> {
   const [row] = await db
@@ -51,12 +57,20 @@ export async function providerOf(
         ? eq(agencies.id, agency.id)
         : eq(agencies.slug, agency.slug),
     );
-  return row?.provider;
+  return (
+    row && {
+      ...row.provider,
+      clientSecret: await decrypt(
+        settings.MEDIA_DIR,
+        row.provider.clientSecret,
+      ),
+    }
+  );
 }
 
 /** Stores a provider once it has answered as one. */
 export async function setSsoProvider(
-  db: Database,
+  { db, settings }: { db: Database; settings: Pick<Settings, 'MEDIA_DIR'> },
   agencyId: string,
   { issuer, clientId, clientSecret, trustEmails = false }: SsoProvider,
 ): Promise<void> {
@@ -65,15 +79,26 @@ export async function setSsoProvider(
       `--trust-emails: Anybody can sign in through ${issuer}. Give the issuer of the agency's own directory.`,
     );
   }
-  const provider = { issuer, clientId, clientSecret, trustEmails };
-  await discover(provider).catch((error: Error) => {
+  await discover({ issuer, clientId, clientSecret }).catch((error: Error) => {
     throw new SettingsError(
       `${issuer} is not the https address of an OpenID provider (${error.message})`,
     );
   });
+  const encrypted = await encrypt(settings.MEDIA_DIR, clientSecret).catch(
+    (error: Error) => {
+      throw new SettingsError(
+        `MEDIA_DIR: holds the key to this secret, so run this as the server's user (${error.message})`,
+      );
+    },
+  );
+  const provider = { issuer, clientId, clientSecret: encrypted, trustEmails };
+  const isSameClient = and(
+    eq(ssoProviders.agencyId, agencyId),
+    eq(ssoProviders.clientId, clientId),
+  );
   await db.transaction(async tx => {
     // Entra gives a person another subject for each client, so everyone is matched by email again.
-    if ((await providerOf(tx, { id: agencyId }))?.clientId !== clientId) {
+    if (!(await tx.$count(ssoProviders, isSameClient))) {
       await tx
         .delete(ssoIdentities)
         .where(eq(ssoIdentities.agencyId, agencyId));

@@ -1,6 +1,11 @@
 import { hash, randomBytes } from 'node:crypto';
-import { agencyEndpoints, endpoints, SSO_CLIENT } from '@callmark/contract';
-import { sql } from 'drizzle-orm';
+import {
+  agencyEndpoints,
+  DAY_MS,
+  endpoints,
+  SSO_CLIENT,
+} from '@callmark/contract';
+import { eq, sql } from 'drizzle-orm';
 import { describe, expect, vi } from 'vitest';
 import { followSignIn } from '../../../../dev/sign-in/follow';
 import {
@@ -9,10 +14,15 @@ import {
   UNLINKED_PERSON,
 } from '../../../../dev/sign-in/people';
 import { startLocalProvider } from '../../../../dev/sign-in/provider';
+import { dumpDatabase } from '../../../test/dump';
 import { it as withServer } from '../../../test/fixtures';
+import { startTestServer } from '../../../test/harness';
+import { loseKeys } from '../../../test/keys';
 import { causeOrOk, outcomeOf } from '../../../test/outcomes';
+import { ensureKey } from '../../platform/encryption';
+import { sweepUploads } from '../media/removal';
 import { removeSsoProvider, setSsoProvider } from './providers';
-import { ssoGrants } from './tables';
+import { ssoGrants, ssoProviders } from './tables';
 
 const NOT_INVITED = { agency: null, profile: null };
 const STATE = 'from the app & back';
@@ -21,7 +31,7 @@ const VERIFIER = randomBytes(32).toString('base64url');
 const it = withServer.extend({
   async provider({ server, agency }, provide) {
     const provider = await startLocalProvider(server.url);
-    await setSsoProvider(server.context.db, agency.id, provider);
+    await setSsoProvider(server.context, agency.id, provider);
     await provide(provider);
     await provider.close();
   },
@@ -112,7 +122,7 @@ it('matches by email again under a new provider', async ({
   onTestFinished(successor.close);
   successor.people[0] = { ...LINKED_PERSON, subject: 'renumbered' };
   successor.people[1] = { ...UNLINKED_PERSON, subject: LINKED_PERSON.subject };
-  await setSsoProvider(server.context.db, agency.id, successor);
+  await setSsoProvider(server.context, agency.id, successor);
   expect(await signIn(agency, successor.people[1])).toEqual(NOT_INVITED);
   expect((await signIn(agency, successor.people[0])).profile.id).toBe(
     invited.id,
@@ -210,7 +220,7 @@ it('tells the app when the provider refuses or is down', async ({
   agency,
 }) => {
   const provider = await startLocalProvider(server.url);
-  await setSsoProvider(server.context.db, agency.id, provider);
+  await setSsoProvider(server.context, agency.id, provider);
   const failed = { error: 'sso_failed', state: STATE };
   expect(await browse(agency, { ...LINKED_PERSON, subject: '' })).toEqual(
     failed,
@@ -219,7 +229,7 @@ it('tells the app when the provider refuses or is down', async ({
   await provider.close();
   expect(await browse(agency)).toEqual(failed);
   await expect(
-    setSsoProvider(server.context.db, agency.id, provider),
+    setSsoProvider(server.context, agency.id, provider),
   ).rejects.toThrow('is not the https address of an OpenID provider');
 });
 
@@ -275,7 +285,7 @@ describe('providers shaped as their makers document them', () => {
       const warn = vi.spyOn(server.context.log, 'warn');
       onTestFinished(() => warn.mockRestore());
       shaped.claims = claims;
-      await setSsoProvider(server.context.db, agency.id, {
+      await setSsoProvider(server.context, agency.id, {
         ...shaped.provider,
         trustEmails,
       });
@@ -304,16 +314,19 @@ describe('providers shaped as their makers document them', () => {
     provider,
     invited,
   }) => {
-    const { db } = server.context;
+    const { context } = server;
     await signIn(agency);
     provider.people[0] = { ...LINKED_PERSON, subject: 'pairwise' };
-    await setSsoProvider(db, agency.id, provider);
+    await setSsoProvider(context, agency.id, provider);
     expect(await causeOrOk(signIn(agency, provider.people[0]))).toBe(
       'sso_other_account',
     );
 
-    await setSsoProvider(db, agency.id, { ...provider, clientId: 'earlier' });
-    await setSsoProvider(db, agency.id, provider);
+    await setSsoProvider(context, agency.id, {
+      ...provider,
+      clientId: 'earlier',
+    });
+    await setSsoProvider(context, agency.id, provider);
     expect((await signIn(agency, provider.people[0])).profile.id).toBe(
       invited.id,
     );
@@ -326,11 +339,67 @@ describe('providers shaped as their makers document them', () => {
   }) => {
     const issuer = `${provider.issuer}/common/v2.0`;
     await expect(
-      setSsoProvider(server.context.db, agency.id, {
+      setSsoProvider(server.context, agency.id, {
         ...provider,
         issuer,
         trustEmails: true,
       }),
     ).rejects.toThrow('Anybody can sign in');
+  });
+});
+
+describe('the client secret', () => {
+  const dumpOf = async server => JSON.stringify(await dumpDatabase(server));
+
+  it('is in no dump, and its key is neither served nor swept', async ({
+    server,
+    agency,
+    provider,
+    invited,
+  }) => {
+    const { db, settings } = server.context;
+    const params = { key: await ensureKey(settings.MEDIA_DIR) };
+    await sweepUploads(db, settings.MEDIA_DIR, Date.now() + 400 * DAY_MS);
+
+    expect(await dumpOf(server)).not.toContain(provider.clientSecret);
+    expect(
+      (await agency.send(agencyEndpoints.getMedia, { params })).status,
+    ).toBe(404);
+    expect((await signIn(agency)).profile.id).toBe(invited.id);
+  });
+
+  it('is encrypted where the first release stored it, by processes that start together', async ({
+    server,
+    agency,
+    provider,
+    invited,
+  }) => {
+    await server.context.db
+      .update(ssoProviders)
+      .set({ clientSecret: provider.clientSecret })
+      .where(eq(ssoProviders.agencyId, agency.id));
+    expect(await dumpOf(server)).toContain(provider.clientSecret);
+
+    const started = await Promise.all(
+      [1, 2].map(() => startTestServer({ env: server.shared })),
+    );
+    await Promise.all(started.map(each => each.close()));
+
+    expect(await dumpOf(server)).not.toContain(provider.clientSecret);
+    expect((await signIn(agency)).profile.id).toBe(invited.id);
+  });
+
+  it('can be set again when its key is lost', async ({
+    onTestFinished,
+    server,
+    agency,
+    provider,
+    invited,
+  }) => {
+    onTestFinished(await loseKeys(server.shared.MEDIA_DIR));
+    expect(await browse(agency)).toMatchObject({ error: 'sso_failed' });
+
+    await setSsoProvider(server.context, agency.id, provider);
+    expect((await signIn(agency)).profile.id).toBe(invited.id);
   });
 });

@@ -35,7 +35,8 @@ export function staffAccountRoutes(route: Route, context: Context): void {
   const cookie = createStaffCookie(settings);
   const accounts: Accounts<StaffSession> = {
     kind: 'staff',
-    checkSecondFactor: (id, totp) => checkAuthenticator(db, limits, id, totp),
+    checkSecondFactor: (id, totp) =>
+      checkAuthenticator(context, limits, id, totp),
     startSession: startStaffSession,
     endSessions: endStaffSessionsOf,
     answerClosed() {
@@ -82,10 +83,10 @@ export function staffAccountRoutes(route: Route, context: Context): void {
   });
 
   route(staffEndpoints.startAuthenticator, ({ caller }) =>
-    startAuthenticator(db, caller),
+    startAuthenticator(context, caller),
   );
   route(staffEndpoints.confirmAuthenticator, ({ caller, body }) =>
-    confirmAuthenticator(db, caller, body.totp),
+    confirmAuthenticator(context, caller, body.totp),
   );
   route(staffEndpoints.removeAuthenticator, async ({ caller, body }) => {
     await requirePassword(db, limits, 'staff', caller.staffId, [body.password]);

@@ -4,8 +4,10 @@ import { eq, sql } from 'drizzle-orm';
 import { describe, expect, onTestFinished } from 'vitest';
 import { unique } from '../../../test/actors';
 import { createClient } from '../../../test/client';
+import { dumpDatabase } from '../../../test/dump';
 import { it } from '../../../test/fixtures';
 import { freePort, startTestServer } from '../../../test/harness';
+import { loseKeys } from '../../../test/keys';
 import { causeOrOk, outcomeOf, race } from '../../../test/outcomes';
 import { interleave } from '../../../test/races';
 import {
@@ -284,6 +286,25 @@ describe('an authenticator', () => {
       ok: 1,
       bad_credentials: 3,
     });
+  });
+
+  it('is in no dump, and lets nobody past when its key is lost, until they are invited again', async ({
+    server,
+    agency,
+  }) => {
+    const member = await signInStaff(agency, 'payroll');
+    const { secret, next } = await addAuthenticator(member);
+    expect(JSON.stringify(await dumpDatabase(server))).not.toContain(secret);
+
+    onTestFinished(await loseKeys(server.shared.MEDIA_DIR));
+    expect(
+      await causeOrOk(login(server, { ...member.login, totp: next })),
+    ).toBe('authenticator_unreadable');
+    const { inviteCode: code } = await act(agency, 'inviteStaff', member);
+    const { staff } = await server.guest.call(staffEndpoints.setPassword, {
+      body: { email: member.login.email, code, password: NEW_PASSWORD },
+    });
+    expect(staff.hasAuthenticator).toBe(false);
   });
 
   it('guards a password reset, which does not clear its count of wrong codes', async ({

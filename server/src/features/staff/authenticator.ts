@@ -2,7 +2,9 @@ import type { ReplyOf, StaffAccount, staffEndpoints } from '@callmark/contract';
 import { and, eq, lt, sql } from 'drizzle-orm';
 import { Secret, TOTP } from 'otpauth';
 import type { StaffCaller } from '../../platform/caller';
+import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/db/database';
+import { decrypt, encrypt } from '../../platform/encryption';
 import { Refusal, refuseIf } from '../../platform/refusal';
 import type { RateLimits } from '../accounts/rate-limits';
 import { audit } from '../audit/audit';
@@ -18,7 +20,17 @@ function stepOf(secret: string, token: string): number | null {
   return offset === null ? null : totp.counter({ timestamp }) + offset;
 }
 
-async function secretOf(
+function decryptOrRefuse(
+  { settings, log }: Context,
+  stored: string,
+): Promise<string> {
+  return decrypt(settings.MEDIA_DIR, stored).catch((err: unknown) => {
+    log.error({ err }, 'an authenticator could not be checked');
+    throw new Refusal('authenticator_unreadable');
+  });
+}
+
+async function storedSecretOf(
   db: Database,
   staffId: string,
 ): Promise<string | undefined> {
@@ -31,15 +43,17 @@ async function secretOf(
 
 /** Refuses someone who has an authenticator, unless they give a code of its that has not been used. */
 export async function checkAuthenticator(
-  db: Database,
+  context: Context,
   limits: RateLimits,
   staffId: string,
   code: string | undefined,
 ): Promise<void> {
-  const secret = await secretOf(db, staffId);
-  if (!secret) {
+  const { db } = context;
+  const stored = await storedSecretOf(db, staffId);
+  if (!stored) {
     return;
   }
+  const secret = await decryptOrRefuse(context, stored);
   if (!code) {
     throw new Refusal('totp_required');
   }
@@ -63,22 +77,24 @@ export async function checkAuthenticator(
 }
 
 export async function startAuthenticator(
-  db: Database,
+  context: Context,
   { staffId, sessionId }: StaffCaller,
 ): Promise<ReplyOf<typeof staffEndpoints.startAuthenticator>> {
+  const { db, settings } = context;
   const { staff, agency } = await readStaffAccount(db, staffId);
   refuseIf(staff.hasAuthenticator ? 'authenticator_exists' : null);
+  const fresh = await encrypt(settings.MEDIA_DIR, new Secret().base32);
   const [session] = await db
     .update(staffSessions)
     .set({
-      authenticatorSecret: sql`coalesce(${staffSessions.authenticatorSecret}, ${new Secret().base32})`,
+      authenticatorSecret: sql`coalesce(${staffSessions.authenticatorSecret}, ${fresh})`,
     })
     .where(eq(staffSessions.id, sessionId))
     .returning();
-  const secret = session?.authenticatorSecret;
-  if (!secret) {
+  if (!session?.authenticatorSecret) {
     throw new Refusal('unauthenticated');
   }
+  const secret = await decryptOrRefuse(context, session.authenticatorSecret);
   // An app replaces an entry of the same name, and one email may work for several agencies.
   const label = `${staff.email} (${agency.slug})`;
   return {
@@ -88,12 +104,12 @@ export async function startAuthenticator(
 }
 
 export function confirmAuthenticator(
-  db: Database,
+  context: Context,
   caller: StaffCaller,
   code: string,
 ): Promise<StaffAccount> {
   const { staffId, sessionId } = caller;
-  return db.transaction(async tx => {
+  return context.db.transaction(async tx => {
     await updateStaff(tx, staffId);
     const [session] = await tx
       .select()
@@ -105,12 +121,12 @@ export function confirmAuthenticator(
         session ? 'authenticator_not_started' : 'unauthenticated',
       );
     }
-    const lastStep = stepOf(secret, code);
+    const lastStep = stepOf(await decryptOrRefuse(context, secret), code);
     if (lastStep === null) {
       throw new Refusal('invalid', { faults: { totp: 'wrong_totp' } });
     }
     // A repeat after a lost reply finds it there already.
-    if (!(await secretOf(tx, staffId))) {
+    if (!(await storedSecretOf(tx, staffId))) {
       await tx
         .insert(staffAuthenticators)
         .values({ staffId, secret, lastStep });

@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
-import { readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { unwrapped } from '../db/errors';
+import { replaceFile } from '../files';
 import type { Task } from '../jobs/queue';
 import { found } from '../refusal';
 import { hashSecret } from '../secrets';
@@ -49,16 +49,6 @@ export async function checkForRestore(context: Context): Promise<void> {
   const now = await readPosition(db);
   if (noted && now.secret === before.secret) {
     await locate(db, noted, now);
-  }
-}
-
-async function replaceFile(path: string, text: string): Promise<void> {
-  const draft = `${path}.${randomUUID()}`;
-  try {
-    await writeFile(draft, text, { flush: true });
-    await rename(draft, path);
-  } finally {
-    await rm(draft, { force: true });
   }
 }
 
