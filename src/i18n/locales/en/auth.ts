@@ -41,7 +41,7 @@ export const auth = {
     allSent: 'Nothing on this phone was waiting to be sent.',
     unsent_one: '{{count}} item was not sent',
     unsent_other: '{{count}} items were not sent',
-    keep: 'Save a copy, with its times, amounts and photos, and give it to your agency. If they take you on again, this phone sends it when you sign in.',
+    keep: 'Save a copy, with its times, amounts and photos, and give it to your agency. If they take you on again, sign in on this phone to send it.',
     saved: 'Your copy has been saved.',
     pageTitle: 'Work not sent to {{agency}}',
     zone: 'Times are in the {{zone}} time zone.',

@@ -41,7 +41,7 @@ export const auth = {
     allSent: 'No quedaba nada por enviar en este teléfono.',
     unsent_one: '{{count}} envío se quedó sin hacer',
     unsent_other: '{{count}} envíos se quedaron sin hacer',
-    keep: 'Guarda una copia, con sus horas, importes y fotos, y dásela a tu agencia. Si vuelve a darte de alta, este teléfono lo enviará cuando entres.',
+    keep: 'Guarda una copia, con sus horas, importes y fotos, y dásela a tu agencia. Si vuelve a darte de alta, entra desde este teléfono para enviarlo.',
     saved: 'Tu copia se ha guardado.',
     pageTitle: 'Trabajo no enviado a {{agency}}',
     zone: 'Las horas son de la zona {{zone}}.',
