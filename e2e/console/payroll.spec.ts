@@ -51,6 +51,26 @@ test('previews and runs pay for 2,000 people, downloads a package’s file and m
   ]);
 });
 
+test('searches, sorts and exports all who would be paid, beyond the first that came', async ({
+  page,
+  server,
+  agency,
+  signIn,
+}) => {
+  await signIn('payroll');
+  await addClockedCrew(server, agency, 120);
+  const firstRow = page.getByRole('row').nth(1);
+  await page.goto('payroll');
+  await expect(page.getByText('First 50 rows')).toBeVisible();
+  const { bytes } = await downloadBy(button(page, 'Export'));
+  expect(await readSheet(bytes)).toHaveLength(121);
+  await page.getByRole('searchbox').fill('0119');
+  await expect(firstRow).toContainText('Crew 0119');
+
+  await page.goto('payroll?sort=-name');
+  await expect(firstRow).toContainText('Crew 0120');
+});
+
 test('pays only what was seen, through a stale preview, a lost reply and a second clerk', async ({
   page,
   server,
@@ -230,7 +250,7 @@ test('takes a payroll clerk through a week', async ({
     await tab(page, 'Hours and cost').click();
     await page.getByText('Client', { exact: true }).click();
     await expect(
-      page.getByRole('application', { name: 'Hours and cost by client' }),
+      page.getByRole('img', { name: 'Hours and cost by client' }),
     ).toBeVisible();
     const { bytes } = await downloadBy(button(page, 'Export'));
     expect(await readSheet(bytes)).toEqual([

@@ -296,14 +296,16 @@ test("reads typed times on the agency's clocks, across its clock changes and the
 
   // Los Angeles, where the browser is, skips 02:30 on this night.
   await publish('2150-03-08', '0230', '0600');
-  await expect(page.getByText('Sun 8 Mar, 02:30–06:00')).toBeVisible();
+  await expect(page.getByText('Sun 8 Mar 2150, 02:30–06:00')).toBeVisible();
 
   await publish('2150-03-28', '2200', '0130');
   await expect(page.getByText('this time does not exist')).toBeVisible();
   await field(page, 'End').fill('0600');
   await expect(page.getByText('Lasts 7 h')).toBeVisible();
   await button(page, 'Publish shift').click();
-  await expect(page.getByText('Sat 28 Mar, 22:00–06:00 (+1)')).toBeVisible();
+  await expect(
+    page.getByText('Sat 28 Mar 2150, 22:00–06:00 (+1)'),
+  ).toBeVisible();
 
   await choose(page, 'Copy or repeat');
   await button(page, 'Publish 1 shift').click();

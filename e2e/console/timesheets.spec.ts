@@ -44,7 +44,7 @@ test('approves 35 flagged timesheets in 3 clicks, and explains any that it leave
   await expect(
     page.getByRole('dialog', { name: '1 was left out' }),
   ).toContainText(
-    /Set its times\.Maya Okafor · Gallery opening · Mon 14 Jun · No check-in/,
+    /Set its times\.Maya Okafor · Gallery opening · Mon 14 Jun 2021 · No check-in/,
   );
 });
 

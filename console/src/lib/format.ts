@@ -23,6 +23,10 @@ export interface AgencyFormat extends Format {
   hours: (hours: string) => string;
   /** 500 m, 1.2 km */
   distance: (metres: number) => string;
+  /** 14 Jun, whatever the year. */
+  dayAndMonth: (day: Day) => string;
+  /** 1 Mar – 7 Mar 2027 */
+  period: (first: Day, last: Day) => string;
   /** Mon 14 Jun, 18:00 */
   dateTime: (moment: Moment, style?: DayStyle) => string;
   /** 5 minutes ago, in 3 days */
@@ -38,7 +42,9 @@ function createAgencyFormat(
   ownCurrency: string,
 ): AgencyFormat {
   const { locale } = WORDING[language];
-  const format = createFormat(language, zone);
+  const format = createFormat(language, zone, { namesOtherYears: true });
+  const dayAndMonth = (day: Day): string =>
+    createFormat(language, zone).day(day, 'bare');
   const number = (value: string | number): string =>
     format.number(String(value));
   const relative = new Intl.RelativeTimeFormat(locale);
@@ -54,6 +60,14 @@ function createAgencyFormat(
       Math.round(metres) < 1000
         ? `${Math.round(metres)}\u00a0m`
         : `${number(Math.round(metres / 100) / 10)}\u00a0km`,
+    dayAndMonth,
+    period(first, last) {
+      const end = format.day(last, 'dated');
+      const start = first.startsWith(last.slice(0, 4))
+        ? dayAndMonth(first)
+        : format.day(first, 'dated');
+      return first === last ? end : `${start} – ${end}`;
+    },
     dateTime: (moment, style) =>
       `${format.date(moment, style)}, ${format.time(moment)}`,
     relative(moment, now = Date.now()) {

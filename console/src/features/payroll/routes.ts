@@ -1,5 +1,6 @@
 import { createRoute, lazyRouteComponent } from '@tanstack/react-router';
 import { frameRoute, onIntent } from '../../lib/routes';
+import { prefetchCosts } from './costs/query';
 import {
   costFilters,
   expenseFilters,
@@ -123,6 +124,7 @@ export const payrollRoutes = [
     staticData,
     path: 'payroll/costs',
     validateSearch: costFilters,
+    loader: onIntent(costFilters, prefetchCosts),
     component: lazyRouteComponent(
       () => import('./costs/CostsPage'),
       'CostsPage',

@@ -5,8 +5,7 @@ import {
   daysBetween,
   sumDecimals,
 } from '@callmark/contract';
-import { Group, SegmentedControl, Skeleton, Text } from '@mantine/core';
-import { useDeferredValue } from 'react';
+import { Group, SegmentedControl, Text } from '@mantine/core';
 import { Card } from '../../../components/layout/Card';
 import { useFilters } from '../../../lib/filters';
 import { useFormat } from '../../../lib/format';
@@ -43,8 +42,6 @@ export function CostSummary({ by, rows }: CostSummaryProps): React.JSX.Element {
   const words = usePayrollT();
   const format = useFormat();
   const [{ measure = 'total' }, setFilters] = useFilters(costFilters);
-  // The chart takes longer to draw than all the figures, which are painted first.
-  const isPainted = useDeferredValue(true, false);
   const sumOf = (
     name: 'total' | 'wages' | 'expenses' | 'held' | 'hours',
   ): string => sumDecimals(rows.map(row => row[name]));
@@ -55,9 +52,8 @@ export function CostSummary({ by, rows }: CostSummaryProps): React.JSX.Element {
         .slice(0, MOST_RANKED)
     : everyWeekOf(rows).map(week => ({
         ...week,
-        label: format.day(week.key, 'bare'),
+        label: format.dayAndMonth(week.key),
       }));
-  const height = isRanking ? 80 + 30 * bars.length : 260;
 
   return (
     <Card>
@@ -82,17 +78,12 @@ export function CostSummary({ by, rows }: CostSummaryProps): React.JSX.Element {
           onChange={value => setFilters({ measure: value })}
         />
       </Group>
-      {isPainted ? (
-        <CostChart
-          title={t(`title.${by}`)}
-          bars={bars}
-          measure={measure}
-          isRanking={isRanking}
-          height={height}
-        />
-      ) : (
-        <Skeleton h={height} aria-busy />
-      )}
+      <CostChart
+        title={t(`title.${by}`)}
+        bars={bars}
+        measure={measure}
+        isRanking={isRanking}
+      />
       <Text size="xs" c="dimmed">
         {bars.length < rows.length && t('largest', { count: bars.length })}{' '}
         {t('counts')}

@@ -3,7 +3,6 @@ import { SegmentedControl } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { useNavigate } from '@tanstack/react-router';
 import { ChartColumn } from 'lucide-react';
-import { api, queryOptions } from '../../../api';
 import { TwoLines } from '../../../components/display/TwoLines';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { DayRangeFilter } from '../../../components/inputs/DayRangeFilter';
@@ -15,21 +14,18 @@ import { listOf } from '../../../lib/list';
 import { costFilters } from '../filters';
 import { useT as usePayrollT } from '../locale';
 import { PayrollPage } from '../PayrollPage';
-import { wordPeriod } from '../period/periods';
 import { useUsualPeriod } from '../period/usual-period';
 import { CostSummary } from './CostSummary';
 import { useT } from './locale';
+import { costsQuery, reportOf } from './query';
 
 type Row = CostRow & { label: string };
-
-const USUAL_WEEKS = 12;
 
 function useColumns(by: (typeof COST_GROUPINGS)[number]): Column<Row>[] {
   const t = useT();
   const words = usePayrollT();
   const format = useFormat();
-  const daysOf = (row: Row): string =>
-    wordPeriod({ periodStart: row.firstDay, periodEnd: row.lastDay }, format);
+  const daysOf = (row: Row): string => format.period(row.firstDay, row.lastDay);
   const figure = (
     id: keyof Row,
     header: string,
@@ -82,29 +78,15 @@ export function CostsPage(): React.JSX.Element {
   const navigate = useNavigate();
   const { weekStart, isKnown } = useUsualPeriod();
   const [filters, setFilters] = useFilters(costFilters);
-  const {
-    by = 'week',
-    from = addDays(weekStart, -7 * (USUAL_WEEKS - 1)),
-    to = addDays(weekStart, 6),
-    sort = by === 'week' ? '-name' : '-total',
-  } = filters;
-  const costs = useQuery({
-    // Months of work are not added up again for each check-in, but each minute.
-    ...queryOptions(
-      api.getCosts,
-      { query: { periodStart: from, periodEnd: to, by } },
-      { dependsOn: ['payRules', 'events'] },
-    ),
-    enabled: isKnown,
-  });
+  const report = reportOf(filters, weekStart);
+  const { by, periodStart: from, periodEnd: to } = report;
+  const { sort = by === 'week' ? '-name' : '-total' } = filters;
+  const costs = useQuery({ ...costsQuery(report), enabled: isKnown });
   const rows = costs.data?.rows.map(row => ({
     ...row,
     label:
       by === 'week'
-        ? wordPeriod(
-            { periodStart: row.key, periodEnd: addDays(row.key, 6) },
-            format,
-          )
+        ? format.period(row.key, addDays(row.key, 6))
         : (row.eventName ?? row.client ?? t(`none.${by}`)),
   }));
 

@@ -12,8 +12,6 @@ export const useT = defineTexts({
     none: { client: 'No client', event: 'No event' },
     show: 'The chart shows',
     measure: { total: 'Cost', hours: 'Hours' },
-    chartHint:
-      'The arrow keys move between bars. The table below has the same figures.',
     largest: 'The {{count, number}} largest. The table has them all.',
     days: 'Days',
     timesheets: 'Timesheets',
@@ -36,8 +34,6 @@ export const useT = defineTexts({
     none: { client: 'Sin cliente', event: 'Sin evento' },
     show: 'El gráfico muestra',
     measure: { total: 'Coste', hours: 'Horas' },
-    chartHint:
-      'Las flechas pasan de una barra a otra. La tabla de abajo tiene las mismas cifras.',
     largest: 'Los {{count, number}} mayores. En la tabla están todos.',
     days: 'Días',
     timesheets: 'Partes',

@@ -17,7 +17,6 @@ import { write } from '../../../lib/write';
 import { useT as usePayrollT } from '../locale';
 import { PayBreakdown } from '../PayBreakdown';
 import { PaymentStatus } from '../PaymentStatus';
-import { wordPeriod } from '../period/periods';
 import { type Settlement, useSettle } from '../period/settle';
 import { useT } from './locale';
 
@@ -108,7 +107,7 @@ export function PaymentDrawer(): React.JSX.Element {
   return (
     <RouteDrawer
       title={words('payment')}
-      subtitle={data && wordPeriod(data, format)}
+      subtitle={data && format.period(data.periodStart, data.periodEnd)}
       actions={data && <PaymentStatus status={data.status} />}
     >
       <Loaded query={query}>{payment => <Contents payment={payment} />}</Loaded>

@@ -15,7 +15,6 @@ import { paymentFilters } from '../filters';
 import { useT as usePayrollT } from '../locale';
 import { PaymentStatus } from '../PaymentStatus';
 import { useT as usePeriodT } from '../period/locale';
-import { wordPeriod } from '../period/periods';
 import { useT } from './locale';
 
 interface MarkPaidButtonProps {
@@ -99,7 +98,7 @@ export function PaymentTable(): React.JSX.Element {
       width: 200,
       hideBelow: filters.periodEnd ? Infinity : 0,
       sortable: true,
-      value: row => wordPeriod(row, format),
+      value: row => format.period(row.periodStart, row.periodEnd),
     },
     {
       id: 'status',

@@ -14,7 +14,7 @@ import { useList } from '../../../lib/list';
 import { useCommonColumns } from '../columns';
 import { paymentFilters } from '../filters';
 import { useT as usePayrollT } from '../locale';
-import { keyOfPeriod, wordPeriod } from '../period/periods';
+import { keyOfPeriod } from '../period/periods';
 import { useT } from './locale';
 
 export function PeriodTable(): React.JSX.Element {
@@ -36,7 +36,7 @@ export function PeriodTable(): React.JSX.Element {
     {
       id: 'period',
       header: words('period'),
-      value: row => wordPeriod(row, format),
+      value: row => format.period(row.periodStart, row.periodEnd),
     },
     {
       id: 'status',

@@ -9,7 +9,7 @@ import { useFormat } from '../../../lib/format';
 import { write } from '../../../lib/write';
 import { useT } from './locale';
 import { PayrollFile } from './PayrollFile';
-import { keyOfPeriod, wordPeriod } from './periods';
+import { keyOfPeriod } from './periods';
 import { type Settlement, useSettle } from './settle';
 import { useRemembered } from './usual-period';
 
@@ -59,7 +59,7 @@ export function PeriodCard({
   return (
     <Card
       role="group"
-      aria-label={`${wordPeriod(period, format)}, ${currency}`}
+      aria-label={`${format.period(period.periodStart, period.periodEnd)}, ${currency}`}
     >
       <Group gap="xs">
         <Text component="div" flex="1 1 260px">
@@ -67,7 +67,7 @@ export function PeriodCard({
             {t(status, { count: period[status].count })} · {amount}
           </Title>
           <Text size="sm" c="dimmed">
-            {wordPeriod(period, format)}
+            {format.period(period.periodStart, period.periodEnd)}
             {digest &&
               paid.count > 0 &&
               ` · ${t('alsoPaid', { count: paid.count, amount: format.money(paid.amount, currency) })}`}

@@ -1,4 +1,4 @@
-import { addDays, type Day, type Format } from '@callmark/contract';
+import { addDays, type Day } from '@callmark/contract';
 
 export interface Period {
   periodStart: Day;
@@ -48,12 +48,4 @@ export function keyOfPeriod({
   currency,
 }: Partial<Period> & { currency?: string }): string {
   return [periodStart, periodEnd, currency].join('.');
-}
-
-export function wordPeriod(
-  { periodStart, periodEnd }: Period,
-  format: Format,
-): string {
-  const isOneYear = periodStart.slice(0, 4) === periodEnd.slice(0, 4);
-  return `${format.day(periodStart, isOneYear ? 'bare' : 'dated')} – ${format.day(periodEnd, 'dated')}`;
 }

@@ -59,13 +59,15 @@ export function useUsualPeriod(): UsualPeriod {
   };
 }
 
-/** The same period, outside React. */
+export async function fetchWeekStart(agency: Agency): Promise<Day> {
+  const rules = await queryClient.fetchQuery(PAY_RULES);
+  return startOfPayWeek(rules, dayOf(Date.now(), agency.timezone));
+}
+
+/** The usual period, outside React. */
 export async function fetchUsualPeriod(agency: Agency): Promise<Period> {
+  const weekStart = await fetchWeekStart(agency);
   const today = dayOf(Date.now(), agency.timezone);
-  const weekStart = startOfPayWeek(
-    await queryClient.fetchQuery(PAY_RULES),
-    today,
-  );
   const preset = readLocalStorageValue({
     key: keyOf(agency, 'period'),
     defaultValue: FIRST_PRESET,
