@@ -139,7 +139,8 @@ export const resolveVariant: VariantColorsResolver = ({
   variant,
   color = 'accent',
 }) => {
-  const tone = `var(--${color})`;
+  // Mantine's own buttons, such as a password's eye, insist on `gray`.
+  const tone = `var(--${color === 'gray' ? 'muted' : color})`;
   switch (variant) {
     case 'filled': {
       const [background, text] =

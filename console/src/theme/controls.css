@@ -121,6 +121,10 @@
   min-height: 32px;
   border-radius: 6px;
 
+  &[data-tone] {
+    --menu-item-color: var(--tone);
+  }
+
   &:is(:hover, :focus) {
     outline: none;
     background: var(--hover);
@@ -182,5 +186,17 @@
 
   .mantine-SegmentedControl-label {
     line-height: 30px;
+  }
+
+  .mantine-Tabs-list {
+    flex-wrap: nowrap;
+    overflow-x: auto;
+    box-shadow: inset 0 -2px var(--line);
+    scrollbar-width: none;
+  }
+
+  .mantine-Tabs-tab {
+    min-height: 44px;
+    outline-offset: -2px;
   }
 }

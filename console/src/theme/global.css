@@ -30,6 +30,7 @@ body {
   background: var(--frame);
   letter-spacing: -0.006em;
   overflow-wrap: break-word;
+  text-wrap-style: pretty;
 }
 
 * {

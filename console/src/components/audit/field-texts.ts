@@ -187,7 +187,7 @@ const es: typeof en = {
     venueLng: 'Longitud',
     callTime: 'Citación',
     endTime: 'Fin',
-    breakMin: 'Pausa (min)',
+    breakMin: 'Descanso (min)',
     payRate: 'Tarifa',
     payUnit: 'Se paga por',
     spots: 'Plazas',

@@ -63,7 +63,7 @@ export const useT = defineTexts({
     someone: 'una persona borrada',
     aShift: 'un turno',
     actors: {
-      staff: 'Equipo',
+      staff: 'Usuarios',
       talent: 'El personal',
       agency: 'Clave de API',
       admin: 'Comando del servidor',
@@ -79,7 +79,7 @@ export const useT = defineTexts({
       document: 'Documentos',
       time_off: 'Días libres',
       venue: 'Recintos',
-      staff: 'Equipo',
+      staff: 'Usuarios',
       agency: 'Ajustes de la agencia',
     },
     empty: 'Aún no ha pasado nada',

@@ -14,7 +14,7 @@ export const useT = defineTexts({
     code: 'Código del autenticador',
     codeHint:
       'Los seis dígitos que muestra ahora tu aplicación de autenticación.',
-    scan: 'Escanéalo con una aplicación de autenticación o un gestor de contraseñas que genere códigos.',
+    scan: 'Escanea el código QR con una aplicación de autenticación o un gestor de contraseñas que genere códigos.',
     qr: 'Código QR para tu aplicación de autenticación',
     key: 'O introduce esta clave',
     confirm: 'Activar',

@@ -1,11 +1,14 @@
-import { Button, Group, TextInput } from '@mantine/core';
+import { Button, Group, Textarea } from '@mantine/core';
 import { useClipboard } from '@mantine/hooks';
 import { Check, Copy } from 'lucide-react';
 import { useT } from '../locale';
 
 const MONOSPACE = {
-  input: { fontFamily: 'var(--mantine-font-family-monospace)' },
-};
+  input: {
+    fontFamily: 'var(--mantine-font-family-monospace)',
+    wordBreak: 'break-all',
+  },
+} as const;
 
 interface CopyFieldProps {
   label: string;
@@ -18,8 +21,9 @@ export function CopyField({ label, value }: CopyFieldProps): React.JSX.Element {
   const { copy, copied } = useClipboard();
   return (
     <Group gap="xs" align="flex-end" wrap="nowrap">
-      <TextInput
+      <Textarea
         readOnly
+        minRows={1}
         flex={1}
         label={label}
         value={value}

@@ -13,6 +13,10 @@
 
   & dt {
     color: var(--muted);
+
+    &::first-letter {
+      text-transform: uppercase;
+    }
   }
 
   & dd {

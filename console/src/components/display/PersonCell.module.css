@@ -3,6 +3,13 @@
   gap: 10px;
   align-items: center;
   min-width: 0;
+
+  /* The name needs the room that its initials would take. */
+  @media (width < 48em) {
+    td & > :first-child {
+      display: none;
+    }
+  }
 }
 
 .lines {

@@ -1,8 +1,9 @@
 import { ActionIcon, Image } from '@mantine/core';
-import { useDisclosure, useInViewport } from '@mantine/hooks';
+import { useInViewport } from '@mantine/hooks';
 import { FileText, ImageOff } from 'lucide-react';
 import { useT } from '../locale';
 import { Dialog } from '../overlays/Dialog';
+import { useOpenDialog } from '../overlays/dialogs';
 import { FileViewer } from './FileViewer';
 import { useObjectUrl, useStoredFile } from './stored-file';
 
@@ -19,7 +20,7 @@ export function FileThumbnail({
   size = 36,
 }: FileThumbnailProps): React.JSX.Element {
   const t = useT();
-  const [isOpen, { open, close }] = useDisclosure();
+  const openDialog = useOpenDialog();
   const { ref, inViewport } = useInViewport<HTMLButtonElement>();
   const { data: file, isError } = useStoredFile(fileKey, {
     enabled: inViewport,
@@ -29,25 +30,24 @@ export function FileThumbnail({
   const url = useObjectUrl(isPhoto ? file : undefined);
 
   return (
-    <>
-      <ActionIcon
-        ref={ref}
-        variant="light"
-        radius="md"
-        size={size}
-        bd={0}
-        aria-label={t('file.open', { name })}
-        onClick={open}
-      >
-        {url && <Image src={url} alt="" h="100%" />}
-        {file && !isPhoto && <FileText />}
-        {isError && <ImageOff />}
-      </ActionIcon>
-      {isOpen && (
-        <Dialog title={name} size="wide" onClose={close}>
-          <FileViewer fileKey={fileKey} name={name} height="70dvh" />
-        </Dialog>
-      )}
-    </>
+    <ActionIcon
+      ref={ref}
+      variant="light"
+      radius="md"
+      size={size}
+      bd={0}
+      aria-label={t('file.open', { name })}
+      onClick={() =>
+        openDialog(close => (
+          <Dialog title={name} size="wide" onClose={close}>
+            <FileViewer fileKey={fileKey} name={name} height="70dvh" />
+          </Dialog>
+        ))
+      }
+    >
+      {url && <Image src={url} alt="" h="100%" />}
+      {file && !isPhoto && <FileText />}
+      {isError && <ImageOff />}
+    </ActionIcon>
   );
 }

@@ -31,6 +31,7 @@
   flex-wrap: wrap;
   gap: 8px;
   align-items: center;
+  justify-content: flex-end;
   padding-block: 14px;
   border-top: 1px solid var(--line);
   background: var(--surface);

@@ -66,7 +66,11 @@ export function Form<Values>({
             ))}
         </div>
         {layer && (
-          <Button variant="default" onClick={layer.close}>
+          <Button
+            variant="default"
+            visibleFrom={otherActions ? 'sm' : undefined}
+            onClick={layer.close}
+          >
             {cancelLabel ?? t('common.cancel')}
           </Button>
         )}

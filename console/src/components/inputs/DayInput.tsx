@@ -39,12 +39,13 @@ export function DayInput<Type extends DatePickerType = 'default'>(
         'aria-current': day === today ? 'date' : undefined,
       })}
       getDayAriaLabel={day => format.day(day, 'dated')}
-      valueFormatter={({ type, date }) =>
-        [date]
-          .flat()
-          .flatMap(day => (day ? format.day(String(day), 'dated') : []))
-          .join(type === 'range' ? ' – ' : ', ')
-      }
+      valueFormatter={({ type, date }) => {
+        const days = [date].flat().flatMap(day => (day ? String(day) : []));
+        const [first, last] = days;
+        return type === 'range' && first && last
+          ? format.period(first, last)
+          : days.map(day => format.day(day, 'dated')).join(', ');
+      }}
       ariaLabels={Object.fromEntries(
         CONTROLS.map(control => [control, t(`calendar.${control}`)]),
       )}

@@ -7,7 +7,6 @@ export function PasswordField(props: PasswordInputProps): React.JSX.Element {
     <PasswordInput
       visibilityToggleButtonProps={{
         'aria-label': t('showPassword'),
-        color: 'muted',
         tabIndex: 0,
       }}
       {...props}

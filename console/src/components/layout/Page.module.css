@@ -69,7 +69,8 @@
   font-size: var(--mantine-font-size-sm);
 }
 
-.row {
+.row,
+.toolbar {
   display: flex;
   flex-wrap: wrap;
   gap: 8px;
@@ -99,5 +100,22 @@
 
   .description {
     order: 1;
+  }
+
+  /* Stacked, the filters would leave no room for what they filter. */
+  .toolbar {
+    margin: -4px calc(-1 * var(--gutter));
+    padding: 4px var(--gutter);
+    overflow-x: auto;
+    scrollbar-width: none;
+
+    &,
+    & :global(.mantine-Group-root) {
+      flex-wrap: nowrap;
+
+      & > * {
+        flex: none !important;
+      }
+    }
   }
 }

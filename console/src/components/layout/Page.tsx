@@ -58,7 +58,7 @@ export function Page({
         )}
       </div>
       {toolbar && (
-        <div className={classes.row} data-screen-only>
+        <div className={classes.toolbar} data-screen-only>
           {toolbar}
         </div>
       )}

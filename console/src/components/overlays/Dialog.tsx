@@ -5,7 +5,7 @@ import { useT } from '../locale';
 import { LayerContext, useLayer } from './layer';
 import classes from './overlay.module.css';
 
-const WIDTHS = { narrow: 440, regular: 560, wide: 920 };
+const WIDTHS = { narrow: 440, regular: 560, wide: 1040 };
 
 interface DialogProps {
   title: string;

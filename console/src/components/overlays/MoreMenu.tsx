@@ -30,7 +30,7 @@ export function MoreMenu({
           <Menu.Item
             key={label}
             leftSection={<Icon />}
-            color={danger ? 'danger' : undefined}
+            data-tone={danger ? 'danger' : undefined}
             onClick={onClick}
           >
             {label}

@@ -60,6 +60,27 @@
     height: 100%;
     margin: 0;
     border-radius: 0;
+
+    & .header {
+      flex-wrap: wrap;
+      row-gap: 0;
+      align-items: center;
+      padding-top: 6px;
+    }
+
+    & .heading {
+      display: contents;
+    }
+
+    & .title {
+      flex: 1;
+      min-width: 0;
+    }
+
+    & .subtitle {
+      order: 1;
+      width: 100%;
+    }
   }
 }
 
@@ -119,6 +140,12 @@
   margin: auto calc(-1 * var(--inset)) calc(-1 * var(--inset));
   padding: 14px var(--inset) max(16px, env(safe-area-inset-bottom));
   background: var(--raised);
+
+  @media (width < 24em) {
+    & :global(.mantine-Button-root) {
+      padding-inline: 12px;
+    }
+  }
 }
 
 @keyframes fade {

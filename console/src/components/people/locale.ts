@@ -104,10 +104,10 @@ export const useT = defineTexts({
     },
     departure: {
       signedOut: 'Su sesión se cierra al instante.',
-      nothingBooked: 'No tiene próximas reservas que cancelar.',
-      bookings_one: 'Se cancela 1 próxima reserva y su plaza queda libre.',
+      nothingBooked: 'No tiene reservas que cancelar.',
+      bookings_one: 'Se cancela 1 reserva y su plaza queda libre.',
       bookings_other:
-        'Se cancelan {{count, number}} próximas reservas y sus plazas quedan libres.',
+        'Se cancelan {{count, number}} reservas y sus plazas quedan libres.',
       applications_one: 'Se cancela 1 solicitud.',
       applications_other: 'Se cancelan {{count, number}} solicitudes.',
       pay: 'Se le deberán {{amount}} por la cancelación.',

@@ -129,7 +129,7 @@ export const useT = defineTexts({
         other: 'Otros',
       },
       statuses: {
-        submitted: 'Sin revisar',
+        submitted: 'Por revisar',
         approved: 'Aprobado',
         rejected: 'Rechazado',
         paid: 'Pagado',

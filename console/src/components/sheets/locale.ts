@@ -94,7 +94,7 @@ export const useT = defineTexts<Record<ImportField | 'hour' | 'shift', string>>(
       payRate: 'Tarifa',
       shiftRate: 'Tarifa por turno',
       payUnit: 'Pago por',
-      venueName: 'Lugar',
+      venueName: 'Recinto',
       venueAddress: 'Dirección',
       venuePostcode: 'Código postal',
       mapLink: 'Enlace de mapa',

@@ -48,6 +48,11 @@
       text-align: end;
     }
 
+    /* Buttons that do not fit take another line, where an ellipsis would hide them. */
+    &[data-end]:not([data-kind], th) {
+      white-space: normal;
+    }
+
     &[data-kind] {
       font-variant-numeric: tabular-nums;
     }

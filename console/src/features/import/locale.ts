@@ -175,9 +175,10 @@ export const useT = defineTexts({
         'Trae la lista que ya tienes, con sus propios encabezados. Verás qué pasará antes de guardar nada.',
       needs:
         'Una fila por persona, con nombre y correo. También lee teléfonos, fechas de nacimiento, direcciones, referencias de nómina, puestos, límites semanales y la caducidad de cada acreditación.',
-      update: 'Actualizar a quienes ya están',
-      differs_one: '1 persona ya está, con otros datos.',
-      differs_other: '{{count, number}} personas ya están, con otros datos.',
+      update: 'Actualizar las fichas existentes',
+      differs_one: '1 persona ya tiene ficha, con otros datos.',
+      differs_other:
+        '{{count, number}} personas ya tienen ficha, con otros datos.',
       added_one: '1 persona nueva',
       added_other: '{{count, number}} personas nuevas',
       updated_one: '1 persona modificada',
@@ -191,10 +192,10 @@ export const useT = defineTexts({
       about:
         'Trae la hoja de turnos que ya tienes, con sus propios encabezados. Verás qué pasará antes de guardar nada.',
       needs:
-        'Una fila por turno, o por persona y turno, con fecha, horario, puesto, lugar y tarifa. Da una referencia a cada turno y podrás cambiar la hoja e importarla de nuevo.',
-      update: 'Actualizar los turnos que ya están',
-      differs_one: '1 turno ya está, con otros datos.',
-      differs_other: '{{count, number}} turnos ya están, con otros datos.',
+        'Una fila por turno, o por persona y turno, con fecha, horario, puesto, recinto y tarifa. Da una referencia a cada turno y podrás cambiar la hoja e importarla de nuevo.',
+      update: 'Actualizar los turnos existentes',
+      differs_one: '1 turno ya existe, con otros datos.',
+      differs_other: '{{count, number}} turnos ya existen, con otros datos.',
       added_one: '1 turno nuevo',
       added_other: '{{count, number}} turnos nuevos',
       updated_one: '1 turno modificado',
@@ -245,8 +246,8 @@ export const useT = defineTexts({
       everyRow: '{{field}} en todas las filas',
     },
     faults: {
-      title_one: '1 cosa que corregir',
-      title_other: '{{count, number}} cosas que corregir',
+      title_one: '1 problema por resolver',
+      title_other: '{{count, number}} problemas por resolver',
       about:
         'No se importa nada hasta corregirlo todo. Lo que corrijas aquí no cambia tu archivo.',
       label: 'Filas con errores',
@@ -268,7 +269,7 @@ export const useT = defineTexts({
       why_one: 'Los fichajes se miden desde ella. Aparece en 1 fila.',
       why_other:
         'Los fichajes se miden desde ella. Aparece en {{count, number}} filas.',
-      sameAs: 'Usar un lugar guardado',
+      sameAs: 'Usar un recinto guardado',
       place: 'Ubicar',
       placeNamed: 'Ubicar {{name}}',
     },
@@ -277,7 +278,7 @@ export const useT = defineTexts({
       rows_other: 'Filas {{rows}}',
       many: '{{count, number}} filas, desde la {{first}}',
       fillDown:
-        'Rellenar cada evento, título, puesto, fecha y lugar vacíos con la fila de arriba',
+        'Rellenar cada evento, título, puesto, fecha y recinto vacíos con la fila de arriba',
       rehire: 'Reincorporar a las personas de baja de este archivo',
     },
     preview: {
@@ -286,7 +287,7 @@ export const useT = defineTexts({
       added: 'Se añaden',
       updated: 'Cambian',
       differs: 'Sin actualizar',
-      unchanged: 'Ya están',
+      unchanged: 'Sin cambios',
       deactivated: 'De baja',
       rehired: 'Se reincorpora',
       unlisted: 'Y {{count, number}} más, que no se muestran.',
@@ -305,8 +306,8 @@ export const useT = defineTexts({
       booked_other: '{{count, number}} reservas',
       events_one: '1 evento nuevo',
       events_other: '{{count, number}} eventos nuevos',
-      venues_one: '1 lugar nuevo',
-      venues_other: '{{count, number}} lugares nuevos',
+      venues_one: '1 recinto nuevo',
+      venues_other: '{{count, number}} recintos nuevos',
       qualifications_one: '1 acreditación nueva',
       qualifications_other: '{{count, number}} acreditaciones nuevas',
       told_one: 'Se avisa a 1 persona',
@@ -329,7 +330,7 @@ export const useT = defineTexts({
       'No se importó nada, porque algo cambió desde que se comprobó el archivo. Esto es lo que haría ahora.',
     unconfirmed:
       'No hubo respuesta, así que puede que la importación se hiciera o no. El archivo se comprueba de nuevo: lo importado aparecerá en «Ya están».',
-    done: 'Importación hecha',
+    done: 'Importación completada',
     again: 'Importar otro archivo',
   },
 });

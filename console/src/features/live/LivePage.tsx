@@ -1,5 +1,5 @@
 import { type Presence, PRESENCES } from '@callmark/contract';
-import { ActionIcon, Button, Group } from '@mantine/core';
+import { ActionIcon, Button, Group, Text } from '@mantine/core';
 import { useDisclosure, useMediaQuery } from '@mantine/hooks';
 import { Outlet, useNavigate } from '@tanstack/react-router';
 import { CalendarX, ListFilter, UserCheck, X } from 'lucide-react';
@@ -120,7 +120,9 @@ export function LivePage(): React.JSX.Element {
               rightSection={<X aria-label={t('common.clear')} />}
               onClick={() => setFilters(WHOLE_DAY)}
             >
-              {shiftId ? `${first.role} · ${first.title}` : first.eventName}
+              <Text span inherit truncate lh={1.4}>
+                {shiftId ? `${first.role} · ${first.title}` : first.eventName}
+              </Text>
             </Button>
           )}
           <CountFilter

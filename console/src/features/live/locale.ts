@@ -89,7 +89,7 @@ export const useT = defineTexts({
     outAt: 'Salió a las {{time}}',
     remarks: {
       title: 'Detalles',
-      distance: 'A {{distance}}',
+      distance: 'A\u00a0{{distance}}',
       confirmed: 'Ha confirmado',
       unconfirmed: 'No ha confirmado',
       dropOut: 'Ha pedido renunciar',
@@ -110,7 +110,7 @@ export const useT = defineTexts({
         'Es el final previsto. Se le avisa y se le paga el tramo {{times}} menos {{minutes, number}} min de descanso, es decir, {{hours}}.',
       confirm: 'Fichar salida',
     },
-    arrived: 'Han llegado {{arrived, number}} de {{booked, number}}',
+    arrived: 'Llegadas: {{arrived, number}} de {{booked, number}}',
     lateCount: '{{count, number}} con retraso',
     toFill: '{{count, number}} por cubrir',
     message: 'Escribir a un equipo',

@@ -64,7 +64,7 @@ export const useT = defineTexts({
     correction: 'Corrección',
     pending: 'Pendiente',
     paid: 'Pagado',
-    nextRun: 'Espera nómina',
+    nextRun: 'Próxima nómina',
     onPending: 'Pago pendiente',
   },
 });

@@ -1,4 +1,4 @@
-import type { SearchResults } from '@callmark/contract';
+import { dayOf, type SearchResults } from '@callmark/contract';
 import { useNavigate } from '@tanstack/react-router';
 import { CalendarDays, Clock, MapPin } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -50,13 +50,12 @@ export function useHits({
       icon: <CalendarDays />,
       label: name,
       facts: [
-        [
-          ...new Set(
-            [firstCallTime, lastCallTime].flatMap(time =>
-              time ? format.date(time, 'dated') : [],
-            ),
+        firstCallTime &&
+          lastCallTime &&
+          format.period(
+            dayOf(firstCallTime, format.zone),
+            dayOf(lastCallTime, format.zone),
           ),
-        ].join(' – '),
         client,
       ],
       open: () => navigate({ to: '/events/$id', params: { id } }),

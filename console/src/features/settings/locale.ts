@@ -33,7 +33,7 @@ export const useT = defineTexts({
       venues: 'Recintos',
       qualifications: 'Acreditaciones',
       forms: 'Formularios',
-      staff: 'Equipo',
+      staff: 'Usuarios',
       apiKey: 'Clave de API',
       audit: 'Auditoría',
       account: 'Mi cuenta',

@@ -59,7 +59,7 @@ export const useT = defineTexts({
       role: 'Puesto',
       payrollRef: 'Referencia de nómina',
       plannedHours: 'Horas previstas',
-      breakMin: 'Pausa (min)',
+      breakMin: 'Descanso (min)',
       hours: 'Horas',
       total: 'Importe',
       owed: 'Aún sin incluir en un pago',

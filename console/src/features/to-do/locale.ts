@@ -137,7 +137,7 @@ export const useT = defineTexts({
       time_off_one: 'Días libres',
       time_off_other: 'Días libres',
       deletion_request_one: 'Petición de borrado',
-      deletion_request_other: 'Borrados',
+      deletion_request_other: 'Borrado de datos',
     },
     status: {
       dropOut: 'Pide renunciar',

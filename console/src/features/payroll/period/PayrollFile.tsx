@@ -1,5 +1,6 @@
 import { adpFileName, type PeriodTotals } from '@callmark/contract';
 import {
+  Box,
   Button,
   Checkbox,
   Group,
@@ -113,17 +114,6 @@ export function PayrollFile({
             onChange={({ target }) => choose({ comma: target.checked })}
           />
         )}
-        <Group gap="xs" ml="auto">
-          <Button
-            variant={isNextStep ? 'filled' : 'default'}
-            leftSection={<Download />}
-            loading={download.isPending}
-            onClick={start}
-          >
-            {t('file.download')}
-          </Button>
-          {children}
-        </Group>
       </Group>
       {layout === 'adp' && (
         <TextInput
@@ -146,15 +136,30 @@ export function PayrollFile({
           onChange={({ target }) => choose({ hourlyRate: target.value })}
         />
       )}
-      {isForPackage ? (
-        <Notice tone="info" title={t('file.untried', { name: layoutName })}>
-          {t(`file.about.${layout}`)}
-        </Notice>
-      ) : (
-        <Text size="xs" c="dimmed">
-          {t(`file.about.${layout}`)}
-        </Text>
-      )}
+      <Group gap="sm">
+        <Box flex={isForPackage ? '1 1 480px' : '1 1 240px'}>
+          {isForPackage ? (
+            <Notice tone="info" title={t('file.untried', { name: layoutName })}>
+              {t(`file.about.${layout}`)}
+            </Notice>
+          ) : (
+            <Text size="xs" c="dimmed">
+              {t(`file.about.${layout}`)}
+            </Text>
+          )}
+        </Box>
+        <Group gap="xs" ml="auto">
+          <Button
+            variant={isNextStep ? 'filled' : 'default'}
+            leftSection={<Download />}
+            loading={download.isPending}
+            onClick={start}
+          >
+            {t('file.download')}
+          </Button>
+          {children}
+        </Group>
+      </Group>
     </>
   );
 }

@@ -39,7 +39,7 @@ export const useT = defineTexts({
     lastName: 'Apellidos',
     emailHint: 'Lo usa para iniciar sesión.',
     leaverHint:
-      'Si es el correo de alguien que está de baja, se recupera su ficha.',
+      'Si es el correo de alguien a quien diste de baja, se recupera su ficha.',
     language: 'Idioma',
     phonesLanguage: 'El de su móvil',
     roles: 'Puestos',
@@ -48,7 +48,7 @@ export const useT = defineTexts({
     payrollRef: 'Ref. de nómina',
     weeklyHoursLimit: 'Límite semanal',
     limitHint: 'Como en un visado de estudiante.',
-    bankLast4: 'Final de la cuenta',
+    bankLast4: 'Cuenta acabada en',
     bankHint: 'Los cuatro últimos dígitos.',
     dateOfBirth: 'Fecha de nacimiento',
     addressLine: 'Dirección',

@@ -61,7 +61,7 @@ export const useT = defineTexts({
     role: 'Puesto',
     anyRole: 'Cualquier puesto',
     qualification: 'Acreditación',
-    anyQualification: 'Toda acreditación',
+    anyQualification: 'Acreditación',
     concern: 'Requiere atención',
     concerns: { expiring: 'Caduca en 30 días', deletion: 'Pide el borrado' },
     roles: 'Puestos',
@@ -80,7 +80,7 @@ export const useT = defineTexts({
     expiries: {
       link: 'Caducidades',
       title: 'Acreditaciones por caducidad',
-      intro: 'No aparecen las ya renovadas ni las personas de baja.',
+      intro: 'No aparecen las ya renovadas ni las personas dadas de baja.',
       which: 'Cuáles mostrar',
       valid: 'Por caducar',
       expired: 'Caducadas',

@@ -120,9 +120,7 @@ function TimeOff(): React.JSX.Element {
                 {...OVER_THIS_PAGE}
                 to="/people/$id/time-off/$recordId"
                 params={{ recordId: id }}
-                name={[...new Set([startDate, endDate])]
-                  .map(day => format.day(day, 'dated'))
-                  .join(' – ')}
+                name={format.period(startDate, endDate)}
                 facts={[
                   reviewT('timeOff.dayCount', {
                     count: daysBetween(startDate, endDate) + 1,

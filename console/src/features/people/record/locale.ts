@@ -138,7 +138,7 @@ export const useT = defineTexts({
       title: '¿Enviar una nueva invitación a {{name}}?',
       invited: 'Su código anterior dejará de valer.',
       active:
-        'Se cierra su sesión, y su contraseña deja de valer hasta que la acepte y elija otra.',
+        'Se cierra su sesión y su contraseña deja de valer. Elegirá otra al aceptar la invitación.',
       deactivated: 'Podrá volver a tener reservas, y conserva su historial.',
       action: 'Enviar invitación',
     },
@@ -167,7 +167,7 @@ export const useT = defineTexts({
       noneDefined: 'Tu agencia aún no tiene acreditaciones.',
       define: 'Añade una en Ajustes',
       required: 'Hace falta para cualquier reserva',
-      until: 'Vale hasta el {{day}}',
+      until: 'En vigor hasta el {{day}}',
       ended: 'Caducó el {{day}}',
       noEnd: 'No caduca',
       checked: 'Comprobada el {{day}}',
@@ -182,7 +182,7 @@ export const useT = defineTexts({
       intro:
         'Para algo que has visto tú. Cuenta como un documento aprobado y sustituye a la comprobación anterior.',
       qualification: 'Acreditación',
-      expiresOn: 'Vale hasta',
+      expiresOn: 'Válida hasta',
       choose: 'Elige una acreditación.',
       done: 'Comprobación anotada',
     },
@@ -233,7 +233,7 @@ export const useT = defineTexts({
       noAdjustments: 'No hay primas ni descuentos.',
       addAdjustment: 'Añadir un ajuste',
       onPayment: 'En un pago',
-      nextRun: 'Espera nómina',
+      nextRun: 'Próxima nómina',
     },
   },
 });

@@ -49,6 +49,7 @@ export function useCrewColumns(
     {
       id: 'shift',
       header: t('shift'),
+      width: 180,
       hideBelow: shownIf(kind === 'event'),
       value: place => inOneLine(place.role, whenOf(place, format)),
       cell: place => (
@@ -58,7 +59,7 @@ export function useCrewColumns(
     {
       id: 'standing',
       header: t('common.status'),
-      width: group === 'off' ? undefined : 180,
+      width: group === 'booked' ? 164 : undefined,
       hideBelow: shownIf(
         rows.some(
           ({ standing }) =>
@@ -87,7 +88,7 @@ export function useCrewColumns(
   const actions: Column<CrewPlace> = {
     id: 'actions',
     header: t('actions'),
-    width: group === 'applied' ? 220 : 110 + (hasRequests ? 74 : 0),
+    width: group === 'applied' ? 236 : 110 + (hasRequests ? 74 : 0),
     hideBelow: shownIf(mayAct),
     cell: place => <CrewActions place={place} group={group} />,
   };

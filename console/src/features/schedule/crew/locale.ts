@@ -80,7 +80,7 @@ export const useT = defineTexts({
       booked: 'Equipo',
       applied: 'Solicitudes',
       offered: 'Ofertas',
-      off: 'Bajas',
+      off: 'No trabajan',
       messages: 'Mensajes',
       forms: 'Formularios',
     },
@@ -88,14 +88,14 @@ export const useT = defineTexts({
       booked: 'No hay ninguna reserva',
       applied: 'No hay solicitudes pendientes',
       offered: 'No hay ofertas abiertas',
-      off: 'No hay bajas ni rechazos',
+      off: 'No hay renuncias ni rechazos',
     },
     emptyDetail: {
       booked: 'Aquí aparece quien tiene una reserva o acepta una oferta.',
       applied: 'El personal lo solicita en la app y aparece aquí al momento.',
       offered:
         'Una oferta reserva a quien la acepta primero. Hazla desde Añadir personal, en un turno.',
-      off: 'Aquí aparece quien se retira, se da de baja o recibe un rechazo.',
+      off: 'Aquí aparece quien retira su solicitud, renuncia o recibe un rechazo.',
     },
     search: 'Buscar por nombre',
     day: 'Día',
@@ -115,7 +115,7 @@ export const useT = defineTexts({
     withdraw: 'Retirar',
     withdrawn: 'Oferta retirada',
     plan: {
-      action: 'Reservar las aptas',
+      action: 'Reservar solicitudes',
       title: 'Reservar todas las solicitudes aptas',
       eligible_one:
         '1 solicitud supera todas las comprobaciones. Se avisará a esa persona.',

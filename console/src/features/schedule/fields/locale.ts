@@ -53,7 +53,7 @@ export const useT = defineTexts({
       from: 'Inicio',
       to: 'Fin',
       lastDay: 'Termina el',
-      breakMin: 'Pausa no pagada',
+      breakMin: 'Descanso no pagado',
       spots: 'Plazas',
       payRate: 'Tarifa',
       payUnit: 'Se paga por',

@@ -20,6 +20,15 @@ interface DayGridProps {
   }[];
 }
 
+/** Only sideways, and only in a frame too narrow to show today at first. */
+function reveal(today: HTMLElement | null): void {
+  const frame = today?.closest('[data-table]');
+  if (today && frame) {
+    frame.scrollLeft ||=
+      today.offsetLeft + today.offsetWidth - frame.clientWidth;
+  }
+}
+
 export function DayGrid({
   rowLabel,
   days,
@@ -39,6 +48,7 @@ export function DayGrid({
           {days.map(day => (
             <th
               key={day}
+              ref={day === today ? reveal : undefined}
               scope="col"
               aria-current={day === today ? 'date' : undefined}
             >

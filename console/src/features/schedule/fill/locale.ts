@@ -24,7 +24,7 @@ export const useT = defineTexts({
     applied_one: '1 solicitud',
     applied_other: '{{count, number}} solicitudes',
     waiting: '{{count, number}} en espera',
-    dropOuts_one: '1 pide la baja',
-    dropOuts_other: '{{count, number}} piden la baja',
+    dropOuts_one: '1 pide renunciar',
+    dropOuts_other: '{{count, number}} piden renunciar',
   },
 });

@@ -1,10 +1,4 @@
-import {
-  ActionIcon,
-  Input,
-  NumberInput,
-  TextInput,
-  Tooltip,
-} from '@mantine/core';
+import { ActionIcon, Input, NumberInput, Tooltip } from '@mantine/core';
 import {
   CopyPlus,
   type LucideIcon,
@@ -13,6 +7,7 @@ import {
 } from 'lucide-react';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import type { ApiForm } from '../../../components/forms/api-form';
+import { DecimalInput } from '../../../components/inputs/DecimalInput';
 import { TimeInput } from '../../../components/inputs/TimeInput';
 import { useFormat } from '../../../lib/format';
 import { RoleInput } from '../fields/RoleInput';
@@ -117,11 +112,7 @@ export function RoleRows({
           <NumberInput placeholder="0" {...cell('breakMin')} />
         </td>
         <td>
-          <TextInput
-            inputMode="decimal"
-            autoComplete="off"
-            {...cell('payRate')}
-          />
+          <DecimalInput {...cell('payRate')} />
         </td>
         <td>
           <UnitSelect {...cell('payUnit')} />

@@ -47,11 +47,11 @@ export const useT = defineTexts({
     event: 'Evento',
     place: 'Dónde y cuándo',
     pickDays: 'Elige uno o varios días',
-    briefing: 'Lo que se dice al equipo',
+    briefing: 'Información para el equipo',
     roles: 'Puestos y plazas',
     rolesHint:
       'Bajo cada día, indica cuántas personas necesita el puesto, o 0 si ninguna. Duplica un puesto para darle otro horario.',
-    break: 'Pausa (min)',
+    break: 'Desc. (min)',
     rate: 'Tarifa ({{currency}})',
     actions: 'Acciones',
     ofRow: '{{label}}, fila {{row}}',

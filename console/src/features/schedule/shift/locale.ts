@@ -75,7 +75,7 @@ export const useT = defineTexts({
     cancel: 'Cancelar turno',
     cancelled: 'Este turno se canceló',
     requirements: 'Quién puede hacerlo',
-    briefing: 'Lo que se dice al equipo',
+    briefing: 'Información para el equipo',
     sameDay: 'Según el horario',
     lasts: 'Dura {{length}}',
     rateFixed: 'Ya se ha trabajado. Usa Corregir la tarifa.',
@@ -85,7 +85,7 @@ export const useT = defineTexts({
       ofSpots: '{{filled, number}} de {{spots, number}} cubiertas',
       autoBooked: 'Las solicitudes se reservan automáticamente',
       length: 'Duración',
-      break: '{{length}} de pausa no pagada',
+      break: '{{length}} de descanso no pagado',
       pay: 'Paga',
       venue: 'Recinto',
       requires: 'Requisitos',
@@ -104,12 +104,12 @@ export const useT = defineTexts({
       others_one: '1 más',
       others_other: '{{count, number}} más',
       terms:
-        'Se les pedirá que acepten las nuevas condiciones, y podrán darse de baja.',
+        'Se les pedirá que acepten las nuevas condiciones, y podrán renunciar.',
     },
     clash: {
       title:
         'No se ha guardado: este horario choca con otra reserva o con días libres',
-      release: 'Liberarles de este turno',
+      release: 'Cancelar su reserva en este turno',
       checkedIn:
         'No se puede liberar a quien ya ha entrado. Elige otro horario.',
     },

@@ -17,7 +17,7 @@ export function WeekPicker({
 }: WeekPickerProps): React.JSX.Element {
   const t = useT();
   const format = useFormat();
-  const days = `${format.day(monday, 'bare')} – ${format.day(addDays(monday, 6), 'dated')}`;
+  const days = format.period(monday, addDays(monday, 6));
   return (
     <Group gap={4} mr="auto">
       <Button variant="default" onClick={() => onChange(null)}>

@@ -40,7 +40,8 @@ export const useT = defineTexts({
     profileHint: 'Tu equipo lo ve en la auditoría.',
     rename: 'Cambiar el nombre',
     display: 'Pantalla',
-    displayHint: 'El idioma es de tu cuenta. El tema, de este navegador.',
+    displayHint:
+      'El idioma se guarda en tu cuenta, y el tema, en este navegador.',
     language: 'Idioma',
     theme: 'Tema',
     themes: { auto: 'Sistema', light: 'Claro', dark: 'Oscuro' },

@@ -39,10 +39,10 @@ export const useT = defineTexts({
   es: {
     title: 'Agencia',
     intro:
-      'Quiénes sois, cómo os contacta el personal y los límites que sigue cada turno.',
+      'Los datos de tu agencia, su contacto y los límites que se aplican a cada turno.',
     identity: 'Identidad',
     identityHint:
-      'Pagáis en {{currency}} y vuestro nombre corto es «{{slug}}». No se pueden cambiar.',
+      'Tu agencia paga en {{currency}} y su nombre corto es «{{slug}}». No se pueden cambiar.',
     country: 'País',
     countryHint: 'Indica cómo leer fechas y teléfonos al importar.',
     timezone: 'Zona horaria',
@@ -50,13 +50,14 @@ export const useT = defineTexts({
     timezoneMoved:
       'Los turnos ya publicados conservan su instante, así que sus horas se leerán de otra forma.',
     office: 'Contacto de la oficina',
-    officeHint: 'La app los ofrece siempre que pide a alguien que os consulte.',
+    officeHint:
+      'La app lo muestra cuando alguien tiene que hablar con la oficina.',
     checkIn: 'Fichaje',
     checkInHint:
       'Un fichaje fuera del radio se acepta y se marca para que lo revises.',
     checkInRadiusM: 'Radio',
     radiusHint: 'Un recinto o un turno puede tener el suyo.',
-    checkInWindowMin: 'Se abre antes de la citación',
+    checkInWindowMin: 'Antelación para fichar',
     booking: 'Reservas',
     bookingHint:
       'Se comprueba al reservar a alguien y cuando alguien renuncia.',
@@ -68,7 +69,7 @@ export const useT = defineTexts({
     maxHint: 'Para superarlo hace falta un motivo.',
     records: 'Registros de pago',
     recordsHint:
-      'La empresa debe conservarlos: seis años en el Reino Unido, cuatro en España y tres en EE. UU.',
+      'La empresa debe conservarlos: seis años en el Reino Unido, cuatro en España y tres en EE.\u00a0UU.',
     payRecordYears: 'Conservar el nombre de una persona borrada durante',
     years: 'años',
   },

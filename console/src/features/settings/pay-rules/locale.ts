@@ -109,9 +109,9 @@ export const useT = defineTexts({
     adding: 'Nuevas reglas de pago',
     editing: 'Editar las reglas de pago',
     editSet: 'Editar las reglas desde el {{day}}',
-    empty: 'Se pagan las horas por la tarifa',
+    empty: 'Sin reglas, cada hora se paga a su tarifa',
     emptyDetail:
-      'Añade reglas de horas extra, nocturnidad, vacaciones y kilometraje. Hay puntos de partida para España, el Reino Unido, EE. UU. y California.',
+      'Añade reglas de horas extra, nocturnidad, vacaciones y kilometraje. Hay puntos de partida para España, el Reino Unido, EE.\u00a0UU. y California.',
     from: 'Desde el {{day}}',
     stages: { coming: 'Próximas', current: 'Vigentes', past: 'Anteriores' },
     start: {
@@ -193,8 +193,8 @@ export const useT = defineTexts({
       days: 'Días seguidos',
       from: 'Citación',
       to: 'Fin',
-      breakMin: 'Pausa',
-      total: 'Total de {{days}}',
+      breakMin: 'Descanso',
+      total: 'Total, {{days}}',
       cancelled: 'Un turno cancelado tarde',
       trip: 'Un viaje de {{distance}}',
       incomplete:

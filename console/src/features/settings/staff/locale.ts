@@ -63,16 +63,16 @@ export const useT = defineTexts({
     },
   },
   es: {
-    title: 'Equipo',
+    title: 'Usuarios',
     intro: 'Quién puede usar esta consola y qué puede hacer cada persona.',
     add: 'Invitar a alguien',
-    editing: 'Editar miembro del equipo',
+    editing: 'Editar usuario',
     send: 'Enviar invitación',
     you: '{{name}} (tú)',
     role: 'Rol',
     roles: {
       owner:
-        'Todo, incluidos el equipo, las reglas de pago y el borrado de datos.',
+        'Todo, incluidos los usuarios, las reglas de pago y el borrado de datos.',
       booker:
         'Personas, documentos, eventos, reservas, mensajes y horas. Sin pagos.',
       payroll: 'Horas, reclamaciones, gastos y pagos. Sin documentos.',

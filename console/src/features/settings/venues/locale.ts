@@ -19,7 +19,7 @@ export const useT = defineTexts({
   es: {
     title: 'Recintos',
     intro:
-      'Guarda un lugar una vez y cada turno allí tendrá su dirección, su posición y su radio de fichaje.',
+      'Guarda un recinto una vez y sus turnos tendrán su dirección, su posición y su radio de fichaje.',
     add: 'Añadir recinto',
     adding: 'Nuevo recinto',
     editing: 'Editar recinto',
@@ -29,6 +29,6 @@ export const useT = defineTexts({
     position: 'Posición',
     empty: 'Aún no hay recintos',
     emptyDetail:
-      'Añade los lugares donde trabaja tu personal. Basta un nombre, una dirección y un enlace de mapa.',
+      'Añade los recintos donde trabaja tu personal. Basta con un nombre, una dirección y un enlace de mapa.',
   },
 });

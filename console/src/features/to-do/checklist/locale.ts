@@ -36,27 +36,27 @@ export const useT = defineTexts({
     title: 'Prepara tu agencia',
     intro:
       'Unos pocos pasos hasta tu primer evento. Después, lo que necesite tu decisión aparecerá en esta página.',
-    finish: 'Terminar la preparación',
+    finish: 'Terminar de configurar',
     progress: '{{done}} de {{total}} pasos',
     hide: 'Ocultar esta lista',
     payRules: {
       title: 'Indica cómo se paga el trabajo',
       detail:
-        'Horas mínimas, horas extra, pluses y vacaciones. Hay puntos de partida para el Reino Unido, EE. UU., California y España, que no son asesoramiento legal.',
+        'Horas mínimas, horas extra, pluses y vacaciones. Hay puntos de partida para el Reino Unido, EE.\u00a0UU., California y España, que no son asesoramiento legal.',
       action: 'Definir reglas de pago',
     },
     people: {
       title: 'Añade a tu gente',
       detail:
         'Una a una o desde la hoja de cálculo que ya tienes. Cada persona recibe una invitación a la app.',
-      action: 'Añadir una persona',
+      action: 'Añadir a una persona',
       import: 'Importar',
     },
     venues: {
-      title: 'Guarda un lugar',
+      title: 'Guarda un recinto',
       detail:
         'Pega una vez el enlace de su mapa. Los fichajes se miden desde ahí.',
-      action: 'Añadir un lugar',
+      action: 'Añadir un recinto',
     },
     shifts: {
       title: 'Publica tu primer evento',

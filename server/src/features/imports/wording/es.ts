@@ -20,8 +20,8 @@ export const es: typeof en = {
   no_header:
     'El archivo no tiene encabezado: una de las primeras filas debe nombrar sus columnas, como {examples}.',
   talent_examples: 'Nombre y Correo',
-  shifts_examples: 'Fecha, Inicio, Fin, Puesto, Lugar y Tarifa',
-  grid: 'Esto es un cuadrante de personas por días. Hace falta una fila por turno, o por persona y turno, con columnas como Fecha, Inicio, Fin, Puesto, Lugar, Tarifa y Correo.',
+  shifts_examples: 'Fecha, Inicio, Fin, Puesto, Recinto y Tarifa',
+  grid: 'Esto es un cuadrante de personas por días. Hace falta una fila por turno, o por persona y turno, con columnas como Fecha, Inicio, Fin, Puesto, Recinto, Tarifa y Correo.',
   repeated_column:
     'La columna {letter} contiene lo mismo. Ignora una de las dos.',
   missing_column: 'Falta una columna para {field}.',
@@ -32,7 +32,7 @@ export const es: typeof en = {
   field_callTime: 'la hora de inicio',
   field_endTime: 'la hora de fin',
   field_payRate: 'la tarifa',
-  field_venueName: 'el lugar',
+  field_venueName: 'el recinto',
   field_venueLat: 'la latitud',
   field_venueLng: 'la longitud',
   unknown_column: 'Ninguna columna se llama «{heading}».',
@@ -94,16 +94,16 @@ export const es: typeof en = {
   payroll_ref_of_other: 'Es la referencia de nómina de {name} ({email}).',
 
   same_shift:
-    'La fila {row} tiene el mismo título, puesto, lugar y horario. Deja solo una, o añade una columna con el correo de cada persona.',
+    'La fila {row} tiene el mismo título, puesto, recinto y horario. Deja solo una, o añade una columna con el correo de cada persona.',
   differs_within_shift: 'La fila {row} es el mismo turno, con otro valor aquí.',
   same_reference:
     'La fila {row} es otro turno con la misma referencia. Si es la del encargo, usa esta columna como referencia del evento.',
   ambiguous_reference:
     'Hay {count} turnos con esta referencia. Da a cada uno la suya, en la agenda y en el archivo.',
   venue_unplaced:
-    'El lugar {name} no tiene ubicación. Guárdalo como lugar, o indica sus coordenadas o un enlace de mapa. Filas que lo nombran: {rows}. {why}',
+    'El recinto {name} no tiene ubicación. Guárdalo como recinto, o indica sus coordenadas o un enlace de mapa. Filas que lo nombran: {rows}. {why}',
   ambiguous_venue:
-    'El archivo sitúa este lugar en otra dirección, o en varias. Indica en esta fila sus coordenadas o un enlace de mapa.',
+    'El archivo sitúa este recinto en otra dirección, o en varias. Indica en esta fila sus coordenadas o un enlace de mapa.',
   unknown_forms: 'Escribe los identificadores de formularios de esta agencia.',
   unknown_qualification: 'La agencia no tiene la acreditación «{name}».',
   unknown_person:
@@ -115,11 +115,11 @@ export const es: typeof en = {
   cannot_move: 'Este turno no se puede mover mientras lo tenga {names}. {why}',
 
   other_sheets:
-    'Solo se leyó la hoja «{sheet}». Estas también tienen filas que importar: {others}.',
+    'Solo se leyó la hoja «{sheet}». También hay filas que importar en: {others}.',
   hidden_rows: 'Las filas ocultas se leyeron como las demás.',
   not_data: 'Se omitieron totales, notas y títulos de sección.',
   day_off: 'Se omitieron los días libres.',
-  skipped: 'Se omite, como se pidió.',
+  skipped: 'Fuera de la importación, como se pidió.',
   left_out_by_status: 'Se omite por «{status}».',
   status_not_applied:
     'Se omite por «{status}». Una importación no cancela turnos ni desactiva a nadie.',
@@ -145,9 +145,9 @@ export const es: typeof en = {
   rough_position:
     'La posición de {name} es tan imprecisa que podrían marcarse todos los fichajes. Indica un enlace de mapa con marcador o unas coordenadas con cuatro decimales.',
   saved_venue_used:
-    'Se usó el lugar guardado {name}, cuya dirección es {address}.',
+    'Se usó el recinto guardado {name}, cuya dirección es {address}.',
   saved_venue_differs:
-    'El lugar guardado {name} tiene otra dirección o ubicación. Estos turnos llevan las del archivo.',
+    'El recinto guardado {name} tiene otra dirección o ubicación. Estos turnos llevan las del archivo.',
   not_booked_again:
     'No se volvió a asignar a {name}, que dejó este turno o a quien se le quitó.',
   still_booked:
