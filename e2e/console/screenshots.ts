@@ -33,7 +33,7 @@ test.use({
 });
 
 for (const [name, tour] of TOURS) {
-  test(name, async ({ page, walk, viewport }) => {
+  test(name, async ({ page, walk }) => {
     if (!SCENE) {
       await rm(`${folder}/${name}`, { recursive: true, force: true });
     }
@@ -43,6 +43,7 @@ for (const [name, tour] of TOURS) {
       if (!new RegExp(SCENE).test(scene)) {
         return;
       }
+      const viewport = page.viewportSize();
       const taken: Buffer[] = [];
       for (const [size, usual] of Object.entries(THEMES_BY_SIZE)) {
         const [width, height] = size.split('x').map(Number);

@@ -18,6 +18,7 @@ interface Stage {
   /** Lengthens a name when the run asks for long ones. */
   named: (name: string) => string;
   breakServer: (path?: RegExp) => Promise<() => Promise<void>>;
+  startMailless: () => Promise<string>;
 }
 
 /** The default export of a file in `tours/`. */
@@ -25,6 +26,8 @@ export interface Tour {
   role?: StaffRole;
   /** On the sample agency of `npm run dev`, which tours share, in place of a new and empty one. */
   sample?: boolean;
+  /** Walks it at a phone's size. */
+  onPhone?: boolean;
   /** Each starts where the last one ended, and is looked at once nothing is loading. */
   scenes: Record<string, (stage: Stage) => Promise<unknown>>;
 }
@@ -64,10 +67,18 @@ export const test = base.extend<
     { scope: 'worker' },
   ],
   walk: (
-    { page, server, sampleAgency, signIn, breakServer, longNames },
+    {
+      page,
+      server,
+      sampleAgency,
+      signIn,
+      breakServer,
+      startMailless,
+      longNames,
+    },
     provide,
   ) =>
-    provide(async ({ role, sample, scenes }, look) => {
+    provide(async ({ role, sample, onPhone, scenes }, look) => {
       test.setTimeout(180_000 + Object.keys(scenes).length * 30_000);
       const named = (name: string) =>
         longNames
@@ -82,6 +93,9 @@ export const test = base.extend<
         agency,
       );
       const { language } = staff.account.staff;
+      if (onPhone) {
+        await page.setViewportSize({ width: 320, height: 568 });
+      }
 
       for (const [scene, arrange] of Object.entries(scenes)) {
         await test.step(scene, async () => {
@@ -93,6 +107,7 @@ export const test = base.extend<
             language,
             named,
             breakServer,
+            startMailless,
           });
           await expect(page.locator('h1')).toBeVisible();
           await expect(page.locator('[aria-busy=true]')).toHaveCount(0);

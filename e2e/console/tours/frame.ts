@@ -36,6 +36,11 @@ export default {
       await page.getByRole('alert').waitFor();
     },
     reset: ({ page }) => page.goto('reset'),
+    async 'reset-code'({ page, staff }) {
+      await page.getByRole('textbox').fill(staff.login.email);
+      await page.keyboard.press('Enter');
+      await page.locator('[type=password]').waitFor();
+    },
     invitation: ({ page, staff }) =>
       page.goto(`invitation#email=${staff.login.email}&code=K7M2PQ9X`),
     async 'authenticator-required'({ page, agency, staff }) {

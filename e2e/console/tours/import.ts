@@ -111,6 +111,9 @@ export default {
         .getByRole('link', { name: useT.in(stage.language)('talent.see') })
         .waitFor();
     },
+    async invite({ page }) {
+      await page.locator('[data-tone=info] button').click();
+    },
     async questions(stage) {
       await stage.page.goto('import/shifts');
       await review(stage, 'July.csv', [

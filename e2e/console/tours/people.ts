@@ -1,7 +1,17 @@
 import { agencyEndpoints as api } from '@callmark/contract';
 import { useT as listTexts } from '../../../console/src/features/people/list/locale';
 import { useT } from '../../../console/src/features/people/record/locale';
+import { useT as sharedTexts } from '../../../console/src/components/people/locale';
 import type { Tour } from '../support/catalogue';
+import {
+  clickFirst,
+  close,
+  dialog,
+  fromMenu,
+  inTurn,
+  openFirstRow,
+  press,
+} from '../support/steps';
 
 async function openPerson({ page, agency }, query) {
   const { items } = await agency.call(api.browsePeople, { query });
@@ -9,34 +19,10 @@ async function openPerson({ page, agency }, query) {
   await page.getByRole('tablist').waitFor();
 }
 
-const press =
-  (role, key) =>
-  ({ page, language }) =>
-    page.getByRole(role, { name: useT.in(language)(key) }).click();
-
-const inTurn =
-  (...steps) =>
-  async stage => {
-    for (const step of steps) {
-      await step(stage);
-    }
-  };
-
-async function close({ page }) {
-  await page.keyboard.press('Escape');
-  await page.getByRole('dialog').waitFor({ state: 'hidden' });
-}
-const dialog = ({ page }) => page.getByRole('dialog').waitFor();
 const follow =
   name =>
   ({ page }) =>
     page.getByRole('link', { name }).click();
-const clickFirst =
-  selector =>
-  ({ page }) =>
-    page.locator(selector).first().click();
-const fromMenu = key =>
-  inTurn(close, press('button', 'common.more'), press('menuitem', key), dialog);
 
 export default {
   sample: true,
@@ -56,15 +42,25 @@ export default {
     document: inTurn(follow('Personal licence'), dialog),
     'time-off': inTurn(close, clickFirst('a[href*="/time-off/"]'), dialog),
     edit: inTurn(close, clickFirst('a[href*="/edit"]'), dialog),
-    check: inTurn(close, press('button', 'check.action'), dialog),
-    deactivate: fromMenu('actions.deactivate'),
-    erase: fromMenu('actions.erase'),
-    'past-shifts': inTurn(close, press('tab', 'tabs.shifts')),
-    timesheets: press('tab', 'tabs.timesheets'),
-    timesheet: inTurn(clickFirst('tbody tr[data-index]'), dialog),
-    pay: inTurn(close, press('tab', 'tabs.pay')),
-    history: press('tab', 'tabs.history'),
+    check: inTurn(close, press(useT, 'check.action'), dialog),
+    reinvite: fromMenu(useT, 'actions.reinvite'),
+    deactivate: fromMenu(useT, 'actions.deactivate'),
+    erase: fromMenu(useT, 'actions.erase'),
+    'past-shifts': inTurn(close, press(useT, 'tabs.shifts', 'tab')),
+    timesheets: press(useT, 'tabs.timesheets', 'tab'),
+    timesheet: openFirstRow,
+    pay: inTurn(close, press(useT, 'tabs.pay', 'tab')),
+    history: press(useT, 'tabs.history', 'tab'),
     'deletion-requested': stage =>
       openPerson(stage, { deletionRequested: true }),
+    'dismiss-deletion': press(sharedTexts, 'dismiss.action'),
+    async 'remove-check'({ page, agency, language }) {
+      const { items } = await agency.call(api.listQualificationChecks);
+      await page.goto(`people/${items[0].talentId}`);
+      const name = useT.in(language)('qualifications.removeCheck', {
+        name: '',
+      });
+      await page.getByRole('button', { name }).first().click();
+    },
   },
 } satisfies Tour;

@@ -2,6 +2,7 @@ import { agencyEndpoints } from '@callmark/contract';
 import { useT } from '../../../console/src/features/payroll/restore/locale';
 import type { Tour } from '../support/catalogue';
 import { addClockedCrew, lastWeek, restoreFor } from '../support/pay';
+import { close, inTurn, press } from '../support/steps';
 
 export default {
   role: 'payroll',
@@ -21,5 +22,6 @@ export default {
       await page.getByText(useT.in(language)('record.action')).click();
       await page.getByRole('dialog').locator('strong').waitFor();
     },
+    'allow-runs': inTurn(close, press(useT, 'confirm.action')),
   },
 } satisfies Tour;

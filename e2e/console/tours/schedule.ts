@@ -6,12 +6,12 @@ import {
   mondayOf,
   type Shift,
 } from '@callmark/contract';
-import type { Page } from '@playwright/test';
 import { useT as pickerTexts } from '../../../console/src/components/crew/locale';
 import { useT as crewTexts } from '../../../console/src/features/schedule/crew/locale';
 import { useT as eventTexts } from '../../../console/src/features/schedule/event/locale';
 import { useT as fieldTexts } from '../../../console/src/features/schedule/fields/locale';
 import { useT as publishTexts } from '../../../console/src/features/schedule/publish/locale';
+import { useT as shiftTexts } from '../../../console/src/features/schedule/shift/locale';
 import { spanOn } from '../../../console/src/lib/typed-time';
 import type { TestAgency } from '../../../server/test/actors';
 import {
@@ -28,6 +28,15 @@ import {
 } from '../../../server/test/staffing';
 import { setRules } from '../../../server/test/timesheets';
 import type { Tour } from '../support/catalogue';
+import {
+  close,
+  dialog,
+  escape,
+  fromMenu,
+  inTurn,
+  press,
+  visit,
+} from '../support/steps';
 
 const ZONE = 'Europe/London';
 const MONDAY = addDays(mondayOf(dayOf(Date.now(), ZONE)), 7);
@@ -167,13 +176,10 @@ async function arrange(agency: TestAgency, named: (name: string) => string) {
 
 let shift: Shift;
 
-async function press(
-  page: Page,
-  name: string,
-  role: 'button' | 'menuitem' = 'button',
-) {
-  await page.getByRole(role, { name }).first().click();
-}
+const openTab =
+  (index: number) =>
+  ({ page }) =>
+    page.getByRole('tab').nth(index).click();
 
 export default {
   scenes: {
@@ -188,40 +194,28 @@ export default {
       await page.getByRole('dialog').waitFor();
     },
     'new-event': ({ page }) => page.goto('events/new'),
-    async 'add-days'({ page, language }) {
-      await page.goto(`events/${shift.eventId}/add`);
-      await press(page, publishTexts.in(language)('options'));
+    async 'add-days'(stage) {
+      await stage.page.goto(`events/${shift.eventId}/add`);
+      await press(publishTexts, 'options')(stage);
     },
     async 'add-roles'({ page }) {
       await page.goto(`events/${shift.eventId}/add?adding=roles`);
       await page.locator('[type=submit]').click();
     },
     event: ({ page }) => page.goto(`events/${shift.eventId}`),
-    crew: ({ page }) => page.getByRole('tab').nth(1).click(),
-    applicants: ({ page }) => page.getByRole('tab').nth(2).click(),
-    offers: ({ page }) => page.getByRole('tab').nth(3).click(),
-    'not-working': ({ page }) => page.getByRole('tab').nth(4).click(),
-    messages: ({ page }) => page.getByRole('tab').nth(5).click(),
-    answers: ({ page }) => page.getByRole('tab').nth(6).click(),
-    'book-eligible': ({ page, language }) =>
-      press(page, crewTexts.in(language)('plan.action')),
-    async copy({ page, language }) {
-      await page.keyboard.press('Escape');
-      await press(page, eventTexts.in(language)('copy'));
-    },
-    async cancel({ page, language }) {
-      const t = eventTexts.in(language);
-      await page.keyboard.press('Escape');
-      await press(page, t('common.more'));
-      await press(page, t('cancel'), 'menuitem');
-    },
-    async details({ page, language }) {
-      const t = eventTexts.in(language);
-      await page.keyboard.press('Escape');
-      await press(page, t('common.more'));
-      await press(page, t('details'), 'menuitem');
-      await page.getByRole('dialog').waitFor();
-    },
+    crew: openTab(1),
+    'take-off': press(crewTexts, 'takeOff'),
+    applicants: inTurn(close, openTab(2)),
+    decline: press(crewTexts, 'decline'),
+    offers: inTurn(close, openTab(3)),
+    'not-working': openTab(4),
+    messages: openTab(5),
+    message: press(crewTexts, 'messages.write'),
+    answers: inTurn(close, openTab(6)),
+    'book-eligible': press(crewTexts, 'plan.action'),
+    copy: inTurn(close, press(eventTexts, 'copy')),
+    cancel: fromMenu(eventTexts, 'cancel'),
+    details: fromMenu(eventTexts, 'details'),
     async rename({ page }) {
       await page.goto(`events/${shift.eventId}/edit`);
       await page.getByRole('dialog').waitFor();
@@ -229,14 +223,16 @@ export default {
     sheet: ({ page }) => page.goto(`events/${shift.eventId}/sheet`),
     'shift-sheet': ({ page }) => page.goto(`shifts/${shift.id}/sheet`),
     shift: ({ page }) => page.goto(`shifts/${shift.id}`),
+    'shift-menu': press(shiftTexts, 'common.more'),
+    'copy-shift': inTurn(press(shiftTexts, 'copy', 'menuitem'), dialog),
+    'cancel-shift': fromMenu(shiftTexts, 'cancel'),
     async picker({ page, language }) {
-      await page.locator('main a[href*="/people"]').click();
+      await page.goto(`shifts/${shift.id}/people`);
       await page
         .getByText(pickerTexts.in(language)('picker.everyone'), { exact: true })
         .click();
     },
-    override: ({ page, language }) =>
-      press(page, pickerTexts.in(language)('override.action')),
+    override: press(pickerTexts, 'override.action'),
     async clash({ page, language }) {
       await page.goto(`shifts/${shift.id}/edit`);
       await page
@@ -245,5 +241,16 @@ export default {
       await page.keyboard.press('Enter');
       await page.getByRole('alert').getByRole('checkbox').waitFor();
     },
+    unsaved: escape,
+    async 'left-out'({ page, language }) {
+      page.once('dialog', leaving => leaving.accept());
+      await page.goto(`events/${shift.eventId}`);
+      await openTab(2)({ page });
+      await page.locator('thead').getByRole('checkbox').check();
+      const name = crewTexts.in(language)('book');
+      await page.getByRole('button', { name, exact: true }).click();
+      await dialog({ page });
+    },
+    'no-such-event': visit(`events/${crypto.randomUUID()}`),
   },
 } satisfies Tour;

@@ -1,8 +1,19 @@
-import { agencyEndpoints as api } from '@callmark/contract';
-import type { Page } from '@playwright/test';
+import { agencyEndpoints as api, staffEndpoints } from '@callmark/contract';
 import { useT as auditTexts } from '../../../console/src/components/audit/locale';
+import { useT as accountTexts } from '../../../console/src/features/settings/account/locale';
+import { useT as keyTexts } from '../../../console/src/features/settings/api-key/locale';
 import { useT as payTexts } from '../../../console/src/features/settings/pay-rules/locale';
+import { useT as staffTexts } from '../../../console/src/features/settings/staff/locale';
+import { authenticatorCode } from '../../../server/test/staff';
 import type { Tour } from '../support/catalogue';
+import {
+  clickFirst,
+  close,
+  inTurn,
+  openFirstRow,
+  press,
+  visit,
+} from '../support/steps';
 
 const VENUES = [
   {
@@ -53,16 +64,6 @@ const PREMIUMS = [
     dates: ['2027-12-25'],
   },
 ];
-
-async function openFirstRow({ page }: { page: Page }) {
-  await page.getByRole('row').nth(1).click();
-  await page.getByRole('dialog').waitFor();
-}
-
-async function openLastButton({ page }: { page: Page }) {
-  await page.getByRole('main').getByRole('button').last().click();
-  await page.getByRole('dialog').waitFor();
-}
 
 export default {
   scenes: {
@@ -150,7 +151,22 @@ export default {
       await page.goto('settings/staff');
     },
     'staff-member': openFirstRow,
-    'api-key': ({ page }) => page.goto('settings/api-key'),
+    'deactivate-staff': press(staffTexts, 'deactivate.action'),
+    'reinvite-staff': inTurn(
+      visit('settings/staff'),
+      openFirstRow,
+      press(staffTexts, 'reinvite.action'),
+    ),
+    'require-authenticator': inTurn(
+      visit('settings/staff'),
+      clickFirst('[role=switch]'),
+    ),
+    'api-key': visit('settings/api-key'),
+    'replace-key': press(keyTexts, 'replace'),
+    async 'new-key'({ page }) {
+      await page.locator('[type=submit]').click();
+      await page.getByRole('main').getByRole('alert').waitFor();
+    },
     async audit({ page, agency, staff, named }) {
       const { shift } = await agency.addBooking(
         await agency.addTalent({ lastName: named('Okafor') }),
@@ -169,6 +185,25 @@ export default {
         .click();
     },
     account: ({ page }) => page.goto('settings/account'),
-    authenticator: openLastButton,
+    rename: press(accountTexts, 'rename'),
+    password: inTurn(close, press(accountTexts, 'password.change')),
+    authenticator: inTurn(close, press(accountTexts, 'authenticator.add')),
+    async 'remove-authenticator'(stage) {
+      const { page, staff } = stage;
+      const { secret } = await staff.call(staffEndpoints.startAuthenticator);
+      await staff.call(staffEndpoints.confirmAuthenticator, {
+        body: { totp: authenticatorCode(secret) },
+      });
+      await page.reload();
+      await press(accountTexts, 'authenticator.remove')(stage);
+    },
+    async 'sign-in-with-code'({ page, staff }) {
+      await staff.call(staffEndpoints.logout);
+      await page.reload();
+      await page.locator('[type=email]').fill(staff.login.email);
+      await page.locator('[type=password]').fill(staff.login.password);
+      await page.keyboard.press('Enter');
+      await page.locator('[autocomplete=one-time-code]').first().waitFor();
+    },
   },
 } satisfies Tour;

@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
+import { useT as shiftTexts } from '../../../console/src/features/schedule/shift/locale';
+import { timesheetsOf } from '../../../server/test/timesheets';
 import type { Tour } from '../support/catalogue';
+import { fromMenu } from '../support/steps';
 
 const firstOf =
   (filter: string) =>
@@ -27,5 +30,12 @@ export default {
     paid: firstOf('status=settled&sort=-total'),
     'no-matches': ({ page }) =>
       page.goto('timesheets?from=2001-01-01&to=2001-01-07'),
+    async 'correct-rate'(stage) {
+      const [{ shiftId }] = await timesheetsOf(stage.agency, {
+        status: 'settled',
+      });
+      await stage.page.goto(`shifts/${shiftId}`);
+      await fromMenu(shiftTexts, 'rate.action')(stage);
+    },
   },
 } satisfies Tour;

@@ -1,6 +1,8 @@
 import { TO_DO_KINDS } from '@callmark/contract';
+import { useT as reviewTexts } from '../../../console/src/components/reviews/locale';
 import { useT } from '../../../console/src/features/to-do/locale';
 import type { Tour } from '../support/catalogue';
+import { close, inTurn, press } from '../support/steps';
 
 const firstOf =
   kind =>
@@ -30,5 +32,12 @@ export default {
         .getByRole('button', { name: useT.in(language)('unfilled.offer') })
         .click();
     },
+    'pick-people': inTurn(close, press(useT, 'unfilled.pick')),
+    'keep-booked': inTurn(
+      close,
+      firstOf('failing_booking'),
+      press(useT, 'failing.keep'),
+    ),
+    reject: inTurn(close, firstOf('expense'), press(reviewTexts, 'reject')),
   },
 } satisfies Tour;
