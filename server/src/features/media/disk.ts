@@ -1,5 +1,6 @@
-import { mkdir, open, rename } from 'node:fs/promises';
+import { mkdir, rename } from 'node:fs/promises';
 import { join } from 'node:path';
+import { flush } from '../../platform/files';
 
 export interface StoredFile {
   talentId: string;
@@ -17,15 +18,6 @@ export function folderOf(mediaDir: string, talentId: string): string {
 
 export function pathOfFile(mediaDir: string, file: StoredFile): string {
   return join(folderOf(mediaDir, file.talentId), file.key);
-}
-
-async function flush(path: string): Promise<void> {
-  const handle = await open(path);
-  try {
-    await handle.sync();
-  } finally {
-    await handle.close();
-  }
 }
 
 /** Once this resolves, the file and its name outlive a power cut. */
