@@ -18,6 +18,7 @@ export * from './rules/expenses';
 export * from './rules/form-answers';
 export * from './rules/hours-queries';
 export * from './rules/links';
+export * from './rules/group-by';
 export * from './rules/memoize';
 export * from './rules/planned-hours';
 export * from './rules/positions';

@@ -1,4 +1,5 @@
 import type { Shift } from '@callmark/contract';
+import { useMemo } from 'react';
 import {
   selectNextShift,
   selectShiftsAhead,
@@ -7,7 +8,7 @@ import {
 import { selectStageOf, type Stage } from '../redux/selectors/stage';
 import { useSelectorNow } from './useNow';
 
-interface Agenda {
+export interface Agenda {
   next: { shift: Shift; stage: Stage } | undefined;
   rest: readonly Shift[];
   unfinished: readonly Shift[];
@@ -18,9 +19,14 @@ export function useAgenda(): Agenda {
   const stage = useSelectorNow(
     (state, now) => shift && selectStageOf(state)(shift, now),
   );
-  return {
-    next: shift && stage && { shift, stage },
-    rest: useSelectorNow(selectShiftsAhead).filter(each => each !== shift),
-    unfinished: useSelectorNow(selectUnfinishedShifts),
-  };
+  const ahead = useSelectorNow(selectShiftsAhead);
+  const unfinished = useSelectorNow(selectUnfinishedShifts);
+  return useMemo(
+    () => ({
+      next: shift && stage && { shift, stage },
+      rest: ahead.filter(each => each !== shift),
+      unfinished,
+    }),
+    [shift, stage, ahead, unfinished],
+  );
 }

@@ -6,19 +6,23 @@ import { useServices } from './useServices';
 const TICK_MS = 10_000;
 
 const ticks = new Set<() => void>();
-let timer: ReturnType<typeof setInterval>;
+let stopTicking: () => void;
 
-/** One timer for all, so that a list's rows wake the phone once between them. */
+/** One timer and one listener for all, so that a list's rows wake the phone once between them. */
 function onTick(lifecycle: Lifecycle, tick: () => void): () => void {
   if (ticks.add(tick).size === 1) {
-    timer = setInterval(() => ticks.forEach(each => each()), TICK_MS);
+    const tickAll = (): void => ticks.forEach(each => each());
+    const timer = setInterval(tickAll, TICK_MS);
+    const unsubscribe = lifecycle.onChange(tickAll);
+    stopTicking = () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
   }
-  const unsubscribe = lifecycle.onChange(tick);
   return () => {
-    unsubscribe();
     ticks.delete(tick);
     if (ticks.size === 0) {
-      clearInterval(timer);
+      stopTicking();
     }
   };
 }

@@ -2,6 +2,7 @@ import { Fragment, type ReactNode, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { BackgroundCover } from '../components/layout/BackgroundCover';
+import { Deferred } from '../components/layout/Deferred';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useDevice } from '../hooks/useDevice';
 import { selectHasOtherAgency, selectSlot } from '../redux/selectors/agencies';
@@ -90,10 +91,12 @@ export function Root(): React.JSX.Element {
         }}
       >
         <SessionGate>
-          <SignedInStack
-            startsAtHome={linkUsed}
-            onReady={() => setLinkUsed(true)}
-          />
+          <Deferred>
+            <SignedInStack
+              startsAtHome={linkUsed}
+              onReady={() => setLinkUsed(true)}
+            />
+          </Deferred>
         </SessionGate>
       </ErrorBoundary>
     </View>

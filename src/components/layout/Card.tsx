@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { radius, space } from '../../themes/metrics';
-import { useTheme } from '../../themes/theme';
+import { useColorStyles } from '../../themes/color-styles';
 import { Tappable } from '../buttons/Tappable';
 
 interface CardProps {
@@ -16,8 +16,8 @@ export function Card({
   onPress,
   style,
 }: CardProps): React.JSX.Element {
-  const { colors } = useTheme();
-  const look = [styles.card, { backgroundColor: colors.card }, style];
+  const { fills } = useColorStyles();
+  const look = [styles.card, fills.card, style];
   return onPress ? (
     <Tappable onPress={onPress} style={look}>
       {children}

@@ -4,8 +4,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useDevice } from '../../hooks/useDevice';
 import { useIsLocked } from '../../hooks/useIsLocked';
 import type { Palette } from '../../themes/palettes';
-import { useTheme } from '../../themes/theme';
+import { useColorStyles } from '../../themes/color-styles';
 import { BackgroundCover } from './BackgroundCover';
+import { Deferred } from './Deferred';
 
 interface OverlayProps {
   label: string;
@@ -21,7 +22,7 @@ export function Overlay({
   onClose,
   children,
 }: OverlayProps): React.JSX.Element {
-  const { colors } = useTheme();
+  const { fills } = useColorStyles();
   const locked = useIsLocked();
   const { systemSheets } = useDevice();
   // Told to close while a system sheet is over it, iOS closes that sheet instead
@@ -39,10 +40,9 @@ export function Overlay({
       aria-label={label}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView
-        style={[styles.fill, { backgroundColor: colors[ground] }]}
-      >
-        {children}
+      <GestureHandlerRootView style={[styles.fill, fills[ground]]}>
+        {/* The ground answers the tap. */}
+        <Deferred>{children}</Deferred>
         <BackgroundCover />
       </GestureHandlerRootView>
     </Modal>

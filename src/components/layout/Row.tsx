@@ -1,5 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { space } from '../../themes/metrics';
+import type { space } from '../../themes/metrics';
+import { gaps } from './gaps';
 
 interface RowProps extends ViewProps {
   gap?: keyof typeof space;
@@ -25,7 +26,7 @@ export function Row({
       {...props}
       style={[
         styles.row,
-        { gap: space[gap] },
+        gaps[gap],
         wrap && styles.wrap,
         spread && styles.spread,
         top && styles.top,

@@ -1,5 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { space } from '../../themes/metrics';
+import type { space } from '../../themes/metrics';
+import { gaps } from './gaps';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof space;
@@ -15,10 +16,7 @@ export function Stack({
   ...props
 }: StackProps): React.JSX.Element {
   return (
-    <View
-      {...props}
-      style={[gap && { gap: space[gap] }, grow && styles.grow, style]}
-    />
+    <View {...props} style={[gap && gaps[gap], grow && styles.grow, style]} />
   );
 }
 

@@ -40,7 +40,7 @@ export function SyncedList<Item extends { id: string }>({
       ref={list}
       // A screenful, which the first frame waits for. A list of taller or shorter rows gives its own.
       initialNumToRender={7}
-      windowSize={5}
+      windowSize={3}
       maxToRenderPerBatch={4}
       ItemSeparatorComponent={Separator}
       ListHeaderComponentStyle={styles.header}

@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius } from '../../themes/metrics';
-import { useTheme } from '../../themes/theme';
+import { useColorStyles } from '../../themes/color-styles';
 import { SectionHeader } from '../headers/SectionHeader';
 import { Stack } from '../layout/Stack';
 
@@ -15,15 +15,13 @@ export function RowGroup({
   title,
   children,
 }: RowGroupProps): React.JSX.Element {
-  const { colors } = useTheme();
+  const { fills } = useColorStyles();
   return (
     <Stack gap="sm">
       {title ? <SectionHeader title={title} /> : null}
       <View style={styles.group}>
         {Children.map(children, row =>
-          row ? (
-            <View style={{ backgroundColor: colors.card }}>{row}</View>
-          ) : null,
+          row ? <View style={fills.card}>{row}</View> : null,
         )}
       </View>
     </Stack>

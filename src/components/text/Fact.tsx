@@ -1,4 +1,4 @@
-import { type Role, View } from 'react-native';
+import type { Role } from 'react-native';
 import { MAX_SCALE, typography } from '../../themes/metrics';
 import type { Palette } from '../../themes/palettes';
 import { useFontScale } from '../../themes/text-scaling';
@@ -26,9 +26,12 @@ export function Fact({
     typography.detail.lineHeight * Math.min(useFontScale(), MAX_SCALE);
   return (
     <Row top role={role}>
-      <View style={{ paddingTop: (line - ICON_SIZE) / 2 }}>
-        <Icon glyph={icon} size={ICON_SIZE} color={color} />
-      </View>
+      <Icon
+        glyph={icon}
+        size={ICON_SIZE}
+        color={color}
+        marginTop={(line - ICON_SIZE) / 2}
+      />
       <Text variant="detail" color={color}>
         {children}
       </Text>

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Palette } from '../../themes/palettes';
 import { useTheme } from '../../themes/theme';
 
@@ -10,6 +10,7 @@ interface IconProps {
   glyph: Glyph;
   size?: number;
   color?: keyof Palette;
+  marginTop?: number;
 }
 
 /** Decoration: the text or label beside it carries the meaning. */
@@ -17,15 +18,19 @@ export const Icon = memo(function IconView({
   glyph: Drawing,
   size = 20,
   color = 'muted',
+  marginTop,
 }: IconProps): React.JSX.Element {
   const { colors } = useTheme();
   return (
-    <View aria-hidden>
-      <Drawing
-        size={size}
-        color={colors[color]}
-        strokeWidth={size > 28 ? 1.5 : 2}
-      />
-    </View>
+    <Drawing
+      size={size}
+      color={colors[color]}
+      strokeWidth={size > 28 ? 1.5 : 2}
+      style={marginTop ? [styles.icon, { marginTop }] : styles.icon}
+    />
   );
+});
+
+const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
 });

@@ -4,10 +4,10 @@ import {
   StyleSheet,
   type TextProps as NativeTextProps,
 } from 'react-native';
+import { useColorStyles } from '../../themes/color-styles';
 import { MAX_SCALE, type TextVariant, typography } from '../../themes/metrics';
 import type { Palette } from '../../themes/palettes';
 import { MaxScaleContext, TextScalingContext } from '../../themes/text-scaling';
-import { useTheme } from '../../themes/theme';
 
 /** Large type grows less than the body, but stays the larger. */
 const LESSER_SCALES: Partial<Record<TextVariant, number>> = {
@@ -33,7 +33,7 @@ export function Text({
   maxFontSizeMultiplier,
   ...props
 }: TextProps): React.JSX.Element {
-  const { colors } = useTheme();
+  const { inks } = useColorStyles();
   const { Text: NativeText, scale } = use(TextScalingContext);
   const maxScale = Math.min(
     maxFontSizeMultiplier ?? LESSER_SCALES[variant] ?? MAX_SCALE,
@@ -57,8 +57,8 @@ export function Text({
       {...props}
       style={[
         styles.text,
-        typography[variant],
-        { color: colors[color] },
+        variants[variant],
+        inks[color],
         centered && styles.centered,
         grow && styles.grow,
         style,
@@ -66,6 +66,8 @@ export function Text({
     />
   );
 }
+
+const variants = StyleSheet.create(typography);
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, minWidth: 0, fontVariant: ['tabular-nums'] },

@@ -1,5 +1,6 @@
 import { toIso } from '@callmark/contract';
 import isEqual from 'fast-deep-equal';
+import { listOf, recordsOf } from '../types/by-id';
 import type { AnyRecord, ById, ListChanges, Lists } from '../types/cache';
 
 /** An unchanged record keeps its identity, so that its row is not drawn again. */
@@ -29,17 +30,6 @@ export function keepRead(
     : next;
 }
 
-function without<Item>(list: ById<Item>, ids: string[]): ById<Item> {
-  if (ids.length === 0) {
-    return list;
-  }
-  const rest = { ...list };
-  for (const id of ids) {
-    delete rest[id];
-  }
-  return rest;
-}
-
 /**
  * A sync's records replace the cached ones, except those in `answered`. A call changed
  * or deleted those while the sync was under way, so the sync's copy may be older.
@@ -49,24 +39,31 @@ export function mergeList(
   { items, removed }: ListChanges,
   answered: ById<true>,
 ): ById<AnyRecord> {
-  const changed: Record<string, AnyRecord> = {};
+  const changed = new Map<string, AnyRecord>();
   for (const item of items) {
     const before = cached[item.id];
     if (before || !answered[item.id]) {
       const pick = answered[item.id] ? newer : replace;
       const after = pick(before, keepRead(before, item));
       if (after !== before) {
-        changed[item.id] = after;
+        changed.set(item.id, after);
       }
     }
   }
 
   const sent = new Set(items.map(item => item.id));
-  const kept = without(
-    cached,
-    removed.filter(id => cached[id] && !sent.has(id)),
-  );
-  return Object.keys(changed).length > 0 ? { ...kept, ...changed } : kept;
+  const gone = new Set(removed.filter(id => cached[id] && !sent.has(id)));
+  if (changed.size + gone.size === 0) {
+    return cached;
+  }
+  const added = [...changed.values()].filter(({ id }) => !cached[id]);
+  const onlyAdds = added.length === changed.size + gone.size;
+  const kept = onlyAdds
+    ? recordsOf(cached)
+    : recordsOf(cached)
+        .filter(({ id }) => !gone.has(id))
+        .map(record => changed.get(record.id) ?? record);
+  return listOf(kept.concat(added));
 }
 
 /**
@@ -81,24 +78,23 @@ export function forgetEndedShifts(
   }: Pick<Lists, 'shifts' | 'applications' | 'timesheets'>,
   phoneNow: number,
 ): Lists['shifts'] {
-  const all = Object.values(shifts);
+  const all = recordsOf(shifts);
+  const now = toIso(phoneNow);
+  const applied = new Set(
+    [...recordsOf(applications), ...recordsOf(timesheets)].map(
+      each => each.shiftId,
+    ),
+  );
+  const ended = all.filter(
+    ({ id, endTime }) => endTime < now && !applied.has(id),
+  );
+  if (ended.length === 0) {
+    return shifts;
+  }
   const stamp = all.reduce(
     (latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest),
     '',
   );
-  const now = toIso(phoneNow);
-  const applied = new Set(
-    [...Object.values(applications), ...Object.values(timesheets)].map(
-      each => each.shiftId,
-    ),
-  );
-  return without(
-    shifts,
-    all
-      .filter(
-        ({ id, endTime }) =>
-          endTime < now && endTime < stamp && !applied.has(id),
-      )
-      .map(shift => shift.id),
-  );
+  const gone = new Set(ended.filter(({ endTime }) => endTime < stamp));
+  return gone.size > 0 ? listOf(all.filter(each => !gone.has(each))) : shifts;
 }

@@ -1,6 +1,6 @@
 import type { ListName, SyncedRecords } from '@callmark/contract';
-import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../store/store';
+import { recordsOf } from '../types/by-id';
 import type { ById, Lists } from '../types/cache';
 
 // Records as the server has them, in no order. `pending.ts` adds what waits in the outbox.
@@ -14,7 +14,7 @@ function byId<Name extends ListName>(
 }
 
 function all<Item>(select: Selector<ById<Item>>): Selector<readonly Item[]> {
-  return createSelector([select], list => Object.values(list));
+  return state => recordsOf(select(state));
 }
 
 /** The id may come from a link, and so be a word such as `constructor`. */

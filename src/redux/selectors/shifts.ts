@@ -1,17 +1,18 @@
 import {
   type Application,
   type Commitments,
+  type Day,
+  groupBy,
   isActive,
   type Shift,
 } from '@callmark/contract';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { RootState } from '../store/store';
 import type { ById } from '../types/cache';
 import { createListSelector } from './list-selector';
 import {
   recordIn,
   selectApplications,
-  selectShifts,
   selectShiftsById,
   selectTimeOff,
 } from './records';
@@ -28,10 +29,27 @@ export function byCallTime(a: Shift, b: Shift): number {
   return earlier ? -1 : 1;
 }
 
-export const selectShiftsByCallTime = createSelector(
-  [selectShifts],
-  (shifts): readonly Shift[] => [...shifts].sort(byCallTime),
+/** By the UTC date of the call time. The dates are in order, and each one's shifts are not. */
+export const shiftsByDate = weakMapMemoize(
+  (shifts: readonly Shift[]): ReadonlyMap<Day, readonly Shift[]> => {
+    const dates = groupBy(shifts, ({ callTime }) => callTime.slice(0, 10));
+    return new Map([...dates].sort(([a], [b]) => (a < b ? -1 : 1)));
+  },
 );
+
+/** The shifts with these ids, by call time. A change to any other shift leaves the list as it is. */
+export function shiftsWithIds(
+  selectIds: (state: RootState) => readonly string[],
+): (state: RootState) => readonly Shift[] {
+  const selectUnsorted = createListSelector(
+    [selectIds, selectShiftsById],
+    (ids, shifts) =>
+      ids.map(id => shifts[id]).filter(each => each !== undefined),
+  );
+  return createListSelector([selectUnsorted], shifts =>
+    [...shifts].sort(byCallTime),
+  );
+}
 
 function supersedes(next: Application, current: Application): boolean {
   return isActive(next) === isActive(current)
@@ -55,9 +73,10 @@ export const selectApplicationByShift = createSelector(
 );
 
 /** Every shift that the person has applied for, by call time. */
-export const selectAppliedShifts = createListSelector(
-  [selectShiftsByCallTime, selectApplicationByShift],
-  (shifts, applications) => shifts.filter(({ id }) => applications[id]),
+export const selectAppliedShifts = shiftsWithIds(
+  createListSelector([selectApplicationByShift], byShift =>
+    Object.keys(byShift),
+  ),
 );
 
 const selectBookedShifts = createListSelector(

@@ -9,7 +9,7 @@ import {
   type Timesheet,
   toHundredths,
 } from '@callmark/contract';
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import { selectShownAttendanceByShift } from './attendance';
 import {
   type Instalment,
@@ -19,7 +19,7 @@ import {
 } from './by-shift';
 import { selectPayPolicy } from './estimates';
 import { createListSelector } from './list-selector';
-import { selectShiftsByCallTime } from './shifts';
+import { shiftsWithIds } from './shifts';
 
 export type Pay = Pick<
   Timesheet,
@@ -102,21 +102,26 @@ function workOf(records: Records, policy: PayPolicy): Work {
 /** It remembers each shift's answer, so that a check-in draws no other shift's row again. */
 const selectWorkBuilder = createSelector(
   [selectQueriesByShift, selectInstalmentsByShift, selectPayPolicy],
-  (queriesByShift, instalmentsByShift, policy) =>
-    weakMapMemoize(
-      (
-        shift: Shift,
-        attendance: Attendance | null,
-        timesheet: Timesheet | null,
-      ): Work => {
+  (queriesByShift, instalmentsByShift, policy) => {
+    const known = new WeakMap<Shift, Work>();
+    return (
+      shift: Shift,
+      attendance: Attendance | null,
+      timesheet: Timesheet | null,
+    ): Work => {
+      let work = known.get(shift);
+      if (work?.attendance !== attendance || work.timesheet !== timesheet) {
         const queries = queriesByShift.get(shift.id) ?? [];
         const instalments = instalmentsByShift.get(shift.id) ?? [];
-        return workOf(
+        work = workOf(
           { shift, attendance, timesheet, queries, instalments },
           policy,
         );
-      },
-    ),
+        known.set(shift, work);
+      }
+      return work;
+    };
+  },
 );
 
 export const selectWorkOn = createSelector(
@@ -149,9 +154,28 @@ export function hasPaidHours({ pay }: Work): boolean {
   return pay?.hours ? toHundredths(pay.hours) > 0 : false;
 }
 
+const selectShiftsWithRecords = shiftsWithIds(
+  createListSelector(
+    [
+      selectTimesheetByShift,
+      selectShownAttendanceByShift,
+      selectQueriesByShift,
+      selectInstalmentsByShift,
+    ],
+    (timesheets, attendances, queries, instalments) => [
+      ...new Set([
+        ...Object.keys(timesheets),
+        ...Object.keys(attendances),
+        ...queries.keys(),
+        ...instalments.keys(),
+      ]),
+    ],
+  ),
+);
+
 /** Every shift that is on record, newest first. */
 export const selectAllWork = createListSelector(
-  [selectShiftsByCallTime, selectWorkOn],
+  [selectShiftsWithRecords, selectWorkOn],
   (shifts, workOn): readonly Work[] =>
     shifts.map(workOn).filter(isOnRecord).reverse(),
 );

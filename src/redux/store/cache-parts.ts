@@ -35,8 +35,9 @@ export function* partsOf(
   list: ById<unknown>,
   before: { list: ById<unknown>; parts: Part[] },
 ): Generator<Part | UnwrittenPart> {
-  const placed = new Set(before.parts.flatMap(part => part.ids));
-  const added = Object.keys(list).filter(id => !placed.has(id));
+  // A short list was stored in the index, and has no parts.
+  const placed = before.parts.length > 0 ? before.list : {};
+  const added = Object.keys(list).filter(id => !Object.hasOwn(placed, id));
   const changed = [
     ...before.parts.map(({ ids }) =>
       ids.some(id => list[id] !== before.list[id]),

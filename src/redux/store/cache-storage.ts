@@ -123,7 +123,8 @@ export function createCacheStorage(storage: KeyValueStorage): CacheStorage {
           parts: partsIn(stored.fields[name]),
         })
       : [{ ids: [], json: JSON.stringify(value) }];
-    const size = isObject(value) ? Object.keys(value).length : 0;
+    const isWhole = (ids: string[]): boolean =>
+      !isObject(value) || ids.length === Object.keys(value).length;
 
     const parts: Part[] = [];
     for (const part of planned) {
@@ -132,7 +133,7 @@ export function createCacheStorage(storage: KeyValueStorage): CacheStorage {
         continue;
       }
       const { ids, json } = part;
-      if (ids.length === size && json.length <= INLINE_LENGTH) {
+      if (parts.length === 0 && json.length <= INLINE_LENGTH && isWhole(ids)) {
         return json;
       }
       const keys: string[] = [];

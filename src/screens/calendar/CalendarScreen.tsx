@@ -1,51 +1,27 @@
-import { type Day, dayOf } from '@callmark/contract';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
-import { useCallback } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
-import { HeadedList } from '../../components/layout/HeadedList';
-import { Stack } from '../../components/layout/Stack';
 import { SyncedScreen } from '../../components/layout/SyncedScreen';
-import { Text } from '../../components/text/Text';
-import { useFormat } from '../../hooks/useFormat';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useToday } from '../../hooks/useToday';
+import { selectTimeOff } from '../../redux/selectors/records';
 import type { ScreenProps } from '../../types/routes';
-import { OpenShiftCard } from '../shifts/open/OpenShiftCard';
-import { ShiftRow } from '../shifts/parts/ShiftRow';
-import { KeepListedContext } from '../shifts/parts/useApplying';
-import { DayHeading } from './DayHeading';
-import { MonthBar } from './MonthBar';
-import { MonthGrid } from './MonthGrid';
+import { CalendarList } from './CalendarList';
+import { ChosenDayContext } from './chosen-day';
+import { timeOffOn } from './month-plan';
 import { TodayButton } from './TodayButton';
-import { type CalendarRow, useCalendar } from './useCalendar';
-import { useRevealRows } from './useRevealRows';
-
-function renderRow({ shift, own }: CalendarRow): React.JSX.Element {
-  return own ? <ShiftRow shift={shift} /> : <OpenShiftCard shift={shift} />;
-}
 
 export function CalendarScreen({
   navigation,
 }: ScreenProps<'Calendar'>): React.JSX.Element {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { today, chosen, choose, days, timeOff, rows, keepListed } =
-    useCalendar();
-  const { list, onListLayout, onHeaderLayout, reveal } =
-    useRevealRows<CalendarRow>();
-  const showDay = useCallback(
-    (day: Day) => {
-      choose(day);
-      reveal();
-    },
-    [choose, reveal],
+  const today = useToday();
+  const [chosen, choose] = useState(today);
+  const shown = useDeferredValue(chosen);
+  const timeOff = useAppSelector(state =>
+    timeOffOn(chosen, selectTimeOff(state)),
   );
-  const isPast = chosen < today;
-
-  function headingOf({ shift: { callTime }, own }: CalendarRow): string {
-    return dayOf(callTime, format.zone) < chosen
-      ? t('calendar.since', { date: format.date(callTime) })
-      : t(own ? 'calendar.own' : 'calendar.open');
-  }
 
   return (
     <SyncedScreen
@@ -56,7 +32,7 @@ export function CalendarScreen({
         )
       }
       footer={
-        !isPast &&
+        chosen >= today &&
         !timeOff && (
           <Button
             variant="secondary"
@@ -67,40 +43,9 @@ export function CalendarScreen({
         )
       }
     >
-      <KeepListedContext value={keepListed}>
-        <HeadedList
-          ref={list}
-          data={rows}
-          initialNumToRender={2}
-          headingOf={headingOf}
-          renderRow={renderRow}
-          onLayout={onListLayout}
-          ListHeaderComponentStyle={null}
-          ListHeaderComponent={
-            <Stack gap="md" onLayout={onHeaderLayout}>
-              <MonthBar today={today} chosen={chosen} onChoose={choose} />
-              <MonthGrid
-                days={days}
-                today={today}
-                chosen={chosen}
-                onChoose={showDay}
-              />
-              <DayHeading
-                day={chosen}
-                timeOff={timeOff}
-                firstShift={rows[0]?.shift}
-              />
-            </Stack>
-          }
-          empty={
-            !timeOff && (
-              <Text color="muted">
-                {t(isPast ? 'calendar.emptyPast' : 'calendar.empty')}
-              </Text>
-            )
-          }
-        />
-      </KeepListedContext>
+      <ChosenDayContext value={chosen}>
+        <CalendarList today={today} chosen={shown} choose={choose} />
+      </ChosenDayContext>
     </SyncedScreen>
   );
 }

@@ -1,5 +1,5 @@
 import type { Day } from '@callmark/contract';
-import { memo } from 'react';
+import { memo, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Tappable } from '../../components/buttons/Tappable';
@@ -7,6 +7,7 @@ import { Text } from '../../components/text/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { radius } from '../../themes/metrics';
 import { useTheme } from '../../themes/theme';
+import { ChosenDayContext } from './chosen-day';
 import { MARK_LOOKS, MarkSymbol, SYMBOL_SIZE } from './MarkSymbol';
 import { type DayPlan, MARKS } from './month-plan';
 
@@ -16,16 +17,15 @@ const MAX_SYMBOLS = 3;
 interface DayCellProps {
   plan: DayPlan;
   today: Day;
-  chosen: boolean;
   onChoose: (day: Day) => void;
 }
 
-export const DayCell = memo(function DayCellView({
+const Face = memo(function FaceView({
   plan: { day, counts, timeOff },
   today,
   chosen,
   onChoose,
-}: DayCellProps): React.JSX.Element {
+}: DayCellProps & { chosen: boolean }): React.JSX.Element {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormat();
@@ -82,6 +82,10 @@ export const DayCell = memo(function DayCellView({
     </Tappable>
   );
 });
+
+export function DayCell(props: DayCellProps): React.JSX.Element {
+  return <Face {...props} chosen={use(ChosenDayContext) === props.plan.day} />;
+}
 
 const styles = StyleSheet.create({
   target: { padding: 2 },

@@ -1,6 +1,7 @@
 import type { Day } from '@callmark/contract';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Row } from '../../components/layout/Row';
@@ -9,19 +10,19 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormat } from '../../hooks/useFormat';
 import { firstOfMonth } from '../../utils/agency-days';
 import { capitalised } from '../../utils/capitalised';
+import { ChosenDayContext } from './chosen-day';
 
 interface MonthBarProps {
   today: Day;
-  chosen: Day;
   onChoose: (day: Day) => void;
 }
 
 export function MonthBar({
   today,
-  chosen,
   onChoose,
 }: MonthBarProps): React.JSX.Element {
   const { t } = useTranslation();
+  const chosen = use(ChosenDayContext);
   const name = capitalised(useFormat().day(chosen, 'month'));
   useAnnouncement(name);
 

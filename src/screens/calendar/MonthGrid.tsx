@@ -15,14 +15,15 @@ import { type DayPlan, MARKS, weeksOf } from './month-plan';
 interface MonthGridProps {
   days: readonly DayPlan[];
   today: Day;
-  chosen: Day;
+  /** Any day in it. */
+  month: Day;
   onChoose: (day: Day) => void;
 }
 
 export function MonthGrid({
   days,
   today,
-  chosen,
+  month,
   onChoose,
 }: MonthGridProps): React.JSX.Element {
   const { t } = useTranslation();
@@ -45,18 +46,13 @@ export function MonthGrid({
           </Text>
         ))}
       </View>
-      <View role="radiogroup" aria-label={format.day(chosen, 'month')}>
+      <View role="radiogroup" aria-label={format.day(month, 'month')}>
         {weeksOf(days).map((week, row) => (
           <View key={row} style={styles.week}>
             {week.map((plan, column) => (
               <View key={column} style={styles.day}>
                 {plan && (
-                  <DayCell
-                    plan={plan}
-                    today={today}
-                    chosen={plan.day === chosen}
-                    onChoose={onChoose}
-                  />
+                  <DayCell plan={plan} today={today} onChoose={onChoose} />
                 )}
               </View>
             ))}

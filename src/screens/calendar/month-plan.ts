@@ -10,6 +10,7 @@ import {
   toIso,
   weekdayOf,
 } from '@callmark/contract';
+import { shiftsByDate } from '../../redux/selectors/shifts';
 import type { ById } from '../../redux/types/cache';
 import { firstOfMonth, startsIn } from '../../utils/agency-days';
 import { WEEK } from '../availability/week';
@@ -22,15 +23,15 @@ export const MARKS: readonly Mark[] = ['booked', 'timeOff', 'applied', 'open'];
 
 export interface DayPlan {
   day: Day;
-  /** By call time. One with no mark is neither the person's nor to be had. */
+  /** In no order. One with no mark is neither the person's nor to be had. */
   shifts: { shift: Shift; mark: ShiftMark | null }[];
   timeOff: TimeOff | undefined;
   counts: Record<Mark, number>;
 }
 
 interface Records {
-  /** By call time. */
   shifts: readonly Shift[];
+  booked: readonly Shift[];
   /** By shift id. */
   applications: ById<Application>;
   timeOff: readonly TimeOff[];
@@ -64,10 +65,20 @@ function lastDayOf({ endTime }: Shift, zone: string): Day {
   );
 }
 
+export function timeOffOn(
+  day: Day,
+  timeOff: readonly TimeOff[],
+): TimeOff | undefined {
+  return timeOff.find(
+    ({ status, startDate, endDate }) =>
+      status !== 'rejected' && startDate <= day && day <= endDate,
+  );
+}
+
 /** Each day of a month on the agency's calendar. Instants are compared as text, which is quick for thousands. */
 export function planMonth(
   firstDay: Day,
-  { shifts, applications, timeOff }: Records,
+  { shifts, booked, applications, timeOff }: Records,
   zone: string,
   now: number,
 ): DayPlan[] {
@@ -78,29 +89,32 @@ export function planMonth(
     startOf(nextMonth),
     toIso(now),
   ];
-  const inMonth = shifts
-    .filter(({ callTime, endTime }) => callTime < until && endTime > from)
-    .map(shift => ({
-      shift,
-      mark: markOf(shift, applications[shift.id], instant),
-    }));
+  const byDate = shiftsByDate(shifts);
+  const bookedInMonth = booked.filter(
+    ({ callTime, endTime }) => callTime < until && endTime > from,
+  );
 
   return Array.from(
     { length: daysBetween(firstDay, nextMonth) },
     (_, index) => {
       const day = addDays(firstDay, index);
       const [start, end] = [startOf(day), startOf(addDays(day, 1))];
-      const onDay = inMonth.filter(({ shift, mark }) =>
-        shift.callTime >= start
-          ? shift.callTime < end
-          : mark === 'booked' &&
-            shift.endTime > start &&
-            lastDayOf(shift, zone) >= day,
+      const continuing = bookedInMonth.filter(
+        shift =>
+          shift.callTime < start &&
+          shift.endTime > start &&
+          lastDayOf(shift, zone) >= day,
       );
-      const off = timeOff.find(
-        ({ status, startDate, endDate }) =>
-          status !== 'rejected' && startDate <= day && day <= endDate,
+      const starting = [-1, 0, 1].map(later =>
+        (byDate.get(addDays(day, later)) ?? []).filter(
+          ({ callTime }) => callTime >= start && callTime < end,
+        ),
       );
+      const onDay = continuing.concat(...starting).map(shift => ({
+        shift,
+        mark: markOf(shift, applications[shift.id], instant),
+      }));
+      const off = timeOffOn(day, timeOff);
       const counts = { booked: 0, timeOff: off ? 1 : 0, applied: 0, open: 0 };
       for (const { mark } of onDay) {
         if (mark) {

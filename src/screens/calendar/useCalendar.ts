@@ -3,14 +3,16 @@ import { useCallback, useMemo, useState } from 'react';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
-import { useToday } from '../../hooks/useToday';
-import { selectTimeOff } from '../../redux/selectors/records';
+import { selectShifts, selectTimeOff } from '../../redux/selectors/records';
 import {
+  byCallTime,
   selectApplicationByShift,
-  selectShiftsByCallTime,
+  selectCommitments,
 } from '../../redux/selectors/shifts';
 import { firstOfMonth } from '../../utils/agency-days';
 import { type DayPlan, planMonth } from './month-plan';
+
+const NONE_KEPT: readonly string[] = [];
 
 export interface CalendarRow {
   id: string;
@@ -19,9 +21,6 @@ export interface CalendarRow {
 }
 
 interface Calendar {
-  today: Day;
-  chosen: Day;
-  choose: (day: Day) => void;
   /** Of the chosen day's month. */
   days: DayPlan[];
   timeOff: DayPlan['timeOff'];
@@ -31,20 +30,26 @@ interface Calendar {
   keepListed: (shifts: readonly Shift[]) => void;
 }
 
-export function useCalendar(): Calendar {
+export function useCalendar(chosen: Day): Calendar {
   const { zone } = useFormat();
   const now = useNow();
-  const today = useToday();
-  const shifts = useAppSelector(selectShiftsByCallTime);
+  const shifts = useAppSelector(selectShifts);
   const applications = useAppSelector(selectApplicationByShift);
+  const { booked } = useAppSelector(selectCommitments);
   const timeOff = useAppSelector(selectTimeOff);
-  const [chosen, setChosen] = useState(today);
-  const [kept, setKept] = useState<string[]>([]);
+  const [{ day: keptOn, kept }, setKept] = useState({
+    day: chosen,
+    kept: NONE_KEPT,
+  });
+  if (keptOn !== chosen) {
+    setKept({ day: chosen, kept: NONE_KEPT });
+  }
 
   const firstDay = firstOfMonth(chosen);
   const days = useMemo(
-    () => planMonth(firstDay, { shifts, applications, timeOff }, zone, now),
-    [firstDay, shifts, applications, timeOff, zone, now],
+    () =>
+      planMonth(firstDay, { shifts, booked, applications, timeOff }, zone, now),
+    [firstDay, shifts, booked, applications, timeOff, zone, now],
   );
   const plan = days.find(({ day }) => day === chosen);
 
@@ -57,22 +62,23 @@ export function useCalendar(): Calendar {
           shift,
           own: mark !== 'open' && !kept.includes(shift.id),
         }))
-        .sort((a, b) => Number(b.own) - Number(a.own)),
+        .sort(
+          (a, b) =>
+            Number(b.own) - Number(a.own) || byCallTime(a.shift, b.shift),
+        ),
     [plan, kept],
   );
 
   return {
-    today,
-    chosen,
     days,
     rows,
     timeOff: plan?.timeOff,
-    choose: useCallback(day => {
-      setChosen(day);
-      setKept([]);
-    }, []),
     keepListed: useCallback(
-      tapped => setKept(ids => [...ids, ...tapped.map(({ id }) => id)]),
+      tapped =>
+        setKept(earlier => ({
+          ...earlier,
+          kept: [...earlier.kept, ...tapped.map(({ id }) => id)],
+        })),
       [],
     ),
   };

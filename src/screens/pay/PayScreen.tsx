@@ -1,5 +1,6 @@
 import { sumDecimals, toHundredths } from '@callmark/contract';
 import Wallet from 'lucide-react-native/icons/wallet';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -8,7 +9,7 @@ import { Scroll } from '../../components/layout/Scroll';
 import { SyncedScreen } from '../../components/layout/SyncedScreen';
 import { RowGroup } from '../../components/list-items/RowGroup';
 import { useSignedIn } from '../../hooks/useSignedIn';
-import { totalsOf } from '../../redux/selectors/pay-check';
+import { type PayCheck, totalsOf } from '../../redux/selectors/pay-check';
 import { payStatusOf } from '../../redux/selectors/work';
 import type { TabProps } from '../../types/routes';
 import { ExpensesLink } from './check/ExpensesLink';
@@ -22,11 +23,17 @@ import { usePayWords } from './usePayWords';
 
 const UNCERTAIN = ['held', 'unsent'] as const;
 
-export function PayScreen({ navigation }: TabProps<'Pay'>): React.JSX.Element {
+interface FiguresProps extends Pick<TabProps<'Pay'>, 'navigation'> {
+  check: PayCheck;
+}
+
+const Figures = memo(function FiguresView({
+  check,
+  navigation,
+}: FiguresProps): React.JSX.Element {
   const { t } = useTranslation();
   const { currency } = useSignedIn().agency;
   const { money } = usePayWords();
-  const check = usePayCheck();
   const { totals, ...lists } = check;
   const empty = Object.values(lists).every(list => list.length === 0);
   const caveats = UNCERTAIN.flatMap(status => {
@@ -41,47 +48,56 @@ export function PayScreen({ navigation }: TabProps<'Pay'>): React.JSX.Element {
   });
 
   return (
-    <SyncedScreen tab title={t('common.tabs.Pay')}>
-      <Scroll refreshable>
-        {empty ? (
-          <OnceSynced>
-            <EmptyState
-              icon={Wallet}
-              title={t('pay.empty')}
-              message={t('pay.emptyDetail')}
-            >
-              <Button
-                small
-                label={t('shifts.browse')}
-                onPress={() => navigation.navigate('Open')}
-              />
-            </EmptyState>
-          </OnceSynced>
-        ) : (
-          <>
-            <Total
-              label={t('pay.toCome')}
-              totals={totalsOf([...totals.unpaid, ...totals.pending], currency)}
-              note={caveats.join(' ')}
+    <Scroll refreshable>
+      {empty ? (
+        <OnceSynced>
+          <EmptyState
+            icon={Wallet}
+            title={t('pay.empty')}
+            message={t('pay.emptyDetail')}
+          >
+            <Button
+              small
+              label={t('shifts.browse')}
+              onPress={() => navigation.navigate('Open')}
             />
-            <RowGroup>
-              <FigureRow check={check} figure="unpaid" />
-              <FigureRow check={check} figure="pending" />
-            </RowGroup>
-          </>
-        )}
-        <LatestPayments check={check} />
-        <RowGroup>
-          <ExpensesLink />
-        </RowGroup>
-        {!empty && (
+          </EmptyState>
+        </OnceSynced>
+      ) : (
+        <>
+          <Total
+            label={t('pay.toCome')}
+            totals={totalsOf([...totals.unpaid, ...totals.pending], currency)}
+            note={caveats.join(' ')}
+          />
           <RowGroup>
-            <FigureRow check={check} figure="booked" />
+            <FigureRow check={check} figure="unpaid" />
+            <FigureRow check={check} figure="pending" />
           </RowGroup>
-        )}
-        <PayChart check={check} />
-        <LatestMonths worked={check.worked} />
-      </Scroll>
+        </>
+      )}
+      <LatestPayments check={check} />
+      <RowGroup>
+        <ExpensesLink />
+      </RowGroup>
+      {!empty && (
+        <RowGroup>
+          <FigureRow check={check} figure="booked" />
+        </RowGroup>
+      )}
+      <PayChart check={check} />
+      <LatestMonths worked={check.worked} />
+    </Scroll>
+  );
+});
+
+export function PayScreen({ navigation }: TabProps<'Pay'>): React.JSX.Element {
+  const { t } = useTranslation();
+  // A check-in or a sync changes the figures while another screen is in use.
+  const check = useDeferredValue(usePayCheck());
+  return (
+    <SyncedScreen tab title={t('common.tabs.Pay')}>
+      <Figures check={check} navigation={navigation} />
     </SyncedScreen>
   );
 }

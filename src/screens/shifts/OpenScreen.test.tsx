@@ -5,7 +5,7 @@ import {
   isHiddenFromAccessibility,
   screen,
 } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { FlatList, RefreshControl } from 'react-native';
 import {
   bookedOn,
   button,
@@ -210,3 +210,22 @@ it.each(['open', 'shifts'])(
     ).toEqual([2]);
   },
 );
+
+it('lists later shifts as the end comes near, and counts them all from the start', async () => {
+  const shifts = Array.from({ length: 130 }, (_, index) =>
+    aShift(inHours(72 + index * 24)),
+  );
+  const { user } = await open({ shifts });
+  const list = () =>
+    screen.UNSAFE_getAllByType(FlatList).find(each => each.props.onEndReached);
+  const listed = () => list().props.data.map(row => row.id);
+  expect(listed().length).toBeLessThan(60);
+  await user.press(button('Any date'));
+  await user.press(await screen.findByText('Show 130 shifts'));
+
+  for (let turn = 0; turn < 2; turn++) {
+    fireEvent(list(), 'endReached');
+    await pass(100);
+  }
+  expect(listed()).toEqual(shifts.map(({ id }) => id));
+});

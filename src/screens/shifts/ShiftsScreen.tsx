@@ -1,5 +1,5 @@
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, RefreshControl } from 'react-native';
 import { Button } from '../../components/buttons/Button';
@@ -8,7 +8,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { DayList } from '../../components/layout/DayList';
 import { Screen } from '../../components/layout/Screen';
 import { Stack } from '../../components/layout/Stack';
-import { useAgenda } from '../../hooks/useAgenda';
+import { type Agenda, useAgenda } from '../../hooks/useAgenda';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { TabProps } from '../../types/routes';
 import { OtherAgencyPrompt } from '../agencies/OtherAgencyPrompt';
@@ -24,59 +24,77 @@ import { OffersLink } from './booked/OffersLink';
 import { ShiftsHeader, useShiftsHeaderHeight } from './booked/ShiftsHeader';
 import { ShiftRow } from './parts/ShiftRow';
 
+interface AgendaListProps
+  extends Agenda, Pick<TabProps<'Shifts'>, 'navigation'> {
+  scrolled: Animated.Value;
+}
+
+const AgendaList = memo(function AgendaListView({
+  next,
+  rest,
+  unfinished,
+  scrolled,
+  navigation,
+}: AgendaListProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const refresh = useRefresh();
+  const headerHeight = useShiftsHeaderHeight();
+
+  return (
+    <DayList
+      data={rest}
+      initialNumToRender={3}
+      momentOf={shift => shift.callTime}
+      renderRow={shift => <ShiftRow amongBookings shift={shift} />}
+      scrollEventThrottle={16}
+      onScroll={event => scrolled.setValue(event.nativeEvent.contentOffset.y)}
+      refreshControl={
+        <RefreshControl {...refresh} progressViewOffset={headerHeight} />
+      }
+      ListHeaderComponent={
+        <>
+          <Backdrop shift={next?.shift}>
+            <ConnectionBanner />
+          </Backdrop>
+          <Stack gap="md">
+            {next && <NextShiftCard key={next.shift.id} {...next} />}
+            <UnfinishedDrafts />
+            <OtherAgencyPrompt />
+            <OffersLink />
+            {unfinished.map(shift => (
+              <MissingCheckOut key={shift.id} shift={shift} />
+            ))}
+            <FirstSteps />
+            <ExpiringDocuments />
+            <OutstandingForms />
+            {next && <RemindersOffer />}
+          </Stack>
+        </>
+      }
+      empty={
+        !next && (
+          <EmptyState icon={CalendarSearch} title={t('shifts.empty')}>
+            <Button
+              small
+              label={t('shifts.browse')}
+              onPress={() => navigation.navigate('Open')}
+            />
+          </EmptyState>
+        )
+      }
+    />
+  );
+});
+
 export function ShiftsScreen({
   navigation,
 }: TabProps<'Shifts'>): React.JSX.Element {
-  const { t } = useTranslation();
-  const { next, rest, unfinished } = useAgenda();
-  const refresh = useRefresh();
-  const headerHeight = useShiftsHeaderHeight();
+  // What a sync brings is drawn in a render that gives way to taps.
+  const agenda = useDeferredValue(useAgenda());
   const [scrolled] = useState(() => new Animated.Value(0));
-
   return (
     <Screen header={<ShiftsHeader scrolled={scrolled} />}>
-      <DayList
-        data={rest}
-        initialNumToRender={3}
-        momentOf={shift => shift.callTime}
-        renderRow={shift => <ShiftRow amongBookings shift={shift} />}
-        scrollEventThrottle={16}
-        onScroll={event => scrolled.setValue(event.nativeEvent.contentOffset.y)}
-        refreshControl={
-          <RefreshControl {...refresh} progressViewOffset={headerHeight} />
-        }
-        ListHeaderComponent={
-          <>
-            <Backdrop shift={next?.shift}>
-              <ConnectionBanner />
-            </Backdrop>
-            <Stack gap="md">
-              {next && <NextShiftCard key={next.shift.id} {...next} />}
-              <UnfinishedDrafts />
-              <OtherAgencyPrompt />
-              <OffersLink />
-              {unfinished.map(shift => (
-                <MissingCheckOut key={shift.id} shift={shift} />
-              ))}
-              <FirstSteps />
-              <ExpiringDocuments />
-              <OutstandingForms />
-              {next && <RemindersOffer />}
-            </Stack>
-          </>
-        }
-        empty={
-          !next && (
-            <EmptyState icon={CalendarSearch} title={t('shifts.empty')}>
-              <Button
-                small
-                label={t('shifts.browse')}
-                onPress={() => navigation.navigate('Open')}
-              />
-            </EmptyState>
-          )
-        }
-      />
+      <AgendaList {...agenda} scrolled={scrolled} navigation={navigation} />
     </Screen>
   );
 }

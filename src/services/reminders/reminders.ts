@@ -60,6 +60,7 @@ export function createReminders({
   device,
   store,
   clock,
+  flush,
   report,
 }: Context): Reminders {
   const serially = pLimit(1);
@@ -67,6 +68,8 @@ export function createReminders({
 
   const update = (): Promise<void> =>
     serially(async () => {
+      // A reminder opens its shift, so that is stored first. It also keeps planning out of the task that applies a sync.
+      await flush();
       const facts = selectReminderFacts(store.getState());
       if (!facts) {
         return;

@@ -232,6 +232,7 @@ export const shifts = {
     shifts_other: '{{count}} shifts',
     show_one: 'Show {{count}} shift',
     show_other: 'Show {{count}} shifts',
+    showUncounted: 'Show shifts',
     none: 'No shifts match',
   },
   applications: {

@@ -232,6 +232,7 @@ export const shifts = {
     shifts_other: '{{count}} turnos',
     show_one: 'Ver {{count}} turno',
     show_other: 'Ver {{count}} turnos',
+    showUncounted: 'Ver turnos',
     none: 'Ningún turno coincide',
   },
   applications: {

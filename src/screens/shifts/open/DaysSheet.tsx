@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { Chip } from '../../../components/buttons/Chip';
@@ -8,17 +9,37 @@ import { Sheet } from '../../../components/sheets/Sheet';
 import { useToday } from '../../../hooks/useToday';
 import type { Days, Filters } from '../../../redux/types/filters';
 import { daysOf, PRESETS } from './filters';
+import { useRoleCounts } from './useRoleCounts';
 
 interface DaysSheetProps {
   filters: Filters;
-  matches: number;
   onChange: (filters: Filters) => void;
   onClose: () => void;
 }
 
+function ShowButton({
+  filters,
+  onClose,
+}: Omit<DaysSheetProps, 'onChange'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const count = useRoleCounts(useDeferredValue(filters))?.reduce(
+    (sum, role) => sum + role.count,
+    0,
+  );
+  const counted = count
+    ? t('shifts.filters.show', { count })
+    : t('shifts.filters.none');
+  return (
+    <Button
+      label={count === undefined ? t('shifts.filters.showUncounted') : counted}
+      variant={count === 0 ? 'secondary' : 'primary'}
+      onPress={onClose}
+    />
+  );
+}
+
 export function DaysSheet({
   filters,
-  matches,
   onChange,
   onClose,
 }: DaysSheetProps): React.JSX.Element {
@@ -62,15 +83,7 @@ export function DaysSheet({
           onChange={day => setDays({ to: day })}
           onClear={() => setDays({ to: undefined })}
         />
-        <Button
-          label={
-            matches > 0
-              ? t('shifts.filters.show', { count: matches })
-              : t('shifts.filters.none')
-          }
-          variant={matches > 0 ? 'primary' : 'secondary'}
-          onPress={onClose}
-        />
+        <ShowButton filters={filters} onClose={onClose} />
       </Stack>
     </Sheet>
   );

@@ -7,13 +7,16 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/buttons/Chip';
 import { IconButton } from '../../../components/buttons/IconButton';
-import { ChoiceSheet } from '../../../components/sheets/ChoiceSheet';
+import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useFormat } from '../../../hooks/useFormat';
+import { useServices } from '../../../hooks/useServices';
 import { useToday } from '../../../hooks/useToday';
+import { selectFilters } from '../../../redux/selectors/preferences';
 import type { Filters } from '../../../redux/types/filters';
 import { space } from '../../../themes/metrics';
 import { DaysSheet } from './DaysSheet';
-import { daysOf, type RoleCount } from './filters';
+import { daysOf } from './filters';
+import { RoleSheet } from './RoleSheet';
 
 function useDaysLabel(filters: Filters): string | undefined {
   const { t } = useTranslation();
@@ -31,20 +34,10 @@ function useDaysLabel(filters: Filters): string | undefined {
   return to && t('shifts.filters.toDay', { day: format.day(to, 'bare') });
 }
 
-interface FilterBarProps {
-  countRoles: () => RoleCount[];
-  matches: number;
-  filters: Filters;
-  onChange: (filters: Filters) => void;
-}
-
-export function FilterBar({
-  countRoles,
-  matches,
-  filters,
-  onChange,
-}: FilterBarProps): React.JSX.Element {
+export function FilterBar(): React.JSX.Element {
   const { t } = useTranslation();
+  const filters = useAppSelector(selectFilters);
+  const onChange = useServices().preferences.setFilters;
   const [sheet, setSheet] = useState<'days' | 'role' | null>(null);
   const daysLabel = useDaysLabel(filters);
   const byDays = Boolean(daysLabel);
@@ -90,24 +83,14 @@ export function FilterBar({
       {sheet === 'days' && (
         <DaysSheet
           filters={filters}
-          matches={matches}
           onChange={onChange}
           onClose={() => setSheet(null)}
         />
       )}
       {sheet === 'role' && (
-        <ChoiceSheet<string | undefined>
-          title={t('shifts.filters.role')}
-          value={filters.role}
-          choices={[
-            { value: undefined, label: t('shifts.filters.anyRole') },
-            ...countRoles().map(({ role, count }) => ({
-              value: role,
-              label: role,
-              detail: t('shifts.filters.shifts', { count }),
-            })),
-          ]}
-          onChoose={role => onChange({ ...filters, role })}
+        <RoleSheet
+          filters={filters}
+          onChange={onChange}
           onClose={() => setSheet(null)}
         />
       )}

@@ -1,6 +1,10 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
+import { createDice } from '../../../../test/simulation/dice';
 import { aShift } from '../../../../test/screens/records';
-import { daysOf, matcherFor, rolesOf } from './filters';
+import { byCallTime } from '../../../redux/selectors/shifts';
+import type { Steps } from '../../../utils/steps';
+import { countRoles, daysOf, matcherFor } from './filters';
+import { listSoonest } from './listing';
 import { rowsOf } from './rows';
 
 const ZONE = 'Europe/London';
@@ -10,6 +14,14 @@ const viewer = {
   roles: [],
   hintsOf: () => [],
 };
+
+function finish<Result>(steps: Steps<Result>) {
+  let step = steps.next();
+  while (!step.done) {
+    step = steps.next();
+  }
+  return step.value;
+}
 
 it("takes a day from midnight to midnight on the agency's clocks", () => {
   const shifts = ['13T22:59', '13T23:00', '14T22:59', '14T23:00'].map(at =>
@@ -23,7 +35,7 @@ it('counts a role once however it was capitalised', () => {
   const shifts = ['Host', 'Bar staff', 'Bar Staff'].map(role =>
     aShift({ role }),
   );
-  expect(rolesOf(shifts)).toEqual([
+  expect(finish(countRoles(shifts, () => true))).toEqual([
     { role: 'Bar staff', count: 2 },
     { role: 'Host', count: 1 },
   ]);
@@ -82,3 +94,35 @@ it('lists a season a week at a time, and a lone shift as any other', () => {
     ),
   ).toEqual(['event', 'role', 'day a', 'day b', 'applyToAll', 'shift c']);
 });
+
+it.each([ZONE, 'Pacific/Auckland', 'America/Los_Angeles'])(
+  'lists the soonest days in %s as the whole list begins, and judges few of the rest',
+  zone => {
+    const dice = createDice(1);
+    const all = Array.from({ length: 1000 }, () =>
+      aShift({
+        eventId: dice.pick([null, null, 'season', `fair ${dice.below(40)}`]),
+        role: dice.pick(['Host', 'Steward', 'Chef']),
+        callTime: new Date(
+          Date.UTC(2027, 2, 10, dice.below(90 * 24)),
+        ).toISOString(),
+      }),
+    );
+    const wanted = all.filter(({ role }) => role !== 'Chef').sort(byCallTime);
+    const whole = rowsOf(wanted, zone).map(row => row.id);
+    function list(count: number) {
+      const isWanted = vi.fn(({ role }) => role !== 'Chef');
+      const { shifts, until } = finish(listSoonest(all, isWanted, count, zone));
+      const ids = rowsOf(shifts, zone, until).map(row => row.id);
+      return { ids, judged: isWanted.mock.calls.length };
+    }
+
+    for (let count = 1; count < wanted.length; count += 13) {
+      const { ids } = list(count);
+      expect(ids).toEqual(whole.slice(0, ids.length));
+      expect(ids).toContain(wanted[count - 1].id);
+    }
+    expect(list(wanted.length + 1).ids).toEqual(whole);
+    expect(list(20).judged).toBeLessThan(150);
+  },
+);

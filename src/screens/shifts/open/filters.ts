@@ -1,14 +1,15 @@
 import {
   addDays,
   type Day,
+  groupBy,
   memoize,
   type Shift,
-  startOfDay,
-  toIso,
   weekdayOf,
 } from '@callmark/contract';
 import type { Hint } from '../../../redux/selectors/hints';
 import type { Days, Filters } from '../../../redux/types/filters';
+import { startsIn } from '../../../utils/agency-days';
+import { forEachInSteps, type Steps } from '../../../utils/steps';
 
 export const PRESETS = ['today', 'tomorrow', 'weekend', 'week'] as const;
 
@@ -31,7 +32,7 @@ export function daysOf({ preset, from, to }: Filters, today: Day): Days {
 const roleKey = memoize((role: string) => role.toLowerCase());
 
 /** What the filters need to know besides the shifts. */
-interface Viewer {
+export interface Viewer {
   today: Day;
   zone: string;
   /** Empty for any. */
@@ -45,8 +46,8 @@ export function matcherFor(
 ): (shift: Shift) => boolean {
   const { role, suitsMe } = filters;
   const { from, to } = daysOf(filters, today);
-  const start = from && toIso(startOfDay(from, zone));
-  const end = to && toIso(startOfDay(addDays(to, 1), zone));
+  const start = from && startsIn(zone)(from);
+  const end = to && startsIn(zone)(addDays(to, 1));
   const ownRoles = roles.map(roleKey);
   const suits = (shift: Shift): boolean =>
     (ownRoles.length === 0 || ownRoles.includes(roleKey(shift.role))) &&
@@ -67,21 +68,23 @@ export interface RoleCount {
 export function groupByRole(
   shifts: readonly Shift[],
 ): Map<string, [Shift, ...Shift[]]> {
-  const groups = new Map<string, [Shift, ...Shift[]]>();
-  for (const shift of shifts) {
-    const group = groups.get(roleKey(shift.role));
-    if (group) {
-      group.push(shift);
-    } else {
-      groups.set(roleKey(shift.role), [shift]);
-    }
-  }
-  return groups;
+  return groupBy(shifts, ({ role }) => roleKey(role));
 }
 
 /** The commonest first. */
-export function rolesOf(shifts: readonly Shift[]): RoleCount[] {
-  return [...groupByRole(shifts).values()]
-    .map(group => ({ role: group[0].role, count: group.length }))
-    .sort((a, b) => b.count - a.count);
+export function* countRoles(
+  shifts: readonly Shift[],
+  isCounted: (shift: Shift) => boolean,
+): Steps<RoleCount[]> {
+  const counts = new Map<string, RoleCount>();
+  yield* forEachInSteps(shifts, shift => {
+    if (isCounted(shift)) {
+      const key = roleKey(shift.role);
+      const { role, count } = counts.get(key) ?? { role: shift.role, count: 0 };
+      counts.set(key, { role, count: count + 1 });
+    }
+  });
+  return [...counts.values()].sort(
+    (a, b) => b.count - a.count || (a.role < b.role ? -1 : 1),
+  );
 }

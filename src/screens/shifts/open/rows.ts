@@ -1,16 +1,9 @@
-import {
-  addDays,
-  type Day,
-  dayOf,
-  memoize,
-  type Shift,
-  startOfDay,
-  toIso,
-} from '@callmark/contract';
+import { addDays, dayOf, type Shift } from '@callmark/contract';
+import { startsIn } from '../../../utils/agency-days';
 import { groupByRole } from './filters';
 
 /** A season is listed a week at a time, so that it does not bury tomorrow's other shifts. */
-const EVENT_DAYS = 7;
+export const EVENT_DAYS = 7;
 
 type Shifts = readonly [Shift, ...Shift[]];
 
@@ -75,7 +68,7 @@ interface Week {
 
 /** Gathers each event's shifts, at the place of the first. */
 function gather(shifts: readonly Shift[], zone: string): (Shift | Week)[] {
-  const startOf = memoize((day: Day) => toIso(startOfDay(day, zone)));
+  const startOf = startsIn(zone);
   const latest = new Map<string, Week>();
   const listed: (Shift | Week)[] = [];
   for (const shift of shifts) {
@@ -102,12 +95,19 @@ function gather(shifts: readonly Shift[], zone: string): (Shift | Week)[] {
   return listed;
 }
 
-/** Takes shifts by call time. An event follows the single shifts of its first day. */
-export function rowsOf(shifts: readonly Shift[], zone: string): OpenRow[] {
+/** Takes shifts by call time. An event follows the single shifts of its first day. What begins at `until` or later is left out. */
+export function rowsOf(
+  shifts: readonly Shift[],
+  zone: string,
+  until?: string,
+): OpenRow[] {
   const rows: OpenRow[] = [];
   const waiting: Week[] = [];
   for (const each of gather(shifts, zone)) {
     const shift = 'shifts' in each ? each.shifts[0] : each;
+    if (until && shift.callTime >= until) {
+      break;
+    }
     if (waiting[0] && waiting[0].firstMidnight <= shift.callTime) {
       waiting.splice(0).forEach(week => addEventRows(rows, week));
     }
