@@ -134,8 +134,12 @@ export async function checkInvariants(
         widthOf(act.serial),
         `${act.tag} was refused and lost its file`,
       );
+      // Signing out empties the cache, so the person may do the same thing again.
+      const cameSecond =
+        entry.refusal?.cause.startsWith('already_') &&
+        acts.some(first => first.kind === act.kind && tracesOf(first)[0]);
       assert(
-        isRightlyRefused(entry, story),
+        cameSecond || isRightlyRefused(entry, story),
         `${act.tag} was refused without reason: ${entry.refusal?.cause}`,
       );
       tally.refused += 1;
