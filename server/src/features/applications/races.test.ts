@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   agencyEndpoints,
   endpoints,
@@ -64,6 +65,28 @@ it('makes one application of a double tap', async ({
   expect((await interleave(server, 'applications', [tap, tap])).sort()).toEqual(
     ['already_applied', 'applied'],
   );
+});
+
+it('gives each their own answer when many apply at once, two with the same id', async ({
+  agency,
+}) => {
+  const shift = await agency.addShift();
+  const crew = await crewOf(agency, 6);
+  const sameId = randomUUID();
+
+  const answers = await Promise.all(
+    crew.map((person, index) =>
+      person
+        .call(endpoints.apply, {
+          body: { shiftId: shift.id, id: index < 2 ? sameId : randomUUID() },
+        })
+        .then(({ talentId }) => (talentId === person.id ? 'own' : 'other'))
+        .catch(error => error.code),
+    ),
+  );
+
+  expect(answers.slice(0, 2).sort()).toEqual(['not_found', 'own']);
+  expect(answers.slice(2)).toEqual(['own', 'own', 'own', 'own']);
 });
 
 it('refuses an application that arrives while its shift is being cancelled', async ({
