@@ -160,3 +160,26 @@ it('gives the group link and the contact only while one is booked', async ({
   await expectShown(hidden);
   expect(JSON.stringify(await inboxOf(talent))).not.toMatch(/AbC123|Priya/);
 });
+
+it('shares a page only between those who would read the same', async ({
+  agency,
+  talent,
+}) => {
+  const booked = await agency.addTalent();
+  const { shift } = await agency.addBooking(booked, { contactName: 'Priya' });
+  await talent.apply(shift);
+  const seenBy = async person => (await list(person)).items[0];
+
+  expect(await seenBy(booked)).toMatchObject({ contactName: 'Priya' });
+  expect(await seenBy(talent)).toMatchObject({ contactName: null });
+  expect(await seenBy(booked)).toMatchObject({ contactName: 'Priya' });
+
+  await editShift(agency, shift, { title: 'Renamed' });
+  expect(await seenBy(talent)).toMatchObject({ title: 'Renamed' });
+
+  // A shift ends with no write.
+  await editShift(agency, shift, hoursAhead(-1, 2 / 3600));
+  await expect
+    .poll(() => seenBy(talent))
+    .toMatchObject({ status: 'completed' });
+});

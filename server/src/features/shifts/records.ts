@@ -38,15 +38,24 @@ export function hasApplication(
 export const shiftJson = jsonOf(shifts, shiftSchema, { status: shiftStatus });
 
 /** A WhatsApp group shows its members' numbers, so it and the contact are for booked talent only. */
+const FOR_THE_BOOKED = {
+  whatsappLink: shifts.whatsappLink,
+  contactName: shifts.contactName,
+  contactPhone: shifts.contactPhone,
+};
+
 function shiftJsonForTalent(booked: SQL): SQL<Shift> {
-  const ifBooked = (column: AnyPgColumn): SQL =>
-    sql`case when ${column} is not null and ${booked} then ${column} end`;
+  const ifBooked = Object.entries(FOR_THE_BOOKED).map(
+    ([name, column]) =>
+      [
+        name,
+        sql`case when ${column} is not null and ${booked} then ${column} end`,
+      ] as const,
+  );
   return jsonOf(shifts, shiftSchema, {
     status: shiftStatus,
     reference: sql`null`,
-    whatsappLink: ifBooked(shifts.whatsappLink),
-    contactName: ifBooked(shifts.contactName),
-    contactPhone: ifBooked(shifts.contactPhone),
+    ...Object.fromEntries(ifBooked),
   });
 }
 
@@ -86,6 +95,11 @@ const OWN_PAST: Part = {
 export const talentShiftList: ListSpec<Shift> = {
   ...shiftList,
   json: talentShiftJson(TALENT_ID),
+  versionedBy: [
+    shifts.updatedAt,
+    HAS_ENDED,
+    sql`num_nonnulls${Object.values(FOR_THE_BOOKED)} > 0 and ${hasApplication(TALENT_ID, IS_BOOKED)}`,
+  ],
   parts(filters) {
     if (filters.includes('open') || filters.includes('full')) {
       return [{ where: sql`true` }];
@@ -97,12 +111,13 @@ export const talentShiftList: ListSpec<Shift> = {
 };
 
 export const appliedShiftList: ListSpec<Shift> = {
-  ...talentShiftList,
+  ...shiftList,
+  json: talentShiftList.json,
   parts: () => [{ where: IS_APPLIED_FOR, among: APPLIED_FOR }],
 };
 
 export const upcomingOwnShiftList: ListSpec<Shift> = {
-  ...talentShiftList,
+  ...appliedShiftList,
   parts: () => [
     { where: sql`${HAS_NOT_ENDED} and ${IS_APPLIED_FOR}`, among: APPLIED_FOR },
   ],

@@ -21,6 +21,11 @@ export interface Part {
 export interface ListSpec<Item> {
   table: ListedTable;
   json: SQL<Item>;
+  /**
+   * For records that many people read alike: everything besides the id that decides a row's
+   * `json`. A page whose rows are the same in all of these is built once, and sent to them all.
+   */
+  versionedBy?: (AnyPgColumn | SQL)[];
   /** An instant to list by, earliest first. The default is the newest record first. */
   ascendingBy?: AnyPgColumn;
   /** Each applies when the query has a value of its name, which is its placeholder. */

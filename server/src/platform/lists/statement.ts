@@ -15,6 +15,7 @@ export interface Variant {
   filters: string[];
   since: boolean;
   after: boolean;
+  withoutItems?: true;
 }
 
 export interface PageRow {
@@ -157,6 +158,22 @@ export function firstPageColumn(spec: ListSpec<unknown>): SQL<PageRow> {
   );
 }
 
+export interface VersionedPageRow extends PageRow {
+  /** Pages with the same version have the same items. Null for an empty page, and without `versionedBy`. */
+  version: string | null;
+}
+
+function versionOf({
+  table,
+  versionedBy,
+}: ListSpec<unknown>): SQL<string | null> {
+  return versionedBy
+    ? sql`encode(sha256(
+        string_agg(record_send(row${[table.id, ...versionedBy]}), '') filter (where place <= ${LIMIT})
+      ), 'base64')`
+    : sql`null`;
+}
+
 let statementCount = 0;
 
 /** One statement reads a page and its mark, so that both see the same snapshot. */
@@ -164,10 +181,13 @@ export function prepareStatement(
   db: Database,
   spec: ListSpec<unknown>,
   variant: Variant,
-): MarkedStatement<PageRow> {
+): MarkedStatement<VersionedPageRow> {
+  const { items, next } = pageColumns(spec);
   return db
     .select({
-      ...pageColumns(spec),
+      items: variant.withoutItems ? sql<string>`''` : items,
+      next,
+      version: versionOf(spec),
       removed: sql<string>`${removedIds(spec, variant)}`,
       ...MARK_COLUMNS,
     })
