@@ -3,6 +3,7 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Tappable } from '../components/buttons/Tappable';
@@ -21,7 +22,7 @@ const LOOKS = {
 } as const;
 
 /** The tab bar's raised button: it checks in, checks out, opens the next shift, or leads to open ones. */
-export function ClockButton(): React.JSX.Element {
+export const ClockButton = memo(function ClockButtonView(): React.JSX.Element {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -52,7 +53,7 @@ export function ClockButton(): React.JSX.Element {
       </Text>
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -48,12 +48,7 @@ export function AvailabilityScreen(): React.JSX.Element {
           </OnceSynced>
         ) : (
           <>
-            <WeekGrid
-              slots={slots}
-              disabled={!online}
-              onAdd={weekday => setSubject({ weekday })}
-              onEdit={setSubject}
-            />
+            <WeekGrid slots={slots} disabled={!online} onOpen={setSubject} />
             <Stack gap="sm">
               <Text variant="detail" color="muted">
                 {t('availability.purpose')}

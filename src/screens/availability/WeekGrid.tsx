@@ -1,6 +1,7 @@
 import type { AvailabilitySlot } from '@callmark/contract';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/buttons/IconButton';
@@ -12,6 +13,7 @@ import { Icon } from '../../components/text/Icon';
 import { Text } from '../../components/text/Text';
 import { space, TARGET } from '../../themes/metrics';
 import { DayTrack, TrackScale } from './DayTrack';
+import type { SlotSubject } from './useSlotForm';
 import { useWeekdayName } from './useWeekdayName';
 import { PRESETS, rangeOf, WEEK } from './week';
 
@@ -23,15 +25,13 @@ interface WeekGridProps {
   /** By start. */
   slots: readonly AvailabilitySlot[];
   disabled: boolean;
-  onAdd: (weekday: number) => void;
-  onEdit: (slot: AvailabilitySlot) => void;
+  onOpen: (subject: SlotSubject) => void;
 }
 
-export function WeekGrid({
+export const WeekGrid = memo(function WeekGridView({
   slots,
   disabled,
-  onAdd,
-  onEdit,
+  onOpen,
 }: WeekGridProps): React.JSX.Element {
   const { t } = useTranslation();
   const nameOf = useWeekdayName();
@@ -64,7 +64,7 @@ export function WeekGrid({
                     })}
                     disabled={disabled}
                     style={styles.time}
-                    onPress={() => onEdit(slot)}
+                    onPress={() => onOpen(slot)}
                   >
                     <Text variant="label" maxFontSizeMultiplier={TIMES_SCALE}>
                       {rangeOf(slot) === rangeOf(PRESETS.allDay)
@@ -91,14 +91,14 @@ export function WeekGrid({
               color="accent"
               label={t('availability.addOn', { day })}
               disabled={disabled}
-              onPress={() => onAdd(weekday)}
+              onPress={() => onOpen({ weekday })}
             />
           </View>
         );
       })}
     </RowGroup>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scale: {
