@@ -20,9 +20,9 @@ export function dropDatabase(name: string) {
   return administer(`drop database if exists ${name} with (force)`);
 }
 
-export async function createThrowawayDatabase() {
+export async function createThrowawayDatabase(template = 'template1') {
   const name = `callmark_test_${randomUUID().slice(0, 8)}`;
-  await administer(`create database ${name}`);
+  await administer(`create database ${name} template ${template}`);
   return {
     name,
     url: urlOf(name),
