@@ -1,8 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 
-const SLICE_MS = 4;
+/** A photo and its check-in take some 25 turns of the event loop, and each waits for a slice. */
+const SLICE_MS = 1;
 
-/** A long loop, which lets other requests be answered every few milliseconds. */
+/** A long loop, which lets other requests be answered meanwhile. */
 export async function eachInSlices<Item>(
   items: Iterable<Item>,
   visit: (item: Item, index: number) => void,

@@ -73,7 +73,11 @@ export function createCheckIn(db: Database, options?: NoWaiting): Clocking {
   const checkIn: Clocking = async ({ caller, body }) => {
     const now = Date.now();
     const { agency } = caller;
-    const { shift, booked, stored } = await loadFacts(caller, body.shiftId);
+    const { shift, booked, stored, isOwnPhoto } = await loadFacts(
+      caller,
+      body.shiftId,
+      body.photoKey,
+    );
     const { distanceM, flagReasons } = judgePosition(body, shift, agency);
     const attempt = { ...body, kind: 'check_in', distanceM } as const;
     if (stored) {
@@ -83,7 +87,9 @@ export function createCheckIn(db: Database, options?: NoWaiting): Clocking {
       }
       return stored;
     }
-    await requireOwnFiles(db, caller, [body.photoKey], 'photo');
+    if (!isOwnPhoto) {
+      await requireOwnFiles(db, caller, [body.photoKey], 'photo');
+    }
     const cause = whyNotCheckIn({ shift, agency, booked }, body.at, now);
     if (cause || !body.photoKey) {
       stopIfNoWaiting(options);

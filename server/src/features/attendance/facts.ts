@@ -5,6 +5,7 @@ import type { Database } from '../../platform/db/database';
 import { ownerOf } from '../../platform/db/scope';
 import { found } from '../../platform/refusal';
 import { applications, IS_BOOKED } from '../applications/tables';
+import { IS_OWN_PHOTO } from '../media/own-files';
 import { hasApplication, NAMED_SHIFT } from '../shifts/records';
 import { shifts } from '../shifts/tables';
 import { attendanceJson } from './records';
@@ -29,13 +30,18 @@ interface Facts {
     | 'termsVersion'
   >;
   booked: boolean;
+  isOwnPhoto: boolean;
   stored: Attendance | null;
 }
 
 /** Reads, in one trip, all that a check-in or check-out is judged on. */
 export function createFactsLoader(
   db: Database,
-): (caller: TalentCaller, shiftId: string) => Promise<Facts> {
+): (
+  caller: TalentCaller,
+  shiftId: string,
+  photoKey?: string | null,
+) => Promise<Facts> {
   const talentId = sql.placeholder('talentId');
   const theirs = and(
     eq(attendance.shiftId, shifts.id),
@@ -60,11 +66,12 @@ export function createFactsLoader(
         termsVersion,
       },
       booked: hasApplication(talentId, MAY_CHECK_IN),
+      isOwnPhoto: IS_OWN_PHOTO,
       stored: sql<Attendance | null>`(select ${attendanceJson} from ${attendance} where ${theirs})`,
     })
     .from(shifts)
     .where(NAMED_SHIFT)
     .prepare('attendance_facts');
-  return async (caller, shiftId) =>
-    found(await statement.execute({ ...ownerOf(caller), shiftId }));
+  return async (caller, shiftId, photoKey = null) =>
+    found(await statement.execute({ ...ownerOf(caller), shiftId, photoKey }));
 }

@@ -1,5 +1,5 @@
 import type { FileType } from '@callmark/contract';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
 import type { TalentCaller } from '../../platform/caller';
 import { NOW } from '../../platform/db/columns';
 import type { Database } from '../../platform/db/database';
@@ -35,6 +35,13 @@ export async function requireOwnFiles(
   }
   return files;
 }
+
+/** In a prepared statement: whether `photoKey` is a photo of `talentId`'s, which spares the trip of `requireOwnFiles`. */
+export const IS_OWN_PHOTO: SQL<boolean> = sql`exists (select from ${media} where ${and(
+  eq(media.talentId, sql.placeholder('talentId')),
+  eq(media.key, sql.placeholder('photoKey')),
+  ne(media.mimeType, 'application/pdf'),
+)})`;
 
 /** A record has stopped naming the file, so its 30 days until the sweep begin now. */
 export async function releaseFile(tx: Database, key: string): Promise<void> {
