@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { DAY_MS, endpoints, LIMITS } from '@callmark/contract';
 import { expect, onTestFinished, vi } from 'vitest';
 import { editShift, hoursAhead, inboxOf } from '../../../test/bookings';
@@ -148,6 +150,32 @@ it('turns away full syncs in a crowd, but no later page, change or other agency'
   disperse();
   expect(await Promise.all(admitted)).toEqual(['ok', 'ok']);
   await Promise.all(crowd);
+});
+
+it('does no work for a phone that gave up while its sync was in line', async ({
+  server,
+  talent,
+}) => {
+  const { admission, authenticate } = server.context;
+  let admit;
+  vi.spyOn(admission, 'giveWay').mockImplementationOnce(
+    () => new Promise(resolve => (admit = resolve)),
+  );
+  const tokenChecks = vi.spyOn(authenticate, 'talent');
+  onTestFinished(() => {
+    vi.restoreAllMocks();
+  });
+  const phone = connect(new URL(talent.url).port, '127.0.0.1').resume();
+  phone.write(
+    `GET /sync HTTP/1.1\r\nHost: localhost\r\nAuthorization: Bearer ${talent.token}\r\n\r\n`,
+  );
+  await expect.poll(() => admit).toBeDefined();
+  await once(phone.end(), 'close');
+  await sync(talent);
+
+  admit();
+  await sync(talent);
+  expect(tokenChecks).toHaveBeenCalledTimes(2);
 });
 
 it('takes a made-up mark from the future for no restore', async ({

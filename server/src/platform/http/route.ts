@@ -63,6 +63,10 @@ export function createRoute(router: Router, context: Context): Route {
     router[method](endpoint.path, async (request, response) => {
       if (comesInCrowds) {
         await context.admission.giveWay();
+        // A phone that has given up calls again, and answering both would only lengthen the line.
+        if (request.socket.destroyed) {
+          return;
+        }
       }
       const caller = await identify(endpoint, request);
       if (hasJsonBody(endpoint)) {
