@@ -56,7 +56,7 @@ export const useT = defineTexts({
       where: 'Where',
       crew: 'Crew',
       filled: '{{filled, number}} of {{spots, number}} booked',
-      waiting: 'Waiting list',
+      waiting: 'Applicants',
     },
     checks: {
       application: 'They do not pass the checks for this shift',
@@ -155,7 +155,7 @@ export const useT = defineTexts({
       where: 'Dónde',
       crew: 'Equipo',
       filled: '{{filled, number}} de {{spots, number}} plazas cubiertas',
-      waiting: 'Lista de espera',
+      waiting: 'Solicitudes',
     },
     checks: {
       application: 'No supera las comprobaciones de este turno',
