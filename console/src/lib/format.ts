@@ -1,5 +1,6 @@
 import {
   createFormat,
+  type DatedEvent,
   type Day,
   dayOf,
   type DayStyle,
@@ -27,6 +28,10 @@ export interface AgencyFormat extends Format {
   dayAndMonth: (day: Day) => string;
   /** 1 Mar – 7 Mar 2027 */
   period: (first: Day, last: Day) => string;
+  /** The period of its shifts, or nothing if it has none. */
+  eventDays: (
+    event: Pick<DatedEvent, 'firstCallTime' | 'lastCallTime'>,
+  ) => string;
   /** Mon 14 Jun, 18:00 */
   dateTime: (moment: Moment, style?: DayStyle) => string;
   /** 5 minutes ago, in 3 days */
@@ -50,6 +55,14 @@ function createAgencyFormat(
   const relative = new Intl.RelativeTimeFormat(locale);
   const list = new Intl.ListFormat(locale);
 
+  function period(first: Day, last: Day): string {
+    const end = format.day(last, 'dated');
+    const start = first.startsWith(last.slice(0, 4))
+      ? dayAndMonth(first)
+      : format.day(first, 'dated');
+    return first === last ? end : `${start} – ${end}`;
+  }
+
   return {
     ...format,
     number,
@@ -61,13 +74,11 @@ function createAgencyFormat(
         ? `${Math.round(metres)}\u00a0m`
         : `${number(Math.round(metres / 100) / 10)}\u00a0km`,
     dayAndMonth,
-    period(first, last) {
-      const end = format.day(last, 'dated');
-      const start = first.startsWith(last.slice(0, 4))
-        ? dayAndMonth(first)
-        : format.day(first, 'dated');
-      return first === last ? end : `${start} – ${end}`;
-    },
+    period,
+    eventDays: ({ firstCallTime, lastCallTime }) =>
+      firstCallTime && lastCallTime
+        ? period(dayOf(firstCallTime, zone), dayOf(lastCallTime, zone))
+        : '',
     dateTime: (moment, style) =>
       `${format.date(moment, style)}, ${format.time(moment)}`,
     relative(moment, now = Date.now()) {

@@ -10,6 +10,13 @@ export const eventSchema = stored.agencyRecord.extend({
 });
 export type AgencyEvent = z.infer<typeof eventSchema>;
 
+/** Copies of an event share its name, so only their days tell them apart. */
+export const datedEventSchema = eventSchema.extend({
+  firstCallTime: stored.instant.nullable(),
+  lastCallTime: stored.instant.nullable(),
+});
+export type DatedEvent = z.infer<typeof datedEventSchema>;
+
 const editable = z.object({
   name: field.name,
   client: field.nullIfBlank(field.line).optional(),

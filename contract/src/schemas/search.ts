@@ -1,8 +1,7 @@
 import * as z from 'zod';
-import { eventSchema } from './event';
+import { datedEventSchema } from './event';
 import { personOutlineSchema, shiftOutlineSchema } from './outlines';
 import { profileSchema } from './profile';
-import * as stored from './stored';
 import { venueSchema } from './venue';
 
 export const searchResultsSchema = z.object({
@@ -12,9 +11,12 @@ export const searchResultsSchema = z.object({
     ),
   ),
   events: z.array(
-    eventSchema.pick({ id: true, name: true, client: true }).extend({
-      firstCallTime: stored.instant.nullable(),
-      lastCallTime: stored.instant.nullable(),
+    datedEventSchema.pick({
+      id: true,
+      name: true,
+      client: true,
+      firstCallTime: true,
+      lastCallTime: true,
     }),
   ),
   shifts: z.array(shiftOutlineSchema.extend({ cancelled: z.boolean() })),

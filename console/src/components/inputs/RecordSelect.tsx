@@ -1,4 +1,4 @@
-import type { AgencyEvent, Profile } from '@callmark/contract';
+import type { DatedEvent, Profile } from '@callmark/contract';
 import { Select, type SelectProps } from '@mantine/core';
 import { useDebouncedValue, useDisclosure } from '@mantine/hooks';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
@@ -115,10 +115,10 @@ export function PersonSelect(props: RecordSelectProps): React.JSX.Element {
 
 export function EventSelect(props: RecordSelectProps): React.JSX.Element {
   const format = useFormat();
-  const choiceOf = (event: AgencyEvent): Choice => ({
+  const choiceOf = (event: DatedEvent): Choice => ({
     value: event.id,
     label: event.name,
-    detail: inOneLine(event.client, format.date(event.createdAt, 'dated')),
+    detail: inOneLine(format.eventDays(event), event.client),
   });
   const source: Source = {
     kind: 'events',

@@ -1,4 +1,4 @@
-import { dayOf, type SearchResults } from '@callmark/contract';
+import type { SearchResults } from '@callmark/contract';
 import { useNavigate } from '@tanstack/react-router';
 import { CalendarDays, Clock, MapPin } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -45,19 +45,11 @@ export function useHits({
           ? navigate({ to: '/people/$id', params: { id } })
           : navigate({ to: '/live', search: { search: fullName(person) } }),
     })),
-    events: events.map(({ id, name, client, firstCallTime, lastCallTime }) => ({
+    events: events.map(({ id, name, client, ...event }) => ({
       id,
       icon: <CalendarDays />,
       label: name,
-      facts: [
-        firstCallTime &&
-          lastCallTime &&
-          format.period(
-            dayOf(firstCallTime, format.zone),
-            dayOf(lastCallTime, format.zone),
-          ),
-        client,
-      ],
+      facts: [format.eventDays(event), client],
       open: () => navigate({ to: '/events/$id', params: { id } }),
     })),
     shifts: shifts.map(

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../../limits';
 import {
+  datedEventSchema,
   eventChangesSchema,
   eventSchema,
   newEventSchema,
@@ -61,7 +62,7 @@ export const eventsEndpoints = {
     summary: 'List events',
     permission: 'roster.read',
     query: pageQuerySchema.extend({ search: line.optional() }),
-    response: pageOf(eventSchema),
+    response: pageOf(datedEventSchema),
     description: '`search` looks in the name, the client and the reference.',
   }),
   createEvent: agency('POST', '/agency/events', {
@@ -85,7 +86,7 @@ export const eventsEndpoints = {
     summary: 'Read an event',
     permission: 'roster.read',
     params: byId,
-    response: eventSchema,
+    response: datedEventSchema,
   }),
   publishShift: agency('POST', '/agency/shifts', {
     summary: 'Publish a shift',

@@ -1,8 +1,14 @@
-import { type AgencyEvent, eventSchema } from '@callmark/contract';
-import { sql } from 'drizzle-orm';
-import { jsonOf } from '../../platform/db/json';
+import {
+  type AgencyEvent,
+  type DatedEvent,
+  datedEventSchema,
+  eventSchema,
+} from '@callmark/contract';
+import { type SQL, sql } from 'drizzle-orm';
+import { jsonOf, jsonValue } from '../../platform/db/json';
 import { hasWords } from '../../platform/db/search';
 import type { ListSpec } from '../../platform/lists/spec';
+import { shifts } from '../shifts/tables';
 import { events } from './tables';
 
 export const eventJson = jsonOf(events, eventSchema);
@@ -16,4 +22,19 @@ export const eventList: ListSpec<AgencyEvent> = {
       sql.placeholder('search'),
     ),
   },
+};
+
+function callTimeAt(end: 'asc' | 'desc'): SQL<string | null> {
+  return sql`(select ${jsonValue(shifts.callTime)} from ${shifts} where ${shifts.eventId} = ${events.id}
+    order by ${shifts.callTime} ${sql.raw(end)} limit 1)`;
+}
+
+export const eventCallTimes = {
+  firstCallTime: callTimeAt('asc'),
+  lastCallTime: callTimeAt('desc'),
+};
+
+export const datedEventList: ListSpec<DatedEvent> = {
+  ...eventList,
+  json: jsonOf(events, datedEventSchema, eventCallTimes),
 };

@@ -4,12 +4,12 @@ import type { Route } from '../../platform/http/route';
 import { createList } from '../../platform/lists/list';
 import { createRecord, readRecord } from '../../platform/lists/records';
 import { addEvent, editEvent } from './events';
-import { eventList } from './records';
+import { datedEventList, eventList } from './records';
 
 export function eventRoutes(route: Route, { db }: Context): void {
-  route(agencyEndpoints.listEvents, createList(db, eventList));
+  route(agencyEndpoints.listEvents, createList(db, datedEventList));
   route(agencyEndpoints.getEvent, ({ caller, params }) =>
-    readRecord(db, eventList, caller, params.id),
+    readRecord(db, datedEventList, caller, params.id),
   );
   route(agencyEndpoints.createEvent, ({ caller, body }) =>
     createRecord(db, eventList, caller, body.id, async tx => [

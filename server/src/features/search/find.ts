@@ -2,9 +2,10 @@ import { type SearchResults, searchResultsSchema } from '@callmark/contract';
 import { and, desc, type SQL, sql } from 'drizzle-orm';
 import type { AgencyCaller } from '../../platform/caller';
 import { isAmongFirstMatches } from '../../platform/db/first-matches';
-import { jsonArray, jsonOf, jsonValue } from '../../platform/db/json';
+import { jsonArray, jsonOf } from '../../platform/db/json';
 import { inScope } from '../../platform/db/scope';
 import { matchesWords } from '../../platform/db/search';
+import { eventCallTimes } from '../events/records';
 import { events } from '../events/tables';
 import { shifts } from '../shifts/tables';
 import { searchTextFor } from '../talent/records';
@@ -49,17 +50,9 @@ export const findPeople: Finder<'people'> = (caller, words) => {
   );
 };
 
-function callTimeAt(end: 'asc' | 'desc'): SQL<string | null> {
-  return sql`(select ${jsonValue(shifts.callTime)} from ${shifts} where ${shifts.eventId} = ${events.id}
-    order by ${shifts.callTime} ${sql.raw(end)} limit 1)`;
-}
-
 export const findEvents: Finder<'events'> = (caller, words) =>
   jsonArray(
-    jsonOf(events, shape.events.element, {
-      firstCallTime: callTimeAt('asc'),
-      lastCallTime: callTimeAt('desc'),
-    }),
+    jsonOf(events, shape.events.element, eventCallTimes),
     sql`from ${events} where ${isAmongFirstMatches(events, {
       among: inScope(events, caller),
       order: [desc(events.createdAt), desc(events.id)],
