@@ -29,11 +29,11 @@ export const RoleHead = memo(function RoleHeadView({
           {sameRate && <Text variant="strong">{words.rate(first)}</Text>}
         </Row>
         {samePlace && (
-          <Text
-            variant="detail"
-            color="muted"
-            numberOfLines={4}
-          >{`${first.title} · ${first.venueName}`}</Text>
+          <Text variant="detail" color="muted" numberOfLines={4}>
+            {first.title === first.eventName
+              ? first.venueName
+              : `${first.title} · ${first.venueName}`}
+          </Text>
         )}
       </Stack>
       <Needs shifts={shifts} />

@@ -58,7 +58,7 @@ describe('an event', () => {
       'Fields Festival',
       'Bartender',
     ]);
-    expectText('Fields Festival · The Lantern Rooms');
+    expectText('The Lantern Rooms');
     expect(button(/^Sun 20 Jun · 10:00–15:00/)).toHaveTextContent(
       /£18.00 an hour.*5 spots left/,
     );
