@@ -43,6 +43,13 @@ it('starts empty, with one way to expenses', async () => {
   expect(button(/^Expenses/)).toBeOnTheScreen();
 });
 
+it('does not say that nothing is waiting while a missed shift needs times', async () => {
+  await openScreen({ at: 'pay', lists: listsOf(workOn('2027-06-12', null)) });
+  expect(figure(/^Not on a payment/)).toHaveTextContent(
+    'Not on a payment yet£0.001 shift needs your times',
+  );
+});
+
 it('shows its figures, then payments, then a chart that reads each month aloud', async () => {
   const { choose } = await openScreen({ at: 'pay', lists });
   expectText('£204.00', '£89.50 of this is in review and may change.');

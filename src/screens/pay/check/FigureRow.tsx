@@ -60,6 +60,7 @@ export function FigureRow(props: FigureRowProps): React.JSX.Element {
   const needingTimes =
     check.missed.length +
     check.unpaidWork.filter(({ hold }) => hold === 'missing_check_out').length;
+  const needsTimes = figure === 'unpaid' && needingTimes > 0;
 
   function open(): void {
     if (figure === 'pending') {
@@ -73,7 +74,9 @@ export function FigureRow(props: FigureRowProps): React.JSX.Element {
     <AmountRow
       leading={<Swatch figure={figure} />}
       title={t(`pay.figures.${figure}.name`)}
-      detail={detail || t(`pay.figures.${figure}.none`)}
+      detail={
+        detail || (needsTimes ? undefined : t(`pay.figures.${figure}.none`))
+      }
       amount={amount}
       onPress={open}
     >
@@ -82,7 +85,7 @@ export function FigureRow(props: FigureRowProps): React.JSX.Element {
           {t('pay.plus', { amounts: others.join(' + ') })}
         </Fact>
       )}
-      {figure === 'unpaid' && needingTimes > 0 && (
+      {needsTimes && (
         <Fact icon={TriangleAlert} color="warning">
           {t('pay.count.needingTimes', { count: needingTimes })}
         </Fact>
