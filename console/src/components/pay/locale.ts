@@ -3,7 +3,7 @@ import { defineTexts } from '../../lib/i18n';
 export const useT = defineTexts({
   en: {
     basic: 'Basic pay',
-    minimum: 'Minimum hours',
+    minimum: 'Minimum hours top-up',
     overtime: 'Overtime extra',
     doubleTime: 'Double-time extra',
     cancellation: 'Cancellation pay',
@@ -11,7 +11,7 @@ export const useT = defineTexts({
   },
   es: {
     basic: 'Salario base',
-    minimum: 'Horas mínimas',
+    minimum: 'Complemento de horas mínimas',
     overtime: 'Recargo por horas extra',
     doubleTime: 'Recargo por horas dobles',
     cancellation: 'Compensación por cancelación',

@@ -79,7 +79,12 @@ export function workedLines(
   const rate = { factors: [payRate] };
   const short = subtractDecimals(rules.minimumHours ?? '0.00', hours);
   const extras = [
-    hourlyLine({ kind: 'minimum', name: 'Minimum call' }, short, rate, places),
+    hourlyLine(
+      { kind: 'minimum', name: 'Minimum hours top-up' },
+      short,
+      rate,
+      places,
+    ),
     ...Array.from(
       timeByPremium(span, rules.premiums, zone),
       ([{ name, percent }, ms]) =>
