@@ -75,7 +75,11 @@ export async function cancelUpcomingApplications(
       tx,
       and(theirs, not(IS_CHECKED_IN)),
     );
-    await saveApplications(roster, unworked, 'cancelled', BY_AGENCY);
+    const booked = unworked.filter(({ status }) => status === 'booked');
+    const applied = unworked.filter(({ status }) => status !== 'booked');
+    // They can no longer read their inbox, but the mail keeps them from turning up.
+    await cancelAndTell(roster, booked, { scope: 'booking', note: null });
+    await saveApplications(roster, applied, 'cancelled', BY_AGENCY);
     await closeOffers(roster, placements, 'withdrawn');
   });
 }

@@ -37,6 +37,25 @@ it('mails a distant booking that is still unread after five minutes', async ({
   );
 });
 
+it('mails a deactivated person that their booking is cancelled', async ({
+  server,
+  agency,
+  talent,
+}) => {
+  await agency.addBooking(talent, FAR);
+  await runDelayedJobs(server);
+  await talent.apply(await agency.addShift(inHours(60)));
+
+  await agency.call(agencyEndpoints.deactivateTalent, {
+    params: { id: talent.id },
+  });
+  await runDelayedJobs(server);
+  expect(await headlines(server, talent)).toEqual([
+    "You're booked",
+    'Booking cancelled',
+  ]);
+});
+
 it('mails at once within 24 hours, and not at all what was read in time', async ({
   server,
   agency,
