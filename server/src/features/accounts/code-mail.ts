@@ -1,9 +1,8 @@
-import { endpoints } from '@callmark/contract';
+import { endpoints, groupBy } from '@callmark/contract';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
-import { groupBy } from '../../platform/group-by';
 import { queue, type Task } from '../../platform/jobs/queue';
 import { agencies } from '../agencies/tables';
 import { mailTo, recipientColumns } from '../mail/recipient';

@@ -4,6 +4,7 @@ import {
   dayOf,
   type DayRoster,
   estimatePay,
+  groupBy,
   MINUTE_MS,
   type RosterEntry,
   type ShiftOutline,
@@ -15,7 +16,6 @@ import type { AgencyCaller, AgencyRules } from '../../platform/caller';
 import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
 import { inScope } from '../../platform/db/scope';
-import { groupBy } from '../../platform/group-by';
 import { MAX_SHIFT_LENGTH, shifts } from '../shifts/tables';
 import { catchUpTimesheets } from '../timesheets/catch-up';
 import { loadPolicy } from '../timesheets/work';

@@ -1,5 +1,4 @@
-import type { ImportOptions } from '@callmark/contract';
-import { groupBy } from '../../platform/group-by';
+import { groupBy, type ImportOptions } from '@callmark/contract';
 import { mapInSlices } from '../../platform/slices';
 import { clean } from './cells/text';
 import type { Column } from './columns/column';

@@ -2,6 +2,7 @@ import {
   type Day,
   dayOf,
   type Expense,
+  groupBy,
   type PayRun,
   type TimesheetLine,
 } from '@callmark/contract';
@@ -10,7 +11,6 @@ import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { AgencyRules } from '../../platform/caller';
 import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
-import { groupBy } from '../../platform/group-by';
 import { adjustments } from '../adjustments/tables';
 import { expenses } from '../expenses/tables';
 import { keyOf } from '../shifts/placements';

@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
-import type { Day, PayRun } from '@callmark/contract';
-import { groupBy } from '../../platform/group-by';
+import { type Day, groupBy, type PayRun } from '@callmark/contract';
 import type { Outstanding } from './outstanding';
 
 export type SkipCode = PayRun['skipped'][number]['code'];

@@ -1,6 +1,5 @@
-import { dayOf, kindOfLine, memoize } from '@callmark/contract';
+import { dayOf, groupBy, kindOfLine, memoize } from '@callmark/contract';
 import { figure, type Layout } from './csv';
-import { groupBy } from '../../platform/group-by';
 import { isExpense, isWages, named, totalsBy } from './totals';
 
 /** A row for each payment line. Programs read these columns by position, so new ones go last. */

@@ -1,11 +1,11 @@
 import {
   adpFileName,
+  groupBy,
   ratioOf,
   subtractDecimals,
   sumDecimals,
   toHundredths,
 } from '@callmark/contract';
-import { groupBy } from '../../platform/group-by';
 import { figure, type Layout } from './csv';
 import type { Element, PayLine } from './lines';
 import type { Payee } from './payees';

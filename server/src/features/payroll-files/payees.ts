@@ -1,4 +1,9 @@
-import type { agencyEndpoints, Profile, QueryOf } from '@callmark/contract';
+import {
+  type agencyEndpoints,
+  groupBy,
+  type Profile,
+  type QueryOf,
+} from '@callmark/contract';
 import { and, count, eq, gte, lte, type SQL } from 'drizzle-orm';
 import type { AgencyCaller } from '../../platform/caller';
 import { isAnyId } from '../../platform/db/any-id';
@@ -7,7 +12,6 @@ import { inScope } from '../../platform/db/scope';
 import { payments } from '../payments/tables';
 import { talent } from '../talent/tables';
 import { loadPayLines, type PayLine } from './lines';
-import { groupBy } from '../../platform/group-by';
 
 const PAYMENTS_AT_A_TIME = 100;
 

@@ -1,7 +1,6 @@
-import { type Format, msIn } from '@callmark/contract';
+import { type Format, groupBy, msIn } from '@callmark/contract';
 import { isDoubleTime, type PayLine } from './lines';
 import { STATEMENT_WORDING } from './statement-wording';
-import { groupBy } from '../../platform/group-by';
 import { isExpense, isWages } from './totals';
 
 /** One line of a statement, worded. */

@@ -1,5 +1,4 @@
-import { sumDecimals, toHundredths } from '@callmark/contract';
-import { groupBy } from '../../platform/group-by';
+import { groupBy, sumDecimals, toHundredths } from '@callmark/contract';
 import { isDoubleTime, type PayLine } from './lines';
 
 export type Total = Pick<

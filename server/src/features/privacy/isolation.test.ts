@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { agencyEndpoints, ALL_ENDPOINTS } from '@callmark/contract';
+import { agencyEndpoints, ALL_ENDPOINTS, groupBy } from '@callmark/contract';
 import { expect, vi } from 'vitest';
 import { inMinutes, unique } from '../../../test/actors';
 import { addCareer } from '../../../test/career';
@@ -13,7 +13,6 @@ import {
   swappedRequests,
 } from '../../../test/probes';
 import { ROUTES } from '../../features';
-import { groupBy } from '../../platform/group-by';
 
 // Walks the endpoint table. Each endpoint is sent a request that suits its
 // caller, and the same with each id or key swapped for each of the owner's.

@@ -1,6 +1,7 @@
 import {
   type Expense,
   fallsOnDays,
+  groupBy,
   type ShiftTimes,
   type TalentDocument,
   type TimeOff,
@@ -11,7 +12,6 @@ import type { AgencyRules } from '../../platform/caller';
 import { NOW } from '../../platform/db/columns';
 import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
-import { groupBy } from '../../platform/group-by';
 import { applications, IS_BOOKED } from '../applications/tables';
 import { documentJsonToday } from '../documents/records';
 import { documents } from '../documents/tables';

@@ -2,6 +2,7 @@ import {
   addDays,
   type agencyEndpoints,
   dayOf,
+  groupBy,
   type QueryOf,
   type ScheduleWeek,
   startOfDay,
@@ -12,7 +13,6 @@ import type { AgencyCaller } from '../../platform/caller';
 import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
 import { inScope } from '../../platform/db/scope';
-import { groupBy } from '../../platform/group-by';
 import { shiftStatus } from '../shifts/records';
 import { shifts } from '../shifts/tables';
 import { FILL, isoOf, waitingInAll } from './fill';

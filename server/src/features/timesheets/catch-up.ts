@@ -1,6 +1,6 @@
+import { groupBy } from '@callmark/contract';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../platform/db/database';
-import { groupBy } from '../../platform/group-by';
 import type { Task } from '../../platform/jobs/queue';
 import { found } from '../../platform/refusal';
 import { agencies } from '../agencies/tables';

@@ -3,6 +3,7 @@ import {
   DAY_MS,
   dayOf,
   enclosing,
+  groupBy,
   type Interval,
   overtimeWeekOf,
   type PayPolicy,
@@ -12,7 +13,6 @@ import {
 } from '@callmark/contract';
 import { type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../platform/db/database';
-import { groupBy } from '../../platform/group-by';
 import { timesheets } from './tables';
 import { loadWork, type PayingAgency, type Work } from './work';
 

@@ -1,10 +1,9 @@
-import { hasEnded, toIso } from '@callmark/contract';
+import { groupBy, hasEnded, toIso } from '@callmark/contract';
 import { and, eq, lt, or, type SQL, sql } from 'drizzle-orm';
 import { isAnyId } from '../../platform/db/any-id';
 import { batchesOf } from '../../platform/db/batches';
 import type { Database } from '../../platform/db/database';
 import { insertRows } from '../../platform/db/insert-rows';
-import { groupBy } from '../../platform/group-by';
 import { found } from '../../platform/refusal';
 import { isAnyPlacement, keyOf, type Placement } from '../shifts/placements';
 import { shifts } from '../shifts/tables';

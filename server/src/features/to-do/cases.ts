@@ -4,12 +4,12 @@ import {
   type Cause,
   clashOf,
   failedChecks,
+  groupBy,
 } from '@callmark/contract';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { AgencyRules } from '../../platform/caller';
 import { batchesOf } from '../../platform/db/batches';
 import type { Database } from '../../platform/db/database';
-import { groupBy } from '../../platform/group-by';
 import {
   type CandidateFacts,
   candidateFor,

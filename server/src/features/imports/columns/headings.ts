@@ -1,11 +1,11 @@
 import {
   CURRENCY_CODES,
+  groupBy,
   type ImportField,
   type ImportKind,
   memoize,
   readPosition,
 } from '@callmark/contract';
-import { groupBy } from '../../../platform/group-by';
 import { isDate, lacksYear } from '../cells/days';
 import { folded, line } from '../cells/text';
 import { SYNONYMS } from './synonyms';

@@ -1,7 +1,6 @@
-import type { ImportKind } from '@callmark/contract';
+import { groupBy, type ImportKind } from '@callmark/contract';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../../platform/db/database';
-import { groupBy } from '../../../platform/group-by';
 import { importColumns } from '../tables';
 import { CHOSEN, type Column, IGNORE } from './column';
 import { plainHeading } from './headings';

@@ -1,5 +1,4 @@
-import type { ImportKind } from '@callmark/contract';
-import { groupBy } from '../../../platform/group-by';
+import { groupBy, type ImportKind } from '@callmark/contract';
 import { datePartOf } from '../cells/times';
 import type { SheetRow } from '../files/table';
 import type { Findings } from '../findings';

@@ -1,7 +1,7 @@
+import { groupBy } from '@callmark/contract';
 import { isAnyId } from '../../../platform/db/any-id';
 import { batchesOf } from '../../../platform/db/batches';
 import type { Database } from '../../../platform/db/database';
-import { groupBy } from '../../../platform/group-by';
 import { bookPeople } from '../../applications/book';
 import { changeRoster } from '../../applications/roster';
 import { applications } from '../../applications/tables';
