@@ -49,22 +49,28 @@ function find(
   return isAnother ? { rival: byRef } : { stored: byRef };
 }
 
-/** A payroll reference may have been given out again, so it counts only with the name, if the row has one. */
+/** An email or a payroll reference may have been given out again. The name then tells the erased person's row from their successor's. */
 function isOfErased(
   { byEmail, wasErased }: Directory,
   details: Details,
   stored?: Person,
 ): boolean {
   const { email = '', payrollRef } = details;
-  if (wasErased('email', email)) {
-    return !byEmail.has(asciiSpelling(email));
-  }
   const name = nameOf(details);
-  return (
-    !stored &&
-    wasErased('payrollRef', payrollRef) &&
-    (!name || wasErased('name', name))
-  );
+  if (wasErased('email', email)) {
+    const holder = byEmail.get(asciiSpelling(email));
+    return (
+      !holder || (wasErased('name', name) && !sharesAFirstName(details, holder))
+    );
+  }
+  if (!wasErased('payrollRef', payrollRef)) {
+    return false;
+  }
+  return stored
+    ? wasErased('name', name) &&
+        !wasErased('name', nameOf(stored)) &&
+        !byEmail.has(asciiSpelling(email))
+    : !name || wasErased('name', name);
 }
 
 /** Finds whom each row is about, by payroll reference and then by email. Rows with a fault are left out. */

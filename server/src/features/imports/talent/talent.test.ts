@@ -299,6 +299,29 @@ it('leaves out someone who was erased, until they are added by hand', async ({
   ).toMatchObject({ updated: 1, leftOut: 0 });
 });
 
+it.for([
+  ['0107,Lotte Meyer,meyer@example.test', '0107,Lotte van den Berg,'],
+  ['0107,Lotte Meyer,meyer@example.test', '0107,Lotte van den Berg,o@old.test'],
+  [',Sam Meyer,lotte@example.test', ',Lotte van den Berg,lotte@example.test'],
+])(
+  "never writes an erased person's row over their successor, %s",
+  async ([successor, erased], { agency }) => {
+    await run(agency, CREW);
+    await agency.call(api.eraseTalent, byId((await peopleOf(agency))[0]));
+    const [payrollRef, firstName, lastName, email] = successor.split(/[, ]/);
+    await agency.call(api.addTalent, {
+      body: { payrollRef, firstName, lastName, email },
+    });
+    const update = row =>
+      run(agency, ['Staff #,Name,Email,Postcode', `${row},LS1 1AA`], {
+        update: true,
+      });
+
+    expect(await update(erased)).toMatchObject({ updated: 0, leftOut: 1 });
+    expect(await update(successor)).toMatchObject({ updated: 1, leftOut: 0 });
+  },
+);
+
 it("offers an expiry column as a qualification, and reads the agency's own at once", async ({
   agency,
 }) => {
