@@ -147,6 +147,7 @@ it('remembers when deletion was requested', async () => {
   expect(
     screen.getByText(/been paid and 6 years have passed/),
   ).toBeOnTheScreen();
+  expect(screen.getByText(/trace of your name, email/)).toBeOnTheScreen();
   await press('Request deletion');
   expect(screen.getByText('Your agency will process this')).toBeOnTheScreen();
   await press('Stay signed in');

@@ -3,7 +3,7 @@ import {
   type Profile,
   toHundredths,
 } from '@callmark/contract';
-import { List } from '@mantine/core';
+import { List, Text } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { api, queryOptions } from '../../api';
 import { fullName } from '../../lib/format';
@@ -95,6 +95,7 @@ function Erasure({
           items={[t('erase.keptName', { count: payRecordYears }), ...kept]}
         />
       )}
+      <Text size="sm">{t('erase.trace')}</Text>
     </Form>
   );
 }

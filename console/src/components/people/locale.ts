@@ -55,6 +55,8 @@ export const useT = defineTexts({
       files_one: '1 photo or other file',
       files_other: '{{count, number}} photos, receipts and other files',
       rest: 'Their inbox, offers, rejected expenses and unworked applications; every note and check-in position; and the details in their audit trail',
+      trace:
+        'A scrambled trace of their name, email and payroll reference stays for good, so that imports leave them out.',
       stays: 'Stays as pay records',
       keptName_one:
         'Their name and payroll reference, until all is paid and 1 year has passed since their last work and payment',
@@ -138,6 +140,8 @@ export const useT = defineTexts({
       files_one: '1 foto u otro archivo',
       files_other: '{{count, number}} fotos, recibos y otros archivos',
       rest: 'Sus avisos, ofertas, gastos rechazados y solicitudes no trabajadas; todas las notas y ubicaciones de fichaje; y los detalles de su auditoría',
+      trace:
+        'Queda para siempre un rastro codificado de su nombre, correo y referencia de nómina, para que las importaciones omitan a esta persona.',
       stays: 'Se conserva como registro de pago',
       keptName_one:
         'Su nombre y su referencia de nómina, hasta que todo esté pagado y pase 1 año desde su último trabajo y pago',

@@ -114,7 +114,7 @@ export const profile = {
     undecided:
       'Held hours and unreviewed expenses stay for your agency to decide, without photos, positions or notes.',
     erased:
-      'Everything else goes at once, including your contact details, photos, documents and form answers.',
+      'Everything else goes at once, including your contact details, photos, documents and form answers. Only a scrambled trace of your name, email and payroll reference stays for good, so that an old spreadsheet cannot add you back.',
   },
   download: {
     title: 'Download my data',

@@ -115,7 +115,7 @@ export const profile = {
     undecided:
       'Las horas en espera y los gastos sin revisar se quedan para que tu agencia decida, sin fotos, ubicaciones ni notas.',
     erased:
-      'Todo lo demás se borra de inmediato, incluidos tus datos de contacto, fotos, documentos y respuestas a formularios.',
+      'Todo lo demás se borra de inmediato, incluidos tus datos de contacto, fotos, documentos y respuestas a formularios. Solo queda para siempre un rastro codificado de tu nombre, correo y referencia de nómina, para que una hoja de cálculo antigua no vuelva a darte de alta.',
   },
   download: {
     title: 'Descargar mis datos',
