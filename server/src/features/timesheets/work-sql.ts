@@ -65,11 +65,11 @@ const FACTS = {
     jsonObject(pick(adjustments, 'description', 'amount')),
     sql`from ${adjustments} where ${isTheirs(adjustments)} order by ${adjustments.createdAt}, ${adjustments.id}`,
   ),
-  // Found through the person's payments, since a shift's are those of its whole crew.
+  // Both conditions have an index, since a person has years of payments and a shift has its whole crew's.
   paymentLines: jsonArray(
     sql<LineOnPayment>`line::jsonb || jsonb_build_object('covers', ${payments.covers} -> (place::int - 1))`,
     sql`from ${payments}, json_array_elements(${payments.lines}) with ordinality as each (line, place)
-      where ${payments.talentId} = asked.talent_id and asked.shift_id = any(${payments.shiftIds})
+      where ${payments.talentId} = asked.talent_id and ${payments.shiftIds} @> array[asked.shift_id]
         and line ->> 'shiftId' = asked.shift_id::text
       order by ${payments.createdAt}, place`,
   ),
