@@ -1,7 +1,6 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useDevice } from '../../hooks/useDevice';
+import { useIsInBackground } from '../../hooks/useIsInBackground';
 import { useIsLocked } from '../../hooks/useIsLocked';
 import { selectUnlockEnabled } from '../../redux/selectors/session';
 import { useTheme } from '../../themes/theme';
@@ -10,14 +9,9 @@ import { Mark } from '../badges/Mark';
 /** Covers a window while the app is locked, and in the background, since the app decides whether to lock only on returning. */
 export function BackgroundCover(): React.JSX.Element | null {
   const { colors } = useTheme();
-  const { lifecycle } = useDevice();
   const locks = useAppSelector(selectUnlockEnabled);
   const locked = useIsLocked();
-  const [away, setAway] = useState(false);
-  useEffect(
-    () => lifecycle.onChange(phase => setAway(phase === 'background')),
-    [lifecycle],
-  );
+  const away = useIsInBackground();
   return locked || (away && locks) ? (
     <View
       testID="cover"

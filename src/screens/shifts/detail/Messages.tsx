@@ -9,6 +9,7 @@ import { RowGroup } from '../../../components/list-items/RowGroup';
 import { Text } from '../../../components/text/Text';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useFormat } from '../../../hooks/useFormat';
+import { useIsInBackground } from '../../../hooks/useIsInBackground';
 import { useIsLocked } from '../../../hooks/useIsLocked';
 import { useMeasures } from '../../../hooks/useMeasures';
 import { useNow } from '../../../hooks/useNow';
@@ -30,7 +31,8 @@ export function Messages({ shift }: MessagesProps): React.JSX.Element | null {
   const now = useNow();
   const messages = useAppSelector(state => selectMessagesOfShift(state, shift));
   const focused = useIsFocused();
-  const inView = !useIsLocked() && focused;
+  const away = useIsInBackground();
+  const inView = !useIsLocked() && focused && !away;
 
   const [count, setCount] = useState(AT_FIRST);
   const throughUnread = messages.map(({ read }) => read).lastIndexOf(false) + 1;

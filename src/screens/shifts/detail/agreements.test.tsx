@@ -1,5 +1,5 @@
 import { endpoints } from '@callmark/contract';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { hasButton, inHours } from '../../../../test/screens/bookings';
 import { expectText, openScreen } from '../../../../test/screens/open-screen';
 import {
@@ -9,6 +9,7 @@ import {
   aShift,
   inMinutes,
 } from '../../../../test/screens/records';
+import { pass } from '../../../../test/screens/render-app';
 
 async function show(shiftFields, applicationFields = {}, lists = {}) {
   const shift = aShift(shiftFields);
@@ -206,4 +207,30 @@ it("leads with the shift's and its event's messages, the contact and the brief, 
   ]);
   await press('Show earlier messages');
   expectText('Text: welcome');
+});
+
+it('leaves a message unread that arrives while the phone is in a pocket', async () => {
+  const { shift, phone, server, comeBack } = await show({});
+  const message = aNotification({
+    kind: 'message',
+    shiftId: shift.id,
+    read: false,
+    details: {
+      kind: 'message',
+      about: 'Fair',
+      body: 'Use gate C',
+      eventId: null,
+    },
+  });
+  act(() => phone.moveTo('background'));
+  server.lists.notifications = [message];
+  void phone.runInBackground();
+  await pass(5000);
+  expectText('Use gate C');
+  expect(server.received(endpoints.readNotifications)).toEqual([]);
+
+  await comeBack();
+  expect(server.received(endpoints.readNotifications)).toEqual([
+    { ids: [message.id] },
+  ]);
 });
