@@ -1,17 +1,12 @@
 import type { Shift } from '@callmark/contract';
 import { useMemo } from 'react';
-import {
-  selectNextShift,
-  selectShiftsAhead,
-  selectUnfinishedShifts,
-} from '../redux/selectors/agenda';
+import { selectNextShift, selectShiftsAhead } from '../redux/selectors/agenda';
 import { selectStageOf, type Stage } from '../redux/selectors/stage';
 import { useSelectorNow } from './useNow';
 
 export interface Agenda {
   next: { shift: Shift; stage: Stage } | undefined;
   rest: readonly Shift[];
-  unfinished: readonly Shift[];
 }
 
 export function useAgenda(): Agenda {
@@ -20,13 +15,11 @@ export function useAgenda(): Agenda {
     (state, now) => shift && selectStageOf(state)(shift, now),
   );
   const ahead = useSelectorNow(selectShiftsAhead);
-  const unfinished = useSelectorNow(selectUnfinishedShifts);
   return useMemo(
     () => ({
       next: shift && stage && { shift, stage },
       rest: ahead.filter(each => each !== shift),
-      unfinished,
     }),
-    [shift, stage, ahead, unfinished],
+    [shift, stage, ahead],
   );
 }

@@ -1,9 +1,13 @@
-import { hasEnded, type Shift } from '@callmark/contract';
+import { DAY_MS, hasEnded, type Shift } from '@callmark/contract';
 import type { RootState } from '../store/store';
 import { createListSelector, selectNow } from './list-selector';
 import { selectShownAttendanceByShift } from './attendance';
 import { selectAppliedShifts } from './shifts';
 import { isOnAgenda, selectStageOf, type Stage } from './stage';
+import { isOnRecord, needsTimes, selectWorkOn } from './work';
+
+/** For how long a booking with neither a check-in nor a timesheet is pointed out. Its own screen offers a query for good. */
+const MISSED_SHOWN_MS = 30 * DAY_MS;
 
 /** Worked shifts, of which there may be thousands, no longer change with the time. */
 const selectUnworkedShifts = createListSelector(
@@ -30,7 +34,18 @@ export const selectShiftsAhead = shiftsAt(isOnAgenda);
 export const selectUnfinishedShifts = shiftsAt(stage => stage === 'unfinished');
 export const selectUnansweredShifts = shiftsAt(stage => stage === 'applied');
 export const selectWaitingListShifts = shiftsAt(stage => stage === 'filled');
-export const selectMissedShifts = shiftsAt(stage => stage === 'missed');
+
+/** Bookings that ended with no check-in, and whose times nobody has given. */
+export const selectMissedShifts = createListSelector(
+  [shiftsAt(stage => stage === 'missed'), selectWorkOn, selectNow],
+  (shifts, workOn, now): readonly Shift[] =>
+    shifts.filter(shift => {
+      const work = workOn(shift);
+      return isOnRecord(work)
+        ? needsTimes(work)
+        : (work.hold ?? !hasEnded(shift, now - MISSED_SHOWN_MS));
+    }),
+);
 
 /** The shift that matters most just now. One that has run over gives way to another's check-in. */
 export function selectNextShift(

@@ -1,8 +1,6 @@
 import {
   type Adjustment,
-  DAY_MS,
   type Expense,
-  hasEnded,
   type Payment,
   type Shift,
   sumDecimals,
@@ -10,7 +8,7 @@ import {
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { selectMissedShifts, selectShiftsAhead } from './agenda';
 import { selectExpectedPayOf } from './estimates';
-import { createListSelector, selectNow } from './list-selector';
+import { createListSelector } from './list-selector';
 import {
   selectPaymentsNewestFirst,
   selectUnpaidAdjustments,
@@ -27,9 +25,6 @@ import {
   selectWorkOn,
   type Work,
 } from './work';
-
-/** For how long a booking with neither a check-in nor a timesheet is pointed out. Its own screen offers a query for good. */
-const MISSED_SHOWN_MS = 30 * DAY_MS;
 
 /** In the order in which money moves through them. */
 export const FIGURES = ['booked', 'unpaid', 'pending', 'paid'] as const;
@@ -114,14 +109,11 @@ const selectBookedAhead = createSelector(
 );
 
 const selectMissed = createListSelector(
-  [selectMissedShifts, selectWorkOn, selectNow],
-  (shifts, workOn, now) =>
+  [selectMissedShifts, selectWorkOn],
+  (shifts, workOn) =>
     shifts
       .map(workOn)
       .filter(work => !isOnRecord(work))
-      .filter(
-        ({ hold, shift }) => hold ?? !hasEnded(shift, now - MISSED_SHOWN_MS),
-      )
       .reverse(),
 );
 

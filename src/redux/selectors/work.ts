@@ -145,6 +145,11 @@ export function isOnRecord({
   );
 }
 
+/** Whether pay waits for the person to say when they worked. */
+export function needsTimes({ hold }: Work): boolean {
+  return hold === 'missing_check_in' || hold === 'missing_check_out';
+}
+
 /** For a shift that is still going on, where no check-out is missing yet. */
 export function asUnderWay(work: Work): Work {
   return work.hold === 'missing_check_out' ? { ...work, hold: null } : work;

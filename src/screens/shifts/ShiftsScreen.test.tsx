@@ -13,6 +13,7 @@ import {
   aQualification,
   aShift,
   aSlot,
+  aTimesheet,
   inMinutes,
 } from '../../../test/screens/records';
 import { pass, renderApp } from '../../../test/screens/render-app';
@@ -38,7 +39,8 @@ it('counts down to the next shift, and lists the rest by day', async () => {
     aShift({ title: 'Shift Z', ...inHours(-24) }),
   );
   const { user } = await renderApp({ lists });
-  expect(titles()).toEqual(['Shift A', 'Shift B', 'Shift C']);
+  // Yesterday's is no part of the list: it has a card that asks for its times.
+  expect(titles()).toEqual(['Shift A', 'Shift Z', 'Shift B', 'Shift C']);
   for (const words of [
     'Starts in 2 h 15 min',
     'Tomorrow',
@@ -99,6 +101,40 @@ it('stops asking for a check-out once its hours are queried', async () => {
     },
   });
   expect(screen.queryByText('Check-out missing')).toBeNull();
+});
+
+describe('a booking that ended with no check-in', () => {
+  const shift = aShift(inHours(-24));
+  const of = { shiftId: shift.id };
+  const held = aTimesheet({
+    ...of,
+    status: 'held',
+    holdReason: 'missing_check_in',
+  });
+
+  it.each([
+    ['before the server has noticed', {}],
+    ['once it is held', { timesheets: [held] }],
+    [
+      'again after its query is rejected',
+      {
+        timesheets: [held],
+        hoursQueries: [anHoursQuery({ ...of, status: 'rejected' })],
+      },
+    ],
+  ])('asks for its times %s', async (_, lists) => {
+    await renderApp({ lists: { ...bookedOn(shift), ...lists } });
+    expect(screen.getByText('No check-in')).toBeOnTheScreen();
+    expect(button('Enter my hours')).toBeEnabled();
+  });
+
+  it.each([
+    ['the person', { timesheets: [held], hoursQueries: [anHoursQuery(of)] }],
+    ['the agency', { timesheets: [aTimesheet({ ...of, hours: '5.00' })] }],
+  ])('stops asking once %s has given them', async (_, lists) => {
+    await renderApp({ lists: { ...bookedOn(shift), ...lists } });
+    expect(screen.queryByText('No check-in')).toBeNull();
+  });
 });
 
 it('confirms a booking with one tap, in its last 48 hours only', async () => {

@@ -18,7 +18,7 @@ import { RemindersOffer } from '../inbox/RemindersOffer';
 import { UnfinishedDrafts } from '../outbox/UnfinishedDrafts';
 import { Backdrop } from './booked/Backdrop';
 import { FirstSteps } from './booked/FirstSteps';
-import { MissingCheckOut } from './booked/MissingCheckOut';
+import { MissingTimes } from './booked/MissingTimes';
 import { NextShiftCard } from './booked/NextShiftCard';
 import { OffersLink } from './booked/OffersLink';
 import { ShiftsHeader, useShiftsHeaderHeight } from './booked/ShiftsHeader';
@@ -32,7 +32,6 @@ interface AgendaListProps
 const AgendaList = memo(function AgendaListView({
   next,
   rest,
-  unfinished,
   scrolled,
   navigation,
 }: AgendaListProps): React.JSX.Element {
@@ -61,9 +60,7 @@ const AgendaList = memo(function AgendaListView({
             <UnfinishedDrafts />
             <OtherAgencyPrompt />
             <OffersLink />
-            {unfinished.map(shift => (
-              <MissingCheckOut key={shift.id} shift={shift} />
-            ))}
+            <MissingTimes />
             <FirstSteps />
             <ExpiringDocuments />
             <OutstandingForms />

@@ -198,8 +198,11 @@ export const shifts = {
       done: 'Request sent',
     },
   },
-  unfinished: {
-    message: '{{date}}. No hours count until your agency knows when you left.',
+  missingTimes: {
+    missed:
+      '{{date}}. If you worked, no hours count until your agency knows when.',
+    unfinished:
+      '{{date}}. No hours count until your agency knows when you left.',
   },
   open: {
     title: 'Open shifts',

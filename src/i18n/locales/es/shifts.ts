@@ -196,8 +196,10 @@ export const shifts = {
       done: 'Petición enviada',
     },
   },
-  unfinished: {
-    message:
+  missingTimes: {
+    missed:
+      '{{date}}. Si trabajaste, no cuenta ninguna hora hasta que tu agencia sepa tu horario.',
+    unfinished:
       '{{date}}. No cuenta ninguna hora hasta que tu agencia sepa cuándo saliste.',
   },
   open: {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Fact } from '../../../components/text/Fact';
 import { useFormat } from '../../../hooks/useFormat';
 import type { Figure, PayCheck } from '../../../redux/selectors/pay-check';
+import { needsTimes } from '../../../redux/selectors/work';
 import { AmountRow } from '../parts/AmountRow';
 import { Swatch } from './Swatch';
 
@@ -58,9 +59,8 @@ export function FigureRow(props: FigureRowProps): React.JSX.Element {
     format.money(total.amount, total.currency),
   );
   const needingTimes =
-    check.missed.length +
-    check.unpaidWork.filter(({ hold }) => hold === 'missing_check_out').length;
-  const needsTimes = figure === 'unpaid' && needingTimes > 0;
+    check.missed.length + check.unpaidWork.filter(needsTimes).length;
+  const asksForTimes = figure === 'unpaid' && needingTimes > 0;
 
   function open(): void {
     if (figure === 'pending') {
@@ -75,7 +75,7 @@ export function FigureRow(props: FigureRowProps): React.JSX.Element {
       leading={<Swatch figure={figure} />}
       title={t(`pay.figures.${figure}.name`)}
       detail={
-        detail || (needsTimes ? undefined : t(`pay.figures.${figure}.none`))
+        detail || (asksForTimes ? undefined : t(`pay.figures.${figure}.none`))
       }
       amount={amount}
       onPress={open}
@@ -85,7 +85,7 @@ export function FigureRow(props: FigureRowProps): React.JSX.Element {
           {t('pay.plus', { amounts: others.join(' + ') })}
         </Fact>
       )}
-      {needsTimes && (
+      {asksForTimes && (
         <Fact icon={TriangleAlert} color="warning">
           {t('pay.count.needingTimes', { count: needingTimes })}
         </Fact>

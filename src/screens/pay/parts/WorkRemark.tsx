@@ -4,7 +4,12 @@ import { ContactAgency } from '../../../components/buttons/ContactAgency';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectPayPolicy } from '../../../redux/selectors/estimates';
 import { selectTimesheets } from '../../../redux/selectors/records';
-import { payStatusOf, type Work, worthOf } from '../../../redux/selectors/work';
+import {
+  needsTimes,
+  payStatusOf,
+  type Work,
+  worthOf,
+} from '../../../redux/selectors/work';
 import { minutesCut } from '../timesheet/paid-time';
 import { usePayWords } from '../usePayWords';
 import { QueryButton } from './QueryButton';
@@ -44,11 +49,9 @@ export function WorkRemark({
     );
   }
   if (hold) {
-    const needsTimes =
-      hold === 'missing_check_in' || hold === 'missing_check_out';
     return (
-      <Remark urgent={needsTimes} message={t(`pay.holds.${hold}`)}>
-        {needsTimes && query}
+      <Remark urgent={needsTimes(work)} message={t(`pay.holds.${hold}`)}>
+        {needsTimes(work) && query}
       </Remark>
     );
   }
