@@ -45,6 +45,29 @@ function Mileage({
     : format.number(distance);
 }
 
+/** What was rejected and why, since whoever reviews the new claim may not have seen the first. */
+function ClaimedAgain({
+  expense,
+}: Pick<ExpenseReviewProps, 'expense'>): React.JSX.Element {
+  const t = useT();
+  const format = useFormat();
+  const { data = [] } = useAll(
+    api.listExpenses,
+    { query: { talentId: expense.talentId, status: 'rejected' } },
+    { dependsOn: ['expenses'] },
+  );
+  const rejected = data.find(({ id }) => id === expense.replacesId);
+  return (
+    <Notice tone="warning" title={t('expense.claimedAgain')}>
+      {rejected &&
+        inOneLine(
+          format.money(rejected.amount, rejected.currency),
+          rejected.reviewerNote,
+        )}
+    </Notice>
+  );
+}
+
 /** An expense beside its receipt, with Approve and Reject until it is paid. */
 export function ExpenseReview({
   expense,
@@ -68,6 +91,7 @@ export function ExpenseReview({
           {t('expense.edited', { when: format.dateTime(editedAt) })}
         </Notice>
       )}
+      {expense.replacesId && <ClaimedAgain expense={expense} />}
       {expense.similarToId && similar !== null && (
         <Notice tone="warning" title={t('expense.similar')}>
           {similar &&

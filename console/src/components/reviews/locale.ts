@@ -52,6 +52,7 @@ export const useT = defineTexts({
       receipt: 'This receipt',
       otherReceipt: 'The other receipt',
       edited: 'They edited this after sending it, on {{when}}.',
+      claimedAgain: 'This replaces an expense that was rejected',
       similar: 'They have another expense with the same date and amount',
       erased: 'The receipt was erased with the rest of their data.',
       categories: {
@@ -120,6 +121,7 @@ export const useT = defineTexts({
       receipt: 'Este recibo',
       otherReceipt: 'El otro recibo',
       edited: 'Lo editó después de enviarlo, el {{when}}.',
+      claimedAgain: 'Sustituye a un gasto que se rechazó',
       similar: 'Tiene otro gasto con la misma fecha y el mismo importe',
       erased: 'El recibo se borró con el resto de sus datos.',
       categories: {
