@@ -61,6 +61,16 @@ export function PayBreakdown({
       : lineName({ kind, name });
   }
 
+  /** A corrected rate changes no hours, so it has none to show. */
+  function calculationOf({ hours, rate }: (typeof lines)[number]): string {
+    if (!hours || Number(hours) === 0) {
+      return '';
+    }
+    return (
+      format.hours(hours) + (rate ? ` × ${format.rate(rate, currency)}` : '')
+    );
+  }
+
   return (
     <table className={classes.breakdown}>
       {Array.from(leaders, ([group, leader]) => (
@@ -80,12 +90,7 @@ export function PayBreakdown({
                     <StatusPill tone="info">{t('correction')}</StatusPill>
                   )}
                 </th>
-                <td>
-                  {line.hours && format.hours(line.hours)}
-                  {line.hours &&
-                    line.rate &&
-                    ` × ${format.rate(line.rate, currency)}`}
-                </td>
+                <td>{calculationOf(line)} </td>
                 <td>{format.money(line.amount, currency)}</td>
               </tr>
             ))}

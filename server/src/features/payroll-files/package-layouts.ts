@@ -14,6 +14,7 @@ import {
   type HoursAtRate,
   hoursByRate,
   isExpense,
+  isRepricing,
   isWages,
   named,
   sumOf,
@@ -133,13 +134,18 @@ export function adpLayout(companyCode: string): Layout {
     rowsOf(payee) {
       const lines = linesOf(payee);
       const hourly = hoursByRate(lines);
+      const left = [
+        ...lines.filter(line => !isRepricing(line)),
+        ...hourly.flatMap(lessPaidByAdp),
+      ];
       return [
         ...hourly.map(({ rate, worked, overtime }) => ({
           'Reg Hours': figure(subtractDecimals(worked, overtime)),
           'O/T Hours': figure(overtime) || null,
           'Temp Rate': figure(rate),
         })),
-        ...totalsBy([...lines, ...hourly.flatMap(lessPaidByAdp)], 'element')
+        ...[left, lines.filter(isRepricing)]
+          .flatMap(some => totalsBy(some, 'element'))
           .filter(hasAmount)
           .map(({ element, amount }) => ({
             'Earnings 3 Code': ADP_CODES[element],
@@ -234,12 +240,16 @@ export function gustoLayout(rateOnFile: string | undefined): Layout {
       const worked = hoursByRate(lines).map(
         each => `${each.worked} h @ ${each.rate}`,
       );
+      const repriced = totalsBy(
+        lines.filter(isRepricing).map(named),
+        'name',
+      ).map(({ name, amount }) => `${name} ${amount}`);
       const amounts = {
         bonus: figure(
           subtractDecimals(wages, sumDecimals(jobs.flatMap(paidByGusto))),
         ),
         reimbursement: figure(sumOf(lines.filter(isExpense), 'amount')),
-        personal_note: [`Total ${wages}`, ...worked].join('; '),
+        personal_note: [`Total ${wages}`, ...worked, ...repriced].join('; '),
       };
       return jobs.map((job, index) => {
         const { regular, overtime, doubleTime } = gustoHours(job);

@@ -42,10 +42,20 @@ const NAMES: Partial<Record<Total['element'], string>> = {
   expense: 'Expenses',
 };
 
-/** A line as payroll names it. */
+/** It corrects the pay for some hours, by an amount that is not its hours at any rate. */
+export function isRepricing({ correction, hours, rate }: PayLine): boolean {
+  return correction && hours !== null && rate === null;
+}
+
+/** A line as payroll names it. A repricing has a name of its own, so that it never adds up with flat fees. */
 export function named(line: PayLine): Total {
   const name = NAMES[line.element] ?? line.name ?? line.description;
-  return { ...line, name };
+  if (!isRepricing(line)) {
+    return { ...line, name };
+  }
+  return Number(line.hours) === 0
+    ? { ...line, name: `${name} (rate correction)`, hours: null }
+    : { ...line, name: `${name} (correction)` };
 }
 
 export interface HoursAtRate {
