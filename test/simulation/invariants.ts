@@ -100,6 +100,15 @@ export async function checkInvariants(
       .filter(first => first.kind === act.kind && first.at! <= act.savedAt!)
       .some(first => tracesOf(first).length > 0 || holds(act.savedAs, first));
 
+  /** With an empty cache or after a refusal the person may act again, and the server took that instead. */
+  function isOvertaken(act: Act, { refusal }: OutboxEntry) {
+    const taken = acts.filter(other => tracesOf(other).length > 0);
+    return refusal?.cause === 'check_out_too_early'
+      ? taken.some(other => other.kind === 'check_in' && other.at! >= act.at!)
+      : refusal?.cause.startsWith('already_') &&
+          taken.some(other => other.kind === act.kind);
+  }
+
   const isAccountedFor = (act: Act) =>
     act.deletion ||
     isRepeat(act) ||
@@ -134,12 +143,8 @@ export async function checkInvariants(
         widthOf(act.serial),
         `${act.tag} was refused and lost its file`,
       );
-      // Signing out empties the cache, so the person may do the same thing again.
-      const cameSecond =
-        entry.refusal?.cause.startsWith('already_') &&
-        acts.some(first => first.kind === act.kind && tracesOf(first)[0]);
       assert(
-        cameSecond || isRightlyRefused(entry, story),
+        isOvertaken(act, entry) || isRightlyRefused(entry, story),
         `${act.tag} was refused without reason: ${entry.refusal?.cause}`,
       );
       tally.refused += 1;
