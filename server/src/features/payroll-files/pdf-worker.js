@@ -4,19 +4,19 @@ import pdfmake from 'pdfmake';
 // Plain JavaScript, because a worker thread loads its file without the compiler.
 
 const require = createRequire(import.meta.url);
-const noto = (name, file) => ({
-  normal: require.resolve(
-    `@expo-google-fonts/${name}/400Regular/${file}_400Regular.ttf`,
-  ),
-  bold: require.resolve(
-    `@expo-google-fonts/${name}/600SemiBold/${file}_600SemiBold.ttf`,
-  ),
-});
 const unifont =
   require.resolve('@fontsource/unifontex/files/unifontex-latin-400-normal.woff');
 const FONTS = {
-  NotoSans: noto('noto-sans', 'NotoSans'),
-  NotoSansArabic: noto('noto-sans-arabic', 'NotoSansArabic'),
+  NotoSans: {
+    normal:
+      require.resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
+    bold: require.resolve('@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf'),
+  },
+  NotoSansArabic: {
+    normal:
+      require.resolve('@expo-google-fonts/noto-sans-arabic/400Regular/NotoSansArabic_400Regular.ttf'),
+    bold: require.resolve('@expo-google-fonts/noto-sans-arabic/600SemiBold/NotoSansArabic_600SemiBold.ttf'),
+  },
   Unifont: { normal: unifont, bold: unifont },
 };
 
