@@ -80,6 +80,7 @@ async function lockForReview<Item extends Reviewed>(
     .select({ id: table.id })
     .from(table)
     .where(named)
+    .orderBy(table.id)
     .for('no key update');
   const rows = await tx
     .select({
