@@ -5,6 +5,7 @@ import {
   instantAt,
   toIso,
 } from '@callmark/contract';
+import { inMinutes } from '../server/test/actors';
 import { expect, test } from './support/fixtures';
 import { expectAccessible } from './support/looks';
 
@@ -35,6 +36,29 @@ test('starts empty, and shows a published shift after a refresh', async ({
     page.getByRole('button', { name: /^Gallery opening/ }),
   ).toContainText('18:00–23:00');
   await expectAccessible(page);
+});
+
+test('a double tap that closes a sheet does not press what lies beneath it', async ({
+  agency,
+  talent,
+  openApp,
+}) => {
+  const { shift } = await agency.addBooking(talent, {
+    callTime: inMinutes(30 * 60),
+    endTime: inMinutes(35 * 60),
+  });
+  const page = await openApp(`/shifts/${shift.id}`);
+  const dropOut = page.getByRole('button', { name: "Can't make it" });
+  await dropOut.click();
+  await page
+    .getByRole('button', { name: 'Keep my booking' })
+    .dblclick({ delay: 60 });
+
+  await dropOut.click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  expect(await agency.call(agencyEndpoints.listApplications)).toMatchObject({
+    items: [{ status: 'booked', confirmedAt: null }],
+  });
 });
 
 test('refuses a shift that overlaps a booking, and says so', async ({

@@ -3,6 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { BackgroundCover } from '../components/layout/BackgroundCover';
 import { Deferred } from '../components/layout/Deferred';
+import { ShieldBeneath } from '../components/sheets/ShieldBeneath';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useDevice } from '../hooks/useDevice';
 import { selectHasOtherAgency, selectSlot } from '../redux/selectors/agencies';
@@ -90,14 +91,16 @@ export function Root(): React.JSX.Element {
           setLinkUsed(true);
         }}
       >
-        <SessionGate>
-          <Deferred>
-            <SignedInStack
-              startsAtHome={linkUsed}
-              onReady={() => setLinkUsed(true)}
-            />
-          </Deferred>
-        </SessionGate>
+        <ShieldBeneath>
+          <SessionGate>
+            <Deferred>
+              <SignedInStack
+                startsAtHome={linkUsed}
+                onReady={() => setLinkUsed(true)}
+              />
+            </Deferred>
+          </SessionGate>
+        </ShieldBeneath>
       </ErrorBoundary>
     </View>
   );

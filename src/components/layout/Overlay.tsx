@@ -1,10 +1,11 @@
-import { type ReactNode, useSyncExternalStore } from 'react';
+import { type ReactNode, use, useEffect, useSyncExternalStore } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useDevice } from '../../hooks/useDevice';
 import { useIsLocked } from '../../hooks/useIsLocked';
 import type { Palette } from '../../themes/palettes';
 import { useColorStyles } from '../../themes/color-styles';
+import { OverlayClosedContext } from '../sheets/ShieldBeneath';
 import { BackgroundCover } from './BackgroundCover';
 import { Deferred } from './Deferred';
 
@@ -31,6 +32,8 @@ export function Overlay({
     systemSheets.onChange,
     systemSheets.isOpen,
   );
+  const noteClosed = use(OverlayClosedContext);
+  useEffect(() => noteClosed, [noteClosed]);
   return (
     <Modal
       transparent
