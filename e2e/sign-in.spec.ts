@@ -21,6 +21,36 @@ test('a leaver is told that their account is closed', async ({
   await expect(page.getByText('Welcome to Callmark')).toBeVisible();
 });
 
+test('someone with a booking is not told, even for a frame, that they have none', async ({
+  page,
+  agency,
+  talent,
+  phone,
+}) => {
+  await agency.addBooking(talent);
+  await phone.launch();
+  await page.route(
+    `**${endpoints.sync.path}*`,
+    async route => {
+      await page.getByRole('button', { name: 'Month calendar' }).waitFor();
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  const shown = await page.evaluateHandle(() => {
+    const texts: string[] = [];
+    new MutationObserver(() => texts.push(document.body.textContent)).observe(
+      document.body,
+      { subtree: true, childList: true },
+    );
+    return texts;
+  });
+  await phone.signIn(talent.login);
+
+  await expect(page.getByText('Gallery opening')).toBeVisible();
+  expect((await shown.jsonValue()).join()).not.toContain('No booked shifts');
+});
+
 test('a double tap on Join after an error is one try, and asks for no new code', async ({
   page,
   phone,

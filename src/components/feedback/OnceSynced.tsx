@@ -1,5 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -26,8 +26,10 @@ export function OnceSynced({ children }: OnceSyncedProps): ReactNode {
   const stuck = useAppSelector(
     state => !selectIsOnline(state) || selectSyncFailed(state),
   );
+  // Lists defer what a sync brings, and must not be called empty meanwhile.
+  const drawn = useDeferredValue(synced, false);
   if (synced) {
-    return children;
+    return drawn && children;
   }
   return stuck ? (
     <EmptyState
