@@ -73,14 +73,18 @@ function outlasts(
   );
 }
 
-/** A renewal is often uploaded as a new document: it proves the same thing or has the same name, and lasts longer. */
+/**
+ * A renewal, or another try at a rejected one, is often uploaded as a new document. It
+ * proves the same thing or has the same name, and lasts longer or came after the rejected one.
+ */
 function renews(next: ShownDocument, old: ShownDocument): boolean {
   const same =
     next.qualificationId && old.qualificationId
       ? next.qualificationId === old.qualificationId
       : next.type === old.type &&
         next.label.toLowerCase() === old.label.toLowerCase();
-  return same && outlasts(next, old);
+  const retries = old.status === 'rejected' && next.createdAt > old.createdAt;
+  return same && (retries || outlasts(next, old));
 }
 
 /** Whether the agency has it, and has yet to review it. */
@@ -159,7 +163,7 @@ export const selectDocumentViews = createSelector(
         today,
         lastBookedDay,
       );
-      if (document.entry || !(view.expiring || view.standing === 'expired')) {
+      if (document.entry || view.group !== 'attention') {
         return view;
       }
       const renewal = valid.find(next => renews(next, document));

@@ -77,9 +77,12 @@ export function DocumentForm(origin: DocumentOrigin): React.JSX.Element {
         )}
         <QualificationField
           {...qualification}
-          onChange={chosen => {
+          onChange={(chosen, before) => {
             qualification.onChange(chosen?.id ?? null);
-            label.onChange(label.value || (chosen?.name ?? ''));
+            // A name that was only filled in follows the qualification.
+            if (!label.value || label.value === before?.name) {
+              label.onChange(chosen?.name ?? '');
+            }
           }}
         />
         <ChipsField

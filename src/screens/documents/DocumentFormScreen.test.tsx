@@ -1,7 +1,7 @@
 import { endpoints, LIMITS } from '@callmark/contract';
 import { screen } from '@testing-library/react-native';
 import { expectText, openScreen } from '../../../test/screens/open-screen';
-import { aDocument } from '../../../test/screens/records';
+import { aDocument, aQualification } from '../../../test/screens/records';
 
 it('needs a type and a file', async () => {
   const { press } = await openScreen({ at: 'documents/upload' });
@@ -86,6 +86,25 @@ it("keeps a rejected document's expiry and qualification, and sends the new file
       fileName: 'visa.pdf',
     },
   ]);
+});
+
+it('changes a filled-in name with the qualification, and leaves a typed one', async () => {
+  const qualifications = ['First aid', 'SIA licence'].map(name =>
+    aQualification({ name }),
+  );
+  const { press, choose, fill } = await openScreen({
+    at: 'documents/upload',
+    lists: { qualifications },
+  });
+  async function nameAfterChoosing(qualification: string) {
+    await press(/^Proof of/);
+    await choose(qualification);
+    return screen.getByLabelText('Name').props.value;
+  }
+  expect(await nameAfterChoosing('First aid')).toBe('First aid');
+  expect(await nameAfterChoosing('SIA licence')).toBe('SIA licence');
+  await fill('Name', 'St John');
+  expect(await nameAfterChoosing('First aid')).toBe('St John');
 });
 
 describe('a pending document', () => {

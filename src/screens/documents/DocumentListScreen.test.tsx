@@ -157,6 +157,22 @@ it.each([
   },
 );
 
+it.each([
+  ['Passport', -5, false],
+  ['Passport', -500, true],
+  ['Driving licence', -5, true],
+])(
+  'beside an approved %s from minute %i, a rejected passport needs attention: %s',
+  async (label, minutes, warns) => {
+    await open(
+      'documents',
+      aDocument({ status: 'rejected', createdAt: inMinutes(-60) }),
+      aDocument({ label, createdAt: inMinutes(minutes) }),
+    );
+    expect(screen.queryByText('Needs attention') !== null).toBe(warns);
+  },
+);
+
 it('lists what the agency requires, and renews an expired one in place', async () => {
   const required = (name: string) =>
     aQualification({ name, requiredOfEveryone: true });

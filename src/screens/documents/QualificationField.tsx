@@ -9,7 +9,10 @@ interface QualificationFieldProps extends Omit<
   Binding<string | null | undefined>,
   'onChange'
 > {
-  onChange: (qualification: Qualification | undefined) => void;
+  onChange: (
+    chosen: Qualification | undefined,
+    before: Qualification | undefined,
+  ) => void;
 }
 
 /** Which of the agency's qualifications a document proves. It draws nothing for an agency that has none. */
@@ -21,20 +24,21 @@ export function QualificationField({
   const all = useQualifications();
   const withId = (id: typeof field.value): Qualification | undefined =>
     all.find(each => each.id === id);
+  const current = withId(field.value);
   return all.length === 0 ? null : (
     <LookupField
       {...field}
       optional
       icon={BadgeCheck}
       label={t('documents.fields.qualification')}
-      text={withId(field.value)?.name}
+      text={current?.name}
       lookup={{
         list: () => all,
         choiceOf: ({ id, name }) => ({ value: id, label: name }),
         wordsOf: ({ name }) => name,
       }}
-      onChange={id => onChange(withId(id))}
-      onClear={() => onChange(undefined)}
+      onChange={id => onChange(withId(id), current)}
+      onClear={() => onChange(undefined, current)}
     />
   );
 }
