@@ -62,6 +62,6 @@ export interface Files {
   saveInParts: (file: FileInParts) => Promise<boolean>;
   /** Shows a file in the system's viewer. False when no app on the phone can. */
   open: (file: FileContents) => Promise<boolean>;
-  /** Deletes the copies that `open` left for the viewer to read. */
+  /** Deletes the copies that `open` left for the viewer to read, and any that the app was killed while saving. */
   clearOpened: () => Promise<void>;
 }

@@ -46,8 +46,11 @@ async function saveInParts({
   mimeType,
   write,
 }: FileInParts): Promise<boolean> {
-  const path = `${CachesDirectoryPath}/${name}`;
+  // A save that was given up may still be writing a file of the same name.
+  const folder = `${OPENED_FOLDER}/${newId()}`;
+  const path = `${folder}/${name}`;
   try {
+    await mkdir(folder);
     await writeFile(path, '');
     await write(base64 => appendFile(path, base64, 'base64'));
     const [saved] = await systemSheets.track(
@@ -68,7 +71,7 @@ async function saveInParts({
     }
     throw rejection;
   } finally {
-    await removeIfThere(path);
+    await removeIfThere(folder);
   }
 }
 

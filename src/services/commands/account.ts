@@ -6,7 +6,7 @@ import { selectProfile } from '../../redux/selectors/session';
 import { coalesce } from '../../utils/concurrency';
 import type { Context } from '../context';
 import type { BodyInput } from './body-input';
-import { saveDataArchive } from './data-archive';
+import { type ArchiveOptions, saveDataArchive } from './data-archive';
 
 type Details = BodyInput<'editProfile'>;
 
@@ -18,7 +18,7 @@ export interface AccountCommands {
   requestDeletion: () => Promise<Profile>;
   withdrawDeletionRequest: () => Promise<void>;
   /** False when the person cancels saving. */
-  exportData: () => Promise<boolean>;
+  exportData: (options?: ArchiveOptions) => Promise<boolean>;
   /** The address of a new feed. Any earlier one stops working. */
   createCalendarFeed: () => Promise<string>;
   endCalendarFeed: () => Promise<void>;
@@ -52,7 +52,7 @@ export function createAccount(context: Context): AccountService {
 
   return {
     editProfile,
-    exportData: () => saveDataArchive(context),
+    exportData: options => saveDataArchive(context, options),
     changePassword: body => api.call(endpoints.changePassword, { body }),
     requestDeletion: () => api.call(endpoints.requestDeletion, {}).then(record),
 

@@ -231,6 +231,31 @@ describe('the account', () => {
     expect(app.phone.savedFiles).toEqual([]);
   });
 
+  it('counts the files of an export, and fetches and saves no more once it is given up', async ({
+    app,
+    talent,
+  }) => {
+    const keys: string[] = [];
+    while (keys.length < 3) {
+      keys.push((await talent.upload()).key);
+    }
+    const controller = new AbortController();
+    const heard: string[] = [];
+    const saved = await app.account.exportData({
+      signal: controller.signal,
+      onProgress({ done, total }) {
+        heard.push(`${done} of ${total}`);
+        if (done === 1) {
+          controller.abort();
+        }
+      },
+    });
+
+    expect([saved, app.phone.savedFiles]).toEqual([false, []]);
+    expect(heard).toEqual(['0 of 3', '1 of 3']);
+    expect(keys.map(key => app.count(`GET /media/${key}`))).toEqual([1, 1, 0]);
+  });
+
   it('makes a calendar feed', async ({ app, shift }) => {
     const feed = await fetch(await app.account.createCalendarFeed());
     expect(await feed.text()).toContain(shift.title);

@@ -50,6 +50,7 @@ export const common = {
     later: 'This photo shows as soon as you are back online.',
   },
   file: {
+    fetched: '{{done}} of {{total}} files',
     camera: 'Take photo',
     library: 'Choose photo',
     pdf: 'Choose PDF',

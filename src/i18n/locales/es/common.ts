@@ -50,6 +50,7 @@ export const common = {
     later: 'Esta foto se verá en cuanto vuelvas a tener conexión.',
   },
   file: {
+    fetched: '{{done}} de {{total}} archivos',
     camera: 'Hacer foto',
     library: 'Elegir foto',
     pdf: 'Elegir PDF',
