@@ -8,6 +8,13 @@ function around(view, prop) {
   return view.props[prop] ? view : around(view.parent, prop);
 }
 
+function roomBeneath(view) {
+  return (
+    StyleSheet.flatten(view.props.style)?.paddingBottom ??
+    roomBeneath(view.parent)
+  );
+}
+
 it("leaves room to scroll clear of Android's keyboard once a field has focus", async () => {
   const shift = aShift(inHours(30));
   const { press } = await openScreen({
@@ -19,8 +26,7 @@ it("leaves room to scroll clear of Android's keyboard once a field has focus", a
   function roomAfterFocus() {
     // On a phone the field's event bubbles to the sheet.
     fireEvent(around(field, 'onAccessibilityEscape'), 'focus');
-    const { props } = around(field, 'contentContainerStyle');
-    return StyleSheet.flatten(props.contentContainerStyle).paddingBottom;
+    return roomBeneath(field);
   }
 
   expect(roomAfterFocus()).toBeLessThan(100);
