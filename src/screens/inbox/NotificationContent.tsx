@@ -25,6 +25,7 @@ import { Stack } from '../../components/layout/Stack';
 import type { Glyph } from '../../components/text/Icon';
 import { Text } from '../../components/text/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import type { Tone } from '../../themes/palettes';
 
 const LOOKS: Record<NotificationKind, [Glyph, Tone]> = {
@@ -62,6 +63,7 @@ export function NotificationContent({
   brief,
   children,
 }: NotificationContentProps): React.JSX.Element {
+  const isCompact = useIsCompact();
   const word = brief ? briefNotificationText : notificationText;
   const { title, body } = word(notification, useFormat());
   const details = knownDetails(notification);
@@ -72,7 +74,7 @@ export function NotificationContent({
     <Row top gap="md">
       <IconDisc icon={icon} tone={rejected ? 'danger' : tone} />
       <Stack grow>
-        <Row spread wrap gap="xs">
+        <Row spread top wrap={isCompact} gap="xs">
           <Text variant="strong">{title}</Text>
           {children}
         </Row>

@@ -58,8 +58,6 @@ export const shifts = {
     ended: 'This shift ended before your application was answered.',
     cancelled: 'This shift is not going ahead.',
     dropped: 'You are no longer expected at this shift.',
-    no_show: 'Your agency has no record of you at this shift.',
-    missed: 'You did not check in to this shift.',
   },
   hints: {
     overlaps_booking: 'You are booked elsewhere at this time',

@@ -10,7 +10,7 @@ export const auth = {
   signIn: {
     welcome: 'Te damos la bienvenida',
     welcomeBack: 'Hola de nuevo',
-    message: 'Tus turnos, horas y pagos en Callmark.',
+    message: 'Tus turnos, horas y pagos en un solo lugar.',
     or: '¿Ya tienes cuenta? Inicia sesión.',
     locked: {
       password: 'Usa tu contraseña para desbloquear Callmark.',
@@ -39,8 +39,8 @@ export const auth = {
     message:
       '{{agency}} ha cerrado tu cuenta. Si no lo esperabas, habla con la agencia.',
     allSent: 'No quedaba nada por enviar en este teléfono.',
-    unsent_one: '{{count}} envío se quedó sin hacer',
-    unsent_other: '{{count}} envíos se quedaron sin hacer',
+    unsent_one: 'Quedó {{count}} registro sin enviar',
+    unsent_other: 'Quedaron {{count}} registros sin enviar',
     keep: 'Guarda una copia, con sus horas, importes y fotos, y dásela a tu agencia. Si vuelve a darte de alta, entra desde este teléfono para enviarlo.',
     saved: 'Tu copia se ha guardado.',
     pageTitle: 'Trabajo no enviado a {{agency}}',

@@ -148,7 +148,7 @@ export const profile = {
     unsentTitle_one: '{{count}} envío pendiente',
     unsentTitle_other: '{{count}} envíos pendientes',
     unsentMessage:
-      'Si cierras sesión, tu agencia no lo recibirá hasta que vuelvas a entrar en este teléfono.',
+      'Si cierras sesión, tu agencia no recibirá lo pendiente hasta que vuelvas a entrar en este teléfono.',
     review: 'Ver lo pendiente',
     anyway: 'Cerrar sesión igualmente',
     stay: 'Mantener la sesión',

@@ -58,8 +58,6 @@ export const shifts = {
     ended: 'El turno terminó sin que respondieran a tu solicitud.',
     cancelled: 'Este turno ya no se hará.',
     dropped: 'Ya no te esperan en este turno.',
-    no_show: 'A tu agencia no le consta que fueras a este turno.',
-    missed: 'No fichaste la entrada en este turno.',
   },
   hints: {
     overlaps_booking: 'Tienes otro turno a esa hora',

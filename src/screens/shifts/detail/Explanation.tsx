@@ -1,6 +1,5 @@
 import type { Shift } from '@callmark/contract';
 import { useTranslation } from 'react-i18next';
-import { ContactAgency } from '../../../components/buttons/ContactAgency';
 import { Notice } from '../../../components/feedback/Notice';
 import { ReviewerNote } from '../../../components/feedback/ReviewerNote';
 import { useAppSelector } from '../../../hooks/useAppSelector';
@@ -9,13 +8,15 @@ import type { Stage } from '../../../redux/selectors/stage';
 
 /** The agency decided these, and may have said why. */
 const DECIDED = ['declined', 'cancelled', 'dropped', 'no_show'] as const;
+/** A no-show and a missed check-in are explained beside their hours. */
 const EXPLAINED = [
-  ...DECIDED,
+  'declined',
+  'cancelled',
+  'dropped',
   'offered',
   'applied',
   'filled',
   'ended',
-  'missed',
 ] as const;
 
 interface ExplanationProps {
@@ -27,21 +28,22 @@ interface ExplanationProps {
 export function Explanation({
   shift,
   stage,
-}: ExplanationProps): React.JSX.Element | null {
+}: ExplanationProps): React.JSX.Element {
   const { t } = useTranslation();
   const application = useAppSelector(
     state => selectApplicationByShift(state)[shift.id],
   );
   const explained = EXPLAINED.find(each => each === stage);
-  return explained ? (
+  return (
     <>
-      <Notice tone="muted" message={t(`shifts.explained.${explained}`)} />
+      {explained && (
+        <Notice tone="muted" message={t(`shifts.explained.${explained}`)} />
+      )}
       {DECIDED.some(each => each === stage) && (
         <ReviewerNote
           note={shift.cancelReason || (application?.reason ?? null)}
         />
       )}
-      {stage === 'no_show' && <ContactAgency />}
     </>
-  ) : null;
+  );
 }

@@ -82,6 +82,7 @@ export function ShiftDetail({ shift }: ShiftDetailProps): React.JSX.Element {
       <RefusedClockings shiftId={shift.id} />
       <AttendanceCard shift={shift} />
       <ShiftHours shift={shift} />
+      {stage === 'no_show' && <ContactAgency />}
       <Messages shift={shift} />
       {(move || (booked && stage !== 'working')) && <Needs shifts={[shift]} />}
       <Terms shift={shift} stage={stage} />
