@@ -136,7 +136,7 @@ test('pay that follows the rules is explained with no warning, and a later cut w
   await page.getByRole('button', { name: /^Payment.*-£7.12/ }).click();
   await expect(
     page.getByText(
-      'The shift now comes to £146.00. Earlier payments held £153.12.',
+      'The shift now comes to £146.00. Earlier payments included £153.12.',
     ),
   ).toBeVisible();
   await expectAccessible(page);

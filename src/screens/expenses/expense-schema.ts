@@ -91,7 +91,13 @@ export function expenseSchemaFor({
       ...claimed,
     });
     for (const { message, path } of error?.issues ?? []) {
-      context.addIssue({ code: 'custom', message, path });
+      // A distance has no receipt.
+      const isRoute = typed.basis === 'distance' && path[0] === 'receipt';
+      context.addIssue({
+        code: 'custom',
+        message: isRoute ? ('photo_required' satisfies Fault) : message,
+        path,
+      });
     }
     return data ?? z.NEVER;
   });

@@ -84,7 +84,9 @@ it.each([
       paymentOf([line], PAID),
     );
     expect(button(/^Gallery opening/)).toHaveTextContent(words);
-    expectText('The shift now comes to £97.68. Earlier payments held £89.50.');
+    expectText(
+      'The shift now comes to £97.68. Earlier payments included £89.50.',
+    );
   },
 );
 

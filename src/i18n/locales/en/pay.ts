@@ -70,7 +70,7 @@ export const pay = {
     hours: '{{hours}} h',
   },
   correction:
-    'The shift now comes to {{now}}. Earlier payments held {{earlier}}.',
+    'The shift now comes to {{now}}. Earlier payments included {{earlier}}.',
   expenseNames: {
     travel: 'Travel expense',
     meals: 'Meal expense',
