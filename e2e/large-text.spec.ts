@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 
 test('text at 200% grows as far as its limit, and decoration gives way to it', async ({
@@ -20,4 +21,69 @@ test('text at 200% grows as far as its limit, and decoration gives way to it', a
     '28.6px',
   );
   await expect(add.locator('svg')).toHaveCount(0);
+});
+
+/** The words that a line ends in the middle of. */
+const brokenWords = (page: Page) =>
+  page.evaluate(() => {
+    const broken = [];
+    const texts = document.createTreeWalker(
+      document.body,
+      NodeFilter.SHOW_TEXT,
+    );
+    while (texts.nextNode()) {
+      const text = texts.currentNode;
+      for (const { 0: word, index } of text.textContent!.matchAll(/\p{L}+/gu)) {
+        const range = document.createRange();
+        range.setStart(text, index);
+        range.setEnd(text, index + word.length);
+        if (range.getClientRects().length > 1) {
+          broken.push(word);
+        }
+      }
+    }
+    return broken;
+  });
+
+test.describe('in Spanish, on a small phone, with text at 200%', () => {
+  test.use({
+    locale: 'es-ES',
+    viewport: { width: 320, height: 568 },
+    world: { largeText: true },
+  });
+
+  test('words stay whole, and an error leaves its button in reach', async ({
+    page,
+    agency,
+    talent,
+    phone,
+    openApp,
+  }) => {
+    await agency.addBooking(talent);
+    await openApp('/profile');
+    await expect(
+      page.getByText('Recordatorios', { exact: true }),
+    ).toBeVisible();
+    expect(await brokenWords(page)).toEqual([]);
+
+    await page.getByRole('button', { name: /^Entrar/ }).click();
+    await expect(page.getByText('24 m')).toBeVisible();
+    expect(await brokenWords(page)).toEqual([]);
+
+    await phone.set({ signal: 'offline', storageFull: true });
+    const checkIn = page.getByRole('button', { name: 'Hacer foto y fichar' });
+    await checkIn.click();
+    await expect(page.getByRole('alert')).toContainText('No queda espacio');
+    await expect(checkIn).toBeInViewport({ ratio: 1 });
+  });
+
+  test('a sheet scrolls to the field that is wrong', async ({
+    page,
+    openApp,
+  }) => {
+    await openApp('/availability');
+    await page.getByRole('button', { name: 'Añadir horario' }).click();
+    await page.getByRole('button', { name: 'Guardar' }).click();
+    await expect(page.getByText('Elige al menos un día.')).toBeInViewport();
+  });
 });

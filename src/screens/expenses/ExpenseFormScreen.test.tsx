@@ -230,6 +230,23 @@ it('edits a submitted expense, and keeps the edit when a review got there first'
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('14');
 });
 
+it('shows a stored amount with the decimal mark of the language', async () => {
+  const expense = anExpense({ amount: '1250.50' });
+  const { phone, server, comeBack, press } = await openScreen({
+    at: `expenses/${expense.id}`,
+    lists: { expenses: [expense] },
+  });
+  server.refuse(endpoints.editExpense, 'expense_reviewed');
+  phone.languages = ['es-ES'];
+  await comeBack();
+  await press('Editar');
+  expect(screen.getByLabelText('Importe')).toHaveDisplayValue('1250,50');
+  await press('Guardar');
+  expect(server.received(endpoints.editExpense)).toMatchObject([
+    { amount: '1250.50' },
+  ]);
+});
+
 it("draws 20 of 2,000 shifts, nearest the expense's date first, and searches them all", async () => {
   const shifts = Array.from({ length: 2000 }, (_, day) =>
     aShift({ title: `Gala ${day}`, ...inHours(-24 * day) }),
