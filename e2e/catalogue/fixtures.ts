@@ -34,21 +34,53 @@ export const test = base.extend<
   { longNames: boolean; sample: Sample }
 >({
   timezoneId: AGENCY.timezone,
+  agency: async ({ server }, provide) =>
+    provide(await server.addAgency({ name: 'Marquee Crew' })),
   longNames: [false, { scope: 'worker', option: true }],
   sample: [
     async ({ environment, longNames }, provide) =>
       provide(await prepareSample(environment.server, longNames)),
     { scope: 'worker', timeout: 180_000 },
   ],
-  walk: ({ page, phone, sample, consoleProblems, locale }, provide) =>
-    provide(async ({ person, agency, scenes }, look) => {
+  // Naming `provider` gives the tour's own agency single sign-on.
+  walk: (
+    {
+      page,
+      phone,
+      sample,
+      agency,
+      talent,
+      provider: _,
+      consoleProblems,
+      locale,
+    },
+    provide,
+  ) =>
+    provide(async ({ person, prepare, scenes, ...tour }, look) => {
       test.setTimeout(Object.keys(scenes).length * SCENE_TIMEOUT_MS);
       const t = translatorFor(locale!.slice(0, 2) as Language);
       await page.emulateMedia({ reducedMotion: 'reduce' });
-      await travelTo(page, sample.now);
+      const ids = (await prepare?.({ agency, talent })) ?? { ...sample.ids };
+      const hand = {
+        page,
+        phone,
+        sample,
+        agency,
+        talent,
+        ids,
+        consoleProblems,
+        t,
+      };
+      if (!prepare) {
+        await travelTo(page, sample.now);
+      }
       if (person) {
         await phone.launchAs({
-          login: { email: person.email, agency, password: PASSWORD },
+          login: {
+            email: person.email,
+            agency: tour.agency,
+            password: PASSWORD,
+          },
         });
         await expect(page.getByRole('tablist').first()).toBeVisible();
         await bodyDrawn(page);
@@ -58,7 +90,7 @@ export const test = base.extend<
           scene,
           async () => {
             for (const step of steps) {
-              await step({ page, phone, sample, consoleProblems, t });
+              await step(hand);
               await bodyDrawn(page);
             }
             await look(scene);

@@ -38,6 +38,8 @@ export async function prepareSample(server: TestServer, longNames: boolean) {
     { items }: { items: { id: string; status: string }[] },
     wanted: string,
   ) => items.find(({ status }) => status === wanted)!.id;
+  const labelled = (wanted: string) =>
+    all.documents.items.find(({ label }) => label === wanted)!.id;
 
   // These two start within the hour, whatever the hour is.
   await agency.cancelShift({
@@ -76,6 +78,9 @@ export async function prepareSample(server: TestServer, longNames: boolean) {
     rejectedExpense: thatIs(all.expenses, 'rejected'),
     rejectedDocument: thatIs(all.documents, 'rejected'),
     pendingDocument: thatIs(all.documents, 'pending'),
+    expiringDocument: labelled('Food Hygiene Level 2'),
+    expiredDocument: labelled('Emergency First Aid'),
+    paidPayment: thatIs(all.payments, 'paid'),
     pendingPayment: thatIs(all.payments, 'pending'),
     nothing: '00000000-0000-4000-8000-000000000000',
   };

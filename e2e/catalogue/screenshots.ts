@@ -13,6 +13,9 @@ const folder = `build/screenshots/${variant || 'default'}`;
 const IN_README = ['shifts', 'open', 'check-in', 'pay', 'expenses'];
 /** Maps and photos are drawn after the screen that holds them. */
 const DRAW_WAIT_MS = 500;
+/** What overflows gets a second picture, on a phone tall enough for it. */
+const MAX_HEIGHT = 3000;
+const END_PADDING = 32;
 const ACROSS = 6;
 const PER_SHEET = 2 * ACROSS;
 
@@ -23,20 +26,22 @@ test.use({
   longNames: NAMES === 'long',
 });
 
-/** Scrolls what is in front to its end, if much of it lies below the fold. */
-function scrollToEnd(page: Page) {
-  return page.evaluate(() => {
-    let box = document.elementFromPoint(innerWidth / 2, innerHeight * 0.6);
-    while (box && getComputedStyle(box).overflowY !== 'auto') {
-      box = box.parentElement;
-    }
-    const long =
-      box && box.scrollHeight - box.scrollTop > 1.25 * box.clientHeight;
-    if (long) {
-      box.scrollTop = box.scrollHeight;
-    }
-    return long;
-  });
+/** How much of what is in front lies outside its scrolling box. */
+function hiddenHeight(page: Page) {
+  return page.evaluate(() =>
+    Math.max(
+      ...[0.3, 0.6].map(share => {
+        let box = document.elementFromPoint(
+          innerWidth / 2,
+          innerHeight * share,
+        );
+        while (box && getComputedStyle(box).overflowY !== 'auto') {
+          box = box.parentElement;
+        }
+        return box ? box.scrollHeight - box.clientHeight : 0;
+      }),
+    ),
+  );
 }
 
 for (const [name, tour] of Object.entries(TOURS)) {
@@ -53,18 +58,24 @@ for (const [name, tour] of Object.entries(TOURS)) {
           shots[index],
         );
       }
-      taken.push(...shots);
-      return shots[0];
+      return shots;
     }
 
     await walk(tour, async scene => {
       await page.waitForTimeout(DRAW_WAIT_MS);
-      const shot = await take(scene, themes);
+      const shots = await take(scene, themes);
+      taken.push(...shots);
       if (!variant && IN_README.includes(scene)) {
-        await saveForReadme(scene, shot);
+        await saveForReadme(scene, shots[0]);
       }
-      if (await scrollToEnd(page)) {
-        await take(`${scene}.end`, themes.slice(0, 1));
+      const hidden = await hiddenHeight(page);
+      if (hidden > END_PADDING) {
+        await page.setViewportSize({
+          width,
+          height: Math.min(height + hidden + 2 * END_PADDING, MAX_HEIGHT),
+        });
+        await take(`${scene}.whole`, themes.slice(-1));
+        await page.setViewportSize({ width, height });
       }
     });
 

@@ -2,15 +2,25 @@ import { endpoints, HOUR_MS } from '@callmark/contract';
 import { expect, type Page } from '@playwright/test';
 import type { ParseKeys, TFunction } from 'i18next';
 import type { World } from '../../dev/browser/world-state';
+import { inDays } from '../../dev/sample/actors';
 import { PASSWORD } from '../../dev/sample/people';
+import type { TestAgency, TestTalent } from '../../server/test/actors';
 import type { Phone } from '../support/phone';
 import { linking } from './app-source';
 import type { Sample } from './sample';
 
-interface StepContext {
+/** An agency and a person that no other tour sees. */
+export interface Own {
+  agency: TestAgency;
+  talent: TestTalent;
+}
+
+interface StepContext extends Own {
   page: Page;
   phone: Phone;
   sample: Sample;
+  /** The records that the scenes open, by name. */
+  ids: Record<string, string>;
   consoleProblems: string[];
   t: TFunction;
 }
@@ -24,6 +34,8 @@ export interface Tour {
   /** Who is signed in at the start. */
   person?: { email: string };
   agency?: string;
+  /** In place of the sample: fills the tour's own agency, and answers with its ids. The phone then keeps the real time. */
+  prepare?: (own: Own) => Promise<Record<string, string>>;
   /** Each goes on from the one before. */
   scenes: Record<string, Step[]>;
 }
@@ -34,12 +46,12 @@ const PATHS: Record<string, string> = { ...Home.screens, ...stacked };
 export const leadingTo = (route: string, step: Step): Step =>
   Object.assign(step, { route });
 
-/** Follows a link to a route, in the running app. A parameter may name one of the sample's ids. */
+/** Follows a link to a route, in the running app. A parameter may name one of the tour's ids. */
 export const open = (route: string, params: Record<string, string> = {}) =>
-  leadingTo(route, async ({ page, sample }) => {
+  leadingTo(route, async ({ page, ids }) => {
     const path = PATHS[route].replace(
       /:(\w+)/g,
-      (_, name) => sample.ids[params[name]] ?? params[name],
+      (_, name) => ids[params[name]] ?? params[name],
     );
     const headings = () => page.getByRole('heading').allTextContents();
     const before = await headings();
@@ -94,6 +106,26 @@ export const answer =
     phone.answer(name);
 
 export const relaunch: Step = ({ phone }) => phone.launch();
+
+export const launchSignedIn: Step = ({ phone, talent }) =>
+  phone.launchAs(talent);
+
+export const seeAlert: Step = ({ page }) =>
+  expect(page.getByRole('alert').last()).toBeVisible();
+
+export const pickDate = (field: ParseKeys, daysAhead: number): Step[] => [
+  press(field),
+  ({ phone }) => phone.pickDate(inDays(daysAhead)),
+];
+
+export const choosePdf =
+  (content: string): Step =>
+  ({ page, phone, t }) =>
+    phone.pickFile(page.getByRole('button', { name: t('common.file.pdf') }), {
+      name: 'SIA licence.pdf',
+      mimeType: 'application/pdf',
+      buffer: Buffer.from(content),
+    });
 
 export const signIn = ({ email }: { email: string }, password = PASSWORD) => [
   fill('auth.email', email),

@@ -31,10 +31,12 @@ export const events: Tour = {
     'shift-messages': [open('Shift', { id: 'festivalShift' })],
     contact: [press('common.contact.title')],
     'shift-waiting-list': [close, open('Shift', { id: 'waitingShift' })],
-    'shift-asked-to-drop-out': [
+    'ask-to-drop-out': [
       open('Shift', { id: 'dueShift' }),
       press('shifts.release.action'),
       fill('shifts.release.reason', 'My train is cancelled'),
+    ],
+    'shift-asked-to-drop-out': [
       press('shifts.release.request.confirm'),
       see('shifts.release.asked'),
       open('Shifts'),

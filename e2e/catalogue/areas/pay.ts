@@ -1,19 +1,18 @@
-import { inDays } from '../../../dev/sample/actors';
 import { EXPENSES } from '../../../dev/sample/expenses';
 import { LEAD } from '../../../dev/sample/people';
 import {
+  answer,
   back,
   close,
   fill,
   open,
+  pickDate,
   press,
   see,
   set,
   type Step,
   type Tour,
 } from '../steps';
-
-const pickDayOfCab: Step = ({ phone }) => phone.pickDate(inDays(-2));
 
 const scrollToTimesheet: Step = ({ page, t }) =>
   page
@@ -31,6 +30,7 @@ export const pay: Tour = {
     payments: [open('PaymentList')],
     payment: [open('Payment', { id: 'pendingPayment' })],
     'worked-shifts': [open('WorkedShifts')],
+    'payment-paid': [open('Payment', { id: 'paidPayment' })],
     'finish-time': [open('HoursQuery', { shiftId: 'unfinishedShift' })],
     'shift-corrected': [
       open('Shift', { id: 'correctedShift' }),
@@ -40,6 +40,7 @@ export const pay: Tour = {
     'expense-mileage': [open('Expense', { id: 'mileageExpense' })],
     timesheet: [open('Shift', { id: 'workedShift' }), scrollToTimesheet],
     'expense-rejected': [open('Expense', { id: 'rejectedExpense' })],
+    'expense-copy': [press('expenses.copy')],
     expense: [open('Expense', { id: 'submittedExpense' })],
     'photo-viewer': [press('common.photo.view')],
     'expense-delete': [close, press('common.delete')],
@@ -55,8 +56,7 @@ export const pay: Tour = {
     'expense-lookalike': [
       press('expenses.bases.amount', 'radio'),
       fill('expenses.fields.amount', EXPENSES.cab.amount),
-      press('expenses.fields.date'),
-      pickDayOfCab,
+      ...pickDate('expenses.fields.date', -2),
       press('common.save'),
       see('expenses.lookalike.title'),
     ],
@@ -67,10 +67,14 @@ export const pay: Tour = {
     ],
     form: [open('Form', { shiftId: 'workedShift', formId: 'reportForm' })],
     'form-errors': [press('forms.submit')],
+    'form-missing': [
+      open('Form', { shiftId: 'workedShift', formId: 'nothing' }),
+    ],
     'camera-ask': [
       set({ camera: 'askable' }),
       open('ExpenseForm'),
       press('common.file.camera'),
     ],
+    'camera-denied': [press('common.continue'), answer('Don’t allow')],
   },
 };

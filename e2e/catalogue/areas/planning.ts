@@ -3,11 +3,15 @@ import type { ParseKeys } from 'i18next';
 import { LEAD } from '../../../dev/sample/people';
 import {
   back,
+  choosePdf,
+  close,
   fill,
   open,
+  pickDate,
   press,
   relaunch,
   see,
+  seeAlert,
   set,
   type Step,
   type Tour,
@@ -18,26 +22,17 @@ const tapDay =
   (mark: ParseKeys): Step =>
   async ({ page, t }) => {
     const days = page.getByRole('radio', { name: t(mark, { count: 1 }) });
+    const firstDay = page.getByRole('radio').first();
     await expect(page.getByRole('radiogroup')).toBeVisible();
     for (let turns = 0; turns < 3 && (await days.count()) === 0; turns++) {
+      const before = await firstDay.getAttribute('aria-label');
       await page.getByRole('button', { name: t('calendar.next') }).click();
+      await expect(firstDay).not.toHaveAttribute('aria-label', before!);
     }
     await days.last().click();
   };
 
-const choosePdf: Step = async hand => {
-  const chooser = hand.page.waitForEvent('filechooser');
-  await press('common.file.pdf')(hand);
-  await (
-    await chooser
-  ).setFiles({
-    name: 'SIA licence.pdf',
-    mimeType: 'application/pdf',
-    buffer: Buffer.from('%PDF-1.4\n%%EOF\n'),
-  });
-};
-
-const addForm: Step = async ({ sample }) => {
+const addForm: Step = async ({ sample, ids }) => {
   const form = await sample.agency.createForm({
     body: {
       name: 'Bar count',
@@ -48,7 +43,7 @@ const addForm: Step = async ({ sample }) => {
     params: { id: sample.ids.laterShift },
     body: { formIds: [form.id] },
   });
-  Object.assign(sample.ids, { countForm: form.id });
+  ids.countForm = form.id;
 };
 
 const countKegs: Step = ({ page }) =>
@@ -74,6 +69,32 @@ export const calendar: Tour = {
     'time-off': [tapDay('calendar.spoken.requested')],
     'free-day': [press('calendar.next'), press('calendar.next')],
     'ask-off': [press('calendar.askOff')],
+    'time-off-over-booking': pickDate('availability.timeOff.start', 3),
+    'time-off-overlap': [
+      ...pickDate('availability.timeOff.end', 12),
+      see('availability.timeOff.overlaps'),
+    ],
+    'time-off-past': [
+      ...pickDate('availability.timeOff.start', -9),
+      ...pickDate('availability.timeOff.end', -8),
+      press('availability.timeOff.send'),
+    ],
+    'hours-no-day': [
+      close,
+      back,
+      press('common.discard.confirm'),
+      open('Availability'),
+      press('availability.add'),
+      press('common.save'),
+    ],
+    'hours-overlap': [close, press('availability.addOn'), press('common.save')],
+    'hours-overnight': [
+      close,
+      press('availability.editSlot'),
+      press('availability.until'),
+      ({ phone }) => phone.pickTime('02:00'),
+      see('availability.split'),
+    ],
   },
 };
 
@@ -95,13 +116,14 @@ export const unfinished: Tour = {
       press('common.draft.expense'),
       see('common.draft.resumed'),
     ],
-    pdf: [
+    'file-refused': [
       back,
       press('common.discard.confirm'),
       open('DocumentForm'),
-      choosePdf,
-      see('common.file.open'),
+      choosePdf(''),
+      seeAlert,
     ],
+    pdf: [choosePdf('%PDF-1.4\n%%EOF\n'), see('common.file.open')],
     'document-offline': [
       back,
       press('common.discard.confirm'),

@@ -5,6 +5,7 @@ import {
   close,
   moveVenue,
   open,
+  pickDate,
   press,
   relaunch,
   see,
@@ -20,6 +21,12 @@ export const shifts: Tour = {
     open: [open('Open')],
     'open-dates': [press('shifts.filters.presets.any')],
     'open-roles': [close, press('shifts.filters.anyRole')],
+    'open-no-match': [
+      close,
+      press('shifts.filters.presets.any'),
+      ...pickDate('shifts.filters.from', 60),
+      press('shifts.filters.none'),
+    ],
     applications: [open('Applications')],
     'shift-open': [open('Shift', { id: 'openShift' })],
     'shift-due': [open('Shift', { id: 'dueShift' })],
@@ -59,6 +66,12 @@ export const shifts: Tour = {
       set({ notifications: 'askable' }),
       relaunch,
       press('inbox.reminders.title'),
+    ],
+    'reminders-denied': [
+      set({ notifications: 'blocked' }),
+      relaunch,
+      open('Profile'),
+      press('profile.reminders.title', 'switch'),
     ],
   },
 };

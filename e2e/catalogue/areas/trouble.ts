@@ -25,6 +25,9 @@ export const trouble: Tour = {
       see('common.syncFailed'),
     ],
     'open-offline': [set({ signal: 'offline' }), open('Open')],
+    'offer-offline': [open('Shift', { id: 'offeredShift' })],
+    'expense-offline': [open('Expense', { id: 'submittedExpense' })],
+    'availability-offline': [open('Availability')],
     'time-off-offline': [open('TimeOffForm')],
     'check-in-offline': [
       open('Shifts'),

@@ -1,7 +1,10 @@
 import { endpoints, wordRefusal } from '@callmark/contract';
-import { AGENCY, COLLEAGUES } from '../../../dev/sample/people';
+import { inDays } from '../../../dev/sample/actors';
+import { JOBS, timesOn } from '../../../dev/sample/jobs';
+import { AGENCY, COLLEAGUES, LEAD } from '../../../dev/sample/people';
 import {
   close,
+  launchSignedIn,
   open,
   press,
   relaunch,
@@ -54,6 +57,30 @@ export const twoAgencies: Tour = {
     'other-session-ended': [
       press('agencies.switch'),
       see('agencies.standing.expired'),
+    ],
+  },
+};
+
+/** The tour's own agency has booked the night of the sample's open shift. */
+export const clash: Tour = {
+  scenes: {
+    'booked-elsewhere': [
+      ({ agency, talent }) =>
+        agency.addBooking(talent, {
+          ...JOBS.concert.terms,
+          ...timesOn(inDays(5), JOBS.concert, AGENCY.timezone),
+        }),
+      launchSignedIn,
+      open('Profile'),
+      press('agencies.add'),
+      ...signIn(LEAD),
+      see('agencies.arrival.signedIn'),
+      open('Shift', { id: 'openShift' }),
+      see('shifts.hints.overlaps_other_agency'),
+    ],
+    'apply-anyway': [
+      press('shifts.apply.action'),
+      see('agencies.clash.message'),
     ],
   },
 };
