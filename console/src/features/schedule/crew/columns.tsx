@@ -59,7 +59,7 @@ export function useCrewColumns(
     {
       id: 'standing',
       header: t('common.status'),
-      width: group === 'booked' ? 164 : undefined,
+      width: group === 'booked' ? 180 : undefined,
       hideBelow: shownIf(
         rows.some(
           ({ standing }) =>
