@@ -53,7 +53,7 @@ export function linesFor(item: Outstanding): PaymentLine[] {
     const description = `${EXPENSE_NAMES[expense.category]}, ${dayInWords(date)}`;
     return [lineOf({ expenseId, description, amount: item.amount })];
   }
-  return item.lines.map(line =>
+  return item.lines().map(line =>
     lineOf({
       shiftId,
       description: describe(line, item),

@@ -31,8 +31,8 @@ export interface Outstanding extends Omit<Skipped, 'code' | 'reason'> {
   isRunning?: boolean;
   shiftTitle: string | null;
   expense: Pick<Expense, 'category' | 'currency'> | null;
-  /** What is owed of a timesheet, or an adjustment's one line. An expense has none. */
-  lines: TimesheetLine[];
+  /** What is owed of a timesheet, or an adjustment's one line. An expense has none. A run can plan without them, so they are parsed on demand. */
+  lines: () => TimesheetLine[];
   /** Earlier payments hold some of it. */
   isCorrection: boolean;
   adjustmentIds: string[];
@@ -58,15 +58,8 @@ function isOf(
 
 type Sheet = Pick<
   typeof timesheets.$inferSelect,
-  | 'id'
-  | 'talentId'
-  | 'shiftId'
-  | 'status'
-  | 'holdReason'
-  | 'owed'
-  | 'owedLines'
-  | 'onPayment'
-> & { date: Day };
+  'id' | 'talentId' | 'shiftId' | 'status' | 'holdReason' | 'owed' | 'onPayment'
+> & { date: Day; owedLines: string };
 
 /** In order of call time. A shift has a whole crew, so the shifts are read once each and sorted in their place. */
 async function readSheets(
@@ -76,7 +69,7 @@ async function readSheets(
   const { rows } = await tx.execute<Sheet>(
     sql`select ${timesheets.id}, ${timesheets.talentId} "talentId", ${timesheets.shiftId} "shiftId",
         ${timesheets.status}, ${timesheets.holdReason} "holdReason", ${timesheets.owed},
-        ${timesheets.owedLines} "owedLines", ${timesheets.onPayment} "onPayment", ${timesheets.workDate} date
+        ${timesheets.owedLines}::text "owedLines", ${timesheets.onPayment} "onPayment", ${timesheets.workDate} date
       from ${timesheets} where ${wanted}`,
   );
   const byShift = groupBy(rows, ({ shiftId }) => shiftId);
@@ -135,7 +128,7 @@ async function outstandingWages(
         isRunning: sheet.status === 'working',
         shiftTitle: sheet.title,
         expense: null,
-        lines: sheet.owedLines,
+        lines: () => JSON.parse(sheet.owedLines) as TimesheetLine[],
         isCorrection: sheet.onPayment,
         adjustmentIds: (byWork.get(keyOf(sheet)) ?? []).map(each => each.id),
       };
@@ -153,7 +146,7 @@ async function outstandingWages(
         paidBy: 'next',
         shiftTitle: null,
         expense: null,
-        lines: [
+        lines: () => [
           {
             kind: 'adjustment',
             name: description,
@@ -201,7 +194,7 @@ async function outstandingExpenses(
     paidBy: 'period',
     shiftTitle: null,
     expense: { category, currency },
-    lines: [],
+    lines: () => [],
     isCorrection: false,
     adjustmentIds: [],
   }));

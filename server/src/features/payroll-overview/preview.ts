@@ -28,7 +28,7 @@ function amountOf(items: readonly { amount: string }[]): string {
 }
 
 function figuresOf(items: readonly Outstanding[]): PayFigures {
-  const lines = items.flatMap(item => item.lines);
+  const lines = items.flatMap(item => item.lines());
   const wages = amountOf(lines);
   const expenses = amountOf(items.filter(({ expense }) => expense));
   const basic = lines.filter(({ kind }) => kind === 'basic');
