@@ -137,6 +137,7 @@
 
 .mantine-Tooltip-tooltip {
   font-size: var(--mantine-font-size-xs);
+  line-height: var(--mantine-line-height-xs);
 }
 
 .mantine-Skeleton-root::before {

@@ -16,7 +16,7 @@ import { useT } from './locale';
 import type { Subject } from './subject';
 
 /** What a column of names needs. */
-const NAME_WIDTH = 185;
+const NAME_WIDTH = 180;
 
 /** A column that would say the same of every row is left to the export. */
 export function useCrewColumns(
@@ -88,7 +88,7 @@ export function useCrewColumns(
   const actions: Column<CrewPlace> = {
     id: 'actions',
     header: t('actions'),
-    width: group === 'applied' ? 236 : 110 + (hasRequests ? 74 : 0),
+    width: group === 'applied' ? 236 : 120 + (hasRequests ? 64 : 0),
     hideBelow: shownIf(mayAct),
     cell: place => <CrewActions place={place} group={group} />,
   };
