@@ -71,10 +71,11 @@ test.describe('in Spanish, on a small phone, with text at 200%', () => {
     expect(await brokenWords(page)).toEqual([]);
 
     await phone.set({ signal: 'offline', storageFull: true });
-    const checkIn = page.getByRole('button', { name: 'Hacer foto y fichar' });
-    await checkIn.click();
+    await page.getByRole('button', { name: 'Hacer foto y fichar' }).click();
     await expect(page.getByRole('alert')).toContainText('No queda espacio');
-    await expect(checkIn).toBeInViewport({ ratio: 1 });
+    await expect(
+      page.getByRole('button', { name: 'Fichar entrada', exact: true }),
+    ).toBeInViewport({ ratio: 1 });
   });
 
   test('a sheet scrolls to the field that is wrong', async ({
