@@ -192,7 +192,7 @@ test('each role sees its part of a record, and only an owner erases', async ({
     await other.goto(`people/${maya.id}?tab=history`);
     await expect(other.getByRole('tab')).toHaveText([
       'Overview',
-      'Past shifts',
+      'Past and cancelled shifts',
       'Timesheets',
       ...tabs,
     ]);

@@ -88,7 +88,7 @@ function useColumns(expired: boolean): Column<Expiry>[] {
       value: row => (row.renewalSent ? t('expiries.renewalSent') : ''),
       cell: row =>
         row.renewalSent && (
-          <StatusPill tone="info">{t('expiries.renewalSent')}</StatusPill>
+          <StatusPill tone="warning">{t('expiries.renewalSent')}</StatusPill>
         ),
       width: 130,
       hideBelow: 720,

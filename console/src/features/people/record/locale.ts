@@ -4,7 +4,7 @@ export const useT = defineTexts({
   en: {
     tabs: {
       overview: 'Overview',
-      shifts: 'Past shifts',
+      shifts: 'Past and cancelled shifts',
       timesheets: 'Timesheets',
       pay: 'Pay and expenses',
       history: 'History',
@@ -121,7 +121,7 @@ export const useT = defineTexts({
   es: {
     tabs: {
       overview: 'Resumen',
-      shifts: 'Turnos pasados',
+      shifts: 'Turnos pasados y cancelados',
       timesheets: 'Horas',
       pay: 'Pagos y gastos',
       history: 'Historial',
