@@ -52,3 +52,11 @@ export function useAction<Args extends unknown[]>(
 
   return { run, busy, error, reset: () => setError(undefined) };
 }
+
+/** For two actions that show their errors in one place, so that it is always the later one's. */
+export function insteadOf(other: Action, action: Action): Action['run'] {
+  return () => {
+    other.reset();
+    return action.run();
+  };
+}

@@ -8,7 +8,7 @@ import { Notice } from '../../../components/feedback/Notice';
 import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
 import { Text } from '../../../components/text/Text';
-import { useAction } from '../../../hooks/useAction';
+import { insteadOf, useAction } from '../../../hooks/useAction';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
@@ -48,7 +48,7 @@ export function StatementButtons({
           label={t('pay.statement.open')}
           disabled={!online}
           busy={open.busy}
-          onPress={open.run}
+          onPress={insteadOf(save, open)}
         />
         <Button
           small
@@ -58,7 +58,7 @@ export function StatementButtons({
           label={t('pay.statement.save')}
           disabled={!online}
           busy={save.busy}
-          onPress={save.run}
+          onPress={insteadOf(open, save)}
         />
       </Row>
       <Text variant="detail" color="muted">

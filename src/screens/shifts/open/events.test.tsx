@@ -184,6 +184,15 @@ describe('an offer', () => {
     await press('Accept Regatta');
     expectText('Applied', /over the weekly limit/);
   });
+
+  it('says why accepting failed after declining had failed', async () => {
+    const { press, server } = await offered();
+    server.refuse(endpoints.declineOffer, 'unavailable');
+    await press('Decline Regatta');
+    server.refuse(endpoints.apply, 'overlaps_time_off');
+    await press('Accept Regatta');
+    expect(screen.getByRole('alert')).toHaveTextContent(/time off/);
+  });
 });
 
 describe('a card', () => {

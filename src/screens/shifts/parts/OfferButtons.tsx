@@ -5,7 +5,7 @@ import { ButtonWarning } from '../../../components/feedback/ButtonWarning';
 import { Notice } from '../../../components/feedback/Notice';
 import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
-import type { Action } from '../../../hooks/useAction';
+import { type Action, insteadOf } from '../../../hooks/useAction';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectIsOnline } from '../../../redux/selectors/connection';
 import { useDeclining } from './useApplying';
@@ -41,7 +41,7 @@ export function OfferButtons({
           spokenLabel={t('shifts.decline.spoken', { title })}
           disabled={!online || accept.busy}
           busy={decline.busy}
-          onPress={decline.run}
+          onPress={insteadOf(accept, decline)}
         />
         <Button
           grow
@@ -50,7 +50,7 @@ export function OfferButtons({
           spokenLabel={t('shifts.accept.spoken', { title })}
           disabled={!online || decline.busy}
           busy={accept.busy}
-          onPress={accept.run}
+          onPress={insteadOf(decline, accept)}
         />
       </Row>
     </Stack>
