@@ -198,7 +198,7 @@ test('takes a payroll clerk through a week', async ({
     await expect(page.getByRole('table', { name: 'Held back' })).toBeHidden();
     await row('£150.00').click();
     await expect(drawer).toContainText(
-      /8\.00\sh × £12\.00£96\.00.*Lost apron -£6\.50/,
+      /8\.00\sh × £12\.00\s£96\.00.*Lost apron\s+-£6\.50/,
     );
     await button(drawer, 'Close').click();
   });

@@ -1,6 +1,5 @@
 import { type Shift, shiftSchema } from '@callmark/contract';
 import { and, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
-import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { jsonOf } from '../../platform/db/json';
 import { opaqueParam } from '../../platform/db/opaque-param';
 import { type ListSpec, matching, type Part } from '../../platform/lists/spec';
