@@ -15,7 +15,9 @@ async function enter(page: Page, { email, password }) {
 async function signOut(page: Page) {
   await page.getByRole('button', { name: 'Account:' }).click();
   await page.getByRole('menuitem', { name: 'Sign out' }).click();
-  await expect(page.getByRole('heading')).toHaveText('Sign in to Callmark');
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(
+    'Sign in to Callmark',
+  );
 }
 
 const pagesOf = (page: Page) =>
@@ -40,7 +42,9 @@ test('accepts an invitation, signs out, and resets a forgotten password', async 
 
   await signOut(page);
   await page.getByRole('link', { name: 'Forgot your password?' }).click();
-  await expect(page.getByRole('heading')).toHaveText('Reset your password');
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(
+    'Reset your password',
+  );
   await page.getByLabel('Email').fill(email);
   await page.keyboard.press('Enter');
   await page
