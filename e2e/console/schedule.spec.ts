@@ -309,7 +309,9 @@ test("reads typed times on the agency's clocks, across its clock changes and the
 
   await choose(page, 'Copy or repeat');
   await button(page, 'Publish 1 shift').click();
-  await expect(page.getByText('Sat 4 Apr 2150, 22:00–06:00 (+1)')).toBeVisible();
+  await expect(
+    page.getByText('Sat 4 Apr 2150, 22:00–06:00 (+1)'),
+  ).toBeVisible();
   expect(
     (await shiftsOf(agency)).map(({ callTime, endTime }) => [
       callTime,
