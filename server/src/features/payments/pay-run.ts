@@ -96,8 +96,7 @@ async function settleTimesheets(
   await tx
     .update(timesheets)
     .set({ status: 'settled', owed: '0.00', owedLines: [], onPayment: true })
-    .where(isAnyId(timesheets.id, ids))
-    .execute();
+    .where(isAnyId(timesheets.id, ids));
 }
 
 /**

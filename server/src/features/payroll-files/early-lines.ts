@@ -13,7 +13,7 @@ import { payments } from '../payments/tables';
 // A run made before there were timesheets stored neither element nor rate,
 // and its correction holds the shift's new total of hours.
 
-type Stored = Pick<Payment, 'talentId' | 'createdAt' | 'lines'>;
+export type StoredPayment = Pick<Payment, 'talentId' | 'createdAt' | 'lines'>;
 type EarlyLine = PaymentLine & { hours: string };
 
 export function isEarlyLine(line: PaymentLine): line is EarlyLine {
@@ -23,8 +23,8 @@ export function isEarlyLine(line: PaymentLine): line is EarlyLine {
 /** Oldest first, all payments of those who have an early correction among these. */
 export async function readEarlierPayments(
   db: Database,
-  given: readonly Stored[],
-): Promise<Stored[]> {
+  given: readonly StoredPayment[],
+): Promise<StoredPayment[]> {
   const corrected = given
     .filter(({ lines }) =>
       lines.some(line => line.correction && isEarlyLine(line)),
@@ -41,8 +41,8 @@ export async function readEarlierPayments(
 
 function hoursPaidBefore(
   { shiftId }: EarlyLine,
-  { talentId, createdAt }: Stored,
-  earlier: readonly Stored[],
+  { talentId, createdAt }: StoredPayment,
+  earlier: readonly StoredPayment[],
 ): string {
   const last = earlier
     .filter(each => each.talentId === talentId && each.createdAt < createdAt)
@@ -54,9 +54,9 @@ function hoursPaidBefore(
 /** It has the shift's rate only if that explains its amount, give or take the rounding. */
 export function asBasicPay(
   line: EarlyLine,
-  payment: Stored,
+  payment: StoredPayment,
   { payRate, payUnit }: Pick<Shift, 'payRate' | 'payUnit'>,
-  earlier: readonly Stored[],
+  earlier: readonly StoredPayment[],
 ): { element: 'basic'; hours: string; rate: string | null } {
   const hours = line.correction
     ? subtractDecimals(line.hours, hoursPaidBefore(line, payment, earlier))

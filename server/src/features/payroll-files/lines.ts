@@ -2,7 +2,6 @@ import {
   DOUBLE_TIME,
   type Expense,
   type PayElement,
-  type Payment,
   type PaymentLine,
   type Shift,
 } from '@callmark/contract';
@@ -12,7 +11,12 @@ import type { Database } from '../../platform/db/database';
 import { events } from '../events/tables';
 import { expenses } from '../expenses/tables';
 import { shifts } from '../shifts/tables';
-import { asBasicPay, isEarlyLine, readEarlierPayments } from './early-lines';
+import {
+  asBasicPay,
+  isEarlyLine,
+  readEarlierPayments,
+  type StoredPayment,
+} from './early-lines';
 
 /** `other` is a line written by hand. */
 export type Element = PayElement | 'expense' | 'other';
@@ -60,13 +64,11 @@ async function readShifts(
   return new Map(rows.map(row => [row.id, row]));
 }
 
-type Stored = Pick<Payment, 'talentId' | 'createdAt' | 'lines'>;
-
 /** Looks up what these payments pay for, and answers with a function that gives the lines of any of them. */
 export async function loadPayLines(
   db: Database,
-  payments: readonly Stored[],
-): Promise<(payment: Stored) => PayLine[]> {
+  payments: readonly StoredPayment[],
+): Promise<(payment: StoredPayment) => PayLine[]> {
   const all = payments.flatMap(({ lines }) => lines);
   const expensesById = await readExpenses(
     db,
@@ -97,7 +99,7 @@ export async function loadPayLines(
 
 export async function readLines(
   db: Database,
-  payment: Stored,
+  payment: StoredPayment,
 ): Promise<PayLine[]> {
   return (await loadPayLines(db, [payment]))(payment);
 }
