@@ -16,11 +16,6 @@
   }
 }
 
-/* A dialog is at most 90dvh tall, and has its title and filters above the table. */
-:global(.mantine-Modal-body) .frame {
-  max-height: max(240px, 90dvh - 180px);
-}
-
 .scroller {
   position: relative;
   min-height: 0;
