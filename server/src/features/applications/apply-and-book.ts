@@ -1,6 +1,6 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Application, Cause } from '@callmark/contract';
 import { sql } from 'drizzle-orm';
+import { shareWrites } from '../../platform/admission/shared-writes';
 import type { TalentCaller } from '../../platform/caller';
 import type { Context } from '../../platform/context';
 import { insertRows } from '../../platform/db/insert-rows';
@@ -80,12 +80,7 @@ export function createApplyAndBook({
   db,
   admission,
 }: Context): (applicant: Applicant) => Promise<Application> {
-  const queues = new Map<
-    string,
-    { applicants: Applicant[]; answers: Promise<Answer[]> }
-  >();
-
-  function answerQueue(applicants: Applicant[]): Promise<Answer[]> {
+  const answerTogether = shareWrites(admission, (applicants: Applicant[]) => {
     // The roster needs only their agency and kind of caller, which they share.
     const { caller } = found(applicants);
     const placements = applicants.map(({ row }) => row);
@@ -94,36 +89,10 @@ export function createApplyAndBook({
         answerInOrder(roster, applicants),
       ),
     );
-  }
-
-  async function answerInTurn(
-    shiftId: string,
-    applicants: Applicant[],
-  ): Promise<Answer[]> {
-    function closeQueue(): void {
-      if (queues.get(shiftId)?.applicants === applicants) {
-        queues.delete(shiftId);
-      }
-    }
-    // Lets those whose facts were read together join the queue.
-    await nextTurn();
-    return admission
-      .write(found(applicants).caller, () => {
-        closeQueue();
-        return answerQueue(applicants);
-      })
-      .finally(closeQueue);
-  }
+  });
 
   return async applicant => {
-    const { shiftId } = applicant.row;
-    const applicants = queues.get(shiftId)?.applicants ?? [];
-    const place = applicants.push(applicant) - 1;
-    const answers =
-      queues.get(shiftId)?.answers ?? answerInTurn(shiftId, applicants);
-    queues.set(shiftId, { applicants, answers });
-
-    const answer = found((await answers).slice(place, place + 1));
+    const answer = await answerTogether(applicant.row.shiftId, applicant);
     if (typeof answer === 'string') {
       throw new Refusal(answer);
     }

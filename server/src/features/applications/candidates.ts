@@ -12,6 +12,7 @@ import type { AgencyRules } from '../../platform/caller';
 import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
 import { jsonArray, jsonObject } from '../../platform/db/json';
+import { rendered } from '../../platform/db/rendered';
 import { availability } from '../availability/tables';
 import { CREDENTIALS } from '../qualifications/credentials';
 import { qualifications } from '../qualifications/tables';
@@ -40,24 +41,24 @@ function reachOf(judged: readonly ShiftTimes[]): { from: string; to: string } {
   };
 }
 
-function candidateJson(judged: readonly ShiftTimes[]): SQL<CandidateFacts> {
-  const { from, to } = reachOf(judged);
-  const { id, dateOfBirth, weeklyHoursLimit } = talent;
-  const { weekday, start, end } = availability;
-  return jsonObject({
-    id,
-    dateOfBirth,
-    weeklyHoursLimit,
+const { weekday, start, end } = availability;
+
+/** For a query on talent, beside the `reach` of the shifts to be judged. */
+const CANDIDATE_JSON: SQL<CandidateFacts> = rendered(
+  jsonObject({
+    id: talent.id,
+    dateOfBirth: talent.dateOfBirth,
+    weeklyHoursLimit: talent.weeklyHoursLimit,
     hasAccess,
-    ...commitmentsJson(id, sql`${from}::timestamptz`, sql`${to}::timestamptz`),
+    ...commitmentsJson(talent.id, sql`reach.since`, sql`reach.until`),
     ...CREDENTIALS,
     overrides: OVERRIDES,
     availability: jsonArray(
       jsonObject({ weekday, start, end }),
-      sql`from ${availability} where ${availability.talentId} = ${id}`,
+      sql`from ${availability} where ${availability.talentId} = ${talent.id}`,
     ),
-  });
-}
+  }).inlineParams(),
+);
 
 /**
  * Reads what it takes to judge any of these people for any of these shifts, of
@@ -70,9 +71,13 @@ export async function loadCandidates(
   talentIds: readonly string[],
   judged: readonly ShiftTimes[],
 ): Promise<{ people: Map<string, CandidateFacts>; policy: BookingPolicy }> {
+  const { from, to } = reachOf(judged);
   const rows = await db
-    .select({ person: candidateJson(judged) })
+    .select({ person: CANDIDATE_JSON })
     .from(talent)
+    .crossJoin(
+      sql`(select ${from}::timestamptz, ${to}::timestamptz) reach (since, until)`,
+    )
     .where(and(eq(talent.agencyId, agency.id), isAnyId(talent.id, talentIds)));
   const requirements = await db
     .select({

@@ -11,6 +11,7 @@ import {
 } from './agency-decisions';
 import { bookApplicants, declineApplicants } from './answer-applicants';
 import { createApply } from './apply';
+import { createBookApplicant } from './book-applicant';
 import { withLockedApplication } from './lock';
 import { applicationList } from './records';
 import {
@@ -46,9 +47,9 @@ export function applicationRoutes(route: Route, context: Context): void {
   );
 
   route(agencyEndpoints.listApplications, list);
-  route(agencyEndpoints.book, async ({ caller, params, body }) =>
-    onlyItem(await bookApplicants(db, caller, [params.id], body.override)),
-  );
+  route(agencyEndpoints.book, createBookApplicant(context), {
+    takesOwnTurn: true,
+  });
   route(agencyEndpoints.bookMany, async ({ caller, request, body }) =>
     bulkResult(request, await bookApplicants(db, caller, body.ids)),
   );

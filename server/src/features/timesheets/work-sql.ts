@@ -1,7 +1,8 @@
 import type { LineOnPayment } from '@callmark/contract';
 import { type SQL, sql } from 'drizzle-orm';
-import { alias, type AnyPgColumn, PgDialect } from 'drizzle-orm/pg-core';
+import { alias, type AnyPgColumn } from 'drizzle-orm/pg-core';
 import { jsonArray, jsonObject } from '../../platform/db/json';
+import { rendered } from '../../platform/db/rendered';
 import { adjustments } from '../adjustments/tables';
 import { applications, IS_BOOKED } from '../applications/tables';
 import { attendance, refusedAttendance } from '../attendance/tables';
@@ -125,11 +126,5 @@ const JOINS = sql`
     where ${isTheirs(applications)} and (${IS_BOOKED} or ${applications.bookedAt} is not null)
     order by ${IS_BOOKED} desc, ${applications.bookedAt} desc limit 1) ${applications} on true`;
 
-/** Every check-in runs this query, and Drizzle takes milliseconds to write it out, so that is done once. */
-function rendered<Value>(part: SQL<Value>): SQL<Value> {
-  const dialect = new PgDialect({ casing: 'snake_case' });
-  return sql`${sql.raw(dialect.sqlToQuery(part.inlineParams()).sql)}`;
-}
-
-export const WORK_JSON = rendered(ROW);
-export const WORK_JOINS = rendered(JOINS);
+export const WORK_JSON = rendered(ROW.inlineParams());
+export const WORK_JOINS = rendered(JOINS.inlineParams());

@@ -1,6 +1,7 @@
 import { type GetColumnData, getTableColumns, is, SQL, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type * as z from 'zod';
+import { rendered } from './rendered';
 
 // PostgreSQL builds JSON for the server, so that a list passes through Node as
 // text. These helpers work out each value's type from the columns that it reads.
@@ -79,5 +80,5 @@ export function jsonOf<
     ...derived,
   };
   const fields = Object.keys(schema.shape).map(name => [name, sources[name]]);
-  return sql`${jsonObject(Object.fromEntries(fields))}`;
+  return rendered(sql`${jsonObject(Object.fromEntries(fields))}`);
 }
