@@ -4,8 +4,10 @@ import { type SQL, sql } from 'drizzle-orm';
 import type { AgencyCaller, AgencyRules } from '../../platform/caller';
 import type { Database } from '../../platform/db/database';
 import { insertRows, updateRows } from '../../platform/db/insert-rows';
+import { JsonText } from '../../platform/http/json-text';
+import { mapInSlices } from '../../platform/slices';
 import { adjustments } from '../adjustments/tables';
-import { audit } from '../audit/audit';
+import { audit, type Change } from '../audit/audit';
 import { expenses } from '../expenses/tables';
 import type { Placement } from '../shifts/placements';
 import { payments } from './tables';
@@ -43,7 +45,9 @@ export function placementsOn({
   talentId: string;
   lines: readonly { shiftId: string | null }[];
 }): Placement[] {
-  const shiftIds = new Set(lines.flatMap(({ shiftId }) => shiftId ?? []));
+  const shiftIds = new Set(
+    lines.map(({ shiftId }) => shiftId).filter(id => id !== null),
+  );
   return Array.from(shiftIds, shiftId => ({ talentId, shiftId }));
 }
 
@@ -70,40 +74,67 @@ export function rowOf(agencyId: string, payment: Payment): Row {
   return { ...payment, agencyId, shiftIds };
 }
 
+function creationOf(payment: Payment): Change {
+  const { id, talentId, gross, currency, periodStart, periodEnd } = payment;
+  return {
+    action: 'payment.created',
+    recordId: id,
+    talentId,
+    after: { gross, currency, periodStart, periodEnd },
+  };
+}
+
 /** Payments that are ready to store, with the statements that will store them. */
 interface Prepared {
-  items: Payment[];
+  ids: string[];
+  items: JsonText<Payment>[];
   statements: SQL[];
+  changes: Change[];
 }
 
 /** It needs no connection, so the database may do something else meanwhile. */
-export function preparePayments(
+export async function preparePayments<Source>(
   agency: AgencyRules,
-  drafts: readonly Draft[],
-): Prepared {
+  sources: readonly Source[],
+  draftOf: (source: Source) => Draft,
+): Promise<Prepared> {
   const now = toIso(Date.now());
-  const made = drafts.map(draft => ({ draft, payment: paymentOf(draft, now) }));
-  const rows = made.map(({ draft, payment }) => ({
-    ...rowOf(agency.id, payment),
-    covers: draft.covers,
-  }));
+  // Only the text of the lines is kept, and it serves both the row and the answer.
+  const made = await mapInSlices(sources, source => {
+    const draft = draftOf(source);
+    const payment = paymentOf(draft, now);
+    const lines = JsonText.of(payment.lines);
+    return {
+      id: payment.id,
+      item: JsonText.object<Payment>({ ...payment, lines }),
+      row: { ...rowOf(agency.id, payment), lines, covers: draft.covers },
+      change: creationOf(payment),
+      adjustmentIds: draft.adjustmentIds,
+      expenseIds: draft.lines
+        .map(({ expenseId }) => expenseId)
+        .filter(id => id !== null),
+    };
+  });
   const link = (
     table: typeof adjustments | typeof expenses,
-    idsOf: (draft: Draft) => readonly string[],
+    field: 'adjustmentIds' | 'expenseIds',
   ): SQL[] => {
-    const links = made.flatMap(({ draft, payment }) =>
-      idsOf(draft).map(id => ({ id, paymentId: payment.id })),
+    const links = made.flatMap(each =>
+      each[field].map(id => ({ id, paymentId: each.id })),
     );
     return links.length > 0 ? [updateRows(table, links)] : [];
   };
   return {
-    items: made.map(({ payment }) => payment),
+    ids: made.map(({ id }) => id),
+    items: made.map(({ item }) => item),
+    changes: made.map(({ change }) => change),
     statements: [
-      insertRows(payments, rows),
-      ...link(adjustments, ({ adjustmentIds }) => adjustmentIds),
-      ...link(expenses, ({ lines }) =>
-        lines.flatMap(({ expenseId }) => expenseId ?? []),
+      insertRows(
+        payments,
+        made.map(({ row }) => row),
       ),
+      ...link(adjustments, 'adjustmentIds'),
+      ...link(expenses, 'expenseIds'),
     ],
   };
 }
@@ -111,21 +142,10 @@ export function preparePayments(
 export async function storePayments(
   tx: Database,
   caller: AgencyCaller,
-  batches: readonly Prepared[],
-): Promise<Payment[]> {
-  for (const statement of batches.flatMap(({ statements }) => statements)) {
+  { statements, changes }: Prepared,
+): Promise<void> {
+  for (const statement of statements) {
     await tx.execute(statement);
   }
-  const added = batches.flatMap(({ items }) => items);
-  await audit(
-    tx,
-    caller,
-    added.map(({ id, talentId, gross, currency, periodStart, periodEnd }) => ({
-      action: 'payment.created',
-      recordId: id,
-      talentId,
-      after: { gross, currency, periodStart, periodEnd },
-    })),
-  );
-  return added;
+  await audit(tx, caller, changes);
 }

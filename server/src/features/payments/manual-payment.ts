@@ -158,9 +158,12 @@ export function recordPayment(
     );
     checkLines(draft, 'expenseId', await expensesOf(tx, draft));
     const wages = await withWagesCovered(tx, agency, draft, worked);
-    const prepared = preparePayments(agency, [{ ...draft, ...wages }]);
-    const added = await storePayments(tx, caller, [prepared]);
+    const prepared = await preparePayments(agency, [draft], each => ({
+      ...each,
+      ...wages,
+    }));
+    await storePayments(tx, caller, prepared);
     await refreshTimesheets(tx, agency, placements);
-    return added.map(record => ({ record }));
+    return prepared.items.map(item => ({ record: item.parse() }));
   });
 }

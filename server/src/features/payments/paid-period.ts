@@ -20,14 +20,14 @@ export async function recordPaidPeriod(
   await catchUpTimesheets(db, { agencyId: caller.agency.id });
 
   return db.transaction(async tx => {
-    const { paymentIds, items, skipped } = await makeRun(
+    const { paymentIds, answer, skipped } = await makeRun(
       tx,
       caller,
       request,
       wasPaid,
     );
     if (request.dryRun) {
-      return { items: items.parse(), skipped };
+      return (await answer.unzip()).parse();
     }
     const paid = await markPaid(tx, caller, paymentIds, { tell: false });
     return { items: paid.items, skipped };

@@ -1,8 +1,19 @@
-import type { agencyEndpoints, BodyOf, Day, PayRun } from '@callmark/contract';
+import type {
+  agencyEndpoints,
+  BodyOf,
+  Day,
+  Payment,
+  PayRun,
+} from '@callmark/contract';
 import type { AgencyCaller, AgencyRules } from '../../platform/caller';
 import { isAnyId } from '../../platform/db/any-id';
 import { batchesOf } from '../../platform/db/batches';
+import { CURRENT_TRANSACTION } from '../../platform/db/columns';
 import type { Database } from '../../platform/db/database';
+import {
+  beginLongAnswer,
+  type GzippedJson,
+} from '../../platform/http/gzipped-json';
 import { JsonText } from '../../platform/http/json-text';
 import { refuseIf } from '../../platform/refusal';
 import { mapInSlices } from '../../platform/slices';
@@ -30,11 +41,11 @@ type Request = BodyOf<typeof agencyEndpoints.runPay>;
 interface Run extends Pick<PayRun, 'skipped'> {
   /** Of those that were stored. */
   paymentIds: string[];
-  items: JsonText<PayRun['items']>;
+  answer: GzippedJson<PayRun>;
 }
 
-/** Few enough to prepare without holding up other requests. */
-const PEOPLE_A_BATCH = 200;
+/** Few enough that writing out their payments does not hold up other requests. */
+const PEOPLE_A_BATCH = 500;
 
 const SKIP_SENTENCES: Record<SkipCode, string> = {
   missing_check_in: 'There is no check-in. Set the times, or mark a no-show.',
@@ -95,7 +106,14 @@ async function settleTimesheets(
   const ids = paid.flatMap(({ timesheetId }) => timesheetId ?? []);
   await tx
     .update(timesheets)
-    .set({ status: 'settled', owed: '0.00', owedLines: [], onPayment: true })
+    .set({
+      status: 'settled',
+      owed: '0.00',
+      owedLines: [],
+      onPayment: true,
+      // The trigger sets it too. Unless the statement does, PostgreSQL searches its indexes for old versions to delete, in vain.
+      xid: CURRENT_TRANSACTION,
+    })
     .where(isAnyId(timesheets.id, ids));
 }
 
@@ -134,7 +152,6 @@ export async function makeRun(
     };
   });
 
-  const batches = batchesOf([...plan.due], PEOPLE_A_BATCH);
   const draftOf = ([talentId, items]: [string, Outstanding[]]): Draft => ({
     talentId,
     periodStart,
@@ -144,30 +161,36 @@ export async function makeRun(
     lines: items.flatMap(linesFor),
     adjustmentIds: items.flatMap(({ adjustmentIds }) => adjustmentIds),
   });
-  if (dryRun) {
-    const items = await mapInSlices(plan.due, due => paymentOf(draftOf(due)));
-    return { paymentIds: [], items: await JsonText.list(items), skipped };
+  const answer = beginLongAnswer<PayRun>();
+  const paymentIds: string[] = [];
+  for (const batch of batchesOf([...plan.due], PEOPLE_A_BATCH)) {
+    if (dryRun) {
+      answer.add(
+        await mapInSlices(batch, due => JsonText.of(paymentOf(draftOf(due)))),
+      );
+      continue;
+    }
+    const [, prepared] = await Promise.all([
+      settleTimesheets(
+        tx,
+        batch.flatMap(([, items]) => items),
+      ),
+      preparePayments(agency, batch, draftOf).then(made => {
+        answer.add(made.items);
+        return made;
+      }),
+    ]);
+    await storePayments(tx, caller, prepared);
+    paymentIds.push(...prepared.ids);
   }
-
-  const [, prepared] = await Promise.all([
-    settleTimesheets(tx, [...plan.due.values()].flat()),
-    mapInSlices(batches, batch => preparePayments(agency, batch.map(draftOf))),
-  ]);
-  const [stored, items] = await Promise.all([
-    storePayments(tx, caller, prepared),
-    JsonText.list(prepared.flatMap(batch => batch.items)),
-  ]);
-  return { paymentIds: stored.map(({ id }) => id), items, skipped };
+  return { paymentIds, answer: await answer.end({ skipped }), skipped };
 }
 
 export async function runPay(
   db: Database,
   caller: AgencyCaller,
   request: Request,
-): Promise<JsonText<PayRun>> {
+): Promise<Run['answer']> {
   await catchUpTimesheets(db, { agencyId: caller.agency.id });
-  const { items, skipped } = await db.transaction(tx =>
-    makeRun(tx, caller, request),
-  );
-  return JsonText.object<PayRun>({ items, skipped });
+  return (await db.transaction(tx => makeRun(tx, caller, request))).answer;
 }

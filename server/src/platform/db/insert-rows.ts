@@ -1,6 +1,7 @@
 import { getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { toJson, type WithJsonText } from '../http/json-text';
 
 // Writes whose rows travel as one parameter a column, since Drizzle takes seconds
 // to build thousands. A field that some rows have is null in the others.
@@ -8,20 +9,20 @@ import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 /** The value itself if every row has the same, and otherwise a set with one for each row. */
 function cellsOf(column: AnyPgColumn, values: readonly unknown[]): SQL {
   const type = sql.raw(column.getSQLType());
+  const isJson = column.dataType === 'json';
+  const write = isJson ? toJson : column.mapToDriverValue.bind(column);
   const toDriver = (value: unknown): unknown =>
-    value === null ? null : column.mapToDriverValue(value);
+    value === null ? null : write(value);
   const [first] = values;
   if (values.every(value => value === first)) {
     return sql`${sql.param(toDriver(first))}::${type}`;
   }
-  if (column.dataType !== 'json') {
+  if (!isJson) {
     return sql`unnest(${sql.param(values.map(toDriver))}::text[])::${type}`;
   }
-  // In an array of texts, each of JSON's quotes would have to be escaped and read back.
-  const elements = sql`${type}_array_elements(${JSON.stringify(values)}::${type})`;
-  return column.notNull
-    ? elements
-    : sql`nullif(${elements}::text, 'null')::${type}`;
+  // In an array of texts, each of JSON's quotes would have to be escaped and read back. JSON has no bare control character.
+  const joined = values.map(toJson).join('\x1e');
+  return sql`string_to_table(${joined}, chr(30), 'null')::${type}`;
 }
 
 function asRecordSet(
@@ -41,9 +42,10 @@ function asRecordSet(
   };
 }
 
+/** A JSON column's value may be given as its text. */
 export function insertRows<Table extends PgTable>(
   table: Table,
-  rows: readonly Table['$inferInsert'][],
+  rows: readonly WithJsonText<Table['$inferInsert']>[],
 ): SQL {
   const { names, recordSet } = asRecordSet(table, rows);
   const columns = sql.join(names.map(sql.identifier), sql`, `);

@@ -7,8 +7,11 @@ import { withoutConfidential } from './confidential';
 import { toJson } from './json-text';
 import { createStaffCookie } from './staff-cookie';
 
-function lacksConfidential({ access }: Endpoint, caller: Caller): boolean {
-  return access === 'agency' && !rightsOf(caller).allows('confidential');
+/** False where confidential fields are left out of the caller's answers. */
+export function seesAll({ access }: Endpoint, caller?: Caller): boolean {
+  return (
+    !caller || access !== 'agency' || rightsOf(caller).allows('confidential')
+  );
 }
 
 function authorize(endpoint: Endpoint, caller: Caller): void {
@@ -24,7 +27,7 @@ function authorize(endpoint: Endpoint, caller: Caller): void {
   const isExport = produces && permission !== 'files.read';
   if (
     !rightsOf(caller).allows(permission) ||
-    (isExport && lacksConfidential(endpoint, caller))
+    (isExport && !seesAll(endpoint, caller))
   ) {
     throw new Refusal('forbidden');
   }
@@ -77,7 +80,7 @@ export function visibleJson(
   reply: unknown,
 ): string {
   const json = toJson(reply);
-  return endpoint.response && caller && lacksConfidential(endpoint, caller)
+  return endpoint.response && !seesAll(endpoint, caller)
     ? toJson(withoutConfidential(endpoint.response).parse(JSON.parse(json)))
     : json;
 }

@@ -1,7 +1,8 @@
+import { buffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
-import { gunzip, gzip, gzipSync } from 'node:zlib';
+import { createGzip, gunzip, gzip, gzipSync } from 'node:zlib';
 import type { Request, Response } from 'express';
-import type { JsonText } from './json-text';
+import { JsonText, toJson } from './json-text';
 
 /** Shorter ones are not worth compressing, and longer ones would hold up other calls. */
 const SHORT_ANSWER = { from: 1024, to: 16_384 };
@@ -24,22 +25,40 @@ export function sendJson(
   }
 }
 
-/** An answer that is compressed once, to be sent many times. */
+/** An answer that is compressed beforehand: to be sent many times, or while the database is still at work. */
 export class GzippedJson<Value> {
-  /** Only ties the class to its type. */
-  declare readonly value?: Value;
-
-  private constructor(private readonly bytes: Buffer) {}
+  constructor(readonly bytes: Buffer) {}
 
   static async of<Value>(json: JsonText<Value>): Promise<GzippedJson<Value>> {
     return new GzippedJson(await promisify(gzip)(json.text));
   }
 
-  async send(request: Request, response: Response): Promise<void> {
-    if (request.acceptsEncodings('gzip')) {
-      response.setHeader('Content-Encoding', 'gzip').end(this.bytes);
-    } else {
-      response.end(await promisify(gunzip)(this.bytes));
-    }
+  async unzip(): Promise<JsonText<Value>> {
+    return new JsonText(String(await promisify(gunzip)(this.bytes)));
   }
+}
+
+interface LongAnswer<Whole extends { items: unknown[] }> {
+  add: (items: readonly JsonText<Whole['items'][number]>[]) => void;
+  end: (rest: Omit<Whole, 'items'>) => Promise<GzippedJson<Whole>>;
+}
+
+/** Compresses an answer's `items` as they are made, so that they are never all in memory. Each batch needs an item, and `rest` a field. */
+export function beginLongAnswer<
+  Whole extends { items: unknown[] },
+>(): LongAnswer<Whole> {
+  const stream = createGzip();
+  const bytes = buffer(stream);
+  let separator = '';
+  stream.write('{"items":[');
+  return {
+    add(items) {
+      stream.write(separator + items.map(toJson).join());
+      separator = ',';
+    },
+    async end(rest) {
+      stream.end(`],${JSON.stringify(rest).slice(1)}`);
+      return new GzippedJson(await bytes);
+    },
+  };
 }

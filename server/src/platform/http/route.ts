@@ -13,7 +13,7 @@ import {
 } from '../caller';
 import type { Context } from '../context';
 import { refuseBeyondRosters } from '../db/event-scope';
-import { createIdentify, visibleJson } from './access';
+import { createIdentify, seesAll, visibleJson } from './access';
 import { GzippedJson, sendJson } from './gzipped-json';
 import { readJson } from './json-body';
 import type { JsonText } from './json-text';
@@ -34,11 +34,8 @@ type Call<E extends Endpoint> = ParsedOf<E> & {
   response: Response;
 };
 
-/** Nothing can be left out of a compressed answer, so only talent are sent one. */
 type Reply<E extends Endpoint> =
-  | ReplyOf<E>
-  | JsonText<ReplyOf<E>>
-  | (E['access'] extends 'talent' ? GzippedJson<ReplyOf<E>> : never);
+  ReplyOf<E> | JsonText<ReplyOf<E>> | GzippedJson<ReplyOf<E>>;
 
 interface RouteOptions {
   /** The handler asks `admission` itself, for those parts of its work that need a turn. */
@@ -94,10 +91,16 @@ export function createRoute(router: Router, context: Context): Route {
         if (!response.headersSent) {
           response.setHeader('Content-Type', 'application/json; charset=utf-8');
         }
-        if (reply instanceof GzippedJson) {
-          await reply.send(request, response);
+        if (
+          reply instanceof GzippedJson &&
+          request.acceptsEncodings('gzip') &&
+          seesAll(endpoint, caller)
+        ) {
+          response.setHeader('Content-Encoding', 'gzip').end(reply.bytes);
         } else {
-          sendJson(request, response, visibleJson(endpoint, caller, reply));
+          const json =
+            reply instanceof GzippedJson ? await reply.unzip() : reply;
+          sendJson(request, response, visibleJson(endpoint, caller, json));
         }
       } else if (!endpoint.produces) {
         response.status(204).end();
