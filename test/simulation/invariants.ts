@@ -90,14 +90,11 @@ export async function checkInvariants(
       each => each.id === id && JSON.stringify(each).includes(`"${act.tag}"`),
     );
 
-  /**
-   * A check-in, a check-out and a form count once. One that is called saved wins over
-   * any later tap, but until then, as on a full phone, a second tap may overtake it.
-   */
+  /** A check-in, a check-out and a form count once, and the first wins. */
   const isRepeat = (act: Act) =>
     !['expense', 'document'].includes(act.kind) &&
     acts
-      .filter(first => first.kind === act.kind && first.at! <= act.savedAt!)
+      .filter(first => first.kind === act.kind && first.at! <= act.at!)
       .some(first => tracesOf(first).length > 0 || holds(act.savedAs, first));
 
   /** With an empty cache or after a refusal the person may act again, and the server took that instead. */

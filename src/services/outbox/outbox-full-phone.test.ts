@@ -1,5 +1,5 @@
-import { endpoints, MINUTE_MS } from '@callmark/contract';
-import { expect } from 'vitest';
+import { endpoints, MINUTE_MS, toIso } from '@callmark/contract';
+import { expect, vi } from 'vitest';
 import {
   addExpense,
   checkIn,
@@ -26,6 +26,28 @@ it('sends a check-in directly, with its photo', async ({
   ]);
   expect(app.store.getState().cache.attendance).toHaveProperty(id);
   expect(app.select(selectOutbox)).toEqual([]);
+});
+
+it("keeps the first tap's time when a second comes while its photo is still going up", async ({
+  app,
+  shift,
+  talent,
+}) => {
+  app.phone.storageFull = true;
+  const release = app.holdReply('POST /media');
+  const checkInAt = toIso(app.clock.now());
+  const first = checkIn(app, shift);
+  await vi.waitFor(() => expect(app.count('POST /media')).toBe(1));
+  app.clock.jump(5000);
+  const second = checkIn(app, shift);
+  await app.idle();
+  await release();
+
+  expect(await second).toBe(await first);
+  expect(app.count('POST /attendance/check-in')).toBe(1);
+  expect((await talent.call(endpoints.listAttendance)).items).toMatchObject([
+    { checkInAt },
+  ]);
 });
 
 it('says so with no signal, and saves the same photo once there is room', async ({

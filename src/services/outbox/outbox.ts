@@ -79,6 +79,7 @@ export function createOutbox(
   const serially = pLimit(1);
   /** The ids of entries that were sent directly and may have arrived, by owner and subject. */
   const unanswered = new Map<string, string>();
+  const saving = new Map<string, Promise<string>>();
 
   function read<Value>(schema: z.ZodType<Value>, typed: unknown): Value {
     const result = schema.safeParse(typed);
@@ -91,13 +92,16 @@ export function createOutbox(
     return result.data;
   }
 
+  const ownSubjectOf = (contents: Contents): string =>
+    `${requireAccount(store).profile.id}/${subjectOf(contents)}`;
+
   async function enqueue(
     contents: Contents & { at?: number; id?: string },
     isReplaced: (queued: OutboxEntry) => boolean = () => false,
   ): Promise<string> {
     const userId = requireAccount(store).profile.id;
     const createdAt = toIso(contents.at ?? clock.now());
-    const subject = `${userId}/${subjectOf(contents)}`;
+    const subject = ownSubjectOf(contents);
 
     const { entry, stored } = await serially(async () => {
       const entries = selectOutbox(store.getState());
@@ -136,16 +140,26 @@ export function createOutbox(
     return entry.id;
   }
 
+  /** For what counts once. A second tap shares the first's outcome, since on a full phone it could reach the server first. */
+  const enqueueOnce: typeof enqueue = (contents, isReplaced) => {
+    const subject = ownSubjectOf(contents);
+    const saved =
+      saving.get(subject) ??
+      enqueue(contents, isReplaced).finally(() => saving.delete(subject));
+    saving.set(subject, saved);
+    return saved;
+  };
+
   return {
     checkIn: async act =>
-      enqueue({ ...act, ...read(noteSchema, act), kind: 'check_in' }),
+      enqueueOnce({ ...act, ...read(noteSchema, act), kind: 'check_in' }),
 
     checkOut: async act =>
-      enqueue({ ...act, ...read(noteSchema, act), kind: 'check_out' }),
+      enqueueOnce({ ...act, ...read(noteSchema, act), kind: 'check_out' }),
 
     async submitForm(form) {
       const answered = selectFormsById(store.getState())[form.formId];
-      const id = await enqueue(
+      const id = await enqueueOnce(
         { ...form, kind: 'form', formUpdatedAt: answered?.updatedAt },
         queued =>
           queued.refusal !== null && subjectOf(queued) === formKey(form),
