@@ -37,6 +37,42 @@ it('gives the last spot to one of two', async ({ server, agency }) => {
   expect((await reread(agency, shift)).filled).toBe(1);
 });
 
+it('gives each of many single bookings at once its own answer', async ({
+  server,
+  agency,
+}) => {
+  const shift = await agency.addShift({ spots: 3 });
+  const waiting = await Promise.all(
+    (await crewOf(agency, 5)).map(person => person.apply(shift)),
+  );
+  const rival = await server.addAgency();
+  const [first] = waiting;
+  await agency.book(first);
+
+  const outcomes = await Promise.all(
+    [
+      ...waiting.map(each => agency.book(each)),
+      agency.book(first),
+      agency.book({ id: randomUUID() }),
+      rival.book(first),
+    ].map(outcome),
+  );
+  expect(outcomes.slice(0, 5).sort()).toEqual([
+    ...Array(3).fill('booked'),
+    ...Array(2).fill('shift_not_open'),
+  ]);
+  expect(outcomes.slice(5)).toEqual(['booked', 'not_found', 'not_found']);
+  const stored = await Promise.all(
+    waiting.map(async ({ talentId }) => {
+      const { items } = await agency.call(agencyEndpoints.listApplications, {
+        query: { talentId },
+      });
+      return items[0].status === 'booked' ? 'booked' : 'shift_not_open';
+    }),
+  );
+  expect(stored).toEqual(outcomes.slice(0, 5));
+});
+
 it('books a person on one of two clashing shifts', async ({
   server,
   agency,

@@ -1,7 +1,13 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import {
+  setImmediate as nextTurn,
+  setTimeout as sleep,
+} from 'node:timers/promises';
 import type { Caller } from '../caller';
 import { found } from '../refusal';
 import type { Admission } from './admission';
+
+/** A write that takes longer is probably waiting for a lock, which the next may not need. */
+const MAX_WAIT_MS = 100;
 
 interface Batch<Call, Answer> {
   calls: Call[];
@@ -20,8 +26,12 @@ export function shareWrites<Call extends { caller: Caller }, Answer>(
   const newest = new Map<string, Batch<Call, Answer>>();
 
   function openBatch(key: string, caller: Caller): Batch<Call, Answer> {
+    const underWay = newest.get(key)?.answers;
     // Waiting for the event loop's next turn lets in calls that arrived together.
-    const before = Promise.allSettled([newest.get(key)?.answers, nextTurn()]);
+    const before = Promise.allSettled([
+      underWay && Promise.race([underWay, sleep(MAX_WAIT_MS)]),
+      nextTurn(),
+    ]);
     const batch: Batch<Call, Answer> = {
       calls: [],
       isOpen: true,
