@@ -33,6 +33,9 @@
 }
 
 .dialog {
+  /* What is left under the title and two rows of controls. */
+  --table-height: max(240px, 90dvh - 200px);
+
   animation: rise 160ms ease-out;
 }
 

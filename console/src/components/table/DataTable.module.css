@@ -1,7 +1,7 @@
 .frame {
   display: flex;
   flex-direction: column;
-  max-height: 76dvh;
+  max-height: var(--table-height, 76dvh);
   overflow: hidden;
   border: 1px solid var(--line);
   border-radius: 12px;

@@ -16,13 +16,15 @@ export const timesheetList: ListSpec<Timesheet> = {
     to: sql`${timesheets.workDate} <= ${sql.placeholder('to')}`,
   },
   // Nearly all are settled, so only the others have an index by status.
-  parts: filters =>
-    filters.includes('status')
-      ? [
-          { where: isUnsettled(timesheets) },
-          { where: sql`${sql.placeholder('status')} = 'settled'` },
-        ]
-      : [{ where: sql`true` }],
+  parts(filters) {
+    const unsettled = { where: isUnsettled(timesheets) };
+    if (filters.includes('holdReason')) {
+      return [unsettled];
+    }
+    return filters.includes('status')
+      ? [unsettled, { where: sql`${sql.placeholder('status')} = 'settled'` }]
+      : [{ where: sql`true` }];
+  },
 };
 
 export async function readTimesheets(
