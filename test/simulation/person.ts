@@ -63,6 +63,7 @@ export function possibleActions(
   const { outbox, store } = services;
   const state = store.getState();
   const shiftId = shift.id;
+  const which = { formId: form.id, shiftId };
   const fix = { lat: 51.5, lng: -0.12, accuracyM: 10, mocked: false };
   const attendance = selectShownAttendanceByShift(state)[shiftId];
   const [firstExpense] = selectExpenses(state)
@@ -83,6 +84,9 @@ export function possibleActions(
     acts.push(act);
     const photo = phone.temporaryFile((await PHOTOS)[act.serial]);
     const file = await services.device.files.keep(photo);
+    if (kind === 'form') {
+      await services.drafts.save({ ...which, answers: { photo: file } });
+    }
     act.at = toIso(clock.now());
     act.savedAs = await enqueue(act.tag, file);
     const where = phone.storageFull ? ' on a full phone' : '';
@@ -116,16 +120,13 @@ export function possibleActions(
       );
     },
     fillForm() {
-      const which = { formId: form.id, shiftId };
       const shown = selectShownResponsesByForm(state)[formKey(which)];
       return (
         (!shown || shown.entry?.refusal) &&
         save(
           'form',
-          async (tag, photo) => {
-            await services.drafts.save({ ...which, answers: { photo } });
-            return outbox.submitForm({ ...which, answers: { tag, photo } });
-          },
+          (tag, photo) =>
+            outbox.submitForm({ ...which, answers: { tag, photo } }),
           shown?.id,
         )
       );
