@@ -1,5 +1,6 @@
 import type { Cause, Session } from '@callmark/contract';
 import { and, eq, gt, inArray, ne, not, type SQL, sql } from 'drizzle-orm';
+import { isAnyId } from '../../platform/db/any-id';
 import { NOW } from '../../platform/db/columns';
 import type { Database } from '../../platform/db/database';
 import { found, Refusal } from '../../platform/refusal';
@@ -144,6 +145,13 @@ export function endSessionsOf(
       sparedSessionId ? ne(sessions.id, sparedSessionId) : undefined,
     ),
   );
+}
+
+export function endSessionsOfAll(
+  tx: Database,
+  talentIds: readonly string[],
+): Promise<void> {
+  return endWhere(tx, isAnyId(sessions.talentId, talentIds));
 }
 
 /** Call it before ending the sessions of someone who is being deactivated. */

@@ -4,9 +4,10 @@ import type {
   endpoints,
   Profile,
 } from '@callmark/contract';
-import { and, eq } from 'drizzle-orm';
+import { and } from 'drizzle-orm';
 import type { AgencyCaller, TalentCaller } from '../../platform/caller';
 import { isAnyId } from '../../platform/db/any-id';
+import { NOW } from '../../platform/db/columns';
 import type { Database } from '../../platform/db/database';
 import { updateRows } from '../../platform/db/insert-rows';
 import { inScope } from '../../platform/db/scope';
@@ -19,7 +20,7 @@ import {
   invite,
   type Invited,
 } from '../accounts/invitations';
-import { endSessionsOf, noteSessionsClosed } from '../accounts/sessions';
+import { endSessionsOfAll, noteSessionsClosed } from '../accounts/sessions';
 import { waitingInvitations } from '../accounts/tables';
 import { cancelUpcomingApplications } from '../applications/cancel';
 import { audit, type Change } from '../audit/audit';
@@ -29,34 +30,79 @@ import { refuseTaken, updateProfile } from '../talent/profiles';
 import { profileJson, talentList } from '../talent/records';
 import { talent } from '../talent/tables';
 
-async function revokeAccess(tx: Database, talentId: string): Promise<void> {
-  await endCodesOf(tx, 'talent', [talentId]);
-  await endSessionsOf(tx, talentId);
+async function revokeAccess(tx: Database, talentIds: string[]): Promise<void> {
+  await endCodesOf(tx, 'talent', talentIds);
+  await endSessionsOfAll(tx, talentIds);
   for (const table of [
     ssoGrants,
     ssoIdentities,
     calendarFeeds,
     waitingInvitations,
   ]) {
-    await tx.delete(table).where(eq(table.talentId, talentId));
+    await tx.delete(table).where(isAnyId(table.talentId, talentIds));
   }
 }
 
-/** Starts an account afresh, a deactivated one included. */
+/** Refuses unless each is one of the agency's people, and has not been erased. */
+async function readEditable(
+  tx: Database,
+  caller: AgencyCaller,
+  ids: readonly string[],
+): Promise<Profile[]> {
+  const rows = await tx
+    .select({ record: profileJson })
+    .from(talent)
+    .where(and(inScope(talent, caller), isAnyId(talent.id, ids)));
+  const people = rows.map(({ record }) => record);
+  refuseIf(people.length < ids.length ? 'not_found' : null);
+  const hasErased = people.some(({ status }) => status === 'erased');
+  refuseIf(hasErased ? 'talent_erased' : null);
+  return people;
+}
+
+/** Starts afresh the accounts of people whom the caller has locked, deactivated ones included. It answers in the same order. */
+export async function reinvitePeople(
+  tx: Database,
+  caller: AgencyCaller,
+  ids: string[],
+  delivery: Delivery,
+): Promise<Invited<Profile>[]> {
+  if (ids.length === 0) {
+    return [];
+  }
+  const people = await readEditable(tx, caller, ids);
+  const after = { status: 'invited' } as const;
+  await revokeAccess(tx, ids);
+  const rows = await tx
+    .update(talent)
+    .set({ ...after, passwordHash: null, updatedAt: NOW })
+    .where(isAnyId(talent.id, ids))
+    .returning({ record: profileJson })
+    .catch(refuseTaken);
+  await audit(
+    tx,
+    caller,
+    people.map(before => ({
+      action: 'talent.invited',
+      recordId: before.id,
+      talentId: before.id,
+      before,
+      after,
+    })),
+  );
+  const byId = new Map(rows.map(({ record }) => [record.id, record]));
+  const profiles = ids.flatMap(id => byId.get(id) ?? []);
+  return invite(tx, 'talent', profiles, delivery);
+}
+
 export async function reinvite(
   tx: Database,
   caller: AgencyCaller,
   id: string,
   delivery: Delivery,
 ): Promise<Invited<Profile>> {
-  const before = await lockRecord(tx, talentList, caller, id);
-  const after = { status: 'invited' } as const;
-  await revokeAccess(tx, id);
-  const profile = await updateProfile(tx, id, { ...after, passwordHash: null });
-  await audit(tx, caller, [
-    { action: 'talent.invited', recordId: id, talentId: id, before, after },
-  ]);
-  return found(await invite(tx, 'talent', [profile], delivery));
+  const person = await lockRecord(tx, talentList, caller, id);
+  return found(await reinvitePeople(tx, caller, [person.id], delivery));
 }
 
 type Changes = Omit<BodyOf<typeof agencyEndpoints.editTalent>, 'seen'>;
@@ -145,13 +191,12 @@ export async function editPeople(
     return;
   }
   const changesOf = new Map(wanted.map(({ id, changes }) => [id, changes]));
-  const rows = await tx
-    .select({ before: profileJson })
-    .from(talent)
-    .where(and(inScope(talent, caller), isAnyId(talent.id, changesOf.keys())));
-  refuseIf(rows.length < wanted.length ? 'not_found' : null);
-  const edits = rows.map(({ before }) => {
-    refuseIf(before.status === 'erased' ? 'talent_erased' : null);
+  const people = await readEditable(
+    tx,
+    caller,
+    wanted.map(({ id }) => id),
+  );
+  const edits = people.map(before => {
     const changes = changesOf.get(before.id);
     const languageChosen = before.languageChosen || Boolean(changes?.language);
     return { before, after: { ...before, ...changes, languageChosen } };
@@ -186,7 +231,7 @@ export async function deactivate(
   }
   const after = { status: 'deactivated' } as const;
   await noteSessionsClosed(tx, id);
-  await revokeAccess(tx, id);
+  await revokeAccess(tx, [id]);
   const profile = await updateProfile(tx, id, after);
   await cancelUpcomingApplications(tx, caller, id);
   await audit(tx, caller, [

@@ -2,7 +2,7 @@ import type { InvitationCode, NewTalent } from '@callmark/contract';
 import { batchesOf } from '../../../platform/db/batches';
 import type { Database } from '../../../platform/db/database';
 import { Refusal } from '../../../platform/refusal';
-import { editPeople, reinvite } from '../../membership/access';
+import { editPeople, reinvitePeople } from '../../membership/access';
 import { addPeople } from '../../membership/invitations';
 import { codesOf } from '../../membership/waiting-invitations';
 import { recordChecks } from '../../qualifications/checks';
@@ -44,9 +44,8 @@ async function saveBatch(
       throw error instanceof Refusal ? new Refusal('changed') : error;
     },
   );
-  for (const { id } of batch.filter(({ isRehired }) => isRehired)) {
-    codes.push(...codesOf([await reinvite(tx, caller, id, delivery)]));
-  }
+  const rehired = batch.filter(each => each.isRehired).map(({ id }) => id);
+  codes.push(...codesOf(await reinvitePeople(tx, caller, rehired, delivery)));
 
   await recordChecks(
     tx,

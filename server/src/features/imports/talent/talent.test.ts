@@ -258,6 +258,41 @@ it('takes a leaver on again, as the same person, only when asked', async ({
   ]);
 });
 
+it('takes several leavers on again, each with their own code and audit entry', async ({
+  server,
+  agency,
+}) => {
+  const file = sheetOf(peopleRows(4));
+  const first = await importFile(agency, 'talent', file);
+  const [stayer, ...leavers] = await peopleOf(agency);
+  for (const leaver of leavers) {
+    await agency.call(api.deactivateTalent, byId(leaver));
+  }
+
+  const { invitations } = await importFile(agency, 'talent', file, {
+    rehire: true,
+  });
+  expect(invitations.map(({ email }) => email)).toEqual(
+    leavers.map(({ email }) => email),
+  );
+  const { items } = await agency.call(api.listAudit, {
+    query: { action: 'talent.invited' },
+  });
+  expect(items.map(({ talentId }) => talentId).sort()).toEqual(
+    leavers.map(({ id }) => id).sort(),
+  );
+  expect(items[0].changes).toEqual({
+    status: { from: 'deactivated', to: 'invited' },
+  });
+  const kept = first.invitations.find(({ email }) => email === stayer.email);
+  for (const invitation of [kept, ...invitations]) {
+    await accept(server, invitation);
+  }
+  expect(await peopleOf(agency)).toMatchObject(
+    Array(4).fill({ status: 'active' }),
+  );
+});
+
 it('leaves out someone who was erased, until they are added by hand', async ({
   server,
   agency,
