@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import type { agencyEndpoints, AgencyEvent, BodyOf } from '@callmark/contract';
 import { eq, inArray, sql } from 'drizzle-orm';
 import type { AgencyCaller } from '../../platform/caller';
 import { NOW } from '../../platform/db/columns';
 import type { Database } from '../../platform/db/database';
+import { insertRows } from '../../platform/db/insert-rows';
 import { lockRecord } from '../../platform/lists/records';
 import { found, refuseIfChanged } from '../../platform/refusal';
 import { audit } from '../audit/audit';
@@ -18,10 +20,17 @@ export async function addEvents(
   caller: AgencyCaller,
   wanted: readonly NewEvent[],
 ): Promise<AgencyEvent[]> {
-  const rows = await tx
-    .insert(events)
-    .values(wanted.map(event => ({ ...event, agencyId: caller.agency.id })))
-    .returning({ record: eventJson });
+  const insert = insertRows(
+    events,
+    wanted.map(({ id = randomUUID(), ...event }) => ({
+      id,
+      ...event,
+      agencyId: caller.agency.id,
+    })),
+  );
+  const { rows } = await tx.execute<{ record: AgencyEvent }>(
+    sql`${insert} returning ${eventJson} as record`,
+  );
   const added = rows.map(({ record }) => record);
   await audit(
     tx,

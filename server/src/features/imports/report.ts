@@ -66,7 +66,7 @@ function asText(values: object): Record<string, string> {
   return Object.fromEntries(
     Object.entries(values).map(([field, value]) => [
       field,
-      [value].flat().join(', '),
+      (Array.isArray(value) ? value : [value]).join(', '),
     ]),
   );
 }

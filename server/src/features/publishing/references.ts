@@ -28,14 +28,17 @@ type Place = Pick<Shift, (typeof PLACE)[number]>;
 /** What a shift keeps a copy of. */
 type Copied = Partial<Place & Pick<Shift, 'eventName' | 'checkInRadiusM'>>;
 
+function idsIn(named: References[keyof References]): string[] {
+  return typeof named === 'string' ? [named] : (named ?? []);
+}
+
 /** Locked against edits, so that one made meanwhile cannot miss the shift. */
 async function lockOwn<Table extends ListedTable>(
   tx: Database,
   caller: AgencyCaller,
   table: Table,
-  named: (string | string[] | null | undefined)[],
+  ids: readonly string[],
 ): Promise<Map<unknown, Table['$inferSelect']>> {
-  const ids = [...new Set(named.flatMap(each => each ?? []))];
   if (ids.length === 0) {
     return new Map();
   }
@@ -64,7 +67,7 @@ export async function readReferences(
       tx,
       caller,
       table,
-      all.map(shift => shift[field]),
+      all.flatMap(shift => idsIn(shift[field])),
     );
   const known = {
     eventId: await own(events, 'eventId'),
@@ -76,7 +79,7 @@ export async function readReferences(
   return (shift, faultPrefix = '') => {
     const faults: FieldFaults = {};
     for (const field of Object.keys(known) as (keyof References)[]) {
-      if (![shift[field] ?? []].flat().every(id => known[field].has(id))) {
+      if (!idsIn(shift[field]).every(id => known[field].has(id))) {
         faults[faultPrefix + field] = 'unknown_record';
       }
     }
@@ -86,8 +89,8 @@ export async function readReferences(
     const venue = known.venueId.get(shift.venueId);
     return {
       ...(venue && {
-        ...venueFieldsOf(venue),
         checkInRadiusM: venue.checkInRadiusM,
+        ...venueFieldsOf(venue),
       }),
       ...(shift.eventId !== undefined && {
         eventName: known.eventId.get(shift.eventId)?.name ?? null,

@@ -70,6 +70,9 @@ const orderIn = memoize((country: string | null): string => {
 });
 
 function split(cell: string): { parts: string[]; weekday?: string } {
+  if (ISO_DAY.test(cell)) {
+    return { parts: cell.split('-') };
+  }
   const parts =
     folded(cell.slice(0, MAX_LENGTH))
       .replace(MIDNIGHT, '')

@@ -2,7 +2,7 @@ import { personalDetailsSchema } from '@callmark/contract';
 import {
   isSupportedCountry,
   parsePhoneNumberFromString,
-} from 'libphonenumber-js';
+} from 'libphonenumber-js/min/es6';
 import { CellFault } from '../faults';
 import { checked, line } from './text';
 
@@ -30,15 +30,18 @@ function digits(cell: string): string {
 function withPrefix(text: string, country: string | null): string {
   const number =
     /^[1-9]\d+$/.test(text) && country && isSupportedCountry(country)
-      ? parsePhoneNumberFromString(text, country)
+      ? parsePhoneNumberFromString(text, {
+          defaultCountry: country,
+          extract: false,
+        })
       : undefined;
   if (!number?.isPossible()) {
     return text;
   }
-  const national = number.formatNational().replace(/\D/g, '');
   if (number.number === `+${text}`) {
     return number.number;
   }
+  const national = number.formatNational().replace(/\D/g, '');
   return national === `0${text}` ? national : text;
 }
 

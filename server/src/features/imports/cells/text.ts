@@ -3,13 +3,15 @@ import { CellFault } from '../faults';
 import { isCode } from '../wording/word-remark';
 
 const INVISIBLE = /[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
+/** Any run of white space but a single space, which most cells hold and need not be copied for. */
+const SPACING = /\s{2,}|[^\S ]/g;
 
 export function clean(cell = ''): string {
   return cell.replace(INVISIBLE, '').normalize().trim();
 }
 
 export function line(cell: string): string {
-  return cell.replace(/\s+/g, ' ');
+  return cell.replace(SPACING, ' ');
 }
 
 /** For comparing names whatever their case, accents, spacing and apostrophes. */

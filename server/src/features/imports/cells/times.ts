@@ -170,10 +170,11 @@ export type Clocks = (day: Day, time: Omit<WrittenTime, 'style'>) => number;
 /** A function that gives the one instant at which the zone's clocks show a time. */
 export function clocksOf(zone: string): Clocks {
   // Looking up the zone's offset is slow, so it is done once for a day with no clock change.
-  const steadyStartOf = memoize((day: Day) => {
-    const start = startOfDay(day, zone);
-    return startOfDay(addDays(day, 1), zone) - start === DAY_MS && start;
-  });
+  const startOf = memoize((day: Day) => startOfDay(day, zone));
+  const steadyStartOf = memoize(
+    (day: Day) =>
+      startOf(addDays(day, 1)) - startOf(day) === DAY_MS && startOf(day),
+  );
 
   return function instantOf(day, { ms, offsetMs }): number {
     if (offsetMs !== undefined) {

@@ -4,6 +4,7 @@ import {
   dayOf,
   daysBetween,
   HOUR_MS,
+  memoize,
   MINUTE_MS,
   minutesOf,
   type Shift,
@@ -49,6 +50,7 @@ export function spanReader(
 ): (row: Row<ShiftValues>, stored?: Span) => Span | null | undefined {
   const zone = run.caller.agency.timezone;
   const instantOf = clocksOf(zone);
+  const isoOf = memoize<number, string>(toIso);
   const doubtIn = doubtFinder(
     [startOf, endOf].flatMap(timeOf =>
       rows.flatMap(({ values }) => timeOf(values) ?? []),
@@ -93,6 +95,6 @@ export function spanReader(
     if (isOvernight && finish - call > LONG_SHIFT_MS) {
       run.findings.warn({ code: 'long_shift' }, source);
     }
-    return { callTime: toIso(call), endTime: toIso(finish) };
+    return { callTime: isoOf(call), endTime: isoOf(finish) };
   };
 }

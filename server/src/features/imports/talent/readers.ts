@@ -55,10 +55,7 @@ function birthday(cell: string, calendar: Calendar, zone: string): Day {
   if (PLACEHOLDER_DATE.test(cell) || !hasYear) {
     throw new CellWarning('no_birth_year');
   }
-  const day = readDay(cell, {
-    ...calendar,
-    latestYear: new Date().getFullYear(),
-  });
+  const day = readDay(cell, calendar);
   const fault = pastDayFault(day, zone, Date.now());
   if (fault) {
     throw new CellFault(fault);
@@ -99,6 +96,7 @@ export function talentReaders(
 ): TalentReaders {
   const { country, timezone } = caller.agency;
   const { shape } = newTalentSchema;
+  const pastCalendar = { ...calendar, latestYear: new Date().getFullYear() };
   const text = (cell: string): string => checked(shape.firstName, line(cell));
   return {
     fullName: (cell, heading) => splitName(text(cell), heading),
@@ -109,7 +107,7 @@ export function talentReaders(
     phone: cell => digits.phone(cell, country),
     // Read only where it is needed, so that a note in a column of spare numbers stops nothing.
     otherPhone: line,
-    dateOfBirth: cell => birthday(cell, calendar, timezone),
+    dateOfBirth: cell => birthday(cell, pastCalendar, timezone),
     addressLine: text,
     addressLine2: text,
     town: text,
