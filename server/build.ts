@@ -1,7 +1,7 @@
 import { execSync } from 'node:child_process';
 import { cp, rm, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
-import { build } from 'esbuild';
+import { build, type BuildOptions } from 'esbuild';
 import { build as buildPages } from 'vite';
 import root from '../package.json';
 import server from './package.json';
@@ -36,13 +36,7 @@ for (const stale of ['server/build', FOLDER]) {
   await rm(stale, { recursive: true, force: true });
 }
 
-await build({
-  entryPoints: {
-    main: 'server/src/main.ts',
-    admin: 'server/src/admin/main.ts',
-    'pdf-worker': 'server/src/features/payroll-files/pdf-worker.js',
-    'workbook-worker': 'server/src/features/imports/files/workbook-worker.js',
-  },
+const bundling: BuildOptions = {
   outdir: 'server/build',
   bundle: true,
   platform: 'node',
@@ -51,6 +45,21 @@ await build({
   external: Object.keys(dependencies).filter(
     name => !SLOW_TO_LOAD.includes(name),
   ),
+};
+await build({
+  ...bundling,
+  entryPoints: {
+    main: 'server/src/main.ts',
+    'pdf-worker': 'server/src/features/payroll-files/pdf-worker.js',
+    'workbook-worker': 'server/src/features/imports/files/workbook-worker.js',
+  },
+});
+// In several files, so that a command loads only its own action.
+await build({
+  ...bundling,
+  entryPoints: { admin: 'server/src/admin/main.ts' },
+  splitting: true,
+  chunkNames: 'admin-[hash]',
 });
 
 await buildPages({

@@ -1,86 +1,9 @@
-import { createReadStream } from 'node:fs';
-import { writeFile } from 'node:fs/promises';
-import { resolve } from 'node:path';
-import { buffer } from 'node:stream/consumers';
-import {
-  DATE_ORDERS,
-  type ImportKind,
-  importOptionsSchema,
-  type ImportProgress,
-  type InvitationCode,
-  LIMITS,
-  WORDING,
-} from '@callmark/contract';
+import { DATE_ORDERS, type ImportKind } from '@callmark/contract';
 import { type Command, InvalidArgumentError, Option } from 'commander';
-import { stringify } from 'csv-stringify/sync';
-import { runImport } from '../features/imports/run-import';
-import type { Database } from '../platform/db/database';
-import { type Settings, SettingsError } from '../platform/settings';
-import { faultLines, summaryOf } from './import-output';
-import {
-  AGENCY_OPTION,
-  type AgencyOption,
-  namedAgency,
-  readOptions,
-  run,
-} from './run';
-
-const PROGRESS_EVERY = 1000;
-
-type Pairs = Record<string, string>;
-
-interface Flags extends AgencyOption {
-  column?: Pairs;
-  set?: Pairs;
-  codes?: string;
-}
-
-/** npm runs a script in the package's folder, and notes where the command was typed. */
-function asTyped(path: string): string {
-  return resolve(process.env.INIT_CWD ?? '', path);
-}
-
-function refuseFile(verb: string, path: string): (error: Error) => never {
-  return ({ message }) => {
-    throw new SettingsError(
-      `Cannot ${verb} ${path} (${message}). Nothing was imported.`,
-    );
-  };
-}
-
-async function readBytes(file: string): Promise<Buffer> {
-  const bytes = await buffer(
-    createReadStream(asTyped(file), { end: LIMITS.importBytes }),
-  ).catch(refuseFile('read', file));
-  if (bytes.length > LIMITS.importBytes) {
-    throw new SettingsError(WORDING.en.refusals.sheet_too_large);
-  }
-  return bytes;
-}
-
-/** Never over an earlier file, whose codes are stored nowhere else. */
-function saveCodes(file: string, invitations: InvitationCode[]): Promise<void> {
-  const csv = stringify(invitations, {
-    header: true,
-    bom: true,
-    escape_formulas: true,
-    record_delimiter: 'windows',
-  });
-  return writeFile(asTyped(file), csv, { flag: 'wx', mode: 0o600 }).catch(
-    refuseFile('create', file),
-  );
-}
-
-function showProgress({ stage, done, total }: ImportProgress): void {
-  if (
-    total > PROGRESS_EVERY &&
-    (done % PROGRESS_EVERY === 0 || done === total)
-  ) {
-    console.error(
-      `${stage === 'saving' ? 'Wrote' : 'Checked'} ${done} of ${total} rows`,
-    );
-  }
-}
+import { readFile } from '../features/imports/files/read-file';
+import { readBytes } from './import-files';
+import { type Flags, type Pairs, readFlags } from './import-flags';
+import { AGENCY_OPTION } from './options';
 
 function addPair(pair: string, earlier: Pairs = {}): Pairs {
   const [, name, value] = /^([^=]+)=(.*)$/s.exec(pair) ?? [];
@@ -90,47 +13,21 @@ function addPair(pair: string, earlier: Pairs = {}): Pairs {
   return { ...earlier, [name]: value };
 }
 
+/** A workbook's thread reads it while this one loads the importer and connects. */
 async function importFile(
-  db: Database,
-  { SMTP_URL }: Settings,
   kind: ImportKind,
   file: string,
-  { agency, column, set, codes, ...flags }: Flags,
-): Promise<object> {
-  const options = readOptions(importOptionsSchema, {
-    ...flags,
-    columns: column,
-    constants: set,
-  });
-  const job = {
-    kind,
-    options,
-    caller: { kind: 'admin', agency: await namedAgency(db, { agency }) },
-    bytes: await readBytes(file),
-    language: 'en',
-    delivery: SMTP_URL ? 'by_mail' : 'by_hand',
-    listed: Infinity,
-    onProgress: showProgress,
-  } as const;
-
-  // Nobody is added unless their code could be saved.
-  return db.transaction(async tx => {
-    const report = await runImport(tx, job);
-    const { faultCount, invitations } = report;
-    if (faultCount > 0) {
-      throw new SettingsError(faultLines(report));
-    }
-    if (codes && invitations.length > 0) {
-      await saveCodes(codes, invitations);
-    }
-    return {
-      ...summaryOf(report),
-      ...(kind === 'talent' && {
-        delivery: options.inviteLater ? 'later' : job.delivery,
-      }),
-      ...(invitations.length > 0 && (codes ? { codes } : { invitations })),
-    };
-  });
+  flags: Flags,
+): Promise<void> {
+  const reading = readBytes(file);
+  const tables = reading.then(bytes =>
+    readFile(bytes, readFlags(flags).options.encoding),
+  );
+  // A failure is reported by the import, after any in the settings or the options.
+  tables.catch(() => {});
+  await Promise.allSettled([reading]);
+  const { importSheet } = await import('./import-actions');
+  await importSheet(kind, tables, flags);
 }
 
 function importCommand(parent: Command, kind: ImportKind): Command {
@@ -167,9 +64,7 @@ function importCommand(parent: Command, kind: ImportKind): Command {
       'the value in every row of a field with no column',
       addPair,
     )
-    .action((file: string, flags: Flags) =>
-      run((db, settings) => importFile(db, settings, kind, file, flags)),
-    );
+    .action((file: string, flags: Flags) => importFile(kind, file, flags));
 }
 
 export function addImportCommands(program: Command): void {

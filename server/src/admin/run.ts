@@ -1,13 +1,12 @@
-import { type Agency, faultSentence, faultsOf } from '@callmark/contract';
-import { Option } from 'commander';
+import type { Agency } from '@callmark/contract';
 import { eq } from 'drizzle-orm';
-import type * as z from 'zod';
 import { runWithSettings } from '../failures';
 import { agencyJson } from '../features/agencies/records';
 import { agencies } from '../features/agencies/tables';
 import { migrate } from '../migrate';
 import { connect, type Database } from '../platform/db/database';
 import { type Settings, SettingsError } from '../platform/settings';
+import type { AgencyOption } from './options';
 
 /** Migrates, does the work, and prints its result as JSON. Words for people go to standard error. */
 export function run(
@@ -22,30 +21,6 @@ export function run(
       await pool.end();
     }
   });
-}
-
-export function readOptions<Options>(
-  schema: z.ZodType<Options>,
-  given: unknown,
-): Options {
-  const result = schema.safeParse(given);
-  if (result.error) {
-    const lines = Object.entries(faultsOf(result.error)).map(
-      ([name, fault]) =>
-        `--${name.replace(/[A-Z]/g, '-$&').toLowerCase()}: ${faultSentence(fault, 'en')}`,
-    );
-    throw new SettingsError(lines.join('\n'));
-  }
-  return result.data;
-}
-
-export const AGENCY_OPTION = new Option(
-  '--agency <slug>',
-  "the agency's short name",
-).makeOptionMandatory();
-
-export interface AgencyOption {
-  agency: string;
 }
 
 export async function namedAgency(

@@ -1,26 +1,5 @@
-import { text } from 'node:stream/consumers';
-import { endpoints } from '@callmark/contract';
 import type { Command } from 'commander';
-import { removeSsoProvider, setSsoProvider } from '../features/sso/providers';
-import { SettingsError } from '../platform/settings';
-import { AGENCY_OPTION, type AgencyOption, namedAgency, run } from './run';
-
-interface ProviderOptions extends AgencyOption {
-  issuer: string;
-  clientId: string;
-  trustEmails: boolean;
-}
-
-/** An argument would show in the process list and the shell's history. */
-async function readSecret(): Promise<string> {
-  const secret = process.stdin.isTTY ? '' : (await text(process.stdin)).trim();
-  if (!secret) {
-    throw new SettingsError(
-      'Give the client secret on standard input, as in: sso set … < secret.txt',
-    );
-  }
-  return secret;
-}
+import { AGENCY_OPTION } from './options';
 
 export function addSsoCommands(program: Command): void {
   const sso = program
@@ -38,30 +17,17 @@ export function addSsoCommands(program: Command): void {
       "take the emails of the directory's own accounts as verified where it does not say; only if its administrators alone can set them",
       false,
     )
-    .action((options: ProviderOptions) =>
-      run(async (db, settings) => {
-        const { id } = await namedAgency(db, options);
-        const clientSecret = await readSecret();
-        await setSsoProvider({ db, settings }, id, {
-          ...options,
-          clientSecret,
-        });
-        return {
-          ssoIssuer: options.issuer,
-          redirectUri: settings.PUBLIC_URL + endpoints.ssoCallback.path,
-        };
-      }),
-    );
+    .action(async options => {
+      const { setProvider } = await import('./sso-actions');
+      await setProvider(options);
+    });
 
   sso
     .command('remove')
     .description('remove the provider, leaving sign-in by password')
     .addOption(AGENCY_OPTION)
-    .action((options: AgencyOption) =>
-      run(async db => {
-        const { id } = await namedAgency(db, options);
-        await removeSsoProvider(db, id);
-        return { ssoIssuer: null };
-      }),
-    );
+    .action(async options => {
+      const { removeProvider } = await import('./sso-actions');
+      await removeProvider(options);
+    });
 }

@@ -1,76 +1,6 @@
-import {
-  codeRequestSchema,
-  LANGUAGES,
-  newStaffSchema,
-  type Staff,
-  STAFF_ROLES,
-} from '@callmark/contract';
+import { LANGUAGES, STAFF_ROLES } from '@callmark/contract';
 import { type Command, Option } from 'commander';
-import { and } from 'drizzle-orm';
-import { hasEmail } from '../features/accounts/accounts';
-import type { Delivery, Invited } from '../features/accounts/invitations';
-import { addStaff, reinviteStaff } from '../features/staff/manage';
-import { staff } from '../features/staff/tables';
-import type { AgencyCaller } from '../platform/caller';
-import type { Database } from '../platform/db/database';
-import { inScope } from '../platform/db/scope';
-import { Refusal } from '../platform/refusal';
-import { SettingsError } from '../platform/settings';
-import {
-  AGENCY_OPTION,
-  type AgencyOption,
-  namedAgency,
-  readOptions,
-  run,
-} from './run';
-
-type Invite = (
-  db: Database,
-  caller: AgencyCaller,
-  options: unknown,
-  delivery: Delivery,
-) => Promise<Invited<Staff>>;
-
-const add: Invite = async (db, caller, options, delivery) => {
-  const fields = readOptions(newStaffSchema, options);
-  try {
-    return await addStaff(db, caller, fields, delivery);
-  } catch (error) {
-    throw error instanceof Refusal
-      ? new SettingsError(
-          `--email: This agency's staff already include ${fields.email}. "staff invite" gives them a new invitation.`,
-        )
-      : error;
-  }
-};
-
-const inviteAgain: Invite = async (db, caller, options, delivery) => {
-  const { email } = readOptions(codeRequestSchema, options);
-  const [member] = await db
-    .select({ id: staff.id })
-    .from(staff)
-    .where(and(inScope(staff, caller), hasEmail('staff', email)));
-  if (!member) {
-    throw new SettingsError(
-      `--email: This agency's staff do not include ${email}. "staff add" adds them.`,
-    );
-  }
-  return reinviteStaff(db, caller, member.id, delivery);
-};
-
-function actionOf(invite: Invite): (options: AgencyOption) => Promise<void> {
-  return options =>
-    run(async (db, { SMTP_URL }) => {
-      const agency = await namedAgency(db, options);
-      const { inviteCode, ...member } = await invite(
-        db,
-        { kind: 'admin', agency },
-        options,
-        SMTP_URL ? 'by_mail' : 'by_hand',
-      );
-      return { staff: member, inviteCode };
-    });
-}
+import { AGENCY_OPTION } from './options';
 
 export function addStaffCommands(program: Command): void {
   const commands = program
@@ -91,12 +21,18 @@ export function addStaffCommands(program: Command): void {
     .addOption(
       new Option('--language <code>', 'of their mail').choices(LANGUAGES),
     )
-    .action(actionOf(add));
+    .action(async options => {
+      const { add } = await import('./staff-actions');
+      await add(options);
+    });
 
   commands
     .command('invite')
     .description('invite again, ending their password and authenticator')
     .addOption(AGENCY_OPTION)
     .requiredOption('--email <email>', 'what they sign in with')
-    .action(actionOf(inviteAgain));
+    .action(async options => {
+      const { reinvite } = await import('./staff-actions');
+      await reinvite(options);
+    });
 }

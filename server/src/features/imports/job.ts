@@ -11,13 +11,14 @@ import type { AgencyCaller } from '../../platform/caller';
 import type { Database } from '../../platform/db/database';
 import type { Delivery } from '../accounts/invitations';
 import type { Sheet } from './data-rows';
-import type { Place } from './files/table';
+import type { Place, Table } from './files/table';
 import type { Findings } from './findings';
 
 export interface ImportJob {
   kind: ImportKind;
   caller: AgencyCaller;
-  bytes: Buffer;
+  /** From `readFile`. If that fails with a `FileFault`, the report has it. */
+  tables: Promise<Table[]>;
   options: ImportOptions;
   /** Of faults and warnings. */
   language: Language;

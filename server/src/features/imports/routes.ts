@@ -14,6 +14,7 @@ import { languageOf } from '../../platform/http/errors';
 import type { Route } from '../../platform/http/route';
 import { Refusal, refuseIf } from '../../platform/refusal';
 import { countWaiting, inviteWaiting } from '../membership/waiting-invitations';
+import { readFile } from './files/read-file';
 import { runImport } from './run-import';
 import { receiveSheet } from './upload';
 
@@ -68,11 +69,16 @@ export function importRoutes(
     refuseIf(response.destroyed ? 'unreadable_body' : null);
     const { bytes, options } = await receiveSheet(request, response);
     const language = languageOf(request);
-    const job = { kind, caller, bytes, options, language, listed: LISTED };
+    const job = { kind, caller, options, language, listed: LISTED };
     return withProgress(request, response, onProgress => {
       const run = (): Promise<ImportReport> =>
         admission.write(caller, () =>
-          runImport(db, { ...job, delivery, onProgress }),
+          runImport(db, {
+            ...job,
+            tables: readFile(bytes, options.encoding),
+            delivery,
+            onProgress,
+          }),
         );
       return bytes.length > SMALL_BYTES ? amongLarge(run) : run();
     });

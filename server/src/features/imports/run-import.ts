@@ -4,7 +4,6 @@ import type { Database } from '../../platform/db/database';
 import { qualifications } from '../qualifications/tables';
 import { readRemembered, remember } from './columns/remembered';
 import { FileFault } from './faults';
-import { readFile } from './files/read-file';
 import type { Table } from './files/table';
 import { Findings } from './findings';
 import { type ImportJob, isTrial, type Run } from './job';
@@ -83,7 +82,7 @@ export async function runImport(
 ): Promise<ImportReport> {
   let sheets: string[] = [];
   try {
-    const tables = await readFile(job.bytes, job.options.encoding);
+    const tables = await job.tables;
     sheets = tables.flatMap(({ name }) => name ?? []);
     const run = await startRun(db, job, tables);
     const isUnread =

@@ -4,7 +4,6 @@ import { setImmediate } from 'node:timers/promises';
 import { LIMITS } from '@callmark/contract';
 import { CsvError, type Info, type Options, parse } from 'csv-parse';
 import { parse as parseNow } from 'csv-parse/sync';
-import iconv from 'iconv-lite';
 import { FileFault } from '../faults';
 import { type Place, type SheetRow, type Table, TOP_ROWS } from './table';
 
@@ -14,7 +13,7 @@ const MAX_ROW_BYTES = 200_000;
 const TOP_CHARACTERS = 100_000;
 const CHUNK_BYTES = 8192;
 
-function decode(bytes: Buffer, encoding: string): string {
+async function decode(bytes: Buffer, encoding: string): Promise<string> {
   if (/^utf-?8$/i.test(encoding)) {
     const text = new TextDecoder().decode(bytes);
     // UTF-16 of Latin letters would pass as UTF-8, but for its zeros.
@@ -24,6 +23,8 @@ function decode(bytes: Buffer, encoding: string): string {
     }
     return text;
   }
+  // It is slow to load, and few files need it.
+  const { default: iconv } = await import('iconv-lite');
   const values = { encoding };
   if (!iconv.encodingExists(encoding)) {
     throw new FileFault('unknown_encoding', values);
@@ -118,9 +119,12 @@ async function readRows(
 }
 
 /** A table for each separator that the file might use. Nothing guesses the encoding. */
-export function readCsv(bytes: Buffer, encoding = 'utf-8'): Promise<Table[]> {
+export async function readCsv(
+  bytes: Buffer,
+  encoding = 'utf-8',
+): Promise<Table[]> {
   const text = withoutEmptyTail(
-    decode(bytes, encoding).replace(/\r{1,2}\n|\r/g, '\n'),
+    (await decode(bytes, encoding)).replace(/\r{1,2}\n|\r/g, '\n'),
   );
   const start = text.slice(0, TOP_CHARACTERS);
   return Promise.all(
