@@ -13,17 +13,12 @@ import {
 
 // These match a text that has been through the SQL function `searchable`, which drops case, accents and apostrophes.
 
-/** A search reads through the entries that wait to join the index, so they are kept to this many kB. */
-const PENDING_KB = 128;
-
 /** Finds the rows whose text holds any three letters in a row, or a word that begins with one or two. */
 export function searchIndex(
   name: string,
   text: ExtraConfigColumn,
 ): IndexBuilder {
-  return index(`${name}_by_search`)
-    .using('gin', text.op('gin_trgm_ops'))
-    .with({ gin_pending_list_limit: PENDING_KB });
+  return index(`${name}_by_search`).using('gin', text.op('gin_trgm_ops'));
 }
 
 /** For a `like` pattern, so that `%` and `_` stand for themselves. */

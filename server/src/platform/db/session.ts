@@ -12,6 +12,8 @@ const FIXED_SETTINGS = {
   standard_conforming_strings: 'on',
   default_transaction_isolation: 'read committed',
   jit: 'off',
+  // A search reads through the entries that wait to join its index, so they are kept few.
+  gin_pending_list_limit: '128kB',
 };
 
 /** A commit that anybody has seen must outlive a crash. */
