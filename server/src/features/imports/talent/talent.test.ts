@@ -387,3 +387,14 @@ it("offers an expiry column as a qualification, and reads the agency's own at on
   await run(agency, file('SIA Licence', '31/03/2132'), { update: true });
   expect(await checks()).toMatchObject([{ expiresOn: '2132-03-31' }]);
 });
+
+it('leaves no entries waiting to join the search index', async ({
+  server,
+  agency,
+}) => {
+  await importFile(agency, 'talent', sheetOf(peopleRows(300)));
+  const { rows } = await server.context.db.execute(
+    "select gin_clean_pending_list('talent_by_search')::int as pages, current_setting('gin_pending_list_limit') as usual",
+  );
+  expect(rows).toEqual([{ pages: 0, usual: '128kB' }]);
+});
