@@ -2,7 +2,7 @@ import { personalDetailsSchema } from '@callmark/contract';
 import {
   isSupportedCountry,
   parsePhoneNumberFromString,
-} from 'libphonenumber-js/min/es6';
+} from 'libphonenumber-js';
 import { CellFault } from '../faults';
 import { checked, line } from './text';
 
