@@ -65,7 +65,7 @@ export const accountEndpoints = {
     query: query.pick({ updatedSince: true, limit: true }),
     response: syncSchema,
     description:
-      'Without `updatedSince`, `shifts` also holds the upcoming shifts that you applied for, even beyond `limit`. Only a few such syncs run at once: on `too_many`, wait for `Retry-After` and a little longer, at random.',
+      'Without `updatedSince`, `shifts` and `applications` also hold the upcoming shifts that you applied for and those applications, even beyond `limit`. Only a few such syncs run at once: on `too_many`, wait for `Retry-After` and a little longer, at random.',
     refusals: ['too_many'],
   }),
 

@@ -20,6 +20,7 @@ import {
 import { it } from '../../../test/fixtures';
 import { interleave, outcome } from '../../../test/races';
 import { accept, bookDirectly, bookMany, offer } from '../../../test/staffing';
+import { lockPerson } from '../talent/lock';
 
 it('gives the last spot to one of two', async ({ server, agency }) => {
   const shift = await agency.addShift({ spots: 1 });
@@ -71,6 +72,24 @@ it('gives each of many single bookings at once its own answer', async ({
     }),
   );
   expect(stored).toEqual(outcomes.slice(0, 5));
+});
+
+it('books one person while the booking of another, sent with it, waits for a lock', async ({
+  server,
+  agency,
+}) => {
+  const [held, free] = await Promise.all(
+    (await crewOf(agency, 2)).map(async person =>
+      person.apply(await agency.addShift()),
+    ),
+  );
+  let waiting;
+  await server.context.db.transaction(async tx => {
+    await lockPerson(tx, held.talentId);
+    waiting = agency.book(held);
+    expect(await agency.book(free)).toMatchObject({ status: 'booked' });
+  });
+  expect(await waiting).toMatchObject({ status: 'booked' });
 });
 
 it('books a person on one of two clashing shifts', async ({

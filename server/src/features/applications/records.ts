@@ -5,6 +5,8 @@ import type { Database } from '../../platform/db/database';
 import { jsonOf } from '../../platform/db/json';
 import { type ListSpec, matching } from '../../platform/lists/spec';
 import { attendance } from '../attendance/tables';
+import { HAS_NOT_ENDED } from '../shifts/records';
+import { shifts } from '../shifts/tables';
 import { applications, IS_BOOKED } from './tables';
 
 const AWAITS_RELEASE = sql`${IS_BOOKED} and ${applications.releaseRequestedAt} is not null`;
@@ -18,6 +20,16 @@ export const applicationList: ListSpec<Application> = {
     ...matching(applications, 'status', 'shiftId', 'talentId'),
     releaseRequested: sql`(${AWAITS_RELEASE}) = ${sql.placeholder('releaseRequested')}`,
   },
+};
+
+/** Those for shifts that have not ended. */
+export const upcomingApplicationList: ListSpec<Application> = {
+  ...applicationList,
+  parts: () => [
+    {
+      where: sql`(select ${HAS_NOT_ENDED} from ${shifts} where ${shifts.id} = ${applications.shiftId})`,
+    },
+  ],
 };
 
 export const IS_CHECKED_IN = sql<boolean>`exists (

@@ -22,10 +22,11 @@ export async function storeShifts(
     const copied = copyFor(shift, faultPrefix?.(shift));
     // An object that begins with a spread takes V8 four times as long to extend.
     return {
-      agencyId,
+      filled: 0,
       ...(shift as PlacedShift),
       ...copied,
       id: shift.id ?? randomUUID(),
+      agencyId,
       checkInRadiusM: shift.checkInRadiusM ?? copied.checkInRadiusM ?? null,
     };
   });

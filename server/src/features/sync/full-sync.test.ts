@@ -52,6 +52,20 @@ it('brings a distant booking with the first page, and the rest by following `nex
   expect(shifts.items[2]).toEqual({ ...rest.items[2], whatsappLink: LINK });
 });
 
+it('brings a booking with the first page, however many applications came after it', async ({
+  agency,
+  talent,
+}) => {
+  const { application } = await agency.addBooking(talent);
+  for (const shift of await publishDays(agency, 3)) {
+    await talent.apply(shift);
+  }
+  const { applications } = await sync(talent, { limit: 2 });
+
+  expect(applications.items).toHaveLength(4);
+  expect(applications.items.at(-1)).toEqual(application);
+});
+
 it("shares pages within an agency, without a booking's link", async ({
   server,
   agency,

@@ -21,6 +21,7 @@ import {
 } from '../../platform/lists/statement';
 import { agencyJson } from '../agencies/records';
 import { agencies } from '../agencies/tables';
+import { upcomingApplicationList } from '../applications/records';
 import { upcomingOwnShiftList } from '../shifts/records';
 import { profileJson } from '../talent/records';
 import { talent } from '../talent/tables';
@@ -69,18 +70,23 @@ export function createFirstSyncReader(db: Database): SyncReader {
     .innerJoin(agencies, OWN_AGENCY)
     .where(THE_CALLER)
     .prepare('sync_first');
-  const readOwnShifts = createPageReader(db, upcomingOwnShiftList);
+  const readUpcoming = {
+    shifts: createPageReader(db, upcomingOwnShiftList),
+    applications: createPageReader(db, upcomingApplicationList),
+  };
 
-  /** A booking may lie thousands of open shifts down the list. */
-  async function withOwnShifts(
+  /** A booking may lie thousands of open shifts down one list, and behind many later applications in the other. */
+  async function withUpcoming(
     caller: TalentCaller,
-    page: PageRow,
+    name: keyof typeof readUpcoming,
+    pages: Record<ListName, PageRow>,
   ): Promise<PageRow> {
+    const page = pages[name];
     if (!page.next) {
       return page;
     }
     const query = { cursor: page.next, limit: LIMITS.pageSize };
-    const { items } = await readOwnShifts({ caller, query });
+    const { items } = await readUpcoming[name]({ caller, query });
     return items ? { ...page, items: `${page.items},${items}` } : page;
   }
 
@@ -95,8 +101,11 @@ export function createFirstSyncReader(db: Database): SyncReader {
       values,
       undefined,
     );
-    const shifts = await withOwnShifts(caller, pages.shifts);
-    return answerWith(head, { ...pages, shifts });
+    return answerWith(head, {
+      ...pages,
+      shifts: await withUpcoming(caller, 'shifts', pages),
+      applications: await withUpcoming(caller, 'applications', pages),
+    });
   };
 }
 

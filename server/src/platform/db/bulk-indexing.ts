@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from './database';
 
-/** Any search meanwhile reads through this much, which takes it about a millisecond. */
+/** Any search meanwhile reads through this much, which takes it about a millisecond. Another write to the table may have to merge it, which takes some 30 ms. */
 const PENDING_LIMIT = '1MB';
 
 /**
