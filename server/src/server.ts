@@ -48,6 +48,7 @@ export interface ServerOverrides {
   logDestination?: DestinationStream;
   bodyLimits?: BodyLimits;
   ssoRedirectUris?: readonly string[];
+  tasks?: typeof TASKS;
   /** Answers everything under `/console`. */
   console?: RequestHandler;
 }
@@ -115,7 +116,7 @@ export async function startServer(
     // A migration may leave timesheets for the server to price.
     await catchUpTimesheets(db);
     realtime = await startRealtime(http, context);
-    jobs = await startJobs(context, TASKS);
+    jobs = await startJobs(context, overrides.tasks ?? TASKS);
     await once(http.listen(settings.PORT, settings.HOST, BACKLOG), 'listening');
   } catch (error) {
     await Promise.all([realtime?.close(), jobs?.stop()]);

@@ -1,3 +1,4 @@
+import { TASKS } from '../../server/src/features';
 import { startTestServer } from '../../server/test/harness';
 import { createCommitCutter } from './commit-cutter';
 
@@ -7,6 +8,8 @@ const CUT = /Connection terminated unexpectedly|is not queryable/;
 /** The one server and database on which a process runs all its schedules. */
 export async function startSharedServer() {
   const server = await startTestServer({
+    // No seed controls the real clock, and the simulated sockets would not tell of what a sweep changed.
+    tasks: TASKS.filter(task => !task.cron),
     logDestination: {
       write: line => CUT.test(line) || process.stderr.write(line),
     },
