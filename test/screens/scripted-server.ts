@@ -27,6 +27,8 @@ export function createScriptedServer(lists: Lists) {
     agency,
     profile,
     lists,
+    /** The cursor of each list that has a page to come. */
+    cursors: {} as { [Name in ListName]?: string },
     answer(endpoint: Endpoint, reply: (body) => unknown = () => undefined) {
       scripts.set(endpoint, body => ({
         status: endpoint.response || endpoint.produces ? 200 : 204,
@@ -82,7 +84,7 @@ export function createScriptedServer(lists: Lists) {
         {
           items: server.lists[name] ?? [],
           removed: [],
-          next: null,
+          next: server.cursors[name] ?? null,
           asOf: 'mark',
         },
       ]),

@@ -1,9 +1,15 @@
-import { DAY_MS, hasEnded, type Shift } from '@callmark/contract';
+import { DAY_MS, hasEnded, type Shift, toIso } from '@callmark/contract';
 import type { RootState } from '../store/store';
 import { createListSelector, selectNow } from './list-selector';
 import { selectShownAttendanceByShift } from './attendance';
+import { selectIsHistoryLoading } from './connection';
 import { selectAppliedShifts } from './shifts';
-import { isOnAgenda, selectStageOf, type Stage } from './stage';
+import {
+  isOnAgenda,
+  MAX_OVERTIME_MS,
+  selectStageOf,
+  type Stage,
+} from './stage';
 import { isOnRecord, needsTimes, selectWorkOn } from './work';
 
 /** For how long a booking with neither a check-in nor a timesheet is pointed out. Its own screen offers a query for good. */
@@ -16,8 +22,17 @@ const selectUnworkedShifts = createListSelector(
     shifts.filter(({ id }) => !attendances[id]?.checkOutAt),
 );
 
+/** Until its attendance arrives, a worked shift would look missed. So no shift of the past is judged before then. */
+const selectShiftsToJudge = createListSelector(
+  [selectUnworkedShifts, selectIsHistoryLoading, selectNow],
+  (shifts, loading, now) => {
+    const since = toIso(now - MAX_OVERTIME_MS);
+    return loading ? shifts.filter(({ endTime }) => endTime >= since) : shifts;
+  },
+);
+
 const selectStages = createListSelector(
-  [selectUnworkedShifts, selectStageOf, selectNow],
+  [selectShiftsToJudge, selectStageOf, selectNow],
   (shifts, stageOf, now) =>
     shifts.map(shift => ({ shift, stage: stageOf(shift, now) })),
 );

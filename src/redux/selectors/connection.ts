@@ -6,6 +6,11 @@ export const selectIsOnline = (state: RootState): boolean =>
 export const selectLastSyncedAt = (state: RootState): number | null =>
   state.cache.lastSyncedAt;
 
+/** A first sync is still bringing the person's own records, so one that is absent may be on its way. */
+export const selectIsHistoryLoading = ({ cache }: RootState): boolean =>
+  cache.lastSyncedAt === null &&
+  cache.pendingPages.some(({ query }) => query.scope !== 'shared');
+
 export const selectIsSyncing = (state: RootState): boolean =>
   state.connection.syncing;
 

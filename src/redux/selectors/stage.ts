@@ -15,7 +15,7 @@ import { selectApplicationByShift } from './shifts';
 import { hasPaidHours, selectWorkOn, type Work } from './work';
 
 /** Someone who is still checked in this long after the end has probably forgotten to check out. */
-const MAX_OVERTIME_MS = 4 * HOUR_MS;
+export const MAX_OVERTIME_MS = 4 * HOUR_MS;
 
 /** Where a person stands with a shift, from seeing it to having worked it. */
 export type Stage =

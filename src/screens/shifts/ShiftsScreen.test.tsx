@@ -1,4 +1,4 @@
-import { endpoints } from '@callmark/contract';
+import { endpoints, LIST_ENDPOINTS } from '@callmark/contract';
 import { act, screen } from '@testing-library/react-native';
 import {
   bookedOn,
@@ -51,6 +51,21 @@ it('counts down to the next shift, and lists the rest by day', async () => {
 
   await user.press(button('See your next shift'));
   expect(screen.getByText('Check-in opens at 11:15')).toBeOnTheScreen();
+});
+
+it('asks for no times while a first sync is still bringing attendance', async () => {
+  const lists = bookedOn(
+    aShift({ title: 'Shift A', ...inHours(2) }),
+    aShift({ title: 'Shift Z', ...inHours(-24) }),
+  );
+  await renderApp({
+    lists,
+    arrange({ server }) {
+      server.cursors.attendance = 'more';
+      server.refuse(LIST_ENDPOINTS.attendance, 'internal');
+    },
+  });
+  expect(titles()).toEqual(['Shift A']);
 });
 
 it('turns the round button to In as the window opens', async () => {
