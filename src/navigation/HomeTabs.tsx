@@ -2,7 +2,7 @@ import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import { useDeferredValue, useEffect } from 'react';
+import { memo, useDeferredValue, useEffect } from 'react';
 import { Deferred } from '../components/layout/Deferred';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useServices } from '../hooks/useServices';
@@ -20,6 +20,24 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 function renderTabBar(props: BottomTabBarProps): React.JSX.Element {
   return <TabBar {...props} />;
 }
+
+const TabNavigator = memo(function TabNavigatorView({
+  lazy,
+}: {
+  lazy: boolean;
+}): React.JSX.Element {
+  return (
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false, lazy }}
+    >
+      <Tabs.Screen name="Shifts" component={ShiftsScreen} />
+      <Tabs.Screen name="Open" component={OpenScreen} />
+      <Tabs.Screen name="Pay" component={PayScreen} />
+      <Tabs.Screen name="Profile" component={ProfileScreen} />
+    </Tabs.Navigator>
+  );
+});
 
 export function HomeTabs({
   navigation,
@@ -45,15 +63,7 @@ export function HomeTabs({
   const lazy = useDeferredValue(unsynced, true);
   return (
     <Deferred>
-      <Tabs.Navigator
-        tabBar={renderTabBar}
-        screenOptions={{ headerShown: false, lazy }}
-      >
-        <Tabs.Screen name="Shifts" component={ShiftsScreen} />
-        <Tabs.Screen name="Open" component={OpenScreen} />
-        <Tabs.Screen name="Pay" component={PayScreen} />
-        <Tabs.Screen name="Profile" component={ProfileScreen} />
-      </Tabs.Navigator>
+      <TabNavigator lazy={lazy} />
     </Deferred>
   );
 }

@@ -74,6 +74,7 @@ export function createServices(device: Device, clock = systemClock): Services {
   function occupy(slot: Slot): Occupant & { services: Services } {
     const { store, rehydrated, flush } = createAppStore(
       storageOf(slot, device.storage),
+      notify => clock.after(0, notify),
     );
     const api = createApi({ device, store, clock });
     const context: Context = { device, clock, store, flush, api, report };

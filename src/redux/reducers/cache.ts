@@ -1,5 +1,10 @@
 import { LIST_NAMES, type Profile } from '@callmark/contract';
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  original,
+  prepareAutoBatched,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import type {
   Account,
   AnyRecord,
@@ -43,13 +48,19 @@ const slice = createSlice({
           },
 
     // Reads the plain state: a draft of each of thousands of records is slow.
-    synced: (state, { payload }: PayloadAction<SyncResult>) =>
-      state.profile?.id === payload.profile.id
-        ? afterSync(original(state) ?? state, payload)
-        : state,
+    synced: {
+      prepare: prepareAutoBatched<SyncResult>(),
+      reducer: (state, { payload }: PayloadAction<SyncResult>) =>
+        state.profile?.id === payload.profile.id
+          ? afterSync(original(state) ?? state, payload)
+          : state,
+    },
 
-    pageSynced: (state, { payload }: PayloadAction<PageResult>) =>
-      afterPage(original(state) ?? state, payload),
+    pageSynced: {
+      prepare: prepareAutoBatched<PageResult>(),
+      reducer: (state, { payload }: PayloadAction<PageResult>) =>
+        afterPage(original(state) ?? state, payload),
+    },
 
     markRefused(state) {
       state.asOf = null;

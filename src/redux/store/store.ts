@@ -62,7 +62,14 @@ function persisted<State>(
   return persistReducer(config, reducer) as unknown as Reducer<State>;
 }
 
-export function createAppStore(storage: KeyValueStorage): PersistedStore {
+/**
+ * Subscribers hear of a sync's page through `queueNotification`, or with the next action if that
+ * comes sooner. So reading a page and drawing it are two tasks, with room for a tap between them.
+ */
+export function createAppStore(
+  storage: KeyValueStorage,
+  queueNotification: (notify: () => void) => void,
+): PersistedStore {
   const cacheStorage = createCacheStorage(storage);
   const store = configureStore({
     reducer: {
@@ -82,6 +89,8 @@ export function createAppStore(storage: KeyValueStorage): PersistedStore {
     // Both checks walk every cached record on every action.
     middleware: defaults =>
       defaults({ immutableCheck: false, serializableCheck: false }),
+    enhancers: defaults =>
+      defaults({ autoBatch: { type: 'callback', queueNotification } }),
   });
 
   const persistor = persistStore(store);

@@ -6,10 +6,10 @@ import {
   checkInOpensAt,
   createFormat,
   dayOf,
-  hasEnded,
   instantAt,
   type Language,
   type Shift,
+  toIso,
   toMs,
 } from '@callmark/contract';
 import type { Reminder } from '../../device/local-notifications';
@@ -75,9 +75,11 @@ export function planReminders(facts: ReminderFacts, now: number): Reminder[] {
       ({ status, shiftId }) => status === 'booked' || facts.attendance[shiftId],
     )
     .map(({ shiftId }) => shiftId);
+  // Compared as text, since there may be thousands.
+  const instant = toIso(now);
   return [...new Set(shiftIds)]
     .flatMap(id => facts.shifts[id] ?? [])
-    .filter(shift => !hasEnded(shift, now))
+    .filter(({ endTime }) => endTime >= instant)
     .sort((a, b) => toMs(a.callTime) - toMs(b.callTime))
     .slice(0, MAX_SHIFTS)
     .flatMap(shift =>

@@ -10,7 +10,7 @@ import type { AnyRecord, PendingPage } from '../../redux/types/cache';
 import type { Context } from '../context';
 
 /** Small enough that applying an answer never holds up a tap. The first holds a page of every list. */
-const PAGE_SIZES = { first: 100, later: 250, shared: 500 };
+const PAGE_SIZES = { first: 50, later: 250, shared: 500 };
 
 function pagesAfter(
   list: ListName,

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Prompt } from '../../../components/list-items/Prompt';
 import { useSelectorNow } from '../../../hooks/useNow';
@@ -8,7 +9,7 @@ import { selectOfferedShifts } from '../../../redux/selectors/offers';
 export function OffersLink(): React.JSX.Element | null {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const count = useSelectorNow(selectOfferedShifts).length;
+  const count = useDeferredValue(useSelectorNow(selectOfferedShifts).length);
   return count === 0 ? null : (
     <Prompt
       icon={CalendarPlus}
