@@ -42,8 +42,23 @@ body,
   padding: var(--inset-top) 0 var(--inset-bottom) !important;
 }
 
+/* A phone selects only text that is `selectable`, and a tap places no caret. */
+body {
+  user-select: none;
+}
+
+/*
+ * A phone keeps the layout of a covered screen and of a hidden tab. The navigators hide them with
+ * `display: none`, which would lay them out afresh on each return, and tell their lists that they have no size.
+ */
+[aria-hidden='true'][style*='display: none'],
+[style*='z-index: -1; display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 /* A TextInput. TextSize enlarges the rest. */
-body:has([data-large-text='true']) :is(input, textarea)[dir='auto'] {
+body:has(> #root > [data-large-text='true']) :is(input, textarea)[dir='auto'] {
   font-size: 32px;
 }
 
