@@ -54,6 +54,11 @@ body {
 [aria-hidden='true'][style*='display: none'],
 [style*='z-index: -1; display: none'] {
   display: flex !important;
+}
+
+/* For a tab it is set one level down, which spares its contents a change of style. */
+[aria-hidden='true'][style*='display: none'],
+[style*='z-index: -1; display: none'] > [aria-hidden='true'] {
   content-visibility: hidden;
 }
 
