@@ -1,4 +1,10 @@
-import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import type { Lifecycle } from '../device/network';
 import type { RootState } from '../redux/store/store';
 import { useServices } from './useServices';
@@ -31,7 +37,11 @@ function onTick(lifecycle: Lifecycle, tick: () => void): () => void {
 export function useNow(): number {
   const { lifecycle } = useServices().device;
   const [now, setNow] = useState(Date.now);
-  useEffect(() => onTick(lifecycle, () => setNow(Date.now())), [lifecycle]);
+  // A tick draws much again, hidden tabs included, so it gives way to taps.
+  useEffect(
+    () => onTick(lifecycle, () => startTransition(() => setNow(Date.now()))),
+    [lifecycle],
+  );
   return now;
 }
 
