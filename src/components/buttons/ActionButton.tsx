@@ -9,7 +9,7 @@ export interface ActionButtonProps extends Pick<
   ComponentProps<typeof Button>,
   'label' | 'variant' | 'icon' | 'small' | 'disabled'
 > {
-  action: Action;
+  action: Omit<Action, 'reset'>;
 }
 
 /** Runs an action, and says above itself why it did not work. */

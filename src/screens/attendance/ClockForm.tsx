@@ -3,9 +3,8 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ConnectionBanner } from '../../components/feedback/ConnectionBanner';
-import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { Row } from '../../components/layout/Row';
-import { Screen } from '../../components/layout/Screen';
+import { ScreenBody } from '../../components/layout/ScreenBody';
 import { Scroll } from '../../components/layout/Scroll';
 import { Stack } from '../../components/layout/Stack';
 import { ShiftMap } from '../../components/map/ShiftMap';
@@ -52,8 +51,7 @@ export function ClockForm({
   const dispensable = !arriving && lacking?.name === 'camera';
 
   return (
-    <Screen
-      header={<ScreenHeader title={t(`attendance.${direction}.title`)} />}
+    <ScreenBody
       footer={
         <SubmitButton
           clockAction={clockAction}
@@ -135,7 +133,7 @@ export function ClockForm({
         />
       )}
       <DiscardGuard unsaved={form.note !== '' && !submit.busy && !lacking} />
-    </Screen>
+    </ScreenBody>
   );
 }
 

@@ -7,6 +7,7 @@ import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { Screen } from '../../components/layout/Screen';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { Scroll } from '../../components/layout/Scroll';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
@@ -32,8 +33,13 @@ export function ClockGate(props: ClockFormProps): React.JSX.Element {
   if (!cause && !admitted) {
     setAdmitted(true);
   }
+  const header = <ScreenHeader title={t(`attendance.${direction}.title`)} />;
   if (!cause || admitted) {
-    return <ClockForm {...props} />;
+    return (
+      <ScreenFrame header={header}>
+        <ClockForm {...props} />
+      </ScreenFrame>
+    );
   }
 
   function explain(why: NonNullable<typeof cause>): string {
@@ -53,9 +59,7 @@ export function ClockGate(props: ClockFormProps): React.JSX.Element {
   }
 
   return (
-    <Screen
-      header={<ScreenHeader title={t(`attendance.${direction}.title`)} />}
-    >
+    <Screen header={header}>
       <Scroll>
         <EmptyState
           icon={cause === 'done' ? CircleCheck : Clock}

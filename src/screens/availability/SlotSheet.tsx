@@ -27,10 +27,7 @@ interface SlotSheetProps {
   onClose: () => void;
 }
 
-export function SlotSheet({
-  subject,
-  onClose,
-}: SlotSheetProps): React.JSX.Element {
+function SlotForm({ subject, onClose }: SlotSheetProps): React.JSX.Element {
   const { t } = useTranslation();
   const { availability } = useServices();
   const toast = useToast();
@@ -47,77 +44,84 @@ export function SlotSheet({
   const daysLabel = t(id ? 'availability.day' : 'availability.days');
 
   return (
-    <Sheet
-      title={t(id ? 'availability.edit' : 'availability.add')}
-      onClose={onClose}
-    >
-      <Stack gap="lg">
-        <Field label={daysLabel} error={form.daysError} attempt={form.attempt}>
-          <Row wrap role={id ? 'radiogroup' : 'group'} aria-label={daysLabel}>
-            {WEEK.map(weekday => {
-              const selected = form.weekdays.includes(weekday);
-              return (
-                <View key={weekday} style={styles.day}>
-                  <Chip
-                    role={id ? 'radio' : 'checkbox'}
-                    label={nameOf(weekday, 'weekdayShort')}
-                    selected={selected}
-                    onPress={() => form.toggle(weekday)}
-                  />
-                </View>
-              );
-            })}
-          </Row>
-        </Field>
-        <FieldPair>
-          <DateTimeField
-            mode="time"
-            label={t('availability.from')}
-            value={hours.start}
-            onChange={start => setHours({ start })}
-          />
-          <DateTimeField
-            mode="time"
-            label={t('availability.until')}
-            value={hours.end}
-            onChange={end => setHours({ end })}
-          />
-        </FieldPair>
-        {endError ? (
-          <Notice
-            icon={Moon}
-            title={endError}
-            message={t('availability.splitOffer', { ...hours })}
-          />
-        ) : (
-          <Row wrap>
-            {PRESET_NAMES.map(name => (
-              <Chip
-                key={name}
-                label={t(`availability.presets.${name}`)}
-                selected={rangeOf(PRESETS[name]) === rangeOf(hours)}
-                onPress={() => setHours(PRESETS[name])}
-              />
-            ))}
-          </Row>
-        )}
-        <Notice message={form.overlap ?? remove.error} />
-        <Stack gap="sm">
-          <OnlineButton
-            label={t(endError ? 'availability.split' : 'common.save')}
-            action={form.save}
-          />
-          {id ? (
-            <Button
-              variant="danger"
-              label={t('common.delete')}
-              busy={remove.busy}
-              disabled={!online || form.save.busy}
-              onPress={() => remove.run(id)}
+    <Stack gap="lg">
+      <Field label={daysLabel} error={form.daysError} attempt={form.attempt}>
+        <Row wrap role={id ? 'radiogroup' : 'group'} aria-label={daysLabel}>
+          {WEEK.map(weekday => {
+            const selected = form.weekdays.includes(weekday);
+            return (
+              <View key={weekday} style={styles.day}>
+                <Chip
+                  role={id ? 'radio' : 'checkbox'}
+                  label={nameOf(weekday, 'weekdayShort')}
+                  selected={selected}
+                  onPress={() => form.toggle(weekday)}
+                />
+              </View>
+            );
+          })}
+        </Row>
+      </Field>
+      <FieldPair>
+        <DateTimeField
+          mode="time"
+          label={t('availability.from')}
+          value={hours.start}
+          onChange={start => setHours({ start })}
+        />
+        <DateTimeField
+          mode="time"
+          label={t('availability.until')}
+          value={hours.end}
+          onChange={end => setHours({ end })}
+        />
+      </FieldPair>
+      {endError ? (
+        <Notice
+          icon={Moon}
+          title={endError}
+          message={t('availability.splitOffer', { ...hours })}
+        />
+      ) : (
+        <Row wrap>
+          {PRESET_NAMES.map(name => (
+            <Chip
+              key={name}
+              label={t(`availability.presets.${name}`)}
+              selected={rangeOf(PRESETS[name]) === rangeOf(hours)}
+              onPress={() => setHours(PRESETS[name])}
             />
-          ) : null}
-        </Stack>
+          ))}
+        </Row>
+      )}
+      <Notice message={form.overlap ?? remove.error} />
+      <Stack gap="sm">
+        <OnlineButton
+          label={t(endError ? 'availability.split' : 'common.save')}
+          action={form.save}
+        />
+        {id ? (
+          <Button
+            variant="danger"
+            label={t('common.delete')}
+            busy={remove.busy}
+            disabled={!online || form.save.busy}
+            onPress={() => remove.run(id)}
+          />
+        ) : null}
       </Stack>
+    </Stack>
+  );
+}
+
+export function SlotSheet(props: SlotSheetProps): React.JSX.Element {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      title={t(props.subject.id ? 'availability.edit' : 'availability.add')}
+      onClose={props.onClose}
+    >
+      <SlotForm {...props} />
     </Sheet>
   );
 }

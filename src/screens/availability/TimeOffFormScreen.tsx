@@ -1,121 +1,18 @@
-import { daysBetween } from '@callmark/contract';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OnlineButton } from '../../components/buttons/OnlineButton';
-import { Notice } from '../../components/feedback/Notice';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
-import { DateTimeField } from '../../components/inputs/DateTimeField';
-import { TextField } from '../../components/inputs/TextField';
-import { Screen } from '../../components/layout/Screen';
-import { Scroll } from '../../components/layout/Scroll';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { DiscardGuard } from '../../components/sheets/DiscardGuard';
-import { Text } from '../../components/text/Text';
-import { useFormat } from '../../hooks/useFormat';
-import { useToast } from '../../hooks/useToast';
-import { useToday } from '../../hooks/useToday';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import type { ScreenProps } from '../../types/routes';
-import { BookingsWarning } from './BookingsWarning';
-import { useTimeOffForm } from './useTimeOffForm';
+import { TimeOffForm } from './TimeOffForm';
 
-export function TimeOffFormScreen({
-  navigation,
-  route,
-}: ScreenProps<'TimeOffForm'>): React.JSX.Element {
+export function TimeOffFormScreen(
+  props: ScreenProps<'TimeOffForm'>,
+): React.JSX.Element {
   const { t } = useTranslation();
-  const format = useFormat();
-  const today = useToday();
-  const toast = useToast();
-  const [askingAboutPast, setAskingAboutPast] = useState(false);
-  const { bind, start, end, overlapped, submit, unsaved } = useTimeOffForm(
-    route.params?.day,
-    () => {
-      toast(t('availability.timeOff.sent'));
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
-    },
-  );
-  const count =
-    start.value && end.value ? daysBetween(start.value, end.value) + 1 : 0;
-  const overlaps = overlapped.length > 0;
-
-  async function send(): Promise<void> {
-    if (overlaps) {
-      return;
-    }
-    if (count > 0 && end.value < today) {
-      setAskingAboutPast(true);
-    } else {
-      await submit.run();
-    }
-  }
-
   return (
-    <Screen
+    <ScreenFrame
       header={<ScreenHeader title={t('availability.timeOff.request')} />}
-      footer={
-        <OnlineButton
-          label={t('availability.timeOff.send')}
-          action={{
-            ...submit,
-            run: send,
-            error: overlaps ? undefined : submit.error,
-          }}
-        />
-      }
     >
-      <Scroll>
-        <Text color="muted">{t('availability.timeOff.purpose')}</Text>
-        <DateTimeField
-          mode="date"
-          label={t('availability.timeOff.start')}
-          {...start}
-        />
-        <DateTimeField
-          mode="date"
-          label={t('availability.timeOff.end')}
-          min={start.value || undefined}
-          hint={
-            count > 0 ? t('availability.timeOff.length', { count }) : undefined
-          }
-          {...end}
-        />
-        <Notice
-          title={t('availability.timeOff.overlaps')}
-          message={overlapped
-            .map(
-              other =>
-                `${format.days(other.startDate, other.endDate)} · ${t(`availability.timeOff.statuses.${other.status}`)}`,
-            )
-            .join('\n')}
-        />
-        {count > 0 && (
-          <BookingsWarning startDate={start.value} endDate={end.value} />
-        )}
-        <TextField
-          optional
-          multiline
-          label={t('availability.timeOff.reason')}
-          {...bind('reason')}
-        />
-      </Scroll>
-      {askingAboutPast && (
-        <ConfirmSheet
-          title={t('availability.timeOff.inPast.title')}
-          message={t('availability.timeOff.inPast.message', {
-            date: format.day(end.value, 'dated'),
-          })}
-          confirmLabel={t('availability.timeOff.inPast.confirm')}
-          cancelLabel={t('availability.timeOff.inPast.cancel')}
-          onConfirm={() => {
-            setAskingAboutPast(false);
-            return submit.run();
-          }}
-          onClose={() => setAskingAboutPast(false)}
-        />
-      )}
-      <DiscardGuard unsaved={unsaved} />
-    </Screen>
+      <TimeOffForm {...props} />
+    </ScreenFrame>
   );
 }

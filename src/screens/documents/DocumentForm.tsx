@@ -10,7 +10,8 @@ import { ChipsField } from '../../components/inputs/ChipsField';
 import { DateTimeField } from '../../components/inputs/DateTimeField';
 import { PhotoField } from '../../components/inputs/PhotoField';
 import { TextField } from '../../components/inputs/TextField';
-import { Screen } from '../../components/layout/Screen';
+import { ScreenBody } from '../../components/layout/ScreenBody';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { Scroll } from '../../components/layout/Scroll';
 import { DiscardGuard } from '../../components/sheets/DiscardGuard';
 import { useToast } from '../../hooks/useToast';
@@ -32,9 +33,13 @@ function purposeOf({
   return isCorrectable(replaced.document) ? 'correct' : 'replace';
 }
 
-export function DocumentForm(origin: DocumentOrigin): React.JSX.Element {
+interface FieldsProps {
+  origin: DocumentOrigin;
+  purpose: ReturnType<typeof purposeOf>;
+}
+
+function Fields({ origin, purpose }: FieldsProps): React.JSX.Element {
   const { mended, replaced, wanted } = origin;
-  const [purpose] = useState(purposeOf(origin));
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'DocumentForm'>['navigation']>();
   const toast = useToast();
@@ -60,8 +65,7 @@ export function DocumentForm(origin: DocumentOrigin): React.JSX.Element {
   }
 
   return (
-    <Screen
-      header={<ScreenHeader title={t(`documents.${purpose}`)} />}
+    <ScreenBody
       footer={
         <ActionButton
           label={t(purpose === 'correct' ? 'common.save' : 'documents.upload')}
@@ -124,6 +128,16 @@ export function DocumentForm(origin: DocumentOrigin): React.JSX.Element {
         />
       </Scroll>
       <DiscardGuard unsaved={unsaved} discardDraft={draft.discard} />
-    </Screen>
+    </ScreenBody>
+  );
+}
+
+export function DocumentForm(origin: DocumentOrigin): React.JSX.Element {
+  const { t } = useTranslation();
+  const [purpose] = useState(purposeOf(origin));
+  return (
+    <ScreenFrame header={<ScreenHeader title={t(`documents.${purpose}`)} />}>
+      <Fields origin={origin} purpose={purpose} />
+    </ScreenFrame>
   );
 }

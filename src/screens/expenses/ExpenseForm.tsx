@@ -5,12 +5,11 @@ import { ActionButton } from '../../components/buttons/ActionButton';
 import { OnlineButton } from '../../components/buttons/OnlineButton';
 import { DraftNotice } from '../../components/feedback/DraftNotice';
 import { ReviewerNote } from '../../components/feedback/ReviewerNote';
-import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { ChipsField } from '../../components/inputs/ChipsField';
 import { DateTimeField } from '../../components/inputs/DateTimeField';
 import { PhotoField } from '../../components/inputs/PhotoField';
 import { TextField } from '../../components/inputs/TextField';
-import { Screen } from '../../components/layout/Screen';
+import { ScreenBody } from '../../components/layout/ScreenBody';
 import { Scroll } from '../../components/layout/Scroll';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { DiscardGuard } from '../../components/sheets/DiscardGuard';
@@ -51,10 +50,7 @@ export function ExpenseForm(origin: ExpenseOrigin): React.JSX.Element {
   const proof = bind('basis').value === 'distance' ? 'route' : 'receipt';
 
   return (
-    <Screen
-      header={
-        <ScreenHeader title={t(editing ? 'expenses.edit' : 'expenses.add')} />
-      }
+    <ScreenBody
       footer={<SaveButton label={t('common.save')} action={submit} />}
     >
       <Scroll>
@@ -118,6 +114,6 @@ export function ExpenseForm(origin: ExpenseOrigin): React.JSX.Element {
         />
       )}
       <DiscardGuard unsaved={unsaved} discardDraft={draft.discard} />
-    </Screen>
+    </ScreenBody>
   );
 }

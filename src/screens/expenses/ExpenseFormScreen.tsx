@@ -1,3 +1,6 @@
+import { useTranslation } from 'react-i18next';
+import { ScreenHeader } from '../../components/headers/ScreenHeader';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useHadDraft } from '../../hooks/useDraftedForm';
 import { selectExpense } from '../../redux/selectors/expenses';
@@ -10,6 +13,7 @@ import { MissingExpense } from './MissingExpense';
 export function ExpenseFormScreen({
   route,
 }: ScreenProps<'ExpenseForm'>): React.JSX.Element {
+  const { t } = useTranslation();
   const { id, copyOf, shiftId } = route.params ?? {};
   const source = useAppSelector(state => selectExpense(state, id ?? copyOf));
   const shift = useAppSelector(state => selectShift(state, shiftId ?? ''));
@@ -19,13 +23,20 @@ export function ExpenseFormScreen({
   if ((id ?? copyOf) && !source && !hadDraft) {
     return <MissingExpense />;
   }
+  const editing = Boolean(id && source);
   return (
-    <ExpenseForm
-      key={`${draftKey(draftId)}/${source?.id ?? shift?.id}`}
-      draftId={draftId}
-      source={source}
-      editing={Boolean(id && source)}
-      shift={shift}
-    />
+    <ScreenFrame
+      header={
+        <ScreenHeader title={t(editing ? 'expenses.edit' : 'expenses.add')} />
+      }
+    >
+      <ExpenseForm
+        key={`${draftKey(draftId)}/${source?.id ?? shift?.id}`}
+        draftId={draftId}
+        source={source}
+        editing={editing}
+        shift={shift}
+      />
+    </ScreenFrame>
   );
 }

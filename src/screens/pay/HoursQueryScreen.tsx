@@ -3,13 +3,16 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { RecordScreen } from '../../components/layout/RecordScreen';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useWording } from '../../hooks/useWording';
 import { selectShift } from '../../redux/selectors/shifts';
 import type { ScreenProps } from '../../types/routes';
 import { MissingShift } from '../shifts/parts/MissingShift';
 import { HoursQueryForm } from './hours/HoursQueryForm';
+import { purposeOf } from './hours/query-times';
 import { useQueryable } from './hours/useQueryable';
 
 function Gate({ shift }: { shift: Shift }): React.JSX.Element {
@@ -30,7 +33,11 @@ function Gate({ shift }: { shift: Shift }): React.JSX.Element {
       />
     </RecordScreen>
   ) : (
-    <HoursQueryForm work={work} attempts={attempts} />
+    <ScreenFrame
+      header={<ScreenHeader title={t(`pay.query.titles.${purposeOf(work)}`)} />}
+    >
+      <HoursQueryForm work={work} attempts={attempts} />
+    </ScreenFrame>
   );
 }
 

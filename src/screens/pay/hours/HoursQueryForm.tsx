@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Coffee from 'lucide-react-native/icons/coffee';
 import { useTranslation } from 'react-i18next';
 import { OnlineButton } from '../../../components/buttons/OnlineButton';
-import { ScreenHeader } from '../../../components/headers/ScreenHeader';
 import { TextField } from '../../../components/inputs/TextField';
-import { Screen } from '../../../components/layout/Screen';
+import { ScreenBody } from '../../../components/layout/ScreenBody';
 import { Scroll } from '../../../components/layout/Scroll';
 import { DiscardGuard } from '../../../components/sheets/DiscardGuard';
 import { useToast } from '../../../hooks/useToast';
@@ -39,8 +38,7 @@ export function HoursQueryForm({
   const start = bind('startAt');
 
   return (
-    <Screen
-      header={<ScreenHeader title={t(`pay.query.titles.${purpose}`)} />}
+    <ScreenBody
       footer={
         <OnlineButton
           label={t(
@@ -78,6 +76,6 @@ export function HoursQueryForm({
         />
       </Scroll>
       <DiscardGuard unsaved={unsaved} />
-    </Screen>
+    </ScreenBody>
   );
 }
