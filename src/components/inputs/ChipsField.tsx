@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { Chip } from '../buttons/Chip';
 import { Row } from '../layout/Row';
-import type { Choice } from '../sheets/ChoiceSheet';
+import type { Choice } from '../sheets/ChoiceList';
 import { Field, type Labelling } from './Field';
 
 interface ChipsFieldProps<Value> extends Labelling {

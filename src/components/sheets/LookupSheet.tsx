@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../buttons/Button';
 import { TextField } from '../inputs/TextField';
 import { Text } from '../text/Text';
-import { type Choice, ChoiceSheet } from './ChoiceSheet';
+import type { Choice } from './ChoiceList';
+import { ChoiceSheet } from './ChoiceSheet';
 
 const PAGE = 20;
 /** With no more than these, searching is slower than looking. */

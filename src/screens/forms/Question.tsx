@@ -7,7 +7,7 @@ import { ChipsField } from '../../components/inputs/ChipsField';
 import { LookupField } from '../../components/inputs/LookupField';
 import { PhotoField } from '../../components/inputs/PhotoField';
 import { TextField } from '../../components/inputs/TextField';
-import type { Choice } from '../../components/sheets/ChoiceSheet';
+import type { Choice } from '../../components/sheets/ChoiceList';
 import { isKeptFile } from '../../redux/types/outbox';
 import type { DraftAnswer } from './answers';
 

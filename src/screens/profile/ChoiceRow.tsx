@@ -1,4 +1,5 @@
-import { type Choice, ChoiceSheet } from '../../components/sheets/ChoiceSheet';
+import type { Choice } from '../../components/sheets/ChoiceList';
+import { ChoiceSheet } from '../../components/sheets/ChoiceSheet';
 import type { Glyph } from '../../components/text/Icon';
 import { SheetRow } from './SheetRow';
 

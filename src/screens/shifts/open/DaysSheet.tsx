@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { Chip } from '../../../components/buttons/Chip';
@@ -22,7 +22,7 @@ function ShowButton({
   onClose,
 }: Omit<DaysSheetProps, 'onChange'>): React.JSX.Element {
   const { t } = useTranslation();
-  const count = useRoleCounts(useDeferredValue(filters))?.reduce(
+  const count = useRoleCounts(filters)?.reduce(
     (sum, role) => sum + role.count,
     0,
   );
@@ -38,6 +38,39 @@ function ShowButton({
   );
 }
 
+const DayFields = memo(function DayFieldsView({
+  filters,
+  onChange,
+}: Omit<DaysSheetProps, 'onClose'>): React.JSX.Element {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { from, to } = daysOf(filters, today);
+  const { role, suitsMe } = filters;
+  const setDays = (days: Days): void =>
+    onChange({ role, suitsMe, from, to, ...days });
+  return (
+    <>
+      <DateTimeField
+        mode="date"
+        label={t('shifts.filters.from')}
+        min={today}
+        value={from}
+        onChange={day => setDays({ from: day, to: to && to < day ? day : to })}
+        onClear={() => setDays({ from: undefined })}
+      />
+      <DateTimeField
+        mode="date"
+        label={t('shifts.filters.to')}
+        min={from ?? today}
+        suggestion={from}
+        value={to}
+        onChange={day => setDays({ to: day })}
+        onClear={() => setDays({ to: undefined })}
+      />
+    </>
+  );
+});
+
 export function DaysSheet({
   filters,
   onChange,
@@ -48,8 +81,8 @@ export function DaysSheet({
   const title = t('shifts.filters.dates');
   const { from, to } = daysOf(filters, today);
   const { role, suitsMe } = filters;
-  const setDays = (days: Days): void =>
-    onChange({ role, suitsMe, from, to, ...days });
+  // A chip shows its tap first, and the fields and the count follow.
+  const shown = useDeferredValue(filters);
   return (
     <Sheet title={title} onClose={onClose}>
       <Stack gap="lg">
@@ -64,26 +97,8 @@ export function DaysSheet({
             />
           ))}
         </Row>
-        <DateTimeField
-          mode="date"
-          label={t('shifts.filters.from')}
-          min={today}
-          value={from}
-          onChange={day =>
-            setDays({ from: day, to: to && to < day ? day : to })
-          }
-          onClear={() => setDays({ from: undefined })}
-        />
-        <DateTimeField
-          mode="date"
-          label={t('shifts.filters.to')}
-          min={from ?? today}
-          suggestion={from}
-          value={to}
-          onChange={day => setDays({ to: day })}
-          onClear={() => setDays({ to: undefined })}
-        />
-        <ShowButton filters={filters} onClose={onClose} />
+        <DayFields filters={shown} onChange={onChange} />
+        <ShowButton filters={shown} onClose={onClose} />
       </Stack>
     </Sheet>
   );

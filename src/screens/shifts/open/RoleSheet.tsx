@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loading } from '../../../components/feedback/Loading';
-import { ChoiceSheet } from '../../../components/sheets/ChoiceSheet';
+import { ChoiceList } from '../../../components/sheets/ChoiceList';
+import { Sheet } from '../../../components/sheets/Sheet';
 import type { Filters } from '../../../redux/types/filters';
 import { useRoleCounts } from './useRoleCounts';
 
@@ -11,7 +12,7 @@ interface RoleSheetProps {
   onClose: () => void;
 }
 
-export function RoleSheet({
+function Roles({
   filters,
   onChange,
   onClose,
@@ -21,20 +22,31 @@ export function RoleSheet({
     useMemo(() => ({ ...filters, role: undefined }), [filters]),
   );
   return (
-    <ChoiceSheet<string | undefined>
-      title={t('shifts.filters.role')}
-      value={filters.role}
-      choices={[
-        { value: undefined, label: t('shifts.filters.anyRole') },
-        ...(counts ?? []).map(({ role, count }) => ({
-          value: role,
-          label: role,
-          detail: t('shifts.filters.shifts', { count }),
-        })),
-      ]}
-      below={!counts && <Loading />}
-      onChoose={role => onChange({ ...filters, role })}
-      onClose={onClose}
-    />
+    <>
+      <ChoiceList<string | undefined>
+        title={t('shifts.filters.role')}
+        value={filters.role}
+        choices={[
+          { value: undefined, label: t('shifts.filters.anyRole') },
+          ...(counts ?? []).map(({ role, count }) => ({
+            value: role,
+            label: role,
+            detail: t('shifts.filters.shifts', { count }),
+          })),
+        ]}
+        onChoose={role => onChange({ ...filters, role })}
+        onClose={onClose}
+      />
+      {!counts && <Loading />}
+    </>
+  );
+}
+
+export function RoleSheet(props: RoleSheetProps): React.JSX.Element {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('shifts.filters.role')} onClose={props.onClose}>
+      <Roles {...props} />
+    </Sheet>
   );
 }
