@@ -4,6 +4,7 @@ import { App } from '../../App';
 import { createServices } from '../../src/services/services';
 import { withSocketPush } from '../push/socket-push';
 import { browserDevice } from './device/browser-device';
+import { LayoutObserver } from './system/layout-observer';
 import { SystemLayer } from './system/SystemLayer';
 import { TextSize } from './system/TextSize';
 import { applyTheme } from './theme';
@@ -14,6 +15,7 @@ export function start(root: Root): void {
   applyTheme();
   // As on a phone. Without it, a browser draws the hidden tabs behind the open one.
   enableScreens();
+  window.ResizeObserver = LayoutObserver;
   window.addEventListener(
     'keydown',
     ({ key }) => {
