@@ -1,4 +1,5 @@
 import {
+  type Day,
   DAY_MS,
   dayOf,
   daysBetween,
@@ -20,7 +21,7 @@ interface Measures {
   /** 500 m, 1.2 km */
   distance: (metres: number) => string;
   /** Today, Tomorrow, Wednesday 16 June */
-  dayName: (moment: Moment, now: number) => string;
+  dayName: (moment: Moment, today: Day) => string;
 }
 
 export function useMeasures(): Measures {
@@ -49,9 +50,9 @@ export function useMeasures(): Measures {
           });
     },
 
-    dayName(moment, now) {
+    dayName(moment, today) {
       const day = dayOf(moment, format.zone);
-      const near = NEAR_DAYS[daysBetween(dayOf(now, format.zone), day) + 1];
+      const near = NEAR_DAYS[daysBetween(today, day) + 1];
       const name = near ? t(`measures.${near}`) : format.day(day, 'long');
       return capitalised(name);
     },

@@ -1,8 +1,9 @@
 import { type Day, dayOf } from '@callmark/contract';
 import { useFormat } from './useFormat';
-import { useNow } from './useNow';
+import { useSelectorNow } from './useNow';
 
-/** By the agency's calendar. */
+/** By the agency's calendar. Its caller is drawn again at midnight, not on every tick. */
 export function useToday(): Day {
-  return dayOf(useNow(), useFormat().zone);
+  const { zone } = useFormat();
+  return useSelectorNow((_state, now) => dayOf(now, zone));
 }

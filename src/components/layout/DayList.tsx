@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 import { useMeasures } from '../../hooks/useMeasures';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useToday';
 import { HeadedList } from './HeadedList';
 
 interface DayListProps<Item extends { id: string }> extends Omit<
@@ -17,8 +17,8 @@ export function DayList<Item extends { id: string }>({
   ...list
 }: DayListProps<Item>): React.JSX.Element {
   const { dayName } = useMeasures();
-  const now = useNow();
+  const today = useToday();
   return (
-    <HeadedList {...list} headingOf={item => dayName(momentOf(item), now)} />
+    <HeadedList {...list} headingOf={item => dayName(momentOf(item), today)} />
   );
 }

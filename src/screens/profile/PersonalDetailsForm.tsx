@@ -1,4 +1,4 @@
-import { dayOf, LIMITS } from '@callmark/contract';
+import { LIMITS } from '@callmark/contract';
 import House from 'lucide-react-native/icons/house';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
@@ -13,10 +13,9 @@ import {
 import { ScreenBody } from '../../components/layout/ScreenBody';
 import { Scroll } from '../../components/layout/Scroll';
 import { DiscardGuard } from '../../components/sheets/DiscardGuard';
-import { useFormat } from '../../hooks/useFormat';
-import { useNow } from '../../hooks/useNow';
 import { useReturnKeys } from '../../hooks/useReturnKeys';
 import { useToast } from '../../hooks/useToast';
+import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../types/routes';
 import { AgencyDetails } from './AgencyDetails';
 import { usePersonalDetails } from './usePersonalDetails';
@@ -37,7 +36,7 @@ export function PersonalDetailsForm({
 }: ScreenProps<'PersonalDetails'>): React.JSX.Element {
   const { t } = useTranslation();
   const toast = useToast();
-  const today = dayOf(useNow(), useFormat().zone);
+  const today = useToday();
   const { bind, submit, unsaved } = usePersonalDetails(() => {
     toast(t('common.saved'));
     if (navigation.isFocused()) {

@@ -13,8 +13,8 @@ import { Text } from '../../../components/text/Text';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsCompact } from '../../../hooks/useIsCompact';
-import { useNow } from '../../../hooks/useNow';
 import { useSignedIn } from '../../../hooks/useSignedIn';
+import { useToday } from '../../../hooks/useToday';
 import { selectIsOnline } from '../../../redux/selectors/connection';
 import { HEADER_HEIGHT, radius, space, TARGET } from '../../../themes/metrics';
 import { useTheme } from '../../../themes/theme';
@@ -38,7 +38,7 @@ export function ShiftsHeader({
   const navigation = useNavigation();
   const { agency, profile } = useSignedIn();
   const format = useFormat();
-  const now = useNow();
+  const today = useToday();
   const online = useAppSelector(selectIsOnline);
   const isCompact = useIsCompact();
   const height = useShiftsHeaderHeight();
@@ -83,7 +83,7 @@ export function ShiftsHeader({
             maxFontSizeMultiplier={1.3}
             numberOfLines={1}
           >
-            {capitalised(format.date(now))}
+            {capitalised(format.day(today))}
           </Text>
           <Text
             variant="detail"

@@ -12,8 +12,8 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useIsInBackground } from '../../../hooks/useIsInBackground';
 import { useIsLocked } from '../../../hooks/useIsLocked';
 import { useMeasures } from '../../../hooks/useMeasures';
-import { useNow } from '../../../hooks/useNow';
 import { useServices } from '../../../hooks/useServices';
+import { useToday } from '../../../hooks/useToday';
 import { selectMessagesOfShift } from '../../../redux/selectors/inbox';
 
 const AT_FIRST = 2;
@@ -28,7 +28,7 @@ export function Messages({ shift }: MessagesProps): React.JSX.Element | null {
   const { inbox } = useServices();
   const format = useFormat();
   const { dayName } = useMeasures();
-  const now = useNow();
+  const today = useToday();
   const messages = useAppSelector(state => selectMessagesOfShift(state, shift));
   const focused = useIsFocused();
   const away = useIsInBackground();
@@ -55,7 +55,7 @@ export function Messages({ shift }: MessagesProps): React.JSX.Element | null {
             <Text
               variant="caption"
               color="info"
-            >{`${dayName(createdAt, now)} · ${format.time(createdAt)}`}</Text>
+            >{`${dayName(createdAt, today)} · ${format.time(createdAt)}`}</Text>
             <Text selectable>{body}</Text>
           </Stack>
         </Card>

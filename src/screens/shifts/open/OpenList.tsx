@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { HeadedList } from '../../../components/layout/HeadedList';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMeasures } from '../../../hooks/useMeasures';
-import { useNow } from '../../../hooks/useNow';
+import { useToday } from '../../../hooks/useToday';
 import { space } from '../../../themes/metrics';
 import { DayRow } from './DayRow';
 import { EventHeading } from './EventHeading';
@@ -57,19 +57,19 @@ export function OpenList(list: OpenListProps): React.JSX.Element {
   const { t } = useTranslation();
   const format = useFormat();
   const { dayName } = useMeasures();
-  const now = useNow();
+  const today = useToday();
 
   function headingOf(row: OpenRow): string {
     if (!('event' in row)) {
       return row.kind === 'offer'
         ? t('shifts.offers.title')
-        : dayName(row.shift.callTime, now);
+        : dayName(row.shift.callTime, today);
     }
     const { shifts, oneDay } = row.event;
     const first = shifts[0].callTime;
     const last = shifts.at(-1)?.callTime ?? first;
     return oneDay
-      ? dayName(first, now)
+      ? dayName(first, today)
       : `${format.date(first)} – ${format.date(last)}`;
   }
 
