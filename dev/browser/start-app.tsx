@@ -4,6 +4,7 @@ import { App } from '../../App';
 import { createServices } from '../../src/services/services';
 import { withSocketPush } from '../push/socket-push';
 import { browserDevice } from './device/browser-device';
+import { keepHiddenScreensLaidOut } from './system/hidden-layout';
 import { LayoutObserver } from './system/layout-observer';
 import { SystemLayer } from './system/SystemLayer';
 import { TextSize } from './system/TextSize';
@@ -16,6 +17,7 @@ export function start(root: Root): void {
   // As on a phone. Without it, a browser draws the hidden tabs behind the open one.
   enableScreens();
   window.ResizeObserver = LayoutObserver;
+  keepHiddenScreensLaidOut();
   window.addEventListener(
     'keydown',
     ({ key }) => {
