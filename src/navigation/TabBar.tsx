@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Tappable } from '../components/buttons/Tappable';
+import { Deferred } from '../components/layout/Deferred';
 import { type Glyph, Icon } from '../components/text/Icon';
 import { Text } from '../components/text/Text';
 import { radius, space } from '../themes/metrics';
@@ -128,7 +129,9 @@ export function TabBar({
         ))}
       </View>
       <View style={styles.action}>
-        <ClockButton />
+        <Deferred>
+          <ClockButton />
+        </Deferred>
       </View>
     </View>
   );

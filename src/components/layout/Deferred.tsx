@@ -5,7 +5,11 @@ interface DeferredProps {
   children: ReactNode;
 }
 
-/** Mounts its children after what surrounds it is on the screen, in a render that gives way to taps. */
+/**
+ * Mounts its children after what surrounds it is on the screen, in a render that gives way to taps.
+ * If what that render read from the store changes meanwhile, React repeats it in one go.
+ * So a part that a first sync changes has its own `Deferred`, apart from a large tree.
+ */
 export function Deferred({ children }: DeferredProps): ReactNode {
   // `useDeferredValue` would mount nested ones all in the same render.
   const [due, setDue] = useState(false);

@@ -5,6 +5,7 @@ import { RowGroup } from '../../components/list-items/RowGroup';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
+import { selectIsHistoryLoading } from '../../redux/selectors/connection';
 import { selectOutstandingFormsAt } from '../../redux/selectors/forms';
 import { FormRow } from './FormRow';
 
@@ -15,9 +16,12 @@ export function OutstandingForms(): React.JSX.Element | null {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const outstanding = useAppSelector(selectOutstandingFormsAt)(now);
+  // A form whose answers are still on their way would look unfinished.
+  const outstanding = useAppSelector(state =>
+    selectIsHistoryLoading(state) ? null : selectOutstandingFormsAt(state),
+  )?.(now);
   const [shown, setShown] = useState(AT_A_TIME);
-  if (outstanding.length === 0) {
+  if (!outstanding?.length) {
     return null;
   }
   return (

@@ -6,6 +6,7 @@ import { Button } from '../../components/buttons/Button';
 import { ConnectionBanner } from '../../components/feedback/ConnectionBanner';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { DayList } from '../../components/layout/DayList';
+import { Deferred } from '../../components/layout/Deferred';
 import { Screen } from '../../components/layout/Screen';
 import { Stack } from '../../components/layout/Stack';
 import { type Agenda, useAgenda } from '../../hooks/useAgenda';
@@ -83,15 +84,25 @@ const AgendaList = memo(function AgendaListView({
   );
 });
 
+function SyncedAgenda(
+  props: Omit<AgendaListProps, keyof Agenda>,
+): React.JSX.Element {
+  // What a sync brings is drawn in a render that gives way to taps.
+  const agenda = useDeferredValue(useAgenda());
+  return (
+    <Deferred>
+      <AgendaList {...agenda} {...props} />
+    </Deferred>
+  );
+}
+
 export function ShiftsScreen({
   navigation,
 }: TabProps<'Shifts'>): React.JSX.Element {
-  // What a sync brings is drawn in a render that gives way to taps.
-  const agenda = useDeferredValue(useAgenda());
   const [scrolled] = useState(() => new Animated.Value(0));
   return (
     <Screen header={<ShiftsHeader scrolled={scrolled} />}>
-      <AgendaList {...agenda} scrolled={scrolled} navigation={navigation} />
+      <SyncedAgenda scrolled={scrolled} navigation={navigation} />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { Initials } from '../../../components/badges/Initials';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { RefreshButton } from '../../../components/buttons/RefreshButton';
 import { Tappable } from '../../../components/buttons/Tappable';
+import { Deferred } from '../../../components/layout/Deferred';
 import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
 import { Text } from '../../../components/text/Text';
@@ -100,7 +101,11 @@ export function ShiftsHeader({
           onPress={() => navigation.navigate('Calendar')}
         />
         <RefreshButton />
-        <InboxBell />
+        <View style={styles.bell}>
+          <Deferred>
+            <InboxBell />
+          </Deferred>
+        </View>
       </Row>
     </View>
   );
@@ -116,6 +121,7 @@ const styles = StyleSheet.create({
   },
   ground: { borderBottomWidth: StyleSheet.hairlineWidth },
   bar: { height: HEADER_HEIGHT, paddingLeft: space.lg, paddingRight: space.sm },
+  bell: { width: TARGET },
   person: { marginRight: space.sm },
   dot: {
     position: 'absolute',
