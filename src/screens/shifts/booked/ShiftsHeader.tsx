@@ -7,14 +7,15 @@ import { Initials } from '../../../components/badges/Initials';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { RefreshButton } from '../../../components/buttons/RefreshButton';
 import { Tappable } from '../../../components/buttons/Tappable';
+import { Deferred } from '../../../components/layout/Deferred';
 import { Row } from '../../../components/layout/Row';
 import { Stack } from '../../../components/layout/Stack';
 import { Text } from '../../../components/text/Text';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsCompact } from '../../../hooks/useIsCompact';
-import { useNow } from '../../../hooks/useNow';
 import { useSignedIn } from '../../../hooks/useSignedIn';
+import { useToday } from '../../../hooks/useToday';
 import { selectIsOnline } from '../../../redux/selectors/connection';
 import { HEADER_HEIGHT, radius, space, TARGET } from '../../../themes/metrics';
 import { useTheme } from '../../../themes/theme';
@@ -38,7 +39,7 @@ export function ShiftsHeader({
   const navigation = useNavigation();
   const { agency, profile } = useSignedIn();
   const format = useFormat();
-  const now = useNow();
+  const today = useToday();
   const online = useAppSelector(selectIsOnline);
   const isCompact = useIsCompact();
   const height = useShiftsHeaderHeight();
@@ -83,7 +84,7 @@ export function ShiftsHeader({
             maxFontSizeMultiplier={1.3}
             numberOfLines={1}
           >
-            {capitalised(format.date(now))}
+            {capitalised(format.day(today))}
           </Text>
           <Text
             variant="detail"
@@ -100,7 +101,11 @@ export function ShiftsHeader({
           onPress={() => navigation.navigate('Calendar')}
         />
         <RefreshButton />
-        <InboxBell />
+        <View style={styles.bell}>
+          <Deferred>
+            <InboxBell />
+          </Deferred>
+        </View>
       </Row>
     </View>
   );
@@ -116,6 +121,7 @@ const styles = StyleSheet.create({
   },
   ground: { borderBottomWidth: StyleSheet.hairlineWidth },
   bar: { height: HEADER_HEIGHT, paddingLeft: space.lg, paddingRight: space.sm },
+  bell: { width: TARGET },
   person: { marginRight: space.sm },
   dot: {
     position: 'absolute',
