@@ -1,10 +1,4 @@
-import type {
-  agencyEndpoints,
-  BodyOf,
-  Day,
-  Payment,
-  PayRun,
-} from '@callmark/contract';
+import type { agencyEndpoints, BodyOf, Day, PayRun } from '@callmark/contract';
 import type { AgencyCaller, AgencyRules } from '../../platform/caller';
 import { isAnyId } from '../../platform/db/any-id';
 import { batchesOf } from '../../platform/db/batches';
