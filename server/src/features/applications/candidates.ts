@@ -7,11 +7,11 @@ import {
   toMs,
   type WeeklySpan,
 } from '@callmark/contract';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 import type { AgencyRules } from '../../platform/caller';
-import { isAnyId } from '../../platform/db/any-id';
 import type { Database } from '../../platform/db/database';
 import { jsonArray, jsonObject } from '../../platform/db/json';
+import { nameIfFew } from '../../platform/db/kept-plan';
 import { rendered } from '../../platform/db/rendered';
 import { availability } from '../availability/tables';
 import { CREDENTIALS } from '../qualifications/credentials';
@@ -43,14 +43,14 @@ function reachOf(judged: readonly ShiftTimes[]): { from: string; to: string } {
 
 const { weekday, start, end } = availability;
 
-/** For a query on talent, beside the `reach` of the shifts to be judged. */
+/** For a query on talent, beside a relation `asked` with the reach of the shifts to be judged. */
 const CANDIDATE_JSON: SQL<CandidateFacts> = rendered(
   jsonObject({
     id: talent.id,
     dateOfBirth: talent.dateOfBirth,
     weeklyHoursLimit: talent.weeklyHoursLimit,
     hasAccess,
-    ...commitmentsJson(talent.id, sql`reach.since`, sql`reach.until`),
+    ...commitmentsJson(talent.id, sql`asked.since`, sql`asked.until`),
     ...CREDENTIALS,
     overrides: OVERRIDES,
     availability: jsonArray(
@@ -72,13 +72,17 @@ export async function loadCandidates(
   judged: readonly ShiftTimes[],
 ): Promise<{ people: Map<string, CandidateFacts>; policy: BookingPolicy }> {
   const { from, to } = reachOf(judged);
+  // In a subquery, whose values the planner cannot see, so that a kept plan is used.
+  const asked = sql`(select ${from}::timestamptz, ${to}::timestamptz, ${sql.param([...new Set(talentIds)])}::uuid[] offset 0) asked (since, until, ids)`;
   const rows = await db
     .select({ person: CANDIDATE_JSON })
-    .from(talent)
-    .crossJoin(
-      sql`(select ${from}::timestamptz, ${to}::timestamptz) reach (since, until)`,
+    .from(
+      sql`${asked}, unnest(asked.ids) person (id),
+      lateral (select * from ${talent} where ${talent.id} = person.id limit 1) ${talent}`,
     )
-    .where(and(eq(talent.agencyId, agency.id), isAnyId(talent.id, talentIds)));
+    .where(eq(talent.agencyId, agency.id))
+    .prepare(nameIfFew('candidates', talentIds.length))
+    .execute();
   const requirements = await db
     .select({
       id: qualifications.id,

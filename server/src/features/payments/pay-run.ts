@@ -157,7 +157,9 @@ export async function makeRun(
   });
   const answer = beginLongAnswer<PayRun>();
   const paymentIds: string[] = [];
-  for (const batch of batchesOf([...plan.due], PEOPLE_A_BATCH)) {
+  // In order of id, so that a batch writes to few pages of each index by person.
+  const people = [...plan.due].sort(([a], [b]) => (a < b ? -1 : 1));
+  for (const batch of batchesOf(people, PEOPLE_A_BATCH)) {
     if (dryRun) {
       answer.add(
         await mapInSlices(batch, due => JsonText.of(paymentOf(draftOf(due)))),

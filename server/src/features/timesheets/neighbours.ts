@@ -13,6 +13,7 @@ import {
 } from '@callmark/contract';
 import { type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../platform/db/database';
+import { nameIfFew } from '../../platform/db/kept-plan';
 import { timesheets } from './tables';
 import { loadWork, type PayingAgency, type Work } from './work';
 
@@ -117,7 +118,7 @@ export async function loadNeighbourhoods(
   }
 
   while (ranges.size > 0) {
-    const planName = ranges.size === 1 ? 'work_nearby' : undefined;
+    const planName = nameIfFew('work_nearby', ranges.size);
     const others = groupBy(
       await loadWork(tx, agency, keysWithin(ranges, changedByPerson), planName),
       work => work.talentId,

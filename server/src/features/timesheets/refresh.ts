@@ -4,6 +4,7 @@ import { isAnyId } from '../../platform/db/any-id';
 import { batchesOf } from '../../platform/db/batches';
 import type { Database } from '../../platform/db/database';
 import { insertRows } from '../../platform/db/insert-rows';
+import { nameIfFew } from '../../platform/db/kept-plan';
 import { found } from '../../platform/refusal';
 import { isAnyPlacement, keyOf, type Placement } from '../shifts/placements';
 import { shifts } from '../shifts/tables';
@@ -62,12 +63,11 @@ async function refreshBatch(
   placements: readonly Placement[],
 ): Promise<Priced[]> {
   const now = Date.now();
-  const planName = placements.length === 1 ? 'work_placed' : undefined;
   const works = await loadWork(
     tx,
     agency,
     withCancellationsNear(placements),
-    planName,
+    nameIfFew('work_placed', placements.length),
   );
   const priced = only(placements, await saveWork(tx, agency, works, now));
 

@@ -76,10 +76,7 @@ export function cancellationOf(
   return { at, callTime, endTime, breakMin, payRate, payUnit };
 }
 
-/**
- * `keys` is a query for distinct rows of `talent_id` and `shift_id`. Those of another agency's shifts are left out.
- * For one person, planning takes far longer than reading, so give a `planName` under which PostgreSQL keeps the plan.
- */
+/** `keys` is a query for distinct rows of `talent_id` and `shift_id`. Those of another agency's shifts are left out. */
 export async function loadWork(
   db: Database,
   agency: PayingAgency,
