@@ -1,4 +1,5 @@
 import { agencyEndpoints } from '@callmark/contract';
+import { sql } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { it } from '../../../test/fixtures';
 import {
@@ -58,6 +59,33 @@ it('makes one pending payment a person, from hours and approved expenses', async
     },
     { talentId: colleague.id, gross: '120.00' },
   ]);
+  expect(await runPay(agency)).toEqual(NOTHING);
+});
+
+it('pays more people than one batch holds, each once and with their text whole', async ({
+  server: { context },
+  agency,
+}) => {
+  const description = 'null \u001e "a\\b"\n🎪';
+  await context.db.execute(sql`
+    with crew as (
+      insert into talent (agency_id, first_name, last_name, email, status)
+      select ${agency.id}, 'Crew', n, 'crew' || n || '@example.test', 'active' from generate_series(1, 501) n
+      returning *)
+    insert into adjustments (agency_id, talent_id, date, description, amount)
+    select agency_id, id, '2021-06-14', ${description}, last_name::int from crew`);
+
+  const { items } = await runPay(agency);
+
+  expect(items.map(({ gross }) => Number(gross)).sort((a, b) => a - b)).toEqual(
+    Array.from({ length: 501 }, (_, index) => index + 1),
+  );
+  for (const payment of [items[0], items[500]]) {
+    expect(payment.lines).toMatchObject([{ description }]);
+    expect(
+      await agency.call(agencyEndpoints.getPayment, byId(payment)),
+    ).toEqual(payment);
+  }
   expect(await runPay(agency)).toEqual(NOTHING);
 });
 

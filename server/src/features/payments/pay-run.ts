@@ -32,6 +32,8 @@ import { digestOf, planRun, type SkipCode } from './plan';
 
 type Request = BodyOf<typeof agencyEndpoints.runPay>;
 
+type Due = [talentId: string, items: Outstanding[]];
+
 interface Run extends Pick<PayRun, 'skipped'> {
   /** Of those that were stored. */
   paymentIds: string[];
@@ -92,6 +94,14 @@ async function lockWorkers(
   return locked;
 }
 
+/** A run of several batches goes in order of id, so that each writes to few pages of an index by person. */
+function inBatches(people: Due[]): Iterable<Due[]> {
+  if (people.length > PEOPLE_A_BATCH) {
+    people.sort(([a], [b]) => (a < b ? -1 : 1));
+  }
+  return batchesOf(people, PEOPLE_A_BATCH);
+}
+
 /** Paying changes no price, so these need no fresh one. */
 async function settleTimesheets(
   tx: Database,
@@ -146,7 +156,7 @@ export async function makeRun(
     };
   });
 
-  const draftOf = ([talentId, items]: [string, Outstanding[]]): Draft => ({
+  const draftOf = ([talentId, items]: Due): Draft => ({
     talentId,
     periodStart,
     periodEnd,
@@ -157,9 +167,7 @@ export async function makeRun(
   });
   const answer = beginLongAnswer<PayRun>();
   const paymentIds: string[] = [];
-  // In order of id, so that a batch writes to few pages of each index by person.
-  const people = [...plan.due].sort(([a], [b]) => (a < b ? -1 : 1));
-  for (const batch of batchesOf(people, PEOPLE_A_BATCH)) {
+  for (const batch of inBatches([...plan.due])) {
     if (dryRun) {
       answer.add(
         await mapInSlices(batch, due => JsonText.of(paymentOf(draftOf(due)))),
